@@ -1,0 +1,63 @@
+import js from '@eslint/js'
+import stylistic from '@stylistic/eslint-plugin'
+import reactHooks from 'eslint-plugin-react-hooks'
+import globals from 'globals'
+import tseslint from 'typescript-eslint'
+
+/** Forbids the given imports in the given files, which keeps imports pointing one way. */
+const forbid = (files, ...group) => ({
+  files,
+  rules: {
+    'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports point one way; see docs/architecture.md.' }] }],
+  },
+})
+
+const colourLiteral = 'Literal[value=/^(#[0-9a-fA-F]{3,8}|rgba?\\(.*)$/]'
+
+export default tseslint.config(
+  { ignores: ['**/dist/', '**/.expo/', '**/test-results/', 'data/', 'mobile/android/', 'mobile/ios/'] },
+  js.configs.recommended,
+  tseslint.configs.strict,
+  stylistic.configs.customize({ braceStyle: '1tbs', arrowParens: true, quoteProps: 'as-needed' }),
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      curly: ['error', 'all'],
+      eqeqeq: 'error',
+      'func-style': ['error', 'expression'],
+      'prefer-arrow-callback': 'error',
+      '@stylistic/jsx-one-expression-per-line': 'off',
+      '@stylistic/multiline-ternary': 'off',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}', 'frontend/src/**/*.{ts,tsx}'],
+    ignores: ['**/theme.ts', '**/__tests__/**', 'mobile/app.config.ts'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': ['error', { selector: colourLiteral, message: 'Colours live in theme.ts.' }],
+    },
+  },
+  {
+    files: ['**/__tests__/**', 'e2e/**', '**/*.{js,cjs}'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  forbid(['packages/rules/src/**'], '@forecourt/*', 'node:*'),
+  forbid(['packages/contract/src/**'], '@forecourt/*', '!@forecourt/rules', 'node:*'),
+  forbid(['backend/src/routes/**'], '@/services/*', '@/models/*'),
+  forbid(['backend/src/controllers/**'], '@/routes/*', '@/models/*'),
+  forbid(['backend/src/{services,jobs,channels,realtime,artwork}/**'], '@/routes/*', '@/controllers/*', '@/standin/*', 'express'),
+  forbid(['backend/src/{models,utils,config,lang}/**'], '@/routes/*', '@/controllers/*', '@/services/*', '@/jobs/*'),
+  forbid(['mobile/{components,hooks}/**'], '@/screens/*'),
+  forbid(['mobile/{services,stores,utils}/**'], '@/screens/*', '@/components/*', '@/hooks/*'),
+)

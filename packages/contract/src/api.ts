@@ -1,0 +1,47 @@
+import { activityApi } from './activities'
+import { appointmentApi } from './appointments'
+import { appraisalApi } from './appraisals'
+import { authApi } from './auth'
+import { businessApi } from './business'
+import { channelApi } from './channels'
+import { chatbotApi } from './chatbot'
+import { conversationApi } from './conversations'
+import { leadFileApi } from './leadFiles'
+import { leadApi } from './leads'
+import { mediaApi } from './media'
+import { messageApi } from './messages'
+import { notificationApi } from './notifications'
+import { partnershipApi } from './partnerships'
+import { proposalApi } from './proposals'
+import { publicationApi } from './publications'
+import { reportApi } from './reports'
+import type { Route } from './route'
+import { storefrontApi } from './storefront'
+import { storyApi } from './stories'
+import { teamApi } from './team'
+import { vehicleApi } from './vehicles'
+
+/** Every route of the API, by area. */
+export const API: Record<string, Record<string, Route>> = {
+  auth: authApi,
+  team: teamApi,
+  business: businessApi,
+  notifications: notificationApi,
+  media: mediaApi,
+  vehicles: vehicleApi,
+  channels: channelApi,
+  stories: storyApi,
+  publications: publicationApi,
+  leads: leadApi,
+  activities: activityApi,
+  leadFiles: leadFileApi,
+  proposals: proposalApi,
+  reports: reportApi,
+  messages: messageApi,
+  chatbot: chatbotApi,
+  appointments: appointmentApi,
+  appraisals: appraisalApi,
+  partnerships: partnershipApi,
+  storefront: storefrontApi,
+  conversations: conversationApi,
+}

@@ -1,0 +1,44 @@
+import { CHANNEL_KINDS, CHANNEL_MODES } from '@forecourt/rules'
+import { z } from 'zod'
+import { id, instant, page, personName, phone, requiredText, text } from './common'
+import { route } from './route'
+
+export const channelSchema = z.object({
+  id,
+  business_id: id,
+  kind: z.enum(CHANNEL_KINDS),
+  /** `unavailable` is locked by the plan. */
+  state: z.enum(['disconnected', 'connected', 'error', 'unavailable']),
+  mode: z.enum(CHANNEL_MODES).nullable(),
+  /** The owner's own label, else the kind's name. */
+  label: z.string(),
+  /** The connector's address, for owners only. */
+  url: z.string().nullable(),
+  /** Where a marketplace pulls the listings from, in `feed` mode. */
+  feed_url: z.string().nullable(),
+  /** Where a messaging connector delivers what customers write. */
+  inbound_url: z.string().nullable(),
+  external_account: z.string().nullable(),
+  last_error: z.string().nullable(),
+  checked_at: instant.nullable(),
+  /** How many Stories a disconnect would stop. */
+  scheduled_stories: z.int(),
+  /** How many Stories failed because this channel was down, and are neither restored nor dismissed. */
+  stopped_stories: z.int(),
+})
+export type Channel = z.output<typeof channelSchema>
+
+export const channelSummarySchema = channelSchema.pick({ id: true, kind: true, label: true, mode: true, state: true })
+export type ChannelSummary = z.output<typeof channelSummarySchema>
+
+export const connectSchema = z.object({ mode: z.enum(CHANNEL_MODES), label: text(40).optional(), url: text(500).optional(), secret: text(500).optional() })
+
+export const inboundSchema = z.object({ id: requiredText(200), from: phone, name: personName.optional(), body: requiredText(4000) })
+
+export const channelApi = {
+  list: route({ method: 'get', path: '/channels', summary: 'The five channels', access: 'member', response: page(channelSchema) }),
+  connect: route({ method: 'post', path: '/channels/{id}/connect', summary: 'Connect or reconnect', access: 'owner', body: connectSchema, response: channelSchema }),
+  disconnect: route({ method: 'post', path: '/channels/{id}/disconnect', summary: 'Disconnect; its scheduled Stories fail', access: 'owner', response: channelSchema }),
+  check: route({ method: 'post', path: '/channels/{id}/check', summary: 'Ask the provider whether the channel works', access: 'member', response: channelSchema }),
+  feed: route({ method: 'get', path: '/feeds/{token}.csv', summary: 'The listings of a channel in feed mode', access: 'public', produces: 'text/csv' }),
+}

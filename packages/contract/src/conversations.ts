@@ -1,0 +1,38 @@
+import { z } from 'zod'
+import { id, instant, items, personName, phone, text } from './common'
+import { messageText } from './messages'
+import { route } from './route'
+
+export const contactSchema = z.object({ name: personName, phone, message: text(4000).optional(), vehicle_id: id.optional(), story_id: id.optional() })
+
+/** A message as its visitor reads it. */
+export const visitorMessageSchema = z.object({ id, sender: z.string(), mine: z.boolean(), body: z.string(), sent_at: instant })
+export type VisitorMessage = z.output<typeof visitorMessageSchema>
+
+export const conversationApi = {
+  contact: route({
+    method: 'post',
+    path: '/public/{slug}/contacts',
+    summary: 'Send an enquiry',
+    access: 'public',
+    body: contactSchema,
+    response: z.object({ conversation_token: z.string() }),
+    creates: true,
+  }),
+  read: route({
+    method: 'get',
+    path: '/public/{slug}/conversation',
+    summary: 'The conversation whose token is sent as Bearer',
+    access: 'public',
+    response: items(visitorMessageSchema),
+  }),
+  write: route({
+    method: 'post',
+    path: '/public/{slug}/conversation',
+    summary: 'Write in the conversation whose token is sent as Bearer',
+    access: 'public',
+    body: z.object({ body: messageText }),
+    response: visitorMessageSchema,
+    creates: true,
+  }),
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod'
+import { id, instant, page, pageQuery } from './common'
+import { route } from './route'
+
+/** What a notice opens; `id` is the record's, where there is one. */
+export const noticeTargetSchema = z.object({
+  screen: z.enum(['lead', 'conversation', 'story', 'failed_stories', 'publications', 'integrations', 'agenda', 'appraisal', 'partnership', 'vehicle']),
+  id: id.optional(),
+})
+export type NoticeTarget = z.output<typeof noticeTargetSchema>
+
+export const notificationSchema = z.object({ id, kind: z.string(), body: z.string(), read: z.boolean(), target: noticeTargetSchema, created_at: instant })
+export type Notification = z.output<typeof notificationSchema>
+
+const unread = z.int()
+
+export const notificationApi = {
+  list: route({
+    method: 'get',
+    path: '/notifications',
+    summary: 'The caller\'s notices, newest first; `unread` counts up to 100',
+    access: 'member',
+    query: pageQuery,
+    response: page(notificationSchema).extend({ unread }),
+  }),
+  markRead: route({
+    method: 'post',
+    path: '/notifications/read',
+    summary: 'Mark some notices read, or all',
+    access: 'member',
+    body: z.object({ ids: z.array(id).max(100).optional() }),
+    response: z.object({ unread }),
+  }),
+}

@@ -1,0 +1,54 @@
+import type { z } from 'zod'
+import { businessSchema } from './business'
+import { page, pageQuery, searchText } from './common'
+import { route } from './route'
+import { vehicleSchema } from './vehicles'
+
+export const storeSchema = businessSchema.pick({
+  name: true,
+  slug: true,
+  city: true,
+  phone: true,
+  address: true,
+  about: true,
+  color: true,
+  logo_url: true,
+  storefront_url: true,
+  time_zone: true,
+  country: true,
+  currency: true,
+  language: true,
+  distance_unit: true,
+})
+export type Store = z.output<typeof storeSchema>
+
+export const publicVehicleSchema = vehicleSchema.pick({
+  id: true,
+  make: true,
+  model: true,
+  version: true,
+  year: true,
+  mileage: true,
+  price_cents: true,
+  color: true,
+  fuel: true,
+  transmission: true,
+  description: true,
+  status: true,
+  photos: true,
+  storefront_url: true,
+})
+export type PublicVehicle = z.output<typeof publicVehicleSchema>
+
+export const storefrontApi = {
+  store: route({ method: 'get', path: '/public/{slug}', summary: 'A dealer\'s public details', access: 'public', response: storeSchema }),
+  vehicles: route({
+    method: 'get',
+    path: '/public/{slug}/vehicles',
+    summary: 'The cars for sale, newest first',
+    access: 'public',
+    query: pageQuery.extend({ q: searchText.optional() }),
+    response: page(publicVehicleSchema),
+  }),
+  vehicle: route({ method: 'get', path: '/public/{slug}/vehicles/{id}', summary: 'One car for sale', access: 'public', response: publicVehicleSchema }),
+}

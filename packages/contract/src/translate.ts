@@ -1,0 +1,25 @@
+import { type Language, LANGUAGES, type Phrase } from '@forecourt/rules'
+import { I18n } from 'i18n-js'
+
+/** A phrase that depends on `%{count}`. */
+export type CountedPhrase = Record<Language, { one: string, other: string }>
+
+/** One area's texts, each with its languages side by side. `%{name}` stands for a value. */
+export type Phrases = Record<string, Phrase | CountedPhrase>
+
+/** The keys of a catalogue of areas: "stock.title". */
+export type PhraseKey<Catalogue> = { [Area in keyof Catalogue & string]: `${Area}.${keyof Catalogue[Area] & string}` }[keyof Catalogue & string]
+
+export type PhraseValues = Record<string, string | number>
+
+const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To): Record<string, To> =>
+  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]))
+
+/** Makes the function that words a catalogue's keys, which the compiler checks. */
+export const createTranslator = <Catalogue extends Record<string, Phrases>>(
+  catalogue: Catalogue,
+): (language: Language, key: PhraseKey<Catalogue>, values?: PhraseValues) => string => {
+  const i18n = new I18n(Object.fromEntries(LANGUAGES.map((language) =>
+    [language, mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language]))])))
+  return (language, key, values) => i18n.t(key, { ...values, locale: language })
+}

@@ -1,0 +1,84 @@
+import { FUELS, PHOTO_LIMITS, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
+import { z } from 'zod'
+import { cents, id, instant, page, pageQuery, price, requiredText, searchText, text } from './common'
+import { photoSchema, storageKey } from './media'
+import { route } from './route'
+
+/** What names any car, in stock or offered by a visitor. */
+export const carFields = {
+  make: requiredText(60),
+  model: requiredText(80),
+  year: z.int().min(1886).max(2100),
+  mileage: z.int().min(0).max(9_999_999),
+}
+
+const required = { ...carFields, price_cents: price, fuel: z.enum(FUELS), transmission: z.enum(TRANSMISSIONS) }
+
+const optional = z.object({
+  version: text(120),
+  color: text(40),
+  plate: text(20).nullable(),
+  description: text(5000),
+  partner_eligible: z.boolean(),
+})
+
+export const newVehicleSchema = z.object({
+  ...required,
+  ...optional.partial().shape,
+  photo_keys: z.array(storageKey).max(PHOTO_LIMITS.vehicle.count).optional(),
+})
+export type NewVehicle = z.output<typeof newVehicleSchema>
+
+export const vehicleSchema = z.object({
+  id,
+  business_id: id,
+  ...required,
+  ...optional.shape,
+  status: z.enum(VEHICLE_STATUSES),
+  /** The price before it last dropped; null when it has not. */
+  previous_price_cents: cents.nullable(),
+  sale_price_cents: cents.nullable(),
+  sold_at: instant.nullable(),
+  photos: z.array(photoSchema),
+  storefront_url: z.string(),
+  created_at: instant,
+  updated_at: instant,
+})
+export type Vehicle = z.output<typeof vehicleSchema>
+
+/** A car as other records show it. */
+export const vehicleSummarySchema = z.object({ id, title: z.string(), price_cents: cents, status: z.enum(VEHICLE_STATUSES), thumb_url: z.string().nullable() })
+export type VehicleSummary = z.output<typeof vehicleSummarySchema>
+
+/** What a sale asks for, from the car or from the lead. */
+export const saleFields = {
+  /** The asking price when absent. */
+  sale_price_cents: price.optional(),
+  /** The accepted partnership that brought the buyer, or null for none. Left out while the car has one: 409 `partner_answer_required`. */
+  partnership_id: id.nullable().optional(),
+}
+
+export const statusChangeSchema = z.object({ status: z.enum(VEHICLE_STATUSES), lead_id: id.optional(), ...saleFields })
+
+export const vehicleApi = {
+  list: route({
+    method: 'get',
+    path: '/vehicles',
+    summary: 'Stock, newest first; status=in_stock is all that is not sold',
+    access: 'member',
+    query: pageQuery.extend({ q: searchText.optional(), status: z.enum([...VEHICLE_STATUSES, 'in_stock']).optional() }),
+    response: page(vehicleSchema),
+  }),
+  create: route({ method: 'post', path: '/vehicles', summary: 'Add a vehicle', access: 'member', body: newVehicleSchema, response: vehicleSchema, creates: true }),
+  read: route({ method: 'get', path: '/vehicles/{id}', summary: 'One vehicle', access: 'member', response: vehicleSchema }),
+  change: route({ method: 'patch', path: '/vehicles/{id}', summary: 'Change a vehicle', access: 'member', body: newVehicleSchema.partial(), response: vehicleSchema }),
+  remove: route({ method: 'delete', path: '/vehicles/{id}', summary: 'Delete a vehicle that is not sold', access: 'member' }),
+  setStatus: route({
+    method: 'post',
+    path: '/vehicles/{id}/status',
+    summary: 'Reserve, release or sell; from sold back to available is the owner\'s undo',
+    access: 'member',
+    body: statusChangeSchema,
+    response: vehicleSchema,
+  }),
+}

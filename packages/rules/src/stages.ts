@@ -1,0 +1,21 @@
+import type { Phrase } from './language'
+
+export const OPEN_STAGES = ['new', 'contacted', 'proposal', 'negotiating'] as const
+export const STAGES = [...OPEN_STAGES, 'won', 'lost'] as const
+export type Stage = (typeof STAGES)[number]
+
+export const STAGE_NAMES: Record<Stage, Phrase> = {
+  new: { en: 'New', pt: 'Novo', es: 'Nuevo' },
+  contacted: { en: 'Contacted', pt: 'Contatado', es: 'Contactado' },
+  proposal: { en: 'Proposal', pt: 'Proposta', es: 'Propuesta' },
+  negotiating: { en: 'Negotiating', pt: 'Negociando', es: 'Negociando' },
+  won: { en: 'Won', pt: 'Ganho', es: 'Ganado' },
+  lost: { en: 'Lost', pt: 'Perdido', es: 'Perdido' },
+}
+
+/** Whether a lead in this stage is still being worked. */
+export const isOpenStage = (stage: Stage): boolean => stage !== 'won' && stage !== 'lost'
+
+/** Whether a lead's follow-up is overdue. */
+export const isOverdue = (lead: { stage: Stage, next_action_at: Date | string | null }, now: Date): boolean =>
+  isOpenStage(lead.stage) && lead.next_action_at !== null && new Date(lead.next_action_at) < now
