@@ -1,0 +1,148 @@
+import { addDays, after, DAY, daysBetween, HOUR, instantAt, MINUTE, wallClockOf, weekdayOf } from './zones'
+
+export const STORY_LIMITS = {
+  /** How far ahead a Story must be scheduled. */
+  leadMinutes: 10,
+  /** The most Stories that one repeat makes. */
+  series: 200,
+  /** Stories this close to each other are pointed out. */
+  nearbyMinutes: 30,
+} as const
+
+/** The waits before the automatic tries that follow a first failed one. */
+export const RETRY_DELAYS = [MINUTE, 5 * MINUTE, 15 * MINUTE] as const
+
+/** How late a Story may still go out by itself, and how long one posted by hand waits for "I posted it". */
+export const STORY_GRACE = { automatic: HOUR, byHand: DAY } as const
+
+const LEAD = STORY_LIMITS.leadMinutes * MINUTE
+const PICKER_STEP = 5 * MINUTE
+
+export type StoryTimeFault = 'too_soon' | 'too_far'
+export type RepeatFault = StoryTimeFault | 'too_many' | 'ends_before_start' | 'no_dates'
+
+/** Wall-clock times on chosen weekdays (0 is Sunday), with both dates included. */
+export interface StoryRepeat {
+  weekdays: number[]
+  times: string[]
+  from: string
+  until: string
+}
+
+/** A repeat's instants in order, and how many more were too soon. With a fault there are none. */
+export interface StorySeries {
+  instants: Date[]
+  leftOut: number
+  fault: RepeatFault | null
+}
+
+/** The last instant for which a Story can be scheduled: a calendar year from now. */
+export const latestStoryTime = (now: Date): Date => {
+  const latest = new Date(now)
+  latest.setUTCFullYear(now.getUTCFullYear() + 1)
+  return latest
+}
+
+/** Why a Story cannot be scheduled for an instant; null when it can. */
+export const storyTimeFault = (at: Date, now: Date): StoryTimeFault | null => {
+  if (at < after(now, LEAD)) {
+    return 'too_soon'
+  }
+  return at > latestStoryTime(now) ? 'too_far' : null
+}
+
+/** The first round time to offer. It stays valid for two minutes or more, so that it can still be saved once read. */
+export const earliestStoryTime = (now: Date): Date => new Date(Math.ceil((now.getTime() + LEAD + 2 * MINUTE) / PICKER_STEP) * PICKER_STEP)
+
+/** How many of the `days` dates from `from` on fall on the weekdays, without walking them. */
+const countDates = (from: string, days: number, weekdays: Set<number>): number =>
+  [...weekdays].reduce((count, weekday) => count + Math.ceil((days - (weekday - weekdayOf(from) + 7) % 7) / 7), 0)
+
+/** The Stories that a repeat makes in `zone`. It walks only from yesterday to the first limit, however long the range. */
+export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): StorySeries => {
+  const refuse = (fault: RepeatFault, leftOut = 0): StorySeries => ({ instants: [], leftOut, fault })
+  const weekdays = new Set(repeat.weekdays)
+  const times = [...new Set(repeat.times)]
+  const days = daysBetween(repeat.from, repeat.until) + 1
+  if (days < 1) {
+    return refuse('ends_before_start')
+  }
+  if (times.length * countDates(repeat.from, days, weekdays) === 0) {
+    return refuse('no_dates')
+  }
+
+  const pastDays = Math.min(days, Math.max(0, daysBetween(repeat.from, wallClockOf(now, zone).date) - 1))
+  let leftOut = times.length * countDates(repeat.from, pastDays, weekdays)
+  // A set, since a skipped 02:30 and a chosen 03:30 are one instant.
+  const kept = new Set<number>()
+  for (let day = pastDays; day < days; day += 1) {
+    const date = addDays(repeat.from, day)
+    for (const time of weekdays.has(weekdayOf(date)) ? times : []) {
+      const at = instantAt({ date, time }, zone)
+      const fault = storyTimeFault(at, now)
+      if (fault === 'too_far') {
+        return refuse(fault)
+      }
+      if (fault === 'too_soon') {
+        leftOut += 1
+      } else if (kept.add(at.getTime()).size > STORY_LIMITS.series) {
+        return refuse('too_many')
+      }
+    }
+  }
+  return kept.size === 0 ? refuse('too_soon', leftOut) : { instants: [...kept].sort((a, b) => a - b).map((at) => new Date(at)), leftOut, fault: null }
+}
+
+/** Those of `others` that are within 30 minutes of any of `instants`. */
+export const nearbyStoryTimes = (instants: Date[], others: Date[]): Date[] =>
+  others.filter((other) => instants.some((at) => Math.abs(at.getTime() - other.getTime()) <= STORY_LIMITS.nearbyMinutes * MINUTE))
+
+/** A wall clock as if it were UTC's, where days and minutes add up with no clock change. */
+const flatClock = (at: Date, zone: string): Date => instantAt(wallClockOf(at, zone), 'UTC')
+
+/** Where a Story at `at` goes when one of its series moves `from` one instant `to` another: by the same days and wall-clock minutes. */
+export const moveWithSeries = (at: Date, { from, to }: { from: Date, to: Date }, zone: string): Date => {
+  if (at.getTime() === from.getTime()) {
+    return to
+  }
+  const shift = flatClock(to, zone).getTime() - flatClock(from, zone).getTime()
+  return instantAt(wallClockOf(after(flatClock(at, zone), shift), 'UTC'), zone)
+}
+
+/** The instant at which `toZone` shows what `fromZone` shows at `at`. */
+export const keepWallClock = (at: Date, fromZone: string, toZone: string): Date => instantAt(wallClockOf(at, fromZone), toZone)
+
+/**
+ * New times for Stories that missed theirs, in the same order: each at its own time of day,
+ * on the first date that is far enough ahead and clear of `taken` and of the other offers.
+ */
+export const offerStoryTimes = (missed: Date[], taken: Date[], zone: string, now: Date): Date[] => {
+  const earliest = earliestStoryTime(now)
+  const today = wallClockOf(now, zone).date
+  const busy = [...taken]
+  const nextDay = new Map<string, number>()
+  return missed.map((was) => {
+    const { time } = wallClockOf(was, zone)
+    for (let day = nextDay.get(time) ?? 0; ; day += 1) {
+      const at = instantAt({ date: addDays(today, day), time }, zone)
+      if (storyTimeFault(at, now) === 'too_far') {
+        return earliest
+      }
+      nextDay.set(time, day + 1)
+      if (at >= earliest && nearbyStoryTimes([at], busy).length === 0) {
+        busy.push(at)
+        return at
+      }
+    }
+  })
+}
+
+/** When to try again after `failedTries` tries have failed; null once the automatic ones are used up. */
+export const nextRetryAt = (failedTries: number, now: Date): Date | null => {
+  const delay = RETRY_DELAYS[failedTries - 1]
+  return delay === undefined ? null : after(now, delay)
+}
+
+/** Whether a Story is too late to go out, or to be confirmed. */
+export const isStoryMissed = (scheduledAt: Date, now: Date, posting: keyof typeof STORY_GRACE): boolean =>
+  posting === 'byHand' ? now >= after(scheduledAt, STORY_GRACE.byHand) : now > after(scheduledAt, STORY_GRACE.automatic)
