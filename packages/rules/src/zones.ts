@@ -26,6 +26,9 @@ export const wallClockOf = (instant: Date, zone: string): WallClock => {
 /** The calendar date some days after another. */
 export const addDays = (date: string, days: number): string => Temporal.PlainDate.from(date).add({ days }).toString()
 
+/** How many days one calendar date is after another; negative when before. */
+export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY
+
 /** A calendar date's weekday; 0 is Sunday. */
 export const weekdayOf = (date: string): number => Temporal.PlainDate.from(date).dayOfWeek % 7
 
