@@ -12,11 +12,11 @@ export type Align = keyof typeof ALIGN
 /** A design lists its parts with the absent ones as null, and they take no room. */
 type Parts = (Block | null)[]
 
-const line = (parts: Parts, along: keyof Size, gap: number, align: Align): Block => {
+const line = (parts: Parts, along: keyof Size, spacing: number, align: Align): Block => {
   const blocks = parts.filter((part) => part !== null).filter((part) => part.height > 0)
   const across = along === 'width' ? 'height' : 'width'
-  const lengthOf = (some: Block[]): number => some.reduce((sum, block) => sum + block[along] + gap, 0)
-  const length = Math.max(0, lengthOf(blocks) - gap)
+  const lengthOf = (some: Block[]): number => some.reduce((sum, block) => sum + block[along] + spacing, 0)
+  const length = Math.max(0, lengthOf(blocks) - spacing)
   const breadth = Math.max(0, ...blocks.map((block) => block[across]))
   return {
     ...along === 'width' ? { width: length, height: breadth } : { width: breadth, height: length },
@@ -28,16 +28,19 @@ const line = (parts: Parts, along: keyof Size, gap: number, align: Align): Block
   }
 }
 
-export const column = (parts: Parts, gap: number, align: Align = 'start'): Block => line(parts, 'height', gap, align)
+export const column = (parts: Parts, spacing: number, align: Align = 'start'): Block => line(parts, 'height', spacing, align)
 
-export const row = (parts: Parts, gap: number, align: Align = 'middle'): Block => line(parts, 'width', gap, align)
+export const row = (parts: Parts, spacing: number, align: Align = 'middle'): Block => line(parts, 'width', spacing, align)
 
 /** One block at each end of a width. */
 export const spread = (left: Block, right: Block | null, width: number, align: Align = 'middle'): Block =>
-  row([left, right], width - left.width - (right?.width ?? 0), align)
+  ({ ...row([left, right], width - left.width - (right?.width ?? 0), align), width })
 
 /** A block with room around it, on the ground that `behind` draws. */
 export const padded = (block: Block, sides: number, ends: number, behind: (box: Box) => string): Block => {
   const size = { width: block.width + 2 * sides, height: block.height + 2 * ends }
   return { ...size, draw: (x, y) => behind({ x, y, ...size }) + block.draw(x + sides, y + ends) }
 }
+
+/** Empty room in a column. */
+export const gap = (height: number): Block => ({ width: 0, height, draw: () => '' })

@@ -24,14 +24,13 @@ const SCALES: Record<ArtworkSize, number> = { full: 1, thumb: 0.25 }
 const draw = async (input: ArtworkInput, scale: number, addressOf: (picture: ArtworkImage, size: Size) => string): Promise<string> => {
   const { design, car, business, photo, logo, link } = input
   const placed = (picture: ArtworkImage): Picture => ({ width: picture.width, height: picture.height, draw: (box) => image(addressOf(picture, box), box) })
-  const [haze, pale] = await Promise.all([hazeOf(photo), logo !== null && isPale(logo)])
   const template = design.template === 'price_drop' && !hasPriceDrop(car.priceCents, car.previousPriceCents) ? 'showroom' : design.template
-  const content = DESIGNS[template]({
+  const content = await DESIGNS[template]({
     words: wordsFor(input),
     brand: business.color,
     photo: placed(photo),
-    haze,
-    logo: logo && { ...placed(logo), pale },
+    haze: () => hazeOf(photo),
+    logo: logo && { ...placed(logo), pale: await isPale(logo) },
     qr: design.show_qr && link ? qrTile(link) : null,
   })
   const { width, height } = CANVAS

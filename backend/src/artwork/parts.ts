@@ -1,8 +1,8 @@
 import { contrastRatio, textColorOn } from '@forecourt/rules'
 import QRCode from 'qrcode'
-import { type Block, column, padded, row, spread } from './blocks'
-import { type Box, CONTENT, contain, image, rect, type Size } from './shapes'
-import { text } from './text'
+import { type Align, type Block, column, padded, row, spread } from './blocks'
+import { type Box, CONTENT, contain, grow, rect, rounded, type Size } from './shapes'
+import { BASELINE, LINE_HEIGHT, text } from './text'
 import type { Words } from './words'
 
 export const WHITE = '#ffffff'
@@ -19,17 +19,22 @@ export interface Scene {
   brand: string
   photo: Picture
   /** The photo, blurred, as an address. */
-  haze: string
+  haze: () => Promise<string>
   logo: (Picture & { pale: boolean }) | null
   qr: Block | null
 }
 
-const QR_SIDE = 264
-const QR_MARGIN = 3
+const FRAME = 8
+
+/** The width that a photo card may take, so that its frame lines up with the text. */
+export const CARD = { x: CONTENT.x + FRAME, width: CONTENT.width - 2 * FRAME } as const
+
+const QR_SIDE = 266
+const QR_MARGIN = 4
 
 /** A QR code on a white tile, with every module on whole pixels. */
 export const qrTile = (link: string): Block => {
-  const { modules } = QRCode.create(link, { errorCorrectionLevel: 'L', maskPattern: 2 })
+  const { modules } = QRCode.create(link, { errorCorrectionLevel: 'L' })
   const unit = Math.floor(QR_SIDE / (modules.size + 2 * QR_MARGIN))
   const side = unit * (modules.size + 2 * QR_MARGIN)
   const path = Array.from({ length: modules.size }, (_, y) =>
@@ -69,13 +74,7 @@ export const signature = ({ words, logo }: Scene, color: string): Block => {
 
 /** Year, mileage, transmission and fuel on one line. */
 export const factLine = ({ words }: Scene, color: string, width: number): Block =>
-  text(words.facts.map(({ value }) => value).join(' · '), { size: 37, weight: 500, color, width, least: 20 })
-
-/** The car's name over its version. */
-export const carName = ({ words }: Scene, size: number, color: string, muted: string): Block => column([
-  text(words.title, { size, weight: 900, color, width: CONTENT.width, lines: 3, least: 34 }),
-  text(words.version, { size: 38, weight: 700, color: muted, width: CONTENT.width, least: 26 }),
-], 2)
+  text(words.facts.map(({ value }) => value).join(' · '), { size: 36, weight: 500, color, width, least: 20 })
 
 /** The price, or the invitation that stands for a hidden one. It shrinks as far as it must, since a cut price is a wrong one. */
 export const priceText = ({ words }: Scene, size: number, color: string, width: number): Block =>
@@ -84,18 +83,41 @@ export const priceText = ({ words }: Scene, size: number, color: string, width: 
 /** The width left beside a QR code. */
 export const widthBeside = (qr: Block | null): number => CONTENT.width - (qr ? qr.width + 36 : 0)
 
-/** The whole photo in a box, with its own blur filling what it leaves. */
-export const framedPhoto = ({ photo, haze }: Scene, box: Box): string => {
-  const whole = contain(photo, box)
-  const filled = whole.width >= box.width - 2 && whole.height >= box.height - 2
-  return filled ? photo.draw(box) : image(haze, box) + rect(box, { fill: INK, opacity: 0.25 }) + photo.draw(whole)
+interface DetailsStyle {
+  size: number
+  color: string
+  muted: string
+  align?: Align
 }
+
+/** The car's name, with its version on the same baseline when both fit, else below. */
+const carName = ({ words }: Scene, { size, color, muted, align }: DetailsStyle, width: number): Block => {
+  const title = text(words.title, { size, weight: 900, color, width, lines: 3, least: 34, align })
+  const version = text(words.version, { size: 38, weight: 700, color: muted, width, least: 26 })
+  const beside = title.height <= size * LINE_HEIGHT && title.width + 20 + version.width <= width
+  const lift = (title.height - version.height) * (1 - BASELINE / LINE_HEIGHT)
+  return beside ? row([title, { ...version, draw: (x, y) => version.draw(x, y - lift) }], 20, 'end') : column([title, version], 0, align)
+}
+
+/** The longest name that still reads well beside a QR code. */
+const SHORT_NAME = 18
+
+/** The car's name over a design's own offer, with the QR code at their right: beside both, or under a long name. */
+export const details = (scene: Scene, style: DetailsStyle, offer: Block): Block => {
+  const { words, qr } = scene
+  if (qr && words.title.length <= SHORT_NAME && words.version.length <= 2 * SHORT_NAME) {
+    return spread(column([carName(scene, style, widthBeside(qr)), offer], 6), qr, CONTENT.width, 'end')
+  }
+  return column([carName(scene, style, CONTENT.width), qr ? spread(offer, qr, CONTENT.width, 'end') : offer], qr ? 20 : 6, style.align)
+}
+
+/** A photo with rounded corners, in a white frame with a shadow. */
+export const photoCard = ({ photo }: Scene, box: Box): string => rect({ ...grow(box, FRAME), y: box.y }, { fill: '#000000', opacity: 0.16, radius: 28 })
+  + rect(grow(box, FRAME), { fill: WHITE, radius: 28 }) + rounded(box, 20, photo.draw(box))
 
 /** Whether a photo is better shown with text beside it than across the whole width. */
 export const isUpright = ({ width, height }: Size): boolean => width < 0.95 * height
 
-/** The band between two heights that a photo takes at a width: all of it, or less and centred. */
-export const photoBand = (photo: Size, { x, width }: Pick<Box, 'x' | 'width'>, top: number, bottom: number): Box => {
-  const height = Math.round(Math.min(bottom - top, width * photo.height / photo.width))
-  return { x, y: Math.round(top + (bottom - top - height) / 2), width, height }
-}
+/** The whole photo, as large as it goes in a width and between two heights. */
+export const photoBox = ({ photo }: Scene, { x, width }: Pick<Box, 'x' | 'width'>, top: number, bottom: number): Box =>
+  contain(photo, { x, y: top, width, height: bottom - top })

@@ -13,9 +13,9 @@ export interface TextStyle {
   align?: Align
 }
 
-const LINE_HEIGHT = 1.16
+export const LINE_HEIGHT = 1.16
 /** From the top of a line, which puts Inter's capitals in its middle. */
-const BASELINE = 0.944
+export const BASELINE = 0.944
 const SPACE = 0.25
 
 /** A line's width in ems. */

@@ -1,15 +1,19 @@
 import { type CountryCode, getCountries, parsePhoneNumberFromString } from 'libphonenumber-js/max'
 
-/** Spellings that messaging apps give a number, each with the one that its owner types. */
-const MESSAGING_SPELLINGS: [RegExp, string][] = [
-  // Brazilian mobiles without their ninth digit.
+/** Other spellings of a number, each with the one that it is stored in, where that is valid. */
+const SPELLINGS: [RegExp, string][] = [
+  // Brazilian mobiles without their ninth digit, as messaging apps give them.
   [/^(\+55\d{2})([6-9]\d{7})$/, '$19$2'],
   // Mexican mobiles with the 1 that dialling dropped in 2019.
   [/^\+521(\d{10})$/, '+52$1'],
+  // Argentine mobiles without their 9, as people type them. The digits do not tell them from landlines, which gain it too.
+  [/^\+54(\d{10})$/, '+549$1'],
 ]
 
 /** The countries whose phone numbers can be read. */
 export const COUNTRIES: string[] = getCountries()
+
+const isValid = (number: string): boolean => parsePhoneNumberFromString(number)?.isValid() ?? false
 
 /** A phone as typed in `country`, in the E.164 form by which leads are matched; null when it is no valid number. */
 export const normalizePhone = (typed: string, country: string): string | null => {
@@ -17,8 +21,10 @@ export const normalizePhone = (typed: string, country: string): string | null =>
   if (!parsed) {
     return null
   }
-  const number = MESSAGING_SPELLINGS.reduce<string>((text, [spelling, usual]) => text.replace(spelling, usual), parsed.number)
-  return parsePhoneNumberFromString(number)?.isValid() ? number : null
+  // Exports from messaging apps leave out the plus before the country's own code.
+  const readings = [parsed.number, ...parsed.nationalNumber.startsWith(parsed.countryCallingCode) ? [`+${parsed.nationalNumber}`] : []]
+  const respelled = (number: string): string => SPELLINGS.reduce((text, [spelling, stored]) => text.replace(spelling, stored), number)
+  return readings.flatMap((number) => [respelled(number), number]).find(isValid) ?? null
 }
 
 /** Writes an E.164 number with its country's spacing. */

@@ -1,11 +1,11 @@
-const UNDECOMPOSED: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' }
+const UNDECOMPOSED: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ð: 'd', þ: 'th', ς: 'σ' }
 
 /** Longer words are indexed and looked up by this many first letters. */
 const LONGEST_PREFIX = 12
 
 /** Lower-cases a text and drops its accents, the form in which every search compares. */
 export const fold = (text: string): string =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/[łøđıßæœ]/g, (letter) => UNDECOMPOSED[letter] ?? letter)
+  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/[łøđıßæœðþς]/g, (letter) => UNDECOMPOSED[letter] ?? letter)
 
 /** The folded words of a text. */
 export const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? []
