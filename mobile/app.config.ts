@@ -1,0 +1,33 @@
+import type { ExpoConfig } from 'expo/config'
+
+const ACCENT = '#C2500A'
+const APP_ID = 'app.forecourt.dealer'
+const cameraPermission = 'Forecourt uses the camera to photograph your vehicles.'
+
+const config: ExpoConfig = {
+  name: 'Forecourt',
+  slug: 'forecourt',
+  scheme: 'forecourt',
+  version: '0.1.0',
+  userInterfaceStyle: 'light',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: { package: APP_ID, blockedPermissions: ['android.permission.RECORD_AUDIO'] },
+  web: { output: 'single', themeColor: ACCENT },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    'expo-secure-store',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'pt', 'es'] }],
+    ['expo-notifications', { color: ACCENT }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission: 'Forecourt uses the photos that you pick for your vehicles and logo.', microphonePermission: false }],
+    // A dealer's own server on the shop's network has no certificate.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+  ],
+  // The base also enters native asset paths, so only the web export may have it.
+  experiments: process.env.FORECOURT_WEB === '1' ? { baseUrl: '/app' } : {},
+  extra: { sentryDsn: process.env.SENTRY_DSN },
+}
+
+export default config

@@ -1,0 +1,3 @@
+const Thread = (_props: { kind: 'lead' | 'partnership', id: string }): null => null
+
+export default Thread

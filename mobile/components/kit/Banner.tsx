@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { radius, sizes, space, type Tone, tones } from '@/config/theme'
+import Icon, { type IconName } from './Icon'
+import Row from './Row'
+import Stack from './Stack'
+import Text from './Text'
+import Touchable from './Touchable'
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+}
+
+interface Props {
+  tone?: Tone
+  icon?: IconName
+  title?: string
+  message?: string | null
+  action?: { label: string, onPress: () => unknown } | false
+  testID?: string
+}
+
+/** Says what is wrong or worth knowing, and what to do about it. */
+const Banner = ({ tone = 'info', icon = ICONS[tone], title, message, action, testID }: Props): ReactElement => {
+  const ink = { color: tones[tone].text }
+  return (
+    <Row role={tone === 'danger' ? 'alert' : undefined} testID={testID} gap="md" style={[styles.banner, { backgroundColor: tones[tone].ground }]}>
+      <Icon name={icon} tone={tone} />
+      <Stack flex gap="none">
+        {Boolean(title) && <Text variant="strong" style={ink}>{title}</Text>}
+        {Boolean(message) && <Text style={[styles.message, ink]}>{message}</Text>}
+      </Stack>
+      {action && <Touchable onPress={() => action.onPress()} style={styles.action}><Text variant="strong" center style={ink}>{action.label}</Text></Touchable>}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radius.md, padding: space.md },
+  message: { fontSize: 14, lineHeight: 19 },
+  action: { minHeight: sizes.touch, minWidth: sizes.touch, maxWidth: '35%', justifyContent: 'center', marginVertical: -space.sm },
+})
+
+export default Banner

@@ -1,0 +1,31 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, use, useEffect } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { Portal } from 'react-native-paper'
+import { useBackButton } from '@/hooks/useBackButton'
+
+export interface OverlayProps {
+  label: string
+  onClose: () => void
+  children: ReactNode
+}
+
+/** Covers the app, above the keyboard. It is no native Modal, since iOS shows only one of those at a time and toasts would lie under it. */
+const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
+  useBackButton(true, onClose)
+  useEffect(() => Keyboard.dismiss(), [])
+  return (
+    <Portal>
+      <NavigationContext value={use(NavigationContext)}>
+        <NavigationRouteContext value={use(NavigationRouteContext)}>
+          <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{children}</KeyboardAvoidingView>
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  )
+}
+
+export default Overlay

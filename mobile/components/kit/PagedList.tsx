@@ -1,0 +1,69 @@
+import { type ReactElement, type ReactNode, use } from 'react'
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native'
+import { colors, space } from '@/config/theme'
+import type { Pages } from '@/hooks/useApi'
+import { useColumns } from '@/hooks/useColumns'
+import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import EmptyState, { type EmptyStateProps } from './EmptyState'
+import QueryView from './QueryView'
+import { BottomRoom } from './room'
+import Spinner from './Spinner'
+import Stack from './Stack'
+
+const HALF_GAP = space.xs
+
+interface Props<Item> {
+  query: Omit<Pages<unknown>, 'items'> & { items: Item[] }
+  renderItem: (item: Item, index: number) => ReactElement | null
+  /** Null when something in the header takes its place. */
+  empty: EmptyStateProps | null
+  /** Scrolls with the rows: a search field, chips, pending drafts. */
+  header?: ReactNode
+  footer?: ReactNode
+  /** Given, a wide window shows as many columns of at least this width as fit. */
+  columnWidth?: number
+  testID?: string
+}
+
+/** A list that loads as it scrolls and mounts only what shows. It fills a Screen or Sheet with `scroll={false}`. */
+const PagedList = <Item extends { id: string }>({ query, renderItem, empty, header, footer, columnWidth = Infinity, testID }: Props<Item>): ReactElement => {
+  const { columns, onLayout } = useColumns(columnWidth)
+  const pull = usePullToRefresh(query.refetch)
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      void query.fetchNextPage()
+    }
+  }
+
+  return (
+    <FlatList
+      key={columns}
+      testID={testID}
+      data={query.items}
+      numColumns={columns}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListFooterComponent={(
+        <Stack style={styles.cell}>
+          <QueryView query={query}>{() => (query.hasNextPage ? !query.error && <Spinner /> : query.items.length === 0 && empty && <EmptyState {...empty} />)}</QueryView>
+          {footer}
+        </Stack>
+      )}
+      onLayout={onLayout}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      windowSize={7}
+      refreshControl={<RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: space.md - HALF_GAP, paddingBottom: space.md + use(BottomRoom) }}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  cell: { padding: HALF_GAP },
+  header: { padding: HALF_GAP, paddingBottom: space.sm },
+})
+
+export default PagedList

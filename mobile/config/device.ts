@@ -1,0 +1,8 @@
+import NetInfo from '@react-native-community/netinfo'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+
+// Only the dealer's server matters, and it may be on a network with no internet: nothing else is pinged.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+onlineManager.setEventListener((setOnline) => NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)))
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))

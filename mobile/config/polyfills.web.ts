@@ -1,0 +1,2 @@
+// Browsers have Intl and crypto of their own.
+export {}

@@ -1,0 +1,90 @@
+import type { Page, ResponseOf, Route } from '@forecourt/contract'
+import { MINUTE } from '@forecourt/rules'
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { type Answer, type AnyInput, call, type Input } from '@/services/api'
+import type { ApiError } from '@/services/ApiError'
+import { type Area, keyOf, refresh } from '@/services/cache'
+import { toast, toastError } from '@/utils/toast'
+
+interface ReadOptions {
+  enabled?: boolean
+  /** Shows the last answer while the next loads, for searches and filters. */
+  keepPrevious?: boolean
+  /** Not worth keeping for offline use. Searches and POSTs never are. */
+  fleeting?: boolean
+}
+
+const queryOptions = (route: Route, input: unknown, { enabled, keepPrevious, fleeting }: ReadOptions) => ({
+  enabled,
+  placeholderData: keepPrevious ? keepPreviousData : undefined,
+  ...(fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q ? { gcTime: MINUTE, meta: { fleeting: true } } : {}),
+})
+
+/** A route's answer: from the cache at once, then from the server. */
+export const useRead = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): UseQueryResult<Answer<R>> => useQuery({
+  queryKey: keyOf(route, input),
+  queryFn: ({ signal }): Promise<unknown> => call(route, input, { signal }),
+  ...queryOptions(route, input, options),
+}) as UseQueryResult<Answer<R>>
+
+type ItemOf<R extends Route> = ResponseOf<R> extends { items: (infer Item)[] } ? Item : never
+
+/** A paged list, with the rows loaded so far in `items`. */
+export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>> & { items: Item[] }
+
+/** A paged route's rows, for `PagedList`. */
+export const usePages = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): Pages<ItemOf<R>> => {
+  const parts = (input ?? {}) as AnyInput
+  const query = useInfiniteQuery({
+    queryKey: keyOf(route, input, 'pages'),
+    queryFn: ({ pageParam, signal }) =>
+      call(route, { ...parts, query: { ...parts.query, cursor: pageParam ?? parts.query?.cursor } } as Input<R>, { signal }) as Promise<Page<ItemOf<R>>>,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next_cursor,
+    ...queryOptions(route, input, options),
+  })
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data])
+  return { ...query, items } as Pages<ItemOf<R>>
+}
+
+interface WriteOptions<R extends Route> {
+  /** Areas to read again, besides the route's own. */
+  refreshes?: Area[]
+  /** A toast for when it worked. */
+  success?: string
+  onSuccess?: (answer: Answer<R>, input: Input<R>) => unknown
+  /** Answer true for an error that the screen shows itself; any other becomes a toast. */
+  onError?: (error: ApiError, input: Input<R>) => unknown
+}
+
+/** A write that needs a connection: `write.mutate({ params, body })`. */
+export const useWrite = <R extends Route>(route: R, options: WriteOptions<R> = {}): UseMutationResult<Answer<R>, ApiError, Input<R>> => useMutation({
+  mutationFn: (input: Input<R>) => call(route, input),
+  onSuccess: async (answer, input) => {
+    if (options.success) {
+      toast(options.success)
+    }
+    await options.onSuccess?.(answer, input)
+  },
+  onError: (error, input) => {
+    if (options.onError?.(error, input) !== true) {
+      toastError(error)
+    }
+  },
+  onSettled: (_answer, error) => {
+    // A conflict means that the screen was out of date.
+    if (!error || error.status === 409 || error.isGone) {
+      void refresh(route, ...options.refreshes ?? [])
+    }
+  },
+})

@@ -1,0 +1,35 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { openTarget } from '@/navigation/navigate'
+import * as LiveService from '@/services/LiveService'
+import '@/services/outboxKinds'
+import * as OutboxService from '@/services/OutboxService'
+import * as SessionService from '@/services/SessionService'
+import { tick } from '@/stores/clock'
+import { onReminderTap } from '@/utils/reminders'
+import { useFollowUpReminders } from './useFollowUpReminders'
+import { useStoryReminders } from './useStoryReminders'
+
+const PULSE = 5000
+
+const pulse = (): void => {
+  tick()
+  // While offline, one small read finds out when the server is back.
+  void (onlineManager.isOnline() ? OutboxService.flush() : SessionService.sync())
+}
+
+/** All that runs for as long as someone is signed in: live events, the outbox, the clock and reminders. */
+export const useBackgroundWork = (): void => {
+  useFollowUpReminders()
+  useStoryReminders()
+
+  useEffect(() => {
+    const timer = setInterval(pulse, PULSE)
+    const stops = [LiveService.connect(), onReminderTap(openTarget), focusManager.subscribe(pulse), onlineManager.subscribe((online) => online && pulse())]
+    pulse()
+    return () => {
+      clearInterval(timer)
+      stops.forEach((stop) => stop())
+    }
+  }, [])
+}

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useEffect, useRef } from 'react'
+import { IS_WEB } from '@/config/env.config'
+import { confirmDiscard } from '@/utils/confirm'
+
+/** Asks before leaving a screen with unsaved typing. Call the answer just before leaving on purpose, as after a save. */
+export const useLeaveGuard = (unsaved: boolean): () => void => {
+  const navigation = useNavigation()
+  const allowed = useRef(false)
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (allowed.current || await confirmDiscard()) {
+      navigation.dispatch(data.action)
+    }
+  })
+
+  useEffect(() => {
+    if (!IS_WEB || !unsaved) {
+      return
+    }
+    const ask = (event: Event): void => event.preventDefault()
+    window.addEventListener('beforeunload', ask)
+    return () => window.removeEventListener('beforeunload', ask)
+  }, [unsaved])
+
+  return () => {
+    allowed.current = true
+  }
+}

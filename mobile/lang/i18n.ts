@@ -1,0 +1,42 @@
+import { createTranslator, type PhraseKey, type PhraseValues } from '@forecourt/contract'
+import { currentLanguage } from '@/stores/session'
+import agenda from './agenda'
+import appraisals from './appraisals'
+import auth from './auth'
+import channels from './channels'
+import chatbot from './chatbot'
+import common from './common'
+import conversations from './conversations'
+import home from './home'
+import leadFiles from './leadFiles'
+import leads from './leads'
+import partnerships from './partnerships'
+import proposals from './proposals'
+import settings from './settings'
+import stock from './stock'
+import stories from './stories'
+
+const catalogue = {
+  agenda,
+  appraisals,
+  auth,
+  channels,
+  chatbot,
+  common,
+  conversations,
+  home,
+  leadFiles,
+  leads,
+  partnerships,
+  proposals,
+  settings,
+  stock,
+  stories,
+}
+
+export type TextKey = PhraseKey<typeof catalogue>
+
+const translate = createTranslator(catalogue)
+
+/** A phrase in the user's language. Call it while drawing, not at import, since the language can change. */
+export const t = (key: TextKey, values?: PhraseValues): string => translate(currentLanguage(), key, values)

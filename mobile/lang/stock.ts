@@ -1,0 +1,3 @@
+import type { Phrases } from '@forecourt/contract'
+
+export default {} satisfies Phrases

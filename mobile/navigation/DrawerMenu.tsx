@@ -1,0 +1,53 @@
+import { Fragment, type ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Divider, Icon, Picture, Row, Stack, Text, Touchable } from '@/components/kit'
+import { colors, radius, sizes, space } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import { setDrawerOpen } from '@/stores/drawer'
+import { useBusiness, useMember } from '@/stores/session'
+import { openSection } from './navigate'
+import { type Section, SECTIONS } from './sections'
+
+const Item = ({ screen, icon, label, current }: Section & { current: boolean }): ReactElement => {
+  const open = (): void => {
+    setDrawerOpen(false)
+    openSection(screen)
+  }
+  return (
+    <Touchable aria-current={current ? 'page' : undefined} onPress={open} style={[styles.item, current && styles.current]}>
+      <Icon name={icon} color={current ? 'accent' : 'muted'} />
+      <Text variant={current ? 'strong' : 'body'} color={current ? 'accentText' : 'text'}>{t(label)}</Text>
+    </Touchable>
+  )
+}
+
+/** Whose app this is, and every place in it. */
+const DrawerMenu = ({ current }: { current?: string }): ReactElement => {
+  const business = useBusiness()
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    <ScrollView role="navigation" contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}>
+      <Row gap="md" padding="lg">
+        <Picture uri={business.logo_url} icon="storefront-outline" fit="contain" width={sizes.touch} height={sizes.touch} />
+        <Stack flex gap="none">
+          <Text variant="heading" numberOfLines={2}>{business.name}</Text>
+          <Text variant="caption" numberOfLines={1}>{useMember().name}</Text>
+        </Stack>
+      </Row>
+      {SECTIONS.map((group, place) => (
+        <Fragment key={place}>
+          <Divider />
+          <Stack gap="none" padding="sm">{group.map((section) => <Item key={section.screen} {...section} current={section.screen === current} />)}</Stack>
+        </Fragment>
+      ))}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  item: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.md, borderRadius: radius.md },
+  current: { backgroundColor: colors.tint },
+})
+
+export default DrawerMenu

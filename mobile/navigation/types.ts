@@ -1,0 +1,59 @@
+import type { DueFilter, Publication } from '@forecourt/contract'
+import type { Stage } from '@forecourt/rules'
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+
+/** Every screen, with its params. */
+export type ScreenParams = {
+  SignIn: undefined
+  SignUp: undefined
+  JoinTeam: { code?: string } | undefined
+  ForgotPassword: undefined
+  ResetPassword: { token: string }
+  Home: undefined
+  Notifications: undefined
+  Team: undefined
+  StorefrontSettings: undefined
+  StorefrontPreview: undefined
+  Settings: undefined
+  Leads: { view?: 'board' | 'list' | 'report', stage?: Stage, due?: DueFilter } | undefined
+  Lead: { id: string }
+  LeadForm: { id?: string, vehicleId?: string } | undefined
+  LeadMerge: { id: string }
+  FollowUps: { due?: DueFilter } | undefined
+  Simulator: { vehicleId?: string, leadId?: string, proposalId?: string } | undefined
+  Proposal: { leadId: string, id: string }
+  LeadImport: undefined
+  Conversation: { leadId: string }
+  Stock: undefined
+  Vehicle: { id: string }
+  VehicleForm: { id?: string, draftId?: string } | undefined
+  VehicleSheet: { id: string }
+  Stories: { date?: string, filter?: 'failed' } | undefined
+  Story: { id: string }
+  StoryForm: { vehicleId?: string, storyId?: string } | undefined
+  FillWeek: undefined
+  Integrations: undefined
+  Publications: { state?: Publication['state'] } | undefined
+  Publish: { vehicleId: string }
+  ChatbotSettings: undefined
+  Agenda: { date?: string } | undefined
+  Availability: undefined
+  AppointmentForm: { leadId: string }
+  Appraisals: undefined
+  Appraisal: { id: string }
+  Partnerships: { tab?: string } | undefined
+  Partnership: { id: string }
+}
+
+export type ScreenName = keyof ScreenParams
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>
+/** For `useNavigation<Navigation>()`, where `push` or `replace` is needed. */
+export type Navigation = NativeStackNavigationProp<ScreenParams>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the app's screens from here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface can merge with theirs
+    interface RootParamList extends ScreenParams {}
+  }
+}

@@ -1,0 +1,3 @@
+const LeadAppointments = (_props: { leadId: string }): null => null
+
+export default LeadAppointments

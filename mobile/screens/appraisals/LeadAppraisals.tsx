@@ -1,0 +1,3 @@
+const LeadAppraisals = (_props: { leadId: string }): null => null
+
+export default LeadAppraisals

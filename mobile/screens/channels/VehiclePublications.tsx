@@ -1,0 +1,3 @@
+const VehiclePublications = (_props: { vehicleId: string }): null => null
+
+export default VehiclePublications

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react'
+import { Screen } from '@/components/kit'
+
+const Proposal = (): ReactElement => <Screen title="Proposal" />
+
+export default Proposal

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react'
+import { Screen } from '@/components/kit'
+
+const StorefrontSettings = (): ReactElement => <Screen title="StorefrontSettings" />
+
+export default StorefrontSettings

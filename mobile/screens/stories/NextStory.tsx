@@ -1,0 +1,3 @@
+const NextStory = (): null => null
+
+export default NextStory

@@ -1,0 +1,3 @@
+const VehicleStories = (_props: { vehicleId: string }): null => null
+
+export default VehicleStories

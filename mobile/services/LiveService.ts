@@ -1,0 +1,82 @@
+import { type LiveEvent, SOCKET_UNAUTHORIZED } from '@forecourt/contract'
+import { onlineManager } from '@tanstack/react-query'
+import debounce from 'lodash.debounce'
+import ReconnectingWebSocket from 'partysocket/ws'
+import { serverUrl } from '@/stores/session'
+import { type Area, forget, queryClient, refresh } from './cache'
+import { STALE_AFTER } from './liveAreas'
+import * as SessionService from './SessionService'
+import * as TokenService from './TokenService'
+
+const listeners = new Set<(event: LiveEvent) => void>()
+const stale = new Set<Area>()
+let socket: ReconnectingWebSocket | undefined
+
+/** A burst of events costs one read of each area. */
+const refreshStale = debounce(() => {
+  void refresh(...stale)
+  stale.clear()
+}, 150, { maxWait: 1000 })
+
+const receive = (event: LiveEvent): void => {
+  // The server also answers what a client sends, and a newer one may know more events.
+  if (!(event.type in STALE_AFTER)) {
+    return
+  }
+  listeners.forEach((listener) => listener(event))
+  if (event.type === 'lead.removed') {
+    void forget(event.data.id)
+  }
+  if (event.type === 'member.changed' || event.type === 'business.changed') {
+    void SessionService.sync()
+  }
+  STALE_AFTER[event.type].forEach((area) => stale.add(area))
+  refreshStale()
+}
+
+/** Keeps a socket open, with backoff, until the answer is called. */
+export const connect = (): () => void => {
+  let token: string | undefined
+  let refused: string | undefined
+  const address = async (): Promise<string> => {
+    token = await TokenService.accessToken(refused)
+    return `${serverUrl().replace(/^http/, 'ws')}/ws?token=${token}`
+  }
+  const opened = new ReconnectingWebSocket(address, [], { minReconnectionDelay: 500, maxReconnectionDelay: 15_000, maxEnqueuedMessages: 0 })
+  opened.onmessage = ({ data }) => receive(JSON.parse(data))
+  opened.onclose = ({ code }) => {
+    refused = code === SOCKET_UNAUTHORIZED ? token : refused
+  }
+  opened.onopen = () => {
+    onlineManager.setOnline(true)
+    // Whatever happened while no socket was open went unheard.
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
+    void SessionService.sync()
+  }
+  const stopWatching = onlineManager.subscribe((online) => {
+    if (online && opened.readyState === opened.CLOSED) {
+      opened.reconnect()
+    }
+  })
+  socket = opened
+  return () => {
+    stopWatching()
+    refreshStale.cancel()
+    opened.close()
+  }
+}
+
+/** Calls `listener` with every event, until the answer is called. */
+export const subscribe = (listener: (event: LiveEvent) => void): () => void => {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+/** Sends on the socket; false when it is not open, and nothing was sent. */
+export const send = (message: { type: string } & Record<string, unknown>): boolean => {
+  if (socket?.readyState !== ReconnectingWebSocket.OPEN) {
+    return false
+  }
+  socket.send(JSON.stringify(message))
+  return true
+}

@@ -1,0 +1,75 @@
+import { authApi, type Session } from '@forecourt/contract'
+import { decodeJwt } from 'jose/jwt/decode'
+import { t } from '@/lang/i18n'
+import { useSession } from '@/stores/session'
+import { readToken, writeToken } from '@/utils/tokenVault'
+import { ApiError } from './ApiError'
+import { http } from './http'
+
+/** A token is renewed this long before it ends. */
+const MARGIN = 30_000
+
+let access: { token: string, renewAt: number } | undefined
+let renewal: Promise<string> | undefined
+
+// Whichever way the member changes, another tab's sign-in included, the old token must not be used again.
+useSession.subscribe((now, before) => {
+  if (!now.signedIn || now.member?.id !== before.member?.id) {
+    access = undefined
+  }
+})
+
+const signedOut = (): ApiError => new ApiError({ code: 'unauthorized', message: t('common.signInAgain') }, 401)
+
+/** Signs the app in with the server's answer. */
+export const begin = async ({ access_token, refresh_token, member, business }: Session): Promise<void> => {
+  await writeToken(refresh_token)
+  // Its lifetime, not its end, since the device's clock may differ from the server's.
+  const { exp = Infinity, iat = 0 } = decodeJwt(access_token)
+  useSession.setState({ signedIn: true, expired: false, member, business })
+  access = { token: access_token, renewAt: Date.now() + (exp - iat) * 1000 - MARGIN }
+}
+
+/** Forgets the tokens and returns to Sign in. */
+export const end = async ({ expired }: { expired: boolean }): Promise<void> => {
+  if (useSession.getState().signedIn) {
+    useSession.setState({ signedIn: false, expired })
+    await writeToken(null)
+  }
+}
+
+const trade = async (): Promise<string> => {
+  const held = await readToken()
+  try {
+    if (!held) {
+      throw signedOut()
+    }
+    const { data } = await http.post<Session>(authApi.refresh.path, { refresh_token: held })
+    if (!useSession.getState().signedIn) {
+      throw signedOut()
+    }
+    await begin(data)
+    return data.access_token
+  } catch (thrown) {
+    const error = ApiError.from(thrown)
+    // Only the server's own refusal ends a sign-in: a dead network or a fault of the server does not.
+    if (error.status === 401) {
+      await end({ expired: true })
+    }
+    throw error
+  }
+}
+
+/** A token to call with, other than the one that the server has just `refused`. Callers at the same moment share one refresh. */
+export const accessToken = async (refused?: string): Promise<string> => {
+  if (!useSession.getState().signedIn) {
+    throw signedOut()
+  }
+  if (access && access.token !== refused && Date.now() < access.renewAt) {
+    return access.token
+  }
+  renewal ??= trade().finally(() => {
+    renewal = undefined
+  })
+  return renewal
+}

@@ -1,0 +1,43 @@
+import {
+  activityApi,
+  appointmentApi,
+  appraisalApi,
+  channelApi,
+  chatbotApi,
+  type EventType,
+  leadApi,
+  messageApi,
+  notificationApi,
+  partnershipApi,
+  proposalApi,
+  publicationApi,
+  reportApi,
+  storyApi,
+  teamApi,
+  vehicleApi,
+} from '@forecourt/contract'
+import type { Area } from './cache'
+
+const leads = [leadApi, activityApi, proposalApi, reportApi]
+const agenda = [appointmentApi, reportApi]
+const stories = [storyApi, channelApi, reportApi]
+
+/** The cached areas that each live event makes stale. */
+export const STALE_AFTER: Record<EventType, Area[]> = {
+  'message.new': [messageApi, activityApi, partnershipApi],
+  'publication.state': [publicationApi, reportApi],
+  'appointment.new': agenda,
+  'appointment.changed': agenda,
+  'story.state': stories,
+  'stories.changed': stories,
+  'channel.state': [...stories, publicationApi, chatbotApi],
+  'lead.changed': leads,
+  'lead.removed': [...leads, appointmentApi, appraisalApi, notificationApi],
+  'leads.changed': [...leads, appointmentApi, appraisalApi],
+  'appraisal.changed': [appraisalApi],
+  'partnership.changed': [partnershipApi],
+  'vehicle.changed': [vehicleApi, leadApi, storyApi, publicationApi],
+  'business.changed': [channelApi, vehicleApi],
+  'member.changed': [teamApi],
+  'notification.new': [notificationApi],
+}

@@ -1,0 +1,3 @@
+// Screens load late, but what waits in the outbox must be sent from the start.
+import './noteOutbox'
+import './vehicleOutbox'

@@ -1,0 +1,94 @@
+import type { Business } from '@forecourt/contract'
+import {
+  addDays,
+  type DateStyle,
+  formatDistance,
+  formatInstant,
+  formatLocalDate,
+  formatMoney,
+  formatNumber,
+  type Language,
+  localeOf,
+
+  type WallClock,
+  wallClockOf,
+} from '@forecourt/rules'
+import { differenceInHours } from 'date-fns/differenceInHours'
+import { differenceInMinutes } from 'date-fns/differenceInMinutes'
+import { t } from '@/lang/i18n'
+
+type Instant = Date | string
+
+/** Writes values for one reader, in their business's currency, unit and zone. */
+export interface Format {
+  locale: string
+  zone: string
+  /** "Chicago", for "Chicago time". */
+  zoneCity: string
+  currencySymbol: string
+  now: Date
+  /** The business's date: "2027-03-01". */
+  today: string
+  money: (cents: number) => string
+  distance: (distance: number) => string
+  number: (value: number) => string
+  wallClock: (instant: Instant) => WallClock
+  instant: (instant: Instant, style?: DateStyle) => string
+  /** A calendar date in one of the fixed styles. */
+  date: (date: string, style?: DateStyle) => string
+  /** A calendar date as "Today", "Tomorrow", "Yesterday" or "Fri, Mar 5". */
+  day: (date: string) => string
+  /** "Today 14:30". */
+  when: (instant: Instant) => string
+  /** "Just now", "5 min ago", then as `when`. */
+  ago: (instant: Instant) => string
+  /** "2 days late". */
+  late: (instant: Instant) => string
+}
+
+/** The place that names a zone: "Sao Paulo". */
+export const cityOf = (zone: string): string => zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+
+/** Makes the `Format` of a reader at one moment. */
+export const createFormat = ({ country, currency, distance_unit, time_zone: zone }: Business, language: Language, now: Date): Format => {
+  const locale = localeOf(language, country)
+  const wallClock = (instant: Instant): WallClock => wallClockOf(new Date(instant), zone)
+  const today = wallClock(now).date
+  const nearDays = { [addDays(today, -1)]: t('common.yesterday'), [today]: t('common.today'), [addDays(today, 1)]: t('common.tomorrow') }
+  const day = (date: string): string => nearDays[date] ?? formatLocalDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'date', locale)
+  const when = (instant: Instant): string => {
+    const { date, time } = wallClock(instant)
+    return `${day(date)} ${time}`
+  }
+
+  return {
+    locale,
+    zone,
+    zoneCity: cityOf(zone),
+    currencySymbol: currencySymbol(currency, locale),
+    now,
+    today,
+    money: (cents) => formatMoney(cents, currency, locale),
+    distance: (distance) => formatDistance(distance, distance_unit, locale),
+    number: (value) => formatNumber(value, locale),
+    wallClock,
+    instant: (instant, style = 'dayTime') => formatInstant(instant, style, zone, locale),
+    date: (date, style = 'day') => formatLocalDate(date, style, locale),
+    day,
+    when,
+    ago: (instant) => {
+      const count = differenceInMinutes(now, instant)
+      if (count < 0 || count >= 60) {
+        return when(instant)
+      }
+      return count === 0 ? t('common.justNow') : t('common.minutesAgo', { count })
+    },
+    late: (instant) => {
+      const hours = differenceInHours(now, instant)
+      if (hours >= 24) {
+        return t('common.daysLate', { count: Math.floor(hours / 24) })
+      }
+      return hours > 0 ? t('common.hoursLate', { count: hours }) : t('common.minutesLate', { count: Math.max(1, differenceInMinutes(now, instant)) })
+    },
+  }
+}

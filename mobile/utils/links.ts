@@ -1,0 +1,23 @@
+import { Linking } from 'react-native'
+import { t } from '@/lang/i18n'
+import { currentBusiness } from '@/stores/session'
+import { confirm } from './confirm'
+import { shareText } from './sharing'
+import { toastError } from './toast'
+
+/** Call before a link or QR code goes out: while the server's address is private, it warns, and answers whether to go on. */
+export const confirmLinkReach = async (): Promise<boolean> => currentBusiness().links_are_public
+  || confirm({ title: t('common.privateLinkTitle'), message: t('common.privateLink'), action: t('common.continueAnyway') })
+
+/** Shares a link to this server, after `confirmLinkReach`. */
+export const shareLink = async (url: string, message?: string): Promise<void> => {
+  if (await confirmLinkReach()) {
+    await shareText(message ? `${message}\n${url}` : url)
+  }
+}
+
+/** Opens an address in the app that handles it. */
+export const openLink = (url: string): Promise<void> => Linking.openURL(url).catch(() => toastError(t('common.cannotOpen')))
+
+/** Opens the dialler with an E.164 number. */
+export const dial = (phone: string): Promise<void> => openLink(`tel:${phone}`)

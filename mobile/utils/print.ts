@@ -1,0 +1,22 @@
+import { File } from 'expo-file-system'
+import * as Print from 'expo-print'
+import * as Sharing from 'expo-sharing'
+import { fileToShare } from './sharing'
+
+const A4 = { width: 595, height: 842 }
+
+/** Opens the print dialog with an HTML page. Its pictures must be data URIs or on the web, since iOS prints no local file. */
+export const printHtml = (html: string): Promise<void> => Print.printAsync({ html, ...A4 }).catch((error: { code?: string }) => {
+  // iOS reports a dialog closed without printing as an error.
+  if (error.code !== 'ERR_PRINT_INCOMPLETE') {
+    throw error
+  }
+})
+
+/** Makes a PDF of an HTML page and opens the share sheet with it. `name` has no extension. */
+export const sharePdf = async (html: string, name: string): Promise<void> => {
+  const { uri } = await Print.printToFileAsync({ html, ...A4 })
+  const file = fileToShare(`${name}.pdf`)
+  await new File(uri).move(file, { overwrite: true })
+  await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name })
+}
