@@ -1,6 +1,7 @@
 import type { Business } from '@forecourt/contract'
 import {
   addDays,
+  currencySymbol,
   type DateStyle,
   formatDistance,
   formatInstant,
