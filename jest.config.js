@@ -17,7 +17,6 @@ export default {
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
       globalSetup: '<rootDir>/__tests__/support/startDatabase.ts',
       globalTeardown: '<rootDir>/__tests__/support/stopDatabase.ts',
-      setupFiles: ['<rootDir>/__tests__/support/settings.ts'],
     },
   ],
 }

@@ -29,3 +29,6 @@ export const mediaApi = {
     creates: true,
   }),
 }
+
+/** The same route as a storefront visitor calls it, for the photos of an appraisal. */
+export const visitorUpload = route({ ...mediaApi.upload, access: 'public', query: z.object({ storefront: z.string().max(60) }) })

@@ -54,7 +54,7 @@ export type VehicleSummary = z.output<typeof vehicleSummarySchema>
 export const saleFields = {
   /** The asking price when absent. */
   sale_price_cents: price.optional(),
-  /** The accepted partnership that brought the buyer, or null for none. Left out while the car has one: 409 `partner_answer_required`. */
+  /** The accepted partnership that brought the buyer, if one did; the app asks whenever the car has one. */
   partnership_id: id.nullable().optional(),
 }
 

@@ -32,3 +32,6 @@ export const formatInstant = (instant: Date | string, style: DateStyle, zone: st
 
 /** Writes a calendar date ("2027-03-01"), which belongs to no zone. */
 export const formatLocalDate = (date: string, style: DateStyle, locale: string): string => formatInstant(`${date}T12:00:00Z`, style, 'UTC', locale)
+
+/** The unit in which a country's odometers read. */
+export const distanceUnitOf = (country: string | undefined): DistanceUnit => (country === 'US' || country === 'GB' ? 'mi' : 'km')

@@ -1,0 +1,30 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import path from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+export const DIST = path.resolve(fileURLToPath(import.meta.url), '../../../../dist')
+
+/** Runs the built server as a real process, with only the given settings. */
+export const spawnServer = async (settings: Record<string, string>, args = ['index.js', 'start']) => {
+  const child = spawn(process.execPath, args, { cwd: path.join(DIST, 'server'), env: { PATH: process.env.PATH, HOME: process.env.HOME, ...settings } })
+  const exited = once(child, 'close')
+  let output = ''
+  const url = await new Promise<string>((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk
+        const address = /running at (\S+)\n/.exec(output)?.[1]
+        if (address) {
+          resolve(address)
+        }
+      })
+    }
+    void exited.then(() => reject(new Error(output)))
+  })
+  const end = (signal: NodeJS.Signals) => async () => {
+    child.kill(signal)
+    return (await exited)[0]
+  }
+  return { url, pid: child.pid!, output: () => output, stop: end('SIGTERM'), kill: end('SIGKILL') }
+}

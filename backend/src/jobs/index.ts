@@ -1,0 +1,26 @@
+import Mail from '@/models/Mail'
+import Media from '@/models/Media'
+import * as MailService from '@/services/core/MailService'
+import * as MediaService from '@/services/media/MediaService'
+import { createWorker } from './runner'
+
+const workers = [
+  createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
+  createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
+]
+
+/** Starts running jobs as they fall due. */
+export const startJobs = (): void => workers.forEach((worker) => worker.start())
+
+/** Takes no more jobs, and waits for those under way. */
+export const stopJobs = async (): Promise<void> => {
+  await Promise.all(workers.map((worker) => worker.stop()))
+}
+
+/** Runs every job that is due, and those that they cause. */
+export const runDueJobs = async (): Promise<void> => {
+  const ran = await Promise.all(workers.map((worker) => worker.drain()))
+  if (ran.includes(true)) {
+    await runDueJobs()
+  }
+}

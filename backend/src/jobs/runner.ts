@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto'
+import { after } from '@forecourt/rules'
+import type { Model, QueryFilter } from 'mongoose'
+import { HAS_JOB, type JobRow } from '@/models/fields'
+import { now } from '@/utils/clock'
+import { logFault } from '@/utils/logger'
+
+const POLL_MS = 500
+/** Longer than any outside call, so that a dead node's last call is over before its row is taken again. */
+const LEASE_MS = 20_000
+const RENEW_MS = 4000
+const AFTER_FAULT_MS = 30_000
+
+export interface Job<Row extends JobRow> {
+  model: Model<Row>
+  /** How many rows a node runs at once. */
+  concurrency: number
+  /** Rows that share this field share a smaller limit, so that one slow provider cannot take every place. */
+  lane?: { field: keyof Row & string, concurrency: number }
+  /** Must end by deleting the row or setting its next `run_at`. It runs again if it throws or its node dies. */
+  run: (row: Row) => Promise<void>
+}
+
+export interface Worker {
+  start: () => void
+  stop: () => Promise<void>
+  /** Runs what is due until nothing is; says whether there was anything. */
+  drain: () => Promise<boolean>
+}
+
+/** Matches a row only while the lease under which it was read still holds. */
+export const stillLeased = (row: JobRow): { _id: string, lease: string | null } => ({ _id: row._id, lease: row.lease })
+
+/** Runs the rows of one model as they fall due, each on one node at a time. */
+export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run }: Job<Row>): Worker => {
+  const rows = model as unknown as Model<JobRow>
+  const running = new Map<Row, Promise<void>>()
+  let filling: Promise<void> | null = null
+  let timer: NodeJS.Timeout | undefined
+  let stopped = false
+  let claimed = 0
+
+  const report = (error: unknown): void => logFault(`Running a ${model.modelName} job`, error)
+  const holdFor = (row: Row, milliseconds: number): Promise<unknown> =>
+    rows.updateOne(stillLeased(row), { leased_until: after(new Date(), milliseconds) }).catch(report)
+
+  const freeLanes = (): QueryFilter<JobRow> => {
+    if (!lane) {
+      return {}
+    }
+    const taken = [...running.keys()].map((row) => row[lane.field])
+    return { [lane.field]: { $nin: [...new Set(taken)].filter((name) => taken.filter((other) => other === name).length >= lane.concurrency) } }
+  }
+
+  const claim = (): Promise<Row | null> => rows.findOneAndUpdate(
+    { run_at: { ...HAS_JOB, $lte: now() }, leased_until: { $not: { $gt: new Date() } }, ...freeLanes() },
+    { lease: randomUUID(), leased_until: after(new Date(), LEASE_MS) },
+    { sort: { run_at: 1 }, returnDocument: 'after' },
+  ).lean<Row>().exec()
+
+  const work = async (row: Row): Promise<void> => {
+    const renewal = setInterval(() => void holdFor(row, LEASE_MS), RENEW_MS)
+    try {
+      await run(row)
+      await rows.updateOne(stillLeased(row), { lease: null, leased_until: null })
+    } catch (error) {
+      report(error)
+      await holdFor(row, AFTER_FAULT_MS)
+    } finally {
+      clearInterval(renewal)
+    }
+  }
+
+  const claimWhileThereIsRoom = async (): Promise<void> => {
+    while (!stopped && running.size < concurrency) {
+      const row = await claim()
+      if (!row) {
+        return
+      }
+      claimed++
+      running.set(row, work(row).finally(() => {
+        running.delete(row)
+        void fill()
+      }))
+    }
+  }
+
+  const fill = (): Promise<void> => filling ??= claimWhileThereIsRoom().catch(report).finally(() => {
+    filling = null
+  })
+
+  const settle = async (): Promise<void> => {
+    while (filling || running.size > 0) {
+      await Promise.all([filling, ...running.values()])
+    }
+  }
+
+  return {
+    start: () => {
+      stopped = false
+      timer = setInterval(() => void fill(), POLL_MS)
+    },
+    stop: () => {
+      stopped = true
+      clearInterval(timer)
+      return settle()
+    },
+    drain: async () => {
+      const before = claimed - running.size
+      // A claim under way may have read the clock before it moved.
+      await filling
+      await fill()
+      await settle()
+      return claimed > before
+    },
+  }
+}

@@ -1,0 +1,57 @@
+import type { Vehicle as VehicleView } from '@forecourt/contract'
+import { model, Schema } from 'mongoose'
+import { now } from '@/utils/clock'
+import { businessFields, type BusinessOwned, emptyString, falseFlag, nullDate, nullNumber, nullString, OPTIONS, requiredNumber, requiredString } from './fields'
+
+export interface VehicleRow extends BusinessOwned, Omit<VehicleView, 'id' | 'photos' | 'storefront_url' | 'sold_at' | 'created_at' | 'updated_at'> {
+  photo_keys: string[]
+  /** Neither sold nor deleted: what the storefront shows. */
+  in_stock: boolean
+  /** A deleted car stays on record for the Stories, ads and proposals that name it. */
+  deleted: boolean
+  price_dropped_at: Date | null
+  sold_at: Date | null
+  updated_at: Date
+  /** What visitors and partners search, which leaves out the plate. */
+  public_terms?: string[]
+  team_terms?: string[]
+}
+
+const terms = { type: [String], select: false }
+
+const schema = new Schema<VehicleRow>({
+  ...businessFields,
+  make: requiredString,
+  model: requiredString,
+  version: emptyString,
+  year: requiredNumber,
+  mileage: requiredNumber,
+  price_cents: requiredNumber,
+  color: emptyString,
+  fuel: requiredString,
+  transmission: requiredString,
+  plate: nullString,
+  description: emptyString,
+  partner_eligible: falseFlag,
+  photo_keys: [String],
+  status: { type: String, default: 'available' },
+  in_stock: { type: Boolean, default: true },
+  deleted: falseFlag,
+  previous_price_cents: nullNumber,
+  price_dropped_at: nullDate,
+  sale_price_cents: nullNumber,
+  sold_at: nullDate,
+  updated_at: { type: Date, default: now },
+  public_terms: terms,
+  team_terms: terms,
+}, OPTIONS)
+
+const NEWEST = { created_at: -1, _id: -1 } as const
+
+schema.index({ business_id: 1, deleted: 1, ...NEWEST }, { name: 'all' })
+schema.index({ business_id: 1, in_stock: 1, ...NEWEST }, { name: 'in_stock' })
+schema.index({ business_id: 1, status: 1, ...NEWEST }, { name: 'status' })
+schema.index({ business_id: 1, team_terms: 1, ...NEWEST }, { name: 'team_search' })
+schema.index({ business_id: 1, public_terms: 1, ...NEWEST }, { name: 'public_search', partialFilterExpression: { in_stock: true } })
+
+export default model<VehicleRow>('Vehicle', schema)

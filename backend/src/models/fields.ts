@@ -1,0 +1,50 @@
+import { Schema } from 'mongoose'
+import { v7 as timeOrderedUuid } from 'uuid'
+import { now } from '@/utils/clock'
+
+/** Ids grow with time, so rows made in the same instant still list in the order in which they were made. */
+export const newId = (): string => timeOrderedUuid()
+
+export const OPTIONS = { versionKey: false, minimize: false, id: false } as const
+
+export const requiredString = { type: String, required: true } as const
+export const requiredNumber = { type: Number, required: true } as const
+export const requiredDate = { type: Date, required: true } as const
+export const emptyString = { type: String, default: '' } as const
+export const nullString = { type: String, default: null } as const
+export const nullNumber = { type: Number, default: null } as const
+export const nullDate = { type: Date, default: null } as const
+export const falseFlag = { type: Boolean, default: false } as const
+/** A `Wording`, or any other value that is stored whole. */
+export const whole = { type: Schema.Types.Mixed, default: null } as const
+
+export interface Row {
+  _id: string
+  created_at: Date
+}
+
+export const rowFields = { _id: { type: String, default: newId }, created_at: { type: Date, default: now } }
+
+export interface BusinessOwned extends Row {
+  business_id: string
+}
+
+export const businessFields = { ...rowFields, business_id: requiredString }
+
+/** A row that is its own job. Set `run_at` to have the runner take it then; the other two are the runner's. */
+export interface JobRow {
+  _id: string
+  run_at: Date | null
+  lease: string | null
+  leased_until: Date | null
+}
+
+export const jobFields = { run_at: nullDate, lease: nullString, leased_until: nullDate }
+
+/** Matches every row that has a job waiting. */
+export const HAS_JOB = { $gte: new Date(0) }
+
+/** Gives a model with `jobFields` the index that the runner reads. */
+export const indexJobs = (schema: Pick<Schema, 'index'>): void => {
+  schema.index({ run_at: 1 }, { partialFilterExpression: { run_at: HAS_JOB } })
+}

@@ -1,0 +1,17 @@
+import type { Express } from 'express'
+import * as siteController from '@/controllers/siteController'
+import { limitRate } from '@/middlewares/rateLimit'
+
+/** What is served beside the API: pictures, the app's web build, and the server's own pages. */
+const mountSite = (app: Express): void => {
+  const limit = limitRate('visitorRead')
+  app.use('/media', limit, siteController.publicMedia())
+  app.use('/private-media', limit, siteController.requireProof, siteController.privateMedia())
+  app.use('/app', limit, siteController.appFiles())
+  app.get('/app{/*screen}', siteController.appPage)
+  app.get('/', siteController.toApp)
+  app.get('/health', limit, siteController.health)
+  app.get('/openapi.json', limit, siteController.openApi)
+}
+
+export default mountSite

@@ -1,0 +1,47 @@
+import Receipt from '@/models/Receipt'
+import { conflict, found } from '@/utils/AppError'
+import { digest, seal, unseal } from '@/utils/secrets'
+import { transact } from '@/utils/transaction'
+import { type Caller, inBusiness } from './scope'
+
+/** A request that carries an Idempotency-Key. */
+export interface Keyed {
+  key: string
+  /** All that makes it this request and no other: route, parameters and body. */
+  content: unknown
+  /** The record that its path names. */
+  about?: string
+}
+
+const idOf = (caller: Caller, { key }: Keyed): string => digest(`${caller.member._id} ${key}`)
+const digestOf = ({ content }: Keyed): string => digest(JSON.stringify(content))
+
+/** The reply already given to this request, if there is one. */
+export const earlierReply = async <Reply>(caller: Caller, keyed: Keyed): Promise<{ reply: Reply } | null> => {
+  const receipt = await Receipt.findById(idOf(caller, keyed)).lean()
+  if (receipt && receipt.request !== digestOf(keyed)) {
+    throw conflict('key_reused', 'errors.key_reused')
+  }
+  return receipt && JSON.parse(unseal(found(receipt.reply)))
+}
+
+/** Runs a write in a transaction that also keeps its reply, so that a repeat has no second effect. */
+export const commitOnce = <Reply>(caller: Caller, keyed: Keyed | null, work: () => Promise<Reply>): Promise<Reply> => transact(caller.business._id, async () => {
+  if (!keyed) {
+    return work()
+  }
+  const earlier = await earlierReply<Reply>(caller, keyed)
+  if (earlier) {
+    return earlier.reply
+  }
+  const reply = await work()
+  const { id, lead_id, thread_id } = (reply ?? {}) as Record<string, string | undefined>
+  const about = [keyed.about, id, lead_id, thread_id].filter((value) => typeof value === 'string')
+  await Receipt.create({ _id: idOf(caller, keyed), ...inBusiness(caller), request: digestOf(keyed), reply: seal(JSON.stringify({ reply })), about })
+  return reply
+})
+
+/** Blanks the kept replies about records that are being erased; a repeat of their requests answers 404. */
+export const forget = async (businessId: string, ids: string[]): Promise<void> => {
+  await Receipt.updateMany({ business_id: businessId, about: { $in: ids } }, { reply: null })
+}

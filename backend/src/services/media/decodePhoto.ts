@@ -1,0 +1,56 @@
+import { PHOTO_LIMITS } from '@forecourt/rules'
+import pLimit from 'p-limit'
+import sharp, { type ResizeOptions } from 'sharp'
+import type { MediaUse } from '@/models/Media'
+import { invalid, tooLarge } from '@/utils/AppError'
+import { type Size, SIZES } from './mediaFiles'
+
+export interface Upload {
+  path: string
+  name: string
+}
+
+export interface Decoded {
+  width: number
+  height: number
+  sizes: [Size, Buffer][]
+}
+
+const FORMATS: Record<MediaUse, string[]> = { vehicle: ['jpeg', 'png', 'webp'], logo: ['jpeg', 'png', 'webp'], appraisal: ['jpeg', 'png'] }
+
+/** Leaves threads and memory for other requests while a batch of photos arrives. */
+const fewAtOnce = pLimit(2)
+
+// Each file is read once, so libvips's cache would only hold memory.
+sharp.cache(false)
+
+const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<void> => {
+  const { format, width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(() => {
+    throw invalid('file', 'stock.not_a_picture', { file })
+  })
+  if (!FORMATS[use].includes(format)) {
+    throw invalid('file', 'stock.wrong_format', { file, format: format.toUpperCase() })
+  }
+  if (width * height > PHOTO_LIMITS.pixels) {
+    throw tooLarge('stock.too_many_pixels', { file, limit: PHOTO_LIMITS.pixels / 1e6 })
+  }
+}
+
+const within = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true })
+
+/** Proves that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
+export const decodePhoto = (upload: Upload, use: MediaUse): Promise<Decoded> => fewAtOnce(async () => {
+  await check(upload, use)
+  // Some cameras write harmless oddities that the default, "warning", would refuse.
+  const upright = sharp(upload.path, { failOn: 'error', autoOrient: true }).resize(within(SIZES.large)).toColourspace('srgb')
+  const { data, info } = await (use === 'logo' ? upright : upright.flatten({ background: 'white' })).raw().toBuffer({ resolveWithObject: true }).catch(() => {
+    throw invalid('file', 'stock.damaged', { file: upload.name })
+  })
+  const { width, height, channels } = info
+  const sizes: [Size, Buffer][] = []
+  for (const [size, side] of Object.entries(SIZES) as [Size, number][]) {
+    const picture = sharp(data, { raw: { width, height, channels } }).resize(within(side))
+    sizes.push([size, await (use === 'logo' ? picture.png() : picture.jpeg({ quality: 84 })).toBuffer()])
+  }
+  return { width, height, sizes }
+})

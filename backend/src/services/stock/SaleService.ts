@@ -1,0 +1,49 @@
+import type { BodyOf, Vehicle as VehicleView, vehicleApi } from '@forecourt/contract'
+import type { VehicleRow } from '@/models/Vehicle'
+import { announce } from '@/services/core/reactions'
+import { type Caller, requireOwner } from '@/services/core/scope'
+import { conflict } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import * as VehicleService from './VehicleService'
+import { saveVehicle } from './vehicleWrites'
+
+type StatusChange = BodyOf<typeof vehicleApi.setStatus>
+
+/** Sells a car. Mark sold, Won and a partner's closed deal are all this one step, and the other areas react to it. */
+export const sell = async (caller: Caller, vehicleId: string, terms: Omit<StatusChange, 'status'>): Promise<VehicleRow> => {
+  const before = await VehicleService.find(caller.business._id, vehicleId)
+  if (before.status === 'sold') {
+    throw conflict('already_sold', 'stock.already_sold')
+  }
+  const vehicle = await saveVehicle(before, { status: 'sold', sale_price_cents: terms.sale_price_cents ?? before.price_cents, sold_at: now() })
+  await announce('vehicleSold', caller, { vehicle, lead_id: terms.lead_id ?? null, partnership_id: terms.partnership_id ?? null })
+  return vehicle
+}
+
+/** The owner's undo of a sale. */
+export const undo = async (caller: Caller, sold: VehicleRow): Promise<VehicleRow> => {
+  requireOwner(caller)
+  const vehicle = await saveVehicle(sold, { status: 'available', sale_price_cents: null, sold_at: null })
+  await announce('saleUndone', caller, sold)
+  return vehicle
+}
+
+const move = async (caller: Caller, id: string, { status, ...terms }: StatusChange): Promise<VehicleRow> => {
+  if (status === 'sold') {
+    return sell(caller, id, terms)
+  }
+  const before = await VehicleService.find(caller.business._id, id)
+  if (before.status === 'sold') {
+    if (status === 'reserved') {
+      throw conflict('already_sold', 'stock.undo_first')
+    }
+    return undo(caller, before)
+  }
+  const vehicle = await saveVehicle(before, { status })
+  await announce('vehicleEdited', caller, before, vehicle)
+  return vehicle
+}
+
+/** Reserves, releases, sells, or undoes a sale. */
+export const setStatus = async (caller: Caller, id: string, change: StatusChange): Promise<VehicleView> =>
+  VehicleService.present(caller.business, await move(caller, id, change))

@@ -1,0 +1,52 @@
+import type { NewVehicle, Vehicle as VehicleView } from '@forecourt/contract'
+import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import * as BusinessService from '@/services/accounts/BusinessService'
+import { announce } from '@/services/core/reactions'
+import { type Caller, inBusiness } from '@/services/core/scope'
+import * as MediaService from '@/services/media/MediaService'
+import { conflict } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import * as VehicleService from './VehicleService'
+import { saveVehicle } from './vehicleWrites'
+
+/** A drop remembers the price that it came from; a rise forgets it, so that no Story claims a saving that is not real. */
+const priceHistory = (before: VehicleRow, price = before.price_cents): Partial<VehicleRow> => {
+  if (price === before.price_cents) {
+    return {}
+  }
+  return price < before.price_cents ? { previous_price_cents: before.price_cents, price_dropped_at: now() } : { previous_price_cents: null, price_dropped_at: null }
+}
+
+const write = async (before: VehicleRow, { photo_keys, ...input }: Partial<NewVehicle>): Promise<VehicleRow> => {
+  if (photo_keys) {
+    await MediaService.hold(before.business_id, before._id, 'vehicle', photo_keys)
+  }
+  const plate = (input.plate === undefined ? before.plate : input.plate) || null
+  return saveVehicle(before, { ...input, ...priceHistory(before, input.price_cents), plate, photo_keys: [...new Set(photo_keys ?? before.photo_keys)] })
+}
+
+/** Adds a car. */
+export const create = async (caller: Caller, input: NewVehicle): Promise<VehicleView> => {
+  if (!caller.business.units_locked) {
+    await BusinessService.update(caller.business._id, { units_locked: true })
+  }
+  return VehicleService.present(caller.business, await write(new Vehicle({ ...input, ...inBusiness(caller) }).toObject(), input))
+}
+
+/** Changes a car's data or photos. */
+export const change = async (caller: Caller, id: string, input: Partial<NewVehicle>): Promise<VehicleView> => {
+  const before = await VehicleService.find(caller.business._id, id)
+  const vehicle = await write(before, input)
+  await announce('vehicleEdited', caller, before, vehicle)
+  return VehicleService.present(caller.business, vehicle)
+}
+
+/** Deletes a car that is not sold. */
+export const remove = async (caller: Caller, id: string): Promise<void> => {
+  const before = await VehicleService.find(caller.business._id, id)
+  if (before.status === 'sold') {
+    throw conflict('already_sold', 'stock.undo_first')
+  }
+  await MediaService.hold(before.business_id, id, 'vehicle', [])
+  await announce('vehicleDeleted', caller, await saveVehicle(before, { deleted: true, photo_keys: [] }))
+}

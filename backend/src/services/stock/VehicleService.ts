@@ -1,0 +1,76 @@
+import type { Page, QueryOf, Vehicle as VehicleView, vehicleApi, VehicleSummary } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
+import type { BusinessRow } from '@/models/Business'
+import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import { createCache } from '@/realtime/cache'
+import { type Caller, inBusiness } from '@/services/core/scope'
+import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
+import { found } from '@/utils/AppError'
+import { isoOrNull } from '@/utils/clock'
+import { vehicleUrl } from '@/utils/links'
+import { pageOf } from '@/utils/paging'
+import { matching } from '@/utils/search'
+
+/** A car as its team sees it. */
+export const present = (business: BusinessRow, row: VehicleRow): VehicleView => ({
+  id: row._id,
+  business_id: row.business_id,
+  make: row.make,
+  model: row.model,
+  version: row.version,
+  year: row.year,
+  mileage: row.mileage,
+  price_cents: row.price_cents,
+  color: row.color,
+  fuel: row.fuel,
+  transmission: row.transmission,
+  plate: row.plate,
+  description: row.description,
+  partner_eligible: row.partner_eligible,
+  status: row.status,
+  previous_price_cents: row.previous_price_cents,
+  sale_price_cents: row.sale_price_cents,
+  sold_at: isoOrNull(row.sold_at),
+  photos: presentPhotos(row.photo_keys, 'vehicle'),
+  storefront_url: vehicleUrl(business.slug, row._id),
+  created_at: row.created_at.toISOString(),
+  updated_at: row.updated_at.toISOString(),
+})
+
+/** A car as other records show it. */
+export const summarize = (row: Pick<VehicleRow, '_id' | 'make' | 'model' | 'year' | 'price_cents' | 'status' | 'photo_keys'>): VehicleSummary => ({
+  id: row._id,
+  title: vehicleTitle(row),
+  price_cents: row.price_cents,
+  status: row.status,
+  thumb_url: row.photo_keys[0] ? mediaUrl(row.photo_keys[0], 'vehicle', 'thumb') : null,
+})
+
+const knownSummaries = createCache<Map<string, VehicleSummary>>({ outdatedBy: ['vehicle.changed'], capacity: 50 })
+
+/** The summaries of some of a business's cars, deleted ones too, by id. The map may hold others as well. */
+export const summaries = async (businessId: string, ids: string[]): Promise<ReadonlyMap<string, VehicleSummary>> => {
+  const known = await knownSummaries(businessId, '', async () => new Map())
+  const missing = ids.filter((id) => !known.has(id))
+  if (missing.length > 0) {
+    const rows = await Vehicle.find({ _id: { $in: missing }, business_id: businessId }, { make: 1, model: 1, year: 1, price_cents: 1, status: 1, photo_keys: { $slice: 1 } })
+      .hint('_id_').lean()
+    rows.forEach((row) => known.set(row._id, summarize(row)))
+  }
+  return known
+}
+
+/** One of a business's cars, or 404. */
+export const find = async (businessId: string, id: string): Promise<VehicleRow> =>
+  found(await Vehicle.findOne({ _id: id, business_id: businessId, deleted: false }).hint('_id_').lean())
+
+/** One car, for its team. */
+export const read = async ({ business }: Caller, id: string): Promise<VehicleView> => present(business, await find(business._id, id))
+
+/** A page of stock. */
+export const list = async (caller: Caller, { q, status, ...query }: QueryOf<typeof vehicleApi.list>): Promise<Page<VehicleView>> => {
+  const [byStatus, index] = status === 'in_stock' ? [{ in_stock: true }, 'in_stock'] : [status && { status }, status ? 'status' : 'all']
+  const filter = { ...inBusiness(caller), deleted: false, ...byStatus, ...matching('team_terms', q) }
+  const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending', hint: q ? 'team_search' : index }, query)
+  return { items: rows.map((row) => present(caller.business, row)), next_cursor }
+}

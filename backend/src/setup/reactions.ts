@@ -1,0 +1,8 @@
+import { type Reactions, setReactions } from '@/services/core/reactions'
+
+/** The areas that follow one another's changes, in the order in which they react. */
+const AREAS: Reactions[] = [
+]
+
+/** Connects the areas; needed before any write. */
+export const connectAreas = (): void => setReactions(AREAS)

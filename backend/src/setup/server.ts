@@ -1,0 +1,65 @@
+import { once } from 'node:events'
+import { createServer, type Server } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import os from 'node:os'
+import type { RequestHandler } from 'express'
+import createApp from '@/app'
+import { settings, SetupError } from '@/config/env.config'
+import { startJobs, stopJobs } from '@/jobs'
+import { followEvents } from '@/realtime/changeStream'
+import mountSockets from '@/routes/socketRoutes'
+import { openStore } from './store'
+
+/** How long requests under way get to finish at shutdown. */
+const GRACE_MS = 10_000
+
+export interface RunningServer {
+  server: Server
+  stop: () => Promise<void>
+}
+
+/** The address by which a phone on the same network reaches this machine. */
+const reachableHost = (): string => {
+  if (!['0.0.0.0', '::'].includes(settings.HOST)) {
+    return settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST
+  }
+  const physical = Object.entries(os.networkInterfaces()).filter(([name]) => !/^(docker|br-|veth|virbr|vmnet|vboxnet|bridge|utun|tun)/.test(name))
+  return physical.flatMap(([, addresses]) => addresses ?? []).find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? os.hostname()
+}
+
+const listen = async (): Promise<Server> => {
+  const server = createServer({ keepAliveTimeout: 65_000 }).listen(settings.PORT, settings.HOST)
+  await once(server, 'listening').catch((error: Error) => {
+    throw new SetupError(`Cannot listen on ${settings.HOST}:${settings.PORT}; set another PORT or HOST. ${error.message}`)
+  })
+  settings.PUBLIC_URL ||= `http://${reachableHost()}:${(server.address() as AddressInfo).port}`
+  return server
+}
+
+/** Starts the whole backend on the settings in force. */
+export const startServer = async (controls?: RequestHandler): Promise<RunningServer> => {
+  const closeStore = await openStore()
+  const stopEvents = await followEvents()
+  const release = async (): Promise<void> => {
+    await stopEvents()
+    await closeStore()
+  }
+  const server = await listen().catch(async (error: unknown) => {
+    await release()
+    throw error
+  })
+  server.on('request', createApp(controls))
+  const closeSockets = mountSockets(server)
+  startJobs()
+
+  const stop = async (): Promise<void> => {
+    closeSockets()
+    const idle = setInterval(() => server.closeIdleConnections(), 50)
+    const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
+    await Promise.all([once(server.close(), 'close'), stopJobs()])
+    clearInterval(idle)
+    clearTimeout(deadline)
+    await release()
+  }
+  return { server, stop }
+}

@@ -1,0 +1,55 @@
+import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises'
+import os from 'node:os'
+import mongoose from 'mongoose'
+import { dataPath, settings, SetupError } from '@/config/env.config'
+import { newToken } from '@/utils/secrets'
+import { migrate } from './migrations'
+import { startOwnDatabase } from './ownDatabase'
+import { connectAreas } from './reactions'
+
+mongoose.set({ transactionAsyncLocalStorage: true, autoIndex: false, autoCreate: false })
+
+/** The secret kept in DATA_DIR. It is linked into place whole, so nodes that start together agree on one. */
+const keptSecret = async (): Promise<string> => {
+  const file = dataPath('secret')
+  const candidate = `${file}.${newToken()}`
+  await writeFile(candidate, newToken(), { mode: 0o600, flush: true })
+  await link(candidate, file).catch(() => undefined)
+  await rm(candidate)
+  return (await readFile(file, 'utf8')).trim()
+}
+
+const connect = async (uri: string): Promise<void> => {
+  // Long enough for a replica set to elect a new primary.
+  await mongoose.connect(uri, { serverSelectionTimeoutMS: 15_000, socketTimeoutMS: 30_000, bufferCommands: false, runtimeAdapters: { os } }).catch((error: Error) => {
+    throw new SetupError(`The database cannot be reached: ${error.message}`)
+  })
+  const hello = await mongoose.connection.getClient().db().command({ hello: 1 })
+  if (!hello.setName && hello.msg !== 'isdbgrid') {
+    throw new SetupError('MONGODB_URI must name a replica set, which may have one member: Forecourt needs transactions and change streams.')
+  }
+  await migrate()
+  await Promise.all(Object.values(mongoose.models).map(async (model) => {
+    await model.createCollection()
+    await model.syncIndexes()
+  }))
+}
+
+/** Opens all that is stored, starting the server's own database unless it is given one. Returns how to close it. */
+export const openStore = async (uri = settings.MONGODB_URI): Promise<() => Promise<void>> => {
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error: Error) => {
+    throw new SetupError(`DATA_DIR cannot be created: ${error.message}`)
+  })
+  settings.APP_SECRET ||= await keptSecret()
+  connectAreas()
+  const database = uri ? { uri, stop: async () => undefined } : await startOwnDatabase(dataPath('database'))
+  const close = async (): Promise<void> => {
+    await mongoose.disconnect()
+    await database.stop()
+  }
+  await connect(database.uri).catch(async (error: unknown) => {
+    await close()
+    throw error
+  })
+  return close
+}
