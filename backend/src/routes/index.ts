@@ -1,8 +1,10 @@
 import accountRoutes from './accountRoutes'
 import type { Endpoint } from './endpoint'
 import stockRoutes from './stockRoutes'
+import storefrontRoutes from './storefrontRoutes'
 
 const endpoints: Endpoint[] = [
+  ...storefrontRoutes,
   ...accountRoutes,
   ...stockRoutes,
 ]

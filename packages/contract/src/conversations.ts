@@ -1,12 +1,21 @@
 import { z } from 'zod'
 import { id, instant, items, personName, phone, text } from './common'
-import { messageText } from './messages'
+import { clientId, LONGEST_MESSAGE, messageText } from './messages'
 import { route } from './route'
 
-export const contactSchema = z.object({ name: personName, phone, message: text(4000).optional(), vehicle_id: id.optional(), story_id: id.optional() })
+export const contactSchema = z.object({
+  name: personName,
+  phone,
+  message: text(LONGEST_MESSAGE).optional(),
+  vehicle_id: id.optional(),
+  story_id: id.optional(),
+  /** A random text of the sender's. The same enquiry with the same one has no second effect, and gets the same token. */
+  client_id: clientId.min(20).optional(),
+})
+export type Contact = z.output<typeof contactSchema>
 
 /** A message as its visitor reads it. */
-export const visitorMessageSchema = z.object({ id, sender: z.string(), mine: z.boolean(), body: z.string(), sent_at: instant })
+export const visitorMessageSchema = z.object({ id, sender: z.string(), mine: z.boolean(), body: z.string(), sent_at: instant, client_id: z.string().nullable() })
 export type VisitorMessage = z.output<typeof visitorMessageSchema>
 
 export const conversationApi = {
@@ -31,7 +40,7 @@ export const conversationApi = {
     path: '/public/{slug}/conversation',
     summary: 'Write in the conversation whose token is sent as Bearer',
     access: 'public',
-    body: z.object({ body: messageText }),
+    body: z.object({ body: messageText, client_id: clientId.optional() }),
     response: visitorMessageSchema,
     creates: true,
   }),
