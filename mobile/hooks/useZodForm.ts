@@ -15,7 +15,7 @@ export type ZodForm<Values extends FieldValues, Parsed = Values> = UseFormReturn
 /** A form checked by one of the contract's schemas, in the user's language. */
 export const useZodForm = <Values extends FieldValues, Parsed extends FieldValues>(
   schema: z.ZodType<Parsed, Values>,
-  options?: Omit<UseFormProps<Values, unknown, Parsed>, 'resolver'>,
+  options?: NoInfer<Omit<UseFormProps<Values, unknown, Parsed>, 'resolver'>>,
 ): ZodForm<Values, Parsed> => {
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema, inLanguage(currentLanguage())), ...options })
 

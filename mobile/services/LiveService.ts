@@ -46,6 +46,8 @@ export const connect = (): () => void => {
   opened.onmessage = ({ data }) => receive(JSON.parse(data))
   opened.onclose = ({ code }) => {
     refused = code === SOCKET_UNAUTHORIZED ? token : refused
+    // A socket cannot tell a refused handshake from a dead server; a plain call can.
+    void SessionService.sync()
   }
   opened.onopen = () => {
     onlineManager.setOnline(true)
@@ -62,6 +64,7 @@ export const connect = (): () => void => {
   return () => {
     stopWatching()
     refreshStale.cancel()
+    opened.onclose = null
     opened.close()
   }
 }

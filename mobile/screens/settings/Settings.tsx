@@ -1,6 +1,46 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import type { Language } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { Button, Card, ChoiceField, ListRow, Screen, Section, Stack, SwitchField } from '@/components/kit'
+import { useProfileChange } from '@/hooks/useSettings'
+import { t } from '@/lang/i18n'
+import * as SessionService from '@/services/SessionService'
+import { useIsOwner, useLanguage, useMember, useSession } from '@/stores/session'
+import { LANGUAGE_OPTIONS } from '@/utils/languages'
+import BusinessSettings from './BusinessSettings'
+import NameSheet from './NameSheet'
 
-const Settings = (): ReactElement => <Screen title="Settings" />
+/** One's own settings and, for an owner, the business's. Each is saved as it is changed. */
+const Settings = (): ReactElement => {
+  const member = useMember()
+  const change = useProfileChange()
+  const [renaming, setRenaming] = useState(false)
+  const speak = (language: Language): void => {
+    useSession.setState({ chosenLanguage: language })
+    // E-mail follows the app's language.
+    change.mutate({ body: { language } })
+  }
+
+  return (
+    <Screen title={t('common.settings')} width="form">
+      <Section title={t('common.you')}>
+        <Card flush>
+          <ListRow icon="account-circle-outline" title={member.name} subtitle={member.email} onPress={() => setRenaming(true)} />
+          <Stack padding="md"><ChoiceField label={t('settings.appLanguage')} layout="fill" options={LANGUAGE_OPTIONS} value={useLanguage()} onChange={speak} /></Stack>
+          <Stack padding="md">
+            <SwitchField
+              label={t('settings.morningEmail')}
+              hint={t('settings.morningEmailHint')}
+              value={(change.isPending ? change.variables.body?.morning_email : undefined) ?? member.morning_email}
+              onChange={(morning_email) => change.mutate({ body: { morning_email } })}
+            />
+          </Stack>
+        </Card>
+      </Section>
+      {useIsOwner() && <BusinessSettings />}
+      <Button variant="secondary" icon="logout" label={t('settings.signOut')} onPress={SessionService.signOut} />
+      {renaming && <NameSheet onClose={() => setRenaming(false)} />}
+    </Screen>
+  )
+}
 
 export default Settings
