@@ -1,5 +1,44 @@
-import type { Lead } from '@forecourt/contract'
+import { type Lead, leadApi } from '@forecourt/contract'
+import { formatPhone } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { usePages } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import { Card, ListRow, PagedList, SearchField, Sheet } from './kit'
+import StagePill from './StagePill'
 
-const LeadPicker = (_props: { visible: boolean, onClose: () => void, onPick: (lead: Lead) => void, title?: string, exceptId?: string }): null => null
+interface Props {
+  visible: boolean
+  onClose: () => void
+  onPick: (lead: Lead) => void
+  title?: string
+  exceptId?: string
+  /** Opens the keyboard at once, where searching is the point. */
+  autoFocus?: boolean
+}
+
+const Candidates = ({ onClose, onPick, exceptId, autoFocus }: Props): ReactElement => {
+  const [q, setQ] = useState('')
+  const leads = usePages(leadApi.list, { query: { q: q || undefined } }, { keepPrevious: true })
+  const pick = (lead: Lead): void => {
+    onClose()
+    onPick(lead)
+  }
+  return (
+    <PagedList
+      query={{ ...leads, items: leads.items.filter(({ id }) => id !== exceptId) }}
+      header={<SearchField label={t('leads.search')} onSearch={setQ} autoFocus={autoFocus} />}
+      empty={q ? { icon: 'magnify', title: t('common.noMatches'), message: t('leads.searchHint') } : { icon: 'account-multiple-outline', title: t('leads.nobodyToPick') }}
+      renderItem={(lead) => (
+        <Card flush>
+          <ListRow title={lead.name} subtitle={[formatPhone(lead.phone), lead.vehicles[0]?.title].filter(Boolean).join(' · ')} onPress={() => pick(lead)} right={<StagePill stage={lead.stage} />} />
+        </Card>
+      )}
+    />
+  )
+}
+
+/** A sheet that searches the member's leads. It closes on a choice. */
+const LeadPicker = (props: Props): ReactElement =>
+  <Sheet visible={props.visible} onClose={props.onClose} title={props.title ?? t('leads.choose')} scroll={false}><Candidates {...props} /></Sheet>
 
 export default LeadPicker
