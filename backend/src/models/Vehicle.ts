@@ -54,4 +54,9 @@ schema.index({ business_id: 1, status: 1, ...NEWEST }, { name: 'status' })
 schema.index({ business_id: 1, team_terms: 1, ...NEWEST }, { name: 'team_search' })
 schema.index({ business_id: 1, public_terms: 1, ...NEWEST }, { name: 'public_search', partialFilterExpression: { in_stock: true } })
 
+// Partners search every business at once. The business comes last, so that cars of those that do not share are passed over unread.
+const SHARED = { partialFilterExpression: { in_stock: true, partner_eligible: true } }
+schema.index({ ...NEWEST, business_id: 1 }, { name: 'partner_stock', ...SHARED })
+schema.index({ public_terms: 1, ...NEWEST, business_id: 1 }, { name: 'partner_search', ...SHARED })
+
 export default model<VehicleRow>('Vehicle', schema)

@@ -1,13 +1,19 @@
+import { APPOINTMENT_KINDS, APPOINTMENT_STATES, holdsASlot, SLOT_MINUTES } from '@forecourt/rules'
 import { z } from 'zod'
 import { id, instant, items, page, pageQuery, personName, phone, wallTime, weekday } from './common'
 import { route } from './route'
+import { fault } from './validation'
 import { vehicleSummarySchema } from './vehicles'
 
-export const APPOINTMENT_KINDS = ['visit', 'test_drive'] as const
-export const APPOINTMENT_STATES = ['pending', 'confirmed', 'cancelled', 'done', 'no_show'] as const
+export const openingSchema = z.object({ weekday, start_time: wallTime, end_time: wallTime, slot_minutes: z.int().min(SLOT_MINUTES.least).max(SLOT_MINUTES.most) })
+  .refine(holdsASlot, fault({
+    en: 'End at least one slot after the start',
+    pt: 'Termine pelo menos um horário depois do início',
+    es: 'Termina al menos un turno después del inicio',
+  }, 'end_time'))
 
-export const openingSchema = z.object({ weekday, start_time: wallTime, end_time: wallTime, slot_minutes: z.int().min(10).max(480) })
 export const availabilitySchema = z.object({ items: z.array(openingSchema).max(50) })
+export type Availability = z.output<typeof availabilitySchema>
 
 export const appointmentSchema = z.object({
   id,
@@ -27,6 +33,7 @@ export type Appointment = z.output<typeof appointmentSchema>
 const booking = { kind: z.enum(APPOINTMENT_KINDS), starts_at: instant, vehicle_id: id.optional() }
 
 export const visitorBookingSchema = z.object({ name: personName, phone, ...booking })
+export const newAppointmentSchema = z.object({ lead_id: id, ...booking })
 
 export const appointmentApi = {
   availability: route({ method: 'get', path: '/availability', summary: 'The weekly hours for bookings', access: 'member', response: availabilitySchema }),
@@ -42,9 +49,9 @@ export const appointmentApi = {
   create: route({
     method: 'post',
     path: '/appointments',
-    summary: 'Book for a lead',
+    summary: 'Book any free time for a lead',
     access: 'member',
-    body: z.object({ lead_id: id, ...booking }),
+    body: newAppointmentSchema,
     response: appointmentSchema,
     creates: true,
   }),
@@ -60,7 +67,7 @@ export const appointmentApi = {
   book: route({
     method: 'post',
     path: '/public/{slug}/appointments',
-    summary: 'Book a visit or a test drive',
+    summary: 'Book one of the slots; 409 slot_taken when another was first, 422 when it is not on offer',
     access: 'public',
     creates: true,
     body: visitorBookingSchema,

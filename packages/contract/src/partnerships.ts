@@ -1,10 +1,9 @@
+import { PARTNERSHIP_STATES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, page, pageQuery, price, searchText, text } from './common'
 import { route } from './route'
 import { publicVehicleSchema, storeSchema } from './storefront'
 import { vehicleSummarySchema } from './vehicles'
-
-export const PARTNERSHIP_STATES = ['requested', 'accepted', 'rejected', 'closed_won', 'closed_lost'] as const
 
 export const partnerTermsSchema = z.object({ enabled: z.boolean(), commission_pct: z.number().min(0).max(100), notes: text(2000).default('') })
 export type PartnerTerms = z.output<typeof partnerTermsSchema>
@@ -13,6 +12,8 @@ export const partnerVehicleSchema = publicVehicleSchema.extend({
   business: storeSchema.pick({ name: true, city: true, currency: true, distance_unit: true }),
   commission_pct: z.number(),
   notes: z.string(),
+  /** The reader's business's open request or deal on this car. */
+  partnership_id: id.nullable(),
 })
 export type PartnerVehicle = z.output<typeof partnerVehicleSchema>
 
@@ -25,10 +26,15 @@ export const partnershipSchema = z.object({
   requester_business_id: id,
   /** The other side. */
   partner_name: z.string(),
+  /** The seller who asked. */
+  requester_name: z.string(),
   /** The reader's own side's lead, if they may see it. */
   lead_id: id.nullable(),
   state: z.enum(PARTNERSHIP_STATES),
+  /** The car's business's present terms while requested; fixed at acceptance. */
   commission_pct: z.number(),
+  /** Only of a deal that was won. */
+  sale_price_cents: cents.nullable(),
   commission_cents: cents.nullable(),
   commission_state: z.enum(['none', 'due', 'paid']),
   created_at: instant,
@@ -67,7 +73,7 @@ export const partnershipApi = {
   change: route({
     method: 'patch',
     path: '/partnerships/{id}',
-    summary: 'Accept, reject, close or mark paid',
+    summary: 'Accept, reject, close or mark paid; only for the car\'s business',
     access: 'member',
     response: partnershipSchema,
     body: z.object({ state: z.enum(PARTNERSHIP_STATES), sale_price_cents: price, commission_state: z.enum(['due', 'paid']) }).partial(),
