@@ -1,5 +1,75 @@
-import type { Lead } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { NO_PARTNER, type SaleStart, useSale } from '@/hooks/useSale'
+import { t } from '@/lang/i18n'
+import { summaryOf } from '@/utils/vehicleText'
+import { Button, Card, ChoiceField, Field, IconButton, MoneyField, PickerBox, Row, Sheet, Stack, Text } from './kit'
+import LeadPicker from './LeadPicker'
+import VehiclePicker from './VehiclePicker'
+import VehicleRow from './VehicleRow'
 
-const SaleSheet = (_props: { visible: boolean, onClose: () => void, onSold?: () => void, vehicleId?: string, lead?: Lead, priceCents?: number }): null => null
+interface Props extends SaleStart {
+  visible: boolean
+  onClose: () => void
+  onSold?: () => void
+}
+
+const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
+  const sale = useSale(start, () => {
+    onClose()
+    onSold?.()
+  })
+  const { car, buyer, faults, partners } = sale
+  const { lead } = start
+  const [picking, setPicking] = useState<'car' | 'buyer'>()
+  const pickCar = (): void => setPicking('car')
+  const footer = (
+    <>
+      <Button label={t('stock.confirmSale')} onPress={sale.confirm} />
+      {lead && !start.vehicleId && <Button small variant="text" label={t('stock.wonWithoutCar')} onPress={sale.winWithoutCar} />}
+    </>
+  )
+
+  return (
+    <Sheet visible onClose={onClose} title={lead ? t('stock.wonTitle', { name: lead.name }) : t('stock.markSold')} footer={footer}>
+      <Field label={t('stock.carSold')} error={faults.car}>
+        {car
+          ? <Card flush><VehicleRow vehicle={car} onPress={lead && pickCar} /></Card>
+          : <PickerBox label={t('stock.carSold')} invalid={Boolean(faults.car)} onPress={pickCar} />}
+      </Field>
+      {!lead && (
+        <Field label={t('stock.buyer')} optional>
+          <Row>
+            <Stack flex><PickerBox label={t('stock.buyer')} text={buyer?.name} onPress={() => setPicking('buyer')} /></Stack>
+            {buyer && <IconButton variant="plain" icon="close" label={t('common.clear')} onPress={() => sale.setBuyer(undefined)} />}
+          </Row>
+        </Field>
+      )}
+      {car && <MoneyField key={car.id} label={t('stock.salePrice')} value={sale.cents} onChange={sale.setCents} error={faults.price} />}
+      {partners.length > 0 && (
+        <ChoiceField
+          label={t('stock.partnerQuestion')}
+          options={[...partners.map(({ id, partner_name }) => ({ value: id, label: partner_name })), { value: NO_PARTNER, label: t('stock.noPartner') }]}
+          value={sale.partnerId}
+          onChange={sale.setPartnerId}
+          error={faults.partner}
+        />
+      )}
+      {car && <Text variant="caption">{t('stock.saleEffects')}</Text>}
+      <VehiclePicker visible={picking === 'car'} onClose={() => setPicking(undefined)} onPick={(picked) => sale.pickCar(summaryOf(picked))} />
+      <LeadPicker
+        visible={picking === 'buyer'}
+        title={t('stock.buyer')}
+        onClose={() => setPicking(undefined)}
+        onPick={(picked) => {
+          setPicking(undefined)
+          sale.setBuyer(picked)
+        }}
+      />
+    </Sheet>
+  )
+}
+
+/** Mark sold and Won in one: the car, its buyer, the price and, where the car has a partner, whether they brought the buyer. */
+const SaleSheet = (props: Props): ReactElement | null => (props.visible ? <OpenSale {...props} /> : null)
 
 export default SaleSheet

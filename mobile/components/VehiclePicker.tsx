@@ -1,5 +1,43 @@
-import type { Vehicle } from '@forecourt/contract'
+import { type Vehicle, vehicleApi } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { usePages } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { detailOf, summaryOf } from '@/utils/vehicleText'
+import { Card, PagedList, SearchField, Sheet } from './kit'
+import VehicleRow from './VehicleRow'
 
-const VehiclePicker = (_props: { visible: boolean, onClose: () => void, onPick: (vehicle: Vehicle) => void, title?: string }): null => null
+interface Props {
+  visible: boolean
+  onClose: () => void
+  onPick: (vehicle: Vehicle) => void
+  title?: string
+}
+
+const Cars = ({ onPick }: Pick<Props, 'onPick'>): ReactElement => {
+  const format = useFormat()
+  const [q, setQ] = useState('')
+  const cars = usePages(vehicleApi.list, { query: { status: 'in_stock', q: q || undefined } }, { keepPrevious: true })
+  return (
+    <PagedList
+      query={cars}
+      header={<SearchField label={t('stock.search')} onSearch={setQ} />}
+      empty={{ icon: 'car-search-outline', title: t(q ? 'common.noMatches' : 'stock.emptyTitle') }}
+      renderItem={(car) => <Card flush><VehicleRow vehicle={summaryOf(car)} detail={detailOf(car, format)} right={null} onPress={() => onPick(car)} /></Card>}
+    />
+  )
+}
+
+/** Searches the cars in stock, and closes once one is picked. */
+const VehiclePicker = ({ visible, onClose, onPick, title = t('stock.chooseCar') }: Props): ReactElement => (
+  <Sheet visible={visible} onClose={onClose} title={title} scroll={false}>
+    <Cars
+      onPick={(vehicle) => {
+        onClose()
+        onPick(vehicle)
+      }}
+    />
+  </Sheet>
+)
 
 export default VehiclePicker

@@ -1,6 +1,27 @@
 import type { VehicleSummary } from '@forecourt/contract'
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { useFormat } from '@/hooks/useFormat'
+import { ListRow, Picture, Row, Text } from './kit'
+import VehicleStatusPill from './VehicleStatusPill'
 
-const VehicleRow = (_props: { vehicle: VehicleSummary, detail?: string, right?: ReactNode, onPress?: () => void }): null => null
+interface Props {
+  vehicle: VehicleSummary
+  detail?: string
+  right?: ReactNode
+  onPress?: () => void
+  /** In place of the status, which otherwise shows only when the car is not available. */
+  badge?: ReactNode
+  pictureWidth?: number
+}
+
+/** A car in a list: a ListRow, so it goes in a flush Card or a Sheet. */
+const VehicleRow = ({ vehicle, detail, right, onPress, badge, pictureWidth = 72 }: Props): ReactElement => (
+  <ListRow title={vehicle.title} subtitle={detail} left={<Picture uri={vehicle.thumb_url} width={pictureWidth} />} right={right} onPress={onPress}>
+    <Row wrap>
+      <Text variant="heading">{useFormat().money(vehicle.price_cents)}</Text>
+      {badge ?? (vehicle.status !== 'available' && <VehicleStatusPill status={vehicle.status} />)}
+    </Row>
+  </ListRow>
+)
 
 export default VehicleRow

@@ -1,6 +1,43 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { vehicleApi } from '@forecourt/contract'
+import { type ReactElement, useLayoutEffect, useState } from 'react'
+import { EmptyState, QueryView, Screen } from '@/components/kit'
+import { useRead } from '@/hooks/useApi'
+import { useOutbox } from '@/hooks/useOutbox'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import * as OutboxService from '@/services/OutboxService'
+import { takeDraft, type VehicleDraft, vehicleOutbox } from '@/services/vehicleOutbox'
+import type { OutboxEntry } from '@/stores/outbox'
+import VehicleEditor from './VehicleEditor'
 
-const VehicleForm = (): ReactElement => <Screen title="VehicleForm" />
+/** Holds a draft back from the outbox while it is edited. */
+const WaitingDraft = ({ entry }: { entry: OutboxEntry<VehicleDraft> }): ReactElement => {
+  const [taken, setTaken] = useState(false)
+  useLayoutEffect(() => {
+    const letGo = takeDraft(entry.id)
+    setTaken(Boolean(letGo))
+    return () => {
+      letGo?.()
+      void OutboxService.flush()
+    }
+  }, [entry.id])
+  return taken ? <VehicleEditor entry={entry} /> : <Screen title={t('stock.edit')}><EmptyState icon="cloud-upload-outline" title={t('stock.beingSent')} /></Screen>
+}
+
+const SavedVehicle = ({ id }: { id: string }): ReactElement => {
+  const query = useRead(vehicleApi.read, { params: { id } })
+  return query.data ? <VehicleEditor vehicle={query.data} /> : <Screen title={t('stock.edit')}><QueryView query={query}>{() => null}</QueryView></Screen>
+}
+
+/** Opens the form on a draft, a saved car, or nothing. A car that has an unsent edit opens on that edit. */
+const VehicleForm = ({ route }: ScreenProps<'VehicleForm'>): ReactElement => {
+  const { id, draftId } = route.params ?? {}
+  const drafts = useOutbox(vehicleOutbox)
+  const [entry] = useState(() => drafts.find((draft) => draft.id === draftId || (id && draft.payload.edits?.id === id)))
+  if (entry) {
+    return <WaitingDraft entry={entry} />
+  }
+  return id ? <SavedVehicle id={id} /> : <VehicleEditor />
+}
 
 export default VehicleForm

@@ -1,0 +1,56 @@
+import { PHOTO_LIMITS } from '@forecourt/rules'
+import { type ReactElement, useMemo, useState } from 'react'
+import { Gesture } from 'react-native-gesture-handler'
+import ReorderableList from 'react-native-reorderable-list'
+import { useShallow } from 'zustand/react/shallow'
+import { Banner, MenuSheet, Section, Text } from '@/components/kit'
+import { t } from '@/lang/i18n'
+import { useUploads } from '@/stores/uploads'
+import PhotoSources from './PhotoSources'
+import PhotoTile, { HOLD_MS } from './PhotoTile'
+import type { DraftPhotos } from './useDraftPhotos'
+
+/** The form's photos: add, reorder, retry and remove. */
+const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
+  const { photos, move, remove, upload } = draft
+  const failures = useUploads(useShallow((uploads) => photos.map(({ id }) => uploads[id]?.failure)))
+  const waiting = photos.filter((_, place) => failures[place]?.passing)
+  const [place, setPlace] = useState(-1)
+  const chosen = photos[place]
+  // It starts just after the hold, so that until then the strip and the page scroll.
+  const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), [])
+
+  return (
+    <Section title={t('stock.photos', { count: photos.length, limit: PHOTO_LIMITS.vehicle.count })}>
+      {photos.length > 0 && (
+        <ReorderableList
+          horizontal
+          data={photos}
+          keyExtractor={({ id }) => id}
+          panGesture={pan}
+          onReorder={({ from, to }) => move(from, to)}
+          renderItem={({ item, index }) => <PhotoTile photo={item} place={index} onPress={() => setPlace(index)} />}
+        />
+      )}
+      {photos.length > 1 && <Text variant="caption">{t('stock.reorderHint')}</Text>}
+      {photos.map(({ id }, at) => failures[at]?.passing === false
+        && <Banner key={id} tone="danger" message={failures[at].message} action={{ label: t('common.remove'), onPress: () => remove(id) }} />)}
+      {waiting.length > 0
+        && <Banner tone="warning" message={t('stock.photosWaiting', { count: waiting.length })} action={{ label: t('common.retry'), onPress: () => waiting.forEach(upload) }} />}
+      <PhotoSources draft={draft} />
+      <MenuSheet
+        visible={Boolean(chosen)}
+        title={t('stock.photo', { place: place + 1 })}
+        onClose={() => setPlace(-1)}
+        items={[
+          place > 0 && { icon: 'star-outline', label: t('stock.makeCover'), onPress: () => move(place, 0) },
+          place > 1 && { icon: 'arrow-left', label: t('stock.moveEarlier'), onPress: () => move(place, place - 1) },
+          place < photos.length - 1 && { icon: 'arrow-right', label: t('stock.moveLater'), onPress: () => move(place, place + 1) },
+          chosen && { icon: 'delete-outline', label: t('common.remove'), danger: true, onPress: () => remove(chosen.id) },
+        ]}
+      />
+    </Section>
+  )
+}
+
+export default PhotoEditor

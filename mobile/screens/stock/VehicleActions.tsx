@@ -1,0 +1,52 @@
+import { type Vehicle, vehicleApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { Banner, Button, Row, Stack } from '@/components/kit'
+import SaleSheet from '@/components/SaleSheet'
+import { useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { useUndoSale } from '@/hooks/useUndoSale'
+import { t } from '@/lang/i18n'
+import { useIsOwner } from '@/stores/session'
+
+/** What can be done with a car; once it is sold, its sale. */
+const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: { vehicle: Vehicle }): ReactElement => {
+  const navigation = useNavigation()
+  const format = useFormat()
+  const isOwner = useIsOwner()
+  const undoSale = useUndoSale()
+  const setStatus = useWrite(vehicleApi.setStatus)
+  const [selling, setSelling] = useState(false)
+
+  if (sold_at && sale_price_cents) {
+    const message = t('stock.soldFor', { price: format.money(sale_price_cents), date: format.instant(sold_at, 'date') })
+    return <Banner tone="success" message={message} action={isOwner && { label: t('stock.undoSale'), onPress: () => undoSale(id) }} />
+  }
+  const reserved = status === 'reserved'
+  const plain = { flex: true, small: true, variant: 'secondary' } as const
+  return (
+    <Stack gap="sm">
+      <Row align="stretch">
+        <Button flex small icon="calendar-clock" label={t('stock.scheduleStory')} onPress={() => navigation.navigate('StoryForm', { vehicleId: id })} />
+        <Button {...plain} icon="bullhorn-outline" label={t('stock.publish')} onPress={() => navigation.navigate('Publish', { vehicleId: id })} />
+      </Row>
+      <Row align="stretch">
+        <Button {...plain} icon="calculator-variant-outline" label={t('stock.simulate')} onPress={() => navigation.navigate('Simulator', { vehicleId: id })} />
+        <Button {...plain} icon="file-document-outline" label={t('stock.sheet')} onPress={() => navigation.navigate('VehicleSheet', { id })} />
+      </Row>
+      <Row align="stretch">
+        <Button
+          {...plain}
+          icon={reserved ? 'bookmark-off-outline' : 'bookmark-outline'}
+          label={t(reserved ? 'stock.release' : 'stock.reserve')}
+          loading={setStatus.isPending}
+          onPress={() => setStatus.mutate({ params: { id }, body: { status: reserved ? 'available' : 'reserved' } })}
+        />
+        <Button {...plain} icon="handshake-outline" label={t('stock.markSold')} onPress={() => setSelling(true)} />
+      </Row>
+      <SaleSheet visible={selling} vehicleId={id} onClose={() => setSelling(false)} />
+    </Stack>
+  )
+}
+
+export default VehicleActions

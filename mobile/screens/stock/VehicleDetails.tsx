@@ -1,0 +1,58 @@
+import type { Vehicle } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
+import type { ReactElement } from 'react'
+import { Banner, Card, Divider, Grid, Pill, Row, Section, Stack, Text } from '@/components/kit'
+import VehicleStatusPill from '@/components/VehicleStatusPill'
+import { useFormat } from '@/hooks/useFormat'
+import { useOutbox } from '@/hooks/useOutbox'
+import { t } from '@/lang/i18n'
+import VehiclePublications from '@/screens/channels/VehiclePublications'
+import VehicleStories from '@/screens/stories/VehicleStories'
+import { vehicleOutbox } from '@/services/vehicleOutbox'
+import { factsOf } from '@/utils/vehicleText'
+import Gallery from './Gallery'
+import InterestedLeads from './InterestedLeads'
+import VehicleActions from './VehicleActions'
+
+/** All about one car. */
+const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle, onEdit: () => void }): ReactElement => {
+  const format = useFormat()
+  const { id, photos, version, plate, description, previous_price_cents } = vehicle
+  const unsent = useOutbox(vehicleOutbox).some(({ payload }) => payload.edits?.id === id)
+  const facts = [...factsOf(vehicle, format), ...(plate ? [{ label: t('stock.plate'), value: plate }] : [])]
+
+  return (
+    <Grid minWidth={400} gap="lg">
+      <Stack>
+        {unsent && <Banner tone="warning" message={t('stock.changesPending')} action={{ label: t('common.review'), onPress: onEdit }} />}
+        {photos.length > 0 ? <Gallery photos={photos} /> : <Banner icon="camera-outline" message={t('stock.noPhotos')} action={{ label: t('stock.addPhoto'), onPress: onEdit }} />}
+        <Stack gap="xs">
+          <Text variant="title">{vehicleTitle(vehicle)}</Text>
+          {Boolean(version) && <Text color="muted">{version}</Text>}
+          <Row wrap>
+            <Text variant="figure">{format.money(vehicle.price_cents)}</Text>
+            {previous_price_cents !== null && <Text variant="caption">{t('stock.was', { price: format.money(previous_price_cents) })}</Text>}
+            <VehicleStatusPill status={vehicle.status} />
+            {vehicle.partner_eligible && <Pill tone="info" label={t('stock.partnerEligible')} />}
+          </Row>
+        </Stack>
+        <VehicleActions vehicle={vehicle} />
+      </Stack>
+      <Stack>
+        <Section title={t('stock.details')}>
+          <Card gap="md">
+            <Grid minWidth={96}>
+              {facts.map(({ label, value }) => <Stack key={label} gap="none"><Text variant="caption">{label}</Text><Text variant="strong">{value}</Text></Stack>)}
+            </Grid>
+            {Boolean(description) && <><Divider /><Text>{description}</Text></>}
+          </Card>
+        </Section>
+        <InterestedLeads vehicleId={id} />
+        <VehicleStories vehicleId={id} />
+        <VehiclePublications vehicleId={id} />
+      </Stack>
+    </Grid>
+  )
+}
+
+export default VehicleDetails
