@@ -1,10 +1,13 @@
+import Channel from '@/models/Channel'
 import Mail from '@/models/Mail'
 import Media from '@/models/Media'
+import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as MailService from '@/services/core/MailService'
 import * as MediaService from '@/services/media/MediaService'
 import { createWorker } from './runner'
 
 const workers = [
+  createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
 ]

@@ -1,11 +1,13 @@
 import { createTranslator, type PhraseKey } from '@forecourt/contract'
 import { type DateStyle, formatInstant, formatMoney, type Language, localeOf, type Phrase } from '@forecourt/rules'
 import accounts from './accounts'
+import channels from './channels'
 import errors from './errors'
 import stock from './stock'
 
 const catalogue = {
   accounts,
+  channels,
   errors,
   stock,
 }

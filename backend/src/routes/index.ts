@@ -1,4 +1,5 @@
 import accountRoutes from './accountRoutes'
+import channelRoutes from './channelRoutes'
 import type { Endpoint } from './endpoint'
 import stockRoutes from './stockRoutes'
 import storefrontRoutes from './storefrontRoutes'
@@ -7,6 +8,7 @@ const endpoints: Endpoint[] = [
   ...storefrontRoutes,
   ...accountRoutes,
   ...stockRoutes,
+  ...channelRoutes,
 ]
 
 export default endpoints

@@ -1,7 +1,9 @@
+import channelReactions from '@/services/channels/channelReactions'
 import { type Reactions, setReactions } from '@/services/core/reactions'
 
 /** The areas that follow one another's changes, in the order in which they react. */
 const AREAS: Reactions[] = [
+  channelReactions,
 ]
 
 /** Connects the areas; needed before any write. */

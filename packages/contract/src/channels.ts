@@ -19,6 +19,7 @@ export const channelSchema = z.object({
   /** Where a messaging connector delivers what customers write. */
   inbound_url: z.string().nullable(),
   external_account: z.string().nullable(),
+  /** Why it is in error; on a connected channel, the passing fault that its last check met. */
   last_error: z.string().nullable(),
   checked_at: instant.nullable(),
   /** How many Stories a disconnect would stop. */

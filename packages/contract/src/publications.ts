@@ -17,6 +17,8 @@ export const publicationSchema = z.object({
   removing: z.boolean(),
   /** Posted by hand: it waits for someone to confirm that they put it up, or took it down. */
   awaiting_confirmation: z.boolean(),
+  /** For an ad posted by hand, the picture to post. */
+  artwork_url: z.string().nullable(),
   link: z.string().nullable(),
   caption: z.string(),
   external_id: z.string().nullable(),
@@ -45,6 +47,6 @@ export const publicationApi = {
     response: page(publicationSchema),
   }),
   retry: route({ method: 'post', path: '/publications/{id}/retry', summary: 'Try a failed ad or removal again', access: 'member', response: publicationSchema }),
-  confirm: route({ method: 'post', path: '/publications/{id}/confirm', summary: 'I posted it, or took it down, by hand', access: 'member', response: publicationSchema }),
+  confirm: route({ method: 'post', path: '/publications/{id}/confirm', summary: 'I posted it, or took it down, by hand; the latter also after a failed removal', access: 'member', response: publicationSchema }),
   takeDown: route({ method: 'post', path: '/publications/{id}/remove', summary: 'Take an ad down', access: 'member', response: publicationSchema }),
 }

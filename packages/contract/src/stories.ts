@@ -8,6 +8,7 @@ import { vehicleSummarySchema } from './vehicles'
 
 export const STORY_TEMPLATES = ['showroom', 'full_photo', 'price_drop'] as const
 export const STORY_STATES = ['scheduled', 'posted', 'failed', 'cancelled'] as const
+export const STORY_EVENTS = ['scheduled', 'moved', 'redesigned', 'reminded', 'attempt_failed', 'posted', 'failed', 'restored', 'cancelled'] as const
 
 export const storyDesignSchema = z.object({
   template: z.enum(STORY_TEMPLATES),
@@ -45,10 +46,10 @@ export const storySchema = z.object({
   /** A Story posted by hand whose time has come: it waits for "I posted it". */
   awaiting_confirmation: z.boolean(),
   design: storyDesignSchema,
-  artwork_key: z.string(),
-  /** The full JPEG as it would be posted now, or as it was posted. The address changes with the picture. */
-  artwork_url: z.string(),
-  thumb_url: z.string(),
+  artwork_key: z.string().nullable(),
+  /** The full JPEG as it would be posted now, or as it was posted. The address changes with the picture, and is null while the car has no photo. */
+  artwork_url: z.string().nullable(),
+  thumb_url: z.string().nullable(),
   /** The car's page, carrying this Story's id; null while the server's address is private. */
   link: z.string().nullable(),
   caption: z.string(),
@@ -59,7 +60,7 @@ export const storySchema = z.object({
   posted_at: instant.nullable(),
   external_id: z.string().nullable(),
   /** What happened to it, oldest first, in the reader's language. */
-  history: z.array(z.object({ at: instant, kind: z.string(), body: z.string() })),
+  history: z.array(z.object({ at: instant, kind: z.enum(STORY_EVENTS), body: z.string() })),
   lead_count: z.int(),
   created_by_member_id: id,
 })
@@ -143,11 +144,11 @@ export const storyApi = {
     body: z.object({ scheduled_at: instant.optional(), design, scope }),
     response: storySchema,
   }),
-  cancel: route({ method: 'post', path: '/stories/{id}/cancel', summary: 'Cancel', access: 'member', body: z.object({ scope }), response: storySchema }),
+  cancel: route({ method: 'post', path: '/stories/{id}/cancel', summary: 'Cancel; one whose earlier try proves to be live comes back posted', access: 'member', body: z.object({ scope }), response: storySchema }),
   retry: route({
     method: 'post',
     path: '/stories/{id}/retry',
-    summary: 'Try a failed Story again, now or at a new time',
+    summary: 'Try a failed Story again: at a new time, else at its own if that is still ahead, else now',
     access: 'member',
     body: z.object({ scheduled_at: instant.optional() }),
     response: storySchema,

@@ -1,4 +1,5 @@
 import type { BusinessRow } from '@/models/Business'
+import type { ChannelRow } from '@/models/Channel'
 import type { MemberRow } from '@/models/Member'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Caller } from './scope'
@@ -23,6 +24,8 @@ export interface Happenings {
   /** `sold` is the car as it was before the undo. */
   saleUndone: [caller: Caller, sold: VehicleRow]
   vehicleDeleted: [caller: Caller, vehicle: VehicleRow]
+  /** Its state or its connection. */
+  channelChanged: [before: ChannelRow, after: ChannelRow]
   /** Announced before the rows that have a `lead_id` are moved or deleted. */
   leadsMerged: [business: BusinessRow, keptId: string, goneId: string]
   leadErased: [business: BusinessRow, leadId: string]

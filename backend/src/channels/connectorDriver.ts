@@ -1,0 +1,89 @@
+import axios, { type AxiosResponse } from 'axios'
+import { z } from 'zod'
+import { unseal } from '@/utils/secrets'
+import { addressFault, agentsFor } from './addressGuard'
+import { ChannelFault, type Driver } from './driver'
+
+const TIMEOUT_SECONDS = 15
+const LONGEST_ANSWER = 64 * 1024
+const LONGEST_TEXT = 300
+
+const name = z.union([z.string().min(1), z.number()]).transform(String)
+const account = z.object({ account: name.nullish() })
+const receipt = z.object({ external_id: name })
+const refusal = z.object({ message: z.string().trim().min(1) })
+
+const client = axios.create({ adapter: 'http', proxy: false, maxRedirects: 0, maxContentLength: LONGEST_ANSWER, validateStatus: null })
+
+const open = (sealed: string): string => {
+  try {
+    return unseal(sealed)
+  } catch {
+    throw new ChannelFault('denied', { key: 'channels.secret_lost' })
+  }
+}
+
+/** Speaks the connector protocol to one address. */
+const connectorDriver = ({ url, secret: sealed }: { url: string, secret: string }): Driver => {
+  /** A provider's words are shown to the whole team, and may repeat the secret. */
+  const quote = (text: string): string => text.replaceAll(open(sealed), '…').slice(0, LONGEST_TEXT)
+
+  const faultOf = ({ status, data }: AxiosResponse<unknown>): ChannelFault => {
+    if (status === 401 || status === 403) {
+      return new ChannelFault('denied', { key: 'channels.denied' })
+    }
+    if (status === 429 || status >= 500) {
+      return new ChannelFault('passing', { key: status === 429 ? 'channels.busy' : 'channels.provider_down', values: { status } })
+    }
+    if (status < 400) {
+      return new ChannelFault('refused', { key: 'channels.redirects' })
+    }
+    const message = refusal.safeParse(data).data?.message
+    return new ChannelFault('refused', message ? { key: 'channels.refused_with', values: { message: quote(message) } } : { key: 'channels.refused', values: { status } })
+  }
+
+  const call = async (method: 'GET' | 'PUT' | 'DELETE', path: string, data?: object): Promise<AxiosResponse<unknown>> => {
+    const key = addressFault(url)
+    if (key) {
+      throw new ChannelFault('refused', { key })
+    }
+    const headers = { Authorization: `Bearer ${open(sealed)}` }
+    const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000)
+    // axios's own error holds the secret, so it goes no further.
+    return client.request({ method, url: url + path, data, headers, signal, ...agentsFor(url) }).catch((error: Error) => {
+      if (error.message.startsWith('maxContentLength')) {
+        throw new ChannelFault('passing', { key: 'channels.unreadable' })
+      }
+      throw new ChannelFault('passing', signal.aborted ? { key: 'channels.no_answer', values: { seconds: TIMEOUT_SECONDS } } : { key: 'channels.no_connection' })
+    })
+  }
+
+  const read = <Shape extends z.ZodType>(response: AxiosResponse<unknown>, shape: Shape): z.output<Shape> => {
+    if (response.status >= 300) {
+      throw faultOf(response)
+    }
+    const answer = shape.safeParse(response.data)
+    if (!answer.success) {
+      throw new ChannelFault('passing', { key: 'channels.unreadable' })
+    }
+    return answer.data
+  }
+
+  return {
+    status: async () => quote(read(await call('GET', '/status'), account).account ?? '') || null,
+    send: async (shelf, id, parcel) => read(await call('PUT', `/${shelf}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
+    find: async (shelf, id) => {
+      const response = await call('GET', `/${shelf}/${id}`)
+      return response.status === 404 ? null : read(response, receipt).external_id.slice(0, LONGEST_TEXT)
+    },
+    remove: async (id) => {
+      const response = await call('DELETE', `/listings/${id}`)
+      if (response.status >= 300 && response.status !== 404) {
+        throw faultOf(response)
+      }
+      return null
+    },
+  }
+}
+
+export default connectorDriver

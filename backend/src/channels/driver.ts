@@ -1,0 +1,40 @@
+import type { Wording } from '@/lang/i18n'
+
+/** What goes out, by the connector protocol's name for it. */
+export interface Parcels {
+  stories: { image_url: string, link: string | null, caption: string }
+  listings: { vehicle: object, image_urls: string[], link: string | null }
+  messages: { to: string, body: string, image_url?: string }
+}
+
+export type Shelf = keyof Parcels
+
+/** A person has to do it. */
+export const BY_HAND = Symbol('by hand')
+
+/** A call that did not succeed: access was `denied`, the call was `refused` for good, or the fault is a `passing` one. */
+export class ChannelFault extends Error {
+  constructor(readonly kind: 'denied' | 'refused' | 'passing', readonly reason: Wording) {
+    super(reason.key)
+  }
+}
+
+/** One way of reaching a channel. Each call may throw a `ChannelFault`. */
+export interface Driver {
+  /** The name of the account, where there is one. */
+  status: () => Promise<string | null>
+  /** Gives the provider's id for what was sent. */
+  send: <Name extends Shelf>(shelf: Name, id: string, parcel: Parcels[Name]) => Promise<string | typeof BY_HAND>
+  /** Gives the provider's id for what is live, else null. */
+  find: (shelf: Shelf, id: string) => Promise<string | null>
+  /** Takes an ad down, if it is still up. */
+  remove: (id: string) => Promise<null | typeof BY_HAND>
+}
+
+/** A driver's answer, or its fault as a value. Any other error is thrown on. */
+export const orFault = <Answer>(call: Promise<Answer>): Promise<Answer | ChannelFault> => call.catch((error: unknown) => {
+  if (error instanceof ChannelFault) {
+    return error
+  }
+  throw error
+})

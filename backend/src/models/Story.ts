@@ -1,0 +1,57 @@
+import type { Story as StoryView, StoryDesign } from '@forecourt/contract'
+import { model, Schema } from 'mongoose'
+import type { Wording } from '@/lang/i18n'
+import { deliveryFields, type DeliveryRow } from './deliveryFields'
+import { businessFields, type BusinessOwned, falseFlag, indexJobs, nullDate, nullString, OPTIONS, requiredDate, requiredString, whole } from './fields'
+
+export interface StoryEvent {
+  at: Date
+  kind: StoryView['history'][number]['kind']
+  wording: Wording
+}
+
+/** Its job posts it, or finds out what became of an attempt. */
+export interface StoryRow extends BusinessOwned, DeliveryRow {
+  vehicle_id: string
+  channel_id: string
+  series_id: string | null
+  scheduled_at: Date
+  state: StoryView['state']
+  design: StoryDesign
+  /** Someone has been asked to post it by hand, so it never goes out by itself. */
+  reminded: boolean
+  dismissed: boolean
+  /** What its last attempt carried. */
+  sent: { picture_key: string, link: string | null, caption: string } | null
+  posted_at: Date | null
+  history: StoryEvent[]
+  /** Who scheduled it, or their successor. */
+  created_by_member_id: string
+}
+
+const schema = new Schema<StoryRow>({
+  ...businessFields,
+  ...deliveryFields,
+  vehicle_id: requiredString,
+  channel_id: requiredString,
+  series_id: nullString,
+  scheduled_at: requiredDate,
+  state: { type: String, default: 'scheduled' },
+  design: whole,
+  reminded: falseFlag,
+  dismissed: falseFlag,
+  sent: whole,
+  posted_at: nullDate,
+  history: [{ _id: false, at: Date, kind: String, wording: whole }],
+  created_by_member_id: requiredString,
+}, OPTIONS)
+
+const BY_TIME = { scheduled_at: 1, _id: 1 } as const
+
+schema.index({ business_id: 1, ...BY_TIME }, { name: 'all' })
+schema.index({ business_id: 1, state: 1, dismissed: 1, ...BY_TIME }, { name: 'state' })
+schema.index({ business_id: 1, vehicle_id: 1, ...BY_TIME }, { name: 'vehicle' })
+schema.index({ business_id: 1, channel_id: 1, state: 1, dismissed: 1, error_code: 1 }, { name: 'channel' })
+indexJobs(schema)
+
+export default model<StoryRow>('Story', schema)

@@ -1,0 +1,92 @@
+import type { BodyOf, Channel as ChannelView, channelApi } from '@forecourt/contract'
+import { modesOf } from '@forecourt/rules'
+import { ChannelFault, driverOf, orFault } from '@/channels'
+import { addressFault } from '@/channels/addressGuard'
+import type { ChannelRow, Connection } from '@/models/Channel'
+import type { Caller } from '@/services/core/scope'
+import { forbidden, invalid } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import { newToken, seal } from '@/utils/secrets'
+import { transact } from '@/utils/transaction'
+import * as ChannelService from './ChannelService'
+import { saveChannel, stillUses } from './channelWrites'
+
+type Wish = BodyOf<typeof channelApi.connect>
+type Commit = (work: () => Promise<ChannelView>) => Promise<ChannelView>
+
+const findUnlocked = async (caller: Caller, id: string): Promise<ChannelRow> => {
+  const channel = await ChannelService.find(caller.business._id, id)
+  if (channel.state === 'unavailable') {
+    throw forbidden('plan_locked')
+  }
+  return channel
+}
+
+const connectionFor = ({ kind, connection }: ChannelRow, { mode, url, secret }: Wish): Connection => {
+  if (!modesOf(kind).includes(mode)) {
+    throw invalid('mode', 'channels.wrong_mode')
+  }
+  if (mode === 'manual') {
+    return { mode }
+  }
+  if (mode === 'feed') {
+    // A marketplace already has the address, so only a disconnect ends it.
+    return connection?.mode === 'feed' ? connection : { mode, token: newToken() }
+  }
+  const fault = addressFault(url ?? '')
+  if (fault || !url) {
+    throw invalid('url', fault ?? 'channels.bad_address')
+  }
+  if (!secret || !/^[ -~]+$/.test(secret)) {
+    throw invalid('secret', 'channels.bad_secret')
+  }
+  return { mode, url: new URL(url).href.replace(/\/+$/, ''), secret: seal(secret) }
+}
+
+/** Connects a channel, once its provider has accepted the secret. A refusal leaves it as it was. */
+export const connect = async (caller: Caller, id: string, wish: Wish, commit: Commit): Promise<ChannelView> => {
+  const connection = connectionFor(await findUnlocked(caller, id), wish)
+  const external_account = await orFault(driverOf(connection).status())
+  if (external_account instanceof ChannelFault) {
+    const { kind, reason } = external_account
+    throw kind === 'denied' ? invalid('secret', 'channels.wrong_secret') : invalid('url', reason.key, reason.values)
+  }
+  return commit(async () => {
+    const before = await findUnlocked(caller, id)
+    const change = { state: 'connected', label: wish.label ?? before.label, connection, external_account, last_error: null, checked_at: now() } as const
+    return ChannelService.present(caller, await saveChannel(before, change))
+  })
+}
+
+/** Disconnects a channel and forgets its secret. */
+export const disconnect = async (caller: Caller, id: string): Promise<ChannelView> => {
+  const before = await ChannelService.find(caller.business._id, id)
+  const state = before.state === 'unavailable' ? before.state : 'disconnected'
+  return ChannelService.present(caller, await saveChannel(before, { state, connection: null, external_account: null, last_error: null, checked_at: null }))
+}
+
+/** Asks a channel's provider whether it works, and gives the write that records the answer. Only a denial puts it in error. */
+const examine = async ({ _id, business_id, connection }: ChannelRow): Promise<() => Promise<ChannelRow>> => {
+  const answer = connection && await orFault(driverOf(connection).status())
+  const found = (): Partial<ChannelRow> => {
+    if (!(answer instanceof ChannelFault)) {
+      return { state: 'connected', external_account: answer, last_error: null }
+    }
+    return { last_error: answer.reason, ...(answer.kind === 'denied' && { state: 'error' }) }
+  }
+  return async () => {
+    const channel = await ChannelService.find(business_id, _id)
+    return connection && stillUses(channel, connection) ? saveChannel(channel, { ...found(), checked_at: now() }) : channel
+  }
+}
+
+/** A member's check, which also brings a channel in error back once its provider accepts the secret again. */
+export const check = async (caller: Caller, id: string, commit: Commit): Promise<ChannelView> => {
+  const record = await examine(await findUnlocked(caller, id))
+  return commit(async () => ChannelService.present(caller, await record()))
+}
+
+/** The channel's job: the hourly check. */
+export const checkOnTime = async (channel: ChannelRow): Promise<void> => {
+  await transact(channel.business_id, await examine(channel))
+}
