@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { withEntitlementsPlist } from 'expo/config-plugins'
 
 const ACCENT = '#C2500A'
 const APP_ID = 'app.forecourt.dealer'
@@ -11,7 +12,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { NSLocalNetworkUsageDescription: 'Forecourt reaches your shop\'s own server on this network.' } },
   android: { package: APP_ID, adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT }, blockedPermissions: ['android.permission.RECORD_AUDIO'] },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: ACCENT },
   plugins: [
@@ -31,4 +32,8 @@ const config: ExpoConfig = {
   extra: { sentryDsn: process.env.SENTRY_DSN },
 }
 
-export default config
+// Reminders are local. The push entitlement that expo-notifications adds would need a paid Apple account for nothing.
+export default withEntitlementsPlist(config, (native) => {
+  delete native.modResults['aps-environment']
+  return native
+})

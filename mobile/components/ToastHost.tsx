@@ -14,7 +14,7 @@ const draw = ({ type, text1, isVisible, hide, props }: ToastConfigParams<{ actio
     action?.onPress()
   }
   return isVisible ? (
-    <Row role="alert" gap="md" style={[styles.toast, type === 'error' && styles.error]}>
+    <Row role="alert" gap="md" style={[styles.toast, type === 'error' && styles.error, !action && styles.passive]}>
       <Icon name={type === 'error' ? 'alert-circle' : 'check-circle'} color="onAccent" />
       <Text flex color="onAccent" style={styles.text}>{text1}</Text>
       {action && <Touchable onPress={act} style={styles.action}><Text variant="strong" color="tint">{action.label}</Text></Touchable>}
@@ -29,6 +29,7 @@ const ToastHost = (): ReactElement =>
 const styles = StyleSheet.create({
   toast: { width: '92%', maxWidth: 480, paddingHorizontal: space.lg, borderRadius: radius.md, backgroundColor: colors.inverse, boxShadow: shadows.raised },
   error: { backgroundColor: colors.error },
+  passive: { pointerEvents: 'none' },
   text: { paddingVertical: space.md },
   action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' },
 })

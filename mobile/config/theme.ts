@@ -43,10 +43,8 @@ export type Tone = keyof typeof tones
 export const brandColors = {
   orange: '#C2500A',
   red: '#C62828',
-  purple: '#6A3FB5',
   navy: '#14365C',
   blue: '#1565C0',
-  teal: '#00796B',
   green: '#2E7D32',
   yellow: '#F9B700',
   black: '#1A1A1A',

@@ -1,3 +1,4 @@
+import type { NoticeTarget } from '@forecourt/contract'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { openTarget } from '@/navigation/navigate'
@@ -18,6 +19,9 @@ const pulse = (): void => {
   void (onlineManager.isOnline() ? OutboxService.flush() : SessionService.sync())
 }
 
+/** A tap that started the app is heard while the navigator is still mounting. */
+const openWhenReady = (target: NoticeTarget): unknown => setTimeout(() => openTarget(target))
+
 /** All that runs for as long as someone is signed in: live events, the outbox, the clock and reminders. */
 export const useBackgroundWork = (): void => {
   useFollowUpReminders()
@@ -25,7 +29,7 @@ export const useBackgroundWork = (): void => {
 
   useEffect(() => {
     const timer = setInterval(pulse, PULSE)
-    const stops = [LiveService.connect(), onReminderTap(openTarget), focusManager.subscribe(pulse), onlineManager.subscribe((online) => online && pulse())]
+    const stops = [LiveService.connect(), onReminderTap(openWhenReady), focusManager.subscribe(pulse), onlineManager.subscribe((online) => online && pulse())]
     pulse()
     return () => {
       clearInterval(timer)

@@ -27,25 +27,29 @@ const DrawerMenu = ({ current }: { current?: string }): ReactElement => {
   const business = useBusiness()
   const { top, bottom } = useSafeAreaInsets()
   return (
-    <ScrollView role="navigation" contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}>
-      <Row gap="md" padding="lg">
-        <Picture uri={business.logo_url} icon="storefront-outline" fit="contain" width={sizes.touch} height={sizes.touch} />
+    <>
+      <Row gap="md" style={[styles.head, { paddingTop: top, minHeight: top + sizes.header }]}>
+        <Picture uri={business.logo_url} icon="storefront-outline" fit="contain" width={38} height={38} style={styles.logo} />
         <Stack flex gap="none">
-          <Text variant="heading" numberOfLines={2}>{business.name}</Text>
-          <Text variant="caption" numberOfLines={1}>{useMember().name}</Text>
+          <Text variant="strong" color="onAccent" numberOfLines={1}>{business.name}</Text>
+          <Text variant="caption" color="onAccent" numberOfLines={1}>{useMember().name}</Text>
         </Stack>
       </Row>
-      {SECTIONS.map((group, place) => (
-        <Fragment key={place}>
-          <Divider />
-          <Stack gap="none" padding="sm">{group.map((section) => <Item key={section.screen} {...section} current={section.screen === current} />)}</Stack>
-        </Fragment>
-      ))}
-    </ScrollView>
+      <ScrollView role="navigation" contentContainerStyle={{ paddingBottom: bottom }}>
+        {SECTIONS.map((group, place) => (
+          <Fragment key={place}>
+            {place > 0 && <Divider />}
+            <Stack gap="none" padding="sm">{group.map((section) => <Item key={section.screen} {...section} current={section.screen === current} />)}</Stack>
+          </Fragment>
+        ))}
+      </ScrollView>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
+  head: { paddingHorizontal: space.md, backgroundColor: colors.accent },
+  logo: { backgroundColor: colors.card },
   item: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.md, borderRadius: radius.md },
   current: { backgroundColor: colors.tint },
 })

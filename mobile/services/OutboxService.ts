@@ -5,6 +5,7 @@ import { currentMemberId } from '@/stores/session'
 import { reportCrash } from '@/utils/crashReports'
 import { ApiError } from './ApiError'
 import { type Area, refresh } from './cache'
+import { requireMember } from './TokenService'
 
 interface Handler<Payload> {
   /** Names an entry in the list of unsent work. */
@@ -53,10 +54,15 @@ const nextToSend = (): OutboxEntry | undefined => unsent().find(({ kind, refusal
 
 const sendInOrder = async (): Promise<void> => {
   for (let entry = nextToSend(); entry; entry = nextToSend()) {
-    const { id, kind, payload } = entry
+    const { id, kind, payload, memberId } = entry
     const handler = handlers.get(kind)
+    const save = (saved: unknown): void => {
+      update(id, { payload: saved })
+      // A write of several steps stops here once it is discarded, or its member has gone.
+      requireMember(unsent().some((held) => held.id === id) ? memberId : undefined)
+    }
     try {
-      await handler?.send(payload, { id, save: (saved) => update(id, { payload: saved }) })
+      await handler?.send(payload, { id, save })
       await refresh(...handler?.refreshes ?? [])
       discard(id)
     } catch (thrown) {

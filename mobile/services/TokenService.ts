@@ -1,7 +1,7 @@
 import { authApi, type Session } from '@forecourt/contract'
 import { decodeJwt } from 'jose/jwt/decode'
 import { t } from '@/lang/i18n'
-import { useSession } from '@/stores/session'
+import { currentMemberId, useSession } from '@/stores/session'
 import { readToken, writeToken } from '@/utils/tokenVault'
 import { ApiError } from './ApiError'
 import { http } from './http'
@@ -21,6 +21,13 @@ useSession.subscribe((now, before) => {
 
 const signedOut = (): ApiError => new ApiError({ code: 'unauthorized', message: t('common.signInAgain') }, 401)
 
+/** Stops work that a member began once they are no longer the one signed in, so that it never goes on as someone else. */
+export const requireMember = (memberId: string | undefined): void => {
+  if (!memberId || memberId !== currentMemberId()) {
+    throw signedOut()
+  }
+}
+
 /** Signs the app in with the server's answer. */
 export const begin = async ({ access_token, refresh_token, member, business }: Session): Promise<void> => {
   await writeToken(refresh_token)
@@ -39,21 +46,20 @@ export const end = async ({ expired }: { expired: boolean }): Promise<void> => {
 }
 
 const trade = async (): Promise<string> => {
+  const memberId = currentMemberId()
   const held = await readToken()
   try {
     if (!held) {
       throw signedOut()
     }
     const { data } = await http.post<Session>(authApi.refresh.path, { refresh_token: held })
-    if (!useSession.getState().signedIn) {
-      throw signedOut()
-    }
+    requireMember(memberId)
     await begin(data)
     return data.access_token
   } catch (thrown) {
     const error = ApiError.from(thrown)
     // Only the server's own refusal ends a sign-in: a dead network or a fault of the server does not.
-    if (error.status === 401) {
+    if (error.status === 401 && memberId === currentMemberId()) {
       await end({ expired: true })
     }
     throw error
@@ -62,9 +68,7 @@ const trade = async (): Promise<string> => {
 
 /** A token to call with, other than the one that the server has just `refused`. Callers at the same moment share one refresh. */
 export const accessToken = async (refused?: string): Promise<string> => {
-  if (!useSession.getState().signedIn) {
-    throw signedOut()
-  }
+  requireMember(currentMemberId())
   if (access && access.token !== refused && Date.now() < access.renewAt) {
     return access.token
   }

@@ -3,6 +3,7 @@ import { MINUTE } from '@forecourt/rules'
 import type { AxiosRequestConfig } from 'axios'
 import { nanoid } from 'nanoid'
 import { UPLOAD_TIMEOUT } from '@/config/env.config'
+import { currentMemberId } from '@/stores/session'
 import { ApiError } from './ApiError'
 import { http } from './http'
 import * as TokenService from './TokenService'
@@ -50,11 +51,13 @@ const send = async <R extends Route>(route: R, { params, query, body }: AnyInput
   if (route.access === 'public') {
     return request()
   }
+  const memberId = currentMemberId()
   const token = await TokenService.accessToken()
   return request(token).catch(async (error: ApiError) => {
     if (error.status !== 401) {
       throw error
     }
+    TokenService.requireMember(memberId)
     return request(await TokenService.accessToken(token)).catch(async (again: ApiError) => {
       if (again.status === 401) {
         await TokenService.end({ expired: true })

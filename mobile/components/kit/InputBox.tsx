@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react'
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react'
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 import { colors, radius, sizes, space } from '@/config/theme'
 import Text from './Text'
@@ -18,8 +18,11 @@ export interface InputBoxProps extends TextInputProps {
 const end = (content: ReactNode): ReactNode => (typeof content === 'string' ? <Text color="muted" style={styles.unit}>{content}</Text> : content)
 
 /** The bare box that text is typed in, with no label over it: for a search or a message. */
-const InputBox = ({ label, invalid, disabled, small, prefix, suffix, onFocus, onBlur, style, ...input }: InputBoxProps): ReactElement => {
+const InputBox = ({ label, invalid, disabled, small, prefix, suffix, value, onChangeText, onFocus, onBlur, style, ...input }: InputBoxProps): ReactElement => {
   const [focused, setFocused] = useState(false)
+  // In a phone's sheet the new value arrives one render late, which would throw the caret to the end.
+  const [justTyped, setJustTyped] = useState<string>()
+  useEffect(() => setJustTyped(undefined), [justTyped])
   return (
     <View style={[boxStyles.box, small && styles.small, focused && boxStyles.focused, invalid && boxStyles.invalid, disabled && boxStyles.disabled]}>
       {end(prefix)}
@@ -30,6 +33,11 @@ const InputBox = ({ label, invalid, disabled, small, prefix, suffix, onFocus, on
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         {...input}
+        value={value === undefined ? undefined : justTyped ?? value}
+        onChangeText={(text) => {
+          setJustTyped(text)
+          onChangeText?.(text)
+        }}
         onFocus={(event) => {
           setFocused(true)
           onFocus?.(event)

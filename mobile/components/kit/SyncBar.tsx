@@ -1,8 +1,10 @@
+import { MINUTE } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { sizes, space, tones } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { useOutbox } from '@/hooks/useOutbox'
+import { useServerNow } from '@/hooks/useServerNow'
 import { t } from '@/lang/i18n'
 import * as OutboxService from '@/services/OutboxService'
 import type { OutboxEntry } from '@/stores/outbox'
@@ -27,25 +29,28 @@ const Unsent = ({ entry }: { entry: OutboxEntry }): ReactElement => (
   </Card>
 )
 
-/** Under the header: says when the app is offline or the server refused queued work, and opens the list of what is unsent. */
+/** Under the header: says when the app is offline, or queued work is slow to go or was refused, and opens the list of what is unsent. */
 const SyncBar = (): ReactElement | null => {
   const online = useOnline()
   const entries = useOutbox()
   const [open, setOpen] = useState(false)
   const refused = entries.filter(({ refusal }) => refusal).length
+  const now = useServerNow().getTime()
+  const stuck = entries.some(({ createdAt }) => now - Date.parse(createdAt) > MINUTE)
   if (open && entries.length === 0) {
     setOpen(false)
   }
 
   const tone = refused > 0 ? 'danger' : 'neutral'
   const ink = { color: tones[tone].text }
-  const offline = entries.length > 0 ? `${t('common.offlineTitle')} · ${t('common.waiting', { count: entries.length })}` : t('common.offline')
+  const waiting = [!online && t('common.offlineTitle'), t('common.waiting', { count: entries.length })].filter(Boolean).join(' · ')
+  const state = entries.length > 0 ? waiting : t('common.offline')
   return (
     <>
-      {(!online || refused > 0) && (
+      {(!online || stuck || refused > 0) && (
         <Row role="status" style={[styles.bar, { backgroundColor: tones[tone].ground }]}>
           <Icon name={refused > 0 ? 'alert-circle-outline' : 'cloud-off-outline'} size={18} tone={tone} />
-          <Text variant="label" flex style={[styles.text, ink]}>{refused > 0 ? t('common.refused', { count: refused }) : offline}</Text>
+          <Text variant="label" flex style={[styles.text, ink]}>{refused > 0 ? t('common.refused', { count: refused }) : state}</Text>
           {entries.length > 0 && <Touchable onPress={() => setOpen(true)} style={styles.review}><Text variant="strong" style={ink}>{t('common.review')}</Text></Touchable>}
         </Row>
       )}
