@@ -3,12 +3,14 @@ import { type DateStyle, formatInstant, formatMoney, type Language, localeOf, ty
 import accounts from './accounts'
 import channels from './channels'
 import errors from './errors'
+import leads from './leads'
 import stock from './stock'
 
 const catalogue = {
   accounts,
   channels,
   errors,
+  leads,
   stock,
 }
 

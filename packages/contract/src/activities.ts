@@ -14,6 +14,7 @@ export const activitySchema = z.object({
   body: z.string(),
   /** Where it came from, such as the Story that brought an enquiry. */
   origin: z.string().nullable(),
+  story_id: id.nullable(),
   author_member_id: id.nullable(),
   author_name: z.string().nullable(),
   /** The proposal, appointment, appraisal or conversation that it is about. */

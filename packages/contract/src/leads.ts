@@ -12,6 +12,8 @@ export type LeadSource = (typeof LEAD_SOURCES)[number]
 export const DUE_FILTERS = ['overdue', 'today', 'upcoming', 'none'] as const
 export type DueFilter = (typeof DUE_FILTERS)[number]
 
+export const MOST_LEAD_VEHICLES = 50
+
 export const leadSchema = z.object({
   id,
   business_id: id,
@@ -42,7 +44,7 @@ export const newLeadSchema = z.object({
   name: personName,
   phone,
   email: email.nullable().optional(),
-  vehicle_ids: z.array(id).max(20).optional(),
+  vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES).optional(),
   assigned_member_id: id.optional(),
 })
 

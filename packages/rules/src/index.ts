@@ -1,6 +1,7 @@
 export * from './colors'
 export * from './commission'
 export * from './financing'
+export * from './followUps'
 export * from './format'
 export * from './language'
 export * from './phoneCells'

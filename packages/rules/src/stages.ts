@@ -19,3 +19,17 @@ export const isOpenStage = (stage: Stage): boolean => stage !== 'won' && stage !
 /** Whether a lead's follow-up is overdue. */
 export const isOverdue = (lead: { stage: Stage, next_action_at: Date | string | null }, now: Date): boolean =>
   isOpenStage(lead.stage) && lead.next_action_at !== null && new Date(lead.next_action_at) < now
+
+/** The stages that a deal passes on its way to a sale. */
+export const FUNNEL_STAGES = [...OPEN_STAGES, 'won'] as const
+
+/** How far along the funnel a stage is; Lost is nowhere on it. */
+export const progressOf = (stage: Stage): number => (stage === 'lost' ? -1 : FUNNEL_STAGES.indexOf(stage))
+
+/** The stage of two merged leads: a deal still being worked stays in view, and otherwise the further one holds. */
+export const mergedStage = (one: Stage, other: Stage): Stage => {
+  if (isOpenStage(one) !== isOpenStage(other)) {
+    return isOpenStage(one) ? one : other
+  }
+  return progressOf(other) > progressOf(one) ? other : one
+}

@@ -1,0 +1,96 @@
+import type { Activity as ActivityView, ActivityKind, Page, PageQuery } from '@forecourt/contract'
+import { word, type Wording } from '@/lang/i18n'
+import Activity, { type ActivityRow } from '@/models/Activity'
+import { newId } from '@/models/fields'
+import Lead, { type LeadRow } from '@/models/Lead'
+import type { MemberRow } from '@/models/Member'
+import { type Caller, inBusiness, visible } from '@/services/core/scope'
+import * as VehicleService from '@/services/stock/VehicleService'
+import { now } from '@/utils/clock'
+import { pageOf } from '@/utils/paging'
+import { emitChanged, type LeadRef } from './leadWrites'
+
+/** The member behind a change; null for the customer or Forecourt itself. */
+export type Author = Pick<MemberRow, '_id' | 'name'> | null
+
+/** A new entry of a timeline. */
+export interface Entry {
+  kind: ActivityKind
+  /** A text is what a person typed. */
+  body: Wording | string
+  author?: Author
+  origin?: Wording | string | null
+  story_id?: string | null
+  record_id?: string | null
+  vehicle_ids?: string[]
+  created_at?: Date
+}
+
+/** A complete new row. */
+export const buildActivity = (lead: LeadRef, entry: Entry): ActivityRow => ({
+  _id: newId(),
+  business_id: lead.business_id,
+  lead_id: lead._id,
+  kind: entry.kind,
+  body: entry.body,
+  origin: entry.origin ?? null,
+  story_id: entry.story_id ?? null,
+  author_member_id: entry.author?._id ?? null,
+  author_name: entry.author?.name ?? null,
+  record_id: entry.record_id ?? null,
+  vehicle_ids: entry.vehicle_ids ?? [],
+  created_at: entry.created_at ?? now(),
+})
+
+/** Writes entries without telling the apps, for a change that does so itself. */
+export const write = async (entries: [LeadRef, Entry][]): Promise<void> => {
+  if (entries.length > 0) {
+    await Activity.insertMany(entries.map(([lead, entry]) => buildActivity(lead, entry)), { lean: true })
+  }
+}
+
+/** Adds an entry to a lead's timeline, and tells the apps. */
+export const add = async (lead: LeadRef & Pick<LeadRow, 'assigned_member_id'>, entry: Entry): Promise<ActivityRow> => {
+  const row = buildActivity(lead, entry)
+  await Activity.insertMany([row], { lean: true })
+  await emitChanged(lead)
+  return row
+}
+
+/** Entries as the caller reads them. */
+export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<ActivityView[]> => {
+  const cars = await VehicleService.summaries(caller.business._id, rows.flatMap(({ vehicle_ids }) => vehicle_ids))
+  return rows.map((row) => ({
+    id: row._id,
+    lead_id: row.lead_id,
+    kind: row.kind,
+    body: word(caller, row.body),
+    origin: row.origin && word(caller, row.origin),
+    story_id: row.story_id,
+    author_member_id: row.author_member_id,
+    author_name: row.author_name,
+    record_id: row.record_id,
+    vehicles: row.vehicle_ids.flatMap((id) => cars.get(id) ?? []),
+    created_at: row.created_at.toISOString(),
+  }))
+}
+
+/** A page of a lead's timeline. */
+export const list = async (caller: Caller, leadId: string, query: PageQuery): Promise<Page<ActivityView>> => {
+  const [lead, { rows, next_cursor }] = await Promise.all([
+    Lead.findOne({ _id: leadId, ...inBusiness(caller) }, { assigned_member_id: 1 }).hint('_id_').lean(),
+    pageOf(Activity, { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending', hint: 'timeline' }, query),
+  ])
+  visible(caller, lead)
+  return { items: await presentAll(caller, rows), next_cursor }
+}
+
+/** How many leads each of some Stories brought; one that brought none is left out. */
+export const leadsByStory = async (businessId: string, storyIds: string[]): Promise<Map<string, number>> => {
+  const counts = await Activity.aggregate<{ _id: string, leads: number }>([
+    { $match: { business_id: businessId, story_id: { $in: storyIds } } },
+    { $group: { _id: '$story_id', leads: { $addToSet: '$lead_id' } } },
+    { $set: { leads: { $size: '$leads' } } },
+  ]).hint('story')
+  return new Map(counts.map(({ _id, leads }) => [_id, leads]))
+}

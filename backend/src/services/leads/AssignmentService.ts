@@ -1,0 +1,62 @@
+import { isOpenStage } from '@forecourt/rules'
+import type { BusinessRow } from '@/models/Business'
+import Lead, { type LeadRow } from '@/models/Lead'
+import Member, { type MemberRow } from '@/models/Member'
+import { emit } from '@/realtime/events'
+import * as MemberService from '@/services/accounts/MemberService'
+import * as NoticeService from '@/services/core/NoticeService'
+import { type Caller, maySee } from '@/services/core/scope'
+import * as ActivityService from './ActivityService'
+import { followSeller, modelsWith } from './hangingRows'
+import * as LeadService from './LeadService'
+import { type LeadRef, saveLead } from './leadWrites'
+import * as TotalService from './TotalService'
+
+/** Who gets a lead that no member made, by the owner's rule. With no seller to take a turn, the owner does. */
+export const nextSeller = async ({ _id, lead_assignment, lead_assignee_id }: BusinessRow): Promise<string | null> => {
+  if (lead_assignment === 'member' && lead_assignee_id) {
+    return lead_assignee_id
+  }
+  const team = await MemberService.teamOf(_id)
+  const sellers = lead_assignment === 'in_turn' ? team.filter(({ role }) => role === 'seller') : []
+  const chosen = sellers.length > 0 ? sellers[await TotalService.takeTurn(_id) % sellers.length] : team.find(({ role }) => role === 'owner')
+  return chosen?._id ?? null
+}
+
+/** Tells a lead's seller that it is now theirs, unless they took it themselves. */
+export const tellSeller = (lead: LeadRow, by: ActivityService.Author): Promise<void> => NoticeService.send(
+  lead.business_id,
+  lead.assigned_member_id === by?._id ? [] : [lead.assigned_member_id],
+  { kind: 'lead_assigned', wording: { key: 'leads.given_to_you', values: { name: lead.name } }, target: { screen: 'lead', id: lead._id }, lead },
+)
+
+/** Gives a lead, with all that hangs off it, to a member. `entry` replaces the usual line on the timeline, as a handoff does. */
+export const assign = async (ref: LeadRef, seller: MemberRow, by: ActivityService.Author, entry?: ActivityService.Entry): Promise<LeadRow> => {
+  const before = await LeadService.find(ref.business_id, ref._id)
+  if (before.assigned_member_id === seller._id && !entry) {
+    return before
+  }
+  const lead = await saveLead(before, { assigned_member_id: seller._id })
+  await followSeller(lead)
+  await ActivityService.write([[lead, entry ?? { kind: 'assignment', body: { key: 'leads.assigned', values: { seller: seller.name } }, author: by }]])
+  await tellSeller(lead, by)
+  const former = await Member.findById(before.assigned_member_id).lean()
+  if (former && !maySee(former, lead)) {
+    await emit(lead.business_id, 'lead.removed', { id: lead._id }, { member_id: former._id })
+  }
+  return lead
+}
+
+/** Gives a successor all the leads of a member who leaves. */
+export const handOver = async ({ member: author }: Caller, former: MemberRow, successor: MemberRow): Promise<void> => {
+  const theirs = { business_id: former.business_id, assigned_member_id: former._id }
+  const heir = { assigned_member_id: successor._id }
+  const leads = await Lead.find(theirs, `business_id ${TotalService.COUNTED_FIELDS}`).hint('seller').lean()
+  for (const model of modelsWith('assigned_member_id')) {
+    await model.updateMany(theirs, heir)
+  }
+  await TotalService.adjust(former.business_id, leads, leads.map((lead) => ({ ...lead, ...heir })))
+  const entry: ActivityService.Entry = { kind: 'assignment', body: { key: 'leads.inherited', values: { seller: successor.name, former: former.name } }, author }
+  await ActivityService.write(leads.filter(({ stage }) => isOpenStage(stage)).map((lead) => [lead, entry]))
+  await emit(former.business_id, 'leads.changed', { id: former.business_id }, heir)
+}
