@@ -1,0 +1,79 @@
+import '@/config/polyfills'
+import { StackActions } from '@react-navigation/native'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import * as Notifications from 'expo-notifications'
+import App from '@/App'
+import { navigationRef } from '@/navigation/navigate'
+import { SCREENS } from '@/navigation/screens'
+import type { ScreenName, ScreenParams } from '@/navigation/types'
+import * as AccountService from '@/services/AccountService'
+import { queryClient } from '@/services/cache'
+import { useSession } from '@/stores/session'
+import * as crashReports from '@/utils/crashReports'
+import { standin } from './support/network'
+
+const { email, password, ids } = standin
+
+/** For each screen: its params, and a text that it shows only once it has drawn its data. */
+const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
+  SignIn: [/Forgot your password/],
+  SignUp: [/New York time · USD · Miles/],
+  JoinTeam: [/Invite code/, { code: 'ABC' }],
+  ForgotPassword: [/Send the link/],
+  ResetPassword: [/New password/, { token: 'abc' }],
+  Team: [/Sam Seller/],
+  StorefrontSettings: [/\/s\/test-/],
+  StorefrontPreview: [/Preview/],
+  Settings: [/Morning e-mail/],
+  Stock: [/Toyota Corolla/],
+  Vehicle: [/38,400/, { id: ids.vehicle! }],
+}
+
+const crashes = jest.spyOn(crashReports, 'reportCrash')
+const patiently = { timeout: 30_000 }
+
+const start = async () => {
+  render(<App />)
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true), patiently)
+}
+
+const visit = async (name: ScreenName) => {
+  const [text, params] = VISITS[name]
+  await start()
+  if (navigationRef.getCurrentRoute()!.name !== name) {
+    act(() => navigationRef.dispatch(StackActions.replace(name, params)))
+  }
+  await screen.findAllByText(text, {}, patiently)
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0), patiently)
+  expect(queryClient.getQueryCache().findAll({ type: 'active' }).flatMap(({ state }) => state.error ?? [])).toEqual([])
+  expect(crashes).not.toHaveBeenCalled()
+}
+
+const names = Object.keys(VISITS) as ScreenName[]
+
+beforeEach(() => crashes.mockClear())
+
+describe('signed out', () => {
+  test.each(names.filter((name) => SCREENS[name].audience))('%s draws', visit)
+
+  test('signing in leads to Home', async () => {
+    await start()
+    fireEvent.changeText(screen.getByLabelText('E-mail'), email)
+    fireEvent.changeText(screen.getByLabelText('Password'), password)
+    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }))
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true }, patiently)).toBeOnTheScreen()
+  })
+})
+
+describe('signed in', () => {
+  beforeAll(() => useSession.getState().signedIn || AccountService.enter('signIn', { email, password }))
+
+  test.each(names.filter((name) => !SCREENS[name].audience))('%s draws', visit)
+
+  test('a tap on a reminder that starts the app opens its target', async () => {
+    const data = { target: { screen: 'vehicle', id: ids.vehicle } }
+    jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({ notification: { request: { content: { data } } } } as any)
+    await start()
+    await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Vehicle', params: { id: ids.vehicle } }), patiently)
+  })
+})

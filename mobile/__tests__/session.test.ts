@@ -1,0 +1,94 @@
+import { teamApi, vehicleApi } from '@forecourt/contract'
+import { onlineManager } from '@tanstack/react-query'
+import * as AccountService from '@/services/AccountService'
+import { call } from '@/services/api'
+import { forget, keyOf, persistOptions, queryClient } from '@/services/cache'
+import * as SessionService from '@/services/SessionService'
+import { useSession } from '@/stores/session'
+import { readToken } from '@/utils/tokenVault'
+import { CAR, fail, mend, requests, signUp, standin } from './support/network'
+
+const refreshes = () => requests.filter((request) => request === 'post /auth/refresh').length
+
+beforeAll(() => {
+  SessionService.guardCache()
+})
+beforeEach(signUp)
+
+test('requests refused at the same moment share one refresh', async () => {
+  fail('/me', 401, 3)
+  const answers = await Promise.all([call(teamApi.me), call(teamApi.me), call(teamApi.me)])
+  expect(answers.map(({ name }) => name)).toEqual(Array(3).fill('Olive Owner'))
+  expect(refreshes()).toBe(1)
+})
+
+test('a second 401 returns to Sign in, and empties the cache', async () => {
+  queryClient.setQueryData(keyOf(teamApi.me), {})
+  fail('/me', 401)
+  await expect(call(teamApi.me)).rejects.toMatchObject({ status: 401 })
+  expect(refreshes()).toBe(1)
+  expect(useSession.getState()).toMatchObject({ signedIn: false, expired: true })
+  expect(await readToken()).toBeNull()
+  expect(queryClient.getQueryCache().getAll()).toEqual([])
+})
+
+test.each(['offline', 'lost answer', 503, 429] as const)('a refresh that meets "%s" signs nobody out', async (fault) => {
+  fail('/me', 401, 2)
+  fail('/auth/refresh', fault, 1)
+  await expect(call(teamApi.me)).rejects.toMatchObject({ isPassing: true })
+  expect(await call(teamApi.me)).toMatchObject({ name: 'Olive Owner' })
+})
+
+test('a read is retried, and a write is not', async () => {
+  fail('/vehicles', 503, 2)
+  expect(await call(vehicleApi.list)).toMatchObject({ items: [] })
+  fail('/vehicles', 503, 1)
+  await expect(call(vehicleApi.create, { body: CAR })).rejects.toMatchObject({ status: 503 })
+})
+
+test('a second tap after a lost answer does not double the write, but a later one adds another', async () => {
+  fail('/vehicles', 'lost answer', 1)
+  await expect(call(vehicleApi.create, { body: CAR })).rejects.toMatchObject({ isOffline: true, message: expect.stringContaining('needs a connection') })
+  expect(onlineManager.isOnline()).toBe(false)
+  await call(vehicleApi.create, { body: CAR })
+  expect(onlineManager.isOnline()).toBe(true)
+  expect((await call(vehicleApi.list)).items).toHaveLength(1)
+  await call(vehicleApi.create, { body: CAR })
+  expect((await call(vehicleApi.list)).items).toHaveLength(2)
+})
+
+test('a record that the server now refuses leaves the cache, and one that is only out of reach stays', async () => {
+  const input = { params: { id: (await call(vehicleApi.create, { body: CAR })).id } }
+  const queryKey = keyOf(vehicleApi.read, input)
+  const read = () => queryClient.prefetchQuery({ queryKey, queryFn: () => call(vehicleApi.read, input), staleTime: 0 })
+  await read()
+  fail('/vehicles', 'offline')
+  await read()
+  expect(queryClient.getQueryData(queryKey)).toMatchObject(CAR)
+  mend()
+  fail('/vehicles', 403)
+  await read()
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined()
+})
+
+test('C11 a lead that is taken away leaves every cached answer that mentions it', async () => {
+  queryClient.setQueryData(['board'], { columns: [{ items: [{ id: 'taken' }] }] })
+  queryClient.setQueryData(['timeline', { id: 'taken' }], { items: [] })
+  queryClient.setQueryData(['other'], { id: 'kept' })
+  await forget('taken')
+  expect(queryClient.getQueriesData({}).flatMap(([, data]) => data ?? [])).toEqual([{ id: 'kept' }])
+})
+
+test('the stored cache keeps the newest answers that fit', async () => {
+  const queries = [1, 2, 3, 4].map((age) => ({ queryKey: [age], queryHash: `${age}`, state: { data: 'x'.repeat(500_000), dataUpdatedAt: -age } }))
+  await persistOptions.persister.persistClient({ timestamp: 0, buster: '', clientState: { mutations: [], queries: queries.reverse() as any } })
+  expect((await persistOptions.persister.restoreClient())!.clientState.queries.map(({ queryHash }) => queryHash)).toEqual(['1', '2'])
+})
+
+test('a typed server address is taken only if a server answers there', async () => {
+  useSession.setState({ typedServer: null })
+  fail(standin.url, 'offline', 1)
+  expect(await AccountService.chooseServer(standin.url)).toBe(false)
+  expect(await AccountService.chooseServer(`${standin.url.replace('http://', '')}/app/`)).toBe(true)
+  expect(useSession.getState().typedServer).toBe(standin.url)
+})

@@ -1,0 +1,49 @@
+// Stand-ins for what only a phone has. The network and the server are real.
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: { open: jest.fn() } }))
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes) }))
+jest.mock('expo-linking', () => ({ createURL: () => 'forecourt://' }))
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'US', decimalSeparator: '.' }],
+  getCalendars: () => [{ timeZone: 'America/New_York' }],
+}))
+
+jest.mock('expo-secure-store', () => {
+  const held = new Map()
+  return {
+    getItemAsync: async (key: string) => held.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => held.set(key, value),
+    deleteItemAsync: async (key: string) => held.delete(key),
+  }
+})
+
+jest.mock('expo-notifications', () => {
+  const scheduled = new Map()
+  return {
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false })),
+    requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+    scheduleNotificationAsync: async (request: any) => scheduled.set(request.identifier, request),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    cancelScheduledNotificationAsync: async (identifier: string) => scheduled.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
+    dismissAllNotificationsAsync: jest.fn(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  }
+})
+
+require('react-native-reanimated').setUpTests()
+Object.assign(globalThis, { WebSocket: require('ws') })

@@ -1,0 +1,6 @@
+const { once } = require('node:events')
+
+module.exports = async () => {
+  globalThis.standin.disconnect()
+  await once(globalThis.standin, 'exit')
+}
