@@ -34,6 +34,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'lead.changed': leads,
   'lead.removed': [...leads, appointmentApi, appraisalApi, notificationApi],
   'leads.changed': [...leads, appointmentApi, appraisalApi],
+  'import.progress': [],
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
   'vehicle.changed': [vehicleApi, leadApi, storyApi, publicationApi],

@@ -1,5 +1,6 @@
 import type { BodyOf, ParamsOf, QueryOf, ResponseOf, Route } from '@forecourt/contract'
 import type { Language } from '@forecourt/rules'
+import type { CommitPart } from '@/services/core/ReceiptService'
 import type { Caller } from '@/services/core/scope'
 import type { Upload } from '@/services/media/decodePhoto'
 import type Payload from '@/utils/Payload'
@@ -18,6 +19,8 @@ export interface Call<R extends Route> {
   language: Language | undefined
   /** For a `slow` endpoint: runs its write in a transaction, once for its Idempotency-Key. */
   commit: (work: () => Promise<ResponseOf<R>>) => Promise<ResponseOf<R>>
+  /** For a `slow` endpoint whose write is too long for one transaction: a repeat goes on from the first part that did not commit. */
+  commitPart: CommitPart
 }
 
 type Answer<R extends Route> = R extends { response: unknown } ? ResponseOf<R> | Payload : R extends { produces: string } ? Payload : unknown

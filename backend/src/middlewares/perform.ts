@@ -42,6 +42,8 @@ export const perform = async ({ route, handler, slow }: Served, { key, fileDiges
   if (!slow) {
     return commit(async () => handler(call))
   }
+  // No header holds a line break, so a part's key is never another request's.
+  const commitPart: ReceiptService.CommitPart = (part, work) => ReceiptService.commitOnce(caller, keyed && { ...keyed, key: `${keyed.key}\n${part}` }, work)
   const earlier = keyed && await ReceiptService.earlierReply(caller, keyed)
-  return earlier ? earlier.reply : handler({ ...call, commit })
+  return earlier ? earlier.reply : handler({ ...call, commit, commitPart })
 }

@@ -22,6 +22,8 @@ export interface EventData {
   'lead.removed': Changed & { merged_into?: string }
   /** Many leads changed at once; `id` is the business's. */
   'leads.changed': Changed
+  /** To the member who is importing; `id` is the request's `progress_id`. */
+  'import.progress': Changed & { done: number, total: number }
   'appraisal.changed': Changed
   'partnership.changed': Changed
   'vehicle.changed': Changed

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { flag } from './common'
 import { route } from './route'
 
-export const IMPORT_LIMITS = { rows: 50_000, bytes: 30 * 1024 * 1024 }
+export const IMPORT_LIMITS = { rows: 50_000, bytes: 25 * 1024 * 1024 }
 
 /** What a column of an imported file can hold. A `company` names a row that names nobody. */
 export const COLUMN_ROLES = ['name', 'first_name', 'middle_name', 'last_name', 'company', 'mobile', 'phone', 'email', 'note', 'ignore'] as const

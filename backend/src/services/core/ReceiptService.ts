@@ -13,6 +13,9 @@ export interface Keyed {
   about?: string
 }
 
+/** Runs one numbered part of a long write in a transaction, once for the request's Idempotency-Key. */
+export type CommitPart = <Reply>(part: number, work: () => Promise<Reply>) => Promise<Reply>
+
 const idOf = (caller: Caller, { key }: Keyed): string => digest(`${caller.member._id} ${key}`)
 const digestOf = ({ content }: Keyed): string => digest(JSON.stringify(content))
 
