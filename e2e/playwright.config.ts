@@ -7,7 +7,7 @@ const chromium = ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
 export default defineConfig({
   testDir: '.',
   timeout: 120_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: 15_000 },
   workers: Math.min(3, Math.ceil(availableParallelism() / 2)),
   reporter: 'list',
   use: {

@@ -1,12 +1,13 @@
 import path from 'node:path'
 import { PLANS } from '@forecourt/rules'
 import { z } from 'zod'
+import { DEFAULT_HOST, DEFAULT_PORT } from './address'
 
 const schema = z.object({
   /** 0 takes any free port. */
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  /** The address to listen on; the default lets phones on the same network in. */
-  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(DEFAULT_PORT),
+  /** The address to listen on. */
+  HOST: z.string().default(DEFAULT_HOST),
   /** The start of every link and QR code. When absent, this machine's address on its network. */
   PUBLIC_URL: z.url({ protocol: /^https?$/ })
     .refine((url) => !URL.canParse(url) || new URL(url).pathname === '/', 'must have no path')

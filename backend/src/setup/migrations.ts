@@ -1,17 +1,14 @@
-import mongoose from 'mongoose'
+import type { mongo } from 'mongoose'
 import { SetupError } from '@/config/env.config'
 import { logger } from '@/utils/logger'
 
 /** Entry n takes stored data from format n + 1 to n + 2. Each must be safe to run again, since a start can be cut short. */
-export type Migration = (database: mongoose.mongo.Db) => Promise<void>
+export type Migration = (database: mongo.Db) => Promise<void>
 
 const MIGRATIONS: Migration[] = []
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1
-
 /** Stamps new data with the present format, brings older data up to it, and refuses newer data untouched. */
-export const migrate = async (migrations = MIGRATIONS): Promise<void> => {
-  const database = mongoose.connection.getClient().db(mongoose.connection.name)
+export const migrate = async (database: mongo.Db, migrations = MIGRATIONS): Promise<void> => {
   const meta = database.collection<{ _id: string, version: number }>('meta')
   const latest = migrations.length + 1
   const stored = await meta.findOneAndUpdate({ _id: 'format' }, { $setOnInsert: { version: latest } }, { upsert: true })

@@ -1,14 +1,14 @@
 import { once } from 'node:events'
 import { createServer, type Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
-import os from 'node:os'
 import type { RequestHandler } from 'express'
 import createApp from '@/app'
+import { reachableUrl } from '@/config/address'
 import { settings, SetupError } from '@/config/env.config'
 import { startJobs, stopJobs } from '@/jobs'
 import { followEvents } from '@/realtime/changeStream'
 import mountSockets from '@/routes/socketRoutes'
-import { openStore } from './store'
+import { openStore, prepareData } from './store'
 
 /** How long requests under way get to finish at shutdown. */
 const GRACE_MS = 10_000
@@ -18,27 +18,18 @@ export interface RunningServer {
   stop: () => Promise<void>
 }
 
-/** The address by which a phone on the same network reaches this machine. */
-const reachableHost = (): string => {
-  if (!['0.0.0.0', '::'].includes(settings.HOST)) {
-    return settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST
-  }
-  const physical = Object.entries(os.networkInterfaces()).filter(([name]) => !/^(docker|br-|veth|virbr|vmnet|vboxnet|bridge|utun|tun)/.test(name))
-  return physical.flatMap(([, addresses]) => addresses ?? []).find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? os.hostname()
-}
-
 const listen = async (): Promise<Server> => {
   const server = createServer({ keepAliveTimeout: 65_000 }).listen(settings.PORT, settings.HOST)
   await once(server, 'listening').catch((error: Error) => {
     throw new SetupError(`Cannot listen on ${settings.HOST}:${settings.PORT}; set another PORT or HOST. ${error.message}`)
   })
-  settings.PUBLIC_URL ||= `http://${reachableHost()}:${(server.address() as AddressInfo).port}`
+  settings.PUBLIC_URL ||= reachableUrl(settings.HOST, (server.address() as AddressInfo).port)
   return server
 }
 
 /** Starts the whole backend on the settings in force. */
 export const startServer = async (controls?: RequestHandler): Promise<RunningServer> => {
-  const closeStore = await openStore()
+  const closeStore = await openStore(prepareData)
   const stopEvents = await followEvents()
   const release = async (): Promise<void> => {
     await stopEvents()

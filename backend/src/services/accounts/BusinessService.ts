@@ -1,5 +1,5 @@
 import type { Business as BusinessView, BusinessChange, newBusinessSchema } from '@forecourt/contract'
-import { distanceUnitOf, type Plan } from '@forecourt/rules'
+import { distanceUnitOf } from '@forecourt/rules'
 import type { z } from 'zod'
 import { settings } from '@/config/env.config'
 import Business, { type BusinessRow } from '@/models/Business'
@@ -75,6 +75,3 @@ export const change = async (caller: Caller, input: BusinessChange): Promise<Bus
   await requireFreeSlug(wanted.slug, before._id, 'slug')
   return present(await update(before._id, { ...input, slugs: [...new Set([...before.slugs, wanted.slug])], story_times: [...new Set(wanted.story_times)].sort() }))
 }
-
-/** The operator's change of plan. */
-export const setPlan = async (slug: string, plan: Plan): Promise<BusinessRow> => update((await bySlug(slug))._id, { plan })
