@@ -1,12 +1,15 @@
 import '@/config/polyfills'
+import { authApi, teamApi } from '@forecourt/contract'
 import { StackActions } from '@react-navigation/native'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
 import App from '@/App'
 import { navigationRef } from '@/navigation/navigate'
 import { SCREENS } from '@/navigation/screens'
 import type { ScreenName, ScreenParams } from '@/navigation/types'
 import * as AccountService from '@/services/AccountService'
+import { call } from '@/services/api'
 import { queryClient } from '@/services/cache'
 import { useSession } from '@/stores/session'
 import * as crashReports from '@/utils/crashReports'
@@ -69,6 +72,13 @@ describe('signed in', () => {
   beforeAll(() => useSession.getState().signedIn || AccountService.enter('signIn', { email, password }))
 
   test.each(names.filter((name) => !SCREENS[name].audience))('%s draws', visit)
+
+  test('a change made elsewhere shows by itself', async () => {
+    await visit('Team')
+    await call(teamApi.invite, { body: { email: `${Platform.OS}@example.test`, role: 'seller' } })
+      .then(({ code, email }) => call(authApi.acceptInvite, { body: { code, email, password, name: `Newcomer on ${Platform.OS}` } }))
+    expect(await screen.findByText(`Newcomer on ${Platform.OS}`, {}, patiently)).toBeOnTheScreen()
+  })
 
   test('a tap on a reminder that starts the app opens its target', async () => {
     const data = { target: { screen: 'vehicle', id: ids.vehicle } }

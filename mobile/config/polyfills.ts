@@ -30,5 +30,16 @@ import '@formatjs/intl-datetimeformat/locale-data/pt.js'
 import '@formatjs/intl-datetimeformat/add-all-tz.js'
 import { getRandomValues } from 'expo-crypto'
 
-// nanoid draws its ids from here.
-Object.assign(globalThis, { crypto: { getRandomValues } })
+Object.assign(globalThis, {
+  // nanoid draws its ids from here.
+  crypto: { getRandomValues },
+  // partysocket copies each message into one, and React Native keeps its own class private.
+  MessageEvent: class extends Event {
+    data: unknown
+
+    constructor(type: string, init?: MessageEventInit) {
+      super(type)
+      this.data = init?.data
+    }
+  },
+})

@@ -42,7 +42,7 @@ export const connect = (): () => void => {
     token = await TokenService.accessToken(refused)
     return `${serverUrl().replace(/^http/, 'ws')}/ws?token=${token}`
   }
-  const opened = new ReconnectingWebSocket(address, [], { minReconnectionDelay: 500, maxReconnectionDelay: 15_000, maxEnqueuedMessages: 0 })
+  const opened = new ReconnectingWebSocket(address, [], { minReconnectionDelay: 500, maxReconnectionDelay: 8000, maxEnqueuedMessages: 0 })
   opened.onmessage = ({ data }) => receive(JSON.parse(data))
   opened.onclose = ({ code }) => {
     refused = code === SOCKET_UNAUTHORIZED ? token : refused
@@ -55,14 +55,8 @@ export const connect = (): () => void => {
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
     void SessionService.sync()
   }
-  const stopWatching = onlineManager.subscribe((online) => {
-    if (online && opened.readyState === opened.CLOSED) {
-      opened.reconnect()
-    }
-  })
   socket = opened
   return () => {
-    stopWatching()
     refreshStale.cancel()
     opened.onclose = null
     opened.close()

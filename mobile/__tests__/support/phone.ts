@@ -46,4 +46,5 @@ jest.mock('expo-notifications', () => {
 })
 
 require('react-native-reanimated').setUpTests()
-Object.assign(globalThis, { WebSocket: require('ws') })
+// A phone has no MessageEvent; Node's would hide that.
+Object.assign(globalThis, { WebSocket: require('ws'), MessageEvent: undefined })
