@@ -1,6 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native'
 import type { TextStyle } from 'react-native'
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper'
+// Under the name MD3LightTheme, the same theme would pull all of Paper into the bundle.
+import { DefaultTheme as PaperDefaults } from 'react-native-paper'
 
 export const colors = {
   /** For marks that carry no text: it is too light to read. */
@@ -80,10 +81,10 @@ export const typography = {
   overline: { fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.7, textTransform: 'uppercase', color: colors.muted },
 } satisfies Record<string, TextStyle>
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme: typeof PaperDefaults = {
+  ...PaperDefaults,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colors.accent,
     primaryContainer: colors.tint,
     background: colors.page,
