@@ -17,7 +17,7 @@ test('an owner invites a seller, who joins by the code, is let see all leads and
   await expect(seller.getByRole('tab', { name: 'Home' })).toBeVisible()
 
   await page.getByRole('button', { name: /Sam Sample/ }).click()
-  await page.getByRole('switch', { name: 'Sees all leads' }).click()
+  await page.getByRole('switch', { name: 'Sees all leads' }).press('Space')
   await page.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByRole('button', { name: /Sam Sample.*Sees all leads/ })).toBeVisible()
   await expect(page.getByTestId('invite-code')).toHaveCount(0)
