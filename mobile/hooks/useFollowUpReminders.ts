@@ -1,1 +1,24 @@
-export const useFollowUpReminders = (): void => {}
+import { leadApi } from '@forecourt/contract'
+import { useEffect } from 'react'
+import { IS_WEB } from '@/config/env.config'
+import { t } from '@/lang/i18n'
+import { useLanguage, useMember } from '@/stores/session'
+import { replaceReminders } from '@/utils/reminders'
+import { useRead } from './useApi'
+
+const MOST_REMINDERS = 30
+
+/** Keeps the phone's notifications set for the member's own next follow-ups. */
+export const useFollowUpReminders = (): void => {
+  const mine = { assigned_member_id: useMember().id, limit: MOST_REMINDERS }
+  const language = useLanguage()
+  const today = useRead(leadApi.list, { query: { ...mine, due: 'today' } }, { enabled: !IS_WEB }).data
+  const upcoming = useRead(leadApi.list, { query: { ...mine, due: 'upcoming' } }, { enabled: !IS_WEB }).data
+
+  useEffect(() => {
+    if (today && upcoming) {
+      void replaceReminders('followUps', [...today.items, ...upcoming.items].flatMap(({ id, next_action_at: at }) =>
+        (at ? [{ id, at, title: t('followUps.reminder'), target: { screen: 'lead' as const, id } }] : [])))
+    }
+  }, [today, upcoming, language])
+}

@@ -7,11 +7,13 @@ import channels from './channels'
 import chatbot from './chatbot'
 import common from './common'
 import conversations from './conversations'
+import followUps from './followUps'
 import home from './home'
 import leadFiles from './leadFiles'
 import leads from './leads'
 import partnerships from './partnerships'
 import proposals from './proposals'
+import report from './report'
 import settings from './settings'
 import stock from './stock'
 import stories from './stories'
@@ -24,11 +26,13 @@ const catalogue = {
   chatbot,
   common,
   conversations,
+  followUps,
   home,
   leadFiles,
   leads,
   partnerships,
   proposals,
+  report,
   settings,
   stock,
   stories,

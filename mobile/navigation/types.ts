@@ -18,7 +18,7 @@ export type ScreenParams = {
   Leads: { view?: 'board' | 'list' | 'report', stage?: Stage, due?: DueFilter } | undefined
   Lead: { id: string }
   LeadForm: { id?: string, vehicleId?: string } | undefined
-  LeadMerge: { id: string }
+  LeadMerge: { id: string, otherId?: string }
   FollowUps: { due?: DueFilter } | undefined
   Simulator: { vehicleId?: string, leadId?: string, proposalId?: string } | undefined
   Proposal: { leadId: string, id: string }

@@ -1,6 +1,59 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { leadApi, reportApi, storyApi } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import Figure from '@/components/Figure'
+import { Grid, Screen } from '@/components/kit'
+import LeadPicker from '@/components/LeadPicker'
+import { useRead } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { refresh } from '@/services/cache'
+import { useChecklist } from '@/stores/checklist'
+import { useBusiness, useIsOwner } from '@/stores/session'
+import { useDueRefresh } from '../leads/followUps/useDueRefresh'
+import NextStory from '../stories/NextStory'
+import Checklist from './Checklist'
+import DueFollowUps from './DueFollowUps'
 
-const Home = (): ReactElement => <Screen title="Home" />
+/** What needs the member now. */
+const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
+  const business = useBusiness()
+  const format = useFormat()
+  const counts = useRead(reportApi.home).data
+  const isOwner = useIsOwner()
+  const settingUp = useChecklist(({ closed }) => isOwner && !closed.includes(business.id))
+  const [searching, setSearching] = useState(false)
+  useDueRefresh()
+
+  const figure = (count: number | undefined, alarming = false): { value?: string, alarming: boolean } =>
+    ({ value: count === undefined ? undefined : format.number(count), alarming: alarming && Boolean(count) })
+  // A customer who is waiting comes before setting up.
+  const busy = Boolean(counts?.overdue_follow_ups)
+
+  return (
+    <Screen
+      title={business.name}
+      actions={[
+        { icon: 'magnify', label: t('home.findCustomer'), onPress: () => setSearching(true) },
+        { icon: 'account-plus', label: t('leads.add'), onPress: () => navigation.navigate('LeadForm') },
+      ]}
+      onRefresh={() => refresh(reportApi, leadApi, storyApi)}
+    >
+      <Grid minWidth={140} gap="sm">
+        <Figure {...figure(counts?.appointments_today)} label={t('home.appointments')} onPress={() => navigation.navigate('Agenda', { date: format.today })} />
+        <Figure {...figure(counts?.overdue_follow_ups, true)} label={t('home.overdue')} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />
+        <Figure {...figure(counts?.new_leads)} label={t('home.newLeads')} onPress={() => navigation.navigate('Leads', { view: 'list', stage: 'new' })} />
+        <Figure {...figure(counts?.failed_publications, true)} label={t('home.failed')} onPress={() => navigation.navigate('Publications', { state: 'failed' })} />
+      </Grid>
+      {settingUp && !busy && <Checklist />}
+      <Grid minWidth={420}>
+        <DueFollowUps overdueCount={counts?.overdue_follow_ups} />
+        <NextStory />
+      </Grid>
+      {settingUp && busy && <Checklist />}
+      <LeadPicker autoFocus visible={searching} title={t('home.findCustomer')} onClose={() => setSearching(false)} onPick={({ id }) => navigation.navigate('Lead', { id })} />
+    </Screen>
+  )
+}
 
 export default Home

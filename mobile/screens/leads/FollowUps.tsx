@@ -1,6 +1,38 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { DUE_FILTERS, leadApi } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { Card, Choices, PagedList, Screen } from '@/components/kit'
+import Tabs from '@/components/Tabs'
+import { usePages } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { useMember } from '@/stores/session'
+import FollowUpRow from './followUps/FollowUpRow'
+import { useFollowUpActions } from './followUps/useFollowUpActions'
+import { useVisibleSellers } from './useVisibleSellers'
 
-const FollowUps = (): ReactElement => <Screen title="FollowUps" />
+/** The open leads by when their next step is due. */
+const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElement => {
+  const due = DUE_FILTERS.find((known) => known === route.params?.due) ?? 'overdue'
+  const me = useMember()
+  const [onlyMine, setOnlyMine] = useState(false)
+  const leads = usePages(leadApi.list, { query: { due, assigned_member_id: onlyMine ? me.id : undefined } })
+  const actions = useFollowUpActions()
+  const whose = [{ value: false, label: t('followUps.everyone') }, { value: true, label: t('followUps.mine') }]
+
+  return (
+    <Screen title={t('common.followUps')} scroll={false} width="full">
+      <Tabs options={DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) }))} value={due} onChange={(value) => navigation.setParams({ due: value })} />
+      <PagedList
+        key={due}
+        query={leads}
+        columnWidth={400}
+        header={useVisibleSellers().length > 1 && <Choices label={t('leads.seller')} options={whose} value={onlyMine} onChange={setOnlyMine} />}
+        empty={{ icon: 'alarm-check', title: t(`followUps.empty_${due}`), message: due === 'none' ? undefined : t('followUps.emptyHint') }}
+        renderItem={(lead) => <Card flush><FollowUpRow lead={lead} actions={actions} /></Card>}
+      />
+      {actions.sheets}
+    </Screen>
+  )
+}
 
 export default FollowUps

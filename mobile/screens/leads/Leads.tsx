@@ -1,6 +1,78 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { type ComponentProps, type ReactElement, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Chip, type EmptyState, Row, Screen, SearchField, Stack } from '@/components/kit'
+import Tabs from '@/components/Tabs'
+import { colors, space } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { useBoard } from '@/stores/board'
+import { useIsOwner } from '@/stores/session'
+import Board from './board/Board'
+import FilterSheet from './FilterSheet'
+import LeadList from './LeadList'
+import Report from './report/Report'
+import { useStageMoves } from './stages/useStageMoves'
+import { type LeadView, useLeadFilters } from './useLeadFilters'
 
-const Leads = (): ReactElement => <Screen title="Leads" />
+const VIEWS: LeadView[] = ['board', 'list', 'report']
+
+/** The funnel as a board, as a list and as a report, under one search and one set of filters. */
+const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
+  const { navigation, route: { params } } = props
+  const view = VIEWS.find((known) => known === params?.view) ?? (params?.stage ? 'list' : 'board')
+  const filters = useLeadFilters(props, view)
+  const [filtering, setFiltering] = useState(false)
+  /** Null while the search box is closed. */
+  const [search, setSearch] = useState<string | null>(null)
+  const stages = useStageMoves()
+  const dragging = useBoard(({ lifted }) => lifted !== null)
+  const isOwner = useIsOwner()
+
+  const searching = search !== null && view !== 'report'
+  const filter = { ...filters.values, q: search || undefined }
+  const chosen = filters.facets.flatMap(({ name, options }) => options.filter(({ value }) => value === filters.values[name]).map(({ label }) => ({ name, label })))
+  const add = { label: t('leads.add'), onPress: () => navigation.navigate('LeadForm') }
+  const empty: ComponentProps<typeof EmptyState> = search || chosen.length > 0
+    ? { icon: 'magnify', title: t('common.noMatches'), message: search ? t('leads.searchHint') : undefined, action: chosen.length > 0 && { label: t('leads.clearFilters'), onPress: filters.clear } }
+    : { icon: 'account-multiple-plus-outline', title: t('leads.emptyTitle'), message: t('leads.emptyMessage'), action: { label: t('leads.import'), onPress: () => navigation.navigate('LeadImport') } }
+
+  return (
+    <Screen
+      title={t('common.leads')}
+      scroll={false}
+      width="full"
+      fab={view !== 'report' && !dragging && add}
+      actions={[
+        view !== 'report' && { icon: searching ? 'magnify-close' : 'magnify', label: t(searching ? 'leads.closeSearch' : 'common.search'), onPress: () => setSearch(searching ? null : '') },
+        { icon: 'filter-variant', label: t('leads.filter'), onPress: () => setFiltering(true) },
+      ]}
+      menu={[
+        { icon: 'alarm-check', label: t('common.followUps'), onPress: () => navigation.navigate('FollowUps') },
+        { icon: 'file-swap-outline', label: t(isOwner ? 'leads.importExport' : 'leads.import'), onPress: () => navigation.navigate('LeadImport') },
+      ]}
+    >
+      <Tabs options={VIEWS.map((value) => ({ value, label: t(`leads.${value}`) }))} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+      {(searching || chosen.length > 0) && (
+        <Stack gap="sm" style={styles.narrowing}>
+          {searching && <SearchField autoFocus label={t('leads.search')} initial={search} onSearch={setSearch} />}
+          {chosen.length > 0 && (
+            <Row wrap>
+              {chosen.map(({ name, label }) => <Chip key={name} icon="close" label={label} accessibilityLabel={t('leads.removeFilter', { name: label })} onPress={() => filters.set(name)} />)}
+            </Row>
+          )}
+        </Stack>
+      )}
+      {view === 'board' && <Board filter={filter} stages={stages} empty={empty} />}
+      {view === 'list' && <LeadList filter={filter} onChoose={stages.choose} empty={empty} />}
+      {view === 'report' && <Report filter={filters.values} />}
+      <FilterSheet visible={filtering} filters={filters} onClose={() => setFiltering(false)} />
+      {stages.sheets}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  narrowing: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.divider },
+})
 
 export default Leads

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { colors, sizes, space } from '@/config/theme'
+import { type Option, Row, Text, Touchable } from './kit'
+
+interface Props<Value> {
+  options: readonly Option<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+/** A screen's views, in a bar under its header. */
+const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>): ReactElement => (
+  <Row role="tablist" gap="none" align="stretch" style={styles.bar}>
+    {options.map((option) => {
+      const current = option.value === value
+      return (
+        <Touchable key={option.value} role="tab" aria-selected={current} onPress={() => onChange(option.value)} style={[styles.tab, current && styles.current]}>
+          <Text variant="strong" color={current ? 'accentText' : 'muted'} center style={styles.label}>{option.label}</Text>
+        </Touchable>
+      )
+    })}
+  </Row>
+)
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  tab: { flexGrow: 1, flexShrink: 1, maxWidth: 200, minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.xs, borderBottomWidth: 3, borderBottomColor: colors.clear },
+  current: { borderBottomColor: colors.accent },
+  label: { fontSize: 14, lineHeight: 18 },
+})
+
+export default Tabs

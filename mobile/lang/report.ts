@@ -1,0 +1,42 @@
+import type { Phrases } from '@forecourt/contract'
+
+export default {
+  period: { en: 'Period', pt: 'Período', es: 'Período' },
+  last30: { en: '30 days', pt: '30 dias', es: '30 días' },
+  last7: { en: '7 days', pt: '7 dias', es: '7 días' },
+  thisMonth: { en: 'This month', pt: 'Este mês', es: 'Este mes' },
+  lastMonth: { en: 'Last month', pt: 'Mês passado', es: 'Mes pasado' },
+  custom: { en: 'Other dates', pt: 'Outras datas', es: 'Otras fechas' },
+  from: { en: 'From', pt: 'De', es: 'Desde' },
+  to: { en: 'To', pt: 'Até', es: 'Hasta' },
+  backwards: { en: 'The end is before the start', pt: 'O fim é antes do início', es: 'El final es anterior al inicio' },
+  leads: { en: 'New leads', pt: 'Novos leads', es: 'Contactos nuevos' },
+  sales: { en: 'Sales', pt: 'Vendas', es: 'Ventas' },
+  revenue: { en: 'Sold', pt: 'Total vendido', es: 'Total vendido' },
+  firstReply: { en: 'Typical first reply', pt: 'Primeira resposta típica', es: 'Primera respuesta típica' },
+  minutes: { en: '%{count} min', pt: '%{count} min', es: '%{count} min' },
+  hours: { en: '%{count} h', pt: '%{count} h', es: '%{count} h' },
+  days: { en: '%{count} days', pt: '%{count} dias', es: '%{count} días' },
+  funnel: { en: 'How far leads got', pt: 'Até onde os leads chegaram', es: 'Hasta dónde llegaron' },
+  ofPrevious: { en: '%{share} of the stage before', pt: '%{share} da etapa anterior', es: '%{share} de la etapa anterior' },
+  bySeller: { en: 'By seller', pt: 'Por vendedor', es: 'Por vendedor' },
+  bySource: { en: 'By source', pt: 'Por origem', es: 'Por origen' },
+  lostReasons: { en: 'Why leads were lost', pt: 'Motivos de perda', es: 'Motivos de pérdida' },
+  leadCount: {
+    en: { one: '1 lead', other: '%{count} leads' },
+    pt: { one: '%{count} lead', other: '%{count} leads' },
+    es: { one: '1 contacto', other: '%{count} contactos' },
+  },
+  saleCount: {
+    en: { one: '1 sale', other: '%{count} sales' },
+    pt: { one: '%{count} venda', other: '%{count} vendas' },
+    es: { one: '1 venta', other: '%{count} ventas' },
+  },
+  repliesIn: { en: 'first reply in %{time}', pt: 'primeira resposta em %{time}', es: 'primera respuesta en %{time}' },
+  empty: { en: 'Nothing in this period', pt: 'Nada neste período', es: 'Nada en este período' },
+  emptyHint: {
+    en: 'Choose a longer period, or come back once leads have come in.',
+    pt: 'Escolha um período maior ou volte quando houver leads.',
+    es: 'Elige un período más largo o vuelve cuando haya contactos.',
+  },
+} satisfies Phrases

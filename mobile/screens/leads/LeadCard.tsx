@@ -1,0 +1,79 @@
+import type { Lead } from '@forecourt/contract'
+import { isOpenStage, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card, IconButton, Picture, Row, Stack, Text, Touchable } from '@/components/kit'
+import StagePill from '@/components/StagePill'
+import { sizes, space } from '@/config/theme'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { useLanguage } from '@/stores/session'
+import DuePill from './followUps/DuePill'
+import { useColleagueName } from './useColleagueName'
+
+interface Props {
+  lead: Lead
+  onPress?: () => void
+  /** Opens "Move to…". */
+  onChoose?: (lead: Lead) => void
+  /** Outside the board, where no column says it. */
+  showStage?: boolean
+}
+
+/** A lead at a glance: who, which car and for how much, what comes next and how late it is. */
+const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement => {
+  const format = useFormat()
+  const language = useLanguage()
+  const colleague = useColleagueName(lead)
+  const open = isOpenStage(lead.stage)
+  const car = lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id) ?? lead.vehicles[0]
+  const others = lead.vehicles.length - 1
+  const remark = open ? lead.next_action_note : lead.lost_reason
+
+  return (
+    <Card flush testID="lead-card">
+      <View>
+        <Touchable onPress={onPress} style={styles.body}>
+          <Row style={styles.title}>
+            <Text variant="heading" numberOfLines={1}>{lead.name}</Text>
+            {showStage && <StagePill stage={lead.stage} />}
+          </Row>
+          {car && (
+            <Row>
+              <Picture uri={car.thumb_url} width={56} style={styles.picture} />
+              <Stack flex gap="none">
+                <Text variant="caption" numberOfLines={1}>{others > 0 ? `${car.title} +${others}` : car.title}</Text>
+                <Row>
+                  <Text variant="strong">{format.money(lead.value_cents)}</Text>
+                  {open && car.status !== 'available' && <Text variant="label" color="error">{VEHICLE_STATUS_NAMES[car.status][language]}</Text>}
+                </Row>
+              </Stack>
+            </Row>
+          )}
+          {Boolean(remark) && <Text numberOfLines={2} style={styles.remark}>{remark}</Text>}
+          {(open || colleague !== undefined) && (
+            <Row>
+              {open && <DuePill lead={lead} />}
+              <Text variant="caption" numberOfLines={1} flex style={open && styles.seller}>{colleague}</Text>
+            </Row>
+          )}
+        </Touchable>
+        {onChoose && (
+          <View style={styles.move}><IconButton variant="plain" icon="swap-horizontal" label={t('leads.moveName', { name: lead.name })} onPress={() => onChoose(lead)} /></View>
+        )}
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { padding: space.md, gap: 6 },
+  title: { paddingRight: sizes.touch - space.md },
+  // A mouse would otherwise drag the picture instead of the card.
+  picture: { pointerEvents: 'none' },
+  remark: { fontSize: 14, lineHeight: 19 },
+  seller: { textAlign: 'right' },
+  move: { position: 'absolute', top: 0, right: 0 },
+})
+
+export default LeadCard

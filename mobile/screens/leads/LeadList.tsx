@@ -1,0 +1,33 @@
+import { type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
+import type { Stage } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
+import type { ComponentProps, ReactElement } from 'react'
+import { type EmptyState, PagedList } from '@/components/kit'
+import { usePages } from '@/hooks/useApi'
+import { useBoard } from '@/stores/board'
+import LeadCard from './LeadCard'
+
+interface Props {
+  filter: LeadFilter & { stage?: Stage }
+  empty: ComponentProps<typeof EmptyState>
+  onChoose: (lead: Lead) => void
+}
+
+/** The leads by next follow-up, those without one last. */
+const LeadList = ({ filter, empty, onChoose }: Props): ReactElement => {
+  const navigation = useNavigation()
+  const leads = usePages(leadApi.list, { query: filter }, { keepPrevious: true })
+  const moves = useBoard((board) => board.moves)
+  const moved = (lead: Lead): Lead => ({ ...lead, stage: moves.find((move) => move.lead.id === lead.id)?.to ?? lead.stage })
+  return (
+    <PagedList
+      testID="lead-list"
+      query={leads}
+      columnWidth={320}
+      empty={empty}
+      renderItem={(lead) => <LeadCard showStage lead={moved(lead)} onChoose={onChoose} onPress={() => navigation.navigate('Lead', { id: lead.id })} />}
+    />
+  )
+}
+
+export default LeadList

@@ -1,0 +1,83 @@
+import { type BoardColumn, type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
+import type { Stage } from '@forecourt/rules'
+import { type ComponentProps, type ReactElement, useCallback, useState } from 'react'
+import { type LayoutChangeEvent, StyleSheet } from 'react-native'
+import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated'
+import { EmptyState, QueryView } from '@/components/kit'
+import { IS_WEB } from '@/config/env.config'
+import { useRead } from '@/hooks/useApi'
+import { useIsDesk } from '@/hooks/useIsDesk'
+import { useBoard } from '@/stores/board'
+import type { StageMoves } from '../stages/useStageMoves'
+import Column from './Column'
+import DragLayer from './DragLayer'
+import { type BoardSize, columnWidthFor, INSET } from './geometry'
+import StageStrip from './StageStrip'
+import { useBoardDrag } from './useBoardDrag'
+import { totalsWithMoves } from './withMoves'
+
+interface Props {
+  filter: LeadFilter
+  stages: StageMoves
+  empty: ComponentProps<typeof EmptyState>
+}
+
+const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'empty'> & { columns: BoardColumn[] }): ReactElement => {
+  const desk = useIsDesk()
+  const [size, setSize] = useState<BoardSize>({ width: 0, height: 0, columnWidth: 0 })
+  const drag = useBoardDrag(size)
+  const { scrolled } = drag
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrolled.value = contentOffset.x
+  })
+  const onLayout = ({ nativeEvent: { layout: { width, height } } }: LayoutChangeEvent): void => {
+    // A screen under another one measures 0 on the web.
+    if (width > 0) {
+      setSize({ width, height, columnWidth: columnWidthFor(width) })
+    }
+  }
+  const onDrop = useCallback((lead: Lead, stage: Stage) => move(lead, stage, { quiet: true }), [move])
+
+  return (
+    <>
+      <StageStrip columns={columns} drag={drag} />
+      <Animated.View ref={drag.frame} testID="board" collapsable={false} onLayout={onLayout} style={styles.frame}>
+        <Animated.ScrollView
+          ref={drag.scroller}
+          horizontal
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          // A browser snaps only by paging, which there means to each child.
+          pagingEnabled={IS_WEB && !desk}
+          snapToInterval={size.columnWidth || undefined}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={desk}
+          keyboardShouldPersistTaps="handled"
+          style={StyleSheet.absoluteFill}
+          contentContainerStyle={styles.columns}
+        >
+          {size.width > 0 && columns.map((column) => <Column key={column.stage} column={column} filter={filter} drag={drag} onDrop={onDrop} onChoose={choose} />)}
+        </Animated.ScrollView>
+        <DragLayer drag={drag} />
+      </Animated.View>
+    </>
+  )
+}
+
+/** The funnel, a column for each stage. */
+const Board = ({ empty, ...props }: Props): ReactElement => {
+  const board = useRead(leadApi.board, { query: props.filter }, { keepPrevious: true })
+  const moves = useBoard((state) => state.moves)
+  return (
+    <QueryView query={board}>
+      {({ columns }) => (columns.some(({ count }) => count > 0) ? <Columns columns={totalsWithMoves(columns, board.dataUpdatedAt, moves)} {...props} /> : <EmptyState {...empty} />)}
+    </QueryView>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  columns: { paddingHorizontal: INSET },
+})
+
+export default Board

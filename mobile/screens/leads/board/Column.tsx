@@ -1,0 +1,84 @@
+import { type BoardColumn, type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
+import { isOpenStage, type Stage, STAGE_NAMES } from '@forecourt/rules'
+import { type ReactElement, use, useState } from 'react'
+import { FlatList, RefreshControl, StyleSheet } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { BottomRoom, QueryView, Row, Text } from '@/components/kit'
+import { colors, radius, space } from '@/config/theme'
+import { usePages } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import { t } from '@/lang/i18n'
+import { refresh } from '@/services/cache'
+import { useBoard } from '@/stores/board'
+import { useLanguage } from '@/stores/session'
+import DraggableCard from './DraggableCard'
+import { INSET } from './geometry'
+import type { BoardDrag } from './useBoardDrag'
+import { cardsWithMoves } from './withMoves'
+
+interface Props {
+  column: BoardColumn
+  filter: LeadFilter
+  drag: BoardDrag
+  onDrop: (lead: Lead, stage: Stage) => void
+  onChoose: (lead: Lead) => void
+}
+
+const { tint, clear } = colors
+
+/** One stage of the funnel: its true count and value, and its cards as far as it was scrolled. */
+const Column = ({ column: { stage, count, value_cents, items, next_cursor }, filter, ...card }: Props): ReactElement => {
+  const format = useFormat()
+  const moves = useBoard((board) => board.moves)
+  const pull = usePullToRefresh(() => refresh(leadApi))
+
+  // Past the board's first cards the column becomes a list of its own, read from the top: a cursor from the board would go stale with each change.
+  const [deep, setDeep] = useState(false)
+  const pages = usePages(leadApi.list, { query: { ...filter, stage } }, { enabled: deep })
+  const paged = deep && pages.data !== undefined
+  const hasMore = paged ? pages.hasNextPage : next_cursor !== null
+  const loadMore = (): void => {
+    setDeep(deep || hasMore)
+    if (paged && hasMore && !pages.isFetchingNextPage) {
+      void pages.fetchNextPage()
+    }
+  }
+
+  const { target, size } = card.drag
+  const aimedAt = useAnimatedStyle(() => ({ backgroundColor: target.value === stage ? tint : clear }))
+
+  return (
+    <Animated.View testID={`column-${stage}`} style={[styles.column, { width: size.columnWidth, height: size.height }, aimedAt]}>
+      <Row role="heading" aria-level={2} style={styles.head}>
+        <Text variant="overline" color="text" numberOfLines={1} flex>{`${STAGE_NAMES[stage][useLanguage()]} · ${format.number(count)}`}</Text>
+        {value_cents > 0 && <Text variant="label" color="muted">{format.money(value_cents)}</Text>}
+      </Row>
+      <FlatList
+        testID={`cards-${stage}`}
+        data={cardsWithMoves(stage, paged ? pages.items : items, moves)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DraggableCard lead={item} {...card} />}
+        ListEmptyComponent={isOpenStage(stage) ? <Text variant="caption" center style={styles.empty}>{t('leads.emptyColumn')}</Text> : null}
+        ListFooterComponent={deep && hasMore ? <QueryView query={{ ...pages, data: undefined }}>{() => null}</QueryView> : null}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+        initialNumToRender={6}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />}
+        contentContainerStyle={[styles.cards, { paddingBottom: space.md + use(BottomRoom) }]}
+      />
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { borderRadius: radius.md },
+  head: { paddingHorizontal: INSET + space.xs, paddingTop: space.md, paddingBottom: space.sm },
+  cards: { gap: space.sm, paddingHorizontal: INSET },
+  empty: { padding: space.xl, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder, borderRadius: radius.md },
+})
+
+export default Column

@@ -1,0 +1,52 @@
+import { type Stage, STAGES } from '@forecourt/rules'
+
+export const DOCK_HEIGHT = 84
+/** The room left and right of the columns. */
+export const INSET = 6
+
+const NARROWEST_COLUMN = 228
+/** How much of the next column shows, so that one sees there is more. */
+const PEEK = 0.2
+const EDGE = 44
+
+export interface BoardSize {
+  width: number
+  height: number
+  columnWidth: number
+}
+
+/** A place on the board as it is seen, from its top left corner. */
+export interface Point {
+  x: number
+  y: number
+}
+
+/** The width at which as many whole columns as fit share the board. */
+export const columnWidthFor = (width: number): number => {
+  const room = width - 2 * INSET
+  const fit = Math.max(1, Math.floor(room / NARROWEST_COLUMN - PEEK))
+  return Math.floor(room / Math.min(STAGES.length, fit + PEEK))
+}
+
+const isOverDock = ({ y }: Point, { height }: BoardSize): boolean => {
+  'worklet'
+  return y > height - DOCK_HEIGHT
+}
+
+/** The stage that a card let go at a point moves to; null off the board. */
+export const stageAt = (point: Point, scrolled: number, size: BoardSize): Stage | null => {
+  'worklet'
+  if (point.y < 0 || point.x < 0 || point.x > size.width) {
+    return null
+  }
+  if (isOverDock(point, size)) {
+    return point.x < size.width / 2 ? 'won' : 'lost'
+  }
+  return STAGES[Math.max(0, Math.floor((point.x + scrolled - INSET) / size.columnWidth))] ?? null
+}
+
+/** Which way a card held at a point pushes the columns: -1, 1, or 0 away from the edges. */
+export const pushAt = (point: Point, size: BoardSize): number => {
+  'worklet'
+  return point.y < 0 || isOverDock(point, size) ? 0 : Number(point.x > size.width - EDGE) - Number(point.x < EDGE)
+}

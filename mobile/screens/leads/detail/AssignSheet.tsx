@@ -1,0 +1,38 @@
+import { type Lead, leadApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { OptionSheet } from '@/components/kit'
+import { useLeadWrite } from '@/hooks/useLead'
+import { useMembers } from '@/hooks/useMembers'
+import { t } from '@/lang/i18n'
+import { useMember } from '@/stores/session'
+import { confirm } from '@/utils/confirm'
+import { toast } from '@/utils/toast'
+
+/** Gives a lead to another seller, after a warning to one who would then lose sight of it. */
+const AssignSheet = ({ lead, ...sheet }: { lead: Lead, visible: boolean, onClose: () => void }): ReactElement => {
+  const navigation = useNavigation()
+  const me = useMember()
+  const members = useMembers()
+  const write = useLeadWrite(leadApi.change)
+
+  const assign = async (id: string): Promise<void> => {
+    const name = members.find((member) => member.id === id)?.name ?? ''
+    const losesSight = me.role !== 'owner' && !me.see_all
+    const question = { title: t('leads.handOverTitle', { name }), message: t('leads.handOverMessage'), action: t('leads.handOver') }
+    if (id === lead.assigned_member_id || (losesSight && !await confirm(question))) {
+      return
+    }
+    // The promise, unlike a callback, outlives this sheet, which goes with the lead. A failure is already shown.
+    if (await write.mutateAsync({ params: { id: lead.id }, body: { assigned_member_id: id } }).catch(() => null)) {
+      toast(t('leads.assigned', { name }))
+      if (losesSight) {
+        navigation.goBack()
+      }
+    }
+  }
+
+  return <OptionSheet {...sheet} title={t('leads.assign')} options={members.map(({ id, name }) => ({ value: id, label: name }))} value={lead.assigned_member_id} onChange={assign} />
+}
+
+export default AssignSheet

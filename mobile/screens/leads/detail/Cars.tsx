@@ -1,0 +1,63 @@
+import { type Lead, leadApi } from '@forecourt/contract'
+import { isOpenStage } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { Card, IconButton, ListRow, Section } from '@/components/kit'
+import VehiclePicker from '@/components/VehiclePicker'
+import VehicleRow from '@/components/VehicleRow'
+import { useRead } from '@/hooks/useApi'
+import { useLeadWrite } from '@/hooks/useLead'
+import { t } from '@/lang/i18n'
+import { toast } from '@/utils/toast'
+
+/** The cars that a lead wants and, once one of them has sold, those in stock that are like it. */
+const Cars = ({ lead }: { lead: Lead }): ReactElement => {
+  const navigation = useNavigation()
+  const [picking, setPicking] = useState(false)
+  const write = useLeadWrite(leadApi.change)
+  const params = { id: lead.id }
+  const missedOne = isOpenStage(lead.stage) && lead.vehicles.some(({ status }) => status === 'sold')
+  const similar = useRead(leadApi.similarVehicles, { params }, { enabled: missedOne }).data?.items.filter(({ id }) => !lead.vehicle_ids.includes(id)) ?? []
+
+  const want = (vehicle_ids: string[], onSuccess?: () => void): void => write.mutate({ params, body: { vehicle_ids } }, { onSuccess })
+  const add = (id: string): void => want([...new Set([...lead.vehicle_ids, id])])
+  const remove = (id: string, car: string): void =>
+    want(lead.vehicle_ids.filter((kept) => kept !== id), () => toast(t('leads.carRemoved', { car }), { label: t('common.undo'), onPress: () => want(lead.vehicle_ids) }))
+
+  return (
+    <>
+      <Section title={t('leads.cars')} action={lead.vehicles.length > 0 && { label: t('common.add'), onPress: () => setPicking(true) }} testID="cars">
+        <Card flush>
+          {lead.vehicles.map((car) => (
+            <VehicleRow
+              key={car.id}
+              vehicle={car}
+              onPress={() => navigation.navigate('Vehicle', { id: car.id })}
+              right={car.id !== lead.sold_vehicle_id && (
+                <IconButton variant="plain" icon="close" label={t('leads.removeCar', { car: car.title })} disabled={write.isPending} onPress={() => remove(car.id, car.title)} />
+              )}
+            />
+          ))}
+          {lead.vehicles.length === 0 && <ListRow icon="car-search" title={t('leads.addCar')} onPress={() => setPicking(true)} />}
+        </Card>
+      </Section>
+      {missedOne && similar.length > 0 && (
+        <Section title={t('leads.similar')} testID="similar-cars">
+          <Card flush>
+            {similar.map((car) => (
+              <VehicleRow
+                key={car.id}
+                vehicle={car}
+                onPress={() => navigation.navigate('Vehicle', { id: car.id })}
+                right={<IconButton icon="plus" label={t('leads.addThisCar', { car: car.title })} disabled={write.isPending} onPress={() => add(car.id)} />}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <VehiclePicker visible={picking} title={t('leads.addCar')} onClose={() => setPicking(false)} onPick={({ id }) => add(id)} />
+    </>
+  )
+}
+
+export default Cars

@@ -1,0 +1,72 @@
+import { type Activity, activityApi, leadApi, proposalApi } from '@forecourt/contract'
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native'
+import { QueryView, Section, Spinner, Stack, Text } from '@/components/kit'
+import { colors, space } from '@/config/theme'
+import { usePages } from '@/hooks/useApi'
+import { useOutbox } from '@/hooks/useOutbox'
+import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import { t } from '@/lang/i18n'
+import { refresh } from '@/services/cache'
+import { noteOutbox } from '@/services/noteOutbox'
+import ActivityEntry from './ActivityEntry'
+import UnsentEntry from './UnsentEntry'
+
+/** How much of the timeline is brought into view after a note is written. */
+const NEWEST_HEIGHT = 220
+
+/** A lead's history, newest first, under whatever `children` scroll with it. */
+const Timeline = ({ leadId, children }: { leadId: string, children?: ReactNode }): ReactElement => {
+  const activities = usePages(activityApi.list, { params: { id: leadId } })
+  const pull = usePullToRefresh(() => refresh(leadApi, activityApi, proposalApi))
+  // The list is read again before a sent note leaves the outbox, so for a moment both have it.
+  const unsent = useOutbox(noteOutbox).filter(({ payload }) => payload.leadId === leadId
+    && !activities.items.some(({ body, created_at }) => body === payload.body && created_at === payload.written_at))
+
+  const list = useRef<FlatList<Activity>>(null)
+  const heights = useRef({ above: 0, list: 0 })
+  const newest = unsent.at(-1)?.id
+  const shown = useRef(newest)
+  useEffect(() => {
+    if (newest && newest !== shown.current) {
+      shown.current = newest
+      list.current?.scrollToOffset({ offset: Math.max(0, heights.current.above + NEWEST_HEIGHT - heights.current.list) })
+    }
+  }, [newest])
+
+  const isEmpty = activities.items.length + unsent.length === 0
+  return (
+    <FlatList
+      ref={list}
+      testID="timeline"
+      data={activities.items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => <ActivityEntry activity={item} isLast={index === activities.items.length - 1} />}
+      ListHeaderComponent={(
+        <View>
+          <Stack onLayout={({ nativeEvent }) => (heights.current.above = nativeEvent.layout.height)} style={styles.above}>
+            {children}
+            <Section title={t('leads.timeline')} />
+          </Stack>
+          {[...unsent].reverse().map((entry) => <UnsentEntry key={entry.id} entry={entry} />)}
+        </View>
+      )}
+      ListFooterComponent={(
+        <QueryView query={activities}>{() => (activities.isFetchingNextPage ? <Spinner /> : isEmpty && <Text color="muted">{t('leads.emptyTimeline')}</Text>)}</QueryView>
+      )}
+      onLayout={({ nativeEvent }) => (heights.current.list = nativeEvent.layout.height)}
+      onEndReached={() => activities.hasNextPage && !activities.isFetchingNextPage && activities.fetchNextPage()}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md },
+  above: { paddingBottom: space.sm },
+})
+
+export default Timeline

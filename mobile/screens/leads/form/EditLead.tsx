@@ -1,0 +1,47 @@
+import { type Lead, leadApi, text } from '@forecourt/contract'
+import { formatPhone } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { Banner, Button, FormError, Screen, TextField } from '@/components/kit'
+import { useWrite } from '@/hooks/useApi'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useZodForm } from '@/hooks/useZodForm'
+import { t } from '@/lang/i18n'
+import type { Navigation } from '@/navigation/types'
+import * as LeadService from '@/services/LeadService'
+import { duplicateOf, leadFormSchema } from './typedLead'
+
+/** A partner's lead has no phone. */
+const phoneless = leadFormSchema.extend({ phone: text(40) })
+
+/** Changes a lead's name, phone or e-mail. A phone that another lead has leads to merging the two. */
+const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
+  const navigation = useNavigation<Navigation>()
+  const form = useZodForm(lead.phone ? leadFormSchema : phoneless, { defaultValues: { name: lead.name, phone: formatPhone(lead.phone), email: lead.email ?? '' } })
+  const { isDirty, dirtyFields, isSubmitting } = form.formState
+  const allowLeaving = useLeaveGuard(isDirty)
+  const change = useWrite(leadApi.change, { onSuccess: LeadService.remember, onError: () => true })
+  const otherId = duplicateOf(change.error)?.leadId
+
+  // Only what was changed is sent, so that a colleague's edit to another field stands.
+  const save = form.submit(async (fields) => {
+    await change.mutateAsync({ params: { id: lead.id }, body: Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields)) })
+    allowLeaving()
+    navigation.goBack()
+  })
+  const merge = (): void => {
+    allowLeaving()
+    navigation.replace('LeadMerge', { id: lead.id, otherId })
+  }
+
+  return (
+    <Screen title={t('leads.edit')} width="form" footer={<><FormError control={form.control} /><Button label={t('common.save')} loading={isSubmitting} onPress={save} /></>}>
+      <TextField control={form.control} name="name" label={t('leads.name')} kind="name" onSubmitEditing={save} />
+      <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" optional={!lead.phone} onSubmitEditing={save} />
+      {otherId !== undefined && <Banner title={t('leads.samePerson')} action={{ label: t('leads.mergeAction'), onPress: merge }} />}
+      <TextField optional control={form.control} name="email" label={t('leads.email')} kind="email" onSubmitEditing={save} />
+    </Screen>
+  )
+}
+
+export default EditLead

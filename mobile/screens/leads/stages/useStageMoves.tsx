@@ -1,0 +1,77 @@
+import type { Lead } from '@forecourt/contract'
+import { isOpenStage, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
+import { type ReactElement, useCallback, useEffect, useState } from 'react'
+import { OptionSheet } from '@/components/kit'
+import SaleSheet from '@/components/SaleSheet'
+import { t } from '@/lang/i18n'
+import { ApiError } from '@/services/ApiError'
+import * as LeadService from '@/services/LeadService'
+import { endMove, type Move, showMove } from '@/stores/board'
+import { currentLanguage, useLanguage } from '@/stores/session'
+import { toast, toastError } from '@/utils/toast'
+import LostSheet from './LostSheet'
+
+export interface StageMoves {
+  /** Won and Lost ask first. `quiet` is for a move whose result is in plain view. */
+  move: (lead: Lead, to: Stage, options?: { quiet?: boolean }) => void
+  /** Opens "Move to…". */
+  choose: (lead: Lead) => void
+  /** To be drawn once by the screen. */
+  sheets: ReactElement
+}
+
+const sayMoved = ({ name }: Lead, to: Stage): void => toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }))
+
+/** Every way of changing a lead's stage, with the questions that Won and Lost ask. */
+export const useStageMoves = (): StageMoves => {
+  const language = useLanguage()
+  const [choosing, choose] = useState<Lead>()
+  const [asking, setAsking] = useState<Move>()
+  const close = (): void => setAsking(undefined)
+
+  // The card waits in Won or Lost while the question is open, and goes back if it is left unanswered.
+  useEffect(() => {
+    if (asking) {
+      showMove(asking)
+      return () => endMove(asking)
+    }
+  }, [asking])
+
+  const move = useCallback<StageMoves['move']>((lead, to, { quiet } = {}) => {
+    if (to === lead.stage) {
+      return
+    }
+    if (!isOpenStage(to)) {
+      setAsking({ lead, to })
+      return
+    }
+    LeadService.move(lead, to).then(
+      () => quiet || sayMoved(lead, to),
+      (error) => toastError(t('leads.notMoved', { name: lead.name, reason: ApiError.from(error).message })),
+    )
+  }, [])
+
+  const lose = async (lead: Lead, reason: string): Promise<void> => {
+    await LeadService.move(lead, 'lost', reason)
+    close()
+    sayMoved(lead, 'lost')
+  }
+
+  const sheets = (
+    <>
+      {choosing && (
+        <OptionSheet
+          visible
+          title={t('leads.moveName', { name: choosing.name })}
+          options={STAGES.map((stage) => ({ value: stage, label: STAGE_NAMES[stage][language] }))}
+          value={choosing.stage}
+          onChange={(stage) => move(choosing, stage)}
+          onClose={() => choose(undefined)}
+        />
+      )}
+      {asking?.to === 'lost' && <LostSheet name={asking.lead.name} onLose={(reason) => lose(asking.lead, reason)} onClose={close} />}
+      {asking?.to === 'won' && <SaleSheet visible lead={asking.lead} onSold={() => LeadService.showUntilRead(asking)} onClose={close} />}
+    </>
+  )
+  return { move, choose, sheets }
+}

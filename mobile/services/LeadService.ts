@@ -1,0 +1,56 @@
+import { activityApi, type BoardColumn, type Lead, leadApi, type Page, reportApi } from '@forecourt/contract'
+import type { Stage } from '@forecourt/rules'
+import type { InfiniteData } from '@tanstack/react-query'
+import { endMove, type Move, showMove } from '@/stores/board'
+import { call } from './api'
+import { keyOf, queryClient, refresh, setCached } from './cache'
+
+/** What a change to a lead makes stale, besides leads. */
+export const LEAD_ECHOES = [activityApi, reportApi]
+
+/** Puts the server's answer to a write on the lead's screen, without waiting for a read. */
+export const remember = (lead: Lead): void => setCached(leadApi.read, { params: { id: lead.id } }, () => lead)
+
+type Listing = Page<Lead> | InfiniteData<Page<Lead>> | { columns: BoardColumn[] }
+
+const pagesOf = (listing: Listing): Page<Lead>[] => ('columns' in listing ? listing.columns : 'pages' in listing ? listing.pages : [listing])
+
+/** The newest copy of a lead in any cached list, so that a lead never opened before opens at once, and offline. */
+export const findListed = (id: string): Lead | undefined => [keyOf(leadApi.list), keyOf(leadApi.board)]
+  .flatMap((key) => queryClient.getQueryCache().findAll({ queryKey: key.slice(0, 2) }))
+  .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+  .flatMap(({ state }) => (state.data ? pagesOf(state.data as Listing) : []))
+  .flatMap(({ items }) => items)
+  .find((lead) => lead.id === id)
+
+/** Goes on showing a move that the server took, until the lists have it too. */
+export const showUntilRead = (taken: Move): void => {
+  const accepted = { ...taken, acceptedAt: Date.now() }
+  showMove(accepted)
+  void refresh(leadApi, ...LEAD_ECHOES).finally(() => endMove(accepted))
+}
+
+/** Moves a lead, which shows at once. If the server refuses, the lead is back where it was when this fails. */
+export const move = async (lead: Lead, to: Stage, reason?: string): Promise<void> => {
+  const asked = { lead, to }
+  showMove(asked)
+  try {
+    remember(await call(leadApi.setStage, { params: { id: lead.id }, body: { stage: to, reason } }))
+  } catch (error) {
+    endMove(asked)
+    void refresh(leadApi)
+    throw error
+  }
+  showUntilRead(asked)
+}
+
+/** Gives a known customer's lead the car and the e-mail that were typed for a new one; it overwrites nothing. */
+export const complete = async (id: string, { email, vehicleId }: { email: string | null, vehicleId?: string }): Promise<void> => {
+  const params = { id }
+  const lead = await call(leadApi.read, { params })
+  const body = {
+    ...email && !lead.email && { email },
+    ...vehicleId && !lead.vehicle_ids.includes(vehicleId) && { vehicle_ids: [...lead.vehicle_ids, vehicleId] },
+  }
+  remember(Object.keys(body).length > 0 ? await call(leadApi.change, { params, body }) : lead)
+}

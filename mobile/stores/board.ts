@@ -1,0 +1,23 @@
+import type { Lead } from '@forecourt/contract'
+import type { Stage } from '@forecourt/rules'
+import { create } from 'zustand'
+
+/** A stage change that shows before the server's lists do. */
+export interface Move {
+  /** As it was before the move. */
+  lead: Lead
+  to: Stage
+  /** When the server took it, by the device's clock: whatever was read later already has it. */
+  acceptedAt?: number
+}
+
+/** The card in the hand, and the moves under way. They lie over the cache, so a refused move has nothing to undo. */
+export const useBoard = create<{ lifted: Lead | null, moves: Move[] }>(() => ({ lifted: null, moves: [] }))
+
+const othersThan = (leadId: string): Move[] => useBoard.getState().moves.filter(({ lead }) => lead.id !== leadId)
+
+/** Shows a move, in place of any earlier one of that lead. */
+export const showMove = (move: Move): void => useBoard.setState({ moves: [move, ...othersThan(move.lead.id)] })
+
+/** Stops showing a move, unless a later one has taken its place. */
+export const endMove = (move: Move): void => useBoard.setState(({ moves }) => ({ moves: moves.filter((held) => held !== move) }))
