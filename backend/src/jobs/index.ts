@@ -1,12 +1,21 @@
 import Channel from '@/models/Channel'
 import Mail from '@/models/Mail'
 import Media from '@/models/Media'
+import Publication from '@/models/Publication'
+import SentPicture from '@/models/SentPicture'
+import Story from '@/models/Story'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as MailService from '@/services/core/MailService'
 import * as MediaService from '@/services/media/MediaService'
+import * as PublishingService from '@/services/publications/PublishingService'
+import * as pictures from '@/services/stories/pictures'
+import * as PostingService from '@/services/stories/PostingService'
 import { createWorker } from './runner'
 
 const workers = [
+  createWorker({ model: Story, concurrency: 256, lane: { field: 'channel_id', concurrency: 32 }, run: PostingService.run }),
+  createWorker({ model: SentPicture, concurrency: 1, run: pictures.store }),
+  createWorker({ model: Publication, concurrency: 64, lane: { field: 'channel_id', concurrency: 8 }, run: PublishingService.run }),
   createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),

@@ -4,14 +4,18 @@ import accounts from './accounts'
 import channels from './channels'
 import errors from './errors'
 import leads from './leads'
+import publications from './publications'
 import stock from './stock'
+import stories from './stories'
 
 const catalogue = {
   accounts,
   channels,
   errors,
   leads,
+  publications,
   stock,
+  stories,
 }
 
 const translate = createTranslator(catalogue)

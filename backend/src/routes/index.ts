@@ -1,7 +1,9 @@
 import accountRoutes from './accountRoutes'
 import channelRoutes from './channelRoutes'
 import type { Endpoint } from './endpoint'
+import publicationRoutes from './publicationRoutes'
 import stockRoutes from './stockRoutes'
+import storyRoutes from './storyRoutes'
 import storefrontRoutes from './storefrontRoutes'
 
 const endpoints: Endpoint[] = [
@@ -9,6 +11,8 @@ const endpoints: Endpoint[] = [
   ...accountRoutes,
   ...stockRoutes,
   ...channelRoutes,
+  ...storyRoutes,
+  ...publicationRoutes,
 ]
 
 export default endpoints

@@ -1,9 +1,13 @@
 import channelReactions from '@/services/channels/channelReactions'
 import { type Reactions, setReactions } from '@/services/core/reactions'
+import publicationReactions from '@/services/publications/publicationReactions'
+import storyReactions from '@/services/stories/storyReactions'
 
 /** The areas that follow one another's changes, in the order in which they react. */
 const AREAS: Reactions[] = [
   channelReactions,
+  storyReactions,
+  publicationReactions,
 ]
 
 /** Connects the areas; needed before any write. */

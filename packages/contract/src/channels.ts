@@ -32,6 +32,7 @@ export type Channel = z.output<typeof channelSchema>
 export const channelSummarySchema = channelSchema.pick({ id: true, kind: true, label: true, mode: true, state: true })
 export type ChannelSummary = z.output<typeof channelSummarySchema>
 
+/** With the address unchanged, a connector's `secret` may be left out. */
 export const connectSchema = z.object({ mode: z.enum(CHANNEL_MODES), label: text(40).optional(), url: text(500).optional(), secret: text(500).optional() })
 
 export const inboundSchema = z.object({ id: requiredText(200), from: phone, name: personName.optional(), body: requiredText(4000) })

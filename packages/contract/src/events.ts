@@ -13,7 +13,7 @@ export interface EventData {
   'appointment.new': Changed & { starts_at: string, state: string }
   'appointment.changed': Changed
   'story.state': Pick<Story, 'id' | 'state'>
-  /** Many Stories changed at once; `id` is their channel's or their car's. */
+  /** Many Stories changed at once; `id` is their channel's or their business's. */
   'stories.changed': Changed
   'channel.state': Changed & { state: string }
   /** The lead, its timeline or its proposals changed. */

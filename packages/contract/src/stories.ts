@@ -81,10 +81,10 @@ export const storyApi = {
   preview: route({
     method: 'post',
     path: '/stories/preview',
-    summary: 'The artwork as SVG',
+    summary: 'The artwork as SVG; with no `link`, it cannot have a QR code',
     access: 'member',
     body: z.object({ vehicle_id: id, design, story_id: id.optional(), channel_id: id.optional() }),
-    response: z.object({ svg: z.string() }),
+    response: z.object({ svg: z.string(), link: z.string().nullable() }),
   }),
   suggest: route({
     method: 'get',
@@ -123,7 +123,7 @@ export const storyApi = {
   list: route({
     method: 'get',
     path: '/stories',
-    summary: 'Stories by time',
+    summary: 'Stories by time, from `from` up to but not including `to`',
     access: 'member',
     response: page(storySchema),
     query: pageQuery.extend({
@@ -133,6 +133,7 @@ export const storyApi = {
       vehicle_id: id.optional(),
       channel_id: id.optional(),
       dismissed: flag.optional(),
+      order: z.enum(['soonest', 'latest']).default('soonest'),
     }),
   }),
   read: route({ method: 'get', path: '/stories/{id}', summary: 'One Story', access: 'member', response: storySchema }),
@@ -155,6 +156,7 @@ export const storyApi = {
   }),
   confirm: route({ method: 'post', path: '/stories/{id}/confirm', summary: 'I posted it', access: 'member', response: storySchema }),
   dismiss: route({ method: 'post', path: '/stories/{id}/dismiss', summary: 'Stop counting a failure', access: 'member', response: storySchema }),
+  dismissAll: route({ method: 'post', path: '/stories/dismiss', summary: 'Stop counting every failed Story', access: 'member', response: z.object({ dismissed: z.int() }) }),
   artwork: route({
     method: 'get',
     path: '/artwork/{key}.jpg',

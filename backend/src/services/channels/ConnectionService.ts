@@ -37,10 +37,15 @@ const connectionFor = ({ kind, connection }: ChannelRow, { mode, url, secret }: 
   if (fault || !url) {
     throw invalid('url', fault ?? 'channels.bad_address')
   }
+  const address = new URL(url).href.replace(/\/+$/, '')
+  // A stored secret only ever goes back to the address that it was given for.
+  if (!secret && connection?.mode === 'connector' && connection.url === address) {
+    return connection
+  }
   if (!secret || !/^[ -~]+$/.test(secret)) {
     throw invalid('secret', 'channels.bad_secret')
   }
-  return { mode, url: new URL(url).href.replace(/\/+$/, ''), secret: seal(secret) }
+  return { mode, url: address, secret: seal(secret) }
 }
 
 /** Connects a channel, once its provider has accepted the secret. A refusal leaves it as it was. */

@@ -1,8 +1,10 @@
 import type { NoticeTarget } from '@forecourt/contract'
-import { after, MINUTE } from '@forecourt/rules'
-import type { Key, Wording } from '@/lang/i18n'
+import { after, MINUTE, vehicleTitle } from '@forecourt/rules'
+import type { Key, Values, Wording } from '@/lang/i18n'
+import type { ChannelRow } from '@/models/Channel'
 import type { MemberRow } from '@/models/Member'
 import Notification from '@/models/Notification'
+import type { VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as MemberService from '@/services/accounts/MemberService'
@@ -10,6 +12,7 @@ import * as MailService from '@/services/core/MailService'
 import * as NoticeService from '@/services/core/NoticeService'
 import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
+import * as ChannelService from './ChannelService'
 
 /** Failures of one kind within this time share a notice. */
 const TOGETHER = 10 * MINUTE
@@ -29,6 +32,9 @@ export interface Failures extends Alert {
   /** The screen that lists several. */
   list: keyof typeof PATHS
 }
+
+/** The values by which a text names a car on a channel. */
+export const naming = (car: VehicleRow, channel: ChannelRow): Values => ({ car: vehicleTitle(car), channel: ChannelService.nameOf(channel) })
 
 const tell = async (businessId: string, members: MemberRow[], { letter, ...notice }: Alert): Promise<void> => {
   const business = await BusinessService.byId(businessId)

@@ -1,0 +1,65 @@
+import type { BodyOf, Story as StoryView, storyApi } from '@forecourt/contract'
+import Story from '@/models/Story'
+import { emit } from '@/realtime/events'
+import * as ChannelService from '@/services/channels/ChannelService'
+import { type Caller, inBusiness } from '@/services/core/scope'
+import * as VehicleService from '@/services/stock/VehicleService'
+import { conflict } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import { readyChannel, requireFree, requireShowable, requireState, requireTime } from './checks'
+import * as PostingService from './PostingService'
+import * as ScheduleService from './ScheduleService'
+import * as StoryService from './StoryService'
+import { announceState, cancelAll, markPosted, setGoing } from './storyWrites'
+
+type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
+
+/** Cancels first, so that nothing more is sent, and then asks about an attempt in doubt, so that the answer is true. */
+export const cancel = async (caller: Caller, id: string, { scope }: BodyOf<typeof storyApi.cancel>, commit: Commit): Promise<StoryView> => {
+  const businessId = caller.business._id
+  const cancelled = await commit(async () => {
+    const story = requireState(await StoryService.find(businessId, id), 'scheduled', 'failed')
+    await cancelAll(await ScheduleService.inScope(story, scope), { key: 'stories.cancelled_by', values: { name: caller.member.name } })
+    return StoryService.read(caller, id)
+  })
+  const answer = await PostingService.askIfLive(await StoryService.find(businessId, id), await ChannelService.find(businessId, cancelled.channel_id))
+  return typeof answer === 'string' ? StoryService.read(caller, id) : cancelled
+}
+
+/** Tries a failed Story again: at a new time, else at its own if that is still ahead, else now. */
+export const retry = async (caller: Caller, id: string, { scheduled_at }: BodyOf<typeof storyApi.retry>): Promise<StoryView> => {
+  const story = requireState(await StoryService.find(caller.business._id, id), 'failed')
+  const channel = await readyChannel(story.business_id, story.channel_id)
+  requireShowable(await VehicleService.find(story.business_id, story.vehicle_id))
+  const at = scheduled_at ? requireTime(scheduled_at) : new Date(Math.max(story.scheduled_at.getTime(), now().getTime()))
+  await requireFree(channel, [{ ...story, scheduled_at: at }])
+  await setGoing([{ story, at }], 'restored', () => ({ key: 'stories.restored_by', values: { name: caller.member.name, when: { instant: at } } }))
+  return StoryService.read(caller, id)
+}
+
+/** "I posted it", which someone who posts early may also say. */
+export const confirm = async (caller: Caller, id: string): Promise<StoryView> => {
+  const story = requireState(await StoryService.find(caller.business._id, id), 'scheduled')
+  const channel = await ChannelService.find(story.business_id, story.channel_id)
+  if (!StoryService.isByHand(story, channel)) {
+    throw conflict('wrong_state', 'stories.not_by_hand')
+  }
+  const { sent } = await PostingService.fixContent(story, channel.connection)
+  await markPosted(story, { sent }, { key: 'stories.posted_by', values: { name: caller.member.name } })
+  return StoryService.read(caller, id)
+}
+
+/** Stops counting a failure. */
+export const dismiss = async (caller: Caller, id: string): Promise<StoryView> => {
+  const story = requireState(await StoryService.find(caller.business._id, id), 'failed')
+  await Story.updateOne({ _id: id }, { dismissed: true })
+  await announceState(story, 'failed')
+  return StoryService.read(caller, id)
+}
+
+/** Stops counting every failure of the business's Stories. */
+export const dismissAll = async (caller: Caller): Promise<{ dismissed: number }> => {
+  const { modifiedCount } = await Story.updateMany({ ...inBusiness(caller), state: 'failed', dismissed: false }, { dismissed: true })
+  await emit(caller.business._id, 'stories.changed', { id: caller.business._id })
+  return { dismissed: modifiedCount }
+}

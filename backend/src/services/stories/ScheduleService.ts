@@ -1,0 +1,102 @@
+import { type BodyOf, DEFAULT_STORY_DESIGN, type ResponseOf, type Story as StoryView, type storyApi } from '@forecourt/contract'
+import { after, expandRepeat, MINUTE, moveWithSeries, nearbyStoryTimes, STORY_LIMITS } from '@forecourt/rules'
+import type { ChannelRow } from '@/models/Channel'
+import { newId } from '@/models/fields'
+import Story, { type StoryRow } from '@/models/Story'
+import * as ChannelService from '@/services/channels/ChannelService'
+import { type Caller, inBusiness } from '@/services/core/scope'
+import * as VehicleService from '@/services/stock/VehicleService'
+import { now } from '@/utils/clock'
+import { dateRefusal, readyChannel, redesign, requireFree, requireShowable, requireState, requireTime } from './checks'
+import * as StoryService from './StoryService'
+import { announceAll, findAll, noting, OPEN, setGoing } from './storyWrites'
+
+type NewStory = BodyOf<typeof storyApi.create>
+type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'>
+
+const NEARBY = STORY_LIMITS.nearbyMinutes * MINUTE
+
+const add = async (caller: Caller, channel: ChannelRow, drafts: Draft[]): Promise<StoryView[]> => {
+  const history = [{ at: now(), kind: 'scheduled', wording: { key: 'stories.scheduled_by', values: { name: caller.member.name } } }]
+  const stories = drafts.map((draft) =>
+    new Story({ ...draft, ...inBusiness(caller), channel_id: channel._id, run_at: draft.scheduled_at, history, created_by_member_id: caller.member._id }).toObject())
+  await requireFree(channel, stories)
+  await Story.insertMany(stories, { lean: true })
+  await announceAll(stories, 'scheduled')
+  return StoryService.present(caller, stories)
+}
+
+const timesOf = ({ scheduled_at = '', repeat }: NewStory, zone: string): { instants: Date[], leftOut: number } => {
+  if (!repeat) {
+    return { instants: [requireTime(scheduled_at)], leftOut: 0 }
+  }
+  const series = expandRepeat(repeat, zone, now())
+  if (series.fault) {
+    throw dateRefusal('repeat', series.fault)
+  }
+  return series
+}
+
+const findNearby = async ({ _id, business_id }: ChannelRow, instants: Date[]): Promise<Date[]> => {
+  const times = instants.map(Number)
+  const period = { $gte: after(new Date(Math.min(...times)), -NEARBY), $lte: after(new Date(Math.max(...times)), NEARBY) }
+  const filter = { business_id, scheduled_at: period, channel_id: _id, state: { $in: ['scheduled', 'posted'] } } as const
+  return nearbyStoryTimes(instants, await Story.distinct('scheduled_at', filter))
+}
+
+/** Schedules one Story, or a series. */
+export const create = async (caller: Caller, input: NewStory): Promise<ResponseOf<typeof storyApi.create>> => {
+  const channel = await readyChannel(caller.business._id, input.channel_id)
+  const car = requireShowable(await VehicleService.find(caller.business._id, input.vehicle_id))
+  const shared = { vehicle_id: car._id, design: redesign(DEFAULT_STORY_DESIGN, input.design, car), series_id: input.repeat ? newId() : null }
+  const { instants, leftOut } = timesOf(input, caller.business.time_zone)
+  const nearby = await findNearby(channel, instants)
+  const items = await add(caller, channel, instants.map((scheduled_at) => ({ ...shared, scheduled_at })))
+  return { items, left_out: leftOut, nearby: nearby.map((at) => at.toISOString()) }
+}
+
+/** Schedules several Stories, all or none. */
+export const createMany = async (caller: Caller, { channel_id, items }: BodyOf<typeof storyApi.createMany>): Promise<{ items: StoryView[] }> => {
+  const channel = await readyChannel(caller.business._id, channel_id)
+  const cars = await StoryService.carsOf(caller.business._id, items)
+  const drafts = items.map(({ vehicle_id, scheduled_at, design }, index): Draft => ({
+    vehicle_id,
+    design: redesign(DEFAULT_STORY_DESIGN, design, requireShowable(cars.get(vehicle_id), `items.${index}.vehicle_id`), `items.${index}.design`),
+    scheduled_at: requireTime(scheduled_at, `items.${index}.scheduled_at`),
+    series_id: null,
+  }))
+  return { items: await add(caller, channel, drafts) }
+}
+
+/** A Story alone, or with the later ones of its series that can still go out. */
+export const inScope = async (story: StoryRow, scope: 'one' | 'following'): Promise<StoryRow[]> => {
+  const { business_id, vehicle_id, series_id, scheduled_at } = story
+  return [story, ...scope === 'following' && series_id ? await findAll({ business_id, vehicle_id, scheduled_at: { $gt: scheduled_at }, series_id, ...OPEN }) : []]
+}
+
+const move = async (caller: Caller, story: StoryRow, to: Date, all: StoryRow[]): Promise<void> => {
+  const moves = all.filter(({ state }) => state === 'scheduled')
+    .map((one) => ({ story: one, at: requireTime(moveWithSeries(one.scheduled_at, { from: story.scheduled_at, to }, caller.business.time_zone)) }))
+  await requireFree(await ChannelService.find(story.business_id, story.channel_id), moves.map(({ story: one, at }) => ({ ...one, scheduled_at: at })))
+  await setGoing(moves, 'moved', (at) => ({ key: 'stories.moved_by', values: { name: caller.member.name, when: { instant: at } } }))
+}
+
+/** Moves or redesigns a Story. A failed one can be redesigned before it is tried again. */
+export const change = async (caller: Caller, id: string, { scheduled_at, design, scope }: BodyOf<typeof storyApi.change>): Promise<StoryView> => {
+  const story = requireState(await StoryService.find(caller.business._id, id), 'scheduled', 'failed')
+  const all = await inScope(story, scope)
+  if (scheduled_at && Date.parse(scheduled_at) !== story.scheduled_at.getTime()) {
+    await move(caller, requireState(story, 'scheduled'), new Date(scheduled_at), all)
+  }
+  const changes = Object.entries(design ?? {})
+  const differing = all.filter((one) => changes.some(([name, value]) => one.design[name as keyof StoryRow['design']] !== value))
+  if (differing.length > 0) {
+    redesign(story.design, design, await VehicleService.find(story.business_id, story.vehicle_id))
+    await Story.updateMany({ _id: { $in: differing.map(({ _id }) => _id) } }, {
+      $set: Object.fromEntries(changes.map(([name, value]) => [`design.${name}`, value])),
+      ...noting('redesigned', { key: 'stories.redesigned_by', values: { name: caller.member.name } }),
+    })
+    await announceAll(all, story.state)
+  }
+  return StoryService.read(caller, id)
+}

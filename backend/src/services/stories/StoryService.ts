@@ -1,0 +1,102 @@
+import type { Page, QueryOf, Story as StoryView, storyApi } from '@forecourt/contract'
+import { type Values, word, type Wording } from '@/lang/i18n'
+import type { ChannelRow } from '@/models/Channel'
+import Publication from '@/models/Publication'
+import Story, { type StoryRow } from '@/models/Story'
+import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import { naming } from '@/services/channels/alerts'
+import * as ChannelService from '@/services/channels/ChannelService'
+import { type Caller, inBusiness } from '@/services/core/scope'
+import * as ActivityService from '@/services/leads/ActivityService'
+import * as VehicleService from '@/services/stock/VehicleService'
+import { found } from '@/utils/AppError'
+import { isoOrNull, now } from '@/utils/clock'
+import { pageOf } from '@/utils/paging'
+import { contentOf } from './content'
+import { liveKey, pictureUrl } from './pictures'
+
+/** One of a business's Stories, or 404. */
+export const find = async (businessId: string, id: string): Promise<StoryRow> => found(await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
+
+/** The cars that some rows name, sold and deleted ones too, by id. */
+export const carsOf = async (businessId: string, rows: { vehicle_id: string }[]): Promise<Map<string, VehicleRow>> => {
+  const cars = await Vehicle.find({ _id: { $in: [...new Set(rows.map(({ vehicle_id }) => vehicle_id))] }, business_id: businessId }).hint('_id_').lean()
+  return new Map(cars.map((car) => [car._id, car]))
+}
+
+/** Whether a Story is for a member to post. */
+export const isByHand = (story: StoryRow, channel: ChannelRow): boolean => story.reminded || channel.connection?.mode === 'manual'
+
+const presentOne = (caller: Caller, row: StoryRow, car: VehicleRow, channel: ChannelRow, lead_count: number): StoryView => {
+  const shown = (row.state === 'posted' && row.sent) || contentOf(caller.business, car, channel.connection, row)
+  const artwork_key = 'recipe' in shown ? shown.recipe && liveKey('story', row._id, shown.recipe) : shown.picture_key
+  const waiting = row.state === 'scheduled'
+  return {
+    id: row._id,
+    vehicle_id: row.vehicle_id,
+    channel_id: row.channel_id,
+    series_id: row.series_id,
+    vehicle: VehicleService.summarize(car),
+    channel: ChannelService.summarize(caller, channel),
+    scheduled_at: row.scheduled_at.toISOString(),
+    state: row.state,
+    awaiting_confirmation: waiting && isByHand(row, channel) && row.scheduled_at <= now(),
+    design: row.design,
+    artwork_key,
+    artwork_url: artwork_key && pictureUrl(artwork_key),
+    thumb_url: artwork_key && `${pictureUrl(artwork_key)}?size=thumb`,
+    link: shown.link,
+    caption: shown.caption,
+    error: row.error && word(caller, row.error),
+    error_code: row.error_code,
+    dismissed: row.dismissed,
+    next_attempt_at: waiting && row.tries > 0 ? isoOrNull(row.run_at) : null,
+    posted_at: isoOrNull(row.posted_at),
+    external_id: row.external_id,
+    history: row.history.map(({ at, kind, wording }) => ({ at: at.toISOString(), kind, body: word(caller, wording) })),
+    lead_count,
+    created_by_member_id: row.created_by_member_id,
+  }
+}
+
+/** Stories as their team sees them. */
+export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryView[]> => {
+  const { _id } = caller.business
+  const [channels, cars] = [await ChannelService.allOf(_id), await carsOf(_id, rows)]
+  const leads = await ActivityService.leadsByStory(_id, rows.map((row) => row._id))
+  return rows.map((row) =>
+    presentOne(caller, row, found(cars.get(row.vehicle_id)), found(channels.find((channel) => channel._id === row.channel_id)), leads.get(row._id) ?? 0))
+}
+
+/** One Story. */
+export const read = async (caller: Caller, id: string): Promise<StoryView> => found((await present(caller, [await find(caller.business._id, id)]))[0])
+
+/** A page of Stories by time, from `from` up to but not including `to`. */
+export const list = async (caller: Caller, { from, to, order, limit, cursor, ...wanted }: QueryOf<typeof storyApi.list>): Promise<Page<StoryView>> => {
+  const period = { ...(from && { $gte: new Date(from) }), ...(to && { $lt: new Date(to) }) }
+  // Naming both values of `dismissed` lets the index by state give its rows in order of time.
+  const filter = { ...inBusiness(caller), dismissed: { $in: [false, true] }, ...wanted, ...((from || to) && { scheduled_at: period }) }
+  const hint = wanted.vehicle_id ? 'vehicle' : wanted.state && 'state'
+  const listing = { filter, by: 'scheduled_at', order: order === 'latest' ? 'descending' : 'ascending', hint: hint ?? 'all' } as const
+  const { rows, next_cursor } = await pageOf(Story, listing, { limit, cursor })
+  return { items: await present(caller, rows), next_cursor }
+}
+
+/** How many failed Stories and ads need a look, for Home. */
+export const countFailures = async (businessId: string): Promise<number> => {
+  const [stories, ads] = await Promise.all([
+    Story.countDocuments({ business_id: businessId, state: 'failed', dismissed: false }).hint('state'),
+    Publication.countDocuments({ business_id: businessId, state: 'failed' }).hint('state'),
+  ])
+  return stories + ads
+}
+
+/** The values by which a text names a Story. */
+export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Values> =>
+  ({ ...naming(found(await Vehicle.findById(story.vehicle_id).lean()), channel), when: { instant: story.scheduled_at } })
+
+/** How a timeline names the Story that brought an enquiry; null when the id is not one of this business's Stories. */
+export const originOf = async (businessId: string, id: string): Promise<Wording | null> => {
+  const story = await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean()
+  return story && { key: 'stories.origin', values: await describe(story, await ChannelService.find(businessId, story.channel_id)) }
+}

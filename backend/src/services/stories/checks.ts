@@ -1,0 +1,91 @@
+import type { StoryDesign } from '@forecourt/contract'
+import { hasPriceDrop, isSocial, type RepeatFault, STORY_LIMITS, storyTimeFault, vehicleTitle } from '@forecourt/rules'
+import type { ChannelRow } from '@/models/Channel'
+import Story, { type StoryRow } from '@/models/Story'
+import type { VehicleRow } from '@/models/Vehicle'
+import * as ChannelService from '@/services/channels/ChannelService'
+import { type AppError, conflict, found, invalid } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+
+/** A car on a channel at a time, which only one Story may hold. */
+export type Slot = Pick<StoryRow, '_id' | 'vehicle_id' | 'scheduled_at'>
+
+/** 409 unless a Story is in one of some states. */
+export const requireState = (story: StoryRow, ...allowed: StoryRow['state'][]): StoryRow => {
+  if (!allowed.includes(story.state)) {
+    throw conflict('wrong_state', `stories.is_${story.state}`)
+  }
+  return story
+}
+
+/** A channel that takes Stories, connected or not. */
+export const requireSocial = (channel: ChannelRow): ChannelRow => {
+  if (!isSocial(channel.kind)) {
+    throw invalid('channel_id', 'stories.needs_social')
+  }
+  return channel
+}
+
+/** A channel on which a Story can be scheduled now. */
+export const readyChannel = async (businessId: string, id: string): Promise<ChannelRow> =>
+  ChannelService.requireConnected(requireSocial(await ChannelService.find(businessId, id)))
+
+/** A car that a Story can show. */
+export const requireShowable = (row: VehicleRow | undefined, field = 'vehicle_id'): VehicleRow => {
+  const car = found(row?.deleted ? null : row)
+  if (car.status === 'sold') {
+    throw conflict('already_sold', 'stories.car_is_sold', { car: vehicleTitle(car) })
+  }
+  if (car.photo_keys.length === 0) {
+    throw invalid(field, 'stories.needs_photo')
+  }
+  return car
+}
+
+/** A design with a change made, refusing a change that the car does not bear out. */
+export const redesign = (before: StoryDesign, change: Partial<StoryDesign> | undefined, car: VehicleRow, field = 'design'): StoryDesign => {
+  const design = { ...before, ...change }
+  if (design.photo_key && design.photo_key !== before.photo_key && !car.photo_keys.includes(design.photo_key)) {
+    throw invalid(`${field}.photo_key`, 'stories.not_its_photo')
+  }
+  if (design.template === 'price_drop' && before.template !== 'price_drop' && !hasPriceDrop(car.price_cents, car.previous_price_cents)) {
+    throw invalid(`${field}.template`, 'stories.no_price_drop')
+  }
+  return design
+}
+
+/** The refusal for a fault of the date rules. */
+export const dateRefusal = (field: string, fault: RepeatFault): AppError =>
+  invalid(field, `stories.${fault}`, { minutes: STORY_LIMITS.leadMinutes, most: STORY_LIMITS.series }, fault === 'too_soon' ? fault : 'invalid')
+
+/** A time at which a Story can be scheduled. */
+export const requireTime = (time: string | Date, field = 'scheduled_at'): Date => {
+  const at = new Date(time)
+  const fault = storyTimeFault(at, now())
+  if (fault) {
+    throw dateRefusal(field, fault)
+  }
+  return at
+}
+
+/** Those of the slots that another Story of the channel holds, or an earlier one of themselves. */
+export const takenSlots = async ({ _id, business_id }: ChannelRow, slots: Slot[]): Promise<Slot[]> => {
+  const nameOf = ({ vehicle_id, scheduled_at }: Slot): string => `${vehicle_id} ${scheduled_at.getTime()}`
+  const others = await Story.find({
+    business_id,
+    scheduled_at: { $in: slots.map(({ scheduled_at }) => scheduled_at) },
+    _id: { $nin: slots.map((slot) => slot._id) },
+    channel_id: _id,
+    state: { $in: ['scheduled', 'posted'] },
+  }, 'vehicle_id scheduled_at').hint('all').lean()
+  const held = new Set(others.map(nameOf))
+  return slots.filter((slot) => held.size === held.add(nameOf(slot)).size)
+}
+
+/** 409 when the same car would show twice on a channel at the same time. */
+export const requireFree = async (channel: ChannelRow, slots: Slot[]): Promise<void> => {
+  const [taken] = await takenSlots(channel, slots)
+  if (taken) {
+    throw conflict('duplicate_story', 'stories.duplicate', { when: { instant: taken.scheduled_at } })
+  }
+}

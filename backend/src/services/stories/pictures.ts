@@ -1,0 +1,69 @@
+import { existsSync } from 'node:fs'
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { dirname } from 'node:path'
+import { after, MINUTE } from '@forecourt/rules'
+import { type ArtworkImage, type ArtworkInput, type ArtworkSize, fingerprint, renderJpeg } from '@/artwork'
+import { dataPath } from '@/config/env.config'
+import Media from '@/models/Media'
+import SentPicture, { type Recipe, type SentPictureRow } from '@/models/SentPicture'
+import { mediaPath, mediaUrl } from '@/services/media/mediaFiles'
+import { found } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import { publicUrl } from '@/utils/links'
+import { keyFor, newToken, signature } from '@/utils/secrets'
+
+/** Drawing waits until the minute's Stories are out. A provider that fetches a picture sooner has it drawn then. */
+const DRAW_AFTER = MINUTE
+
+const assemble = ({ photo_key, logo_key, ...facts }: Recipe, imageOf: (key: string) => ArtworkImage): ArtworkInput =>
+  ({ ...facts, photo: imageOf(photo_key), logo: logo_key ? imageOf(logo_key) : null })
+
+/** What the renderer takes. */
+export const inputOf = async (recipe: Recipe): Promise<ArtworkInput> => {
+  const uploads = await Media.find({ _id: { $in: [recipe.photo_key, recipe.logo_key ?? ''] } }, 'use width height').lean()
+  return assemble(recipe, (key) => {
+    const { use, width, height } = found(uploads.find(({ _id }) => _id === key))
+    return { path: mediaPath(key, use, 'large'), url: mediaUrl(key, use, 'large'), width, height }
+  })
+}
+
+/** Changes whenever the picture would. An upload never changes under its key, so no more of it is needed. */
+export const versionOf = (recipe: Recipe): string => fingerprint(assemble(recipe, (key) => ({ path: key, url: '', width: 0, height: 0 })))
+
+/** Draws a picture. */
+export const draw = async (recipe: Recipe, size: ArtworkSize): Promise<Buffer> => renderJpeg(await inputOf(recipe), size)
+
+/** Where a picture is served. */
+export const pictureUrl = (key: string): string => publicUrl(`/artwork/${key}.jpg`)
+
+/** The unguessable key of a Story's or a car's picture as it is now; it changes with the picture. */
+export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string => [of, id, versionOf(recipe), signature(`artwork ${of} ${id}`)].join('.')
+
+/** Fixes a picture for good, as it goes out, and gives its unguessable key. */
+export const keep = async (businessId: string, recipe: Recipe): Promise<string> => {
+  const key = keyFor(`picture ${businessId} ${versionOf(recipe)}`).toString('hex')
+  await SentPicture.updateOne({ _id: key }, { $setOnInsert: { business_id: businessId, recipe, run_at: after(now(), DRAW_AFTER) } }, { upsert: true })
+  return key
+}
+
+const fileOf = async ({ _id, recipe }: SentPictureRow, size: ArtworkSize): Promise<string> => {
+  const file = dataPath('media', 'stories', _id.slice(0, 2), `${_id}-${size}.jpg`)
+  if (!existsSync(file)) {
+    // Moved into place whole, so that no node serves half of it.
+    const part = `${file}.${newToken()}`
+    await mkdir(dirname(file), { recursive: true })
+    await writeFile(part, await draw(recipe, size), { flush: true })
+    await rename(part, file)
+  }
+  return file
+}
+
+/** A picture that was kept, or 404. */
+export const readKept = async (key: string, size: ArtworkSize): Promise<Buffer> => readFile(await fileOf(found(await SentPicture.findById(key).lean()), size))
+
+/** A kept picture's job: stores its files, which then outlast the car's photos. */
+export const store = async (picture: SentPictureRow): Promise<void> => {
+  await fileOf(picture, 'full')
+  await fileOf(picture, 'thumb')
+  await SentPicture.updateOne({ _id: picture._id }, { run_at: null })
+}
