@@ -74,10 +74,10 @@ it('locks the channels outside the plan, and gives them back as they were', asyn
   const owner = await server.signUp()
   const { id } = await connectChannel(owner, 'social_b', { mode: 'manual' })
   const states = async () => (await owner.get('/channels')).body.items.map(({ state }: any) => state)
-  await BusinessService.setPlan(owner.business.slug, 'free')
+  await BusinessService.update(owner.business.id, { plan: 'free' })
   expect(await states()).toEqual(['disconnected', 'unavailable', 'disconnected', 'unavailable', 'unavailable'])
   expect((await owner.post(`/channels/${id}/connect`, { mode: 'manual' }).expect(403)).body.error.code).toBe('plan_locked')
-  await BusinessService.setPlan(owner.business.slug, 'pro')
+  await BusinessService.update(owner.business.id, { plan: 'pro' })
   expect(await states()).toEqual(['disconnected', 'connected', 'disconnected', 'disconnected', 'disconnected'])
 })
 

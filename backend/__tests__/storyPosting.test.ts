@@ -194,7 +194,7 @@ it.each(['disconnected', 'plan_locked', 'access_lost'])('fails a channel\'s Stor
     provider.script({ revoked: true })
     await at(11)
   } else {
-    await (error_code === 'disconnected' ? owner.post(`/channels/${id}/disconnect`).expect(200) : BusinessService.setPlan(owner.business.slug, 'free'))
+    await (error_code === 'disconnected' ? owner.post(`/channels/${id}/disconnect`).expect(200) : BusinessService.update(owner.business.id, { plan: 'free' }))
   }
   expect([await all(), await notices()]).toMatchObject([Array(3).fill({ state: 'failed', error_code }), [{ kind: 'stories_stopped' }]])
 })

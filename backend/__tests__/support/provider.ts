@@ -22,10 +22,11 @@ export const channelOf = async (member: TestMember, kind = 'social_a') => (await
 export const connectChannel = async (owner: TestMember, kind: string, wish: object) =>
   (await owner.post(`/channels/${(await channelOf(owner, kind)).id}/connect`, wish).expect(200)).body
 
-/** Gives a test file a way to start providers, which stop after each test. */
+/** Gives a test file a way to start providers, which last as long as its channels' hourly checks do. */
 export const useProviders = () => {
   const started: TestProvider[] = []
-  afterEach(() => Promise.all(started.splice(0).map((provider) => provider.stop())))
+  afterEach(() => started.forEach((provider) => provider.script({ hold: false })))
+  afterAll(() => Promise.all(started.map((provider) => provider.stop())))
   return async () => {
     const provider = await providerForTests()
     started.push(provider)

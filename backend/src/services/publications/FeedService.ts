@@ -11,6 +11,8 @@ import { found } from '@/utils/AppError'
 import { vehicleUrl } from '@/utils/links'
 import Payload from '@/utils/Payload'
 
+const PHOTO_PLACES = [...Array(PHOTO_LIMITS.vehicle.count).keys()]
+
 const COLUMNS = [
   'vehicle_id',
   'title',
@@ -27,7 +29,7 @@ const COLUMNS = [
   'fuel_type',
   'transmission',
   'availability',
-  ...Array.from({ length: PHOTO_LIMITS.vehicle.count }, (_, index) => `image[${index}].url`),
+  ...PHOTO_PLACES.map((index) => `image[${index}].url`),
 ]
 
 const cellsOf = ({ slug, currency, distance_unit }: BusinessRow, car: VehicleRow): (string | number)[] => [
@@ -46,7 +48,7 @@ const cellsOf = ({ slug, currency, distance_unit }: BusinessRow, car: VehicleRow
   car.fuel,
   car.transmission,
   car.status,
-  ...car.photo_keys.map((key) => mediaUrl(key, 'vehicle', 'large')),
+  ...PHOTO_PLACES.map((index) => (car.photo_keys[index] ? mediaUrl(car.photo_keys[index], 'vehicle', 'large') : '')),
 ]
 
 /** The cars published on a channel in feed mode, as they are now. A cell that a spreadsheet would run as a formula is made text. */
