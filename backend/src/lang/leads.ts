@@ -38,7 +38,6 @@ export default {
   gave_name: { en: 'Gave the name %{name}', pt: 'Informou o nome %{name}', es: 'Dio el nombre %{name}' },
   imported_again: { en: 'Found in an imported file as %{contact}', pt: 'Encontrado em um arquivo importado como %{contact}', es: 'Encontrado en un archivo importado como %{contact}' },
 
-  follow_up_set: { en: 'Follow-up set for %{at}', pt: 'Retorno marcado para %{at}', es: 'Seguimiento fijado para el %{at}' },
   follow_up_done: { en: 'Follow-up done', pt: 'Retorno feito', es: 'Seguimiento hecho' },
   called: { en: 'Called the customer', pt: 'Ligou para o cliente', es: 'Llamó al cliente' },
   displaced: { en: 'Was planned for %{at}: %{note}', pt: 'Estava previsto para %{at}: %{note}', es: 'Estaba previsto para el %{at}: %{note}' },

@@ -36,8 +36,6 @@ export interface LeadSale {
 export interface DerivedLeadFields {
   due_at: Date
   value_cents: number
-  /** The furthest place in the funnel that it has reached. */
-  progress: number
   terms?: string[]
   digits?: string
 }
@@ -51,6 +49,8 @@ export interface LeadRow extends BusinessOwned, JobRow, DerivedLeadFields {
   email: string | null
   source: LeadSource
   stage: Stage
+  /** The furthest open stage that it has reached, as its place in the funnel. */
+  progress: number
   lost_reason: Wording | string | null
   lost_at: Date | null
   next_action_at: Date | null
@@ -63,6 +63,8 @@ export interface LeadRow extends BusinessOwned, JobRow, DerivedLeadFields {
   /** When the customer first made contact, and how long the team took to answer. */
   asked_at: Date | null
   first_reply_minutes: number | null
+  /** The leads that were merged into it, which a phone that is offline may still write to. */
+  merged_ids: string[]
 }
 
 const sale = new Schema<LeadSale>({ vehicle_id: nullString, price_cents: requiredNumber, at: requiredDate, from_stage: requiredString }, { _id: false })
@@ -85,6 +87,7 @@ const schema = new Schema<LeadRow>({
   sales: [sale],
   asked_at: nullDate,
   first_reply_minutes: nullNumber,
+  merged_ids: [String],
   due_at: requiredDate,
   value_cents: requiredNumber,
   progress: requiredNumber,
@@ -108,6 +111,7 @@ schema.index({ business_id: 1, created_at: 1, _id: 1 }, { name: 'created' })
 schema.index({ business_id: 1, lost_at: 1 }, { name: 'lost', partialFilterExpression: { lost_at: DATED } })
 schema.index({ business_id: 1, 'sales.at': 1 }, { name: 'sold', partialFilterExpression: { 'sales.at': DATED } })
 schema.index({ business_id: 1, 'sales.vehicle_id': 1 }, { name: 'buyer', partialFilterExpression: { 'sales.vehicle_id': PRESENT } })
+schema.index({ business_id: 1, merged_ids: 1 }, { name: 'merged', partialFilterExpression: { merged_ids: PRESENT } })
 indexJobs(schema)
 
 export default model<LeadRow>('Lead', schema)

@@ -9,10 +9,12 @@ export const followUp = (at: Date, note: Wording | string | null): LeadChange =>
 
 export const NO_FOLLOW_UP: LeadChange = { next_action_at: null, next_action_note: null, run_at: null }
 
+/** The entry that keeps a follow-up that will not take place. */
+export const wasPlanned = ({ next_action_at: at, next_action_note: note }: LeadRow): Entry[] =>
+  (at ? [{ kind: 'follow_up', body: { key: 'leads.displaced', values: { at: { instant: at }, note: note ?? { key: 'leads.a_follow_up' } } } }] : [])
+
 /** The entry that keeps a member's plan when something else takes its place; Forecourt's own notes are on the timeline already. */
-export const displaced = ({ next_action_at: at, next_action_note: note }: LeadRow): Entry[] => (at && (note === null || typeof note === 'string')
-  ? [{ kind: 'follow_up', body: { key: 'leads.displaced', values: { at: { instant: at }, note: note ?? { key: 'leads.a_follow_up' } } } }]
-  : [])
+export const displaced = (lead: LeadRow): Entry[] => (lead.next_action_note && typeof lead.next_action_note === 'object' ? [] : wasPlanned(lead))
 
 /** Records the time to first reply, if this is the team's first answer to a customer who asked. */
 export const firstReply = ({ asked_at, first_reply_minutes }: LeadRow, at: Date): LeadChange =>

@@ -15,7 +15,7 @@ export type LeadFields = LeadChange & Pick<LeadRow, 'business_id' | 'name' | 'ph
 export const currentSale = ({ stage, sales }: Pick<LeadRow, 'stage' | 'sales'>): LeadSale | undefined => (stage === 'won' ? sales.at(-1) : undefined)
 
 /** A lead with its derived fields worked out afresh. */
-export const withDerivedFields = (lead: Omit<LeadRow, keyof DerivedLeadFields> & { progress: number }, cars: Cars): LeadRow => {
+export const withDerivedFields = (lead: Omit<LeadRow, keyof DerivedLeadFields>, cars: Cars): LeadRow => {
   const wanted = lead.vehicle_ids.flatMap((id) => cars.get(id) ?? [])
   return {
     ...lead,
@@ -42,6 +42,7 @@ export const buildLead = (fields: LeadFields, cars: Cars = new Map()): LeadRow =
   sales: [],
   asked_at: null,
   first_reply_minutes: null,
+  merged_ids: [],
   progress: 0,
   run_at: null,
   lease: null,

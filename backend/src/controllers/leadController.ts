@@ -1,0 +1,42 @@
+import type { activityApi, leadApi, reportApi } from '@forecourt/contract'
+import * as ActivityService from '@/services/leads/ActivityService'
+import * as FollowUpService from '@/services/leads/FollowUpService'
+import * as FunnelService from '@/services/leads/FunnelService'
+import * as HomeService from '@/services/leads/HomeService'
+import * as InterestService from '@/services/leads/InterestService'
+import * as LeadFormService from '@/services/leads/LeadFormService'
+import * as LeadService from '@/services/leads/LeadService'
+import * as MergeService from '@/services/leads/MergeService'
+import * as ReportService from '@/services/leads/ReportService'
+import * as StageService from '@/services/leads/StageService'
+import type { Handler } from './handler'
+
+export const list: Handler<typeof leadApi.list> = ({ caller, query }) => FunnelService.list(caller, query)
+
+export const board: Handler<typeof leadApi.board> = ({ caller, query }) => FunnelService.board(caller, query)
+
+export const create: Handler<typeof leadApi.create> = ({ caller, body }) => LeadFormService.create(caller, body)
+
+export const read: Handler<typeof leadApi.read> = ({ caller, params }) => LeadService.read(caller, params.id)
+
+export const change: Handler<typeof leadApi.change> = ({ caller, params, body }) => LeadFormService.change(caller, params.id, body)
+
+export const erase: Handler<typeof leadApi.erase> = ({ caller, params }) => MergeService.erase(caller, params.id)
+
+export const merge: Handler<typeof leadApi.merge> = ({ caller, params, body }) => MergeService.merge(caller, params.id, body.other_id)
+
+export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) => StageService.setStage(caller, params.id, body)
+
+export const setFollowUp: Handler<typeof leadApi.setFollowUp> = ({ caller, params, body }) => FollowUpService.set(caller, params.id, body)
+
+export const completeFollowUp: Handler<typeof leadApi.completeFollowUp> = ({ caller, params, body }) => FollowUpService.complete(caller, params.id, body)
+
+export const similarVehicles: Handler<typeof leadApi.similarVehicles> = ({ caller, params }) => InterestService.similarVehicles(caller, params.id)
+
+export const timeline: Handler<typeof activityApi.list> = ({ caller, params, query }) => ActivityService.list(caller, params.id, query)
+
+export const addNote: Handler<typeof activityApi.addNote> = ({ caller, params, body }) => FollowUpService.addNote(caller, params.id, body)
+
+export const home: Handler<typeof reportApi.home> = ({ caller }) => HomeService.counts(caller)
+
+export const report: Handler<typeof reportApi.funnel> = ({ caller, query }) => ReportService.funnel(caller, query)

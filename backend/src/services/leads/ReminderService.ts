@@ -1,0 +1,74 @@
+import { nextMorningMail, OPEN_STAGES } from '@forecourt/rules'
+import type { Key, Wording } from '@/lang/i18n'
+import type { BusinessRow } from '@/models/Business'
+import Lead, { type LeadRow } from '@/models/Lead'
+import Member, { type MemberRow } from '@/models/Member'
+import * as BusinessService from '@/services/accounts/BusinessService'
+import * as MailService from '@/services/core/MailService'
+import * as NoticeService from '@/services/core/NoticeService'
+import { now } from '@/utils/clock'
+import { appUrl } from '@/utils/links'
+import { transact } from '@/utils/transaction'
+import { endOfToday } from './leadQueries'
+import * as LeadService from './LeadService'
+import * as TotalService from './TotalService'
+
+const MOST_LINES = 25
+
+const withNote = (what: Wording, { next_action_note: why }: LeadRow): Wording => (why ? { key: 'leads.because', values: { what, why } } : what)
+
+/** A lead's job: the notice at its follow-up's time. It is read again, since the follow-up may have moved meanwhile. */
+export const remind = ({ _id, business_id }: LeadRow): Promise<void> => transact(business_id, async () => {
+  const lead = await Lead.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: null }).lean()
+  if (lead) {
+    const wording = withNote({ key: 'leads.reminder', values: { name: lead.name } }, lead)
+    await NoticeService.send(business_id, [lead.assigned_member_id], { kind: 'follow_up', wording, target: { screen: 'lead', id: _id }, lead })
+  }
+})
+
+/** Sets the next morning e-mail of a team, or of one of its members. */
+export const planMorningMail = async (business: BusinessRow, member?: MemberRow): Promise<void> => {
+  await Member.updateMany({ business_id: business._id, ...(member && { _id: member._id }) }, { run_at: nextMorningMail(now(), business.time_zone) })
+}
+
+const section = async (whose: TotalService.Whose, key: Key, count: number, due_at: { $gte?: Date, $lt: Date }): Promise<Wording[]> => {
+  if (count === 0) {
+    return []
+  }
+  const leads = await Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }).sort({ due_at: 1, _id: 1 }).hint('seller_stage').limit(MOST_LINES).lean()
+  const style = due_at.$gte ? 'time' : 'dayTime'
+  const lines = leads.map((lead) =>
+    withNote({ key: 'leads.morning_line', values: { at: { instant: lead.due_at, style }, contact: LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) }) } }, lead))
+  return [{ key, values: { count } }, ...lines, ...count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } } as const] : []]
+}
+
+const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> => {
+  const whose = { business_id: business._id, assigned_member_id: member._id }
+  const [start, end] = [now(), endOfToday(business)]
+  const { due: count } = await TotalService.waiting(whose, end)
+  if (count === 0) {
+    return
+  }
+  const { due: overdue } = await TotalService.waiting(whose, start)
+  await MailService.queue(business, member, {
+    subject: { key: 'leads.morning_subject', values: { business: business.name, count } },
+    text: [
+      { key: 'leads.morning_greeting', values: { name: member.name } },
+      ...await section(whose, 'leads.morning_today', count - overdue, { $gte: start, $lt: end }),
+      ...await section(whose, 'leads.morning_overdue', overdue, { $lt: start }),
+      { key: 'leads.morning_footer', values: { url: appUrl('follow-ups') } },
+    ],
+  })
+}
+
+/** A member's job: the morning e-mail of their own follow-ups, on a day that has some. */
+export const sendMorningMail = ({ _id, business_id }: MemberRow): Promise<void> => transact(business_id, async () => {
+  const business = await BusinessService.byId(business_id)
+  const next = nextMorningMail(now(), business.time_zone)
+  const member = await Member.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: next }).lean()
+  // A server that comes back before dawn skips the mail that it missed, since today's is still to come.
+  const todaysIsAhead = next < endOfToday(business)
+  if (member?.morning_email && !todaysIsAhead) {
+    await mailDay(business, member)
+  }
+})

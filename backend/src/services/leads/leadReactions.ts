@@ -1,0 +1,39 @@
+import { vehicleTitle } from '@forecourt/rules'
+import type { Reactions } from '@/services/core/reactions'
+import * as AssignmentService from './AssignmentService'
+import * as InterestService from './InterestService'
+import * as LeadService from './LeadService'
+import * as ReminderService from './ReminderService'
+import * as StageService from './StageService'
+
+const leadReactions: Reactions = {
+  memberJoined: ReminderService.planMorningMail,
+  memberRemoved: AssignmentService.handOver,
+
+  businessChanged: async (before, after) => {
+    if (before.time_zone !== after.time_zone) {
+      await ReminderService.planMorningMail(after)
+    }
+  },
+
+  vehicleEdited: async (_caller, before, after) => {
+    if (after.in_stock && after.price_cents < before.price_cents) {
+      await InterestService.followCar(after, { key: 'leads.car_cheaper', values: { from: { cents: before.price_cents }, to: { cents: after.price_cents } } })
+    } else if (after.price_cents !== before.price_cents || vehicleTitle(after) !== vehicleTitle(before)) {
+      await InterestService.followCar(after)
+    }
+  },
+
+  vehicleSold: async (caller, { vehicle, lead_id }) => {
+    if (lead_id) {
+      await StageService.recordSale(await LeadService.findVisible(caller, lead_id), vehicle, caller.member)
+    }
+    await InterestService.followCar(vehicle, { key: 'leads.car_sold', gone: true })
+  },
+
+  saleUndone: async (caller, sold) => InterestService.followCar(sold, { key: 'leads.car_back', except: await StageService.undoSale(caller, sold) }),
+
+  vehicleDeleted: (_caller, vehicle) => InterestService.followCar(vehicle, { key: 'leads.car_gone', gone: true }),
+}
+
+export default leadReactions
