@@ -1,11 +1,14 @@
 import Channel from '@/models/Channel'
+import Lead from '@/models/Lead'
 import Mail from '@/models/Mail'
 import Media from '@/models/Media'
 import Publication from '@/models/Publication'
 import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
+import Member from '@/models/Member'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as MailService from '@/services/core/MailService'
+import * as ReminderService from '@/services/leads/ReminderService'
 import * as MediaService from '@/services/media/MediaService'
 import * as PublishingService from '@/services/publications/PublishingService'
 import * as pictures from '@/services/stories/pictures'
@@ -17,6 +20,8 @@ const workers = [
   createWorker({ model: SentPicture, concurrency: 1, run: pictures.store }),
   createWorker({ model: Publication, concurrency: 64, lane: { field: 'channel_id', concurrency: 8 }, run: PublishingService.run }),
   createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
+  createWorker({ model: Lead, concurrency: 4, run: ReminderService.remind }),
+  createWorker({ model: Member, concurrency: 4, run: ReminderService.sendMorningMail }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
 ]

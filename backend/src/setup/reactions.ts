@@ -2,12 +2,14 @@ import channelReactions from '@/services/channels/channelReactions'
 import { type Reactions, setReactions } from '@/services/core/reactions'
 import publicationReactions from '@/services/publications/publicationReactions'
 import storyReactions from '@/services/stories/storyReactions'
+import leadReactions from '@/services/leads/leadReactions'
 
 /** The areas that follow one another's changes, in the order in which they react. */
 const AREAS: Reactions[] = [
   channelReactions,
   storyReactions,
   publicationReactions,
+  leadReactions,
 ]
 
 /** Connects the areas; needed before any write. */
