@@ -1,3 +1,29 @@
 import type { Phrases } from '@forecourt/contract'
 
-export default {} satisfies Phrases
+export default {
+  title: { en: 'Appraisal', pt: 'Avaliação', es: 'Tasación' },
+  state: { en: 'Status', pt: 'Situação', es: 'Estado' },
+  new: { en: 'New', pt: 'Nova', es: 'Nueva' },
+  reviewing: { en: 'Reviewing', pt: 'Em análise', es: 'En revisión' },
+  offered: { en: 'Offered', pt: 'Com oferta', es: 'Con oferta' },
+  closed: { en: 'Closed', pt: 'Encerrada', es: 'Cerrada' },
+  sell: { en: 'Wants to sell', pt: 'Quer vender', es: 'Quiere vender' },
+  trade_in: { en: 'Wants to trade in', pt: 'Quer dar na troca', es: 'Lo entrega como parte de pago' },
+  empty: { en: 'No appraisal requests yet', pt: 'Nenhum pedido de avaliação ainda', es: 'Aún no hay solicitudes de tasación' },
+  emptyHint: {
+    en: 'Customers send their cars through "Sell my car" on your storefront.',
+    pt: 'Os clientes enviam seus carros por "Vender meu carro", na sua vitrine.',
+    es: 'Los clientes envían sus coches desde "Vender mi coche", en tu escaparate.',
+  },
+  shareStorefront: { en: 'Share storefront', pt: 'Compartilhar vitrine', es: 'Compartir escaparate' },
+  photo: { en: 'Photo %{number} of %{total}', pt: 'Foto %{number} de %{total}', es: 'Foto %{number} de %{total}' },
+  fullSize: { en: 'Open the photo at full size', pt: 'Abrir a foto em tamanho real', es: 'Abrir la foto a tamaño completo' },
+  noPhotos: { en: 'No photos were sent.', pt: 'Nenhuma foto foi enviada.', es: 'No se enviaron fotos.' },
+  offer: { en: 'Offered value', pt: 'Valor oferecido', es: 'Valor ofrecido' },
+  offerHint: {
+    en: 'It goes on the lead\'s timeline. Tell the customer yourself.',
+    pt: 'Fica no histórico do lead. Avise você mesmo o cliente.',
+    es: 'Queda en el historial del contacto. Comunícaselo tú al cliente.',
+  },
+  saveOffer: { en: 'Save offer', pt: 'Salvar oferta', es: 'Guardar oferta' },
+} satisfies Phrases

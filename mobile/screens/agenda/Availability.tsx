@@ -1,6 +1,70 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { appointmentApi, businessApi } from '@forecourt/contract'
+import { BOOKING_WINDOW } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { Banner, Button, Card, ListRow, QueryView, Screen, Section, SwitchField, Text } from '@/components/kit'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { useBusiness, useIsOwner } from '@/stores/session'
+import OpeningSheet from './OpeningSheet'
+import { weekdayName, WEEKDAYS } from './weekdays'
 
-const Availability = (): ReactElement => <Screen title="Availability" />
+/** The weekly hours that the storefront offers, and how the team hears of a booking. */
+const Availability = (): ReactElement => {
+  const { locale, zoneCity } = useFormat()
+  const business = useBusiness()
+  const isOwner = useIsOwner()
+  const hours = useRead(appointmentApi.availability)
+  const [editing, setEditing] = useState<{ place?: number }>()
+  const change = useWrite(businessApi.change, { success: t('common.saved') })
+  const notices = { ...business, ...(change.isPending && change.variables.body) }
+
+  return (
+    <Screen title={t('common.availability')} width="form" onRefresh={hours.refetch}>
+      {!isOwner && <Banner tone="neutral" message={t('common.ownerOnly')} />}
+      <Section title={t('agenda.weeklyHours')}>
+        <Text variant="caption">{t('agenda.hoursHint', { ...BOOKING_WINDOW, city: zoneCity })}</Text>
+        <QueryView query={hours}>
+          {({ items }) => (
+            <>
+              {items.length === 0 ? <Banner tone="warning" message={t('agenda.noHours')} /> : (
+                <Card flush>
+                  {WEEKDAYS.flatMap((day) => items.map(({ weekday, start_time, end_time, slot_minutes }, place) => weekday === day && (
+                    <ListRow
+                      key={place}
+                      title={weekdayName(day, locale, 'long')}
+                      subtitle={`${start_time}–${end_time} · ${t('agenda.slotsOf', { count: slot_minutes })}`}
+                      onPress={isOwner ? () => setEditing({ place }) : undefined}
+                    />
+                  )))}
+                </Card>
+              )}
+              {isOwner && <Button variant={items.length === 0 ? 'primary' : 'secondary'} icon="plus" label={t('agenda.addHours')} onPress={() => setEditing({})} />}
+              {editing && <OpeningSheet openings={items} place={editing.place} onClose={() => setEditing(undefined)} />}
+            </>
+          )}
+        </QueryView>
+      </Section>
+      <Section title={t('agenda.notices')}>
+        <Card>
+          <SwitchField
+            label={t('agenda.noticeApp')}
+            hint={t('agenda.noticeHint')}
+            disabled={!isOwner}
+            value={notices.booking_notice_app}
+            onChange={(booking_notice_app) => change.mutate({ body: { booking_notice_app } })}
+          />
+          <SwitchField
+            label={t('agenda.noticeEmail')}
+            hint={t(business.mail_is_sent ? 'agenda.noticeHint' : 'agenda.mailNotSent')}
+            disabled={!isOwner}
+            value={notices.booking_notice_email}
+            onChange={(booking_notice_email) => change.mutate({ body: { booking_notice_email } })}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  )
+}
 
 export default Availability

@@ -1,6 +1,69 @@
+import { APPRAISAL_STATES, appraisalApi, appraisalSchema, type Appraisal as AppraisalView } from '@forecourt/contract'
+import { formatPhone, vehicleTitle } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { Banner, Button, Card, ChoiceField, IconButton, ListRow, MoneyField, QueryView, Screen, Stack, Text } from '@/components/kit'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useZodForm } from '@/hooks/useZodForm'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { dial } from '@/utils/links'
+import AppraisalPhotos from './AppraisalPhotos'
 
-const Appraisal = (): ReactElement => <Screen title="Appraisal" />
+const offerSchema = appraisalSchema.pick({ offered_cents: true })
+
+const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
+  const { id, lead_id, lead, photos, mileage, intent, state, offered_cents, created_at } = appraisal
+  const navigation = useNavigation()
+  const format = useFormat()
+  const form = useZodForm(offerSchema, { values: { offered_cents } })
+  const { isDirty, errors } = form.formState
+  useLeaveGuard(isDirty)
+  const offer = useWrite(appraisalApi.change, { success: t('common.saved'), onError: () => true })
+  const move = useWrite(appraisalApi.change)
+  const states = APPRAISAL_STATES.map((value) => ({ value, label: t(`appraisals.${value}`), disabled: value === 'offered' && offered_cents === null }))
+
+  return (
+    <>
+      <AppraisalPhotos photos={photos} />
+      <Stack gap="none">
+        <Text variant="title">{vehicleTitle(appraisal)}</Text>
+        <Text color="muted">{[format.distance(mileage), t(`appraisals.${intent}`), format.ago(created_at)].join(' · ')}</Text>
+      </Stack>
+      <Card flush>
+        <ListRow
+          icon="account-outline"
+          title={lead.name}
+          subtitle={formatPhone(lead.phone)}
+          onPress={() => navigation.navigate('Lead', { id: lead_id })}
+          right={(
+            <>
+              <IconButton icon="phone" label={t('agenda.call')} onPress={() => dial(lead.phone)} />
+              <IconButton icon="chevron-right" label={t('agenda.openLead')} onPress={() => navigation.navigate('Lead', { id: lead_id })} />
+            </>
+          )}
+        />
+      </Card>
+      <Card gap="md">
+        <MoneyField control={form.control} name="offered_cents" label={t('appraisals.offer')} hint={t('appraisals.offerHint')} />
+        {errors.root && <Banner tone="danger" message={errors.root.message} />}
+        <Button small label={t('appraisals.saveOffer')} disabled={!isDirty} onPress={form.submit((body) => offer.mutateAsync({ params: { id }, body }))} />
+      </Card>
+      <ChoiceField label={t('appraisals.state')} options={states} value={state} onChange={(next) => move.mutate({ params: { id }, body: { state: next } })} />
+    </>
+  )
+}
+
+/** One appraisal request: its photos, its customer and the value offered. */
+const Appraisal = ({ route }: ScreenProps<'Appraisal'>): ReactElement => {
+  const query = useRead(appraisalApi.read, { params: { id: route.params.id } })
+  return (
+    <Screen title={t('appraisals.title')} width="form" onRefresh={query.refetch}>
+      <QueryView query={query}>{(appraisal) => <Details appraisal={appraisal} />}</QueryView>
+    </Screen>
+  )
+}
 
 export default Appraisal

@@ -43,7 +43,7 @@ export const appointmentApi = {
     path: '/appointments',
     summary: 'The agenda, by time',
     access: 'member',
-    query: pageQuery.extend({ from: instant.optional(), to: instant.optional(), lead_id: id.optional() }),
+    query: pageQuery.extend({ from: instant.optional(), to: instant.optional(), state: z.enum(APPOINTMENT_STATES).optional(), lead_id: id.optional() }),
     response: page(appointmentSchema),
   }),
   create: route({

@@ -1,0 +1,78 @@
+import { type Appointment, appointmentApi, reportApi } from '@forecourt/contract'
+import { APPOINTMENT_KIND_NAMES, APPOINTMENT_MOVES, type AppointmentState, HOLDING_STATES, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { type Actions, Button, Card, ListRow, MenuSheet, Pill, Row, Stack, Text } from '@/components/kit'
+import { space, type Tone } from '@/config/theme'
+import { useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { currentLanguage } from '@/stores/session'
+import { confirm } from '@/utils/confirm'
+import { dial } from '@/utils/links'
+import { toast } from '@/utils/toast'
+import RescheduleSheet from './RescheduleSheet'
+
+const TONES: Record<AppointmentState, Tone> = { pending: 'warning', confirmed: 'info', done: 'success', no_show: 'danger', cancelled: 'neutral' }
+
+interface Props {
+  appointment: Appointment
+  /** On its lead's own screen, it is headed by its day instead of the name. */
+  onLead?: boolean
+}
+
+/** One appointment, with all that can be done to it. */
+const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
+  const { id, lead_id, lead, vehicle, kind, state, starts_at, ends_at } = appointment
+  const navigation = useNavigation()
+  const format = useFormat()
+  const [open, setOpen] = useState<'menu' | 'reschedule'>()
+  const change = useWrite(appointmentApi.change, { refreshes: [reportApi], onSuccess: (changed) => toast(t(`agenda.${changed.state}`)) })
+
+  const moveTo = (next: AppointmentState) => () => change.mutate({ params: { id }, body: { state: next } })
+  const can = (next: AppointmentState): boolean => APPOINTMENT_MOVES[state].includes(next)
+  const holds = HOLDING_STATES.includes(state)
+  const name = lead?.name ?? t('agenda.colleagues')
+  const cancel = async (): Promise<void> => {
+    if (await confirm({ title: t('agenda.cancelTitle'), message: t('agenda.cancelMessage', { name }), action: t('agenda.cancel'), cancel: t('agenda.keep'), danger: true })) {
+      moveTo('cancelled')()
+    }
+  }
+  const actions: Actions = [
+    state === 'pending' && { icon: 'check', label: t('agenda.confirm'), onPress: moveTo('confirmed') },
+    holds && { icon: 'calendar-edit', label: t('agenda.reschedule'), onPress: () => setOpen('reschedule') },
+    can('done') && { icon: 'check-all', label: t('agenda.markDone'), onPress: moveTo('done') },
+    can('no_show') && { icon: 'account-off-outline', label: t('agenda.markNoShow'), onPress: moveTo('no_show') },
+    !holds && { icon: 'undo', label: t('agenda.restore'), onPress: moveTo(can('pending') ? 'pending' : 'confirmed') },
+    !onLead && !!lead?.phone && { icon: 'phone', label: t('agenda.call'), onPress: () => dial(lead.phone) },
+    !onLead && !!lead_id && { icon: 'account-outline', label: t('agenda.openLead'), onPress: () => navigation.navigate('Lead', { id: lead_id }) },
+    can('cancelled') && { icon: 'calendar-remove', label: t('agenda.cancel'), danger: true, onPress: cancel },
+  ]
+  const language = currentLanguage()
+  const gone = holds && vehicle?.status === 'sold' && VEHICLE_STATUS_NAMES.sold[language]
+
+  return (
+    <>
+      <Card flush testID="appointment">
+        <ListRow
+          title={onLead ? format.day(format.wallClock(starts_at).date) : name}
+          subtitle={[APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone].filter(Boolean).join(' · ')}
+          left={(
+            <Stack gap="none" align="center">
+              <Text variant="heading">{format.instant(starts_at, 'time')}</Text>
+              <Text variant="caption">{format.instant(ends_at, 'time')}</Text>
+            </Stack>
+          )}
+          right={lead && state === 'pending' ? <Button small variant="tonal" label={t('agenda.confirm')} loading={change.isPending} onPress={moveTo('confirmed')} /> : undefined}
+          onPress={lead ? () => setOpen('menu') : undefined}
+        >
+          <Row style={{ marginTop: space.xs }}><Pill label={t(`agenda.${state}`)} tone={TONES[state]} /></Row>
+        </ListRow>
+      </Card>
+      <MenuSheet visible={open === 'menu'} onClose={() => setOpen(undefined)} title={`${name} · ${format.when(starts_at)}`} items={actions} />
+      {open === 'reschedule' && <RescheduleSheet appointment={appointment} onClose={() => setOpen(undefined)} />}
+    </>
+  )
+}
+
+export default AppointmentCard

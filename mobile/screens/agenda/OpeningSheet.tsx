@@ -1,0 +1,59 @@
+import { appointmentApi, openingSchema } from '@forecourt/contract'
+import { type Opening, SLOT_MINUTES } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { Banner, Button, Chip, Field, NumberField, Row, Sheet, TimeField } from '@/components/kit'
+import { useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { useZodForm } from '@/hooks/useZodForm'
+import { t } from '@/lang/i18n'
+import { weekdayName, WEEKDAYS } from './weekdays'
+
+const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slot_minutes: SLOT_MINUTES.usual }
+
+interface Props {
+  openings: Opening[]
+  /** The place of the opening to change; none adds hours. */
+  place?: number
+  onClose: () => void
+}
+
+/** Adds hours on some weekdays, or changes one opening. Mount it only while it is open. */
+const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
+  const { locale } = useFormat()
+  const edited = place === undefined ? undefined : openings[place]
+  const form = useZodForm(openingSchema, { defaultValues: edited ?? USUAL })
+  const [days, setDays] = useState(edited ? [edited.weekday] : [1, 2, 3, 4, 5].filter((day) => !openings.some(({ weekday }) => weekday === day)))
+  const write = useWrite(appointmentApi.saveAvailability, { success: t('common.saved'), onSuccess: onClose, onError: () => true })
+  const others = openings.filter((opening) => opening !== edited)
+  const save = form.submit((hours) => write.mutateAsync({ body: { items: [...others, ...days.map((weekday) => ({ ...hours, weekday }))] } }))
+  const toggle = (day: number): void => setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      unsaved={form.formState.isDirty}
+      title={t(edited ? 'common.availability' : 'agenda.addHours')}
+      footer={(
+        <Row>
+          {edited && <Button flex variant="dangerText" label={t('common.remove')} onPress={() => write.mutate({ body: { items: others } })} />}
+          <Button flex label={t('common.save')} disabled={days.length === 0} onPress={save} />
+        </Row>
+      )}
+    >
+      <Field label={t('agenda.days')}>
+        <Row wrap>
+          {WEEKDAYS.map((day) => <Chip key={day} label={weekdayName(day, locale, 'short')} selected={days.includes(day)} onPress={() => toggle(day)} />)}
+        </Row>
+      </Field>
+      <Row gap="md">
+        <TimeField flex control={form.control} name="start_time" label={t('agenda.from')} />
+        <TimeField flex control={form.control} name="end_time" label={t('agenda.until')} />
+      </Row>
+      <NumberField control={form.control} name="slot_minutes" label={t('agenda.slotLength')} example={30} />
+      {write.error && <Banner tone="danger" message={write.error.message} />}
+    </Sheet>
+  )
+}
+
+export default OpeningSheet

@@ -1,0 +1,35 @@
+import { appointmentApi, localDate, wallTime } from '@forecourt/contract'
+import { dayRange, HOLDING_STATES } from '@forecourt/rules'
+import type { ReactElement } from 'react'
+import { useFormContext } from 'react-hook-form'
+import { z } from 'zod'
+import { Banner, DateField, Row, Text, TimeField } from '@/components/kit'
+import { useRead } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+
+export const whenSchema = z.object({ date: localDate, time: wallTime })
+
+/** The date and time of a form that has `whenSchema`'s fields, with the times that are taken that day and the server's refusal. */
+const WhenFields = ({ exceptId }: { exceptId?: string }): ReactElement => {
+  const { control, watch, formState: { errors } } = useFormContext<z.output<typeof whenSchema>>()
+  const format = useFormat()
+  const date = localDate.safeParse(watch('date')).data
+  const { from, to } = dayRange(date ?? format.today, format.zone)
+  const taken = useRead(appointmentApi.list, { query: { from: from.toISOString(), to: to.toISOString(), limit: 100 } }, { fleeting: true }).data?.items
+    .filter(({ id, state }) => id !== exceptId && HOLDING_STATES.includes(state))
+    .map(({ starts_at, ends_at }) => `${format.instant(starts_at, 'time')}–${format.instant(ends_at, 'time')}`)
+
+  return (
+    <>
+      <Row gap="md">
+        <DateField flex control={control} name="date" label={t('agenda.date')} min={format.today} />
+        <TimeField flex control={control} name="time" label={t('agenda.time')} hint={t('agenda.zoneTime', { city: format.zoneCity })} />
+      </Row>
+      {date && taken && <Text variant="caption">{taken.length > 0 ? t('agenda.taken', { times: taken.join(', ') }) : t('agenda.allFree')}</Text>}
+      {errors.root && <Banner tone="danger" message={errors.root.message} />}
+    </>
+  )
+}
+
+export default WhenFields

@@ -1,0 +1,29 @@
+import type { PartnerVehicle } from '@forecourt/contract'
+import { formatDistance, formatMoney, VEHICLE_STATUS_NAMES, vehicleTitle } from '@forecourt/rules'
+import type { ReactElement } from 'react'
+import { Picture, Pill, Row, Stack, Text } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { currentLanguage } from '@/stores/session'
+
+/** Another dealer's car, in that dealer's currency and unit. */
+const PartnerCar = ({ car }: { car: PartnerVehicle }): ReactElement => {
+  const { business, photos, version, mileage, price_cents, status, commission_pct, partnership_id } = car
+  const { locale, number } = useFormat()
+  return (
+    <Row gap="md">
+      <Picture uri={photos[0]?.thumb_url} width={96} />
+      <Stack flex gap="xs">
+        <Text variant="strong">{`${vehicleTitle(car)} · ${formatMoney(price_cents, business.currency, locale)}`}</Text>
+        <Text variant="caption">{`${[version, formatDistance(mileage, business.distance_unit, locale)].filter(Boolean).join(' · ')}\n${business.name}, ${business.city}`}</Text>
+        <Row wrap gap="xs">
+          <Pill tone="success" label={t('partnerships.commission', { percent: number(commission_pct) })} />
+          {status === 'reserved' && <Pill tone="warning" label={VEHICLE_STATUS_NAMES.reserved[currentLanguage()]} />}
+          {partnership_id && <Pill tone="info" label={t('partnerships.asked')} />}
+        </Row>
+      </Stack>
+    </Row>
+  )
+}
+
+export default PartnerCar
