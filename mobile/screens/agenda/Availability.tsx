@@ -1,9 +1,10 @@
-import { appointmentApi, businessApi } from '@forecourt/contract'
+import { appointmentApi } from '@forecourt/contract'
 import { BOOKING_WINDOW } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ListRow, QueryView, Screen, Section, SwitchField, Text } from '@/components/kit'
-import { useRead, useWrite } from '@/hooks/useApi'
+import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useBusinessChange } from '@/hooks/useSettings'
 import { t } from '@/lang/i18n'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import OpeningSheet from './OpeningSheet'
@@ -16,7 +17,7 @@ const Availability = (): ReactElement => {
   const isOwner = useIsOwner()
   const hours = useRead(appointmentApi.availability)
   const [editing, setEditing] = useState<{ place?: number }>()
-  const change = useWrite(businessApi.change, { success: t('common.saved') })
+  const change = useBusinessChange()
   const notices = { ...business, ...(change.isPending && change.variables.body) }
 
   return (

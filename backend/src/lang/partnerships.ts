@@ -1,0 +1,75 @@
+import type { Phrases } from '@forecourt/contract'
+
+export default {
+  own_car: { en: 'This car is in your own stock.', pt: 'Este carro é do seu próprio estoque.', es: 'Este coche es de tu propio inventario.' },
+  already_requested: {
+    en: 'Your business already has an open request or deal on this car.',
+    pt: 'Sua loja já tem um pedido ou negócio em aberto para este carro.',
+    es: 'Tu negocio ya tiene una solicitud o un trato abierto por este coche.',
+  },
+  not_your_car: { en: 'Only the car\'s business can do this.', pt: 'Só a loja do carro pode fazer isso.', es: 'Solo el negocio del coche puede hacer esto.' },
+  accept_first: { en: 'Accept this request before closing it.', pt: 'Aceite este pedido antes de fechá-lo.', es: 'Acepta esta solicitud antes de cerrarla.' },
+  answered: { en: 'This request is already answered.', pt: 'Este pedido já foi respondido.', es: 'Esta solicitud ya fue respondida.' },
+  over: { en: 'This partnership is already closed.', pt: 'Esta parceria já foi encerrada.', es: 'Esta alianza ya está cerrada.' },
+  not_accepted: {
+    en: 'This is not an accepted partnership on this car.',
+    pt: 'Esta não é uma parceria aceita para este carro.',
+    es: 'Esta no es una alianza aceptada para este coche.',
+  },
+  price_without_sale: {
+    en: 'A sale price is given only when closing a deal as won.',
+    pt: 'O preço de venda só é informado ao fechar um negócio como ganho.',
+    es: 'El precio de venta solo se indica al cerrar un trato como ganado.',
+  },
+  nothing_due: { en: 'Only a deal that was won has a commission.', pt: 'Só um negócio ganho tem comissão.', es: 'Solo un trato ganado tiene comisión.' },
+  commission_paid: {
+    en: 'The partner\'s commission on this sale is already paid, so the sale cannot be undone.',
+    pt: 'A comissão do parceiro nesta venda já foi paga, então a venda não pode ser desfeita.',
+    es: 'La comisión del aliado por esta venta ya está pagada, así que la venta no se puede deshacer.',
+  },
+
+  requested: {
+    en: '%{seller} of %{requester} asked %{dealer} for a partnership on the %{car}',
+    pt: '%{seller}, de %{requester}, pediu a %{dealer} parceria no %{car}',
+    es: '%{seller}, de %{requester}, pidió a %{dealer} una alianza por el %{car}',
+  },
+  accepted: {
+    en: '%{dealer} accepted the partnership on the %{car}, at %{percent}%',
+    pt: '%{dealer} aceitou a parceria no %{car}, com %{percent}%',
+    es: '%{dealer} aceptó la alianza por el %{car}, con un %{percent}%',
+  },
+  rejected: { en: '%{dealer} rejected the partnership on the %{car}', pt: '%{dealer} recusou a parceria no %{car}', es: '%{dealer} rechazó la alianza por el %{car}' },
+  lost: {
+    en: '%{dealer} closed the deal on the %{car} without a sale',
+    pt: '%{dealer} encerrou o negócio do %{car} sem venda',
+    es: '%{dealer} cerró el trato del %{car} sin venta',
+  },
+  sold_elsewhere: {
+    en: '%{dealer} sold the %{car} to another buyer',
+    pt: '%{dealer} vendeu o %{car} a outro comprador',
+    es: '%{dealer} vendió el %{car} a otro comprador',
+  },
+  car_gone: { en: '%{dealer} took the %{car} out of stock', pt: '%{dealer} tirou o %{car} do estoque', es: '%{dealer} retiró el %{car} del inventario' },
+  due: {
+    en: '%{dealer} owes a commission of %{amount} for the sale of the %{car}',
+    pt: '%{dealer} deve %{amount} de comissão pela venda do %{car}',
+    es: '%{dealer} debe %{amount} de comisión por la venta del %{car}',
+  },
+  paid: {
+    en: '%{dealer} marked the commission of %{amount} for the %{car} as paid',
+    pt: '%{dealer} marcou como paga a comissão de %{amount} pelo %{car}',
+    es: '%{dealer} marcó como pagada la comisión de %{amount} por el %{car}',
+  },
+  undone: {
+    en: '%{dealer} undid the sale of the %{car}. The commission is withdrawn and the deal is open again',
+    pt: '%{dealer} desfez a venda do %{car}. A comissão foi retirada e o negócio está aberto de novo',
+    es: '%{dealer} deshizo la venta del %{car}. Se retiró la comisión y el trato vuelve a estar abierto',
+  },
+
+  step: {
+    en: 'Arrange the sale with the partner, in the partnership\'s chat',
+    pt: 'Combinar a venda com o parceiro, na conversa da parceria',
+    es: 'Coordinar la venta con el aliado, en el chat de la alianza',
+  },
+  lead_lost: { en: 'The partnership closed without a sale', pt: 'A parceria terminou sem venda', es: 'La alianza terminó sin venta' },
+} satisfies Phrases

@@ -1,0 +1,92 @@
+import type { appraisalApi, Appraisal as AppraisalView, BodyOf, Page, QueryOf, ResponseOf } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
+import type { Wording } from '@/lang/i18n'
+import Appraisal, { type AppraisalRow } from '@/models/Appraisal'
+import type { BusinessRow } from '@/models/Business'
+import { newId } from '@/models/fields'
+import { emit } from '@/realtime/events'
+import * as NoticeService from '@/services/core/NoticeService'
+import { type Caller, inBusiness, inSight, visible } from '@/services/core/scope'
+import * as ActivityService from '@/services/leads/ActivityService'
+import * as IntakeService from '@/services/leads/IntakeService'
+import { contactsOf } from '@/services/leads/leadContacts'
+import { presentPhotos } from '@/services/media/mediaFiles'
+import * as MediaService from '@/services/media/MediaService'
+import { found, invalid } from '@/utils/AppError'
+import { pageOf } from '@/utils/paging'
+import { transact } from '@/utils/transaction'
+
+const presentAll = async ({ business }: Caller, rows: AppraisalRow[]): Promise<AppraisalView[]> => {
+  const leads = await contactsOf(business._id, rows.map(({ lead_id }) => lead_id))
+  return rows.flatMap(({ _id, assigned_member_id, photo_keys, created_at, ...fields }) => {
+    // Its lead can be erased between the two reads.
+    const lead = leads.get(fields.lead_id)
+    return lead ? { id: _id, ...fields, lead, photos: presentPhotos(photo_keys, 'appraisal'), created_at: created_at.toISOString() } : []
+  })
+}
+
+const present = async (caller: Caller, row: AppraisalRow): Promise<AppraisalView> => found((await presentAll(caller, [row]))[0])
+
+const find = async (caller: Caller, id: string): Promise<AppraisalRow> => visible(caller, await Appraisal.findOne({ _id: id, ...inBusiness(caller) }).hint('_id_').lean())
+
+/** One request. */
+export const read = async (caller: Caller, id: string): Promise<AppraisalView> => present(caller, await find(caller, id))
+
+/** A page of the requests of the caller's leads. */
+export const list = async (caller: Caller, { state, lead_id, ...query }: QueryOf<typeof appraisalApi.list>): Promise<Page<AppraisalView>> => {
+  const filter = { ...inSight(caller), ...(state && { state }), ...(lead_id && { lead_id }) }
+  const { rows, next_cursor } = await pageOf(Appraisal, { filter, by: 'created_at', order: 'descending' }, query)
+  return { items: await presentAll(caller, rows), next_cursor }
+}
+
+/** A visitor's car, to sell or to trade in. The answer is the same whether or not their phone was known. */
+export const submit = (business: BusinessRow, { name, phone, ...input }: BodyOf<typeof appraisalApi.submit>): Promise<ResponseOf<typeof appraisalApi.submit>> =>
+  transact(business._id, async () => {
+    const id = newId()
+    const photo_keys = [...new Set(input.photo_keys)]
+    const values = { car: vehicleTitle(input) }
+    await MediaService.hold(business._id, id, 'appraisal', photo_keys)
+    const lead = await IntakeService.receiveContact(business, {
+      name,
+      phone,
+      source: 'appraisal',
+      entry: { kind: 'appraisal', body: { key: `appraisals.${input.intent}`, values }, record_id: id },
+      next_step: { key: 'appraisals.step', values },
+      notify: false,
+    })
+    const { state } = await Appraisal.create({ ...input, _id: id, business_id: business._id, lead_id: lead._id, assigned_member_id: lead.assigned_member_id, photo_keys })
+    const wording: Wording = { key: 'appraisals.notice', values: { ...values, name: lead.name } }
+    await NoticeService.send(business._id, [lead.assigned_member_id], { kind: 'appraisal', wording, target: { screen: 'appraisal', id }, lead })
+    await emit(business._id, 'appraisal.changed', { id }, lead)
+    return { id, state }
+  })
+
+/** A value makes a request Offered, and taking the value away puts it back in review. */
+const stateAfter = ({ state }: AppraisalRow, offer: number | null | undefined): AppraisalRow['state'] => {
+  if (typeof offer === 'number') {
+    return 'offered'
+  }
+  return offer === null && state === 'offered' ? 'reviewing' : state
+}
+
+/** Sets the offered value or the state, each on the lead's timeline. */
+export const change = async (caller: Caller, id: string, input: BodyOf<typeof appraisalApi.change>): Promise<AppraisalView> => {
+  const before = await find(caller, id)
+  const { offered_cents = before.offered_cents, state = stateAfter(before, input.offered_cents) } = input
+  if (state === 'offered' && offered_cents === null) {
+    throw invalid('offered_cents', 'appraisals.needs_value')
+  }
+  await Appraisal.updateOne({ _id: id }, { offered_cents, state })
+  await emit(before.business_id, 'appraisal.changed', { id }, before)
+
+  const steps = new Set([
+    offered_cents !== before.offered_cents && (offered_cents === null ? 'withdrawn' as const : 'offered' as const),
+    state !== before.state && state,
+  ])
+  const lead = { _id: before.lead_id, business_id: before.business_id, assigned_member_id: before.assigned_member_id }
+  const values = { car: vehicleTitle(before), value: { cents: offered_cents ?? 0 } }
+  for (const step of [...steps].filter((taken) => taken !== false)) {
+    await ActivityService.add(lead, { kind: 'appraisal', body: { key: `appraisals.${step}`, values }, author: caller.member, record_id: id })
+  }
+  return present(caller, { ...before, offered_cents, state })
+}

@@ -1,0 +1,54 @@
+import type { Page, partnershipApi, Partnership as PartnershipView, QueryOf } from '@forecourt/contract'
+import Business from '@/models/Business'
+import Lead from '@/models/Lead'
+import Partnership, { type PartnershipRow } from '@/models/Partnership'
+import Vehicle from '@/models/Vehicle'
+import { type Caller, inSight } from '@/services/core/scope'
+import * as VehicleService from '@/services/stock/VehicleService'
+import { found } from '@/utils/AppError'
+import { pageOf } from '@/utils/paging'
+import { findPartnership } from './access'
+
+/** Fields are named one by one, so that nothing of one side reaches the other unawares. */
+const presentAll = async (caller: Caller, rows: PartnershipRow[]): Promise<PartnershipView[]> => {
+  const isOurCar = (row: PartnershipRow): boolean => row.owner_business_id === caller.business._id
+  const ourLead = (row: PartnershipRow): string | null => (isOurCar(row) ? row.owner_lead_id : row.requester_lead_id)
+  const partnerOf = (row: PartnershipRow): string => (isOurCar(row) ? row.requester_business_id : row.owner_business_id)
+  const cars = await Vehicle.find({ _id: { $in: rows.map(({ vehicle_id }) => vehicle_id) } }, 'make model year price_cents status photo_keys').lean()
+  const partners = await Business.find({ _id: { $in: rows.map(partnerOf) } }, 'name currency').lean()
+  const seen = await Lead.find({ _id: { $in: rows.flatMap((row) => ourLead(row) ?? []) }, ...inSight(caller) }, '_id').hint('_id_').lean()
+
+  return rows.map((row) => {
+    const partner = found(partners.find(({ _id }) => _id === partnerOf(row)))
+    return {
+      id: row._id,
+      vehicle_id: row.vehicle_id,
+      vehicle: VehicleService.summarize(found(cars.find(({ _id }) => _id === row.vehicle_id))),
+      currency: (isOurCar(row) ? caller.business : partner).currency,
+      owner_business_id: row.owner_business_id,
+      requester_business_id: row.requester_business_id,
+      partner_name: partner.name,
+      requester_name: row.requester_name,
+      lead_id: seen.find(({ _id }) => _id === ourLead(row))?._id ?? null,
+      state: row.state,
+      commission_pct: row.commission_pct,
+      sale_price_cents: row.sale_price_cents,
+      commission_cents: row.commission_cents,
+      commission_state: row.commission_state,
+      created_at: row.created_at.toISOString(),
+    }
+  })
+}
+
+/** A request or deal as one side reads it. */
+export const present = async (caller: Caller, row: PartnershipRow): Promise<PartnershipView> => found((await presentAll(caller, [row]))[0])
+
+/** One request or deal. */
+export const read = async (caller: Caller, id: string): Promise<PartnershipView> => present(caller, await findPartnership(caller, id))
+
+/** A page of the requests and deals of the caller's business, on either side. */
+export const list = async (caller: Caller, { vehicle_id, state, ...query }: QueryOf<typeof partnershipApi.list>): Promise<Page<PartnershipView>> => {
+  const filter = { business_ids: caller.business._id, ...(vehicle_id && { vehicle_id }), ...(state && { state }) }
+  const { rows, next_cursor } = await pageOf(Partnership, { filter, by: 'created_at', order: 'descending' }, query)
+  return { items: await presentAll(caller, rows), next_cursor }
+}
