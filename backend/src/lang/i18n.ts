@@ -1,18 +1,24 @@
 import { createTranslator, type PhraseKey } from '@forecourt/contract'
 import { type DateStyle, formatInstant, formatMoney, type Language, localeOf, type Phrase } from '@forecourt/rules'
 import accounts from './accounts'
+import agenda from './agenda'
+import appraisals from './appraisals'
 import channels from './channels'
 import errors from './errors'
 import leads from './leads'
+import partnerships from './partnerships'
 import publications from './publications'
 import stock from './stock'
 import stories from './stories'
 
 const catalogue = {
   accounts,
+  agenda,
+  appraisals,
   channels,
   errors,
   leads,
+  partnerships,
   publications,
   stock,
   stories,

@@ -1,6 +1,9 @@
 import accountRoutes from './accountRoutes'
+import appointmentRoutes from './appointmentRoutes'
+import appraisalRoutes from './appraisalRoutes'
 import channelRoutes from './channelRoutes'
 import type { Endpoint } from './endpoint'
+import partnershipRoutes from './partnershipRoutes'
 import publicationRoutes from './publicationRoutes'
 import leadRoutes from './leadRoutes'
 import stockRoutes from './stockRoutes'
@@ -15,6 +18,9 @@ const endpoints: Endpoint[] = [
   ...channelRoutes,
   ...storyRoutes,
   ...publicationRoutes,
+  ...appointmentRoutes,
+  ...appraisalRoutes,
+  ...partnershipRoutes,
 ]
 
 export default endpoints

@@ -1,15 +1,21 @@
+import agendaReactions from '@/services/agenda/agendaReactions'
+import appraisalReactions from '@/services/appraisals/appraisalReactions'
 import channelReactions from '@/services/channels/channelReactions'
 import { type Reactions, setReactions } from '@/services/core/reactions'
+import partnershipReactions from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
 import storyReactions from '@/services/stories/storyReactions'
 import leadReactions from '@/services/leads/leadReactions'
 
 /** The areas that follow one another's changes, in the order in which they react. */
 const AREAS: Reactions[] = [
+  partnershipReactions,
   channelReactions,
   storyReactions,
   publicationReactions,
   leadReactions,
+  agendaReactions,
+  appraisalReactions,
 ]
 
 /** Connects the areas; needed before any write. */
