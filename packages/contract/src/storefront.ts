@@ -1,6 +1,7 @@
+import type { Language } from '@forecourt/rules'
 import type { z } from 'zod'
 import { businessSchema } from './business'
-import { page, pageQuery, searchText } from './common'
+import { page, type Page, pageQuery, searchText } from './common'
 import { route } from './route'
 import { vehicleSchema } from './vehicles'
 
@@ -39,6 +40,23 @@ export const publicVehicleSchema = vehicleSchema.pick({
   storefront_url: true,
 })
 export type PublicVehicle = z.output<typeof publicVehicleSchema>
+
+/** What a storefront page is drawn from: on the server, and again when the browser takes over. */
+export interface PageContent {
+  /** What the browser files drafts and conversations under, since a slug can change. */
+  store_id: string
+  store: Store
+  /** Each car with its first photo only, and no description. */
+  stock: Page<PublicVehicle> & { q: string, cursor: string }
+  /** The car that the address names; `car` is null when it is not for sale. */
+  vehicle: { id: string, car: PublicVehicle | null } | null
+}
+
+/** What the storefront's server bundle exports. `path` follows the slug: "/", "/sell". */
+export interface PageRenderer {
+  renderPage: (path: string, content: PageContent) => string
+  renderNoStore: (language: Language) => string
+}
 
 export const storefrontApi = {
   store: route({ method: 'get', path: '/public/{slug}', summary: 'A dealer\'s public details', access: 'public', response: storeSchema }),

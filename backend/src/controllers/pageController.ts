@@ -1,0 +1,41 @@
+import path from 'node:path'
+import express, { type RequestHandler } from 'express'
+import { languageOf } from '@/middlewares/identify'
+import { takesGzip } from '@/middlewares/takesGzip'
+import * as BusinessService from '@/services/accounts/BusinessService'
+import * as PageService from '@/services/storefront/PageService'
+import { AppError } from '@/utils/AppError'
+
+const ADDRESS = /^\/s\/[^/?]+([^?]*)(\??.*)$/i
+
+const nullIfRefused = (error: unknown): Promise<null> => (error instanceof AppError ? Promise.resolve(null) : Promise.reject(error))
+
+/** The build's files have their content's hash in their names. */
+export const assets = (): RequestHandler => express.static(path.join(PageService.STOREFRONT_DIR, 'assets'), { immutable: true, maxAge: '1y', index: false, redirect: false })
+
+export const page: RequestHandler<{ slug: string }> = async (request, response) => {
+  const [, rest = '', search = ''] = ADDRESS.exec(request.url) ?? []
+  // Browsers ask again each time, redirects included: a dealer may go back to a slug that they once had.
+  response.type('html').setHeader('Cache-Control', 'no-cache')
+  const business = await BusinessService.bySlug(request.params.slug).catch(nullIfRefused)
+  if (!business) {
+    response.status(404).send(await PageService.noStore(languageOf(request) ?? 'en'))
+    return
+  }
+  if (!request.url.startsWith('/s/') || business.slug !== request.params.slug) {
+    response.redirect(301, `/s/${business.slug}${rest}${search}`)
+    return
+  }
+
+  const parameters = new URLSearchParams(search)
+  const address = { path: rest.replace(/\/$/, '') || '/', q: parameters.get('q') ?? '', cursor: parameters.get('cursor') ?? '' }
+  const made = await PageService.page(business._id, address).catch(nullIfRefused)
+  if (!made) {
+    // A search or a cursor that cannot be read leads to the whole stock.
+    response.redirect(`/s/${business.slug}`)
+  } else if (takesGzip(request)) {
+    response.status(made.status).set('Content-Encoding', 'gzip').send(made.gzipped)
+  } else {
+    response.status(made.status).send(made.plain)
+  }
+}

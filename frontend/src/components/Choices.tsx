@@ -1,0 +1,71 @@
+import Box from '@mui/material/Box'
+import FormHelperText from '@mui/material/FormHelperText'
+import { styled } from '@mui/material/styles'
+import Typography from '@mui/material/Typography'
+import { type ReactElement, type Ref, useId } from 'react'
+import { colors, RADIUS, unseen } from '@/config/theme'
+
+const LAYOUTS = {
+  fill: { gridAutoFlow: 'column', gridAutoColumns: '1fr' },
+  wrap: { gridTemplateColumns: 'repeat(auto-fill, minmax(74px, 1fr))' },
+  scroll: { gridAutoFlow: 'column', gridAutoColumns: 'max-content', overflowX: 'auto', scrollbarWidth: 'thin', m: -0.5, p: 0.5 },
+}
+
+const Choice = styled('label')(({ theme }) => ({
+  position: 'relative',
+  cursor: 'pointer',
+  '& input': { position: 'absolute', inset: 0, width: '100%', height: '100%', margin: 0, opacity: 0, cursor: 'inherit' },
+  '& span': {
+    display: 'grid',
+    placeItems: 'center',
+    height: '100%',
+    minHeight: 48,
+    padding: '6px 14px',
+    textAlign: 'center',
+    overflowWrap: 'normal',
+    backgroundColor: colors.card,
+    border: `1px solid ${colors.fieldLine}`,
+    borderRadius: RADIUS,
+  },
+  '& :checked + span': {
+    color: theme.palette.primary.dark,
+    backgroundColor: theme.palette.primary.light,
+    borderColor: 'currentColor',
+    boxShadow: 'inset 0 0 0 1px',
+    fontWeight: 600,
+  },
+  '& :focus-visible + span': { outline: `2px solid ${colors.text}`, outlineOffset: 2 },
+}))
+
+interface Props {
+  label: string
+  hideLabel?: boolean
+  options: { value: string, label: string }[]
+  value: string | undefined
+  onChange: (value: string) => void
+  layout: keyof typeof LAYOUTS
+  error?: string
+  /** Reaches the first option, which a form focuses when the choice is at fault. */
+  ref?: Ref<HTMLInputElement>
+}
+
+/** One of a few, as radio buttons that look like tiles. */
+const Choices = ({ label, hideLabel, options, value, onChange, layout, error, ref }: Props): ReactElement => {
+  const group = useId()
+  return (
+    <Box component="fieldset" sx={{ minWidth: 0, m: 0, p: 0, border: 0 }}>
+      <Typography component="legend" variant="subtitle2" sx={hideLabel ? unseen : { mb: 0.75, p: 0 }}>{label}</Typography>
+      <Box sx={{ display: 'grid', gap: 1, ...LAYOUTS[layout] }}>
+        {options.map((option, index) => (
+          <Choice key={option.value}>
+            <input ref={index === 0 ? ref : undefined} type="radio" name={group} checked={option.value === value} onChange={() => onChange(option.value)} />
+            <span>{option.label}</span>
+          </Choice>
+        ))}
+      </Box>
+      {error && <FormHelperText role="alert" error sx={{ fontSize: '0.875rem', mt: 1 }}>{error}</FormHelperText>}
+    </Box>
+  )
+}
+
+export default Choices

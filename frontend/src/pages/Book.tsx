@@ -1,0 +1,74 @@
+import { APPOINTMENT_KINDS } from '@forecourt/contract'
+import { formatInstant } from '@forecourt/rules'
+import { type ReactElement, useEffect, useState } from 'react'
+import { Controller } from 'react-hook-form'
+import { useParams } from 'react-router'
+import Announcement from '@/components/Announcement'
+import Choices from '@/components/Choices'
+import Form from '@/components/Form'
+import FormPage from '@/components/FormPage'
+import Problem from '@/components/Problem'
+import SlotPicker from '@/components/SlotPicker'
+import Spinner from '@/components/Spinner'
+import Thanks from '@/components/Thanks'
+import VisitorFields from '@/components/VisitorFields'
+import { useSite } from '@/context/site'
+import { useDraftForm } from '@/hooks/useDraftForm'
+import { useSlots } from '@/hooks/useSlots'
+import { useVehicle } from '@/hooks/useVehicle'
+import forms from '@/lang/forms'
+import pages from '@/lang/pages'
+import { blankBooking, type Booking, bookingForm } from '@/models/BookingForm'
+import { ApiError } from '@/services/api'
+import * as BookingService from '@/services/BookingService'
+
+/** A request for a visit or a test drive, in one of the dealer's free slots. */
+const Book = (): ReactElement => {
+  const { t, store, locale } = useSite()
+  const { id } = useParams()
+  const { car } = useVehicle(id)
+  const { slots, error, load } = useSlots()
+  const [booked, setBooked] = useState<Booking>()
+  const { control, submit, failure, formState, getValues, setValue } = useDraftForm('booking', bookingForm, { ...blankBooking, kind: id ? 'test_drive' : 'visit' })
+
+  useEffect(() => {
+    if (slots && !slots.includes(getValues('starts_at'))) {
+      setValue('starts_at', '')
+    }
+  }, [slots, getValues, setValue])
+
+  const send = submit(async (values) => {
+    await BookingService.book(store, { ...values, vehicle_id: car?.id }).catch(async (refusal: ApiError) => {
+      const taken = refusal.code === 'slot_taken'
+      if (taken || refusal.fields.starts_at) {
+        await load()
+      }
+      throw taken ? new ApiError(refusal.status, refusal.code, refusal.message, { starts_at: t(forms.slotTaken) }) : refusal
+    })
+    setBooked(values)
+  })
+
+  if (booked) {
+    const [day = '', time = ''] = (['longDay', 'time'] as const).map((style) => formatInstant(booked.starts_at, style, store.time_zone, locale))
+    return <Thanks title={t(forms.booked)} note={t(forms.bookedNote, { kind: t(forms[booked.kind]), day, time })} />
+  }
+
+  const kinds = APPOINTMENT_KINDS.map((value) => ({ value, label: t(forms[value]) }))
+  const contact = { to: id ? `/vehicles/${id}/contact` : '/contact', label: t(pages.contact) }
+  return (
+    <FormPage title={t(forms.bookTitle)} lead={t(forms.bookLead, { city: store.city })} car={car}>
+      {!slots && (error ? <Problem onRetry={load}>{error}</Problem> : <Spinner />)}
+      {slots?.length === 0 && formState.errors.starts_at && <Problem>{formState.errors.starts_at.message}</Problem>}
+      {slots?.length === 0 && <Announcement icon="calendar" title={t(forms.noSlots)} note={t(forms.noSlotsNote)} action={contact} />}
+      {slots && slots.length > 0 && (
+        <Form onSubmit={send} action={t(forms.book)} busy={formState.isSubmitting} failure={failure}>
+          <Controller control={control} name="kind" render={({ field }) => <Choices {...field} label={t(forms.kind)} layout="fill" options={kinds} />} />
+          <Controller control={control} name="starts_at" render={({ field, fieldState }) => <SlotPicker {...field} slots={slots} error={fieldState.error?.message} />} />
+          <VisitorFields control={control} />
+        </Form>
+      )}
+    </FormPage>
+  )
+}
+
+export default Book

@@ -1,0 +1,73 @@
+import Box from '@mui/material/Box'
+import Button from '@mui/material/Button'
+import Container from '@mui/material/Container'
+import Typography from '@mui/material/Typography'
+import type { MouseEvent, ReactElement } from 'react'
+import { useSearchParams } from 'react-router'
+import Announcement from '@/components/Announcement'
+import Layout from '@/components/Layout'
+import Problem from '@/components/Problem'
+import SearchBox from '@/components/SearchBox'
+import Spinner from '@/components/Spinner'
+import VehicleGrid from '@/components/VehicleGrid'
+import { useSite } from '@/context/site'
+import { useStock } from '@/hooks/useStock'
+import pages from '@/lang/pages'
+import { taglineOf } from '@/utils/words'
+
+const FIRST_ROW = 3
+
+const twoLines = { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: 2, overflow: 'hidden' } as const
+
+/** The dealer's front page: every car for sale. */
+const Stock = (): ReactElement => {
+  const site = useSite()
+  const { store, t } = site
+  const [search, setSearch] = useSearchParams()
+  const q = search.get('q') ?? ''
+  const { cars, next, busy, error, load } = useStock(q, search.get('cursor') ?? '')
+
+  // The button is a link, for search engines and for a browser that has no script yet.
+  const showMore = (event: MouseEvent): void => {
+    event.preventDefault()
+    load()
+  }
+
+  return (
+    <Layout title={taglineOf(site)}>
+      <Box sx={{ bgcolor: 'primary.main', color: 'primary.contrastText', py: { xs: 3.5, md: 7 } }}>
+        <Container sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 2.5, md: 3.5 } }}>
+          <div>
+            <Typography variant="h1" sx={{ fontSize: { md: '3rem' } }}>{taglineOf(site)}</Typography>
+            {store.about && <Typography sx={{ ...twoLines, mt: 1.25, maxWidth: '62ch', fontSize: { md: '1.125rem' } }}>{store.about}</Typography>}
+          </div>
+          <SearchBox q={q} onSearch={(typed) => setSearch(typed ? { q: typed } : {}, { replace: true })} />
+        </Container>
+      </Box>
+      <Container sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 2, md: 3 }, pt: { xs: 3, md: 5 } }}>
+        <Typography variant="h2" aria-live="polite">{q ? t(pages.resultsFor, { q }) : t(pages.inStock)}</Typography>
+        {cars && cars.length > 0 && <VehicleGrid cars={cars} eager={FIRST_ROW} />}
+        {cars?.length === 0 && (
+          <Announcement icon={q ? 'search' : 'car'} level={3} title={t(q ? pages.noMatch : pages.noStock)} note={t(pages.tellUs)} action={{ to: '/contact', label: t(pages.contact) }} />
+        )}
+        {!cars && !error && <Spinner />}
+        {error && <Problem onRetry={load}>{error}</Problem>}
+        {next && !error && (
+          <Button
+            href={`?${new URLSearchParams({ ...(q && { q }), cursor: next })}`}
+            onClick={showMore}
+            loading={busy}
+            loadingPosition="start"
+            variant="outlined"
+            size="large"
+            sx={{ justifySelf: { sm: 'center' }, px: 5 }}
+          >
+            {t(pages.more)}
+          </Button>
+        )}
+      </Container>
+    </Layout>
+  )
+}
+
+export default Stock
