@@ -44,8 +44,6 @@ export default {
     es: 'Elige una hora y te la confirmaremos. Las horas son las de %{city}.',
   },
   kind: { en: 'What would you like?', pt: 'O que você quer agendar?', es: '¿Qué quieres reservar?' },
-  visit: { en: 'Visit', pt: 'Visita', es: 'Visita' },
-  test_drive: { en: 'Test drive', pt: 'Test drive', es: 'Prueba de conducción' },
   day: { en: 'Day', pt: 'Dia', es: 'Día' },
   time: { en: 'Time', pt: 'Horário', es: 'Hora' },
   pickTime: { en: 'Pick a time', pt: 'Escolha um horário', es: 'Elige una hora' },

@@ -1,5 +1,4 @@
-import { APPOINTMENT_KINDS } from '@forecourt/contract'
-import { formatInstant } from '@forecourt/rules'
+import { APPOINTMENT_KIND_NAMES, APPOINTMENT_KINDS, formatInstant } from '@forecourt/rules'
 import { type ReactElement, useEffect, useState } from 'react'
 import { Controller } from 'react-hook-form'
 import { useParams } from 'react-router'
@@ -50,10 +49,10 @@ const Book = (): ReactElement => {
 
   if (booked) {
     const [day = '', time = ''] = (['longDay', 'time'] as const).map((style) => formatInstant(booked.starts_at, style, store.time_zone, locale))
-    return <Thanks title={t(forms.booked)} note={t(forms.bookedNote, { kind: t(forms[booked.kind]), day, time })} />
+    return <Thanks title={t(forms.booked)} note={t(forms.bookedNote, { kind: t(APPOINTMENT_KIND_NAMES[booked.kind]), day, time })} />
   }
 
-  const kinds = APPOINTMENT_KINDS.map((value) => ({ value, label: t(forms[value]) }))
+  const kinds = APPOINTMENT_KINDS.map((value) => ({ value, label: t(APPOINTMENT_KIND_NAMES[value]) }))
   const contact = { to: id ? `/vehicles/${id}/contact` : '/contact', label: t(pages.contact) }
   return (
     <FormPage title={t(forms.bookTitle)} lead={t(forms.bookLead, { city: store.city })} car={car}>
