@@ -9,8 +9,8 @@ import { found, invalid } from '@/utils/AppError'
 import { isoOrNull } from '@/utils/clock'
 import { currentSale } from './leadRows'
 
-/** All that `present` reads. */
-export const SHOWN_FIELDS = 'business_id assigned_member_id name phones email source stage lost_reason next_action_at next_action_note vehicle_ids value_cents sales created_at'
+/** All that a list reads. */
+export const SHOWN_FIELDS = 'business_id assigned_member_id name phones email source stage lost_reason next_action_at next_action_note vehicle_ids value_cents sales created_at due_at'
 
 /** One of a business's leads, whoever it is assigned to, or 404. */
 export const find = async (businessId: string, id: string): Promise<LeadRow> => found(await Lead.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
