@@ -2,6 +2,7 @@ import Channel from '@/models/Channel'
 import Lead from '@/models/Lead'
 import Mail from '@/models/Mail'
 import Media from '@/models/Media'
+import Message from '@/models/Message'
 import Publication from '@/models/Publication'
 import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
@@ -10,6 +11,7 @@ import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as MailService from '@/services/core/MailService'
 import * as ReminderService from '@/services/leads/ReminderService'
 import * as MediaService from '@/services/media/MediaService'
+import * as OutgoingService from '@/services/messages/OutgoingService'
 import * as PublishingService from '@/services/publications/PublishingService'
 import * as pictures from '@/services/stories/pictures'
 import * as PostingService from '@/services/stories/PostingService'
@@ -24,6 +26,7 @@ const workers = [
   createWorker({ model: Member, concurrency: 4, run: ReminderService.sendMorningMail }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
+  createWorker({ model: Message, concurrency: 64, lane: { field: 'business_id', concurrency: 8 }, run: OutgoingService.deliver }),
 ]
 
 /** Starts running jobs as they fall due. */

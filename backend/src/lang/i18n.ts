@@ -6,6 +6,7 @@ import appraisals from './appraisals'
 import channels from './channels'
 import errors from './errors'
 import leads from './leads'
+import messages from './messages'
 import partnerships from './partnerships'
 import publications from './publications'
 import stock from './stock'
@@ -18,6 +19,7 @@ const catalogue = {
   channels,
   errors,
   leads,
+  messages,
   partnerships,
   publications,
   stock,

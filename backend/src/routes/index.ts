@@ -3,6 +3,7 @@ import appointmentRoutes from './appointmentRoutes'
 import appraisalRoutes from './appraisalRoutes'
 import channelRoutes from './channelRoutes'
 import type { Endpoint } from './endpoint'
+import messageRoutes from './messageRoutes'
 import partnershipRoutes from './partnershipRoutes'
 import publicationRoutes from './publicationRoutes'
 import leadRoutes from './leadRoutes'
@@ -21,6 +22,7 @@ const endpoints: Endpoint[] = [
   ...appointmentRoutes,
   ...appraisalRoutes,
   ...partnershipRoutes,
+  ...messageRoutes,
 ]
 
 export default endpoints

@@ -9,6 +9,8 @@ interface Changed {
 /** What `/ws` sends, by type. Most events only name a record: the client reads it in its own language and scope. */
 export interface EventData {
   'message.new': Message
+  /** A message on the messaging channel was sent, failed or is being tried again. */
+  'message.state': Changed
   'publication.state': Pick<Publication, 'id' | 'vehicle_id' | 'channel_id' | 'state'>
   'appointment.new': Changed & { starts_at: string, state: string }
   'appointment.changed': Changed

@@ -1,0 +1,62 @@
+import type { Contact } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
+import type { Wording } from '@/lang/i18n'
+import type { BusinessRow } from '@/models/Business'
+import Conversation from '@/models/Conversation'
+import { newId } from '@/models/fields'
+import Story from '@/models/Story'
+import type { VehicleRow } from '@/models/Vehicle'
+import * as BusinessService from '@/services/accounts/BusinessService'
+import type { Entry } from '@/services/leads/ActivityService'
+import * as IntakeService from '@/services/leads/IntakeService'
+import * as LeadService from '@/services/leads/LeadService'
+import * as ShowroomService from '@/services/storefront/ShowroomService'
+import { digest } from '@/utils/secrets'
+import { transact } from '@/utils/transaction'
+import { addToConversation } from './messageWrites'
+import * as VisitorService from './VisitorService'
+
+const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording | string => {
+  if (!car) {
+    return message || { key: 'messages.asked' }
+  }
+  const what: Wording = { key: car.in_stock ? 'messages.asked_about' : 'messages.asked_about_gone', values: { car: vehicleTitle(car) } }
+  return message ? { key: 'messages.saying', values: { what, message } } : what
+}
+
+/** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and costs nothing else. */
+const entryOf = async ({ _id: business_id }: BusinessRow, { message, vehicle_id, story_id }: Contact): Promise<Entry> => {
+  const car = vehicle_id ? await ShowroomService.findEver(business_id, vehicle_id) : null
+  const story = story_id ? await Story.findOne({ _id: story_id, business_id }, { scheduled_at: 1, posted_at: 1 }).lean() : null
+  return {
+    kind: 'message',
+    body: wordsOf(car, message),
+    vehicle_ids: car ? [car._id] : [],
+    story_id: story?._id,
+    origin: story && { key: 'messages.from_story', values: { at: { instant: story.posted_at ?? story.scheduled_at } } },
+  }
+}
+
+const start = async (business: BusinessRow, contact: Contact, handle: string | null): Promise<string> => {
+  const { name, message, vehicle_id } = contact
+  const phone = LeadService.readPhone(business, contact.phone)
+  const _id = newId()
+  const entry = { ...await entryOf(business, contact), record_id: _id }
+  const lead = await IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry })
+  const conversation = await Conversation.create({ _id, business_id: business._id, lead_id: lead._id, via: 'storefront', name, phone, vehicle_id: entry.vehicle_ids?.[0], handle })
+  if (message) {
+    await addToConversation(lead, conversation.toObject(), { sender: name, sender_kind: 'customer', body: message })
+  }
+  return _id
+}
+
+/** A visitor's enquiry. It always starts a conversation of its own, so the answer is the same whether or not the phone was known. */
+export const contact = async (slug: string, input: Contact): Promise<{ conversation_token: string }> => {
+  const business = await BusinessService.bySlug(slug)
+  const handle = input.client_id ? digest(JSON.stringify(input)) : null
+  const id = await transact(business._id, async () => {
+    const earlier = handle ? await Conversation.exists({ business_id: business._id, handle }) : null
+    return earlier?._id ?? start(business, input, handle)
+  })
+  return { conversation_token: VisitorService.tokenOf(id) }
+}

@@ -1,0 +1,69 @@
+import type { Message as MessageView } from '@forecourt/contract'
+import Conversation, { type ConversationRow } from '@/models/Conversation'
+import { FRESH_START } from '@/models/deliveryFields'
+import Message, { type MessageRow } from '@/models/Message'
+import { emit } from '@/realtime/events'
+import * as ChannelService from '@/services/channels/ChannelService'
+import * as DeliveryService from '@/services/channels/DeliveryService'
+import * as NoticeService from '@/services/core/NoticeService'
+import { type Caller, inBusiness } from '@/services/core/scope'
+import * as LeadService from '@/services/leads/LeadService'
+import { conflict, found } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import { transact } from '@/utils/transaction'
+import { present, queued, within } from './messageWrites'
+
+const STATE_AFTER = { done: 'sent', by_hand: 'sent', retry: 'sending', failed: 'failed' } as const
+
+const record = async (row: MessageRow, conversation: ConversationRow, change: Partial<MessageRow>): Promise<void> => {
+  const message = await Message.findOneAndUpdate(DeliveryService.unchanged(row), change, { returnDocument: 'after' }).lean()
+  if (!message?.lead_id) {
+    return
+  }
+  if (message.state !== 'sending') {
+    await Message.findOneAndUpdate({ ...within(conversation), state: 'sending' }, { run_at: now() }, { sort: { created_at: 1, _id: 1 }, hint: 'conversation' })
+  }
+  const lead = await LeadService.find(message.business_id, message.lead_id)
+  await emit(lead.business_id, 'message.state', { id: message._id }, lead)
+  if (message.state === 'failed') {
+    await NoticeService.send(lead.business_id, [message.sender_member_id, lead.assigned_member_id], {
+      kind: 'message_failed',
+      wording: { key: 'messages.not_delivered', values: { name: lead.name, reason: message.error ?? '' } },
+      target: { screen: 'conversation', id: lead._id },
+      lead,
+    })
+  }
+}
+
+/** The message job: one try at the messaging channel. Once a message is sent or has failed, the next of its conversation goes. */
+export const deliver = async (row: MessageRow): Promise<void> => {
+  const conversation = await Conversation.findById(row.conversation_id).lean()
+  if (!conversation) {
+    // Its customer was erased just now, and this row with them.
+    return
+  }
+  const outcome = await DeliveryService.deliver({
+    model: Message,
+    row,
+    channel: await ChannelService.ofKind(row.business_id, 'messaging'),
+    shelf: 'messages',
+    prepare: async () => ({ parcel: { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined } }),
+  })
+  if (outcome.kind !== 'overtaken') {
+    await transact(row.business_id, () => record(row, conversation, { ...outcome.progress, state: STATE_AFTER[outcome.kind] }))
+  }
+}
+
+/** Sets a failed message going again. */
+export const retry = async (caller: Caller, id: string): Promise<MessageView> => {
+  const row = found(await Message.findOne({ _id: id, ...inBusiness(caller) }).hint('_id_').lean())
+  const lead = await LeadService.findVisible(caller, found(row.lead_id))
+  if (row.state !== 'failed') {
+    throw conflict('not_failed', 'messages.not_failed')
+  }
+  ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
+  const change = { ...FRESH_START, ...await queued({ _id: found(row.conversation_id), business_id: row.business_id }) }
+  await Message.updateOne({ _id: id }, change)
+  await emit(row.business_id, 'message.state', { id }, lead)
+  return present({ ...row, ...change })
+}
