@@ -39,7 +39,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
   'vehicle.changed': [vehicleApi, leadApi, storyApi, publicationApi],
-  'business.changed': [channelApi, vehicleApi],
+  'business.changed': [channelApi, storyApi, vehicleApi],
   'member.changed': [teamApi],
   'notification.new': [notificationApi],
 }

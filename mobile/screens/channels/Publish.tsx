@@ -1,6 +1,100 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { type Channel, channelApi, publicationApi, vehicleApi } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { Banner, Button, Card, ListRow, Pill, QueryView, Screen, Section, Stack, Text } from '@/components/kit'
+import VehicleRow from '@/components/VehicleRow'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useOnline } from '@/hooks/useOnline'
+import { useVehicleAds } from '@/hooks/useVehicleAds'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { useIsOwner } from '@/stores/session'
+import { summaryOf } from '@/utils/vehicleText'
+import { channelStatus } from './channelLook'
+import CheckRow from './CheckRow'
+import VehiclePublications from './VehiclePublications'
 
-const Publish = (): ReactElement => <Screen title="Publish" />
+/** Sends a car's ad to the chosen channels, and shows how each one stands as it goes. */
+const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'Publish'>): ReactElement => {
+  const online = useOnline()
+  const owner = useIsOwner()
+  const vehicle = useRead(vehicleApi.read, { params: { id: vehicleId } })
+  const channels = useRead(channelApi.list)
+  const ads = useVehicleAds(vehicleId)
+  const [skipped, setSkipped] = useState<Record<string, boolean>>({})
+  const publish = useWrite(publicationApi.create, { refreshes: [channelApi] })
+
+  const sold = vehicle.data?.status === 'sold'
+  const open = channels.data?.items.filter(({ id, kind }) => kind !== 'messaging' && !ads?.some((ad) => ad.channel_id === id && ad.state !== 'removed')) ?? []
+  const chosen = open.filter(({ id, state }) => state === 'connected' && !skipped[id]).map(({ id }) => id)
+  const toIntegrations = (): void => navigation.navigate('Integrations')
+
+  const row = ({ id, state, mode, label, last_error }: Channel): ReactElement => {
+    if (state === 'connected') {
+      return (
+        <CheckRow key={id} checked={!skipped[id]} onChange={(checked) => setSkipped({ ...skipped, [id]: !checked })}>
+          <Stack flex gap="none">
+            <Text variant="strong">{label}</Text>
+            {mode && <Text variant="caption">{t(`channels.${mode}Ad`)}</Text>}
+          </Stack>
+        </CheckRow>
+      )
+    }
+    if (state === 'error') {
+      return (
+        <Stack key={id} padding="sm">
+          <Banner
+            tone="danger"
+            icon="link-variant-off"
+            title={t('channels.reconnectToPublish', { channel: label })}
+            message={[last_error, !owner && t('channels.askOwner')].filter(Boolean).join(' ')}
+            action={owner && { label: t('channels.reconnect'), onPress: toIntegrations }}
+          />
+        </Stack>
+      )
+    }
+    const status = channelStatus(state)
+    const connectable = owner && state === 'disconnected'
+    return (
+      <ListRow
+        key={id}
+        icon={status.icon ?? 'link-variant-off'}
+        title={label}
+        subtitle={connectable ? status.label : undefined}
+        right={connectable ? <Button small variant="text" label={t('channels.connect')} onPress={toIntegrations} /> : <Pill label={status.label} />}
+      />
+    )
+  }
+
+  const footer = vehicle.data && !sold && (
+    <>
+      {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('channels.offline')} />}
+      {ads?.length && !open.some(({ state }) => state === 'connected') ? <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} /> : (
+        <Button
+          label={chosen.length > 0 ? t('channels.publishOn', { count: chosen.length }) : t('channels.publish')}
+          disabled={!online || !ads || chosen.length === 0}
+          loading={publish.isPending}
+          onPress={() => publish.mutate({ body: { vehicle_id: vehicleId, channel_ids: chosen } })}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <Screen title={t('channels.publish')} width="form" footer={footer}>
+      <QueryView query={vehicle}>
+        {(car) => (
+          <>
+            <Card flush><VehicleRow vehicle={summaryOf(car)} /></Card>
+            {sold && <Banner tone="warning" message={t('channels.sold')} />}
+            <VehiclePublications vehicleId={vehicleId} />
+            {!sold && (
+              <QueryView query={channels}>{() => open.length > 0 && <Section title={t('channels.chooseChannels')}><Card flush>{open.map(row)}</Card></Section>}</QueryView>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  )
+}
 
 export default Publish

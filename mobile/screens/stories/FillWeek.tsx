@@ -1,6 +1,108 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { storyApi, type Vehicle } from '@forecourt/contract'
+import { hasPriceDrop, storyTimeFault } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { Card, EmptyState, QueryView, Screen, Section } from '@/components/kit'
+import VehiclePicker from '@/components/VehiclePicker'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useChannelChoice } from '@/hooks/useChannels'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { toast, toastError } from '@/utils/toast'
+import { summaryOf } from '@/utils/vehicleText'
+import ChannelChips from './ChannelChips'
+import NeedsChannel from './NeedsChannel'
+import ProposalRow, { type Proposal } from './ProposalRow'
+import ScheduleFooter from './ScheduleFooter'
+import UsualTimes from './UsualTimes'
 
-const FillWeek = (): ReactElement => <Screen title="FillWeek" />
+const withCar = (proposal: Proposal, car: Vehicle): Proposal => ({
+  scheduled_at: proposal.scheduled_at,
+  vehicle: summaryOf(car),
+  reason: 'your_pick',
+  template: hasPriceDrop(car.price_cents, car.previous_price_cents) ? 'price_drop' : 'showroom',
+})
+
+/** Fill my week: seven days of Stories proposed from the stock, to swap, drop and accept. */
+const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
+  const format = useFormat()
+  const choice = useChannelChoice()
+  const { channel } = choice
+  const suggestions = useRead(storyApi.suggest, { query: { channel_id: channel?.id ?? '' } }, { enabled: Boolean(channel), fleeting: true })
+  // Kept by time, so that the dealer's choices outlast a fresh proposal.
+  const [edits, setEdits] = useState<Record<string, Proposal>>({})
+  const [swapping, setSwapping] = useState<Proposal>()
+  const dateOf = ({ scheduled_at }: { scheduled_at: string }): string => format.wallClock(scheduled_at).date
+  const accept = useWrite(storyApi.createMany, {
+    onSuccess: ({ items }) => {
+      toast(t('stories.scheduledCount', { count: items.length }))
+      navigation.popTo('Stories', { date: items.map(dateOf)[0] })
+    },
+  })
+
+  const proposals = (suggestions.data?.items ?? [])
+    .filter(({ scheduled_at }) => !storyTimeFault(new Date(scheduled_at), format.now))
+    .map((suggestion): Proposal => edits[suggestion.scheduled_at] ?? suggestion)
+  const kept = proposals.filter(({ dropped }) => !dropped)
+  const edit = (proposal: Proposal): void => setEdits({ ...edits, [proposal.scheduled_at]: proposal })
+  const swap = (car: Vehicle): void => {
+    if (car.photos.length === 0) {
+      toastError(t('stories.needsPhoto'))
+    } else if (swapping) {
+      edit(withCar(swapping, car))
+    }
+  }
+
+  const footer = channel && proposals.length > 0 && (
+    <ScheduleFooter
+      instants={kept.map(({ scheduled_at }) => new Date(scheduled_at))}
+      channel={channel}
+      saving={accept.isPending}
+      onSave={() => accept.mutate({
+        body: { channel_id: channel.id, items: kept.map(({ vehicle, scheduled_at, template }) => ({ vehicle_id: vehicle.id, scheduled_at, design: { template } })) },
+      })}
+    />
+  )
+  const day = (date: string, channelId: string): ReactElement => {
+    const ofDay = proposals.filter((proposal) => dateOf(proposal) === date)
+    return (
+      <Section key={date} title={format.day(date)}>
+        <Card flush>
+          {ofDay.map((proposal) => (
+            <ProposalRow
+              key={proposal.scheduled_at}
+              proposal={proposal}
+              channelId={channelId}
+              twice={ofDay.some((other) => other !== proposal && !other.dropped && other.vehicle.id === proposal.vehicle.id)}
+              onSwap={() => setSwapping(proposal)}
+              onDrop={(dropped) => edit({ ...proposal, dropped })}
+            />
+          ))}
+        </Card>
+      </Section>
+    )
+  }
+
+  return (
+    <Screen title={t('stories.fillWeek')} width="form" footer={footer}>
+      <NeedsChannel social={choice.social} />
+      <UsualTimes />
+      <ChannelChips choice={choice} />
+      {channel && (
+        <QueryView query={suggestions}>
+          {() => (proposals.length > 0 ? [...new Set(proposals.map(dateOf))].map((date) => day(date, channel.id)) : (
+            <EmptyState
+              icon="calendar-check-outline"
+              title={t('stories.nothingToPropose')}
+              message={t('stories.nothingToProposeWhy')}
+              action={{ label: t('stories.seeStock'), onPress: () => navigation.navigate('Stock') }}
+            />
+          ))}
+        </QueryView>
+      )}
+      <VehiclePicker visible={swapping !== undefined} title={t('stories.whichCar')} onClose={() => setSwapping(undefined)} onPick={swap} />
+    </Screen>
+  )
+}
 
 export default FillWeek

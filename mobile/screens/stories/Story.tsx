@@ -1,6 +1,70 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { type Story as StoryRecord, storyApi } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { Button, MenuSheet, QueryView, Screen } from '@/components/kit'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import * as ByHandService from '@/services/ByHandService'
+import { confirm } from '@/utils/confirm'
+import { toastError } from '@/utils/toast'
+import StoryActions from './StoryActions'
+import StoryDetails from './StoryDetails'
 
-const Story = (): ReactElement => <Screen title="Story" />
+/** One Story: its picture, what became of it, and what can still be done. */
+const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
+  const params = { id: route.params.id }
+  const query = useRead(storyApi.read, { params })
+  const [choosingScope, setChoosingScope] = useState(false)
+  const cancel = useWrite(storyApi.cancel, { onSuccess: ({ state }) => state === 'posted' && toastError(t('stories.alreadyLive')) })
+  const confirmEarly = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
+  const story = query.data
+  const early = story?.state === 'scheduled' && story.channel.mode === 'manual' && !story.awaiting_confirmation
+
+  const cancelling = (scope: 'one' | 'following') => (): void => cancel.mutate({ params, body: { scope } })
+  const askToCancel = async (): Promise<void> => {
+    if (story?.series_id) {
+      setChoosingScope(true)
+    } else if (await confirm({ title: t('stories.cancelTitle'), message: t('stories.cancelAbout'), action: t('stories.cancel'), cancel: t('stories.keep'), danger: true })) {
+      cancelling('one')()
+    }
+  }
+  const edit = { icon: 'pencil-outline', label: t('stories.moveOrRedesign'), onPress: () => navigation.navigate('StoryForm', { storyId: params.id }) } as const
+  const drop = { icon: 'close-circle-outline', label: t('stories.cancel'), danger: true, onPress: askToCancel } as const
+
+  const footerOf = (shown: StoryRecord): ReactElement | false => {
+    if (shown.awaiting_confirmation || shown.state === 'failed') {
+      return <StoryActions story={shown} />
+    }
+    if (shown.state === 'scheduled') {
+      return <><Button {...edit} /><Button small variant="dangerText" label={drop.label} loading={cancel.isPending} onPress={askToCancel} /></>
+    }
+    return shown.vehicle.status !== 'sold'
+      && <Button variant="secondary" icon="plus" label={t('stories.another')} onPress={() => navigation.navigate('StoryForm', { vehicleId: shown.vehicle_id })} />
+  }
+
+  return (
+    <Screen
+      title={t('stories.story')}
+      width="form"
+      actions={[story && { icon: 'share-variant', label: t('stories.sharePicture'), onPress: () => ByHandService.shareStory(story) }]}
+      menu={[
+        story?.awaiting_confirmation && edit,
+        story?.state === 'failed' && { ...edit, label: t('stories.redesign') },
+        early && { icon: 'check', label: t('stories.postedIt'), onPress: () => confirmEarly.mutate({ params }) },
+        (story?.awaiting_confirmation || story?.state === 'failed') && drop,
+      ]}
+      footer={story && footerOf(story)}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>{(shown) => <StoryDetails story={shown} onVehicle={() => navigation.navigate('Vehicle', { id: shown.vehicle_id })} />}</QueryView>
+      <MenuSheet
+        visible={choosingScope}
+        title={t('stories.cancelWhich')}
+        onClose={() => setChoosingScope(false)}
+        items={[{ ...drop, label: t('stories.onlyThis'), onPress: cancelling('one') }, { ...drop, icon: 'repeat-off', label: t('stories.thisAndLater'), onPress: cancelling('following') }]}
+      />
+    </Screen>
+  )
+}
 
 export default Story

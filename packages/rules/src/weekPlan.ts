@@ -56,9 +56,8 @@ const reasonFor = (car: PlanCar, now: Date): StoryReason => {
   return isNewArrival(car.createdAt, now) ? 'new_arrival' : 'longest_unshown'
 }
 
-/** The usual times of the seven dates that are far enough ahead and near no other Story. */
-const freeTimes = ({ from, times, zone, now, existing }: WeekPlanInput): Date[] => {
-  const taken = existing.map(({ at }) => at)
+/** The usual times of the seven dates that are far enough ahead and near none of `taken`. */
+export const freeStoryTimes = ({ from, times, zone, now }: Pick<WeekPlanInput, 'from' | 'times' | 'zone' | 'now'>, taken: Date[]): Date[] => {
   const usual = Array.from({ length: 7 }, (_, day) => times.map((time) => instantAt({ date: addDays(from, day), time }, zone).getTime())).flat()
   return [...new Set(usual)].sort((a, b) => a - b).map((at) => new Date(at))
     .filter((at) => at >= earliestStoryTime(now) && !storyTimeFault(at, now) && nearbyStoryTimes([at], taken).length === 0)
@@ -92,7 +91,7 @@ export const planWeek = (input: WeekPlanInput): PlannedStory[] => {
   }
 
   const plan: PlannedStory[] = []
-  for (const at of freeTimes(input)) {
+  for (const at of freeStoryTimes(input, input.existing.map((story) => story.at))) {
     const { date } = wallClockOf(at, zone)
     const free = [...candidates.values()].filter(({ dates }) => !dates.includes(date))
     if (free.length > 0) {

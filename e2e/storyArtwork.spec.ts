@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test'
+import pixelmatch from 'pixelmatch'
+import sharp from 'sharp'
+import { drawCar, drawLogo } from '../backend/src/standin/demo/carPictures'
+import { expect, signIn, test } from './support/fixtures'
+import { button, connect, MONDAY, provider, schedule } from './support/posting'
+
+const WIDTH = 1080
+const HEIGHT = 1920
+/** The share of pixels that may differ: the frame's round corners, and edges that two renderers smooth differently. */
+const TOLERANCE = 0.002
+
+// The preview is 216 points wide, so at this density it has the JPEG's own pixels.
+test.use({ deviceScaleFactor: 5 })
+
+const pixelsOf = async (picture: Buffer) => {
+  const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
+  expect([info.width, info.height]).toEqual([WIDTH, HEIGHT])
+  return data
+}
+
+const difference = async (one: Buffer, other: Buffer) => pixelmatch(await pixelsOf(one), await pixelsOf(other), undefined, WIDTH, HEIGHT, { threshold: 0.1 }) / (WIDTH * HEIGHT)
+
+const settledPreview = async (page: Page) => {
+  const preview = page.getByTestId('story-preview')
+  await expect(preview).toHaveAttribute('aria-busy', 'false')
+  await page.mouse.move(0, 0)
+  return preview.screenshot()
+}
+
+for (const design of ['Showroom', 'Full photo', 'Price drop']) {
+  for (const [photo, shape] of [['Photo 1', 'landscape'], ['Photo 2', 'portrait']]) {
+    test(`S9 the preview is the posted JPEG: ${design}, ${shape} photo`, async ({ page, owner, standin }) => {
+      await standin.setClock(MONDAY)
+      await owner.patch('/business', { color: '#14365C', logo_key: await owner.addPhoto(await drawLogo('Test Motors', '#14365C')) }).expect(200)
+      const car = await owner.addCar({
+        photo_keys: [
+          await owner.addPhoto(await drawCar({ body: 'sedan', paint: '#B3261E', backdrop: 'hills' })),
+          await owner.addPhoto(await drawCar({ body: 'suv', paint: '#1565C0', backdrop: 'city', portrait: true })),
+        ],
+      })
+      await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000 }).expect(200)
+      // The QR code holds the Story's id, so the Story has to exist before its preview can match.
+      const [story] = await schedule(owner, car, await connect(owner), { scheduled_at: '2027-03-01T17:00:00Z' })
+      await signIn(page, owner, `story-form?storyId=${story.id}`)
+      const untouched = await settledPreview(page)
+
+      await page.getByRole('radio', { name: photo }).click()
+      await page.getByLabel('Headline').fill('Única dona & <revisões> em dia')
+      await page.getByRole('checkbox', { name: 'QR code' }).click()
+      await page.getByRole('radio', { name: design }).click()
+      const preview = await settledPreview(page)
+      await button(page, 'Save').click()
+      await expect(page.getByTestId('story-preview')).toHaveCount(0)
+
+      await standin.setClock(story.scheduled_at)
+      const posted = await (await page.request.get((await provider(owner)).live[`/stories/${story.id}`].body.image_url)).body()
+      expect(await difference(preview, posted)).toBeLessThan(TOLERANCE)
+      expect(await difference(untouched, posted)).toBeGreaterThan(10 * TOLERANCE)
+    })
+  }
+}

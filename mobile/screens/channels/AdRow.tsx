@@ -1,0 +1,87 @@
+import { type Publication, publicationApi, reportApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Button, Card, Icon, IconButton, Picture, Pill, Row, Stack, Text, Touchable } from '@/components/kit'
+import { space, type Tone } from '@/config/theme'
+import { useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import * as ByHandService from '@/services/ByHandService'
+import { confirm } from '@/utils/confirm'
+import { channelIcon } from './channelLook'
+
+const TONES: Record<Publication['state'], Tone> = { queued: 'info', publishing: 'info', published: 'success', failed: 'danger', removed: 'neutral' }
+
+const adStatus = ({ state, removing, awaiting_confirmation, error, next_attempt_at }: Publication): { label: string, tone: Tone } => {
+  if (awaiting_confirmation) {
+    return { label: t('stories.yourTurn'), tone: 'warning' }
+  }
+  if (removing) {
+    return state === 'failed' ? { label: t('channels.stillUp'), tone: 'danger' } : { label: t('channels.comingDown'), tone: 'warning' }
+  }
+  return error && next_attempt_at ? { label: t('stories.retrying'), tone: 'warning' } : { label: t(`channels.${state}`), tone: TONES[state] }
+}
+
+/** An ad on one channel, with what it waits for. With `ofCar`, the screen names the car already. */
+const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElement => {
+  const navigation = useNavigation()
+  const format = useFormat()
+  const retry = useWrite(publicationApi.retry, { refreshes: [reportApi] })
+  const done = useWrite(publicationApi.confirm, { refreshes: [reportApi] })
+  const takeDown = useWrite(publicationApi.takeDown, { refreshes: [reportApi] })
+  const { vehicle, channel, state, removing, error, next_attempt_at, awaiting_confirmation: byHand } = ad
+  const params = { id: ad.id }
+  const button = { small: true, style: styles.button }
+
+  const askToTakeDown = async (): Promise<void> => {
+    if (await confirm({ title: t('channels.takeDownFrom', { channel: channel.label }), message: vehicle.title, action: t('channels.takeDown'), danger: true })) {
+      takeDown.mutate({ params })
+    }
+  }
+
+  const content = (
+    <>
+      {ofCar ? <Icon name={channelIcon(channel.kind)} /> : <Picture uri={vehicle.thumb_url} width={72} />}
+      <Stack flex gap="xs">
+        <Text variant="strong" numberOfLines={2}>{ofCar ? channel.label : vehicle.title}</Text>
+        <Row wrap gap="xs">
+          <Pill {...adStatus(ad)} />
+          <Text variant="caption">{[!ofCar && channel.label, format.ago(ad.updated_at)].filter(Boolean).join(' · ')}</Text>
+        </Row>
+        {byHand && <Text variant="caption">{t(removing ? 'channels.takeDownByHand' : 'channels.postByHand', { channel: channel.label })}</Text>}
+        {error !== null && <Text variant="caption" color="error">{error}</Text>}
+        {error !== null && next_attempt_at !== null && <Text variant="caption">{t('channels.nextTry', { when: format.when(next_attempt_at) })}</Text>}
+      </Stack>
+    </>
+  )
+
+  return (
+    <Card flush testID="ad" tone={byHand ? 'warning' : undefined}>
+      <Row gap="none">
+        {ofCar ? <Row style={styles.main}>{content}</Row> : <Touchable onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })} style={styles.main}>{content}</Touchable>}
+        {state !== 'removed' && !removing && (
+          <IconButton variant="plain" icon="trash-can-outline" label={t('channels.takeDownFrom', { channel: channel.label })} loading={takeDown.isPending} onPress={askToTakeDown} />
+        )}
+      </Row>
+      {(byHand || state === 'failed') && (
+        <Row wrap padding="sm">
+          {byHand && !removing && <Button {...button} icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareAd(ad)} />}
+          {(byHand || removing) && (
+            <Button {...button} variant="secondary" icon="check" label={t(removing ? 'channels.tookItDown' : 'stories.postedIt')} loading={done.isPending} onPress={() => done.mutate({ params })} />
+          )}
+          {!byHand && (channel.state === 'connected'
+            ? <Button {...button} variant="tonal" icon="refresh" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params })} />
+            : <Button {...button} variant="tonal" label={t(channel.state === 'unavailable' ? 'channels.seeChannels' : 'channels.reconnect')} onPress={() => navigation.navigate('Integrations')} />)}
+        </Row>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  button: { flexGrow: 1 },
+})
+
+export default AdRow

@@ -1,0 +1,51 @@
+import { type ReactElement, useEffect, useState } from 'react'
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
+import { SvgXml } from 'react-native-svg'
+import { Text } from '@/components/kit'
+import { colors, radius, space } from '@/config/theme'
+import { t } from '@/lang/i18n'
+
+export const STORY_SHAPE = 9 / 16
+
+interface Props {
+  svg: string | undefined
+  width: number
+  /** Why there is no picture, or why the one that shows is out of date. */
+  problem?: string
+}
+
+/** Holds the last drawing until the photos of the next have arrived, so that no change shows an empty frame. */
+const useOnceLoaded = (svg: string | undefined): string | undefined => {
+  const [loaded, setLoaded] = useState<string>()
+  useEffect(() => {
+    let wanted = true
+    if (svg) {
+      const photos = svg.match(/(?<=href=")http[^"]+/g) ?? []
+      void Promise.allSettled(photos.map((url) => Image.prefetch(url))).then(() => wanted && setLoaded(svg))
+    }
+    return () => {
+      wanted = false
+    }
+  }, [svg])
+  return loaded
+}
+
+/** A Story's artwork, drawn from the same source as the picture that is posted. */
+const ArtworkPreview = ({ svg, width, problem }: Props): ReactElement => {
+  const shown = useOnceLoaded(svg)
+  const height = width / STORY_SHAPE
+
+  return (
+    <View role="img" aria-label={problem ?? t('stories.preview')} aria-busy={!problem && (!shown || shown !== svg)} testID="story-preview" style={[styles.frame, { width, height }]}>
+      {shown ? <SvgXml xml={shown} width={width} height={height} /> : !problem && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {Boolean(problem) && <View style={styles.veil}><Text center color="onAccent">{problem}</Text></View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.divider },
+  veil: { position: 'absolute', left: 0, right: 0, padding: space.md, backgroundColor: colors.inverse },
+})
+
+export default ArtworkPreview

@@ -1,0 +1,80 @@
+import { STORY_TEMPLATES, storyApi, type StoryDesign, storyDesignSchema, type Vehicle } from '@forecourt/contract'
+import { hasPriceDrop } from '@forecourt/rules'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { Banner, Chip, Row, Stack, Text, TextField, Touchable } from '@/components/kit'
+import { useRead } from '@/hooks/useApi'
+import { useIsDesk } from '@/hooks/useIsDesk'
+import { t } from '@/lang/i18n'
+import ArtworkPreview from './ArtworkPreview'
+import PhotoStrip from './PhotoStrip'
+import PreviewSheet from './PreviewSheet'
+
+/** Each is a multiple of 9, so that the picture ends on a whole pixel. */
+const WIDTHS = { desk: 342, phone: 216, smallPhone: 189 }
+const PHONE = 390
+
+interface Props {
+  vehicle: Vehicle
+  channelId: string | undefined
+  storyId: string | undefined
+  design: StoryDesign
+  onChange: (part: Partial<StoryDesign>) => void
+  /** The rest of the form, which a desk has room for beside the picture. */
+  children: ReactNode
+}
+
+/** The artwork, with the controls that change it kept in the same view. */
+const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }: Props): ReactElement => {
+  const desk = useIsDesk()
+  const phoneWidth = useWindowDimensions().width < PHONE ? WIDTHS.smallPhone : WIDTHS.phone
+  const [enlarged, setEnlarged] = useState(false)
+  const hasPhoto = vehicle.photos.length > 0
+  const preview = useRead(storyApi.preview, { body: { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design } }, { enabled: hasPhoto, keepPrevious: true })
+  const artwork = { svg: preview.data?.svg, problem: hasPhoto ? preview.error?.message : t('stories.noPhoto') }
+  const dropped = hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
+  const Group = desk ? Row : Stack
+
+  const picture = (
+    <Touchable label={t('stories.enlarge')} onPress={() => setEnlarged(true)}>
+      <ArtworkPreview {...artwork} width={desk ? WIDTHS.desk : phoneWidth} />
+    </Touchable>
+  )
+  const switches = (
+    <Stack gap="sm" flex={!desk}>
+      <Text variant="overline">{t('stories.design')}</Text>
+      <Group gap="sm" role="radiogroup" aria-label={t('stories.design')}>
+        {STORY_TEMPLATES.filter((name) => dropped || name !== 'price_drop').map((name) =>
+          <Chip key={name} radio label={t(`stories.${name}`)} selected={name === design.template} onPress={() => onChange({ template: name })} />)}
+      </Group>
+      {!dropped && <Text variant="caption">{t('stories.noPriceDrop')}</Text>}
+      <Text variant="overline">{t('stories.show')}</Text>
+      <Group gap="sm">
+        <Chip icon={design.show_price ? 'check' : 'tag-outline'} label={t('stories.price')} selected={design.show_price} onPress={() => onChange({ show_price: !design.show_price })} />
+        <Chip icon={design.show_qr ? 'check' : 'qrcode'} label={t('stories.qr')} selected={design.show_qr} onPress={() => onChange({ show_qr: !design.show_qr })} />
+      </Group>
+    </Stack>
+  )
+  const rest = (
+    <>
+      {design.show_qr && preview.data?.link === null && <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />}
+      {vehicle.photos.length > 1 && <PhotoStrip photos={vehicle.photos} value={design.photo_key} onChange={(photo_key) => onChange({ photo_key })} />}
+      <TextField
+        optional
+        label={t('stories.headline')}
+        placeholder={t('stories.headlineExample')}
+        maxLength={storyDesignSchema.shape.headline.maxLength ?? undefined}
+        value={design.headline}
+        onChange={(headline) => onChange({ headline })}
+      />
+      {children}
+      {enlarged && <PreviewSheet {...artwork} title={t('stories.preview')} onClose={() => setEnlarged(false)} />}
+    </>
+  )
+
+  return desk
+    ? <Row align="flex-start" gap="xl">{picture}<Stack flex>{switches}{rest}</Stack></Row>
+    : <><Row align="flex-start" gap="md">{picture}{switches}</Row>{rest}</>
+}
+
+export default DesignPanel

@@ -1,0 +1,38 @@
+import { type Channel, channelApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { Button, Card, Row, Text } from '@/components/kit'
+import { useWrite } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import ChannelBanner, { isDown } from '@/screens/channels/ChannelBanner'
+import { useIsOwner } from '@/stores/session'
+
+/** When no social channel is connected: says why, and lets an owner start posting by hand without leaving the screen. */
+const NeedsChannel = ({ social }: { social: Channel[] | undefined }): ReactElement | null => {
+  const navigation = useNavigation()
+  const owner = useIsOwner()
+  const connect = useWrite(channelApi.connect)
+  if (!social || social.some(({ state }) => state === 'connected')) {
+    return null
+  }
+  const down = social.filter(isDown)
+  if (down.length > 0) {
+    return <>{down.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}</>
+  }
+
+  const free = social.find(({ state }) => state === 'disconnected')
+  return (
+    <Card tone="warning">
+      <Text variant="strong">{t('stories.noChannel')}</Text>
+      <Text variant="caption">{t(owner ? 'stories.noChannelOwner' : 'channels.askOwner')}</Text>
+      {owner && free && (
+        <Row align="stretch">
+          <Button small flex label={t('channels.manualConnect')} loading={connect.isPending} onPress={() => connect.mutate({ params: { id: free.id }, body: { mode: 'manual' } })} />
+          <Button small flex variant="secondary" label={t('channels.seeChannels')} onPress={() => navigation.navigate('Integrations')} />
+        </Row>
+      )}
+    </Card>
+  )
+}
+
+export default NeedsChannel

@@ -1,0 +1,46 @@
+import type { ChannelSummary } from '@forecourt/contract'
+import type { ReactElement } from 'react'
+import { Banner, Button, Text } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { useOnline } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+
+interface Props {
+  instants: Date[]
+  channel: ChannelSummary | undefined
+  /** In place of "Schedule 3 Stories". */
+  label?: string
+  blocked?: boolean
+  saving: boolean
+  onSave: () => void
+}
+
+/** Says how many Stories will go out, when the first does and where, over the button that schedules them. */
+const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: Props): ReactElement => {
+  const format = useFormat()
+  const online = useOnline()
+  const [first] = instants
+  const last = instants.at(-1)
+  const count = instants.length
+  const where = [t('stories.zone', { city: format.zoneCity }), channel?.label, channel?.mode === 'manual' && t('stories.byHand')].filter(Boolean).join(' · ')
+
+  return (
+    <>
+      {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('stories.offline')} />}
+      {first && last && (
+        <Text center testID="schedule-summary" aria-live="polite">
+          <Text variant="strong">{t('stories.summary', { count, first: format.when(first), last: format.date(format.wallClock(last).date) })}</Text>
+          <Text variant="caption">{`\n${where}`}</Text>
+        </Text>
+      )}
+      <Button
+        label={label ?? t('stories.scheduleCount', { count: Math.max(1, count) })}
+        disabled={blocked || !online || !first || channel?.state !== 'connected'}
+        loading={saving}
+        onPress={onSave}
+      />
+    </>
+  )
+}
+
+export default ScheduleFooter

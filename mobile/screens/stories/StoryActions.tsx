@@ -1,0 +1,53 @@
+import { reportApi, type Story, storyApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Button, Row } from '@/components/kit'
+import { useWrite } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import * as ByHandService from '@/services/ByHandService'
+import NewTimeSheet from './NewTimeSheet'
+
+/** What a Story waits for someone to do: post it by hand, or deal with its failure. */
+const StoryActions = ({ story }: { story: Story }): ReactElement => {
+  const navigation = useNavigation()
+  const [picking, setPicking] = useState(false)
+  const confirm = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
+  const retry = useWrite(storyApi.retry, { refreshes: [reportApi] })
+  const dismiss = useWrite(storyApi.dismiss, { refreshes: [reportApi] })
+  const params = { id: story.id }
+  const button = { small: true, style: styles.button }
+
+  if (story.awaiting_confirmation) {
+    return (
+      <Row wrap>
+        <Button {...button} icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareStory(story)} />
+        <Button {...button} variant="secondary" icon="check" label={t('stories.postedIt')} loading={confirm.isPending} onPress={() => confirm.mutate({ params })} />
+      </Row>
+    )
+  }
+
+  const inStock = story.vehicle.status !== 'sold'
+  const connected = story.channel.state === 'connected'
+  return (
+    <Row wrap>
+      {inStock && connected && (
+        <>
+          <Button {...button} variant="tonal" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params, body: {} })} />
+          <Button {...button} variant="tonal" label={t('stories.newTime')} onPress={() => setPicking(true)} />
+        </>
+      )}
+      {inStock && !connected && (
+        <Button {...button} variant="tonal" label={t(story.channel.state === 'unavailable' ? 'channels.seeChannels' : 'channels.reconnect')} onPress={() => navigation.navigate('Integrations')} />
+      )}
+      {!story.dismissed && <Button {...button} variant="text" label={t('stories.dismiss')} loading={dismiss.isPending} onPress={() => dismiss.mutate({ params })} />}
+      {picking && <NewTimeSheet story={story} onClose={() => setPicking(false)} />}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+})
+
+export default StoryActions

@@ -1,0 +1,67 @@
+import type { Story } from '@forecourt/contract'
+import type { ReactElement } from 'react'
+import { Banner, Card, Icon, type IconName, Picture, Pill, Row, Section, Stack, Text } from '@/components/kit'
+import VehicleRow from '@/components/VehicleRow'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { STORY_SHAPE } from './ArtworkPreview'
+import { isRetrying, storyStatus } from './storyStatus'
+
+const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {
+  scheduled: 'calendar-plus',
+  moved: 'calendar-arrow-right',
+  redesigned: 'palette-outline',
+  reminded: 'bell-ring-outline',
+  attempt_failed: 'alert-outline',
+  posted: 'check-circle-outline',
+  failed: 'alert-circle-outline',
+  restored: 'restore',
+  cancelled: 'close-circle-outline',
+}
+
+const Fact = ({ label, value, detail }: { label: string, value: string, detail?: string | false }): ReactElement => (
+  <Stack gap="none">
+    <Text variant="overline">{label}</Text>
+    <Text variant="heading">{value}</Text>
+    {Boolean(detail) && <Text variant="caption">{detail}</Text>}
+  </Stack>
+)
+
+/** A Story's picture and facts, over its history. */
+const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => void }): ReactElement => {
+  const format = useFormat()
+  const { state, error, channel, next_attempt_at } = story
+  return (
+    <>
+      {state === 'failed' && <Banner tone={story.dismissed ? 'neutral' : 'danger'} title={t('stories.didNotGoOut')} message={error} />}
+      {isRetrying(story) && next_attempt_at && <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />}
+      {story.awaiting_confirmation && <Banner tone="warning" icon="bell-ring-outline" title={t('stories.reminder')} message={t('stories.byHandSteps', { channel: channel.label })} />}
+      <Row align="flex-start" gap="lg">
+        <Picture testID="story-artwork" uri={story.artwork_url} label={t('stories.artworkOf', { car: story.vehicle.title })} width="56%" aspectRatio={STORY_SHAPE} />
+        <Stack flex gap="lg">
+          <Pill {...storyStatus(story)} />
+          <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={t('stories.zone', { city: format.zoneCity })} />
+          <Fact label={t('stories.channel')} value={channel.label} detail={channel.mode === 'manual' && t('stories.byHand')} />
+          {(state === 'posted' || story.lead_count > 0) && <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />}
+          {story.series_id !== null && <Pill icon="repeat" label={t('stories.inSeries')} />}
+          {state === 'scheduled' && <Text variant="caption">{t('stories.staysFresh')}</Text>}
+        </Stack>
+      </Row>
+      <Card flush><VehicleRow vehicle={story.vehicle} onPress={onVehicle} /></Card>
+      {story.history.length > 0 && (
+        <Section title={t('stories.history')} testID="story-history">
+          <Card gap="md">
+            {story.history.map(({ at, kind, body }, place) => (
+              <Row key={place} gap="md" align="flex-start">
+                <Icon name={EVENT_ICONS[kind]} size={20} />
+                <Stack flex gap="none"><Text>{body}</Text><Text variant="caption">{format.when(at)}</Text></Stack>
+              </Row>
+            )).reverse()}
+          </Card>
+        </Section>
+      )}
+    </>
+  )
+}
+
+export default StoryDetails

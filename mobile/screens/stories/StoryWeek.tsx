@@ -1,0 +1,50 @@
+import type { Story } from '@forecourt/contract'
+import { wallClockOf } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, useMemo } from 'react'
+import { PagedList, Section } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { useStoriesBetween } from '@/hooks/useStoriesBetween'
+import { t } from '@/lang/i18n'
+import StoryRow from './StoryRow'
+import { mondayOf } from './week'
+import WeekStrip from './WeekStrip'
+
+const byDate = (stories: Story[], zone: string): Map<string, Story[]> => {
+  const days = new Map<string, Story[]>()
+  for (const story of stories) {
+    const { date } = wallClockOf(new Date(story.scheduled_at), zone)
+    days.set(date, [...days.get(date) ?? [], story])
+  }
+  return days
+}
+
+/** The week strip over the chosen day's Stories. */
+const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: string) => void, header: ReactNode }): ReactElement => {
+  const navigation = useNavigation()
+  const format = useFormat()
+  const week = useStoriesBetween(mondayOf(date), 7)
+  const days = useMemo(() => byDate(week.items, format.zone), [week.items, format.zone])
+  const items = days.get(date) ?? []
+  const fillWeek = { label: t('stories.fillWeek'), icon: 'auto-fix', onPress: () => navigation.navigate('FillWeek') } as const
+
+  return (
+    <PagedList
+      query={{ ...week, items }}
+      columnWidth={320}
+      header={(
+        <>
+          {header}
+          <WeekStrip date={date} onChange={onDate} storiesOn={(day) => days.get(day) ?? []} />
+          <Section title={format.date(date, 'longDay')} action={(items.length > 0 || date < format.today) && fillWeek} />
+        </>
+      )}
+      renderItem={(story) => <StoryRow story={story} timeOnly />}
+      empty={date < format.today
+        ? { icon: 'image-multiple-outline', title: t('stories.nonePast') }
+        : { icon: 'image-multiple-outline', title: t('stories.noneYet'), message: t('stories.fillWeekAbout'), action: fillWeek }}
+    />
+  )
+}
+
+export default StoryWeek

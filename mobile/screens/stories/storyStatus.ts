@@ -1,0 +1,22 @@
+import type { Story } from '@forecourt/contract'
+import type { Tone } from '@/config/theme'
+import { t } from '@/lang/i18n'
+
+const TONES: Record<Story['state'], Tone> = { scheduled: 'info', posted: 'success', failed: 'danger', cancelled: 'neutral' }
+
+/** Whether a Story failed and nobody has dealt with it yet. */
+export const needsFixing = ({ state, dismissed }: Story): boolean => state === 'failed' && !dismissed
+
+/** Whether a try went wrong and another is coming by itself. */
+export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean => state === 'scheduled' && error !== null && next_attempt_at !== null
+
+/** A Story's state as its pill shows it. */
+export const storyStatus = (story: Story): { label: string, tone: Tone } => {
+  if (story.awaiting_confirmation) {
+    return { label: t('stories.yourTurn'), tone: 'warning' }
+  }
+  if (isRetrying(story)) {
+    return { label: t('stories.retrying'), tone: 'warning' }
+  }
+  return { label: t(`stories.${story.state}`), tone: story.state === 'failed' && story.dismissed ? 'neutral' : TONES[story.state] }
+}
