@@ -1,7 +1,6 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  view: { en: 'View', pt: 'Visualização', es: 'Vista' },
   day: { en: 'Day', pt: 'Dia', es: 'Día' },
   week: { en: 'Week', pt: 'Semana', es: 'Semana' },
   toConfirm: { en: 'To confirm', pt: 'A confirmar', es: 'Por confirmar' },

@@ -1,8 +1,9 @@
 import { type Appointment, appointmentApi, localDate } from '@forecourt/contract'
 import { addDays, dayRange, weekdayOf } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Choices, IconButton, PagedList, Row, Screen, Section, Text } from '@/components/kit'
+import { Banner, Button, IconButton, PagedList, Row, Screen, Section, Text } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
+import Tabs from '@/components/Tabs'
 import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
@@ -37,7 +38,6 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const header = (
     <>
       {hasNoHours && isOwner && <Banner message={t('agenda.noHours')} action={{ label: t('agenda.setHours'), onPress: editHours }} />}
-      <Choices label={t('agenda.view')} layout="fill" options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={setView} />
       {view !== 'toConfirm' && (
         <Row gap="xs">
           <Text variant="heading" role="heading" aria-level={2} flex>{view === 'week' ? `${format.date(first)} – ${format.date(last)}` : format.day(date)}</Text>
@@ -57,6 +57,7 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
       actions={[{ icon: 'clock-edit-outline', label: t('common.availability'), onPress: editHours }]}
       fab={{ label: t('agenda.book'), onPress: () => setPicking(true) }}
     >
+      <Tabs options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={setView} />
       <PagedList
         query={appointments}
         header={header}

@@ -1,32 +1,27 @@
 import { partnershipApi, partnerTermsSchema } from '@forecourt/contract'
-import type { ReactElement } from 'react'
-import { Banner, Button, Card, NumberField, QueryView, SwitchField, TextField } from '@/components/kit'
+import { type ReactElement, use } from 'react'
+import { ScrollView } from 'react-native'
+import { Banner, BottomRoom, Button, Card, NumberField, QueryView, SwitchField, TextField } from '@/components/kit'
+import { space } from '@/config/theme'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import { useIsOwner } from '@/stores/session'
-import { confirmDiscard } from '@/utils/confirm'
 
-interface Props {
-  /** Draws the screen's tabs, so that leaving this one can ask about unsaved typing. */
-  tabs: (onChange: (tab: string) => unknown) => ReactElement
-  onLeave: (tab: string) => void
-}
-
-/** What the business offers to those who sell its cars. */
-const MyTerms = ({ tabs, onLeave }: Props): ReactElement => {
+/** What the business offers to those who sell its cars. It stays mounted behind the other tabs, so that typing is not lost. */
+const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
   const isOwner = useIsOwner()
-  const terms = useRead(partnershipApi.terms)
+  const terms = useRead(partnershipApi.terms, undefined, { enabled: visible })
   const form = useZodForm(partnerTermsSchema, { values: terms.data })
   const { isDirty, errors } = form.formState
   useLeaveGuard(isDirty)
   const write = useWrite(partnershipApi.saveTerms, { success: t('common.saved'), onSuccess: (saved) => form.reset(saved), onError: () => true })
   const field = { control: form.control, disabled: !isOwner }
+  const paddingBottom = space.md + use(BottomRoom)
 
-  return (
-    <>
-      {tabs(async (tab) => (!isDirty || await confirmDiscard()) && onLeave(tab))}
+  return !visible ? null : (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: space.md, paddingBottom, gap: space.md }}>
       <QueryView query={terms}>
         {() => (
           <>
@@ -39,7 +34,7 @@ const MyTerms = ({ tabs, onLeave }: Props): ReactElement => {
           </>
         )}
       </QueryView>
-    </>
+    </ScrollView>
   )
 }
 

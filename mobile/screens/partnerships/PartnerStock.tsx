@@ -8,7 +8,7 @@ import PartnerCar from './PartnerCar'
 import RequestSheet from './RequestSheet'
 
 /** Searches the cars that other dealers share. */
-const PartnerStock = ({ tabs }: { tabs: ReactElement }): ReactElement => {
+const PartnerStock = (): ReactElement => {
   const navigation = useNavigation()
   const [q, setQ] = useState('')
   const [wanted, setWanted] = useState<PartnerVehicle>()
@@ -19,7 +19,7 @@ const PartnerStock = ({ tabs }: { tabs: ReactElement }): ReactElement => {
     <>
       <PagedList
         query={cars}
-        header={<>{tabs}<SearchField label={t('partnerships.search')} onSearch={setQ} /></>}
+        header={<SearchField label={t('partnerships.search')} onSearch={setQ} />}
         renderItem={(car) => <Card testID="partner-car" onPress={() => open(car)}><PartnerCar car={car} /></Card>}
         empty={q ? { icon: 'magnify', title: t('common.noMatches') } : { icon: 'car-multiple', title: t('partnerships.noStock'), message: t('partnerships.noStockHint') }}
       />

@@ -1,6 +1,7 @@
 import { partnershipApi } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Card, Choices, PagedList, Screen } from '@/components/kit'
+import { Card, PagedList, Screen } from '@/components/kit'
+import Tabs from '@/components/Tabs'
 import { usePages } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
@@ -15,17 +16,15 @@ const Partnerships = ({ navigation, route }: ScreenProps<'Partnerships'>): React
   const tab = TABS.find((name) => name === route.params?.tab) ?? 'deals'
   const deals = usePages(partnershipApi.list, undefined, { enabled: tab === 'deals' })
   const show = (next: string): void => navigation.setParams({ tab: next })
-  const tabs = (change: (next: string) => unknown = show): ReactElement =>
-    <Choices label={t('common.partnerships')} layout="fill" options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={change} />
 
   return (
-    <Screen title={t('common.partnerships')} width="form" scroll={tab === 'terms'}>
-      {tab === 'terms' && <MyTerms tabs={tabs} onLeave={show} />}
-      {tab === 'stock' && <PartnerStock tabs={tabs()} />}
+    <Screen title={t('common.partnerships')} width="form" scroll={false}>
+      <Tabs options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={show} />
+      <MyTerms visible={tab === 'terms'} />
+      {tab === 'stock' && <PartnerStock />}
       {tab === 'deals' && (
         <PagedList
           query={deals}
-          header={tabs()}
           renderItem={(deal) => <Card testID="deal" onPress={() => navigation.navigate('Partnership', { id: deal.id })}><DealSummary deal={deal} /></Card>}
           empty={{
             icon: 'handshake-outline',
