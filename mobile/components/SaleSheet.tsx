@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react'
 import { NO_PARTNER, type SaleStart, useSale } from '@/hooks/useSale'
 import { t } from '@/lang/i18n'
 import { summaryOf } from '@/utils/vehicleText'
-import { Button, Card, ChoiceField, Field, IconButton, MoneyField, PickerBox, Row, Sheet, Stack, Text } from './kit'
+import { Button, Card, ChoiceField, Field, MoneyField, PickerBox, Sheet, Text } from './kit'
 import LeadPicker from './LeadPicker'
+import OptionalPick from './OptionalPick'
 import VehiclePicker from './VehiclePicker'
 import VehicleRow from './VehicleRow'
 
@@ -36,14 +37,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
           ? <Card flush><VehicleRow vehicle={car} onPress={lead && pickCar} /></Card>
           : <PickerBox label={t('stock.carSold')} invalid={Boolean(faults.car)} onPress={pickCar} />}
       </Field>
-      {!lead && (
-        <Field label={t('stock.buyer')} optional>
-          <Row>
-            <Stack flex><PickerBox label={t('stock.buyer')} text={buyer?.name} onPress={() => setPicking('buyer')} /></Stack>
-            {buyer && <IconButton variant="plain" icon="close" label={t('common.clear')} onPress={() => sale.setBuyer(undefined)} />}
-          </Row>
-        </Field>
-      )}
+      {!lead && <OptionalPick label={t('stock.buyer')} text={buyer?.name} onPick={() => setPicking('buyer')} onClear={() => sale.setBuyer(undefined)} />}
       {car && <MoneyField key={car.id} label={t('stock.salePrice')} value={sale.cents} onChange={sale.setCents} error={faults.price} />}
       {partners.length > 0 && (
         <ChoiceField
@@ -56,15 +50,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
       )}
       {car && <Text variant="caption">{t('stock.saleEffects')}</Text>}
       <VehiclePicker visible={picking === 'car'} onClose={() => setPicking(undefined)} onPick={(picked) => sale.pickCar(summaryOf(picked))} />
-      <LeadPicker
-        visible={picking === 'buyer'}
-        title={t('stock.buyer')}
-        onClose={() => setPicking(undefined)}
-        onPick={(picked) => {
-          setPicking(undefined)
-          sale.setBuyer(picked)
-        }}
-      />
+      <LeadPicker visible={picking === 'buyer'} title={t('stock.buyer')} onClose={() => setPicking(undefined)} onPick={sale.setBuyer} />
     </Sheet>
   )
 }

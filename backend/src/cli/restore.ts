@@ -1,5 +1,5 @@
-import { createReadStream, existsSync } from 'node:fs'
-import { cp, mkdir, readdir, readFile, rm } from 'node:fs/promises'
+import { createReadStream, existsSync, readFileSync } from 'node:fs'
+import { cp, mkdir, readdir, rm } from 'node:fs/promises'
 import path from 'node:path'
 import { createInterface } from 'node:readline'
 import mongoose, { type mongo } from 'mongoose'
@@ -22,13 +22,19 @@ const loadCollection = async (file: string): Promise<void> => {
   }
 }
 
+/** Answers the backup's secret. It does not yield, so nothing is still being written when it fails. */
+const extract = (file: string): string => {
+  try {
+    tar.extract({ file, cwd: dataPath(UNPACKED), sync: true, strict: true, preserveOwner: false })
+    return readFileSync(dataPath(UNPACKED, 'secret'), 'utf8')
+  } catch (error) {
+    throw new SetupError(`${file} is not a whole Forecourt backup: ${(error as Error).message}`)
+  }
+}
+
 const unpack = async (file: string): Promise<void> => {
   await mkdir(dataPath(UNPACKED), { recursive: true, mode: 0o700 })
-  const secret = await tar.extract({ file, cwd: dataPath(UNPACKED), strict: true, preserveOwner: false })
-    .then(() => readFile(dataPath(UNPACKED, 'secret'), 'utf8'))
-    .catch((error: Error) => {
-      throw new SetupError(`${file} is not a whole Forecourt backup: ${error.message}`)
-    })
+  const secret = extract(file)
   if (settings.APP_SECRET && settings.APP_SECRET !== secret) {
     throw new SetupError('APP_SECRET is not the one that this backup was made with. Leave it unset to use the backup\'s.')
   }

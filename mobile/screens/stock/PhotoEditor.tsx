@@ -1,9 +1,11 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
 import { type ReactElement, useMemo, useState } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
 import ReorderableList from 'react-native-reorderable-list'
 import { useShallow } from 'zustand/react/shallow'
 import { Banner, MenuSheet, Section, Text } from '@/components/kit'
+import { useScrollLock } from '@/hooks/useScrollLock'
 import { t } from '@/lang/i18n'
 import { useUploads } from '@/stores/uploads'
 import PhotoSources from './PhotoSources'
@@ -19,6 +21,12 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
   const chosen = photos[place]
   // It starts just after the hold, so that until then the strip and the page scroll.
   const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), [])
+  const dragging = useSharedValue(false)
+  useScrollLock(() => dragging.get())
+  const markDragging = (under: boolean) => (): void => {
+    'worklet'
+    dragging.set(under)
+  }
 
   return (
     <Section title={t('stock.photos', { count: photos.length, limit: PHOTO_LIMITS.vehicle.count })}>
@@ -28,6 +36,8 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
           data={photos}
           keyExtractor={({ id }) => id}
           panGesture={pan}
+          onDragStart={markDragging(true)}
+          onDragEnd={markDragging(false)}
           onReorder={({ from, to }) => move(from, to)}
           renderItem={({ item, index }) => <PhotoTile photo={item} place={index} onPress={() => setPlace(index)} />}
         />
