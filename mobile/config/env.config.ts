@@ -13,4 +13,4 @@ export const DEFAULT_SERVER = BASE_PATH ? window.location.origin : process.env.E
 export const SENTRY_DSN: string | undefined = Constants.expoConfig?.extra?.sentryDsn
 
 export const REQUEST_TIMEOUT = 15_000
-export const UPLOAD_TIMEOUT = 180_000
+export const FILE_TIMEOUT = 180_000

@@ -2,7 +2,7 @@ import { type BodyInput, type ParamsOf, pathOf, type QueryInput, type ResponseOf
 import { MINUTE } from '@forecourt/rules'
 import type { AxiosRequestConfig } from 'axios'
 import { nanoid } from 'nanoid'
-import { UPLOAD_TIMEOUT } from '@/config/env.config'
+import { FILE_TIMEOUT, REQUEST_TIMEOUT } from '@/config/env.config'
 import { currentMemberId } from '@/stores/session'
 import { ApiError } from './ApiError'
 import { http } from './http'
@@ -44,6 +44,7 @@ const send = async <R extends Route>(route: R, { params, query, body }: AnyInput
     params: query,
     data: body ?? (route.body ? {} : undefined),
     responseType: route.produces ? 'text' : 'json',
+    timeout: route.produces || route.upload ? FILE_TIMEOUT : REQUEST_TIMEOUT,
     headers: token ? { Authorization: `Bearer ${token}`, 'Idempotency-Key': key } : {},
     ...config,
   }).then(({ data }) => data, (error) => Promise.reject(ApiError.from(error)))
@@ -98,5 +99,5 @@ export const upload = <R extends Route & { upload: true }>(
   const body = new FormData()
   // React Native's FormData takes a file's address where a browser's takes its bytes.
   body.append('file', file as Blob)
-  return send(route, { query, body } as AnyInput, key, { signal, timeout: UPLOAD_TIMEOUT, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) })
+  return send(route, { query, body } as AnyInput, key, { signal, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) })
 }
