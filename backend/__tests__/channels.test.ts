@@ -45,6 +45,10 @@ it('connects only with a secret that the provider accepts, and keeps it sealed u
   expect(JSON.stringify([channel, await Channel.findById(id).lean()])).not.toContain(secret)
   expect((await channelOf(await addSeller(owner), 'messaging')).url).toBeNull()
 
+  const rename = (url: string) => owner.post(`/channels/${id}/connect`, { mode: 'connector', url, label: 'Chat' })
+  await rename(`${provider.url}/elsewhere`).expect(422)
+  expect((await rename(provider.url).expect(200)).body.label).toBe('Chat')
+
   expect((await ChannelService.authenticate(id, secret))._id).toBe(id)
   await expect(ChannelService.authenticate(id, 'not it')).rejects.toMatchObject({ status: 401 })
   await owner.post(`/channels/${id}/disconnect`).expect(200)

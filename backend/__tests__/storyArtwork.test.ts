@@ -54,6 +54,17 @@ it('keeps the picture that went out, stored once for Stories that look alike, af
   expect((await read(story)).caption).toContain('$21,900')
 })
 
+it('posts the present price, though the picture was drawn ahead with an older one', async () => {
+  const { owner, car, provider, schedule, read } = await newDealer()
+  const story = await schedule(30)
+  await server.setClock(minute(20))
+  await server.setClock(minute(29))
+  await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000 }).expect(200)
+  const present = await download((await read(story)).artwork_url)
+  await server.setClock(minute(30))
+  expect((await download(provider.liveBody(story.id).image_url)).equals(present)).toBe(true)
+})
+
 it('serves a picture only at an address that the server made', async () => {
   const { schedule } = await newDealer()
   const [story, other] = [await schedule(30), await schedule(90)]

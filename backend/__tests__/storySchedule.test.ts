@@ -109,6 +109,15 @@ it('proposes a week that is accepted in one request, all or none', async () => {
   expect(await propose()).toEqual([])
 })
 
+it('counts the leads that a Story brought, each once', async () => {
+  const { owner, car, schedule, all } = await newDealer()
+  const [story] = [await schedule(60), await schedule(120)]
+  for (const phone of ['2025550143', '(202) 555-0143', '2025550144']) {
+    await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Vic Visitor', phone, vehicle_id: car.id, story_id: story.id }).expect(201)
+  }
+  expect((await all()).map(({ lead_count }: any) => lead_count)).toEqual([2, 0])
+})
+
 it('shows and names a Story only within its business', async () => {
   const [{ owner, schedule }, rival] = [await newDealer(), await server.signUp()]
   const { id } = await schedule(60)

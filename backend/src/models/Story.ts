@@ -10,7 +10,7 @@ export interface StoryEvent {
   wording: Wording
 }
 
-/** Its job posts it, or finds out what became of an attempt. */
+/** Its job has its picture drawn and posts it, or finds out what became of an attempt. */
 export interface StoryRow extends BusinessOwned, DeliveryRow {
   vehicle_id: string
   channel_id: string

@@ -13,19 +13,16 @@ import { transact } from '@/utils/transaction'
 import { contentOf } from './content'
 import { keep, pictureUrl, readKept } from './pictures'
 import * as StoryService from './StoryService'
-import { announceState, failAll, type Failure, findAll, markPosted, NO_PHOTO, noting } from './storyWrites'
+import { announceState, failAll, type Failure, findAll, markPosted, noting, readyingTime } from './storyWrites'
 
 /** A provider that timed out may still be at work on the post, so a failed Story is asked about once more after this. */
 const SECOND_LOOK = MINUTE
 
-/** Fixes what a Story shows, from its car and its business as they are stored this instant. */
+/** Fixes what a Story shows, from its car and its business as they are stored this instant. A scheduled Story's car has a photo. */
 export const fixContent = async (story: StoryRow, connection: Connection | null): Promise<{ sent: NonNullable<StoryRow['sent']> }> => {
   const car = found(await Vehicle.findById(story.vehicle_id).lean())
   const { recipe, link, caption } = contentOf(found(await Business.findById(story.business_id).lean()), car, connection, story)
-  if (!recipe) {
-    throw new ChannelFault('refused', NO_PHOTO.error)
-  }
-  return { sent: { picture_key: await keep(story.business_id, recipe), link, caption } }
+  return { sent: { picture_key: await keep(story.business_id, found(recipe)), link, caption } }
 }
 
 /** Asks about an attempt in doubt, and records the Story as posted if it is live. */
@@ -114,12 +111,20 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   }
 }
 
-/** For a Story that is not to be sent now: finds out whether its last attempt went live. */
+/** For a Story whose time has not come. A picture drawn ahead is used only if the Story still looks the same at its time. */
+const getReady = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
+  await askIfLive(story, channel)
+  const soon = now() >= readyingTime(story.scheduled_at)
+  if (soon) {
+    await fixContent(story, channel.connection)
+  }
+  await Story.updateOne(unchanged(story), { run_at: soon ? story.scheduled_at : readyingTime(story.scheduled_at) })
+}
+
+/** For a Story that has failed or been cancelled: finds out whether its last attempt went live. */
 const settle = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const answer = await askIfLive(story, channel)
-  if (story.state === 'scheduled') {
-    await Story.updateOne(unchanged(story), { run_at: story.scheduled_at })
-  } else if (answer instanceof ChannelFault) {
+  if (answer instanceof ChannelFault) {
     await Story.updateOne(unchanged(story), { tries: story.tries + 1, run_at: answer.kind === 'passing' ? nextRetryAt(story.tries + 1, now()) : null })
   } else {
     // A failed one may be sent again, and so stays in doubt; a cancelled one has no more use for the secret.
@@ -130,8 +135,11 @@ const settle = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
 /** A Story's job. */
 export const run = async (story: StoryRow): Promise<void> => {
   const channel = await ChannelService.find(story.business_id, story.channel_id)
-  if (story.state !== 'scheduled' || story.scheduled_at > now()) {
+  if (story.state !== 'scheduled') {
     return settle(story, channel)
+  }
+  if (story.scheduled_at > now()) {
+    return getReady(story, channel)
   }
   return isStoryMissed(story.scheduled_at, now(), postingOf(story, channel)) ? miss(story, channel) : post(story, channel)
 }

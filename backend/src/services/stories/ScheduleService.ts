@@ -9,7 +9,7 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { dateRefusal, readyChannel, redesign, requireFree, requireShowable, requireState, requireTime } from './checks'
 import * as StoryService from './StoryService'
-import { announceAll, findAll, noting, OPEN, setGoing } from './storyWrites'
+import { announceAll, findAll, noting, OPEN, readyingTime, setGoing } from './storyWrites'
 
 type NewStory = BodyOf<typeof storyApi.create>
 type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'>
@@ -18,8 +18,8 @@ const NEARBY = STORY_LIMITS.nearbyMinutes * MINUTE
 
 const add = async (caller: Caller, channel: ChannelRow, drafts: Draft[]): Promise<StoryView[]> => {
   const history = [{ at: now(), kind: 'scheduled', wording: { key: 'stories.scheduled_by', values: { name: caller.member.name } } }]
-  const stories = drafts.map((draft) =>
-    new Story({ ...draft, ...inBusiness(caller), channel_id: channel._id, run_at: draft.scheduled_at, history, created_by_member_id: caller.member._id }).toObject())
+  const shared = { ...inBusiness(caller), channel_id: channel._id, history, created_by_member_id: caller.member._id }
+  const stories = drafts.map((draft) => new Story({ ...draft, ...shared, run_at: readyingTime(draft.scheduled_at) }).toObject())
   await requireFree(channel, stories)
   await Story.insertMany(stories, { lean: true })
   await announceAll(stories, 'scheduled')

@@ -12,7 +12,7 @@ import { now } from '@/utils/clock'
 import { publicUrl } from '@/utils/links'
 import { keyFor, newToken, signature } from '@/utils/secrets'
 
-/** Drawing waits until the minute's Stories are out. A provider that fetches a picture sooner has it drawn then. */
+/** Drawing waits until the Stories of this minute are out. A provider that fetches a picture sooner has it drawn then. */
 const DRAW_AFTER = MINUTE
 
 const assemble = ({ photo_key, logo_key, ...facts }: Recipe, imageOf: (key: string) => ArtworkImage): ArtworkInput =>
@@ -39,7 +39,7 @@ export const pictureUrl = (key: string): string => publicUrl(`/artwork/${key}.jp
 /** The unguessable key of a Story's or a car's picture as it is now; it changes with the picture. */
 export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string => [of, id, versionOf(recipe), signature(`artwork ${of} ${id}`)].join('.')
 
-/** Fixes a picture for good, as it goes out, and gives its unguessable key. */
+/** Fixes a picture for good and gives its unguessable key. */
 export const keep = async (businessId: string, recipe: Recipe): Promise<string> => {
   const key = keyFor(`picture ${businessId} ${versionOf(recipe)}`).toString('hex')
   await SentPicture.updateOne({ _id: key }, { $setOnInsert: { business_id: businessId, recipe, run_at: after(now(), DRAW_AFTER) } }, { upsert: true })

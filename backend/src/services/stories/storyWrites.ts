@@ -1,3 +1,4 @@
+import { after, MINUTE, STORY_LIMITS } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
 import { type FailureCode, FRESH_START } from '@/models/deliveryFields'
@@ -27,6 +28,9 @@ export const OPEN: QueryFilter<StoryRow> = { state: { $in: ['scheduled', 'failed
 
 /** Matches the Stories that `inDoubt` holds for. */
 export const IN_DOUBT = { 'sent_through.mode': 'connector' } as const
+
+/** When a Story's job first runs, to have its picture drawn: a crowd of different ones takes longer than their minute. */
+export const readyingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
 
 /** The part of an update that adds a line to a Story's history. */
 export const noting = (kind: StoryEvent['kind'], wording: Wording): object => ({ $push: { history: { $each: [{ at: now(), kind, wording }], $slice: -HISTORY_KEPT } } })
@@ -66,7 +70,7 @@ export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> => s
 export const setGoing = async (moves: Move[], kind: 'moved' | 'restored', why: (at: Date) => Wording): Promise<void> => {
   if (moves.length > 0) {
     await Story.bulkWrite(moves.map(({ story, at }) => {
-      const $set = { ...FRESH_START, state: 'scheduled', scheduled_at: at, run_at: inDoubt(story) ? now() : at, reminded: false, dismissed: false } as const
+      const $set = { ...FRESH_START, state: 'scheduled', scheduled_at: at, run_at: inDoubt(story) ? now() : readyingTime(at), reminded: false, dismissed: false } as const
       return { updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_EDITION, ...noting(kind, why(at)) } } }
     }))
     await announceAll(moves.map(({ story }) => story), 'scheduled')
