@@ -63,7 +63,8 @@ const elect = async (child: ChildProcess, socket: string): Promise<boolean> => {
   const client = new mongoose.mongo.MongoClient(uriOf(socket), { serverSelectionTimeoutMS: 1000, runtimeAdapters: { os } })
   const set = { _id: REPLICA_SET, version: 1, members: [{ _id: 0, host: socket }] }
   const isPrimary = async (): Promise<boolean> => {
-    const admin = client.db('admin')
+    // Asked each time: a client whose own first connection timed out stays closed.
+    const admin = (await client.connect()).db('admin')
     const hello = await admin.command({ hello: 1 })
     if (hello.me !== socket) {
       const known = await client.db('local').collection('system.replset').findOne()
