@@ -3,6 +3,9 @@ import { fileURLToPath } from 'node:url'
 import react from '@vitejs/plugin-react'
 import { defineConfig, type Manifest, type UserConfig } from 'vite'
 
+// A build made from a test run would otherwise ship React's development code, half as large again.
+process.env.NODE_ENV = 'production'
+
 const BASE = '/storefront/'
 const ENTRY = 'src/main.tsx'
 const OUT_DIR = fileURLToPath(new URL('../dist/storefront/', import.meta.url))

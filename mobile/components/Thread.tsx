@@ -1,3 +1,93 @@
-const Thread = (_props: { kind: 'lead' | 'partnership', id: string }): null => null
+import { type Conversation, type Message, messageApi } from '@forecourt/contract'
+import { type ReactElement, useRef } from 'react'
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native'
+import { EmptyState, QueryView, Spinner, Text } from '@/components/kit'
+import { space } from '@/config/theme'
+import { usePages, useRead } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { useLiveEvent } from '@/hooks/useLiveEvent'
+import { useOutbox } from '@/hooks/useOutbox'
+import { t } from '@/lang/i18n'
+import { refresh } from '@/services/cache'
+import { messageOutbox } from '@/services/messageOutbox'
+import { useBusiness } from '@/stores/session'
+import { shareLink } from '@/utils/links'
+import Composer from './thread/Composer'
+import { detailOf, nameOf } from './thread/conversationText'
+import SentMessage from './thread/SentMessage'
+import UnsentMessage from './thread/UnsentMessage'
+
+interface Props {
+  kind: Message['thread_kind']
+  id: string
+}
+
+/** The messages, newest at the foot, and where to write. Events and a reconnection read them again, which brings whatever was missed. */
+const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation[] }): ReactElement => {
+  const format = useFormat()
+  const list = useRef<FlatList<Message>>(null)
+  const query = usePages(messageApi.list, { query: { thread_kind: kind, thread_id: id, order: 'newest', limit: 40 } })
+  const messages = query.items
+  const unsent = useOutbox(messageOutbox).filter((entry) => entry.payload.thread_id === id && !messages.some(({ client_id }) => client_id === entry.id))
+
+  const renderItem = ({ item, index }: { item: Message, index: number }): ReactElement => {
+    const changes = conversations.length > 1 && item.conversation_id !== messages[index + 1]?.conversation_id
+    const opened = changes && conversations.find((conversation) => conversation.id === item.conversation_id)
+    return (
+      <View>
+        {opened && <Text variant="caption" center style={styles.divider}>{`${nameOf(opened)}\n${detailOf(opened, format)}`}</Text>}
+        <SentMessage message={item} />
+      </View>
+    )
+  }
+
+  const empty = <EmptyState icon="message-text-outline" title={t('conversations.empty')} message={t(kind === 'lead' ? 'conversations.emptyLead' : 'conversations.emptyPartnership')} />
+  return (
+    <>
+      {messages.length + unsent.length === 0 ? <ScrollView style={styles.fill}><QueryView query={query}>{() => empty}</QueryView></ScrollView> : (
+        <FlatList
+          ref={list}
+          inverted
+          data={messages}
+          keyExtractor={(message) => message.id}
+          renderItem={renderItem}
+          ListHeaderComponent={<View>{unsent.map((entry) => <UnsentMessage key={entry.id} entry={entry} />)}</View>}
+          ListFooterComponent={<View><QueryView query={query}>{() => query.isFetchingNextPage && <Spinner />}</QueryView></View>}
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          onEndReachedThreshold={1}
+          initialNumToRender={16}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.messages}
+        />
+      )}
+      {!query.error?.isGone && <Composer thread_kind={kind} thread_id={id} conversations={conversations} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />}
+    </>
+  )
+}
+
+const LeadChat = ({ id }: { id: string }): ReactElement => {
+  const { storefront_url } = useBusiness()
+  const query = useRead(messageApi.conversations, { params: { id } })
+  // An enquiry without a message, or a merge, brings a conversation and no new message.
+  useLiveEvent('lead.changed', (lead) => lead.id === id && refresh(messageApi))
+  const share = { label: t('conversations.sendStorefront'), onPress: () => shareLink(storefront_url) }
+  return (
+    <QueryView query={query}>
+      {({ items }) => (items.length > 0
+        ? <Chat kind="lead" id={id} conversations={items} />
+        : <EmptyState icon="message-off-outline" title={t('conversations.none')} message={t('conversations.noneWhy')} action={share} />)}
+    </QueryView>
+  )
+}
+
+/** A live chat that fills its parent, in a Screen with `scroll={false}`. */
+const Thread = ({ kind, id }: Props): ReactElement => (kind === 'lead' ? <LeadChat key={id} id={id} /> : <Chat key={id} kind={kind} id={id} conversations={[]} />)
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  messages: { padding: space.md },
+  divider: { paddingVertical: space.md },
+})
 
 export default Thread

@@ -1,3 +1,4 @@
 // Screens load late, but what waits in the outbox must be sent from the start.
+import './messageOutbox'
 import './noteOutbox'
 import './vehicleOutbox'

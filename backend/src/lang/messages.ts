@@ -9,7 +9,6 @@ export default {
     es: 'Preguntó por el %{car}, que ya no está en venta',
   },
   saying: { en: '%{what}: “%{message}”', pt: '%{what}: “%{message}”', es: '%{what}: «%{message}»' },
-  from_story: { en: 'From the Story of %{at}', pt: 'Veio do Story de %{at}', es: 'Desde la Story del %{at}' },
   from_bot: { en: 'Chatbot', pt: 'Chatbot', es: 'Chatbot' },
   not_yours: {
     en: 'This conversation is not available. Contact us to start a new one.',

@@ -4,13 +4,13 @@ import type { Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Conversation from '@/models/Conversation'
 import { newId } from '@/models/fields'
-import Story from '@/models/Story'
 import type { VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import type { Entry } from '@/services/leads/ActivityService'
 import * as IntakeService from '@/services/leads/IntakeService'
 import * as LeadService from '@/services/leads/LeadService'
 import * as ShowroomService from '@/services/storefront/ShowroomService'
+import * as StoryService from '@/services/stories/StoryService'
 import { digest } from '@/utils/secrets'
 import { transact } from '@/utils/transaction'
 import { addToConversation } from './messageWrites'
@@ -27,14 +27,8 @@ const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording |
 /** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and costs nothing else. */
 const entryOf = async ({ _id: business_id }: BusinessRow, { message, vehicle_id, story_id }: Contact): Promise<Entry> => {
   const car = vehicle_id ? await ShowroomService.findEver(business_id, vehicle_id) : null
-  const story = story_id ? await Story.findOne({ _id: story_id, business_id }, { scheduled_at: 1, posted_at: 1 }).lean() : null
-  return {
-    kind: 'message',
-    body: wordsOf(car, message),
-    vehicle_ids: car ? [car._id] : [],
-    story_id: story?._id,
-    origin: story && { key: 'messages.from_story', values: { at: { instant: story.posted_at ?? story.scheduled_at } } },
-  }
+  const origin = story_id ? await StoryService.originOf(business_id, story_id) : null
+  return { kind: 'message', body: wordsOf(car, message), vehicle_ids: car ? [car._id] : [], origin, story_id: origin && story_id }
 }
 
 const start = async (business: BusinessRow, contact: Contact, handle: string | null): Promise<string> => {

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+
+/** A message that is being typed. */
+export interface MessageDraft {
+  text: string
+  /** Fixed by the first letter, so that a message from elsewhere cannot redirect a reply half written. */
+  conversationId?: string
+}
+
+/** Drafts by member and thread. They outlive the screen and a restart. */
+export const useMessageDrafts = create<{ drafts: Record<string, MessageDraft> }>()(persist(
+  () => ({ drafts: {} }),
+  { name: 'forecourt.messageDrafts', storage: createJSONStorage(() => AsyncStorage) },
+))
+
+/** Keeps a draft; an empty one is dropped. */
+export const keepDraft = (key: string, draft: MessageDraft): void => {
+  useMessageDrafts.setState(({ drafts: { [key]: _earlier, ...others } }) => ({ drafts: draft.text ? { ...others, [key]: draft } : others }))
+}
