@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test'
+import { expect, signIn, signUpAt, test } from './support/fixtures'
+
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click()
+
+test('check 9: a partner\'s deal on a car of 40,000 at 3% closes with 1,200 due', async ({ page, browser, owner, standin }) => {
+  const car = await owner.addCar({ make: 'Škoda', model: 'Octavia', price_cents: 4_000_000, plate: 'SECRET1', partner_eligible: true })
+  const partner = await signUpAt(standin.url, { name: 'Beta Autos' })
+  await partner.post('/leads', { name: 'Carla Customer', phone: '2025550143' }).expect(201)
+
+  await signIn(page, owner, 'partnerships')
+  await page.getByRole('tab', { name: 'My terms' }).click()
+  await page.getByRole('switch', { name: 'Share my cars with partners' }).click()
+  await page.getByLabel('Commission').fill('3')
+  await press(page, 'Save')
+  await expect(page.getByText('Saved')).toBeVisible()
+  await page.getByRole('tab', { name: 'Requests and deals' }).click()
+
+  const theirs = await browser.newPage()
+  await signIn(theirs, partner, 'partnerships?tab=stock')
+  await theirs.getByLabel('Search make, model or year').fill('skoda')
+  await press(theirs, /Škoda Octavia/)
+  await expect(theirs.getByText('$1,200 at the asking price')).toBeVisible()
+  await press(theirs, /^Your customer/)
+  await theirs.getByText('Carla Customer').click()
+  await press(theirs, 'Request partnership')
+  await expect(theirs.getByText('Waiting for Test Motors to answer.')).toBeVisible()
+
+  await press(page, /Škoda Octavia.*Beta Autos/)
+  await press(page, 'Accept')
+  await expect(theirs.getByText('Accepted', { exact: true }).last()).toBeVisible()
+  await theirs.getByRole('textbox').last().fill('My customer can come on Friday')
+  await press(theirs, 'Send')
+  await expect(page.getByText('My customer can come on Friday')).toBeVisible()
+  await press(page, 'Close as won')
+  await expect(page.getByText('You will owe Beta Autos $1,200.')).toBeVisible()
+  await press(page, 'Sell the car')
+
+  for (const side of [page, theirs]) {
+    await expect(side.getByText('$1,200 due').last()).toBeVisible()
+  }
+  expect((await owner.get(`/vehicles/${car.id}`)).body.status).toBe('sold')
+  await expect(page.getByText('Carla')).toHaveCount(0)
+  await expect(theirs.getByText('SECRET1')).toHaveCount(0)
+  await press(page, 'Mark commission paid')
+  await expect(theirs.getByText('$1,200 paid').last()).toBeVisible()
+  await theirs.close()
+})
