@@ -33,7 +33,7 @@ test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointme
   await expect(page.getByText('End at least one slot after the start')).toBeVisible()
   await page.getByLabel('Until').fill('11:00')
   await button(page, 'Save').click()
-  await expect(button(page, /Tuesday.*10:00–11:00/)).toBeVisible()
+  await expect(button(page, /Tue.*10:00–11:00/)).toBeVisible()
   await button(page, 'Back').click()
   await page.getByRole('tab', { name: 'Week' }).click()
   await expect(page.getByText('Nothing booked')).toBeVisible()

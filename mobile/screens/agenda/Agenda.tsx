@@ -1,5 +1,5 @@
 import { type Appointment, appointmentApi, localDate } from '@forecourt/contract'
-import { addDays, dayRange, weekdayOf } from '@forecourt/rules'
+import { addDays, dayRange } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, IconButton, PagedList, Row, Screen, Section, Text } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
@@ -8,6 +8,7 @@ import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
+import { mondayOf } from '@/screens/stories/week'
 import { useIsOwner } from '@/stores/session'
 import AppointmentCard from './AppointmentCard'
 
@@ -21,7 +22,7 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const [picking, setPicking] = useState(false)
 
   const date = localDate.safeParse(route.params?.date).data ?? format.today
-  const [first, days] = view === 'week' ? [addDays(date, -((weekdayOf(date) + 6) % 7)), 7] : [date, 1]
+  const [first, days] = view === 'week' ? [mondayOf(date), 7] : [date, 1]
   const last = addDays(first, days - 1)
   const { from, to } = dayRange(view === 'toConfirm' ? format.today : first, format.zone, days)
   const appointments = usePages(appointmentApi.list, { query: { from: from.toISOString(), ...(view === 'toConfirm' ? { state: 'pending' } : { to: to.toISOString() }) } })

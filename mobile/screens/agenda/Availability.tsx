@@ -1,18 +1,19 @@
 import { appointmentApi } from '@forecourt/contract'
-import { BOOKING_WINDOW } from '@forecourt/rules'
+import { BOOKING_WINDOW, weekdayOf } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ListRow, QueryView, Screen, Section, SwitchField, Text } from '@/components/kit'
+import { sizes } from '@/config/theme'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useBusinessChange } from '@/hooks/useSettings'
 import { t } from '@/lang/i18n'
+import { shortWeekday, weekOf } from '@/screens/stories/week'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import OpeningSheet from './OpeningSheet'
-import { weekdayName, WEEKDAYS } from './weekdays'
 
 /** The weekly hours that the storefront offers, and how the team hears of a booking. */
 const Availability = (): ReactElement => {
-  const { locale, zoneCity } = useFormat()
+  const format = useFormat()
   const business = useBusiness()
   const isOwner = useIsOwner()
   const hours = useRead(appointmentApi.availability)
@@ -24,17 +25,18 @@ const Availability = (): ReactElement => {
     <Screen title={t('common.availability')} width="form" onRefresh={hours.refetch}>
       {!isOwner && <Banner tone="neutral" message={t('common.ownerOnly')} />}
       <Section title={t('agenda.weeklyHours')}>
-        <Text variant="caption">{t('agenda.hoursHint', { ...BOOKING_WINDOW, city: zoneCity })}</Text>
+        <Text variant="caption">{t('agenda.hoursHint', { ...BOOKING_WINDOW, city: format.zoneCity })}</Text>
         <QueryView query={hours}>
           {({ items }) => (
             <>
               {items.length === 0 ? <Banner tone="warning" message={t('agenda.noHours')} /> : (
                 <Card flush>
-                  {WEEKDAYS.flatMap((day) => items.map(({ weekday, start_time, end_time, slot_minutes }, place) => weekday === day && (
+                  {weekOf(format.today).flatMap((date) => items.map(({ weekday, start_time, end_time, slot_minutes }, place) => weekday === weekdayOf(date) && (
                     <ListRow
                       key={place}
-                      title={weekdayName(day, locale, 'long')}
-                      subtitle={`${start_time}–${end_time} · ${t('agenda.slotsOf', { count: slot_minutes })}`}
+                      left={<Text variant="strong" color="accentText" style={{ minWidth: sizes.touch }}>{shortWeekday(date, format)}</Text>}
+                      title={`${start_time}–${end_time}`}
+                      subtitle={t('agenda.slotsOf', { count: slot_minutes })}
                       onPress={isOwner ? () => setEditing({ place }) : undefined}
                     />
                   )))}

@@ -1,12 +1,12 @@
 import { appointmentApi, openingSchema } from '@forecourt/contract'
-import { type Opening, SLOT_MINUTES } from '@forecourt/rules'
+import { type Opening, SLOT_MINUTES, weekdayOf } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Chip, Field, NumberField, Row, Sheet, TimeField } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import { weekdayName, WEEKDAYS } from './weekdays'
+import { shortWeekday, weekOf } from '@/screens/stories/week'
 
 const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slot_minutes: SLOT_MINUTES.usual }
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** Adds hours on some weekdays, or changes one opening. Mount it only while it is open. */
 const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
-  const { locale } = useFormat()
+  const format = useFormat()
   const edited = place === undefined ? undefined : openings[place]
   const form = useZodForm(openingSchema, { defaultValues: edited ?? USUAL })
   const [days, setDays] = useState(edited ? [edited.weekday] : [1, 2, 3, 4, 5].filter((day) => !openings.some(({ weekday }) => weekday === day)))
@@ -42,8 +42,10 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
       )}
     >
       <Field label={t('agenda.days')}>
-        <Row wrap>
-          {WEEKDAYS.map((day) => <Chip key={day} label={weekdayName(day, locale, 'short')} selected={days.includes(day)} onPress={() => toggle(day)} />)}
+        <Row gap="xs">
+          {weekOf(format.today).map((date) => (
+            <Chip key={date} flex label={shortWeekday(date, format)} selected={days.includes(weekdayOf(date))} onPress={() => toggle(weekdayOf(date))} />
+          ))}
         </Row>
       </Field>
       <Row gap="md">
