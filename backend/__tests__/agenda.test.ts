@@ -156,6 +156,7 @@ describe('the agenda', () => {
     await server.setClock(tuesday('23:30'))
 
     expect(await itemsOf(seller, '/appointments')).toMatchObject([{ id, lead_id: null, lead: null, vehicle_id: null, vehicle: null }])
+    expect(await itemsOf(seller, '/appointments?state=pending&in_sight=true')).toEqual([])
     await seller.get(`/appointments?lead_id=${lead_id}`).expect(403)
     await seller.patch(`/appointments/${id}`, { state: 'cancelled' }).expect(403)
     await seller.post('/appointments', { lead_id, kind: 'visit', starts_at: '2027-03-09T15:00:00Z' }).expect(403)

@@ -66,6 +66,7 @@ it('writes offers and states on the timeline', async () => {
   const { lead_id, offered_cents } = await change({ state: 'closed' })
 
   expect(offered_cents).toBe(900_050)
+  expect((await owner.get(`/leads/${lead_id}`)).body.next_action_note).toBe('Discuss your offer for their Honda Civic 2017')
   expect((await owner.get('/appraisals?state=new')).body.items).toEqual([])
   expect((await owner.get(`/leads/${lead_id}/activities`)).body.items.map((entry: any) => entry.body).reverse()).toEqual([
     'Wants to trade in a Honda Civic 2017',

@@ -12,5 +12,6 @@ export default {
   closed: { en: 'Closed the appraisal of their %{car}', pt: 'Avaliação do %{car} encerrada', es: 'Se cerró la tasación de su %{car}' },
 
   step: { en: 'Make an offer for their %{car}', pt: 'Fazer uma oferta pelo %{car}', es: 'Hacer una oferta por su %{car}' },
+  step_after: { en: 'Discuss your offer for their %{car}', pt: 'Conversar sobre a oferta pelo %{car}', es: 'Hablar de la oferta por su %{car}' },
   notice: { en: '%{name} sent a %{car} for appraisal', pt: '%{name} enviou um %{car} para avaliação', es: '%{name} envió un %{car} para tasar' },
 } satisfies Phrases

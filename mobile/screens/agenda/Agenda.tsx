@@ -25,7 +25,8 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const [first, days] = view === 'week' ? [mondayOf(date), 7] : [date, 1]
   const last = addDays(first, days - 1)
   const { from, to } = dayRange(view === 'toConfirm' ? format.today : first, format.zone, days)
-  const appointments = usePages(appointmentApi.list, { query: { from: from.toISOString(), ...(view === 'toConfirm' ? { state: 'pending' } : { to: to.toISOString() }) } })
+  const narrowed = view === 'toConfirm' ? { state: 'pending', in_sight: 'true' } as const : { to: to.toISOString() }
+  const appointments = usePages(appointmentApi.list, { query: { from: from.toISOString(), ...narrowed } })
   const hasNoHours = useRead(appointmentApi.availability).data?.items.length === 0
 
   const goTo = (next?: string) => () => navigation.setParams({ date: next })

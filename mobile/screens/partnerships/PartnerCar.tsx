@@ -14,9 +14,10 @@ const PartnerCar = ({ car }: { car: PartnerVehicle }): ReactElement => {
     <Row gap="md">
       <Picture uri={photos[0]?.thumb_url} width={96} />
       <Stack flex gap="xs">
-        <Text variant="strong">{`${vehicleTitle(car)} · ${formatMoney(price_cents, business.currency, locale)}`}</Text>
+        <Text variant="strong">{vehicleTitle(car)}</Text>
         <Text variant="caption">{`${[version, formatDistance(mileage, business.distance_unit, locale)].filter(Boolean).join(' · ')}\n${business.name}, ${business.city}`}</Text>
-        <Row wrap gap="xs">
+        <Row wrap>
+          <Text variant="strong">{formatMoney(price_cents, business.currency, locale)}</Text>
           <Pill tone="success" label={t('partnerships.commission', { percent: number(commission_pct) })} />
           {status === 'reserved' && <Pill tone="warning" label={VEHICLE_STATUS_NAMES.reserved[currentLanguage()]} />}
           {partnership_id && <Pill tone="info" label={t('partnerships.asked')} />}

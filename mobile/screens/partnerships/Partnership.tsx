@@ -1,6 +1,7 @@
 import { partnershipApi } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { type Actions, Card, QueryView, Screen } from '@/components/kit'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { type Actions, Card, QueryView, Screen, Text } from '@/components/kit'
 import Thread from '@/components/Thread'
 import { space } from '@/config/theme'
 import { useRead } from '@/hooks/useApi'
@@ -10,9 +11,10 @@ import { useBusiness } from '@/stores/session'
 import DealActions from './DealActions'
 import DealSummary from './DealSummary'
 
-/** One request or deal, over the chat between its two businesses. */
+/** One request or deal, over the chat between its two businesses. It shrinks while the keyboard is open, to leave the chat room. */
 const Partnership = ({ navigation, route: { params: { id } } }: ScreenProps<'Partnership'>): ReactElement => {
   const business = useBusiness()
+  const typing = useKeyboardState(({ isVisible }) => isVisible)
   const query = useRead(partnershipApi.read, { params: { id } })
   const { lead_id, vehicle_id, owner_business_id, partner_name } = query.data ?? {}
   const actions: Actions = [
@@ -26,7 +28,7 @@ const Partnership = ({ navigation, route: { params: { id } } }: ScreenProps<'Par
         {(deal) => (
           <>
             <Card style={{ margin: space.md, marginBottom: 0 }}>
-              <DealSummary deal={deal} />
+              {typing ? <Text variant="strong" numberOfLines={1}>{deal.vehicle.title}</Text> : <DealSummary deal={deal} />}
               <DealActions deal={deal} />
             </Card>
             <Thread kind="partnership" id={id} />

@@ -1,6 +1,6 @@
 import { APPOINTMENT_KINDS, APPOINTMENT_STATES, holdsASlot, SLOT_MINUTES } from '@forecourt/rules'
 import { z } from 'zod'
-import { id, instant, items, page, pageQuery, personName, phone, wallTime, weekday } from './common'
+import { flag, id, instant, items, page, pageQuery, personName, phone, wallTime, weekday } from './common'
 import { route } from './route'
 import { fault } from './validation'
 import { vehicleSummarySchema } from './vehicles'
@@ -41,9 +41,9 @@ export const appointmentApi = {
   list: route({
     method: 'get',
     path: '/appointments',
-    summary: 'The agenda, by time',
+    summary: 'The agenda, by time; in_sight=true leaves out colleagues\' customers',
     access: 'member',
-    query: pageQuery.extend({ from: instant.optional(), to: instant.optional(), state: z.enum(APPOINTMENT_STATES).optional(), lead_id: id.optional() }),
+    query: pageQuery.extend(z.object({ from: instant, to: instant, state: z.enum(APPOINTMENT_STATES), lead_id: id, in_sight: flag }).partial().shape),
     response: page(appointmentSchema),
   }),
   create: route({

@@ -3,7 +3,7 @@ import { after, APPOINTMENT_MOVES, HOLDING_STATES, type Slot, slotAround } from 
 import type { Wording } from '@/lang/i18n'
 import Appointment, { type AppointmentRow } from '@/models/Appointment'
 import { emit } from '@/realtime/events'
-import { type Caller, inBusiness, maySee, visible } from '@/services/core/scope'
+import { type Caller, inBusiness, inSight, maySee, visible } from '@/services/core/scope'
 import * as ActivityService from '@/services/leads/ActivityService'
 import { contactsOf } from '@/services/leads/leadContacts'
 import * as LeadService from '@/services/leads/LeadService'
@@ -40,12 +40,12 @@ const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]):
 const present = async (caller: Caller, row: AppointmentRow): Promise<AppointmentView> => found((await presentAll(caller, [row]))[0])
 
 /** A page of the agenda: what starts from `from` and before `to`. */
-export const list = async (caller: Caller, { from, to, state, lead_id, ...query }: QueryOf<typeof appointmentApi.list>): Promise<Page<AppointmentView>> => {
+export const list = async (caller: Caller, { from, to, state, lead_id, in_sight, ...query }: QueryOf<typeof appointmentApi.list>): Promise<Page<AppointmentView>> => {
   if (lead_id) {
     await LeadService.findVisible(caller, lead_id)
   }
   const starts_at = { $gte: new Date(from ?? 0), ...(to && { $lt: new Date(to) }) }
-  const filter = { ...inBusiness(caller), starts_at, ...(state && { state }), ...(lead_id && { lead_id }) }
+  const filter = { ...(in_sight ? inSight : inBusiness)(caller), starts_at, ...(state && { state }), ...(lead_id && { lead_id }) }
   const { rows, next_cursor } = await pageOf(Appointment, { filter, by: 'starts_at', order: 'ascending', hint: lead_id ? 'of_lead' : 'by_time' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
 }

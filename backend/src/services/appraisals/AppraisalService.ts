@@ -10,6 +10,8 @@ import { type Caller, inBusiness, inSight, visible } from '@/services/core/scope
 import * as ActivityService from '@/services/leads/ActivityService'
 import * as IntakeService from '@/services/leads/IntakeService'
 import { contactsOf } from '@/services/leads/leadContacts'
+import * as LeadService from '@/services/leads/LeadService'
+import { saveLead } from '@/services/leads/leadWrites'
 import { presentPhotos } from '@/services/media/mediaFiles'
 import * as MediaService from '@/services/media/MediaService'
 import { found, invalid } from '@/utils/AppError'
@@ -83,10 +85,15 @@ export const change = async (caller: Caller, id: string, input: BodyOf<typeof ap
     offered_cents !== before.offered_cents && (offered_cents === null ? 'withdrawn' as const : 'offered' as const),
     state !== before.state && state,
   ])
-  const lead = { _id: before.lead_id, business_id: before.business_id, assigned_member_id: before.assigned_member_id }
+  const lead = await LeadService.find(before.business_id, before.lead_id)
   const values = { car: vehicleTitle(before), value: { cents: offered_cents ?? 0 } }
   for (const step of [...steps].filter((taken) => taken !== false)) {
     await ActivityService.add(lead, { kind: 'appraisal', body: { key: `appraisals.${step}`, values }, author: caller.member, record_id: id })
+  }
+  const note = lead.next_action_note
+  // The follow-up that asked for this offer is met; it stays due, since the customer has yet to hear it.
+  if (state === 'offered' && typeof note === 'object' && note?.key === 'appraisals.step' && note.values?.car === values.car) {
+    await saveLead(lead, { next_action_note: { key: 'appraisals.step_after', values } })
   }
   return present(caller, { ...before, offered_cents, state })
 }
