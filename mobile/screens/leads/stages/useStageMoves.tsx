@@ -22,6 +22,9 @@ export interface StageMoves {
 
 const sayMoved = ({ name }: Lead, to: Stage): void => toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }))
 
+/** A lead's value is its latest proposal's price, but only with a single car is it certain which car that was for. */
+const agreedPrice = ({ vehicles, value_cents }: Lead): number | undefined => (vehicles.length === 1 ? value_cents : undefined)
+
 /** Every way of changing a lead's stage, with the questions that Won and Lost ask. */
 export const useStageMoves = (): StageMoves => {
   const language = useLanguage()
@@ -70,7 +73,7 @@ export const useStageMoves = (): StageMoves => {
         />
       )}
       {asking?.to === 'lost' && <LostSheet name={asking.lead.name} onLose={(reason) => lose(asking.lead, reason)} onClose={close} />}
-      {asking?.to === 'won' && <SaleSheet visible lead={asking.lead} onSold={() => LeadService.showUntilRead(asking)} onClose={close} />}
+      {asking?.to === 'won' && <SaleSheet visible lead={asking.lead} priceCents={agreedPrice(asking.lead)} onSold={() => LeadService.showUntilRead(asking)} onClose={close} />}
     </>
   )
   return { move, choose, sheets }

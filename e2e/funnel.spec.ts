@@ -1,0 +1,164 @@
+import { hold, middleOf } from './support/drag'
+import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
+import { activitiesOf, addLead, button, cardIn, column, readLead } from './support/leads'
+
+for (const pointer of ['touch', 'mouse'] as const) {
+  test(`check 6 and C7, by ${pointer}: a card dragged to Lost returns unless it is given a reason`, async ({ page, owner }) => {
+    const lead = await addLead(owner, 'Ana Example')
+    await signIn(page, owner, 'leads')
+    const dragToLost = async () => {
+      const card = await hold(page, pointer, cardIn(page, 'new', 'Ana Example'))
+      await card.moveTo(await middleOf(page.getByTestId('drop-lost')))
+      await card.letGo()
+      await expect(page.getByRole('dialog')).toContainText('Why was Ana Example lost?')
+    }
+
+    await dragToLost()
+    await page.getByLabel('Another reason').fill('   ')
+    await button(page, 'Mark as lost').click()
+    await expect(page.getByText('Say why the lead was lost')).toBeVisible()
+    await page.getByLabel('Another reason').clear()
+    await button(page, 'Close').click()
+    await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
+    await expect(column(page, 'lost').getByRole('heading')).toHaveText('Lost · 0')
+    expect(await activitiesOf(owner, lead, 'stage_change')).toEqual([])
+
+    await dragToLost()
+    await page.getByLabel('Another reason').fill('Moved abroad')
+    await button(page, 'Mark as lost').click()
+    await expect(page.getByRole('dialog')).toHaveCount(0)
+    await expect(cardIn(page, 'lost', 'Ana Example')).toContainText('Moved abroad')
+    await expect(column(page, 'new').getByRole('heading')).toHaveText('New · 0')
+    expect(await readLead(owner, lead)).toMatchObject({ stage: 'lost', lost_reason: 'Moved abroad' })
+    expect(await activitiesOf(owner, lead, 'stage_change')).toMatchObject([{ body: expect.stringContaining('Moved abroad') }])
+  })
+}
+
+test('a card held at the edge scrolls the board to a column out of sight', async ({ page, owner }) => {
+  const lead = await addLead(owner, 'Ana Example')
+  await signIn(page, owner, 'leads')
+  await expect(column(page, 'proposal')).not.toBeInViewport()
+  const card = await hold(page, 'touch', cardIn(page, 'new', 'Ana Example'))
+  await card.moveTo({ x: 380, y: 400 })
+  await expect(column(page, 'lost')).toBeInViewport({ ratio: 0.95 })
+  await card.moveTo({ x: 10, y: 400 })
+  await expect(column(page, 'new')).toBeInViewport({ ratio: 0.95 })
+  await card.moveTo({ x: 341, y: 400 })
+  await card.letGo()
+  await expect(cardIn(page, 'contacted', 'Ana Example')).toBeAttached()
+  await expect.poll(async () => (await readLead(owner, lead)).stage).toBe('contacted')
+})
+
+test('at a desk a mouse drags at once, a click opens the lead, and a colleague\'s move arrives live', async ({ page, owner }) => {
+  const car = await owner.addCar()
+  const seller = await addSeller(owner)
+  await addLead(owner, 'Ana Example', { vehicle_ids: [car.id] })
+  const theirs = await addLead(seller, 'Tom Sample')
+  await page.setViewportSize({ width: 1280, height: 800 })
+  await signIn(page, owner, 'leads')
+
+  const [from, to] = [await middleOf(cardIn(page, 'new', 'Ana Example')), await middleOf(column(page, 'negotiating'))]
+  await page.mouse.move(from.x, from.y)
+  await page.mouse.down()
+  await page.mouse.move(to.x, to.y, { steps: 15 })
+  await page.mouse.up()
+  await expect(column(page, 'negotiating').getByRole('heading')).toHaveText('Negotiating · 1$21,900')
+
+  await seller.post(`/leads/${theirs.id}/stage`, { stage: 'contacted' }).expect(200)
+  await cardIn(page, 'contacted', 'Tom Sample').click()
+  await expect(page).toHaveURL(new RegExp(`/leads/${theirs.id}$`))
+})
+
+test('a move shows before the server answers, and returns with a message when it is refused', async ({ page, owner }) => {
+  const lead = await addLead(owner, 'Ana Example')
+  await signIn(page, owner, 'leads')
+  let answer = () => {}
+  const held = new Promise<void>((resolve) => (answer = resolve))
+  await page.route('**/stage', (route) => held.then(() => route.continue()))
+  await clientOf(owner.url).post('/standin/faults', { status: 409, path: `/leads/${lead.id}/stage` })
+
+  await button(page, 'Move Ana Example to…').click()
+  await page.getByRole('radio', { name: 'Contacted' }).click()
+  await expect(cardIn(page, 'contacted', 'Ana Example')).toBeAttached()
+  await expect(column(page, 'new').getByRole('heading')).toHaveText('New · 0')
+  answer()
+  await expect(page.getByRole('alert')).toContainText('Ana Example was not moved.')
+  await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
+  await expect(column(page, 'contacted').getByRole('heading')).toHaveText('Contacted · 0')
+})
+
+test('C8 a column of 120 says so before it is scrolled, and scrolling shows each lead once', async ({ page, owner }) => {
+  const at = new Date(Date.now() + 86_400_000).toISOString()
+  for (let number = 1; number <= 120; number++) {
+    await addLead(owner, `Buyer ${number}`, { followUp: { at } })
+  }
+  await signIn(page, owner, 'leads')
+  await expect(column(page, 'new').getByRole('heading')).toHaveText('New · 120')
+
+  const seen = new Set<string>()
+  await expect.poll(async () => {
+    const names = (await column(page, 'new').getByText(/^Buyer \d+$/).allTextContents())
+    expect(new Set(names).size).toBe(names.length)
+    expect(names.length).toBeLessThan(80)
+    names.forEach((name) => seen.add(name))
+    await column(page, 'new').getByText(/^Buyer \d+$/).last().evaluate((card) => card.scrollIntoView({ block: 'start', inline: 'nearest' }))
+    return seen.size
+  }, { intervals: [150], timeout: 60_000 }).toBe(120)
+})
+
+test('Home\'s count opens the list of new leads, which search and filters narrow', async ({ page, owner }) => {
+  await addLead(owner, 'Álvaro Example')
+  await addLead(owner, 'Tom Sample')
+  const contacted = await addLead(owner, 'Alva Sample')
+  await owner.post(`/leads/${contacted.id}/stage`, { stage: 'contacted' }).expect(200)
+  await signIn(page, owner)
+
+  await button(page, 'New leads: 2').click()
+  const cards = page.getByTestId('lead-card')
+  await expect(cards).toHaveCount(2)
+  await button(page, 'Search').click()
+  await page.getByRole('searchbox').fill('alva')
+  await expect(cards).toHaveText([/Álvaro Example/])
+  await button(page, 'Remove the filter New').click()
+  await expect(cards).toHaveCount(2)
+  await button(page, 'Filter').click()
+  await page.getByRole('radio', { name: 'Storefront' }).click()
+  await button(page, 'Done').click()
+  await expect(page.getByText('Nothing matches')).toBeVisible()
+})
+
+test('from a storefront enquiry to a won deal, its report, and the owner\'s undo', async ({ page, owner }) => {
+  const car = await owner.addCarWithPhoto()
+  await signIn(page, owner)
+  await expect(button(page, 'New leads: 0')).toBeVisible()
+  await clientOf(owner.url).post(`/public/${owner.business.slug}/contacts`, { name: 'Ana Example', phone: '2025550143', message: 'Is it still available?', vehicle_id: car.id }).expect(201)
+
+  await button(page, 'New leads: 1').click()
+  await page.getByTestId('lead-card').click()
+  await page.getByTestId('entry').filter({ hasText: 'Is it still available?' }).getByRole('button').click()
+  await expect(page).toHaveURL(/\/messages$/)
+  await button(page, 'Back').click()
+
+  await button(page, 'Done').click()
+  await page.getByRole('textbox', { name: 'Next step' }).fill('Send the figures')
+  await button(page, /^Tomorrow morning/).click()
+  await expect(page.getByTestId('next-step')).toContainText('Send the figures')
+  await page.getByRole('radio', { name: 'Negotiating' }).click()
+  await expect(page.getByTestId('entry').first()).toContainText('Negotiating')
+
+  await button(page, 'Mark as won').click()
+  await page.getByLabel('Sale price').fill('21000')
+  await button(page, 'Confirm sale').click()
+  await expect(page.getByText('Won for $21,000')).toBeVisible()
+  expect((await owner.get(`/vehicles/${car.id}`)).body).toMatchObject({ status: 'sold', sale_price_cents: 2_100_000 })
+
+  const lead = page.url()
+  await page.goto(`${owner.url}/app/leads?view=report`)
+  await expect(page.getByTestId('bar').filter({ hasText: 'Storefront' })).toContainText('$21,0001 lead · 1 sale')
+
+  await page.goto(lead)
+  await button(page, 'Undo sale').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Undo sale' }).click()
+  await expect(page.getByRole('radio', { name: 'Negotiating' })).toBeChecked()
+  expect((await owner.get(`/vehicles/${car.id}`)).body.status).toBe('available')
+})
