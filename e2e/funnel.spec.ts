@@ -43,10 +43,15 @@ test('a card held at the edge scrolls the board to a column out of sight', async
   await expect(column(page, 'lost')).toBeInViewport({ ratio: 0.95 })
   await card.moveTo({ x: 10, y: 400 })
   await expect(column(page, 'new')).toBeInViewport({ ratio: 0.95 })
-  await card.moveTo({ x: 341, y: 400 })
+  await card.moveTo({ x: 380, y: 400 })
+  await expect(column(page, 'lost')).toBeInViewport({ ratio: 0.95 })
+  await card.moveTo({ x: 54, y: 400 })
   await card.letGo()
-  await expect(cardIn(page, 'contacted', 'Ana Example')).toBeAttached()
-  await expect.poll(async () => (await readLead(owner, lead)).stage).toBe('contacted')
+  await expect(page.getByRole('dialog')).toContainText('Won: Ana Example')
+  await button(page, 'Close').click()
+  await button(page, 'New: 1').click()
+  await expect(cardIn(page, 'new', 'Ana Example')).toBeInViewport()
+  expect((await readLead(owner, lead)).stage).toBe('new')
 })
 
 test('at a desk a mouse drags at once, a click opens the lead, and a colleague\'s move arrives live', async ({ page, owner }) => {

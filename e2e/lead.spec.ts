@@ -14,13 +14,18 @@ const unplug = async (page: Page) => {
 
 test('check 11 a note written offline is pending, outlives a restart, and arrives once with the time that it was written', async ({ page, owner }) => {
   const lead = await addLead(owner, 'Ana Example')
+  await addLead(owner, 'Tom Sample')
   await signIn(page, owner, 'leads')
   await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
   await expect.poll(() => stored(page, 'forecourt.cache')).toContain('/leads/board')
 
   const plugIn = await unplug(page)
   await page.reload()
-  await cardIn(page, 'new', 'Ana Example').click()
+  await expect(page.getByTestId('lead-card')).toHaveCount(2)
+  await button(page, 'Search').click()
+  await page.getByRole('searchbox').fill('ana')
+  await expect(page.getByTestId('lead-list').getByTestId('lead-card')).toHaveText([/Ana Example/])
+  await page.getByTestId('lead-card').click()
   await page.getByLabel('Add a note').fill('Prefers the longer term')
   await button(page, 'Save the note').click()
   const note = page.getByTestId('entry').filter({ hasText: 'Prefers the longer term' })
@@ -107,7 +112,7 @@ test.describe('with the phone in another zone than the store', () => {
     expect((await readLead(owner, lead)).next_action_at).toBe('2027-03-11T03:30:00.000Z')
 
     await button(page, 'Back').click()
-    await button(page, 'Done with Ana Example').click()
+    await button(page, 'Follow-up done: Ana Example').click()
     await page.getByLabel('What happened').fill('She wants 48 months')
     await button(page, /^Tomorrow morning/).click()
     await expect(page.getByText('All caught up')).toBeVisible()

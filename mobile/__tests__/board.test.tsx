@@ -17,6 +17,7 @@ const PHONE = { width: 390, height: 600, columnWidth: columnWidthFor(390) }
 test('a point of the board is a column, Won, Lost or nothing', () => {
   expect(stageAt({ x: 100, y: 100 }, 0, PHONE)).toBe('new')
   expect(stageAt({ x: 380, y: 100 }, 2 * PHONE.columnWidth, PHONE)).toBe('negotiating')
+  expect(stageAt({ x: 380, y: 100 }, 2 * PHONE.columnWidth, PHONE, true)).toBe('proposal')
   expect(stageAt({ x: 100, y: 590 }, 0, PHONE)).toBe('won')
   expect(stageAt({ x: 300, y: 640 }, 0, PHONE)).toBe('lost')
   expect(stageAt({ x: 100, y: -10 }, 0, PHONE)).toBeNull()

@@ -1,7 +1,7 @@
-import { type Lead, leadApi } from '@forecourt/contract'
+import type { Lead } from '@forecourt/contract'
 import { formatPhone } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { usePages } from '@/hooks/useApi'
+import { useLeadPages } from '@/hooks/useLeadPages'
 import { t } from '@/lang/i18n'
 import { Card, ListRow, PagedList, SearchField, Sheet } from './kit'
 import StagePill from './StagePill'
@@ -18,7 +18,7 @@ interface Props {
 
 const Candidates = ({ onClose, onPick, exceptId, autoFocus }: Props): ReactElement => {
   const [q, setQ] = useState('')
-  const leads = usePages(leadApi.list, { query: { q: q || undefined } }, { keepPrevious: true })
+  const leads = useLeadPages({ q: q || undefined })
   const pick = (lead: Lead): void => {
     onClose()
     onPick(lead)

@@ -28,7 +28,7 @@ export const useLead = (id: string): LeadQuery => {
     }
   }, [gone, id])
 
-  const lead = gone ? undefined : data ?? LeadService.findListed(id)
+  const lead = gone ? undefined : data ?? LeadService.listed().find((listed) => listed.id === id)
   return { data: lead && movingTo && isOpenStage(movingTo) ? { ...lead, stage: movingTo } : lead, error, refetch }
 }
 

@@ -50,6 +50,12 @@ export default {
   markLost: { en: 'Mark as lost', pt: 'Marcar como perdido', es: 'Marcar como perdido' },
   markWon: { en: 'Mark as won', pt: 'Marcar como ganho', es: 'Marcar como ganado' },
   reopen: { en: 'Reopen', pt: 'Reabrir', es: 'Reabrir' },
+  staysSoldTitle: { en: 'The car stays sold', pt: 'O carro continua vendido', es: 'El auto sigue vendido' },
+  staysSold: {
+    en: 'Moving %{name} out of Won does not undo the sale. If the sale fell through, an owner can undo it on the lead.',
+    pt: 'Tirar %{name} de Ganho não desfaz a venda. Se a venda caiu, um proprietário pode desfazê-la no lead.',
+    es: 'Sacar a %{name} de Ganado no deshace la venta. Si la venta se cayó, un propietario puede deshacerla en el contacto.',
+  },
   wonFor: { en: 'Won for %{price}', pt: 'Ganho por %{price}', es: 'Ganado por %{price}' },
 
   lead: { en: 'Lead', pt: 'Lead', es: 'Contacto' },
@@ -102,11 +108,7 @@ export default {
   erased: { en: 'Customer erased', pt: 'Cliente apagado', es: 'Cliente borrado' },
 
   timeline: { en: 'Timeline', pt: 'Histórico', es: 'Historial' },
-  emptyTimeline: {
-    en: 'Notes, calls and messages will show here.',
-    pt: 'Notas, ligações e mensagens aparecem aqui.',
-    es: 'Aquí aparecerán notas, llamadas y mensajes.',
-  },
+  began: { en: 'Became a lead', pt: 'Virou lead', es: 'Pasó a ser contacto' },
   addNote: { en: 'Add a note', pt: 'Escreva uma nota', es: 'Escribe una nota' },
   saveNote: { en: 'Save the note', pt: 'Salvar a nota', es: 'Guardar la nota' },
   unsentNote: { en: 'Note: %{body}', pt: 'Nota: %{body}', es: 'Nota: %{body}' },

@@ -1,7 +1,7 @@
 import { activityApi, type BoardColumn, type Lead, leadApi, type Page, reportApi } from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
 import type { InfiniteData } from '@tanstack/react-query'
-import { endMove, type Move, showMove } from '@/stores/board'
+import { endMove, type Move, showMove, useBoard } from '@/stores/board'
 import { call } from './api'
 import { keyOf, queryClient, refresh, setCached } from './cache'
 
@@ -15,13 +15,15 @@ type Listing = Page<Lead> | InfiniteData<Page<Lead>> | { columns: BoardColumn[] 
 
 const pagesOf = (listing: Listing): Page<Lead>[] => ('columns' in listing ? listing.columns : 'pages' in listing ? listing.pages : [listing])
 
-/** The newest copy of a lead in any cached list, so that a lead never opened before opens at once, and offline. */
-export const findListed = (id: string): Lead | undefined => [keyOf(leadApi.list), keyOf(leadApi.board)]
-  .flatMap((key) => queryClient.getQueryCache().findAll({ queryKey: key.slice(0, 2) }))
-  .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
-  .flatMap(({ state }) => (state.data ? pagesOf(state.data as Listing) : []))
-  .flatMap(({ items }) => items)
-  .find((lead) => lead.id === id)
+/** Every lead in any cached list, each as it was last read. It is what can be opened and searched offline. */
+export const listed = (): Lead[] => {
+  const copies = [keyOf(leadApi.list), keyOf(leadApi.board)]
+    .flatMap((key) => queryClient.getQueryCache().findAll({ queryKey: key.slice(0, 2) }))
+    .sort((one, other) => one.state.dataUpdatedAt - other.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data ? pagesOf(state.data as Listing) : []))
+    .flatMap(({ items }) => items)
+  return [...new Map(copies.map((lead) => [lead.id, lead])).values()]
+}
 
 /** Goes on showing a move that the server took, until the lists have it too. */
 export const showUntilRead = (taken: Move): void => {
@@ -41,7 +43,10 @@ export const move = async (lead: Lead, to: Stage, reason?: string): Promise<void
     void refresh(leadApi)
     throw error
   }
-  showUntilRead(asked)
+  // Otherwise the lead has been moved again meanwhile, and that move is the one to show.
+  if (useBoard.getState().moves.includes(asked)) {
+    showUntilRead(asked)
+  }
 }
 
 /** Gives a known customer's lead the car and the e-mail that were typed for a new one; it overwrites nothing. */

@@ -23,6 +23,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const isOwner = useIsOwner()
   const settingUp = useChecklist(({ closed }) => isOwner && !closed.includes(business.id))
   const [searching, setSearching] = useState(false)
+  // Home lies under every other screen, so this serves their lists too.
   useDueRefresh()
 
   const figure = (count: number | undefined, alarming = false): { value?: string, alarming: boolean } =>

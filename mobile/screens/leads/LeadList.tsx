@@ -1,9 +1,9 @@
-import { type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
+import type { Lead, LeadFilter } from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ComponentProps, ReactElement } from 'react'
 import { type EmptyState, PagedList } from '@/components/kit'
-import { usePages } from '@/hooks/useApi'
+import { useLeadPages } from '@/hooks/useLeadPages'
 import { useBoard } from '@/stores/board'
 import LeadCard from './LeadCard'
 
@@ -16,7 +16,7 @@ interface Props {
 /** The leads by next follow-up, those without one last. */
 const LeadList = ({ filter, empty, onChoose }: Props): ReactElement => {
   const navigation = useNavigation()
-  const leads = usePages(leadApi.list, { query: filter }, { keepPrevious: true })
+  const leads = useLeadPages(filter)
   const moves = useBoard((board) => board.moves)
   const moved = (lead: Lead): Lead => ({ ...lead, stage: moves.find((move) => move.lead.id === lead.id)?.to ?? lead.stage })
   return (

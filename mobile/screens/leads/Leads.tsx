@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import { Chip, type EmptyState, Row, Screen, SearchField, Stack } from '@/components/kit'
 import Tabs from '@/components/Tabs'
 import { colors, space } from '@/config/theme'
+import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { useBoard } from '@/stores/board'
@@ -29,6 +30,8 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
   const isOwner = useIsOwner()
 
   const searching = search !== null && view !== 'report'
+  // Only the server can count a search's columns; offline, its results are a list.
+  const shown = !useOnline() && search && view === 'board' ? 'list' : view
   const filter = { ...filters.values, q: search || undefined }
   const chosen = filters.facets.flatMap(({ name, options }) => options.filter(({ value }) => value === filters.values[name]).map(({ label }) => ({ name, label })))
   const add = { label: t('leads.add'), onPress: () => navigation.navigate('LeadForm') }
@@ -62,9 +65,9 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
           )}
         </Stack>
       )}
-      {view === 'board' && <Board filter={filter} stages={stages} empty={empty} />}
-      {view === 'list' && <LeadList filter={filter} onChoose={stages.choose} empty={empty} />}
-      {view === 'report' && <Report filter={filters.values} />}
+      {shown === 'board' && <Board filter={filter} stages={stages} empty={empty} />}
+      {shown === 'list' && <LeadList filter={filter} onChoose={stages.choose} empty={empty} />}
+      {shown === 'report' && <Report filter={filters.values} />}
       <FilterSheet visible={filtering} filters={filters} onClose={() => setFiltering(false)} />
       {stages.sheets}
     </Screen>

@@ -31,7 +31,7 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
   const lifted = useBoard((board) => board.lifted?.id === lead.id)
   const corner = useSharedValue({ x: 0, y: 0 })
   const droppedAt = useRef(0)
-  const { size, frame, scrolled, finger, grip, held } = drag
+  const { size, frame, scrolled, finger, grip, held, pushed } = drag
 
   const gesture = useMemo(() => {
     const lift = (): void => {
@@ -55,6 +55,7 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
         finger.value = { x: event.absoluteX - corner.value.x, y: event.absoluteY - corner.value.y }
         grip.value = { x: event.x, y: event.y }
         held.value = true
+        pushed.value = false
         scheduleOnRN(lift)
       })
       .onUpdate((event) => {
@@ -64,7 +65,7 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
       .onEnd((_event, released) => {
         'worklet'
         held.value = false
-        scheduleOnRN(drop, released ? stageAt(finger.value, scrolled.value, size) : null)
+        scheduleOnRN(drop, released ? stageAt(finger.value, scrolled.value, size, pushed.value) : null)
       })
 
     const byHold = carry(Gesture.Pan().activateAfterLongPress(HOLD).withTestId(`hold-${lead.id}`))
@@ -75,7 +76,7 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
       }
     })
     return IS_WEB ? Gesture.Race(byHold, byMouse) : byHold
-  }, [lead, onDrop, corner, size, frame, scrolled, finger, grip, held])
+  }, [lead, onDrop, corner, size, frame, scrolled, finger, grip, held, pushed])
 
   // A colleague can move the lead away in mid-drag, and its gesture then never ends.
   useEffect(() => () => {

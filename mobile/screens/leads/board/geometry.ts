@@ -33,8 +33,11 @@ const isOverDock = ({ y }: Point, { height }: BoardSize): boolean => {
   return y > height - DOCK_HEIGHT
 }
 
-/** The stage that a card let go at a point moves to; null off the board. */
-export const stageAt = (point: Point, scrolled: number, size: BoardSize): Stage | null => {
+/**
+ * The stage that a card let go at a point moves to; null off the board.
+ * A finger that has `pushed` the columns along is still at the edge, and means the column that it brought into view, not the one peeking in after it.
+ */
+export const stageAt = (point: Point, scrolled: number, size: BoardSize, pushed = false): Stage | null => {
   'worklet'
   if (point.y < 0 || point.x < 0 || point.x > size.width) {
     return null
@@ -42,7 +45,8 @@ export const stageAt = (point: Point, scrolled: number, size: BoardSize): Stage 
   if (isOverDock(point, size)) {
     return point.x < size.width / 2 ? 'won' : 'lost'
   }
-  return STAGES[Math.max(0, Math.floor((point.x + scrolled - INSET) / size.columnWidth))] ?? null
+  const x = pushed ? Math.min(point.x, size.width - size.columnWidth / 2) : point.x
+  return STAGES[Math.max(0, Math.floor((x + scrolled - INSET) / size.columnWidth))] ?? null
 }
 
 /** Which way a card held at a point pushes the columns: -1, 1, or 0 away from the edges. */

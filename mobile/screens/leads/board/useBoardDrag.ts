@@ -30,6 +30,8 @@ export interface BoardDrag {
   finger: SharedValue<Point>
   grip: SharedValue<Point>
   held: SharedValue<boolean>
+  /** This drag has scrolled the columns. */
+  pushed: SharedValue<boolean>
   target: DerivedValue<Stage | null>
 }
 
@@ -41,8 +43,9 @@ export const useBoardDrag = (size: BoardSize): BoardDrag => {
   const finger = useSharedValue({ x: 0, y: 0 })
   const grip = useSharedValue({ x: 0, y: 0 })
   const held = useSharedValue(false)
+  const pushed = useSharedValue(false)
   const untilPush = useSharedValue(FIRST_PUSH)
-  const target = useDerivedValue(() => (held.value ? stageAt(finger.value, scrolled.value, size) : null))
+  const target = useDerivedValue(() => (held.value ? stageAt(finger.value, scrolled.value, size, pushed.value) : null))
 
   const onFrame = useMemo(() => ({ timeSincePreviousFrame }: FrameInfo) => {
     'worklet'
@@ -50,14 +53,15 @@ export const useBoardDrag = (size: BoardSize): BoardDrag => {
     untilPush.value = push === 0 ? FIRST_PUSH : untilPush.value - (timeSincePreviousFrame ?? 0)
     if (untilPush.value <= 0) {
       untilPush.value = NEXT_PUSH
+      pushed.value = true
       // The last column stops short of its place, so a place begun counts as reached.
       const place = Math.ceil(scrolled.value / size.columnWidth - 0.05)
       scrollTo(scroller, Math.max(0, place + push) * size.columnWidth, 0, true)
     }
-  }, [finger, held, scrolled, scroller, size, untilPush])
+  }, [finger, held, pushed, scrolled, scroller, size, untilPush])
   const edges = useFrameCallback(onFrame, false)
   useEffect(() => useBoard.subscribe(({ lifted }) => edges.setActive(lifted !== null)), [edges])
   useScrollLock(() => held.value)
 
-  return useMemo(() => ({ size, frame, scroller, scrolled, finger, grip, held, target }), [size, frame, scroller, scrolled, finger, grip, held, target])
+  return useMemo(() => ({ size, frame, scroller, scrolled, finger, grip, held, pushed, target }), [size, frame, scroller, scrolled, finger, grip, held, pushed, target])
 }

@@ -1,20 +1,23 @@
-import type { Activity, ActivityKind } from '@forecourt/contract'
+import { type Activity, type ActivityKind, appointmentApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, Card } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
+import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useMember } from '@/stores/session'
 import Entry from './Entry'
 
 /** Something that happened to a lead; it opens the record that it is about. */
-const ActivityEntry = ({ activity, isLast }: { activity: Activity, isLast: boolean }): ReactElement => {
+const ActivityEntry = ({ activity }: { activity: Activity }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const { kind, lead_id: leadId, record_id: id, story_id, origin, vehicles } = activity
   const author = activity.author_member_id === useMember().id ? t('common.you') : activity.author_name
+  const appointments = useRead(appointmentApi.list, { query: { lead_id: leadId, limit: 100 } }, { enabled: kind === 'appointment' }).data
+  const startsAt = appointments?.items.find((appointment) => appointment.id === id)?.starts_at
 
   const openConversation = (): void => navigation.navigate('Conversation', { leadId })
   const openers: Partial<Record<ActivityKind, () => void>> = {
@@ -23,12 +26,13 @@ const ActivityEntry = ({ activity, isLast }: { activity: Activity, isLast: boole
     ...id && {
       proposal: () => navigation.navigate('Proposal', { leadId, id }),
       appraisal: () => navigation.navigate('Appraisal', { id }),
-      appointment: () => navigation.navigate('Agenda'),
+      stock: () => navigation.navigate('Partnership', { id }),
     },
+    appointment: startsAt ? () => navigation.navigate('Agenda', { date: format.wallClock(startsAt).date }) : undefined,
   }
 
   return (
-    <Entry kind={kind} body={activity.body} byline={[author, !story_id && origin, format.ago(activity.created_at)].filter(Boolean).join(' · ')} isLast={isLast} onPress={openers[kind]}>
+    <Entry kind={kind} body={activity.body} byline={[author, !story_id && origin, format.ago(activity.created_at)].filter(Boolean).join(' · ')} onPress={openers[kind]}>
       {story_id !== null && origin !== null && (
         <Button small variant="text" icon="image-multiple" label={origin} onPress={() => navigation.navigate('Story', { id: story_id })} style={styles.story} />
       )}

@@ -6,7 +6,11 @@ import { colors, radius, sizes, space } from '@/config/theme'
 
 const DISC = 30
 
-const ICONS: Record<ActivityKind, IconName> = {
+/** `began` closes every timeline. */
+type Kind = ActivityKind | 'began'
+
+const ICONS: Record<Kind, IconName> = {
+  began: 'account-plus',
   note: 'pencil',
   call: 'phone',
   message: 'message-text',
@@ -21,21 +25,20 @@ const ICONS: Record<ActivityKind, IconName> = {
 }
 
 /** What people said stands out from what merely happened. */
-const SPOKEN: ActivityKind[] = ['note', 'call', 'message']
+const SPOKEN: Kind[] = ['note', 'call', 'message']
 
 interface Props {
-  kind: ActivityKind
+  kind: Kind
   body: string
   /** Who and when. */
   byline: string
   badge?: ReactNode
-  isLast?: boolean
   onPress?: () => void
   children?: ReactNode
 }
 
 /** One entry of a timeline, on the line that joins them. */
-const Entry = ({ kind, body, byline, badge, isLast, onPress, children }: Props): ReactElement => {
+const Entry = ({ kind, body, byline, badge, onPress, children }: Props): ReactElement => {
   const spoken = SPOKEN.includes(kind)
   const look = [styles.content, spoken && styles.bubble]
   const content = (
@@ -51,7 +54,7 @@ const Entry = ({ kind, body, byline, badge, isLast, onPress, children }: Props):
     <Row align="stretch" testID="entry">
       <Stack gap="none" align="center">
         <View style={[styles.disc, spoken && styles.spokenDisc]}><Icon name={ICONS[kind]} size={16} color={spoken ? 'accent' : 'muted'} /></View>
-        {!isLast && <View style={styles.line} />}
+        {kind !== 'began' && <View style={styles.line} />}
       </Stack>
       <Stack flex gap="xs" style={styles.side}>
         {onPress ? <Touchable onPress={onPress} style={look}>{content}</Touchable> : <View style={look}>{content}</View>}

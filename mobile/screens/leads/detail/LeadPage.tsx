@@ -69,9 +69,9 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
       {desk ? (
         <Row flex gap="none" align="stretch">
           <ScrollView style={styles.half}><Stack padding="md">{facts}</Stack></ScrollView>
-          <Stack flex><Timeline leadId={id} /></Stack>
+          <Stack flex><Timeline lead={lead} /></Stack>
         </Row>
-      ) : <Timeline leadId={id}>{facts}</Timeline>}
+      ) : <Timeline lead={lead}>{facts}</Timeline>}
       <AssignSheet lead={lead} visible={assigning} onClose={() => setAssigning(false)} />
       {followUps.sheets}
       {stages.sheets}

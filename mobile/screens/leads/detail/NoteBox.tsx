@@ -55,6 +55,6 @@ const NoteBox = ({ leadId, extras }: { leadId: string, extras: Actions }): React
   )
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: 120 } })
+const styles = StyleSheet.create({ input: { maxHeight: 120, lineHeight: 22, paddingVertical: 11 } })
 
 export default NoteBox

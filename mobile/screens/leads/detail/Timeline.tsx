@@ -1,22 +1,25 @@
-import { type Activity, activityApi, leadApi, proposalApi } from '@forecourt/contract'
+import { type Activity, activityApi, type Lead, leadApi, proposalApi } from '@forecourt/contract'
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native'
-import { QueryView, Section, Spinner, Stack, Text } from '@/components/kit'
+import { QueryView, Section, Spinner, Stack } from '@/components/kit'
 import { colors, space } from '@/config/theme'
 import { usePages } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
 import { useOutbox } from '@/hooks/useOutbox'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { noteOutbox } from '@/services/noteOutbox'
 import ActivityEntry from './ActivityEntry'
+import Entry from './Entry'
 import UnsentEntry from './UnsentEntry'
 
 /** How much of the timeline is brought into view after a note is written. */
 const NEWEST_HEIGHT = 220
 
 /** A lead's history, newest first, under whatever `children` scroll with it. */
-const Timeline = ({ leadId, children }: { leadId: string, children?: ReactNode }): ReactElement => {
+const Timeline = ({ lead: { id: leadId, created_at: began }, children }: { lead: Lead, children?: ReactNode }): ReactElement => {
+  const format = useFormat()
   const activities = usePages(activityApi.list, { params: { id: leadId } })
   const pull = usePullToRefresh(() => refresh(leadApi, activityApi, proposalApi))
   // The list is read again before a sent note leaves the outbox, so for a moment both have it.
@@ -34,14 +37,13 @@ const Timeline = ({ leadId, children }: { leadId: string, children?: ReactNode }
     }
   }, [newest])
 
-  const isEmpty = activities.items.length + unsent.length === 0
   return (
     <FlatList
       ref={list}
       testID="timeline"
       data={activities.items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <ActivityEntry activity={item} isLast={index === activities.items.length - 1} />}
+      renderItem={({ item }) => <ActivityEntry activity={item} />}
       ListHeaderComponent={(
         <View>
           <Stack onLayout={({ nativeEvent }) => (heights.current.above = nativeEvent.layout.height)} style={styles.above}>
@@ -52,7 +54,9 @@ const Timeline = ({ leadId, children }: { leadId: string, children?: ReactNode }
         </View>
       )}
       ListFooterComponent={(
-        <QueryView query={activities}>{() => (activities.isFetchingNextPage ? <Spinner /> : isEmpty && <Text color="muted">{t('leads.emptyTimeline')}</Text>)}</QueryView>
+        <QueryView query={activities}>
+          {() => (activities.hasNextPage ? !activities.error && <Spinner /> : <Entry kind="began" body={t('leads.began')} byline={format.ago(began)} />)}
+        </QueryView>
       )}
       onLayout={({ nativeEvent }) => (heights.current.list = nativeEvent.layout.height)}
       onEndReached={() => activities.hasNextPage && !activities.isFetchingNextPage && activities.fetchNextPage()}

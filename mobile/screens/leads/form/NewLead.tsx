@@ -1,9 +1,10 @@
 import { leadApi, vehicleApi } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { Button, Card, Field, FormError, IconButton, PickerBox, Screen, SelectField, TextField } from '@/components/kit'
+import { Button, FormError, Screen, SelectField, TextField } from '@/components/kit'
+import OptionalPick from '@/components/OptionalPick'
 import VehiclePicker from '@/components/VehiclePicker'
-import VehicleRow from '@/components/VehicleRow'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
@@ -13,7 +14,6 @@ import { setCached } from '@/services/cache'
 import * as LeadService from '@/services/LeadService'
 import { useMember } from '@/stores/session'
 import { toast } from '@/utils/toast'
-import { summaryOf } from '@/utils/vehicleText'
 import { useVisibleSellers } from '../useVisibleSellers'
 import { duplicateOf, leadFormSchema } from './typedLead'
 
@@ -55,11 +55,7 @@ const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
     <Screen title={t('leads.new')} width="form" footer={<><FormError control={form.control} /><Button label={t('common.save')} loading={form.formState.isSubmitting} onPress={save} /></>}>
       <TextField autoFocus control={form.control} name="name" label={t('leads.name')} kind="name" onSubmitEditing={() => form.setFocus('phone')} />
       <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" onSubmitEditing={save} />
-      <Field label={t('leads.car')} optional>
-        {car
-          ? <Card flush><VehicleRow vehicle={summaryOf(car)} right={<IconButton variant="plain" icon="close" label={t('common.remove')} onPress={() => setCarId(undefined)} />} /></Card>
-          : <PickerBox label={t('leads.car')} onPress={() => setPicking(true)} />}
-      </Field>
+      <OptionalPick label={t('leads.car')} text={car && vehicleTitle(car)} onPick={() => setPicking(true)} onClear={() => setCarId(undefined)} />
       <TextField optional control={form.control} name="email" label={t('leads.email')} kind="email" onSubmitEditing={save} />
       {sellers.length > 1 && (
         <SelectField control={form.control} name="assigned_member_id" label={t('leads.seller')} options={sellers.map(({ id, name }) => ({ value: id, label: name }))} />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
-import { Card, Row, Section, Stack, Text } from '@/components/kit'
+import { Card, Icon, Row, Section, Stack, Text } from '@/components/kit'
 import Meter from '@/components/Meter'
 import type { ColorName } from '@/config/theme'
+import { t } from '@/lang/i18n'
 
 export interface Bar {
   key: string
@@ -21,6 +22,14 @@ const BarChart = ({ title, bars, height = 10 }: { title: string, bars: Bar[], he
   return (
     <Section title={title}>
       <Card gap="lg">
+        {bars.some(({ won }) => won) && (
+          <Row aria-hidden gap="xs">
+            <Icon name="square-rounded" size={14} color="brand" />
+            <Text variant="caption">{t('common.leads')}</Text>
+            <Icon name="square-rounded" size={14} color="success" />
+            <Text variant="caption">{t('report.sales')}</Text>
+          </Row>
+        )}
         {bars.map(({ key, label, count, won = 0, figure, detail, color }) => (
           <Stack key={key} gap="xs" accessible testID="bar">
             <Row>

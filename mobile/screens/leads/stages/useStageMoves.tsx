@@ -8,6 +8,7 @@ import { ApiError } from '@/services/ApiError'
 import * as LeadService from '@/services/LeadService'
 import { endMove, type Move, showMove } from '@/stores/board'
 import { currentLanguage, useLanguage } from '@/stores/session'
+import { confirm } from '@/utils/confirm'
 import { toast, toastError } from '@/utils/toast'
 import LostSheet from './LostSheet'
 
@@ -21,6 +22,9 @@ export interface StageMoves {
 }
 
 const sayMoved = ({ name }: Lead, to: Stage): void => toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }))
+
+const confirmLeavingSale = ({ name }: Lead): Promise<boolean> =>
+  confirm({ title: t('leads.staysSoldTitle'), message: t('leads.staysSold', { name }), action: t('common.continueAnyway') })
 
 /** A lead's value is its latest proposal's price, but only with a single car is it certain which car that was for. */
 const agreedPrice = ({ vehicles, value_cents }: Lead): number | undefined => (vehicles.length === 1 ? value_cents : undefined)
@@ -40,8 +44,8 @@ export const useStageMoves = (): StageMoves => {
     }
   }, [asking])
 
-  const move = useCallback<StageMoves['move']>((lead, to, { quiet } = {}) => {
-    if (to === lead.stage) {
+  const move = useCallback<StageMoves['move']>(async (lead, to, { quiet } = {}) => {
+    if (to === lead.stage || (lead.sold_vehicle_id && !await confirmLeavingSale(lead))) {
       return
     }
     if (!isOpenStage(to)) {
