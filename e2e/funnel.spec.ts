@@ -140,7 +140,7 @@ test('from a storefront enquiry to a won deal, its report, and the owner\'s undo
 
   await button(page, 'New leads: 1').click()
   await page.getByTestId('lead-card').click()
-  await page.getByTestId('entry').filter({ hasText: 'Is it still available?' }).getByRole('button').click()
+  await button(page, /Is it still available/).click()
   await expect(page).toHaveURL(/\/messages$/)
   await button(page, 'Back').click()
 

@@ -17,12 +17,12 @@ const fits = (lead: Lead, filter: Filter): boolean => {
 const dueAt = ({ next_action_at: at }: Lead): number => (at ? Date.parse(at) : Number.MAX_SAFE_INTEGER)
 
 /** A list of leads. Offline, a search or a list that was never read is answered from the leads that the device has. */
-export const useLeadPages = (filter: Filter): Pages<Lead> => {
+export const useLeadPages = (filter: Filter): Omit<Pages<Lead>, 'items'> & { items: Lead[] } => {
   const leads = usePages(leadApi.list, { query: filter }, { keepPrevious: true })
   if (leads.data || !leads.error?.isOffline || filter.due) {
     return leads
   }
   const items = LeadService.listed().filter((lead) => fits(lead, filter)).sort((one, other) => dueAt(one) - dueAt(other))
   // Finding none here does not mean that there are none.
-  return items.length === 0 ? leads : { ...leads, items, data: { pages: [{ items, next_cursor: null }], pageParams: [null] } } as Pages<Lead>
+  return items.length === 0 ? leads : { ...leads, items, data: { pages: [{ items, next_cursor: null }], pageParams: [null] } }
 }
