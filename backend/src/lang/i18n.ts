@@ -4,6 +4,7 @@ import accounts from './accounts'
 import agenda from './agenda'
 import appraisals from './appraisals'
 import channels from './channels'
+import chatbot from './chatbot'
 import errors from './errors'
 import leads from './leads'
 import messages from './messages'
@@ -17,6 +18,7 @@ const catalogue = {
   agenda,
   appraisals,
   channels,
+  chatbot,
   errors,
   leads,
   messages,

@@ -2,6 +2,7 @@ import accountRoutes from './accountRoutes'
 import appointmentRoutes from './appointmentRoutes'
 import appraisalRoutes from './appraisalRoutes'
 import channelRoutes from './channelRoutes'
+import chatbotRoutes from './chatbotRoutes'
 import type { Endpoint } from './endpoint'
 import messageRoutes from './messageRoutes'
 import partnershipRoutes from './partnershipRoutes'
@@ -17,6 +18,7 @@ const endpoints: Endpoint[] = [
   ...accountRoutes,
   ...stockRoutes,
   ...channelRoutes,
+  ...chatbotRoutes,
   ...storyRoutes,
   ...publicationRoutes,
   ...appointmentRoutes,

@@ -1,6 +1,7 @@
 import agendaReactions from '@/services/agenda/agendaReactions'
 import appraisalReactions from '@/services/appraisals/appraisalReactions'
 import channelReactions from '@/services/channels/channelReactions'
+import * as ChatbotService from '@/services/chatbot/ChatbotService'
 import { type Reactions, setReactions } from '@/services/core/reactions'
 import partnershipReactions from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
@@ -16,6 +17,7 @@ const AREAS: Reactions[] = [
   leadReactions,
   agendaReactions,
   appraisalReactions,
+  ChatbotService.reactions,
 ]
 
 /** Connects the areas; needed before any write. */

@@ -1,6 +1,16 @@
+import { chatbotApi } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { QueryView, Screen } from '@/components/kit'
+import { useRead } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import ChatbotForm from './ChatbotForm'
 
-const ChatbotSettings = (): ReactElement => <Screen title="ChatbotSettings" />
+/** The chatbot's settings, once they have loaded. */
+const ChatbotSettings = (): ReactElement => {
+  const query = useRead(chatbotApi.read)
+  return query.data
+    ? <ChatbotForm key={JSON.stringify(query.data)} saved={query.data} />
+    : <Screen title={t('chatbot.title')}><QueryView query={query}>{() => null}</QueryView></Screen>
+}
 
 export default ChatbotSettings

@@ -3,11 +3,13 @@ import { inboundSchema } from './channels'
 import { id, requiredText, text } from './common'
 import { route } from './route'
 
+export const MOST_CHATBOT_QUESTIONS = 10
+
 export const chatbotSettingsSchema = z.object({
   enabled: z.boolean(),
   greeting: text(1000),
-  questions: z.array(requiredText(300)).max(10),
-  handoff_member_id: id.nullable(),
+  questions: z.array(requiredText(300)).max(MOST_CHATBOT_QUESTIONS),
+  handoff_member_id: id.nullable().default(null),
 })
 
 export const chatbotSchema = chatbotSettingsSchema.extend({ business_id: id })

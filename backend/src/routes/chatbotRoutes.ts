@@ -1,0 +1,9 @@
+import { chatbotApi } from '@forecourt/contract'
+import * as chatbotController from '@/controllers/chatbotController'
+import { endpoint } from './endpoint'
+
+export default [
+  endpoint(chatbotApi.read, chatbotController.read),
+  endpoint(chatbotApi.save, chatbotController.save),
+  endpoint(chatbotApi.inbound, chatbotController.inbound, { rate: 'program' }),
+]

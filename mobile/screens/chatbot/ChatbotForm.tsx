@@ -1,0 +1,68 @@
+import { channelApi, type Chatbot, chatbotApi, chatbotSettingsSchema, MOST_CHATBOT_QUESTIONS } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { Banner, Button, Card, IconButton, Row, Screen, Section, SelectField, SwitchField, Text, TextField } from '@/components/kit'
+import { space } from '@/config/theme'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useMembers } from '@/hooks/useMembers'
+import { useZodForm } from '@/hooks/useZodForm'
+import { t } from '@/lang/i18n'
+import type { Navigation } from '@/navigation/types'
+import { useIsOwner } from '@/stores/session'
+
+/** The chatbot's greeting, questions and handoff seller. */
+const ChatbotForm = ({ saved }: { saved: Chatbot }): ReactElement => {
+  const navigation = useNavigation<Navigation>()
+  const disabled = !useIsOwner()
+  const members = useMembers()
+  const messaging = useRead(channelApi.list).data?.items.find(({ kind }) => kind === 'messaging')
+  const untouched = !saved.enabled && !saved.greeting && saved.questions.length === 0
+  const form = useZodForm(chatbotSettingsSchema, { defaultValues: untouched ? { ...saved, questions: [t('chatbot.whichCar'), t('chatbot.whatBudget')] } : saved })
+  const { control } = form
+  const allowLeaving = useLeaveGuard(form.formState.isDirty)
+  const write = useWrite(chatbotApi.save, { success: t('common.saved') })
+  const questions = form.watch('questions')
+  const setQuestions = (next: string[]): void => form.setValue('questions', next, { shouldDirty: true, shouldValidate: form.formState.isSubmitted })
+  const save = form.submit(async (body) => {
+    await write.mutateAsync({ body })
+    allowLeaving()
+    navigation.popTo('Integrations')
+  })
+
+  return (
+    <Screen title={t('chatbot.title')} width="form" footer={!disabled && <Button label={t('common.save')} onPress={save} />}>
+      {disabled && <Banner tone="neutral" message={t('common.ownerOnly')} />}
+      {messaging && messaging.state !== 'connected' && <Banner tone="warning" message={t('chatbot.notConnected')} />}
+      <Card><SwitchField control={control} name="enabled" label={t('chatbot.enabled')} hint={t('chatbot.enabledHint')} disabled={disabled} /></Card>
+      <TextField control={control} name="greeting" label={t('chatbot.greeting')} multiline optional disabled={disabled} />
+      <Section title={t('chatbot.questions')}>
+        <Text variant="caption">{t('chatbot.questionsHint')}</Text>
+        {questions.map((_, place) => (
+          <Row key={place} style={{ marginTop: space.xs }}>
+            <TextField flex control={control} name={`questions.${place}`} label={t('chatbot.question', { place: place + 1 })} disabled={disabled} />
+            <IconButton
+              variant="plain"
+              icon="delete-outline"
+              label={t('chatbot.removeQuestion', { place: place + 1 })}
+              disabled={disabled}
+              onPress={() => setQuestions(questions.filter((_question, at) => at !== place))}
+            />
+          </Row>
+        ))}
+        {!disabled && questions.length < MOST_CHATBOT_QUESTIONS
+          && <Button small variant="secondary" icon="plus" label={t('chatbot.addQuestion')} onPress={() => setQuestions([...questions, ''])} />}
+      </Section>
+      <SelectField
+        control={control}
+        name="handoff_member_id"
+        label={t('chatbot.handoff')}
+        hint={t('chatbot.handoffHint')}
+        disabled={disabled}
+        options={[{ value: null, label: t('chatbot.usualRule') }, ...members.map(({ id, name }) => ({ value: id, label: name }))]}
+      />
+    </Screen>
+  )
+}
+
+export default ChatbotForm
