@@ -1,3 +1,86 @@
 import type { Phrases } from '@forecourt/contract'
 
-export default {} satisfies Phrases
+export default {
+  title: { en: 'Import customers', pt: 'Importar clientes', es: 'Importar clientes' },
+  introTitle: { en: 'Bring your customer list', pt: 'Traga sua lista de clientes', es: 'Trae tu lista de clientes' },
+  intro: {
+    en: 'Choose a CSV file from Excel, Google Contacts or Outlook, with a name and a phone on each row. You will see a preview before anything is saved.',
+    pt: 'Escolha um arquivo CSV do Excel, do Google Contatos ou do Outlook, com nome e telefone em cada linha. Você confere tudo antes de salvar.',
+    es: 'Elige un archivo CSV de Excel, Contactos de Google u Outlook, con nombre y teléfono en cada fila. Lo revisarás antes de guardar nada.',
+  },
+  choose: { en: 'Choose a file', pt: 'Escolher arquivo', es: 'Elegir archivo' },
+  chooseAnother: { en: 'Choose another file', pt: 'Escolher outro arquivo', es: 'Elegir otro archivo' },
+  change: { en: 'Change', pt: 'Trocar', es: 'Cambiar' },
+  howTo: { en: 'How to get the file', pt: 'Como gerar o arquivo', es: 'Cómo obtener el archivo' },
+  fromExcel: { en: 'File, Save As, CSV', pt: 'Arquivo, Salvar como, CSV', es: 'Archivo, Guardar como, CSV' },
+  google: { en: 'Google Contacts', pt: 'Google Contatos', es: 'Contactos de Google' },
+  fromGoogle: { en: 'Export, Google CSV', pt: 'Exportar, CSV do Google', es: 'Exportar, CSV de Google' },
+  fromOutlook: { en: 'People, Manage contacts, Export', pt: 'Pessoas, Gerenciar contatos, Exportar', es: 'Contactos, Administrar contactos, Exportar' },
+  tooLarge: {
+    en: 'The file is over %{limit} MB. Split it, and import each part.',
+    pt: 'O arquivo passa de %{limit} MB. Divida e importe cada parte.',
+    es: 'El archivo supera los %{limit} MB. Divídelo e importa cada parte.',
+  },
+
+  sending: { en: 'Sending the file', pt: 'Enviando o arquivo', es: 'Enviando el archivo' },
+  reading: { en: 'Reading the file', pt: 'Lendo o arquivo', es: 'Leyendo el archivo' },
+  checking: { en: 'Checked %{done} of %{total} rows', pt: '%{done} de %{total} linhas conferidas', es: '%{done} de %{total} filas revisadas' },
+  importing: { en: 'Imported %{done} of %{total} rows', pt: '%{done} de %{total} linhas importadas', es: '%{done} de %{total} filas importadas' },
+  interrupted: {
+    en: 'Trying again goes on from where it stopped, and adds nobody twice.',
+    pt: 'Tentar de novo continua de onde parou e não duplica ninguém.',
+    es: 'Al reintentar sigue donde se quedó y no duplica a nadie.',
+  },
+
+  created: { en: 'New', pt: 'Novos', es: 'Nuevos' },
+  merged: { en: 'Already known', pt: 'Já existem', es: 'Ya existen' },
+  skipped: { en: 'Skipped', pt: 'Ignorados', es: 'Omitidos' },
+  createdOne: { en: 'New', pt: 'Novo', es: 'Nuevo' },
+  mergedOne: { en: 'Known', pt: 'Já existe', es: 'Ya existe' },
+  effects: {
+    en: 'Nothing is saved yet. New customers will be yours, in New. A phone that is already known is merged into its lead, which keeps its name, seller and stage. Nobody is alerted.',
+    pt: 'Nada foi salvo ainda. Os clientes novos ficam com você, em Novo. Um telefone que já existe é unido ao seu lead, que mantém nome, vendedor e etapa. Ninguém é avisado.',
+    es: 'Aún no se guardó nada. Los clientes nuevos serán tuyos, en Nuevo. Un teléfono que ya existe se une a su contacto, que conserva nombre, vendedor y etapa. No se avisa a nadie.',
+  },
+  sample: { en: 'First customers', pt: 'Primeiros clientes', es: 'Primeros clientes' },
+  columns: { en: 'What each column holds', pt: 'O que há em cada coluna', es: 'Qué contiene cada columna' },
+  column: { en: 'Column %{number}', pt: 'Coluna %{number}', es: 'Columna %{number}' },
+  moreColumns: {
+    en: { one: 'Show 1 more column', other: 'Show %{count} more columns' },
+    pt: { one: 'Ver mais 1 coluna', other: 'Ver mais %{count} colunas' },
+    es: { one: 'Ver 1 columna más', other: 'Ver %{count} columnas más' },
+  },
+  needs_phone: { en: 'Choose the column that holds the phone.', pt: 'Escolha a coluna que tem o telefone.', es: 'Elige la columna que tiene el teléfono.' },
+  needs_name: { en: 'Choose the column that holds the name.', pt: 'Escolha a coluna que tem o nome.', es: 'Elige la columna que tiene el nombre.' },
+  name: { en: 'Name', pt: 'Nome', es: 'Nombre' },
+  first_name: { en: 'First name', pt: 'Primeiro nome', es: 'Primer nombre' },
+  middle_name: { en: 'Middle name', pt: 'Nome do meio', es: 'Segundo nombre' },
+  last_name: { en: 'Last name', pt: 'Sobrenome', es: 'Apellido' },
+  company: { en: 'Company', pt: 'Empresa', es: 'Empresa' },
+  mobile: { en: 'Mobile', pt: 'Celular', es: 'Móvil' },
+  phone: { en: 'Phone', pt: 'Telefone', es: 'Teléfono' },
+  email: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
+  note: { en: 'Note', pt: 'Nota', es: 'Nota' },
+  ignore: { en: 'Leave out', pt: 'Não importar', es: 'No importar' },
+  companyUse: { en: 'Used when a row has no name', pt: 'Usada quando a linha não tem nome', es: 'Se usa cuando la fila no tiene nombre' },
+
+  skippedRows: { en: 'Skipped rows', pt: 'Linhas ignoradas', es: 'Filas omitidas' },
+  row: { en: 'Row %{row}', pt: 'Linha %{row}', es: 'Fila %{row}' },
+  saveSkipped: { en: 'Save the whole list (%{total})', pt: 'Salvar a lista completa (%{total})', es: 'Guardar la lista completa (%{total})' },
+  import: {
+    en: { one: 'Import 1 row', other: 'Import %{total} rows' },
+    pt: { one: 'Importar 1 linha', other: 'Importar %{total} linhas' },
+    es: { one: 'Importar 1 fila', other: 'Importar %{total} filas' },
+  },
+  nothingToImport: { en: 'Nothing to import', pt: 'Nada para importar', es: 'Nada que importar' },
+  finished: { en: 'The import is finished', pt: 'Importação concluída', es: 'Importación terminada' },
+  seeLeads: { en: 'See the leads', pt: 'Ver os leads', es: 'Ver los contactos' },
+
+  export: { en: 'Export', pt: 'Exportar', es: 'Exportar' },
+  exportAll: { en: 'Export all leads', pt: 'Exportar todos os leads', es: 'Exportar todos los contactos' },
+  exportHint: {
+    en: 'A CSV file of every lead, with its stage, seller and next step, to open in a spreadsheet.',
+    pt: 'Um arquivo CSV com todos os leads, suas etapas, vendedores e próximos passos, para abrir em uma planilha.',
+    es: 'Un archivo CSV con todos los contactos, sus etapas, vendedores y próximos pasos, para abrir en una hoja de cálculo.',
+  },
+} satisfies Phrases

@@ -6,9 +6,11 @@ import appraisals from './appraisals'
 import channels from './channels'
 import chatbot from './chatbot'
 import errors from './errors'
+import leadFiles from './leadFiles'
 import leads from './leads'
 import messages from './messages'
 import partnerships from './partnerships'
+import proposals from './proposals'
 import publications from './publications'
 import stock from './stock'
 import stories from './stories'
@@ -20,9 +22,11 @@ const catalogue = {
   channels,
   chatbot,
   errors,
+  leadFiles,
   leads,
   messages,
   partnerships,
+  proposals,
   publications,
   stock,
   stories,

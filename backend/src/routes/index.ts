@@ -7,7 +7,9 @@ import type { Endpoint } from './endpoint'
 import messageRoutes from './messageRoutes'
 import partnershipRoutes from './partnershipRoutes'
 import publicationRoutes from './publicationRoutes'
+import leadFileRoutes from './leadFileRoutes'
 import leadRoutes from './leadRoutes'
+import proposalRoutes from './proposalRoutes'
 import stockRoutes from './stockRoutes'
 import storyRoutes from './storyRoutes'
 import storefrontRoutes from './storefrontRoutes'
@@ -15,6 +17,8 @@ import storefrontRoutes from './storefrontRoutes'
 const endpoints: Endpoint[] = [
   ...storefrontRoutes,
   ...leadRoutes,
+  ...leadFileRoutes,
+  ...proposalRoutes,
   ...accountRoutes,
   ...stockRoutes,
   ...channelRoutes,

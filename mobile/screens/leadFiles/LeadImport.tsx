@@ -1,6 +1,88 @@
+import { missingRole } from '@forecourt/contract'
+import { formatPhone } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { Banner, Button, Card, ListRow, Pill, Screen, Section, Text } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import ColumnRoles from './ColumnRoles'
+import ImportCounts from './ImportCounts'
+import ImportProgress from './ImportProgress'
+import ImportStart from './ImportStart'
+import SkippedRows from './SkippedRows'
+import { type Import, useImport } from './useImport'
 
-const LeadImport = (): ReactElement => <Screen title="LeadImport" />
+const NextStep = ({ attempt, progress, failure, result, choose, run, retry, onFinished }: Import & { onFinished: () => void }): ReactElement => {
+  const format = useFormat()
+  const missing = attempt?.roles && missingRole(attempt.roles)
+  if (progress) {
+    return <ImportProgress progress={progress} dryRun={Boolean(attempt?.dryRun)} />
+  }
+  if (missing) {
+    return <Banner tone="warning" message={t(`leadFiles.needs_${missing}`)} />
+  }
+  if (failure?.isPassing) {
+    return (
+      <>
+        <Banner tone="danger" message={attempt?.dryRun ? failure.message : `${failure.message} ${t('leadFiles.interrupted')}`} />
+        <Button label={t('common.retry')} onPress={retry} />
+      </>
+    )
+  }
+  if (!result || failure) {
+    return <Button icon="file-upload-outline" label={t(attempt ? 'leadFiles.chooseAnother' : 'leadFiles.choose')} onPress={() => void choose()} />
+  }
+  const count = result.created + result.merged
+  return result.preview
+    ? <Button label={count > 0 ? t('leadFiles.import', { count, total: format.number(count) }) : t('leadFiles.nothingToImport')} disabled={count === 0} onPress={run} />
+    : <Button label={t('leadFiles.seeLeads')} onPress={onFinished} />
+}
+
+/** Imports customers from a CSV file, after a preview; an owner also exports from here. */
+const LeadImport = ({ navigation }: ScreenProps<'LeadImport'>): ReactElement => {
+  const state = useImport()
+  const { attempt, progress, failure, result } = state
+  const importing = Boolean(progress) && !attempt?.dryRun
+  const preview = result?.preview
+
+  return (
+    <Screen title={t('leadFiles.title')} width="form" footer={<NextStep {...state} onFinished={() => navigation.popTo('Leads', { view: 'list' })} />}>
+      {attempt && (
+        <Card flush>
+          <ListRow
+            icon="file-delimited-outline"
+            title={attempt.name}
+            right={<Button small variant="text" label={t('leadFiles.change')} accessibilityLabel={t('leadFiles.chooseAnother')} disabled={importing} onPress={() => void state.choose()} />}
+          />
+        </Card>
+      )}
+      {failure && !failure.isPassing && <Banner tone="danger" message={failure.message} />}
+      {!result && !progress && <ImportStart intro={!attempt} />}
+      {result && !preview && <Banner tone="success" title={t('leadFiles.finished')} />}
+      {result && <ImportCounts result={result} />}
+      {preview && (
+        <>
+          {attempt?.dryRun && <Text variant="caption">{t('leadFiles.effects')}</Text>}
+          {preview.sample.length > 0 && (
+            <Section title={t('leadFiles.sample')}>
+              <Card flush>
+                {preview.sample.map(({ row, name, phone, email, outcome }) => (
+                  <ListRow
+                    key={row}
+                    title={name}
+                    subtitle={[formatPhone(phone), email].filter(Boolean).join(' · ')}
+                    right={<Pill label={t(`leadFiles.${outcome}One`)} tone={outcome === 'created' ? 'success' : 'info'} />}
+                  />
+                ))}
+              </Card>
+            </Section>
+          )}
+          <ColumnRoles columns={preview.columns} roles={attempt?.roles} disabled={importing} onChange={state.remap} />
+        </>
+      )}
+      {attempt && result && result.skipped.length > 0 && <SkippedRows skipped={result.skipped} fileName={attempt.name} />}
+    </Screen>
+  )
+}
 
 export default LeadImport

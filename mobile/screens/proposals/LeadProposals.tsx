@@ -1,5 +1,50 @@
-import type { Lead } from '@forecourt/contract'
+import { type Lead, proposalApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { Button, Card, ListRow, Picture, QueryView, Section } from '@/components/kit'
+import { usePages } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { setCached } from '@/services/cache'
+import { summaryOfOffer } from './offerText'
+import ProposalPill from './ProposalPill'
 
-const LeadProposals = (_props: { lead: Lead }): null => null
+const SHOWN_AT_FIRST = 2
+
+/** A lead's proposals, newest first, for its screen. */
+const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
+  const navigation = useNavigation()
+  const format = useFormat()
+  const query = usePages(proposalApi.list, { params: { id: lead.id } })
+  const [expanded, setExpanded] = useState(false)
+  const shown = expanded ? query.items : query.items.slice(0, SHOWN_AT_FIRST)
+  const add = (): void => navigation.navigate('Simulator', { leadId: lead.id })
+
+  return (
+    <Section title={t('proposals.proposals')} action={shown.length > 0 && { label: t('proposals.add'), onPress: add }}>
+      {query.error && !query.error.isOffline && <QueryView query={query}>{() => null}</QueryView>}
+      <Card flush>
+        {shown.length === 0 && <ListRow icon="calculator-variant-outline" title={t('proposals.add')} subtitle={t('proposals.addHint')} onPress={add} />}
+        {shown.map((proposal) => (
+          <ListRow
+            key={proposal.id}
+            title={proposal.vehicle_title}
+            subtitle={summaryOfOffer(proposal, format)}
+            left={<Picture uri={proposal.vehicle.thumb_url} width={56} />}
+            right={<ProposalPill proposal={proposal} />}
+            onPress={() => {
+              // So that it opens without a connection too.
+              setCached(proposalApi.read, { params: { id: proposal.id } }, () => proposal)
+              navigation.navigate('Proposal', { leadId: lead.id, id: proposal.id })
+            }}
+          />
+        ))}
+        {(shown.length < query.items.length || query.hasNextPage) && (
+          <Button small variant="text" label={t('proposals.showOlder')} onPress={() => (expanded ? query.fetchNextPage() : setExpanded(true))} />
+        )}
+      </Card>
+    </Section>
+  )
+}
 
 export default LeadProposals

@@ -1,6 +1,105 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { activityApi, leadApi, proposalApi, type ProposalState, vehicleApi } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { Banner, Button, Card, ListRow, MenuSheet, Picture, QueryView, Row, Screen, Section, Text } from '@/components/kit'
+import SaleSheet from '@/components/SaleSheet'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import { setCached } from '@/services/cache'
+import { useBusiness } from '@/stores/session'
+import { sharePdf } from '@/utils/print'
+import { shareText } from '@/utils/sharing'
+import Disclaimer from './Disclaimer'
+import FigureLines from './FigureLines'
+import { carDetailOf, proposalText, validityOf } from './offerText'
+import { proposalHtml } from './proposalHtml'
+import ProposalPill from './ProposalPill'
 
-const Proposal = (): ReactElement => <Screen title="Proposal" />
+/** One proposal: its figures, sharing it, revising it, and the customer's answer. */
+const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps<'Proposal'>): ReactElement => {
+  const query = useRead(proposalApi.read, { params: { id } })
+  const proposal = query.data
+  const lead = useRead(leadApi.read, { params: { id: proposal?.lead_id ?? leadId } }).data
+  const car = useRead(vehicleApi.read, { params: { id: proposal?.vehicle_id ?? '' } }, { enabled: Boolean(proposal) }).data
+  const business = useBusiness()
+  const format = useFormat()
+  const [sheet, setSheet] = useState<'share' | 'sale'>()
+  const close = (): void => setSheet(undefined)
+
+  const forSale = proposal?.vehicle.status !== 'sold'
+  const { mutate, isPending, variables } = useWrite(proposalApi.answer, {
+    refreshes: [activityApi],
+    onSuccess: (answered) => {
+      setCached(proposalApi.read, { params: { id } }, () => answered)
+      setSheet(answered.state === 'accepted' && forSale ? 'sale' : undefined)
+    },
+  })
+  const answer = (state: ProposalState): { onPress: () => void, loading: boolean } =>
+    ({ onPress: () => mutate({ params: { id }, body: { state } }), loading: isPending && variables.body.state === state })
+
+  const shared = proposal && lead && { proposal, customer: lead.name, business, format }
+  const title = lead ? t('proposals.proposalFor', { name: lead.name }) : t('proposals.proposal')
+  const footer = shared && (
+    <>
+      <Disclaimer />
+      <Row>
+        <Button flex small variant="secondary" icon="pencil-outline" label={t('proposals.revise')} onPress={() => navigation.navigate('Simulator', { leadId: lead.id, proposalId: id })} />
+        <Button flex small icon="share-variant-outline" label={t('common.share')} onPress={() => setSheet('share')} />
+      </Row>
+    </>
+  )
+
+  return (
+    <Screen title={title} width="form" footer={footer} onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(shown) => (
+          <>
+            {shown.replaced_by_id && <Banner message={t('proposals.replacedNote')} action={{ label: t('proposals.open'), onPress: () => navigation.setParams({ id: shown.replaced_by_id ?? id }) }} />}
+            {!forSale && lead && lead.sold_vehicle_id !== shown.vehicle_id && shown.state === 'sent' && <Banner tone="warning" message={t('proposals.soldNote')} />}
+            <Card flush>
+              <ListRow
+                title={shown.vehicle_title}
+                subtitle={carDetailOf(shown, format)}
+                left={<Picture uri={shown.vehicle.thumb_url} width={72} />}
+                right={<ProposalPill proposal={shown} />}
+                onPress={car && (() => navigation.navigate('Vehicle', { id: car.id }))}
+              />
+              {lead && <ListRow icon="account-outline" title={lead.name} onPress={() => navigation.navigate('Lead', { id: lead.id }, { pop: true })} />}
+            </Card>
+            <Card><FigureLines figures={shown} /></Card>
+            <Text variant="caption">{`${validityOf(shown, format)} · ${shown.author_name}, ${format.when(shown.created_at)}`}</Text>
+            <Section title={t('proposals.answer')}>
+              {shown.state === 'sent' && (
+                <Row>
+                  <Button flex small variant="secondary" icon="close" label={t('proposals.declined')} {...answer('declined')} />
+                  <Button flex small variant="secondary" icon="check" label={t('proposals.accepted')} {...answer('accepted')} />
+                </Row>
+              )}
+              {shown.state === 'accepted' && forSale && (
+                <Button icon="trophy-outline" label={t('proposals.markWon', { amount: format.money(shown.price_cents) })} onPress={() => setSheet('sale')} />
+              )}
+              {shown.state !== 'sent' && <Button small variant="secondary" icon="undo" label={t('proposals.reopen')} {...answer('sent')} />}
+            </Section>
+          </>
+        )}
+      </QueryView>
+      {shared && (
+        <>
+          <MenuSheet
+            visible={sheet === 'share'}
+            onClose={close}
+            title={t('common.share')}
+            items={[
+              { icon: 'file-pdf-box', label: t('proposals.sharePdf'), onPress: () => sharePdf(proposalHtml(shared, car?.photos[0]?.medium_url), title) },
+              { icon: 'message-text-outline', label: t('proposals.shareText'), onPress: () => shareText(proposalText(shared)) },
+            ]}
+          />
+          <SaleSheet visible={sheet === 'sale'} onClose={close} lead={lead} vehicleId={proposal.vehicle_id} priceCents={proposal.price_cents} />
+        </>
+      )}
+    </Screen>
+  )
+}
 
 export default Proposal

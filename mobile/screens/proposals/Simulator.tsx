@@ -1,6 +1,108 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/kit'
+import { PROPOSAL_KINDS } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
+import { StackActions } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { Button, Card, Chip, Choices, EmptyState, MoneyField, NumberField, Row, Screen, Text } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
+import CarChoice from './CarChoice'
+import Comparison from './Comparison'
+import Disclaimer from './Disclaimer'
+import FigureLines from './FigureLines'
+import SaveProposalSheet from './SaveProposalSheet'
+import TermChips from './TermChips'
+import { type SimulatorState, useSimulator } from './useSimulator'
 
-const Simulator = (): ReactElement => <Screen title="Simulator" />
+const RATE_DECIMALS = 6
+
+const Amounts = ({ typed, change, faults, tradeIns }: SimulatorState): ReactElement => {
+  const { money } = useFormat()
+  const tradeIn = <MoneyField flex label={t('proposals.tradeIn')} placeholder="0" value={typed.tradeIn} error={faults.tradeIn} onChange={(cents) => change({ tradeIn: cents })} />
+  return (
+    <>
+      <Row>
+        <MoneyField flex label={t('proposals.price')} value={typed.price} error={faults.price} onChange={(price) => change({ price })} />
+        {typed.kind === 'cash'
+          ? tradeIn
+          : <MoneyField flex label={t('proposals.down')} placeholder="0" value={typed.down} error={faults.down} onChange={(down) => change({ down })} />}
+      </Row>
+      {typed.kind === 'financed' && (
+        <Row>
+          <NumberField flex label={t('proposals.rate')} suffix="%" decimals={RATE_DECIMALS} value={typed.rate} error={faults.rate} onChange={(rate) => change({ rate })} />
+          {tradeIn}
+        </Row>
+      )}
+      {!typed.tradeIn && tradeIns.map((appraisal) => (
+        <Chip
+          key={appraisal.id}
+          icon="swap-horizontal"
+          label={t('proposals.useAppraisal', { car: vehicleTitle(appraisal), amount: money(appraisal.offered_cents ?? 0) })}
+          onPress={() => change({ tradeIn: appraisal.offered_cents, tradeInTitle: vehicleTitle(appraisal) })}
+        />
+      ))}
+    </>
+  )
+}
+
+const Result = ({ typed, change, offers, chosen, faults }: SimulatorState): ReactElement => {
+  if (!chosen) {
+    const missing = typed.kind === 'cash' ? 'proposals.fillInPrice' : 'proposals.fillIn'
+    return <Card><Text color="muted" center>{t(Object.keys(faults).length > 0 ? 'proposals.fixFirst' : missing)}</Text></Card>
+  }
+  return chosen.kind === 'cash'
+    ? <Card><FigureLines figures={{ ...chosen, trade_in_title: typed.tradeInTitle }} /></Card>
+    : <Comparison offers={offers} chosen={chosen} onChoose={(term) => change({ term })} />
+}
+
+/** Compares financing terms as they are typed, with or without a connection, and saves one as a proposal. */
+const Simulator = ({ navigation, route: { params = {} } }: ScreenProps<'Simulator'>): ReactElement => {
+  const state = useSimulator(params)
+  const { typed, change, chosen, car, lead, refusal } = state
+  const [saving, setSaving] = useState(false)
+  // With no customer it is a calculator, and leaving one needs no question.
+  const allowLeaving = useLeaveGuard(state.touched && Boolean(lead))
+  const title = lead ? t('proposals.proposalFor', { name: lead.name }) : t('common.simulator')
+  if (refusal) {
+    return <Screen title={t('common.simulator')}><EmptyState icon="lock-outline" title={refusal.message} /></Screen>
+  }
+
+  const footer = (
+    <>
+      <Disclaimer />
+      <Button small label={t('proposals.saveAs')} disabled={!chosen} onPress={() => setSaving(true)} />
+    </>
+  )
+  return (
+    <Screen title={title} width="form" footer={footer}>
+      <CarChoice car={car} onPick={state.pickCar} />
+      <Choices
+        layout="fill"
+        label={t('proposals.payment')}
+        options={PROPOSAL_KINDS.map((value) => ({ value, label: t(`proposals.${value}`) }))}
+        value={typed.kind}
+        onChange={(kind) => change({ kind })}
+      />
+      <Amounts {...state} />
+      {typed.kind === 'financed' && <TermChips terms={typed.terms} onChange={(terms) => change({ terms })} />}
+      <Result {...state} />
+      {saving && chosen && (
+        <SaveProposalSheet
+          state={state}
+          offer={chosen}
+          fixedLead={Boolean(params.leadId ?? params.proposalId)}
+          revisesId={params.proposalId}
+          onClose={() => setSaving(false)}
+          onSaved={({ id, lead_id: leadId }) => {
+            allowLeaving()
+            // A revision goes back to the screen that it came from, which then shows the new proposal.
+            navigation.dispatch((params.proposalId ? StackActions.popTo : StackActions.replace)('Proposal', { leadId, id }))
+          }}
+        />
+      )}
+    </Screen>
+  )
+}
 
 export default Simulator

@@ -1,4 +1,4 @@
-import { FINANCING_LIMITS } from '@forecourt/rules'
+import { FINANCING_LIMITS, repaymentOf } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, localDate, page, pageQuery, price, text } from './common'
 import { route } from './route'
@@ -14,7 +14,8 @@ export type ProposalState = (typeof PROPOSAL_STATES)[number]
 /** How long a proposal holds when no date is given. */
 export const PROPOSAL_DAYS = 7
 
-const termMonths = z.int().min(FINANCING_LIMITS.shortestTerm).max(FINANCING_LIMITS.longestTerm)
+/** A term that can be financed. */
+export const termMonths = z.int().min(FINANCING_LIMITS.shortestTerm).max(FINANCING_LIMITS.longestTerm)
 const monthlyRate = z.number().min(0).max(FINANCING_LIMITS.highestRate)
 
 const downBelowPrice = fault({
@@ -97,6 +98,20 @@ export const proposalSchema = z.object({
   created_at: instant,
 })
 export type Proposal = z.output<typeof proposalSchema>
+
+/** A proposal's amounts. */
+export type Figures = Omit<Proposal, 'id' | `${string}_id` | `vehicle${string}` | 'trade_in_title' | 'state' | 'valid_until' | 'author_name' | 'created_at'>
+
+/** What an offer comes to, on the server and in the simulator alike. */
+export const figuresOf = (terms: ProposalTerms): Figures => {
+  const { price_cents, trade_in_cents } = terms
+  if (terms.kind === 'cash') {
+    const none = { term_months: 0, monthly_rate_pct: 0, installment_cents: 0, last_installment_cents: 0, interest_cents: 0 }
+    return { kind: 'cash', price_cents, trade_in_cents, down_cents: trade_in_cents, total_cents: price_cents, ...none }
+  }
+  const { down_cents, term_months, monthly_rate_pct } = terms
+  return { kind: 'financed', price_cents, trade_in_cents, down_cents, term_months, monthly_rate_pct, ...repaymentOf(terms) }
+}
 
 export const proposalApi = {
   list: route({ method: 'get', path: '/leads/{id}/proposals', summary: 'A lead\'s proposals, newest first', access: 'member', query: pageQuery, response: page(proposalSchema) }),

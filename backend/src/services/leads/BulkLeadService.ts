@@ -1,4 +1,3 @@
-import type { Wording } from '@/lang/i18n'
 import type { LeadRow } from '@/models/Lead'
 import * as MemberService from '@/services/accounts/MemberService'
 import { type Caller, maySee } from '@/services/core/scope'
@@ -8,11 +7,12 @@ import * as LeadService from './LeadService'
 import { insertLeads, updateLeads } from './leadWrites'
 
 /** A row of an import. A lead that has its phone already gains only the note, and the e-mail if it had none. */
-export interface ImportedLead extends Partial<Pick<LeadRow, 'email' | 'stage' | 'lost_reason' | 'next_action_at' | 'next_action_note'>> {
+export interface ImportedLead {
   name: string
   /** E.164. */
   phone: string
-  note?: Wording | string
+  email: string | null
+  note: string
 }
 
 /** A colleague's customer is left untouched, and the importer learns only whose it is. */
@@ -24,17 +24,13 @@ const fieldsOf = ({ business, member }: Caller, row: ImportedLead): LeadFields =
   source: 'import',
   name: row.name,
   phones: [row.phone],
-  email: row.email ?? null,
-  stage: row.stage ?? 'new',
-  lost_reason: row.lost_reason ?? null,
-  next_action_at: row.next_action_at ?? null,
-  next_action_note: row.next_action_note ?? null,
+  email: row.email,
 })
 
 const byPhone = (leads: LeadRow[]): Map<string, LeadRow> => new Map(leads.flatMap((lead) => lead.phones.map((phone) => [phone, lead] as const)))
 
 /**
- * Creates or merges some hundreds of rows with distinct phones, inside a transaction unless it is a dry run, and gives each one's outcome.
+ * Creates or merges some hundreds of rows, no two with the same new phone, inside a transaction unless it is a dry run, and gives each one's outcome.
  * It raises no notice or reminder and changes no stage. The caller tells the apps.
  */
 export const importBatch = async (caller: Caller, rows: ImportedLead[], dryRun = false): Promise<ImportOutcome[]> => {

@@ -1,0 +1,76 @@
+import type { Figures } from '@forecourt/contract'
+import { writeTypedMoney } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { Row, Stack, Text, Touchable } from '@/components/kit'
+import { colors, radius, space } from '@/config/theme'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+
+/** About the width of a digit in a column, with the column's margins shared out. */
+const DIGIT_WIDTH = 7.8
+
+interface Props {
+  offers: Figures[]
+  chosen: Figures
+  onChoose: (term: number) => void
+}
+
+/** The terms side by side, each a column that can be chosen. Amounts too long for that go two to a line. */
+const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
+  const { locale, money, currencySymbol } = useFormat()
+  const { fontScale } = useWindowDimensions()
+  const [width, setWidth] = useState(Infinity)
+  const amount = (cents: number): string => writeTypedMoney(cents, locale)
+  const longest = Math.max(...offers.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]))
+  const crowded = longest * DIGIT_WIDTH * fontScale * offers.length > width
+  const notes = [
+    t('proposals.financing', { amount: money(chosen.price_cents - chosen.down_cents) }),
+    chosen.trade_in_cents > 0 && t('proposals.downInAll', { amount: money(chosen.down_cents) }),
+    chosen.last_installment_cents !== chosen.installment_cents && t('proposals.lastIs', { amount: money(chosen.last_installment_cents) }),
+    t('proposals.amountsIn', { currency: currencySymbol }),
+  ]
+
+  return (
+    <Stack gap="sm">
+      <Row role="radiogroup" aria-label={t('proposals.installments')} gap="xs" align="stretch" wrap={crowded} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {offers.map((offer) => (
+          <Touchable
+            key={offer.term_months}
+            role="radio"
+            aria-checked={offer === chosen}
+            onPress={() => onChoose(offer.term_months)}
+            style={[styles.column, crowded && styles.half, offer === chosen && styles.chosen]}
+          >
+            <Text variant="label" center color={offer === chosen ? 'accentText' : 'text'}>{t('proposals.months', { count: offer.term_months })}</Text>
+            {(['installment', 'interest', 'total'] as const).map((figure) => (
+              <Stack key={figure} gap="none">
+                <Text variant="caption" center style={styles.name}>{t(`proposals.${figure}`)}</Text>
+                <Text variant={figure === 'installment' ? 'heading' : 'caption'} color="text" center>{amount(offer[`${figure}_cents`])}</Text>
+              </Stack>
+            ))}
+          </Touchable>
+        ))}
+      </Row>
+      <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    flexBasis: 0,
+    gap: space.xs,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.md,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  half: { flexBasis: '40%' },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.tint, boxShadow: `0 0 0 1px ${colors.accent}` },
+  name: { fontSize: 12, lineHeight: 16 },
+})
+
+export default Comparison
