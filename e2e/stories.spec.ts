@@ -15,7 +15,7 @@ test('a series from Vehicle detail: one is posted, a disconnect fails the rest, 
   await page.getByRole('radio', { name: 'Repeat' }).click()
   await page.getByRole('checkbox', { name: 'Tue' }).click()
   await page.getByLabel('Until').fill('2027-03-07')
-  await expect(page.getByTestId('schedule-summary')).toContainText('4 Stories until Fri, Mar 5. First: Today 12:00')
+  await expect(page.getByTestId('schedule-summary')).toContainText('4 Stories. First: Today 12:00 Last: Fri, Mar 5')
   await button(page, 'Schedule 4 Stories').click()
   await expect(shown(page, 'story').first()).toContainText('Scheduled')
 
@@ -108,7 +108,7 @@ test('the date rules answer as the dealer picks, by the server\'s clock', async 
   await page.getByLabel('Date', { exact: true }).fill('2027-03-01')
   await page.getByRole('radio', { name: 'Repeat' }).click()
   await expect(page.getByText('1 is left out')).toBeVisible()
-  await expect(summary).toContainText('5 Stories until Fri, Mar 12. First: Wed, Mar 3 02:30')
+  await expect(summary).toContainText('5 Stories. First: Wed, Mar 3 02:30 Last: Fri, Mar 12')
   await page.getByRole('checkbox', { name: '18:00' }).click()
   await page.getByLabel('Until').fill('2028-02-01')
   await expect(page.getByRole('alert')).toContainText('more than 200 Stories')

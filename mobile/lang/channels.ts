@@ -106,8 +106,8 @@ export default {
     },
   },
 
-  disconnectedTitle: { en: '%{channel} is disconnected.', pt: '%{channel} está desconectado.', es: '%{channel} está desconectado.' },
-  errorTitle: { en: '%{channel} needs reconnecting.', pt: '%{channel} precisa ser reconectado.', es: 'Hay que reconectar %{channel}.' },
+  disconnectedTitle: { en: '%{channel} is disconnected.', pt: '%{channel} está sem conexão.', es: '%{channel} está sin conectar.' },
+  errorTitle: { en: '%{channel} needs reconnecting.', pt: 'Reconecte %{channel}.', es: 'Hay que reconectar %{channel}.' },
   unavailableTitle: { en: '%{channel} is not on your plan.', pt: '%{channel} está fora do seu plano.', es: '%{channel} está fuera de tu plan.' },
   willNotGoOut: {
     en: { one: '1 Story will not go out.', other: '%{count} Stories will not go out.' },

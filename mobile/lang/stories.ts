@@ -147,10 +147,11 @@ export default {
     },
   },
   summary: {
-    en: { one: '%{first}', other: '%{count} Stories until %{last}. First: %{first}' },
-    pt: { one: '%{first}', other: '%{count} Stories até %{last}. Primeiro: %{first}' },
-    es: { one: '%{first}', other: '%{count} Stories hasta el %{last}. Primera: %{first}' },
+    en: { one: '%{first}', other: '%{count} Stories. First: %{first}' },
+    pt: { one: '%{first}', other: '%{count} Stories. Primeiro: %{first}' },
+    es: { one: '%{first}', other: '%{count} Stories. Primera: %{first}' },
   },
+  last: { en: 'Last: %{date}', pt: 'Último: %{date}', es: 'Última: %{date}' },
   scheduleCount: {
     en: { one: 'Schedule', other: 'Schedule %{count} Stories' },
     pt: { one: 'Agendar', other: 'Agendar %{count} Stories' },
@@ -188,6 +189,11 @@ export default {
     es: 'Ya no se puede cancelar: un intento anterior la había publicado.',
   },
 
+  wasStopped: {
+    en: 'It was stopped while the channel was down.',
+    pt: 'Foi interrompido enquanto o canal estava fora.',
+    es: 'Se detuvo mientras el canal no funcionaba.',
+  },
   didNotGoOut: { en: 'This Story did not go out', pt: 'Este Story não foi publicado', es: 'Esta Story no se publicó' },
   retry: { en: 'Retry', pt: 'Reenviar', es: 'Reintentar' },
   newTime: { en: 'New time', pt: 'Reagendar', es: 'Otra hora' },
@@ -207,7 +213,7 @@ export default {
     es: 'Comparte la imagen en %{channel}, luego vuelve y confirma.',
   },
   postNow: { en: 'Post now', pt: 'Publicar agora', es: 'Publicar ahora' },
-  postedIt: { en: 'I posted it', pt: 'Já publiquei', es: 'Ya la publiqué' },
+  postedIt: { en: 'I posted it', pt: 'Já publiquei', es: 'Ya publiqué' },
   markedPosted: { en: 'Marked as posted', pt: 'Marcado como publicado', es: 'Marcada como publicada' },
   linkCopied: {
     en: 'Link copied. Paste it into a link sticker.',
@@ -224,7 +230,7 @@ export default {
   usualTimes: { en: 'Usual times', pt: 'Horários habituais', es: 'Horas habituales' },
   keepOneTime: { en: 'Keep at least one time.', pt: 'Mantenha ao menos um horário.', es: 'Deja al menos una hora.' },
   new_arrival: { en: 'New arrival', pt: 'Novidade', es: 'Recién llegado' },
-  longest_unshown: { en: 'Not shown lately', pt: 'Sem destaque', es: 'Sin salir hace días' },
+  longest_unshown: { en: 'Longest unshown', pt: 'Sem aparecer', es: 'Hace días sin salir' },
   your_pick: { en: 'Your pick', pt: 'Sua escolha', es: 'Tu elección' },
   swap: { en: 'Swap %{car}, %{when}', pt: 'Trocar %{car}, %{when}', es: 'Cambiar %{car}, %{when}' },
   drop: { en: 'Drop %{car}, %{when}', pt: 'Tirar %{car}, %{when}', es: 'Quitar %{car}, %{when}' },

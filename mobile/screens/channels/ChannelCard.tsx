@@ -20,7 +20,6 @@ const ChannelCard = ({ channel }: { channel: Channel }): ReactElement => {
   const facts = [
     channel.external_account,
     scheduled_stories > 0 && t('stories.scheduledCount', { count: scheduled_stories }),
-    mode === 'connector' && checked_at && t('channels.checked', { when: format.ago(checked_at) }),
   ].filter(Boolean)
 
   return (
@@ -34,12 +33,13 @@ const ChannelCard = ({ channel }: { channel: Channel }): ReactElement => {
           </Row>
           <Text variant="caption">{connected && mode && kind !== 'messaging' ? t(`channels.${mode}About`) : t(`channels.${FAMILIES[kind]}About`)}</Text>
           {connected && facts.length > 0 && <Text variant="label">{facts.join(' · ')}</Text>}
+          {connected && mode === 'connector' && checked_at && <Text variant="caption">{t('channels.checked', { when: format.when(checked_at) })}</Text>}
           {state === 'unavailable' && <Text variant="label">{t('channels.lockedAbout')}</Text>}
         </Stack>
       </Row>
       {connected && last_error !== null && <Banner tone="warning" message={last_error} />}
       {connected && <ChannelBanner channel={channel} />}
-      {!connected && (state === 'error' || stopped) && <Banner tone="danger" message={[state === 'error' && last_error, stopped].filter(Boolean).join(' ')} />}
+      {!connected && (state === 'error' || stopped) && <Banner tone="danger" message={[state === 'error' && last_error, stopped].filter(Boolean).join('\n')} />}
       {connected && feed_url !== null && <AddressToCopy label={t('channels.feedAddress')} url={feed_url} />}
       {connected && inbound_url !== null && <AddressToCopy label={t('channels.inboundAddress')} url={inbound_url} />}
       {state !== 'unavailable' && <ChannelActions channel={channel} />}

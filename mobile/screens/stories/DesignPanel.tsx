@@ -36,7 +36,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const Group = desk ? Row : Stack
 
   const picture = (
-    <Touchable label={t('stories.enlarge')} onPress={() => setEnlarged(true)}>
+    <Touchable label={t(preview.isError ? 'common.retry' : 'stories.enlarge')} onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))}>
       <ArtworkPreview {...artwork} width={desk ? WIDTHS.desk : phoneWidth} />
     </Touchable>
   )
@@ -58,7 +58,6 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const rest = (
     <>
       {design.show_qr && preview.data?.link === null && <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />}
-      {vehicle.photos.length > 1 && <PhotoStrip photos={vehicle.photos} value={design.photo_key} onChange={(photo_key) => onChange({ photo_key })} />}
       <TextField
         optional
         label={t('stories.headline')}
@@ -67,6 +66,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
         value={design.headline}
         onChange={(headline) => onChange({ headline })}
       />
+      {vehicle.photos.length > 1 && <PhotoStrip photos={vehicle.photos} value={design.photo_key} onChange={(photo_key) => onChange({ photo_key })} />}
       {children}
       {enlarged && <PreviewSheet {...artwork} title={t('stories.preview')} onClose={() => setEnlarged(false)} />}
     </>

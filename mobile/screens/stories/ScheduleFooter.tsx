@@ -22,15 +22,20 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
   const [first] = instants
   const last = instants.at(-1)
   const count = instants.length
-  const where = [t('stories.zone', { city: format.zoneCity }), channel?.label, channel?.mode === 'manual' && t('stories.byHand')].filter(Boolean).join(' · ')
+  const details = [
+    last && count > 1 && t('stories.last', { date: format.day(format.wallClock(last).date) }),
+    t('stories.zone', { city: format.zoneCity }),
+    channel?.label,
+    channel?.mode === 'manual' && t('stories.byHand'),
+  ].filter(Boolean).join(' · ')
 
   return (
     <>
       {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('stories.offline')} />}
-      {first && last && (
+      {first && (
         <Text center testID="schedule-summary" aria-live="polite">
-          <Text variant="strong">{t('stories.summary', { count, first: format.when(first), last: format.date(format.wallClock(last).date) })}</Text>
-          <Text variant="caption">{`\n${where}`}</Text>
+          <Text variant="strong">{t('stories.summary', { count, first: format.when(first) })}</Text>
+          <Text variant="caption">{`\n${details}`}</Text>
         </Text>
       )}
       <Button

@@ -5,7 +5,7 @@ import VehicleRow from '@/components/VehicleRow'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { STORY_SHAPE } from './ArtworkPreview'
-import { isRetrying, storyStatus } from './storyStatus'
+import { failureOf, isRetrying, storyStatus } from './storyStatus'
 
 const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {
   scheduled: 'calendar-plus',
@@ -33,11 +33,11 @@ const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => voi
   const { state, error, channel, next_attempt_at } = story
   return (
     <>
-      {state === 'failed' && <Banner tone={story.dismissed ? 'neutral' : 'danger'} title={t('stories.didNotGoOut')} message={error} />}
+      {state === 'failed' && <Banner tone={story.dismissed ? 'neutral' : 'danger'} title={t('stories.didNotGoOut')} message={failureOf(story)} />}
       {isRetrying(story) && next_attempt_at && <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />}
       {story.awaiting_confirmation && <Banner tone="warning" icon="bell-ring-outline" title={t('stories.reminder')} message={t('stories.byHandSteps', { channel: channel.label })} />}
       <Row align="flex-start" gap="lg">
-        <Picture testID="story-artwork" uri={story.artwork_url} label={t('stories.artworkOf', { car: story.vehicle.title })} width="56%" aspectRatio={STORY_SHAPE} />
+        <Picture testID="story-artwork" uri={story.artwork_url} label={t('stories.artworkOf', { car: story.vehicle.title })} width="56%" aspectRatio={STORY_SHAPE} style={{ maxWidth: 240 }} />
         <Stack flex gap="lg">
           <Pill {...storyStatus(story)} />
           <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={t('stories.zone', { city: format.zoneCity })} />

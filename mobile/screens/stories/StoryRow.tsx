@@ -7,7 +7,7 @@ import { space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import StoryActions from './StoryActions'
-import { needsFixing, storyStatus } from './storyStatus'
+import { failureOf, needsFixing, storyStatus } from './storyStatus'
 
 interface Props {
   story: Story
@@ -21,7 +21,7 @@ interface Props {
 const StoryRow = ({ story, timeOnly, fixable }: Props): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
-  const { id, scheduled_at, vehicle, channel, state, error, lead_count } = story
+  const { id, scheduled_at, vehicle, channel, state, lead_count } = story
   const facts = [channel.label, channel.mode === 'manual' && t('stories.byHand'), lead_count > 0 && t('stories.leads', { count: lead_count })]
 
   return (
@@ -35,7 +35,7 @@ const StoryRow = ({ story, timeOnly, fixable }: Props): ReactElement => {
           </Row>
           <Text numberOfLines={2}>{vehicle.title}</Text>
           <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
-          {state === 'failed' && <Text variant="caption" color={story.dismissed ? 'muted' : 'error'} numberOfLines={3}>{error}</Text>}
+          {state === 'failed' && <Text variant="caption" color={story.dismissed ? 'muted' : 'error'} numberOfLines={3}>{failureOf(story)}</Text>}
         </Stack>
       </Touchable>
       {(story.awaiting_confirmation || (fixable && needsFixing(story))) && <Stack padding="sm"><StoryActions story={story} /></Stack>}

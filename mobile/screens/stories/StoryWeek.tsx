@@ -31,7 +31,7 @@ const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: stri
   return (
     <PagedList
       query={{ ...week, items }}
-      columnWidth={320}
+      columnWidth={400}
       header={(
         <>
           {header}

@@ -3,13 +3,15 @@ import { addDays } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button, Card, IconButton, Row, Stack, Text, Touchable } from '@/components/kit'
-import { colors, radius, space, tones } from '@/config/theme'
+import { colors, radius, space, type Tone } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { storyStatus } from './storyStatus'
 import { shortWeekday, weekOf } from './week'
 
 const MOST_MARKS = 4
+/** Brighter than the pills' text, which is too dark to tell apart in a dot. */
+const MARK_COLORS: Record<Tone, string> = { info: colors.link, success: colors.success, warning: colors.brand, danger: colors.error, neutral: colors.inputBorder }
 
 interface Props {
   date: string
@@ -22,7 +24,7 @@ const marksOf = (stories: Story[]): { id: string, color: string }[] => stories
   .map((story) => ({ id: story.id, tone: storyStatus(story).tone }))
   .sort((one, other) => Number(['danger', 'warning'].includes(other.tone)) - Number(['danger', 'warning'].includes(one.tone)))
   .slice(0, MOST_MARKS)
-  .map(({ id, tone }) => ({ id, color: tones[tone].text }))
+  .map(({ id, tone }) => ({ id, color: MARK_COLORS[tone] }))
 
 /** The week around the chosen date, with a mark for each Story. */
 const WeekStrip = ({ date, onChange, storiesOn }: Props): ReactElement => {
