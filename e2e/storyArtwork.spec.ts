@@ -7,7 +7,7 @@ import { button, connect, MONDAY, provider, schedule } from './support/posting'
 
 const WIDTH = 1080
 const HEIGHT = 1920
-/** The share of pixels that may differ: the frame's round corners, and edges that two renderers smooth differently. */
+/** The share of pixels that may differ: edges that two renderers smooth differently. */
 const TOLERANCE = 0.002
 
 // The preview is 216 points wide, so at this density it has the JPEG's own pixels.
@@ -25,14 +25,15 @@ const settledPreview = async (page: Page) => {
   const preview = page.getByTestId('story-preview')
   await expect(preview).toHaveAttribute('aria-busy', 'false')
   await page.mouse.move(0, 0)
-  return preview.screenshot()
+  return preview.screenshot({ style: '[data-testid=story-preview] { border-radius: 0 !important }' })
 }
 
 for (const design of ['Showroom', 'Full photo', 'Price drop']) {
   for (const [photo, shape] of [['Photo 1', 'landscape'], ['Photo 2', 'portrait']]) {
     test(`S9 the preview is the posted JPEG: ${design}, ${shape} photo`, async ({ page, owner, standin }) => {
       await standin.setClock(MONDAY)
-      await owner.patch('/business', { color: '#14365C', logo_key: await owner.addPhoto(await drawLogo('Test Motors', '#14365C')) }).expect(200)
+      const logo = await owner.post('/media?use=logo').attach('file', await drawLogo('Test Motors', '#14365C'), 'logo.png').expect(201)
+      await owner.patch('/business', { color: '#14365C', logo_key: logo.body.storage_key }).expect(200)
       const car = await owner.addCar({
         photo_keys: [
           await owner.addPhoto(await drawCar({ body: 'sedan', paint: '#B3261E', backdrop: 'hills' })),
