@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { addSeller, expect, signIn, signUpAt, test } from './support/fixtures'
+import { addSeller, clientOf, expect, signIn, signUpAt, test } from './support/fixtures'
 import { button, connect, MONDAY, provider, schedule, shown, storiesOf } from './support/posting'
 
 test.beforeEach(({ standin, baseURL: _ }) => standin.setClock(MONDAY))
@@ -222,4 +222,16 @@ test('by hand: at its time a Story hands over its picture, and is posted only on
 
   await button(page, 'I posted it').click()
   await expect(shown(page, 'story')).toContainText('Posted')
+})
+
+test('a Story shows the leads that it brought', async ({ page, owner, standin }) => {
+  const car = await owner.addCarWithPhoto()
+  const [story] = await schedule(owner, car, await connect(owner), { scheduled_at: '2027-03-01T17:00:00Z' })
+  await standin.setClock(story.scheduled_at)
+  await clientOf(owner.url).post(`/public/${owner.business.slug}/contacts`, { name: 'Ana Example', phone: '2025550143', vehicle_id: car.id, story_id: story.id }).expect(201)
+  await signIn(page, owner, 'stories')
+
+  await expect(shown(page, 'story')).toContainText('1 lead')
+  await shown(page, 'story').click()
+  await expect(page.getByText('1 lead', { exact: true })).toBeVisible()
 })

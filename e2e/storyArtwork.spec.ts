@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import pixelmatch from 'pixelmatch'
 import sharp from 'sharp'
 import { drawCar, drawLogo } from '../backend/src/standin/demo/carPictures'
-import { expect, signIn, test } from './support/fixtures'
+import { expect, plainPhoto, signIn, test } from './support/fixtures'
 import { button, connect, MONDAY, provider, schedule } from './support/posting'
 
 const WIDTH = 1080
@@ -27,6 +27,23 @@ const settledPreview = async (page: Page) => {
   await page.mouse.move(0, 0)
   return preview.screenshot({ style: '[data-testid=story-preview] { border-radius: 0 !important }' })
 }
+
+test('the preview keeps its picture until the next one and its photo have arrived', async ({ page, owner }) => {
+  const car = await owner.addCar({ photo_keys: [await owner.addPhoto(), await owner.addPhoto(await plainPhoto(640, 480, '#1565C0'))] })
+  let letThrough = () => {}
+  const held = new Promise<void>((resolve) => letThrough = resolve)
+  await page.route(car.photos[1].url, (route) => held.then(() => route.continue()))
+  await signIn(page, owner, `story-form?vehicleId=${car.id}`)
+  const photo = page.getByTestId('story-preview').locator('image[href^=http]')
+  await expect(photo).toHaveAttribute('href', car.photos[0].url)
+
+  const asked = page.waitForRequest(car.photos[1].url)
+  await page.getByRole('radio', { name: 'Photo 2' }).click()
+  await asked
+  await expect(photo).toHaveAttribute('href', car.photos[0].url)
+  letThrough()
+  await expect(photo).toHaveAttribute('href', car.photos[1].url)
+})
 
 for (const design of ['Showroom', 'Full photo', 'Price drop']) {
   for (const [photo, shape] of [['Photo 1', 'landscape'], ['Photo 2', 'portrait']]) {

@@ -91,6 +91,11 @@ export default {
     pt: 'Nada mais sai por ele até você conectar de novo.',
     es: 'No saldrá nada más por él hasta que lo conectes de nuevo.',
   },
+  disconnectFeed: {
+    en: 'Its address stops working and its ads are removed. Connecting again gives a new address.',
+    pt: 'O endereço deixa de funcionar e os anúncios são removidos. Ao conectar de novo, o endereço será outro.',
+    es: 'Su dirección deja de funcionar y se retiran sus anuncios. Al conectar de nuevo, la dirección será otra.',
+  },
   disconnectStops: {
     en: {
       one: 'This stops 1 scheduled Story. You can restore it after reconnecting.',

@@ -194,6 +194,7 @@ export default {
     pt: 'Foi interrompido enquanto o canal estava fora.',
     es: 'Se detuvo mientras el canal no funcionaba.',
   },
+  sendingNow: { en: 'Sending it now', pt: 'Enviando agora', es: 'Se está enviando' },
   didNotGoOut: { en: 'This Story did not go out', pt: 'Este Story não foi publicado', es: 'Esta Story no se publicó' },
   retry: { en: 'Retry', pt: 'Reenviar', es: 'Reintentar' },
   newTime: { en: 'New time', pt: 'Reagendar', es: 'Otra hora' },

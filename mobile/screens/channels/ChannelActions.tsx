@@ -30,7 +30,7 @@ const ChannelActions = ({ channel }: { channel: Channel }): ReactElement | null 
   const askToDisconnect = async (): Promise<void> => {
     // The count is read afresh: a colleague may have scheduled more since this card was drawn.
     const count = (await call(channelApi.list)).items.find((fresh) => fresh.id === id)?.scheduled_stories ?? 0
-    const message = count > 0 ? t('channels.disconnectStops', { count }) : t('channels.disconnectAbout')
+    const message = count > 0 ? t('channels.disconnectStops', { count }) : t(mode === 'feed' ? 'channels.disconnectFeed' : 'channels.disconnectAbout')
     if (await confirm({ title: t('channels.disconnectTitle', { channel: label }), message, action: t('channels.disconnect'), danger: true })) {
       disconnect.mutate({ params })
     }

@@ -6,6 +6,8 @@ import { colors, radius, space } from '@/config/theme'
 import { t } from '@/lang/i18n'
 
 export const STORY_SHAPE = 9 / 16
+/** Parts a pale design from the page. */
+export const STORY_EDGE = `0 0 0 1px ${colors.border}`
 
 interface Props {
   svg: string | undefined
@@ -44,7 +46,7 @@ const ArtworkPreview = ({ svg, width, problem }: Props): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.divider },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.divider, boxShadow: STORY_EDGE },
   veil: { position: 'absolute', left: 0, right: 0, padding: space.md, backgroundColor: colors.inverse },
 })
 

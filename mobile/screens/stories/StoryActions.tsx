@@ -4,16 +4,26 @@ import { type ReactElement, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, Row } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import * as ByHandService from '@/services/ByHandService'
+import { serverNow } from '@/stores/clock'
+import { toast } from '@/utils/toast'
 import NewTimeSheet from './NewTimeSheet'
 
 /** What a Story waits for someone to do: post it by hand, or deal with its failure. */
 const StoryActions = ({ story }: { story: Story }): ReactElement => {
   const navigation = useNavigation()
+  const format = useFormat()
   const [picking, setPicking] = useState(false)
   const confirm = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
-  const retry = useWrite(storyApi.retry, { refreshes: [reportApi] })
+  const retry = useWrite(storyApi.retry, {
+    refreshes: [reportApi],
+    onSuccess: ({ scheduled_at, awaiting_confirmation }) => {
+      const now = t(awaiting_confirmation ? 'stories.reminder' : 'stories.sendingNow')
+      toast(new Date(scheduled_at) > serverNow() ? t('stories.scheduledFor', { when: format.when(scheduled_at) }) : now)
+    },
+  })
   const dismiss = useWrite(storyApi.dismiss, { refreshes: [reportApi] })
   const params = { id: story.id }
   const button = { small: true, style: styles.button }

@@ -4,7 +4,7 @@ import { Banner, Card, Icon, type IconName, Picture, Pill, Row, Section, Stack, 
 import VehicleRow from '@/components/VehicleRow'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import { STORY_SHAPE } from './ArtworkPreview'
+import { STORY_EDGE, STORY_SHAPE } from './ArtworkPreview'
 import { failureOf, isRetrying, storyStatus } from './storyStatus'
 
 const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {
@@ -37,7 +37,13 @@ const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => voi
       {isRetrying(story) && next_attempt_at && <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />}
       {story.awaiting_confirmation && <Banner tone="warning" icon="bell-ring-outline" title={t('stories.reminder')} message={t('stories.byHandSteps', { channel: channel.label })} />}
       <Row align="flex-start" gap="lg">
-        <Picture testID="story-artwork" uri={story.artwork_url} label={t('stories.artworkOf', { car: story.vehicle.title })} width="56%" aspectRatio={STORY_SHAPE} style={{ maxWidth: 240 }} />
+        <Picture
+          uri={story.artwork_url}
+          label={t('stories.artworkOf', { car: story.vehicle.title })}
+          width="56%"
+          aspectRatio={STORY_SHAPE}
+          style={{ maxWidth: 240, boxShadow: STORY_EDGE }}
+        />
         <Stack flex gap="lg">
           <Pill {...storyStatus(story)} />
           <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={t('stories.zone', { city: format.zoneCity })} />
