@@ -15,7 +15,7 @@ import { useSession } from '@/stores/session'
 import * as crashReports from '@/utils/crashReports'
 import { standin } from './support/network'
 
-const { email, password, ids } = standin
+const { email, password, ids, days } = standin
 
 /** For each screen: its params, and a text that it shows only once it has drawn its data. */
 const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
@@ -29,11 +29,39 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   StorefrontPreview: [/Preview/],
   Settings: [/Morning e-mail/],
   Stock: [/Toyota Corolla/],
-  Vehicle: [/38,400/, { id: ids.vehicle! }],
+  Vehicle: [/38,400/, { id: ids.vehicle }],
+  VehicleForm: [/Mileage/, { id: ids.vehicle }],
+  VehicleSheet: [/Corolla/, { id: ids.vehicle }],
+  Home: [/Send the figures/],
+  Notifications: [/Ana Example/],
+  Leads: [/Ana Example/],
+  Lead: [/Prefers the longer term/, { id: ids.lead }],
+  LeadForm: [/Corolla/, { vehicleId: ids.vehicle }],
+  LeadMerge: [/Ana Example/, { id: ids.lead }],
+  FollowUps: [/Send the figures/, { due: 'overdue' }],
+  Simulator: [/Corolla/, { vehicleId: ids.vehicle }],
+  Proposal: [/1,175/, { leadId: ids.lead, id: ids.proposal }],
+  LeadImport: [/CSV/],
+  Conversation: [/Is it still available/, { leadId: ids.lead }],
+  Stories: [/Our page/, { date: days.story }],
+  Story: [/Corolla/, { id: ids.story }],
+  StoryForm: [/Showroom/, { vehicleId: ids.vehicle }],
+  FillWeek: [/Corolla/],
+  Integrations: [/Our page/],
+  Publications: [/Corolla/],
+  Publish: [/Our page/, { vehicleId: ids.vehicle }],
+  ChatbotSettings: [/Greeting/],
+  Agenda: [/Ana Example/, { date: days.appointment }],
+  Availability: [/09:00/],
+  AppointmentForm: [/Test drive/, { leadId: ids.lead }],
+  Appraisals: [/Ranger/],
+  Appraisal: [/Ranger/, { id: ids.appraisal }],
+  Partnerships: [/Rio/, { tab: 'stock' }],
+  Partnership: [/Partner Motors/, { id: ids.partnership }],
 }
 
 const crashes = jest.spyOn(crashReports, 'reportCrash')
-const patiently = { timeout: 30_000 }
+const patiently = { timeout: 20_000 }
 
 const start = async () => {
   render(<App />)
@@ -46,13 +74,17 @@ const visit = async (name: ScreenName) => {
   if (navigationRef.getCurrentRoute()!.name !== name) {
     act(() => navigationRef.dispatch(StackActions.replace(name, params)))
   }
-  await screen.findAllByText(text, {}, patiently)
+  await waitFor(() => {
+    // Nothing is measured here, and the board draws its columns only once it knows its size.
+    screen.queryAllByTestId('board').forEach(({ props }) => props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } }))
+    expect(screen.queryAllByText(text).length).toBeGreaterThan(0)
+  }, patiently)
   await waitFor(() => expect(queryClient.isFetching()).toBe(0), patiently)
   expect(queryClient.getQueryCache().findAll({ type: 'active' }).flatMap(({ state }) => state.error ?? [])).toEqual([])
   expect(crashes).not.toHaveBeenCalled()
 }
 
-const names = Object.keys(VISITS) as ScreenName[]
+const names = Object.keys(SCREENS) as ScreenName[]
 
 beforeEach(() => crashes.mockClear())
 

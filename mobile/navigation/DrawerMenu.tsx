@@ -35,7 +35,7 @@ const DrawerMenu = ({ current }: { current?: string }): ReactElement => {
           <Text variant="caption" color="onAccent" numberOfLines={1}>{useMember().name}</Text>
         </Stack>
       </Row>
-      <ScrollView role="navigation" contentContainerStyle={{ paddingBottom: bottom }}>
+      <ScrollView role="navigation" style={styles.list} contentContainerStyle={{ paddingBottom: bottom }}>
         {SECTIONS.map((group, place) => (
           <Fragment key={place}>
             {place > 0 && <Divider />}
@@ -50,6 +50,7 @@ const DrawerMenu = ({ current }: { current?: string }): ReactElement => {
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.md, backgroundColor: colors.accent },
   logo: { backgroundColor: colors.card },
+  list: { borderRightWidth: 1, borderRightColor: colors.border },
   item: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.md, borderRadius: radius.md },
   current: { backgroundColor: colors.tint },
 })

@@ -30,7 +30,7 @@ const Frame = ({ section, children }: { section?: string, children: ReactNode })
       onClose={() => setDrawerOpen(false)}
       drawerType={fixed ? 'permanent' : 'front'}
       swipeEnabled={open}
-      drawerStyle={[styles.drawer, fixed && styles.fixed]}
+      drawerStyle={styles.drawer}
       overlayStyle={styles.overlay}
       overlayAccessibilityLabel={t('common.close')}
       renderDrawerContent={() => (open || fixed) && <DrawerMenu key={language} current={section} />}
@@ -43,7 +43,6 @@ const Frame = ({ section, children }: { section?: string, children: ReactNode })
 
 const styles = StyleSheet.create({
   drawer: { width: sizes.drawer, backgroundColor: colors.card },
-  fixed: { borderRightWidth: 1, borderRightColor: colors.border },
   overlay: { backgroundColor: colors.backdrop },
 })
 

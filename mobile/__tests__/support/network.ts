@@ -4,7 +4,7 @@ import * as AccountService from '@/services/AccountService'
 import { http } from '@/services/http'
 import { useSession } from '@/stores/session'
 
-export const standin: { url: string, email: string, password: string, ids: Record<string, string> } = JSON.parse(process.env.STANDIN!)
+export const standin: { url: string, email: string, password: string, ids: any, days: any } = JSON.parse(process.env.STANDIN!)
 
 /** The request never leaves, it arrives but its answer is lost, or something on the way answers with a status. */
 type Fault = 'offline' | 'lost answer' | number
