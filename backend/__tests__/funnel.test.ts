@@ -120,6 +120,7 @@ describe('the sale', () => {
     await moveLead(owner, lead, 'negotiating')
     expect((await owner.get(`/vehicles/${car.id}`)).body.status).toBe('sold')
     expect(bodiesOf(await timelineOf(owner, lead))[0]).toMatch(/^Moved from Won to Negotiating\. The car stays sold/)
+    await owner.post(`/leads/${lead.id}/stage`, { stage: 'won', vehicle_id: car.id }).expect(409)
     expect(await moveLead(owner, lead, 'won')).toMatchObject({ sold_vehicle_id: car.id })
     expect((await reportOf(owner)).total).toMatchObject({ sales: 1, sales_cents: car.price_cents })
   })

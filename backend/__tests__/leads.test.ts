@@ -100,7 +100,7 @@ describe('search', () => {
     const car = await owner.addCar({ make: 'Citroën', model: 'C4', year: 2019 })
     await addLead(owner, { name: 'Álvaro Conceição', phone: '+1 202 555 0143', vehicle_ids: [car.id] })
     await addLead(owner, { name: 'Fleet 77881', phone: '+1 415 867 2660' })
-    for (const q of ['alvaro', 'CONCEI', 'con alv', '0143', '43', '014', '25550', '(202) 555-0143', '+1 202', '555-01', 'citroen', 'c4 2019', '2019', 'alvaro 0143']) {
+    for (const q of ['alvaro', 'CONCEI', 'con alv', '0143', '43', '014', '25550', '(202) 555-0143', '+1 202', '555-01', 'citroen', 'c4 2019', 'conceicao citroen', 'alv alvaro', '2019', 'alvaro 0143']) {
       expect([q, await namesFor(owner, { q })]).toEqual([q, ['Álvaro Conceição']])
     }
     expect(await namesFor(owner, 'q=77881')).toEqual(['Fleet 77881'])
@@ -195,7 +195,7 @@ describe('who sees a lead', () => {
 })
 
 describe('merging and erasing', () => {
-  it('C3 keeps every note with its author and date, the sooner follow-up, and the other\'s text', async () => {
+  it('C3 keeps every note with its author and date, the proposal, the conversation, the sooner follow-up, and the other\'s text', async () => {
     const owner = await server.signUp()
     const seller = await addSeller(owner)
     await server.setClock('2027-03-08T15:00:00Z')
@@ -204,6 +204,9 @@ describe('merging and erasing', () => {
     for (const [member, lead, day] of [[owner, kept, 1], [owner, kept, 3], [owner, kept, 5], [seller, gone, 2], [seller, gone, 4]] as const) {
       notes[5 - day] = (await member.post(`/leads/${lead.id}/activities`, { body: `Note ${day}`, written_at: `2027-03-0${day}T12:00:00Z` }).expect(201)).body
     }
+    const terms = { vehicle_id: (await owner.addCar()).id, price_cents: 2_000_000, down_cents: 0, term_months: 12, monthly_rate_pct: 1 }
+    const proposal = (await seller.post(`/leads/${gone.id}/proposals`, terms).expect(201)).body
+    await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Gone', phone: gone.phone, message: 'Any news?' }).expect(201)
     await moveLead(seller, gone, 'negotiating')
     await planFollowUp(owner, kept, '2027-03-12T15:00:00Z', 'Friday call')
     await planFollowUp(seller, gone, '2027-03-09T15:00:00Z', 'Tuesday call')
@@ -221,7 +224,9 @@ describe('merging and erasing', () => {
     const timeline = await timelineOf(owner, kept)
     expect(timeline.filter(({ kind }) => kind === 'note')).toEqual(notes.map((note) => ({ ...note, lead_id: kept.id })))
     expect(bodiesOf(timeline)).toEqual(expect.arrayContaining([expect.stringMatching(/Fri.*10:00: Friday call/), expect.stringMatching(/^Merged with Gone · \+1 312/)]))
-    expect([await totalsOf(owner), await totalsOf(seller)]).toEqual([{ negotiating: [1, 0] }, {}])
+    expect([await totalsOf(owner), await totalsOf(seller)]).toEqual([{ negotiating: [1, 2_000_000] }, {}])
+    expect((await owner.get(`/leads/${kept.id}/proposals`).expect(200)).body.items).toEqual([{ ...proposal, lead_id: kept.id }])
+    expect(bodiesOf((await owner.get(`/messages?thread_kind=lead&thread_id=${kept.id}`).expect(200)).body.items)).toEqual(['Any news?'])
     await eventually(() => expect(events).toContainEqual({ type: 'lead.removed', data: { id: gone.id } }))
     socket.close()
 
@@ -240,7 +245,7 @@ describe('merging and erasing', () => {
     const first = (await create().expect(201)).body
     const lead = await addLead(seller)
     await seller.post(`/leads/${lead.id}/merge`, { other_id: first.id }).expect(200)
-    await makeContact(owner, { phone: first.phone })
+    await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Erasmus', phone: first.phone, message: 'Erasmus here' }).expect(201)
     const photo = await owner.addPhoto()
     const { _id } = await new Appraisal({ business_id: lead.business_id, lead_id: lead.id }).save({ validateBeforeSave: false })
     await MediaService.hold(lead.business_id, _id, 'vehicle', [photo])

@@ -37,7 +37,7 @@ export interface DerivedLeadFields {
   due_at: Date
   value_cents: number
   terms?: string[]
-  digits?: string
+  words?: string
 }
 
 /** Its job is the follow-up's reminder. */
@@ -92,7 +92,7 @@ const schema = new Schema<LeadRow>({
   value_cents: requiredNumber,
   progress: requiredNumber,
   terms: { type: [String], select: false },
-  digits: { ...emptyString, select: false },
+  words: { ...emptyString, select: false },
 }, OPTIONS)
 
 const SOONEST = { due_at: 1, _id: 1 } as const

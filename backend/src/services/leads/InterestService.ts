@@ -64,7 +64,7 @@ const alertsFor = async (car: VehicleRow, { key, values, gone }: News): Promise<
   const similar = await similarTo(car, [car._id])
   const what: Wording = { key, values: { car: vehicleTitle(car), ...values } }
   const note: Wording = gone && similar.length > 0 ? { key: 'leads.similar', values: { what, cars: similar.map(vehicleTitle).join(', ') } } : what
-  return { entry: { kind: 'stock', body: note, record_id: car._id, vehicle_ids: similar.map(({ _id }) => _id) }, change: followUp(now(), note) }
+  return { entry: { kind: 'stock', body: note, vehicle_ids: similar.map(({ _id }) => _id) }, change: followUp(now(), note) }
 }
 
 /** Brings the leads that want a car up to date with it. With news, each open one gets a timeline entry and a follow-up due now, whose reminder is its notice. */

@@ -93,18 +93,14 @@ type StageChange = BodyOf<typeof leadApi.setStage>
 
 const win = async (caller: Caller, lead: LeadRow, { vehicle_id, sale_price_cents, partnership_id }: StageChange): Promise<LeadRow> => {
   const by = caller.member
-  const last = lead.sales.at(-1)
-  // A card that was dragged out of Won and back returns to the sale that still stands, which is not counted twice.
-  const returns = lead.stage !== 'won' && last?.vehicle_id && (vehicle_id ? vehicle_id === last.vehicle_id : !sale_price_cents)
-  if (returns) {
-    return moveTo(lead, 'won', { by })
-  }
   if (vehicle_id) {
     await SaleService.sell(caller, vehicle_id, { lead_id: lead._id, sale_price_cents, partnership_id })
     return LeadService.find(lead.business_id, lead._id)
   }
-  const unchanged = lead.stage === 'won' && (!sale_price_cents || last?.vehicle_id)
-  return unchanged ? lead : moveTo(lead, 'won', { by, change: { sales: withSale(lead, null, sale_price_cents ?? lead.value_cents) } })
+  // A card that was dragged out of Won and back returns to the sale that still stands, which is not counted twice.
+  const hasCar = Boolean(lead.sales.at(-1)?.vehicle_id)
+  const isSameSale = lead.stage === 'won' ? hasCar || !sale_price_cents : hasCar && !sale_price_cents
+  return moveTo(lead, 'won', { by, change: isSameSale ? undefined : { sales: withSale(lead, null, sale_price_cents ?? lead.value_cents) } })
 }
 
 /** A member's move in the funnel. A car that the lead bought stays sold, so that a returning buyer can be worked again. */

@@ -1,26 +1,39 @@
-import { normalizePhone, queryTerms, searchTerms } from '@forecourt/rules'
+import { normalizePhone, queryTerms, searchTerms, wordsOf } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { LeadRow } from '@/models/Lead'
 
-/**
- * A phone is indexed by its runs of these lengths, a third as many as all its parts. A number is looked up by its last run,
- * where phones differ most, and then checked whole against `digits`.
+/*
+ * A search looks up one telling key among the leads' `terms`, and checks each lead that has it against its `words`.
+ * The keys are every start of a word, a phone's runs of digits, and the starts of each two words, since a first name
+ * and a surname that are both common are rare together.
  */
+
+/** A third as many as all of a phone's parts. A number is looked up by its last run, where phones differ most. */
 const RUN_LENGTHS = [6, 4, 3]
+const TELLING_RUN = 4
+const PAIRED_LETTERS = 3
 const SHORTEST_FULL_PHONE = 7
 
 const isNumber = (word: string): boolean => /^\d+$/.test(word)
 
-const lastRunOf = (number: string): string | undefined => RUN_LENGTHS.filter((length) => length <= number.length).map((length) => number.slice(-length))[0]
+const longestFirst = (one: string, other: string): number => other.length - one.length
+
+const lastRunOf = (number: string): string[] => RUN_LENGTHS.filter((length) => length <= number.length).slice(0, 1).map((length) => number.slice(-length))
 
 const runsOf = (number: string): string[] =>
   RUN_LENGTHS.flatMap((length) => Array.from({ length: number.length - length + 1 }, (_, start) => number.slice(start, start + length)))
 
+const pairsOf = (words: string[]): string[] => {
+  const starts = [...new Set(words.filter((word) => word.length >= PAIRED_LETTERS).map((word) => word.slice(0, PAIRED_LETTERS)))].filter((start) => !isNumber(start))
+  return starts.flatMap((one, at) => starts.slice(at + 1).map((other) => [one, other].sort().join(' ')))
+}
+
 /** What a lead is found by: the start of any word of `texts`, and any part of a phone. */
-export const searchFields = (texts: string[], phones: string[]): Required<Pick<LeadRow, 'terms' | 'digits'>> => {
+export const searchFields = (texts: string[], phones: string[]): Required<Pick<LeadRow, 'terms' | 'words'>> => {
   const starts = searchTerms(...texts)
-  const terms = [...starts.flatMap((start) => (isNumber(start) ? lastRunOf(start) ?? [] : start)), ...phones.flatMap((phone) => runsOf(phone.slice(1)))]
-  return { terms: [...new Set(terms)], digits: ['', ...phones, ...starts.filter(isNumber)].join(' ') }
+  const terms = [...starts.flatMap((start) => (isNumber(start) ? lastRunOf(start) : start)), ...pairsOf(starts), ...phones.flatMap((phone) => runsOf(phone.slice(1)))]
+  const words = starts.filter((start) => !starts.some((longer) => longer !== start && longer.startsWith(start)))
+  return { terms: [...new Set(terms)], words: ['', ...phones, ...words].join(' ') }
 }
 
 /** A typed phone may be spelled otherwise than it is stored: with a dialling zero, or without Brazil's ninth digit. */
@@ -28,12 +41,22 @@ const spellingsOf = (number: string, typed: string, country: string): string[] =
   ? [number]
   : [number, number.replace(/^0{1,2}(?=\d{6})/, ''), normalizePhone(typed, country)?.slice(1) ?? number])
 
-/** The filter for a search, and whether the search index can serve it; one or two digits are in most phones, and need none. */
+const keyOf = (words: string[]): string | undefined => {
+  const runs = words.filter(isNumber).flatMap(lastRunOf).sort(longestFirst)
+  const letters = words.filter((word) => !isNumber(word)).sort(longestFirst)
+  return runs.find((run) => run.length >= TELLING_RUN) ?? pairsOf(letters)[0] ?? [...runs, ...letters].sort(longestFirst)[0]
+}
+
+/** The filter for a search, and whether the search index can serve it; one or two digits are in most phones, and have no key. */
 export const searchFilter = (search: string, country: string): { filter: QueryFilter<LeadRow>, indexed: boolean } => {
   const isPhone = /^[\d\s()+./-]+$/.test(search)
-  const words = isPhone ? search.replace(/\D/g, '').match(/\d+/g) ?? [] : queryTerms(search)
-  const terms = words.flatMap((word) => (isNumber(word) ? lastRunOf(word) ?? [] : word)).sort((one, other) => other.length - one.length)
-  const numbers = words.filter(isNumber).map((number) => `(?=.*(?: |\\+\\d*)(?:${spellingsOf(number, isPhone ? search : number, country).join('|')}))`)
-  const indexed = terms.length > 0 || numbers.length === 0
-  return { filter: { ...(indexed && { terms: { $all: terms } }), ...(numbers.length > 0 && { digits: { $regex: `^${numbers.join('')}` } }) }, indexed }
+  const words = isPhone ? wordsOf(search.replace(/\D/g, '')) : queryTerms(search)
+  if (words.length === 0) {
+    return { filter: { terms: { $in: [] } }, indexed: true }
+  }
+  // Words hold only letters and digits, so none can be read as a pattern.
+  const checks = words.map((word) => (isNumber(word) ? `(?=.*(?: |\\+\\d*)(?:${spellingsOf(word, isPhone ? search : word, country).join('|')}))` : `(?=.* ${word})`))
+  const key = keyOf(words)
+  const keySuffices = words.length === 1 && !isNumber(words.join(''))
+  return { filter: { ...(key && { terms: key }), ...(!keySuffices && { words: { $regex: `^${checks.join('')}` } }) }, indexed: key !== undefined }
 }

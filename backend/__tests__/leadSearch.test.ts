@@ -1,0 +1,29 @@
+import { wordsOf } from '@forecourt/rules'
+import fc from 'fast-check'
+import { searchFields, searchFilter } from '@/services/leads/leadSearch'
+
+/** What the database does with the filter. */
+const finds = (search: string, name: string, phone: string): boolean => {
+  const { terms, words } = searchFields([name], [phone])
+  const filter: any = searchFilter(search, 'US').filter
+  return (!filter.terms || terms.includes(filter.terms)) && new RegExp(filter.words?.$regex ?? '').test(words)
+}
+
+const word = fc.stringMatching(/^[abcÁçZ12]{1,14}$/)
+const phone = fc.stringMatching(/^\+[1-9][0-9]{9,12}$/)
+
+it('finds a lead by any part of its phone', () => {
+  fc.assert(fc.property(phone, fc.nat(), fc.nat(), (number, start, length) => {
+    const rest = number.slice(1 + start % (number.length - 1))
+    expect(finds(rest.slice(0, 1 + length % rest.length), 'Casey', number)).toBe(true)
+  }), { seed: 12, numRuns: 500 })
+})
+
+it('finds a lead by words exactly when each starts a word of its name', () => {
+  const letters = fc.stringMatching(/^[abÁ]{1,4}$/)
+  fc.assert(fc.property(fc.array(fc.oneof(word, letters), { minLength: 1, maxLength: 6 }), fc.array(letters, { minLength: 1, maxLength: 3 }), (name, search) => {
+    const expected = wordsOf(search.join(' ')).every((start) => wordsOf(name.join(' ')).some((each) => each.startsWith(start)))
+    expect(finds(search.join(' '), name.join(' '), '+12025550143')).toBe(expected)
+    expect(finds(`a ${name.toReversed().join(' ')}`, `${name.join(' ')} Ana`, '+12025550143')).toBe(true)
+  }), { seed: 12, numRuns: 1000 })
+})
