@@ -54,6 +54,26 @@ test('a card held at the edge scrolls the board to a column out of sight', async
   expect((await readLead(owner, lead)).stage).toBe('new')
 })
 
+test('a swipe that starts on a card scrolls the column or the board, and moves nothing', async ({ page, context, owner }) => {
+  for (let number = 1; number <= 10; number++) {
+    await addLead(owner, `Buyer ${number}`, { followUp: { at: new Date(Date.now() + number * 3_600_000).toISOString() } })
+  }
+  await signIn(page, owner, 'leads')
+  const device = await context.newCDPSession(page)
+  const swipe = async (from: { x: number, y: number }, byX: number, byY: number) => {
+    const points = [0, 0.2, 0.4, 0.6, 0.8, 1].map((share) => ({ x: from.x + byX * share, y: from.y + byY * share }))
+    // Sent together, since waiting for each on a busy machine would turn the touch into a hold.
+    await Promise.all(points.map((point, step) => device.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints: [point] })))
+    await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+  }
+
+  await swipe(await middleOf(cardIn(page, 'new', 'Buyer 5')), 0, -300)
+  await expect(page.getByText('Buyer 1', { exact: true })).not.toBeInViewport()
+  await swipe({ x: 270, y: 450 }, -260, 0)
+  await expect(column(page, 'new')).not.toBeInViewport({ ratio: 0.5 })
+  await expect(button(page, 'New: 10')).toBeVisible()
+})
+
 test('at a desk a mouse drags at once, a click opens the lead, and a colleague\'s move arrives live', async ({ page, owner }) => {
   const car = await owner.addCar()
   const seller = await addSeller(owner)
@@ -132,11 +152,17 @@ test('Home\'s count opens the list of new leads, which search and filters narrow
   await expect(page.getByText('Nothing matches')).toBeVisible()
 })
 
-test('from a storefront enquiry to a won deal, its report, and the owner\'s undo', async ({ page, owner }) => {
+test('from a storefront enquiry to a won deal, its report, and the owner\'s undo', async ({ page, context, owner }) => {
   const car = await owner.addCarWithPhoto()
   await signIn(page, owner)
   await expect(button(page, 'New leads: 0')).toBeVisible()
-  await clientOf(owner.url).post(`/public/${owner.business.slug}/contacts`, { name: 'Ana Example', phone: '2025550143', message: 'Is it still available?', vehicle_id: car.id }).expect(201)
+  const visitor = await context.newPage()
+  await visitor.goto(`/s/${owner.business.slug}/vehicles/${car.id}/contact`)
+  await visitor.getByLabel('Your name').fill('Ana Example')
+  await visitor.getByLabel('Your phone').fill('2025550143')
+  await visitor.getByLabel(/message/i).fill('Is it still available?')
+  await button(visitor, 'Send').click()
+  await page.bringToFront()
 
   await button(page, 'New leads: 1').click()
   await page.getByTestId('lead-card').click()
