@@ -2,6 +2,7 @@ import { DEFAULT_STORY_DESIGN, type Story, storyApi, type StoryDesign, type Vehi
 import { hasPriceDrop } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { type Actions, Banner, Button, Choices, Screen, Section } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
@@ -32,6 +33,8 @@ const firstDesign = ({ price_cents, previous_price_cents }: Vehicle): StoryDesig
 const StoryEditor = ({ vehicle, story, actions }: Props): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const format = useFormat()
+  // While the headline is typed, the preview needs the room that the footer would take over the keyboard.
+  const typing = useKeyboardState(({ isVisible }) => isVisible)
   const choice = useChannelChoice()
   const channel = story?.channel ?? choice.channel
   const times = useStoryTimes({ vehicleId: vehicle.id, channelId: channel?.id, story })
@@ -89,7 +92,7 @@ const StoryEditor = ({ vehicle, story, actions }: Props): ReactElement => {
   )
 
   return (
-    <Screen title={t(story ? 'stories.edit' : 'stories.schedule')} actions={actions} footer={footer}>
+    <Screen title={t(story ? 'stories.edit' : 'stories.schedule')} actions={actions} footer={!typing && footer}>
       {sold && <Banner tone="danger" message={t('stories.sold')} />}
       {over && !sold && <Banner tone="warning" message={t('stories.over')} />}
       {noPhoto && !sold && (
