@@ -66,6 +66,7 @@ it.each([
   ['Spanish in parts', 'Apellidos;Nombre;Teléfono del trabajo;Teléfono móvil\nSilva;Ana;2025550111;2025550143', 2],
   ['a whole name beside its parts', 'Name,Given Name,Family Name,Phone 1 - Type,Phone 1 - Value\nAna Silva,Ana,Silva,Mobile,2025550143', 2],
   ['a database\'s headers', 'id,firstName,last_name,phone_number1\n1,Ana,Silva,2025550143', 2],
+  ['numbered phones out of order', 'Name,Phone 2,Phone 1\nAna Silva,2025550111,2025550143', 2],
   ['vague headers', 'Cidade;Cliente;Contato\nExampleton;Ana Silva;2025550143', 2],
   ['headers in another language', 'Kunde;Handy\nAna Silva;2025550143', 2],
   ['no headers', 'Ana Silva;(202) 555-0143\n', 1],
@@ -99,7 +100,9 @@ it('takes the columns as they are re-mapped', async () => {
 })
 
 it('refuses what is no table of customers, naming the cause, and stores none of it', async () => {
-  expect(await refusal(Buffer.from('PK\x03\x04\x14\0\x06\0\b\0\0\0!\0', 'latin1'), 'list.xlsx')).toMatch(/"list.xlsx" is a workbook/)
+  const starting = (signature: string) => Buffer.concat([Buffer.from(signature, 'hex'), Buffer.alloc(500)])
+  expect(await refusal(starting('504b030414000600'), 'list.xlsx')).toMatch(/"list.xlsx" is a workbook/)
+  expect(await refusal(starting('d0cf11e0a1b11ae1'), 'list.xls')).toMatch(/"list.xls" is a workbook/)
   expect(await refusal(await plainPhoto(), 'list.csv')).toMatch(/not a CSV file/)
   expect(await refusal('BEGIN:VCARD\nFN:Ana\nTEL;CELL:2025550143\nEND:VCARD', 'contacts.vcf')).toMatch(/not a CSV file/)
   expect(await refusal('')).toMatch(/no rows/)

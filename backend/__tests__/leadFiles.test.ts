@@ -29,7 +29,7 @@ it('does just what its dry run said, with repeats near and far, and alerts nobod
 
   expect((await importFile(owner, content, 'dry_run=false').expect(200)).body).toEqual(foreseen)
   expect((await owner.get('/leads/board')).body.columns[0].count).toBe(601)
-  expect((await owner.get('/leads?q=0143')).body.items).toMatchObject([{ name: 'New', next_action_at: null }])
+  expect((await owner.get('/leads?q=5550143')).body.items).toMatchObject([{ name: 'New', next_action_at: null }])
   expect((await owner.get('/notifications')).body.items).toEqual([])
   expect(await server.mailTo(owner.member.email)).toEqual([])
 })

@@ -22,9 +22,12 @@ const nameOf = (under: (role: ColumnRole) => string[]): string => {
   return (name && isWhole ? name : [name, ...first, ...rest].join(' ').trim()) || (under('company')[0] ?? '')
 }
 
+/** "Phone 1" comes before "Phone 2", wherever their columns are. */
+const numberIn = (header: string): number => Number(/\d+/.exec(header)?.[0] ?? 1)
+
 const entryReader = (columns: Column[]): (row: SheetRow) => Entry => {
   const used = columns.map((column, place) => ({ ...column, place })).filter(({ role }) => role !== 'ignore')
-  const phoneColumns = used.filter(({ role }) => role === 'mobile' || role === 'phone')
+  const phoneColumns = used.filter(({ role }) => role === 'mobile' || role === 'phone').sort((one, other) => numberIn(one.header) - numberIn(other.header))
   return ({ row, cells }) => {
     const under = (wanted: ColumnRole): string[] => used.filter(({ role }) => role === wanted).map(({ place }) => cells[place] ?? '').filter(Boolean)
     const phones = phoneColumns.filter(({ place }) => cells[place])

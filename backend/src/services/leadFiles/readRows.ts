@@ -25,6 +25,9 @@ const LONGEST_ROW = 200_000
 /** As many as a spreadsheet has, which is what Excel may save of empty ones. */
 const MOST_LINES = 1_048_576
 
+/** A vCard, JSON, or the HTML and XML that some programs save as ".xls". */
+const OTHER_TEXT_FORMAT = /^(BEGIN:VCARD|\[?\s*\{|<[?!]|<html|<table)/i
+
 /** Excel obeys this first line, and does not show it. */
 const SEPARATOR_LINE = /^"?sep=.\W*$/i
 
@@ -34,7 +37,7 @@ const sniff = async ({ path, name }: Upload): Promise<{ encoding: string, lines:
   const { chardet } = await import('jschardet')
   const encoding = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1, compatNames: false }).encoding?.replace('-sig', '')
   const head = encoding ? iconv.decode(bytes.subarray(0, HEAD_BYTES), encoding) : ''
-  if (!encoding || /^\s*(BEGIN:VCARD|<[?!]|<(html|table)|\[?\s*\{)/i.test(head)) {
+  if (!encoding || head.includes('\0') || OTHER_TEXT_FORMAT.test(head.trimStart())) {
     throw invalid('file', /\.(xls[xmb]?|ods|numbers)$/i.test(name) ? 'leadFiles.workbook' : 'leadFiles.not_csv', { file: name })
   }
   return { encoding, lines: head.split(/\r\n|\r|\n/) }
