@@ -22,6 +22,8 @@ interface Props {
   id: string
 }
 
+type Placed = Partial<Pick<Message, 'conversation_id'>>
+
 /** The messages, newest at the foot, and where to write. Events and a reconnection read them again, which brings whatever was missed. */
 const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation[] }): ReactElement => {
   const format = useFormat()
@@ -30,16 +32,14 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
   const messages = query.items
   const unsent = useOutbox(messageOutbox).filter((entry) => entry.payload.thread_id === id && !messages.some(({ client_id }) => client_id === entry.id))
 
-  const renderItem = ({ item, index }: { item: Message, index: number }): ReactElement => {
-    const changes = conversations.length > 1 && item.conversation_id !== messages[index + 1]?.conversation_id
-    const opened = changes && conversations.find((conversation) => conversation.id === item.conversation_id)
-    return (
-      <View>
-        {opened && <Text variant="caption" center style={styles.divider}>{`${nameOf(opened)}\n${detailOf(opened, format)}`}</Text>}
-        <SentMessage message={item} />
-      </View>
-    )
+  /** Names a message's conversation, where it is not that of the message above. */
+  const heading = (message: Placed, above: Placed | undefined): ReactElement | undefined => {
+    const changes = conversations.length > 1 && message.conversation_id !== above?.conversation_id
+    const opened = conversations.find((conversation) => changes && conversation.id === message.conversation_id)
+    return opened && <Text variant="caption" center style={styles.divider}>{`${nameOf(opened)}\n${detailOf(opened, format)}`}</Text>
   }
+  const waiting = unsent.map((entry, index) =>
+    <View key={entry.id}>{heading(entry.payload, unsent[index - 1]?.payload ?? messages[0])}<UnsentMessage entry={entry} /></View>)
 
   const empty = <EmptyState icon="message-text-outline" title={t('conversations.empty')} message={t(kind === 'lead' ? 'conversations.emptyLead' : 'conversations.emptyPartnership')} />
   return (
@@ -50,8 +50,8 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
           inverted
           data={messages}
           keyExtractor={(message) => message.id}
-          renderItem={renderItem}
-          ListHeaderComponent={<View>{unsent.map((entry) => <UnsentMessage key={entry.id} entry={entry} />)}</View>}
+          renderItem={({ item, index }) => <View>{heading(item, messages[index + 1])}<SentMessage message={item} /></View>}
+          ListHeaderComponent={<View>{waiting}</View>}
           ListFooterComponent={<View><QueryView query={query}>{() => query.isFetchingNextPage && <Spinner />}</QueryView></View>}
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
           onEndReachedThreshold={1}

@@ -8,7 +8,7 @@ import Icon from './Icon'
 
 const LAYOUTS = {
   /** At the foot of a phone's screen. */
-  bar: { display: 'grid', gridTemplateColumns: 'repeat(3, 1fr)', '& a': { flexDirection: 'column', gap: '3px', px: 0.25, fontSize: '0.75rem', minHeight: 55 } },
+  bar: { display: 'grid', gridTemplateColumns: 'repeat(3, auto)', '& a': { flexDirection: 'column', gap: '3px', px: 0.5, minWidth: 84, fontSize: '0.75rem', minHeight: 55 } },
   row: { display: 'flex' },
   column: { display: 'grid', '& a': { minHeight: 52 } },
 }

@@ -19,7 +19,7 @@ const Announcement = ({ icon, title, level = 2, note, action }: Props): ReactEle
   <Box role="status" sx={{ display: 'grid', justifyItems: 'center', gap: 1.5, maxWidth: 480, mx: 'auto', px: 2, py: { xs: 5, md: 8 }, textAlign: 'center' }}>
     <Box sx={{ display: 'grid', p: 2.25, borderRadius: '50%', bgcolor: 'primary.light', color: 'primary.dark' }}><Icon name={icon} size={34} /></Box>
     <Typography variant={level === 1 ? 'h1' : 'h2'} component={`h${level}`}>{title}</Typography>
-    <Typography color="textSecondary">{note}</Typography>
+    <Typography color="textSecondary" sx={{ textWrap: 'balance' }}>{note}</Typography>
     <Button component={Link} to={action.to} variant="contained" sx={{ mt: 1, px: 3 }}>{action.label}</Button>
   </Box>
 )

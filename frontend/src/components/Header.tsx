@@ -4,7 +4,7 @@ import Container from '@mui/material/Container'
 import Typography from '@mui/material/Typography'
 import type { ReactElement } from 'react'
 import { Link } from 'react-router'
-import { colors, THUMB } from '@/config/theme'
+import { colors, THUMB, twoLines } from '@/config/theme'
 import { useSite } from '@/context/site'
 import { useInBrowser } from '@/hooks/useInBrowser'
 import pages from '@/lang/pages'
@@ -25,7 +25,7 @@ const Header = ({ actions }: { actions: boolean }): ReactElement => {
       <Container sx={{ display: 'flex', alignItems: 'center', gap: 0.5, minHeight: { xs: 60, md: 72 } }}>
         <Box component={Link} to="/" sx={{ display: 'flex', alignItems: 'center', gap: 1.25, minHeight: THUMB, minWidth: 0, mr: 'auto', color: 'inherit', textDecoration: 'none' }}>
           {store.logo_url && <Box component="img" src={store.logo_url} alt="" sx={{ height: { xs: 38, md: 44 }, maxWidth: 120, objectFit: 'contain' }} />}
-          <Typography variant="h3" component="span" noWrap sx={{ fontSize: { md: '1.25rem' } }}>{store.name}</Typography>
+          <Typography variant="h3" component="span" sx={{ ...twoLines, lineHeight: 1.2, fontSize: { md: '1.25rem' } }}>{store.name}</Typography>
         </Box>
         {hasMessages && (
           <Button component={Link} to="/conversation" aria-label={t(pages.myMessages)} sx={{ ...compact, bgcolor: 'primary.light' }}>

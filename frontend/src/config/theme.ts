@@ -29,6 +29,8 @@ export const LIFT = '0 6px 24px rgba(0, 0, 0, 0.12)'
 /** Hides a part from the eye and leaves it to screen readers and the keyboard. */
 export const unseen = { position: 'absolute', width: '1px', height: '1px', overflow: 'hidden', clipPath: 'inset(50%)', whiteSpace: 'nowrap' } as const
 
+export const twoLines = { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: 2, overflow: 'hidden' } as const
+
 export const card = { bgcolor: colors.card, border: `1px solid ${colors.line}`, borderRadius: '14px' } as const
 
 /** A theme in a dealer's colour. `primary.main` fills, `primary.dark` writes on the page, and `primary.light` is a tint that it can be read on. */
@@ -62,6 +64,7 @@ export const themeOf = (brand: string): Theme => {
           // Leaves a focused field clear of the bars that stick to the edges.
           html: { scrollPaddingBlock: 96 },
           body: { overflowWrap: 'anywhere' },
+          h1: { textWrap: 'balance' },
           'a:focus-visible, [tabindex="0"]:focus-visible': { outline: '2px solid', outlineOffset: 2 },
         },
       },
@@ -79,6 +82,7 @@ export const themeOf = (brand: string): Theme => {
       MuiOutlinedInput: {
         styleOverrides: {
           root: { backgroundColor: colors.card, '&.Mui-focused:not(.Mui-error) .MuiOutlinedInput-notchedOutline': { borderColor: ink } },
+          input: { '&::placeholder': { color: colors.muted, opacity: 1 } },
           notchedOutline: { borderColor: colors.fieldLine },
         },
       },

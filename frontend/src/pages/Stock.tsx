@@ -10,14 +10,13 @@ import Problem from '@/components/Problem'
 import SearchBox from '@/components/SearchBox'
 import Spinner from '@/components/Spinner'
 import VehicleGrid from '@/components/VehicleGrid'
+import { twoLines } from '@/config/theme'
 import { useSite } from '@/context/site'
 import { useStock } from '@/hooks/useStock'
 import pages from '@/lang/pages'
 import { taglineOf } from '@/utils/words'
 
 const FIRST_ROW = 3
-
-const twoLines = { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: 2, overflow: 'hidden' } as const
 
 /** The dealer's front page: every car for sale. */
 const Stock = (): ReactElement => {
@@ -35,10 +34,10 @@ const Stock = (): ReactElement => {
 
   return (
     <Layout title={taglineOf(site)}>
-      <Box sx={{ bgcolor: 'primary.main', color: 'primary.contrastText', py: { xs: 3.5, md: 7 } }}>
-        <Container sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 2.5, md: 3.5 } }}>
+      <Box sx={{ bgcolor: 'primary.main', color: 'primary.contrastText', py: { xs: 3, md: 6 } }}>
+        <Container sx={{ display: 'grid', gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 368px' }, alignItems: 'center', gap: { xs: 2, md: 6 } }}>
           <div>
-            <Typography variant="h1" sx={{ fontSize: { md: '3rem' } }}>{taglineOf(site)}</Typography>
+            <Typography variant="h1" sx={{ fontSize: { md: '2.75rem' } }}>{taglineOf(site)}</Typography>
             {store.about && <Typography sx={{ ...twoLines, mt: 1.25, maxWidth: '62ch', fontSize: { md: '1.125rem' } }}>{store.about}</Typography>}
           </div>
           <SearchBox q={q} onSearch={(typed) => setSearch(typed ? { q: typed } : {}, { replace: true })} />

@@ -41,6 +41,7 @@ const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => 
     if (text.trim()) {
       messageOutbox.add({ ...thread, body: text.trim(), conversation_id: target?.id })
       keepDraft(key, { text: '' })
+      setTextHeight(sizes.touch)
       onSent()
     }
   }
