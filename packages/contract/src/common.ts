@@ -4,7 +4,7 @@ import { fault } from './validation'
 export const id = z.uuid()
 
 const inOurEra = fault({ en: 'Choose a year from 2000 to 2199', pt: 'Escolha um ano de 2000 a 2199', es: 'Elige un año de 2000 a 2199' })
-const isInOurEra = (date: string): boolean => /^2[01]/.test(date)
+const isInOurEra = (date: string): boolean => new Date(date) >= new Date('2000-01-01') && new Date(date) < new Date('2200-01-01')
 
 /** An instant with its offset on the way in; UTC on the way out. */
 export const instant = z.iso.datetime({ offset: true }).refine(isInOurEra, inOurEra)
