@@ -18,7 +18,7 @@ const NextStep = ({ lead, actions }: { lead: Lead, actions: FollowUpActions }): 
       <Row>
         <Stack flex gap="none">
           <Text variant="label" color={late ? 'error' : 'accentText'}>{when ? `${t('followUps.nextStep')} · ${when}` : t('followUps.none')}</Text>
-          <Text variant="heading">{at ? lead.next_action_note || t('followUps.unnamed') : t('followUps.whenNext')}</Text>
+          <Text variant="strong">{at ? lead.next_action_note || t('followUps.unnamed') : t('followUps.whenNext')}</Text>
         </Stack>
         {at ? (
           <>

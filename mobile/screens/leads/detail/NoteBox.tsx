@@ -10,6 +10,9 @@ import { addNote } from '@/services/noteOutbox'
 
 const { body: noteText } = newNoteSchema.shape
 
+/** A phone's box grows with its text; a browser's must be told how tall to be. */
+const rowsFor = (text: string, perRow: number): number => text.split('\n').reduce((rows, line) => rows + Math.max(1, Math.ceil(line.length / perRow)), 0)
+
 /** The box in which a note is written, with all else that can be added to a lead behind its plus. */
 const NoteBox = ({ leadId, extras }: { leadId: string, extras: Actions }): ReactElement => {
   const [typed, setTyped] = useState('')
@@ -39,7 +42,7 @@ const NoteBox = ({ leadId, extras }: { leadId: string, extras: Actions }): React
         <InputBox
           small
           multiline
-          {...IS_WEB && { rows: Math.min(4, typed.split('\n').length + Number(typed.length > 28)) }}
+          {...IS_WEB && { rows: rowsFor(typed, desk ? 100 : 26) }}
           label={t('leads.addNote')}
           placeholder={t('leads.addNote')}
           maxLength={noteText.maxLength ?? undefined}

@@ -16,10 +16,10 @@ export interface Bar {
   color?: ColorName
 }
 
-/** Labelled bars on one scale. */
-const BarChart = ({ title, bars, height = 10 }: { title: string, bars: Bar[], height?: number }): ReactElement => {
+/** Labelled bars on one scale; nothing when there are none. */
+const BarChart = ({ title, bars, height = 10 }: { title: string, bars: Bar[], height?: number }): ReactElement | null => {
   const most = Math.max(1, ...bars.flatMap(({ count, won = 0 }) => [count, won]))
-  return (
+  return bars.length === 0 ? null : (
     <Section title={title}>
       <Card gap="lg">
         {bars.some(({ won }) => won) && (

@@ -2,7 +2,7 @@ import type { Report } from '@forecourt/contract'
 import { STAGE_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import Figure from '@/components/Figure'
-import { EmptyState, Grid } from '@/components/kit'
+import { EmptyState, Grid, Stack } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
@@ -54,12 +54,14 @@ const Charts = ({ report: { total, funnel, by_seller, by_source, lost_reasons } 
         <Figure label={t('report.revenue')} value={format.money(total.sales_cents)} />
       </Grid>
       <Grid minWidth={400}>
-        {total.leads > 0 && <BarChart title={t('report.funnel')} bars={stageBars} height={18} />}
-        {by_source.length > 0 && <BarChart title={t('report.bySource')} bars={by_source.map((row) => barOf(row.source, t(`leads.source_${row.source}`), row))} />}
-        {by_seller.length > 0 && <BarChart title={t('report.bySeller')} bars={by_seller.map((row) => barOf(row.member_id ?? '', row.name || t('leads.noSeller'), row))} />}
-        {lost_reasons.length > 0 && (
+        <Stack>
+          <BarChart title={t('report.funnel')} bars={stageBars} height={18} />
           <BarChart title={t('report.lostReasons')} bars={lost_reasons.map(({ reason, count }) => ({ key: reason, label: reason, count, figure: format.number(count), color: 'muted' }))} />
-        )}
+        </Stack>
+        <Stack>
+          <BarChart title={t('report.bySeller')} bars={by_seller.map((row) => barOf(row.member_id ?? '', row.name, row))} />
+          <BarChart title={t('report.bySource')} bars={by_source.map((row) => barOf(row.source, t(`leads.source_${row.source}`), row))} />
+        </Stack>
       </Grid>
     </>
   )
