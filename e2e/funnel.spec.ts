@@ -68,7 +68,7 @@ test('a swipe that starts on a card scrolls the column or the board, and moves n
   }
 
   await swipe(await middleOf(cardIn(page, 'new', 'Buyer 5')), 0, -300)
-  await expect(page.getByText('Buyer 1', { exact: true })).not.toBeInViewport()
+  await expect(column(page, 'new').getByText('Buyer 1', { exact: true })).not.toBeInViewport()
   await swipe({ x: 270, y: 450 }, -260, 0)
   await expect(column(page, 'new')).not.toBeInViewport({ ratio: 0.5 })
   await expect(button(page, 'New: 10')).toBeVisible()

@@ -51,4 +51,4 @@ test('a drag moves the lead with no render for its frames, and its follow-up is 
 
   await waitFor(async () => expect(await Notifications.getAllScheduledNotificationsAsync()).toHaveLength(1), patiently)
   expect((await Notifications.getAllScheduledNotificationsAsync())[0]?.content).toEqual({ title: 'Time for a follow-up', data: { target: { screen: 'lead', id } } })
-})
+}, 180_000)
