@@ -3,6 +3,7 @@ import { isOpenStage, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { type ReactElement, useCallback, useEffect, useState } from 'react'
 import { OptionSheet } from '@/components/kit'
 import SaleSheet from '@/components/SaleSheet'
+import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { t } from '@/lang/i18n'
 import { ApiError } from '@/services/ApiError'
 import * as LeadService from '@/services/LeadService'
@@ -43,6 +44,11 @@ export const useStageMoves = (): StageMoves => {
       return () => endMove(asking)
     }
   }, [asking])
+
+  useLiveEvent('lead.removed', ({ id }) => {
+    choose((lead) => (lead?.id === id ? undefined : lead))
+    setAsking((open) => (open?.lead.id === id ? undefined : open))
+  })
 
   const move = useCallback<StageMoves['move']>(async (lead, to, { quiet } = {}) => {
     if (to === lead.stage || (lead.sold_vehicle_id && !await confirmLeavingSale(lead))) {
