@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto'
 import mongoose from 'mongoose'
 import Appraisal from '@/models/Appraisal'
 import Media from '@/models/Media'
+import { BATCH } from '@/services/leads/HandoverService'
+import { insertLeads } from '@/services/leads/leadWrites'
 import * as MediaService from '@/services/media/MediaService'
 import { addSeller, eventually } from './support/client'
 import { addLead, bodiesOf, freshPhone, leadOf, makeContact, moveLead, namesFor, noticesOf, planFollowUp, timelineOf, totalsOf } from './support/leads'
@@ -192,6 +194,17 @@ describe('who sees a lead', () => {
       expect((await member.get('/home')).body).toMatchObject({ new_leads: 1, overdue_follow_ups: 1 })
     }
   })
+
+  it('hands over more leads than one transaction takes, also when the successor leaves too', async () => {
+    const owner = await server.signUp()
+    const [seller, heir, last] = [await addSeller(owner), await addSeller(owner), await addSeller(owner)]
+    const fields = { business_id: owner.business.id, assigned_member_id: seller.member.id, name: 'Casey', phones: [], source: 'partner' as const }
+    await insertLeads(owner.business.id, Array(2 * BATCH + 1).fill(fields))
+    await owner.delete(`/members/${seller.member.id}?successor_id=${heir.member.id}`).expect(204)
+    await owner.delete(`/members/${heir.member.id}?successor_id=${last.member.id}`).expect(204)
+    await server.setClock(new Date())
+    expect([await totalsOf(last), await totalsOf(last, 'q=casey')]).toEqual(Array(2).fill({ new: [2 * BATCH + 1, 0] }))
+  }, 120_000)
 })
 
 describe('merging and erasing', () => {

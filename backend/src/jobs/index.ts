@@ -1,4 +1,5 @@
 import Channel from '@/models/Channel'
+import Handover from '@/models/Handover'
 import Lead from '@/models/Lead'
 import Mail from '@/models/Mail'
 import Media from '@/models/Media'
@@ -9,6 +10,7 @@ import Story from '@/models/Story'
 import Member from '@/models/Member'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as MailService from '@/services/core/MailService'
+import * as HandoverService from '@/services/leads/HandoverService'
 import * as ReminderService from '@/services/leads/ReminderService'
 import * as MediaService from '@/services/media/MediaService'
 import * as OutgoingService from '@/services/messages/OutgoingService'
@@ -23,6 +25,7 @@ const workers = [
   createWorker({ model: Publication, concurrency: 64, lane: { field: 'channel_id', concurrency: 8 }, run: PublishingService.run }),
   createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
   createWorker({ model: Lead, concurrency: 4, run: ReminderService.remind }),
+  createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume }),
   createWorker({ model: Member, concurrency: 4, run: ReminderService.sendMorningMail }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),

@@ -1,13 +1,12 @@
-import { isOpenStage } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
-import Lead, { type LeadRow } from '@/models/Lead'
+import type { LeadRow } from '@/models/Lead'
 import Member, { type MemberRow } from '@/models/Member'
 import { emit } from '@/realtime/events'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as NoticeService from '@/services/core/NoticeService'
-import { type Caller, maySee } from '@/services/core/scope'
+import { maySee } from '@/services/core/scope'
 import * as ActivityService from './ActivityService'
-import { followSeller, modelsWith } from './hangingRows'
+import { followSeller } from './hangingRows'
 import * as LeadService from './LeadService'
 import { type LeadRef, saveLead } from './leadWrites'
 import * as TotalService from './TotalService'
@@ -45,18 +44,4 @@ export const assign = async (ref: LeadRef, seller: MemberRow, by: ActivityServic
     await emit(lead.business_id, 'lead.removed', { id: lead._id }, { member_id: former._id })
   }
   return lead
-}
-
-/** Gives a successor all the leads of a member who leaves. */
-export const handOver = async ({ member: author }: Caller, former: MemberRow, successor: MemberRow): Promise<void> => {
-  const theirs = { business_id: former.business_id, assigned_member_id: former._id }
-  const heir = { assigned_member_id: successor._id }
-  const leads = await Lead.find(theirs, `business_id ${TotalService.COUNTED_FIELDS}`).hint('seller').lean()
-  for (const model of modelsWith('assigned_member_id')) {
-    await model.updateMany(theirs, heir)
-  }
-  await TotalService.adjust(former.business_id, leads, leads.map((lead) => ({ ...lead, ...heir })))
-  const entry: ActivityService.Entry = { kind: 'assignment', body: { key: 'leads.inherited', values: { seller: successor.name, former: former.name } }, author }
-  await ActivityService.write(leads.filter(({ stage }) => isOpenStage(stage)).map((lead) => [lead, entry]))
-  await emit(former.business_id, 'leads.changed', { id: former.business_id }, heir)
 }

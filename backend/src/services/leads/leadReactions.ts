@@ -1,6 +1,6 @@
 import { vehicleTitle } from '@forecourt/rules'
 import type { Reactions } from '@/services/core/reactions'
-import * as AssignmentService from './AssignmentService'
+import * as HandoverService from './HandoverService'
 import * as InterestService from './InterestService'
 import * as LeadService from './LeadService'
 import * as ReminderService from './ReminderService'
@@ -8,7 +8,7 @@ import * as StageService from './StageService'
 
 const leadReactions: Reactions = {
   memberJoined: ReminderService.planMorningMail,
-  memberRemoved: AssignmentService.handOver,
+  memberRemoved: (_caller, member, successor) => HandoverService.start(member, successor),
 
   businessChanged: async (before, after) => {
     if (before.time_zone !== after.time_zone) {
