@@ -14,7 +14,7 @@ const openThread = async (page: Page, owner: TestMember) => signIn(page, owner, 
 
 test('a visitor and a seller talk live, and the visitor finds the conversation again', async ({ page: seller, browser, owner }) => {
   const car = await owner.addCar()
-  const visitor = await browser.newPage()
+  const visitor = await (await browser.newContext()).newPage()
   const addresses: string[] = []
   visitor.on('request', (request) => addresses.push(request.url()))
   await visitor.goto(car.storefront_url)
@@ -35,7 +35,7 @@ test('a visitor and a seller talk live, and the visitor finds the conversation a
   await visitor.getByRole('link', { name: 'Your messages' }).click()
   await expect(visitor.getByRole('log')).toContainText(/still available.*Come and see it.*Saturday at ten/)
   expect(addresses.join()).not.toContain(conversation_token)
-  await visitor.close()
+  await visitor.context().close()
 })
 
 test('after a drop the thread has what it missed, and what was written meanwhile arrives once', async ({ page, owner }) => {

@@ -65,7 +65,7 @@ test.describe('Sell my car', () => {
     await page.getByRole('radio', { name: 'Trade it in' }).check()
     await pick(page, await Promise.all(Array.from({ length: 11 }, (_, index) => photoNamed(`car-${index + 1}.jpg`))))
     await expect(page.getByRole('alert')).toHaveText('At most 10 photos. Not added: car-11.jpg.')
-    await expect(page.getByRole('img')).toHaveCount(10)
+    await expect(page.locator('img')).toHaveCount(10)
 
     await page.reload()
     await page.getByRole('button', { name: 'Ask for an offer' }).click()
@@ -84,7 +84,7 @@ test.describe('Sell my car', () => {
       await photoNamed('good.jpg'),
     ])
     await expect(page.getByRole('alert')).toContainText(/"car.gif" is not a JPEG or PNG.*"huge.jpg" is over 10 MB.*"notes.jpg" is not a picture/)
-    await expect(page.getByRole('img')).toHaveAttribute('alt', 'good.jpg')
+    await expect(page.locator('img')).toHaveAttribute('alt', 'good.jpg')
   })
 
   test('a photo that did not go up holds the form back until it is tried again', async ({ page, owner }) => {
