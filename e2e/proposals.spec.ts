@@ -17,7 +17,7 @@ test('check 2 simulates 50,000 with 10,000 down over 48 months at 1.5%, beside t
   await signIn(page, owner, 'simulator')
   await expect(page.getByText(DISCLAIMER)).toBeInViewport()
   await fill(page, { Price: '50,000', 'Down payment': '10,000', 'Monthly rate': '1.5' })
-  await expect(column(page, 48)).toHaveText(/Installment1,175(\.00)?Interest16,400(\.00)?Total66,400/)
+  await expect(column(page, 48)).toHaveText('48 monthsInstallment1,175.00Interest16,400.00Total66,400.00')
   await expect(page.getByText(DISCLAIMER)).toBeInViewport()
 
   await page.getByRole('checkbox', { name: '24 months' }).click()

@@ -25,7 +25,7 @@ export default {
   sending: { en: 'Sending the file', pt: 'Enviando o arquivo', es: 'Enviando el archivo' },
   reading: { en: 'Reading the file', pt: 'Lendo o arquivo', es: 'Leyendo el archivo' },
   checking: { en: 'Checked %{done} of %{total} rows', pt: '%{done} de %{total} linhas conferidas', es: '%{done} de %{total} filas revisadas' },
-  importing: { en: 'Imported %{done} of %{total} rows', pt: '%{done} de %{total} linhas importadas', es: '%{done} de %{total} filas importadas' },
+  importing: { en: 'Importing: %{done} of %{total} rows', pt: 'Importando: %{done} de %{total} linhas', es: 'Importando: %{done} de %{total} filas' },
   interrupted: {
     en: 'Trying again goes on from where it stopped, and adds nobody twice.',
     pt: 'Tentar de novo continua de onde parou e não duplica ninguém.',

@@ -1,6 +1,5 @@
 import type { Figures } from '@forecourt/contract'
-import { writeTypedMoney } from '@forecourt/rules'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Row, Stack, Text, Touchable } from '@/components/kit'
 import { colors, radius, space } from '@/config/theme'
@@ -21,7 +20,8 @@ const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
   const { locale, money, currencySymbol } = useFormat()
   const { fontScale } = useWindowDimensions()
   const [width, setWidth] = useState(Infinity)
-  const amount = (cents: number): string => writeTypedMoney(cents, locale)
+  const withCents = useMemo(() => new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }), [locale])
+  const amount = (cents: number): string => withCents.format(cents / 100)
   const longest = Math.max(...offers.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]))
   const crowded = longest * DIGIT_WIDTH * fontScale * offers.length > width
   const notes = [

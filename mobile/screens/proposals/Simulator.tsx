@@ -64,6 +64,10 @@ const Simulator = ({ navigation, route: { params = {} } }: ScreenProps<'Simulato
   // With no customer it is a calculator, and leaving one needs no question.
   const allowLeaving = useLeaveGuard(state.touched && Boolean(lead))
   const title = lead ? t('proposals.proposalFor', { name: lead.name }) : t('common.simulator')
+  if (saving && !chosen) {
+    // Another car was picked in the sheet, at a price that the down payment does not fit.
+    setSaving(false)
+  }
   if (refusal) {
     return <Screen title={t('common.simulator')}><EmptyState icon="lock-outline" title={refusal.message} /></Screen>
   }

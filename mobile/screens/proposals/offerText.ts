@@ -26,7 +26,7 @@ const installmentsOf = ({ term_months, installment_cents }: Figures, { money }: 
 /** An offer on one line: "$4,000 down · 48 × $525.81". */
 export const summaryOfOffer = (offer: Figures, format: Format): string => (offer.kind === 'cash'
   ? `${t('proposals.cash')} · ${format.money(offer.price_cents)}`
-  : [offer.down_cents > 0 && t('proposals.downOf', { amount: format.money(offer.down_cents) }), installmentsOf(offer, format)].filter(Boolean).join(' · '))
+  : [offer.down_cents > 0 && t('proposals.downOf', { amount: format.money(offer.down_cents) }), installmentsOf(offer, format).replaceAll(' ', '\u00A0')].filter(Boolean).join(' · '))
 
 /** An offer's figures, the same on screen, in the PDF and in the text. */
 export const linesOf = (offer: Offer, format: Format): Line[] => {

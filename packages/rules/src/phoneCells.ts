@@ -22,6 +22,9 @@ const MOBILE = /\b(mobile|cell?|cellphone|celular|movil|movel|whats|whatsapp|zap
 /** Google's ":::", the marks and words that people type, and a space before what can only start a number. */
 const BETWEEN_PHONES = /:::|[/;|,\n]|\s(?:or|ou|and|[eoy])\s|(?<=\d{4})\s+(?:-\s+)?(?=[+(]|\d{10})/i
 
+/** A longer cell is prose, and not worth searching. */
+const LONGEST_CELL = 300
+
 const SCIENTIFIC = /^\+?(\d)(?:[.,](\d+))?e\+?(\d+)$/i
 /** What is left of 5.53199E+12 once the cell is formatted as a number again. */
 const ROUNDED = /^\d{6}0{6,}$/
@@ -66,7 +69,7 @@ const faultOf = (filled: PhoneCell[]): PhonesRead['fault'] => {
 /** The valid phones in a row's cells: those called mobiles, then those that are, then the rest. Never a fax. */
 export const readPhoneCells = (cells: PhoneCell[], country: string): PhonesRead => {
   const filled = cells.filter(({ text }) => text !== '')
-  const found = filled.filter(({ label }) => !saysFax(label)).flatMap((cell) => phonesIn(cell, country))
+  const found = filled.filter(({ text, label }) => text.length <= LONGEST_CELL && !saysFax(label)).flatMap((cell) => phonesIn(cell, country))
   if (found.length === 0) {
     return { phones: [], fault: faultOf(filled) }
   }

@@ -12,7 +12,7 @@ import { pageOf } from '@/utils/paging'
 import Payload from '@/utils/Payload'
 import { asText } from './cells'
 
-const PAGE = 500
+const PAGE = 200
 
 const COLUMNS = ['name', 'phone', 'other_phones', 'email', 'stage', 'source', 'seller', 'vehicles', 'value', 'next_action_at', 'next_action_note', 'lost_reason', 'created_at'] as const
 
@@ -20,7 +20,9 @@ const SEPARATORS = { comma: { delimiter: ',', decimal: '.' }, semicolon: { delim
 type Marks = (typeof SEPARATORS)['comma']
 
 const rowWriter = ({ business, language }: Caller, sellers: Map<string | null, string>, { decimal }: Marks): (lead: LeadView) => Record<(typeof COLUMNS)[number], string> => {
-  const local = (instant: string | null): string => (instant ? Object.values(wallClockOf(new Date(instant), business.time_zone)).join(' ') : '')
+  // Swedish writes 2027-03-01 18:00, which a spreadsheet reads as a date in any language.
+  const clock = new Intl.DateTimeFormat('sv-SE', { dateStyle: 'short', timeStyle: 'short', timeZone: business.time_zone })
+  const local = (instant: string | null): string => (instant ? clock.format(new Date(instant)) : '')
   return (lead) => ({
     name: asText(lead.name),
     phone: asText(lead.phone),

@@ -20,18 +20,19 @@ export interface Skip {
 }
 
 const LONGEST_QUOTE = 24
+const LONGEST_SEARCH = 500
 const LONGEST_NOTE = 5000
-const noteText = text(Infinity)
+const noteText = text(LONGEST_NOTE)
 
 const quote = (cell: string): string => (cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell)
 
 const firstEmail = (cell: string): string | null =>
-  cell.split(/[\s,;:<>/]+/).map((part) => (part.includes('@') ? email.safeParse(part).data : undefined)).find(Boolean) ?? null
+  cell.slice(0, LONGEST_SEARCH).split(/[\s,;:<>/]+/).map((part) => (part.includes('@') ? email.safeParse(part).data : undefined)).find(Boolean) ?? null
 
 /** Checks a row by the rules of a typed lead. What a lead has no field for, such as a second phone, goes into its note. */
 export const contactOf = (caller: Caller, entry: Entry): Contact | Skip => {
   const { row } = entry
-  if (/\d{4}[^\n\r]*[\n\r]/.test(entry.name.slice(0, 500))) {
+  if (/\d{4}[^\n\r]*[\n\r]/.test(entry.name.slice(0, LONGEST_SEARCH))) {
     return { row, reason: { key: 'leadFiles.rows_joined' } }
   }
   const { phones: [phone, ...others], fault } = readPhoneCells(entry.phones, caller.business.country)
@@ -49,5 +50,5 @@ export const contactOf = (caller: Caller, entry: Entry): Contact | Skip => {
     entry.emails.toLowerCase() !== (address ?? '') && labelled('email', entry.emails),
     entry.note,
   ].filter(Boolean).join('\n')
-  return { row, name: name.data, phone, email: address, note: note && noteText.parse(note.slice(0, LONGEST_NOTE)) }
+  return { row, name: name.data, phone, email: address, note: note && noteText.parse(note.normalize().slice(0, LONGEST_NOTE)) }
 }
