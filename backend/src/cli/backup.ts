@@ -13,6 +13,8 @@ import { withStore } from './withStore'
 const dumpDatabase = async (folder: string): Promise<void> => {
   await mkdir(folder)
   const collections = (await rawDatabase().collections()).filter(({ collectionName }) => collectionName !== Event.collection.name)
+  // A database that has just started has no snapshot to offer. This read waits for one that holds every write so far.
+  await rawDatabase().collection('meta').findOne({}, { readConcern: 'linearizable' })
   await mongoose.connection.getClient().withSession({ snapshot: true }, async (session) => {
     for (const collection of collections) {
       const lines = collection.find({}, { session }).map((row) => `${mongoose.mongo.BSON.EJSON.stringify(row)}\n`)

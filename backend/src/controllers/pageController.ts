@@ -1,10 +1,11 @@
 import path from 'node:path'
-import express, { type RequestHandler } from 'express'
+import express, { type Request, type RequestHandler, type Response } from 'express'
 import { languageOf } from '@/middlewares/identify'
 import { takesGzip } from '@/middlewares/takesGzip'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as PageService from '@/services/storefront/PageService'
 import { AppError } from '@/utils/AppError'
+import { unlessDown } from '@/utils/outage'
 
 const ADDRESS = /^\/s\/[^/?]+([^?]*)(\??.*)$/i
 
@@ -13,7 +14,7 @@ const nullIfRefused = (error: unknown): Promise<null> => (error instanceof AppEr
 /** The build's files have their content's hash in their names. */
 export const assets = (): RequestHandler => express.static(path.join(PageService.STOREFRONT_DIR, 'assets'), { immutable: true, maxAge: '1y', index: false, redirect: false })
 
-export const page: RequestHandler<{ slug: string }> = async (request, response) => {
+const sendPage = async (request: Request<{ slug: string }>, response: Response): Promise<void> => {
   const [, rest = '', search = ''] = ADDRESS.exec(request.url) ?? []
   // Browsers ask again each time, redirects included: a dealer may go back to a slug that they once had.
   response.type('html').setHeader('Cache-Control', 'no-cache')
@@ -39,3 +40,5 @@ export const page: RequestHandler<{ slug: string }> = async (request, response) 
     response.status(made.status).send(made.plain)
   }
 }
+
+export const page: RequestHandler<{ slug: string }> = (request, response) => unlessDown(() => sendPage(request, response))

@@ -6,6 +6,7 @@ import { settings } from '@/config/env.config'
 import { DIST_DIR } from '@/paths'
 import { isProven, mediaFolder } from '@/services/media/mediaFiles'
 import { notFound } from '@/utils/AppError'
+import { unlessDown } from '@/utils/outage'
 
 const APP_DIR = path.join(DIST_DIR, 'app')
 const FOR_GOOD = { immutable: true, maxAge: '1y', index: false, redirect: false }
@@ -33,7 +34,7 @@ export const appPage: RequestHandler = (request, response, next) => {
 export const toApp: RequestHandler = (_request, response) => response.redirect('/app/')
 
 export const health: RequestHandler = async (_request, response) => {
-  await mongoose.connection.getClient().db().command({ ping: 1 }, { timeoutMS: 3000 })
+  await unlessDown(() => mongoose.connection.getClient().db().command({ ping: 1 }))
   response.json({ status: 'ok' })
 }
 

@@ -10,6 +10,7 @@ import { subscribe } from '@/realtime/sockets'
 import * as TokenService from '@/services/accounts/TokenService'
 import type { Caller } from '@/services/core/scope'
 import { AppError, invalid, notFound } from '@/utils/AppError'
+import { unlessDown } from '@/utils/outage'
 
 const PING_MS = 30_000
 const MOST_WAITING = 50
@@ -39,7 +40,7 @@ const listen = (socket: WebSocket, token: string, caller: Caller, sendMessage: S
     try {
       const frame = validate(frameSchema, parse(text), caller.language)
       key = frame.client_id
-      await sendMessage({ caller: await TokenService.identify(token), params: {}, body: frame, key })
+      await unlessDown(async () => sendMessage({ caller: await TokenService.identify(token), params: {}, body: frame, key }))
     } catch (fault) {
       refuse(fault, key)
     }
@@ -88,7 +89,7 @@ export const serveSockets = (server: Server, sendMessage: SendMessage): () => vo
       throw notFound()
     }
     const token = new URLSearchParams(search).get('token') ?? ''
-    const [{ exp }, caller] = await Promise.all([TokenService.claimsOf(token), TokenService.identify(token)])
+    const [{ exp }, caller] = await Promise.all([TokenService.claimsOf(token), unlessDown(() => TokenService.identify(token))])
     sockets.handleUpgrade(request, connection, head, (socket) => {
       supervise(socket, exp * 1000)
       subscribe(socket, caller.member)

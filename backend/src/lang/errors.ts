@@ -11,6 +11,7 @@ export default {
   unreadable: { en: 'The request could not be read: %{cause}', pt: 'Não foi possível ler o pedido: %{cause}', es: 'No se pudo leer la solicitud: %{cause}' },
   bad_cursor: { en: 'This is not a cursor that the list gave.', pt: 'Este cursor não veio da lista.', es: 'Este cursor no viene de la lista.' },
   body_too_large: { en: 'The request is over %{limit} MB.', pt: 'O pedido passa de %{limit} MB.', es: 'La solicitud supera los %{limit} MB.' },
+  list_too_long: { en: 'This list has too many items.', pt: 'Esta lista tem itens demais.', es: 'Esta lista tiene demasiados elementos.' },
   file_too_large: { en: 'The file is over %{limit} MB.', pt: 'O arquivo passa de %{limit} MB.', es: 'El archivo supera los %{limit} MB.' },
   no_file: {
     en: 'Send one file, in a multipart field named "file".',

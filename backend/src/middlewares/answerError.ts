@@ -3,25 +3,24 @@ import type { ErrorRequestHandler } from 'express'
 import { type Reader, word } from '@/lang/i18n'
 import { AppError, invalid } from '@/utils/AppError'
 import { logFault } from '@/utils/logger'
+import { isOutage } from '@/utils/outage'
 import { languageOf } from './identify'
-
-const DATABASE_DOWN = /^Mongo(ose)?(Network|ServerSelection|PoolCleared|NotConnected|TopologyClosed|OperationTimeout|WaitQueueTimeout)/
-/** The server's codes for a primary that is stepping down or shutting down. */
-const PRIMARY_LOST = new Set([91, 189, 10107, 11600, 11602, 13435, 13436])
 
 const asRefusal = (error: unknown, doing: string): AppError => {
   if (error instanceof AppError) {
     return error
   }
-  const { name = '', message = '', status = 500, syscall, code } = error as Partial<Error & { status: number, syscall: string, code: number }>
+  const { message = '', status = 500, syscall } = error as Partial<Error & { status: number, syscall: string }>
   if (status === 400) {
     return invalid('path', 'errors.unreadable', { cause: message })
   }
   logFault(doing, error)
-  if (DATABASE_DOWN.test(name) || PRIMARY_LOST.has(code ?? 0)) {
+  if (isOutage(error)) {
     return new AppError(503, 'unavailable', { key: 'errors.database_down' })
   }
-  return syscall ? new AppError(503, 'unavailable', { key: 'errors.storage_down' }) : new AppError(500, 'internal', { key: 'errors.internal' })
+  // sharp opens files itself, and gives no more than this message.
+  const inFiles = syscall || message.startsWith('Input file is missing')
+  return inFiles ? new AppError(503, 'unavailable', { key: 'errors.storage_down' }) : new AppError(500, 'internal', { key: 'errors.internal' })
 }
 
 /** Any fault in the API's one error format. What is not a refusal is logged, and its cause is not shown. */
@@ -39,5 +38,10 @@ export const answerError: ErrorRequestHandler = (fault, request, response, _next
   }
   const reader: Reader = response.locals.caller ?? { language: languageOf(request) ?? 'en' }
   const { status, error } = describeError(fault, reader, `${request.method} ${request.route?.path ?? 'page'}`)
-  response.status(status).type('json').json({ error })
+  if (request.path.startsWith('/s/')) {
+    // A storefront's visitor is reading this in a browser.
+    response.status(status).type('text').send(error.message)
+  } else {
+    response.status(status).type('json').json({ error })
+  }
 }

@@ -2,6 +2,7 @@ import { type Language, LANGUAGES } from '@forecourt/rules'
 import type { Request, RequestHandler } from 'express'
 import * as TokenService from '@/services/accounts/TokenService'
 import { requireOwner } from '@/services/core/scope'
+import { unlessDown } from '@/utils/outage'
 
 /** A request's Bearer token, or ''. */
 export const bearerOf = (request: Request): string => /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
@@ -14,7 +15,7 @@ export const languageOf = (request: Request): Language | undefined => {
 
 /** Lets only a member, or only an owner, through, and leaves them in `response.locals.caller`. */
 export const identify = (access: 'member' | 'owner'): RequestHandler => async (request, response, next) => {
-  const caller = await TokenService.identify(bearerOf(request), languageOf(request))
+  const caller = await unlessDown(() => TokenService.identify(bearerOf(request), languageOf(request)))
   response.locals.caller = caller
   if (access === 'owner') {
     requireOwner(caller)

@@ -1,12 +1,26 @@
 import { inLanguage } from '@forecourt/contract'
 import type { Language } from '@forecourt/rules'
 import type { z } from 'zod'
-import { AppError } from '@/utils/AppError'
+import { AppError, invalid } from '@/utils/AppError'
 
 const MOST_FAULTS = 20
+/** Beyond what any route takes. */
+const LONGEST_LIST = 1000
+const DEEPEST_FIELD = 4
+
+/** A schema checks every item before it counts them, and a megabyte of faulty ones would take seconds and all of the memory. */
+const refuseLongLists = (value: unknown, path: string[] = []): void => {
+  if (Array.isArray(value) && value.length > LONGEST_LIST) {
+    throw invalid(path.join('.') || 'body', 'errors.list_too_long')
+  }
+  if (value && typeof value === 'object' && path.length < DEEPEST_FIELD) {
+    Object.entries(value).forEach(([key, inner]) => refuseLongLists(inner, [...path, key]))
+  }
+}
 
 /** A body or query as its schema reads it, or 422 naming each faulty field. */
 export const validate = <Schema extends z.ZodType>(schema: Schema, input: unknown, language: Language): z.output<Schema> => {
+  refuseLongLists(input)
   const result = schema.safeParse(input, inLanguage(language))
   if (result.success) {
     return result.data

@@ -8,6 +8,7 @@ import { bearerOf, identify, languageOf } from '@/middlewares/identify'
 import { type Input, perform } from '@/middlewares/perform'
 import { limitRate, type Rate } from '@/middlewares/rateLimit'
 import { discardFile, readFile, readJson } from '@/middlewares/readBody'
+import { unlessDown } from '@/utils/outage'
 import Payload from '@/utils/Payload'
 
 interface Options {
@@ -54,7 +55,7 @@ const inputOf = async (request: Request, response: Response): Promise<Input> => 
 }
 
 const answer = (served: Endpoint): RequestHandler => async (request, response) => {
-  const result = await inputOf(request, response).then((input) => perform(served, input)).finally(() => discardFile(request.file))
+  const result = await inputOf(request, response).then((input) => unlessDown(() => perform(served, input))).finally(() => discardFile(request.file))
   response.status(statusOf(served.route)).setHeader('Cache-Control', 'no-store')
   if (!(result instanceof Payload)) {
     response.json(response.statusCode === 204 ? undefined : result)

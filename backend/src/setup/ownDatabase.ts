@@ -2,7 +2,8 @@ import { type ChildProcess, spawn } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { chmod, mkdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { chmod, mkdir, readFile, rm, rmdir, writeFile } from 'node:fs/promises'
+import { connect } from 'node:net'
 import os from 'node:os'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
@@ -16,6 +17,7 @@ const REPLICA_SET = 'forecourt'
 const FOLDER_BUSY = 100
 /** Enough for the mongod of a server that was just killed to finish stopping. */
 const BUSY_WAIT_MS = 10_000
+const RESTART_PAUSE_MS = 3000
 
 /** Becomes mongod, beside a shell that stops it when our end of its input closes, which even a kill does. */
 const WATCHED = 'exec 3<&0; (read -r _ <&3; kill $$) & exec "$@"'
@@ -28,6 +30,18 @@ export interface OwnDatabase {
 const uriOf = (socket: string): string => `mongodb://${encodeURIComponent(socket)}/forecourt?directConnection=true`
 const addressFile = (folder: string): string => path.join(folder, 'forecourt.address')
 const isRunning = (child: ChildProcess): boolean => child.exitCode === null && child.signalCode === null
+
+/** The socket on which a folder's database last ran, and whether it still does: a kill leaves the file behind. */
+const lastSocket = async (folder: string): Promise<{ socket: string, live: boolean } | null> => {
+  const socket = await readFile(addressFile(folder), 'utf8').catch(() => '')
+  if (!socket) {
+    return null
+  }
+  const probe = connect({ path: socket })
+  const live = await once(probe, 'connect').then(() => true, () => false)
+  probe.destroy()
+  return { socket, live }
+}
 
 const launch = (program: string, folder: string, socket: string): ChildProcess => spawn('sh', [
   '-c',
@@ -104,12 +118,21 @@ export const startOwnDatabase = async (folder: string): Promise<OwnDatabase> => 
   await chmod(folder, 0o700)
 
   let stopping = false
+  const restart = (): void => {
+    if (!stopping) {
+      current = supervise()
+      // What keeps it from starting, such as a full disk, may pass.
+      current.catch((error: unknown) => {
+        logFault('Restarting the database', error)
+        setTimeout(restart, RESTART_PAUSE_MS).unref()
+      })
+    }
+  }
   const supervise = async (): Promise<ChildProcess> => (await bringUp(program, folder, socket)).once('exit', () => {
     if (!stopping) {
       logger.warn('The database stopped; starting it again')
-      current = supervise()
-      current.catch((error: unknown) => logFault('Restarting the database', error))
     }
+    restart()
   })
   let current = supervise()
 
@@ -126,12 +149,16 @@ export const startOwnDatabase = async (folder: string): Promise<OwnDatabase> => 
     await stop()
     throw error
   })
+  const last = await lastSocket(folder)
+  if (last && !last.live) {
+    await rm(last.socket, { force: true }).then(() => rmdir(path.dirname(last.socket))).catch(() => undefined)
+  }
   await writeFile(addressFile(folder), socket)
   return { uri: uriOf(socket), stop }
 }
 
 /** The address of the database that a running server has on a folder, if one has. */
 export const runningDatabase = async (folder: string): Promise<string | null> => {
-  const socket = await readFile(addressFile(folder), 'utf8').catch(() => '')
-  return socket && existsSync(socket) ? uriOf(socket) : null
+  const last = await lastSocket(folder)
+  return last?.live ? uriOf(last.socket) : null
 }

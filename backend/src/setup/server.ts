@@ -8,6 +8,7 @@ import { settings, SetupError } from '@/config/env.config'
 import { startJobs, stopJobs } from '@/jobs'
 import { followEvents } from '@/realtime/changeStream'
 import mountSockets from '@/routes/socketRoutes'
+import { whileDatabaseIsUp } from '@/utils/outage'
 import { openStore, prepareData } from './store'
 
 /** How long requests under way get to finish at shutdown. */
@@ -32,7 +33,7 @@ export const startServer = async (controls?: RequestHandler): Promise<RunningSer
   const closeStore = await openStore(prepareData)
   const stopEvents = await followEvents()
   const release = async (): Promise<void> => {
-    await stopEvents()
+    await whileDatabaseIsUp(stopEvents())
     await closeStore()
   }
   const server = await listen().catch(async (error: unknown) => {
@@ -47,7 +48,7 @@ export const startServer = async (controls?: RequestHandler): Promise<RunningSer
     closeSockets()
     const idle = setInterval(() => server.closeIdleConnections(), 50)
     const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
-    await Promise.all([once(server.close(), 'close'), stopJobs()])
+    await Promise.all([once(server.close(), 'close'), whileDatabaseIsUp(stopJobs())])
     clearInterval(idle)
     clearTimeout(deadline)
     await release()

@@ -3,7 +3,9 @@ import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises'
 import os from 'node:os'
 import mongoose from 'mongoose'
 import { dataPath, settings, SetupError } from '@/config/env.config'
-import { newToken } from '@/utils/secrets'
+import { whileDatabaseIsUp } from '@/utils/outage'
+import { newToken, signature } from '@/utils/secrets'
+import { watchDatabase } from './databaseWatch'
 import { migrate } from './migrations'
 import { startOwnDatabase } from './ownDatabase'
 import { connectAreas } from './reactions'
@@ -27,8 +29,15 @@ const keptSecret = async (): Promise<string> => {
 export const rawDatabase = (): mongoose.mongo.Db => mongoose.connection.getClient().db(mongoose.connection.name)
 
 const connect = async (uri: string): Promise<void> => {
-  // Long enough for a replica set to elect a new primary.
-  await mongoose.connect(uri, { serverSelectionTimeoutMS: 15_000, socketTimeoutMS: 30_000, bufferCommands: false, runtimeAdapters: { os } }).catch((error: Error) => {
+  await mongoose.connect(uri, {
+    // Tells this installation's transactions from any other's on the same server.
+    appName: `forecourt-${signature('installation').slice(0, 8)}`,
+    // Long enough for a replica set to elect a new primary.
+    serverSelectionTimeoutMS: 15_000,
+    socketTimeoutMS: 30_000,
+    bufferCommands: false,
+    runtimeAdapters: { os },
+  }).catch((error: Error) => {
     throw new SetupError(`The database cannot be reached: ${error.message}`)
   })
   const hello = await rawDatabase().command({ hello: 1 })
@@ -57,11 +66,16 @@ export const openStore = async (first: () => Promise<unknown>, uri = settings.MO
   })
   settings.APP_SECRET ||= await keptSecret()
   const database = uri ? { uri, stop: async () => undefined } : await startOwnDatabase(dataPath('database'))
+  let stopWatching: (() => void) | undefined
   const close = async (): Promise<void> => {
-    await mongoose.disconnect()
+    await whileDatabaseIsUp(mongoose.disconnect())
+    stopWatching?.()
     await database.stop()
   }
-  await connect(database.uri).then(first).catch(async (error: unknown) => {
+  await connect(database.uri).then(() => {
+    stopWatching = watchDatabase(mongoose.connection.getClient())
+    return first()
+  }).catch(async (error: unknown) => {
     await close()
     throw error
   })

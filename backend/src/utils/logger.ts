@@ -1,4 +1,6 @@
+import { LRUCache } from 'lru-cache'
 import winston from 'winston'
+import { isOutage } from './outage'
 
 const { combine, printf, timestamp } = winston.format
 
@@ -8,7 +10,18 @@ export const logger = winston.createLogger({
   transports: [new winston.transports.Console({ stderrLevels: ['error', 'warn'] })],
 })
 
-/** Logs a fault by its stack alone, since an error's other properties can hold a request's secrets. */
+const lately = new LRUCache<string, true>({ max: 1000, ttl: 60_000 })
+
+/**
+ * Logs a fault by its stack alone, since an error's other properties can hold a request's secrets.
+ * The same fault is logged once a minute, and all that a database outage causes counts as one.
+ */
 export const logFault = (doing: string, error: unknown): void => {
-  logger.error(`${doing}: ${(error as Error | undefined)?.stack ?? String(error)}`)
+  const { message, stack = String(error) } = (error ?? {}) as Partial<Error>
+  // File names and ids differ between the repeats of one fault.
+  const [kind, line] = isOutage(error) ? ['outage', `The database is out of reach: ${message}`] : [`${doing} ${message?.replace(/\S*\d\S*/g, '')}`, `${doing}: ${stack}`]
+  if (!lately.has(kind)) {
+    lately.set(kind, true)
+    logger.error(line)
+  }
 }

@@ -2,6 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks'
 import AsyncLock from 'async-lock'
 import mongoose from 'mongoose'
 import Turn from '@/models/Turn'
+import { requireDatabase } from './outage'
 
 interface Open {
   businesses: Set<string>
@@ -31,6 +32,8 @@ export const transact = async <Result>(businessId: string, work: () => Promise<R
     return work()
   }
   const { result, afterwards } = await queue.acquire(businessId, () => mongoose.connection.transaction(() => {
+    // Empties the queue, so that a write which was refused long ago does not happen when the database returns.
+    requireDatabase()
     const open: Open = { businesses: new Set(), afterwards: [] }
     return current.run(open, async () => {
       await takeTurn(open, businessId)
