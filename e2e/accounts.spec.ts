@@ -20,7 +20,7 @@ test.describe('on a phone in São Paulo', () => {
     await field(page, 'Nome da loja').pressSequentially('Garagem São João')
     await field(page, 'Cidade').fill('Exemplópolis')
     await expect(field(page, 'Endereço da vitrine')).toHaveValue('garagem-sao-joao')
-    await expect(page.getByText('Horário de Sao Paulo · BRL · Quilômetros · Português')).toBeVisible()
+    await expect(page.getByText('Horário de São Paulo · BRL · Quilômetros · Português')).toBeVisible()
 
     await field(page, 'Endereço da vitrine').fill(owner.business.slug)
     await button(page, 'Criar loja').click()

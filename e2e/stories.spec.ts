@@ -69,11 +69,11 @@ test.describe('on a phone set to Lisbon', () => {
     await page.getByRole('button', { name: /Toyota Corolla/ }).click()
     await page.getByLabel('Date', { exact: true }).fill('2027-03-10')
     await page.getByLabel('Time', { exact: true }).fill('18:00')
-    await expect(page.getByTestId('schedule-summary')).toContainText(/18:00\s+Sao Paulo time/)
+    await expect(page.getByTestId('schedule-summary')).toContainText(/18:00\s+São Paulo time/)
     await button(page, 'Schedule').click()
 
     await expect(shown(page, 'story')).toContainText('18:00')
-    await expect(page.getByText('Sao Paulo time')).toBeVisible()
+    await expect(page.getByText('São Paulo time')).toBeVisible()
     expect(await storiesOf(owner)).toMatchObject([{ vehicle_id: car.id, scheduled_at: '2027-03-10T21:00:00.000Z' }])
   })
 })

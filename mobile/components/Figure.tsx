@@ -16,13 +16,14 @@ const LONGEST_LARGE = 9
 /** One large number with what it counts, for a Grid. */
 const Figure = ({ value = '–', label, alarming, onPress }: Props): ReactElement => (
   <Card gap="none" label={`${label}: ${value}`} onPress={onPress} style={styles.card}>
-    <Text variant="figure" color={alarming ? 'error' : 'text'} style={value.length > LONGEST_LARGE && styles.long}>{value}</Text>
     <Text variant="caption">{label}</Text>
+    <Text variant="figure" color={alarming ? 'error' : 'text'} style={value.length > LONGEST_LARGE && styles.long}>{value}</Text>
   </Card>
 )
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  // The label is read first and drawn second.
+  card: { flexGrow: 1, flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   long: { fontSize: 19 },
 })
 

@@ -47,7 +47,7 @@ const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () 
 const RegionRow = (props: Props): ReactElement => {
   const [open, setOpen] = useState(false)
   const { country, time_zone, currency, distance_unit, language } = props.region
-  const facts = [t('settings.zoneTime', { city: cityOf(time_zone) }), currency, t(`settings.${distance_unit}`), LANGUAGE_NAMES[language]]
+  const facts = [t('common.zoneTime', { city: cityOf(time_zone) }), currency, t(`settings.${distance_unit}`), LANGUAGE_NAMES[language]]
   return (
     <>
       <ListRow icon="earth" title={countryName(country)} subtitle={facts.join(' · ')} onPress={() => setOpen(true)} />

@@ -9,7 +9,7 @@ interface Props<Value> {
   onChange: (value: Value) => void
 }
 
-/** A screen's views, in a bar under its header. */
+/** A screen's views, for its `tabs`. */
 const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>): ReactElement => (
   <Row role="tablist" gap="none" align="stretch" style={styles.bar}>
     {options.map((option) => {
@@ -24,8 +24,8 @@ const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>):
 )
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  tab: { flexGrow: 1, flexShrink: 1, maxWidth: 200, minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.xs, borderBottomWidth: 3, borderBottomColor: colors.clear },
+  bar: { backgroundColor: colors.card },
+  tab: { flexGrow: 1, flexShrink: 1, maxWidth: 200, minHeight: sizes.touch, justifyContent: 'center', padding: space.xs, borderBottomWidth: 3, borderBottomColor: colors.clear },
   current: { borderBottomColor: colors.accent },
   label: { fontSize: 14, lineHeight: 18 },
 })

@@ -40,8 +40,6 @@ export default {
     pt: 'O horário fica livre para outros. Lembre-se de avisar %{name}.',
     es: 'El horario queda libre para otros. Recuerda avisar a %{name}.',
   },
-  keep: { en: 'Keep it', pt: 'Manter', es: 'Mantener' },
-  call: { en: 'Call', pt: 'Ligar', es: 'Llamar' },
   openLead: { en: 'Open lead', pt: 'Abrir lead', es: 'Abrir contacto' },
   moved: { en: 'Rescheduled. Remember to tell the customer.', pt: 'Remarcado. Lembre-se de avisar o cliente.', es: 'Reprogramada. Recuerda avisar al cliente.' },
 
@@ -51,9 +49,6 @@ export default {
   booked: { en: 'Booked for %{when}', pt: 'Agendado: %{when}', es: 'Agendada: %{when}' },
   kind: { en: 'Kind', pt: 'Tipo', es: 'Tipo' },
   car: { en: 'Car', pt: 'Carro', es: 'Coche' },
-  date: { en: 'Date', pt: 'Data', es: 'Fecha' },
-  time: { en: 'Time', pt: 'Hora', es: 'Hora' },
-  zoneTime: { en: '%{city} time', pt: 'Horário de %{city}', es: 'Hora de %{city}' },
   taken: { en: 'Already taken that day: %{times}', pt: 'Já ocupado nesse dia: %{times}', es: 'Ya ocupado ese día: %{times}' },
   allFree: { en: 'Nothing else is booked that day.', pt: 'Nada mais agendado nesse dia.', es: 'No hay otras citas ese día.' },
 
@@ -64,9 +59,7 @@ export default {
     es: 'Tu escaparate ofrece estos turnos con %{hours} horas a %{days} días de antelación, en hora de %{city}.',
   },
   addHours: { en: 'Add hours', pt: 'Adicionar horários', es: 'Añadir horario' },
-  days: { en: 'Days', pt: 'Dias', es: 'Días' },
   from: { en: 'From', pt: 'Das', es: 'Desde' },
-  until: { en: 'Until', pt: 'Até', es: 'Hasta' },
   slotLength: { en: 'Slot length, in minutes', pt: 'Duração de cada horário, em minutos', es: 'Duración del turno, en minutos' },
   slotsOf: { en: '%{count} min slots', pt: 'A cada %{count} min', es: 'Turnos de %{count} min' },
   notices: { en: 'When a customer books', pt: 'Quando um cliente agenda', es: 'Cuando un cliente reserva' },

@@ -148,7 +148,6 @@ export default {
   notAvailable: { en: 'Not available. %{why}', pt: 'Indisponível. %{why}', es: 'No disponible. %{why}' },
   socialFeature: { en: 'Stories and social ads', pt: 'Stories e anúncios em redes sociais', es: 'Stories y anuncios en redes' },
   classifiedFeature: { en: 'Marketplace ads', pt: 'Anúncios em classificados', es: 'Anuncios en clasificados' },
-  chatbot: { en: 'Chatbot', pt: 'Chatbot', es: 'Chatbot' },
   linksFeature: { en: 'Links and QR codes for customers', pt: 'Links e QR codes para clientes', es: 'Enlaces y códigos QR para clientes' },
   mailFeature: { en: 'Notices by e-mail', pt: 'Avisos por e-mail', es: 'Avisos por correo' },
   needsSocial: { en: 'No social network is connected.', pt: 'Nenhuma rede social está conectada.', es: 'No hay ninguna red social conectada.' },

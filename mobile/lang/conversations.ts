@@ -4,7 +4,6 @@ export default {
   title: { en: 'Messages', pt: 'Mensagens', es: 'Mensajes' },
   write: { en: 'Write a message', pt: 'Escreva uma mensagem', es: 'Escribe un mensaje' },
   send: { en: 'Send', pt: 'Enviar', es: 'Enviar' },
-  call: { en: 'Call', pt: 'Ligar', es: 'Llamar' },
   openLead: { en: 'Open the lead', pt: 'Abrir o lead', es: 'Abrir el contacto' },
   empty: { en: 'No messages yet', pt: 'Nenhuma mensagem ainda', es: 'Aún no hay mensajes' },
   emptyLead: {

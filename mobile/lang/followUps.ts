@@ -26,7 +26,6 @@ export default {
   nextStep: { en: 'Next step', pt: 'Próximo passo', es: 'Próximo paso' },
   unnamed: { en: 'Follow up', pt: 'Dar retorno', es: 'Dar seguimiento' },
   whenNext: { en: 'When will you get back to them?', pt: 'Quando você vai dar retorno?', es: '¿Cuándo le darás seguimiento?' },
-  call: { en: 'Call', pt: 'Ligar', es: 'Llamar' },
   callName: { en: 'Call %{name}', pt: 'Ligar para %{name}', es: 'Llamar a %{name}' },
   done: { en: 'Done', pt: 'Feito', es: 'Hecho' },
   doneName: { en: 'Follow-up done: %{name}', pt: 'Retorno feito: %{name}', es: 'Seguimiento hecho: %{name}' },
@@ -37,9 +36,6 @@ export default {
   what: { en: 'What to do', pt: 'O que fazer', es: 'Qué hacer' },
   whatExample: { en: 'e.g. send the figures', pt: 'ex.: enviar a simulação', es: 'p. ej., enviar la simulación' },
   pick: { en: 'Pick a time', pt: 'Escolher horário', es: 'Elegir hora' },
-  date: { en: 'Date', pt: 'Data', es: 'Fecha' },
-  time: { en: 'Time', pt: 'Hora', es: 'Hora' },
-  zoneTime: { en: '%{city} time', pt: 'Horário de %{city}', es: 'Hora de %{city}' },
   past: { en: 'Choose a time that is still to come', pt: 'Escolha um horário que ainda não passou', es: 'Elige una hora que aún no haya pasado' },
 
   logCall: { en: 'Log a call', pt: 'Registrar ligação', es: 'Registrar llamada' },

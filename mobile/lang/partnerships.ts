@@ -66,7 +66,6 @@ export default {
     pt: 'Vamos avisar %{partner}, que teria de pedir de novo.',
     es: 'Avisaremos a %{partner}, que tendría que solicitarlo de nuevo.',
   },
-  salePrice: { en: 'Sale price', pt: 'Preço de venda', es: 'Precio de venta' },
   owed: { en: 'You will owe %{partner} %{amount}.', pt: 'Você deverá %{amount} a %{partner}.', es: 'Deberás %{amount} a %{partner}.' },
   winHint: {
     en: 'This marks the car sold, takes down its ads and closes its other deals.',

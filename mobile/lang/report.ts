@@ -7,7 +7,6 @@ export default {
   thisMonth: { en: 'This month', pt: 'Este mês', es: 'Este mes' },
   lastMonth: { en: 'Last month', pt: 'Mês passado', es: 'Mes pasado' },
   custom: { en: 'Other dates', pt: 'Outras datas', es: 'Otras fechas' },
-  from: { en: 'From', pt: 'De', es: 'Desde' },
   to: { en: 'To', pt: 'Até', es: 'Hasta' },
   backwards: { en: 'The end is before the start', pt: 'O fim é antes do início', es: 'El final es anterior al inicio' },
   leads: { en: 'New leads', pt: 'Novos leads', es: 'Contactos nuevos' },

@@ -119,7 +119,6 @@ export default {
   region: { en: 'Region', pt: 'Região', es: 'Región' },
   country: { en: 'Country', pt: 'País', es: 'País' },
   zone: { en: 'Time zone', pt: 'Fuso horário', es: 'Zona horaria' },
-  zoneTime: { en: '%{city} time', pt: 'Horário de %{city}', es: 'Hora de %{city}' },
   currency: { en: 'Currency', pt: 'Moeda', es: 'Moneda' },
   unit: { en: 'Distance', pt: 'Distância', es: 'Distancia' },
   km: { en: 'Kilometres', pt: 'Quilômetros', es: 'Kilómetros' },

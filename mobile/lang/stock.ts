@@ -85,8 +85,6 @@ export default {
   },
   openSettings: { en: 'Open settings', pt: 'Abrir configurações', es: 'Abrir ajustes' },
 
-  scheduleStory: { en: 'Schedule Story', pt: 'Agendar Story', es: 'Programar Story' },
-  publish: { en: 'Publish', pt: 'Publicar', es: 'Publicar' },
   sheet: { en: 'PDF sheet', pt: 'Ficha em PDF', es: 'Ficha en PDF' },
   simulate: { en: 'Simulate', pt: 'Simular', es: 'Simular' },
   shareLink: { en: 'Share link', pt: 'Compartilhar link', es: 'Compartir enlace' },
@@ -96,7 +94,6 @@ export default {
   details: { en: 'Details', pt: 'Detalhes', es: 'Detalles' },
   interested: { en: 'Interested customers', pt: 'Clientes interessados', es: 'Clientes interesados' },
   nobodyInterested: { en: 'No one has asked about it yet.', pt: 'Ninguém perguntou por ele ainda.', es: 'Nadie ha preguntado por él todavía.' },
-  showMore: { en: 'Show more', pt: 'Mostrar mais', es: 'Mostrar más' },
   was: { en: 'Was %{price}', pt: 'Era %{price}', es: 'Antes %{price}' },
   soldFor: { en: 'Sold for %{price} on %{date}', pt: 'Vendido por %{price} em %{date}', es: 'Vendido por %{price} el %{date}' },
   undoSale: { en: 'Undo sale', pt: 'Desfazer venda', es: 'Deshacer venta' },

@@ -3,6 +3,7 @@ import {
   addDays,
   currencySymbol,
   type DateStyle,
+  fold,
   formatDistance,
   formatInstant,
   formatLocalDate,
@@ -24,8 +25,10 @@ type Instant = Date | string
 export interface Format {
   locale: string
   zone: string
-  /** "Chicago", for "Chicago time". */
+  /** "Chicago". */
   zoneCity: string
+  /** "Chicago time". */
+  zoneName: string
   currencySymbol: string
   now: Date
   /** The business's date: "2027-03-01". */
@@ -47,8 +50,15 @@ export interface Format {
   late: (instant: Instant) => string
 }
 
-/** The place that names a zone: "Sao Paulo". */
-export const cityOf = (zone: string): string => zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+/** Zones are named in plain ASCII, which misspells these. */
+const ACCENTED_CITIES = ['São Paulo', 'Belém', 'Maceió', 'Cuiabá', 'Araguaína', 'Santarém', 'Eirunepé', 'Bogotá', 'Asunción', 'Córdoba', 'Tucumán', 'Mérida', 'Cancún', 'Mazatlán']
+const SPELLINGS = new Map(ACCENTED_CITIES.map((city) => [fold(city), city]))
+
+/** The place that names a zone: "São Paulo". */
+export const cityOf = (zone: string): string => {
+  const plain = zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+  return SPELLINGS.get(plain.toLowerCase()) ?? plain
+}
 
 /** Makes the `Format` of a reader at one moment. */
 export const createFormat = ({ country, currency, distance_unit, time_zone: zone }: Business, language: Language, now: Date): Format => {
@@ -66,6 +76,7 @@ export const createFormat = ({ country, currency, distance_unit, time_zone: zone
     locale,
     zone,
     zoneCity: cityOf(zone),
+    zoneName: t('common.zoneTime', { city: cityOf(zone) }),
     currencySymbol: currencySymbol(currency, locale),
     now,
     today,

@@ -30,19 +30,23 @@ const Banner = ({ tone = 'info', icon = ICONS[tone], title, message, action, tes
   return (
     <Row role={tone === 'danger' ? 'alert' : undefined} testID={testID} gap="md" style={[styles.banner, { backgroundColor: tones[tone].ground }]}>
       <Icon name={icon} tone={tone} />
-      <Stack flex gap="none">
-        {Boolean(title) && <Text variant="strong" style={ink}>{title}</Text>}
-        {Boolean(message) && <Text style={[styles.message, ink]}>{message}</Text>}
-      </Stack>
-      {action && <Touchable onPress={() => action.onPress()} style={styles.action}><Text variant="strong" center style={ink}>{action.label}</Text></Touchable>}
+      <Row flex wrap justify="flex-end">
+        <Stack gap="none" style={styles.words}>
+          {Boolean(title) && <Text variant="strong" style={ink}>{title}</Text>}
+          {Boolean(message) && <Text style={[styles.message, ink]}>{message}</Text>}
+        </Stack>
+        {action && <Touchable onPress={() => action.onPress()} style={styles.action}><Text variant="strong" style={ink}>{action.label}</Text></Touchable>}
+      </Row>
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.md, padding: space.md },
+  // With less room than this, the action goes under the words.
+  words: { flexBasis: 196, flexGrow: 1, flexShrink: 1 },
   message: { fontSize: 14, lineHeight: 19 },
-  action: { minHeight: sizes.touch, minWidth: sizes.touch, maxWidth: '35%', justifyContent: 'center', marginVertical: -space.sm },
+  action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', marginVertical: -space.md },
 })
 
 export default Banner

@@ -23,6 +23,8 @@ interface Props {
   small?: boolean
   /** Shares a Row equally with its neighbours. */
   flex?: boolean
+  /** Takes a share of what its line has left, in a Row that wraps. */
+  grow?: boolean
   loading?: boolean
   disabled?: boolean
   /** What a screen reader says in place of `label`. */
@@ -32,7 +34,7 @@ interface Props {
 }
 
 /** A button. It spins, and takes no second tap, while the promise from `onPress` is open. */
-const Button = ({ label, onPress, variant = 'primary', icon, small, flex, loading, disabled, accessibilityLabel, style, testID }: Props): ReactElement => {
+const Button = ({ label, onPress, variant = 'primary', icon, small, flex, grow, loading, disabled, accessibilityLabel, style, testID }: Props): ReactElement => {
   const { busy, press } = useBusy(onPress)
   const { ground, edge, text } = VARIANTS[variant]
   const waiting = loading || busy
@@ -43,7 +45,7 @@ const Button = ({ label, onPress, variant = 'primary', icon, small, flex, loadin
       testID={testID}
       disabled={disabled}
       onPress={waiting ? undefined : press}
-      style={[styles.button, small && styles.small, flex && styles.flex, { backgroundColor: colors[ground], borderColor: colors[edge] }, style]}
+      style={[styles.button, small && styles.small, flex && styles.flex, grow && styles.grow, { backgroundColor: colors[ground], borderColor: colors[edge] }, style]}
     >
       {waiting ? <ActivityIndicator aria-hidden size={20} color={colors[text]} /> : icon && <Icon name={icon} size={20} color={text} />}
       <Text variant={small ? 'strong' : 'heading'} color={text} center>{label}</Text>
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: sizes.touch, paddingHorizontal: space.md, gap: 6 },
   flex: { flex: 1 },
+  grow: { flexGrow: 1 },
 })
 
 export default Button

@@ -5,7 +5,7 @@ import { colors, sizes } from '@/config/theme'
 import type { ClockInputProps } from './ClockInput'
 import { boxStyles } from './InputBox'
 
-const style: CSSProperties = { flex: 1, minWidth: 0, height: sizes.touch, padding: 0, border: 0, background: 'none', color: colors.text, font: '16px system-ui, sans-serif', outline: 0 }
+const style: CSSProperties = { flex: 1, minWidth: 0, height: sizes.touch, padding: 0, border: 0, background: 'none', color: colors.text, font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif', outline: 0 }
 
 /** The browser's date or time input, whose value is wall-clock text already. */
 const ClockInput = ({ mode, label, value, min, max, onChange, invalid, disabled, testID }: ClockInputProps): ReactElement => {

@@ -7,7 +7,8 @@ import Spinner from './Spinner'
 
 interface Props<Data> {
   query: { data: Data | undefined, error: ApiError | null, refetch: () => unknown }
-  children: (data: Data) => ReactNode
+  /** Left out where the answer is drawn by something else. */
+  children?: (data: Data) => ReactNode
 }
 
 /** Draws a read's answer, or says why there is none: loading, offline, not yours, or failed. */
@@ -17,7 +18,7 @@ const QueryView = <Data = unknown>({ query: { data, error, refetch }, children }
     return (
       <>
         {error && !error.isOffline && <Banner tone="warning" message={t('common.notUpdated', { reason: error.message })} action={retry} />}
-        {children(data)}
+        {children?.(data)}
       </>
     )
   }

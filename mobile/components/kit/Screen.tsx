@@ -26,6 +26,8 @@ interface Props extends HeaderProps {
   scroll?: boolean
   /** How wide the content may grow. */
   width?: keyof typeof WIDTHS
+  /** A `Tabs` bar, under the header. */
+  tabs?: ReactNode
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode
   /** The floating button; its icon is a plus unless given. */
@@ -35,7 +37,7 @@ interface Props extends HeaderProps {
 }
 
 /** The frame of every screen: header, offline bar, safe areas, keyboard, footer and bottom bar. */
-const Screen = ({ children, scroll = true, width = 'page', footer, fab, onRefresh, ...header }: Props): ReactElement => {
+const Screen = ({ children, scroll = true, width = 'page', tabs, footer, fab, onRefresh, ...header }: Props): ReactElement => {
   const desk = useIsDesk()
   const hasBar = isTab(useRoute().name) && !desk
   const signedIn = useSession((state) => state.signedIn)
@@ -62,6 +64,7 @@ const Screen = ({ children, scroll = true, width = 'page', footer, fab, onRefres
     <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...header} />
       {signedIn && <SyncBar />}
+      {Boolean(tabs) && <View style={styles.tabs}><View style={column}>{tabs}</View></View>}
       {scroll ? (
         <>
           <View style={styles.fill}>
@@ -93,6 +96,7 @@ const Screen = ({ children, scroll = true, width = 'page', footer, fab, onRefres
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
+  tabs: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.divider },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   fab: {
     position: 'absolute',

@@ -44,7 +44,7 @@ const OpenSheet = ({ onClose, title, children, footer, unsaved, scroll = true, f
 
   return (
     <Overlay label={title} onClose={close}>
-      <Animated.View style={[styles.stage, desk ? styles.deskStage : { paddingTop: insets.top + space.xl }, { opacity: shown }]}>
+      <Animated.View testID="sheet-stage" style={[styles.stage, desk ? styles.deskStage : { paddingTop: insets.top + space.xl }, { opacity: shown }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <Animated.View testID={testID} style={[styles.panel, desk ? styles.dialog : { paddingBottom: insets.bottom }, !scroll && styles.tall, rise]}>
           <Row style={styles.head}>

@@ -31,7 +31,8 @@ const Touchable = ({ label, style, disabled, ...props }: TouchableProps): ReactE
 )
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.88 },
+  // Darker, since paler would take a button's text under the contrast that it needs.
+  hovered: { filter: 'brightness(0.95)' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 })

@@ -51,15 +51,17 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
     </>
   )
 
+  const tabs = <Tabs options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={setView} />
+
   return (
     <Screen
       title={t('common.agenda')}
       width="form"
       scroll={false}
+      tabs={tabs}
       actions={[{ icon: 'clock-edit-outline', label: t('common.availability'), onPress: editHours }]}
       fab={{ label: t('agenda.book'), onPress: () => setPicking(true) }}
     >
-      <Tabs options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={setView} />
       <PagedList
         query={appointments}
         header={header}

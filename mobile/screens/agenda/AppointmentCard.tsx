@@ -34,7 +34,7 @@ const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
   const holds = HOLDING_STATES.includes(state)
   const name = lead?.name ?? t('agenda.colleagues')
   const cancel = async (): Promise<void> => {
-    if (await confirm({ title: t('agenda.cancelTitle'), message: t('agenda.cancelMessage', { name }), action: t('agenda.cancel'), cancel: t('agenda.keep'), danger: true })) {
+    if (await confirm({ title: t('agenda.cancelTitle'), message: t('agenda.cancelMessage', { name }), action: t('agenda.cancel'), cancel: t('common.keep'), danger: true })) {
       moveTo('cancelled')()
     }
   }
@@ -44,7 +44,7 @@ const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
     can('done') && { icon: 'check-all', label: t('agenda.markDone'), onPress: moveTo('done') },
     can('no_show') && { icon: 'account-off-outline', label: t('agenda.markNoShow'), onPress: moveTo('no_show') },
     !holds && { icon: 'undo', label: t('agenda.restore'), onPress: moveTo(can('pending') ? 'pending' : 'confirmed') },
-    !onLead && !!lead?.phone && { icon: 'phone', label: t('agenda.call'), onPress: () => dial(lead.phone) },
+    !onLead && !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => dial(lead.phone) },
     !onLead && !!lead_id && { icon: 'account-outline', label: t('agenda.openLead'), onPress: () => navigation.navigate('Lead', { id: lead_id }) },
     can('cancelled') && { icon: 'calendar-remove', label: t('agenda.cancel'), danger: true, onPress: cancel },
   ]

@@ -48,7 +48,7 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
 /** Books a visit or a test drive for a lead. */
 const AppointmentForm = ({ route }: ScreenProps<'AppointmentForm'>): ReactElement => {
   const lead = useRead(leadApi.read, { params: { id: route.params.leadId } })
-  return lead.data ? <Booking lead={lead.data} /> : <Screen title={t('agenda.book')}><QueryView query={lead}>{() => null}</QueryView></Screen>
+  return lead.data ? <Booking lead={lead.data} /> : <Screen title={t('agenda.book')}><QueryView query={lead} /></Screen>
 }
 
 export default AppointmentForm

@@ -41,7 +41,7 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
         </Row>
       )}
     >
-      <Field label={t('agenda.days')}>
+      <Field label={t('common.days')}>
         <Row gap="xs">
           {weekOf(format.today).map((date) => (
             <Chip key={date} flex label={shortWeekday(date, format)} selected={days.includes(weekdayOf(date))} onPress={() => toggle(weekdayOf(date))} />
@@ -50,7 +50,7 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
       </Field>
       <Row gap="md">
         <TimeField flex control={form.control} name="start_time" label={t('agenda.from')} />
-        <TimeField flex control={form.control} name="end_time" label={t('agenda.until')} />
+        <TimeField flex control={form.control} name="end_time" label={t('common.until')} />
       </Row>
       <NumberField control={form.control} name="slot_minutes" label={t('agenda.slotLength')} example={30} />
       {write.error && <Banner tone="danger" message={write.error.message} />}

@@ -23,8 +23,8 @@ const WhenFields = ({ exceptId }: { exceptId?: string }): ReactElement => {
   return (
     <>
       <Row gap="md">
-        <DateField flex control={control} name="date" label={t('agenda.date')} min={format.today} />
-        <TimeField flex control={control} name="time" label={t('agenda.time')} hint={t('agenda.zoneTime', { city: format.zoneCity })} />
+        <DateField flex control={control} name="date" label={t('common.date')} min={format.today} />
+        <TimeField flex control={control} name="time" label={t('common.time')} hint={format.zoneName} />
       </Row>
       {date && taken && <Text variant="caption">{taken.length > 0 ? t('agenda.taken', { times: taken.join(', ') }) : t('agenda.allFree')}</Text>}
       {errors.root && <Banner tone="danger" message={errors.root.message} />}

@@ -40,7 +40,7 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
           onPress={() => navigation.navigate('Lead', { id: lead_id })}
           right={(
             <>
-              <IconButton icon="phone" label={t('agenda.call')} onPress={() => dial(lead.phone)} />
+              <IconButton icon="phone" label={t('common.call')} onPress={() => dial(lead.phone)} />
               <IconButton icon="chevron-right" label={t('agenda.openLead')} onPress={() => navigation.navigate('Lead', { id: lead_id })} />
             </>
           )}

@@ -31,7 +31,7 @@ const Features = ({ channels }: { channels: Channel[] }): ReactElement => {
   const { links_are_public, mail_is_sent } = useBusiness()
   const chatbotOff = useRead(chatbotApi.read).data?.enabled !== true
   const of = (family: string): Channel[] => channels.filter(({ kind }) => FAMILIES[kind] === family)
-  const chatbot = through(t('channels.chatbot'), of('messaging'), t('channels.needsMessaging'))
+  const chatbot = through(t('chatbot.title'), of('messaging'), t('channels.needsMessaging'))
   const features: Feature[] = [
     through(t('channels.socialFeature'), of('social'), t('channels.needsSocial')),
     through(t('channels.classifiedFeature'), of('classified'), t('channels.needsClassified')),

@@ -10,7 +10,7 @@ const ChatbotSettings = (): ReactElement => {
   const query = useRead(chatbotApi.read)
   return query.data
     ? <ChatbotForm key={JSON.stringify(query.data)} saved={query.data} />
-    : <Screen title={t('chatbot.title')}><QueryView query={query}>{() => null}</QueryView></Screen>
+    : <Screen title={t('chatbot.title')}><QueryView query={query} /></Screen>
 }
 
 export default ChatbotSettings

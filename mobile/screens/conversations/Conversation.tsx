@@ -11,7 +11,7 @@ const Conversation = ({ navigation, route: { params: { leadId } } }: ScreenProps
   const lead = useLead(leadId).data
   const phone = lead?.phone
   const actions: Actions = [
-    !!phone && { icon: 'phone', label: t('conversations.call'), onPress: () => dial(phone) },
+    !!phone && { icon: 'phone', label: t('common.call'), onPress: () => dial(phone) },
     lead && { icon: 'account-outline', label: t('conversations.openLead'), onPress: () => navigation.popTo('Lead', { id: leadId }) },
   ]
   return (

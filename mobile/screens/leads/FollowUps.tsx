@@ -19,9 +19,10 @@ const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElemen
   const actions = useFollowUpActions()
   const whose = [{ value: false, label: t('followUps.everyone') }, { value: true, label: t('followUps.mine') }]
 
+  const tabs = <Tabs options={DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) }))} value={due} onChange={(value) => navigation.setParams({ due: value })} />
+
   return (
-    <Screen title={t('common.followUps')} scroll={false} width="full">
-      <Tabs options={DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) }))} value={due} onChange={(value) => navigation.setParams({ due: value })} />
+    <Screen title={t('common.followUps')} scroll={false} tabs={tabs} width="full">
       <PagedList
         key={due}
         query={leads}

@@ -25,7 +25,7 @@ const Lead = ({ navigation, route: { params: { id } } }: ScreenProps<'Lead'>): R
           message={error.status === 403 ? t('leads.askOwner') : undefined}
           action={{ label: t('leads.backToLeads'), onPress: () => openSection('Leads') }}
         />
-      ) : <QueryView query={lead}>{() => null}</QueryView>}
+      ) : <QueryView query={lead} />}
     </Screen>
   )
 }

@@ -8,7 +8,7 @@ import NewLead from './form/NewLead'
 
 const KnownLead = ({ id }: { id: string }): ReactElement => {
   const lead = useLead(id)
-  return lead.data ? <EditLead lead={lead.data} /> : <Screen title={t('leads.edit')}><QueryView query={lead}>{() => null}</QueryView></Screen>
+  return lead.data ? <EditLead lead={lead.data} /> : <Screen title={t('leads.edit')}><QueryView query={lead} /></Screen>
 }
 
 /** Adds a lead, or edits the one with `id`. */

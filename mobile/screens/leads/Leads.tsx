@@ -39,10 +39,13 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
     ? { icon: 'magnify', title: t('common.noMatches'), message: search ? t('leads.searchHint') : undefined, action: chosen.length > 0 && { label: t('leads.clearFilters'), onPress: filters.clear } }
     : { icon: 'account-multiple-plus-outline', title: t('leads.emptyTitle'), message: t('leads.emptyMessage'), action: { label: t('leads.import'), onPress: () => navigation.navigate('LeadImport') } }
 
+  const tabs = <Tabs options={VIEWS.map((value) => ({ value, label: t(`leads.${value}`) }))} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+
   return (
     <Screen
       title={t('common.leads')}
       scroll={false}
+      tabs={tabs}
       width="full"
       fab={view !== 'report' && !dragging && add}
       actions={[
@@ -54,7 +57,6 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
         { icon: 'file-swap-outline', label: t(isOwner ? 'leads.importExport' : 'leads.import'), onPress: () => navigation.navigate('LeadImport') },
       ]}
     >
-      <Tabs options={VIEWS.map((value) => ({ value, label: t(`leads.${value}`) }))} value={view} onChange={(value) => navigation.setParams({ view: value })} />
       {(searching || chosen.length > 0) && (
         <Stack gap="sm" style={styles.narrowing}>
           {searching && <SearchField autoFocus label={t('leads.search')} initial={search} onSearch={setSearch} />}

@@ -17,9 +17,10 @@ const Partnerships = ({ navigation, route }: ScreenProps<'Partnerships'>): React
   const deals = usePages(partnershipApi.list, undefined, { enabled: tab === 'deals' })
   const show = (next: string): void => navigation.setParams({ tab: next })
 
+  const tabs = <Tabs options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={show} />
+
   return (
-    <Screen title={t('common.partnerships')} width="form" scroll={false}>
-      <Tabs options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={show} />
+    <Screen title={t('common.partnerships')} width="form" scroll={false} tabs={tabs}>
       <MyTerms visible={tab === 'terms'} />
       {tab === 'stock' && <PartnerStock />}
       {tab === 'deals' && (

@@ -22,7 +22,7 @@ const WinSheet = ({ deal, onClose }: { deal: Partnership, onClose: () => void })
   return (
     <Sheet visible onClose={onClose} title={t('partnerships.win')} footer={<Button label={t('partnerships.sell')} onPress={sell} />}>
       <Text>{t('partnerships.winHint')}</Text>
-      <MoneyField control={form.control} name="sale_price_cents" label={t('partnerships.salePrice')} hint={owed} />
+      <MoneyField control={form.control} name="sale_price_cents" label={t('stock.salePrice')} hint={owed} />
       {close.error && <Banner tone="danger" message={close.error.message} />}
     </Sheet>
   )

@@ -22,7 +22,7 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
 
   return (
     <Section title={t('proposals.proposals')} action={shown.length > 0 && { label: t('proposals.add'), onPress: add }}>
-      {query.error && !query.error.isOffline && <QueryView query={query}>{() => null}</QueryView>}
+      {query.error && !query.error.isOffline && <QueryView query={query} />}
       <Card flush>
         {shown.length === 0 && <ListRow icon="calculator-variant-outline" title={t('proposals.add')} subtitle={t('proposals.addHint')} onPress={add} />}
         {shown.map((proposal) => (

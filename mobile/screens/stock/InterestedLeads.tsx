@@ -19,7 +19,7 @@ const InterestedLeads = ({ vehicleId }: { vehicleId: string }): ReactElement => 
           {leads.items.map(({ id, name, stage }) => <ListRow key={id} title={name} subtitle={STAGE_NAMES[stage][language]} onPress={() => navigation.navigate('Lead', { id })} />)}
         </Card>
       ) : leads.isSuccess && <Text color="muted">{t('stock.nobodyInterested')}</Text>}
-      {leads.hasNextPage && <Button small variant="text" label={t('stock.showMore')} onPress={() => leads.fetchNextPage()} />}
+      {leads.hasNextPage && <Button small variant="text" label={t('common.showMore')} onPress={() => leads.fetchNextPage()} />}
     </Section>
   )
 }

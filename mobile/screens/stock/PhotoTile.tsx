@@ -13,11 +13,13 @@ export const HOLD_MS = 250
 const PhotoTile = ({ photo, place, onPress }: { photo: DraftPhoto, place: number, onPress: () => void }): ReactElement => {
   const upload = useUploads((uploads) => uploads[photo.id])
   const percent = Math.round((upload?.share ?? 0) * 100)
+  const mark = upload?.failure ? t('stock.notUploaded') : place === 0 && t('stock.cover')
+  const label = [t('stock.photo', { place: place + 1 }), mark].filter(Boolean).join(', ')
   return (
-    <Touchable label={t('stock.photo', { place: place + 1 })} onPress={onPress} onLongPress={useReorderableDrag()} delayLongPress={HOLD_MS} style={styles.tile}>
+    <Touchable label={label} onPress={onPress} onLongPress={useReorderableDrag()} delayLongPress={HOLD_MS} style={styles.tile}>
       <Picture uri={usePhotoUri(photo)} width={128} style={styles.picture} />
       <View style={styles.mark}>
-        {upload?.failure ? <Pill tone="danger" icon="alert-circle-outline" label={t('stock.notUploaded')} /> : place === 0 && <Pill label={t('stock.cover')} />}
+        {mark && <Pill label={mark} {...upload?.failure && { tone: 'danger', icon: 'alert-circle-outline' }} />}
       </View>
       {upload && !upload.failure && (
         <View role="progressbar" aria-label={t('stock.uploading')} aria-valuenow={percent} style={styles.track}>

@@ -27,8 +27,8 @@ const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: 
   return (
     <Stack gap="sm">
       <Row align="stretch">
-        <Button flex small icon="calendar-clock" label={t('stock.scheduleStory')} onPress={() => navigation.navigate('StoryForm', { vehicleId: id })} />
-        <Button {...plain} icon="bullhorn-outline" label={t('stock.publish')} onPress={() => navigation.navigate('Publish', { vehicleId: id })} />
+        <Button flex small icon="calendar-clock" label={t('stories.schedule')} onPress={() => navigation.navigate('StoryForm', { vehicleId: id })} />
+        <Button {...plain} icon="bullhorn-outline" label={t('channels.publish')} onPress={() => navigation.navigate('Publish', { vehicleId: id })} />
       </Row>
       <Row align="stretch">
         <Button {...plain} icon="calculator-variant-outline" label={t('stock.simulate')} onPress={() => navigation.navigate('Simulator', { vehicleId: id })} />

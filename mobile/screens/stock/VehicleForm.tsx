@@ -26,7 +26,7 @@ const WaitingDraft = ({ entry }: { entry: OutboxEntry<VehicleDraft> }): ReactEle
 
 const SavedVehicle = ({ id }: { id: string }): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
-  return query.data ? <VehicleEditor vehicle={query.data} /> : <Screen title={t('stock.edit')}><QueryView query={query}>{() => null}</QueryView></Screen>
+  return query.data ? <VehicleEditor vehicle={query.data} /> : <Screen title={t('stock.edit')}><QueryView query={query} /></Screen>
 }
 
 /** Opens the form on a draft, a saved car, or nothing. A car that has an unsent edit opens on that edit. */

@@ -50,7 +50,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
       {!dropped && <Text variant="caption">{t('stories.noPriceDrop')}</Text>}
       <Text variant="overline">{t('stories.show')}</Text>
       <Group gap="sm">
-        <Chip icon={design.show_price ? 'check' : 'tag-outline'} label={t('stories.price')} selected={design.show_price} onPress={() => onChange({ show_price: !design.show_price })} />
+        <Chip icon={design.show_price ? 'check' : 'tag-outline'} label={t('stock.price')} selected={design.show_price} onPress={() => onChange({ show_price: !design.show_price })} />
         <Chip icon={design.show_qr ? 'check' : 'qrcode'} label={t('stories.qr')} selected={design.show_qr} onPress={() => onChange({ show_qr: !design.show_qr })} />
       </Group>
     </Stack>

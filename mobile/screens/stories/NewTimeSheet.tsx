@@ -30,7 +30,7 @@ const NewTimeSheet = ({ story, onClose }: { story: Story, onClose: () => void })
       onClose={onClose}
       footer={<Button label={t('stories.scheduleCount', { count: 1 })} disabled={!at || Boolean(times.twin) || times.settling} loading={retry.isPending} onPress={save} />}
     >
-      <Text color="muted">{`${story.vehicle.title} · ${t('stories.zone', { city: format.zoneCity })}`}</Text>
+      <Text color="muted">{`${story.vehicle.title} · ${format.zoneName}`}</Text>
       <OncePicker times={times} />
       <TimeNotes times={times} />
     </Sheet>

@@ -22,13 +22,13 @@ const OncePicker = ({ times: { once, setOnce, earliest, usual, instants } }: { t
       <Row gap="md">
         <DateField
           flex
-          label={t('stories.date')}
+          label={t('common.date')}
           min={format.today}
           max={format.wallClock(latestStoryTime(format.now)).date}
           value={once.date}
           onChange={(date) => setOnce({ ...once, date })}
         />
-        <TimeField flex label={t('stories.time')} value={once.time} onChange={(time) => setOnce({ ...once, time })} />
+        <TimeField flex label={t('common.time')} value={once.time} onChange={(time) => setOnce({ ...once, time })} />
       </Row>
     </>
   )

@@ -18,8 +18,8 @@ const RepeatPicker = ({ repeat, onChange }: { repeat: StoryRepeat, onChange: (re
 
   return (
     <>
-      <Field label={t('stories.days')}>
-        <Row gap="xs" role="group" aria-label={t('stories.days')}>
+      <Field label={t('common.days')}>
+        <Row gap="xs" role="group" aria-label={t('common.days')}>
           {weekOf(format.today).map((date) => {
             const weekday = weekdayOf(date)
             const chosen = repeat.weekdays.includes(weekday)
@@ -32,8 +32,8 @@ const RepeatPicker = ({ repeat, onChange }: { repeat: StoryRepeat, onChange: (re
         <TimeChips value={repeat.times} offered={story_times} most={MOST_TIMES} onChange={(times) => change({ times })} />
       </Field>
       <Row gap="md">
-        <DateField flex label={t('stories.from')} min={format.today} max={max} value={repeat.from} onChange={(from) => change({ from })} />
-        <DateField flex label={t('stories.until')} min={repeat.from} max={max} value={repeat.until} onChange={(until) => change({ until })} />
+        <DateField flex label={t('common.from')} min={format.today} max={max} value={repeat.from} onChange={(from) => change({ from })} />
+        <DateField flex label={t('common.until')} min={repeat.from} max={max} value={repeat.until} onChange={(until) => change({ until })} />
       </Row>
     </>
   )

@@ -24,9 +24,9 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
   const count = instants.length
   const details = [
     last && count > 1 && t('stories.last', { date: format.day(format.wallClock(last).date) }),
-    t('stories.zone', { city: format.zoneCity }),
+    format.zoneName,
     channel?.label,
-    channel?.mode === 'manual' && t('stories.byHand'),
+    channel?.mode === 'manual' && t('channels.manual'),
   ].filter(Boolean).join(' · ')
 
   return (

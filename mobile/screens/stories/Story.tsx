@@ -24,7 +24,7 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const askToCancel = async (): Promise<void> => {
     if (story?.series_id) {
       setChoosingScope(true)
-    } else if (await confirm({ title: t('stories.cancelTitle'), message: t('stories.cancelAbout'), action: t('stories.cancel'), cancel: t('stories.keep'), danger: true })) {
+    } else if (await confirm({ title: t('stories.cancelTitle'), message: t('stories.cancelAbout'), action: t('stories.cancel'), cancel: t('common.keep'), danger: true })) {
       cancelling('one')()
     }
   }

@@ -46,8 +46,8 @@ const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => voi
         />
         <Stack flex gap="lg">
           <Pill {...storyStatus(story)} />
-          <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={t('stories.zone', { city: format.zoneCity })} />
-          <Fact label={t('stories.channel')} value={channel.label} detail={channel.mode === 'manual' && t('stories.byHand')} />
+          <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={format.zoneName} />
+          <Fact label={t('stories.channel')} value={channel.label} detail={channel.mode === 'manual' && t('channels.manual')} />
           {(state === 'posted' || story.lead_count > 0) && <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />}
           {story.series_id !== null && <Pill icon="repeat" label={t('stories.inSeries')} />}
           {state === 'scheduled' && <Text variant="caption">{t('stories.staysFresh')}</Text>}

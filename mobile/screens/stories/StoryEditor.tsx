@@ -96,7 +96,7 @@ const StoryEditor = ({ vehicle, story, actions }: Props): ReactElement => {
       {sold && <Banner tone="danger" message={t('stories.sold')} />}
       {over && !sold && <Banner tone="warning" message={t('stories.over')} />}
       {noPhoto && !sold && (
-        <Banner tone="warning" icon="camera-outline" message={t('stories.needsPhoto')} action={{ label: t('stories.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id: vehicle.id }) }} />
+        <Banner tone="warning" icon="camera-outline" message={t('stories.needsPhoto')} action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id: vehicle.id }) }} />
       )}
       {!story && !sold && <NeedsChannel social={choice.social} />}
       <DesignPanel vehicle={vehicle} channelId={channel?.id} storyId={story?.id} design={design} onChange={(part) => setEdits({ ...edits, ...part })}>

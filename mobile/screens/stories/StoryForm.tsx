@@ -27,7 +27,7 @@ const StoryForm = ({ route, navigation }: ScreenProps<'StoryForm'>): ReactElemen
       {vehicle.data ? <StoryEditor vehicle={vehicle.data} story={story.data} actions={[!storyId && chooseCar]} /> : (
         <Screen title={t(storyId ? 'stories.edit' : 'stories.schedule')}>
           {storyId || vehicleId
-            ? <QueryView<unknown> query={id ? vehicle : story}>{() => null}</QueryView>
+            ? <QueryView<unknown> query={id ? vehicle : story} />
             : <EmptyState icon="car-side" title={t('stories.whichCar')} action={chooseCar} />}
         </Screen>
       )}

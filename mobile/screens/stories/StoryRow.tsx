@@ -22,7 +22,7 @@ const StoryRow = ({ story, timeOnly, fixable }: Props): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const { id, scheduled_at, vehicle, channel, state, lead_count } = story
-  const facts = [channel.label, channel.mode === 'manual' && t('stories.byHand'), lead_count > 0 && t('stories.leads', { count: lead_count })]
+  const facts = [channel.label, channel.mode === 'manual' && t('channels.manual'), lead_count > 0 && t('stories.leads', { count: lead_count })]
 
   return (
     <Card flush testID="story" tone={story.awaiting_confirmation ? 'warning' : undefined}>

@@ -39,7 +39,7 @@ const TimeChips = ({ value, onChange, offered, most, disabled }: Props): ReactEl
       {!disabled && !full && <Chip icon="plus" label={t('common.add')} accessibilityLabel={t('stories.addTime')} onPress={() => setAdding('15:00')} />}
       {adding !== undefined && (
         <Sheet visible title={t('stories.addTime')} onClose={() => setAdding(undefined)} footer={<Button label={t('common.add')} onPress={() => add(adding)} />}>
-          <TimeField label={t('stories.time')} value={adding} onChange={setAdding} />
+          <TimeField label={t('common.time')} value={adding} onChange={setAdding} />
         </Sheet>
       )}
     </Row>

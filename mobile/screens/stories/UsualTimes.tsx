@@ -19,7 +19,7 @@ const UsualTimes = (): ReactElement => {
   const times = (change.isPending && change.variables.body?.story_times) || story_times
 
   return (
-    <Section title={`${t('stories.usualTimes')} · ${t('stories.zone', { city: useFormat().zoneCity })}`}>
+    <Section title={`${t('stories.usualTimes')} · ${useFormat().zoneName}`}>
       {owner ? (
         <TimeChips
           value={times}

@@ -19,7 +19,7 @@ const VehicleStories = ({ vehicleId }: { vehicleId: string }): ReactElement => {
       {([['common.stories', coming], ['stories.earlier', earlier]] as const).map(([title, stories]) => stories.items.length > 0 && (
         <Section key={title} title={t(title)}>
           {stories.items.map((story) => <StoryRow key={story.id} story={story} />)}
-          {stories.hasNextPage && <Button small variant="text" label={t('stories.showMore')} onPress={() => stories.fetchNextPage()} />}
+          {stories.hasNextPage && <Button small variant="text" label={t('common.showMore')} onPress={() => stories.fetchNextPage()} />}
         </Section>
       ))}
     </>

@@ -35,13 +35,13 @@ const WeekStrip = ({ date, onChange, storiesOn }: Props): ReactElement => {
       <Row gap="none">
         <Stack flex gap="none" style={styles.heading}>
           <Text variant="heading">{format.date(date, 'month').replace(/^./, (initial) => initial.toUpperCase())}</Text>
-          <Text variant="caption">{t('stories.zone', { city: format.zoneCity })}</Text>
+          <Text variant="caption">{format.zoneName}</Text>
         </Stack>
         {date !== format.today && <Button small variant="text" label={t('common.today')} onPress={() => onChange(format.today)} />}
         <IconButton variant="plain" icon="chevron-left" label={t('stories.lastWeek')} onPress={() => onChange(addDays(date, -7))} />
         <IconButton variant="plain" icon="chevron-right" label={t('stories.nextWeek')} onPress={() => onChange(addDays(date, 7))} />
       </Row>
-      <Row gap="none" role="radiogroup" aria-label={t('stories.days')}>
+      <Row gap="none" role="radiogroup" aria-label={t('common.days')}>
         {weekOf(date).map((day) => {
           const stories = storiesOn(day).filter(({ state }) => state !== 'cancelled')
           const chosen = day === date

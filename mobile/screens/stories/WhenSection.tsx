@@ -9,13 +9,13 @@ import RepeatPicker from './RepeatPicker'
 
 /** The time or times of a Story, under the name of the zone that they are in. */
 const WhenSection = ({ times, canRepeat }: { times: StoryTimes, canRepeat: boolean }): ReactElement => {
-  const { zoneCity, today } = useFormat()
+  const { zoneName, today } = useFormat()
   const { once, repeat, setRepeat } = times
   const from = once.date > today ? once.date : today
   const fortnight = { weekdays: [1, 3, 5], times: [once.time], from, until: addDays(from, 13) }
 
   return (
-    <Section title={`${t('stories.when')} · ${t('stories.zone', { city: zoneCity })}`}>
+    <Section title={`${t('stories.when')} · ${zoneName}`}>
       <Stack>
         {canRepeat && (
           <Choices

@@ -60,7 +60,7 @@ const Column = ({ column: { stage, count, value_cents, items, next_cursor }, fil
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DraggableCard lead={item} {...card} />}
         ListEmptyComponent={isOpenStage(stage) ? <Text variant="caption" center style={styles.empty}>{t('leads.emptyColumn')}</Text> : null}
-        ListFooterComponent={deep && hasMore ? <QueryView query={{ ...pages, data: undefined }}>{() => null}</QueryView> : null}
+        ListFooterComponent={deep && hasMore ? <QueryView query={{ ...pages, data: undefined }} /> : null}
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
         initialNumToRender={6}

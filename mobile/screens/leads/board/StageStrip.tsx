@@ -20,8 +20,8 @@ const Step = ({ column: { stage, count }, place, drag: { scrolled, scroller, siz
   return (
     <Touchable label={t('leads.stageCount', { stage: name, count })} onPress={() => scroller.current?.scrollTo({ x: start })} style={styles.step}>
       <Animated.View style={[styles.mark, inView]} />
-      <Text variant="strong" maxFontSizeMultiplier={1.3}>{useFormat().number(count)}</Text>
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>{name}</Text>
+      <Text variant="strong" maxFontSizeMultiplier={1.3}>{useFormat().number(count)}</Text>
     </Touchable>
   )
 }
@@ -33,7 +33,8 @@ const StageStrip = ({ columns, drag }: { columns: BoardColumn[], drag: BoardDrag
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.sm, paddingVertical: space.xs, backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
-  step: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touch, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  // The name is read first and drawn second.
+  step: { flexDirection: 'column-reverse', flexGrow: 1, flexShrink: 1, minWidth: sizes.touch, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
   mark: { position: 'absolute', inset: 1, borderRadius: radius.sm, backgroundColor: colors.tint },
   name: { fontSize: 11, lineHeight: 14 },
 })

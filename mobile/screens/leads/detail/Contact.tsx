@@ -27,7 +27,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   const { email, phone } = lead
   const reach = (
     <>
-      {phone !== '' && <IconButton icon="phone" label={t('followUps.call')} onPress={() => onCall(phone)} />}
+      {phone !== '' && <IconButton icon="phone" label={t('common.call')} onPress={() => onCall(phone)} />}
       {email !== null && <IconButton icon="email" label={t('leads.email')} onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)} />}
       <IconButton icon="message-text" label={t('leads.messages')} onPress={() => navigation.navigate('Conversation', { leadId: lead.id })} />
     </>

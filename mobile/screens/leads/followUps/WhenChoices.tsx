@@ -29,7 +29,7 @@ const WhenChoices = ({ current, busy, onChoose }: Props): ReactElement => {
   const language = useLanguage()
   const [picked, setPicked] = useState<WallClock>()
   const [fault, setFault] = useState<string>()
-  const zoneName = t('followUps.zoneTime', { city: format.zoneCity })
+  const zoneName = format.zoneName
 
   const startPicking = (): void =>
     setPicked(format.wallClock(current && new Date(current) > format.now ? current : quickFollowUpTime('tomorrow_morning', format.now, format.zone)))
@@ -45,8 +45,8 @@ const WhenChoices = ({ current, busy, onChoose }: Props): ReactElement => {
   return picked ? (
     <>
       <Row>
-        <DateField flex label={t('followUps.date')} min={format.today} value={picked.date} onChange={(date) => setPicked({ ...picked, date })} error={fault} />
-        <TimeField flex label={t('followUps.time')} hint={zoneName} value={picked.time} onChange={(time) => setPicked({ ...picked, time })} />
+        <DateField flex label={t('common.date')} min={format.today} value={picked.date} onChange={(date) => setPicked({ ...picked, date })} error={fault} />
+        <TimeField flex label={t('common.time')} hint={zoneName} value={picked.time} onChange={(time) => setPicked({ ...picked, time })} />
       </Row>
       <Row>
         <Button flex variant="secondary" label={t('common.back')} onPress={() => setPicked(undefined)} />

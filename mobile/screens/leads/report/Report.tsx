@@ -27,7 +27,7 @@ const Report = ({ filter: { assigned_member_id, source } }: { filter: Filters })
       <Choices layout="scroll" label={t('report.period')} options={CHOICES.map((value) => ({ value, label: t(`report.${value}`) }))} value={choice} onChange={setChoice} />
       {choice === 'custom' && (
         <Row>
-          <DateField flex label={t('report.from')} max={today} value={custom.from} onChange={(from) => setCustom({ ...custom, from })} />
+          <DateField flex label={t('common.from')} max={today} value={custom.from} onChange={(from) => setCustom({ ...custom, from })} />
           <DateField flex label={t('report.to')} value={custom.to} onChange={(to) => setCustom({ ...custom, to })} error={backwards ? t('report.backwards') : undefined} />
         </Row>
       )}
