@@ -6,7 +6,7 @@ import { searchFields, searchFilter } from '@/services/leads/leadSearch'
 const finds = (search: string, name: string, phone: string): boolean => {
   const { terms, words } = searchFields([name], [phone])
   const filter: any = searchFilter(search, 'US').filter
-  return (!filter.terms || terms.includes(filter.terms)) && new RegExp(filter.words?.$regex ?? '').test(words)
+  return (!filter.terms || filter.terms.$in.some((key: string) => terms.includes(key))) && new RegExp(filter.words?.$regex ?? '').test(words)
 }
 
 const word = fc.stringMatching(/^[abcÁçZ12]{1,14}$/)

@@ -68,10 +68,4 @@ export default {
   next_action_note: { en: 'Next step', pt: 'Próximo passo', es: 'Próximo paso' },
   lost_reason: { en: 'Lost reason', pt: 'Motivo da perda', es: 'Motivo de la pérdida' },
   created_at: { en: 'Added', pt: 'Cadastrado em', es: 'Añadido' },
-  source_manual: { en: 'Added by hand', pt: 'Cadastro manual', es: 'Añadido a mano' },
-  source_storefront: { en: 'Storefront', pt: 'Vitrine', es: 'Escaparate' },
-  source_chatbot: { en: 'Chatbot', pt: 'Chatbot', es: 'Chatbot' },
-  source_appraisal: { en: 'Appraisal', pt: 'Avaliação', es: 'Tasación' },
-  source_partner: { en: 'Partner', pt: 'Parceiro', es: 'Socio' },
-  source_import: { en: 'Imported', pt: 'Importado', es: 'Importado' },
 } satisfies Phrases

@@ -1,4 +1,4 @@
-import { DUE_FILTERS, type DueFilter, LEAD_SOURCES, type LeadSource } from '@forecourt/contract'
+import { DUE_FILTERS, type DueFilter, LEAD_SOURCE_NAMES, LEAD_SOURCES, type LeadSource } from '@forecourt/contract'
 import { type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { useState } from 'react'
 import type { Option } from '@/components/kit'
@@ -48,7 +48,7 @@ export const useLeadFilters = ({ navigation, route }: ScreenProps<'Leads'>, view
     { name: 'stage', label: t('leads.stage'), options: STAGES.map((value) => ({ value, label: STAGE_NAMES[value][language] })) },
     { name: 'due', label: t('followUps.due'), options: DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) })) },
     { name: 'assigned_member_id', label: t('leads.seller'), options: sellers.map(({ id, name }) => ({ value: id, label: name })) },
-    { name: 'source', label: t('leads.source'), options: LEAD_SOURCES.map((value) => ({ value, label: t(`leads.source_${value}`) })) },
+    { name: 'source', label: t('leads.source'), options: LEAD_SOURCES.map((value) => ({ value, label: LEAD_SOURCE_NAMES[value][language] })) },
   ]
   const facets = all.filter(({ name, options }) => HEEDED[view].includes(name) && options.length > 1)
 

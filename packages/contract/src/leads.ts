@@ -1,4 +1,4 @@
-import { STAGES } from '@forecourt/rules'
+import { type Phrase, STAGES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, email, id, instant, items, page, pageQuery, personName, phone, searchText, text } from './common'
 import { route } from './route'
@@ -7,6 +7,15 @@ import { saleFields, vehicleSummarySchema } from './vehicles'
 
 export const LEAD_SOURCES = ['manual', 'storefront', 'chatbot', 'appraisal', 'partner', 'import'] as const
 export type LeadSource = (typeof LEAD_SOURCES)[number]
+
+export const LEAD_SOURCE_NAMES: Record<LeadSource, Phrase> = {
+  manual: { en: 'Added by hand', pt: 'Cadastro manual', es: 'Añadido a mano' },
+  storefront: { en: 'Storefront', pt: 'Vitrine', es: 'Escaparate' },
+  chatbot: { en: 'Chatbot', pt: 'Chatbot', es: 'Chatbot' },
+  appraisal: { en: 'Appraisal', pt: 'Avaliação', es: 'Tasación' },
+  partner: { en: 'Partner', pt: 'Parceiro', es: 'Socio' },
+  import: { en: 'Imported', pt: 'Importado', es: 'Importado' },
+}
 
 /** `today` is what is left of the business's day, and `upcoming` what comes after it. Only open leads are ever due. */
 export const DUE_FILTERS = ['overdue', 'today', 'upcoming', 'none'] as const

@@ -1,4 +1,4 @@
-import { type CountryCode, getCountries, parsePhoneNumberFromString } from 'libphonenumber-js/max'
+import { type CountryCode, getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/max'
 
 /** Other spellings of a number, each with the one that it is stored in, where that is valid. */
 const SPELLINGS: [RegExp, string][] = [
@@ -6,8 +6,6 @@ const SPELLINGS: [RegExp, string][] = [
   [/^(\+55\d{2})([6-9]\d{7})$/, '$19$2'],
   // Mexican mobiles with the 1 that dialling dropped in 2019.
   [/^\+521(\d{10})$/, '+52$1'],
-  // Argentine mobiles without their 9, as people type them. The digits do not tell them from landlines, which gain it too.
-  [/^\+54(\d{10})$/, '+549$1'],
 ]
 
 /** The countries whose phone numbers can be read. */
@@ -26,6 +24,15 @@ export const normalizePhone = (typed: string, country: string): string | null =>
   const respelled = (number: string): string => SPELLINGS.reduce((text, [spelling, stored]) => text.replace(spelling, stored), number)
   return readings.flatMap((number) => [respelled(number), number]).find(isValid) ?? null
 }
+
+/** What two stored numbers share when they are one line. People type an Argentine mobile without its 9, and the digits do not tell it from a landline. */
+export const lineOf = (phone: string): string => phone.replace(/^\+549(?=\d{10}$)/, '+54')
+
+/** Every way in which a number's line can be stored. */
+export const sameLine = (phone: string): string[] => [...new Set([lineOf(phone), lineOf(phone).replace(/^\+54(?=\d{10}$)/, '+549')])]
+
+/** The digits that start a country's numbers in E.164. */
+export const callingCodeOf = (country: string): string => getCountryCallingCode(country as CountryCode)
 
 /** Writes an E.164 number with its country's spacing. */
 export const formatPhone = (phone: string): string => parsePhoneNumberFromString(phone)?.formatInternational() ?? phone

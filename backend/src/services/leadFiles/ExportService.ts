@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream'
-import type { leadFileApi, Lead as LeadView, QueryOf } from '@forecourt/contract'
+import { LEAD_SOURCE_NAMES, type leadFileApi, type Lead as LeadView, type QueryOf } from '@forecourt/contract'
 import { STAGE_NAMES, wallClockOf } from '@forecourt/rules'
 import { stringify } from 'csv-stringify/sync'
 import { word } from '@/lang/i18n'
@@ -29,7 +29,7 @@ const rowWriter = ({ business, language }: Caller, sellers: Map<string | null, s
     other_phones: asText(lead.other_phones.join(' / ')),
     email: asText(lead.email ?? ''),
     stage: STAGE_NAMES[lead.stage][language],
-    source: word({ language }, { key: `leadFiles.source_${lead.source}` }),
+    source: LEAD_SOURCE_NAMES[lead.source][language],
     seller: asText(sellers.get(lead.assigned_member_id) ?? ''),
     vehicles: asText(lead.vehicles.map(({ title }) => title).join(' / ')),
     value: (lead.value_cents / 100).toFixed(2).replace('.', decimal),

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import type { ImportPreview, ImportQuery, ImportResult } from '@forecourt/contract'
+import { lineOf } from '@forecourt/rules'
 import { word } from '@/lang/i18n'
 import { emit } from '@/realtime/events'
 import type { CommitPart } from '@/services/core/ReceiptService'
@@ -55,8 +56,8 @@ const tally = async (caller: Caller, entries: Entry[], settle: Settle, progressI
       if ('reason' in checked) {
         skip(checked)
       } else {
-        (seen.has(checked.phone) ? repeats : firsts).push(checked)
-        seen.add(checked.phone)
+        (seen.has(lineOf(checked.phone)) ? repeats : firsts).push(checked)
+        seen.add(lineOf(checked.phone))
       }
     }
     await nextTurn()

@@ -3,7 +3,10 @@ import { type PhoneCell, wordsOf } from '@forecourt/rules'
 import type { Upload } from '@/services/media/decodePhoto'
 import { tooLarge } from '@/utils/AppError'
 import { type Column, findLayout, type Layout } from './layout'
-import { FIRST_ROWS, readRows, type SheetRow } from './readRows'
+import { readRows, type SheetRow } from './readRows'
+
+/** How many rows are read to find the headers and to learn what the columns hold. */
+const FIRST_ROWS = 50
 
 /** What is kept of a row, not yet checked. */
 export interface Entry {

@@ -7,16 +7,12 @@ import Papa from 'papaparse'
 import type { Upload } from '@/services/media/decodePhoto'
 import { invalid, tooLarge } from '@/utils/AppError'
 import { textOf } from './cells'
-import { areHeaders } from './headers'
 
 /** A row that is not empty, with the number that a spreadsheet shows beside it. */
 export interface SheetRow {
   row: number
   cells: string[]
 }
-
-/** How many rows are read to find the headers and to learn what the columns hold. */
-export const FIRST_ROWS = 50
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252']
 const HEAD_BYTES = 32 * 1024
@@ -29,9 +25,10 @@ const MOST_LINES = 1_048_576
 const OTHER_TEXT_FORMAT = /^(BEGIN:VCARD|\[?\s*\{|<[?!]|<html|<table)/i
 
 /** Excel obeys this first line, and does not show it. */
-const SEPARATOR_LINE = /^"?sep=.\W*$/i
+const SEPARATOR_LINE = /^"?sep=./i
 
-const sniff = async ({ path, name }: Upload): Promise<{ encoding: string, lines: string[] }> => {
+/** A text file's encoding and its start; any other file is refused. */
+const open = async ({ path, name }: Upload): Promise<{ encoding: string, head: string }> => {
   const bytes = await readFile(path)
   // Loaded at first use: its tables take tens of megabytes.
   const { chardet } = await import('jschardet')
@@ -40,23 +37,16 @@ const sniff = async ({ path, name }: Upload): Promise<{ encoding: string, lines:
   if (!encoding || head.includes('\0') || OTHER_TEXT_FORMAT.test(head.trimStart())) {
     throw invalid('file', /\.(xls[xmb]?|ods|numbers)$/i.test(name) ? 'leadFiles.workbook' : 'leadFiles.not_csv', { file: name })
   }
-  return { encoding, lines: head.split(/\r\n|\r|\n/) }
-}
-
-/** The separator of the line of headers where there is one, since titles above it and commas in names below it mislead. */
-const separatorOf = (lines: string[]): string => {
-  const table = lines.filter((line) => /[\p{L}\p{N}]/u.test(line)).slice(0, FIRST_ROWS)
-  const read = (text: string): Papa.ParseResult<string[]> => Papa.parse<string[]>(text, { preview: 1 })
-  const headers = table.map(read).find(({ data }) => areHeaders(data[0]?.slice(0, MOST_COLUMNS) ?? []))
-  return (headers ?? read(table.slice(-10).join('\n'))).meta.delimiter
+  return { encoding, head }
 }
 
 /** Streams the rows of a CSV file, however it was saved. */
 export const readRows = async function* (file: Upload): AsyncGenerator<SheetRow> {
-  const { encoding, lines } = await sniff(file)
-  const hidden = SEPARATOR_LINE.test(lines[0] ?? '') ? 1 : 0
+  const { encoding, head } = await open(file)
+  const hidden = SEPARATOR_LINE.test(head) ? 1 : 0
   const records = parse({
-    delimiter: separatorOf(lines.slice(hidden)),
+    // The parser's own `delimiter_auto` throws on any letter outside ASCII.
+    delimiter: Papa.parse(head, { preview: 1, skipEmptyLines: true }).meta.delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: true,
     relax_quotes: true,

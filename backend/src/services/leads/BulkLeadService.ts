@@ -1,3 +1,4 @@
+import { sameLine } from '@forecourt/rules'
 import type { LeadRow } from '@/models/Lead'
 import * as MemberService from '@/services/accounts/MemberService'
 import { type Caller, maySee } from '@/services/core/scope'
@@ -27,7 +28,7 @@ const fieldsOf = ({ business, member }: Caller, row: ImportedLead): LeadFields =
   email: row.email,
 })
 
-const byPhone = (leads: LeadRow[]): Map<string, LeadRow> => new Map(leads.flatMap((lead) => lead.phones.map((phone) => [phone, lead] as const)))
+const byPhone = (leads: LeadRow[]): Map<string, LeadRow> => new Map(leads.flatMap((lead) => lead.phones.flatMap(sameLine).map((phone) => [phone, lead] as const)))
 
 /**
  * Creates or merges some hundreds of rows, no two with the same new phone, inside a transaction unless it is a dry run, and gives each one's outcome.

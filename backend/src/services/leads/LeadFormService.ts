@@ -1,4 +1,5 @@
 import type { BodyOf, leadApi, Lead as LeadView } from '@forecourt/contract'
+import { lineOf } from '@forecourt/rules'
 import type { Wording } from '@/lang/i18n'
 import type { LeadRow } from '@/models/Lead'
 import Vehicle from '@/models/Vehicle'
@@ -52,7 +53,10 @@ export const create = async (caller: Caller, { name, phone, email = null, vehicl
 }
 
 /** A new phone replaces the first; one that the lead has already only comes to the front. */
-const withFirst = (phones: string[], phone: string): string[] => [...new Set([phone, ...phones.slice(phones.includes(phone) ? 0 : 1)])]
+const withFirst = (phones: string[], phone: string): string[] => {
+  const others = phones.filter((each) => lineOf(each) !== lineOf(phone))
+  return [phone, ...others.slice(others.length < phones.length ? 0 : 1)]
+}
 
 /** Edits a lead, or assigns it. */
 export const change = async (caller: Caller, id: string, { phone, vehicle_ids, assigned_member_id, ...contact }: Partial<NewLead>): Promise<LeadView> => {

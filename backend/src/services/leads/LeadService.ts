@@ -1,5 +1,5 @@
 import type { Lead as LeadView, VehicleSummary } from '@forecourt/contract'
-import { formatPhone, normalizePhone } from '@forecourt/rules'
+import { formatPhone, normalizePhone, sameLine } from '@forecourt/rules'
 import { word } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Lead, { type LeadRow } from '@/models/Lead'
@@ -18,8 +18,9 @@ export const find = async (businessId: string, id: string): Promise<LeadRow> => 
 /** A lead that the caller may see: 404 when there is none, 403 when it is a colleague's. */
 export const findVisible = async (caller: Caller, id: string): Promise<LeadRow> => visible(caller, await find(caller.business._id, id))
 
-/** The leads that have any of some E.164 phones. */
-export const withPhones = (businessId: string, phones: string[]): Promise<LeadRow[]> => Lead.find({ business_id: businessId, phones: { $in: phones } }).hint('phone').lean()
+/** The leads that have the line of any of some E.164 phones. */
+export const withPhones = (businessId: string, phones: string[]): Promise<LeadRow[]> =>
+  Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } }).hint('phone').lean()
 
 /** A typed phone in E.164, or 422. */
 export const readPhone = ({ country }: BusinessRow, typed: string): string => {

@@ -1,4 +1,4 @@
-import { normalizePhone, queryTerms, searchTerms, wordsOf } from '@forecourt/rules'
+import { callingCodeOf, normalizePhone, queryTerms, searchTerms, wordsOf } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { LeadRow } from '@/models/Lead'
 
@@ -36,10 +36,18 @@ export const searchFields = (texts: string[], phones: string[]): Required<Pick<L
   return { terms: [...new Set(terms)], words: ['', ...phones, ...words].join(' ') }
 }
 
-/** A typed phone may be spelled otherwise than it is stored: with a dialling zero, or without Brazil's ninth digit. */
-const spellingsOf = (number: string, typed: string, country: string): string[] => (number.length < SHORTEST_FULL_PHONE
-  ? [number]
-  : [number, number.replace(/^0{1,2}(?=\d{6})/, ''), normalizePhone(typed, country)?.slice(1) ?? number])
+/** A typed phone may be spelled otherwise than it is stored: with a dialling zero, without Brazil's ninth digit, or with Argentina's 15. */
+const spellingsOf = (number: string, typed: string, country: string): string[] => {
+  if (number.length >= SHORTEST_FULL_PHONE) {
+    return [number, number.replace(/^0{1,2}(?=\d{6})/, ''), normalizePhone(typed, country)?.slice(1) ?? number]
+  }
+  // Countries that share +1 dial no zero, so "0143" there is only ever part of a number.
+  const code = callingCodeOf(country)
+  return /^0[1-9]\d/.test(number) && code !== '1' ? [number, `+${code}${number.slice(1)}`] : [number]
+}
+
+/** Digits start a word or are anywhere in a phone; with a plus, they start a phone. */
+const patternOf = (spelling: string): string => (spelling.startsWith('+') ? `\\${spelling}` : `(?: |\\+\\d*)${spelling}`)
 
 const keyOf = (words: string[]): string | undefined => {
   const runs = words.filter(isNumber).flatMap(lastRunOf).sort(longestFirst)
@@ -55,8 +63,10 @@ export const searchFilter = (search: string, country: string): { filter: QueryFi
     return { filter: { terms: { $in: [] } }, indexed: true }
   }
   // Words hold only letters and digits, so none can be read as a pattern.
-  const checks = words.map((word) => (isNumber(word) ? `(?=.*(?: |\\+\\d*)(?:${spellingsOf(word, isPhone ? search : word, country).join('|')}))` : `(?=.* ${word})`))
-  const key = keyOf(words)
+  const spelled = (word: string): string[] => spellingsOf(word, isPhone ? search : word, country)
+  const checks = words.map((word) => (isNumber(word) ? `(?=.*(?:${spelled(word).map(patternOf).join('|')}))` : `(?=.* ${word})`))
+  const readings = [words, words.map((word) => (isNumber(word) ? spelled(word).at(-1)?.replace('+', '') ?? word : word))]
+  const keys = [...new Set(readings.flatMap((reading) => keyOf(reading) ?? []))]
   const keySuffices = words.length === 1 && !isNumber(words.join(''))
-  return { filter: { ...(key && { terms: key }), ...(!keySuffices && { words: { $regex: `^${checks.join('')}` } }) }, indexed: key !== undefined }
+  return { filter: { ...(keys.length > 0 && { terms: { $in: keys } }), ...(!keySuffices && { words: { $regex: `^${checks.join('')}` } }) }, indexed: keys.length > 0 }
 }

@@ -1,4 +1,4 @@
-import type { Lead } from '@forecourt/contract'
+import { type Lead, LEAD_SOURCE_NAMES } from '@forecourt/contract'
 import { formatPhone, isOpenStage, type Stage, STAGE_NAMES } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
@@ -37,7 +37,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
     <Card flush testID="contact">
       <ListRow title={phone ? formatPhone(phone) : t('leads.noPhone')} right={reach}>
         {email !== null && <Text variant="caption" numberOfLines={1} selectable>{email}</Text>}
-        <Text variant="caption">{t(`leads.source_${lead.source}`)}</Text>
+        <Text variant="caption">{LEAD_SOURCE_NAMES[lead.source][language]}</Text>
       </ListRow>
       {lead.other_phones.map((other) => (
         <ListRow key={other} title={formatPhone(other)} right={<IconButton icon="phone" label={t('followUps.callName', { name: formatPhone(other) })} onPress={() => onCall(other)} />} />

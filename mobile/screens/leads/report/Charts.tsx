@@ -1,4 +1,4 @@
-import type { Report } from '@forecourt/contract'
+import { LEAD_SOURCE_NAMES, type Report } from '@forecourt/contract'
 import { STAGE_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import Figure from '@/components/Figure'
@@ -60,7 +60,7 @@ const Charts = ({ report: { total, funnel, by_seller, by_source, lost_reasons } 
         </Stack>
         <Stack>
           <BarChart title={t('report.bySeller')} bars={by_seller.map((row) => barOf(row.member_id ?? '', row.name, row))} />
-          <BarChart title={t('report.bySource')} bars={by_source.map((row) => barOf(row.source, t(`leads.source_${row.source}`), row))} />
+          <BarChart title={t('report.bySource')} bars={by_source.map((row) => barOf(row.source, LEAD_SOURCE_NAMES[row.source][language], row))} />
         </Stack>
       </Grid>
     </>
