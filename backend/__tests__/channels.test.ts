@@ -9,7 +9,7 @@ import { addSeller } from './support/client'
 import { channelOf, connectChannel, useProviders } from './support/provider'
 import { useServer } from './support/server'
 
-const server = useServer()
+const server = useServer({ CONNECTOR_ALLOW_HOSTS: '127.0.0.1, bridge.example.test:443' })
 const newProvider = useProviders()
 
 const withMock = async (answer: RequestListener, use: (port: number, connections: () => number) => Promise<void>) => {
@@ -97,6 +97,10 @@ describe('the address guard', () => {
     expect((await once(get(named, { agent: agentsFor(named).httpAgent }), 'error'))[0].message).toMatch(/private IP address/)
     expect(connections()).toBe(0)
   }))
+
+  it('knows a listed port that an address leaves unsaid', () => {
+    expect(['https://bridge.example.test', 'http://bridge.example.test'].map(addressFault)).toEqual([null, 'channels.not_public'])
+  })
 
   it('refuses a public provider while this server\'s own address is private', () => {
     expect(addressFault('https://connector.example.test/v1')).toBe('channels.server_is_private')

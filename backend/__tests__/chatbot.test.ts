@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import Message from '@/models/Message'
 import { addSeller } from './support/client'
 import { useProviders } from './support/provider'
 import { useServer } from './support/server'
@@ -31,7 +32,7 @@ const setUp = async (enabled = true) => {
     return received()
   }
   const lead = async () => (await owner.get('/leads')).body.items[0]
-  return { owner, seller, channel, deliver, write, received, lead }
+  return { owner, seller, provider, channel, deliver, write, received, lead }
 }
 
 it('greets, asks in turn, shows matching cars with their links, and hands off', async () => {
@@ -81,6 +82,56 @@ it('keeps the message and tells the team while it is off, and takes none without
   expect((await owner.get('/notifications')).body.items).toHaveLength(1)
   await owner.post(`/channels/${channel.id}/disconnect`).expect(200)
   await deliver('Hi again').expect(401)
+})
+
+it('takes a customer who has no name, and names the field of a bad phone', async () => {
+  const { provider, channel, lead } = await setUp(false)
+  const send = (fields: object) => server.visitor(provider.view().secret).post(`/channels/${channel.id}/inbound`, { id: randomUUID(), from: PHONE, body: 'Hi', ...fields })
+  await send({ name: '' }).expect(200)
+  await send({ name: null }).expect(200)
+  expect((await lead()).name).toContain('0143')
+  expect(Object.keys((await send({ from: 'nobody' }).expect(422)).body.error.fields)).toEqual(['from'])
+})
+
+it('does not take another provider\'s message for a repeat', async () => {
+  const { owner, deliver, lead } = await setUp(false)
+  await deliver('Hi', '1').expect(200)
+  const other = await newProvider()
+  await other.connect(owner, 'messaging')
+  await deliver('Still there?', '1', other.view().secret).expect(200)
+  expect((await owner.get(`/messages?thread_kind=lead&thread_id=${(await lead()).id}`)).body.items).toHaveLength(2)
+})
+
+describe('a connector without GET /messages/{id}', () => {
+  const replyMeeting = async (lookUp: number, failure: { status: number | 'drop', takes_effect?: boolean }) => {
+    await server.setClock('2027-03-01T12:00:00Z')
+    const { owner, provider, deliver, lead } = await setUp(false)
+    await deliver('Hi').expect(200)
+    provider.script({ failures: [{ method: 'GET', path: '/messages', status: lookUp }, { method: 'PUT', times: 1, ...failure }] })
+    const thread_id = (await lead()).id
+    const { id } = (await owner.post('/messages', { thread_kind: 'lead', thread_id, body: 'Hello Ana' }).expect(201)).body
+    const replyAt = async (minute: string) => {
+      await server.setClock(`2027-03-01T12:${minute}:00Z`)
+      const { state, error } = (await owner.get(`/messages?thread_kind=lead&thread_id=${thread_id}`)).body.items[1]
+      return { state, error, puts: provider.callsFor(id).filter((method) => method === 'PUT').length }
+    }
+    await replyAt('00')
+    return { owner, id, replyAt }
+  }
+
+  it.each([400, 403, 404, 405, 501])('that answers it with %s gets a message again after an error', async (lookUp) => {
+    const { id, replyAt } = await replyMeeting(lookUp, { status: 503 })
+    expect(await replyAt('01')).toEqual({ state: 'sent', error: null, puts: 2 })
+    expect((await Message.findById(id).lean())?.sent_through).toBeNull()
+  })
+
+  it('gets a message that it never answered again only on a member\'s word', async () => {
+    const { owner, id, replyAt } = await replyMeeting(405, { status: 'drop', takes_effect: true })
+    await replyAt('01')
+    expect(await replyAt('30')).toEqual({ state: 'failed', error: expect.stringContaining('cannot say whether it arrived'), puts: 1 })
+    await owner.post(`/messages/${id}/retry`).expect(200)
+    expect(await replyAt('30')).toMatchObject({ state: 'sent', puts: 2 })
+  })
 })
 
 it('hands off to the successor of a removed seller', async () => {

@@ -122,6 +122,72 @@ it('sends an edit made while disconnected after the reconnect, and removes a sol
   expect([(await adAt(0)).state, provider.liveBody(id)]).toEqual(['removed', undefined])
 })
 
+it('finds an ad live that a disconnect left in doubt, so that edits reach it', async () => {
+  const { owner, provider, channel, publish, adAt } = await newSeller()
+  provider.script({ failures: [{ method: 'PUT', status: 503, takes_effect: true }] })
+  const { id } = await publish()
+  await at(0)
+  await owner.post(`/channels/${channel.id}/disconnect`).expect(200)
+  expect([(await adAt(0)).state, provider.callsFor(id)]).toEqual(['published', ['PUT', 'GET']])
+})
+
+it('stops asking for a reconnect once a failed ad\'s channel is back', async () => {
+  const { owner, provider, publish, adAt } = await newSeller()
+  provider.script({ revoked: true })
+  const { id } = await publish()
+  await at(0)
+  expect((await owner.get('/notifications')).body.items).toMatchObject([{ body: expect.stringContaining('Reconnect it') }])
+  provider.script({ revoked: false })
+  await provider.connect(owner, 'classified_a')
+  expect(await adAt(0)).toMatchObject({ state: 'failed', error: 'Access to Marketplace A was lost.', next_attempt_at: null })
+  await owner.post(`/publications/${id}/retry`).expect(200)
+  expect((await adAt(0)).state).toBe('published')
+})
+
+it('calls an ad removed when a last try that failed took it down', async () => {
+  const { provider, publish, adAt, sell } = await newSeller()
+  await publish()
+  await at(0)
+  provider.script({ failures: [{ method: 'DELETE', status: 400, takes_effect: true }] })
+  await sell()
+  expect((await adAt(0)).state).toBe('removed')
+})
+
+it.each([[503, ['PUT', 'DELETE']], ['drop', ['PUT', 'DELETE', 'DELETE']]] as const)('removes an ad twice only if its try (%s) may still be running', async (status, calls) => {
+  const { provider, publish, adAt, sell } = await newSeller()
+  provider.script({ failures: [{ method: 'PUT', status }] })
+  const { id } = await publish()
+  await at(0)
+  await sell()
+  await at(0)
+  expect([(await adAt(30)).state, provider.callsFor(id)]).toEqual(['removed', calls])
+})
+
+describe('a channel that is connected elsewhere', () => {
+  it('has its ad published anew there, and taken down where it was', async () => {
+    const { owner, provider, publish } = await newSeller()
+    await publish()
+    await at(0)
+    const other = await newProvider()
+    await other.connect(owner, 'classified_a')
+    const { id } = await publish()
+    await at(0)
+    expect([provider.view().live, other.callsFor(id)]).toEqual([{}, ['PUT']])
+  })
+
+  it.each(['edit', 'sale'])('lets the %s reach an ad when the provider has only moved', async (change) => {
+    const { owner, provider, publish, adAt, reprice, sell } = await newSeller()
+    const { id } = await publish()
+    await at(0)
+    const moved = await newProvider()
+    Object.assign(moved.view().live, provider.view().live)
+    provider.script({ failures: [{ status: 'drop' }] })
+    await moved.connect(owner, 'classified_a')
+    await (change === 'sale' ? sell() : reprice(1_990_000))
+    expect([(await adAt(0)).state, moved.liveBody(id)?.vehicle.price_cents]).toEqual(change === 'sale' ? ['removed', undefined] : ['published', 1_990_000])
+  })
+})
+
 it('lists published cars in a feed whose cells stay text, until they are sold or the channel is disconnected', async () => {
   const { owner, car, channel, publish, adAt, reprice, sell } = await newSeller('feed', { description: '=1+1, "clean"\nOne owner', version: '@GLi' })
   const path = new URL(channel.feed_url).pathname

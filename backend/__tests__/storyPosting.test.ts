@@ -47,10 +47,12 @@ it('S5 tries at 0, +1, +6 and +21 minutes, asking before each and after the last
   expect(provider.callsFor(story.id)).toEqual(['PUT', 'GET', 'PUT', 'GET', 'PUT', 'GET', 'PUT', 'GET'])
   expect(await read(story)).toMatchObject({ state: 'failed', error: 'The provider is having trouble (error 503).', next_attempt_at: null, history: { length: 5 } })
   expect([await failedOnHome(), await notices()]).toMatchObject([1, [{ target: { screen: 'story', id: story.id } }]])
+  await at(55)
+  expect(provider.callsFor(story.id)).toHaveLength(8)
 
   provider.script({ failures: [] })
   await owner.post(`/stories/${story.id}/retry`).expect(200)
-  await at(31)
+  await at(55)
   expect([(await read(story)).state, provider.callsFor(story.id).slice(8), await failedOnHome()]).toEqual(['posted', ['GET', 'PUT'], 0])
 })
 
@@ -108,6 +110,73 @@ describe('never twice', () => {
     await at(12)
     expect((await read(story)).state).toBe('posted')
   })
+})
+
+describe('stopping a Story whose last try is in doubt', () => {
+  const withLiveTry = async () => {
+    const dealer = await newDealer()
+    dealer.provider.script({ failures: [{ ...PUT_503, takes_effect: true, times: 1 }] })
+    const repeat = { weekdays: [1, 2], times: ['07:10'], from: '2027-03-01', until: '2027-03-02' }
+    const [story, next] = (await dealer.trySchedule({ repeat }).expect(201)).body.items
+    await at(10)
+    return { ...dealer, story, next }
+  }
+  const kindsOf = ({ history }: any) => history.map(({ kind }: any) => kind)
+
+  it('asks before a cancel, which answers alike when repeated and still reaches the rest of the series', async () => {
+    const { owner, story, next, read, notices } = await withLiveTry()
+    const cancel = async () => (await owner.post(`/stories/${story.id}/cancel`, { scope: 'following' }).set('Idempotency-Key', 'once').expect(200)).body
+    const answer = await cancel()
+    expect(kindsOf(answer)).toEqual(['scheduled', 'attempt_failed', 'posted'])
+    expect([await cancel(), (await read(next)).state, await notices()]).toEqual([answer, 'cancelled', []])
+  })
+
+  it('asks before a disconnect, whose notice counts only what it stops', async () => {
+    const { owner, channel, story, read, notices } = await withLiveTry()
+    expect((await owner.post(`/channels/${channel.id}/disconnect`).expect(200)).body.stopped_stories).toBe(1)
+    expect(kindsOf(await read(story))).toEqual(['scheduled', 'attempt_failed', 'posted'])
+    expect(await notices()).toMatchObject([{ body: expect.stringContaining('1 Story will not go out') }])
+  })
+
+  it('cancels all the same when the provider does not answer, and says so if it then proves live', async () => {
+    const { owner, provider, story, read, notices } = await withLiveTry()
+    provider.script({ delay_ms: 7000 })
+    expect((await owner.post(`/stories/${story.id}/cancel`).expect(200)).body.state).toBe('cancelled')
+    provider.script({ delay_ms: 0 })
+    await at(10)
+    await eventually(async () => expect([await read(story), await notices()]).toMatchObject([{ state: 'posted' }, [{ body: expect.stringContaining('did go out after all') }]]))
+  }, 30_000)
+
+  it('looks once more at a try that was never answered, which a slow provider may finish after the sale', async () => {
+    const { provider, schedule, read, sell } = await newDealer()
+    provider.script({ failures: [{ method: 'PUT', status: 'drop', takes_effect: true }, { method: 'GET', status: 404, times: 1 }] })
+    const story = await schedule(10)
+    await at(10)
+    await sell()
+    await at(10)
+    expect((await read(story)).state).toBe('cancelled')
+    await at(11)
+    expect([(await read(story)).state, provider.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET', 'GET']])
+  })
+})
+
+it('shows what a provider says of its own trouble', async () => {
+  const { provider, schedule, read } = await newDealer()
+  provider.script({ failures: [{ ...PUT_503, message: 'Back at noon' }] })
+  const story = await schedule(10)
+  await at(10)
+  expect((await read(story)).error).toBe('The provider is having trouble (error 503). It says: Back at noon')
+})
+
+it('leaves a channel in error when a check that began before the denial passes after it', async () => {
+  const { owner, channel, provider, schedule } = await newDealer()
+  await schedule(10)
+  provider.script({ delay_ms: 2000, failures: [{ method: 'PUT', status: 403 }] })
+  const checking = owner.post(`/channels/${channel.id}/check`).then()
+  await eventually(() => expect(provider.callsFor('/status')).toHaveLength(2))
+  provider.script({ delay_ms: 0 })
+  await Promise.all([at(10), checking])
+  expect((await channelOf(owner)).state).toBe('error')
 })
 
 describe.each(['sold', 'cancelled'])('S10 %s', (how) => {

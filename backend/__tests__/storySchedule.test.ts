@@ -81,6 +81,23 @@ it('moves, redesigns and cancels one Story or the rest of its series', async () 
   expect(timesOf(await all('from=2027-03-13T14:00:00Z&to=2027-03-14T13:00:00Z'))).toEqual(['03-13T14:00'])
 })
 
+it.each([
+  [0, ['03-13T14:00', '03-14T13:00', '03-15T13:00']],
+  [1, ['03-13T07:30', '03-14T13:00', '03-15T13:00']],
+])('moves a 02:30 series to 09:00 from its Story %s, though the clocks skipped one 02:30', async (index, times) => {
+  const { owner, trySchedule, all } = await newDealer()
+  const { items } = (await trySchedule(daily('02:30', '03-13', '03-15')).expect(201)).body
+  await owner.patch(`/stories/${items[index].id}`, { scheduled_at: `2027-${times[index]}:00Z`, scope: 'following' }).expect(200)
+  expect(timesOf(await all())).toEqual(times)
+})
+
+it('gives a series its skipped 02:30 back in a zone that has one', async () => {
+  const { owner, trySchedule, all } = await newDealer()
+  await trySchedule(daily('02:30', '03-13', '03-14')).expect(201)
+  await owner.patch('/business', { time_zone: 'America/Sao_Paulo' }).expect(200)
+  expect(timesOf(await all())).toEqual(['03-13T05:30', '03-14T05:30'])
+})
+
 it('keeps Stories at their wall-clock time when the store changes its zone', async () => {
   const { owner, schedule, read, notices } = await newDealer()
   const story = await schedule(11 * 60)

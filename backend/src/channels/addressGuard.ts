@@ -16,8 +16,9 @@ const PUBLIC_ONLY: Agents = { httpAgent: new RequestFilteringHttpAgent(), httpsA
 
 /** Whether the operator has listed an address's host, with or without its port. */
 export const isAllowed = (url: string): boolean => {
-  const { host, hostname } = new URL(url)
-  return settings.CONNECTOR_ALLOW_HOSTS.some((allowed) => allowed === host || allowed === hostname)
+  const { hostname, port, protocol } = new URL(url)
+  const names = [hostname, `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`]
+  return settings.CONNECTOR_ALLOW_HOSTS.some((allowed) => names.includes(allowed))
 }
 
 /** Why a connector cannot be at an address, as far as its spelling shows; null when it can. */

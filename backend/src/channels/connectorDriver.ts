@@ -1,5 +1,7 @@
-import axios, { type AxiosResponse } from 'axios'
+import axios, { type AxiosError, type AxiosResponse } from 'axios'
 import { z } from 'zod'
+import type { Wording } from '@/lang/i18n'
+import type { Connector } from '@/models/Channel'
 import { unseal } from '@/utils/secrets'
 import { addressFault, agentsFor } from './addressGuard'
 import { ChannelFault, type Driver } from './driver'
@@ -7,6 +9,12 @@ import { ChannelFault, type Driver } from './driver'
 const TIMEOUT_SECONDS = 15
 const LONGEST_ANSWER = 64 * 1024
 const LONGEST_TEXT = 300
+
+/** The errors of a call that never left. */
+const NEVER_SENT = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'ENETUNREACH']
+/** How servers and their gateways answer a route that they lack, 404 aside. A connector need not have `GET /messages/{id}`. */
+const NO_SUCH_ROUTE = [400, 403, 405, 501]
+const GATEWAY_TIMEOUT = 504
 
 const name = z.union([z.string().min(1), z.number()]).transform(String)
 const account = z.object({ account: name.nullish() })
@@ -24,7 +32,7 @@ const open = (sealed: string): string => {
 }
 
 /** Speaks the connector protocol to one address. */
-const connectorDriver = ({ url, secret: sealed }: { url: string, secret: string }): Driver => {
+const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
   /** A provider's words are shown to the whole team, and may repeat the secret. */
   const quote = (text: string): string => text.replaceAll(open(sealed), '…').slice(0, LONGEST_TEXT)
 
@@ -32,13 +40,14 @@ const connectorDriver = ({ url, secret: sealed }: { url: string, secret: string 
     if (status === 401 || status === 403) {
       return new ChannelFault('denied', { key: 'channels.denied' })
     }
-    if (status === 429 || status >= 500) {
-      return new ChannelFault('passing', { key: status === 429 ? 'channels.busy' : 'channels.provider_down', values: { status } })
-    }
     if (status < 400) {
       return new ChannelFault('refused', { key: 'channels.redirects' })
     }
     const message = refusal.safeParse(data).data?.message
+    if (status === 429 || status >= 500) {
+      const fault: Wording = { key: status === 429 ? 'channels.busy' : 'channels.provider_down', values: { status } }
+      return new ChannelFault('passing', message ? { key: 'channels.it_says', values: { fault, message: quote(message) } } : fault, status === GATEWAY_TIMEOUT)
+    }
     return new ChannelFault('refused', message ? { key: 'channels.refused_with', values: { message: quote(message) } } : { key: 'channels.refused', values: { status } })
   }
 
@@ -50,11 +59,12 @@ const connectorDriver = ({ url, secret: sealed }: { url: string, secret: string 
     const headers = { Authorization: `Bearer ${open(sealed)}` }
     const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000)
     // axios's own error holds the secret, so it goes no further.
-    return client.request({ method, url: url + path, data, headers, signal, ...agentsFor(url) }).catch((error: Error) => {
+    return client.request({ method, url: url + path, data, headers, signal, ...agentsFor(url) }).catch((error: AxiosError) => {
       if (error.message.startsWith('maxContentLength')) {
-        throw new ChannelFault('passing', { key: 'channels.unreadable' })
+        throw new ChannelFault('passing', { key: 'channels.unreadable' }, true)
       }
-      throw new ChannelFault('passing', signal.aborted ? { key: 'channels.no_answer', values: { seconds: TIMEOUT_SECONDS } } : { key: 'channels.no_connection' })
+      const reason: Wording = signal.aborted ? { key: 'channels.no_answer', values: { seconds: TIMEOUT_SECONDS } } : { key: 'channels.no_connection' }
+      throw new ChannelFault('passing', reason, !NEVER_SENT.includes(error.code ?? ''))
     })
   }
 
@@ -64,7 +74,7 @@ const connectorDriver = ({ url, secret: sealed }: { url: string, secret: string 
     }
     const answer = shape.safeParse(response.data)
     if (!answer.success) {
-      throw new ChannelFault('passing', { key: 'channels.unreadable' })
+      throw new ChannelFault('passing', { key: 'channels.unreadable' }, true)
     }
     return answer.data
   }
@@ -74,6 +84,9 @@ const connectorDriver = ({ url, secret: sealed }: { url: string, secret: string 
     send: async (shelf, id, parcel) => read(await call('PUT', `/${shelf}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
     find: async (shelf, id) => {
       const response = await call('GET', `/${shelf}/${id}`)
+      if (shelf === 'messages' && NO_SUCH_ROUTE.includes(response.status)) {
+        throw new ChannelFault('unsupported', { key: 'channels.cannot_say' })
+      }
       return response.status === 404 ? null : read(response, receipt).external_id.slice(0, LONGEST_TEXT)
     },
     remove: async (id) => {

@@ -12,9 +12,12 @@ export type Shelf = keyof Parcels
 /** A person has to do it. */
 export const BY_HAND = Symbol('by hand')
 
-/** A call that did not succeed: access was `denied`, the call was `refused` for good, or the fault is a `passing` one. */
+/**
+ * A call that did not succeed: access was `denied`, the call was `refused` for good, the fault is a `passing` one,
+ * or it was a question that this provider does not take. An `unanswered` call may have reached the provider, and may still be running there.
+ */
 export class ChannelFault extends Error {
-  constructor(readonly kind: 'denied' | 'refused' | 'passing', readonly reason: Wording) {
+  constructor(readonly kind: 'denied' | 'refused' | 'passing' | 'unsupported', readonly reason: Wording, readonly unanswered = false) {
     super(reason.key)
   }
 }

@@ -7,6 +7,6 @@ export const list: Handler<typeof channelApi.list> = ({ caller }) => ChannelServ
 
 export const connect: Handler<typeof channelApi.connect> = ({ caller, params, body, commit }) => ConnectionService.connect(caller, params.id, body, commit)
 
-export const disconnect: Handler<typeof channelApi.disconnect> = ({ caller, params }) => ConnectionService.disconnect(caller, params.id)
+export const disconnect: Handler<typeof channelApi.disconnect> = ({ caller, params, commit }) => ConnectionService.disconnect(caller, params.id, commit)
 
 export const check: Handler<typeof channelApi.check> = ({ caller, params, commit }) => ConnectionService.check(caller, params.id, commit)

@@ -61,6 +61,16 @@ export default {
   },
   many_failed: { en: '%{count} Stories could not be posted.', pt: '%{count} Stories não puderam ser publicados.', es: 'No se pudieron publicar %{count} Stories.' },
   many_missed: { en: '%{count} Stories missed their time. Give them a new one.', pt: '%{count} Stories perderam o horário. Escolha outro.', es: '%{count} Stories perdieron su hora. Elige otra.' },
+  one_went_out: {
+    en: 'The Story of %{car} for %{when} on %{channel} did go out after all, just before it was stopped.',
+    pt: 'O Story de %{car} de %{when} em %{channel} acabou saindo, pouco antes de ser interrompido.',
+    es: 'La Story de %{car} del %{when} en %{channel} sí salió, justo antes de detenerse.',
+  },
+  many_went_out: {
+    en: '%{count} Stories shown as failed or cancelled did go out after all.',
+    pt: '%{count} Stories que apareciam com falha ou cancelados acabaram saindo.',
+    es: '%{count} Stories que aparecían como fallidas o canceladas sí salieron.',
+  },
   stopped_for_photo: {
     en: { one: '%{car} has no photo, so its Story is stopped until you add one.', other: '%{car} has no photo, so its %{count} Stories are stopped until you add one.' },
     pt: { one: '%{car} está sem foto, e seu Story fica parado até você adicionar uma.', other: '%{car} está sem foto, e seus %{count} Stories ficam parados até você adicionar uma.' },

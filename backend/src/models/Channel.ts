@@ -4,8 +4,15 @@ import { model, Schema } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
 import { businessFields, type BusinessOwned, emptyString, indexJobs, jobFields, type JobRow, nullDate, nullString, OPTIONS, requiredString, whole } from './fields'
 
-/** How a channel is reached. A connector's secret is sealed, so it also tells one connecting from the next. */
-export type Connection = { mode: 'manual' } | { mode: 'feed', token: string } | { mode: 'connector', url: string, secret: string }
+/** Its secret is sealed, so it also tells one connecting from the next. */
+export interface Connector {
+  mode: 'connector'
+  url: string
+  secret: string
+}
+
+/** How a channel is reached. */
+export type Connection = { mode: 'manual' } | { mode: 'feed', token: string } | Connector
 
 /** Its job is the hourly check. */
 export interface ChannelRow extends BusinessOwned, JobRow {

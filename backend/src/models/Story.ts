@@ -1,4 +1,5 @@
 import type { Story as StoryView, StoryDesign } from '@forecourt/contract'
+import type { WallClock } from '@forecourt/rules'
 import { model, Schema } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
 import { deliveryFields, type DeliveryRow } from './deliveryFields'
@@ -16,6 +17,8 @@ export interface StoryRow extends BusinessOwned, DeliveryRow {
   channel_id: string
   series_id: string | null
   scheduled_at: Date
+  /** The time that its series asked for, which a clock change may have skipped. Read it through `askedWallClock`. */
+  wall_clock: WallClock | null
   state: StoryView['state']
   design: StoryDesign
   /** Someone has been asked to post it by hand, so it never goes out by itself. */
@@ -36,6 +39,7 @@ const schema = new Schema<StoryRow>({
   channel_id: requiredString,
   series_id: nullString,
   scheduled_at: requiredDate,
+  wall_clock: whole,
   state: { type: String, default: 'scheduled' },
   design: whole,
   reminded: falseFlag,

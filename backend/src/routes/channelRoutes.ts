@@ -5,6 +5,6 @@ import { endpoint } from './endpoint'
 export default [
   endpoint(channelApi.list, channelController.list),
   endpoint(channelApi.connect, channelController.connect, { slow: true }),
-  endpoint(channelApi.disconnect, channelController.disconnect),
+  endpoint(channelApi.disconnect, channelController.disconnect, { slow: true }),
   endpoint(channelApi.check, channelController.check, { slow: true }),
 ]

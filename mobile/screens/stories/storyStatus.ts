@@ -10,7 +10,7 @@ export const needsFixing = ({ state, dismissed }: Story): boolean => state === '
 /** Whether a try went wrong and another is coming by itself. */
 export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean => state === 'scheduled' && error !== null && next_attempt_at !== null
 
-/** Why a Story failed. An outage's own words ask for a reconnect, which is wrong once the channel is back. */
+/** Why a Story failed. Once its channel is back, which outage it was no longer matters. */
 export const failureOf = ({ error, error_code, channel }: Story): string | null =>
   (channel.state === 'connected' && ['disconnected', 'access_lost', 'plan_locked'].includes(error_code ?? '') ? t('stories.wasStopped') : error)
 

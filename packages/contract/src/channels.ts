@@ -1,6 +1,6 @@
 import { CHANNEL_KINDS, CHANNEL_MODES } from '@forecourt/rules'
 import { z } from 'zod'
-import { id, instant, page, personName, phone, requiredText, text } from './common'
+import { id, instant, page, phone, requiredText, text } from './common'
 import { route } from './route'
 
 export const channelSchema = z.object({
@@ -35,7 +35,8 @@ export type ChannelSummary = z.output<typeof channelSummarySchema>
 /** With the address unchanged, a connector's `secret` may be left out. */
 export const connectSchema = z.object({ mode: z.enum(CHANNEL_MODES), label: text(40).optional(), url: text(500).optional(), secret: text(500).optional() })
 
-export const inboundSchema = z.object({ id: requiredText(200), from: phone, name: personName.optional(), body: requiredText(4000) })
+/** Messaging apps give an empty or null name for a customer who has none, and texts of up to 4,096 characters. */
+export const inboundSchema = z.object({ id: requiredText(200), from: phone, name: text(120).nullish(), body: requiredText(4096) })
 
 export const channelApi = {
   list: route({ method: 'get', path: '/channels', summary: 'The five channels', access: 'member', response: page(channelSchema) }),

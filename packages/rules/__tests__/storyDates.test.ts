@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import {
   addDays,
+  askedWallClock,
   after,
   DAY,
   earliestStoryTime,
@@ -8,7 +9,6 @@ import {
   HOUR,
   instantAt,
   isStoryMissed,
-  keepWallClock,
   MINUTE,
   moveWithSeries,
   nearbyStoryTimes,
@@ -112,24 +112,22 @@ describe('a repeat', () => {
 
 describe('moving', () => {
   test('the rest of a series keeps one wall-clock time across a clock change', () => {
-    const series = expandRepeat(daily(['09:00'], '2027-03-12', '2027-03-14'), NEW_YORK, NOW).instants
-    const move = { from: series[0]!, to: new Date('2027-03-13T23:30Z') }
-    expect(iso(series.map((at) => moveWithSeries(at, move, NEW_YORK)))).toEqual(['2027-03-13T23:30Z', '2027-03-14T22:30Z', '2027-03-15T22:30Z'])
+    const series = expandRepeat(daily(['02:30'], '2027-03-13', '2027-03-15'), NEW_YORK, NOW).wallClocks
+    const move = { from: series[0]!, to: { date: '2027-03-13', time: '18:30' } }
+    expect(iso(series.map((at) => instantAt(moveWithSeries(at, move), NEW_YORK)))).toEqual(['2027-03-13T23:30Z', '2027-03-14T22:30Z', '2027-03-15T22:30Z'])
   })
 
   test('a later Story lands as many days after the moved one as it was', () => {
-    check(fc.property(instants, zones, fc.nat(200), fc.integer({ min: -40, max: 40 }), wallTimes, (now, zone, later, days, time) => {
-      const { date } = wallClockOf(now, zone)
-      const move = { from: instantAt({ date, time: '12:00' }, zone), to: instantAt({ date: addDays(date, days), time }, zone) }
-      const landed = wallClockOf(move.to, zone)
-      expect(moveWithSeries(instantAt({ date: addDays(date, later), time: '12:00' }, zone), move, zone))
-        .toEqual(instantAt({ ...landed, date: addDays(landed.date, later) }, zone))
+    check(fc.property(instants, fc.nat(200), fc.integer({ min: -40, max: 40 }), wallTimes, wallTimes, (now, later, days, was, time) => {
+      const { date } = wallClockOf(now, 'UTC')
+      const move = { from: { date, time: was }, to: { date: addDays(date, days), time } }
+      expect(moveWithSeries({ date: addDays(date, later), time: was }, move)).toEqual({ date: addDays(date, days + later), time })
     }))
   })
 
-  test('a change of zone keeps the wall clock', () => {
-    expect(keepWallClock(new Date('2027-03-10T21:00Z'), 'America/Sao_Paulo', 'Europe/Lisbon')).toEqual(new Date('2027-03-10T18:00Z'))
-    expect(keepWallClock(new Date('2027-03-14T02:30Z'), 'UTC', NEW_YORK)).toEqual(new Date('2027-03-14T07:30Z'))
+  test('a Story stands for the skipped time that it was asked for, until it is given another', () => {
+    const asked = { date: '2027-03-14', time: '02:30' }
+    expect(['2027-03-14T07:30Z', '2027-03-14T08:30Z'].map((at) => askedWallClock(new Date(at), asked, NEW_YORK).time)).toEqual(['02:30', '04:30'])
   })
 
   test('a missed Story is offered its time of day on the first free date', () => {

@@ -1,4 +1,4 @@
-import { addDays, after, DAY, daysBetween, HOUR, instantAt, MINUTE, wallClockOf, weekdayOf } from './zones'
+import { addDays, after, DAY, daysBetween, HOUR, instantAt, MINUTE, type WallClock, wallClockOf, weekdayOf } from './zones'
 
 export const STORY_LIMITS = {
   /** How far ahead a Story must be scheduled. */
@@ -32,6 +32,8 @@ export interface StoryRepeat {
 /** A repeat's instants in order, and how many more were too soon. With a fault there are none. */
 export interface StorySeries {
   instants: Date[]
+  /** What each instant was asked for as; not what the clock shows then, if it skipped that time. */
+  wallClocks: WallClock[]
   leftOut: number
   fault: RepeatFault | null
 }
@@ -60,7 +62,7 @@ const countDates = (from: string, days: number, weekdays: Set<number>): number =
 
 /** The Stories that a repeat makes in `zone`. It walks only from yesterday to the first limit, however long the range. */
 export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): StorySeries => {
-  const refuse = (fault: RepeatFault, leftOut = 0): StorySeries => ({ instants: [], leftOut, fault })
+  const refuse = (fault: RepeatFault, leftOut = 0): StorySeries => ({ instants: [], wallClocks: [], leftOut, fault })
   const weekdays = new Set(repeat.weekdays)
   const times = [...new Set(repeat.times)]
   const days = daysBetween(repeat.from, repeat.until) + 1
@@ -73,8 +75,8 @@ export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): Stor
 
   const pastDays = Math.min(days, Math.max(0, daysBetween(repeat.from, wallClockOf(now, zone).date) - 1))
   let leftOut = times.length * countDates(repeat.from, pastDays, weekdays)
-  // A set, since a skipped 02:30 and a chosen 03:30 are one instant.
-  const kept = new Set<number>()
+  // By instant, since a skipped 02:30 and a chosen 03:30 are one instant.
+  const kept = new Map<number, WallClock>()
   for (let day = pastDays; day < days; day += 1) {
     const date = addDays(repeat.from, day)
     for (const time of weekdays.has(weekdayOf(date)) ? times : []) {
@@ -85,32 +87,32 @@ export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): Stor
       }
       if (fault === 'too_soon') {
         leftOut += 1
-      } else if (kept.add(at.getTime()).size > STORY_LIMITS.series) {
+      } else if (kept.set(at.getTime(), { date, time }).size > STORY_LIMITS.series) {
         return refuse('too_many')
       }
     }
   }
-  return kept.size === 0 ? refuse('too_soon', leftOut) : { instants: [...kept].sort((a, b) => a - b).map((at) => new Date(at)), leftOut, fault: null }
+  if (kept.size === 0) {
+    return refuse('too_soon', leftOut)
+  }
+  const inOrder = [...kept].sort(([a], [b]) => a - b)
+  return { instants: inOrder.map(([at]) => new Date(at)), wallClocks: inOrder.map(([, wallClock]) => wallClock), leftOut, fault: null }
 }
 
 /** Those of `others` that are within 30 minutes of any of `instants`. */
 export const nearbyStoryTimes = (instants: Date[], others: Date[]): Date[] =>
   others.filter((other) => instants.some((at) => Math.abs(at.getTime() - other.getTime()) <= STORY_LIMITS.nearbyMinutes * MINUTE))
 
+/** The wall-clock time that a Story at `at` stands for: the one `asked` for while that still gives `at`, as a skipped 02:30 gives 03:30. */
+export const askedWallClock = (at: Date, asked: WallClock | null, zone: string): WallClock =>
+  (asked && instantAt(asked, zone).getTime() === at.getTime() ? asked : wallClockOf(at, zone))
+
 /** A wall clock as if it were UTC's, where days and minutes add up with no clock change. */
-const flatClock = (at: Date, zone: string): Date => instantAt(wallClockOf(at, zone), 'UTC')
+const flat = (wallClock: WallClock): number => instantAt(wallClock, 'UTC').getTime()
 
-/** Where a Story at `at` goes when one of its series moves `from` one instant `to` another: by the same days and wall-clock minutes. */
-export const moveWithSeries = (at: Date, { from, to }: { from: Date, to: Date }, zone: string): Date => {
-  if (at.getTime() === from.getTime()) {
-    return to
-  }
-  const shift = flatClock(to, zone).getTime() - flatClock(from, zone).getTime()
-  return instantAt(wallClockOf(after(flatClock(at, zone), shift), 'UTC'), zone)
-}
-
-/** The instant at which `toZone` shows what `fromZone` shows at `at`. */
-export const keepWallClock = (at: Date, fromZone: string, toZone: string): Date => instantAt(wallClockOf(at, fromZone), toZone)
+/** Where a Story goes when one of its series moves `from` one wall-clock time `to` another: by the same days and minutes. */
+export const moveWithSeries = (at: WallClock, { from, to }: { from: WallClock, to: WallClock }): WallClock =>
+  wallClockOf(new Date(flat(at) + flat(to) - flat(from)), 'UTC')
 
 /**
  * New times for Stories that missed theirs, in the same order: each at its own time of day,

@@ -1,8 +1,8 @@
 import type { Channel as ChannelView, ChannelSummary, Page } from '@forecourt/contract'
 import { CHANNEL_KINDS, type ChannelKind, isSocial } from '@forecourt/rules'
 import { type Reader, word, type Wording } from '@/lang/i18n'
-import Channel, { type ChannelRow } from '@/models/Channel'
-import { type Outage, OUTAGES } from '@/models/deliveryFields'
+import Channel, { type ChannelRow, type Connector } from '@/models/Channel'
+import { type Failure, OUTAGES } from '@/models/deliveryFields'
 import Story from '@/models/Story'
 import { createCache } from '@/realtime/cache'
 import type { Caller } from '@/services/core/scope'
@@ -27,7 +27,7 @@ export const ofKind = async (businessId: string, kind: ChannelKind): Promise<Cha
 export const nameOf = ({ label, kind }: ChannelRow): Wording | string => label || { key: `channels.${kind}` }
 
 /** Why nothing can go out on a channel that is not connected. */
-export const outageOf = (channel: ChannelRow): { error_code: Outage, error: Wording } => {
+export const outageOf = (channel: ChannelRow): Failure => {
   const error_code = ({ connected: 'disconnected', disconnected: 'disconnected', error: 'access_lost', unavailable: 'plan_locked' } as const)[channel.state]
   return { error_code, error: { key: `channels.${error_code}`, values: { channel: nameOf(channel) } } }
 }
@@ -45,12 +45,12 @@ export const requireConnected = (channel: ChannelRow): ChannelRow => {
 }
 
 /** The channel whose connector presents this secret; 401 for any other, so that a stranger learns nothing. Its state is the caller's to check. */
-export const authenticate = async (id: string, secret: string): Promise<ChannelRow> => {
+export const authenticate = async (id: string, secret: string): Promise<ChannelRow & { connection: Connector }> => {
   const channel = await Channel.findById(id).lean()
   if (channel?.connection?.mode !== 'connector' || !sameSecret(secret, unseal(channel.connection.secret))) {
     throw unauthorized('channels.wrong_secret')
   }
-  return channel
+  return { ...channel, connection: channel.connection }
 }
 
 /** A channel as other records show it. */

@@ -4,6 +4,7 @@ import { ChannelFault, driverOf, orFault } from '@/channels'
 import { addressFault } from '@/channels/addressGuard'
 import type { ChannelRow, Connection } from '@/models/Channel'
 import type { Caller } from '@/services/core/scope'
+import * as DoubtService from '@/services/stories/DoubtService'
 import { forbidden, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { newToken, seal } from '@/utils/secrets'
@@ -63,15 +64,18 @@ export const connect = async (caller: Caller, id: string, wish: Wish, commit: Co
   })
 }
 
-/** Disconnects a channel and forgets its secret. */
-export const disconnect = async (caller: Caller, id: string): Promise<ChannelView> => {
-  const before = await ChannelService.find(caller.business._id, id)
-  const state = before.state === 'unavailable' ? before.state : 'disconnected'
-  return ChannelService.present(caller, await saveChannel(before, { state, connection: null, external_account: null, last_error: null, checked_at: null }))
+/** Disconnects a channel and forgets its secret. A Story whose last try proves live is posted first, and so is not among those stopped. */
+export const disconnect = async (caller: Caller, id: string, commit: Commit): Promise<ChannelView> => {
+  await DoubtService.askBeforeStopping(await ChannelService.find(caller.business._id, id), { state: 'scheduled' })
+  return commit(async () => {
+    const before = await ChannelService.find(caller.business._id, id)
+    const state = before.state === 'unavailable' ? before.state : 'disconnected'
+    return ChannelService.present(caller, await saveChannel(before, { state, connection: null, external_account: null, last_error: null, checked_at: null }))
+  })
 }
 
 /** Asks a channel's provider whether it works, and gives the write that records the answer. Only a denial puts it in error. */
-const examine = async ({ _id, business_id, connection }: ChannelRow): Promise<() => Promise<ChannelRow>> => {
+const examine = async ({ _id, business_id, connection, state }: ChannelRow): Promise<() => Promise<ChannelRow>> => {
   const answer = connection && await orFault(driverOf(connection).status())
   const found = (): Partial<ChannelRow> => {
     if (!(answer instanceof ChannelFault)) {
@@ -81,7 +85,8 @@ const examine = async ({ _id, business_id, connection }: ChannelRow): Promise<()
   }
   return async () => {
     const channel = await ChannelService.find(business_id, _id)
-    return connection && stillUses(channel, connection) ? saveChannel(channel, { ...found(), checked_at: now() }) : channel
+    // A post that was denied while the answer was on its way is the later word.
+    return connection && stillUses(channel, connection) && channel.state === state ? saveChannel(channel, { ...found(), checked_at: now() }) : channel
   }
 }
 

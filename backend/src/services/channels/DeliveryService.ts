@@ -1,20 +1,24 @@
 import { nextRetryAt } from '@forecourt/rules'
 import type { Model } from 'mongoose'
-import { BY_HAND, ChannelFault, driverOf, orFault, type Parcels, samePlace, type Shelf } from '@/channels'
+import { BY_HAND, ChannelFault, type Driver, driverOf, orFault, type Parcels, type Shelf } from '@/channels'
 import { stillLeased } from '@/jobs/runner'
 import type { Wording } from '@/lang/i18n'
 import type { ChannelRow, Connection } from '@/models/Channel'
-import { type DeliveryRow, type FailureCode, FRESH_START } from '@/models/deliveryFields'
+import { type DeliveryRow, type Failure, FRESH_START } from '@/models/deliveryFields'
 import { now } from '@/utils/clock'
 import * as ChannelService from './ChannelService'
 import { loseAccess } from './channelWrites'
+import { ask, type Look, nextLook, wayBack } from './doubt'
+
+type Setback =
+  | { kind: 'retry', progress: { tries: number, error: Wording, run_at: Date, unanswered?: boolean } }
+  | { kind: 'failed', progress: Failure & Look }
 
 /** What came of a try. `progress` is what the row's job then writes, beside its own state. */
 export type Outcome =
   | { kind: 'done', progress: Partial<DeliveryRow> }
   | { kind: 'by_hand', progress: Partial<DeliveryRow> }
-  | { kind: 'retry', progress: { tries: number, error: Wording, run_at: Date } }
-  | { kind: 'failed', progress: { error: Wording, error_code: FailureCode, run_at: null } }
+  | Setback
     /** The row changed before anything was sent. Write nothing: the change has set its next job. */
   | { kind: 'overtaken' }
 
@@ -30,47 +34,63 @@ export interface Delivery<Row, Name extends Shelf> {
 /** Matches a row only while nothing has overtaken the job that read it. */
 export const unchanged = (row: DeliveryRow): { _id: string, lease: string | null, edition: number } => ({ ...stillLeased(row), edition: row.edition })
 
-/** Whether a row's last attempt may or may not have arrived. */
-export const inDoubt = (row: DeliveryRow): boolean => row.sent_through?.mode === 'connector' && !row.external_id
+/** The outcome for a row that is live at a provider. */
+export const done = (external_id: string | null, sent_through: Connection | null): Outcome =>
+  ({ kind: 'done', progress: { ...FRESH_START, external_id, sent_through, run_at: null } })
 
-/** The way to where a row was sent: by the channel's newer secret, if it still leads there. */
-const wayBack = (sent: Connection, { connection }: ChannelRow): Connection => (connection && samePlace(sent, connection) ? connection : sent)
-
-/** Asks the provider that an attempt went to, even if the channel has left it since. Gives its id if it is live, else null. */
-export const ask = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf): Promise<string | null | ChannelFault> =>
-  (row.sent_through && inDoubt(row) ? orFault(driverOf(wayBack(row.sent_through, channel)).find(shelf, row._id)) : null)
-
-const done = (external_id: string | null): Outcome => ({ kind: 'done', progress: { ...FRESH_START, external_id, run_at: null } })
 const byHand = (): Outcome => ({ kind: 'by_hand', progress: { ...FRESH_START, run_at: null } })
-const failed = (failure: { error: Wording, error_code: FailureCode }): Outcome => ({ kind: 'failed', progress: { ...failure, run_at: null } })
+const failed = (failure: Failure): Setback => ({ kind: 'failed', progress: { ...failure, run_at: null } })
 
-const setback = async (row: DeliveryRow, channel: ChannelRow, through: Connection, { kind, reason }: ChannelFault): Promise<Outcome> => {
+const setback = async (row: DeliveryRow, channel: ChannelRow, through: Connection, { kind, reason }: ChannelFault): Promise<Setback> => {
   const inError = kind === 'denied' && await loseAccess(channel, through, reason)
   if (inError) {
     return failed(ChannelService.outageOf(inError))
   }
-  const run_at = kind === 'refused' ? null : nextRetryAt(row.tries + 1, now())
-  return run_at
-    ? { kind: 'retry', progress: { tries: row.tries + 1, error: reason, run_at } }
-    : failed({ error: reason, error_code: kind === 'refused' ? 'refused' : 'unreachable' })
+  const final = kind === 'refused' || kind === 'unsupported'
+  const run_at = final ? null : nextRetryAt(row.tries + 1, now())
+  return run_at ? { kind: 'retry', progress: { tries: row.tries + 1, error: reason, run_at } } : failed({ error: reason, error_code: final ? 'refused' : 'unreachable' })
 }
 
 /** Settles the doubt about an earlier attempt. Null means that it is safe to send. */
 const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf): Promise<Outcome | null> => {
-  let answer = await ask(row, channel, shelf)
-  if (!(answer instanceof ChannelFault) || !row.sent_through) {
-    return typeof answer === 'string' ? done(answer) : null
+  if (!row.sent_through) {
+    return null
   }
   let through = wayBack(row.sent_through, channel)
+  let answer = await ask(row, channel, shelf)
   // A provider that the channel has left may never answer again. Once that is plain, its successor speaks for it.
-  if (channel.connection && through !== channel.connection && (answer.kind !== 'passing' || !nextRetryAt(row.tries + 1, now()))) {
+  if (answer instanceof ChannelFault && channel.connection && through !== channel.connection && (answer.kind !== 'passing' || !nextRetryAt(row.tries + 1, now()))) {
     through = channel.connection
     answer = await orFault(driverOf(through).find(shelf, row._id))
   }
-  if (answer instanceof ChannelFault) {
-    return setback(row, channel, through, answer)
+  if (!(answer instanceof ChannelFault)) {
+    return answer === null ? null : done(answer, through)
   }
-  return answer === null ? null : done(answer)
+  // A connector that cannot be asked is taken at its word when it answered the attempt with an error.
+  if (answer.kind === 'unsupported' && !row.unanswered) {
+    return null
+  }
+  const outcome = await setback(row, channel, through, answer)
+  return outcome.kind === 'retry' ? outcome : { ...outcome, progress: { ...outcome.progress, ...nextLook({ ...row, tries: 0 }, answer) } }
+}
+
+/** Makes a call, and says where it went. When it fails at an ad's former address and the channel's present one has that ad, the provider has only moved. */
+const reach = async <Answer>(id: string, { connection }: ChannelRow, through: Connection, call: (driver: Driver) => Promise<Answer>): Promise<[Answer | ChannelFault, Connection]> => {
+  const answer = await orFault(call(driverOf(through)))
+  const moved = answer instanceof ChannelFault && connection && connection !== through && typeof await orFault(driverOf(connection).find('listings', id)) === 'string'
+  return moved ? [await orFault(call(driverOf(connection))), connection] : [answer, through]
+}
+
+/** What follows an attempt that did not succeed. Straight after the last one, the provider is asked whether it went live. */
+const afterFault = async (tried: DeliveryRow, channel: ChannelRow, shelf: Shelf, through: Connection, fault: ChannelFault): Promise<Outcome> => {
+  const { unanswered } = fault
+  const outcome = await setback(tried, channel, through, fault)
+  if (outcome.kind === 'retry') {
+    return { ...outcome, progress: { ...outcome.progress, unanswered } }
+  }
+  const row = { ...tried, sent_through: through, unanswered, tries: 0 }
+  const lastWord = fault.kind === 'denied' ? fault : await ask(row, channel, shelf)
+  return typeof lastWord === 'string' ? done(lastWord, through) : { ...outcome, progress: { ...outcome.progress, unanswered, ...nextLook(row, lastWord) } }
 }
 
 /**
@@ -85,31 +105,30 @@ export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({ mod
   if (channel.state !== 'connected' || !channel.connection) {
     return failed(ChannelService.outageOf(channel))
   }
-  const through = row.external_id && row.sent_through ? wayBack(row.sent_through, channel) : channel.connection
-  const { parcel, marks } = await prepare(through)
-  const { matchedCount } = await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), { ...marks, sent_through: through })
+  const sent_through = row.external_id && row.sent_through ? wayBack(row.sent_through, channel) : channel.connection
+  const { parcel, marks } = await prepare(sent_through)
+  const { matchedCount } = await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), { ...marks, sent_through, unanswered: true })
   if (matchedCount === 0) {
     return { kind: 'overtaken' }
   }
 
-  const answer = await orFault(driverOf(through).send(shelf, row._id, parcel))
-  if (!(answer instanceof ChannelFault)) {
-    return answer === BY_HAND ? byHand() : done(answer)
+  const [answer, through] = await reach(row._id, channel, sent_through, (driver) => driver.send(shelf, row._id, parcel))
+  if (answer instanceof ChannelFault) {
+    return afterFault(row, channel, shelf, through, answer)
   }
-  const outcome = await setback(row, channel, through, answer)
-  const lastWord = outcome.kind === 'failed' && answer.kind !== 'denied' && await ask({ ...row, sent_through: through }, channel, shelf)
-  return typeof lastWord === 'string' ? done(lastWord) : outcome
+  return answer === BY_HAND ? byHand() : done(answer, through)
 }
 
-/** One try at taking an ad down from where it was sent, by the same rule of retries. */
+/** One try at taking an ad down from where it was sent, by the same rule of retries. A last try that fails may have worked, so it too is asked about. */
 export const withdraw = async (row: DeliveryRow, channel: ChannelRow): Promise<Outcome> => {
+  const gone = done(row.external_id, null)
   if (!row.sent_through) {
-    return done(null)
+    return gone
   }
-  const through = wayBack(row.sent_through, channel)
-  const answer = await orFault(driverOf(through).remove(row._id))
-  if (answer instanceof ChannelFault) {
-    return setback(row, channel, through, answer)
+  const [answer, through] = await reach(row._id, channel, wayBack(row.sent_through, channel), (driver) => driver.remove(row._id))
+  if (!(answer instanceof ChannelFault)) {
+    return answer === BY_HAND ? byHand() : gone
   }
-  return answer === BY_HAND ? byHand() : done(row.external_id)
+  const outcome = await setback(row, channel, through, answer)
+  return outcome.kind === 'failed' && answer.kind !== 'denied' && await orFault(driverOf(through).find('listings', row._id)) === null ? gone : outcome
 }

@@ -14,7 +14,7 @@ import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
 import * as ChannelService from './ChannelService'
 
-/** Failures of one kind within this time share a notice. */
+/** News of one kind within this time shares a notice. */
 const TOGETHER = 10 * MINUTE
 
 const PATHS = { story: 'stories/', failed_stories: 'stories?filter=failed', publications: 'publications', integrations: 'integrations' }
@@ -25,7 +25,7 @@ export interface Alert extends Pick<NoticeService.Notice, 'kind' | 'wording'> {
   letter?: Partial<MailService.Letter>
 }
 
-export interface Failures extends Alert {
+export interface Gathered extends Alert {
   count: number
   /** Words the notice of several, from `%{count}`. */
   many: Key
@@ -52,8 +52,8 @@ export const alert = async (businessId: string, news: Alert): Promise<void> => t
 export const remind = async (businessId: string, memberId: string, news: Alert): Promise<void> =>
   tell(businessId, (await MemberService.teamOf(businessId)).filter(({ _id }) => _id === memberId), news)
 
-/** Tells the owners and the `makers` of what failed. Whoever has just been told of the same kind sees that notice's count grow instead. */
-export const alertOfFailures = async (businessId: string, makers: string[], { count, many, list, ...news }: Failures): Promise<void> => {
+/** Tells the owners and the `makers` of what became of some posts. Whoever has just been told of the same kind sees that notice's count grow instead. */
+export const alertTogether = async (businessId: string, makers: string[], { count, many, list, ...news }: Gathered): Promise<void> => {
   const several = (total: number): Pick<Alert, 'wording' | 'target'> => ({ wording: { key: many, values: { count: total } }, target: { screen: list } })
   for (const member of (await MemberService.teamOf(businessId)).filter(({ _id, role }) => role === 'owner' || makers.includes(_id))) {
     const recent = await Notification.findOne({ business_id: businessId, member_id: member._id, created_at: { $gt: after(now(), -TOGETHER) }, kind: news.kind }).lean()

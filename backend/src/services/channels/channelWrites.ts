@@ -9,7 +9,9 @@ import * as ChannelService from './ChannelService'
 import { alert } from './alerts'
 
 const tellOfOutage = async (channel: ChannelRow, count: number): Promise<void> => {
-  const cause = ChannelService.outageOf(channel).error
+  const cause: Wording = channel.state === 'error'
+    ? { key: 'channels.reconnect_first', values: { channel: ChannelService.nameOf(channel) } }
+    : ChannelService.outageOf(channel).error
   if (count > 0) {
     await alert(channel.business_id, { kind: 'stories_stopped', wording: { key: 'channels.stories_stopped', values: { cause, count } }, target: { screen: 'failed_stories' } })
   } else if (channel.state === 'error') {

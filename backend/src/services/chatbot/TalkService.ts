@@ -27,7 +27,7 @@ type Say = (text: Wording | string, image?: string) => Promise<unknown>
 
 /** What the bot has heard from a phone so far; null once it has handed over, or a member has answered. */
 const heardFrom = async (business: BusinessRow, phone: string): Promise<string[] | null> => {
-  const conversation = await Conversation.findOne({ business_id: business._id, handle: LeadService.readPhone(business, phone) }).lean()
+  const conversation = await Conversation.findOne({ business_id: business._id, handle: LeadService.readPhone(business, phone, 'from') }).lean()
   if (!conversation) {
     return []
   }
@@ -87,7 +87,7 @@ const answer = async (business: BusinessRow, settings: Chatbot, arrival: Messagi
 
 /** A customer's message from the messaging connector. It is kept for the team whether or not the bot answers. */
 export const receive = async (channelId: string, secret: string, inbound: BodyOf<typeof chatbotApi.inbound>): Promise<{ received: true }> => {
-  const { business_id, kind, state } = await ChannelService.authenticate(channelId, secret)
+  const { business_id, kind, state, connection } = await ChannelService.authenticate(channelId, secret)
   if (kind !== 'messaging') {
     throw notFound()
   }
@@ -95,11 +95,13 @@ export const receive = async (channelId: string, secret: string, inbound: BodyOf
     throw forbidden('plan_locked')
   }
   const business = await BusinessService.byId(business_id)
+  // Another provider may use the same ids for other messages.
+  const id = `${connection.url} ${inbound.id}`
   await transact(business_id, async () => {
     const settings = await ChatbotService.read(business_id)
     const earlier = settings.enabled && state === 'connected' ? await heardFrom(business, inbound.from) : null
     // While the bot talks, the seller hears at the handoff; the follow-up covers a customer who stops halfway.
-    const arrival = await MessagingService.receive(business, inbound, { notify: !earlier })
+    const arrival = await MessagingService.receive(business, { ...inbound, id }, { notify: !earlier })
     if (arrival && earlier) {
       const heard = [...earlier, inbound.body]
       const handed_off = await answer(business, settings, arrival, heard)

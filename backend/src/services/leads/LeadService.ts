@@ -23,10 +23,10 @@ export const withPhones = (businessId: string, phones: string[]): Promise<LeadRo
   Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } }).hint('phone').lean()
 
 /** A typed phone in E.164, or 422. */
-export const readPhone = ({ country }: BusinessRow, typed: string): string => {
+export const readPhone = ({ country }: BusinessRow, typed: string, field = 'phone'): string => {
   const phone = normalizePhone(typed, country)
   if (!phone) {
-    throw invalid('phone', 'leads.bad_phone')
+    throw invalid(field, 'leads.bad_phone')
   }
   return phone
 }

@@ -18,8 +18,6 @@ export interface Arrival {
   lead: LeadRow
   conversation: ConversationRow
   message: MessageRow
-  /** It is the first from this phone. */
-  opened: boolean
 }
 
 /** A customer's message arrived on the messaging channel; null when its id was seen before. With `notify` false, the seller gets no notice. */
@@ -29,16 +27,16 @@ export const receive = (business: BusinessRow, inbound: z.output<typeof inboundS
   if (await Message.exists({ business_id, inbound_id })) {
     return null
   }
-  const phone = LeadService.readPhone(business, inbound.from)
+  const phone = LeadService.readPhone(business, inbound.from, 'from')
   const known = await Conversation.findOne({ business_id, handle: phone }).lean()
-  const name = inbound.name ?? known?.name ?? formatPhone(phone)
+  const name = inbound.name || known?.name || formatPhone(phone)
   const entry = { kind: 'message', body, record_id: known?._id ?? newId() } as const
   const lead = await (known
     ? IntakeService.receiveMessage(business, known.lead_id, { entry, notify })
     : IntakeService.receiveContact(business, { name, phone, source: 'chatbot', entry, notify }))
   const conversation = known ?? (await Conversation.create({ _id: entry.record_id, business_id, lead_id: lead._id, via: 'messaging', name, phone, handle: phone })).toObject()
   const message = await addToConversation(lead, conversation, { sender: name, sender_kind: 'customer', body, inbound_id })
-  return { lead, conversation, message, opened: !known }
+  return { lead, conversation, message }
 })
 
 /** The chatbot's message in a conversation. It is on the timeline, and does not count as the team's reply. */

@@ -50,11 +50,13 @@ export const deliver = async (row: MessageRow): Promise<void> => {
     prepare: async () => ({ parcel: { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined } }),
   })
   if (outcome.kind !== 'overtaken') {
-    await transact(row.business_id, () => record(row, conversation, { ...outcome.progress, state: STATE_AFTER[outcome.kind] }))
+    // A sent message has no more use for the secret, and a failed one waits for a member.
+    const closing = outcome.kind === 'done' ? { sent_through: null } : outcome.kind === 'failed' && { run_at: null }
+    await transact(row.business_id, () => record(row, conversation, { ...outcome.progress, ...closing, state: STATE_AFTER[outcome.kind] }))
   }
 }
 
-/** Sets a failed message going again. */
+/** Sets a failed message going again. Where the provider cannot say whether it arrived, the member's word is that it did not. */
 export const retry = async (caller: Caller, id: string): Promise<MessageView> => {
   const row = found(await Message.findOne({ _id: id, ...inBusiness(caller) }).hint('_id_').lean())
   const lead = await LeadService.findVisible(caller, found(row.lead_id))
@@ -62,7 +64,7 @@ export const retry = async (caller: Caller, id: string): Promise<MessageView> =>
     throw conflict('not_failed', 'messages.not_failed')
   }
   ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
-  const change = { ...FRESH_START, ...await queued({ _id: found(row.conversation_id), business_id: row.business_id }) }
+  const change = { ...FRESH_START, unanswered: false, ...await queued({ _id: found(row.conversation_id), business_id: row.business_id }) }
   await Message.updateOne({ _id: id }, change)
   await emit(row.business_id, 'message.state', { id }, lead)
   return present({ ...row, ...change })

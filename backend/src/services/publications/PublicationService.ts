@@ -1,4 +1,5 @@
 import type { BodyOf, Page, Publication as PublicationView, publicationApi, QueryOf } from '@forecourt/contract'
+import { samePlace } from '@/channels'
 import { word } from '@/lang/i18n'
 import Publication, { type PublicationRow } from '@/models/Publication'
 import * as ChannelService from '@/services/channels/ChannelService'
@@ -40,7 +41,7 @@ const present = async (caller: Caller, rows: PublicationRow[]): Promise<Publicat
       caption,
       external_id: row.external_id,
       error: row.error && word(caller, row.error),
-      next_attempt_at: row.tries > 0 ? isoOrNull(row.run_at) : null,
+      next_attempt_at: row.tries > 0 && row.state !== 'failed' ? isoOrNull(row.run_at) : null,
       updated_at: row.updated_at.toISOString(),
     }
   })
@@ -61,8 +62,11 @@ const publishOn = async (caller: Caller, vehicle_id: string, channel_id: string,
   if (channel.kind === 'messaging') {
     throw invalid('channel_ids', 'publications.not_for_ads')
   }
-  ChannelService.requireConnected(channel)
-  if (standing) {
+  const { connection } = ChannelService.requireConnected(channel)
+  if (standing?.external_id && standing.sent_through && connection && !samePlace(standing.sent_through, connection)) {
+    // It is up at a provider that the channel has left, so it makes way for one at the present provider.
+    await adWrites.takeDown(standing)
+  } else if (standing) {
     return standing.state === 'failed' ? adWrites.setGoing(standing) : standing
   }
   const ad = (await Publication.create({ ...inBusiness(caller), vehicle_id, channel_id, run_at: now(), created_by_member_id: caller.member._id })).toObject()

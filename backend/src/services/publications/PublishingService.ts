@@ -1,11 +1,11 @@
-import { after, MINUTE } from '@forecourt/rules'
 import type { ChannelRow } from '@/models/Channel'
 import Publication, { type PublicationRow } from '@/models/Publication'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
-import { alertOfFailures, naming, remind } from '@/services/channels/alerts'
+import { alertTogether, naming, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { deliver, inDoubt, type Outcome, unchanged, withdraw } from '@/services/channels/DeliveryService'
+import { deliver, done, type Outcome, unchanged, withdraw } from '@/services/channels/DeliveryService'
+import { ask, nextLook } from '@/services/channels/doubt'
 import type { Letter } from '@/services/core/MailService'
 import { draw } from '@/services/stories/pictures'
 import { found } from '@/utils/AppError'
@@ -14,9 +14,6 @@ import { transact } from '@/utils/transaction'
 import { REMOVED, saveAd } from './adWrites'
 import { adContentOf, listingOf } from './listing'
 import * as PublicationService from './PublicationService'
-
-/** A provider that timed out may put an ad up after its removal, so one in doubt is removed once more after this. */
-const SECOND_SWEEP = MINUTE
 
 const carOf = async (ad: PublicationRow): Promise<VehicleRow> => found(await Vehicle.findById(ad.vehicle_id).lean())
 
@@ -27,7 +24,9 @@ const letterToPost = async (ad: PublicationRow, channel: ChannelRow): Promise<Pa
 
 const recordSuccess = (ad: PublicationRow, progress: Partial<PublicationRow>): Promise<unknown> => {
   if (ad.removing) {
-    return saveAd(ad, { ...REMOVED, ...(inDoubt(ad) && { sent_through: ad.sent_through, run_at: after(now(), SECOND_SWEEP) }) })
+    // A provider that never answered the attempt may put the ad up after this removal, so it gets a second one.
+    const sweep = nextLook(ad, null)
+    return saveAd(ad, { ...REMOVED, ...(sweep.run_at && { ...sweep, sent_through: ad.sent_through }) })
   }
   return saveAd(ad, { ...progress, state: 'published', run_at: ad.outdated ? now() : null })
 }
@@ -39,7 +38,7 @@ const recordSetback = async (ad: PublicationRow, channel: ChannelRow, { kind, pr
   }
   await saveAd(ad, { ...progress, state: 'failed' })
   const key = ad.removing ? 'publications.removal_failed' : (ad.external_id && 'publications.update_failed') || 'publications.one_failed'
-  await alertOfFailures(ad.business_id, [ad.created_by_member_id], {
+  await alertTogether(ad.business_id, [ad.created_by_member_id], {
     kind: 'ads_failed',
     wording: { key, values: { ...naming(await carOf(ad), channel), reason: progress.error } },
     target: { screen: 'publications' },
@@ -81,9 +80,19 @@ const send = async (ad: PublicationRow, channel: ChannelRow): Promise<Outcome> =
   })
 }
 
+/** For an ad that has failed: finds out whether its last attempt went live, since edits must then reach it. */
+const settle = async (ad: PublicationRow, channel: ChannelRow): Promise<unknown> => {
+  const answer = await ask(ad, channel, 'listings')
+  return typeof answer === 'string' ? record(ad, channel, done(answer, ad.sent_through)) : Publication.updateOne(unchanged(ad), nextLook(ad, answer))
+}
+
 /** An ad's job. */
 export const run = async (ad: PublicationRow): Promise<void> => {
   const channel = await ChannelService.find(ad.business_id, ad.channel_id)
+  if (ad.state === 'failed') {
+    await settle(ad, channel)
+    return
+  }
   const outcome = await (ad.removing ? withdraw(ad, channel) : send(ad, channel))
   await (ad.state === 'removed' ? Publication.updateOne({ _id: ad._id }, REMOVED) : record(ad, channel, outcome))
 }

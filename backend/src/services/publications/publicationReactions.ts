@@ -5,6 +5,7 @@ import Publication, { type PublicationRow } from '@/models/Publication'
 import type { VehicleRow } from '@/models/Vehicle'
 import { naming, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
+import { IN_DOUBT } from '@/services/channels/doubt'
 import type { Reactions } from '@/services/core/reactions'
 import { now } from '@/utils/clock'
 import { announceAd, overtake, REMOVED, setGoing, takeDown } from './adWrites'
@@ -64,6 +65,8 @@ const publicationReactions: Reactions = {
       const waiting = { state: { $in: ['queued', 'publishing'] }, removing: false }
       await changeAll(channel, waiting, { ...ChannelService.outageOf(channel), state: 'failed', awaiting_confirmation: false, run_at: null })
     }
+    // An attempt that the outage left in doubt may be live. Its provider is asked now, and again once the channel is back.
+    await changeAll(channel, { state: 'failed', removing: false, ...IN_DOUBT }, { tries: 0, run_at: now() })
   },
 
   memberRemoved: (_caller, { _id, business_id }, successor) =>

@@ -7,6 +7,7 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { conflict } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { readyChannel, requireFree, requireShowable, requireState, requireTime } from './checks'
+import * as DoubtService from './DoubtService'
 import * as PostingService from './PostingService'
 import * as ScheduleService from './ScheduleService'
 import * as StoryService from './StoryService'
@@ -14,16 +15,18 @@ import { announceState, cancelAll, markPosted, setGoing } from './storyWrites'
 
 type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
 
-/** Cancels first, so that nothing more is sent, and then asks about an attempt in doubt, so that the answer is true. */
+/** Asks about an attempt in doubt, and then cancels. A Story that proves live comes back posted, and the rest of its scope is still cancelled. */
 export const cancel = async (caller: Caller, id: string, { scope }: BodyOf<typeof storyApi.cancel>, commit: Commit): Promise<StoryView> => {
   const businessId = caller.business._id
-  const cancelled = await commit(async () => {
-    const story = requireState(await StoryService.find(businessId, id), 'scheduled', 'failed')
-    await cancelAll(await ScheduleService.inScope(story, scope), { key: 'stories.cancelled_by', values: { name: caller.member.name } })
+  const asked = await StoryService.find(businessId, id)
+  await DoubtService.askBeforeStopping(await ChannelService.find(businessId, asked.channel_id), { _id: id })
+  return commit(async () => {
+    const story = await StoryService.find(businessId, id)
+    requireState(story.state === 'posted' ? asked : story, 'scheduled', 'failed')
+    const open = (await ScheduleService.inScope(story, scope)).filter(({ state }) => state !== 'posted')
+    await cancelAll(open, { key: 'stories.cancelled_by', values: { name: caller.member.name } })
     return StoryService.read(caller, id)
   })
-  const answer = await PostingService.askIfLive(await StoryService.find(businessId, id), await ChannelService.find(businessId, cancelled.channel_id))
-  return typeof answer === 'string' ? StoryService.read(caller, id) : cancelled
 }
 
 /** Tries a failed Story again: at a new time, else at its own if that is still ahead, else now. */

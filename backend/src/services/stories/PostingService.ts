@@ -1,22 +1,21 @@
-import { after, isStoryMissed, MINUTE, nextRetryAt, STORY_GRACE } from '@forecourt/rules'
-import { ChannelFault } from '@/channels'
+import { after, isStoryMissed, STORY_GRACE } from '@forecourt/rules'
 import Business from '@/models/Business'
 import type { ChannelRow, Connection } from '@/models/Channel'
+import type { Failure } from '@/models/deliveryFields'
 import Story, { type StoryRow } from '@/models/Story'
 import Vehicle from '@/models/Vehicle'
-import { alertOfFailures, remind } from '@/services/channels/alerts'
+import { alertTogether, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { ask, deliver, inDoubt, unchanged } from '@/services/channels/DeliveryService'
+import { deliver, unchanged } from '@/services/channels/DeliveryService'
+import { inDoubt, type Look, nextLook } from '@/services/channels/doubt'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
 import { contentOf } from './content'
+import { askIfLive, recordLive, settle } from './DoubtService'
 import { keep, pictureUrl, readKept } from './pictures'
 import * as StoryService from './StoryService'
-import { announceState, failAll, type Failure, findAll, markPosted, noting, readyingTime } from './storyWrites'
-
-/** A provider that timed out may still be at work on the post, so a failed Story is asked about once more after this. */
-const SECOND_LOOK = MINUTE
+import { announceState, failAll, findAll, noting, readyingTime } from './storyWrites'
 
 /** Fixes what a Story shows, from its car and its business as they are stored this instant. A scheduled Story's car has a photo. */
 export const fixContent = async (story: StoryRow, connection: Connection | null): Promise<{ sent: NonNullable<StoryRow['sent']> }> => {
@@ -25,27 +24,19 @@ export const fixContent = async (story: StoryRow, connection: Connection | null)
   return { sent: { picture_key: await keep(story.business_id, found(recipe)), link, caption } }
 }
 
-/** Asks about an attempt in doubt, and records the Story as posted if it is live. */
-export const askIfLive = async (story: StoryRow, channel: ChannelRow): ReturnType<typeof ask> => {
-  const answer = await ask(story, channel, 'stories')
-  if (typeof answer === 'string') {
-    await markPosted(story, { external_id: answer }, { key: 'stories.proved_live' })
-  }
-  return answer
-}
-
 /** Fails a Story from its job, along with any others that `alike` finds, and tells of them all in one notice. */
-const fail = (story: StoryRow, channel: ChannelRow, failure: Failure, alike = async (): Promise<StoryRow[]> => []): Promise<void> =>
+const fail = (story: StoryRow, channel: ChannelRow, { error, error_code, ...look }: Failure & Look, alike = async (): Promise<StoryRow[]> => []): Promise<void> =>
   transact(story.business_id, async () => {
     if (!await Story.exists(unchanged(story))) {
       return
     }
     const stories = [story, ...await alike()]
-    await failAll(stories, failure, after(now(), SECOND_LOOK))
-    const missed = failure.error_code === 'missed'
-    await alertOfFailures(story.business_id, stories.map(({ created_by_member_id }) => created_by_member_id), {
+    await failAll(stories, { error, error_code })
+    await Story.updateOne({ _id: story._id }, look)
+    const missed = error_code === 'missed'
+    await alertTogether(story.business_id, stories.map(({ created_by_member_id }) => created_by_member_id), {
       kind: missed ? 'stories_missed' : 'stories_failed',
-      wording: { key: 'stories.one_failed', values: { ...await StoryService.describe(story, channel), reason: failure.error } },
+      wording: { key: 'stories.one_failed', values: { ...await StoryService.describe(story, channel), reason: error } },
       target: { screen: 'story', id: story._id },
       count: stories.length,
       many: missed ? 'stories.many_missed' : 'stories.many_failed',
@@ -56,11 +47,13 @@ const fail = (story: StoryRow, channel: ChannelRow, failure: Failure, alike = as
 const postingOf = (story: StoryRow, channel: ChannelRow): keyof typeof STORY_GRACE => (StoryService.isByHand(story, channel) ? 'byHand' : 'automatic')
 
 const miss = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
-  if (typeof await askIfLive(story, channel) === 'string') {
+  const answer = await askIfLive(story, channel)
+  if (typeof answer === 'string') {
     return
   }
   const posting = postingOf(story, channel)
-  await fail(story, channel, { error_code: 'missed', error: { key: posting === 'byHand' ? 'stories.unconfirmed' : 'stories.too_late' } }, async () => {
+  const error = { key: posting === 'byHand' ? 'stories.unconfirmed' : 'stories.too_late' } as const
+  await fail(story, channel, { error_code: 'missed', error, ...nextLook({ ...story, tries: 0 }, answer) }, async () => {
     const overdue = await findAll({ business_id: story.business_id, state: 'scheduled', dismissed: false, scheduled_at: { $lt: now() }, channel_id: channel._id })
     return overdue.filter((other) => other._id !== story._id && !inDoubt(other) && postingOf(other, channel) === posting && isStoryMissed(other.scheduled_at, now(), posting))
   })
@@ -97,7 +90,7 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
     },
   })
   if (outcome.kind === 'done') {
-    await markPosted(story, outcome.progress, { key: 'stories.posted' })
+    await recordLive(story, channel, outcome.progress.external_id, { key: 'stories.posted' })
   } else if (outcome.kind === 'by_hand') {
     await handOver(story, channel)
   } else if (outcome.kind === 'failed') {
@@ -119,17 +112,6 @@ const getReady = async (story: StoryRow, channel: ChannelRow): Promise<void> => 
     await fixContent(story, channel.connection)
   }
   await Story.updateOne(unchanged(story), { run_at: soon ? story.scheduled_at : readyingTime(story.scheduled_at) })
-}
-
-/** For a Story that has failed or been cancelled: finds out whether its last attempt went live. */
-const settle = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
-  const answer = await askIfLive(story, channel)
-  if (answer instanceof ChannelFault) {
-    await Story.updateOne(unchanged(story), { tries: story.tries + 1, run_at: answer.kind === 'passing' ? nextRetryAt(story.tries + 1, now()) : null })
-  } else {
-    // A failed one may be sent again, and so stays in doubt; a cancelled one has no more use for the secret.
-    await Story.updateOne(unchanged(story), { run_at: null, ...(story.state === 'cancelled' && { sent_through: null }) })
-  }
 }
 
 /** A Story's job. */

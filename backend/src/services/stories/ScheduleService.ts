@@ -1,5 +1,5 @@
 import { type BodyOf, DEFAULT_STORY_DESIGN, type ResponseOf, type Story as StoryView, type storyApi } from '@forecourt/contract'
-import { after, expandRepeat, MINUTE, moveWithSeries, nearbyStoryTimes, STORY_LIMITS } from '@forecourt/rules'
+import { after, askedWallClock, expandRepeat, instantAt, MINUTE, moveWithSeries, nearbyStoryTimes, STORY_LIMITS, type StorySeries, type WallClock, wallClockOf } from '@forecourt/rules'
 import type { ChannelRow } from '@/models/Channel'
 import { newId } from '@/models/fields'
 import Story, { type StoryRow } from '@/models/Story'
@@ -9,10 +9,10 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { dateRefusal, readyChannel, redesign, requireFree, requireShowable, requireState, requireTime } from './checks'
 import * as StoryService from './StoryService'
-import { announceAll, findAll, noting, OPEN, readyingTime, setGoing } from './storyWrites'
+import { announceAll, findAll, type Move, noting, OPEN, readyingTime, setGoing } from './storyWrites'
 
 type NewStory = BodyOf<typeof storyApi.create>
-type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'>
+type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'> & { wall_clock?: WallClock }
 
 const NEARBY = STORY_LIMITS.nearbyMinutes * MINUTE
 
@@ -26,9 +26,9 @@ const add = async (caller: Caller, channel: ChannelRow, drafts: Draft[]): Promis
   return StoryService.present(caller, stories)
 }
 
-const timesOf = ({ scheduled_at = '', repeat }: NewStory, zone: string): { instants: Date[], leftOut: number } => {
+const timesOf = ({ scheduled_at = '', repeat }: NewStory, zone: string): Omit<StorySeries, 'fault'> => {
   if (!repeat) {
-    return { instants: [requireTime(scheduled_at)], leftOut: 0 }
+    return { instants: [requireTime(scheduled_at)], wallClocks: [], leftOut: 0 }
   }
   const series = expandRepeat(repeat, zone, now())
   if (series.fault) {
@@ -49,9 +49,9 @@ export const create = async (caller: Caller, input: NewStory): Promise<ResponseO
   const channel = await readyChannel(caller.business._id, input.channel_id)
   const car = requireShowable(await VehicleService.find(caller.business._id, input.vehicle_id))
   const shared = { vehicle_id: car._id, design: redesign(DEFAULT_STORY_DESIGN, input.design, car), series_id: input.repeat ? newId() : null }
-  const { instants, leftOut } = timesOf(input, caller.business.time_zone)
+  const { instants, wallClocks, leftOut } = timesOf(input, caller.business.time_zone)
   const nearby = await findNearby(channel, instants)
-  const items = await add(caller, channel, instants.map((scheduled_at) => ({ ...shared, scheduled_at })))
+  const items = await add(caller, channel, instants.map((scheduled_at, index) => ({ ...shared, scheduled_at, wall_clock: wallClocks[index] })))
   return { items, left_out: leftOut, nearby: nearby.map((at) => at.toISOString()) }
 }
 
@@ -75,8 +75,13 @@ export const inScope = async (story: StoryRow, scope: 'one' | 'following'): Prom
 }
 
 const move = async (caller: Caller, story: StoryRow, to: Date, all: StoryRow[]): Promise<void> => {
-  const moves = all.filter(({ state }) => state === 'scheduled')
-    .map((one) => ({ story: one, at: requireTime(moveWithSeries(one.scheduled_at, { from: story.scheduled_at, to }, caller.business.time_zone)) }))
+  const zone = caller.business.time_zone
+  const asked = (one: StoryRow): WallClock => askedWallClock(one.scheduled_at, one.wall_clock, zone)
+  const shift = { from: asked(story), to: wallClockOf(to, zone) }
+  const moves = all.filter(({ state }) => state === 'scheduled').map((one): Move => {
+    const wall_clock = moveWithSeries(asked(one), shift)
+    return { story: one, at: requireTime(one === story ? to : instantAt(wall_clock, zone)), wall_clock }
+  })
   await requireFree(await ChannelService.find(story.business_id, story.channel_id), moves.map(({ story: one, at }) => ({ ...one, scheduled_at: at })))
   await setGoing(moves, 'moved', (at) => ({ key: 'stories.moved_by', values: { name: caller.member.name, when: { instant: at } } }))
 }

@@ -1,13 +1,14 @@
-import { keepWallClock, vehicleTitle } from '@forecourt/rules'
+import { askedWallClock, instantAt, vehicleTitle } from '@forecourt/rules'
 import type { Key } from '@/lang/i18n'
 import Story from '@/models/Story'
 import type { VehicleRow } from '@/models/Vehicle'
 import { alert } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
+import { IN_DOUBT } from '@/services/channels/doubt'
 import type { Reactions } from '@/services/core/reactions'
 import { now } from '@/utils/clock'
 import * as RestoreService from './RestoreService'
-import { cancelAll, failAll, findAll, IN_DOUBT, NO_PHOTO, OPEN, setGoing } from './storyWrites'
+import { cancelAll, failAll, findAll, NO_PHOTO, OPEN, setGoing } from './storyWrites'
 
 const ofCar = ({ _id, business_id }: VehicleRow): { business_id: string, vehicle_id: string } => ({ business_id, vehicle_id: _id })
 
@@ -56,12 +57,14 @@ const storyReactions: Reactions = {
     if (zoneBefore === time_zone) {
       return
     }
-    const moves = (await findAll({ business_id: _id, ...OPEN, scheduled_at: { $gt: now() } }))
-      .map((story) => ({ story, at: keepWallClock(story.scheduled_at, zoneBefore, time_zone) }))
+    const moves = (await findAll({ business_id: _id, ...OPEN, scheduled_at: { $gt: now() } })).map((story) => {
+      const wall_clock = askedWallClock(story.scheduled_at, story.wall_clock, zoneBefore)
+      return { story, at: instantAt(wall_clock, time_zone), wall_clock }
+    })
     await setGoing(moves.filter(({ story }) => story.state === 'scheduled'), 'moved', () => ({ key: 'stories.zone_changed' }))
     const stopped = moves.filter(({ story }) => story.state === 'failed')
     if (stopped.length > 0) {
-      await Story.bulkWrite(stopped.map(({ story, at }) => ({ updateOne: { filter: { _id: story._id }, update: { scheduled_at: at } } })))
+      await Story.bulkWrite(stopped.map(({ story, at, wall_clock }) => ({ updateOne: { filter: { _id: story._id }, update: { scheduled_at: at, wall_clock } } })))
     }
   },
 

@@ -1,33 +1,27 @@
-import { after, MINUTE, STORY_LIMITS } from '@forecourt/rules'
+import { after, MINUTE, STORY_LIMITS, type WallClock } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
-import { type FailureCode, FRESH_START } from '@/models/deliveryFields'
+import { type Failure, FRESH_START } from '@/models/deliveryFields'
 import Story, { type StoryEvent, type StoryRow } from '@/models/Story'
 import { emit } from '@/realtime/events'
-import { inDoubt } from '@/services/channels/DeliveryService'
+import { IN_DOUBT, inDoubt } from '@/services/channels/doubt'
 import { now } from '@/utils/clock'
 
 const HISTORY_KEPT = 50
 const RAISE_EDITION = { $inc: { edition: 1 } }
 
-export interface Failure {
-  error: Wording
-  error_code: FailureCode
-}
-
 /** A Story and the time that it is to have. */
 export interface Move {
   story: StoryRow
   at: Date
+  /** What `at` was worked out from, when that was a wall-clock time. */
+  wall_clock?: WallClock
 }
 
 export const NO_PHOTO: Failure = { error: { key: 'stories.no_photo' }, error_code: 'no_photo' }
 
 /** Matches the Stories that can still go out: scheduled, or failed and not dismissed. */
 export const OPEN: QueryFilter<StoryRow> = { state: { $in: ['scheduled', 'failed'] }, dismissed: false }
-
-/** Matches the Stories that `inDoubt` holds for. */
-export const IN_DOUBT = { 'sent_through.mode': 'connector' } as const
 
 /** When a Story's job first runs, to have its picture drawn: a crowd of different ones takes longer than their minute. */
 export const readyingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
@@ -49,37 +43,38 @@ export const announceAll = async (stories: StoryRow[], state: StoryRow['state'])
 /** The Stories that match, without their history, in order of time. */
 export const findAll = (filter: QueryFilter<StoryRow>): Promise<StoryRow[]> => Story.find(filter, '-history').sort({ scheduled_at: 1, _id: 1 }).lean()
 
-/** Stops Stories, also those in flight. Any whose last attempt is in doubt keeps a job, which asks the provider at `askAt`. */
-const stop = async (stories: StoryRow[], change: Partial<StoryRow> & { state: 'failed' | 'cancelled' }, wording: Wording, askAt: Date): Promise<void> => {
+/** Stops Stories, also those in flight. Any whose last attempt is in doubt keeps a job, which asks the provider at once. */
+const stop = async (stories: StoryRow[], change: Partial<StoryRow> & { state: 'failed' | 'cancelled' }, wording: Wording): Promise<void> => {
   if (stories.length > 0) {
     const these = { _id: { $in: stories.map(({ _id }) => _id) }, state: { $ne: 'posted' } } as const
     await Story.updateMany(these, { $set: { ...FRESH_START, ...change, run_at: null }, ...RAISE_EDITION, ...noting(change.state, wording) })
-    await Story.updateMany({ ...these, ...IN_DOUBT }, { run_at: askAt })
+    await Story.updateMany({ ...these, ...IN_DOUBT }, { run_at: now() })
     await announceAll(stories, change.state)
   }
 }
 
 /** Fails Stories for one reason. */
-export const failAll = (stories: StoryRow[], { error, error_code }: Failure, askAt = now()): Promise<void> =>
-  stop(stories, { state: 'failed', error, error_code }, error, askAt)
+export const failAll = (stories: StoryRow[], { error, error_code }: Failure): Promise<void> => stop(stories, { state: 'failed', error, error_code }, error)
 
 /** Cancels Stories for one reason. */
-export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> => stop(stories, { state: 'cancelled' }, why, now())
+export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> => stop(stories, { state: 'cancelled' }, why)
 
 /** Sets Stories going at their times. One in doubt is asked about at once, and not only when its time comes. */
 export const setGoing = async (moves: Move[], kind: 'moved' | 'restored', why: (at: Date) => Wording): Promise<void> => {
   if (moves.length > 0) {
-    await Story.bulkWrite(moves.map(({ story, at }) => {
-      const $set = { ...FRESH_START, state: 'scheduled', scheduled_at: at, run_at: inDoubt(story) ? now() : readyingTime(at), reminded: false, dismissed: false } as const
+    await Story.bulkWrite(moves.map(({ story, at, wall_clock = story.wall_clock }) => {
+      const $set = { ...FRESH_START, state: 'scheduled', scheduled_at: at, wall_clock, run_at: inDoubt(story) ? now() : readyingTime(at), reminded: false, dismissed: false } as const
       return { updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_EDITION, ...noting(kind, why(at)) } } }
     }))
     await announceAll(moves.map(({ story }) => story), 'scheduled')
   }
 }
 
-/** Records that a Story is live, whatever has happened to it meanwhile. One write, so that a crowd of them needs no transaction. */
-export const markPosted = async (story: StoryRow, change: Partial<StoryRow>, wording: Wording): Promise<void> => {
+/** Records that a Story is live, whatever has happened to it meanwhile, and gives the state that it had. One write, so that a crowd of them needs no transaction. */
+export const markPosted = async (story: StoryRow, change: Partial<StoryRow>, wording: Wording): Promise<StoryRow['state']> => {
   const $set = { ...FRESH_START, ...change, state: 'posted', posted_at: now(), sent_through: null, dismissed: false, run_at: null }
-  await Story.updateOne({ _id: story._id, state: { $ne: 'posted' } }, { $set, ...RAISE_EDITION, ...noting('posted', wording) })
+  const update = { $set, ...RAISE_EDITION, ...noting('posted', wording) }
+  const before = await Story.findOneAndUpdate({ _id: story._id, state: { $ne: 'posted' } }, update, { projection: 'state' }).lean()
   await announceState(story, 'posted')
+  return before?.state ?? 'posted'
 }
