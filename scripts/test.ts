@@ -29,14 +29,18 @@ const jest = (options: string): void => step(`jest ${options} --json --outputFil
   return { passed: numPassedTests, failed: numFailedTests }
 })
 
-step('eslint . --cache')
-TYPED.forEach((folder) => step(`tsc -p ${folder}`))
-jest('--config jest.config.js')
-jest('--config mobile/jest.config.js')
-step('playwright test --config e2e --reporter list,json', (text) => {
-  const { expected, unexpected, flaky } = JSON.parse(text).stats
-  return { passed: expected, failed: unexpected + flaky }
-})
+if (process.argv.includes('faults')) {
+  jest('--config jest.faults.config.js')
+} else {
+  step('eslint . --cache')
+  TYPED.forEach((folder) => step(`tsc -p ${folder}`))
+  jest('--config jest.config.js')
+  jest('--config mobile/jest.config.js')
+  step('playwright test --config e2e --reporter list,json', (text) => {
+    const { expected, unexpected, flaky } = JSON.parse(text).stats
+    return { passed: expected, failed: unexpected + flaky }
+  })
+}
 
 rmSync(scratch, { recursive: true })
 console.log(`\n${total.passed} passed, ${total.failed} failed`)

@@ -1,18 +1,13 @@
-import { execFile } from 'node:child_process'
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
-import { promisify } from 'node:util'
 import mongoose from 'mongoose'
 import { migrate } from '@/setup/migrations'
 import { clientOf, eventually, memberOf, signUpAt } from './support/client'
-import { DIST, spawnServer } from './support/process'
+import { forecourt, spawnServer } from './support/process'
 import { freshSettings, scratchFolder } from './support/settings'
 
 jest.setTimeout(180_000)
-
-const forecourt = (settings: Record<string, string>, ...args: string[]) =>
-  promisify(execFile)(process.execPath, [path.join(DIST, 'server/index.js'), ...args], { env: { PATH: process.env.PATH, HOME: process.env.HOME, ...settings } })
 
 it('backs up a server under writes, and restores it whole into an empty folder only', async () => {
   const [settings, elsewhere] = [freshSettings({ MONGODB_URI: '' }), freshSettings({ MONGODB_URI: '' })]
