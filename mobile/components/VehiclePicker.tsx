@@ -1,4 +1,5 @@
 import { type Vehicle, vehicleApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -15,14 +16,16 @@ interface Props {
 }
 
 const Cars = ({ onPick }: Pick<Props, 'onPick'>): ReactElement => {
+  const navigation = useNavigation()
   const format = useFormat()
+  const add = (): void => navigation.navigate('VehicleForm')
   const [q, setQ] = useState('')
   const cars = usePages(vehicleApi.list, { query: { status: 'in_stock', q: q || undefined } }, { keepPrevious: true })
   return (
     <PagedList
       query={cars}
       header={<SearchField label={t('stock.search')} onSearch={setQ} />}
-      empty={{ icon: 'car-search-outline', title: t(q ? 'common.noMatches' : 'stock.emptyTitle') }}
+      empty={{ icon: 'car-search-outline', title: t(q ? 'common.noMatches' : 'stock.noneInStock'), action: !q && { label: t('stock.add'), onPress: add } }}
       renderItem={(car) => <Card flush><VehicleRow vehicle={summaryOf(car)} detail={detailOf(car, format)} right={null} onPress={() => onPick(car)} /></Card>}
     />
   )

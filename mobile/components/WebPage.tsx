@@ -6,19 +6,22 @@ import { t } from '@/lang/i18n'
 import { EmptyState, Spinner } from './kit'
 
 export interface WebPageProps {
-  url: string
+  source: { uri: string } | { html: string }
   title: string
 }
 
 /** A web page that fills its parent. */
-const WebPage = ({ url, title }: WebPageProps): ReactElement => {
+const WebPage = ({ source, title }: WebPageProps): ReactElement => {
   const view = useRef<WebView>(null)
   const retry = { label: t('common.retry'), onPress: () => view.current?.reload() }
   return (
     <WebView
       ref={view}
       aria-label={title}
-      source={{ uri: url }}
+      source={source}
+      // Android would otherwise enlarge a miniature's small print, and spoil its layout.
+      minimumFontSize={1}
+      textZoom={'html' in source ? 100 : undefined}
       startInLoadingState
       renderLoading={() => <View style={styles.cover}><Spinner /></View>}
       renderError={() => <View style={styles.cover}><EmptyState icon="alert-circle-outline" title={t('common.loadFailed')} action={retry} /></View>}

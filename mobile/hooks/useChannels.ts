@@ -9,15 +9,16 @@ export const useSocialChannels = (): Channel[] | undefined => useRead(channelApi
 export interface ChannelChoice {
   social: Channel[] | undefined
   connected: Channel[]
-  /** The one that was chosen, else the first that is connected. */
+  /** The one that was chosen, else the preferred or the first that is connected. */
   channel: Channel | undefined
   choose: (id: string) => void
 }
 
 /** Where new Stories go. */
-export const useChannelChoice = (): ChannelChoice => {
+export const useChannelChoice = (preferredId?: string): ChannelChoice => {
   const social = useSocialChannels()
   const [chosen, choose] = useState<string>()
   const connected = social?.filter(({ state }) => state === 'connected') ?? []
-  return { social, connected, channel: chosen ? connected.find(({ id }) => id === chosen) : connected[0], choose }
+  const channel = connected.find(({ id }) => id === (chosen ?? preferredId))
+  return { social, connected, channel: chosen ? channel : channel ?? connected[0], choose }
 }

@@ -22,6 +22,8 @@ interface Subject {
   channelId: string | undefined
   /** The Story that is being moved, if any. */
   story?: Story
+  /** The day that the dealer started from. */
+  day?: string
 }
 
 export interface StoryTimes extends StorySeries {
@@ -43,21 +45,26 @@ export interface StoryTimes extends StorySeries {
   settling: boolean
 }
 
+const SPARE_TIME = '15:00'
+
 const timeOf = (story: Story): Date => new Date(story.scheduled_at)
 
 /** When a Story goes out, with the date rules run on each pick, in the business's zone and by the server's clock. */
-export const useStoryTimes = ({ vehicleId, channelId, story }: Subject): StoryTimes => {
+export const useStoryTimes = ({ vehicleId, channelId, story, day }: Subject): StoryTimes => {
   const { zone, now, today, wallClock } = useFormat()
   const { story_times: times } = useBusiness()
   const [picked, setOnce] = useState<WallClock>()
   const [repeat, setRepeat] = useState<StoryRepeat | null>(null)
   const onChannel = channelId ? { channel_id: channelId, state: 'scheduled' as const } : null
 
-  const week = useStoriesBetween(today, 7, onChannel)
-  const usual = useMemo(() => freeStoryTimes({ from: today, times, zone, now }, week.items.map(timeOf)).slice(0, 3), [today, times, zone, now, week.items])
+  const from = day && day > today ? day : today
+  const week = useStoriesBetween(from, 7, onChannel)
+  const usual = useMemo(() => freeStoryTimes({ from, times, zone, now }, week.items.map(timeOf)).slice(0, 3), [from, times, zone, now, week.items])
   const earliest = earliestStoryTime(now)
   const standing = story?.state === 'scheduled' ? wallClock(story.scheduled_at) : undefined
-  const once = picked ?? standing ?? wallClock(usual[0] ?? earliest)
+  const proposed = wallClock(usual[0] ?? earliest)
+  // A day that was asked for is kept, even when its usual times are taken.
+  const once = picked ?? standing ?? (from > today && proposed.date !== from ? { date: from, time: SPARE_TIME } : proposed)
   const { date, time } = once
   const unmoved = date === standing?.date && time === standing.time
 

@@ -6,15 +6,19 @@ export default {
   error: { en: 'Needs reconnecting', pt: 'Precisa reconectar', es: 'Hay que reconectar' },
   unavailable: { en: 'Not on your plan', pt: 'Fora do seu plano', es: 'Fuera de tu plan' },
   socialAbout: {
-    en: 'A social network, for Stories and ads.',
-    pt: 'Uma rede social, para Stories e anúncios.',
-    es: 'Una red social, para Stories y anuncios.',
+    en: 'For Stories and ads. Post by hand when reminded, or let a connector do it.',
+    pt: 'Para Stories e anúncios. Publique você, com um lembrete, ou deixe com um conector.',
+    es: 'Para Stories y anuncios. Publica a mano con un recordatorio, o deja que lo haga un conector.',
   },
-  classifiedAbout: { en: 'A marketplace, for ads.', pt: 'Um site de classificados, para anúncios.', es: 'Un portal de clasificados, para anuncios.' },
+  classifiedAbout: {
+    en: 'For ads. It reads your cars from a feed, or a connector sends them.',
+    pt: 'Para anúncios. O site lê os seus carros em um feed, ou um conector os envia.',
+    es: 'Para anuncios. El sitio lee tus coches de un feed, o un conector los envía.',
+  },
   messagingAbout: {
-    en: 'A messaging app, for the chatbot and your replies.',
-    pt: 'Um app de mensagens, para o chatbot e as suas respostas.',
-    es: 'Una app de mensajería, para el chatbot y tus respuestas.',
+    en: 'For the chatbot, and for your replies to customers.',
+    pt: 'Para o chatbot e as suas respostas aos clientes.',
+    es: 'Para el chatbot y tus respuestas a los clientes.',
   },
   lockedAbout: {
     en: 'It comes with the Pro plan. Ask whoever runs your server.',

@@ -14,6 +14,7 @@ export default {
   },
   noMatchesHint: { en: 'Try other words, or another status.', pt: 'Tente outras palavras ou outra situação.', es: 'Prueba otras palabras u otro estado.' },
   chooseCar: { en: 'Choose a car', pt: 'Escolha um carro', es: 'Elige un coche' },
+  noneInStock: { en: 'No cars in stock', pt: 'Nenhum carro em estoque', es: 'No hay coches en el inventario' },
 
   make: { en: 'Make', pt: 'Marca', es: 'Marca' },
   model: { en: 'Model', pt: 'Modelo', es: 'Modelo' },
@@ -54,6 +55,7 @@ export default {
   makeCover: { en: 'Make it the cover', pt: 'Usar como capa', es: 'Usar como portada' },
   moveEarlier: { en: 'Move earlier', pt: 'Mover para antes', es: 'Mover antes' },
   moveLater: { en: 'Move later', pt: 'Mover para depois', es: 'Mover después' },
+  photoRemoved: { en: 'Photo removed', pt: 'Foto removida', es: 'Foto quitada' },
   uploading: { en: 'Uploading', pt: 'Enviando', es: 'Subiendo' },
   notUploaded: { en: 'Not uploaded', pt: 'Não enviada', es: 'Sin subir' },
   photosWaiting: {

@@ -30,7 +30,7 @@ export type ScreenParams = {
   VehicleSheet: { id: string }
   Stories: { date?: string, filter?: 'failed' } | undefined
   Story: { id: string }
-  StoryForm: { vehicleId?: string, storyId?: string } | undefined
+  StoryForm: { vehicleId?: string, storyId?: string, likeId?: string, date?: string } | undefined
   FillWeek: undefined
   Integrations: undefined
   Publications: { state?: Publication['state'] } | undefined

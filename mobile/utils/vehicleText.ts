@@ -9,7 +9,7 @@ export const summaryOf = (vehicle: PublicVehicle): VehicleSummary =>
   ({ id: vehicle.id, title: vehicleTitle(vehicle), price_cents: vehicle.price_cents, status: vehicle.status, thumb_url: vehicle.photos[0]?.thumb_url ?? null })
 
 /** What tells two cars of the same name apart. */
-export const detailOf = ({ version, mileage, color }: PublicVehicle, format: Format): string => [version, format.distance(mileage), color].filter(Boolean).join(' · ')
+export const detailOf = ({ version, mileage, color }: PublicVehicle, format: Format): string => [format.distance(mileage), version, color].filter(Boolean).join(' · ')
 
 /** The facts that a buyer may read, each with its label. */
 export const factsOf = (vehicle: PublicVehicle, format: Format): { label: string, value: string }[] => [

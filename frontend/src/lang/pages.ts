@@ -1,6 +1,7 @@
 import type { Phrase } from '@forecourt/rules'
 
 export default {
+  backToCar: { en: 'Back to the car', pt: 'Voltar ao carro', es: 'Volver al coche' },
   allCars: { en: 'All cars', pt: 'Todos os carros', es: 'Todos los coches' },
   contact: { en: 'Contact', pt: 'Contato', es: 'Contactar' },
   bookVisit: { en: 'Book a visit', pt: 'Agendar visita', es: 'Reservar visita' },

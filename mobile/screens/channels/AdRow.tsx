@@ -10,6 +10,7 @@ import { t } from '@/lang/i18n'
 import * as ByHandService from '@/services/ByHandService'
 import { confirm } from '@/utils/confirm'
 import { channelIcon } from './channelLook'
+import ReconnectButton from './ReconnectButton'
 
 const TONES: Record<Publication['state'], Tone> = { queued: 'info', publishing: 'info', published: 'success', failed: 'danger', removed: 'neutral' }
 
@@ -32,7 +33,6 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
   const takeDown = useWrite(publicationApi.takeDown, { refreshes: [reportApi] })
   const { vehicle, channel, state, removing, error, next_attempt_at, awaiting_confirmation: byHand } = ad
   const params = { id: ad.id }
-  const button = { small: true, style: styles.button }
 
   const askToTakeDown = async (): Promise<void> => {
     if (await confirm({ title: t('channels.takeDownFrom', { channel: channel.label }), message: vehicle.title, action: t('channels.takeDown'), danger: true })) {
@@ -45,7 +45,7 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
       {ofCar ? <Icon name={channelIcon(channel.kind)} /> : <Picture uri={vehicle.thumb_url} width={72} />}
       <Stack flex gap="xs">
         <Text variant="strong" numberOfLines={2}>{ofCar ? channel.label : vehicle.title}</Text>
-        <Row wrap gap="xs">
+        <Row wrap>
           <Pill {...adStatus(ad)} />
           <Text variant="caption">{[!ofCar && channel.label, format.ago(ad.updated_at)].filter(Boolean).join(' · ')}</Text>
         </Row>
@@ -66,13 +66,13 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
       </Row>
       {(byHand || state === 'failed') && (
         <Row wrap padding="sm">
-          {byHand && !removing && <Button {...button} icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareAd(ad)} />}
+          {byHand && !removing && <Button small grow icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareAd(ad)} />}
           {(byHand || removing) && (
-            <Button {...button} variant="secondary" icon="check" label={t(removing ? 'channels.tookItDown' : 'stories.postedIt')} loading={done.isPending} onPress={() => done.mutate({ params })} />
+            <Button small grow variant="secondary" icon="check" label={t(removing ? 'channels.tookItDown' : 'stories.postedIt')} loading={done.isPending} onPress={() => done.mutate({ params })} />
           )}
           {!byHand && (channel.state === 'connected'
-            ? <Button {...button} variant="tonal" icon="refresh" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params })} />
-            : <Button {...button} variant="tonal" label={t(channel.state === 'unavailable' ? 'channels.seeChannels' : 'channels.reconnect')} onPress={() => navigation.navigate('Integrations')} />)}
+            ? <Button small grow variant="tonal" icon="refresh" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params })} />
+            : <ReconnectButton channel={channel} />)}
         </Row>
       )}
     </Card>
@@ -81,7 +81,6 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
 
 const styles = StyleSheet.create({
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  button: { flexGrow: 1 },
 })
 
 export default AdRow

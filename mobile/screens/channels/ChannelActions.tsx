@@ -1,7 +1,6 @@
 import { type Channel, channelApi, publicationApi, reportApi, storyApi } from '@forecourt/contract'
 import { type ChannelMode, modesOf } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { StyleSheet } from 'react-native'
 import { Button, Row } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
@@ -24,7 +23,6 @@ const ChannelActions = ({ channel }: { channel: Channel }): ReactElement | null 
   })
   const { id, state, mode, label } = channel
   const params = { id }
-  const button = { small: true, style: styles.button }
   const checkable = mode === 'connector' && state !== 'disconnected'
 
   const askToDisconnect = async (): Promise<void> => {
@@ -40,28 +38,25 @@ const ChannelActions = ({ channel }: { channel: Channel }): ReactElement | null 
     return null
   }
   return (
-    <Row wrap>
+    <Row wrap style={{ marginTop: 'auto' }}>
       {state === 'disconnected' && modesOf(channel.kind).map((way) => (
         <Button
           key={way}
-          {...button}
+          small
+          grow
           variant={way === 'connector' ? 'secondary' : 'tonal'}
           label={t(`channels.${way}Connect`)}
           loading={way !== 'connector' && connect.isPending}
           onPress={() => (way === 'connector' ? setEditing(way) : connect.mutate({ params, body: { mode: way } }))}
         />
       ))}
-      {owner && state === 'error' && <Button {...button} label={t('channels.reconnect')} onPress={() => setEditing('connector')} />}
-      {checkable && <Button {...button} variant="secondary" label={t('channels.check')} loading={check.isPending} onPress={() => check.mutate({ params })} />}
-      {owner && mode && state === 'connected' && <Button {...button} variant="secondary" label={t('common.edit')} onPress={() => setEditing(mode)} />}
-      {owner && state !== 'disconnected' && <Button {...button} variant="dangerText" label={t('channels.disconnect')} loading={disconnect.isPending} onPress={askToDisconnect} />}
+      {owner && state === 'error' && <Button small grow label={t('channels.reconnect')} onPress={() => setEditing('connector')} />}
+      {checkable && <Button small grow variant="secondary" label={t('channels.check')} loading={check.isPending} onPress={() => check.mutate({ params })} />}
+      {owner && mode && state === 'connected' && <Button small grow variant="secondary" label={t('common.edit')} onPress={() => setEditing(mode)} />}
+      {owner && state !== 'disconnected' && <Button small grow variant="dangerText" label={t('channels.disconnect')} loading={disconnect.isPending} onPress={askToDisconnect} />}
       {editing && <ConnectSheet channel={channel} startMode={editing} onClose={() => setEditing(undefined)} />}
     </Row>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-})
 
 export default ChannelActions

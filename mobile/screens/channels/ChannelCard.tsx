@@ -44,7 +44,7 @@ const ChannelCard = ({ channel }: { channel: Channel }): ReactElement => {
       {connected && inbound_url !== null && <AddressToCopy label={t('channels.inboundAddress')} url={inbound_url} />}
       {state !== 'unavailable' && <ChannelActions channel={channel} />}
       {kind === 'messaging' && state !== 'unavailable' && (
-        <Button small variant="tonal" icon="robot-outline" label={t('channels.chatbotSettings')} onPress={() => navigation.navigate('ChatbotSettings')} />
+        <Button small variant="secondary" icon="robot-outline" label={t('channels.chatbotSettings')} onPress={() => navigation.navigate('ChatbotSettings')} />
       )}
     </Card>
   )

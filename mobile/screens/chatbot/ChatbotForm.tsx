@@ -1,8 +1,7 @@
 import { channelApi, type Chatbot, chatbotApi, chatbotSettingsSchema, MOST_CHATBOT_QUESTIONS } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Banner, Button, Card, IconButton, Row, Screen, Section, SelectField, SwitchField, Text, TextField } from '@/components/kit'
-import { space } from '@/config/theme'
+import { Banner, Button, Card, IconButton, Screen, Section, SelectField, SwitchField, Text, TextField } from '@/components/kit'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useMembers } from '@/hooks/useMembers'
@@ -33,22 +32,22 @@ const ChatbotForm = ({ saved }: { saved: Chatbot }): ReactElement => {
   return (
     <Screen title={t('chatbot.title')} width="form" footer={!disabled && <Button label={t('common.save')} onPress={save} />}>
       {disabled && <Banner tone="neutral" message={t('common.ownerOnly')} />}
-      {messaging && messaging.state !== 'connected' && <Banner tone="warning" message={t('chatbot.notConnected')} />}
+      {messaging && messaging.state !== 'connected' && <Banner tone="warning" message={t('chatbot.notConnected')} action={!disabled && { label: t('channels.connect'), onPress: () => navigation.navigate('Integrations') }} />}
       <Card><SwitchField control={control} name="enabled" label={t('chatbot.enabled')} hint={t('chatbot.enabledHint')} disabled={disabled} /></Card>
-      <TextField control={control} name="greeting" label={t('chatbot.greeting')} multiline optional disabled={disabled} />
+      <TextField control={control} name="greeting" label={t('chatbot.greeting')} hint={t('chatbot.greetingHint')} multiline optional disabled={disabled} />
       <Section title={t('chatbot.questions')}>
         <Text variant="caption">{t('chatbot.questionsHint')}</Text>
         {questions.map((_, place) => (
-          <Row key={place} style={{ marginTop: space.xs }}>
-            <TextField flex control={control} name={`questions.${place}`} label={t('chatbot.question', { place: place + 1 })} disabled={disabled} />
-            <IconButton
-              variant="plain"
-              icon="delete-outline"
-              label={t('chatbot.removeQuestion', { place: place + 1 })}
-              disabled={disabled}
-              onPress={() => setQuestions(questions.filter((_question, at) => at !== place))}
-            />
-          </Row>
+          <TextField
+            key={place}
+            control={control}
+            name={`questions.${place}`}
+            label={t('chatbot.question', { place: place + 1 })}
+            disabled={disabled}
+            suffix={!disabled && (
+              <IconButton variant="plain" icon="trash-can-outline" label={t('chatbot.removeQuestion', { place: place + 1 })} onPress={() => setQuestions(questions.filter((_question, at) => at !== place))} />
+            )}
+          />
         ))}
         {!disabled && questions.length < MOST_CHATBOT_QUESTIONS
           && <Button small variant="secondary" icon="plus" label={t('chatbot.addQuestion')} onPress={() => setQuestions([...questions, ''])} />}

@@ -2,7 +2,7 @@ import { partnershipApi, partnerTermsSchema } from '@forecourt/contract'
 import { type ReactElement, use } from 'react'
 import { ScrollView } from 'react-native'
 import { Banner, BottomRoom, Button, Card, NumberField, QueryView, SwitchField, TextField } from '@/components/kit'
-import { space } from '@/config/theme'
+import { sizes, space } from '@/config/theme'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
@@ -21,7 +21,7 @@ const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
   const paddingBottom = space.md + use(BottomRoom)
 
   return !visible ? null : (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: space.md, paddingBottom, gap: space.md }}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ width: '100%', maxWidth: sizes.form, padding: space.md, paddingBottom, gap: space.md }}>
       <QueryView query={terms}>
         {() => (
           <>

@@ -19,6 +19,7 @@ const PartnerStock = (): ReactElement => {
     <>
       <PagedList
         query={cars}
+        columnWidth={400}
         header={<SearchField label={t('partnerships.search')} onSearch={setQ} />}
         renderItem={(car) => <Card testID="partner-car" onPress={() => open(car)}><PartnerCar car={car} /></Card>}
         empty={q ? { icon: 'magnify', title: t('common.noMatches') } : { icon: 'car-multiple', title: t('partnerships.noStock'), message: t('partnerships.noStockHint') }}

@@ -20,12 +20,13 @@ const Partnerships = ({ navigation, route }: ScreenProps<'Partnerships'>): React
   const tabs = <Tabs options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={show} />
 
   return (
-    <Screen title={t('common.partnerships')} width="form" scroll={false} tabs={tabs}>
+    <Screen title={t('common.partnerships')} scroll={false} tabs={tabs}>
       <MyTerms visible={tab === 'terms'} />
       {tab === 'stock' && <PartnerStock />}
       {tab === 'deals' && (
         <PagedList
           query={deals}
+          columnWidth={400}
           renderItem={(deal) => <Card testID="deal" onPress={() => navigation.navigate('Partnership', { id: deal.id })}><DealSummary deal={deal} /></Card>}
           empty={{
             icon: 'handshake-outline',

@@ -1,20 +1,14 @@
-import { FINANCING_DISCLAIMER, mixColors, readableOn, textColorOn } from '@forecourt/rules'
+import { FINANCING_DISCLAIMER, mixColors, readableOn } from '@forecourt/rules'
 import escape from 'escape-html'
 import { colors } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { currentLanguage } from '@/stores/session'
+import { picture, printedPage } from '@/utils/printedPage'
 import { carDetailOf, linesOf, type Shared, validityOf } from './offerText'
 
-/** Sizes are in hundredths of the page's width. Only the car's photo gives way to long names, so the figures and the disclaimer are always on the one page. */
+/** Only the car's photo gives way to long names, so the figures and the disclaimer are always on the one page. */
 const style = (brand: string, tint = mixColors(colors.card, brand, 0.1)): string => `
-  @page { margin: 0 }
-  * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-  body { width: 100vw; height: 128vw; display: flex; flex-direction: column; overflow: hidden; overflow-wrap: anywhere;
-    color: ${colors.inverse}; font: 2vw/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif }
-  header { display: flex; align-items: center; gap: 2.5vw; padding: 3.5vw 7vw; background: ${brand}; color: ${textColorOn(brand)} }
-  header img { max-height: 8vw; max-width: 22vw; padding: .7vw; border-radius: 1vw; background: ${colors.card} }
-  header b { display: block; font-size: 3.4vw; line-height: 1.2 }
-  main { flex: 1; min-height: 0; display: flex; flex-direction: column; gap: 3vw; padding: 4vw 7vw 0 }
+  main { flex: 1; min-height: 0; display: flex; flex-direction: column; gap: 3vw; padding-top: 2vw }
   h1 { font-size: 3.8vw; line-height: 1.2 }
   h2 { font-size: 3.1vw; line-height: 1.2 }
   h1 + p, h2 + p { margin-top: .5vw; color: ${colors.muted} }
@@ -24,25 +18,18 @@ const style = (brand: string, tint = mixColors(colors.card, brand, 0.1)): string
   td { padding: 1.05vw 2vw; border-bottom: .12vw solid ${colors.border} }
   td + td { text-align: right; white-space: nowrap; font-weight: 600 }
   .main td { border: 0; background: ${tint}; color: ${readableOn(brand, tint, 7)}; font-size: 3.2vw; font-weight: 700 }
-  footer { margin: 2vw 7vw 4vw; padding-top: 2vw; border-top: .3vw solid ${brand}; color: ${colors.muted} }
+  footer { padding-top: 2vw; border-top: .3vw solid ${brand}; color: ${colors.muted} }
   footer b { display: block; margin-bottom: .6vw; color: ${colors.inverse}; font-size: 2.3vw }`
-
-const picture = (url?: string | null): string => (url ? `<img src="${escape(url)}" alt="">` : '')
 
 /** A proposal as one page in the dealer's colours. */
 export const proposalHtml = ({ proposal, customer, business, format }: Shared, photoUrl?: string | null): string => {
-  const title = escape(t('proposals.proposalFor', { name: customer }))
+  const title = t('proposals.proposalFor', { name: customer })
   const rows = linesOf(proposal, format).map(({ label, value, main }) => `<tr${main ? ' class="main"' : ''}><td>${escape(label)}</td><td>${escape(value)}</td></tr>`)
-  return `<!doctype html>
-<html lang="${currentLanguage()}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title>
-<style>${style(business.color)}</style></head>
-<body>
-  <header>${picture(business.logo_url)}<p><b>${escape(business.name)}</b>${escape([business.address, business.city, business.phone].filter(Boolean).join(' · '))}</p></header>
+  return printedPage(business, title, style(business.color), `
   <main>
-    <div><h1>${title}</h1><p>${escape(proposal.author_name)} · ${escape(format.instant(proposal.created_at, 'date'))}</p></div>
+    <div><h1>${escape(title)}</h1><p>${escape(proposal.author_name)} · ${escape(format.instant(proposal.created_at, 'date'))}</p></div>
     <section>${picture(photoUrl)}<div><h2>${escape(proposal.vehicle_title)}</h2><p>${escape(carDetailOf(proposal, format))}</p></div></section>
     <table>${rows.join('')}</table>
   </main>
-  <footer><b>${escape(validityOf(proposal, format))}</b>${escape(FINANCING_DISCLAIMER[currentLanguage()])}</footer>
-</body></html>`
+  <footer><b>${escape(validityOf(proposal, format))}</b>${escape(FINANCING_DISCLAIMER[currentLanguage()])}</footer>`)
 }

@@ -1,6 +1,6 @@
 import { businessChangeSchema, type Media } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Card, Row, Screen, Section, Stack, Text, TextField } from '@/components/kit'
+import { Banner, Button, Card, Grid, Row, Screen, Section, Stack, Text, TextField } from '@/components/kit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useBusinessChange } from '@/hooks/useSettings'
 import { useZodForm } from '@/hooks/useZodForm'
@@ -29,7 +29,7 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
   }
 
   return (
-    <Screen title={t('common.storefront')} width="form" footer={formState.isDirty && <Button label={t('common.save')} onPress={save} />}>
+    <Screen title={t('common.storefront')} width={isOwner ? 'page' : 'form'} footer={formState.isDirty && <Button label={t('common.save')} onPress={save} />}>
       <Card gap="md">
         <Stack gap="none">
           <Text variant="caption">{t('settings.yourLink')}</Text>
@@ -41,7 +41,7 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
         </Row>
       </Card>
       {isOwner ? (
-        <>
+        <Grid minWidth={400} gap="lg">
           <Section title={t('settings.brand')}>
             <Stack>
               <BrandEditor
@@ -64,7 +64,7 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
               <TextField control={control} name="slug" kind="url" label={t('auth.slug')} hint={t('settings.slugHint')} />
             </Stack>
           </Section>
-        </>
+        </Grid>
       ) : <Banner tone="neutral" icon="lock-outline" message={t('settings.brandOwnerOnly')} />}
     </Screen>
   )

@@ -56,7 +56,7 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
           place > 0 && { icon: 'star-outline', label: t('stock.makeCover'), onPress: () => move(place, 0) },
           place > 1 && { icon: 'arrow-left', label: t('stock.moveEarlier'), onPress: () => move(place, place - 1) },
           place < photos.length - 1 && { icon: 'arrow-right', label: t('stock.moveLater'), onPress: () => move(place, place + 1) },
-          chosen && { icon: 'delete-outline', label: t('common.remove'), danger: true, onPress: () => remove(chosen.id) },
+          chosen && { icon: 'trash-can-outline', label: t('common.remove'), danger: true, onPress: () => remove(chosen.id) },
         ]}
       />
     </Section>

@@ -33,7 +33,7 @@ const Vehicle = ({ navigation, route: { params: { id } } }: ScreenProps<'Vehicle
       actions={[vehicle && { icon: 'pencil-outline', label: t('common.edit'), onPress: edit }]}
       menu={[
         forSale && { icon: 'share-variant-outline', label: t('stock.shareLink'), onPress: () => shareLink(forSale.storefront_url, title) },
-        forSale && { icon: 'delete-outline', label: t('common.delete'), danger: true, onPress: askToDelete },
+        forSale && { icon: 'trash-can-outline', label: t('common.delete'), danger: true, onPress: askToDelete },
       ]}
     >
       <QueryView query={query}>{(found) => <VehicleDetails vehicle={found} onEdit={edit} />}</QueryView>

@@ -1,7 +1,7 @@
 import type { Vehicle } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Banner, Card, Divider, Grid, Pill, Row, Section, Stack, Text } from '@/components/kit'
+import { Banner, Grid, Pill, Row, Stack, Text } from '@/components/kit'
 import VehicleStatusPill from '@/components/VehicleStatusPill'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutbox } from '@/hooks/useOutbox'
@@ -9,17 +9,16 @@ import { t } from '@/lang/i18n'
 import VehiclePublications from '@/screens/channels/VehiclePublications'
 import VehicleStories from '@/screens/stories/VehicleStories'
 import { vehicleOutbox } from '@/services/vehicleOutbox'
-import { factsOf } from '@/utils/vehicleText'
 import Gallery from './Gallery'
 import InterestedLeads from './InterestedLeads'
 import VehicleActions from './VehicleActions'
+import VehicleFacts from './VehicleFacts'
 
 /** All about one car. */
 const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle, onEdit: () => void }): ReactElement => {
   const format = useFormat()
-  const { id, photos, version, plate, description, previous_price_cents } = vehicle
+  const { id, photos, version, previous_price_cents } = vehicle
   const unsent = useOutbox(vehicleOutbox).some(({ payload }) => payload.edits?.id === id)
-  const facts = [...factsOf(vehicle, format), ...(plate ? [{ label: t('stock.plate'), value: plate }] : [])]
 
   return (
     <Grid minWidth={400} gap="lg">
@@ -37,16 +36,9 @@ const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle, onEdit: () => v
           </Row>
         </Stack>
         <VehicleActions vehicle={vehicle} />
+        <VehicleFacts vehicle={vehicle} />
       </Stack>
       <Stack>
-        <Section title={t('stock.details')}>
-          <Card gap="md">
-            <Grid minWidth={96}>
-              {facts.map(({ label, value }) => <Stack key={label} gap="none"><Text variant="caption">{label}</Text><Text variant="strong">{value}</Text></Stack>)}
-            </Grid>
-            {Boolean(description) && <><Divider /><Text>{description}</Text></>}
-          </Card>
-        </Section>
         <InterestedLeads vehicleId={id} />
         <VehicleStories vehicleId={id} />
         <VehiclePublications vehicleId={id} />

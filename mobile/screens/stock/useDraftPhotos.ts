@@ -7,7 +7,7 @@ import * as PhotoService from '@/services/PhotoService'
 import { useOutboxStore } from '@/stores/outbox'
 import type { DraftPhoto } from '@/stores/uploads'
 import { dropPhoto, keepPhoto, type PickedPhoto } from '@/utils/keptPhotos'
-import { toastError } from '@/utils/toast'
+import { toast, toastError } from '@/utils/toast'
 
 export interface DraftPhotos {
   photos: DraftPhoto[]
@@ -61,6 +61,14 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
     setAdding(false)
   }
 
+  const remove = (id: string): void => {
+    const place = photos.findIndex((photo) => photo.id === id)
+    const removed = photos.slice(place, place + 1)
+    setPhotos((held) => held.filter((photo) => photo.id !== id))
+    const undo = (): void => setPhotos((held) => (held.length < PHOTO_LIMITS.vehicle.count ? [...held.slice(0, place), ...removed, ...held.slice(place)] : held))
+    toast(t('stock.photoRemoved'), { label: t('common.undo'), onPress: undo })
+  }
+
   return {
     photos,
     room,
@@ -68,6 +76,6 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
     add,
     upload,
     move: (from, to) => setPhotos((held) => reorderItems(held, from, to)),
-    remove: (id) => setPhotos((held) => held.filter((photo) => photo.id !== id)),
+    remove,
   }
 }

@@ -3,6 +3,8 @@ import { hasPriceDrop } from '@forecourt/rules'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Banner, Chip, Row, Stack, Text, TextField, Touchable } from '@/components/kit'
+import { IS_WEB } from '@/config/env.config'
+import { space } from '@/config/theme'
 import { useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
@@ -13,6 +15,11 @@ import PreviewSheet from './PreviewSheet'
 /** Each is a multiple of 9, so that the picture ends on a whole pixel. */
 const WIDTHS = { desk: 342, phone: 216, smallPhone: 189 }
 const PHONE = 390
+/** The header, the footer and the margins around the picture at a desk. */
+const DESK_FRAME = 170
+const HEADLINE_LENGTH = storyDesignSchema.shape.headline.maxLength ?? undefined
+/** Only a browser has it. */
+const STICKY = IS_WEB && { position: 'sticky' as 'relative', top: space.md }
 
 interface Props {
   vehicle: Vehicle
@@ -27,7 +34,9 @@ interface Props {
 /** The artwork, with the controls that change it kept in the same view. */
 const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }: Props): ReactElement => {
   const desk = useIsDesk()
-  const phoneWidth = useWindowDimensions().width < PHONE ? WIDTHS.smallPhone : WIDTHS.phone
+  const { width, height } = useWindowDimensions()
+  const phoneWidth = width < PHONE ? WIDTHS.smallPhone : WIDTHS.phone
+  const deskWidth = Math.max(WIDTHS.phone, Math.min(WIDTHS.desk, 9 * Math.floor((height - DESK_FRAME) / 16)))
   const [enlarged, setEnlarged] = useState(false)
   const hasPhoto = vehicle.photos.length > 0
   const preview = useRead(storyApi.preview, { body: { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design } }, { enabled: hasPhoto, keepPrevious: true })
@@ -36,8 +45,8 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const Group = desk ? Row : Stack
 
   const picture = (
-    <Touchable label={t(preview.isError ? 'common.retry' : 'stories.enlarge')} onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))}>
-      <ArtworkPreview {...artwork} width={desk ? WIDTHS.desk : phoneWidth} />
+    <Touchable label={t(preview.isError ? 'common.retry' : 'stories.enlarge')} onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))} style={desk && STICKY}>
+      <ArtworkPreview {...artwork} width={desk ? deskWidth : phoneWidth} />
     </Touchable>
   )
   const switches = (
@@ -48,7 +57,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
           <Chip key={name} radio label={t(`stories.${name}`)} selected={name === design.template} onPress={() => onChange({ template: name })} />)}
       </Group>
       {!dropped && <Text variant="caption">{t('stories.noPriceDrop')}</Text>}
-      <Text variant="overline">{t('stories.show')}</Text>
+      <Text variant="overline" style={{ marginTop: space.xs }}>{t('stories.show')}</Text>
       <Group gap="sm">
         <Chip icon={design.show_price ? 'check' : 'tag-outline'} label={t('stock.price')} selected={design.show_price} onPress={() => onChange({ show_price: !design.show_price })} />
         <Chip icon={design.show_qr ? 'check' : 'qrcode'} label={t('stories.qr')} selected={design.show_qr} onPress={() => onChange({ show_qr: !design.show_qr })} />
@@ -58,15 +67,16 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const rest = (
     <>
       {design.show_qr && preview.data?.link === null && <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />}
+      {vehicle.photos.length > 1 && <PhotoStrip photos={vehicle.photos} value={design.photo_key} onChange={(photo_key) => onChange({ photo_key })} />}
       <TextField
         optional
         label={t('stories.headline')}
         placeholder={t('stories.headlineExample')}
-        maxLength={storyDesignSchema.shape.headline.maxLength ?? undefined}
+        maxLength={HEADLINE_LENGTH}
+        suffix={design.headline !== '' && <Text variant="caption">{`${design.headline.length}/${HEADLINE_LENGTH}`}</Text>}
         value={design.headline}
         onChange={(headline) => onChange({ headline })}
       />
-      {vehicle.photos.length > 1 && <PhotoStrip photos={vehicle.photos} value={design.photo_key} onChange={(photo_key) => onChange({ photo_key })} />}
       {children}
       {enlarged && <PreviewSheet {...artwork} title={t('stories.preview')} onClose={() => setEnlarged(false)} />}
     </>

@@ -1,11 +1,12 @@
 import { storyApi, type Vehicle } from '@forecourt/contract'
 import { hasPriceDrop, storyTimeFault } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Card, EmptyState, QueryView, Screen, Section } from '@/components/kit'
+import { Card, EmptyState, Grid, QueryView, Screen, Section, Text } from '@/components/kit'
 import VehiclePicker from '@/components/VehiclePicker'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { toast, toastError } from '@/utils/toast'
@@ -32,10 +33,12 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
   // Kept by time, so that the dealer's choices outlast a fresh proposal.
   const [edits, setEdits] = useState<Record<string, Proposal>>({})
   const [swapping, setSwapping] = useState<Proposal>()
+  const allowLeaving = useLeaveGuard(Object.keys(edits).length > 0)
   const dateOf = ({ scheduled_at }: { scheduled_at: string }): string => format.wallClock(scheduled_at).date
   const accept = useWrite(storyApi.createMany, {
     onSuccess: ({ items }) => {
       toast(t('stories.scheduledCount', { count: items.length }))
+      allowLeaving()
       navigation.popTo('Stories', { date: items.map(dateOf)[0] })
     },
   })
@@ -84,13 +87,18 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
   }
 
   return (
-    <Screen title={t('stories.fillWeek')} width="form" footer={footer}>
+    <Screen title={t('stories.fillWeek')} footer={footer}>
       <NeedsChannel social={choice.social} />
       <UsualTimes />
       <ChannelChips choice={choice} />
       {channel && (
         <QueryView query={suggestions}>
-          {() => (proposals.length > 0 ? [...new Set(proposals.map(dateOf))].map((date) => day(date, channel.id)) : (
+          {() => (proposals.length > 0 ? (
+            <>
+              <Grid minWidth={400}>{[...new Set(proposals.map(dateOf))].map((date) => day(date, channel.id))}</Grid>
+              <Text variant="caption" center>{t('stories.tapToSee')}</Text>
+            </>
+          ) : (
             <EmptyState
               icon="calendar-check-outline"
               title={t('stories.nothingToPropose')}

@@ -41,7 +41,7 @@ const ProposalRow = ({ proposal: { vehicle, scheduled_at, reason, template, drop
       <Touchable onPress={() => setLooking(true)} style={styles.main}>
         <Picture uri={vehicle.thumb_url} width={76} />
         <Stack flex gap="xs">
-          <Text numberOfLines={2}><Text variant="strong">{time}</Text>{`  ${vehicle.title}`}</Text>
+          <Stack gap="none"><Text variant="heading">{time}</Text><Text numberOfLines={2}>{vehicle.title}</Text></Stack>
           <Pill label={t(`stories.${reason}`)} tone={REASON_TONES[reason]} />
           {twice && <Text variant="caption" color="error">{t('stories.twice')}</Text>}
         </Stack>

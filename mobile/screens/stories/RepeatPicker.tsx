@@ -1,4 +1,4 @@
-import { latestStoryTime, type StoryRepeat, weekdayOf } from '@forecourt/rules'
+import { addDays, daysBetween, latestStoryTime, type StoryRepeat, weekdayOf } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { Chip, DateField, Field, Row } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
@@ -16,6 +16,9 @@ const RepeatPicker = ({ repeat, onChange }: { repeat: StoryRepeat, onChange: (re
   const change = (part: Partial<StoryRepeat>): void => onChange({ ...repeat, ...part })
   const max = format.wallClock(latestStoryTime(format.now)).date
 
+  // A start past the end takes the end along, so that the series keeps its length.
+  const startOn = (from: string): void => change({ from, until: from > repeat.until ? addDays(from, Math.max(0, daysBetween(repeat.from, repeat.until))) : repeat.until })
+
   return (
     <>
       <Field label={t('common.days')}>
@@ -32,7 +35,7 @@ const RepeatPicker = ({ repeat, onChange }: { repeat: StoryRepeat, onChange: (re
         <TimeChips value={repeat.times} offered={story_times} most={MOST_TIMES} onChange={(times) => change({ times })} />
       </Field>
       <Row gap="md">
-        <DateField flex label={t('common.from')} min={format.today} max={max} value={repeat.from} onChange={(from) => change({ from })} />
+        <DateField flex label={t('common.from')} min={format.today} max={max} value={repeat.from} onChange={startOn} />
         <DateField flex label={t('common.until')} min={repeat.from} max={max} value={repeat.until} onChange={(until) => change({ until })} />
       </Row>
     </>

@@ -1,7 +1,8 @@
 import type { ChannelSummary } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Banner, Button, Text } from '@/components/kit'
+import { Banner, Button, Row, Stack, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
+import { useIsDesk } from '@/hooks/useIsDesk'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 
@@ -19,6 +20,8 @@ interface Props {
 const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: Props): ReactElement => {
   const format = useFormat()
   const online = useOnline()
+  const desk = useIsDesk()
+  const Group = desk ? Row : Stack
   const [first] = instants
   const last = instants.at(-1)
   const count = instants.length
@@ -32,18 +35,21 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
   return (
     <>
       {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('stories.offline')} />}
-      {first && (
-        <Text center testID="schedule-summary" aria-live="polite">
-          <Text variant="strong">{t('stories.summary', { count, first: format.when(first) })}</Text>
-          <Text variant="caption">{`\n${details}`}</Text>
-        </Text>
-      )}
-      <Button
-        label={label ?? t('stories.scheduleCount', { count: Math.max(1, count) })}
-        disabled={blocked || !online || !first || channel?.state !== 'connected'}
-        loading={saving}
-        onPress={onSave}
-      />
+      <Group gap="sm" justify="flex-end">
+        {first && (
+          <Text center={!desk} flex={desk} testID="schedule-summary" aria-live="polite">
+            <Text variant="strong">{t('stories.summary', { count, first: format.when(first) })}</Text>
+            <Text variant="caption">{`\n${details}`}</Text>
+          </Text>
+        )}
+        <Button
+          label={label ?? t('stories.scheduleCount', { count: Math.max(1, count) })}
+          disabled={blocked || !online || !first || channel?.state !== 'connected'}
+          loading={saving}
+          onPress={onSave}
+          style={desk && { minWidth: 280 }}
+        />
+      </Group>
     </>
   )
 }

@@ -1,20 +1,22 @@
 import { localDate, reportApi, storyApi } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Button, Choices, PagedList, Screen } from '@/components/kit'
+import { Button, PagedList, Screen } from '@/components/kit'
+import Tabs from '@/components/Tabs'
 import { usePages, useWrite } from '@/hooks/useApi'
 import { useSocialChannels } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
+import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import ChannelBanner from '@/screens/channels/ChannelBanner'
 import { confirm } from '@/utils/confirm'
 import StoryRow from './StoryRow'
 import StoryWeek from './StoryWeek'
-import WaitingStories from './WaitingStories'
 
 /** The Stories tab: the week, or the failures that wait for someone, under any trouble with a channel. */
 const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement => {
   const { today } = useFormat()
+  const desk = useIsDesk()
   const date = localDate.safeParse(route.params?.date).data ?? today
   const showsFailed = route.params?.filter === 'failed'
   const social = useSocialChannels()
@@ -27,26 +29,18 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
     }
   }
 
-  const header = (
-    <>
-      {social?.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}
-      {(showsFailed || failed.items.length > 0) && (
-        <Choices
-          label={t('common.stories')}
-          layout="fill"
-          options={[
-            { value: undefined, label: t('stories.week') },
-            { value: 'failed', label: t('stories.failedTab', { number: `${failed.items.length}${failed.hasNextPage ? '+' : ''}` }), icon: 'alert-circle-outline' },
-          ] as const}
-          value={route.params?.filter}
-          onChange={(filter) => navigation.setParams({ filter })}
-        />
-      )}
-    </>
+  const header = social?.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)
+  const tabs = (showsFailed || failed.items.length > 0) && (
+    <Tabs
+      options={[{ value: 'week', label: t('stories.week') }, { value: 'failed', label: t('stories.failedTab', { number: `${failed.items.length}${failed.hasNextPage ? '+' : ''}` }) }]}
+      value={showsFailed ? 'failed' : 'week'}
+      onChange={(tab) => navigation.setParams({ filter: tab === 'failed' ? tab : undefined })}
+    />
   )
+  const schedule = { label: t('stories.schedule'), onPress: () => navigation.navigate('StoryForm', { date }) }
 
   return (
-    <Screen title={t('common.stories')} scroll={false} fab={{ label: t('stories.schedule'), onPress: () => navigation.navigate('StoryForm') }}>
+    <Screen title={t('common.stories')} scroll={false} tabs={tabs} fab={!desk && !showsFailed && schedule}>
       {showsFailed ? (
         <PagedList
           query={failed}
@@ -60,7 +54,7 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
           }}
           footer={failed.items.length > 1 && <Button small variant="text" label={t('stories.dismissAll')} loading={dismissAll.isPending} onPress={askToDismiss} />}
         />
-      ) : <StoryWeek date={date} onDate={(day) => navigation.setParams({ date: day })} header={<>{header}<WaitingStories exceptOn={date} /></>} />}
+      ) : <StoryWeek date={date} onDate={(day) => navigation.setParams({ date: day })} header={header} />}
     </Screen>
   )
 }

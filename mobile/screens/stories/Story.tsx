@@ -1,7 +1,8 @@
 import { type Story as StoryRecord, storyApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Button, MenuSheet, QueryView, Screen } from '@/components/kit'
+import { Button, MenuSheet, QueryView, Row, Screen, Stack } from '@/components/kit'
 import { useRead, useWrite } from '@/hooks/useApi'
+import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import * as ByHandService from '@/services/ByHandService'
@@ -13,6 +14,7 @@ import StoryDetails from './StoryDetails'
 /** One Story: its picture, what became of it, and what can still be done. */
 const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const params = { id: route.params.id }
+  const desk = useIsDesk()
   const query = useRead(storyApi.read, { params })
   const [choosingScope, setChoosingScope] = useState(false)
   const cancel = useWrite(storyApi.cancel, { onSuccess: ({ state }) => state === 'posted' && toastError(t('stories.alreadyLive')) })
@@ -36,16 +38,17 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
       return <StoryActions story={shown} />
     }
     if (shown.state === 'scheduled') {
-      return <><Button {...edit} /><Button small variant="dangerText" label={drop.label} loading={cancel.isPending} onPress={askToCancel} /></>
+      return <Row wrap><Button small grow variant="dangerText" label={drop.label} loading={cancel.isPending} onPress={askToCancel} /><Button small grow label={edit.label} onPress={edit.onPress} /></Row>
     }
     return shown.vehicle.status !== 'sold'
-      && <Button variant="secondary" icon="plus" label={t('stories.another')} onPress={() => navigation.navigate('StoryForm', { vehicleId: shown.vehicle_id })} />
+      && <Button variant="secondary" icon="repeat" label={t('stories.another')} onPress={() => navigation.navigate('StoryForm', { likeId: shown.id })} />
   }
+
+  const footer = story && footerOf(story)
 
   return (
     <Screen
       title={t('stories.story')}
-      width="form"
       actions={[story && { icon: 'share-variant', label: t('stories.sharePicture'), onPress: () => ByHandService.shareStory(story) }]}
       menu={[
         story?.awaiting_confirmation && edit,
@@ -53,7 +56,7 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
         early && { icon: 'check', label: t('stories.postedIt'), onPress: () => confirmEarly.mutate({ params }) },
         (story?.awaiting_confirmation || story?.state === 'failed') && drop,
       ]}
-      footer={story && footerOf(story)}
+      footer={footer && <Stack style={desk && { width: 420, alignSelf: 'flex-end' }}>{footer}</Stack>}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(shown) => <StoryDetails story={shown} onVehicle={() => navigation.navigate('Vehicle', { id: shown.vehicle_id })} />}</QueryView>

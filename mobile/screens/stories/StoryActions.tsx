@@ -1,11 +1,10 @@
 import { reportApi, type Story, storyApi } from '@forecourt/contract'
-import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { StyleSheet } from 'react-native'
 import { Button, Row } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import ReconnectButton from '@/screens/channels/ReconnectButton'
 import * as ByHandService from '@/services/ByHandService'
 import { serverNow } from '@/stores/clock'
 import { toast } from '@/utils/toast'
@@ -13,7 +12,6 @@ import NewTimeSheet from './NewTimeSheet'
 
 /** What a Story waits for someone to do: post it by hand, or deal with its failure. */
 const StoryActions = ({ story }: { story: Story }): ReactElement => {
-  const navigation = useNavigation()
   const format = useFormat()
   const [picking, setPicking] = useState(false)
   const confirm = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
@@ -26,13 +24,12 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
   })
   const dismiss = useWrite(storyApi.dismiss, { refreshes: [reportApi] })
   const params = { id: story.id }
-  const button = { small: true, style: styles.button }
 
   if (story.awaiting_confirmation) {
     return (
       <Row wrap>
-        <Button {...button} icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareStory(story)} />
-        <Button {...button} variant="secondary" icon="check" label={t('stories.postedIt')} loading={confirm.isPending} onPress={() => confirm.mutate({ params })} />
+        <Button small grow icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareStory(story)} />
+        <Button small grow variant="secondary" icon="check" label={t('stories.postedIt')} loading={confirm.isPending} onPress={() => confirm.mutate({ params })} />
       </Row>
     )
   }
@@ -43,21 +40,15 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
     <Row wrap>
       {inStock && connected && (
         <>
-          <Button {...button} variant="tonal" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params, body: {} })} />
-          <Button {...button} variant="tonal" label={t('stories.newTime')} onPress={() => setPicking(true)} />
+          <Button small grow variant="tonal" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params, body: {} })} />
+          <Button small grow variant="tonal" label={t('stories.newTime')} onPress={() => setPicking(true)} />
         </>
       )}
-      {inStock && !connected && (
-        <Button {...button} variant="tonal" label={t(story.channel.state === 'unavailable' ? 'channels.seeChannels' : 'channels.reconnect')} onPress={() => navigation.navigate('Integrations')} />
-      )}
-      {!story.dismissed && <Button {...button} variant="text" label={t('stories.dismiss')} loading={dismiss.isPending} onPress={() => dismiss.mutate({ params })} />}
+      {inStock && !connected && <ReconnectButton channel={story.channel} />}
+      {!story.dismissed && <Button small grow variant="text" label={t('stories.dismiss')} loading={dismiss.isPending} onPress={() => dismiss.mutate({ params })} />}
       {picking && <NewTimeSheet story={story} onClose={() => setPicking(false)} />}
     </Row>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-})
 
 export default StoryActions

@@ -1,6 +1,6 @@
 import type { Story } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Banner, Card, Icon, type IconName, Picture, Pill, Row, Section, Stack, Text } from '@/components/kit'
+import { Banner, Card, Grid, Icon, type IconName, Picture, Pill, Row, Section, Stack, Text } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
@@ -36,36 +36,40 @@ const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => voi
       {state === 'failed' && <Banner tone={story.dismissed ? 'neutral' : 'danger'} title={t('stories.didNotGoOut')} message={failureOf(story)} />}
       {isRetrying(story) && next_attempt_at && <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />}
       {story.awaiting_confirmation && <Banner tone="warning" icon="bell-ring-outline" title={t('stories.reminder')} message={t('stories.byHandSteps', { channel: channel.label })} />}
-      <Row align="flex-start" gap="lg">
-        <Picture
-          uri={story.artwork_url}
-          label={t('stories.artworkOf', { car: story.vehicle.title })}
-          width="56%"
-          aspectRatio={STORY_SHAPE}
-          style={{ maxWidth: 240, boxShadow: STORY_EDGE }}
-        />
-        <Stack flex gap="lg">
-          <Pill {...storyStatus(story)} />
-          <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={format.zoneName} />
-          <Fact label={t('stories.channel')} value={channel.label} detail={channel.mode === 'manual' && t('channels.manual')} />
-          {(state === 'posted' || story.lead_count > 0) && <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />}
-          {story.series_id !== null && <Pill icon="repeat" label={t('stories.inSeries')} />}
-          {state === 'scheduled' && <Text variant="caption">{t('stories.staysFresh')}</Text>}
+      <Grid minWidth={400} gap="lg">
+        <Row align="flex-start" gap="lg">
+          <Picture
+            uri={story.artwork_url}
+            label={t('stories.artworkOf', { car: story.vehicle.title })}
+            width="56%"
+            aspectRatio={STORY_SHAPE}
+            style={{ maxWidth: 280, boxShadow: STORY_EDGE }}
+          />
+          <Stack flex gap="lg">
+            <Pill {...storyStatus(story)} />
+            <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={format.zoneName} />
+            <Fact label={t('stories.channel')} value={channel.label} detail={channel.mode === 'manual' && t('channels.manual')} />
+            {(state === 'posted' || story.lead_count > 0) && <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />}
+            {story.series_id !== null && <Pill icon="repeat" label={t('stories.inSeries')} />}
+            {state === 'scheduled' && <Text variant="caption">{t('stories.staysFresh')}</Text>}
+          </Stack>
+        </Row>
+        <Stack>
+          <Card flush><VehicleRow vehicle={story.vehicle} onPress={onVehicle} /></Card>
+          {story.history.length > 0 && (
+            <Section title={t('stories.history')} testID="story-history">
+              <Card gap="md">
+                {story.history.map(({ at, kind, body }, place) => (
+                  <Row key={place} gap="md" align="flex-start">
+                    <Icon name={EVENT_ICONS[kind]} size={20} />
+                    <Stack flex gap="none"><Text>{body}</Text><Text variant="caption">{format.when(at)}</Text></Stack>
+                  </Row>
+                )).reverse()}
+              </Card>
+            </Section>
+          )}
         </Stack>
-      </Row>
-      <Card flush><VehicleRow vehicle={story.vehicle} onPress={onVehicle} /></Card>
-      {story.history.length > 0 && (
-        <Section title={t('stories.history')} testID="story-history">
-          <Card gap="md">
-            {story.history.map(({ at, kind, body }, place) => (
-              <Row key={place} gap="md" align="flex-start">
-                <Icon name={EVENT_ICONS[kind]} size={20} />
-                <Stack flex gap="none"><Text>{body}</Text><Text variant="caption">{format.when(at)}</Text></Stack>
-              </Row>
-            )).reverse()}
-          </Card>
-        </Section>
-      )}
+      </Grid>
     </>
   )
 }

@@ -23,6 +23,10 @@ interface Props {
   vehicle: Vehicle
   /** Given, the editor moves or redesigns it. */
   story?: Story
+  /** A Story whose design and channel a new one starts with. */
+  like?: Story
+  /** The day to propose a time on. */
+  day?: string
   actions?: Actions
 }
 
@@ -30,26 +34,28 @@ const firstDesign = ({ price_cents, previous_price_cents }: Vehicle): StoryDesig
   ({ ...DEFAULT_STORY_DESIGN, template: hasPriceDrop(price_cents, previous_price_cents) ? 'price_drop' : 'showroom' })
 
 /** Designs and times a car's Story. It opens ready to save: on a connected channel, at the next free usual time. */
-const StoryEditor = ({ vehicle, story, actions }: Props): ReactElement => {
+const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const format = useFormat()
   // While the headline is typed, the preview needs the room that the footer would take over the keyboard.
   const typing = useKeyboardState(({ isVisible }) => isVisible)
-  const choice = useChannelChoice()
+  const choice = useChannelChoice(like?.channel_id)
   const channel = story?.channel ?? choice.channel
-  const times = useStoryTimes({ vehicleId: vehicle.id, channelId: channel?.id, story })
+  const times = useStoryTimes({ vehicleId: vehicle.id, channelId: channel?.id, story, day })
   // Only what was touched is sent for a change, so that the rest of a series keeps its own.
   const [edits, setEdits] = useState<Partial<StoryDesign>>({})
   const [scope, setScope] = useState<'one' | 'following'>('one')
   const fallback = firstDesign(vehicle)
-  const wanted = { ...story?.design ?? fallback, ...edits }
+  const wanted = { ...(story ?? like)?.design ?? fallback, ...edits }
   // The car can change under the form: its price can go back up, and a photo can go.
   const design: StoryDesign = {
     ...wanted,
     template: wanted.template === 'price_drop' ? fallback.template : wanted.template,
     photo_key: vehicle.photos.some(({ storage_key }) => storage_key === wanted.photo_key) ? wanted.photo_key : null,
   }
-  const allowLeaving = useLeaveGuard(Boolean(edits.headline) || times.repeat !== null)
+  const redesigned = Object.keys(edits).length > 0
+  const moved = story?.state === 'scheduled' && !times.unmoved
+  const allowLeaving = useLeaveGuard(story ? redesigned || moved : Boolean(edits.headline) || times.repeat !== null)
 
   const leave = (message: string, saved: Story | undefined): void => {
     toast(message)
@@ -68,7 +74,7 @@ const StoryEditor = ({ vehicle, story, actions }: Props): ReactElement => {
   const save = (): void => {
     const scheduled_at = times.unmoved || failed ? undefined : times.instants[0]?.toISOString()
     if (story) {
-      change.mutate({ params: { id: story.id }, body: { scheduled_at, design: Object.keys(edits).length > 0 ? edits : undefined, scope } })
+      change.mutate({ params: { id: story.id }, body: { scheduled_at, design: redesigned ? edits : undefined, scope } })
     } else if (channel) {
       create.mutate({ body: { vehicle_id: vehicle.id, channel_id: channel.id, design, ...times.repeat ? { repeat: times.repeat } : { scheduled_at } } })
     }

@@ -1,4 +1,4 @@
-import { storyApi, type Vehicle, vehicleApi } from '@forecourt/contract'
+import { localDate, storyApi, type Vehicle, vehicleApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { EmptyState, QueryView, Screen } from '@/components/kit'
 import VehiclePicker from '@/components/VehiclePicker'
@@ -10,23 +10,24 @@ import StoryEditor from './StoryEditor'
 
 /** Schedule Story, and Edit Story: finds the car, asking for one when none was given, and opens the editor on it. */
 const StoryForm = ({ route, navigation }: ScreenProps<'StoryForm'>): ReactElement => {
-  const { storyId, vehicleId } = route.params ?? {}
-  const [picking, setPicking] = useState(!storyId && !vehicleId)
-  const story = useRead(storyApi.read, { params: { id: storyId ?? '' } }, { enabled: Boolean(storyId) })
-  const id = storyId ? story.data?.vehicle_id : vehicleId
+  const { storyId, likeId, vehicleId, date } = route.params ?? {}
+  const sourceId = storyId ?? likeId
+  const [picking, setPicking] = useState(!sourceId && !vehicleId)
+  const story = useRead(storyApi.read, { params: { id: sourceId ?? '' } }, { enabled: Boolean(sourceId) })
+  const id = sourceId ? story.data?.vehicle_id : vehicleId
   const vehicle = useRead(vehicleApi.read, { params: { id: id ?? '' } }, { enabled: Boolean(id) })
 
   const chooseCar = { icon: 'car-search-outline', label: t('stories.chooseCar'), onPress: () => setPicking(true) } as const
   const pick = (picked: Vehicle): void => {
     setCached(vehicleApi.read, { params: { id: picked.id } }, () => picked)
-    navigation.setParams({ vehicleId: picked.id })
+    navigation.setParams({ vehicleId: picked.id, likeId: undefined })
   }
 
   return (
     <>
-      {vehicle.data ? <StoryEditor vehicle={vehicle.data} story={story.data} actions={[!storyId && chooseCar]} /> : (
+      {vehicle.data ? <StoryEditor vehicle={vehicle.data} {...storyId ? { story: story.data } : { like: story.data }} day={localDate.safeParse(date).data} actions={[!storyId && chooseCar]} /> : (
         <Screen title={t(storyId ? 'stories.edit' : 'stories.schedule')}>
-          {storyId || vehicleId
+          {sourceId || vehicleId
             ? <QueryView<unknown> query={id ? vehicle : story} />
             : <EmptyState icon="car-side" title={t('stories.whichCar')} action={chooseCar} />}
         </Screen>

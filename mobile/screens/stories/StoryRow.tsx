@@ -7,22 +7,23 @@ import { space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import StoryActions from './StoryActions'
-import { failureOf, needsFixing, storyStatus } from './storyStatus'
+import { factsOf, failureOf, needsFixing, storyStatus } from './storyStatus'
 
 interface Props {
   story: Story
   /** The list's heading has the date already. */
   timeOnly?: boolean
+  /** The screen names the car already, so the row names the design. */
+  ofCar?: boolean
   /** Offers the ways out of a failure, which are otherwise on the Story's own screen. */
   fixable?: boolean
 }
 
 /** A Story in a list: its picture, time, car and state, and why it failed. */
-const StoryRow = ({ story, timeOnly, fixable }: Props): ReactElement => {
+const StoryRow = ({ story, timeOnly, ofCar, fixable }: Props): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
-  const { id, scheduled_at, vehicle, channel, state, lead_count } = story
-  const facts = [channel.label, channel.mode === 'manual' && t('channels.manual'), lead_count > 0 && t('stories.leads', { count: lead_count })]
+  const { id, scheduled_at, vehicle, design, state } = story
 
   return (
     <Card flush testID="story" tone={story.awaiting_confirmation ? 'warning' : undefined}>
@@ -33,8 +34,8 @@ const StoryRow = ({ story, timeOnly, fixable }: Props): ReactElement => {
             <Text variant="heading">{timeOnly ? format.wallClock(scheduled_at).time : format.when(scheduled_at)}</Text>
             <Pill {...storyStatus(story)} />
           </Row>
-          <Text numberOfLines={2}>{vehicle.title}</Text>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+          <Text numberOfLines={2}>{ofCar ? design.headline || t(`stories.${design.template}`) : vehicle.title}</Text>
+          <Text variant="caption">{factsOf(story)}</Text>
           {state === 'failed' && <Text variant="caption" color={story.dismissed ? 'muted' : 'error'} numberOfLines={3}>{failureOf(story)}</Text>}
         </Stack>
       </Touchable>

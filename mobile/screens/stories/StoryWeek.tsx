@@ -2,12 +2,17 @@ import type { Story } from '@forecourt/contract'
 import { wallClockOf } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, type ReactNode, useMemo } from 'react'
-import { PagedList, Section } from '@/components/kit'
+import { ScrollView } from 'react-native'
+import { Button, PagedList, QueryView, Row, Section, Stack } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
+import { useIsDesk } from '@/hooks/useIsDesk'
 import { useStoriesBetween } from '@/hooks/useStoriesBetween'
 import { t } from '@/lang/i18n'
 import StoryRow from './StoryRow'
+import WaitingStories from './WaitingStories'
 import { mondayOf } from './week'
+import WeekBoard from './WeekBoard'
+import WeekHeading from './WeekHeading'
 import WeekStrip from './WeekStrip'
 
 const byDate = (stories: Story[], zone: string): Map<string, Story[]> => {
@@ -19,15 +24,34 @@ const byDate = (stories: Story[], zone: string): Map<string, Story[]> => {
   return days
 }
 
-/** The week strip over the chosen day's Stories. */
+/** The week's Stories: a strip over the chosen day's list, or at a desk all seven days. */
 const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: string) => void, header: ReactNode }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const week = useStoriesBetween(mondayOf(date), 7)
   const days = useMemo(() => byDate(week.items, format.zone), [week.items, format.zone])
-  const items = days.get(date) ?? []
+  const desk = useIsDesk()
+  const storiesOn = (day: string): Story[] => days.get(day) ?? []
+  const items = storiesOn(date)
   const fillWeek = { label: t('stories.fillWeek'), icon: 'auto-fix', onPress: () => navigation.navigate('FillWeek') } as const
 
+  if (desk) {
+    return (
+      <ScrollView>
+        <Stack padding="md">
+          {header}
+          <WaitingStories />
+          <WeekHeading date={date} onChange={onDate}>
+            <Row>
+              <Button small variant="secondary" {...fillWeek} />
+              <Button small icon="plus" label={t('stories.schedule')} onPress={() => navigation.navigate('StoryForm')} />
+            </Row>
+          </WeekHeading>
+          <QueryView query={week}>{() => <WeekBoard date={date} storiesOn={storiesOn} />}</QueryView>
+        </Stack>
+      </ScrollView>
+    )
+  }
   return (
     <PagedList
       query={{ ...week, items }}
@@ -35,7 +59,8 @@ const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: stri
       header={(
         <>
           {header}
-          <WeekStrip date={date} onChange={onDate} storiesOn={(day) => days.get(day) ?? []} />
+          <WaitingStories exceptOn={date} />
+          <WeekStrip date={date} onChange={onDate} storiesOn={storiesOn} />
           <Section title={format.date(date, 'longDay')} action={(items.length > 0 || date < format.today) && fillWeek} />
         </>
       )}

@@ -1,7 +1,7 @@
 import { storyApi } from '@forecourt/contract'
 import { dayRange } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Button, Section } from '@/components/kit'
+import { Section, ShowMore } from '@/components/kit'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
@@ -18,8 +18,8 @@ const VehicleStories = ({ vehicleId }: { vehicleId: string }): ReactElement => {
     <>
       {([['common.stories', coming], ['stories.earlier', earlier]] as const).map(([title, stories]) => stories.items.length > 0 && (
         <Section key={title} title={t(title)}>
-          {stories.items.map((story) => <StoryRow key={story.id} story={story} />)}
-          {stories.hasNextPage && <Button small variant="text" label={t('common.showMore')} onPress={() => stories.fetchNextPage()} />}
+          {stories.items.map((story) => <StoryRow key={story.id} story={story} ofCar />)}
+          <ShowMore query={stories} />
         </Section>
       ))}
     </>

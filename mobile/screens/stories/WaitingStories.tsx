@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
 /** Points to Stories that wait to be posted by hand on a day other than the one in view, such as last night's. */
-const WaitingStories = ({ exceptOn }: { exceptOn: string }): ReactElement | null => {
+const WaitingStories = ({ exceptOn }: { exceptOn?: string }): ReactElement | null => {
   const navigation = useNavigation()
   const format = useFormat()
   const waiting = useRead(storyApi.list, { query: { state: 'scheduled', limit: 10 } }).data?.items

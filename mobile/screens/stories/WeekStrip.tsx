@@ -1,19 +1,20 @@
 import type { Story } from '@forecourt/contract'
-import { addDays } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button, Card, IconButton, Row, Stack, Text, Touchable } from '@/components/kit'
+import { Card, Row, Touchable } from '@/components/kit'
 import { colors, radius, space, type Tone } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import DayMark from './DayMark'
 import { storyStatus } from './storyStatus'
-import { shortWeekday, weekOf } from './week'
+import { weekOf } from './week'
+import WeekHeading from './WeekHeading'
 
 const MOST_MARKS = 4
 /** Brighter than the pills' text, which is too dark to tell apart in a dot. */
 const MARK_COLORS: Record<Tone, string> = { info: colors.link, success: colors.success, warning: colors.brand, danger: colors.error, neutral: colors.inputBorder }
 
-interface Props {
+export interface WeekProps {
   date: string
   onChange: (date: string) => void
   storiesOn: (date: string) => Story[]
@@ -27,25 +28,16 @@ const marksOf = (stories: Story[]): { id: string, color: string }[] => stories
   .map(({ id, tone }) => ({ id, color: MARK_COLORS[tone] }))
 
 /** The week around the chosen date, with a mark for each Story. */
-const WeekStrip = ({ date, onChange, storiesOn }: Props): ReactElement => {
+const WeekStrip = ({ date, onChange, storiesOn }: WeekProps): ReactElement => {
   const format = useFormat()
 
   return (
     <Card gap="none" style={styles.card}>
-      <Row gap="none">
-        <Stack flex gap="none" style={styles.heading}>
-          <Text variant="heading">{format.date(date, 'month').replace(/^./, (initial) => initial.toUpperCase())}</Text>
-          <Text variant="caption">{format.zoneName}</Text>
-        </Stack>
-        {date !== format.today && <Button small variant="text" label={t('common.today')} onPress={() => onChange(format.today)} />}
-        <IconButton variant="plain" icon="chevron-left" label={t('stories.lastWeek')} onPress={() => onChange(addDays(date, -7))} />
-        <IconButton variant="plain" icon="chevron-right" label={t('stories.nextWeek')} onPress={() => onChange(addDays(date, 7))} />
-      </Row>
+      <WeekHeading date={date} onChange={onChange} />
       <Row gap="none" role="radiogroup" aria-label={t('common.days')}>
         {weekOf(date).map((day) => {
           const stories = storiesOn(day).filter(({ state }) => state !== 'cancelled')
           const chosen = day === date
-          const plain = day === format.today ? 'accentText' : 'text'
           return (
             <Touchable
               key={day}
@@ -55,10 +47,7 @@ const WeekStrip = ({ date, onChange, storiesOn }: Props): ReactElement => {
               onPress={() => onChange(day)}
               style={styles.day}
             >
-              <Text variant="caption" color={day === format.today ? 'accentText' : 'muted'}>{shortWeekday(day, format)}</Text>
-              <View style={[styles.number, day === format.today && styles.today, chosen && styles.chosen]}>
-                <Text variant="heading" color={chosen ? 'onAccent' : plain}>{Number(day.slice(-2))}</Text>
-              </View>
+              <DayMark date={day} chosen={chosen} />
               <View style={styles.marks}>{marksOf(stories).map(({ id, color }) => <View key={id} style={[styles.mark, { backgroundColor: color }]} />)}</View>
             </Touchable>
           )
@@ -70,11 +59,7 @@ const WeekStrip = ({ date, onChange, storiesOn }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { padding: space.xs },
-  heading: { padding: space.sm },
   day: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.xs },
-  number: { minWidth: 36, minHeight: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  today: { backgroundColor: colors.tint },
-  chosen: { backgroundColor: colors.accent },
   marks: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 3 },
   mark: { width: 6, height: 6, borderRadius: radius.pill },
 })

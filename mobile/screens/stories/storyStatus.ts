@@ -14,6 +14,10 @@ export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean =>
 export const failureOf = ({ error, error_code, channel }: Story): string | null =>
   (channel.state === 'connected' && ['disconnected', 'access_lost', 'plan_locked'].includes(error_code ?? '') ? t('stories.wasStopped') : error)
 
+/** Where a Story goes, how, and what it brought. */
+export const factsOf = ({ channel, lead_count }: Story): string =>
+  [channel.label, channel.mode === 'manual' && t('channels.manual'), lead_count > 0 && t('stories.leads', { count: lead_count })].filter(Boolean).join(' · ')
+
 /** A Story's state as its pill shows it. */
 export const storyStatus = (story: Story): { label: string, tone: Tone } => {
   if (story.awaiting_confirmation) {

@@ -7,6 +7,8 @@ export const mondayOf = (date: string): string => addDays(date, -((weekdayOf(dat
 /** A date's week, Monday first. */
 export const weekOf = (date: string): string[] => Array.from({ length: 7 }, (_, day) => addDays(mondayOf(date), day))
 
+/** Portuguese and Spanish write months and weekdays in lower case, even as a heading. */
+export const capitalized = (text: string): string => text.replace(/^./, (initial) => initial.toUpperCase())
+
 /** A weekday's name, short enough for a seventh of a phone. */
-export const shortWeekday = (date: string, format: Format): string =>
-  format.date(date, 'weekday').replace('.', '').replace(/^./, (initial) => initial.toUpperCase())
+export const shortWeekday = (date: string, format: Format): string => capitalized(format.date(date, 'weekday').replace('.', ''))

@@ -44,7 +44,7 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
     { icon: 'swap-horizontal', label: t('leads.moveName', { name }), onPress: () => stages.choose(lead) },
     { icon: 'account-switch', label: t('leads.assign'), onPress: () => setAssigning(true) },
     { icon: 'call-merge', label: t('leads.merge'), onPress: () => navigation.navigate('LeadMerge', { id }) },
-    useIsOwner() && { icon: 'delete-outline', label: t('leads.erase'), danger: true, onPress: erase },
+    useIsOwner() && { icon: 'trash-can-outline', label: t('leads.erase'), danger: true, onPress: erase },
   ]
   const extras: Actions = [
     open && { icon: 'alarm-plus', label: t('followUps.schedule'), onPress: () => followUps.schedule(lead) },

@@ -1,0 +1,15 @@
+import type { ChannelSummary } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { Button } from '@/components/kit'
+import { t } from '@/lang/i18n'
+import { useIsOwner } from '@/stores/session'
+
+/** Leads from a failure to its channel, and promises a reconnect only to someone who can make one. */
+const ReconnectButton = ({ channel }: { channel: ChannelSummary }): ReactElement => {
+  const navigation = useNavigation()
+  const fixable = useIsOwner() && channel.state !== 'unavailable'
+  return <Button small grow variant="tonal" label={t(fixable ? 'channels.reconnect' : 'channels.seeChannels')} onPress={() => navigation.navigate('Integrations')} />
+}
+
+export default ReconnectButton

@@ -1,0 +1,30 @@
+import type { Vehicle } from '@forecourt/contract'
+import { type ReactElement, useState } from 'react'
+import { Button, Card, Divider, Grid, Section, Stack, Text } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+import { factsOf } from '@/utils/vehicleText'
+
+/** A longer description starts folded, so that it does not push the car's leads and Stories out of reach. */
+const SHORT_DESCRIPTION = 200
+
+/** A car's data and description. */
+const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
+  const { plate, description } = vehicle
+  const [unfolded, setUnfolded] = useState(false)
+  const folded = !unfolded && description.length > SHORT_DESCRIPTION
+  const facts = [...factsOf(vehicle, useFormat()), ...(plate ? [{ label: t('stock.plate'), value: plate }] : [])]
+  return (
+    <Section title={t('stock.details')}>
+      <Card gap="md">
+        <Grid minWidth={92}>
+          {facts.map(({ label, value }) => <Stack key={label} gap="none"><Text variant="caption">{label}</Text><Text variant="strong">{value}</Text></Stack>)}
+        </Grid>
+        {Boolean(description) && <><Divider /><Text selectable numberOfLines={folded ? 3 : undefined}>{description}</Text></>}
+        {folded && <Button small variant="text" label={t('common.showMore')} onPress={() => setUnfolded(true)} />}
+      </Card>
+    </Section>
+  )
+}
+
+export default VehicleFacts
