@@ -134,6 +134,16 @@ describe('a connector without GET /messages/{id}', () => {
   })
 })
 
+it('shows a failed message as sent once the provider can say that it arrived', async () => {
+  const { owner, provider, write, lead } = await setUp()
+  provider.script({ failures: [{ method: 'PUT', status: 400, takes_effect: true }, { method: 'GET', status: 503, times: 1 }] })
+  await write('A person, please')
+  const state = async () => (await owner.get(`/messages?thread_kind=lead&thread_id=${(await lead()).id}`)).body.items[1].state
+  expect(await state()).toBe('failed')
+  await server.setClock(new Date(Date.now() + 120_000))
+  expect(await state()).toBe('sent')
+})
+
 it('hands off to the successor of a removed seller', async () => {
   const { owner, seller } = await setUp()
   await owner.delete(`/members/${seller.member.id}?successor_id=${owner.member.id}`).expect(204)

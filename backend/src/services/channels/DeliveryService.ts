@@ -19,8 +19,8 @@ export type Outcome =
   | { kind: 'done', progress: Partial<DeliveryRow> }
   | { kind: 'by_hand', progress: Partial<DeliveryRow> }
   | Setback
-    /** The row changed before anything was sent. Write nothing: the change has set its next job. */
-  | { kind: 'overtaken' }
+    /** Write nothing: the row's next job is set already, as by a change that came before anything was sent. */
+  | { kind: 'nothing' }
 
 export interface Delivery<Row, Name extends Shelf> {
   model: Model<Row>
@@ -34,10 +34,7 @@ export interface Delivery<Row, Name extends Shelf> {
 /** Matches a row only while nothing has overtaken the job that read it. */
 export const unchanged = (row: DeliveryRow): { _id: string, lease: string | null, edition: number } => ({ ...stillLeased(row), edition: row.edition })
 
-/** The outcome for a row that is live at a provider. */
-export const done = (external_id: string | null, sent_through: Connection | null): Outcome =>
-  ({ kind: 'done', progress: { ...FRESH_START, external_id, sent_through, run_at: null } })
-
+const done = (external_id: string | null, sent_through: Connection | null): Outcome => ({ kind: 'done', progress: { ...FRESH_START, external_id, sent_through, run_at: null } })
 const byHand = (): Outcome => ({ kind: 'by_hand', progress: { ...FRESH_START, run_at: null } })
 const failed = (failure: Failure): Setback => ({ kind: 'failed', progress: { ...failure, run_at: null } })
 
@@ -109,7 +106,7 @@ export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({ mod
   const { parcel, marks } = await prepare(sent_through)
   const { matchedCount } = await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), { ...marks, sent_through, unanswered: true })
   if (matchedCount === 0) {
-    return { kind: 'overtaken' }
+    return { kind: 'nothing' }
   }
 
   const [answer, through] = await reach(row._id, channel, sent_through, (driver) => driver.send(shelf, row._id, parcel))
@@ -117,6 +114,16 @@ export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({ mod
     return afterFault(row, channel, shelf, through, answer)
   }
   return answer === BY_HAND ? byHand() : done(answer, through)
+}
+
+/** The job of a row that has failed: it sends nothing, and is `done` if its last attempt proves live. */
+export const lookAgain = async <Row extends DeliveryRow>({ model, row, channel, shelf }: Omit<Delivery<Row, Shelf>, 'prepare'>): Promise<Outcome> => {
+  const answer = await ask(row, channel, shelf)
+  if (typeof answer === 'string') {
+    return done(answer, row.sent_through)
+  }
+  await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), nextLook(row, answer))
+  return { kind: 'nothing' }
 }
 
 /** One try at taking an ad down from where it was sent, by the same rule of retries. A last try that fails may have worked, so it too is asked about. */

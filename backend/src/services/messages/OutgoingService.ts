@@ -20,7 +20,7 @@ const record = async (row: MessageRow, conversation: ConversationRow, change: Pa
   if (!message?.lead_id) {
     return
   }
-  if (message.state !== 'sending') {
+  if (row.state === 'sending' && message.state !== 'sending') {
     await Message.findOneAndUpdate({ ...within(conversation), state: 'sending' }, { run_at: now() }, { sort: { created_at: 1, _id: 1 }, hint: 'conversation' })
   }
   const lead = await LeadService.find(message.business_id, message.lead_id)
@@ -42,17 +42,13 @@ export const deliver = async (row: MessageRow): Promise<void> => {
     // Its customer was erased just now, and this row with them.
     return
   }
-  const outcome = await DeliveryService.deliver({
-    model: Message,
-    row,
-    channel: await ChannelService.ofKind(row.business_id, 'messaging'),
-    shelf: 'messages',
-    prepare: async () => ({ parcel: { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined } }),
-  })
-  if (outcome.kind !== 'overtaken') {
-    // A sent message has no more use for the secret, and a failed one waits for a member.
-    const closing = outcome.kind === 'done' ? { sent_through: null } : outcome.kind === 'failed' && { run_at: null }
-    await transact(row.business_id, () => record(row, conversation, { ...outcome.progress, ...closing, state: STATE_AFTER[outcome.kind] }))
+  const delivery = { model: Message, row, channel: await ChannelService.ofKind(row.business_id, 'messaging'), shelf: 'messages' } as const
+  const parcel = { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined }
+  const outcome = await (row.state === 'failed' ? DeliveryService.lookAgain(delivery) : DeliveryService.deliver({ ...delivery, prepare: async () => ({ parcel }) }))
+  if (outcome.kind !== 'nothing') {
+    // A sent message has no more use for the secret.
+    const change = { ...outcome.progress, ...(outcome.kind === 'done' && { sent_through: null }), state: STATE_AFTER[outcome.kind] }
+    await transact(row.business_id, () => record(row, conversation, change))
   }
 }
 
@@ -64,7 +60,7 @@ export const retry = async (caller: Caller, id: string): Promise<MessageView> =>
     throw conflict('not_failed', 'messages.not_failed')
   }
   ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
-  const change = { ...FRESH_START, unanswered: false, ...await queued({ _id: found(row.conversation_id), business_id: row.business_id }) }
+  const change = { ...FRESH_START, unanswered: false, edition: row.edition + 1, ...await queued({ _id: found(row.conversation_id), business_id: row.business_id }) }
   await Message.updateOne({ _id: id }, change)
   await emit(row.business_id, 'message.state', { id }, lead)
   return present({ ...row, ...change })

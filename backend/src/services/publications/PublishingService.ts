@@ -4,8 +4,8 @@ import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { alertTogether, naming, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { deliver, done, type Outcome, unchanged, withdraw } from '@/services/channels/DeliveryService'
-import { ask, nextLook } from '@/services/channels/doubt'
+import { deliver, lookAgain, type Outcome, unchanged, withdraw } from '@/services/channels/DeliveryService'
+import { nextLook } from '@/services/channels/doubt'
 import type { Letter } from '@/services/core/MailService'
 import { draw } from '@/services/stories/pictures'
 import { found } from '@/utils/AppError'
@@ -55,7 +55,7 @@ const record = async (tried: PublicationRow, channel: ChannelRow, outcome: Outco
     const ad = await PublicationService.find(tried.business_id, tried._id)
     if (outcome.kind === 'done') {
       await (ad.removing === tried.removing ? recordSuccess(ad, outcome.progress) : saveAd(ad, { external_id: outcome.progress.external_id }))
-    } else if (outcome.kind === 'overtaken' || !await Publication.exists(unchanged(tried))) {
+    } else if (outcome.kind === 'nothing' || !await Publication.exists(unchanged(tried))) {
       return
     } else if (outcome.kind === 'by_hand') {
       await saveAd(ad, { ...outcome.progress, awaiting_confirmation: true })
@@ -68,31 +68,22 @@ const record = async (tried: PublicationRow, channel: ChannelRow, outcome: Outco
 }
 
 const send = async (ad: PublicationRow, channel: ChannelRow): Promise<Outcome> => {
+  const delivery = { model: Publication, row: ad, channel, shelf: 'listings' } as const
+  if (ad.state === 'failed') {
+    return lookAgain(delivery)
+  }
   if (ad.state === 'queued') {
     await transact(ad.business_id, async () => await Publication.exists(unchanged(ad)) && saveAd(ad, { state: 'publishing' }))
   }
   return deliver({
-    model: Publication,
-    row: ad,
-    channel,
-    shelf: 'listings',
+    ...delivery,
     prepare: async () => ({ parcel: listingOf(await BusinessService.byId(ad.business_id), await carOf(ad)), marks: { outdated: false } }),
   })
-}
-
-/** For an ad that has failed: finds out whether its last attempt went live, since edits must then reach it. */
-const settle = async (ad: PublicationRow, channel: ChannelRow): Promise<unknown> => {
-  const answer = await ask(ad, channel, 'listings')
-  return typeof answer === 'string' ? record(ad, channel, done(answer, ad.sent_through)) : Publication.updateOne(unchanged(ad), nextLook(ad, answer))
 }
 
 /** An ad's job. */
 export const run = async (ad: PublicationRow): Promise<void> => {
   const channel = await ChannelService.find(ad.business_id, ad.channel_id)
-  if (ad.state === 'failed') {
-    await settle(ad, channel)
-    return
-  }
   const outcome = await (ad.removing ? withdraw(ad, channel) : send(ad, channel))
   await (ad.state === 'removed' ? Publication.updateOne({ _id: ad._id }, REMOVED) : record(ad, channel, outcome))
 }
