@@ -4,17 +4,17 @@ import { request } from 'node:http'
 import { json } from 'node:stream/consumers'
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 import { API } from '@forecourt/contract'
+import sharp from 'sharp'
 import { eventually, signUpAt, type TestMember } from '../support/client'
-import { nodeSettings } from '../support/installation'
+import { nodeSettings, useProcesses } from '../support/installation'
 import { importFile, manyCustomers } from '../support/leadFiles'
-import { spawnServer } from '../support/process'
+import type { spawnServer } from '../support/process'
 import { jsonSchemaOf } from '../support/samples'
 import { scratchFolder } from '../support/settings'
 
 const MB = 1024 * 1024
 /** The server dies if its heap outgrows this. */
 const HEAP_MB = 160
-const MOST_RESIDENT_MB = 450
 
 const MULTIPART = { 'Content-Type': 'multipart/form-data; boundary=edge' }
 const FILE_START = '--edge\r\nContent-Disposition: form-data; name="file"; filename="big.jpg"\r\n\r\n'
@@ -22,13 +22,14 @@ const FILE_START = '--edge\r\nContent-Disposition: form-data; name="file"; filen
 let server: Awaited<ReturnType<typeof spawnServer>>
 let owner: TestMember
 let uploads: string
+let mostResidentMb: number
 
-beforeAll(async () => {
+beforeEach(async () => {
+  mostResidentMb = 450
   uploads = scratchFolder()
-  server = await spawnServer(await nodeSettings({ TMPDIR: uploads, MALLOC_ARENA_MAX: '2' }), [`--max-old-space-size=${HEAP_MB}`, 'index.js', 'start'])
+  server = await startNode(await nodeSettings({ TMPDIR: uploads, MALLOC_ARENA_MAX: '2' }), [`--max-old-space-size=${HEAP_MB}`, 'index.js', 'start'])
   owner = await signUpAt(server.url)
 })
-afterAll(() => server.stop())
 
 afterEach(async () => {
   await owner.get('/health').expect(200)
@@ -36,8 +37,11 @@ afterEach(async () => {
   expect(server.output()).not.toMatch(/ error /)
   // Buffers and pictures lie outside the heap. Only Linux tells a process's peak.
   const status = `/proc/${server.pid}/status`
-  expect(existsSync(status) ? Number(/VmHWM:\s+(\d+)/.exec(readFileSync(status, 'utf8'))![1]) / 1024 : 0).toBeLessThan(MOST_RESIDENT_MB)
+  expect(existsSync(status) ? Number(/VmHWM:\s+(\d+)/.exec(readFileSync(status, 'utf8'))![1]) / 1024 : 0).toBeLessThan(mostResidentMb)
 })
+
+// After the checks above, since these hooks run in the order written and this one stops the server.
+const { startNode } = useProcesses()
 
 /** Begins a POST that is never finished. */
 const begin = (path: string, headers: object, ...chunks: (string | Buffer)[]) => {
@@ -104,6 +108,13 @@ it('refuses an import of too many rows, or of one endless row, and stores none o
   await importFile(owner, `Name,Phone\n"${'x'.repeat(24 * MB)}`).expect(422)
   await importFile(owner, `Name,Phone\n${','.repeat(24 * MB)}`).expect(422)
   expect((await owner.get('/leads').expect(200)).body.items).toEqual([])
+})
+
+it.each([['plain', 450], ['progressive', 1100]])('takes three %s photos of the most pixels at once, within %i MB', async (kind, megabytes) => {
+  mostResidentMb = megabytes
+  const create = { width: 10_000, height: 10_000, channels: 3, background: 'red' } as const
+  const photo = await sharp({ create }).jpeg({ progressive: kind === 'progressive', chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer()
+  await Promise.all([1, 2, 3].map(() => owner.addPhoto(photo)))
 })
 
 it('closes a socket that sends too large a message', async () => {

@@ -20,12 +20,14 @@ const FORMATS: Record<MediaUse, string[]> = { vehicle: ['jpeg', 'png', 'webp'], 
 
 /** Leaves threads and memory for other requests while a batch of photos arrives. */
 const fewAtOnce = pLimit(2)
+/** A progressive picture is held whole while it is decoded, at up to six bytes a pixel, however small its file. */
+const oneAtOnce = pLimit(1)
 
 // Each file is read once, so libvips's cache would only hold memory.
 sharp.cache(false)
 
-const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<void> => {
-  const { format, width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(() => {
+const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isProgressive: boolean }> => {
+  const { format, width, height, isProgressive } = await sharp(path, { limitInputPixels: false }).metadata().catch(() => {
     throw invalid('file', 'stock.not_a_picture', { file })
   })
   if (!FORMATS[use].includes(format)) {
@@ -34,13 +36,12 @@ const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<void>
   if (width * height > PHOTO_LIMITS.pixels) {
     throw tooLarge('stock.too_many_pixels', { file, limit: PHOTO_LIMITS.pixels / 1e6 })
   }
+  return { isProgressive }
 }
 
 const within = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true })
 
-/** Proves that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
-export const decodePhoto = (upload: Upload, use: MediaUse): Promise<Decoded> => fewAtOnce(async () => {
-  await check(upload, use)
+const decode = (upload: Upload, use: MediaUse): Promise<Decoded> => fewAtOnce(async () => {
   // Some cameras write harmless oddities that the default, "warning", would refuse.
   const upright = sharp(upload.path, { failOn: 'error', autoOrient: true }).resize(within(SIZES.large)).toColourspace('srgb')
   const { data, info } = await (use === 'logo' ? upright : upright.flatten({ background: 'white' })).raw().toBuffer({ resolveWithObject: true }).catch(() => {
@@ -54,3 +55,7 @@ export const decodePhoto = (upload: Upload, use: MediaUse): Promise<Decoded> => 
   }
   return { width, height, sizes }
 })
+
+/** Proves that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
+export const decodePhoto = async (upload: Upload, use: MediaUse): Promise<Decoded> =>
+  ((await check(upload, use)).isProgressive ? oneAtOnce(decode, upload, use) : decode(upload, use))
