@@ -13,6 +13,18 @@ const forbid = (files, ...group) => ({
 })
 
 const colourLiteral = 'Literal[value=/^(#[0-9a-fA-F]{3,8}|rgba?\\(.*)$/]'
+const builtIconName = {
+  selector: ':matches(JSXAttribute[name.name=icon], Property[key.name=icon], JSXOpeningElement[name.name=Icon] > JSXAttribute[name.name=name]) TemplateLiteral',
+  message: 'Write an icon\'s name whole: the build keeps only the icons that it finds in quotes.',
+}
+
+/** What the types allow, and neither Hermes in React Native 0.86 nor the app's polyfills have. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  ...['groupBy', 'fromAsync'].flatMap((property) => ['Object', 'Map', 'Array'].map((object) => ({ object, property }))),
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map((property) => ({ object: 'Intl', property })),
+]
 
 export default tseslint.config(
   { ignores: ['**/dist/', '**/.expo/', '**/test-results/', 'data/', 'mobile/android/', 'mobile/ios/'] },
@@ -40,7 +52,15 @@ export default tseslint.config(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
-      'no-restricted-syntax': ['error', { selector: colourLiteral, message: 'Colours live in theme.ts.' }],
+      'no-restricted-syntax': ['error', { selector: colourLiteral, message: 'Colours live in theme.ts.' }, builtIconName],
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}', 'packages/*/src/**'],
+    ignores: ['**/*.web.*', '**/__tests__/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES.map((member) => ({ ...member, message: 'A phone lacks it; see "On a phone" in docs/app.md.' }))],
+      'no-restricted-globals': ['error', 'FinalizationRegistry', 'Iterator', 'crypto', 'document', 'localStorage'],
     },
   },
   {

@@ -14,7 +14,7 @@ const Gallery = ({ photos }: { photos: Photo[] }): ReactElement => {
     <View style={[styles.arrow, { [side]: space.sm }]}>
       <IconButton
         variant="onPicture"
-        icon={`chevron-${side}`}
+        icon={side === 'left' ? 'chevron-left' : 'chevron-right'}
         label={t(side === 'left' ? 'stock.previousPhoto' : 'stock.nextPhoto')}
         onPress={() => list.current?.scrollToOffset({ offset: to * width })}
       />
