@@ -126,11 +126,14 @@ test('C8 a column of 120 says so before it is scrolled, and scrolling shows each
 
   const seen = new Set<string>()
   await expect.poll(async () => {
-    const names = (await column(page, 'new').getByText(/^Buyer \d+$/).allTextContents())
+    // In one step, or cards that mount in between would be scrolled past unseen.
+    const names = await column(page, 'new').getByText(/^Buyer \d+$/).evaluateAll((cards) => {
+      cards.at(-1)?.scrollIntoView({ block: 'start', inline: 'nearest' })
+      return cards.map((card) => card.textContent!)
+    })
     expect(new Set(names).size).toBe(names.length)
     expect(names.length).toBeLessThan(80)
     names.forEach((name) => seen.add(name))
-    await column(page, 'new').getByText(/^Buyer \d+$/).last().evaluate((card) => card.scrollIntoView({ block: 'start', inline: 'nearest' }))
     return seen.size
   }, { intervals: [150], timeout: 60_000 }).toBe(120)
 })

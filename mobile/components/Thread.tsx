@@ -7,6 +7,7 @@ import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { useOutbox } from '@/hooks/useOutbox'
+import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { messageOutbox } from '@/services/messageOutbox'
@@ -29,6 +30,7 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
   const format = useFormat()
   const list = useRef<FlatList<Message>>(null)
   const query = usePages(messageApi.list, { query: { thread_kind: kind, thread_id: id, order: 'newest', limit: 40 } })
+  const paging = useScrollPaging(query)
   const messages = query.items
   const unsent = useOutbox(messageOutbox).filter((entry) => entry.payload.thread_id === id && !messages.some(({ client_id }) => client_id === entry.id))
 
@@ -53,7 +55,7 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
           renderItem={({ item, index }) => <View>{heading(item, messages[index + 1])}<SentMessage message={item} /></View>}
           ListHeaderComponent={<View>{waiting}</View>}
           ListFooterComponent={<View><QueryView query={query}>{() => query.isFetchingNextPage && <Spinner />}</QueryView></View>}
-          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          {...paging}
           onEndReachedThreshold={1}
           initialNumToRender={16}
           keyboardShouldPersistTaps="handled"

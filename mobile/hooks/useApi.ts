@@ -10,10 +10,11 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import { type RefObject, useMemo, useRef } from 'react'
 import { type Answer, type AnyInput, call, type Input } from '@/services/api'
 import type { ApiError } from '@/services/ApiError'
 import { type Area, keyOf, refresh } from '@/services/cache'
+import { type HeldPage, isNearView, rowsOf } from '@/services/pages'
 import { toast, toastError } from '@/utils/toast'
 
 interface ReadOptions {
@@ -40,21 +41,30 @@ export const useRead = <R extends Route>(route: R, input?: Input<R>, options: Re
 type ItemOf<R extends Route> = ResponseOf<R> extends { items: (infer Item)[] } ? Item : never
 
 /** A paged list, with the rows loaded so far in `items`. */
-export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>> & { items: Item[] }
+export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<HeldPage<Item>>> & {
+  items: Item[]
+  /** The ids of the rows in view, which `useScrollPaging` keeps. While it is null, a refresh reads every page. */
+  inView: RefObject<string[] | null>
+}
 
 /** A paged route's rows, for `PagedList`. */
 export const usePages = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): Pages<ItemOf<R>> => {
   const parts = (input ?? {}) as AnyInput
+  const inView = useRef<string[]>(null)
   const query = useInfiniteQuery({
     queryKey: keyOf(route, input, 'pages'),
-    queryFn: ({ pageParam, signal }) =>
-      call(route, { ...parts, query: { ...parts.query, cursor: pageParam ?? parts.query?.cursor } } as Input<R>, { signal }) as Promise<Page<ItemOf<R>>>,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.next_cursor,
+    queryFn: async ({ client, queryKey, pageParam: { place, cursor }, signal }): Promise<HeldPage> => {
+      const held = client.getQueryData<InfiniteData<HeldPage>>(queryKey)?.pages ?? []
+      return held[place] && inView.current && !isNearView(held, place, inView.current)
+        ? { ...held[place], outdated: true }
+        : call(route, { ...parts, query: { ...parts.query, cursor } } as Input<R>, { signal }) as Promise<Page<never>>
+    },
+    initialPageParam: { place: 0, cursor: parts.query?.cursor },
+    getNextPageParam: ({ next_cursor: cursor }, pages) => (cursor ? { place: pages.length, cursor } : null),
     ...queryOptions(route, input, options),
   })
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data])
-  return { ...query, items } as Pages<ItemOf<R>>
+  const items = useMemo(() => rowsOf(query.data?.pages ?? []), [query.data])
+  return { ...query, items, inView } as Pages<ItemOf<R>>
 }
 
 interface WriteOptions<R extends Route> {

@@ -14,5 +14,6 @@ export const useStoriesBetween = (firstDate: string, days: number, filter: Parti
       void fetchNextPage()
     }
   }, [hasNextPage, isFetching, isError, fetchNextPage])
-  return stories
+  // Its list shows one day, but the days' counts need every page fresh.
+  return { ...stories, inView: { current: null } }
 }

@@ -4,6 +4,7 @@ import { colors, space } from '@/config/theme'
 import type { Pages } from '@/hooks/useApi'
 import { useColumns } from '@/hooks/useColumns'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import { useScrollPaging } from '@/hooks/useScrollPaging'
 import EmptyState, { type EmptyStateProps } from './EmptyState'
 import QueryView from './QueryView'
 import { BottomRoom } from './room'
@@ -29,11 +30,7 @@ interface Props<Item> {
 const PagedList = <Item extends { id: string }>({ query, renderItem, empty, header, footer, columnWidth = Infinity, testID }: Props<Item>): ReactElement => {
   const { columns, onLayout } = useColumns(columnWidth)
   const pull = usePullToRefresh(query.refetch)
-  const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage()
-    }
-  }
+  const paging = useScrollPaging(query)
 
   return (
     <FlatList
@@ -51,7 +48,7 @@ const PagedList = <Item extends { id: string }>({ query, renderItem, empty, head
         </Stack>
       )}
       onLayout={onLayout}
-      onEndReached={loadMore}
+      {...paging}
       onEndReachedThreshold={1.5}
       windowSize={7}
       refreshControl={<RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />}

@@ -8,6 +8,7 @@ import { colors, radius, space } from '@/config/theme'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { useBoard } from '@/stores/board'
@@ -38,12 +39,7 @@ const Column = ({ column: { stage, count, value_cents, items, next_cursor }, fil
   const pages = usePages(leadApi.list, { query: { ...filter, stage } }, { enabled: deep })
   const paged = deep && pages.data !== undefined
   const hasMore = paged ? pages.hasNextPage : next_cursor !== null
-  const loadMore = (): void => {
-    setDeep(deep || hasMore)
-    if (paged && hasMore && !pages.isFetchingNextPage) {
-      void pages.fetchNextPage()
-    }
-  }
+  const paging = useScrollPaging(pages)
 
   const { target, size } = card.drag
   const aimedAt = useAnimatedStyle(() => ({ backgroundColor: target.value === stage ? tint : clear }))
@@ -61,7 +57,8 @@ const Column = ({ column: { stage, count, value_cents, items, next_cursor }, fil
         renderItem={({ item }) => <DraggableCard lead={item} {...card} />}
         ListEmptyComponent={isOpenStage(stage) ? <Text variant="caption" center style={styles.empty}>{t('leads.emptyColumn')}</Text> : null}
         ListFooterComponent={deep && hasMore ? <QueryView query={{ ...pages, data: undefined }} /> : null}
-        onEndReached={loadMore}
+        {...paging}
+        onEndReached={paged ? paging.onEndReached : () => setDeep(deep || hasMore)}
         onEndReachedThreshold={0.5}
         initialNumToRender={6}
         windowSize={5}

@@ -7,6 +7,7 @@ import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutbox } from '@/hooks/useOutbox'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { noteOutbox } from '@/services/noteOutbox'
@@ -21,6 +22,7 @@ const NEWEST_HEIGHT = 220
 const Timeline = ({ lead: { id: leadId, created_at: began }, children }: { lead: Lead, children?: ReactNode }): ReactElement => {
   const format = useFormat()
   const activities = usePages(activityApi.list, { params: { id: leadId } })
+  const paging = useScrollPaging(activities)
   const pull = usePullToRefresh(() => refresh(leadApi, activityApi, proposalApi))
   // The list is read again before a sent note leaves the outbox, so for a moment both have it.
   const unsent = useOutbox(noteOutbox).filter(({ payload }) => payload.leadId === leadId
@@ -59,7 +61,7 @@ const Timeline = ({ lead: { id: leadId, created_at: began }, children }: { lead:
         </QueryView>
       )}
       onLayout={({ nativeEvent }) => (heights.current.list = nativeEvent.layout.height)}
-      onEndReached={() => activities.hasNextPage && !activities.isFetchingNextPage && activities.fetchNextPage()}
+      {...paging}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />}

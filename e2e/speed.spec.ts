@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test'
+import { importFile, manyCustomers } from '../backend/__tests__/support/leadFiles'
+import { hold } from './support/drag'
+import { expect, signIn, test } from './support/fixtures'
+import { addLead, cardIn } from './support/leads'
+
+const scrollTo = (page: Page, share: number) => page.getByTestId('lead-list').evaluate((list, part) => list.scrollTop = list.scrollHeight * part, share)
+/** Home, under the list, reads a few leads of its own. */
+const isList = ({ pathname, searchParams }: URL) => pathname === '/leads' && !searchParams.has('limit')
+
+test('a cached screen draws before the network answers', async ({ page, owner }) => {
+  await addLead(owner, 'Ana Example')
+  await signIn(page, owner, 'leads')
+  await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
+  await page.waitForFunction(() => localStorage.getItem('forecourt.cache')?.includes('"columns"'))
+
+  await page.route(({ pathname }) => !pathname.startsWith('/app'), () => {})
+  await page.reload()
+  await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
+})
+
+test('a drag causes no React render per frame', async ({ page, owner }) => {
+  // React tells its developer tools of every commit, in a production build too.
+  await page.addInitScript('commits = 0; __REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => commits++ }')
+  const commits = () => page.evaluate<number>('commits')
+  await addLead(owner, 'Ana Example')
+  await signIn(page, owner, 'leads')
+  const card = await hold(page, 'touch', cardIn(page, 'new', 'Ana Example'))
+  await expect(page.getByTestId('drop-lost')).toBeVisible()
+  const lifted = page.getByTestId('lead-card').last()
+  const [before, from] = [await commits(), await lifted.boundingBox()]
+  for (const y of [600, 300, 600, 300, 600]) {
+    await card.moveTo({ x: 200, y })
+  }
+  expect((await lifted.boundingBox())!.y).toBeGreaterThan(from!.y + 200)
+  expect(before).toBeGreaterThan(0)
+  // Of 60 moves. The clock's minute or a late answer may draw once or twice meanwhile.
+  expect(await commits() - before).toBeLessThan(10)
+})
+
+test('a list of 10,000 rows mounts only what shows', async ({ page, owner }) => {
+  const lead = await addLead(owner, 'Ana Example')
+  const items = Array.from({ length: 10_000 }, (_, place) => ({ ...lead, id: `${place}`, name: `Buyer ${place}` }))
+  await page.route(isList, (route) => route.fulfill({ json: { items, next_cursor: null } }))
+  await signIn(page, owner, 'leads?view=list')
+  const cards = page.getByTestId('lead-list').getByTestId('lead-card')
+  await expect(cards.first()).toContainText('Buyer 0')
+  await expect(async () => {
+    await scrollTo(page, 1)
+    expect(Number(/Buyer (\d+)/.exec(await cards.last().innerText())![1])).toBeGreaterThan(300)
+  }).toPass({ intervals: [100] })
+  expect(await cards.count()).toBeLessThan(100)
+})
+
+test('a change reads again only the pages in view of a long list, and the others as they are scrolled to', async ({ page, owner }) => {
+  await importFile(owner, manyCustomers(300)).expect(200)
+  const { items, next_cursor } = (await owner.get('/leads?limit=100')).body
+  const { items: rest } = (await owner.get(`/leads?limit=100&cursor=${next_cursor}`)).body
+  let reads = 0
+  let ended = false
+  page.on('response', async (response) => {
+    if (isList(new URL(response.url()))) {
+      reads++
+      ended ||= (await response.json().catch(() => ({}))).next_cursor === null
+    }
+  })
+  await signIn(page, owner, 'leads?view=list')
+  const cards = page.getByTestId('lead-list').getByTestId('lead-card')
+  const rename = ({ id }: { id: string }, name: string) => owner.patch(`/leads/${id}`, { name }).expect(200)
+  await expect(cards.first()).toBeVisible()
+  ended = false
+  await expect.poll(() => scrollTo(page, 1).then(() => ended), { intervals: [100], timeout: 60_000 }).toBe(true)
+  await scrollTo(page, 0)
+  await expect(cards.first()).toBeInViewport()
+  await page.waitForTimeout(1000)
+
+  reads = 0
+  await rename(rest[50], 'Far Below')
+  await rename(items[0], 'On Top')
+  await expect(cards.first()).toContainText('On Top')
+  await page.waitForTimeout(1000)
+  // Two changes, each worth the first page and its neighbour, of thirteen.
+  expect(reads).toBeLessThanOrEqual(4)
+
+  await expect(async () => {
+    await page.getByTestId('lead-list').evaluate((list) => list.scrollTop += 600)
+    await expect(cards.filter({ hasText: 'Far Below' })).toHaveCount(1, { timeout: 300 })
+  }).toPass({ intervals: [0] })
+})
