@@ -3,7 +3,35 @@ import { withEntitlementsPlist } from 'expo/config-plugins'
 
 const ACCENT = '#C2500A'
 const APP_ID = 'app.forecourt.dealer'
-const cameraPermission = 'Forecourt uses the camera to photograph your vehicles.'
+const LANGUAGES = ['en', 'pt', 'es'] as const
+
+/** What iOS shows when it asks for a permission. */
+const REASONS = {
+  NSCameraUsageDescription: {
+    en: 'Forecourt uses the camera to photograph your vehicles.',
+    pt: 'O Forecourt usa a câmera para fotografar seus veículos.',
+    es: 'Forecourt usa la cámara para fotografiar tus vehículos.',
+  },
+  NSPhotoLibraryUsageDescription: {
+    en: 'Forecourt uses the photos that you pick for your vehicles and logo.',
+    pt: 'O Forecourt usa as fotos que você escolher para seus veículos e seu logo.',
+    es: 'Forecourt usa las fotos que elijas para tus vehículos y tu logo.',
+  },
+  // Without it, the share sheet cannot save a picture.
+  NSPhotoLibraryAddUsageDescription: {
+    en: 'Forecourt saves the artwork of a Story or an ad to your photos.',
+    pt: 'O Forecourt salva a arte de um Story ou anúncio nas suas fotos.',
+    es: 'Forecourt guarda el diseño de una historia o un anuncio en tus fotos.',
+  },
+  NSLocalNetworkUsageDescription: {
+    en: 'Forecourt reaches the server of your shop on this network.',
+    pt: 'O Forecourt acessa o servidor da sua loja nesta rede.',
+    es: 'Forecourt se conecta al servidor de tu negocio en esta red.',
+  },
+}
+
+const reasonsIn = (language: (typeof LANGUAGES)[number]): Record<string, string> =>
+  Object.fromEntries(Object.entries(REASONS).map(([key, reason]) => [key, reason[language]]))
 
 const config: ExpoConfig = {
   name: 'Forecourt',
@@ -12,18 +40,27 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { NSLocalNetworkUsageDescription: 'Forecourt reaches your shop\'s own server on this network.' } },
-  android: { package: APP_ID, adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT }, blockedPermissions: ['android.permission.RECORD_AUDIO'] },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: reasonsIn('en') },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: reasonsIn(language) }])),
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
+    // Without it, Android 12 and later may hold a reminder back for an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // The stored customers stay out of the user's cloud backup.
+    allowBackup: false,
+  },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: ACCENT },
   plugins: [
     'expo-font',
     'expo-image',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'pt', 'es'] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { color: ACCENT, icon: './assets/mark.png' }],
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
-    ['expo-image-picker', { cameraPermission, photosPermission: 'Forecourt uses the photos that you pick for your vehicles and logo.', microphonePermission: false }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-image-picker', { microphonePermission: false }],
     // A dealer's own server on the shop's network has no certificate.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
   ],

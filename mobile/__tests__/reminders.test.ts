@@ -17,6 +17,13 @@ test('permission is not asked while there is nothing to be reminded of', async (
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
 })
 
+test('permission is asked once, with the first reminder', async () => {
+  await replaceReminders('followUps', [inHours(1)])
+  await replaceReminders('stories', [inHours(1)])
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1)
+  expect(await scheduled()).toHaveLength(2)
+})
+
 test('a group is replaced without touching the other, and rings by the server\'s clock', async () => {
   await replaceReminders('stories', [inHours(1)])
   await replaceReminders('followUps', [inHours(2), inHours(3)])

@@ -12,6 +12,7 @@ import * as AccountService from '@/services/AccountService'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/cache'
 import { useSession } from '@/stores/session'
+import { confirm } from '@/utils/confirm'
 import * as crashReports from '@/utils/crashReports'
 import { standin } from './support/network'
 
@@ -37,7 +38,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Leads: [/Ana Example/],
   Lead: [/Prefers the longer term/, { id: ids.lead }],
   LeadForm: [/Corolla/, { vehicleId: ids.vehicle }],
-  LeadMerge: [/Ana Example/, { id: ids.lead }],
+  LeadMerge: [/Choose the duplicate/, { id: ids.lead }],
   FollowUps: [/Send the figures/, { due: 'overdue' }],
   Simulator: [/Corolla/, { vehicleId: ids.vehicle }],
   Proposal: [/1,175/, { leadId: ids.lead, id: ids.proposal }],
@@ -110,6 +111,15 @@ describe('signed in', () => {
     await call(teamApi.invite, { body: { email: `${Platform.OS}@example.test`, role: 'seller' } })
       .then(({ code, email }) => call(authApi.acceptInvite, { body: { code, email, password, name: `Newcomer on ${Platform.OS}` } }))
     expect(await screen.findByText(`Newcomer on ${Platform.OS}`, {}, patiently)).toBeOnTheScreen()
+  })
+
+  test('a screen reader cannot reach what a sheet covers', async () => {
+    await visit('Team')
+    act(() => void confirm({ title: 'Sure?', action: 'Yes' }))
+    const yes = await screen.findByText('Yes')
+    expect(screen.queryByText('Sam Seller')).toBeNull()
+    fireEvent.press(yes)
+    expect(await screen.findByText('Sam Seller')).toBeOnTheScreen()
   })
 
   test('a tap on a reminder that starts the app opens its target', async () => {

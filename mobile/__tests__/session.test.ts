@@ -1,12 +1,16 @@
 import { teamApi, vehicleApi } from '@forecourt/contract'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
+import * as SecureStore from 'expo-secure-store'
 import * as AccountService from '@/services/AccountService'
 import { call } from '@/services/api'
 import { forget, keyOf, persistOptions, queryClient } from '@/services/cache'
 import * as SessionService from '@/services/SessionService'
+import { useOutboxStore } from '@/stores/outbox'
 import { useSession } from '@/stores/session'
+import * as crashReports from '@/utils/crashReports'
 import { readToken } from '@/utils/tokenVault'
-import { CAR, fail, mend, requests, signUp, standin } from './support/network'
+import { CAR, delay, fail, mend, requests, signUp, standin } from './support/network'
 
 const refreshes = () => requests.filter((request) => request === 'post /auth/refresh').length
 
@@ -79,8 +83,8 @@ test('C11 a lead that is taken away leaves every cached answer that mentions it'
   expect(queryClient.getQueriesData({}).flatMap(([, data]) => data ?? [])).toEqual([{ id: 'kept' }])
 })
 
-test('the stored cache keeps the newest answers that fit', async () => {
-  const queries = [1, 2, 3, 4].map((age) => ({ queryKey: [age], queryHash: `${age}`, state: { data: 'x'.repeat(500_000), dataUpdatedAt: -age } }))
+test('the stored cache keeps the newest answers that fit, past one that never could', async () => {
+  const queries = [0, 1, 2, 3, 4].map((age) => ({ queryKey: [age], queryHash: `${age}`, state: { data: 'x'.repeat(age ? 500_000 : 2_000_000), dataUpdatedAt: -age } }))
   await persistOptions.persister.persistClient({ timestamp: 0, buster: '', clientState: { mutations: [], queries: queries.reverse() as any } })
   expect((await persistOptions.persister.restoreClient())!.clientState.queries.map(({ queryHash }) => queryHash)).toEqual(['1', '2'])
 })
@@ -91,4 +95,37 @@ test('a typed server address is taken only if a server answers there', async () 
   expect(await AccountService.chooseServer(standin.url)).toBe(false)
   expect(await AccountService.chooseServer(`${standin.url.replace('http://', '')}/app/`)).toBe(true)
   expect(useSession.getState().typedServer).toBe(standin.url)
+})
+
+test('an answer that comes after a sign-out reaches nobody, and the next member stays signed in', async () => {
+  const answer = delay('/vehicles')
+  const late = call(vehicleApi.create, { body: CAR }).catch((error) => error)
+  await answer.arrived
+  await SessionService.signOut()
+  await signUp()
+  answer.release()
+  expect(await late).toMatchObject({ status: 401 })
+  expect(useSession.getState().signedIn).toBe(true)
+})
+
+test('a sign-out while a refreshed token is being stored is not undone', async () => {
+  jest.mocked(SecureStore.setItemAsync).mockImplementationOnce(() => SessionService.signOut())
+  fail('/me', 401, 1)
+  await expect(call(teamApi.me)).rejects.toMatchObject({ status: 401 })
+  expect(useSession.getState().signedIn).toBe(false)
+})
+
+test('reading an unchanged member and business again redraws nothing', async () => {
+  const before = useSession.getState()
+  await SessionService.sync()
+  expect(requests).toContain('get /business')
+  expect(useSession.getState()).toBe(before)
+})
+
+test('a store that cannot be read back does not keep the app from starting', async () => {
+  const reported = jest.spyOn(crashReports, 'reportCrash').mockImplementationOnce(() => {})
+  await AsyncStorage.setItem('forecourt.outbox', '{"state":{"entr')
+  await useOutboxStore.persist.rehydrate()
+  expect(useOutboxStore.persist.hasHydrated()).toBe(true)
+  expect(reported).toHaveBeenCalledTimes(1)
 })

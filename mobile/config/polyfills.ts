@@ -24,11 +24,9 @@ import '@formatjs/intl-numberformat/locale-data/pt.js'
 import '@formatjs/intl-numberformat/locale-data/pt-PT.js'
 import '@formatjs/intl-datetimeformat/polyfill-force.js'
 import '@formatjs/intl-datetimeformat/locale-data/en.js'
-import '@formatjs/intl-datetimeformat/locale-data/en-GB.js'
-import '@formatjs/intl-datetimeformat/locale-data/es.js'
-import '@formatjs/intl-datetimeformat/locale-data/pt.js'
 import '@formatjs/intl-datetimeformat/add-all-tz.js'
 import { getRandomValues } from 'expo-crypto'
+import './dateLocales'
 
 Object.assign(globalThis, {
   // nanoid draws its ids from here.

@@ -6,7 +6,9 @@ import * as LiveService from '@/services/LiveService'
 import '@/services/outboxKinds'
 import * as OutboxService from '@/services/OutboxService'
 import * as SessionService from '@/services/SessionService'
+import { isPhotoQueued } from '@/services/vehicleOutbox'
 import { tick } from '@/stores/clock'
+import { sweepPhotos } from '@/utils/keptPhotos'
 import { onReminderTap } from '@/utils/reminders'
 import { useFollowUpReminders } from './useFollowUpReminders'
 import { useStoryReminders } from './useStoryReminders'
@@ -28,6 +30,7 @@ export const useBackgroundWork = (): void => {
   useStoryReminders()
 
   useEffect(() => {
+    sweepPhotos(isPhotoQueued)
     const timer = setInterval(pulse, PULSE)
     const stops = [LiveService.connect(), onReminderTap(openWhenReady), focusManager.subscribe(pulse), onlineManager.subscribe((online) => online && pulse())]
     pulse()

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Drawer } from 'react-native-drawer-layout'
 import { colors, sizes } from '@/config/theme'
 import { useBackButton } from '@/hooks/useBackButton'
@@ -7,6 +7,7 @@ import { useBackgroundWork } from '@/hooks/useBackgroundWork'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import { setDrawerOpen, useDrawerOpen } from '@/stores/drawer'
+import { useOverlays } from '@/stores/overlays'
 import { currentMemberId, useLanguage, useSession } from '@/stores/session'
 import DrawerMenu from './DrawerMenu'
 
@@ -21,6 +22,7 @@ const Frame = ({ section, children }: { section?: string, children: ReactNode })
   const language = useLanguage()
   const fixed = useIsDesk() && Boolean(memberId)
   const open = useDrawerOpen() && Boolean(memberId) && !fixed
+  const covered = useOverlays((overlays) => overlays.open.length > 0)
   useBackButton(open, () => setDrawerOpen(false))
 
   return (
@@ -35,13 +37,14 @@ const Frame = ({ section, children }: { section?: string, children: ReactNode })
       overlayAccessibilityLabel={t('common.close')}
       renderDrawerContent={() => (open || fixed) && <DrawerMenu key={language} current={section} />}
     >
-      {children}
+      <View aria-hidden={covered || undefined} collapsable={false} style={styles.screens}>{children}</View>
       {memberId && <BackgroundWork key={memberId} />}
     </Drawer>
   )
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   drawer: { width: sizes.drawer, backgroundColor: colors.card },
   overlay: { backgroundColor: colors.backdrop },
 })

@@ -1,7 +1,8 @@
 import { type LiveEvent, SOCKET_UNAUTHORIZED } from '@forecourt/contract'
-import { onlineManager } from '@tanstack/react-query'
+import { focusManager, onlineManager } from '@tanstack/react-query'
 import debounce from 'lodash.debounce'
 import ReconnectingWebSocket from 'partysocket/ws'
+import { IS_WEB } from '@/config/env.config'
 import { serverUrl } from '@/stores/session'
 import { type Area, forget, queryClient, refresh } from './cache'
 import { STALE_AFTER } from './liveAreas'
@@ -12,10 +13,19 @@ const listeners = new Set<(event: LiveEvent) => void>()
 const stale = new Set<Area>()
 let socket: ReconnectingWebSocket | undefined
 
-/** A burst of events costs one read of each area. */
-const refreshStale = debounce(() => {
-  void refresh(...stale)
+let refreshing = false
+
+/** A burst of events costs one read of each area. The next waits for it, or on a slow network each would cancel the last and none would end. */
+const refreshStale = debounce(async () => {
+  if (refreshing || stale.size === 0) {
+    return
+  }
+  refreshing = true
+  const reading = refresh(...stale)
   stale.clear()
+  await reading
+  refreshing = false
+  void refreshStale()
 }, 150, { maxWait: 1000 })
 
 const receive = (event: LiveEvent): void => {
@@ -31,7 +41,7 @@ const receive = (event: LiveEvent): void => {
     void SessionService.sync()
   }
   STALE_AFTER[event.type].forEach((area) => stale.add(area))
-  refreshStale()
+  void refreshStale()
 }
 
 /** Keeps a socket open, with backoff, until the answer is called. */
@@ -56,7 +66,10 @@ export const connect = (): () => void => {
     void SessionService.sync()
   }
   socket = opened
+  // A phone that slept or changed networks can hold a dead socket that never says so.
+  const stopWatching = focusManager.subscribe((focused) => focused && !IS_WEB && opened.reconnect())
   return () => {
+    stopWatching()
     refreshStale.cancel()
     opened.onclose = null
     opened.close()

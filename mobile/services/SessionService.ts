@@ -1,6 +1,6 @@
 import { authApi, businessApi, teamApi } from '@forecourt/contract'
 import { t } from '@/lang/i18n'
-import { currentMemberId, useSession } from '@/stores/session'
+import { currentMemberId, setSignedIn, useSession } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
 import { clearReminders } from '@/utils/reminders'
 import { readToken } from '@/utils/tokenVault'
@@ -13,7 +13,7 @@ import * as TokenService from './TokenService'
 export const sync = async (): Promise<void> => {
   const [member, business] = await Promise.all([call(teamApi.me), call(businessApi.read)]).catch(() => [])
   if (member && business && member.id === currentMemberId()) {
-    useSession.setState({ member, business })
+    setSignedIn(member, business)
   }
 }
 

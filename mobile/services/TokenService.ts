@@ -1,7 +1,7 @@
 import { authApi, type Session } from '@forecourt/contract'
 import { decodeJwt } from 'jose/jwt/decode'
 import { t } from '@/lang/i18n'
-import { currentMemberId, useSession } from '@/stores/session'
+import { currentMemberId, setSignedIn, useSession } from '@/stores/session'
 import { readToken, writeToken } from '@/utils/tokenVault'
 import { ApiError } from './ApiError'
 import { http } from './http'
@@ -28,13 +28,17 @@ export const requireMember = (memberId: string | undefined): void => {
   }
 }
 
-/** Signs the app in with the server's answer. */
-export const begin = async ({ access_token, refresh_token, member, business }: Session): Promise<void> => {
-  await writeToken(refresh_token)
+const adopt = ({ access_token, member, business }: Session): void => {
   // Its lifetime, not its end, since the device's clock may differ from the server's.
   const { exp = Infinity, iat = 0 } = decodeJwt(access_token)
-  useSession.setState({ signedIn: true, expired: false, member, business })
+  setSignedIn(member, business)
   access = { token: access_token, renewAt: Date.now() + (exp - iat) * 1000 - MARGIN }
+}
+
+/** Signs the app in with the server's answer. */
+export const begin = async (session: Session): Promise<void> => {
+  await writeToken(session.refresh_token)
+  adopt(session)
 }
 
 /** Forgets the tokens and returns to Sign in. */
@@ -54,7 +58,9 @@ const trade = async (): Promise<string> => {
     }
     const { data } = await http.post<Session>(authApi.refresh.path, { refresh_token: held })
     requireMember(memberId)
-    await begin(data)
+    await writeToken(data.refresh_token)
+    requireMember(memberId)
+    adopt(data)
     return data.access_token
   } catch (thrown) {
     const error = ApiError.from(thrown)

@@ -53,14 +53,19 @@ const send = async <R extends Route>(route: R, { params, query, body }: AnyInput
     return request()
   }
   const memberId = currentMemberId()
+  const asMember = async (token: string): Promise<Answer<R>> => {
+    TokenService.requireMember(memberId)
+    // An answer that comes after a sign-out must neither enter the next member's cache nor end their sign-in.
+    return request(token).finally(() => TokenService.requireMember(memberId))
+  }
   const token = await TokenService.accessToken()
-  return request(token).catch(async (error: ApiError) => {
+  return asMember(token).catch(async (error: ApiError) => {
     if (error.status !== 401) {
       throw error
     }
     TokenService.requireMember(memberId)
-    return request(await TokenService.accessToken(token)).catch(async (again: ApiError) => {
-      if (again.status === 401) {
+    return asMember(await TokenService.accessToken(token)).catch(async (again: ApiError) => {
+      if (again.status === 401 && memberId === currentMemberId()) {
         await TokenService.end({ expired: true })
       }
       throw again

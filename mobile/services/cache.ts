@@ -68,13 +68,15 @@ const serialize = (client: PersistedClient): string => {
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
     .map(({ state, ...query }) => {
       const data = query.queryKey[2] === 'pages' ? firstPages(state.data as InfiniteData<unknown>) : state.data
-      return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } }
+      return JSON.stringify({ ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } })
     })
-    .filter((query) => {
-      room -= JSON.stringify(query).length
-      return room > 0
+    .filter(({ length }) => {
+      const fits = length < room
+      room -= fits ? length : 0
+      return fits
     })
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
+  // Joined by hand, since turning a megabyte into text a second time would drop frames.
+  return `{"buster":${JSON.stringify(client.buster)},"timestamp":${client.timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`
 }
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {

@@ -1,5 +1,6 @@
 import { type NewVehicle, type Vehicle, vehicleApi } from '@forecourt/contract'
 import { t } from '@/lang/i18n'
+import { useOutboxStore } from '@/stores/outbox'
 import type { DraftPhoto } from '@/stores/uploads'
 import { dropPhoto } from '@/utils/keptPhotos'
 import { call } from './api'
@@ -51,6 +52,10 @@ export const sendDraft = async (original: VehicleDraft, save: (draft: VehicleDra
   const { id, changed } = draft.edits
   return call(vehicleApi.change, { params: { id }, body: Object.fromEntries(changed.map((field) => [field, body[field]])) })
 }
+
+/** Whether any member's unsent work needs a kept photo. */
+export const isPhotoQueued = (photoId: string): boolean => useOutboxStore.getState().entries
+  .some(({ kind, payload }) => kind === vehicleOutbox.name && (payload as VehicleDraft).photos.some(({ id }) => id === photoId))
 
 /** The entries that the form or the outbox has in hand. Neither may take the other's. */
 const inHand = new Set<string>()

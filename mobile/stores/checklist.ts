@@ -1,11 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
-import { createJSONStorage, persist } from 'zustand/middleware'
+import { persist } from 'zustand/middleware'
+import { deviceStorage } from './deviceStorage'
 
 /** The businesses whose set-up list was finished or hidden on this device. */
 export const useChecklist = create<{ closed: string[] }>()(persist(
   (): { closed: string[] } => ({ closed: [] }),
-  { name: 'forecourt.checklist', storage: createJSONStorage(() => AsyncStorage) },
+  { name: 'forecourt.checklist', storage: deviceStorage() },
 ))
 
 /** Puts away a business's set-up list. */

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
-import { createJSONStorage, persist } from 'zustand/middleware'
+import { persist } from 'zustand/middleware'
+import { deviceStorage } from './deviceStorage'
 
 /** A message that is being typed. */
 export interface MessageDraft {
@@ -12,7 +12,7 @@ export interface MessageDraft {
 /** Drafts by member and thread. They outlive the screen and a restart. */
 export const useMessageDrafts = create<{ drafts: Record<string, MessageDraft> }>()(persist(
   () => ({ drafts: {} }),
-  { name: 'forecourt.messageDrafts', storage: createJSONStorage(() => AsyncStorage) },
+  { name: 'forecourt.messageDrafts', storage: deviceStorage() },
 ))
 
 /** Keeps a draft; an empty one is dropped. */

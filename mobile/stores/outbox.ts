@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
-import { createJSONStorage, persist } from 'zustand/middleware'
+import { persist } from 'zustand/middleware'
+import { deviceStorage } from './deviceStorage'
 
 /** A write that the server does not have yet. */
 export interface OutboxEntry<Payload = unknown> {
@@ -18,5 +18,5 @@ export interface OutboxEntry<Payload = unknown> {
 /** Every member's unsent writes on this device, oldest first. */
 export const useOutboxStore = create<{ entries: OutboxEntry[] }>()(persist(
   (): { entries: OutboxEntry[] } => ({ entries: [] }),
-  { name: 'forecourt.outbox', storage: createJSONStorage(() => AsyncStorage) },
+  { name: 'forecourt.outbox', storage: deviceStorage() },
 ))

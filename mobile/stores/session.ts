@@ -1,10 +1,11 @@
 import type { Business, Member } from '@forecourt/contract'
 import { type Language, LANGUAGES } from '@forecourt/rules'
-import AsyncStorage from '@react-native-async-storage/async-storage'
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { getLocales } from 'expo-localization'
 import { create } from 'zustand'
-import { createJSONStorage, persist } from 'zustand/middleware'
+import { persist } from 'zustand/middleware'
 import { DEFAULT_SERVER } from '@/config/env.config'
+import { deviceStorage } from './deviceStorage'
 
 interface SessionState {
   signedIn: boolean
@@ -22,10 +23,15 @@ export const useSession = create<SessionState>()(persist(
   (): SessionState => ({ signedIn: false, member: null, business: null, expired: false, typedServer: null, chosenLanguage: null }),
   {
     name: 'forecourt.session',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: deviceStorage(),
     partialize: (state) => (state.signedIn ? state : { ...state, member: null, business: null }),
   },
 ))
+
+/** Notes who is signed in. What has not changed stays the same object, since nearly every part of every screen draws from it. */
+export const setSignedIn = (member: Member, business: Business): void => {
+  useSession.setState((held) => replaceEqualDeep(held, { ...held, signedIn: true, expired: false, member, business }))
+}
 
 const deviceLanguage = getLocales().map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode)).find(Boolean) ?? 'en'
 

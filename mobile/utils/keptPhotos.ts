@@ -37,6 +37,12 @@ export const keptFile = async (id: string, name: string): Promise<UploadFile | n
 /** A kept photo, to show. */
 export const keptUri = async (id: string): Promise<string | null> => fileOf(id).uri
 
+/** Deletes the photos of forms that were open when the app was last ended. */
+export const sweepPhotos = (isWanted: (id: string) => boolean): void => {
+  const files = folder().exists ? folder().list() : []
+  files.filter(({ name }) => !isWanted(name.replace('.jpg', ''))).forEach((file) => file.delete())
+}
+
 /** Deletes a kept photo. */
 export const dropPhoto = async (id: string): Promise<void> => {
   const file = fileOf(id)

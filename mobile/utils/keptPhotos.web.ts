@@ -23,6 +23,9 @@ export const keptUri = async (id: string): Promise<string | null> => {
   return shown.get(id) ?? null
 }
 
+/** Another tab may have a form open, so a browser sweeps nothing. */
+export const sweepPhotos = (_isWanted: (id: string) => boolean): void => {}
+
 /** Deletes a kept photo. */
 export const dropPhoto = (id: string): Promise<void> => {
   URL.revokeObjectURL(shown.get(id) ?? '')

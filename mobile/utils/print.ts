@@ -3,10 +3,11 @@ import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
 import { fileToShare } from './sharing'
 
-const A4 = { width: 595, height: 842 }
+/** A4. Android would otherwise enlarge the text by the phone's font size, and push it off the page. */
+const PAGE = { width: 595, height: 842, textZoom: 100 }
 
 /** Opens the print dialog with an HTML page. Its pictures must be data URIs or on the web, since iOS prints no local file. */
-export const printHtml = (html: string): Promise<void> => Print.printAsync({ html, ...A4 }).catch((error: { code?: string }) => {
+export const printHtml = (html: string): Promise<void> => Print.printAsync({ html, ...PAGE }).catch((error: { code?: string }) => {
   // iOS reports a dialog closed without printing as an error.
   if (error.code !== 'ERR_PRINT_INCOMPLETE') {
     throw error
@@ -15,7 +16,7 @@ export const printHtml = (html: string): Promise<void> => Print.printAsync({ htm
 
 /** Makes a PDF of an HTML page and opens the share sheet with it. `name` has no extension. */
 export const sharePdf = async (html: string, name: string): Promise<void> => {
-  const { uri } = await Print.printToFileAsync({ html, ...A4 })
+  const { uri } = await Print.printToFileAsync({ html, ...PAGE })
   const file = fileToShare(`${name}.pdf`)
   await new File(uri).move(file, { overwrite: true })
   await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name })

@@ -30,11 +30,17 @@ const inTurn = (change: () => Promise<void>): Promise<void> => {
   return lastChange
 }
 
-/** Asks only once, and only when there is something to be reminded of. */
+let asked = false
+
+/** Asks only when there is something to be reminded of, and once in a run. Android 13 says "denied" before it was ever asked, so the status is no guide. */
 const isAllowed = async (): Promise<boolean> => {
   await Notifications.setNotificationChannelAsync(CHANNEL, { name: t('common.reminders'), importance: Notifications.AndroidImportance.HIGH })
-  const permission = await Notifications.getPermissionsAsync()
-  return (permission.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : permission).granted
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (granted || !canAskAgain || asked) {
+    return granted
+  }
+  asked = true
+  return (await Notifications.requestPermissionsAsync()).granted
 }
 
 /** Sets the phone's reminders of one group to the soonest of these. */

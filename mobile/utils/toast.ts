@@ -1,4 +1,5 @@
-import Toast from 'react-native-toast-message'
+import { AccessibilityInfo } from 'react-native'
+import Toast, { type ToastShowParams } from 'react-native-toast-message'
 import { ApiError } from '@/services/ApiError'
 
 export interface ToastAction {
@@ -6,10 +7,16 @@ export interface ToastAction {
   onPress: () => void
 }
 
+const show = (text1: string, params: ToastShowParams): void => {
+  Toast.show({ text1, ...params })
+  // A browser reads out an alert by itself; a phone does not.
+  AccessibilityInfo.announceForAccessibility(text1)
+}
+
 /** Says that something worked, with an optional way on, such as Undo. */
 export const toast = (message: string, action?: ToastAction): void =>
-  Toast.show({ type: 'success', text1: message, props: { action }, visibilityTime: action ? 8000 : 3000 })
+  show(message, { type: 'success', props: { action }, visibilityTime: action ? 8000 : 3000 })
 
 /** Says what went wrong, from a text or from whatever was thrown. */
 export const toastError = (error: unknown): void =>
-  Toast.show({ type: 'error', text1: typeof error === 'string' ? error : ApiError.from(error).message, props: {}, visibilityTime: 6000 })
+  show(typeof error === 'string' ? error : ApiError.from(error).message, { type: 'error', props: {}, visibilityTime: 6000 })

@@ -18,6 +18,16 @@ export const requests: string[] = []
 /** Has the next requests under a path fail. The stand-in's own faults would reach the other test files too. */
 export const fail = (path: string, fault: Fault, times = Infinity) => faults.push({ path, fault, times })
 
+const delays: { path: string, wait: () => Promise<void> }[] = []
+
+/** Holds back the answer to the next request under a path, until it is released. */
+export const delay = (path: string) => {
+  let release = () => {}
+  const released = new Promise<void>((resolve) => release = resolve)
+  const arrived = new Promise<void>((resolve) => delays.push({ path, wait: () => Promise.resolve(resolve()).then(() => released) }))
+  return { arrived, release }
+}
+
 export const mend = () => faults.splice(0)
 
 http.defaults.proxy = false
@@ -25,7 +35,8 @@ http.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
   requests.push(`${config.method} ${config.url}`)
   const waiting = faults.find(({ path, times }) => times > 0 && config.url!.startsWith(path))
   if (!waiting) {
-    return overHttp(config)
+    const place = delays.findIndex(({ path }) => config.url!.startsWith(path))
+    return overHttp(config).finally(place < 0 ? undefined : delays.splice(place, 1)[0]!.wait)
   }
   waiting.times--
   if (waiting.fault === 'lost answer') {

@@ -20,20 +20,22 @@ jest.mock('expo-secure-store', () => {
   const held = new Map()
   return {
     getItemAsync: async (key: string) => held.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => held.set(key, value),
+    setItemAsync: jest.fn(async (key: string, value: string) => held.set(key, value)),
     deleteItemAsync: async (key: string) => held.delete(key),
   }
 })
 
 jest.mock('expo-notifications', () => {
   const scheduled = new Map()
+  // As each platform answers before the user was ever asked.
+  const permission = { status: require('react-native').Platform.OS === 'android' ? 'denied' : 'undetermined', granted: false, canAskAgain: true }
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
-    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false })),
-    requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+    getPermissionsAsync: async () => permission,
+    requestPermissionsAsync: jest.fn(async () => Object.assign(permission, { status: 'granted', granted: true })),
     scheduleNotificationAsync: async (request: any) => scheduled.set(request.identifier, request),
     getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
     cancelScheduledNotificationAsync: async (identifier: string) => scheduled.delete(identifier),
@@ -46,5 +48,6 @@ jest.mock('expo-notifications', () => {
 })
 
 require('react-native-reanimated').setUpTests()
-// A phone has no MessageEvent; Node's would hide that.
+// A phone has no MessageEvent and no toSorted; Node's would hide that.
+Reflect.deleteProperty(Array.prototype, 'toSorted')
 Object.assign(globalThis, { WebSocket: require('ws'), MessageEvent: undefined })

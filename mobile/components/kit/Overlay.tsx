@@ -1,9 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
-import { type ReactElement, type ReactNode, use, useEffect } from 'react'
+import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Portal } from 'react-native-paper'
 import { useBackButton } from '@/hooks/useBackButton'
+import { raiseOverlay, useOverlays } from '@/stores/overlays'
 
 export interface OverlayProps {
   label: string
@@ -15,11 +16,14 @@ export interface OverlayProps {
 const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
   useBackButton(true, onClose)
   useEffect(() => Keyboard.dismiss(), [])
+  const id = useId()
+  useEffect(() => raiseOverlay(id), [id])
+  const covered = useOverlays(({ open }) => open.slice(0, -1).includes(id))
   return (
     <Portal>
       <NavigationContext value={use(NavigationContext)}>
         <NavigationRouteContext value={use(NavigationRouteContext)}>
-          <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+          <View role="dialog" aria-modal aria-hidden={covered} aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{children}</KeyboardAvoidingView>
           </View>
         </NavigationRouteContext>

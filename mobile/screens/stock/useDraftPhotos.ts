@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { reorderItems } from 'react-native-reorderable-list'
 import { t } from '@/lang/i18n'
 import * as PhotoService from '@/services/PhotoService'
-import { useOutboxStore } from '@/stores/outbox'
+import { isPhotoQueued } from '@/services/vehicleOutbox'
 import type { DraftPhoto } from '@/stores/uploads'
 import { dropPhoto, keepPhoto, type PickedPhoto } from '@/utils/keptPhotos'
 import { toast, toastError } from '@/utils/toast'
@@ -36,10 +36,7 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
   useEffect(() => {
     initial.filter(({ uploaded }) => !uploaded).forEach(upload)
     const ids = seen.current
-    return () => {
-      const waiting = JSON.stringify(useOutboxStore.getState().entries)
-      ids.filter((id) => !waiting.includes(id)).forEach((id) => void dropPhoto(id))
-    }
+    return () => ids.filter((id) => !isPhotoQueued(id)).forEach((id) => void dropPhoto(id))
   }, [initial, upload])
 
   const add = async (picked: PickedPhoto[]): Promise<void> => {
