@@ -1,6 +1,7 @@
-import type { Lead } from '@forecourt/contract'
+import { type Lead, leadApi } from '@forecourt/contract'
 import { formatPhone } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
+import { useRead } from '@/hooks/useApi'
 import { useLeadPages } from '@/hooks/useLeadPages'
 import { t } from '@/lang/i18n'
 import { Card, ListRow, PagedList, SearchField, Sheet } from './kit'
@@ -12,20 +13,25 @@ interface Props {
   onPick: (lead: Lead) => void
   title?: string
   exceptId?: string
+  /** Those who want this car come first. */
+  vehicleId?: string
   /** Opens the keyboard at once, where searching is the point. */
   autoFocus?: boolean
 }
 
-const Candidates = ({ onClose, onPick, exceptId, autoFocus }: Props): ReactElement => {
+const Candidates = ({ onClose, onPick, exceptId, vehicleId, autoFocus }: Props): ReactElement => {
   const [q, setQ] = useState('')
   const leads = useLeadPages({ q: q || undefined })
+  const wanting = useRead(leadApi.list, { query: { vehicle_id: vehicleId } }, { enabled: Boolean(vehicleId), fleeting: true }).data?.items
+  const first = vehicleId && !q ? wanting ?? [] : []
+  const rest = leads.items.filter(({ id }) => id !== exceptId && !first.some((lead) => lead.id === id))
   const pick = (lead: Lead): void => {
     onClose()
     onPick(lead)
   }
   return (
     <PagedList
-      query={{ ...leads, items: leads.items.filter(({ id }) => id !== exceptId) }}
+      query={{ ...leads, items: [...first, ...rest] }}
       header={<SearchField label={t('leads.search')} onSearch={setQ} autoFocus={autoFocus} />}
       empty={q ? { icon: 'magnify', title: t('common.noMatches'), message: t('leads.searchHint') } : { icon: 'account-multiple-outline', title: t('leads.nobodyToPick') }}
       renderItem={(lead) => (

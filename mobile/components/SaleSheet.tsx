@@ -50,7 +50,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
       )}
       {car && <Text variant="caption">{t('stock.saleEffects')}</Text>}
       <VehiclePicker visible={picking === 'car'} onClose={() => setPicking(undefined)} onPick={(picked) => sale.pickCar(summaryOf(picked))} />
-      <LeadPicker visible={picking === 'buyer'} title={t('stock.buyer')} onClose={() => setPicking(undefined)} onPick={sale.setBuyer} />
+      <LeadPicker visible={picking === 'buyer'} title={t('stock.buyer')} vehicleId={car?.id} onClose={() => setPicking(undefined)} onPick={sale.setBuyer} />
     </Sheet>
   )
 }

@@ -5,14 +5,14 @@ import { EmptyState, QueryView, Spinner, Text } from '@/components/kit'
 import { space } from '@/config/theme'
 import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useLead } from '@/hooks/useLead'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { useOutbox } from '@/hooks/useOutbox'
 import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { messageOutbox } from '@/services/messageOutbox'
-import { useBusiness } from '@/stores/session'
-import { shareLink } from '@/utils/links'
+import { composeSms } from '@/utils/links'
 import Composer from './thread/Composer'
 import { detailOf, nameOf } from './thread/conversationText'
 import SentMessage from './thread/SentMessage'
@@ -69,16 +69,16 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
 }
 
 const LeadChat = ({ id }: { id: string }): ReactElement => {
-  const { storefront_url } = useBusiness()
+  const phone = useLead(id).data?.phone
   const query = useRead(messageApi.conversations, { params: { id } })
   // An enquiry without a message, or a merge, brings a conversation and no new message.
   useLiveEvent('lead.changed', (lead) => lead.id === id && refresh(messageApi))
-  const share = { label: t('conversations.sendStorefront'), onPress: () => shareLink(storefront_url) }
+  const sms = !!phone && { label: t('conversations.sendSms'), onPress: () => composeSms(phone) }
   return (
     <QueryView query={query}>
       {({ items }) => (items.length > 0
         ? <Chat kind="lead" id={id} conversations={items} />
-        : <EmptyState icon="message-off-outline" title={t('conversations.none')} message={t('conversations.noneWhy')} action={share} />)}
+        : <EmptyState icon="message-off-outline" title={t('conversations.none')} message={t('conversations.noneWhy')} action={sms} />)}
     </QueryView>
   )
 }

@@ -41,7 +41,18 @@ export default {
     es: 'El horario queda libre para otros. Recuerda avisar a %{name}.',
   },
   openLead: { en: 'Open lead', pt: 'Abrir lead', es: 'Abrir contacto' },
-  moved: { en: 'Rescheduled. Remember to tell the customer.', pt: 'Remarcado. Lembre-se de avisar o cliente.', es: 'Reprogramada. Recuerda avisar al cliente.' },
+  moved: { en: 'Rescheduled', pt: 'Remarcado', es: 'Reprogramada' },
+  textThem: { en: 'Text them', pt: 'Avisar por SMS', es: 'Avisar por SMS' },
+  bookedText: {
+    en: '%{business}: we expect you on %{when} (%{what}).',
+    pt: '%{business}: esperamos você em %{when} (%{what}).',
+    es: '%{business}: te esperamos el %{when} (%{what}).',
+  },
+  cancelledText: {
+    en: '%{business}: your appointment on %{when} (%{what}) is cancelled.',
+    pt: '%{business}: seu horário de %{when} (%{what}) foi cancelado.',
+    es: '%{business}: tu cita del %{when} (%{what}) queda cancelada.',
+  },
 
   book: { en: 'Book a visit', pt: 'Agendar visita', es: 'Agendar visita' },
   bookFor: { en: 'Who is coming?', pt: 'Quem vem?', es: '¿Quién viene?' },
@@ -71,4 +82,6 @@ export default {
     pt: 'Este servidor ainda não tem servidor de e-mail; as mensagens só ficam salvas nele.',
     es: 'Este servidor aún no tiene servidor de correo; los mensajes solo se guardan en él.',
   },
+  freeTimes: { en: 'Free times in your booking hours', pt: 'Horários livres no seu atendimento', es: 'Horas libres en tu horario de visitas' },
+  hoursRemoved: { en: 'Hours removed', pt: 'Horário removido', es: 'Horario quitado' },
 } satisfies Phrases

@@ -21,9 +21,14 @@ export default {
   noPhotos: { en: 'No photos were sent.', pt: 'Nenhuma foto foi enviada.', es: 'No se enviaron fotos.' },
   offer: { en: 'Offered value', pt: 'Valor oferecido', es: 'Valor ofrecido' },
   offerHint: {
-    en: 'It goes on the lead\'s timeline. Tell the customer yourself.',
-    pt: 'Fica no histórico do lead. Avise você mesmo o cliente.',
-    es: 'Queda en el historial del contacto. Comunícaselo tú al cliente.',
+    en: 'It goes on the lead\'s timeline. The customer hears of it only from you.',
+    pt: 'Fica no histórico do lead. O cliente só fica sabendo por você.',
+    es: 'Queda en el historial del contacto. El cliente solo se entera por ti.',
   },
   saveOffer: { en: 'Save offer', pt: 'Salvar oferta', es: 'Guardar oferta' },
+  offerText: {
+    en: '%{business}: we can offer %{amount} for your %{car}, once we have seen it.',
+    pt: '%{business}: podemos oferecer %{amount} pelo seu %{car}, sujeito a vistoria.',
+    es: '%{business}: podemos ofrecer %{amount} por tu %{car}, sujeto a revisión.',
+  },
 } satisfies Phrases

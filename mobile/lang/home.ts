@@ -15,6 +15,13 @@ export default {
   moreToday: { en: 'More for today', pt: 'Mais para hoje', es: 'Más para hoy' },
   caughtUp: { en: 'All caught up', pt: 'Tudo em dia', es: 'Todo al día' },
   caughtUpHint: { en: 'Nothing is due today. See what comes next.', pt: 'Nada para hoje. Veja o que vem depois.', es: 'Nada para hoy. Mira lo que sigue.' },
+  unplannedHint: {
+    en: 'Nothing is due today, but some leads have no next step.',
+    pt: 'Nada para hoje, mas há leads sem próximo passo.',
+    es: 'Nada para hoy, pero hay contactos sin próximo paso.',
+  },
+  comingToday: { en: 'Coming today', pt: 'Visitas de hoje', es: 'Visitas de hoy' },
+  toConfirm: { en: 'Bookings to confirm', pt: 'Agendamentos a confirmar', es: 'Citas por confirmar' },
 
   setUp: { en: 'Set up your store', pt: 'Prepare sua loja', es: 'Prepara tu tienda' },
   progress: { en: '%{done} of %{all} done', pt: '%{done} de %{all} concluídos', es: '%{done} de %{all} listos' },
@@ -46,4 +53,5 @@ export default {
   },
   team: { en: 'Invite your team', pt: 'Convide sua equipe', es: 'Invita a tu equipo' },
   teamHint: { en: 'Each seller gets their own leads.', pt: 'Cada vendedor recebe os próprios leads.', es: 'Cada vendedor recibe sus propios contactos.' },
+  hidden: { en: 'Set-up list hidden', pt: 'Lista de preparação ocultada', es: 'Lista de preparación oculta' },
 } satisfies Phrases

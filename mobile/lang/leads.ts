@@ -71,6 +71,7 @@ export default {
     es: 'El socio conserva el teléfono de este cliente',
   },
   messages: { en: 'Messages', pt: 'Mensagens', es: 'Mensajes' },
+  reply: { en: 'Reply', pt: 'Responder', es: 'Responder' },
   assign: { en: 'Assign a seller', pt: 'Atribuir vendedor', es: 'Asignar vendedor' },
   sellerIs: { en: 'Seller: %{name}', pt: 'Vendedor: %{name}', es: 'Vendedor: %{name}' },
   assigned: { en: 'Assigned to %{name}', pt: 'Atribuído a %{name}', es: 'Asignado a %{name}' },

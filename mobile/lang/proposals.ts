@@ -81,5 +81,4 @@ export default {
   open: { en: 'Open', pt: 'Abrir', es: 'Abrir' },
   soldNote: { en: 'This car has been sold to someone else.', pt: 'Este carro foi vendido para outra pessoa.', es: 'Este coche se vendió a otra persona.' },
   sharePdf: { en: 'Share as PDF', pt: 'Compartilhar em PDF', es: 'Compartir en PDF' },
-  shareText: { en: 'Share as text', pt: 'Compartilhar como texto', es: 'Compartir como texto' },
 } satisfies Phrases

@@ -36,7 +36,7 @@ export type ScreenParams = {
   Publications: { state?: Publication['state'] } | undefined
   Publish: { vehicleId: string }
   ChatbotSettings: undefined
-  Agenda: { date?: string } | undefined
+  Agenda: { date?: string, view?: 'day' | 'week' | 'toConfirm' } | undefined
   Availability: undefined
   AppointmentForm: { leadId: string }
   Appraisals: undefined

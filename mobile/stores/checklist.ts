@@ -8,6 +8,11 @@ export const useChecklist = create<{ closed: string[] }>()(persist(
   { name: 'forecourt.checklist', storage: deviceStorage() },
 ))
 
+/** Brings back a set-up list that was hidden. */
+export const reopenChecklist = (businessId: string): void => {
+  useChecklist.setState(({ closed }) => ({ closed: closed.filter((id) => id !== businessId) }))
+}
+
 /** Puts away a business's set-up list. */
 export const closeChecklist = (businessId: string): void => {
   useChecklist.setState(({ closed }) => ({ closed: [...closed, businessId] }))

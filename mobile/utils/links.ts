@@ -1,4 +1,4 @@
-import { Linking } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import { t } from '@/lang/i18n'
 import { currentBusiness } from '@/stores/session'
 import { confirm } from './confirm'
@@ -18,6 +18,10 @@ export const shareLink = async (url: string, message?: string): Promise<void> =>
 
 /** Opens an address in the app that handles it. */
 export const openLink = (url: string): Promise<void> => Linking.openURL(url).catch(() => toastError(t('common.cannotOpen')))
+
+/** Opens the phone's own messages with a text ready for an E.164 number. iOS takes the text after an ampersand. */
+export const composeSms = (phone: string, text = ''): Promise<void> =>
+  openLink(`sms:${phone}${text && `${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`}`)
 
 /** Opens the dialler with an E.164 number. */
 export const dial = (phone: string): Promise<void> => openLink(`tel:${phone}`)

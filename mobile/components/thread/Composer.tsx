@@ -7,7 +7,7 @@ import { colors, sizes, space } from '@/config/theme'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import { messageOutbox } from '@/services/messageOutbox'
-import { keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
+import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
 import { useMember } from '@/stores/session'
 import ReplyTarget from './ReplyTarget'
 
@@ -21,7 +21,7 @@ interface Props extends Pick<Message, 'thread_kind' | 'thread_id'> {
 
 /** Where a message is written, and to whom it goes. */
 const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => {
-  const key = `${useMember().id} ${thread.thread_id}`
+  const key = draftKey(useMember().id, thread.thread_id)
   const draft = useMessageDrafts(({ drafts }) => drafts[key])
   const [chosenId, setChosenId] = useState<string>()
   const [textHeight, setTextHeight] = useState<number>(sizes.touch)

@@ -18,7 +18,7 @@ const VIEWS = ['day', 'week', 'toConfirm'] as const
 const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const format = useFormat()
   const isOwner = useIsOwner()
-  const [view, setView] = useState<(typeof VIEWS)[number]>('day')
+  const view = VIEWS.find((known) => known === route.params?.view) ?? 'day'
   const [picking, setPicking] = useState(false)
 
   const date = localDate.safeParse(route.params?.date).data ?? format.today
@@ -51,7 +51,7 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
     </>
   )
 
-  const tabs = <Tabs options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={setView} />
+  const tabs = <Tabs options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={(value) => navigation.setParams({ view: value })} />
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { APPOINTMENT_KIND_NAMES, APPOINTMENT_MOVES, type AppointmentState, HOLDI
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { type Actions, Button, Card, ListRow, MenuSheet, Pill, Row, Stack, Text } from '@/components/kit'
+import TellSheet from '@/components/TellSheet'
 import { space, type Tone } from '@/config/theme'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -11,23 +12,32 @@ import { currentLanguage } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
 import { dial } from '@/utils/links'
 import { toast } from '@/utils/toast'
+import { appointmentText, textThem } from './appointmentText'
 import RescheduleSheet from './RescheduleSheet'
 
 const TONES: Record<AppointmentState, Tone> = { pending: 'warning', confirmed: 'info', done: 'success', no_show: 'danger', cancelled: 'neutral' }
+
+/** The states that the customer would want to hear of. */
+const NEWS: AppointmentState[] = ['confirmed', 'cancelled']
 
 interface Props {
   appointment: Appointment
   /** On its lead's own screen, it is headed by its day instead of the name. */
   onLead?: boolean
+  /** Names its day, where no heading does. */
+  dated?: boolean
 }
 
 /** One appointment, with all that can be done to it. */
-const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
+const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement => {
   const { id, lead_id, lead, vehicle, kind, state, starts_at, ends_at } = appointment
   const navigation = useNavigation()
   const format = useFormat()
-  const [open, setOpen] = useState<'menu' | 'reschedule'>()
-  const change = useWrite(appointmentApi.change, { refreshes: [reportApi], onSuccess: (changed) => toast(t(`agenda.${changed.state}`)) })
+  const [open, setOpen] = useState<'menu' | 'reschedule' | 'tell'>()
+  const change = useWrite(appointmentApi.change, {
+    refreshes: [reportApi],
+    onSuccess: (changed) => toast(t(`agenda.${changed.state}`), NEWS.includes(changed.state) && new Date(starts_at) > format.now ? textThem(changed, format) : undefined),
+  })
 
   const moveTo = (next: AppointmentState) => () => change.mutate({ params: { id }, body: { state: next } })
   const can = (next: AppointmentState): boolean => APPOINTMENT_MOVES[state].includes(next)
@@ -44,10 +54,12 @@ const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
     can('done') && { icon: 'check-all', label: t('agenda.markDone'), onPress: moveTo('done') },
     can('no_show') && { icon: 'account-off-outline', label: t('agenda.markNoShow'), onPress: moveTo('no_show') },
     !holds && { icon: 'undo', label: t('agenda.restore'), onPress: moveTo(can('pending') ? 'pending' : 'confirmed') },
+    NEWS.includes(state) && { icon: 'message-text-outline', label: t('conversations.tell'), onPress: () => setOpen('tell') },
     !onLead && !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => dial(lead.phone) },
     !onLead && !!lead_id && { icon: 'account-outline', label: t('agenda.openLead'), onPress: () => navigation.navigate('Lead', { id: lead_id }) },
     can('cancelled') && { icon: 'calendar-remove', label: t('agenda.cancel'), danger: true, onPress: cancel },
   ]
+  const day = format.day(format.wallClock(starts_at).date)
   const language = currentLanguage()
   const gone = holds && vehicle?.status === 'sold' && VEHICLE_STATUS_NAMES.sold[language]
 
@@ -55,8 +67,8 @@ const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
     <>
       <Card flush testID="appointment">
         <ListRow
-          title={onLead ? format.day(format.wallClock(starts_at).date) : name}
-          subtitle={[APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone].filter(Boolean).join(' · ')}
+          title={onLead ? day : name}
+          subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone].filter(Boolean).join(' · ')}
           left={(
             <Stack gap="none" align="center">
               <Text variant="heading">{format.instant(starts_at, 'time')}</Text>
@@ -71,6 +83,9 @@ const AppointmentCard = ({ appointment, onLead }: Props): ReactElement => {
       </Card>
       <MenuSheet visible={open === 'menu'} onClose={() => setOpen(undefined)} title={`${name} · ${format.when(starts_at)}`} items={actions} />
       {open === 'reschedule' && <RescheduleSheet appointment={appointment} onClose={() => setOpen(undefined)} />}
+      {open === 'tell' && lead && lead_id && (
+        <TellSheet title={t('conversations.tell')} lead={{ id: lead_id, phone: lead.phone }} text={appointmentText(appointment, format)} onClose={() => setOpen(undefined)} />
+      )}
     </>
   )
 }

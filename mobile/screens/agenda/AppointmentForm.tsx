@@ -1,4 +1,4 @@
-import { appointmentApi, type Lead, leadApi, newAppointmentSchema, reportApi, type VehicleSummary } from '@forecourt/contract'
+import { appointmentApi, type Lead, newAppointmentSchema, reportApi, type VehicleSummary } from '@forecourt/contract'
 import { APPOINTMENT_KIND_NAMES, APPOINTMENT_KINDS, formatPhone, instantAt, vehicleTitle } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
@@ -6,14 +6,16 @@ import { FormProvider } from 'react-hook-form'
 import { Button, Card, ChoiceField, ListRow, QueryView, Screen } from '@/components/kit'
 import OptionalPick from '@/components/OptionalPick'
 import VehiclePicker from '@/components/VehiclePicker'
-import { useRead, useWrite } from '@/hooks/useApi'
+import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useLead } from '@/hooks/useLead'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { Navigation, ScreenProps } from '@/navigation/types'
 import { currentLanguage } from '@/stores/session'
 import { toast } from '@/utils/toast'
+import { textThem } from './appointmentText'
 import WhenFields, { whenSchema } from './WhenFields'
 
 const schema = whenSchema.extend({ kind: newAppointmentSchema.shape.kind })
@@ -27,8 +29,8 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
   const [picking, setPicking] = useState(false)
   const create = useWrite(appointmentApi.create, { refreshes: [reportApi], onError: () => true })
   const save = form.submit(async ({ kind, ...when }) => {
-    const { starts_at } = await create.mutateAsync({ body: { lead_id: lead.id, kind, vehicle_id: car?.id, starts_at: instantAt(when, format.zone).toISOString() } })
-    toast(t('agenda.booked', { when: format.when(starts_at) }))
+    const booked = await create.mutateAsync({ body: { lead_id: lead.id, kind, vehicle_id: car?.id, starts_at: instantAt(when, format.zone).toISOString() } })
+    toast(t('agenda.booked', { when: format.when(booked.starts_at) }), textThem(booked, format))
     allowLeaving()
     navigation.popTo('Lead', { id: lead.id })
   })
@@ -47,7 +49,7 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
 
 /** Books a visit or a test drive for a lead. */
 const AppointmentForm = ({ route }: ScreenProps<'AppointmentForm'>): ReactElement => {
-  const lead = useRead(leadApi.read, { params: { id: route.params.leadId } })
+  const lead = useLead(route.params.leadId)
   return lead.data ? <Booking lead={lead.data} /> : <Screen title={t('agenda.book')}><QueryView query={lead} /></Screen>
 }
 

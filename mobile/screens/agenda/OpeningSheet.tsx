@@ -7,6 +7,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import { shortWeekday, weekOf } from '@/screens/stories/week'
+import { toast } from '@/utils/toast'
 
 const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slot_minutes: SLOT_MINUTES.usual }
 
@@ -26,6 +27,12 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
   const write = useWrite(appointmentApi.saveAvailability, { success: t('common.saved'), onSuccess: onClose, onError: () => true })
   const others = openings.filter((opening) => opening !== edited)
   const save = form.submit((hours) => write.mutateAsync({ body: { items: [...others, ...days.map((weekday) => ({ ...hours, weekday }))] } }))
+  const replace = useWrite(appointmentApi.saveAvailability)
+  const remove = async (): Promise<void> => {
+    await replace.mutateAsync({ body: { items: others } })
+    onClose()
+    toast(t('agenda.hoursRemoved'), { label: t('common.undo'), onPress: () => replace.mutate({ body: { items: openings } }) })
+  }
   const toggle = (day: number): void => setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])
 
   return (
@@ -36,7 +43,7 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
       title={t(edited ? 'common.availability' : 'agenda.addHours')}
       footer={(
         <Row>
-          {edited && <Button flex variant="dangerText" label={t('common.remove')} onPress={() => write.mutate({ body: { items: others } })} />}
+          {edited && <Button flex variant="dangerText" label={t('common.remove')} onPress={remove} />}
           <Button flex label={t('common.save')} disabled={days.length === 0} onPress={save} />
         </Row>
       )}

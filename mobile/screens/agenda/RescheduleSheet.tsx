@@ -7,13 +7,22 @@ import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
+import { toast } from '@/utils/toast'
+import { textThem } from './appointmentText'
 import WhenFields, { whenSchema } from './WhenFields'
 
 /** Moves an appointment to another time. Mount it only while it is open. */
 const RescheduleSheet = ({ appointment: { id, starts_at }, onClose }: { appointment: Appointment, onClose: () => void }): ReactElement => {
   const format = useFormat()
   const form = useZodForm(whenSchema, { defaultValues: format.wallClock(starts_at) })
-  const change = useWrite(appointmentApi.change, { success: t('agenda.moved'), refreshes: [reportApi], onSuccess: onClose, onError: () => true })
+  const change = useWrite(appointmentApi.change, {
+    refreshes: [reportApi],
+    onError: () => true,
+    onSuccess: (moved) => {
+      onClose()
+      toast(t('agenda.moved'), textThem(moved, format))
+    },
+  })
   const save = form.submit((when) => change.mutateAsync({ params: { id }, body: { starts_at: instantAt(when, format.zone).toISOString() } }))
 
   return (

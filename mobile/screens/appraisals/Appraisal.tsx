@@ -1,14 +1,17 @@
 import { APPRAISAL_STATES, appraisalApi, appraisalSchema, type Appraisal as AppraisalView } from '@forecourt/contract'
 import { formatPhone, vehicleTitle } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ChoiceField, IconButton, ListRow, MoneyField, QueryView, Screen, Stack, Text } from '@/components/kit'
+import TellSheet from '@/components/TellSheet'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useNoticesSeen } from '@/hooks/useNoticesSeen'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
+import { useBusiness } from '@/stores/session'
 import { dial } from '@/utils/links'
 import AppraisalPhotos from './AppraisalPhotos'
 
@@ -23,6 +26,8 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
   useLeaveGuard(isDirty)
   const offer = useWrite(appraisalApi.change, { success: t('common.saved'), onError: () => true })
   const move = useWrite(appraisalApi.change)
+  const business = useBusiness()
+  const [telling, setTelling] = useState(false)
   const states = APPRAISAL_STATES.map((value) => ({ value, label: t(`appraisals.${value}`), disabled: value === 'offered' && offered_cents === null }))
 
   return (
@@ -49,8 +54,18 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
       <Card gap="md">
         <MoneyField control={form.control} name="offered_cents" label={t('appraisals.offer')} hint={t('appraisals.offerHint')} />
         {errors.root && <Banner tone="danger" message={errors.root.message} />}
-        <Button small label={t('appraisals.saveOffer')} disabled={!isDirty} onPress={form.submit((body) => offer.mutateAsync({ params: { id }, body }))} />
+        {isDirty || offered_cents === null
+          ? <Button small label={t('appraisals.saveOffer')} disabled={!isDirty} onPress={form.submit((body) => offer.mutateAsync({ params: { id }, body }))} />
+          : <Button small variant="secondary" icon="message-text-outline" label={t('conversations.tell')} onPress={() => setTelling(true)} />}
       </Card>
+      {telling && offered_cents !== null && (
+        <TellSheet
+          title={t('conversations.tell')}
+          lead={{ id: lead_id, phone: lead.phone }}
+          text={t('appraisals.offerText', { business: business.name, car: vehicleTitle(appraisal), amount: format.money(offered_cents) })}
+          onClose={() => setTelling(false)}
+        />
+      )}
       <ChoiceField label={t('appraisals.state')} options={states} value={state} onChange={(next) => move.mutate({ params: { id }, body: { state: next } })} />
     </>
   )
@@ -59,6 +74,7 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
 /** One appraisal request: its photos, its customer and the value offered. */
 const Appraisal = ({ route }: ScreenProps<'Appraisal'>): ReactElement => {
   const query = useRead(appraisalApi.read, { params: { id: route.params.id } })
+  useNoticesSeen('appraisal', route.params.id)
   return (
     <Screen title={t('appraisals.title')} width="form" onRefresh={query.refetch}>
       <QueryView query={query}>{(appraisal) => <Details appraisal={appraisal} />}</QueryView>

@@ -9,8 +9,8 @@ import { t } from '@/lang/i18n'
 
 const TONES: Record<Appraisal['state'], Tone> = { new: 'warning', reviewing: 'info', offered: 'success', closed: 'neutral' }
 
-/** An appraisal request in a list; it opens its screen. */
-const AppraisalCard = ({ appraisal }: { appraisal: Appraisal }): ReactElement => {
+/** An appraisal request in a list; it opens its screen. On its lead's own, it leaves out the name. */
+const AppraisalCard = ({ appraisal, onLead }: { appraisal: Appraisal, onLead?: boolean }): ReactElement => {
   const { id, lead, photos, mileage, intent, state, offered_cents, created_at } = appraisal
   const navigation = useNavigation()
   const format = useFormat()
@@ -20,7 +20,7 @@ const AppraisalCard = ({ appraisal }: { appraisal: Appraisal }): ReactElement =>
         <Picture uri={photos[0]?.thumb_url} width={96} />
         <Stack flex gap="xs">
           <Text variant="strong">{vehicleTitle(appraisal)}</Text>
-          <Text variant="caption">{`${format.distance(mileage)} · ${t(`appraisals.${intent}`)}\n${lead.name} · ${format.ago(created_at)}`}</Text>
+          <Text variant="caption">{`${format.distance(mileage)} · ${t(`appraisals.${intent}`)}\n${onLead ? '' : `${lead.name} · `}${format.ago(created_at)}`}</Text>
           <Row wrap>
             <Pill label={t(`appraisals.${state}`)} tone={TONES[state]} />
             {offered_cents !== null && <Text variant="strong">{format.money(offered_cents)}</Text>}

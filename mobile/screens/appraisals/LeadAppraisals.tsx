@@ -10,7 +10,7 @@ const LeadAppraisals = ({ leadId }: { leadId: string }): ReactElement | null => 
   const appraisals = useRead(appraisalApi.list, { query: { lead_id: leadId } }).data?.items ?? []
   return appraisals.length === 0
     ? null
-    : <Section title={t('common.appraisals')}>{appraisals.map((appraisal) => <AppraisalCard key={appraisal.id} appraisal={appraisal} />)}</Section>
+    : <Section title={t('common.appraisals')}>{appraisals.map((appraisal) => <AppraisalCard key={appraisal.id} appraisal={appraisal} onLead />)}</Section>
 }
 
 export default LeadAppraisals

@@ -3,9 +3,10 @@ import { type ReactElement, useEffect } from 'react'
 import { Button, Card, Icon, IconButton, ListRow, Row, Stack, Text } from '@/components/kit'
 import Meter from '@/components/Meter'
 import { t } from '@/lang/i18n'
-import { closeChecklist } from '@/stores/checklist'
+import { closeChecklist, reopenChecklist } from '@/stores/checklist'
 import { useBusiness } from '@/stores/session'
 import { shareLink } from '@/utils/links'
+import { toast } from '@/utils/toast'
 import { type SetUpStep, useSetUpSteps } from './useSetUpSteps'
 
 /** Leads a new owner through setting up. It goes for good once finished or hidden. */
@@ -25,6 +26,10 @@ const Checklist = (): ReactElement | null => {
     return null
   }
   const done = steps.length - left.length
+  const hide = (): void => {
+    closeChecklist(business.id)
+    toast(t('home.hidden'), { label: t('common.undo'), onPress: () => reopenChecklist(business.id) })
+  }
   const shortcuts: Partial<Record<SetUpStep['name'], ReactElement>> = {
     storefront: <IconButton icon="share-variant" label={t('common.share')} onPress={() => shareLink(business.storefront_url)} />,
     customers: <Button small variant="tonal" label={t('home.import')} onPress={() => navigation.navigate('LeadImport')} />,
@@ -38,7 +43,7 @@ const Checklist = (): ReactElement | null => {
             <Text variant="heading" role="heading" aria-level={2}>{t('home.setUp')}</Text>
             <Text variant="caption">{t('home.progress', { done, all: steps.length })}</Text>
           </Stack>
-          <Button small variant="text" label={t('home.dismiss')} onPress={() => closeChecklist(business.id)} />
+          <Button small variant="text" label={t('home.dismiss')} onPress={hide} />
         </Row>
         <Meter share={done / steps.length} />
       </Stack>

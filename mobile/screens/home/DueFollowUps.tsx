@@ -6,40 +6,40 @@ import { useRead } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import FollowUpRow from '../leads/followUps/FollowUpRow'
 import { useFollowUpActions } from '../leads/followUps/useFollowUpActions'
+import type { DueLeads } from './useDueLeads'
 
-const SHOWN = 4
+/** With nothing due, it points to the leads that could be forgotten, or else to what is planned. */
+const CaughtUp = (): ReactElement => {
+  const navigation = useNavigation()
+  const unplanned = Boolean(useRead(leadApi.list, { query: { due: 'none', limit: 1 } }).data?.items.length)
+  return (
+    <ListRow
+      left={<Icon name="check-circle" color="success" />}
+      title={t('home.caughtUp')}
+      subtitle={t(unplanned ? 'home.unplannedHint' : 'home.caughtUpHint')}
+      onPress={() => navigation.navigate('FollowUps', { due: unplanned ? 'none' : 'upcoming' })}
+    />
+  )
+}
 
 /** Whom to call now: the overdue follow-ups, then the rest of today's. */
-const DueFollowUps = ({ overdueCount = 0 }: { overdueCount?: number }): ReactElement => {
+const DueFollowUps = ({ overdue, today, late, coming, overdueCount = 0 }: DueLeads & { overdueCount?: number }): ReactElement => {
   const navigation = useNavigation()
   const actions = useFollowUpActions()
-  const overdue = useRead(leadApi.list, { query: { due: 'overdue', limit: SHOWN } })
-  const today = useRead(leadApi.list, { query: { due: 'today', limit: SHOWN } }).data
+  const hidden = overdue.data?.next_cursor ? overdueCount - late.length : 0
 
   return (
     <Section title={t('common.followUps')} action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('FollowUps') }} testID="due-follow-ups">
       <QueryView query={overdue}>
-        {({ items: late }) => {
-          // The two lists are read apart, so a follow-up that has just come due can be in both.
-          const coming = today?.items.filter(({ id }) => !late.some((lead) => lead.id === id)) ?? []
-          const hidden = overdue.data?.next_cursor ? overdueCount - late.length : 0
-          return (
-            <Card flush>
-              {late.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
-              {hidden > 0 && <ListRow title={t('home.moreOverdue', { count: hidden })} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />}
-              {coming.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
-              {Boolean(today?.next_cursor) && <ListRow title={t('home.moreToday')} onPress={() => navigation.navigate('FollowUps', { due: 'today' })} />}
-              {today && late.length + coming.length === 0 && (
-                <ListRow
-                  left={<Icon name="check-circle" color="success" />}
-                  title={t('home.caughtUp')}
-                  subtitle={t('home.caughtUpHint')}
-                  onPress={() => navigation.navigate('FollowUps', { due: 'upcoming' })}
-                />
-              )}
-            </Card>
-          )
-        }}
+        {() => (late.length > 0 || today) && (
+          <Card flush>
+            {late.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
+            {hidden > 0 && <ListRow title={t('home.moreOverdue', { count: hidden })} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />}
+            {coming.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
+            {Boolean(today?.next_cursor) && <ListRow title={t('home.moreToday')} onPress={() => navigation.navigate('FollowUps', { due: 'today' })} />}
+            {late.length + coming.length === 0 && <CaughtUp />}
+          </Card>
+        )}
       </QueryView>
       {actions.sheets}
     </Section>

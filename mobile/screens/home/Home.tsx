@@ -1,7 +1,7 @@
-import { leadApi, reportApi, storyApi } from '@forecourt/contract'
+import { appointmentApi, channelApi, leadApi, reportApi, storyApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import Figure from '@/components/Figure'
-import { Grid, Screen } from '@/components/kit'
+import { Grid, Screen, Stack } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -10,26 +10,34 @@ import type { ScreenProps } from '@/navigation/types'
 import { refresh } from '@/services/cache'
 import { useChecklist } from '@/stores/checklist'
 import { useBusiness, useIsOwner } from '@/stores/session'
+import ChannelBanner from '../channels/ChannelBanner'
 import { useDueRefresh } from '../leads/followUps/useDueRefresh'
 import NextStory from '../stories/NextStory'
 import Checklist from './Checklist'
+import ComingVisits from './ComingVisits'
 import DueFollowUps from './DueFollowUps'
+import { useDueLeads } from './useDueLeads'
+import { useReadAhead } from './useReadAhead'
 
 /** What needs the member now. */
 const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const business = useBusiness()
   const format = useFormat()
   const counts = useRead(reportApi.home).data
+  const channels = useRead(channelApi.list).data?.items ?? []
+  const due = useDueLeads()
+  const dueIds = [...due.late, ...due.coming].map(({ id }) => id)
   const isOwner = useIsOwner()
   const settingUp = useChecklist(({ closed }) => isOwner && !closed.includes(business.id))
   const [searching, setSearching] = useState(false)
   // Home lies under every other screen, so this serves their lists too.
   useDueRefresh()
+  useReadAhead(dueIds)
 
   const figure = (count: number | undefined, alarming = false): { value?: string, alarming: boolean } =>
     ({ value: count === undefined ? undefined : format.number(count), alarming: alarming && Boolean(count) })
   // A customer who is waiting comes before setting up.
-  const busy = Boolean(counts?.overdue_follow_ups)
+  const busy = dueIds.length > 0
 
   return (
     <Screen
@@ -38,7 +46,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         { icon: 'magnify', label: t('home.findCustomer'), onPress: () => setSearching(true) },
         { icon: 'account-plus', label: t('leads.add'), onPress: () => navigation.navigate('LeadForm') },
       ]}
-      onRefresh={() => refresh(reportApi, leadApi, storyApi)}
+      onRefresh={() => refresh(reportApi, leadApi, appointmentApi, storyApi, channelApi)}
     >
       <Grid minWidth={140} gap="sm">
         <Figure {...figure(counts?.appointments_today)} label={t('home.appointments')} onPress={() => navigation.navigate('Agenda', { date: format.today })} />
@@ -46,10 +54,14 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         <Figure {...figure(counts?.new_leads)} label={t('home.newLeads')} onPress={() => navigation.navigate('Leads', { view: 'list', stage: 'new' })} />
         <Figure {...figure(counts?.failed_publications, true)} label={t('home.failed')} onPress={() => navigation.navigate('Publications', { state: 'failed' })} />
       </Grid>
+      {isOwner && channels.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}
       {settingUp && !busy && <Checklist />}
       <Grid minWidth={420}>
-        <DueFollowUps overdueCount={counts?.overdue_follow_ups} />
-        <NextStory />
+        <DueFollowUps {...due} overdueCount={counts?.overdue_follow_ups} />
+        <Stack>
+          <ComingVisits />
+          <NextStory />
+        </Stack>
       </Grid>
       {settingUp && busy && <Checklist />}
       <LeadPicker autoFocus visible={searching} title={t('home.findCustomer')} onClose={() => setSearching(false)} onPick={({ id }) => navigation.navigate('Lead', { id })} />

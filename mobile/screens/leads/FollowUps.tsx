@@ -1,8 +1,8 @@
-import { DUE_FILTERS, leadApi } from '@forecourt/contract'
+import { DUE_FILTERS, type DueFilter, leadApi, reportApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { Card, Choices, PagedList, Screen } from '@/components/kit'
 import Tabs from '@/components/Tabs'
-import { usePages } from '@/hooks/useApi'
+import { usePages, useRead } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { useMember } from '@/stores/session'
@@ -12,7 +12,10 @@ import { useVisibleSellers } from './useVisibleSellers'
 
 /** The open leads by when their next step is due. */
 const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElement => {
-  const due = DUE_FILTERS.find((known) => known === route.params?.due) ?? 'overdue'
+  const overdueCount = useRead(reportApi.home).data?.overdue_follow_ups
+  // Chosen once: the list should not turn to another as its last row is ticked off.
+  const [first] = useState<DueFilter>(overdueCount === 0 ? 'today' : 'overdue')
+  const due = DUE_FILTERS.find((known) => known === route.params?.due) ?? first
   const me = useMember()
   const [onlyMine, setOnlyMine] = useState(false)
   const leads = usePages(leadApi.list, { query: { due, assigned_member_id: onlyMine ? me.id : undefined } })

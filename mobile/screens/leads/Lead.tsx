@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { EmptyState, QueryView, Screen } from '@/components/kit'
 import { useLead } from '@/hooks/useLead'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
+import { useNoticesSeen } from '@/hooks/useNoticesSeen'
 import { t } from '@/lang/i18n'
 import { openSection } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
@@ -10,6 +11,7 @@ import LeadPage from './detail/LeadPage'
 /** One lead, or why it cannot be shown. When it is merged away, the screen follows it. */
 const Lead = ({ navigation, route: { params: { id } } }: ScreenProps<'Lead'>): ReactElement => {
   const lead = useLead(id)
+  useNoticesSeen('lead', id)
   useLiveEvent('lead.removed', (removed) => removed.id === id && removed.merged_into && navigation.setParams({ id: removed.merged_into }))
 
   if (lead.data) {

@@ -1,5 +1,5 @@
-import type { Lead } from '@forecourt/contract'
-import { isOpenStage, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
+import { type Lead, LEAD_SOURCE_NAMES } from '@forecourt/contract'
+import { formatPhone, isOpenStage, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, IconButton, Picture, Row, Stack, Text, Touchable } from '@/components/kit'
@@ -50,6 +50,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
               </Stack>
             </Row>
           )}
+          {!car && <Text variant="caption" numberOfLines={1}>{[formatPhone(lead.phone), LEAD_SOURCE_NAMES[lead.source][language]].filter(Boolean).join(' · ')}</Text>}
           {Boolean(remark) && <Text numberOfLines={2} style={styles.remark}>{remark}</Text>}
           {(open || colleague !== undefined) && (
             <Row>

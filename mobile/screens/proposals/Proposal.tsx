@@ -1,15 +1,16 @@
-import { activityApi, leadApi, proposalApi, type ProposalState, vehicleApi } from '@forecourt/contract'
+import { activityApi, proposalApi, type ProposalState, vehicleApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Card, ListRow, MenuSheet, Picture, QueryView, Row, Screen, Section, Text } from '@/components/kit'
+import { Banner, Button, Card, ListRow, Picture, QueryView, Row, Screen, Section, Text } from '@/components/kit'
 import SaleSheet from '@/components/SaleSheet'
+import TellSheet from '@/components/TellSheet'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useLead } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { setCached } from '@/services/cache'
 import { useBusiness } from '@/stores/session'
 import { sharePdf } from '@/utils/print'
-import { shareText } from '@/utils/sharing'
 import Disclaimer from './Disclaimer'
 import FigureLines from './FigureLines'
 import { carDetailOf, proposalText, validityOf } from './offerText'
@@ -20,7 +21,7 @@ import ProposalPill from './ProposalPill'
 const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps<'Proposal'>): ReactElement => {
   const query = useRead(proposalApi.read, { params: { id } })
   const proposal = query.data
-  const lead = useRead(leadApi.read, { params: { id: proposal?.lead_id ?? leadId } }).data
+  const lead = useLead(proposal?.lead_id ?? leadId).data
   const car = useRead(vehicleApi.read, { params: { id: proposal?.vehicle_id ?? '' } }, { enabled: Boolean(proposal) }).data
   const business = useBusiness()
   const format = useFormat()
@@ -86,15 +87,15 @@ const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps
       </QueryView>
       {shared && (
         <>
-          <MenuSheet
-            visible={sheet === 'share'}
-            onClose={close}
-            title={t('common.share')}
-            items={[
-              { icon: 'file-pdf-box', label: t('proposals.sharePdf'), onPress: () => sharePdf(proposalHtml(shared, car?.photos[0]?.medium_url), title) },
-              { icon: 'message-text-outline', label: t('proposals.shareText'), onPress: () => shareText(proposalText(shared)) },
-            ]}
-          />
+          {sheet === 'share' && (
+            <TellSheet
+              title={t('common.share')}
+              lead={lead}
+              text={proposalText(shared)}
+              extras={[{ icon: 'file-pdf-box', label: t('proposals.sharePdf'), onPress: () => sharePdf(proposalHtml(shared, car?.photos[0]?.medium_url), title) }]}
+              onClose={close}
+            />
+          )}
           <SaleSheet visible={sheet === 'sale'} onClose={close} lead={lead} vehicleId={proposal.vehicle_id} priceCents={proposal.price_cents} />
         </>
       )}

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 import { useRead } from '@/hooks/useApi'
 import type { ScreenProps } from '@/navigation/types'
 import type { ApiError } from '@/services/ApiError'
+import * as LeadService from '@/services/LeadService'
 import { useLanguage } from '@/stores/session'
 import { useUsualTerms } from '@/stores/simulator'
 import { summaryOf } from '@/utils/vehicleText'
@@ -32,8 +33,10 @@ export const useSimulator = ({ vehicleId, leadId, proposalId }: NonNullable<Scre
   const [pickedCar, setPickedCar] = useState<VehicleSummary>()
   const [own, setOwn] = useState<Partial<Typed>>({})
 
-  const lead = pickedLead ?? givenLead.data
-  const wanted = vehicleId || proposalId ? undefined : givenLead.data?.vehicles.find(({ status }) => status !== 'sold')
+  // Offline, the lead may be on the device only as a row of some list.
+  const given = givenLead.data ?? (givenLeadId ? LeadService.listed().find(({ id }) => id === givenLeadId) : undefined)
+  const lead = pickedLead ?? given
+  const wanted = vehicleId || proposalId ? undefined : given?.vehicles.find(({ status }) => status !== 'sold')
   const car = pickedCar ?? revised.data?.vehicle ?? (givenCar && summaryOf(givenCar)) ?? wanted
   const appraisals = useRead(appraisalApi.list, { query: { lead_id: lead?.id } }, { enabled: Boolean(lead) }).data?.items ?? []
 

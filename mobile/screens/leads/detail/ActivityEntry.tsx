@@ -6,8 +6,8 @@ import { Button, Card } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
-import { t } from '@/lang/i18n'
 import { useMember } from '@/stores/session'
+import { authorOf } from './activityText'
 import Entry from './Entry'
 
 /** Something that happened to a lead; it opens the record that it is about. */
@@ -15,7 +15,7 @@ const ActivityEntry = ({ activity }: { activity: Activity }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const { kind, lead_id: leadId, record_id: id, story_id, origin, vehicles } = activity
-  const author = activity.author_member_id === useMember().id ? t('common.you') : activity.author_name
+  const author = authorOf(activity, useMember())
   const appointments = useRead(appointmentApi.list, { query: { lead_id: leadId, limit: 100 } }, { enabled: kind === 'appointment' }).data
   const startsAt = appointments?.items.find((appointment) => appointment.id === id)?.starts_at
 

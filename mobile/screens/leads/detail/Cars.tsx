@@ -10,14 +10,16 @@ import { useLeadWrite } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
 
-/** The cars that a lead wants and, once one of them has sold, those in stock that are like it. */
+const SIMILAR_SHOWN = 3
+
+/** The cars that a lead wants and, once all of them have sold, those in stock that are like it. */
 const Cars = ({ lead }: { lead: Lead }): ReactElement => {
   const navigation = useNavigation()
   const [picking, setPicking] = useState(false)
   const write = useLeadWrite(leadApi.change)
   const params = { id: lead.id }
-  const missedOne = isOpenStage(lead.stage) && lead.vehicles.some(({ status }) => status === 'sold')
-  const similar = useRead(leadApi.similarVehicles, { params }, { enabled: missedOne }).data?.items.filter(({ id }) => !lead.vehicle_ids.includes(id)) ?? []
+  const missedOut = isOpenStage(lead.stage) && lead.vehicles.length > 0 && lead.vehicles.every(({ status }) => status === 'sold')
+  const similar = useRead(leadApi.similarVehicles, { params }, { enabled: missedOut }).data?.items.filter(({ id }) => !lead.vehicle_ids.includes(id)) ?? []
 
   const want = (vehicle_ids: string[], onSuccess?: () => void): void => write.mutate({ params, body: { vehicle_ids } }, { onSuccess })
   const add = (id: string): void => want([...new Set([...lead.vehicle_ids, id])])
@@ -41,10 +43,10 @@ const Cars = ({ lead }: { lead: Lead }): ReactElement => {
           {lead.vehicles.length === 0 && <ListRow icon="car-search" title={t('leads.addCar')} onPress={() => setPicking(true)} />}
         </Card>
       </Section>
-      {missedOne && similar.length > 0 && (
+      {missedOut && similar.length > 0 && (
         <Section title={t('leads.similar')} testID="similar-cars">
           <Card flush>
-            {similar.map((car) => (
+            {similar.slice(0, SIMILAR_SHOWN).map((car) => (
               <VehicleRow
                 key={car.id}
                 vehicle={car}

@@ -5,11 +5,15 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, Card, Icon, IconButton, ListRow, Row, Stack, Text, Touchable } from '@/components/kit'
 import { sizes, space } from '@/config/theme'
+import { useIsDesk } from '@/hooks/useIsDesk'
 import { useMembers } from '@/hooks/useMembers'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
 import { openLink } from '@/utils/links'
 import StageBar from './StageBar'
+
+/** About how many letters of a name a phone's header shows. */
+const FITS_THE_HEADER = 24
 
 interface Props {
   lead: Lead
@@ -23,6 +27,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   const navigation = useNavigation()
   const language = useLanguage()
   const seller = useMembers().find(({ id }) => id === lead.assigned_member_id)?.name ?? t('leads.noSeller')
+  const desk = useIsDesk()
   const open = isOpenStage(lead.stage)
   const { email, phone } = lead
   const reach = (
@@ -35,6 +40,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
 
   return (
     <Card flush testID="contact">
+      {!desk && lead.name.length > FITS_THE_HEADER && <ListRow title={lead.name} />}
       <ListRow title={phone ? formatPhone(phone) : t('leads.noPhone')} right={reach}>
         {email !== null && <Text variant="caption" numberOfLines={1} selectable>{email}</Text>}
         <Text variant="caption">{LEAD_SOURCE_NAMES[lead.source][language]}</Text>

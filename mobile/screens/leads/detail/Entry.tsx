@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, type IconName, Row, Stack, Text, Touchable } from '@/components/kit'
 import { colors, radius, sizes, space } from '@/config/theme'
+import { isSpoken } from './activityText'
 
 const DISC = 30
 
@@ -24,9 +25,6 @@ const ICONS: Record<Kind, IconName> = {
   stock: 'car',
 }
 
-/** What people said stands out from what merely happened. */
-const SPOKEN: Kind[] = ['note', 'call', 'message']
-
 interface Props {
   kind: Kind
   body: string
@@ -39,7 +37,7 @@ interface Props {
 
 /** One entry of a timeline, on the line that joins them. */
 const Entry = ({ kind, body, byline, badge, onPress, children }: Props): ReactElement => {
-  const spoken = SPOKEN.includes(kind)
+  const spoken = isSpoken(kind)
   const look = [styles.content, spoken && styles.bubble]
   const content = (
     <>

@@ -18,6 +18,7 @@ import AssignSheet from './AssignSheet'
 import Cars from './Cars'
 import Contact from './Contact'
 import Ending from './Ending'
+import LastWord from './LastWord'
 import NextStep from './NextStep'
 import NoteBox from './NoteBox'
 import Timeline from './Timeline'
@@ -55,7 +56,7 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
 
   const facts = (
     <>
-      {open ? <NextStep lead={lead} actions={followUps} /> : <Ending lead={lead} onReopen={() => stages.choose(lead)} />}
+      {open ? <NextStep lead={lead} actions={followUps}><LastWord leadId={id} /></NextStep> : <Ending lead={lead} onReopen={() => stages.choose(lead)} />}
       <Contact lead={lead} onCall={(phone) => followUps.call(lead, phone)} onMove={(stage) => stages.move(lead, stage, { quiet: true })} onAssign={() => setAssigning(true)} />
       <Cars lead={lead} />
       <LeadProposals lead={lead} />

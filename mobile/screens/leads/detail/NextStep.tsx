@@ -1,13 +1,13 @@
 import type { Lead } from '@forecourt/contract'
 import { isOverdue } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Card, IconButton, Row, Stack, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { FollowUpActions } from '../followUps/useFollowUpActions'
 
 /** What is to be done next about an open lead, or the question of what. */
-const NextStep = ({ lead, actions }: { lead: Lead, actions: FollowUpActions }): ReactElement => {
+const NextStep = ({ lead, actions, children }: { lead: Lead, actions: FollowUpActions, children?: ReactNode }): ReactElement => {
   const format = useFormat()
   const at = lead.next_action_at
   const late = isOverdue(lead, format.now)
@@ -27,6 +27,7 @@ const NextStep = ({ lead, actions }: { lead: Lead, actions: FollowUpActions }): 
           </>
         ) : <IconButton variant="primary" icon="alarm-plus" label={t('followUps.schedule')} onPress={() => actions.schedule(lead)} />}
       </Row>
+      {children}
     </Card>
   )
 }

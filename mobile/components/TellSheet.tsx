@@ -1,0 +1,41 @@
+import { type Lead, messageApi } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useRead } from '@/hooks/useApi'
+import { t } from '@/lang/i18n'
+import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
+import { useMember } from '@/stores/session'
+import { composeSms } from '@/utils/links'
+import { shareText } from '@/utils/sharing'
+import { type Actions, MenuSheet } from './kit'
+
+interface Props {
+  title: string
+  lead: Pick<Lead, 'id' | 'phone'>
+  text: string
+  /** Other forms that it can take, such as a PDF. */
+  extras?: Actions
+  onClose: () => void
+}
+
+/** The ways to get a ready text to a customer; none sends it before the member has read it. Mount it only while it is open. */
+const TellSheet = ({ lead: { id, phone }, text, extras = [], ...sheet }: Props): ReactElement => {
+  const navigation = useNavigation()
+  const key = draftKey(useMember().id, id)
+  const hasChat = Boolean(useRead(messageApi.conversations, { params: { id } }).data?.items.length)
+
+  const writeInChat = (): void => {
+    const begun = useMessageDrafts.getState().drafts[key]
+    keepDraft(key, { ...begun, text: begun?.text.includes(text) ? begun.text : [begun?.text, text].filter(Boolean).join('\n\n') })
+    navigation.navigate('Conversation', { leadId: id })
+  }
+  const items: Actions = [
+    hasChat && { icon: 'message-text-outline', label: t('conversations.sendInChat'), onPress: writeInChat },
+    phone !== '' && { icon: 'cellphone-message', label: t('conversations.sendSms'), onPress: () => composeSms(phone, text) },
+    { icon: 'share-variant-outline', label: t('conversations.shareText'), onPress: () => shareText(text) },
+    ...extras,
+  ]
+  return <MenuSheet {...sheet} visible items={items} />
+}
+
+export default TellSheet

@@ -1,0 +1,21 @@
+import type { Appointment } from '@forecourt/contract'
+import { APPOINTMENT_KIND_NAMES } from '@forecourt/rules'
+import { t } from '@/lang/i18n'
+import { currentBusiness, currentLanguage } from '@/stores/session'
+import type { Format } from '@/utils/format'
+import { composeSms } from '@/utils/links'
+import type { ToastAction } from '@/utils/toast'
+
+/** An appointment as a message to its customer. Its day is a date, since "Tomorrow" may be read a day late. */
+export const appointmentText = ({ kind, state, vehicle, starts_at }: Appointment, format: Format): string => {
+  const { name, address } = currentBusiness()
+  const what = [APPOINTMENT_KIND_NAMES[kind][currentLanguage()], vehicle?.title].filter(Boolean).join(', ')
+  const cancelled = state === 'cancelled'
+  return [t(cancelled ? 'agenda.cancelledText' : 'agenda.bookedText', { business: name, what, when: format.instant(starts_at) }), !cancelled && address].filter(Boolean).join('\n')
+}
+
+/** For a toast: the customer hears of a change only if someone tells them. */
+export const textThem = (appointment: Appointment, format: Format): ToastAction | undefined => {
+  const phone = appointment.lead?.phone
+  return phone ? { label: t('agenda.textThem'), onPress: () => composeSms(phone, appointmentText(appointment, format)) } : undefined
+}

@@ -1,0 +1,47 @@
+import { activityApi, leadApi, type Route, vehicleApi } from '@forecourt/contract'
+import { MINUTE } from '@forecourt/rules'
+import { useEffect } from 'react'
+import { useOnline } from '@/hooks/useOnline'
+import { useServerNow } from '@/hooks/useServerNow'
+import { call, type Input } from '@/services/api'
+import { keyOf, queryClient } from '@/services/cache'
+import { useMember } from '@/stores/session'
+
+/** Home draws first. */
+const PAUSE = 3000
+const EVERY = 10 * MINUTE
+const OWN_LEADS = 100
+
+const readOne = <R extends Route>(route: R, input: Input<R>): Promise<void> =>
+  queryClient.prefetchQuery({ queryKey: keyOf(route, input), queryFn: () => call(route, input), staleTime: EVERY })
+
+const readFirstPage = <R extends Route>(route: R, input: Input<R>): Promise<void> => {
+  const queryKey = keyOf(route, input, 'pages')
+  // A list that is on a screen keeps itself fresh, with all its pages.
+  return queryClient.getQueryCache().find({ queryKey })?.isActive()
+    ? Promise.resolve()
+    : queryClient.prefetchInfiniteQuery({ queryKey, queryFn: () => call(route, input), initialPageParam: null, getNextPageParam: () => null, pages: 1, staleTime: EVERY })
+}
+
+const useWhenIdle = (read: (subject: string) => unknown, subject: string): void => {
+  const online = useOnline()
+  const round = Math.floor(useServerNow().getTime() / EVERY)
+  useEffect(() => {
+    const timer = online ? setTimeout(() => read(subject), PAUSE) : undefined
+    return () => clearTimeout(timer)
+  }, [read, subject, online, round])
+}
+
+const readLists = (memberId: string): Promise<unknown> => Promise.all([
+  readOne(leadApi.board, { query: {} }),
+  readOne(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }),
+  readFirstPage(vehicleApi.list, { query: {} }),
+])
+
+const readTimelines = (leadIds: string): Promise<unknown> => Promise.all(leadIds.split(',').filter(Boolean).map((id) => readFirstPage(activityApi.list, { params: { id } })))
+
+/** Reads what a seller will want once the signal is gone: the board, their leads, the stock, and the history of those who are due. */
+export const useReadAhead = (dueIds: string[]): void => {
+  useWhenIdle(readLists, useMember().id)
+  useWhenIdle(readTimelines, dueIds.join())
+}
