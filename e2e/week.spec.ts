@@ -73,7 +73,7 @@ test('a dealer\'s week, on the real server and through the screens alone', async
     await chooser.setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer: Buffer.from('Name,Phone\nIda Imported,2025550101\nIvo Imported,2025550102\n') })
     await button(owner, 'Import 2 rows').click()
     await button(owner, 'See the leads').click()
-    await expect(shown(owner, 'lead-card')).toHaveCount(2)
+    await expect(shown(owner, 'lead-card')).toHaveText([/Contacted/, /Contacted/])
   })
 
   await test.step('the week\'s Stories are planned', async () => {
@@ -140,7 +140,7 @@ test('a dealer\'s week, on the real server and through the screens alone', async
     await expect(visitor.getByRole('log')).toContainText('See you at the visit.')
     await button(sam, 'Back').click()
     await button(sam, 'Confirm').click()
-    await expect(sam.getByTestId('appointment')).toContainText('Confirmed')
+    await expect(shown(sam, 'appointment')).toContainText('Confirmed')
     await button(sam, /Honda Fit 2015/).first().click()
     await sam.getByLabel('Offered value').fill('6,000')
     await button(sam, 'Save offer').click()

@@ -19,6 +19,15 @@ it('C5 a name that holds the separator, imported twice, is one lead with its who
   expect(await leadsOf(owner)).toMatchObject([{ name: 'Silva; Ana', phone: '+12025550143', source: 'import', stage: 'new', assigned_member_id: owner.member.id }])
 })
 
+it('can start past customers in Contacted, out of Home\'s new leads, and moves no known one', async () => {
+  const owner = await server.signUp()
+  await addLead(owner, 'Known', '2022000000')
+  await importFile(owner, manyCustomers(3), 'stage=won').expect(422)
+  await importFile(owner, manyCustomers(3), 'stage=contacted').expect(200)
+  expect((await owner.get('/leads/board').expect(200)).body.columns.slice(0, 2)).toMatchObject([{ count: 1, items: [{ name: 'Known' }] }, { count: 2 }])
+  expect((await owner.get('/home').expect(200)).body.new_leads).toBe(1)
+})
+
 it('does just what its dry run said, with repeats near and far, and alerts nobody', async () => {
   const owner = await server.signUp()
   await addLead(owner, 'Known', '2022000005')

@@ -38,9 +38,9 @@ export default {
   createdOne: { en: 'New', pt: 'Novo', es: 'Nuevo' },
   mergedOne: { en: 'Known', pt: 'Já existe', es: 'Ya existe' },
   effects: {
-    en: 'Nothing is saved yet. New customers will be yours, in New. A phone that is already known is merged into its lead, which keeps its name, seller and stage. Nobody is alerted.',
-    pt: 'Nada foi salvo ainda. Os clientes novos ficam com você, em Novo. Um telefone que já existe é unido ao seu lead, que mantém nome, vendedor e etapa. Ninguém é avisado.',
-    es: 'Aún no se guardó nada. Los clientes nuevos serán tuyos, en Nuevo. Un teléfono que ya existe se une a su contacto, que conserva nombre, vendedor y etapa. No se avisa a nadie.',
+    en: 'Nothing is saved yet. New customers will be yours. A phone that is already known is merged into its lead, which keeps its name, seller and stage. Nobody is alerted.',
+    pt: 'Nada foi salvo ainda. Os clientes novos ficam com você. Um telefone que já existe é unido ao seu lead, que mantém nome, vendedor e etapa. Ninguém é avisado.',
+    es: 'Aún no se guardó nada. Los clientes nuevos serán tuyos. Un teléfono que ya existe se une a su contacto, que conserva nombre, vendedor y etapa. No se avisa a nadie.',
   },
   sample: { en: 'First customers', pt: 'Primeiros clientes', es: 'Primeros clientes' },
   columns: { en: 'What each column holds', pt: 'O que há em cada coluna', es: 'Qué contiene cada columna' },
@@ -82,5 +82,16 @@ export default {
     en: 'A CSV file of every lead, with its stage, seller and next step, to open in a spreadsheet.',
     pt: 'Um arquivo CSV com todos os leads, suas etapas, vendedores e próximos passos, para abrir em uma planilha.',
     es: 'Un archivo CSV con todos los contactos, sus etapas, vendedores y próximos pasos, para abrir en una hoja de cálculo.',
+  },
+  stage: { en: 'They start in', pt: 'Eles começam em', es: 'Empiezan en' },
+  stage_contacted: {
+    en: 'For people you already know. They stay out of Home\'s count of new leads.',
+    pt: 'Para quem você já conhece. Ficam fora da contagem de leads novos do Início.',
+    es: 'Para quienes ya conoces. Quedan fuera del recuento de contactos nuevos de Inicio.',
+  },
+  stage_new: {
+    en: 'For people nobody has spoken to yet. Home counts them as new leads.',
+    pt: 'Para quem ainda não foi atendido. O Início os conta como leads novos.',
+    es: 'Para quienes aún no fueron atendidos. Inicio los cuenta como contactos nuevos.',
   },
 } satisfies Phrases

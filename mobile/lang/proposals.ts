@@ -81,4 +81,9 @@ export default {
   open: { en: 'Open', pt: 'Abrir', es: 'Abrir' },
   soldNote: { en: 'This car has been sold to someone else.', pt: 'Este carro foi vendido para outra pessoa.', es: 'Este coche se vendió a otra persona.' },
   sharePdf: { en: 'Share as PDF', pt: 'Compartilhar em PDF', es: 'Compartir en PDF' },
+  notOnDevice: {
+    en: 'Any earlier ones show once you are online.',
+    pt: 'As anteriores, se houver, aparecem quando houver conexão.',
+    es: 'Las anteriores, si las hay, aparecerán cuando haya conexión.',
+  },
 } satisfies Phrases

@@ -2,6 +2,7 @@ import { type Appointment, appointmentApi, reportApi } from '@forecourt/contract
 import { APPOINTMENT_KIND_NAMES, APPOINTMENT_MOVES, type AppointmentState, HOLDING_STATES, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { type Actions, Button, Card, ListRow, MenuSheet, Pill, Row, Stack, Text } from '@/components/kit'
 import TellSheet from '@/components/TellSheet'
 import { space, type Tone } from '@/config/theme'
@@ -62,24 +63,33 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
   const day = format.day(format.wallClock(starts_at).date)
   const language = currentLanguage()
   const gone = holds && vehicle?.status === 'sold' && VEHICLE_STATUS_NAMES.sold[language]
+  const waits = Boolean(lead) && state === 'pending'
+  const pill = <Pill label={t(`agenda.${state}`)} tone={TONES[state]} />
 
   return (
     <>
       <Card flush testID="appointment">
-        <ListRow
-          title={onLead ? day : name}
-          subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone].filter(Boolean).join(' · ')}
-          left={(
-            <Stack gap="none" align="center">
-              <Text variant="heading">{format.instant(starts_at, 'time')}</Text>
-              <Text variant="caption">{format.instant(ends_at, 'time')}</Text>
-            </Stack>
+        <Stack gap="none">
+          <ListRow
+            title={onLead ? day : name}
+            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone].filter(Boolean).join(' · ')}
+            left={(
+              <Stack gap="none" align="center">
+                <Text variant="heading">{format.instant(starts_at, 'time')}</Text>
+                <Text variant="caption">{format.instant(ends_at, 'time')}</Text>
+              </Stack>
+            )}
+            onPress={lead ? () => setOpen('menu') : undefined}
+          >
+            {!waits && <Row style={styles.state}>{pill}</Row>}
+          </ListRow>
+          {waits && (
+            <Row justify="space-between" style={styles.answer}>
+              <Row>{pill}</Row>
+              <Button small variant="tonal" icon="check" label={t('agenda.confirm')} loading={change.isPending} onPress={moveTo('confirmed')} />
+            </Row>
           )}
-          right={lead && state === 'pending' ? <Button small variant="tonal" label={t('agenda.confirm')} loading={change.isPending} onPress={moveTo('confirmed')} /> : undefined}
-          onPress={lead ? () => setOpen('menu') : undefined}
-        >
-          <Row style={{ marginTop: space.xs }}><Pill label={t(`agenda.${state}`)} tone={TONES[state]} /></Row>
-        </ListRow>
+        </Stack>
       </Card>
       <MenuSheet visible={open === 'menu'} onClose={() => setOpen(undefined)} title={`${name} · ${format.when(starts_at)}`} items={actions} />
       {open === 'reschedule' && <RescheduleSheet appointment={appointment} onClose={() => setOpen(undefined)} />}
@@ -89,5 +99,10 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  state: { marginTop: space.xs },
+  answer: { paddingHorizontal: space.md, paddingBottom: space.sm },
+})
 
 export default AppointmentCard

@@ -1,10 +1,11 @@
-import { missingRole } from '@forecourt/contract'
-import { formatPhone } from '@forecourt/rules'
-import type { ReactElement } from 'react'
-import { Banner, Button, Card, ListRow, Pill, Screen, Section, Text } from '@/components/kit'
+import { IMPORT_STAGES, type ImportStage, missingRole } from '@forecourt/contract'
+import { formatPhone, STAGE_NAMES } from '@forecourt/rules'
+import { type ReactElement, useState } from 'react'
+import { Banner, Button, Card, ChoiceField, ListRow, Pill, Screen, Section, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
+import { useLanguage } from '@/stores/session'
 import ColumnRoles from './ColumnRoles'
 import ImportCounts from './ImportCounts'
 import ImportProgress from './ImportProgress'
@@ -12,7 +13,7 @@ import ImportStart from './ImportStart'
 import SkippedRows from './SkippedRows'
 import { type Import, useImport } from './useImport'
 
-const NextStep = ({ attempt, progress, failure, result, choose, run, retry, onFinished }: Import & { onFinished: () => void }): ReactElement => {
+const NextStep = ({ attempt, progress, failure, result, choose, run, retry, stage, onFinished }: Import & { stage: ImportStage, onFinished: () => void }): ReactElement => {
   const format = useFormat()
   const missing = attempt?.roles && missingRole(attempt.roles)
   if (progress) {
@@ -34,7 +35,7 @@ const NextStep = ({ attempt, progress, failure, result, choose, run, retry, onFi
   }
   const count = result.created + result.merged
   return result.preview
-    ? <Button label={count > 0 ? t('leadFiles.import', { count, total: format.number(count) }) : t('leadFiles.nothingToImport')} disabled={count === 0} onPress={run} />
+    ? <Button label={count > 0 ? t('leadFiles.import', { count, total: format.number(count) }) : t('leadFiles.nothingToImport')} disabled={count === 0} onPress={() => run(stage)} />
     : <Button label={t('leadFiles.seeLeads')} onPress={onFinished} />
 }
 
@@ -42,11 +43,14 @@ const NextStep = ({ attempt, progress, failure, result, choose, run, retry, onFi
 const LeadImport = ({ navigation }: ScreenProps<'LeadImport'>): ReactElement => {
   const state = useImport()
   const { attempt, progress, failure, result } = state
+  const language = useLanguage()
+  // Most files hold past customers, who would bury the real new leads.
+  const [stage, setStage] = useState<ImportStage>('contacted')
   const importing = Boolean(progress) && !attempt?.dryRun
   const preview = result?.preview
 
   return (
-    <Screen title={t('leadFiles.title')} width="form" footer={<NextStep {...state} onFinished={() => navigation.popTo('Leads', { view: 'list' })} />}>
+    <Screen title={t('leadFiles.title')} width="form" footer={<NextStep {...state} stage={stage} onFinished={() => navigation.popTo('Leads', { view: 'list' })} />}>
       {attempt && (
         <Card flush>
           <ListRow
@@ -63,6 +67,16 @@ const LeadImport = ({ navigation }: ScreenProps<'LeadImport'>): ReactElement => 
       {preview && (
         <>
           {attempt?.dryRun && <Text variant="caption">{t('leadFiles.effects')}</Text>}
+          {attempt?.dryRun && result.created > 0 && (
+            <ChoiceField
+              layout="fill"
+              label={t('leadFiles.stage')}
+              hint={t(`leadFiles.stage_${stage}`)}
+              options={IMPORT_STAGES.map((value) => ({ value, label: STAGE_NAMES[value][language] }))}
+              value={stage}
+              onChange={setStage}
+            />
+          )}
           {preview.sample.length > 0 && (
             <Section title={t('leadFiles.sample')}>
               <Card flush>

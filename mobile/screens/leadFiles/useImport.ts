@@ -1,4 +1,4 @@
-import { activityApi, type ColumnRole, IMPORT_LIMITS, type ImportResult, leadApi, leadFileApi, missingRole, reportApi } from '@forecourt/contract'
+import { activityApi, type ColumnRole, IMPORT_LIMITS, type ImportResult, type ImportStage, leadApi, leadFileApi, missingRole, reportApi } from '@forecourt/contract'
 import { megabytes } from '@forecourt/rules'
 import { getDocumentAsync } from 'expo-document-picker'
 import { nanoid } from 'nanoid'
@@ -18,6 +18,7 @@ interface Attempt {
   dryRun: boolean
   /** As the member re-mapped them. */
   roles?: ColumnRole[]
+  stage?: ImportStage
 }
 
 export interface Progress {
@@ -35,7 +36,7 @@ export interface Import {
   result?: ImportResult
   choose: () => Promise<void>
   remap: (roles: ColumnRole[]) => void
-  run: () => void
+  run: (stage: ImportStage) => void
   retry: () => void
 }
 
@@ -51,7 +52,7 @@ export const useImport = (): Import => {
   useLiveEvent('import.progress', ({ id, ...rows }) => hear(id, () => ({ progress: { sent: 1, rows } })))
 
   const send = (next: Attempt, result?: ImportResult): void => {
-    const { id, file, dryRun, roles } = next
+    const { id, file, dryRun, roles, stage } = next
     underWay.current?.abort()
     underWay.current = new AbortController()
     if (roles && missingRole(roles)) {
@@ -60,7 +61,7 @@ export const useImport = (): Import => {
     }
     setState({ attempt: next, result, progress: { sent: 0 } })
     upload(leadFileApi.import, file, {
-      query: { dry_run: String(dryRun), columns: roles?.join(','), progress_id: id },
+      query: { dry_run: String(dryRun), columns: roles?.join(','), stage, progress_id: id },
       key: dryRun ? undefined : id,
       signal: underWay.current.signal,
       onProgress: (sent) => hear(id, ({ progress }) => ({ progress: { ...progress, sent } })),
@@ -86,7 +87,7 @@ export const useImport = (): Import => {
     ...state,
     choose,
     remap: (roles) => again({ id: nanoid(), roles, dryRun: true }),
-    run: () => again({ id: nanoid(), dryRun: false }),
+    run: (stage) => again({ id: nanoid(), dryRun: false, stage }),
     retry: () => again({}),
   }
 }

@@ -24,7 +24,7 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
     <Section title={t('proposals.proposals')} action={shown.length > 0 && { label: t('proposals.add'), onPress: add }}>
       {query.error && !query.error.isOffline && <QueryView query={query} />}
       <Card flush>
-        {shown.length === 0 && <ListRow icon="calculator-variant-outline" title={t('proposals.add')} subtitle={t('proposals.addHint')} onPress={add} />}
+        {shown.length === 0 && <ListRow icon="calculator-variant-outline" title={t('proposals.add')} subtitle={t(!query.data && query.error?.isOffline ? 'proposals.notOnDevice' : 'proposals.addHint')} onPress={add} />}
         {shown.map((proposal) => (
           <ListRow
             key={proposal.id}

@@ -38,10 +38,16 @@ export const importResultSchema = z.object({
 })
 export type ImportResult = z.output<typeof importResultSchema>
 
+/** Where an import can put the leads that it creates. */
+export const IMPORT_STAGES = ['new', 'contacted'] as const
+export type ImportStage = (typeof IMPORT_STAGES)[number]
+
 export const importQuerySchema = z.object({
   dry_run: flag.optional(),
   /** Each column's role, from the left and with commas between, in place of what the headers say. */
   columns: z.string().max(6000).transform((roles) => roles.split(',')).pipe(z.array(z.enum(COLUMN_ROLES))).optional(),
+  /** For the leads that it creates; new when absent. */
+  stage: z.enum(IMPORT_STAGES).optional(),
   /** Asks for `import.progress` events, which carry it as their `id`. */
   progress_id: z.string().max(64).optional(),
 })

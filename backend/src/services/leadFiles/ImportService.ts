@@ -21,8 +21,8 @@ type Outcome = BulkLeadService.ImportOutcome
 type Settle = (part: number, firsts: Contact[], repeats: Contact[]) => Promise<Outcome[]>
 
 /** Rows that repeat a phone go second, to be merged into the lead that its first row made, or would make. */
-const settleBatch = async (caller: Caller, firsts: Contact[], repeats: Contact[], dryRun: boolean): Promise<Outcome[]> => {
-  const settle = async (contacts: Contact[]): Promise<Outcome[]> => (contacts.length > 0 ? BulkLeadService.importBatch(caller, contacts, dryRun) : [])
+const settleBatch = async (caller: Caller, firsts: Contact[], repeats: Contact[], dryRun: boolean, stage?: ImportQuery['stage']): Promise<Outcome[]> => {
+  const settle = async (contacts: Contact[]): Promise<Outcome[]> => (contacts.length > 0 ? BulkLeadService.importBatch(caller, contacts, dryRun, stage) : [])
   return [...await settle(firsts), ...(await settle(repeats)).map((outcome) => (outcome === 'created' ? 'merged' : outcome))]
 }
 
@@ -90,7 +90,7 @@ export const preview = async (caller: Caller, file: Upload, query: ImportQuery):
 /** Imports a file, each batch in a transaction of its own. */
 export const run = async (caller: Caller, file: Upload, query: ImportQuery, commitPart: CommitPart): Promise<ImportResult> => {
   const { entries } = await readEntries(file, caller.business.country, query.columns)
-  const settle: Settle = (part, firsts, repeats) => commitPart(part, () => settleBatch(caller, firsts, repeats, false))
+  const settle: Settle = (part, firsts, repeats) => commitPart(part, () => settleBatch(caller, firsts, repeats, false, query.stage))
   const { sample, ...result } = await tally(caller, entries, settle, query.progress_id)
   await emit(caller.business._id, 'leads.changed', { id: caller.business._id })
   return result

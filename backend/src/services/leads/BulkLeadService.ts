@@ -1,3 +1,4 @@
+import type { ImportStage } from '@forecourt/contract'
 import { sameLine } from '@forecourt/rules'
 import type { LeadRow } from '@/models/Lead'
 import * as MemberService from '@/services/accounts/MemberService'
@@ -19,10 +20,11 @@ export interface ImportedLead {
 /** A colleague's customer is left untouched, and the importer learns only whose it is. */
 export type ImportOutcome = 'created' | 'merged' | { colleague: string }
 
-const fieldsOf = ({ business, member }: Caller, row: ImportedLead): LeadFields => ({
+const fieldsOf = ({ business, member }: Caller, row: ImportedLead, stage: ImportStage): LeadFields => ({
   business_id: business._id,
   assigned_member_id: member._id,
   source: 'import',
+  stage,
   name: row.name,
   phones: [row.phone],
   email: row.email,
@@ -34,7 +36,7 @@ const byPhone = (leads: LeadRow[]): Map<string, LeadRow> => new Map(leads.flatMa
  * Creates or merges some hundreds of rows, no two with the same new phone, inside a transaction unless it is a dry run, and gives each one's outcome.
  * It raises no notice or reminder and changes no stage. The caller tells the apps.
  */
-export const importBatch = async (caller: Caller, rows: ImportedLead[], dryRun = false): Promise<ImportOutcome[]> => {
+export const importBatch = async (caller: Caller, rows: ImportedLead[], dryRun = false, stage: ImportStage = 'new'): Promise<ImportOutcome[]> => {
   const { business: { _id: businessId }, member: author } = caller
   const known = byPhone(await LeadService.withPhones(businessId, rows.map(({ phone }) => phone)))
   const team = await MemberService.teamOf(businessId)
@@ -49,7 +51,7 @@ export const importBatch = async (caller: Caller, rows: ImportedLead[], dryRun =
     return outcomes
   }
 
-  const created = byPhone(await insertLeads(businessId, rows.filter(({ phone }) => !known.has(phone)).map((row) => fieldsOf(caller, row))))
+  const created = byPhone(await insertLeads(businessId, rows.filter(({ phone }) => !known.has(phone)).map((row) => fieldsOf(caller, row, stage))))
   const gainingEmail = new Map<LeadRow, { email: string }>()
   const entries: [LeadRow, ActivityService.Entry][] = []
   for (const { name, phone, email, note } of rows) {

@@ -6,9 +6,9 @@ import { useFormat } from '@/hooks/useFormat'
 import { useLeadWrite } from '@/hooks/useLead'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
-import * as LeadService from '@/services/LeadService'
 import { addNote } from '@/services/noteOutbox'
-import { toast, toastError } from '@/utils/toast'
+import { toast } from '@/utils/toast'
+import { markContacted } from '../stages/markContacted'
 import WhenChoices from './WhenChoices'
 
 const CALL_RESULTS = ['talked', 'noAnswer', 'leftMessage'] as const
@@ -34,21 +34,20 @@ const OutcomeSheet = ({ lead, kind, onClose }: Props): ReactElement => {
   const carriedOver = result && result !== 'talked' ? lead.next_action_note ?? undefined : undefined
   const plans = online && isOpenStage(lead.stage)
 
-  // The call is already safe, so a refusal only leaves the lead in New.
-  const leaveNew = (): unknown => result === 'talked' && lead.stage === 'new' && online && LeadService.move(lead, 'contacted').catch(toastError)
+  const leaveNew = (current: Lead): unknown => result === 'talked' && online && markContacted(current)
   const finish = (at?: string): void => write.mutate({
     params: { id: lead.id },
     body: { kind, outcome: outcome || undefined, next: at ? { at, note: next.trim() || carriedOver } : undefined },
   }, {
-    onSuccess: () => {
-      leaveNew()
+    onSuccess: (saved) => {
+      leaveNew(saved)
       onClose()
       toast(at ? t('followUps.scheduled', { when: format.when(at) }) : t('common.saved'))
     },
   })
   const onlyLog = (): void => {
     addNote(lead.id, [outcome || t(isCall ? 'followUps.called' : 'followUps.done'), next.trim()].filter(Boolean).join('\n'), isCall ? 'call' : 'note')
-    leaveNew()
+    leaveNew(lead)
     onClose()
   }
 
