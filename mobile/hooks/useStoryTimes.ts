@@ -74,7 +74,7 @@ export const useStoryTimes = ({ vehicleId, channelId, story, day }: Subject): St
     }
     const at = instantAt({ date, time }, zone)
     const fault = unmoved ? null : storyTimeFault(at, now)
-    return { instants: fault ? [] : [at], leftOut: 0, fault }
+    return { instants: fault ? [] : [at], wallClocks: fault ? [] : [{ date, time }], leftOut: 0, fault }
   }, [repeat, date, time, unmoved, zone, now])
 
   // A day's margin on each side catches a neighbour across midnight.
