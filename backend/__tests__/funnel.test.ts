@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import Lead from '@/models/Lead'
 import * as TotalService from '@/services/leads/TotalService'
 import { addSeller, eventually, type TestMember } from './support/client'
+import { importFile } from './support/leadFiles'
 import { addLead, bodiesOf, leadOf, makeContact, moveLead, noticesOf, planFollowUp, timelineOf, totalsOf } from './support/leads'
 import { useServer } from './support/server'
 
@@ -56,7 +57,7 @@ describe('stages', () => {
     const cars = [await owner.addCar(), await owner.addCar({ price_cents: 700 }), await owner.addCar({ price_cents: 90_000 })]
     const phones = Array.from({ length: 6 }, (_, n) => `+1202555010${n}`)
     const everyLead = async (member: TestMember): Promise<any[]> => (await member.get('/leads?limit=100')).body.items
-    const steps = fc.sample(fc.tuple(fc.nat(8), fc.nat(99), fc.nat(99)), { seed: 4, numRuns: 90, unbiased: true })
+    const steps = fc.sample(fc.tuple(fc.nat(12), fc.nat(99), fc.nat(99)), { seed: 4, numRuns: 130, unbiased: true })
     for (const [action, one, other] of steps) {
       const leads = await everyLead(owner)
       const [path, car] = [`/leads/${leads[one % leads.length]?.id}`, cars[other % cars.length]]
@@ -71,6 +72,10 @@ describe('stages', () => {
         () => owner.post(`/vehicles/${car.id}/status`, { status: 'available' }),
         () => owner.patch(`/vehicles/${car.id}`, { price_cents: 1000 * (one + 1) }),
         () => (one % 3 ? owner.post(`${path}/merge`, { other_id: leads[other % leads.length]?.id }) : owner.delete(path)),
+        () => owner.post(`${path}/proposals`, { kind: 'cash', vehicle_id: car.id, price_cents: 10 + other }),
+        () => owner.post(`${path}/follow-up/done`, { next: other % 2 ? { at } : undefined }),
+        () => owner.post(`/vehicles/${car.id}/status`, { status: 'sold', lead_id: other % 2 ? leads[one % leads.length]?.id : undefined }),
+        () => importFile(seller, `name,phone,email\nImported,${phones[one % phones.length]},a@example.test`),
       ][action]!().then((answer) => expect(answer.status).not.toBe(500))
 
       for (const member of [owner, seller]) {

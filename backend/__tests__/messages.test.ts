@@ -56,11 +56,30 @@ describe('a lead\'s thread', () => {
     expect(await second.bodies()).toEqual(['To the second', 'To the second again'])
   })
 
-  test('a lead who never wrote cannot be written to, not even through another\'s conversation', async () => {
+  test('a reply goes where the customer last wrote, also when they wrote twice in one instant', async () => {
+    await server.setClock('2027-03-01T15:00:00Z')
+    const { owner, visitor, thread } = await withEnquiry()
+    const other = await enquire(owner, { message: 'From another browser' })
+    await visitor.write('Back here').expect(201)
+    await thread.send('Good').expect(201)
+    expect([await visitor.bodies(), await other.bodies()]).toEqual([['Hello', 'Back here', 'Good'], ['From another browser']])
+  })
+
+  test('a message to a lead who cannot be reached is kept and marked as not delivered, and never takes another\'s conversation', async () => {
     const { owner, thread } = await withEnquiry()
-    const walkIn = threadOf(owner, (await owner.post('/leads', { name: 'Tom Reed', phone: '2025550177' }).expect(201)).body.id)
-    expect((await walkIn.send('Hi').expect(409)).body.error).toMatchObject({ code: 'no_conversation', message: expect.stringContaining('Tom Reed has not written') })
+    const lead = (await owner.post('/leads', { name: 'Tom Reed', phone: '2025550177' }).expect(201)).body
+    const walkIn = threadOf(owner, lead.id)
     await walkIn.send('Hi', { conversation_id: (await thread.read())[0].conversation_id }).expect(422)
+    const { socket, events } = await owner.listen()
+    socket.send(JSON.stringify({ type: 'message', thread_kind: 'lead', thread_id: lead.id, body: 'Hi' }))
+    const kept = { state: 'failed', conversation_id: null, error: expect.stringContaining('had not written') }
+    await eventually(() => expect(events).toContainEqual({ type: 'message.new', data: expect.objectContaining({ body: 'Hi', ...kept }) }))
+
+    const { body } = await walkIn.send('Anyone?').expect(201)
+    expect([body, ...await walkIn.read()]).toMatchObject([kept, kept, kept])
+    expect((await itemsAt(owner, `/leads/${lead.id}/activities`))[0]).toMatchObject({ body: 'Anyone?', origin: 'Not delivered' })
+    expect((await owner.get(`/leads/${lead.id}/conversations`)).body).toEqual({ items: [], reachable: false })
+    expect((await owner.post(`/messages/${body.id}/retry`).expect(409)).body.error.code).toBe('no_conversation')
   })
 
   test('what was missed is read with `after`, also among messages of the same instant', async () => {
@@ -131,6 +150,20 @@ describe('the messaging channel', () => {
     expect(await arrive('2')).toMatchObject({ lead: { _id: lead._id, source: 'chatbot' } })
     expect(await thread.bodies()).toEqual(['Message 1', 'Message 2'])
     expect(await itemsAt(owner, `/leads/${lead._id}/conversations`)).toMatchObject([{ via: 'messaging', phone: '+12025550143' }])
+  })
+
+  test('the team can write first, and the answer joins that conversation, also from a phone that was once another lead\'s', async () => {
+    const { owner, provider, lead, arrive, thread } = await withArrival()
+    await owner.patch(`/leads/${lead._id}`, { phone: '2025550188' }).expect(200)
+    const { id } = (await owner.post('/leads', { name: 'Tom Reed', phone: '2025550143' }).expect(201)).body
+    expect((await owner.get(`/leads/${id}/conversations`)).body).toEqual({ items: [], reachable: true })
+    const sent = (await threadOf(owner, id).send('Your car is in').expect(201)).body
+    await server.setClock('2027-03-01T15:00:01Z')
+    expect(provider.liveBody(sent.id)).toMatchObject({ to: '+12025550143', body: 'Your car is in' })
+
+    await arrive('2')
+    expect(await threadOf(owner, id).read()).toMatchObject([{ state: 'sent' }, { body: 'Message 2', conversation_id: sent.conversation_id }])
+    expect(await thread.bodies()).toEqual(['Message 1'])
   })
 
   test('replies leave in order, also when the first needs a retry', async () => {

@@ -140,6 +140,20 @@ it.each([false, true])('withdraws an unpaid commission on undo, and keeps a sale
   expect((await read(dealer, `/vehicles/${car.id}`)).status).toBe('sold')
 })
 
+it.each([false, true])('counts a sale once when it names both a buyer and a partner (partner\'s lead won beforehand: %s)', async (wonBefore) => {
+  const { dealer, car, id, leadPath } = await accepted()
+  if (wonBefore) {
+    await dealer.post(`${leadPath}/stage`, { stage: 'won' }).expect(200)
+  }
+  const buyer = (await dealer.post('/leads', CUSTOMER).expect(201)).body
+  const win = (fields: object) => dealer.post(`/leads/${buyer.id}/stage`, { stage: 'won', partnership_id: id, sale_price_cents: 3_900_000, ...fields })
+  expect((await win({}).expect(422)).body.error.fields).toHaveProperty('vehicle_id')
+  await win({ vehicle_id: car.id }).expect(200)
+
+  expect((await read(dealer, '/leads/board')).columns.find(({ stage }: any) => stage === 'won').value_cents).toBe(3_900_000)
+  expect((await read(dealer, '/reports/funnel?from=2020-01-01&to=2099-01-01')).total).toMatchObject({ sales: 1, sales_cents: 3_900_000 })
+})
+
 it('closes the deals of a deleted car', async () => {
   const { dealer, partner, car, customer, path } = await accepted()
   await dealer.delete(`/vehicles/${car.id}`).expect(204)

@@ -43,7 +43,8 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
   const waiting = unsent.map((entry, index) =>
     <View key={entry.id}>{heading(entry.payload, unsent[index - 1]?.payload ?? messages[0])}<UnsentMessage entry={entry} /></View>)
 
-  const empty = <EmptyState icon="message-text-outline" title={t('conversations.empty')} message={t(kind === 'lead' ? 'conversations.emptyLead' : 'conversations.emptyPartnership')} />
+  const emptyLead = conversations.length > 0 ? 'conversations.emptyLead' : 'conversations.writeFirst'
+  const empty = <EmptyState icon="message-text-outline" title={t('conversations.empty')} message={t(kind === 'lead' ? emptyLead : 'conversations.emptyPartnership')} />
   return (
     <>
       {messages.length + unsent.length === 0 ? <ScrollView style={styles.fill}><QueryView query={query}>{() => empty}</QueryView></ScrollView> : (
@@ -76,7 +77,7 @@ const LeadChat = ({ id }: { id: string }): ReactElement => {
   const sms = !!phone && { label: t('conversations.sendSms'), onPress: () => composeSms(phone) }
   return (
     <QueryView query={query}>
-      {({ items }) => (items.length > 0
+      {({ items, reachable }) => (reachable
         ? <Chat kind="lead" id={id} conversations={items} />
         : <EmptyState icon="message-off-outline" title={t('conversations.none')} message={t('conversations.noneWhy')} action={sms} />)}
     </QueryView>

@@ -6,6 +6,11 @@ export default {
   send: { en: 'Send', pt: 'Enviar', es: 'Enviar' },
   openLead: { en: 'Open the lead', pt: 'Abrir o lead', es: 'Abrir el contacto' },
   empty: { en: 'No messages yet', pt: 'Nenhuma mensagem ainda', es: 'Aún no hay mensajes' },
+  writeFirst: {
+    en: 'What you write goes to their phone, through your messaging channel.',
+    pt: 'O que você escrever vai para o telefone do cliente, pelo seu canal de mensagens.',
+    es: 'Lo que escribas llegará a su teléfono por tu canal de mensajería.',
+  },
   emptyLead: {
     en: 'They made contact without a message. What you write shows on their private page on your storefront.',
     pt: 'O cliente fez contato sem mensagem. O que você escrever aparece na página particular dele, no seu site.',

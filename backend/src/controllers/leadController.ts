@@ -1,5 +1,6 @@
 import type { activityApi, leadApi, reportApi } from '@forecourt/contract'
 import * as ActivityService from '@/services/leads/ActivityService'
+import * as ErasureService from '@/services/leads/ErasureService'
 import * as FollowUpService from '@/services/leads/FollowUpService'
 import * as FunnelService from '@/services/leads/FunnelService'
 import * as HomeService from '@/services/leads/HomeService'
@@ -7,8 +8,9 @@ import * as InterestService from '@/services/leads/InterestService'
 import * as LeadFormService from '@/services/leads/LeadFormService'
 import * as LeadService from '@/services/leads/LeadService'
 import * as MergeService from '@/services/leads/MergeService'
+import * as MoveService from '@/services/leads/MoveService'
+import * as NoteService from '@/services/leads/NoteService'
 import * as ReportService from '@/services/leads/ReportService'
-import * as StageService from '@/services/leads/StageService'
 import type { Handler } from './handler'
 
 export const list: Handler<typeof leadApi.list> = ({ caller, query }) => FunnelService.list(caller, query)
@@ -21,11 +23,11 @@ export const read: Handler<typeof leadApi.read> = ({ caller, params }) => LeadSe
 
 export const change: Handler<typeof leadApi.change> = ({ caller, params, body }) => LeadFormService.change(caller, params.id, body)
 
-export const erase: Handler<typeof leadApi.erase> = ({ caller, params }) => MergeService.erase(caller, params.id)
+export const erase: Handler<typeof leadApi.erase> = ({ caller, params }) => ErasureService.erase(caller, params.id)
 
 export const merge: Handler<typeof leadApi.merge> = ({ caller, params, body }) => MergeService.merge(caller, params.id, body.other_id)
 
-export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) => StageService.setStage(caller, params.id, body)
+export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) => MoveService.setStage(caller, params.id, body)
 
 export const setFollowUp: Handler<typeof leadApi.setFollowUp> = ({ caller, params, body }) => FollowUpService.set(caller, params.id, body)
 
@@ -35,7 +37,7 @@ export const similarVehicles: Handler<typeof leadApi.similarVehicles> = ({ calle
 
 export const timeline: Handler<typeof activityApi.list> = ({ caller, params, query }) => ActivityService.list(caller, params.id, query)
 
-export const addNote: Handler<typeof activityApi.addNote> = ({ caller, params, body }) => FollowUpService.addNote(caller, params.id, body)
+export const addNote: Handler<typeof activityApi.addNote> = ({ caller, params, body }) => NoteService.add(caller, params.id, body)
 
 export const home: Handler<typeof reportApi.home> = ({ caller }) => HomeService.counts(caller)
 

@@ -19,7 +19,9 @@ export default {
 
   moved: { en: 'Moved from %{from} to %{to}', pt: 'Movido de %{from} para %{to}', es: 'Movido de %{from} a %{to}' },
   because: { en: '%{what}: %{why}', pt: '%{what}: %{why}', es: '%{what}: %{why}' },
+  both: { en: '%{one} · %{other}', pt: '%{one} · %{other}', es: '%{one} · %{other}' },
   came_back: { en: 'the customer made contact again', pt: 'o cliente voltou a fazer contato', es: 'el cliente volvió a contactar' },
+  new_reason: { en: 'Reason for losing changed: %{why}', pt: 'Motivo da perda alterado: %{why}', es: 'Motivo de la pérdida cambiado: %{why}' },
   bought: { en: 'bought the %{car} for %{price}', pt: 'comprou o %{car} por %{price}', es: 'compró el %{car} por %{price}' },
   sale_added: { en: 'Bought the %{car} for %{price}', pt: 'Comprou o %{car} por %{price}', es: 'Compró el %{car} por %{price}' },
   sale_stands: {

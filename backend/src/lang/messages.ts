@@ -16,10 +16,11 @@ export default {
     es: 'Esta conversación no está disponible. Contáctanos para empezar otra.',
   },
   no_conversation: {
-    en: '%{name} has not written to you, so there is no conversation to answer in. Call them instead.',
-    pt: '%{name} não escreveu para você, então não há conversa para responder. Ligue para o cliente.',
-    es: '%{name} no te ha escrito, así que no hay conversación donde responder. Llámale.',
+    en: 'The customer had not written to you, and could not be reached by a messaging channel. Call them instead.',
+    pt: 'O cliente não tinha escrito para você e não pôde ser contatado por um canal de mensagens. Ligue para ele.',
+    es: 'El cliente no te había escrito y no se le pudo contactar por un canal de mensajería. Llámale.',
   },
+  undelivered: { en: 'Not delivered', pt: 'Não entregue', es: 'No entregado' },
   other_conversation: { en: 'That conversation is not part of this thread.', pt: 'Essa conversa não faz parte deste histórico.', es: 'Esa conversación no es de este hilo.' },
   bad_after: {
     en: 'Give the id of a message of this thread, or a date and time.',

@@ -1,13 +1,16 @@
 import type { Conversation as ConversationView } from '@forecourt/contract'
 import { model, Schema } from 'mongoose'
 import { now } from '@/utils/clock'
-import { businessFields, type BusinessOwned, nullString, OPTIONS, requiredString } from './fields'
+import { businessFields, type BusinessOwned, newId, nullString, OPTIONS, requiredString } from './fields'
 
 /** One way of reaching a lead. Anyone can type anyone's phone, so a visitor reads their conversation and never the lead's whole thread. */
 export interface ConversationRow extends BusinessOwned, Pick<ConversationView, 'via' | 'name' | 'phone'> {
   lead_id: string
   vehicle_id: string | null
-  customer_wrote_at: Date
+  /** Null while only the team has written. */
+  customer_wrote_at: Date | null
+  /** An id made at that moment, which orders conversations that were written in at the same instant. */
+  wrote_order: string
   /** What finds it again: a phone on the messaging channel, or the digest of an enquiry that may be sent twice. */
   handle: string | null
 }
@@ -20,10 +23,11 @@ const schema = new Schema<ConversationRow>({
   phone: requiredString,
   vehicle_id: nullString,
   customer_wrote_at: { type: Date, default: now },
+  wrote_order: { type: String, default: newId },
   handle: nullString,
 }, OPTIONS)
 
-schema.index({ business_id: 1, lead_id: 1, customer_wrote_at: -1, _id: -1 })
+schema.index({ business_id: 1, lead_id: 1, customer_wrote_at: -1, wrote_order: -1 })
 schema.index({ business_id: 1, handle: 1 })
 
 export default model<ConversationRow>('Conversation', schema)

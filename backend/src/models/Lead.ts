@@ -57,7 +57,7 @@ export interface LeadRow extends BusinessOwned, JobRow, DerivedLeadFields {
   next_action_note: Wording | string | null
   vehicle_ids: string[]
   /** Its latest proposal. */
-  proposal: { price_cents: number, at: Date } | null
+  proposal: { id: string, price_cents: number } | null
   /** Oldest first. The last is the one that it is won by; a repeat buyer keeps the others. */
   sales: LeadSale[]
   /** When the customer first made contact, and how long the team took to answer. */

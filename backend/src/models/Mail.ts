@@ -1,5 +1,5 @@
 import { model, Schema } from 'mongoose'
-import { businessFields, type BusinessOwned, indexJobs, jobFields, type JobRow, nullString, OPTIONS, requiredString } from './fields'
+import { businessFields, type BusinessOwned, indexJobs, jobFields, type JobRow, OPTIONS, requiredString } from './fields'
 
 /** A message that waits to be sent; it is deleted once it has been. */
 export interface MailRow extends BusinessOwned, JobRow {
@@ -8,7 +8,8 @@ export interface MailRow extends BusinessOwned, JobRow {
   /** Encrypted, since it can hold a reset link. */
   text: string
   attachments: { filename: string, base64: string }[]
-  lead_id: string | null
+  /** The leads that it names. */
+  lead_ids: string[]
   tries: number
 }
 
@@ -19,11 +20,11 @@ const schema = new Schema<MailRow>({
   subject: requiredString,
   text: requiredString,
   attachments: [{ _id: false, filename: String, base64: String }],
-  lead_id: nullString,
+  lead_ids: [String],
   tries: { type: Number, default: 0 },
 }, OPTIONS)
 
-schema.index({ business_id: 1, lead_id: 1 })
+schema.index({ business_id: 1, lead_ids: 1 })
 indexJobs(schema)
 
 export default model<MailRow>('Mail', schema)

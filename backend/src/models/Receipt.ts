@@ -1,5 +1,5 @@
 import { model, Schema } from 'mongoose'
-import { nullString, OPTIONS, requiredString } from './fields'
+import { falseFlag, nullString, OPTIONS, requiredString } from './fields'
 
 const KEPT_SECONDS = 30 * 24 * 60 * 60
 
@@ -13,6 +13,8 @@ export interface ReceiptRow {
   /** Encrypted; null once a record that it is about has been erased. */
   reply: string | null
   about: string[]
+  /** It made a lead for a colleague, so its reply holds only what its sender typed. */
+  given_away: boolean
   made_at: Date
 }
 
@@ -22,6 +24,7 @@ const schema = new Schema<ReceiptRow>({
   request: requiredString,
   reply: nullString,
   about: [String],
+  given_away: falseFlag,
   made_at: { type: Date, default: () => new Date() },
 }, OPTIONS)
 

@@ -53,6 +53,7 @@ schema.index({ business_id: 1, in_stock: 1, ...NEWEST }, { name: 'in_stock' })
 schema.index({ business_id: 1, status: 1, ...NEWEST }, { name: 'status' })
 schema.index({ business_id: 1, team_terms: 1, ...NEWEST }, { name: 'team_search' })
 schema.index({ business_id: 1, public_terms: 1, ...NEWEST }, { name: 'public_search', partialFilterExpression: { in_stock: true } })
+schema.index({ business_id: 1, sold_at: 1, sale_price_cents: 1 }, { name: 'sold', partialFilterExpression: { sold_at: { $gte: new Date(0) } } })
 
 // Partners search every business at once. The business comes last, so that cars of those that do not share are passed over unread.
 const SHARED = { partialFilterExpression: { in_stock: true, partner_eligible: true } }

@@ -22,7 +22,8 @@ const SentMessage = ({ message }: { message: Message }): ReactElement => {
 
   return (
     <Bubble ours={message.sender_business_id === member.business_id} body={message.body} caption={caption} failed={state === 'failed'}>
-      {state === 'failed' && <Button small variant="tonal" label={t('common.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params: { id } })} />}
+      {state === 'failed' && message.conversation_id !== null
+        && <Button small variant="tonal" label={t('common.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params: { id } })} />}
     </Bubble>
   )
 }

@@ -63,6 +63,11 @@ export const stageChangeSchema = z.object({ stage: z.enum(STAGES), reason: text(
     pt: 'Diga por que o lead foi perdido',
     es: 'Indica por qué se perdió el contacto',
   }, 'reason'))
+  .refine((change) => !change.partnership_id || Boolean(change.vehicle_id), fault({
+    en: 'Say which car was sold through the partner',
+    pt: 'Diga qual carro foi vendido pelo parceiro',
+    es: 'Indica qué coche se vendió a través del socio',
+  }, 'vehicle_id'))
 
 export const followUpSchema = z.object({ at: instant, note: text(500).optional() })
 

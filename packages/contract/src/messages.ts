@@ -26,7 +26,7 @@ export const messageSchema = z.object({
   body: z.string(),
   sent_at: instant,
   client_id: z.string().nullable(),
-  /** Only a message that leaves by the messaging channel is ever `sending` or `failed`. */
+  /** A message that leaves by the messaging channel is `sending` first. One that had no way to reach its lead is `failed`, in no conversation. */
   state: z.enum(['sending', 'sent', 'failed']),
   error: z.string().nullable(),
 })
@@ -44,7 +44,8 @@ export const conversationSchema = z.object({
   phone: z.string(),
   vehicle: vehicleSummarySchema.nullable(),
   created_at: instant,
-  customer_wrote_at: instant,
+  /** Null while only the team has written. */
+  customer_wrote_at: instant.nullable(),
 })
 export type Conversation = z.output<typeof conversationSchema>
 
@@ -70,8 +71,8 @@ export const messageApi = {
   conversations: route({
     method: 'get',
     path: '/leads/{id}/conversations',
-    summary: 'A lead\'s conversations, first the one where the customer last wrote',
+    summary: 'A lead\'s conversations, first the one where the customer last wrote; `reachable` says whether a message can get to them',
     access: 'member',
-    response: items(conversationSchema),
+    response: items(conversationSchema).extend({ reachable: z.boolean() }),
   }),
 }

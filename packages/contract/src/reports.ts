@@ -10,7 +10,7 @@ export type Home = z.output<typeof homeSchema>
 const figures = z.object({
   /** Leads that came in during the period. */
   leads: z.int(),
-  /** Deals won during the period, and their value. */
+  /** Deals won during the period, and their value. The whole business's include cars sold to no lead, under no seller and no source. */
   sales: z.int(),
   sales_cents: z.number(),
   median_first_reply_minutes: z.number().nullable(),

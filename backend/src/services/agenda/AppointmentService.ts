@@ -7,6 +7,7 @@ import { type Caller, inBusiness, inSight, maySee, visible } from '@/services/co
 import * as ActivityService from '@/services/leads/ActivityService'
 import { contactsOf } from '@/services/leads/leadContacts'
 import * as LeadService from '@/services/leads/LeadService'
+import { saveLead } from '@/services/leads/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { conflict, found, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
@@ -64,8 +65,9 @@ export const create = async (caller: Caller, { lead_id, starts_at, ...input }: B
   const lead = await LeadService.findVisible(caller, lead_id)
   const slot = notOver(slotAround(await AvailabilityService.openingsOf(_id), time_zone, new Date(starts_at)))
   const { row } = await BookingService.reserve(_id, { ...slot, ...input }, async (entry) => {
-    await ActivityService.add(lead, { ...entry, author: caller.member })
-    return lead
+    await ActivityService.write([[lead, { ...entry, author: caller.member }]])
+    // A car that they come to see is one that they want, so they are told if it sells first.
+    return saveLead(lead, { vehicle_ids: [...new Set([...lead.vehicle_ids, ...input.vehicle_id ? [input.vehicle_id] : []])] })
   })
   return present(caller, row)
 }

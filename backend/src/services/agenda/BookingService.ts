@@ -43,7 +43,7 @@ const tellTeam = async (business: BusinessRow, lead: LeadRow, what: Wording): Pr
   }
   const values = { business: business.name, what, contact: LeadService.describe(lead), url: appUrl(`leads/${lead._id}`) }
   for (const member of business.booking_notice_email ? team : []) {
-    await MailService.queue(business, member, { subject: wording, text: [{ key: 'agenda.mail', values }], lead_id: lead._id })
+    await MailService.queue(business, member, { subject: wording, text: [{ key: 'agenda.mail', values }], lead_ids: [lead._id] })
   }
 }
 

@@ -2,7 +2,7 @@ import { APPOINTMENT_KIND_NAMES, type AppointmentState } from '@forecourt/rules'
 import type { Key, Wording } from '@/lang/i18n'
 import type { AppointmentRow } from '@/models/Appointment'
 import type { LeadRow } from '@/models/Lead'
-import { followUp } from '@/services/leads/followUps'
+import { followUp, stepIs } from '@/services/leads/followUps'
 import { saveLead } from '@/services/leads/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
@@ -24,8 +24,7 @@ const NEXT_STEPS: Record<AppointmentState, Key> = {
 
 /** Keeps the follow-up that a booking set in step with its appointment. One that a member set is left alone. */
 export const advanceFollowUp = async (lead: LeadRow, { state, ends_at }: AppointmentRow): Promise<void> => {
-  const note = lead.next_action_note
-  if (note && typeof note !== 'string' && Object.values(NEXT_STEPS).includes(note.key)) {
+  if (stepIs(lead, Object.values(NEXT_STEPS))) {
     await saveLead(lead, followUp(state === 'confirmed' ? ends_at : lead.next_action_at ?? now(), { key: NEXT_STEPS[state] }))
   }
 }

@@ -20,8 +20,8 @@ export interface Letter {
   /** Paragraphs of plain text. */
   text: (Wording | string)[]
   attachments?: { filename: string, content: Buffer }[]
-  /** The lead that it names, with which it is erased. */
-  lead_id?: string
+  /** The leads that it names, by which it can be withdrawn. */
+  lead_ids?: string[]
 }
 
 export interface SentMail {
@@ -42,9 +42,14 @@ export const queue = async (business: BusinessRow, to: Pick<MemberRow, 'email' |
     subject: word(reader, letter.subject),
     text: seal(letter.text.map((paragraph) => word(reader, paragraph)).join('\n\n')),
     attachments: letter.attachments?.map(({ filename, content }) => ({ filename, base64: content.toString('base64') })),
-    lead_id: letter.lead_id,
+    lead_ids: letter.lead_ids,
     run_at: now(),
   })
+}
+
+/** Drops the letters that still wait and name any of some leads: all of them, or those to some addresses. */
+export const withdraw = async (businessId: string, leadIds: string[], to?: string[]): Promise<void> => {
+  await Mail.deleteMany({ business_id: businessId, lead_ids: { $in: leadIds }, ...(to && { to: { $in: to } }) })
 }
 
 const hand = async (id: string, message: SendMailOptions): Promise<void> => {

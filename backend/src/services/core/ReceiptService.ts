@@ -1,8 +1,9 @@
+import Lead from '@/models/Lead'
 import Receipt from '@/models/Receipt'
 import { conflict, found } from '@/utils/AppError'
 import { digest, seal, unseal } from '@/utils/secrets'
 import { transact } from '@/utils/transaction'
-import { type Caller, inBusiness } from './scope'
+import { type Caller, inBusiness, maySee, seesAll, visible } from './scope'
 
 /** A request that carries an Idempotency-Key. */
 export interface Keyed {
@@ -19,11 +20,25 @@ export type CommitPart = <Reply>(part: number, work: () => Promise<Reply>) => Pr
 const idOf = (caller: Caller, { key }: Keyed): string => digest(`${caller.member._id} ${key}`)
 const digestOf = ({ content }: Keyed): string => digest(JSON.stringify(content))
 
+/** Refuses a reply about a lead that has left the caller's sight since, under its own id or by a merge. */
+const requireInSight = async (caller: Caller, about: string[]): Promise<void> => {
+  if (!seesAll(caller.member) && about.length > 0) {
+    const own = await Lead.find({ ...inBusiness(caller), _id: { $in: about } }, 'assigned_member_id').hint('_id_').lean()
+    const heirs = await Lead.find({ ...inBusiness(caller), merged_ids: { $in: about } }, 'assigned_member_id').hint('merged').lean()
+    for (const lead of [...own, ...heirs]) {
+      visible(caller, lead)
+    }
+  }
+}
+
 /** The reply already given to this request, if there is one. */
 export const earlierReply = async <Reply>(caller: Caller, keyed: Keyed): Promise<{ reply: Reply } | null> => {
   const receipt = await Receipt.findById(idOf(caller, keyed)).lean()
   if (receipt && receipt.request !== digestOf(keyed)) {
     throw conflict('key_reused', 'errors.key_reused')
+  }
+  if (receipt && !receipt.given_away) {
+    await requireInSight(caller, receipt.about)
   }
   return receipt && JSON.parse(unseal(found(receipt.reply)))
 }
@@ -38,9 +53,10 @@ export const commitOnce = <Reply>(caller: Caller, keyed: Keyed | null, work: () 
     return earlier.reply
   }
   const reply = await work()
-  const { id, lead_id, thread_id } = (reply ?? {}) as Record<string, string | undefined>
+  const { id, lead_id, thread_id, assigned_member_id } = (reply ?? {}) as Record<string, string | undefined>
   const about = [keyed.about, id, lead_id, thread_id].filter((value) => typeof value === 'string')
-  await Receipt.create({ _id: idOf(caller, keyed), ...inBusiness(caller), request: digestOf(keyed), reply: seal(JSON.stringify({ reply })), about })
+  const given_away = assigned_member_id !== undefined && !maySee(caller.member, { assigned_member_id })
+  await Receipt.create({ _id: idOf(caller, keyed), ...inBusiness(caller), request: digestOf(keyed), reply: seal(JSON.stringify({ reply })), about, given_away })
   return reply
 })
 

@@ -4,7 +4,7 @@ import Activity, { type ActivityRow } from '@/models/Activity'
 import { newId } from '@/models/fields'
 import Lead, { type LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
-import { type Caller, inBusiness, visible } from '@/services/core/scope'
+import { type Caller, inBusiness, inSight, seesAll, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
@@ -85,12 +85,14 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
-/** How many leads each of some Stories brought; one that brought none is left out. */
-export const leadsByStory = async (businessId: string, storyIds: string[]): Promise<Map<string, number>> => {
-  const counts = await Activity.aggregate<{ _id: string, leads: number }>([
-    { $match: { business_id: businessId, story_id: { $in: storyIds } } },
+/** How many of the caller's leads each of some Stories brought; one that brought nobody is left out. */
+export const leadsByStory = async (caller: Caller, storyIds: string[]): Promise<Map<string, number>> => {
+  const stories = await Activity.aggregate<{ _id: string, leads: string[] }>([
+    { $match: { ...inBusiness(caller), story_id: { $in: storyIds } } },
     { $group: { _id: '$story_id', leads: { $addToSet: '$lead_id' } } },
-    { $set: { leads: { $size: '$leads' } } },
   ]).hint('story')
-  return new Map(counts.map(({ _id, leads }) => [_id, leads]))
+  const own = seesAll(caller.member) || stories.length === 0
+    ? null
+    : new Set((await Lead.find({ _id: { $in: stories.flatMap(({ leads }) => leads) }, ...inSight(caller) }, '_id').hint('_id_').lean()).map(({ _id }) => _id))
+  return new Map(stories.map(({ _id, leads }) => [_id, leads.filter((id) => !own || own.has(id)).length]))
 }

@@ -1,4 +1,4 @@
-import { nextMorningMail, OPEN_STAGES } from '@forecourt/rules'
+import { type DateStyle, nextMorningMail, OPEN_STAGES } from '@forecourt/rules'
 import type { Key, Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Lead, { type LeadRow } from '@/models/Lead'
@@ -31,15 +31,14 @@ export const planMorningMail = async (business: BusinessRow, member?: MemberRow)
   await Member.updateMany({ business_id: business._id, ...(member && { _id: member._id }) }, { run_at: nextMorningMail(now(), business.time_zone) })
 }
 
-const section = async (whose: TotalService.Whose, key: Key, count: number, due_at: { $gte?: Date, $lt: Date }): Promise<Wording[]> => {
-  if (count === 0) {
-    return []
-  }
-  const leads = await Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }).sort({ due_at: 1, _id: 1 }).hint('seller_stage').limit(MOST_LINES).lean()
-  const style = due_at.$gte ? 'time' : 'dayTime'
+const soonest = (whose: TotalService.Whose, due_at: { $gte?: Date, $lt: Date }): Promise<LeadRow[]> =>
+  Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }).sort({ due_at: 1, _id: 1 }).hint('seller_stage').limit(MOST_LINES).lean()
+
+const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): Wording[] => {
   const lines = leads.map((lead) =>
     withNote({ key: 'leads.morning_line', values: { at: { instant: lead.due_at, style }, contact: LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) }) } }, lead))
-  return [{ key, values: { count } }, ...lines, ...count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } } as const] : []]
+  const more: Wording[] = count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } }] : []
+  return count > 0 ? [{ key, values: { count } }, ...lines, ...more] : []
 }
 
 const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> => {
@@ -50,14 +49,16 @@ const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> 
     return
   }
   const { due: overdue } = await TotalService.waiting(whose, start)
+  const [today, late] = [await soonest(whose, { $gte: start, $lt: end }), await soonest(whose, { $lt: start })]
   await MailService.queue(business, member, {
     subject: { key: 'leads.morning_subject', values: { business: business.name, count } },
     text: [
       { key: 'leads.morning_greeting', values: { name: member.name } },
-      ...await section(whose, 'leads.morning_today', count - overdue, { $gte: start, $lt: end }),
-      ...await section(whose, 'leads.morning_overdue', overdue, { $lt: start }),
+      ...section('leads.morning_today', count - overdue, today, 'time'),
+      ...section('leads.morning_overdue', overdue, late, 'dayTime'),
       { key: 'leads.morning_footer', values: { url: appUrl('follow-ups') } },
     ],
+    lead_ids: [...today, ...late].map(({ _id }) => _id),
   })
 }
 

@@ -2,8 +2,9 @@ import { LEAD_SOURCES, type LeadSource, type QueryOf, type Report, type reportAp
 import { commonLostReason, dayRange, daysBetween, fold, FUNNEL_STAGES, progressOf } from '@forecourt/rules'
 import { word } from '@/lang/i18n'
 import Lead, { type LeadRow } from '@/models/Lead'
+import Vehicle from '@/models/Vehicle'
 import * as MemberService from '@/services/accounts/MemberService'
-import { type Caller, inBusiness } from '@/services/core/scope'
+import { type Caller, inBusiness, seesAll } from '@/services/core/scope'
 import { invalid } from '@/utils/AppError'
 import { whoseLeads } from './leadQueries'
 
@@ -12,11 +13,14 @@ const GROUP = { seller: '$assigned_member_id', source: '$source' }
 
 /** Some of one seller's leads from one source. */
 interface Group {
-  _id: { seller: string | null, source: LeadSource, reached?: number }
+  _id: { seller: string | null, source?: LeadSource, reached?: number }
   leads?: number
   replies?: number[]
   sales?: number
   sales_cents?: number
+  /** The sales among them that name a car. */
+  cars?: number
+  cars_cents?: number
 }
 
 const median = (values: number[]): number | null => {
@@ -25,10 +29,14 @@ const median = (values: number[]): number | null => {
   return low === undefined || high === undefined ? null : Math.round((low + high) / 2)
 }
 
-const figuresOf = (groups: Group[]): Report['total'] => {
-  const sum = (field: 'leads' | 'sales' | 'sales_cents'): number => groups.reduce((total, group) => total + (group[field] ?? 0), 0)
-  return { leads: sum('leads'), sales: sum('sales'), sales_cents: sum('sales_cents'), median_first_reply_minutes: median(groups.flatMap(({ replies = [] }) => replies)) }
-}
+const sum = (groups: Group[], field: Exclude<keyof Group, '_id' | 'replies'>): number => groups.reduce((total, group) => total + (group[field] ?? 0), 0)
+
+const figuresOf = (groups: Group[]): Report['total'] => ({
+  leads: sum(groups, 'leads'),
+  sales: sum(groups, 'sales'),
+  sales_cents: sum(groups, 'sales_cents'),
+  median_first_reply_minutes: median(groups.flatMap(({ replies = [] }) => replies)),
+})
 
 const arrivals = (match: object): Promise<Group[]> => Lead.aggregate<Group>([
   { $match: match },
@@ -43,8 +51,24 @@ const sales = (match: object, period: object): Promise<Group[]> => Lead.aggregat
   { $match: { ...match, sales: { $elemMatch: { at: period } } } },
   { $unwind: '$sales' },
   { $match: { 'sales.at': period } },
-  { $group: { _id: GROUP, sales: { $sum: 1 }, sales_cents: { $sum: '$sales.price_cents' } } },
+  { $group: {
+    _id: GROUP,
+    sales: { $sum: 1 },
+    sales_cents: { $sum: '$sales.price_cents' },
+    cars: { $sum: { $cond: ['$sales.vehicle_id', 1, 0] } },
+    cars_cents: { $sum: { $cond: ['$sales.vehicle_id', '$sales.price_cents', 0] } },
+  } },
 ]).hint('sold').exec()
+
+/** The cars that no lead bought: marked sold with no buyer, or their buyer was erased. */
+const otherSales = async (caller: Caller, period: object, toLeads: Group[]): Promise<Group[]> => {
+  const [all] = await Vehicle.aggregate<{ cars: number, cents: number }>([
+    { $match: { ...inBusiness(caller), sold_at: period } },
+    { $group: { _id: null, cars: { $sum: 1 }, cents: { $sum: '$sale_price_cents' } } },
+  ]).hint('sold')
+  const [cars, cents] = [(all?.cars ?? 0) - sum(toLeads, 'cars'), (all?.cents ?? 0) - sum(toLeads, 'cars_cents')]
+  return cars > 0 ? [{ _id: { seller: null }, sales: cars, sales_cents: cents }] : []
+}
 
 /** A common reason counts as one in whatever language it was given, and a typed one whatever its case or accents. */
 const lostReasons = async (caller: Caller, match: object): Promise<Report['lost_reasons']> => {
@@ -73,7 +97,8 @@ export const funnel = async (caller: Caller, { from, to, assigned_member_id, sou
     lostReasons(caller, { ...match, lost_at: period }),
     MemberService.teamOf(caller.business._id),
   ])
-  const groups = [...came, ...sold]
+  const isWholeBusiness = seesAll(caller.member) && !assigned_member_id && !source
+  const groups = [...came, ...sold, ...isWholeBusiness ? await otherSales(caller, period, sold) : []]
   const where = (test: (id: Group['_id']) => boolean): Report['total'] => figuresOf(groups.filter(({ _id }) => test(_id)))
   return {
     total: figuresOf(groups),

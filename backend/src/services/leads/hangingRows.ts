@@ -1,5 +1,8 @@
 import mongoose, { type Model } from 'mongoose'
 import type { LeadRow } from '@/models/Lead'
+import * as MemberService from '@/services/accounts/MemberService'
+import * as MailService from '@/services/core/MailService'
+import { maySee } from '@/services/core/scope'
 
 interface HangingRow {
   _id: string
@@ -12,9 +15,12 @@ interface HangingRow {
 export const modelsWith = (...fields: (keyof HangingRow)[]): Model<HangingRow>[] =>
   Object.values(mongoose.models).filter(({ schema }) => ['business_id', ...fields].every((field) => schema.path(field)))
 
-/** Gives the rows that are listed apart from a lead its present seller. */
-export const followSeller = async ({ _id, business_id, assigned_member_id }: LeadRow): Promise<void> => {
+/** Gives the rows that are listed apart from a lead its present seller, and stops the waiting mail about it to whoever may not see it. */
+export const followSeller = async (lead: LeadRow): Promise<void> => {
+  const { _id, business_id, assigned_member_id } = lead
   for (const model of modelsWith('lead_id', 'assigned_member_id')) {
     await model.updateMany({ business_id, lead_id: _id }, { assigned_member_id })
   }
+  const outsiders = (await MemberService.teamOf(business_id)).filter((member) => !maySee(member, lead))
+  await MailService.withdraw(business_id, [_id, ...lead.merged_ids], outsiders.map(({ email }) => email))
 }

@@ -1,10 +1,10 @@
 import { vehicleTitle } from '@forecourt/rules'
 import type { Reactions } from '@/services/core/reactions'
+import * as BuyerService from './BuyerService'
 import * as HandoverService from './HandoverService'
 import * as InterestService from './InterestService'
 import * as LeadService from './LeadService'
 import * as ReminderService from './ReminderService'
-import * as StageService from './StageService'
 
 const leadReactions: Reactions = {
   memberJoined: ReminderService.planMorningMail,
@@ -26,12 +26,12 @@ const leadReactions: Reactions = {
 
   vehicleSold: async (caller, { vehicle, lead_id }) => {
     if (lead_id) {
-      await StageService.recordSale(await LeadService.findVisible(caller, lead_id), vehicle, caller.member)
+      await BuyerService.recordSale(await LeadService.findVisible(caller, lead_id), vehicle, caller.member)
     }
     await InterestService.followCar(vehicle, { key: 'leads.car_sold', gone: true })
   },
 
-  saleUndone: async (caller, sold) => InterestService.followCar(sold, { key: 'leads.car_back', except: await StageService.undoSale(caller, sold) }),
+  saleUndone: async (caller, sold) => InterestService.followCar(sold, { key: 'leads.car_back', except: await BuyerService.undoSale(caller, sold) }),
 
   vehicleDeleted: (_caller, vehicle) => InterestService.followCar(vehicle, { key: 'leads.car_gone', gone: true }),
 }

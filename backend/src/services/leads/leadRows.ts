@@ -20,7 +20,8 @@ export const withDerivedFields = (lead: Omit<LeadRow, keyof DerivedLeadFields>, 
   return {
     ...lead,
     due_at: lead.next_action_at ?? NEVER,
-    value_cents: (currentSale(lead) ?? lead.proposal ?? wanted[0])?.price_cents ?? 0,
+    // A partner's lead that is won by another lead's sale has no value of its own.
+    value_cents: (lead.stage === 'won' ? currentSale(lead) : lead.proposal ?? wanted[0])?.price_cents ?? 0,
     // Won is left out: it holds only while there is a sale.
     progress: Math.max(lead.progress, Math.min(progressOf(lead.stage), progressOf('negotiating'))),
     ...searchFields([lead.name, ...wanted.map(({ title }) => title)], lead.phones),

@@ -52,3 +52,9 @@ export const saveLead = ({ _id, business_id }: LeadRef, change: LeadChange): Pro
   await emitChanged(lead)
   return lead
 })
+
+/** Deletes a lead that was read in this transaction, and takes it off the totals. The caller deals with what hangs off it. */
+export const deleteLead = async (lead: LeadRow): Promise<void> => {
+  await Lead.deleteOne({ _id: lead._id })
+  await TotalService.adjust(lead.business_id, [lead], [])
+}

@@ -48,5 +48,5 @@ export const send = async (caller: Caller, input: NewMessage): Promise<MessageVi
     body: input.body,
     client_id: input.client_id,
   }
-  return present(await (input.thread_kind === 'lead' ? ConversationService.reply : writeToPartner)(caller, input, written))
+  return present(await (input.thread_kind === 'lead' ? ConversationService.reply : writeToPartner)(caller, input, written), caller)
 }

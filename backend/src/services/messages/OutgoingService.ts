@@ -59,8 +59,11 @@ export const retry = async (caller: Caller, id: string): Promise<MessageView> =>
   if (row.state !== 'failed') {
     throw conflict('not_failed', 'messages.not_failed')
   }
+  if (!row.conversation_id) {
+    throw conflict('no_conversation', 'messages.no_conversation')
+  }
   ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
-  const change = { ...FRESH_START, unanswered: false, edition: row.edition + 1, ...await queued({ _id: found(row.conversation_id), business_id: row.business_id }) }
+  const change = { ...FRESH_START, unanswered: false, edition: row.edition + 1, ...await queued({ _id: row.conversation_id, business_id: row.business_id }) }
   await Message.updateOne({ _id: id }, change)
   await emit(row.business_id, 'message.state', { id }, lead)
   return present({ ...row, ...change })

@@ -1,6 +1,7 @@
 import type { Message as MessageView } from '@forecourt/contract'
 import { type Reader, word } from '@/lang/i18n'
 import Conversation, { type ConversationRow } from '@/models/Conversation'
+import { newId } from '@/models/fields'
 import type { LeadRow } from '@/models/Lead'
 import Message, { type MessageRow } from '@/models/Message'
 import { emit } from '@/realtime/events'
@@ -34,14 +35,19 @@ export const within = ({ _id, business_id }: Pick<ConversationRow, '_id' | 'busi
 export const queued = async (conversation: Pick<ConversationRow, '_id' | 'business_id'>): Promise<Pick<MessageRow, 'state' | 'run_at'>> =>
   ({ state: 'sending', run_at: await Message.exists({ ...within(conversation), state: 'sending' }) ? null : now() })
 
-/** The one way in which a message joins a lead's conversation. Only those who may see the lead hear of it. */
+/** The one way in which a message joins a lead's thread. Only those who may see the lead hear of it. */
+export const addToThread = async (lead: LeadRow, written: Written, reader?: Reader): Promise<MessageRow> => {
+  const row = (await Message.create({ ...written, business_id: lead.business_id, lead_id: lead._id })).toObject()
+  await emit(lead.business_id, 'message.new', present(row, reader), lead)
+  return row
+}
+
+/** Adds a message to one of a lead's conversations, and sets it going if it is to leave by the messaging channel. */
 export const addToConversation = async (lead: LeadRow, conversation: ConversationRow, written: Written): Promise<MessageRow> => {
   const fromCustomer = written.sender_kind === 'customer'
   if (fromCustomer) {
-    await Conversation.updateOne({ _id: conversation._id }, { customer_wrote_at: now() })
+    await Conversation.updateOne({ _id: conversation._id }, { customer_wrote_at: now(), wrote_order: newId() })
   }
   const delivery = !fromCustomer && conversation.via === 'messaging' && await queued(conversation)
-  const row = (await Message.create({ ...written, ...within(conversation), ...delivery, lead_id: lead._id })).toObject()
-  await emit(lead.business_id, 'message.new', present(row), lead)
-  return row
+  return addToThread(lead, { ...written, ...within(conversation), ...delivery })
 }

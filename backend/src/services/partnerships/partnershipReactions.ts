@@ -3,6 +3,7 @@ import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Reactions, Sale } from '@/services/core/reactions'
 import type { Caller } from '@/services/core/scope'
+import * as BuyerService from '@/services/leads/BuyerService'
 import * as StageService from '@/services/leads/StageService'
 import { conflict, invalid } from '@/utils/AppError'
 import * as DealService from './DealService'
@@ -16,8 +17,7 @@ const win = async ({ member: by }: Caller, deal: PartnershipRow, { vehicle, lead
   await saveDeal(deal, { state: 'closed_won', sale_price_cents, commission_cents: commissionOf(sale_price_cents, deal.commission_pct), commission_state: 'due' }, 'due')
   const lead = await leadOf(deal, 'owner')
   if (lead && lead._id !== lead_id) {
-    // Where the sale names its buyer, the sale is theirs, so that reports count it once.
-    await (lead_id ? StageService.moveTo(lead, 'won', { by }) : StageService.recordSale(lead, vehicle, by))
+    await (lead_id ? BuyerService.shareSale(lead, by) : BuyerService.recordSale(lead, vehicle, by))
   }
 }
 

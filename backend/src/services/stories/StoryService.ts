@@ -63,7 +63,7 @@ const presentOne = (caller: Caller, row: StoryRow, car: VehicleRow, channel: Cha
 export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryView[]> => {
   const { _id } = caller.business
   const [channels, cars] = [await ChannelService.allOf(_id), await carsOf(_id, rows)]
-  const leads = await ActivityService.leadsByStory(_id, rows.map((row) => row._id))
+  const leads = await ActivityService.leadsByStory(caller, rows.map((row) => row._id))
   return rows.map((row) =>
     presentOne(caller, row, found(cars.get(row.vehicle_id)), found(channels.find((channel) => channel._id === row.channel_id)), leads.get(row._id) ?? 0))
 }
