@@ -43,8 +43,8 @@ it('loses and doubles no write through 20 kills of the server and its database, 
 
 it('restarts a database that is killed under writes, also when its first tries fail', async () => {
   const { server, owner, writers, inDatabase, killDatabase } = await setUp()
-  for (let kill = 1; kill <= 3; kill++) {
-    await writers.progress(10)
+  for (let kill = 1; kill <= 10; kill++) {
+    await writers.progress(5 + kill % 7)
     killDatabase()
   }
   await writers.progress(10)

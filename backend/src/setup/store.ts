@@ -32,9 +32,8 @@ const connect = async (uri: string): Promise<void> => {
   await mongoose.connect(uri, {
     // Tells this installation's transactions from any other's on the same server.
     appName: `forecourt-${signature('installation').slice(0, 8)}`,
-    // Long enough for a replica set to elect a new primary.
+    // Long enough for a replica set to elect a new primary. An answer has no time limit, since building an index can take minutes.
     serverSelectionTimeoutMS: 15_000,
-    socketTimeoutMS: 30_000,
     bufferCommands: false,
     runtimeAdapters: { os },
   }).catch((error: Error) => {

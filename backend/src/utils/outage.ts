@@ -1,6 +1,6 @@
 const UNREACHABLE = /^(Mongo(ose)?(Network|ServerSelection|NotConnected|TopologyClosed|OperationTimeout|WaitQueueTimeout)|(Mongo)?PoolCleared)/
 /** The server's codes for a primary that is stepping down, shutting down or without its majority. */
-const PRIMARY_LOST = new Set([64, 91, 189, 10107, 11600, 11602, 13435, 13436])
+const PRIMARY_LOST = new Set<number | string>([64, 91, 189, 10107, 11600, 11602, 13435, 13436])
 
 class DatabaseDown extends Error {}
 
@@ -9,8 +9,13 @@ const waiting = new Set<(error: Error) => void>()
 
 /** Whether a fault means that the database is out of reach for now. */
 export const isOutage = (error: unknown): boolean => {
-  const { name = '', code = 0 } = (error ?? {}) as { name?: string, code?: number }
-  return error instanceof DatabaseDown || UNREACHABLE.test(name) || PRIMARY_LOST.has(code)
+  const { name = '', code = 0, errorResponse } = (error ?? {}) as { name?: string, code?: number | string, errorResponse?: unknown }
+  // A bulk write wraps whatever stopped it.
+  if (errorResponse instanceof Error) {
+    return isOutage(errorResponse)
+  }
+  // The driver lets EPIPE through as it is, when the database dies while a command is being sent.
+  return error instanceof DatabaseDown || UNREACHABLE.test(name) || PRIMARY_LOST.has(code) || code === 'EPIPE'
 }
 
 /** Says whether the database has stopped answering. If it has, all that waits in `unlessDown` fails. */
