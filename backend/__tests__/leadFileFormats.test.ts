@@ -61,6 +61,7 @@ it.each([
   ['a sep= line, which Excel hides', 'sep=;\r\nName;Phone\r\nAna Silva;2025550143\r\n', 2],
   ['titles and empty rows', 'Customers, March, 2027;\nCall us:;202 555 0100\n\n;\nName;Phone\n\n;\nAna Silva;2025550143\n;\n', 8],
   ['a title over three columns', 'Customers\nName;Phone;City\nAna Silva;2025550143;Exampleton, North\n', 3],
+  ['a title over two columns', 'Customers\r\nName;Phone\r\nAna Silva;2025550143\r\n', 3],
   ['tabs around an empty cell', 'Name\tEmail\tPhone\r\nAna Silva\t\t2025550143\r\n', 2],
   ['a sep= line in quotes, and tabs', '"sep=\t"\nName\tPhone\tCity\nAna Silva\t2025550143\tExampleton\n', 2],
   ['decimal commas between semicolons', 'Name;Phone;Budget;Rate\nAna Silva;2025550143;1.400,50;1,5\n\n', 2],
@@ -92,6 +93,12 @@ it('says why each row is skipped, and keeps the others', async () => {
     read: ['5 | Joe "Big" Sample | +12025550146'],
     skipped: [expect.stringMatching(/^2: The spreadsheet rounded the phone to 2.02555E\+09/), '3: No name', '4: The name is too long', expect.stringMatching(/^6: A quotation mark/)],
   })
+})
+
+it('skips a row that is cut short, whatever the separator', async () => {
+  for (const mark of ',;\t|') {
+    expect(await preview(`Name${mark}Phone\nNobody\nAna${mark}2025550143\n`)).toEqual({ read: ['3 | Ana | +12025550143'], skipped: ['2: No phone number'] })
+  }
 })
 
 it('takes the columns as they are re-mapped', async () => {

@@ -27,6 +27,9 @@ const OTHER_TEXT_FORMAT = /^(BEGIN:VCARD|\[?\s*\{|<[?!]|<html|<table)/i
 /** Excel obeys this first line, and does not show it. */
 const SEPARATOR_LINE = /^"?sep=./i
 
+/** A line of one cell, such as a title, says nothing of the separator. */
+const LONE_CELL = /^[^,;\t|"\r\n]+$/gm
+
 /** A text file's encoding and its start; any other file is refused. */
 const open = async ({ path, name }: Upload): Promise<{ encoding: string, head: string }> => {
   const bytes = await readFile(path)
@@ -46,7 +49,7 @@ export const readRows = async function* (file: Upload): AsyncGenerator<SheetRow>
   const hidden = SEPARATOR_LINE.test(head) ? 1 : 0
   const records = parse({
     // The parser's own `delimiter_auto` throws on any letter outside ASCII.
-    delimiter: Papa.parse(head, { preview: 1, skipEmptyLines: true }).meta.delimiter,
+    delimiter: Papa.parse(head.replace(LONE_CELL, ''), { preview: 1, skipEmptyLines: true }).meta.delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: true,
     relax_quotes: true,
