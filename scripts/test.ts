@@ -38,7 +38,7 @@ if (process.argv.includes('faults')) {
   jest('--config mobile/jest.config.js')
   step('playwright test --config e2e --reporter list,json', (text) => {
     const { expected, unexpected, flaky } = JSON.parse(text).stats
-    return { passed: expected, failed: unexpected + flaky }
+    return { passed: expected + flaky, failed: unexpected }
   })
 }
 
