@@ -11,7 +11,7 @@ const stockOf = async (member: TestMember) => (await member.get('/vehicles')).bo
 
 test('a car saved offline is pending with its photo, outlives a restart, can be corrected, and arrives once', async ({ page, owner }) => {
   await signIn(page, owner, 'stock')
-  await expect(page.getByText('Add your first vehicle')).toBeVisible()
+  await expect(page.getByText('Add your first vehicle').filter({ visible: true })).toBeVisible()
   // The page itself still loads, as an installed app would.
   const api = (url: URL) => !url.pathname.startsWith('/app')
   await page.route(api, (route) => route.abort())

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useQuestion } from '@/stores/question'
 import { toastError } from '@/utils/toast'
 
 /** Wraps a press that may start slow work: it is `busy` until the work ends, and a failure that nobody caught is shown. */
@@ -11,5 +12,7 @@ export const useBusy = (onPress?: () => unknown): { busy: boolean, press: () => 
       void work.catch(toastError).finally(() => setBusy(false))
     }
   }
-  return { busy, press }
+  // Work that waits for the user's answer is not slow.
+  const asking = useQuestion(({ open }) => busy && open !== undefined)
+  return { busy: busy && !asking, press }
 }

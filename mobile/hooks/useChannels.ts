@@ -7,7 +7,6 @@ import { useRead } from './useApi'
 export const useSocialChannels = (): Channel[] | undefined => useRead(channelApi.list).data?.items.filter(({ kind }) => isSocial(kind))
 
 export interface ChannelChoice {
-  social: Channel[] | undefined
   connected: Channel[]
   /** The one that was chosen, else the preferred or the first that is connected. */
   channel: Channel | undefined
@@ -20,5 +19,5 @@ export const useChannelChoice = (preferredId?: string): ChannelChoice => {
   const [chosen, choose] = useState<string>()
   const connected = social?.filter(({ state }) => state === 'connected') ?? []
   const channel = connected.find(({ id }) => id === (chosen ?? preferredId))
-  return { social, connected, channel: chosen ? channel : channel ?? connected[0], choose }
+  return { connected, channel: chosen ? channel : channel ?? connected[0], choose }
 }

@@ -115,7 +115,7 @@ export default {
     },
   },
 
-  disconnectedTitle: { en: '%{channel} is disconnected.', pt: '%{channel} está sem conexão.', es: '%{channel} está sin conectar.' },
+  disconnectedTitle: { en: '%{channel} is disconnected.', pt: 'O canal %{channel} foi desconectado.', es: 'El canal %{channel} está desconectado.' },
   errorTitle: { en: '%{channel} needs reconnecting.', pt: 'Reconecte %{channel}.', es: 'Hay que reconectar %{channel}.' },
   unavailableTitle: { en: '%{channel} is not on your plan.', pt: '%{channel} está fora do seu plano.', es: '%{channel} está fuera de tu plan.' },
   willNotGoOut: {

@@ -21,14 +21,13 @@ interface Props {
   title?: string
   message?: string | null
   action?: { label: string, onPress: () => unknown } | false
-  testID?: string
 }
 
 /** Says what is wrong or worth knowing, and what to do about it. */
-const Banner = ({ tone = 'info', icon = ICONS[tone], title, message, action, testID }: Props): ReactElement => {
+const Banner = ({ tone = 'info', icon = ICONS[tone], title, message, action }: Props): ReactElement => {
   const ink = { color: tones[tone].text }
   return (
-    <Row role={tone === 'danger' ? 'alert' : undefined} testID={testID} gap="md" style={[styles.banner, { backgroundColor: tones[tone].ground }]}>
+    <Row role={tone === 'danger' ? 'alert' : undefined} gap="md" style={[styles.banner, { backgroundColor: tones[tone].ground }]}>
       <Icon name={icon} tone={tone} />
       <Row flex wrap justify="flex-end">
         <Stack gap="none" style={styles.words}>
@@ -46,7 +45,7 @@ const styles = StyleSheet.create({
   // With less room than this, the action goes under the words.
   words: { flexBasis: 196, flexGrow: 1, flexShrink: 1 },
   message: { fontSize: 14, lineHeight: 19 },
-  action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', marginVertical: -space.md },
+  action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', alignItems: 'flex-end', marginVertical: -space.md },
 })
 
 export default Banner

@@ -16,11 +16,10 @@ interface Props {
   flex?: boolean
   disabled?: boolean
   accessibilityLabel?: string
-  testID?: string
 }
 
 /** A rounded choice. */
-const Chip = ({ label, onPress, selected, radio, icon, flex, disabled, accessibilityLabel, testID }: Props): ReactElement => {
+const Chip = ({ label, onPress, selected, radio, icon, flex, disabled, accessibilityLabel }: Props): ReactElement => {
   const color = selected ? 'accentText' : 'text'
   const choice = radio ? 'radio' : 'checkbox'
   return (
@@ -28,7 +27,6 @@ const Chip = ({ label, onPress, selected, radio, icon, flex, disabled, accessibi
       role={selected === undefined ? 'button' : choice}
       aria-checked={selected}
       label={accessibilityLabel}
-      testID={testID}
       disabled={disabled}
       onPress={onPress}
       style={[styles.chip, selected && styles.selected, flex && styles.flex]}

@@ -1,5 +1,5 @@
 import { notificationApi } from '@forecourt/contract'
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
+import { StackActions, useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -8,6 +8,7 @@ import { useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import { isSection, isTab } from '@/navigation/sections'
+import { useSession } from '@/stores/session'
 import IconButton, { type Actions } from './IconButton'
 import MenuSheet from './MenuSheet'
 import Row from './Row'
@@ -41,11 +42,14 @@ const Header = ({ title, actions = [], menu = [] }: HeaderProps): ReactElement =
   const { top } = useSafeAreaInsets()
   // Home is always at the bottom, and the bar or the drawer leads back to it.
   const back = depth > (useIsDesk() ? Number(isSection(name)) : Number(isTab(name)))
+  // A guest who came by a link has nothing underneath.
+  const guest = useSession(({ signedIn }) => !signedIn)
+  const goBack = (): void => (back ? navigation.goBack() : navigation.dispatch(StackActions.replace('SignIn')))
 
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <Row gap="none" style={styles.bar}>
-        {back && <IconButton variant="onAccent" icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
+        {(back || guest) && <IconButton variant="onAccent" icon="arrow-left" label={t('common.back')} onPress={goBack} />}
         <Text variant="title" role="heading" aria-level={1} color="onAccent" numberOfLines={1} flex style={styles.title}>{title}</Text>
         {actions.map((action) => action && <IconButton key={action.label} variant="onAccent" {...action} />)}
         {isSection(name) && <Bell />}

@@ -8,8 +8,6 @@ import { useServerNow } from '@/hooks/useServerNow'
 import { t } from '@/lang/i18n'
 import * as OutboxService from '@/services/OutboxService'
 import type { OutboxEntry } from '@/stores/outbox'
-import { confirmDiscard } from '@/utils/confirm'
-import Button from './Button'
 import Card from './Card'
 import Icon from './Icon'
 import Pill from './Pill'
@@ -17,15 +15,13 @@ import Row from './Row'
 import Sheet from './Sheet'
 import Text from './Text'
 import Touchable from './Touchable'
+import UnsentActions from './UnsentActions'
 
 const Unsent = ({ entry }: { entry: OutboxEntry }): ReactElement => (
   <Card>
     <Text variant="strong" selectable>{OutboxService.describe(entry)}</Text>
     {entry.refusal ? <Text color="error">{entry.refusal.message}</Text> : <Pill label={t('common.pending')} />}
-    <Row justify="flex-end">
-      <Button small variant="dangerText" label={t('common.discard')} onPress={async () => await confirmDiscard() && OutboxService.discard(entry.id)} />
-      {entry.refusal && <Button small variant="tonal" label={t('common.retry')} onPress={() => OutboxService.retry(entry.id)} />}
-    </Row>
+    <UnsentActions entry={entry} />
   </Card>
 )
 

@@ -2,7 +2,7 @@ import { type Channel, channelApi, connectSchema, requiredText } from '@forecour
 import { type ChannelMode, modesOf } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
-import { Banner, Button, ChoiceField, Sheet, TextField } from '@/components/kit'
+import { Button, ChoiceField, FormError, Sheet, TextField } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
@@ -19,7 +19,7 @@ const ConnectSheet = ({ channel, startMode, onClose }: { channel: Channel, start
   const keepsSecret = connected && channel.mode === 'connector'
   const form = useZodForm(formSchema(keepsSecret), { defaultValues: { mode: startMode, label: channel.label, url: channel.url ?? '', secret: '' } })
   const connect = useWrite(channelApi.connect, { onSuccess: onClose, onError: () => true })
-  const { control, formState: { errors, isDirty } } = form
+  const { control, formState: { isDirty } } = form
   const mode = form.watch('mode')
   const modes = modesOf(channel.kind)
 
@@ -31,7 +31,7 @@ const ConnectSheet = ({ channel, startMode, onClose }: { channel: Channel, start
 
   return (
     <Sheet visible title={channel.label} unsaved={isDirty} onClose={onClose} footer={<Button label={t(connected ? 'common.save' : 'channels.connect')} onPress={save} />}>
-      {errors.root && <Banner tone="danger" message={errors.root.message} />}
+      <FormError control={control} />
       {modes.length > 1 && (
         <ChoiceField
           control={control}

@@ -1,6 +1,6 @@
 import { type Channel, channelApi, publicationApi, vehicleApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Card, ListRow, Pill, QueryView, Screen, Section, Stack, Text } from '@/components/kit'
+import { Banner, Button, Card, ListRow, NeedsConnection, Pill, QueryView, Screen, Section, Stack, Text } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useOnline } from '@/hooks/useOnline'
@@ -19,13 +19,14 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
   const owner = useIsOwner()
   const vehicle = useRead(vehicleApi.read, { params: { id: vehicleId } })
   const channels = useRead(channelApi.list)
-  const ads = useVehicleAds(vehicleId)
+  const adsQuery = useVehicleAds(vehicleId)
+  const { ads } = adsQuery
   const [skipped, setSkipped] = useState<Record<string, boolean>>({})
   const publish = useWrite(publicationApi.create, { refreshes: [channelApi] })
 
   const sold = vehicle.data?.status === 'sold'
   const open = channels.data?.items.filter(({ id, kind }) => kind !== 'messaging' && !ads?.some((ad) => ad.channel_id === id && ad.state !== 'removed')) ?? []
-  const chosen = open.filter(({ id, state }) => state === 'connected' && !skipped[id]).map(({ id }) => id)
+  const chosen = !ads ? [] : open.filter(({ id, state }) => state === 'connected' && !skipped[id]).map(({ id }) => id)
   const toIntegrations = (): void => navigation.navigate('Integrations')
 
   const row = ({ id, state, mode, label, last_error }: Channel): ReactElement => {
@@ -67,11 +68,11 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
 
   const footer = vehicle.data && !sold && (
     <>
-      {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('channels.offline')} />}
+      <NeedsConnection message={t('channels.offline')} />
       {ads?.length && !open.some(({ state }) => state === 'connected') ? <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} /> : (
         <Button
           label={chosen.length > 0 ? t('channels.publishOn', { count: chosen.length }) : t('channels.publish')}
-          disabled={!online || !ads || chosen.length === 0}
+          disabled={!online || chosen.length === 0}
           loading={publish.isPending}
           onPress={() => publish.mutate({ body: { vehicle_id: vehicleId, channel_ids: chosen } })}
         />
@@ -88,7 +89,7 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
             {sold && <Banner tone="warning" message={t('channels.sold')} />}
             <VehiclePublications vehicleId={vehicleId} />
             {!sold && (
-              <QueryView query={channels}>{() => open.length > 0 && <Section title={t('channels.chooseChannels')}><Card flush>{open.map(row)}</Card></Section>}</QueryView>
+              <QueryView<unknown> query={ads ? channels : adsQuery}>{() => open.length > 0 && <Section title={t('channels.chooseChannels')}><Card flush>{open.map(row)}</Card></Section>}</QueryView>
             )}
           </>
         )}

@@ -1,7 +1,7 @@
 import { partnershipApi, partnerTermsSchema } from '@forecourt/contract'
 import { type ReactElement, use } from 'react'
 import { ScrollView } from 'react-native'
-import { Banner, BottomRoom, Button, Card, NumberField, QueryView, SwitchField, TextField } from '@/components/kit'
+import { Banner, BottomRoom, Button, Card, FormError, NumberField, QueryView, SwitchField, TextField } from '@/components/kit'
 import { sizes, space } from '@/config/theme'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
@@ -14,7 +14,7 @@ const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
   const isOwner = useIsOwner()
   const terms = useRead(partnershipApi.terms, undefined, { enabled: visible })
   const form = useZodForm(partnerTermsSchema, { values: terms.data })
-  const { isDirty, errors } = form.formState
+  const { isDirty } = form.formState
   useLeaveGuard(isDirty)
   const write = useWrite(partnershipApi.saveTerms, { success: t('common.saved'), onSuccess: (saved) => form.reset(saved), onError: () => true })
   const field = { control: form.control, disabled: !isOwner }
@@ -29,7 +29,7 @@ const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
             <Card><SwitchField {...field} name="enabled" label={t('partnerships.enabled')} hint={t('partnerships.enabledHint')} /></Card>
             <NumberField {...field} name="commission_pct" decimals={2} label={t('partnerships.percent')} hint={t('partnerships.percentHint')} />
             <TextField {...field} name="notes" multiline optional label={t('partnerships.notes')} />
-            {errors.root && <Banner tone="danger" message={errors.root.message} />}
+            <FormError control={form.control} />
             {isOwner && <Button label={t('common.save')} onPress={form.submit((body) => write.mutateAsync({ body }))} />}
           </>
         )}

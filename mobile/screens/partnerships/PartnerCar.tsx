@@ -1,10 +1,10 @@
 import type { PartnerVehicle } from '@forecourt/contract'
-import { formatDistance, formatMoney, VEHICLE_STATUS_NAMES, vehicleTitle } from '@forecourt/rules'
+import { formatDistance, formatMoney, vehicleTitle } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { Picture, Pill, Row, Stack, Text } from '@/components/kit'
+import VehicleStatusPill from '@/components/VehicleStatusPill'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import { currentLanguage } from '@/stores/session'
 
 /** Another dealer's car, in that dealer's currency and unit. */
 const PartnerCar = ({ car }: { car: PartnerVehicle }): ReactElement => {
@@ -19,7 +19,7 @@ const PartnerCar = ({ car }: { car: PartnerVehicle }): ReactElement => {
         <Row wrap>
           <Text variant="strong">{formatMoney(price_cents, business.currency, locale)}</Text>
           <Pill tone="success" label={t('partnerships.commission', { percent: number(commission_pct) })} />
-          {status === 'reserved' && <Pill tone="warning" label={VEHICLE_STATUS_NAMES.reserved[currentLanguage()]} />}
+          {status === 'reserved' && <VehicleStatusPill status={status} />}
           {partnership_id && <Pill tone="info" label={t('partnerships.asked')} />}
         </Row>
       </Stack>

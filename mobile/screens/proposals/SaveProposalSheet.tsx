@@ -1,11 +1,10 @@
 import { activityApi, type BodyInput, type Figures, leadApi, type Proposal, PROPOSAL_DAYS, proposalApi } from '@forecourt/contract'
 import { addDays } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, DateField, Field, PickerBox, Sheet, Text, TextField } from '@/components/kit'
+import { Banner, Button, DateField, Field, NeedsConnection, PickerBox, Sheet, Text, TextField } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
-import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { setCached } from '@/services/cache'
 import CarChoice from './CarChoice'
@@ -27,7 +26,6 @@ interface Props {
 const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSaved }: Props): ReactElement => {
   const { lead, car, typed } = state
   const format = useFormat()
-  const online = useOnline()
   const [validUntil, setValidUntil] = useState(() => addDays(format.today, PROPOSAL_DAYS))
   const [pickingLead, setPickingLead] = useState(false)
   const [tried, setTried] = useState(false)
@@ -53,7 +51,7 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
   }
   const footer = (
     <>
-      {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('proposals.saveOffline')} />}
+      <NeedsConnection message={t('proposals.saveOffline')} />
       {Boolean(refusal) && <Banner tone="danger" message={refusal} />}
       <Disclaimer />
       <Button label={t('proposals.save')} loading={create.isPending} onPress={save} />

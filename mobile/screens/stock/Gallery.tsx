@@ -35,7 +35,7 @@ const Gallery = ({ photos }: { photos: Photo[] }): ReactElement => {
         keyExtractor={({ storage_key }) => storage_key}
         getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
         onScroll={({ nativeEvent }) => setPlace(Math.round(nativeEvent.contentOffset.x / width))}
-        renderItem={({ item, index }) => <Picture uri={item.medium_url} label={t('stock.photo', { place: index + 1 })} width={width} fit="contain" />}
+        renderItem={({ item, index }) => <Picture uri={item.medium_url} smallUri={item.thumb_url} label={t('stock.photo', { place: index + 1 })} width={width} fit="contain" />}
       />
       {arrow('left', place - 1)}
       {arrow('right', place + 1)}

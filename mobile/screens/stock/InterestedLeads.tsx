@@ -16,7 +16,7 @@ const InterestedLeads = ({ vehicleId }: { vehicleId: string }): ReactElement => 
         <Card flush>
           {leads.items.map(({ id, name, stage }) => <ListRow key={id} title={name} right={<StagePill stage={stage} />} onPress={() => navigation.navigate('Lead', { id })} />)}
         </Card>
-      ) : leads.isSuccess && <Text color="muted">{t('stock.nobodyInterested')}</Text>}
+      ) : !leads.isPending && <Text color="muted">{leads.data ? t('stock.nobodyInterested') : leads.error?.message}</Text>}
       <ShowMore query={leads} />
     </Section>
   )

@@ -40,7 +40,8 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const [enlarged, setEnlarged] = useState(false)
   const hasPhoto = vehicle.photos.length > 0
   const preview = useRead(storyApi.preview, { body: { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design } }, { enabled: hasPhoto, keepPrevious: true })
-  const artwork = { svg: preview.data?.svg, problem: hasPhoto ? preview.error?.message : t('stories.noPhoto') }
+  const failure = preview.error ? t(preview.error.isOffline ? 'stories.previewOffline' : 'stories.previewFailed') : undefined
+  const artwork = { svg: preview.data?.svg, problem: hasPhoto ? failure : t('stories.noPhoto') }
   const dropped = hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
   const Group = desk ? Row : Stack
 

@@ -1,7 +1,7 @@
 import { storyApi, type Vehicle } from '@forecourt/contract'
 import { hasPriceDrop, storyTimeFault } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Card, EmptyState, Grid, QueryView, Screen, Section, Text } from '@/components/kit'
+import { Button, Card, EmptyState, Grid, QueryView, Screen, Section } from '@/components/kit'
 import VehiclePicker from '@/components/VehiclePicker'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
@@ -14,6 +14,7 @@ import { summaryOf } from '@/utils/vehicleText'
 import ChannelChips from './ChannelChips'
 import NeedsChannel from './NeedsChannel'
 import ProposalRow, { type Proposal } from './ProposalRow'
+import ProposalSheet from './ProposalSheet'
 import ScheduleFooter from './ScheduleFooter'
 import UsualTimes from './UsualTimes'
 
@@ -33,6 +34,7 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
   // Kept by time, so that the dealer's choices outlast a fresh proposal.
   const [edits, setEdits] = useState<Record<string, Proposal>>({})
   const [swapping, setSwapping] = useState<Proposal>()
+  const [shownAt, setShownAt] = useState<string>()
   const allowLeaving = useLeaveGuard(Object.keys(edits).length > 0)
   const dateOf = ({ scheduled_at }: { scheduled_at: string }): string => format.wallClock(scheduled_at).date
   const accept = useWrite(storyApi.createMany, {
@@ -47,6 +49,8 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
     .filter(({ scheduled_at }) => !storyTimeFault(new Date(scheduled_at), format.now))
     .map((suggestion): Proposal => edits[suggestion.scheduled_at] ?? suggestion)
   const kept = proposals.filter(({ dropped }) => !dropped)
+  const shown = kept.find(({ scheduled_at }) => scheduled_at === shownAt)
+  const show = (proposal?: Proposal): void => setShownAt(proposal?.scheduled_at)
   const edit = (proposal: Proposal): void => setEdits({ ...edits, [proposal.scheduled_at]: proposal })
   const swap = (car: Vehicle): void => {
     if (car.photos.length === 0) {
@@ -66,7 +70,7 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
       })}
     />
   )
-  const day = (date: string, channelId: string): ReactElement => {
+  const day = (date: string): ReactElement => {
     const ofDay = proposals.filter((proposal) => dateOf(proposal) === date)
     return (
       <Section key={date} title={format.day(date)}>
@@ -75,8 +79,8 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
             <ProposalRow
               key={proposal.scheduled_at}
               proposal={proposal}
-              channelId={channelId}
               twice={ofDay.some((other) => other !== proposal && !other.dropped && other.vehicle.id === proposal.vehicle.id)}
+              onShow={() => show(proposal)}
               onSwap={() => setSwapping(proposal)}
               onDrop={(dropped) => edit({ ...proposal, dropped })}
             />
@@ -88,15 +92,15 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
 
   return (
     <Screen title={t('stories.fillWeek')} footer={footer}>
-      <NeedsChannel social={choice.social} />
+      <NeedsChannel />
       <UsualTimes />
       <ChannelChips choice={choice} />
       {channel && (
         <QueryView query={suggestions}>
           {() => (proposals.length > 0 ? (
             <>
-              <Grid minWidth={400}>{[...new Set(proposals.map(dateOf))].map((date) => day(date, channel.id))}</Grid>
-              <Text variant="caption" center>{t('stories.tapToSee')}</Text>
+              <Button small variant="tonal" icon="play-circle-outline" label={t('stories.seeArtwork')} disabled={kept.length === 0} onPress={() => show(kept[0])} />
+              <Grid minWidth={400}>{[...new Set(proposals.map(dateOf))].map(day)}</Grid>
             </>
           ) : (
             <EmptyState
@@ -107,6 +111,9 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
             />
           ))}
         </QueryView>
+      )}
+      {shown && channel && !swapping && (
+        <ProposalSheet proposal={shown} week={kept} channelId={channel.id} onShow={show} onSwap={() => setSwapping(shown)} onDrop={() => edit({ ...shown, dropped: true })} />
       )}
       <VehiclePicker visible={swapping !== undefined} title={t('stories.whichCar')} onClose={() => setSwapping(undefined)} onPick={swap} />
     </Screen>

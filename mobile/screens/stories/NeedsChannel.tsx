@@ -1,18 +1,24 @@
-import { type Channel, channelApi } from '@forecourt/contract'
+import { channelApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Button, Card, Row, Text } from '@/components/kit'
-import { useWrite } from '@/hooks/useApi'
+import { Banner, Button, Card, Row, Text } from '@/components/kit'
+import { useRead, useWrite } from '@/hooks/useApi'
+import { useSocialChannels } from '@/hooks/useChannels'
 import { t } from '@/lang/i18n'
 import ChannelBanner, { isDown } from '@/screens/channels/ChannelBanner'
 import { useIsOwner } from '@/stores/session'
 
 /** When no social channel is connected: says why, and lets an owner start posting by hand without leaving the screen. */
-const NeedsChannel = ({ social }: { social: Channel[] | undefined }): ReactElement | null => {
+const NeedsChannel = (): ReactElement | null => {
   const navigation = useNavigation()
   const owner = useIsOwner()
   const connect = useWrite(channelApi.connect)
-  if (!social || social.some(({ state }) => state === 'connected')) {
+  const social = useSocialChannels()
+  const { error, refetch } = useRead(channelApi.list)
+  if (!social) {
+    return error && <Banner tone="warning" message={error.message} action={{ label: t('common.retry'), onPress: () => refetch() }} />
+  }
+  if (social.some(({ state }) => state === 'connected')) {
     return null
   }
   const down = social.filter(isDown)

@@ -1,12 +1,10 @@
-import { storyApi, type StorySuggestion } from '@forecourt/contract'
-import { type ReactElement, useState } from 'react'
+import type { StorySuggestion } from '@forecourt/contract'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, IconButton, ListRow, Picture, Pill, Row, Stack, Text, Touchable } from '@/components/kit'
 import { space, type Tone } from '@/config/theme'
-import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import PreviewSheet from './PreviewSheet'
 
 /** One time of the week, with the car that was proposed for it or put in its place. */
 export interface Proposal extends Omit<StorySuggestion, 'reason'> {
@@ -18,18 +16,16 @@ const REASON_TONES: Record<Proposal['reason'], Tone> = { new_arrival: 'success',
 
 interface Props {
   proposal: Proposal
-  channelId: string
   /** The car shows again on the same day. */
   twice: boolean
+  onShow: () => void
   onSwap: () => void
   onDrop: (dropped: boolean) => void
 }
 
 /** A proposed Story and the reason for it. A tap shows its artwork. */
-const ProposalRow = ({ proposal: { vehicle, scheduled_at, reason, template, dropped }, channelId, twice, onSwap, onDrop }: Props): ReactElement => {
+const ProposalRow = ({ proposal: { vehicle, scheduled_at, reason, dropped }, twice, onShow, onSwap, onDrop }: Props): ReactElement => {
   const format = useFormat()
-  const [looking, setLooking] = useState(false)
-  const preview = useRead(storyApi.preview, { body: { vehicle_id: vehicle.id, channel_id: channelId, design: { template } } }, { enabled: looking })
   const { time } = format.wallClock(scheduled_at)
   const names = { car: vehicle.title, when: format.when(scheduled_at) }
 
@@ -38,7 +34,7 @@ const ProposalRow = ({ proposal: { vehicle, scheduled_at, reason, template, drop
   }
   return (
     <Row gap="none" testID="proposal">
-      <Touchable onPress={() => setLooking(true)} style={styles.main}>
+      <Touchable onPress={onShow} style={styles.main}>
         <Picture uri={vehicle.thumb_url} width={76} />
         <Stack flex gap="xs">
           <Stack gap="none"><Text variant="heading">{time}</Text><Text numberOfLines={2}>{vehicle.title}</Text></Stack>
@@ -48,7 +44,6 @@ const ProposalRow = ({ proposal: { vehicle, scheduled_at, reason, template, drop
       </Touchable>
       <IconButton variant="plain" icon="swap-horizontal" label={t('stories.swap', names)} onPress={onSwap} />
       <IconButton variant="plain" icon="close" label={t('stories.drop', names)} onPress={() => onDrop(true)} />
-      {looking && <PreviewSheet title={names.when} svg={preview.data?.svg} problem={preview.error?.message} onClose={() => setLooking(false)} />}
     </Row>
   )
 }

@@ -1,6 +1,6 @@
 import type { ChannelSummary } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Banner, Button, Row, Stack, Text } from '@/components/kit'
+import { Button, NeedsConnection, Row, Stack, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { useOnline } from '@/hooks/useOnline'
@@ -34,7 +34,7 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
 
   return (
     <>
-      {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('stories.offline')} />}
+      <NeedsConnection message={t('stories.offline')} />
       <Group gap="sm" justify="flex-end">
         {first && (
           <Text center={!desk} flex={desk} testID="schedule-summary" aria-live="polite">

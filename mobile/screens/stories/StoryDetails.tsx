@@ -40,6 +40,7 @@ const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => voi
         <Row align="flex-start" gap="lg">
           <Picture
             uri={story.artwork_url}
+            smallUri={story.thumb_url}
             label={t('stories.artworkOf', { car: story.vehicle.title })}
             width="56%"
             aspectRatio={STORY_SHAPE}

@@ -104,7 +104,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
       {noPhoto && !sold && (
         <Banner tone="warning" icon="camera-outline" message={t('stories.needsPhoto')} action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id: vehicle.id }) }} />
       )}
-      {!story && !sold && <NeedsChannel social={choice.social} />}
+      {!story && !sold && <NeedsChannel />}
       <DesignPanel vehicle={vehicle} channelId={channel?.id} storyId={story?.id} design={design} onChange={(part) => setEdits({ ...edits, ...part })}>
         {!failed && <WhenSection times={times} canRepeat={!story} />}
         {!story && <ChannelChips choice={choice} />}

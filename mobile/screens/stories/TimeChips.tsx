@@ -8,13 +8,12 @@ interface Props {
   /** Times that show whether chosen or not. */
   offered: string[]
   most: number
-  disabled?: boolean
 }
 
 const inOrder = (times: string[]): string[] => [...new Set(times)].sort()
 
 /** Times of day, each switched on or off in a tap, with a way to add any other. */
-const TimeChips = ({ value, onChange, offered, most, disabled }: Props): ReactElement => {
+const TimeChips = ({ value, onChange, offered, most }: Props): ReactElement => {
   const [adding, setAdding] = useState<string>()
   const full = value.length >= most
   const add = (time: string): void => {
@@ -31,12 +30,12 @@ const TimeChips = ({ value, onChange, offered, most, disabled }: Props): ReactEl
             key={time}
             label={time}
             selected={chosen}
-            disabled={disabled || (full && !chosen)}
+            disabled={full && !chosen}
             onPress={() => (chosen ? onChange(value.filter((other) => other !== time)) : add(time))}
           />
         )
       })}
-      {!disabled && !full && <Chip icon="plus" label={t('common.add')} accessibilityLabel={t('stories.addTime')} onPress={() => setAdding('15:00')} />}
+      {!full && <Chip icon="plus" label={t('common.add')} accessibilityLabel={t('stories.addTime')} onPress={() => setAdding('15:00')} />}
       {adding !== undefined && (
         <Sheet visible title={t('stories.addTime')} onClose={() => setAdding(undefined)} footer={<Button label={t('common.add')} onPress={() => add(adding)} />}>
           <TimeField label={t('common.time')} value={adding} onChange={setAdding} />

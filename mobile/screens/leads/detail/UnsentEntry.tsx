@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react'
-import { Button, Pill, Row, Text } from '@/components/kit'
+import { Pill, Text, UnsentActions } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { UnsentNote } from '@/services/noteOutbox'
-import * as OutboxService from '@/services/OutboxService'
 import type { OutboxEntry } from '@/stores/outbox'
-import { confirmDiscard } from '@/utils/confirm'
 import Entry from './Entry'
 
 /** A note that the server does not have yet, or would not take. */
@@ -19,10 +17,7 @@ const UnsentEntry = ({ entry: { id, payload, refusal } }: { entry: OutboxEntry<U
     {refusal && (
       <>
         <Text variant="caption" color="error">{refusal.message}</Text>
-        <Row>
-          <Button small variant="tonal" label={t('common.retry')} onPress={() => OutboxService.retry(id)} />
-          <Button small variant="dangerText" label={t('common.discard')} onPress={async () => await confirmDiscard() && OutboxService.discard(id)} />
-        </Row>
+        <UnsentActions entry={{ id, refusal }} />
       </>
     )}
   </Entry>

@@ -1,7 +1,7 @@
 import { type Lead, leadApi } from '@forecourt/contract'
 import { isOpenStage } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Choices, Sheet, Text, TextField } from '@/components/kit'
+import { Button, Choices, NeedsConnection, Sheet, Text, TextField } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeadWrite } from '@/hooks/useLead'
 import { useOnline } from '@/hooks/useOnline'
@@ -67,7 +67,7 @@ const OutcomeSheet = ({ lead, kind, onClose }: Props): ReactElement => {
         </>
       ) : (
         <>
-          {!online && <Banner tone="warning" icon="cloud-off-outline" message={t('followUps.offline')} />}
+          <NeedsConnection message={t('followUps.offline')} />
           <Button label={t(isCall ? 'followUps.logCall' : 'followUps.keepAsNote')} onPress={onlyLog} />
         </>
       )}
