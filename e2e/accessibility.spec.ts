@@ -120,44 +120,45 @@ const spilledTexts = () => {
   return document.documentElement.scrollWidth > innerWidth ? ['the page'] : spilled.map(({ textContent }) => textContent)
 }
 
-/** Looks at the page, or at one part of it, in each window. */
-const inspect = async (page: Page, place: string, part = 'body') => {
+const expectSound = async (page: Page, place: string, part = 'body') => {
   await expect(page.locator(part).locator('h1:visible, h2:visible').first(), place).toBeVisible()
+  await expect(page.locator(part).locator('[role=progressbar]:visible, [aria-busy=true]:visible'), place).toHaveCount(0)
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false })
+  const { violations } = await (part === 'body' ? axe : axe.include(part)).analyze()
+  const text = await page.locator(part).innerText()
+  expect.soft([
+    ...violations.filter(({ impact }) => impact === 'serious' || impact === 'critical').map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`),
+    ...(await page.evaluate(spilledTexts)).map((spilled) => `too wide: ${spilled}`),
+    // Addresses that are there to be copied hold ids.
+    ...text.replace(/http\S+/g, '').split('\n').filter((line) => RAW_TEXT.test(line) || line === 'Could not load this'),
+  ], place).toEqual([])
+}
+
+/** Looks at the open page and its sheets, in each window. */
+const inspect = async (page: Page, place: string, sheets: (string | RegExp)[] = []) => {
   for (const [size, viewport] of Object.entries(WINDOWS)) {
     await page.setViewportSize(viewport)
     await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))))
-    await expect(page.locator(part).locator('[role=progressbar]:visible, [aria-busy=true]:visible'), place).toHaveCount(0)
-    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false })
-    const { violations } = await (part === 'body' ? axe : axe.include(part)).analyze()
-    const text = await page.locator(part).innerText()
-    expect.soft([
-      ...violations.filter(({ impact }) => impact === 'serious' || impact === 'critical').map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`),
-      ...(await page.evaluate(spilledTexts)).map((spilled) => `too wide: ${spilled}`),
-      // Addresses that are there to be copied hold ids.
-      ...text.replace(/http\S+/g, '').split('\n').filter((line) => RAW_TEXT.test(line) || line === 'Could not load this'),
-    ], `${place} at ${size} width`).toEqual([])
-  }
-  await page.setViewportSize(WINDOWS.phone)
-}
-
-const tour = async (page: Page, demo: Demo, names: ScreenName[]) => {
-  for (const name of names) {
-    for (const { params, sheets = [] } of visitsOf(demo)[name]) {
-      const address = addressOf(name, params as Record<string, string>)
-      await page.goto(address)
-      await inspect(page, address)
-      for (const opener of sheets) {
-        await page.getByRole('button', { name: opener, exact: true }).first().click()
-        await expect(page.getByTestId('sheet-stage')).toHaveCSS('opacity', '1')
-        await inspect(page, `${address} ${opener}`, '[role=dialog]')
-        await page.keyboard.press('Escape')
-        await expect(page.getByRole('dialog')).toHaveCount(0)
-      }
+    await expectSound(page, `${place} at ${size} width`)
+    for (const opener of sheets) {
+      await page.getByRole('button', { name: opener, exact: true }).first().click()
+      await expect(page.getByTestId('sheet-stage')).toHaveCSS('opacity', '1')
+      await expectSound(page, `${place}, ${opener}, at ${size} width`, '[role=dialog]')
+      await page.keyboard.press('Escape')
+      await expect(page.getByRole('dialog')).toHaveCount(0)
     }
   }
 }
 
-test.use({ viewport: WINDOWS.phone })
+const tour = async (page: Page, demo: Demo, names: ScreenName[]) => {
+  for (const name of names) {
+    for (const { params, sheets } of visitsOf(demo)[name]) {
+      const address = addressOf(name, params as Record<string, string>)
+      await page.goto(address)
+      await inspect(page, address, sheets)
+    }
+  }
+}
 
 test('every screen of the app is accessible, fits and reads as words', async ({ page, demo }) => {
   test.setTimeout(600_000)

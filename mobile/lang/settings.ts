@@ -101,7 +101,7 @@ export default {
     es: 'Por qué comprarte a ti y cuándo abres.',
   },
   phone: { en: 'Phone', pt: 'Telefone', es: 'Teléfono' },
-  address: { en: 'Street address', pt: 'Endereço', es: 'Dirección' },
+  address: { en: 'Street address', pt: 'Rua e número', es: 'Calle y número' },
   slugHint: {
     en: 'If you change it, old links and printed QR codes keep working.',
     pt: 'Se você mudar, os links antigos e os QR codes impressos continuam funcionando.',
