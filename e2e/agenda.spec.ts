@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { clientOf, expect, signIn, test, type TestMember } from './support/fixtures'
+import { shown } from './support/posting'
 
 /** Monday 07:00 in New York. */
 const NOW = '2027-03-01T12:00:00Z'
@@ -43,8 +44,8 @@ test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointme
   await button(visitor, 'Request this time').click()
   await expect(visitor.getByText('Visit: Tuesday, March 2, 10:00.')).toBeVisible()
 
-  await expect(page.getByText('Tuesday, March 2')).toBeVisible()
-  await expect(page.getByTestId('appointment')).toContainText(/10:00.*Ana Example.*Pending/)
+  await expect(page.getByRole('heading', { name: 'Tuesday, March 2' })).toBeVisible()
+  await expect(shown(page, 'appointment')).toContainText(/10:00.*Ana Example.*Pending/)
   await button(page, /Ana Example/).click()
   await button(page, 'Open lead').click()
   await expect(page.getByText('Booked: Visit on Tue, Mar 2, 10:00')).toBeVisible()
@@ -74,7 +75,7 @@ test('the agenda confirms, reschedules, cancels, restores, closes and books', as
   await bookAsVisitor(owner, 'Ben Sample', '2025550144', '12:00')
   await signIn(page, owner, 'agenda')
   await button(page, 'Later').click()
-  const card = (name: string) => page.getByTestId('appointment').filter({ hasText: name })
+  const card = (name: string) => shown(page, 'appointment').filter({ hasText: name })
   const act = async (name: string, action: string) => {
     await card(name).getByText(name).click()
     await page.getByRole('dialog').getByRole('button', { name: action }).click()

@@ -1,6 +1,6 @@
 import { enquire } from '../backend/__tests__/support/enquiries'
 import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
-import { addLead, button, cardIn, readLead } from './support/leads'
+import { activitiesOf, addLead, button, cardIn, readLead } from './support/leads'
 import { MONDAY } from './support/posting'
 
 const aMinuteAgo = () => ({ at: new Date(Date.now() - 60_000).toISOString() })
@@ -74,4 +74,19 @@ test('tomorrow\'s booking is confirmed from Home, and moved to a free time in a 
   await booking.getByRole('button', { name: 'Confirm', exact: true }).click()
   await expect(booking).toHaveCount(0)
   expect((await owner.get('/appointments?state=confirmed')).body.items).toContainEqual(expect.objectContaining({ starts_at: '2027-03-02T17:00:00.000Z' }))
+})
+
+test('a customer who is not buying is lost from Home with what they said, and Undo brings back the stage and the follow-up', async ({ page, owner }) => {
+  const lead = await addLead(owner, 'Ana Example', { followUp: { ...aMinuteAgo(), note: 'Send the figures' } })
+  await signIn(page, owner)
+  await button(page, 'Follow-up done: Ana Example').click()
+  await page.getByLabel('What happened').fill('Found one nearer home')
+  await button(page, 'Not buying').click()
+  await button(page, 'Bought elsewhere').click()
+  await button(page, 'Undo').click()
+
+  await expect.poll(() => activitiesOf(owner, lead, 'stage_change')).toHaveLength(2)
+  await expect.poll(() => readLead(owner, lead)).toMatchObject({ stage: 'new', next_action_at: lead.next_action_at, next_action_note: 'Send the figures' })
+  await expect(page.getByTestId('follow-up')).toContainText('Send the figures')
+  expect(await activitiesOf(owner, lead, 'note')).toMatchObject([{ body: 'Found one nearer home' }])
 })

@@ -22,7 +22,7 @@ interface Props {
 const TellSheet = ({ lead: { id, phone }, text, extras = [], ...sheet }: Props): ReactElement => {
   const navigation = useNavigation()
   const key = draftKey(useMember().id, id)
-  const hasChat = Boolean(useRead(messageApi.conversations, { params: { id } }).data?.items.length)
+  const hasChat = useRead(messageApi.conversations, { params: { id } }).data?.reachable
 
   const writeInChat = (): void => {
     const begun = useMessageDrafts.getState().drafts[key]

@@ -52,4 +52,6 @@ export default {
     pt: 'Mudar o próximo passo precisa de conexão. O que aconteceu pode ser salvo agora e enviado depois.',
     es: 'Cambiar el próximo paso necesita conexión. Lo que pasó se puede guardar ahora y se envía después.',
   },
+  notBuying: { en: 'Not buying', pt: 'Não vai comprar', es: 'No va a comprar' },
+  scheduleOffline: { en: 'Changing the next step needs a connection.', pt: 'Mudar o próximo passo precisa de conexão.', es: 'Cambiar el próximo paso necesita conexión.' },
 } satisfies Phrases

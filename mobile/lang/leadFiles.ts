@@ -35,7 +35,7 @@ export default {
   created: { en: 'New', pt: 'Novos', es: 'Nuevos' },
   merged: { en: 'Already known', pt: 'Já existem', es: 'Ya existen' },
   skipped: { en: 'Skipped', pt: 'Ignorados', es: 'Omitidos' },
-  createdOne: { en: 'New', pt: 'Novo', es: 'Nuevo' },
+  createdOne: { en: 'To add', pt: 'A incluir', es: 'Por añadir' },
   mergedOne: { en: 'Known', pt: 'Já existe', es: 'Ya existe' },
   effects: {
     en: 'Nothing is saved yet. New customers will be yours. A phone that is already known is merged into its lead, which keeps its name, seller and stage. Nobody is alerted.',

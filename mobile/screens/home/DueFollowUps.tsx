@@ -22,16 +22,23 @@ const CaughtUp = (): ReactElement => {
   )
 }
 
+interface Props extends DueLeads {
+  overdueCount?: number
+  onRetry: () => unknown
+}
+
 /** Whom to call now: the overdue follow-ups, then the rest of today's. */
-const DueFollowUps = ({ overdue, today, late, coming, overdueCount = 0 }: DueLeads & { overdueCount?: number }): ReactElement => {
+const DueFollowUps = ({ overdue, today, late, coming, error, overdueCount = 0, onRetry }: Props): ReactElement => {
   const navigation = useNavigation()
   const actions = useFollowUpActions()
-  const hidden = overdue.data?.next_cursor ? overdueCount - late.length : 0
+  const hidden = overdue?.next_cursor ? overdueCount - late.length : 0
+  // That nothing is due can be said only once both lists are in.
+  const known = late.length + coming.length > 0 || (overdue && today)
 
   return (
     <Section title={t('common.followUps')} action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('FollowUps') }} testID="due-follow-ups">
-      <QueryView query={overdue}>
-        {() => (late.length > 0 || today) && (
+      <QueryView query={{ data: known, error, refetch: onRetry }}>
+        {() => (
           <Card flush>
             {late.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
             {hidden > 0 && <ListRow title={t('home.moreOverdue', { count: hidden })} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />}

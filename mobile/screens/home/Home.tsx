@@ -19,6 +19,8 @@ import DueFollowUps from './DueFollowUps'
 import { useDueLeads } from './useDueLeads'
 import { useReadAhead } from './useReadAhead'
 
+const readAgain = (): Promise<void> => refresh(reportApi, leadApi, appointmentApi, storyApi, channelApi)
+
 /** What needs the member now. */
 const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const business = useBusiness()
@@ -46,7 +48,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         { icon: 'magnify', label: t('home.findCustomer'), onPress: () => setSearching(true) },
         { icon: 'account-plus', label: t('leads.add'), onPress: () => navigation.navigate('LeadForm') },
       ]}
-      onRefresh={() => refresh(reportApi, leadApi, appointmentApi, storyApi, channelApi)}
+      onRefresh={readAgain}
     >
       <Grid minWidth={140} gap="sm">
         <Figure {...figure(counts?.appointments_today)} label={t('home.appointments')} onPress={() => navigation.navigate('Agenda', { date: format.today })} />
@@ -57,7 +59,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
       {isOwner && channels.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}
       {settingUp && !busy && <Checklist />}
       <Grid minWidth={420}>
-        <DueFollowUps {...due} overdueCount={counts?.overdue_follow_ups} />
+        <DueFollowUps {...due} overdueCount={counts?.overdue_follow_ups} onRetry={readAgain} />
         <Stack>
           <ComingVisits />
           <NextStory />

@@ -1,7 +1,7 @@
 import { type Lead, proposalApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { Button, Card, ListRow, Picture, QueryView, Section } from '@/components/kit'
+import { Banner, Button, Card, ListRow, Picture, Section } from '@/components/kit'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
@@ -22,7 +22,7 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
 
   return (
     <Section title={t('proposals.proposals')} action={shown.length > 0 && { label: t('proposals.add'), onPress: add }}>
-      {query.error && !query.error.isOffline && <QueryView query={query} />}
+      {query.error && !query.error.isOffline && <Banner tone="warning" message={query.error.message} action={{ label: t('common.retry'), onPress: query.refetch }} />}
       <Card flush>
         {shown.length === 0 && <ListRow icon="calculator-variant-outline" title={t('proposals.add')} subtitle={t(!query.data && query.error?.isOffline ? 'proposals.notOnDevice' : 'proposals.addHint')} onPress={add} />}
         {shown.map((proposal) => (

@@ -1,7 +1,7 @@
 import { type Lead, leadApi } from '@forecourt/contract'
 import { isOpenStage } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Button, Choices, NeedsConnection, Sheet, Text, TextField } from '@/components/kit'
+import { Button, Choices, NeedsConnection, Row, Sheet, Text, TextField } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeadWrite } from '@/hooks/useLead'
 import { useOnline } from '@/hooks/useOnline'
@@ -17,10 +17,12 @@ interface Props {
   lead: Lead
   kind: 'follow_up' | 'call'
   onClose: () => void
+  /** Asks why, once this sheet has closed. */
+  onLost: () => void
 }
 
 /** Records how a call or a follow-up went, and asks for the next step in the same breath. */
-const OutcomeSheet = ({ lead, kind, onClose }: Props): ReactElement => {
+const OutcomeSheet = ({ lead, kind, onClose, onLost }: Props): ReactElement => {
   const format = useFormat()
   const online = useOnline()
   const write = useLeadWrite(leadApi.completeFollowUp)
@@ -45,10 +47,19 @@ const OutcomeSheet = ({ lead, kind, onClose }: Props): ReactElement => {
       toast(at ? t('followUps.scheduled', { when: format.when(at) }) : t('common.saved'))
     },
   })
-  const onlyLog = (): void => {
+  const log = (): unknown =>
     addNote(lead.id, [outcome || t(isCall ? 'followUps.called' : 'followUps.done'), next.trim()].filter(Boolean).join('\n'), isCall ? 'call' : 'note')
+  const onlyLog = (): void => {
+    log()
     leaveNew(lead)
     onClose()
+  }
+  const lose = (): void => {
+    if (isCall || outcome || next.trim()) {
+      log()
+    }
+    onClose()
+    onLost()
   }
 
   return (
@@ -61,9 +72,12 @@ const OutcomeSheet = ({ lead, kind, onClose }: Props): ReactElement => {
         <>
           <TextField optional label={t('followUps.nextStep')} placeholder={carriedOver ?? t('followUps.whatExample')} maxLength={500} value={next} onChange={setNext} />
           <WhenChoices busy={write.isPending} onChoose={finish} />
-          {isCall && lead.next_action_at !== null && new Date(lead.next_action_at) > format.now
-            ? <Button small variant="text" label={t('followUps.keepStep', { when: format.when(lead.next_action_at) })} onPress={onlyLog} />
-            : <Button small variant="text" label={t('followUps.none')} disabled={write.isPending} onPress={() => finish()} />}
+          <Row wrap justify="center">
+            {isCall && lead.next_action_at !== null && new Date(lead.next_action_at) > format.now
+              ? <Button small variant="text" label={t('followUps.keepStep', { when: format.when(lead.next_action_at) })} onPress={onlyLog} />
+              : <Button small variant="text" label={t('followUps.none')} disabled={write.isPending} onPress={() => finish()} />}
+            <Button small variant="dangerText" label={t('followUps.notBuying')} disabled={write.isPending} onPress={lose} />
+          </Row>
         </>
       ) : (
         <>

@@ -1,6 +1,6 @@
 import { type Lead, leadApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Sheet, TextField } from '@/components/kit'
+import { NeedsConnection, Sheet, TextField } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeadWrite } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
@@ -25,6 +25,7 @@ const ScheduleSheet = ({ lead, onClose }: { lead: Lead, onClose: () => void }): 
   return (
     <Sheet visible title={t('followUps.scheduleName', { name: lead.name })} unsaved={reworded} onClose={onClose}>
       <TextField optional label={t('followUps.what')} placeholder={t('followUps.whatExample')} maxLength={500} value={note} onChange={setNote} />
+      <NeedsConnection message={t('followUps.scheduleOffline')} />
       <WhenChoices current={lead.next_action_at} busy={write.isPending} onChoose={save} />
     </Sheet>
   )

@@ -2,6 +2,7 @@ import type { Lead } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { dial } from '@/utils/links'
+import { useStageMoves } from '../stages/useStageMoves'
 import OutcomeSheet from './OutcomeSheet'
 import ScheduleSheet from './ScheduleSheet'
 
@@ -13,12 +14,13 @@ export interface FollowUpActions {
   finish: (lead: Lead) => void
   schedule: (lead: Lead) => void
   /** To be drawn once by the screen, since the row that opened one may leave its list. */
-  sheets: ReactElement | undefined
+  sheets: ReactElement
 }
 
 /** All that can be done about a lead's next step. */
 export const useFollowUpActions = (): FollowUpActions => {
   const [open, setOpen] = useState<{ lead: Lead, kind: 'call' | 'follow_up' | 'schedule' }>()
+  const stages = useStageMoves()
   const close = (): void => setOpen(undefined)
   useLiveEvent('lead.removed', ({ id }) => id === open?.lead.id && close())
 
@@ -30,6 +32,12 @@ export const useFollowUpActions = (): FollowUpActions => {
     logCall: (lead) => setOpen({ lead, kind: 'call' }),
     finish: (lead) => setOpen({ lead, kind: 'follow_up' }),
     schedule: (lead) => setOpen({ lead, kind: 'schedule' }),
-    sheets: open && (open.kind === 'schedule' ? <ScheduleSheet lead={open.lead} onClose={close} /> : <OutcomeSheet lead={open.lead} kind={open.kind} onClose={close} />),
+    sheets: (
+      <>
+        {open?.kind === 'schedule' && <ScheduleSheet lead={open.lead} onClose={close} />}
+        {open && open.kind !== 'schedule' && <OutcomeSheet lead={open.lead} kind={open.kind} onClose={close} onLost={() => stages.move(open.lead, 'lost')} />}
+        {stages.sheets}
+      </>
+    ),
   }
 }

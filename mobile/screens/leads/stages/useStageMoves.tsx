@@ -1,16 +1,18 @@
-import type { Lead } from '@forecourt/contract'
+import { type Lead, leadApi } from '@forecourt/contract'
 import { isOpenStage, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { type ReactElement, useCallback, useEffect, useState } from 'react'
 import { OptionSheet } from '@/components/kit'
 import SaleSheet from '@/components/SaleSheet'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { t } from '@/lang/i18n'
+import { call } from '@/services/api'
 import { ApiError } from '@/services/ApiError'
+import { refresh } from '@/services/cache'
 import * as LeadService from '@/services/LeadService'
 import { endMove, type Move, showMove } from '@/stores/board'
 import { currentLanguage, useLanguage } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
-import { toast, toastError } from '@/utils/toast'
+import { toast, type ToastAction, toastError } from '@/utils/toast'
 import LostSheet from './LostSheet'
 
 export interface StageMoves {
@@ -22,7 +24,17 @@ export interface StageMoves {
   sheets: ReactElement
 }
 
-const sayMoved = ({ name }: Lead, to: Stage): void => toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }))
+const sayMoved = ({ name }: Lead, to: Stage, action?: ToastAction): void => toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }), action)
+
+/** Puts a lost lead back as it was, with the follow-up that losing it cleared. */
+const undoLoss = async (before: Lead): Promise<void> => {
+  const { id, stage, next_action_at: at, next_action_note: note } = before
+  await LeadService.move({ ...before, stage: 'lost' }, stage)
+  if (at) {
+    LeadService.remember(await call(leadApi.setFollowUp, { params: { id }, body: { at, note: note ?? undefined } }))
+    await refresh(leadApi, ...LeadService.LEAD_ECHOES)
+  }
+}
 
 const confirmLeavingSale = ({ name }: Lead): Promise<boolean> =>
   confirm({ title: t('leads.staysSoldTitle'), message: t('leads.staysSold', { name }), action: t('common.continueAnyway') })
@@ -67,7 +79,7 @@ export const useStageMoves = (): StageMoves => {
   const lose = async (lead: Lead, reason: string): Promise<void> => {
     await LeadService.move(lead, 'lost', reason)
     close()
-    sayMoved(lead, 'lost')
+    sayMoved(lead, 'lost', isOpenStage(lead.stage) ? { label: t('common.undo'), onPress: () => undoLoss(lead).catch(toastError) } : undefined)
   }
 
   const sheets = (
