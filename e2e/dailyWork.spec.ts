@@ -44,7 +44,7 @@ test('a call that reached the customer moves a new lead to Contacted, and one th
   await expect.poll(async () => (await readLead(owner, lead)).stage).toBe('contacted')
 })
 
-test('a seller who saw only Home has the board and a due lead\'s history offline', async ({ page, context, owner }) => {
+test('a seller who saw only Home has the board and a due lead\'s history offline, which catches up afterwards', async ({ page, context, owner }) => {
   const seller = await addSeller(owner)
   const lead = await addLead(seller, 'Ana Example', { followUp: aMinuteAgo() })
   await seller.post(`/leads/${lead.id}/activities`, { body: 'Wants a red one' }).expect(201)
@@ -55,6 +55,10 @@ test('a seller who saw only Home has the board and a due lead\'s history offline
   await page.getByRole('tab', { name: 'Leads' }).click()
   await cardIn(page, 'new', 'Ana Example').click()
   await expect(page.getByTestId('last-word')).toContainText('Wants a red one')
+
+  await seller.post(`/leads/${lead.id}/activities`, { body: 'Or a blue one' }).expect(201)
+  await context.setOffline(false)
+  await expect(page.getByTestId('last-word')).toContainText('Or a blue one', { timeout: 45_000 })
 })
 
 test('tomorrow\'s booking is confirmed from Home, and moved to a free time in a tap', async ({ page, owner, standin }) => {

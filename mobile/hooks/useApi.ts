@@ -2,6 +2,7 @@ import type { Page, ResponseOf, Route } from '@forecourt/contract'
 import { MINUTE } from '@forecourt/rules'
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -13,7 +14,7 @@ import {
 import { type RefObject, useMemo, useRef } from 'react'
 import { type Answer, type AnyInput, call, type Input } from '@/services/api'
 import type { ApiError } from '@/services/ApiError'
-import { type Area, keyOf, refresh } from '@/services/cache'
+import { type Area, keyOf, queryClient, refresh } from '@/services/cache'
 import { type HeldPage, isNearView, rowsOf } from '@/services/pages'
 import { toast, toastError } from '@/utils/toast'
 
@@ -47,11 +48,9 @@ export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<HeldPage<Item>>> &
   inView: RefObject<string[] | null>
 }
 
-/** A paged route's rows, for `PagedList`. */
-export const usePages = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): Pages<ItemOf<R>> => {
+const pageOptions = <R extends Route>(route: R, input: Input<R> | undefined, inView: RefObject<string[] | null>) => {
   const parts = (input ?? {}) as AnyInput
-  const inView = useRef<string[]>(null)
-  const query = useInfiniteQuery({
+  return infiniteQueryOptions({
     queryKey: keyOf(route, input, 'pages'),
     queryFn: async ({ client, queryKey, pageParam: { place, cursor }, signal }): Promise<HeldPage> => {
       const held = client.getQueryData<InfiniteData<HeldPage>>(queryKey)?.pages ?? []
@@ -61,8 +60,21 @@ export const usePages = <R extends Route>(route: R, input?: Input<R>, options: R
     },
     initialPageParam: { place: 0, cursor: parts.query?.cursor },
     getNextPageParam: ({ next_cursor: cursor }, pages) => (cursor ? { place: pages.length, cursor } : null),
-    ...queryOptions(route, input, options),
   })
+}
+
+/** Reads the first page of a list before `usePages` asks for it. One that is on a screen keeps itself fresh, and is left alone. */
+export const readFirstPage = async <R extends Route>(route: R, input: Input<R>, staleTime: number): Promise<void> => {
+  const options = pageOptions(route, input, { current: null })
+  if (!queryClient.getQueryCache().find({ queryKey: options.queryKey })?.isActive()) {
+    await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime })
+  }
+}
+
+/** A paged route's rows, for `PagedList`. */
+export const usePages = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): Pages<ItemOf<R>> => {
+  const inView = useRef<string[]>(null)
+  const query = useInfiniteQuery({ ...pageOptions(route, input, inView), ...queryOptions(route, input, options) })
   const items = useMemo(() => rowsOf(query.data?.pages ?? []), [query.data])
   return { ...query, items, inView } as Pages<ItemOf<R>>
 }

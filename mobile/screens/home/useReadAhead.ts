@@ -1,6 +1,7 @@
 import { activityApi, leadApi, type Route, vehicleApi } from '@forecourt/contract'
 import { MINUTE } from '@forecourt/rules'
 import { useEffect } from 'react'
+import { readFirstPage } from '@/hooks/useApi'
 import { useOnline } from '@/hooks/useOnline'
 import { useServerNow } from '@/hooks/useServerNow'
 import { call, type Input } from '@/services/api'
@@ -15,14 +16,6 @@ const OWN_LEADS = 100
 const readOne = <R extends Route>(route: R, input: Input<R>): Promise<void> =>
   queryClient.prefetchQuery({ queryKey: keyOf(route, input), queryFn: () => call(route, input), staleTime: EVERY })
 
-const readFirstPage = <R extends Route>(route: R, input: Input<R>): Promise<void> => {
-  const queryKey = keyOf(route, input, 'pages')
-  // A list that is on a screen keeps itself fresh, with all its pages.
-  return queryClient.getQueryCache().find({ queryKey })?.isActive()
-    ? Promise.resolve()
-    : queryClient.prefetchInfiniteQuery({ queryKey, queryFn: () => call(route, input), initialPageParam: null, getNextPageParam: () => null, pages: 1, staleTime: EVERY })
-}
-
 const useWhenIdle = (read: (subject: string) => unknown, subject: string): void => {
   const online = useOnline()
   const round = Math.floor(useServerNow().getTime() / EVERY)
@@ -35,10 +28,10 @@ const useWhenIdle = (read: (subject: string) => unknown, subject: string): void 
 const readLists = (memberId: string): Promise<unknown> => Promise.all([
   readOne(leadApi.board, { query: {} }),
   readOne(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }),
-  readFirstPage(vehicleApi.list, { query: {} }),
+  readFirstPage(vehicleApi.list, { query: {} }, EVERY),
 ])
 
-const readTimelines = (leadIds: string): Promise<unknown> => Promise.all(leadIds.split(',').filter(Boolean).map((id) => readFirstPage(activityApi.list, { params: { id } })))
+const readTimelines = (leadIds: string): Promise<unknown> => Promise.all(leadIds.split(',').filter(Boolean).map((id) => readFirstPage(activityApi.list, { params: { id } }, EVERY)))
 
 /** Reads what a seller will want once the signal is gone: the board, their leads, the stock, and the history of those who are due. */
 export const useReadAhead = (dueIds: string[]): void => {
