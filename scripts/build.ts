@@ -3,11 +3,15 @@ import { createHash } from 'node:crypto'
 import { once } from 'node:events'
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, gzipSync } from 'node:zlib'
 import esbuild from 'esbuild'
 
 interface Target {
   sources: string[]
   build: () => Promise<unknown>
+  /** The folder of its output that browsers load. */
+  served?: string
 }
 
 const SHARED = ['package-lock.json', 'scripts/build.ts', 'packages/rules/src', 'packages/contract/src']
@@ -38,9 +42,10 @@ const TARGETS: Record<string, Target> = {
       banner: { js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);' },
     }),
   },
-  storefront: { sources: ['frontend'], build: () => run('frontend', 'npm run --silent --if-present build') },
+  storefront: { sources: ['frontend'], build: () => run('frontend', 'npm run --silent --if-present build'), served: 'dist/storefront/assets' },
   app: {
     sources: ['mobile'],
+    served: 'dist/app',
     build: () => run('mobile', 'npx expo export --platform web --output-dir ../dist/app', { FORECOURT_WEB: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }),
   },
 }
@@ -49,7 +54,14 @@ const filesUnder = (source: string): string[] => (statSync(source).isDirectory()
   ? readdirSync(source).filter((name) => !NOT_SOURCE.test(name)).sort().flatMap((name) => filesUnder(path.join(source, name)))
   : [source])
 
-const buildIfStale = async (name: string, { sources, build }: Target): Promise<void> => {
+/** Once here, and far smaller than the server could afford to make it for each request. Browsers ask for Brotli only over https. */
+const compress = async (file: string): Promise<void> => {
+  const content = readFileSync(file)
+  writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }))
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content))
+}
+
+const buildIfStale = async (name: string, { sources, build, served }: Target): Promise<void> => {
   const stamp = `dist/${name}/.built-from`
   const fingerprint = [...SHARED, ...sources].flatMap(filesUnder).reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256')).digest('hex')
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) {
@@ -58,6 +70,7 @@ const buildIfStale = async (name: string, { sources, build }: Target): Promise<v
   console.error(`Building the ${name}…`)
   rmSync(`dist/${name}`, { recursive: true, force: true })
   await build()
+  await Promise.all((served ? filesUnder(served) : []).filter((file) => /\.(js|css|ttf)$/.test(file)).map(compress))
   if (existsSync(`dist/${name}`)) {
     writeFileSync(stamp, fingerprint)
   }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto'
+import { hash } from 'node:crypto'
 import { hasPriceDrop } from '@forecourt/rules'
 import { LRUCache } from 'lru-cache'
 import pLimit from 'p-limit'
@@ -58,8 +58,8 @@ const jpegs = new LRUCache<string, Buffer, [ArtworkInput, ArtworkSize]>({
 
 /** A short text that changes whenever the picture would. */
 export const fingerprint = ({ design, car, business, photo, logo, link }: ArtworkInput): string => {
-  const facts = [design, car, business, photo, logo ?? {}].map((part) => Object.entries(part).sort(([a], [b]) => a < b ? -1 : 1))
-  return createHash('sha256').update(JSON.stringify([EDITION, facts, design.show_qr ? link : null])).digest('hex').slice(0, 20)
+  const facts = [design, car, business, photo, logo ?? {}].map((part) => Object.keys(part).sort().map((name) => part[name as keyof typeof part]))
+  return hash('sha256', JSON.stringify([EDITION, facts, design.show_qr ? link : null])).slice(0, 20)
 }
 
 /** The preview: 1080 × 1920, with the photo and logo by address. */

@@ -1,9 +1,11 @@
 import path from 'node:path'
-import express, { type Request, type RequestHandler, type Response } from 'express'
+import type { Request, RequestHandler, Response } from 'express'
+import { builtFiles } from '@/middlewares/builtFiles'
 import { languageOf } from '@/middlewares/identify'
 import { takesGzip } from '@/middlewares/takesGzip'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as PageService from '@/services/storefront/PageService'
+import { plainOf } from '@/services/storefront/readyMade'
 import { AppError } from '@/utils/AppError'
 import { unlessDown } from '@/utils/outage'
 
@@ -11,8 +13,7 @@ const ADDRESS = /^\/s\/[^/?]+([^?]*)(\??.*)$/i
 
 const nullIfRefused = (error: unknown): Promise<null> => (error instanceof AppError ? Promise.resolve(null) : Promise.reject(error))
 
-/** The build's files have their content's hash in their names. */
-export const assets = (): RequestHandler => express.static(path.join(PageService.STOREFRONT_DIR, 'assets'), { immutable: true, maxAge: '1y', index: false, redirect: false })
+export const assets = (): RequestHandler => builtFiles(path.join(PageService.STOREFRONT_DIR, 'assets'))
 
 const sendPage = async (request: Request<{ slug: string }>, response: Response): Promise<void> => {
   const [, rest = '', search = ''] = ADDRESS.exec(request.url) ?? []
@@ -37,7 +38,7 @@ const sendPage = async (request: Request<{ slug: string }>, response: Response):
   } else if (takesGzip(request)) {
     response.status(made.status).set('Content-Encoding', 'gzip').send(made.gzipped)
   } else {
-    response.status(made.status).send(made.plain)
+    response.status(made.status).send(plainOf(made))
   }
 }
 

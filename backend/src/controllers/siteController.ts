@@ -3,13 +3,13 @@ import { describeApi } from '@forecourt/contract'
 import express, { type RequestHandler } from 'express'
 import mongoose from 'mongoose'
 import { settings } from '@/config/env.config'
+import { builtFiles, FOR_GOOD } from '@/middlewares/builtFiles'
 import { DIST_DIR } from '@/paths'
 import { isProven, mediaFolder } from '@/services/media/mediaFiles'
 import { notFound } from '@/utils/AppError'
 import { unlessDown } from '@/utils/outage'
 
 const APP_DIR = path.join(DIST_DIR, 'app')
-const FOR_GOOD = { immutable: true, maxAge: '1y', index: false, redirect: false }
 
 export const publicMedia = (): RequestHandler => express.static(mediaFolder('public'), FOR_GOOD)
 
@@ -19,8 +19,7 @@ export const requireProof: RequestHandler = ({ path: file, query }, _response, n
 export const privateMedia = (): RequestHandler =>
   express.static(mediaFolder('private'), { ...FOR_GOOD, setHeaders: (response) => response.setHeader('Cache-Control', 'private, max-age=86400') })
 
-/** The build's files have their content's hash in their names. */
-export const appFiles = (): RequestHandler => express.static(APP_DIR, FOR_GOOD)
+export const appFiles = (): RequestHandler => builtFiles(APP_DIR)
 
 /** Every screen's address loads the one page; a missing file is not a screen. */
 export const appPage: RequestHandler = (request, response, next) => {

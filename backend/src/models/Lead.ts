@@ -101,7 +101,8 @@ const DATED = { $gte: new Date(0) }
 
 for (const [whose, scope] of [['team', { business_id: 1 }], ['seller', { business_id: 1, assigned_member_id: 1 }]] as const) {
   schema.index({ ...scope, ...SOONEST }, { name: whose })
-  schema.index({ ...scope, stage: 1, ...SOONEST }, { name: `${whose}_stage` })
+  // With the value, the board's totals for what is due come from the index alone.
+  schema.index({ ...scope, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_stage` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
 }
 schema.index({ business_id: 1, terms: 1, ...SOONEST }, { name: 'search' })

@@ -24,8 +24,8 @@ const schema = new Schema<NotificationRow>({
   assigned_member_id: nullString,
 }, OPTIONS)
 
-schema.index({ business_id: 1, member_id: 1, created_at: -1, _id: -1 })
-schema.index({ business_id: 1, member_id: 1, read: 1 })
+schema.index({ business_id: 1, member_id: 1, created_at: -1, _id: -1 }, { name: 'inbox' })
+schema.index({ business_id: 1, member_id: 1, read: 1 }, { name: 'unread' })
 schema.index({ business_id: 1, lead_id: 1 })
 
 export default model<NotificationRow>('Notification', schema)

@@ -17,44 +17,87 @@ interface CacheOptions<Value> {
 /** Gives the value kept for a business under a key, or loads it. */
 export type Cache<Value> = (businessId: string, key: string, load: () => Promise<Value>) => Promise<Value>
 
+interface Kept<Value> {
+  state: number
+  value: Value
+}
+
 let listening = false
 signals.on('listening', (open) => {
   listening = open
 })
 
-/** A cache that is never stale on the node that took a write, and follows the others' through the change stream. */
-export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: CacheOptions<Value>): Cache<Value> => {
-  const kept = new LRUCache<string, { value: Value }>({ maxSize: capacity, sizeCalculation: ({ value }) => Math.max(1, Math.ceil(weigh(value))) })
-  const loading = new Map<string, Promise<Value>>()
-  // Keys carry the generation in which their load began, so a load that overlaps a write is never served after it.
-  const generations = new Map<string, number>()
+/**
+ * Gives a function that names the state of a business's data, or null when nothing may be kept or served.
+ * An entry carries the state in which its load began, so a load that overlaps a write is never served after it.
+ */
+const followStates = (outdatedBy: EventType[]): (businessId: string) => number | null => {
+  const states = new Map<string, number>()
   let latest = 0
   let oldest = 0
 
   signals.on('committed', (businessId, type) => {
     if (outdatedBy.includes(type)) {
-      generations.set(businessId, ++latest).set(EVERY_BUSINESS, latest)
+      states.set(businessId, ++latest).set(EVERY_BUSINESS, latest)
     }
   })
   signals.on('listening', () => {
     oldest = ++latest
-    generations.clear()
+    states.clear()
   })
+  return (businessId) => (!listening || inTransaction() ? null : states.get(businessId) ?? oldest)
+}
+
+/** A cache that is never stale on the node that took a write, and follows the others' through the change stream. */
+export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: CacheOptions<Value>): Cache<Value> => {
+  const kept = new LRUCache<string, Kept<Value>>({ maxSize: capacity, sizeCalculation: ({ value }) => Math.max(1, Math.ceil(weigh(value))) })
+  const loading = new Map<string, Promise<Value>>()
+  const stateOf = followStates(outdatedBy)
 
   return async (businessId, key, load) => {
-    if (!listening || inTransaction()) {
+    const state = stateOf(businessId)
+    if (state === null) {
       return load()
     }
-    const fullKey = `${businessId} ${generations.get(businessId) ?? oldest} ${key}`
+    const fullKey = `${businessId} ${key}`
     const entry = kept.get(fullKey)
-    if (entry) {
+    if (entry?.state === state) {
       return entry.value
     }
-    const pending = loading.get(fullKey) ?? load().then((value) => {
-      kept.set(fullKey, { value })
+    const loadKey = `${state} ${fullKey}`
+    const pending = loading.get(loadKey) ?? load().then((value) => {
+      kept.set(fullKey, { state, value })
       return value
-    }).finally(() => loading.delete(fullKey))
-    loading.set(fullKey, pending)
+    }).finally(() => loading.delete(loadKey))
+    loading.set(loadKey, pending)
     return pending
+  }
+}
+
+/** The same for rows that are asked for many at a time, by id; `load` gets those that are not kept. An id that it does not find is left out. */
+export const createRowCache = <Value>(
+  { outdatedBy, capacity }: Omit<CacheOptions<Value>, 'weigh'>,
+  load: (businessId: string, ids: string[]) => Promise<[id: string, value: Value][]>,
+): (businessId: string, ids: string[]) => Promise<ReadonlyMap<string, Value>> => {
+  const kept = new LRUCache<string, Kept<Value> & { businessId: string }>({ max: capacity })
+  const stateOf = followStates(outdatedBy)
+
+  return async (businessId, ids) => {
+    const state = stateOf(businessId)
+    const values = new Map<string, Value>()
+    for (const id of ids) {
+      const entry = kept.get(id)
+      if (entry?.state === state && entry.businessId === businessId) {
+        values.set(id, entry.value)
+      }
+    }
+    const missing = [...new Set(ids)].filter((id) => !values.has(id))
+    for (const [id, value] of missing.length > 0 ? await load(businessId, missing) : []) {
+      values.set(id, value)
+      if (state !== null) {
+        kept.set(id, { state, businessId, value })
+      }
+    }
+    return values
   }
 }

@@ -21,5 +21,10 @@ export const createTranslator = <Catalogue extends Record<string, Phrases>>(
 ): (language: Language, key: PhraseKey<Catalogue>, values?: PhraseValues) => string => {
   const i18n = new I18n(Object.fromEntries(LANGUAGES.map((language) =>
     [language, mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language]))])))
-  return (language, key, values) => i18n.t(key, { ...values, locale: language })
+  // Finding a phrase is most of what `t` costs, and a list words one for each row.
+  const phrases = new Map(Object.entries(catalogue).flatMap(([area, texts]) => Object.entries(texts).map(([name, phrase]) => [`${area}.${name}`, phrase])))
+  return (language, key, values = {}) => {
+    const text = phrases.get(key)?.[language]
+    return typeof text === 'string' ? i18n.interpolate(i18n, text, values) : i18n.t(key, { ...values, locale: language })
+  }
 }

@@ -19,6 +19,15 @@ const cache = createCache<BusinessRow>({ outdatedBy: ['business.changed'], capac
 /** A business by its id. */
 export const byId = (id: string): Promise<BusinessRow> => cache(id, '', async () => found(await Business.findById(id).lean()))
 
+/** Some businesses by their ids. They are read in turn, since this may be inside a transaction. */
+export const byIds = async (ids: string[]): Promise<ReadonlyMap<string, BusinessRow>> => {
+  const businesses = new Map<string, BusinessRow>()
+  for (const id of new Set(ids)) {
+    businesses.set(id, await byId(id))
+  }
+  return businesses
+}
+
 /** A business by its slug, or by one that it once had. */
 export const bySlug = (slug: string): Promise<BusinessRow> =>
   cache(EVERY_BUSINESS, slug, async () => found(await Business.findOne({ slugs: slug.toLowerCase() }).lean()))

@@ -65,6 +65,15 @@ export const stoppedStories = ({ _id, business_id }: ChannelRow): object =>
 export const countScheduled = async ({ _id, business_id, kind }: ChannelRow): Promise<number> =>
   (isSocial(kind) ? Story.countDocuments({ business_id, channel_id: _id, state: 'scheduled' }).hint('channel') : 0)
 
+type StoryCounts = Pick<ChannelView, 'scheduled_stories' | 'stopped_stories'>
+
+const storyCounts = createCache<StoryCounts>({ outdatedBy: ['story.state', 'stories.changed'], capacity: 5000 })
+
+const countStories = (channel: ChannelRow): Promise<StoryCounts> => storyCounts(channel.business_id, channel._id, async () => ({
+  scheduled_stories: await countScheduled(channel),
+  stopped_stories: isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)).hint('channel') : 0,
+}))
+
 /** A channel as its team sees it. */
 export const present = async (caller: Caller, channel: ChannelRow): Promise<ChannelView> => {
   const { _id, kind, connection } = channel
@@ -77,8 +86,7 @@ export const present = async (caller: Caller, channel: ChannelRow): Promise<Chan
     external_account: channel.external_account,
     last_error: channel.last_error && word(caller, channel.last_error),
     checked_at: isoOrNull(channel.checked_at),
-    scheduled_stories: await countScheduled(channel),
-    stopped_stories: isSocial(kind) ? await Story.countDocuments(stoppedStories(channel)).hint('channel') : 0,
+    ...await countStories(channel),
   }
 }
 

@@ -2,12 +2,13 @@ import type { Activity as ActivityView, ActivityKind, Page, PageQuery } from '@f
 import { word, type Wording } from '@/lang/i18n'
 import Activity, { type ActivityRow } from '@/models/Activity'
 import { newId } from '@/models/fields'
-import Lead, { type LeadRow } from '@/models/Lead'
+import type { LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
 import { type Caller, inBusiness, inSight, seesAll, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
+import { briefsOf } from './leadContacts'
 import { emitChanged, type LeadRef } from './leadWrites'
 
 /** The member behind a change; null for the customer or Forecourt itself. */
@@ -77,8 +78,8 @@ export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<A
 
 /** A page of a lead's timeline. */
 export const list = async (caller: Caller, leadId: string, query: PageQuery): Promise<Page<ActivityView>> => {
-  const [lead, { rows, next_cursor }] = await Promise.all([
-    Lead.findOne({ _id: leadId, ...inBusiness(caller) }, { assigned_member_id: 1 }).hint('_id_').lean(),
+  const [[lead = null], { rows, next_cursor }] = await Promise.all([
+    briefsOf(caller.business._id, [leadId]),
     pageOf(Activity, { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending', hint: 'timeline' }, query),
   ])
   visible(caller, lead)

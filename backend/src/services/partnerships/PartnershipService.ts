@@ -1,29 +1,33 @@
-import type { Page, partnershipApi, Partnership as PartnershipView, QueryOf } from '@forecourt/contract'
-import Business from '@/models/Business'
-import Lead from '@/models/Lead'
+import type { Page, partnershipApi, Partnership as PartnershipView, QueryOf, VehicleSummary } from '@forecourt/contract'
 import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import Vehicle from '@/models/Vehicle'
-import { type Caller, inSight } from '@/services/core/scope'
+import { createRowCache, EVERY_BUSINESS } from '@/realtime/cache'
+import * as BusinessService from '@/services/accounts/BusinessService'
+import { type Caller, maySee } from '@/services/core/scope'
+import { briefsOf } from '@/services/leads/leadContacts'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 import { findPartnership } from './access'
+
+const carsOfAnyone = createRowCache<VehicleSummary>({ outdatedBy: ['vehicle.changed'], capacity: 1000 }, async (_anyone, ids) =>
+  (await Vehicle.find({ _id: { $in: ids } }, VehicleService.SUMMARY_FIELDS).lean()).map((row) => [row._id, VehicleService.summarize(row)]))
 
 /** Fields are named one by one, so that nothing of one side reaches the other unawares. */
 const presentAll = async (caller: Caller, rows: PartnershipRow[]): Promise<PartnershipView[]> => {
   const isOurCar = (row: PartnershipRow): boolean => row.owner_business_id === caller.business._id
   const ourLead = (row: PartnershipRow): string | null => (isOurCar(row) ? row.owner_lead_id : row.requester_lead_id)
   const partnerOf = (row: PartnershipRow): string => (isOurCar(row) ? row.requester_business_id : row.owner_business_id)
-  const cars = await Vehicle.find({ _id: { $in: rows.map(({ vehicle_id }) => vehicle_id) } }, 'make model year price_cents status photo_keys').lean()
-  const partners = await Business.find({ _id: { $in: rows.map(partnerOf) } }, 'name currency').lean()
-  const seen = await Lead.find({ _id: { $in: rows.flatMap((row) => ourLead(row) ?? []) }, ...inSight(caller) }, '_id').hint('_id_').lean()
+  const cars = await carsOfAnyone(EVERY_BUSINESS, rows.map(({ vehicle_id }) => vehicle_id))
+  const partners = await BusinessService.byIds(rows.map(partnerOf))
+  const seen = (await briefsOf(caller.business._id, rows.flatMap((row) => ourLead(row) ?? []))).filter((lead) => maySee(caller.member, lead))
 
   return rows.map((row) => {
-    const partner = found(partners.find(({ _id }) => _id === partnerOf(row)))
+    const partner = found(partners.get(partnerOf(row)))
     return {
       id: row._id,
       vehicle_id: row.vehicle_id,
-      vehicle: VehicleService.summarize(found(cars.find(({ _id }) => _id === row.vehicle_id))),
+      vehicle: found(cars.get(row.vehicle_id)),
       currency: (isOurCar(row) ? caller.business : partner).currency,
       owner_business_id: row.owner_business_id,
       requester_business_id: row.requester_business_id,

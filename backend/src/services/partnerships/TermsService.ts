@@ -21,7 +21,8 @@ export const save = async ({ business: { _id } }: Caller, terms: TermsView): Pro
   return terms
 }
 
-const sharing = createCache<string[]>({ outdatedBy: ['partnership.changed'], capacity: 1 })
+const sharing = createCache<Map<string, TermsView>>({ outdatedBy: ['partnership.changed'], capacity: 1 })
 
-/** The businesses whose terms are on. */
-export const sharingBusinesses = (): Promise<string[]> => sharing(EVERY_BUSINESS, '', () => PartnerTerms.distinct('_id', { enabled: true }))
+/** The terms that are on, by their business. */
+export const onOffer = (): Promise<ReadonlyMap<string, TermsView>> =>
+  sharing(EVERY_BUSINESS, '', async () => new Map((await PartnerTerms.find({ enabled: true }).lean()).map(({ _id, ...terms }) => [_id, terms])))

@@ -2,7 +2,7 @@ import type { Page, QueryOf, Vehicle as VehicleView, vehicleApi, VehicleSummary 
 import { vehicleTitle } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
-import { createCache } from '@/realtime/cache'
+import { createRowCache } from '@/realtime/cache'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
 import { found } from '@/utils/AppError'
@@ -37,6 +37,9 @@ export const present = (business: BusinessRow, row: VehicleRow): VehicleView => 
   updated_at: row.updated_at.toISOString(),
 })
 
+/** All that `summarize` reads. */
+export const SUMMARY_FIELDS = { make: 1, model: 1, year: 1, price_cents: 1, status: 1, photo_keys: { $slice: 1 } }
+
 /** A car as other records show it. */
 export const summarize = (row: Pick<VehicleRow, '_id' | 'make' | 'model' | 'year' | 'price_cents' | 'status' | 'photo_keys'>): VehicleSummary => ({
   id: row._id,
@@ -46,19 +49,13 @@ export const summarize = (row: Pick<VehicleRow, '_id' | 'make' | 'model' | 'year
   thumb_url: row.photo_keys[0] ? mediaUrl(row.photo_keys[0], 'vehicle', 'thumb') : null,
 })
 
-const knownSummaries = createCache<Map<string, VehicleSummary>>({ outdatedBy: ['vehicle.changed'], capacity: 50 })
+/** The summaries of some of a business's cars, deleted ones too, by id. */
+export const summaries = createRowCache<VehicleSummary>({ outdatedBy: ['vehicle.changed'], capacity: 15_000 }, async (business_id, ids) =>
+  (await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).hint('_id_').lean()).map((row) => [row._id, summarize(row)]))
 
-/** The summaries of some of a business's cars, deleted ones too, by id. The map may hold others as well. */
-export const summaries = async (businessId: string, ids: string[]): Promise<ReadonlyMap<string, VehicleSummary>> => {
-  const known = await knownSummaries(businessId, '', async () => new Map())
-  const missing = ids.filter((id) => !known.has(id))
-  if (missing.length > 0) {
-    const rows = await Vehicle.find({ _id: { $in: missing }, business_id: businessId }, { make: 1, model: 1, year: 1, price_cents: 1, status: 1, photo_keys: { $slice: 1 } })
-      .hint('_id_').lean()
-    rows.forEach((row) => known.set(row._id, summarize(row)))
-  }
-  return known
-}
+/** Some of a business's cars, sold and deleted ones too, by id. */
+export const byIds = createRowCache<VehicleRow>({ outdatedBy: ['vehicle.changed'], capacity: 1000 }, async (business_id, ids) =>
+  (await Vehicle.find({ _id: { $in: ids }, business_id }).hint('_id_').lean()).map((row) => [row._id, row]))
 
 /** One of a business's cars, or 404. */
 export const find = async (businessId: string, id: string): Promise<VehicleRow> =>

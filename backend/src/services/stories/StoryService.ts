@@ -19,10 +19,8 @@ import { liveKey, pictureUrl } from './pictures'
 export const find = async (businessId: string, id: string): Promise<StoryRow> => found(await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
 
 /** The cars that some rows name, sold and deleted ones too, by id. */
-export const carsOf = async (businessId: string, rows: { vehicle_id: string }[]): Promise<Map<string, VehicleRow>> => {
-  const cars = await Vehicle.find({ _id: { $in: [...new Set(rows.map(({ vehicle_id }) => vehicle_id))] }, business_id: businessId }).hint('_id_').lean()
-  return new Map(cars.map((car) => [car._id, car]))
-}
+export const carsOf = (businessId: string, rows: { vehicle_id: string }[]): Promise<ReadonlyMap<string, VehicleRow>> =>
+  VehicleService.byIds(businessId, rows.map(({ vehicle_id }) => vehicle_id))
 
 /** Whether a Story is for a member to post. */
 export const isByHand = (story: StoryRow, channel: ChannelRow): boolean => story.reminded || channel.connection?.mode === 'manual'
