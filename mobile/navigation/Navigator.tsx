@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import CrashBoundary from '@/components/CrashBoundary'
 import { currentMemberId, useLanguage, useSession } from '@/stores/session'
 import Frame from './Frame'
@@ -9,8 +10,16 @@ import type { ScreenName, ScreenParams } from './types'
 
 const Stack = createNativeStackNavigator<ScreenParams>()
 
-/** A new language draws every screen afresh, so that `t` can be a plain function. */
-const ScreenScope = ({ children }: { children: ReactNode }): ReactElement => <CrashBoundary key={useLanguage()}>{children}</CrashBoundary>
+/** A screen is drawn from when it first comes to the front, so Home under a link costs nothing until Back reaches it. */
+const ScreenScope = ({ children }: { children: ReactNode }): ReactElement => {
+  const focused = useIsFocused()
+  const [reached, setReached] = useState(focused)
+  if (focused && !reached) {
+    setReached(true)
+  }
+  // A new language draws every screen afresh, so that `t` can be a plain function.
+  return <CrashBoundary key={useLanguage()}>{reached && children}</CrashBoundary>
+}
 
 /** One stack of the screens that the user may see. A link to any other is kept, and opens after signing in. */
 const Navigator = (): ReactElement => {
