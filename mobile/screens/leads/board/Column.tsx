@@ -1,5 +1,5 @@
 import { type BoardColumn, type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
-import { isOpenStage, type Stage, STAGE_NAMES } from '@forecourt/rules'
+import { isOpenStage, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { type ReactElement, use, useState } from 'react'
 import { FlatList, RefreshControl, StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
@@ -60,7 +60,8 @@ const Column = ({ column: { stage, count, value_cents, items, next_cursor }, fil
         {...paging}
         onEndReached={paged ? paging.onEndReached : () => setDeep(deep || hasMore)}
         onEndReachedThreshold={0.5}
-        initialNumToRender={6}
+        // Columns out of sight fill after the first frame.
+        initialNumToRender={STAGES.indexOf(stage) * size.columnWidth < size.width ? 6 : 1}
         windowSize={5}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
