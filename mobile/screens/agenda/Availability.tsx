@@ -23,7 +23,7 @@ const Availability = (): ReactElement => {
 
   return (
     <Screen title={t('common.availability')} width="form" onRefresh={hours.refetch}>
-      {!isOwner && <Banner tone="neutral" message={t('common.ownerOnly')} />}
+      {!isOwner && <Banner tone="neutral" icon="lock-outline" message={t('common.ownerOnly')} />}
       <Section title={t('agenda.weeklyHours')}>
         <Text variant="caption">{t('agenda.hoursHint', { ...BOOKING_WINDOW, city: format.zoneCity })}</Text>
         <QueryView query={hours}>

@@ -31,7 +31,7 @@ const ChatbotForm = ({ saved }: { saved: Chatbot }): ReactElement => {
 
   return (
     <Screen title={t('chatbot.title')} width="form" footer={!disabled && <Button label={t('common.save')} onPress={save} />}>
-      {disabled && <Banner tone="neutral" message={t('common.ownerOnly')} />}
+      {disabled && <Banner tone="neutral" icon="lock-outline" message={t('common.ownerOnly')} />}
       {messaging && messaging.state !== 'connected' && <Banner tone="warning" message={t('chatbot.notConnected')} action={!disabled && { label: t('channels.connect'), onPress: () => navigation.navigate('Integrations') }} />}
       <Card><SwitchField control={control} name="enabled" label={t('chatbot.enabled')} hint={t('chatbot.enabledHint')} disabled={disabled} /></Card>
       <TextField control={control} name="greeting" label={t('chatbot.greeting')} hint={t('chatbot.greetingHint')} multiline optional disabled={disabled} />

@@ -25,7 +25,7 @@ const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
       <QueryView query={terms}>
         {() => (
           <>
-            {!isOwner && <Banner tone="neutral" message={t('common.ownerOnly')} />}
+            {!isOwner && <Banner tone="neutral" icon="lock-outline" message={t('common.ownerOnly')} />}
             <Card><SwitchField {...field} name="enabled" label={t('partnerships.enabled')} hint={t('partnerships.enabledHint')} /></Card>
             <NumberField {...field} name="commission_pct" decimals={2} label={t('partnerships.percent')} hint={t('partnerships.percentHint')} />
             <TextField {...field} name="notes" multiline optional label={t('partnerships.notes')} />

@@ -32,7 +32,7 @@ const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle, onEdit: () => v
             <Text variant="figure">{format.money(vehicle.price_cents)}</Text>
             {previous_price_cents !== null && <Text variant="caption">{t('stock.was', { price: format.money(previous_price_cents) })}</Text>}
             <VehicleStatusPill status={vehicle.status} />
-            {vehicle.partner_eligible && <Pill tone="info" label={t('stock.partnerEligible')} />}
+            {vehicle.partner_eligible && vehicle.status !== 'sold' && <Pill tone="info" label={t('stock.partnerEligible')} />}
           </Row>
         </Stack>
         <VehicleActions vehicle={vehicle} />
