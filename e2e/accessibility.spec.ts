@@ -130,7 +130,7 @@ const expectSound = async (page: Page, place: string, part = 'body') => {
     ...violations.filter(({ impact }) => impact === 'serious' || impact === 'critical').map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`),
     ...(await page.evaluate(spilledTexts)).map((spilled) => `too wide: ${spilled}`),
     // Addresses that are there to be copied hold ids.
-    ...text.replace(/http\S+/g, '').split('\n').filter((line) => RAW_TEXT.test(line) || line === 'Could not load this'),
+    ...text.replace(/http\S+/g, '').split('\n').filter((line) => RAW_TEXT.test(line) || /^Could not (load|update)/.test(line)),
   ], place).toEqual([])
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { t } from '@/lang/i18n'
-import type { ApiError } from '@/services/ApiError'
+import { ApiError } from '@/services/ApiError'
 import Banner from './Banner'
 import EmptyState from './EmptyState'
 import Spinner from './Spinner'
@@ -12,7 +12,9 @@ interface Props<Data> {
 }
 
 /** Draws a read's answer, or says why there is none: loading, offline, not yours, or failed. */
-const QueryView = <Data = unknown>({ query: { data, error, refetch }, children }: Props<Data>): ReactElement => {
+const QueryView = <Data = unknown>({ query: { data, error: thrown, refetch }, children }: Props<Data>): ReactElement => {
+  // A fault of the app's own is put in words too.
+  const error = thrown && ApiError.from(thrown)
   const retry = { label: t('common.retry'), onPress: () => refetch() }
   if (data !== undefined) {
     return (
