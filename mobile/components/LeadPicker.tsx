@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react'
 import { useRead } from '@/hooks/useApi'
 import { useLeadPages } from '@/hooks/useLeadPages'
 import { t } from '@/lang/i18n'
-import { Card, ListRow, PagedList, SearchField, Sheet } from './kit'
+import { Card, ListRow, PagedList, SearchField, Sheet, Spinner } from './kit'
 import StagePill from './StagePill'
 
 interface Props {
@@ -22,12 +22,16 @@ interface Props {
 const Candidates = ({ onClose, onPick, exceptId, vehicleId, autoFocus }: Props): ReactElement => {
   const [q, setQ] = useState('')
   const leads = useLeadPages({ q: q || undefined })
-  const wanting = useRead(leadApi.list, { query: { vehicle_id: vehicleId } }, { enabled: Boolean(vehicleId), fleeting: true }).data?.items
-  const first = vehicleId && !q ? wanting ?? [] : []
+  const wanting = useRead(leadApi.list, { query: { vehicle_id: vehicleId } }, { enabled: Boolean(vehicleId), fleeting: true })
+  const first = vehicleId && !q ? wanting.data?.items ?? [] : []
   const rest = leads.items.filter(({ id }) => id !== exceptId && !first.some((lead) => lead.id === id))
   const pick = (lead: Lead): void => {
     onClose()
     onPick(lead)
+  }
+  // Rows that came late would move the others under the thumb.
+  if (wanting.isLoading) {
+    return <Spinner />
   }
   return (
     <PagedList

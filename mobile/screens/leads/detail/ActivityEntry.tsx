@@ -2,10 +2,11 @@ import { type Activity, type ActivityKind, appointmentApi } from '@forecourt/con
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Card } from '@/components/kit'
+import { Button, Card, Text } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
 import { useMember } from '@/stores/session'
 import { authorOf } from './activityText'
 import Entry from './Entry'
@@ -36,6 +37,7 @@ const ActivityEntry = ({ activity }: { activity: Activity }): ReactElement => {
       {story_id !== null && origin !== null && (
         <Button small variant="text" icon="image-multiple" label={origin} onPress={() => navigation.navigate('Story', { id: story_id })} style={styles.story} />
       )}
+      {kind === 'stock' && !id && vehicles.length > 0 && <Text variant="caption">{t('leads.similar')}</Text>}
       {vehicles.length > 0 && (
         <Card flush>{vehicles.map((car) => <VehicleRow key={car.id} vehicle={car} pictureWidth={48} onPress={() => navigation.navigate('Vehicle', { id: car.id })} />)}</Card>
       )}
