@@ -125,15 +125,19 @@ test('C8 a column of 120 says so before it is scrolled, and scrolling shows each
   await expect(column(page, 'new').getByRole('heading')).toHaveText('New · 120')
 
   const seen = new Set<string>()
+  let unbroken = 0
   await expect.poll(async () => {
-    // In one step, or cards that mount in between would be scrolled past unseen.
-    const names = await column(page, 'new').getByText(/^Buyer \d+$/).evaluateAll((cards) => {
-      cards.at(-1)?.scrollIntoView({ block: 'start', inline: 'nearest' })
-      return cards.map((card) => card.textContent!)
-    })
+    const cards = column(page, 'new').getByText(/^Buyer \d+$/)
+    const names = await cards.allTextContents()
     expect(new Set(names).size).toBe(names.length)
     expect(names.length).toBeLessThan(80)
     names.forEach((name) => seen.add(name))
+    // Never past a card that has not been seen, which a list that mounts only what is near could skip.
+    while (seen.has(`Buyer ${unbroken + 1}`)) {
+      unbroken++
+    }
+    await cards.evaluateAll((all, last) => all
+      .findLast((card) => Number(card.textContent!.split(' ')[1]) <= last)?.scrollIntoView({ block: 'start', inline: 'nearest' }), unbroken)
     return seen.size
   }, { intervals: [150], timeout: 60_000 }).toBe(120)
 })
