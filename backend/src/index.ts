@@ -1,6 +1,6 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node --heap-growing-percent=30
-// The first setting keeps glibc from holding on to freed picture memory in each of sharp's threads.
-// The second has V8 collect garbage once the heap has grown by a third; on a large machine it would wait until it had quadrupled.
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=1048576 node --heap-growing-percent=30
+// The MALLOC settings keep glibc from holding on to freed picture memory, in each of sharp's threads and in large blocks.
+// The flag has V8 collect garbage once the heap has grown by a third; on a large machine it would wait until it had quadrupled.
 import { PLANS } from '@forecourt/rules'
 import { Argument, program } from 'commander'
 import { setPassword, setPlan } from '@/cli/accounts'

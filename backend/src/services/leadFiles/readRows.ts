@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer'
 import { createReadStream } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { pipeline } from 'node:stream'
@@ -30,12 +31,19 @@ const SEPARATOR_LINE = /^"?sep=./i
 /** A line of one cell, such as a title, says nothing of the separator. */
 const LONE_CELL = /^[^,;\t|"\r\n]+$/gm
 
+const encodingOf = async (bytes: Buffer): Promise<string | undefined> => {
+  // The detector's tables take tens of megabytes for good, and most files have no need of them. UTF-16 is what holds zeros.
+  if (isUtf8(bytes) && !bytes.includes(0)) {
+    return 'utf-8'
+  }
+  const { chardet } = await import('jschardet')
+  return chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1, compatNames: false }).encoding?.replace('-sig', '')
+}
+
 /** A text file's encoding and its start; any other file is refused. */
 const open = async ({ path, name }: Upload): Promise<{ encoding: string, head: string }> => {
   const bytes = await readFile(path)
-  // Loaded at first use: its tables take tens of megabytes.
-  const { chardet } = await import('jschardet')
-  const encoding = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1, compatNames: false }).encoding?.replace('-sig', '')
+  const encoding = await encodingOf(bytes)
   const head = encoding ? iconv.decode(bytes.subarray(0, HEAD_BYTES), encoding) : ''
   if (!encoding || head.includes('\0') || OTHER_TEXT_FORMAT.test(head.trimStart())) {
     throw invalid('file', /\.(xls[xmb]?|ods|numbers)$/i.test(name) ? 'leadFiles.workbook' : 'leadFiles.not_csv', { file: name })

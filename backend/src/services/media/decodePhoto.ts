@@ -25,6 +25,8 @@ const oneAtOnce = pLimit(1)
 
 // Each file is read once, so libvips's cache would only hold memory.
 sharp.cache(false)
+// Pictures are worked on side by side; each further thread within one holds rows of its own.
+sharp.concurrency(1)
 
 const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isProgressive: boolean }> => {
   const { format, width, height, isProgressive } = await sharp(path, { limitInputPixels: false }).metadata().catch(() => {
