@@ -2,7 +2,7 @@ import type { Activity as ActivityView, ActivityKind, Page, PageQuery } from '@f
 import { word, type Wording } from '@/lang/i18n'
 import Activity, { type ActivityRow } from '@/models/Activity'
 import { newId } from '@/models/fields'
-import type { LeadRow } from '@/models/Lead'
+import Lead, { type LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
 import { type Caller, inBusiness, inSight, seesAll, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
