@@ -10,6 +10,7 @@ import { isPhotoQueued } from '@/services/vehicleOutbox'
 import { tick } from '@/stores/clock'
 import { sweepPhotos } from '@/utils/keptPhotos'
 import { onReminderTap } from '@/utils/reminders'
+import { useDueRefresh } from './useDueRefresh'
 import { useFollowUpReminders } from './useFollowUpReminders'
 import { useStoryReminders } from './useStoryReminders'
 
@@ -26,6 +27,7 @@ const openWhenReady = (target: NoticeTarget): unknown => setTimeout(() => openTa
 
 /** All that runs for as long as someone is signed in: live events, the outbox, the clock and reminders. */
 export const useBackgroundWork = (): void => {
+  useDueRefresh()
   useFollowUpReminders()
   useStoryReminders()
 

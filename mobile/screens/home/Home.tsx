@@ -11,7 +11,6 @@ import { refresh } from '@/services/cache'
 import { useChecklist } from '@/stores/checklist'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import ChannelBanner from '../channels/ChannelBanner'
-import { useDueRefresh } from '../leads/followUps/useDueRefresh'
 import NextStory from '../stories/NextStory'
 import Checklist from './Checklist'
 import ComingVisits from './ComingVisits'
@@ -32,8 +31,6 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const isOwner = useIsOwner()
   const settingUp = useChecklist(({ closed }) => isOwner && !closed.includes(business.id))
   const [searching, setSearching] = useState(false)
-  // Home lies under every other screen, so this serves their lists too.
-  useDueRefresh()
   useReadAhead(dueIds)
 
   const figure = (count: number | undefined, alarming = false): { value?: string, alarming: boolean } =>

@@ -1,7 +1,7 @@
 import { leadApi, reportApi } from '@forecourt/contract'
 import { useEffect, useRef } from 'react'
-import { useRead } from '@/hooks/useApi'
-import { useFormat } from '@/hooks/useFormat'
+import { useRead } from './useApi'
+import { useFormat } from './useFormat'
 import { refresh } from '@/services/cache'
 
 /** Reads the lists and counts again when the next follow-up comes due or the day changes: time passing sends no event. */
