@@ -43,7 +43,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
               <Picture uri={car.thumb_url} width={56} style={styles.picture} />
               <Stack flex gap="none">
                 <Text variant="caption" numberOfLines={1}>{others > 0 ? `${car.title} +${others}` : car.title}</Text>
-                <Row>
+                <Row wrap style={{ rowGap: 0 }}>
                   <Text variant="strong">{format.money(lead.value_cents)}</Text>
                   {open && car.status !== 'available' && <Text variant="label" color="error">{VEHICLE_STATUS_NAMES[car.status][language]}</Text>}
                 </Row>
