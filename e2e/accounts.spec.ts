@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
+import { button } from './support/button'
 import { clientOf, expect, PASSWORD, signIn, test } from './support/fixtures'
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 const title = (page: Page) => page.getByRole('heading', { level: 1 })
 

@@ -1,5 +1,6 @@
+import { button } from './support/button'
 import { clientOf, expect, signIn, test } from './support/fixtures'
-import { button, connect, provider } from './support/posting'
+import { connect, provider } from './support/posting'
 
 test('an owner sets the chatbot up, and reads what it said in the lead\'s conversation', async ({ page, owner }) => {
   const channel = await connect(owner, 'connector', 'messaging')

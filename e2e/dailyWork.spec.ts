@@ -1,6 +1,7 @@
 import { enquire } from '../backend/__tests__/support/enquiries'
+import { button } from './support/button'
 import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
-import { activitiesOf, addLead, button, cardIn, readLead } from './support/leads'
+import { activitiesOf, addLead, cardIn, readLead } from './support/leads'
 import { MONDAY } from './support/posting'
 
 const aMinuteAgo = () => ({ at: new Date(Date.now() - 60_000).toISOString() })

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
+import { button } from './support/button'
 import { enterCar, open, signUp, test } from './support/installation'
-import { button } from './support/leads'
 import { sendEnquiry } from './support/storefront'
 
 test('check 1 a new business adds a car with two photos, which is in Inventory and on the storefront, and brings a lead', async ({ device }) => {

@@ -1,6 +1,7 @@
+import { button } from './support/button'
 import { hold, middleOf } from './support/drag'
 import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
-import { activitiesOf, addLead, button, cardIn, column, readLead } from './support/leads'
+import { activitiesOf, addLead, cardIn, column, readLead } from './support/leads'
 
 for (const pointer of ['touch', 'mouse'] as const) {
   test(`check 6 and C7, by ${pointer}: a card dragged to Lost returns unless it is given a reason`, async ({ page, owner }) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
+import { button } from './support/button'
 import { addSeller, expect, signIn, test } from './support/fixtures'
-import { activitiesOf, addLead, button, cardIn, readLead } from './support/leads'
+import { activitiesOf, addLead, cardIn, readLead } from './support/leads'
 
 const stored = (page: Page, key: string) => page.evaluate((name) => localStorage.getItem(name) ?? '', key)
 

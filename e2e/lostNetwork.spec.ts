@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
+import { button } from './support/button'
 import { expect, plainPhoto, signIn, test } from './support/fixtures'
-import { activitiesOf, addLead, button } from './support/leads'
+import { activitiesOf, addLead } from './support/leads'
 import { fillVehicle, pickPhotos } from './support/stock'
 
 /** Loses the network at the next POST to a path, until `restore`. The app's own files still load, as they would from a phone's storage. */

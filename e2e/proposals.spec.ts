@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
+import { button } from './support/button'
 import { expect, signIn, signUpAt, test } from './support/fixtures'
 import { printedPdf } from './support/pdf'
 
 const DISCLAIMER = /not a bank offer or a credit approval/
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 const column = (page: Page, months: number) => page.getByRole('radio', { name: new RegExp(`^${months} `) })
 const fill = async (page: Page, fields: Record<string, string>) => {

@@ -1,6 +1,7 @@
 import { spawnServer } from '../backend/__tests__/support/process'
+import { button } from './support/button'
 import { addSeller, expect, signIn, signUpAt, test } from './support/fixtures'
-import { button, connect, MONDAY, provider, schedule, shown } from './support/posting'
+import { connect, MONDAY, provider, schedule, shown } from './support/posting'
 
 test('check 7 marking a published vehicle sold removes its publication, and it leaves the storefront', async ({ page, owner }) => {
   const car = await owner.addCarWithPhoto()

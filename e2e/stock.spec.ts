@@ -1,12 +1,11 @@
-import type { Page } from '@playwright/test'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
+import { button } from './support/button'
 import { CAR, expect, plainPhoto, signIn, test, type TestMember } from './support/fixtures'
 import { hold, middleOf } from './support/drag'
 import { printedPdf } from './support/pdf'
 import { fillVehicle, pickPhotos } from './support/stock'
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 const stockOf = async (member: TestMember) => (await member.get('/vehicles')).body.items
 
 test('a car saved offline is pending with its photo, outlives a restart, can be corrected, and arrives once', async ({ page, owner }) => {

@@ -1,6 +1,7 @@
 import sharp from 'sharp'
+import { button } from './support/button'
 import { addSeller, clientOf, expect, signIn, signUpAt, test } from './support/fixtures'
-import { button, connect, MONDAY, provider, schedule, shown, storiesOf } from './support/posting'
+import { connect, MONDAY, provider, schedule, shown, storiesOf } from './support/posting'
 
 test.beforeEach(({ standin, baseURL: _ }) => standin.setClock(MONDAY))
 

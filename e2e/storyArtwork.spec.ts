@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test'
 import pixelmatch from 'pixelmatch'
 import sharp from 'sharp'
 import { drawCar, drawLogo } from '../backend/src/standin/demo/carPictures'
+import { button } from './support/button'
 import { expect, plainPhoto, signIn, test } from './support/fixtures'
-import { button, connect, MONDAY, provider, schedule } from './support/posting'
+import { connect, MONDAY, provider, schedule } from './support/posting'
 
 const WIDTH = 1080
 const HEIGHT = 1920

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 import { type Provider, startProvider } from '../backend/src/standin/provider'
+import { button } from './support/button'
 import { PASSWORD, plainPhoto } from './support/fixtures'
 import { emailOf, enterCar, fill, open, signUp, test } from './support/installation'
-import { button } from './support/leads'
 import { shown } from './support/posting'
 import { fillVisitor } from './support/storefront'
 

@@ -3,8 +3,8 @@ import os from 'node:os'
 import path from 'node:path'
 import { expect, type Page, test as base } from '@playwright/test'
 import { spawnServer } from '../../backend/__tests__/support/process'
+import { button } from './button'
 import { PASSWORD, plainPhoto } from './fixtures'
-import { button } from './leads'
 import { fillVehicle, pickPhotos } from './stock'
 
 interface Installation {

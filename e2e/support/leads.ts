@@ -17,5 +17,3 @@ export const activitiesOf = async (member: TestMember, { id }: { id: string }, k
 export const column = (page: Page, stage: string) => page.getByTestId(`column-${stage}`)
 
 export const cardIn = (page: Page, stage: string, name: string) => column(page, stage).getByTestId('lead-card').filter({ hasText: name })
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })

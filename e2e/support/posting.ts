@@ -4,8 +4,6 @@ import { clientOf, type TestMember } from './fixtures'
 /** Monday 1 March 2027, 10:00 in New York. */
 export const MONDAY = '2027-03-01T15:00:00Z'
 
-export const button = (within: Pick<Page, 'getByRole'>, name: string) => within.getByRole('button', { name, exact: true })
-
 /** Scripts the stand-in's provider, and answers what it holds. */
 export const provider = async ({ url }: TestMember, script: object = {}) => (await clientOf(url).post('/standin/provider', script).expect(200)).body
 
