@@ -3,10 +3,9 @@ import { useIsRestoring } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { StatusBar } from 'expo-status-bar'
 import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { Portal, ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import InputRoot from '@/components/InputRoot'
 import QuestionHost from '@/components/QuestionHost'
 import ToastHost from '@/components/ToastHost'
 import { navigationTheme, paperTheme } from '@/config/theme'
@@ -47,19 +46,17 @@ const Restored = (): ReactElement | null => {
 
 /** The whole app. */
 const App = (): ReactElement => (
-  <GestureHandlerRootView>
+  <InputRoot>
     <SafeAreaProvider>
-      <KeyboardProvider>
-        <ThemeProvider theme={paperTheme}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-            <StatusBar style="light" />
-            <Restored />
-            <ToastHost />
-          </PersistQueryClientProvider>
-        </ThemeProvider>
-      </KeyboardProvider>
+      <ThemeProvider theme={paperTheme}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <StatusBar style="light" />
+          <Restored />
+          <ToastHost />
+        </PersistQueryClientProvider>
+      </ThemeProvider>
     </SafeAreaProvider>
-  </GestureHandlerRootView>
+  </InputRoot>
 )
 
 export default App

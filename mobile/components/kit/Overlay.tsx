@@ -1,10 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
 import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Portal } from 'react-native-paper'
 import { useBackButton } from '@/hooks/useBackButton'
 import { raiseOverlay, useOverlays } from '@/stores/overlays'
+import { KeyboardAvoidingView } from './keyboard'
 
 export interface OverlayProps {
   label: string

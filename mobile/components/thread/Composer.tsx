@@ -1,8 +1,7 @@
 import { type Conversation, LONGEST_MESSAGE, type Message } from '@forecourt/contract'
 import { type ReactElement, use, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
-import { BottomRoom, MessageBox, Row, Stack } from '@/components/kit'
+import { BottomRoom, MessageBox, Row, Stack, useKeyboardShown } from '@/components/kit'
 import { colors, space } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { messageOutbox } from '@/services/messageOutbox'
@@ -21,7 +20,7 @@ const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => 
   const key = draftKey(useMember().id, thread.thread_id)
   const draft = useMessageDrafts(({ drafts }) => drafts[key])
   const [chosenId, setChosenId] = useState<string>()
-  const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
+  const keyboardOpen = useKeyboardShown()
   const homeBar = use(BottomRoom)
 
   const text = draft?.text ?? ''

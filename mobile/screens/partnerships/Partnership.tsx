@@ -1,7 +1,6 @@
 import { partnershipApi } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { useKeyboardState } from 'react-native-keyboard-controller'
-import { type Actions, Card, QueryView, Screen, Text } from '@/components/kit'
+import { type Actions, Card, QueryView, Screen, Text, useKeyboardShown } from '@/components/kit'
 import Thread from '@/components/Thread'
 import { space } from '@/config/theme'
 import { useRead } from '@/hooks/useApi'
@@ -14,7 +13,7 @@ import DealSummary from './DealSummary'
 /** One request or deal, over the chat between its two businesses. It shrinks while the keyboard is open, to leave the chat room. */
 const Partnership = ({ navigation, route: { params: { id } } }: ScreenProps<'Partnership'>): ReactElement => {
   const business = useBusiness()
-  const typing = useKeyboardState(({ isVisible }) => isVisible)
+  const typing = useKeyboardShown()
   const query = useRead(partnershipApi.read, { params: { id } })
   const { lead_id, vehicle_id, owner_business_id, partner_name } = query.data ?? {}
   const actions: Actions = [

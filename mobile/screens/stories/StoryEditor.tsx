@@ -2,8 +2,7 @@ import { DEFAULT_STORY_DESIGN, type Story, storyApi, type StoryDesign, type Vehi
 import { hasPriceDrop } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { useKeyboardState } from 'react-native-keyboard-controller'
-import { type Actions, Banner, Button, Choices, Screen, Section } from '@/components/kit'
+import { type Actions, Banner, Button, Choices, Screen, Section, useKeyboardShown } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
@@ -38,7 +37,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   const navigation = useNavigation<Navigation>()
   const format = useFormat()
   // While the headline is typed, the preview needs the room that the footer would take over the keyboard.
-  const typing = useKeyboardState(({ isVisible }) => isVisible)
+  const typing = useKeyboardShown()
   const choice = useChannelChoice(like?.channel_id)
   const channel = story?.channel ?? choice.channel
   const times = useStoryTimes({ vehicleId: vehicle.id, channelId: channel?.id, story, day })
