@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import CrashBoundary from '@/components/CrashBoundary'
 import { currentMemberId, useLanguage, useSession } from '@/stores/session'
+import { componentOf } from './componentOf'
 import Frame from './Frame'
 import { SCREENS } from './screens'
 import { isSection, isTab } from './sections'
@@ -32,7 +33,7 @@ const Navigator = (): ReactElement => {
       screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       screenOptions={({ route }) => ({ headerShown: false, animation: isTab(route.name) ? 'none' : 'default' })}
     >
-      {allowed.map(([name, { load }]) => <Stack.Screen key={name} name={name as ScreenName} navigationKey={memberId ?? 'guest'} getComponent={() => load().default} />)}
+      {allowed.map(([name]) => <Stack.Screen key={name} name={name as ScreenName} navigationKey={memberId ?? 'guest'} getComponent={() => componentOf(name as ScreenName)} />)}
     </Stack.Navigator>
   )
 }
