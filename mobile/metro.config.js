@@ -5,6 +5,10 @@ const usedIcons = require('./bundler/usedIcons')
 const UNUSED = [
   // Zod's messages in sixty languages; the contract words its own.
   /\/zod\/v4\/locales\/index\.js$/,
+  // What turns its schemas into code or data, and back.
+  /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema)\.js$/,
+  // Formatting a phone number as it is typed, and finding numbers in a text.
+  /\/libphonenumber-js\/es6\/(AsYouType|PhoneNumberMatcher|legacy\/\w+)\.js$/,
   ...process.env.SENTRY_DSN ? [] : [/\/@sentry\/react-native\//],
 ]
 
