@@ -1,7 +1,7 @@
 import type { Lead, LeadFilter } from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
-import type { ComponentProps, ReactElement } from 'react'
+import { type ComponentProps, type ReactElement, useCallback } from 'react'
 import { type EmptyState, PagedList } from '@/components/kit'
 import { useLeadPages } from '@/hooks/useLeadPages'
 import { useBoard } from '@/stores/board'
@@ -18,16 +18,11 @@ const LeadList = ({ filter, empty, onChoose }: Props): ReactElement => {
   const navigation = useNavigation()
   const leads = useLeadPages(filter)
   const moves = useBoard((board) => board.moves)
-  const moved = (lead: Lead): Lead => ({ ...lead, stage: moves.find((move) => move.lead.id === lead.id)?.to ?? lead.stage })
-  return (
-    <PagedList
-      testID="lead-list"
-      query={leads}
-      columnWidth={320}
-      empty={empty}
-      renderItem={(lead) => <LeadCard showStage lead={moved(lead)} onChoose={onChoose} onPress={() => navigation.navigate('Lead', { id: lead.id })} />}
-    />
-  )
+  const renderLead = useCallback((lead: Lead) => {
+    const stage = moves.find((move) => move.lead.id === lead.id)?.to ?? lead.stage
+    return <LeadCard showStage lead={{ ...lead, stage }} onChoose={onChoose} onPress={() => navigation.navigate('Lead', { id: lead.id })} />
+  }, [moves, navigation, onChoose])
+  return <PagedList testID="lead-list" query={leads} columnWidth={320} empty={empty} renderItem={renderLead} />
 }
 
 export default LeadList

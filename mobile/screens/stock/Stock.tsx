@@ -1,5 +1,6 @@
 import { type Vehicle, vehicleApi } from '@forecourt/contract'
 import { VEHICLE_STATUS_NAMES, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
+import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { Card, Choices, PagedList, Screen, SearchField } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
@@ -15,9 +16,25 @@ import { useLanguage } from '@/stores/session'
 import { detailOf, summaryOf } from '@/utils/vehicleText'
 import DraftRow from './DraftRow'
 
+const CarCard = ({ car }: { car: Vehicle }): ReactElement => {
+  const navigation = useNavigation()
+  const format = useFormat()
+  const open = (): void => {
+    // The row holds all that the next screen shows, so that it draws at once, and offline.
+    setCached(vehicleApi.read, { params: { id: car.id } }, (held) => (held && held.updated_at > car.updated_at ? held : car))
+    navigation.navigate('Vehicle', { id: car.id })
+  }
+  return (
+    <Card flush>
+      <VehicleRow vehicle={summaryOf(car)} detail={detailOf(car, format)} badge={<VehicleStatusPill status={car.status} />} pictureWidth={104} right={null} onPress={open} />
+    </Card>
+  )
+}
+
+const renderCar = (car: Vehicle): ReactElement => <CarCard car={car} />
+
 /** The inventory. */
 const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
-  const format = useFormat()
   const language = useLanguage()
   const [q, setQ] = useState('')
   const [status, setStatus] = useState<VehicleStatus>()
@@ -25,11 +42,6 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   const drafts = useOutbox(vehicleOutbox)
   const add = { label: t('stock.add'), onPress: () => navigation.navigate('VehicleForm') }
 
-  const open = (car: Vehicle): void => {
-    // The row holds all that the next screen shows, so that it draws at once, and offline.
-    setCached(vehicleApi.read, { params: { id: car.id } }, (held) => (held && held.updated_at > car.updated_at ? held : car))
-    navigation.navigate('Vehicle', { id: car.id })
-  }
   const header = (
     <>
       <SearchField label={t('stock.search')} onSearch={setQ} />
@@ -52,11 +64,7 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
         header={header}
         columnWidth={400}
         empty={q || status ? { icon: 'car-search-outline', title: t('common.noMatches'), message: t('stock.noMatchesHint') } : firstCar}
-        renderItem={(car) => (
-          <Card flush>
-            <VehicleRow vehicle={summaryOf(car)} detail={detailOf(car, format)} badge={<VehicleStatusPill status={car.status} />} pictureWidth={104} right={null} onPress={() => open(car)} />
-          </Card>
-        )}
+        renderItem={renderCar}
       />
     </Screen>
   )

@@ -1,6 +1,6 @@
 import { type BoardColumn, type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
-import { type ComponentProps, type ReactElement, useCallback, useState } from 'react'
+import { type ComponentProps, type ReactElement, useCallback, useDeferredValue, useState } from 'react'
 import { type LayoutChangeEvent, StyleSheet } from 'react-native'
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated'
 import { EmptyState, QueryView } from '@/components/kit'
@@ -37,6 +37,9 @@ const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'emp
     }
   }
   const onDrop = useCallback((lead: Lead, stage: Stage) => move(lead, stage, { quiet: true }), [move])
+  // The columns in view are drawn first, and the others without holding up a frame.
+  const measured = size.width > 0
+  const shown = useDeferredValue(measured) ? columns : columns.slice(0, measured ? Math.ceil(size.width / size.columnWidth) : 0)
 
   return (
     <>
@@ -56,7 +59,7 @@ const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'emp
           style={StyleSheet.absoluteFill}
           contentContainerStyle={styles.columns}
         >
-          {size.width > 0 && columns.map((column) => <Column key={column.stage} column={column} filter={filter} drag={drag} onDrop={onDrop} onChoose={choose} />)}
+          {shown.map((column) => <Column key={column.stage} column={column} filter={filter} drag={drag} onDrop={onDrop} onChoose={choose} />)}
         </Animated.ScrollView>
         <DragLayer drag={drag} />
       </Animated.View>

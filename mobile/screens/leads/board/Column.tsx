@@ -60,8 +60,8 @@ const Column = ({ column: { stage, count, value_cents, items, next_cursor }, fil
         {...paging}
         onEndReached={paged ? paging.onEndReached : () => setDeep(deep || hasMore)}
         onEndReachedThreshold={0.5}
-        // Columns out of sight fill after the first frame.
-        initialNumToRender={STAGES.indexOf(stage) * size.columnWidth < size.width ? 6 : 1}
+        // Columns that only peek in, or are out of sight, fill after the first frame.
+        initialNumToRender={(STAGES.indexOf(stage) + 1) * size.columnWidth < size.width ? 6 : 1}
         windowSize={5}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { type Activity, type ActivityKind, appointmentApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, Card, Text } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
@@ -47,4 +47,4 @@ const ActivityEntry = ({ activity }: { activity: Activity }): ReactElement => {
 
 const styles = StyleSheet.create({ story: { alignSelf: 'flex-start' } })
 
-export default ActivityEntry
+export default memo(ActivityEntry)
