@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import { importFile, manyCustomers } from '../backend/__tests__/support/leadFiles'
+import { button } from './support/button'
 import { hold } from './support/drag'
-import { expect, signIn, test } from './support/fixtures'
+import { expect, PASSWORD, signIn, test } from './support/fixtures'
 import { addLead, cardIn } from './support/leads'
 
 const scrollTo = (page: Page, share: number) => page.getByTestId('lead-list').evaluate((list, part) => list.scrollTop = list.scrollHeight * part, share)
@@ -17,6 +18,85 @@ test('a cached screen draws before the network answers', async ({ page, owner })
   await page.route(({ pathname }) => !pathname.startsWith('/app'), () => {})
   await page.reload()
   await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
+})
+
+test.describe('the screens that are not in the first script', () => {
+  const LATER = /\/screenFiles-\w+\.js$/
+  const openStock = (page: Page) => page.getByRole('tab', { name: 'Stock' }).click()
+
+  test('are not waited for by Sign in or Home, and draw when they arrive', async ({ page, owner }) => {
+    let arrive = () => {}
+    const arrived = new Promise<void>((resolve) => arrive = resolve)
+    await page.route(LATER, (route) => arrived.then(() => route.continue()))
+    await page.goto('/app/', { waitUntil: 'commit' })
+    await page.locator('input[type=email]').fill(owner.member.email)
+    await page.locator('input[type=password]').fill(PASSWORD)
+    await button(page, 'Sign in').click()
+    await expect(page.getByText('New leads')).toBeVisible()
+    await openStock(page)
+    await expect(page.getByRole('heading', { name: 'Loading' })).toBeVisible()
+    arrive()
+    await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
+  })
+
+  test('are fetched unasked, and open offline', async ({ page, owner, context }) => {
+    const fetched = page.waitForEvent('requestfinished', (request) => LATER.test(request.url()))
+    await signIn(page, owner)
+    await fetched
+    await context.setOffline(true)
+    await openStock(page)
+    await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
+  })
+
+  test('are asked for again after a failure, and Try again does not reload without a server', async ({ page, owner, context }) => {
+    await page.route(LATER, (route) => route.abort())
+    await signIn(page, owner, 'stock')
+    await expect(page.getByRole('heading', { name: 'Could not load this' })).toBeVisible()
+    await context.setOffline(true)
+    await button(page, 'Try again').click()
+    await expect(page.getByRole('alert')).toBeVisible()
+    await page.unroute(LATER)
+    await context.setOffline(false)
+    await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
+  })
+
+  test('come with a reload when a new release has removed their file', async ({ page, owner }) => {
+    await signIn(page, owner)
+    let loads = 0
+    page.on('request', (request) => loads += Number(request.isNavigationRequest()))
+    await page.route(LATER, (route) => (loads < 2 ? route.fulfill({ status: 404 }) : route.continue()))
+    await page.goto('/app/stock')
+    await button(page, 'Try again').click()
+    await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
+  })
+})
+
+test('the page is not blank while the first script arrives', async ({ page }) => {
+  await page.route(/\.js$/, () => {})
+  await page.goto('/app/', { waitUntil: 'commit' })
+  await expect(page.getByRole('status')).toHaveText('Forecourt', { useInnerText: true })
+})
+
+test('a tab that was left keeps its place, reads nothing, and catches up when it is chosen again', async ({ page, owner }) => {
+  await importFile(owner, manyCustomers(20)).expect(200)
+  await signIn(page, owner, 'leads?view=list')
+  const list = page.getByTestId('lead-list')
+  await expect(list.getByTestId('lead-card')).toHaveCount(20)
+  await list.evaluate((element) => element.scrollTop = 300)
+  await page.getByRole('tab', { name: 'Stock' }).click()
+  await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
+  await expect(list).toBeHidden()
+
+  let reads = 0
+  page.on('request', (request) => reads += Number(isList(new URL(request.url()))))
+  const [first] = (await owner.get('/leads')).body.items
+  await owner.patch(`/leads/${first.id}`, { name: 'Renamed Meanwhile' }).expect(200)
+  await page.waitForTimeout(1000)
+  expect(reads).toBe(0)
+
+  await page.getByRole('tab', { name: 'Leads' }).click()
+  await expect(list).toContainText('Renamed Meanwhile')
+  expect(await list.evaluate((element) => element.scrollTop)).toBe(300)
 })
 
 test('a drag causes no React render per frame', async ({ page, owner }) => {

@@ -6,7 +6,7 @@ import { Profiler } from 'react'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import App from '@/App'
-import { navigationRef } from '@/navigation/navigate'
+import { navigationRef, openTab } from '@/navigation/navigate'
 import { columnWidthFor, pushAt, stageAt } from '@/screens/leads/board/geometry'
 import { call } from '@/services/api'
 import { signUp } from './support/network'
@@ -32,7 +32,7 @@ test('a drag moves the lead with no render for its frames, and its follow-up is 
   const onRender = jest.fn()
   render(<Profiler id="app" onRender={onRender}><App /></Profiler>)
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), patiently)
-  act(() => navigationRef.navigate('Leads'))
+  act(() => openTab('Leads'))
   fireEvent(await screen.findByTestId('board', {}, patiently), 'layout', { nativeEvent: { layout: PHONE } })
   await screen.findByTestId('lead-card', {}, patiently)
 

@@ -5,8 +5,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import App from '@/App'
-import { navigationRef } from '@/navigation/navigate'
+import { navigationRef, openTab } from '@/navigation/navigate'
 import { SCREENS } from '@/navigation/screens'
+import { isTab } from '@/navigation/sections'
 import type { ScreenName, ScreenParams } from '@/navigation/types'
 import * as AccountService from '@/services/AccountService'
 import { call } from '@/services/api'
@@ -73,7 +74,7 @@ const visit = async (name: ScreenName) => {
   const [text, params] = VISITS[name]
   await start()
   if (navigationRef.getCurrentRoute()!.name !== name) {
-    act(() => navigationRef.dispatch(StackActions.replace(name, params)))
+    act(() => (isTab(name) ? openTab(name, params) : navigationRef.dispatch(StackActions.replace(name, params))))
   }
   await waitFor(() => {
     // Nothing is measured here, and the board draws its columns only once it knows its size.

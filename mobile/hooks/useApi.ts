@@ -11,7 +11,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query'
-import { type RefObject, useMemo, useRef } from 'react'
+import { createContext, type RefObject, use, useMemo, useRef } from 'react'
 import { type Answer, type AnyInput, call, type Input } from '@/services/api'
 import type { ApiError } from '@/services/ApiError'
 import { type Area, keyOf, queryClient, refresh } from '@/services/cache'
@@ -26,8 +26,12 @@ interface ReadOptions {
   fleeting?: boolean
 }
 
-const queryOptions = (route: Route, input: unknown, { enabled, keepPrevious, fleeting }: ReadOptions) => ({
+/** While it is false, the reads under it keep their last answers and ask for no new ones. */
+export const Watching = createContext(true)
+
+const useQueryOptions = (route: Route, input: unknown, { enabled, keepPrevious, fleeting }: ReadOptions) => ({
   enabled,
+  subscribed: use(Watching),
   placeholderData: keepPrevious ? keepPreviousData : undefined,
   ...(fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q ? { gcTime: MINUTE, meta: { fleeting: true } } : {}),
 })
@@ -36,7 +40,7 @@ const queryOptions = (route: Route, input: unknown, { enabled, keepPrevious, fle
 export const useRead = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): UseQueryResult<Answer<R>> => useQuery({
   queryKey: keyOf(route, input),
   queryFn: ({ signal }): Promise<unknown> => call(route, input, { signal }),
-  ...queryOptions(route, input, options),
+  ...useQueryOptions(route, input, options),
 }) as UseQueryResult<Answer<R>>
 
 type ItemOf<R extends Route> = ResponseOf<R> extends { items: (infer Item)[] } ? Item : never
@@ -74,7 +78,7 @@ export const readFirstPage = async <R extends Route>(route: R, input: Input<R>, 
 /** A paged route's rows, for `PagedList`. */
 export const usePages = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): Pages<ItemOf<R>> => {
   const inView = useRef<string[]>(null)
-  const query = useInfiniteQuery({ ...pageOptions(route, input, inView), ...queryOptions(route, input, options) })
+  const query = useInfiniteQuery({ ...pageOptions(route, input, inView), ...useQueryOptions(route, input, options) })
   const items = useMemo(() => rowsOf(query.data?.pages ?? []), [query.data])
   return { ...query, items, inView } as Pages<ItemOf<R>>
 }

@@ -1,39 +1,34 @@
-import { useIsFocused } from '@react-navigation/native'
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { type ReactElement, type ReactNode, useState } from 'react'
-import CrashBoundary from '@/components/CrashBoundary'
-import { currentMemberId, useLanguage, useSession } from '@/stores/session'
+import type { ReactElement } from 'react'
+import { currentMemberId, useSession } from '@/stores/session'
 import { componentOf } from './componentOf'
 import Frame from './Frame'
 import { SCREENS } from './screens'
+import ScreenScope from './ScreenScope'
 import { isSection, isTab } from './sections'
-import type { ScreenName, ScreenParams } from './types'
+import TabNavigator from './TabNavigator'
+import type { ScreenName, StackParams, TabName } from './types'
 
-const Stack = createNativeStackNavigator<ScreenParams>()
+const Stack = createNativeStackNavigator<StackParams>()
 
-/** A screen is drawn from when it first comes to the front, so Home under a link costs nothing until Back reaches it. */
-const ScreenScope = ({ children }: { children: ReactNode }): ReactElement => {
-  const focused = useIsFocused()
-  const [reached, setReached] = useState(focused)
-  if (focused && !reached) {
-    setReached(true)
-  }
-  // A new language draws every screen afresh, so that `t` can be a plain function.
-  return <CrashBoundary key={useLanguage()}>{reached && children}</CrashBoundary>
-}
+const STACKED = Object.keys(SCREENS).filter((name) => !isTab(name)) as Exclude<ScreenName, TabName>[]
 
-/** One stack of the screens that the user may see. A link to any other is kept, and opens after signing in. */
+const screenOf = (route: Route<string>): string => (route.name === 'Tabs' ? getFocusedRouteNameFromRoute(route) ?? 'Home' : route.name)
+
+/** One stack of the screens that the user may see, with the tabs at its bottom. A link to any other is kept, and opens after signing in. */
 const Navigator = (): ReactElement => {
   const memberId = useSession(currentMemberId)
-  const allowed = Object.entries(SCREENS).filter(([, { audience }]) => audience === 'anyone' || !memberId === (audience === 'guests'))
+  const allowed = STACKED.filter((name) => SCREENS[name].audience === 'anyone' || !memberId === (SCREENS[name].audience === 'guests'))
   return (
     <Stack.Navigator
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      layout={({ state, children }) => <Frame section={state.routes.findLast(({ name }) => isSection(name))?.name}>{children}</Frame>}
-      screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
-      screenOptions={({ route }) => ({ headerShown: false, animation: isTab(route.name) ? 'none' : 'default' })}
+      layout={({ state, children }) => <Frame section={state.routes.map(screenOf).findLast(isSection)}>{children}</Frame>}
+      screenLayout={({ route, children }) => (route.name === 'Tabs' ? children : <ScreenScope>{children}</ScreenScope>)}
+      screenOptions={{ headerShown: false }}
     >
-      {allowed.map(([name]) => <Stack.Screen key={name} name={name as ScreenName} navigationKey={memberId ?? 'guest'} getComponent={() => componentOf(name as ScreenName)} />)}
+      {memberId && <Stack.Screen name="Tabs" navigationKey={memberId} component={TabNavigator} options={{ animation: 'none' }} />}
+      {allowed.map((name) => <Stack.Screen key={name} name={name} navigationKey={memberId ?? 'guest'} getComponent={() => componentOf(name)} />)}
     </Stack.Navigator>
   )
 }

@@ -2,14 +2,18 @@ import type { LinkingOptions } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import { BASE_PATH } from '@/config/env.config'
 import { SCREENS } from './screens'
-import type { ScreenParams } from './types'
+import { isTab } from './sections'
+import type { StackParams } from './types'
+
+const pathsOf = (where: 'tabs' | 'stack'): Record<string, string> =>
+  Object.fromEntries(Object.entries(SCREENS).filter(([name]) => isTab(name) === (where === 'tabs')).map(([name, { path }]) => [name, path]))
 
 /** Every screen has an address, and opens with Home under it so that Back leads somewhere. */
-export const linking: LinkingOptions<ScreenParams> = {
+export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/'), 'forecourt://'],
   config: {
     path: BASE_PATH.slice(1) || undefined,
-    initialRouteName: 'Home',
-    screens: Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path])),
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf('tabs') }, ...pathsOf('stack') },
   },
 }

@@ -1,15 +1,19 @@
 import type { NoticeTarget } from '@forecourt/contract'
 import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native'
-import type { ScreenName, ScreenParams } from './types'
+import { isTab } from './sections'
+import type { ScreenName, StackParams, TabName, TabParams } from './types'
 
-export const navigationRef = createNavigationContainerRef<ScreenParams>()
+export const navigationRef = createNavigationContainerRef<StackParams>()
 
-/** Goes to a screen of the bar or the drawer, with only Home left under it. */
-export const openSection = (screen: ScreenName): void => navigationRef.dispatch((state) => {
-  const open = (name: ScreenName): { name: string } => state.routes.slice(0, 2).find((route) => route.name === name) ?? { name }
-  const routes = screen === 'Home' ? [open('Home')] : [open('Home'), open(screen)]
-  return CommonActions.reset({ routes, index: routes.length - 1 })
-})
+/** Closes what lies over the tabs and shows one of them: as it was left, unless `params` are given. */
+export const openTab = <Name extends TabName>(screen: Name, params?: TabParams[Name]): void =>
+  navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params, merge: !params }))
+
+/** Goes to a screen of the bar or the drawer, with only the tabs left under it. */
+export const openSection = (screen: ScreenName): void => {
+  const open = (name: string): { name: string } => navigationRef.getRootState()?.routes.slice(0, 2).find((route) => route.name === name) ?? { name }
+  return isTab(screen) ? openTab(screen) : navigationRef.dispatch(CommonActions.reset({ routes: [open('Tabs'), open(screen)], index: 1 }))
+}
 
 const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string) => [ScreenName, object?]> = {
   lead: (id) => (id ? ['Lead', { id }] : ['Leads']),
@@ -25,4 +29,7 @@ const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string) => [ScreenName,
 }
 
 /** Opens what a notice or a reminder is about. */
-export const openTarget = ({ screen, id }: NoticeTarget): void => navigationRef.dispatch(StackActions.push(...DESTINATIONS[screen](id)))
+export const openTarget = ({ screen, id }: NoticeTarget): void => {
+  const [name, params] = DESTINATIONS[screen](id)
+  return isTab(name) ? openTab(name, params) : navigationRef.dispatch(StackActions.push(name, params))
+}

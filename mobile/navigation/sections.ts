@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/kit/Icon'
 import type { TextKey } from '@/lang/i18n'
-import type { ScreenName } from './types'
+import type { ScreenName, TabName } from './types'
 
 export interface Section {
   screen: ScreenName
@@ -9,7 +9,7 @@ export interface Section {
 }
 
 /** The bottom bar. */
-export const TABS: Section[] = [
+export const TABS: (Section & { screen: TabName })[] = [
   { screen: 'Home', icon: 'home', label: 'common.home' },
   { screen: 'Leads', icon: 'account-multiple', label: 'common.leads' },
   { screen: 'Stories', icon: 'image-multiple', label: 'common.stories' },
@@ -37,7 +37,7 @@ export const SECTIONS: Section[][] = [
 ]
 
 /** Whether a screen is in the bottom bar. */
-export const isTab = (name: string): boolean => TABS.some(({ screen }) => screen === name)
+export const isTab = (name: string): name is TabName => TABS.some(({ screen }) => screen === name)
 
 /** Whether a screen is in the drawer. */
 export const isSection = (name: string): boolean => SECTIONS.flat().some(({ screen }) => screen === name)

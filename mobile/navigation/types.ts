@@ -1,6 +1,7 @@
 import type { DueFilter, Publication } from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 
 /** Every screen, with its params. */
 export type ScreenParams = {
@@ -46,14 +47,23 @@ export type ScreenParams = {
 }
 
 export type ScreenName = keyof ScreenParams
-export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>
+export type TabName = 'Home' | 'Leads' | 'Stories' | 'Stock'
+export type TabParams = Pick<ScreenParams, TabName>
+/** The stack does not know the tabs by name: `openTab` leads to them. */
+export type StackParams = Omit<ScreenParams, TabName> & { Tabs: NavigatorScreenParams<TabParams> | undefined }
+
+export interface ScreenProps<Name extends ScreenName> {
+  route: RouteProp<ScreenParams, Name>
+  navigation: NativeStackNavigationProp<StackParams & Pick<ScreenParams, Name>, Name>
+}
+
 /** For `useNavigation<Navigation>()`, where `push` or `replace` is needed. */
-export type Navigation = NativeStackNavigationProp<ScreenParams>
+export type Navigation = NativeStackNavigationProp<StackParams>
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the app's screens from here
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface can merge with theirs
-    interface RootParamList extends ScreenParams {}
+    interface RootParamList extends StackParams {}
   }
 }

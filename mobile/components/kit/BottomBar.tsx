@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, sizes, space } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import { openSection } from '@/navigation/navigate'
+import { openTab } from '@/navigation/navigate'
 import { TABS } from '@/navigation/sections'
 import { setDrawerOpen } from '@/stores/drawer'
 import Icon from './Icon'
@@ -24,7 +24,7 @@ const BottomBar = (): ReactElement => {
   const { name } = useRoute()
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      {TABS.map(({ screen, icon, label }) => <Tab key={screen} icon={icon} label={t(label)} current={screen === name} onPress={() => openSection(screen)} />)}
+      {TABS.map(({ screen, icon, label }) => <Tab key={screen} icon={icon} label={t(label)} current={screen === name} onPress={() => openTab(screen)} />)}
       <Tab icon="menu" label={t('common.more')} onPress={() => setDrawerOpen(true)} />
     </View>
   )

@@ -40,8 +40,8 @@ const Header = ({ title, actions = [], menu = [] }: HeaderProps): ReactElement =
   const depth = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key))
   const [menuOpen, setMenuOpen] = useState(false)
   const { top } = useSafeAreaInsets()
-  // Home is always at the bottom, and the bar or the drawer leads back to it.
-  const back = depth > (useIsDesk() ? Number(isSection(name)) : Number(isTab(name)))
+  // The tabs are always at the bottom, and at a desk the drawer leads back to them.
+  const back = depth > Number(useIsDesk() && isSection(name)) && !isTab(name)
   // A guest who came by a link has nothing underneath.
   const guest = useSession(({ signedIn }) => !signedIn)
   const goBack = (): void => (back ? navigation.goBack() : navigation.dispatch(StackActions.replace('SignIn')))

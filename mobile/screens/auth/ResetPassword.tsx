@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Banner, Button, Screen, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import { openSection } from '@/navigation/navigate'
+import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import * as AccountService from '@/services/AccountService'
 import { currentMemberId } from '@/stores/session'
@@ -20,7 +20,7 @@ const ResetPassword = ({ route, navigation }: ScreenProps<'ResetPassword'>): Rea
     toast(t('auth.passwordChanged'))
     // A change of member leaves this screen by itself.
     if (before === currentMemberId()) {
-      openSection('Home')
+      openTab('Home')
     }
   })
   const fault = token ? formState.errors.root?.message : t('auth.brokenLink')

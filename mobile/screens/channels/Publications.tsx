@@ -5,6 +5,7 @@ import { Button, Choices, PagedList, Screen, Section } from '@/components/kit'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import StoryRow from '@/screens/stories/StoryRow'
 import AdRow from './AdRow'
@@ -59,7 +60,7 @@ const Publications = ({ route, navigation }: ScreenProps<'Publications'>): React
           icon: 'bullhorn-outline',
           title: t('channels.noneYet'),
           message: t('channels.noneYetAbout'),
-          action: { label: t('stories.seeStock'), onPress: () => navigation.navigate('Stock') },
+          action: { label: t('stories.seeStock'), onPress: () => openTab('Stock') },
         }}
       />
     </Screen>

@@ -6,6 +6,7 @@ import LeadPicker from '@/components/LeadPicker'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import { refresh } from '@/services/cache'
 import { useChecklist } from '@/stores/checklist'
@@ -50,7 +51,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
       <Grid minWidth={140} gap="sm">
         <Figure {...figure(counts?.appointments_today)} label={t('home.appointments')} onPress={() => navigation.navigate('Agenda', { date: format.today })} />
         <Figure {...figure(counts?.overdue_follow_ups, true)} label={t('home.overdue')} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />
-        <Figure {...figure(counts?.new_leads)} label={t('home.newLeads')} onPress={() => navigation.navigate('Leads', { view: 'list', stage: 'new' })} />
+        <Figure {...figure(counts?.new_leads)} label={t('home.newLeads')} onPress={() => openTab('Leads', { view: 'list', stage: 'new' })} />
         <Figure {...figure(counts?.failed_publications, true)} label={t('home.failed')} onPress={() => navigation.navigate('Publications', { state: 'failed' })} />
       </Grid>
       {isOwner && channels.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}

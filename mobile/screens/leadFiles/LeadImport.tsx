@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ChoiceField, ListRow, Pill, Screen, Section, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import type { ScreenProps } from '@/navigation/types'
+import { openTab } from '@/navigation/navigate'
 import { useLanguage } from '@/stores/session'
 import ColumnRoles from './ColumnRoles'
 import ImportCounts from './ImportCounts'
@@ -40,7 +40,7 @@ const NextStep = ({ attempt, progress, failure, result, choose, run, retry, stag
 }
 
 /** Imports customers from a CSV file, after a preview; an owner also exports from here. */
-const LeadImport = ({ navigation }: ScreenProps<'LeadImport'>): ReactElement => {
+const LeadImport = (): ReactElement => {
   const state = useImport()
   const { attempt, progress, failure, result } = state
   const language = useLanguage()
@@ -50,7 +50,7 @@ const LeadImport = ({ navigation }: ScreenProps<'LeadImport'>): ReactElement => 
   const preview = result?.preview
 
   return (
-    <Screen title={t('leadFiles.title')} width="form" footer={<NextStep {...state} stage={stage} onFinished={() => navigation.popTo('Leads', { view: 'list' })} />}>
+    <Screen title={t('leadFiles.title')} width="form" footer={<NextStep {...state} stage={stage} onFinished={() => openTab('Leads', { view: 'list' })} />}>
       {attempt && (
         <Card flush>
           <ListRow

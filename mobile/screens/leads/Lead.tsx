@@ -4,7 +4,7 @@ import { useLead } from '@/hooks/useLead'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { useNoticesSeen } from '@/hooks/useNoticesSeen'
 import { t } from '@/lang/i18n'
-import { openSection } from '@/navigation/navigate'
+import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import LeadPage from './detail/LeadPage'
 
@@ -25,7 +25,7 @@ const Lead = ({ navigation, route: { params: { id } } }: ScreenProps<'Lead'>): R
           icon={error.status === 403 ? 'lock-outline' : 'account-off-outline'}
           title={error.message}
           message={error.status === 403 ? t('leads.askOwner') : undefined}
-          action={{ label: t('leads.backToLeads'), onPress: () => openSection('Leads') }}
+          action={{ label: t('leads.backToLeads'), onPress: () => openTab('Leads') }}
         />
       ) : <QueryView query={lead} />}
     </Screen>

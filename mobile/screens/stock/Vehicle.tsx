@@ -5,6 +5,7 @@ import { QueryView, Screen } from '@/components/kit'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { SALE_AREAS } from '@/hooks/useSale'
 import { t } from '@/lang/i18n'
+import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import { refresh } from '@/services/cache'
 import { confirm } from '@/utils/confirm'
@@ -14,7 +15,7 @@ import VehicleDetails from './VehicleDetails'
 /** Vehicle detail. */
 const Vehicle = ({ navigation, route: { params: { id } } }: ScreenProps<'Vehicle'>): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
-  const remove = useWrite(vehicleApi.remove, { refreshes: SALE_AREAS, onSuccess: () => navigation.popTo('Stock') })
+  const remove = useWrite(vehicleApi.remove, { refreshes: SALE_AREAS, onSuccess: () => openTab('Stock') })
   const vehicle = query.data
   const title = vehicle ? vehicleTitle(vehicle) : t('stock.vehicle')
   const forSale = vehicle?.status !== 'sold' && vehicle

@@ -7,6 +7,7 @@ import { Banner, Button, Screen } from '@/components/kit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
+import { openTab } from '@/navigation/navigate'
 import type { Navigation } from '@/navigation/types'
 import { ApiError } from '@/services/ApiError'
 import { refresh, setCached } from '@/services/cache'
@@ -63,7 +64,7 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle, entry?: OutboxEn
     }
     toast(t('stock.savedOnDevice'))
     allowLeaving()
-    navigation.popTo('Stock')
+    openTab('Stock')
   }
 
   const save = form.submit(async (fields) => {

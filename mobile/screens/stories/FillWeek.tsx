@@ -8,7 +8,7 @@ import { useChannelChoice } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { t } from '@/lang/i18n'
-import type { ScreenProps } from '@/navigation/types'
+import { openTab } from '@/navigation/navigate'
 import { toast, toastError } from '@/utils/toast'
 import { summaryOf } from '@/utils/vehicleText'
 import ChannelChips from './ChannelChips'
@@ -26,7 +26,7 @@ const withCar = (proposal: Proposal, car: Vehicle): Proposal => ({
 })
 
 /** Fill my week: seven days of Stories proposed from the stock, to swap, drop and accept. */
-const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
+const FillWeek = (): ReactElement => {
   const format = useFormat()
   const choice = useChannelChoice()
   const { channel } = choice
@@ -41,7 +41,7 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
     onSuccess: ({ items }) => {
       toast(t('stories.scheduledCount', { count: items.length }))
       allowLeaving()
-      navigation.popTo('Stories', { date: items.map(dateOf)[0] })
+      openTab('Stories', { date: items.map(dateOf)[0] })
     },
   })
 
@@ -107,7 +107,7 @@ const FillWeek = ({ navigation }: ScreenProps<'FillWeek'>): ReactElement => {
               icon="calendar-check-outline"
               title={t('stories.nothingToPropose')}
               message={t('stories.nothingToProposeWhy')}
-              action={{ label: t('stories.seeStock'), onPress: () => navigation.navigate('Stock') }}
+              action={{ label: t('stories.seeStock'), onPress: () => openTab('Stock') }}
             />
           ))}
         </QueryView>

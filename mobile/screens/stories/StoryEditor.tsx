@@ -1,6 +1,6 @@
 import { DEFAULT_STORY_DESIGN, type Story, storyApi, type StoryDesign, type Vehicle } from '@forecourt/contract'
 import { hasPriceDrop } from '@forecourt/rules'
-import { useNavigation } from '@react-navigation/native'
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { type Actions, Banner, Button, Choices, Screen, Section, useKeyboardShown } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useStoryTimes } from '@/hooks/useStoryTimes'
 import { t } from '@/lang/i18n'
+import { openTab } from '@/navigation/navigate'
 import type { Navigation } from '@/navigation/types'
 import { toast } from '@/utils/toast'
 import ChannelChips from './ChannelChips'
@@ -59,8 +60,9 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   const leave = (message: string, saved: Story | undefined): void => {
     toast(message)
     allowLeaving()
-    if (saved && navigation.getState().routes.at(-2)?.name === 'Stories') {
-      navigation.popTo('Stories', { date: format.wallClock(saved.scheduled_at).date })
+    const under = navigation.getState().routes.at(-2)
+    if (saved && under && getFocusedRouteNameFromRoute(under) === 'Stories') {
+      openTab('Stories', { date: format.wallClock(saved.scheduled_at).date })
     } else {
       navigation.goBack()
     }

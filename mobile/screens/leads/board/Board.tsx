@@ -31,8 +31,8 @@ const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'emp
     scrolled.value = contentOffset.x
   })
   const onLayout = ({ nativeEvent: { layout: { width, height } } }: LayoutChangeEvent): void => {
-    // A screen under another one measures 0 on the web.
-    if (width > 0) {
+    // A screen under another one measures 0 on the web, and a new size draws every card again.
+    if (width > 0 && (width !== size.width || height !== size.height)) {
       setSize({ width, height, columnWidth: columnWidthFor(width) })
     }
   }

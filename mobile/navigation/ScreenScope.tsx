@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import CrashBoundary from '@/components/CrashBoundary'
+import { useLanguage } from '@/stores/session'
+
+/** A screen is drawn from when it first comes to the front, so Home under a link costs nothing until Back reaches it. */
+const ScreenScope = ({ children }: { children: ReactNode }): ReactElement => {
+  const focused = useIsFocused()
+  const [reached, setReached] = useState(focused)
+  if (focused && !reached) {
+    setReached(true)
+  }
+  // A new language draws every screen afresh, so that `t` can be a plain function.
+  return <CrashBoundary key={useLanguage()}>{reached && children}</CrashBoundary>
+}
+
+export default ScreenScope

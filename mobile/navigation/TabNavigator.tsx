@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useNavigationState } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react'
+import { View, type ViewStyle } from 'react-native'
+import { IS_WEB } from '@/config/env.config'
+import { Watching } from '@/hooks/useApi'
+import { componentOf } from './componentOf'
+import ScreenScope from './ScreenScope'
+import { TABS } from './sections'
+import type { TabParams } from './types'
+
+const Tab = createBottomTabNavigator<TabParams>()
+
+/** In a browser the other tabs only lie behind the chosen one, within reach of the Tab key. Unlike `display: none`, this keeps their layout. */
+const OUT_OF_SIGHT = IS_WEB && { contentVisibility: 'hidden' } as ViewStyle
+
+/** A tab that was left reads nothing until it is chosen again. Home goes on, since it keeps what is needed offline. */
+const TabScope = ({ name, children }: { name: string, children: ReactNode }): ReactElement => {
+  const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === name)
+  const watching = useDeferredValue(chosen || name === 'Home')
+  return <View style={[{ flex: 1 }, !chosen && OUT_OF_SIGHT]}><Watching value={watching}><ScreenScope>{children}</ScreenScope></Watching></View>
+}
+
+/** The screens of the bottom bar, which each `Screen` draws itself. Once opened they stay mounted, so going back to one draws next to nothing. */
+const TabNavigator = (): ReactElement => (
+  <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }} screenLayout={({ route, children }) => <TabScope name={route.name}>{children}</TabScope>}>
+    {TABS.map(({ screen }) => <Tab.Screen key={screen} name={screen} getComponent={() => componentOf(screen)} />)}
+  </Tab.Navigator>
+)
+
+export default TabNavigator
