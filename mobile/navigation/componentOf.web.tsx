@@ -10,7 +10,7 @@ import type { ScreenName } from './types'
 
 type Files = Partial<typeof SCREEN_FILES>
 
-const RETRY_AFTER = 3000
+const PAUSE = 1500
 
 /** The first script holds the screens that the app starts on. The others are one file, since Expo loads what two would share up front. */
 const useScripts = create<{ files: Files, state?: 'asked' | 'failed' }>(() => ({
@@ -18,9 +18,13 @@ const useScripts = create<{ files: Files, state?: 'asked' | 'failed' }>(() => ({
 }))
 
 const fetchTheRest = (): void => {
-  import('./screenFiles').then(({ SCREEN_FILES: files }) => useScripts.setState({ files }), () => {
+  import('./screenFiles').then(({ SCREEN_FILES: files }) => {
+    useScripts.setState({ files })
+    // The board's libraries are slow to start, so that is done before its tab is tapped.
+    setTimeout(files.Leads, PAUSE)
+  }, () => {
     useScripts.setState({ state: 'failed' })
-    setTimeout(fetchTheRest, RETRY_AFTER)
+    setTimeout(fetchTheRest, PAUSE)
   })
 }
 
