@@ -29,12 +29,19 @@ interface ReadOptions {
 /** While it is false, the reads under it keep their last answers and ask for no new ones. */
 export const Watching = createContext(true)
 
+const lifetimeOf = (route: Route, input: unknown, fleeting?: boolean) =>
+  (fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q ? { gcTime: MINUTE, meta: { fleeting: true } } : {})
+
 const useQueryOptions = (route: Route, input: unknown, { enabled, keepPrevious, fleeting }: ReadOptions) => ({
   enabled,
   subscribed: use(Watching),
   placeholderData: keepPrevious ? keepPreviousData : undefined,
-  ...(fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q ? { gcTime: MINUTE, meta: { fleeting: true } } : {}),
+  ...lifetimeOf(route, input, fleeting),
 })
+
+/** Reads an answer before `useRead` asks for it, unless the one held is younger than `staleTime`. */
+export const readAhead = <R extends Route>(route: R, input: Input<R>, staleTime: number): Promise<void> =>
+  queryClient.prefetchQuery({ queryKey: keyOf(route, input), queryFn: () => call(route, input), staleTime, ...lifetimeOf(route, input) })
 
 /** A route's answer: from the cache at once, then from the server. */
 export const useRead = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): UseQueryResult<Answer<R>> => useQuery({

@@ -1,20 +1,15 @@
-import { activityApi, leadApi, type Route, vehicleApi } from '@forecourt/contract'
+import { activityApi, leadApi, vehicleApi } from '@forecourt/contract'
 import { MINUTE } from '@forecourt/rules'
 import { useEffect } from 'react'
-import { readFirstPage } from '@/hooks/useApi'
+import { readAhead, readFirstPage } from '@/hooks/useApi'
 import { useOnline } from '@/hooks/useOnline'
 import { useServerNow } from '@/hooks/useServerNow'
-import { call, type Input } from '@/services/api'
-import { keyOf, queryClient } from '@/services/cache'
 import { useMember } from '@/stores/session'
 
 /** Home draws first. */
 const PAUSE = 3000
 const EVERY = 10 * MINUTE
 const OWN_LEADS = 100
-
-const readOne = <R extends Route>(route: R, input: Input<R>): Promise<void> =>
-  queryClient.prefetchQuery({ queryKey: keyOf(route, input), queryFn: () => call(route, input), staleTime: EVERY })
 
 const useWhenIdle = (read: (subject: string) => unknown, subject: string): void => {
   const online = useOnline()
@@ -26,8 +21,8 @@ const useWhenIdle = (read: (subject: string) => unknown, subject: string): void 
 }
 
 const readLists = (memberId: string): Promise<unknown> => Promise.all([
-  readOne(leadApi.board, { query: {} }),
-  readOne(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }),
+  readAhead(leadApi.board, { query: {} }, EVERY),
+  readAhead(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }, EVERY),
   readFirstPage(vehicleApi.list, { query: {} }, EVERY),
 ])
 

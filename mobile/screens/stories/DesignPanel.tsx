@@ -1,11 +1,11 @@
 import { STORY_TEMPLATES, storyApi, type StoryDesign, storyDesignSchema, type Vehicle } from '@forecourt/contract'
-import { hasPriceDrop } from '@forecourt/rules'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { hasPriceDrop, MINUTE } from '@forecourt/rules'
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Banner, Chip, Row, Stack, Text, TextField, Touchable } from '@/components/kit'
 import { IS_WEB } from '@/config/env.config'
 import { space } from '@/config/theme'
-import { useRead } from '@/hooks/useApi'
+import { readAhead, useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import ArtworkPreview from './ArtworkPreview'
@@ -39,11 +39,22 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const deskWidth = Math.max(WIDTHS.phone, Math.min(WIDTHS.desk, 9 * Math.floor((height - DESK_FRAME) / 16)))
   const [enlarged, setEnlarged] = useState(false)
   const hasPhoto = vehicle.photos.length > 0
-  const preview = useRead(storyApi.preview, { body: { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design } }, { enabled: hasPhoto, keepPrevious: true })
+  const body = { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design }
+  const preview = useRead(storyApi.preview, { body }, { enabled: hasPhoto, keepPrevious: true })
   const failure = preview.error ? t(preview.error.isOffline ? 'stories.previewOffline' : 'stories.previewFailed') : undefined
   const artwork = { svg: preview.data?.svg, problem: hasPhoto ? failure : t('stories.noPhoto') }
   const dropped = hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
+  const templates = STORY_TEMPLATES.filter((name) => dropped || name !== 'price_drop')
   const Group = desk ? Row : Stack
+
+  // Trying the other designs is what comes first, so they are read as soon as one has arrived.
+  const readDesigns = useEffectEvent(() => templates.forEach((template) => void readAhead(storyApi.preview, { body: { ...body, design: { ...design, template } } }, MINUTE)))
+  const arrived = preview.data !== undefined
+  useEffect(() => {
+    if (arrived) {
+      readDesigns()
+    }
+  }, [arrived, channelId])
 
   const picture = (
     <Touchable label={t(preview.isError ? 'common.retry' : 'stories.enlarge')} onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))} style={desk && STICKY}>
@@ -54,7 +65,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
     <Stack gap="sm" flex={!desk}>
       <Text variant="overline">{t('stories.design')}</Text>
       <Group gap="sm" role="radiogroup" aria-label={t('stories.design')}>
-        {STORY_TEMPLATES.filter((name) => dropped || name !== 'price_drop').map((name) =>
+        {templates.map((name) =>
           <Chip key={name} radio label={t(`stories.${name}`)} selected={name === design.template} onPress={() => onChange({ template: name })} />)}
       </Group>
       {!dropped && <Text variant="caption">{t('stories.noPriceDrop')}</Text>}
