@@ -99,6 +99,18 @@ test('a tab that was left keeps its place, reads nothing, and catches up when it
   expect(await list.evaluate((element) => element.scrollTop)).toBe(300)
 })
 
+test('the browser\'s Back leads from a screen of the drawer to the tab under it, and from there to Home', async ({ page, owner }) => {
+  await signIn(page, owner)
+  await page.getByRole('tab', { name: 'Stock' }).click()
+  await page.getByRole('tab', { name: 'More' }).click()
+  await button(page, 'Agenda').click()
+  await expect(page).toHaveURL('/app/agenda')
+  for (const name of ['Stock', 'Home']) {
+    await page.goBack()
+    await expect(page.getByRole('tab', { name, selected: true })).toBeVisible()
+  }
+})
+
 test('a drag causes no React render per frame', async ({ page, owner }) => {
   // React tells its developer tools of every commit, in a production build too.
   await page.addInitScript('commits = 0; __REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => commits++ }')

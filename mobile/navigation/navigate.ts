@@ -1,5 +1,6 @@
 import type { NoticeTarget } from '@forecourt/contract'
-import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import { CommonActions, createNavigationContainerRef, type Route, StackActions } from '@react-navigation/native'
+import { nanoid } from 'nanoid'
 import { isTab } from './sections'
 import type { ScreenName, StackParams, TabName, TabParams } from './types'
 
@@ -11,8 +12,14 @@ export const openTab = <Name extends TabName>(screen: Name, params?: TabParams[N
 
 /** Goes to a screen of the bar or the drawer, with only the tabs left under it. */
 export const openSection = (screen: ScreenName): void => {
-  const open = (name: string): { name: string } => navigationRef.getRootState()?.routes.slice(0, 2).find((route) => route.name === name) ?? { name }
-  return isTab(screen) ? openTab(screen) : navigationRef.dispatch(CommonActions.reset({ routes: [open('Tabs'), open(screen)], index: 1 }))
+  const stack = navigationRef.getRootState()
+  if (isTab(screen)) {
+    openTab(screen)
+  } else if (stack) {
+    const open = (name: string): Route<string> => stack.routes.slice(0, 2).find((route) => route.name === name) ?? { name, key: nanoid() }
+    // It stays the same stack, or a browser would overwrite the page that its Back leads to.
+    navigationRef.dispatch(CommonActions.reset({ ...stack, routes: [open('Tabs'), open(screen)], index: 1 }))
+  }
 }
 
 const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string) => [ScreenName, object?]> = {
