@@ -21,6 +21,7 @@ test('a car saved offline is pending with its photo, outlives a restart, can be 
   await fillVehicle(page)
   await button(page, 'Save').click()
   await expect(page.getByText('Pending', { exact: true })).toBeVisible()
+  await expect(page).toHaveURL('/app/stock')
 
   await page.reload()
   await page.getByText('Toyota Corolla 2021').click()
