@@ -29,7 +29,7 @@ const fetchTheRest = (): void => {
 }
 
 /** A new release removes the file that this page asks for. Without a server, though, a reload would lose the app. */
-const reload = (): Promise<void> => http.head('/app/').then(() => window.location.reload(), toastError)
+const reload = (): Promise<void> => http.head(window.location.href).then(() => window.location.reload(), toastError)
 
 const Missing = (): ReactElement => (useScripts(({ state }) => state === 'failed')
   ? <Screen title={t('common.loadFailed')}><EmptyState icon="cloud-off-outline" title={t('common.needsConnection')} action={{ label: t('common.retry'), onPress: reload }} /></Screen>

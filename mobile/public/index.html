@@ -12,7 +12,7 @@
 
       /* Shows until the app has drawn something, in the accent of config/theme.ts. */
       #root:not(:empty) + #launch { display: none; }
-      #launch { position: fixed; inset: 0; display: grid; place-content: center; justify-items: center; gap: 20px; background: #C2500A; color: #FFFFFF; font: 700 28px/34px system-ui, sans-serif; }
+      #launch { position: fixed; inset: 0; display: grid; place-content: center; justify-items: center; gap: 20px; background: #C2500A; color: #FFFFFF; font: 700 28px/34px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif; }
       #launch::after { content: ''; width: 22px; height: 22px; border: 3px solid; border-right-color: transparent; border-radius: 50%; animation: turn 1s linear infinite; }
       @keyframes turn { to { rotate: 1turn; } }
     </style>
