@@ -1,3 +1,4 @@
+import { DUE_FILTERS } from '@forecourt/contract'
 import { isOverdue, STAGES } from '@forecourt/rules'
 import fc from 'fast-check'
 import Lead from '@/models/Lead'
@@ -12,6 +13,9 @@ const server = useServer()
 const undo = (owner: TestMember, car: { id: string }) => owner.post(`/vehicles/${car.id}/status`, { status: 'available' }).expect(200)
 const reportOf = async (member: TestMember, query = 'from=2020-01-01&to=2099-12-31', language = 'en') =>
   (await member.get(`/reports/funnel?${query}`).set('Accept-Language', language).expect(200)).body
+
+const countUp = (leads: any[]) => Object.fromEntries(STAGES.map((stage) => [stage, leads.filter((lead) => lead.stage === stage)] as const)
+  .filter(([, cards]) => cards.length > 0).map(([stage, cards]) => [stage, [cards.length, cards.reduce((sum, card) => sum + card.value_cents, 0)]]))
 
 describe('stages', () => {
   it('C7 refuses Lost without a reason and writes nothing; with one, logs it in the reader\'s language', async () => {
@@ -80,8 +84,7 @@ describe('stages', () => {
 
       for (const member of [owner, seller]) {
         const seen = await everyLead(member)
-        const columns = STAGES.map((stage) => [stage, seen.filter((lead) => lead.stage === stage)] as const).filter(([, cards]) => cards.length > 0)
-        expect(await totalsOf(member)).toEqual(Object.fromEntries(columns.map(([stage, cards]) => [stage, [cards.length, cards.reduce((sum, card) => sum + card.value_cents, 0)]])))
+        expect(await totalsOf(member)).toEqual(countUp(seen))
         expect((await member.get('/home')).body.overdue_follow_ups).toBe(seen.filter((lead) => isOverdue(lead, new Date(start))).length)
       }
     }
@@ -90,6 +93,33 @@ describe('stages', () => {
     expect(await totalsOf(seller)).toEqual(running)
     expect(await Lead.countDocuments({ business_id: owner.business.id })).toBeGreaterThan(3)
   }, 240_000)
+
+  it('totals a filtered board as its list, at any hour', async () => {
+    const owner = await server.signUp()
+    const seller = await addSeller(owner)
+    const start = Date.parse('2027-03-10T15:00:20Z')
+    await server.setClock(new Date(start))
+    const cars = [await owner.addCar({ price_cents: 700 }), await owner.addCar({ price_cents: 90_000 })]
+    const offsets = [0, 1, 2, 3, 4, 5, 6, 7, 8].flatMap((power) => [1, -1].map((sign) => sign * 7 ** power * 3000))
+    for (const [place, offset] of [...offsets, 0, null, null, null].entries()) {
+      const [vehicle_id, phone] = [cars[place % 2].id, `+120255501${10 + place}`]
+      const made = place % 3 ? await addLead(seller, { phone, vehicle_ids: [vehicle_id] }) : await makeContact(owner, { phone, vehicle_id })
+      await (offset === null ? made : planFollowUp(owner, made, new Date(start + offset).toISOString()))
+      await moveLead(owner, made, ['new', 'contacted', 'proposal', 'negotiating', 'lost'][place % 5]!, { reason: 'Why not' })
+    }
+
+    const narrowings = ['', 'source=storefront', `source=manual&assigned_member_id=${seller.member.id}`, 'q=toyota', 'q=cor 2021']
+    for (const later of [0, 10_000, 40_000, 3_600_000, 90 * 86_400_000]) {
+      await server.setClock(new Date(start + later))
+      for (const member of [owner, seller]) {
+        for (const query of DUE_FILTERS.flatMap((due) => narrowings.map((narrowing) => `due=${due}&${narrowing}`))) {
+          expect([later, query, await totalsOf(member, query)]).toEqual([later, query, countUp((await member.get(`/leads?limit=100&${query}`).expect(200)).body.items)])
+        }
+      }
+      expect(await totalsOf(owner, 'due=overdue')).toEqual(countUp((await owner.get('/leads?limit=100')).body.items.filter((lead: any) => isOverdue(lead, new Date(start + later)))))
+      expect(await totalsOf(owner, 'due=overdue&source=storefront')).not.toEqual({})
+    }
+  }, 120_000)
 })
 
 describe('the sale', () => {

@@ -1,12 +1,14 @@
 import { wordsOf } from '@forecourt/rules'
 import fc from 'fast-check'
-import { searchFields, searchFilter } from '@/services/leads/leadSearch'
+import { readSearch, searchFields } from '@/services/leads/leadSearch'
 
-/** What the database does with the filter. */
+/** What the database does with a search, which is the same whichever of its keys is looked up. */
 const finds = (search: string, name: string, phone: string): boolean => {
   const { terms, words } = searchFields([name], [phone])
-  const filter: any = searchFilter(search, 'US').filter
-  return (!filter.terms || filter.terms.$in.some((key: string) => terms.includes(key))) && new RegExp(filter.words?.$regex ?? '').test(words)
+  const { keys, pattern = '' } = readSearch(search, 'US')
+  const answers = (keys.length > 0 ? keys : [terms]).map((some) => some.some((key) => terms.includes(key)) && new RegExp(pattern).test(words))
+  expect(new Set(answers).size).toBe(1)
+  return answers[0]!
 }
 
 const word = fc.stringMatching(/^[abcÁçZ12]{1,14}$/)

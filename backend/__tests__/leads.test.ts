@@ -6,6 +6,7 @@ import { BATCH } from '@/services/leads/HandoverService'
 import { insertLeads } from '@/services/leads/leadWrites'
 import * as MediaService from '@/services/media/MediaService'
 import { addSeller, eventually } from './support/client'
+import { importFile } from './support/leadFiles'
 import { addLead, bodiesOf, freshPhone, leadOf, makeContact, moveLead, namesFor, noticesOf, planFollowUp, timelineOf, totalsOf } from './support/leads'
 import { useServer } from './support/server'
 
@@ -111,6 +112,24 @@ describe('search', () => {
     }
     await owner.patch(`/vehicles/${car.id}`, { make: 'Peugeot' }).expect(200)
     expect([await namesFor(owner, 'q=citroen'), await namesFor(owner, 'q=peug')]).toEqual([[], ['Álvaro Conceição']])
+  })
+
+  it('finds the same leads whether a search\'s words are common or rare, and pages them once each', async () => {
+    const owner = await server.signUp()
+    const names = Array.from({ length: 130 }, (_, place) => (place % 26 ? 'Maria Ashton' : 'Maria Ashford'))
+    await importFile(owner, ['name,phone', ...names.map((name, place) => `${name},+1202555${1000 + place}`)].join('\n')).expect(200)
+    for (const [place, lead] of (await owner.get('/leads?limit=9')).body.items.entries()) {
+      await planFollowUp(owner, lead, `2099-03-1${Math.floor(place / 2)}T15:00:00Z`)
+    }
+    for (const [q, count] of Object.entries({ 'maria ash': 130, 'maria ashton': 125, 'ashford maria': 5, 'maria ashtons': 0, 'maria 1026': 1, 'ashf 202': 5, 112: 11 })) {
+      const ids: string[] = []
+      for (let cursor = ''; cursor !== null;) {
+        const { body } = await owner.get('/leads').query({ q, cursor, limit: 3 }).expect(200)
+        ids.push(...body.items.map(({ id }: any) => id))
+        cursor = body.next_cursor
+      }
+      expect([q, ids.length, new Set(ids).size, (await totalsOf(owner, `q=${q}`)).new?.[0] ?? 0]).toEqual([q, count, count, count])
+    }
   })
 
   it('combines filters, on the list and on the board', async () => {

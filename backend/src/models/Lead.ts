@@ -101,11 +101,11 @@ const DATED = { $gte: new Date(0) }
 
 for (const [whose, scope] of [['team', { business_id: 1 }], ['seller', { business_id: 1, assigned_member_id: 1 }]] as const) {
   schema.index({ ...scope, ...SOONEST }, { name: whose })
-  // With the value, the board's totals for what is due come from the index alone.
-  schema.index({ ...scope, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_stage` })
+  schema.index({ ...scope, stage: 1, ...SOONEST }, { name: `${whose}_stage` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
+  // With the value, the board's totals for a search of one word come from the index alone.
+  schema.index({ ...scope, terms: 1, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_search` })
 }
-schema.index({ business_id: 1, terms: 1, ...SOONEST }, { name: 'search' })
 schema.index({ business_id: 1, vehicle_ids: 1, ...SOONEST }, { name: 'vehicle' })
 schema.index({ business_id: 1, phones: 1 }, { name: 'phone', unique: true, partialFilterExpression: { phones: PRESENT } })
 schema.index({ business_id: 1, created_at: 1, _id: 1 }, { name: 'created' })

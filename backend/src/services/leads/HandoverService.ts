@@ -9,6 +9,7 @@ import { transact } from '@/utils/transaction'
 import * as ActivityService from './ActivityService'
 import { modelsWith } from './hangingRows'
 import * as TotalService from './TotalService'
+import { COUNTED_FIELDS } from './totalSheets'
 
 /** The database cannot hold tens of thousands of changed leads in one transaction. */
 export const BATCH = 1000
@@ -17,7 +18,7 @@ export const BATCH = 1000
 const moveBatch = async ({ former_id, former_name }: Pick<HandoverRow, 'former_id' | 'former_name'>, successor: MemberRow): Promise<boolean> => {
   const { business_id } = successor
   const heir = { assigned_member_id: successor._id }
-  const leads = await Lead.find({ business_id, assigned_member_id: former_id }, `business_id ${TotalService.COUNTED_FIELDS}`).hint('seller').limit(BATCH).lean()
+  const leads = await Lead.find({ business_id, assigned_member_id: former_id }, `business_id ${COUNTED_FIELDS}`).hint('seller').limit(BATCH).lean()
   const ids = leads.map(({ _id }) => _id)
   await Lead.updateMany({ _id: { $in: ids } }, heir)
   for (const model of modelsWith('lead_id', 'assigned_member_id')) {

@@ -12,6 +12,7 @@ import { transact } from '@/utils/transaction'
 import { endOfToday } from './leadQueries'
 import * as LeadService from './LeadService'
 import * as TotalService from './TotalService'
+import type { Whose } from './totalSheets'
 
 const MOST_LINES = 25
 
@@ -31,7 +32,7 @@ export const planMorningMail = async (business: BusinessRow, member?: MemberRow)
   await Member.updateMany({ business_id: business._id, ...(member && { _id: member._id }) }, { run_at: nextMorningMail(now(), business.time_zone) })
 }
 
-const soonest = (whose: TotalService.Whose, due_at: { $gte?: Date, $lt: Date }): Promise<LeadRow[]> =>
+const soonest = (whose: Whose, due_at: TotalService.DuePeriod): Promise<LeadRow[]> =>
   Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }).sort({ due_at: 1, _id: 1 }).hint('seller_stage').limit(MOST_LINES).lean()
 
 const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): Wording[] => {

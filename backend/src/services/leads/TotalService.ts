@@ -1,61 +1,39 @@
-import { LEAD_SOURCES, type LeadSource } from '@forecourt/contract'
-import { isOpenStage, MINUTE, OPEN_STAGES, type Stage } from '@forecourt/rules'
+import { MINUTE, OPEN_STAGES, type Stage } from '@forecourt/rules'
+import type { QueryFilter } from 'mongoose'
 import Lead, { type LeadRow } from '@/models/Lead'
-import Tally from '@/models/Tally'
+import Tally, { type Totals } from '@/models/Tally'
+import { found } from '@/utils/AppError'
+import { type Counted, COUNTED_FIELDS, EVERY_LEAD, linesOf, placesOf, sheetId, type Whose } from './totalSheets'
 
-/** A business's leads, or one seller's. */
-export interface Whose {
-  business_id: string
-  assigned_member_id?: string | null
+interface Total {
+  count: number
+  value_cents: number
 }
 
-export type Counted = Pick<LeadRow, 'assigned_member_id' | 'source' | 'stage' | 'value_cents' | 'next_action_at'>
-export const COUNTED_FIELDS = 'assigned_member_id source stage value_cents next_action_at'
-
-type Counts = Record<string, number>
-
-/** The leads in a stage, and their value; of one source, or of all. */
-export type StageTotals = (stage: Stage, source?: LeadSource) => { count: number, value_cents: number }
-
-/**
- * Open follow-ups are counted by their minute, written as three digits of this base: a sheet for each place holds the counts of
- * its next digit. All that are due before a minute are then on three sheets, however many they are.
- */
-const BASE = 256
-
-const minuteOf = (instant: Date): number => Math.floor(instant.getTime() / MINUTE)
-
-const placesOf = (minute: number): { sheet: string, digit: number }[] => {
-  const [high, middle] = [Math.floor(minute / BASE ** 2), Math.floor(minute / BASE) % BASE]
-  return [{ sheet: 'due', digit: high }, { sheet: `due ${high}`, digit: middle }, { sheet: `due ${high} ${middle}`, digit: minute % BASE }]
+/** A span of `due_at`. Without an end, it takes in the leads that have no follow-up. */
+export interface DuePeriod {
+  $gte?: Date
+  $lt?: Date
 }
-
-const sheetId = ({ business_id, assigned_member_id }: Whose, sheet: string): string => `${business_id} ${assigned_member_id ?? 'team'} ${sheet}`
-
-const entriesOf = ({ source, stage, value_cents, next_action_at }: Counted): [sheet: string, key: string, amount: number][] => [
-  ['stages', `${source} ${stage}`, 1],
-  ['stages', `${source} ${stage} value`, value_cents],
-  ...(next_action_at && isOpenStage(stage) ? placesOf(minuteOf(next_action_at)) : []).map(({ sheet, digit }): [string, string, number] => [sheet, String(digit), 1]),
-]
 
 /** Takes some leads, as they were, off the totals, and puts others, as they are, on. */
 export const adjust = async (business_id: string, before: Counted[], after: Counted[]): Promise<void> => {
-  const sheets = new Map<string, Counts>()
+  const sheets = new Map<string, Record<string, number>>()
   const count = (lead: Counted, sign: number): void => {
-    for (const [sheet, key, amount] of entriesOf(lead)) {
-      for (const assigned_member_id of new Set([null, lead.assigned_member_id])) {
-        const id = sheetId({ business_id, assigned_member_id }, sheet)
-        const counts = sheets.get(id) ?? {}
-        counts[key] = (counts[key] ?? 0) + sign * amount
-        sheets.set(id, counts)
+    for (const { sheet, line } of linesOf(business_id, lead)) {
+      const amounts = sheets.get(sheet) ?? {}
+      for (const [field, amount] of Object.entries({ count: 1, value_cents: lead.value_cents })) {
+        const path = `lines.${line}.${lead.stage}.${field}`
+        amounts[path] = (amounts[path] ?? 0) + sign * amount
       }
+      sheets.set(sheet, amounts)
     }
   }
   before.forEach((lead) => count(lead, -1))
   after.forEach((lead) => count(lead, 1))
 
-  const writes = [...sheets].flatMap(([_id, counts]) => {
-    const changed = Object.entries(counts).filter(([, amount]) => amount !== 0).map(([key, amount]) => [`counts.${key}`, amount])
+  const writes = [...sheets].flatMap(([_id, amounts]) => {
+    const changed = Object.entries(amounts).filter(([, amount]) => amount !== 0)
     return changed.length > 0 ? { updateOne: { filter: { _id }, update: { $inc: Object.fromEntries(changed), $set: { business_id } }, upsert: true, setDefaultsOnInsert: false } } : []
   })
   if (writes.length > 0) {
@@ -69,37 +47,65 @@ export const recount = async (business_id: string): Promise<void> => {
   await adjust(business_id, [], await Lead.find({ business_id }, `${COUNTED_FIELDS} -_id`).hint('created').lean())
 }
 
-const read = async (whose: Whose, sheets: string[]): Promise<Counts[]> => {
-  const ids = sheets.map((sheet) => sheetId(whose, sheet))
-  const rows = await Tally.find({ _id: { $in: ids } }).lean()
-  return ids.map((id) => rows.find(({ _id }) => _id === id)?.counts ?? {})
+/** The count and value of a stage's leads. */
+export const inStage = (totals: Totals, stage: Stage): Total => ({ count: totals[stage]?.count ?? 0, value_cents: totals[stage]?.value_cents ?? 0 })
+
+/** Adds up the open stages of some totals, and takes off those of others. */
+const sumOpen = (added: Totals[], taken: Totals[] = []): Totals => Object.fromEntries(OPEN_STAGES.map((stage) => {
+  const sum = (parts: Totals[], field: keyof Total): number => parts.reduce((total, part) => total + (part[stage]?.[field] ?? 0), 0)
+  return [stage, { count: sum(added, 'count') - sum(taken, 'count'), value_cents: sum(added, 'value_cents') - sum(taken, 'value_cents') }]
+}))
+
+const countOpen = (totals: Totals = {}): number => OPEN_STAGES.reduce((count, stage) => count + inStage(totals, stage).count, 0)
+
+/** The totals of the leads that match a query, which are counted one by one. */
+export const ofMatches = async (filter: QueryFilter<LeadRow>, hint: string): Promise<Totals> => {
+  // Inside $facet, MongoDB 8.0 groups index keys in a third of the time that it takes for a bare $group.
+  const [result] = await Lead.aggregate<{ stages: (Total & { _id: Stage })[] }>([
+    { $match: filter },
+    { $facet: { stages: [{ $group: { _id: '$stage', count: { $sum: 1 }, value_cents: { $sum: '$value_cents' } } }] } },
+  ]).hint(hint)
+  return Object.fromEntries(result?.stages.map(({ _id, ...total }) => [_id, total]) ?? [])
 }
 
-const sum = (amounts: (number | undefined)[]): number => amounts.reduce((total: number, amount = 0) => total + amount, 0)
+/** The totals of all leads, then those of the open ones that are due before each of some instants. */
+const read = async (whose: Whose, instants: Date[]): Promise<[all: Totals, ...before: Totals[]]> => {
+  const rows = await Tally.find({ _id: { $in: [EVERY_LEAD, ...instants.flatMap(placesOf)].map(({ sheet }) => sheetId(whose, sheet)) } }, 'lines').lean()
+  const linesOn = (sheet: string): Record<number, Totals> => rows.find(({ _id }) => _id === sheetId(whose, sheet))?.lines ?? {}
 
-const stagesOn = (counts: Counts = {}): StageTotals => (stage, source) => {
-  const total = (suffix: string): number => sum((source ? [source] : LEAD_SOURCES).map((each) => counts[`${each} ${stage}${suffix}`]))
-  return { count: total(''), value_cents: total(' value') }
+  const before: Totals[] = []
+  for (const instant of instants) {
+    const places = placesOf(instant)
+    const parts = places.flatMap(({ sheet, line }) => Object.entries(linesOn(sheet)).flatMap(([other, totals]) => (Number(other) < line ? totals : [])))
+    const minute = found(places.at(-1))
+    const due_at = { $gte: new Date(minute.line * MINUTE), $lt: instant }
+    if (due_at.$gte < instant && countOpen(linesOn(minute.sheet)[minute.line]) > 0) {
+      parts.push(await ofMatches({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }, whose.assigned_member_id ? 'seller_stage' : 'team_stage'))
+    }
+    before.push(sumOpen(parts))
+  }
+  return [linesOn(EVERY_LEAD.sheet)[EVERY_LEAD.line] ?? {}, ...before]
 }
 
 /** The funnel's true counts and values. */
-export const byStage = async (whose: Whose): Promise<StageTotals> => stagesOn((await read(whose, ['stages']))[0])
+export const ofAll = async (whose: Whose): Promise<Totals> => (await read(whose, []))[0]
+
+/** The same for the open leads that are due in a period. */
+export const ofDue = async (whose: Whose, { $gte: from, $lt: to }: DuePeriod): Promise<Totals> => {
+  const [all, ...before] = await read(whose, [to, from].filter((instant) => instant !== undefined))
+  const [untilEnd = {}, ...untilStart] = to ? before : [all, ...before]
+  return sumOpen([untilEnd], untilStart)
+}
 
 /** How many leads are new, and how many open ones have a follow-up before an instant. */
 export const waiting = async (whose: Whose, instant: Date): Promise<{ new_leads: number, due: number }> => {
-  const minute = minuteOf(instant)
-  const places = placesOf(minute)
-  const [stages, ...sheets] = await read(whose, ['stages', ...places.map(({ sheet }) => sheet)])
-  const earlier = places.flatMap(({ digit }, place) => Object.entries(sheets[place] ?? {}).map(([key, count]) => (Number(key) < digit ? count : 0)))
-  const thisMinute = sheets[2]?.[minute % BASE] && await Lead
-    .countDocuments({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at: { $gte: new Date(minute * MINUTE), $lt: instant } })
-    .hint(whose.assigned_member_id ? 'seller_stage' : 'team_stage')
-  return { new_leads: stagesOn(stages)('new').count, due: sum([...earlier, thisMinute]) }
+  const [all, due] = await read(whose, [instant])
+  return { new_leads: inStage(all, 'new').count, due: countOpen(due) }
 }
 
 /** Counts one more lead given out in turn, and says how many went before it. */
 export const takeTurn = async (business_id: string): Promise<number> => {
   const before = await Tally
-    .findOneAndUpdate({ _id: sheetId({ business_id }, 'turns') }, { $inc: { 'counts.given': 1 }, business_id }, { upsert: true, setDefaultsOnInsert: false }).lean()
-  return before?.counts.given ?? 0
+    .findOneAndUpdate({ _id: sheetId({ business_id }, 'turns') }, { $inc: { turns: 1 }, business_id }, { upsert: true, setDefaultsOnInsert: false }).lean()
+  return before?.turns ?? 0
 }

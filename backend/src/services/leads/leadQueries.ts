@@ -1,16 +1,14 @@
 import type { DueFilter, LeadFilter } from '@forecourt/contract'
-import { dayRange, isOpenStage, MINUTE, type Stage, STAGES, wallClockOf } from '@forecourt/rules'
-import { LRUCache } from 'lru-cache'
+import { dayRange, isOpenStage, type Stage, STAGES, wallClockOf } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { BusinessRow } from '@/models/Business'
-import { type LeadRow, NEVER } from '@/models/Lead'
+import Lead, { type LeadRow, NEVER } from '@/models/Lead'
 import { type Caller, inSight } from '@/services/core/scope'
 import { now } from '@/utils/clock'
-import { searchFilter } from './leadSearch'
-import * as TotalService from './TotalService'
-
-/** Up to this many leads, reading through a seller's own is quicker than picking theirs from the whole team's matches. */
-const FEW_LEADS = 400
+import { rarest } from '@/utils/search'
+import { readSearch } from './leadSearch'
+import type { DuePeriod } from './TotalService'
+import type { Whose } from './totalSheets'
 
 /** A query of leads, and the index that gives them by next follow-up. */
 export interface LeadQuery {
@@ -19,7 +17,7 @@ export interface LeadQuery {
 }
 
 /** The caller's leads, or the seller's among them; null when the caller may see none of that seller's. */
-export const whoseLeads = (caller: Caller, sellerId: string | undefined): TotalService.Whose | null => {
+export const whoseLeads = (caller: Caller, sellerId: string | undefined): Whose | null => {
   const sight = inSight(caller)
   if (!sellerId) {
     return sight
@@ -30,43 +28,28 @@ export const whoseLeads = (caller: Caller, sellerId: string | undefined): TotalS
 /** When the business's day ends. */
 export const endOfToday = ({ time_zone }: BusinessRow): Date => dayRange(wallClockOf(now(), time_zone).date, time_zone).to
 
-const DUE_RANGES: Record<DueFilter, (business: BusinessRow) => QueryFilter<LeadRow>> = {
-  overdue: () => ({ due_at: { $lt: now() } }),
-  today: (business) => ({ due_at: { $gte: now(), $lt: endOfToday(business) } }),
-  upcoming: (business) => ({ due_at: { $gte: endOfToday(business), $lt: NEVER } }),
-  none: () => ({ due_at: NEVER }),
+/** What each filter by follow-up takes in. */
+export const DUE_PERIODS: Record<DueFilter, (business: BusinessRow) => DuePeriod> = {
+  overdue: () => ({ $lt: now() }),
+  today: (business) => ({ $gte: now(), $lt: endOfToday(business) }),
+  upcoming: (business) => ({ $gte: endOfToday(business), $lt: NEVER }),
+  none: () => ({ $gte: NEVER }),
 }
 
-/** It only chooses between two indexes that give the same answer, so it may be a minute old. */
-const hasFewLeads = new LRUCache<string, boolean, TotalService.Whose>({
-  max: 5000,
-  ttl: MINUTE,
-  fetchMethod: async (_sellerId, _stale, { context }) => {
-    const totals = await TotalService.byStage(context)
-    return STAGES.reduce((sum, stage) => sum + totals(stage).count, 0) <= FEW_LEADS
-  },
-})
-
 /** The query for some filters. */
-export const queryOf = async (business: BusinessRow, whose: TotalService.Whose, filters: LeadFilter & { stage?: Stage }): Promise<LeadQuery> => {
+export const queryOf = async (business: BusinessRow, whose: Whose, filters: LeadFilter & { stage?: Stage }): Promise<LeadQuery> => {
   const { q, source, due, vehicle_id, stage } = filters
-  const stages = (stage ? [stage] : [...STAGES]).filter((each) => !due || isOpenStage(each))
-  const byStage = Boolean(stage ?? due ?? source)
-  const search = q ? searchFilter(q, business.country) : null
+  const { keys = [], pattern } = q ? readSearch(q, business.country) : {}
+  const index = (keys.length > 0 && 'search') || (source && 'source') || ((stage ?? due) && 'stage')
   const filter: QueryFilter<LeadRow> = {
     ...whose,
-    ...(byStage && { stage: { $in: stages } }),
+    // Naming every stage lets an index by stage give its leads by next follow-up.
+    ...(index && { stage: { $in: (stage ? [stage] : [...STAGES]).filter((each) => !due || isOpenStage(each)) } }),
     ...(source && { source }),
     ...(vehicle_id && { vehicle_ids: vehicle_id }),
-    ...(due && DUE_RANGES[due](business)),
-    ...search?.filter,
+    ...(due && { due_at: DUE_PERIODS[due](business) }),
+    ...(keys.length > 0 && { terms: { $in: await rarest({ model: Lead, hint: 'team_search', field: 'terms', within: { business_id: business._id } }, keys) } }),
+    ...(pattern && { words: { $regex: pattern } }),
   }
-  const sellerId = whose.assigned_member_id
-  if (vehicle_id) {
-    return { filter, hint: 'vehicle' }
-  }
-  if (search?.indexed && !(sellerId && await hasFewLeads.fetch(sellerId, { context: whose }))) {
-    return { filter, hint: 'search' }
-  }
-  return { filter, hint: [sellerId ? 'seller' : 'team', byStage && (source ? 'source' : 'stage')].filter(Boolean).join('_') }
+  return { filter, hint: vehicle_id ? 'vehicle' : [whose.assigned_member_id ? 'seller' : 'team', index].filter(Boolean).join('_') }
 }

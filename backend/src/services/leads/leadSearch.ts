@@ -1,5 +1,4 @@
 import { callingCodeOf, normalizePhone, queryTerms, searchTerms, wordsOf } from '@forecourt/rules'
-import type { QueryFilter } from 'mongoose'
 import type { LeadRow } from '@/models/Lead'
 
 /*
@@ -8,9 +7,9 @@ import type { LeadRow } from '@/models/Lead'
  * and a surname that are both common are rare together.
  */
 
-/** A third as many as all of a phone's parts. A number is looked up by its last run, where phones differ most. */
-const RUN_LENGTHS = [6, 4, 3]
-const TELLING_RUN = 4
+/** A number is looked up by its last run of digits, where phones differ most. One digit fewer is looked up by each run that it starts. */
+const RUN = 4
+const DIGITS = [...'0123456789']
 const PAIRED_LETTERS = 3
 const SHORTEST_FULL_PHONE = 7
 
@@ -18,10 +17,10 @@ const isNumber = (word: string): boolean => /^\d+$/.test(word)
 
 const longestFirst = (one: string, other: string): number => other.length - one.length
 
-const lastRunOf = (number: string): string[] => RUN_LENGTHS.filter((length) => length <= number.length).slice(0, 1).map((length) => number.slice(-length))
+/** The last is one digit short, so that the digits at a number's very end are found too. */
+const runsOf = (number: string): string[] => Array.from({ length: number.length - RUN + 2 }, (_, start) => number.slice(start, start + RUN))
 
-const runsOf = (number: string): string[] =>
-  RUN_LENGTHS.flatMap((length) => Array.from({ length: number.length - length + 1 }, (_, start) => number.slice(start, start + length)))
+const keysOfNumber = (number: string): string[] => (number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)])
 
 const pairsOf = (words: string[]): string[] => {
   const starts = [...new Set(words.filter((word) => word.length >= PAIRED_LETTERS).map((word) => word.slice(0, PAIRED_LETTERS)))].filter((start) => !isNumber(start))
@@ -31,8 +30,9 @@ const pairsOf = (words: string[]): string[] => {
 /** What a lead is found by: the start of any word of `texts`, and any part of a phone. */
 export const searchFields = (texts: string[], phones: string[]): Required<Pick<LeadRow, 'terms' | 'words'>> => {
   const starts = searchTerms(...texts)
-  const terms = [...starts.flatMap((start) => (isNumber(start) ? lastRunOf(start) : start)), ...pairsOf(starts), ...phones.flatMap((phone) => runsOf(phone.slice(1)))]
   const words = starts.filter((start) => !starts.some((longer) => longer !== start && longer.startsWith(start)))
+  const numbers = [...starts.filter(isNumber), ...phones.map((phone) => phone.slice(1))]
+  const terms = [...starts.filter((start) => !isNumber(start)), ...pairsOf(starts), ...numbers.flatMap(runsOf)]
   return { terms: [...new Set(terms)], words: ['', ...phones, ...words].join(' ') }
 }
 
@@ -49,24 +49,27 @@ const spellingsOf = (number: string, typed: string, country: string): string[] =
 /** Digits start a word or are anywhere in a phone; with a plus, they start a phone. */
 const patternOf = (spelling: string): string => (spelling.startsWith('+') ? `\\${spelling}` : `(?: |\\+\\d*)${spelling}`)
 
-const keyOf = (words: string[]): string | undefined => {
-  const runs = words.filter(isNumber).flatMap(lastRunOf).sort(longestFirst)
-  const letters = words.filter((word) => !isNumber(word)).sort(longestFirst)
-  return runs.find((run) => run.length >= TELLING_RUN) ?? pairsOf(letters)[0] ?? [...runs, ...letters].sort(longestFirst)[0]
+/** How to find a search's leads. */
+export interface LeadSearch {
+  /** Ways to look them up, the likeliest to be rare first: each match has one of the keys of every list. One or two digits are in most phones, and have none. */
+  keys: string[][]
+  /** What a match's `words` hold, unless its key says it all. */
+  pattern?: string
 }
 
-/** The filter for a search, and whether the search index can serve it; one or two digits are in most phones, and have no key. */
-export const searchFilter = (search: string, country: string): { filter: QueryFilter<LeadRow>, indexed: boolean } => {
+/** Reads a typed search. */
+export const readSearch = (search: string, country: string): LeadSearch => {
   const isPhone = /^[\d\s()+./-]+$/.test(search)
   const words = isPhone ? wordsOf(search.replace(/\D/g, '')) : queryTerms(search)
   if (words.length === 0) {
-    return { filter: { terms: { $in: [] } }, indexed: true }
+    return { keys: [[]] }
   }
   // Words hold only letters and digits, so none can be read as a pattern.
   const spelled = (word: string): string[] => spellingsOf(word, isPhone ? search : word, country)
   const checks = words.map((word) => (isNumber(word) ? `(?=.*(?:${spelled(word).map(patternOf).join('|')}))` : `(?=.* ${word})`))
-  const readings = [words, words.map((word) => (isNumber(word) ? spelled(word).at(-1)?.replace('+', '') ?? word : word))]
-  const keys = [...new Set(readings.flatMap((reading) => keyOf(reading) ?? []))]
-  const keySuffices = words.length === 1 && !isNumber(words.join(''))
-  return { filter: { ...(keys.length > 0 && { terms: { $in: keys } }), ...(!keySuffices && { words: { $regex: `^${checks.join('')}` } }) }, indexed: keys.length > 0 }
+  const letters = words.filter((word) => !isNumber(word)).sort(longestFirst)
+  const numbers = words.filter((word) => isNumber(word) && word.length >= RUN - 1).sort(longestFirst)
+    .map((number) => [...new Set(spelled(number).flatMap((spelling) => keysOfNumber(spelling.replace('+', ''))))])
+  const keys = [...pairsOf(letters).slice(0, 1).map((pair) => [pair]), ...numbers, ...letters.map((word) => [word])]
+  return words.length === 1 && !isNumber(words.join('')) ? { keys } : { keys, pattern: `^${checks.join('')}` }
 }

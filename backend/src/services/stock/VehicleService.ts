@@ -67,7 +67,8 @@ export const read = async ({ business }: Caller, id: string): Promise<VehicleVie
 /** A page of stock. */
 export const list = async (caller: Caller, { q, status, ...query }: QueryOf<typeof vehicleApi.list>): Promise<Page<VehicleView>> => {
   const [byStatus, index] = status === 'in_stock' ? [{ in_stock: true }, 'in_stock'] : [status && { status }, status ? 'status' : 'all']
-  const filter = { ...inBusiness(caller), deleted: false, ...byStatus, ...matching('team_terms', q) }
+  const search = await matching({ model: Vehicle, hint: 'team_search', field: 'team_terms', within: inBusiness(caller) }, q)
+  const filter = { ...search, deleted: false, ...byStatus }
   const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending', hint: q ? 'team_search' : index }, query)
   return { items: rows.map((row) => present(caller.business, row)), next_cursor }
 }

@@ -27,6 +27,9 @@ export const presentStore = (business: BusinessRow): Store => ({
   distance_unit: business.distance_unit,
 })
 
+/** All that a list reads. */
+export const SHOWN_FIELDS = 'business_id make model version year mileage price_cents color fuel transmission description status photo_keys created_at'
+
 /** A car as visitors and partners see it: no plate, no sale price, nothing of the team's. */
 export const presentVehicle = ({ slug }: Pick<BusinessRow, 'slug'>, row: VehicleRow): PublicVehicle => ({
   id: row._id,
@@ -56,7 +59,7 @@ export const read = async (business: BusinessRow, id: string): Promise<PublicVeh
 
 /** A page of the cars for sale, newest first. */
 export const list = async (business: BusinessRow, { q, ...query }: StockQuery): Promise<Page<PublicVehicle>> => {
-  const filter = { business_id: business._id, in_stock: true, ...matching('public_terms', q) }
-  const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending', hint: q ? 'public_search' : 'in_stock' }, query)
+  const filter = await matching({ model: Vehicle, hint: 'public_search', field: 'public_terms', within: { business_id: business._id, in_stock: true } }, q)
+  const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending', select: SHOWN_FIELDS, hint: q ? 'public_search' : 'in_stock' }, query)
   return { items: rows.map((row) => presentVehicle(business, row)), next_cursor }
 }
