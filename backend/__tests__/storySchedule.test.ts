@@ -129,10 +129,17 @@ it('proposes a week that is accepted in one request, all or none', async () => {
 it('counts the leads that a Story brought, each once', async () => {
   const { owner, car, schedule, all } = await newDealer()
   const [story] = [await schedule(60), await schedule(120)]
+  const counts = async () => (await all()).map(({ lead_count }: any) => lead_count)
+  expect(await counts()).toEqual([0, 0])
   for (const phone of ['2025550143', '(202) 555-0143', '2025550144']) {
     await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Vic Visitor', phone, vehicle_id: car.id, story_id: story.id }).expect(201)
   }
-  expect((await all()).map(({ lead_count }: any) => lead_count)).toEqual([2, 0])
+  expect(await counts()).toEqual([2, 0])
+  const [one, other] = (await owner.get('/leads')).body.items
+  await owner.post(`/leads/${one.id}/merge`, { other_id: other.id }).expect(200)
+  expect(await counts()).toEqual([1, 0])
+  await owner.delete(`/leads/${one.id}`).expect(204)
+  expect(await counts()).toEqual([0, 0])
 })
 
 it('shows and names a Story only within its business', async () => {
@@ -141,7 +148,7 @@ it('shows and names a Story only within its business', async () => {
   await rival.get(`/stories/${id}`).expect(404)
   await rival.post(`/stories/${id}/cancel`).expect(404)
   expect((await rival.get('/stories')).body.items).toEqual([])
-  expect(await StoryService.originOf(rival.business.id, id)).toBeNull()
-  expect(word({ language: 'en', business: owner.business }, (await StoryService.originOf(owner.business.id, id))!))
+  expect(await StoryService.credit(rival.business.id, id)).toBeNull()
+  expect(word({ language: 'en', business: owner.business }, (await StoryService.credit(owner.business.id, id))!))
     .toBe('From the Story of Toyota Corolla 2021 on Social network A, Mon, Mar 1, 08:00')
 })

@@ -56,11 +56,8 @@ const jpegs = new LRUCache<string, Buffer, [ArtworkInput, ArtworkSize]>({
   fetchMethod: (_key, _stale, { context: [input, size] }) => inTurn(rasterize, input, SCALES[size]),
 })
 
-/** A short text that changes whenever the picture would. */
-export const fingerprint = ({ design, car, business, photo, logo, link }: ArtworkInput): string => {
-  const facts = [design, car, business, photo, logo ?? {}].map((part) => Object.keys(part).sort().map((name) => part[name as keyof typeof part]))
-  return hash('sha256', JSON.stringify([EDITION, facts, design.show_qr ? link : null])).slice(0, 20)
-}
+/** A short text that changes whenever the picture would, given all that it is made from. */
+export const fingerprint = (facts: object): string => hash('sha256', JSON.stringify([EDITION, facts])).slice(0, 20)
 
 /** The preview: 1080 × 1920, with the photo and logo by address. */
 export const renderSvg = (input: ArtworkInput): Promise<string> => draw(input, 1, ({ url }) => url)

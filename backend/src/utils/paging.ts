@@ -17,12 +17,15 @@ export interface RowPage<Row> {
   next_cursor: string | null
 }
 
-const position = z.tuple([z.coerce.date(), z.uuid()])
+const position = z.tuple([z.coerce.date(), z.uuid().optional()])
 
-/** The cursor that continues after a row. */
-export const cursorAfter = (date: Date, id: string): string => Buffer.from(`${date.toISOString()} ${id}`).toString('base64url')
+/** A cursor names the last row's date, and its id only if the next row shares that date. */
+const cursorBetween = <Row extends { _id: string }>(last: Row, next: Row, by: keyof Row): string => {
+  const [date, nextDate] = [last, next].map((row) => (row[by] as Date).toISOString())
+  return Buffer.from(date === nextDate ? `${date} ${last._id}` : `${date}`).toString('base64url')
+}
 
-const readCursor = (cursor: string): [Date, string] => {
+const readCursor = (cursor: string): z.output<typeof position> => {
   const read = position.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '))
   if (!read.success) {
     throw invalid('cursor', 'errors.bad_cursor')
@@ -41,13 +44,13 @@ export const pageOf = async <Row extends { _id: string }>(model: Model<Row>, lis
   if (cursor) {
     // Two plain ranges: with one $or, the planner reads every row that shares the cursor's date.
     const [date, id] = readCursor(cursor)
-    rows = await find({ $and: [filter, { [by]: date, _id: { [beyond]: id } }] }, limit + 1)
+    rows = id ? await find({ $and: [filter, { [by]: date, _id: { [beyond]: id } }] }, limit + 1) : []
     if (rows.length <= limit) {
       rows.push(...await find({ $and: [filter, { [by]: { [beyond]: date } }] }, limit + 1 - rows.length))
     }
   } else {
     rows = await find(filter, limit + 1)
   }
-  const last = rows.length > limit ? rows[limit - 1] : undefined
-  return { rows: rows.slice(0, limit), next_cursor: last ? cursorAfter(last[by] as Date, last._id) : null }
+  const [last, next] = rows.slice(limit - 1)
+  return { rows: rows.slice(0, limit), next_cursor: last && next ? cursorBetween(last, next, by) : null }
 }

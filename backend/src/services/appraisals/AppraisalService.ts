@@ -9,7 +9,7 @@ import * as NoticeService from '@/services/core/NoticeService'
 import { type Caller, inBusiness, inSight, visible } from '@/services/core/scope'
 import * as ActivityService from '@/services/leads/ActivityService'
 import * as IntakeService from '@/services/leads/IntakeService'
-import { contactsOf } from '@/services/leads/leadContacts'
+import { contactsOf, type LeadContact } from '@/services/leads/leadContacts'
 import * as LeadService from '@/services/leads/LeadService'
 import { saveLead } from '@/services/leads/leadWrites'
 import { presentPhotos } from '@/services/media/mediaFiles'
@@ -18,12 +18,28 @@ import { found, invalid } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 import { transact } from '@/utils/transaction'
 
+const presentWith = (lead: LeadContact, row: AppraisalRow): AppraisalView => ({
+  id: row._id,
+  business_id: row.business_id,
+  lead_id: row.lead_id,
+  lead,
+  make: row.make,
+  model: row.model,
+  year: row.year,
+  mileage: row.mileage,
+  intent: row.intent,
+  offered_cents: row.offered_cents,
+  state: row.state,
+  photos: presentPhotos(row.photo_keys, 'appraisal'),
+  created_at: row.created_at.toISOString(),
+})
+
 const presentAll = async ({ business }: Caller, rows: AppraisalRow[]): Promise<AppraisalView[]> => {
   const leads = await contactsOf(business._id, rows.map(({ lead_id }) => lead_id))
-  return rows.flatMap(({ _id, assigned_member_id, photo_keys, created_at, ...fields }) => {
+  return rows.flatMap((row) => {
     // Its lead can be erased between the two reads.
-    const lead = leads.get(fields.lead_id)
-    return lead ? { id: _id, ...fields, lead, photos: presentPhotos(photo_keys, 'appraisal'), created_at: created_at.toISOString() } : []
+    const lead = leads.get(row.lead_id)
+    return lead ? presentWith(lead, row) : []
   })
 }
 

@@ -2,9 +2,10 @@ import type { Activity as ActivityView, ActivityKind, Page, PageQuery } from '@f
 import { word, type Wording } from '@/lang/i18n'
 import Activity, { type ActivityRow } from '@/models/Activity'
 import { newId } from '@/models/fields'
-import Lead, { type LeadRow } from '@/models/Lead'
+import type { LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
-import { type Caller, inBusiness, inSight, seesAll, visible } from '@/services/core/scope'
+import { createRowCache } from '@/realtime/cache'
+import { type Caller, inBusiness, maySee, seesAll, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
@@ -86,14 +87,16 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
-/** How many of the caller's leads each of some Stories brought; one that brought nobody is left out. */
+/** The leads that came through each of some Stories. An enquiry adds one, and only a merge or an erasure takes one away. */
+const broughtBy = createRowCache<string[]>({ outdatedBy: ['stories.changed', 'lead.removed'], capacity: 5000 }, async (business_id, ids) => {
+  const entries = await Activity.find({ business_id, story_id: { $in: ids } }, 'story_id lead_id -_id').hint('story').lean()
+  return ids.map((id) => [id, [...new Set(entries.flatMap(({ story_id, lead_id }) => (story_id === id ? lead_id : [])))]])
+})
+
+/** How many of the caller's leads each of some Stories brought. */
 export const leadsByStory = async (caller: Caller, storyIds: string[]): Promise<Map<string, number>> => {
-  const stories = await Activity.aggregate<{ _id: string, leads: string[] }>([
-    { $match: { ...inBusiness(caller), story_id: { $in: storyIds } } },
-    { $group: { _id: '$story_id', leads: { $addToSet: '$lead_id' } } },
-  ]).hint('story')
-  const own = seesAll(caller.member) || stories.length === 0
-    ? null
-    : new Set((await Lead.find({ _id: { $in: stories.flatMap(({ leads }) => leads) }, ...inSight(caller) }, '_id').hint('_id_').lean()).map(({ _id }) => _id))
-  return new Map(stories.map(({ _id, leads }) => [_id, leads.filter((id) => !own || own.has(id)).length]))
+  const stories = await broughtBy(caller.business._id, storyIds)
+  const leads = seesAll(caller.member) ? [] : await briefsOf(caller.business._id, [...stories.values()].flat())
+  const hidden = new Set(leads.flatMap((lead) => (maySee(caller.member, lead) ? [] : lead._id)))
+  return new Map([...stories].map(([id, brought]) => [id, brought.filter((leadId) => !hidden.has(leadId)).length]))
 }

@@ -2,6 +2,7 @@ import type { Media, Photo } from '@forecourt/contract'
 import { DAY } from '@forecourt/rules'
 import { dataPath } from '@/config/env.config'
 import type { MediaUse } from '@/models/Media'
+import { found } from '@/utils/AppError'
 import { publicUrl } from '@/utils/links'
 import { sameSecret, signature } from '@/utils/secrets'
 
@@ -14,13 +15,17 @@ const PRIVATE_PATH = /^\/\w{2}\/([\w-]{36})-\w+\.jpg$/
 /** The folder that anyone may read, or the one that needs a signed address. */
 export const mediaFolder = (shelf: 'public' | 'private'): string => dataPath('media', shelf)
 
-const nameOf = (key: string, use: MediaUse, size: Size): string => `${key.slice(0, 2)}/${key}-${size}.${use === 'logo' ? 'png' : 'jpg'}`
+/** The part of a file's name that is the same for all sizes of an upload, and the part that is not. */
+const stemOf = (key: string): string => `${key.slice(0, 2)}/${key}`
+const endingOf = (use: MediaUse, size: Size): string => `-${size}.${use === 'logo' ? 'png' : 'jpg'}`
+
+const stemUrl = (key: string, use: MediaUse): string => publicUrl(`/${use === 'appraisal' ? 'private-media' : 'media'}/${stemOf(key)}`)
 
 /** Where one size of an upload is stored. */
-export const mediaPath = (key: string, use: MediaUse, size: Size): string => `${mediaFolder(use === 'appraisal' ? 'private' : 'public')}/${nameOf(key, use, size)}`
+export const mediaPath = (key: string, use: MediaUse, size: Size): string => `${mediaFolder(use === 'appraisal' ? 'private' : 'public')}/${stemOf(key)}${endingOf(use, size)}`
 
 /** Where one size of an upload is served. An appraisal's needs a proof after it. */
-export const mediaUrl = (key: string, use: MediaUse, size: Size): string => publicUrl(`/${use === 'appraisal' ? 'private-media' : 'media'}/${nameOf(key, use, size)}`)
+export const mediaUrl = (key: string, use: MediaUse, size: Size): string => stemUrl(key, use) + endingOf(use, size)
 
 /** It lasts one to two days, and stays the same for a day so that the picture caches. */
 const proofOf = (key: string): string => {
@@ -28,17 +33,23 @@ const proofOf = (key: string): string => {
   return `?until=${until}&proof=${signature(`photo ${key} ${until}`)}`
 }
 
-/** Whether `presentMedia` made this private address, and it has not expired. */
+/** Whether `presentPhotos` made this private address, and it has not expired. */
 export const isProven = (path: string, until: string, proof: string): boolean => {
   const key = PRIVATE_PATH.exec(path)?.[1]
   return key !== undefined && Number(until) > Date.now() && sameSecret(proof, signature(`photo ${key} ${until}`))
 }
 
-/** An upload as the API shows it. */
-export const presentMedia = (key: string, use: MediaUse): Media => {
-  const proof = use === 'appraisal' ? proofOf(key) : ''
-  return { storage_key: key, url: mediaUrl(key, use, 'large') + proof, medium_url: mediaUrl(key, use, 'medium') + proof, thumb_url: mediaUrl(key, use, 'thumb') + proof }
+/** A record's photos as the API shows them. A page of cars has hundreds, so what they share is put together once. */
+export const presentPhotos = (keys: string[], use: MediaUse): Photo[] => {
+  const [large, medium, thumb] = [endingOf(use, 'large'), endingOf(use, 'medium'), endingOf(use, 'thumb')]
+  return keys.map((storage_key, position) => {
+    const [stem, proof] = [stemUrl(storage_key, use), use === 'appraisal' ? proofOf(storage_key) : '']
+    return { storage_key, position, url: stem + large + proof, medium_url: stem + medium + proof, thumb_url: stem + thumb + proof }
+  })
 }
 
-/** A record's photos as the API shows them. */
-export const presentPhotos = (keys: string[], use: MediaUse): Photo[] => keys.map((key, position) => Object.assign(presentMedia(key, use), { position }))
+/** An upload as the API shows it. */
+export const presentMedia = (key: string, use: MediaUse): Media => {
+  const { position, ...media } = found(presentPhotos([key], use)[0])
+  return media
+}

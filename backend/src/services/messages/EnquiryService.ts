@@ -27,7 +27,7 @@ const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording |
 /** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and costs nothing else. */
 const entryOf = async ({ _id: business_id }: BusinessRow, { message, vehicle_id, story_id }: Contact): Promise<Entry> => {
   const car = vehicle_id ? await ShowroomService.findEver(business_id, vehicle_id) : null
-  const origin = story_id ? await StoryService.originOf(business_id, story_id) : null
+  const origin = story_id ? await StoryService.credit(business_id, story_id) : null
   return { kind: 'message', body: wordsOf(car, message), vehicle_ids: car ? [car._id] : [], origin, story_id: origin && story_id }
 }
 

@@ -1,6 +1,6 @@
 import { type BodyOf, DEFAULT_STORY_DESIGN, type ResponseOf, type storyApi } from '@forecourt/contract'
 import { isSocial } from '@forecourt/rules'
-import { type ArtworkSize, renderSvg } from '@/artwork'
+import { type ArtworkSize, fingerprint, renderSvg } from '@/artwork'
 import { carriesLinks } from '@/channels'
 import type { Recipe } from '@/models/SentPicture'
 import Story from '@/models/Story'
@@ -13,7 +13,7 @@ import { found, invalid, notFound } from '@/utils/AppError'
 import Payload from '@/utils/Payload'
 import { sameSecret, signature } from '@/utils/secrets'
 import { contentOf } from './content'
-import { draw, inputOf, readKept, versionOf } from './pictures'
+import { draw, inputOf, readKept } from './pictures'
 
 type Preview = ResponseOf<typeof storyApi.preview>
 
@@ -52,5 +52,5 @@ export const serve = async (key: string, size: ArtworkSize): Promise<Payload> =>
     throw notFound()
   }
   const picture = await pictureOf(of, id)
-  return typeof picture === 'string' ? jpeg(await readKept(picture, size), false) : jpeg(await draw(picture, size), version === versionOf(picture))
+  return typeof picture === 'string' ? jpeg(await readKept(picture, size), false) : jpeg(await draw(picture, size), version === fingerprint(picture))
 }

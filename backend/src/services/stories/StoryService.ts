@@ -4,6 +4,7 @@ import type { ChannelRow } from '@/models/Channel'
 import Publication from '@/models/Publication'
 import Story, { type StoryRow } from '@/models/Story'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import { emit } from '@/realtime/events'
 import { naming } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
@@ -93,8 +94,12 @@ export const countFailures = async (businessId: string): Promise<number> => {
 export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Values> =>
   ({ ...naming(found(await Vehicle.findById(story.vehicle_id).lean()), channel), when: { instant: story.scheduled_at } })
 
-/** How a timeline names the Story that brought an enquiry; null when the id is not one of this business's Stories. */
-export const originOf = async (businessId: string, id: string): Promise<Wording | null> => {
+/** Tells caches and apps that a Story brought an enquiry, and says how a timeline names it; null when the id is not one of this business's Stories. */
+export const credit = async (businessId: string, id: string): Promise<Wording | null> => {
   const story = await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean()
-  return story && { key: 'stories.origin', values: await describe(story, await ChannelService.find(businessId, story.channel_id)) }
+  if (!story) {
+    return null
+  }
+  await emit(businessId, 'stories.changed', { id: story.channel_id })
+  return { key: 'stories.origin', values: await describe(story, await ChannelService.find(businessId, story.channel_id)) }
 }

@@ -38,10 +38,10 @@ const recipeOf = (business: BusinessRow, car: VehicleRow, { photo_key: chosen, .
   }
   const { make, model, version, year, mileage, fuel, transmission } = car
   const { name, color, city, phone, language, country, currency, logo_key } = business
-  const prices = { priceCents: car.price_cents, previousPriceCents: car.previous_price_cents }
+  const [reserved, newArrival] = [car.status === 'reserved', isNewArrival(car.created_at, now())]
   return {
     design,
-    car: { make, model, version, year, mileage, fuel, transmission, ...prices, reserved: car.status === 'reserved', newArrival: isNewArrival(car.created_at, now()) },
+    car: { make, model, version, year, mileage, fuel, transmission, priceCents: car.price_cents, previousPriceCents: car.previous_price_cents, reserved, newArrival },
     business: { name, color, city, phone, language, country, currency, distanceUnit: business.distance_unit },
     photo_key,
     logo_key,

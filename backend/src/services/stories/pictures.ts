@@ -15,20 +15,15 @@ import { keyFor, newToken, signature } from '@/utils/secrets'
 /** Drawing waits until the Stories of this minute are out. A provider that fetches a picture sooner has it drawn then. */
 const DRAW_AFTER = MINUTE
 
-const assemble = ({ photo_key, logo_key, ...facts }: Recipe, imageOf: (key: string) => ArtworkImage): ArtworkInput =>
-  ({ ...facts, photo: imageOf(photo_key), logo: logo_key ? imageOf(logo_key) : null })
-
 /** What the renderer takes. */
-export const inputOf = async (recipe: Recipe): Promise<ArtworkInput> => {
-  const uploads = await Media.find({ _id: { $in: [recipe.photo_key, recipe.logo_key ?? ''] } }, 'use width height').lean()
-  return assemble(recipe, (key) => {
+export const inputOf = async ({ photo_key, logo_key, ...facts }: Recipe): Promise<ArtworkInput> => {
+  const uploads = await Media.find({ _id: { $in: [photo_key, logo_key ?? ''] } }, 'use width height').lean()
+  const imageOf = (key: string): ArtworkImage => {
     const { use, width, height } = found(uploads.find(({ _id }) => _id === key))
     return { path: mediaPath(key, use, 'large'), url: mediaUrl(key, use, 'large'), width, height }
-  })
+  }
+  return { ...facts, photo: imageOf(photo_key), logo: logo_key ? imageOf(logo_key) : null }
 }
-
-/** Changes whenever the picture would. An upload never changes under its key, so no more of it is needed. */
-export const versionOf = (recipe: Recipe): string => fingerprint(assemble(recipe, (key) => ({ path: key, url: '', width: 0, height: 0 })))
 
 /** Draws a picture. */
 export const draw = async (recipe: Recipe, size: ArtworkSize): Promise<Buffer> => renderJpeg(await inputOf(recipe), size)
@@ -37,11 +32,11 @@ export const draw = async (recipe: Recipe, size: ArtworkSize): Promise<Buffer> =
 export const pictureUrl = (key: string): string => publicUrl(`/artwork/${key}.jpg`)
 
 /** The unguessable key of a Story's or a car's picture as it is now; it changes with the picture. */
-export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string => [of, id, versionOf(recipe), signature(`artwork ${of} ${id}`)].join('.')
+export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string => [of, id, fingerprint(recipe), signature(`artwork ${of} ${id}`)].join('.')
 
 /** Fixes a picture for good and gives its unguessable key. */
 export const keep = async (businessId: string, recipe: Recipe): Promise<string> => {
-  const key = keyFor(`picture ${businessId} ${versionOf(recipe)}`).toString('hex')
+  const key = keyFor(`picture ${businessId} ${fingerprint(recipe)}`).toString('hex')
   await SentPicture.updateOne({ _id: key }, { $setOnInsert: { business_id: businessId, recipe, run_at: after(now(), DRAW_AFTER) } }, { upsert: true })
   return key
 }
