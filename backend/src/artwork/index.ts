@@ -46,8 +46,8 @@ const rasterize = async (input: ArtworkInput, scale: number): Promise<Buffer> =>
     .removeAlpha().jpeg({ quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer()
 }
 
-/** Two at a time, which leaves threads for passwords and files while a crowd of Stories is fetched. */
-const inTurn = pLimit(2)
+/** Three at a time, which leaves one of Node's threads for passwords and files while a crowd of Stories is fetched. */
+const inTurn = pLimit(3)
 
 const jpegs = new LRUCache<string, Buffer, [ArtworkInput, ArtworkSize]>({
   maxSize: 12 * 1024 * 1024,

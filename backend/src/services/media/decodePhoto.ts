@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
 import pLimit from 'p-limit'
-import sharp, { type ResizeOptions } from 'sharp'
+import sharp, { type Sharp } from 'sharp'
 import type { MediaUse } from '@/models/Media'
 import { invalid, tooLarge } from '@/utils/AppError'
 import { type Size, SIZES } from './mediaFiles'
@@ -41,21 +41,18 @@ const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isP
   return { isProgressive }
 }
 
-const within = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true })
-
 const decode = (upload: Upload, use: MediaUse): Promise<Decoded> => fewAtOnce(async () => {
+  const encode = (picture: Sharp, size: Size): Sharp => {
+    const resized = picture.resize({ width: SIZES[size], height: SIZES[size], fit: 'inside', withoutEnlargement: true })
+    return use === 'logo' ? resized.png() : resized.flatten({ background: 'white' }).jpeg({ quality: 84 })
+  }
   // Some cameras write harmless oddities that the default, "warning", would refuse.
-  const upright = sharp(upload.path, { failOn: 'error', autoOrient: true }).resize(within(SIZES.large)).toColourspace('srgb')
-  const { data, info } = await (use === 'logo' ? upright : upright.flatten({ background: 'white' })).raw().toBuffer({ resolveWithObject: true }).catch(() => {
+  const upright = sharp(upload.path, { failOn: 'error', autoOrient: true }).toColourspace('srgb')
+  const { data: large, info: { width, height } } = await encode(upright, 'large').toBuffer({ resolveWithObject: true }).catch(() => {
     throw invalid('file', 'stock.damaged', { file: upload.name })
   })
-  const { width, height, channels } = info
-  const sizes: [Size, Buffer][] = []
-  for (const [size, side] of Object.entries(SIZES) as [Size, number][]) {
-    const picture = sharp(data, { raw: { width, height, channels } }).resize(within(side))
-    sizes.push([size, await (use === 'logo' ? picture.png() : picture.jpeg({ quality: 84 })).toBuffer()])
-  }
-  return { width, height, sizes }
+  // From the large file and not from its pixels, whose 8 MB would lie about until the next collection of garbage.
+  return { width, height, sizes: [['large', large], ['medium', await encode(sharp(large), 'medium').toBuffer()], ['thumb', await encode(sharp(large), 'thumb').toBuffer()]] }
 })
 
 /** Proves that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
