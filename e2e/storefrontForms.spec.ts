@@ -33,6 +33,18 @@ test.describe('booking, from a browser in another zone', () => {
     expect(await itemsAt(owner, '/appointments')).toMatchObject([{ state: 'pending', kind: 'test_drive', starts_at: TUESDAY_AT_TEN, vehicle_id: car.id }])
   })
 
+  test('a booking whose answer was lost is sent again, and not told that its own slot is taken', async ({ page, owner }) => {
+    await page.goto(storefrontOf(owner, '/book'))
+    await pickTen(page)
+    await page.route('**/appointments', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+    await page.getByRole('button', { name: 'Request this time' }).click()
+    await expect(page.getByRole('alert')).toContainText('We could not get through')
+    await page.getByRole('button', { name: 'Request this time' }).click()
+
+    await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible()
+    expect(await itemsAt(owner, '/appointments')).toMatchObject([{ starts_at: TUESDAY_AT_TEN }])
+  })
+
   test('"slot taken" keeps the form and shows fresh slots', async ({ page, owner }) => {
     await page.goto(storefrontOf(owner, '/book'))
     await pickTen(page)

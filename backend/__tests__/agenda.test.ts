@@ -40,6 +40,17 @@ describe('booking', () => {
     }
   })
 
+  it('answers a repeated booking as it did the first, and tells anyone else that the slot is taken', async () => {
+    const { owner, book } = await open()
+    const client_id = 'a random text of the browser'
+    const [first, again] = [await book(tuesday('10:00'), { client_id }).expect(201), await book(tuesday('10:00'), { client_id }).expect(201)]
+    expect(again.body).toEqual(first.body)
+    await book(tuesday('10:00'), { ...BEN, client_id }).expect(409)
+    await book(tuesday('10:00')).expect(409)
+    expect(await itemsOf(owner, '/appointments')).toMatchObject([first.body])
+    expect(await itemsOf(owner, '/notifications')).toHaveLength(1)
+  })
+
   it('makes a lead, a pending appointment, an event, a notice and an e-mail', async () => {
     const { owner, book, slots } = await open()
     const car = await owner.addCar()

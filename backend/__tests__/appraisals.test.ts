@@ -31,6 +31,16 @@ it('takes a car with 10 photos, and refuses 11', async () => {
   expect((await owner.get('/notifications')).body.items).toMatchObject([{ target: { screen: 'appraisal', id } }])
 })
 
+it('takes a form once, however often it is sent with its client_id', async () => {
+  const [{ owner, submit }, other] = [await open(), await open()]
+  const client_id = 'a random text of the browser'
+  const answers = await Promise.all([1, 2, 3].map(() => submit({ client_id }).expect(201)))
+  await submit({ client_id, mileage: 5 }).expect(201)
+  expect(new Set(answers.map(({ body }) => body.id)).size).toBe(1)
+  expect((await owner.get('/appraisals')).body.items.map(({ mileage }: any) => mileage).sort()).toEqual([5, 81_000])
+  expect((await other.submit({ client_id }).expect(201)).body.id).not.toBe(answers[0]!.body.id)
+})
+
 it('refuses a photo over 10 MB, a file that is none, and an upload made for something else', async () => {
   const { owner, upload, submit } = await open()
   await upload(Buffer.concat([await plainPhoto(), Buffer.alloc(10 * 1024 * 1024)])).expect(413)

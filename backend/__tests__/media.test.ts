@@ -52,6 +52,9 @@ it('refuses a file past the limit of bytes or pixels', async () => {
   const claimed = await plainPhoto(8, 8)
   claimed.writeUInt32BE((10_001 << 16) + 10_000, claimed.indexOf(Buffer.from([0xFF, 0xC0])) + 5)
   expect(await upload('/media', claimed)).toContain('100 megapixels')
+  const progressive = await sharp({ create: { width: 5001, height: 5000, channels: 3, background: 'red' } }).jpeg({ progressive: true }).toBuffer()
+  expect(await upload(`/media?storefront=${owner.business.slug}`, progressive)).toContain('25 megapixels')
+  await owner.addPhoto(progressive)
 })
 
 it('takes a file of exactly the limit', async () => {

@@ -11,7 +11,7 @@ export interface ConversationRow extends BusinessOwned, Pick<ConversationView, '
   customer_wrote_at: Date | null
   /** An id made at that moment, which orders conversations that were written in at the same instant. */
   wrote_order: string
-  /** What finds it again: a phone on the messaging channel, or the digest of an enquiry that may be sent twice. */
+  /** What finds it again on the messaging channel: the customer's phone. */
   handle: string | null
 }
 

@@ -1,9 +1,12 @@
 import { Schema } from 'mongoose'
-import { v7 as timeOrderedUuid } from 'uuid'
+import { v5 as namedUuid, v7 as timeOrderedUuid } from 'uuid'
 import { now } from '@/utils/clock'
 
 /** Ids grow with time, so rows made in the same instant still list in the order in which they were made. */
 export const newId = (): string => timeOrderedUuid()
+
+/** The id of what a visitor's form makes. With a `client_id`, a repeat of the form gets the same one. */
+export const idOfForm = (businessId: string, form: { client_id?: string }): string => (form.client_id ? namedUuid(Buffer.from(JSON.stringify(form)), businessId) : newId())
 
 export const OPTIONS = { versionKey: false, minimize: false, id: false } as const
 

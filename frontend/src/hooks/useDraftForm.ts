@@ -6,12 +6,13 @@ import type { z } from 'zod'
 import { useSite } from '@/context/site'
 import type { ApiError } from '@/services/api'
 import * as MemoryService from '@/services/MemoryService'
+import { randomId } from '@/utils/randomId'
 
 interface DraftForm<Typed extends FieldValues, Valid> extends UseFormReturn<Typed, unknown, Valid> {
   /** Why the last try failed, when no field shows it. */
   failure: string | undefined
-  /** A submit handler. The draft goes once `send` has worked; a refusal lands beside the field that it names. */
-  submit: (send: (values: Valid) => Promise<unknown>) => (event: BaseSyntheticEvent) => Promise<void>
+  /** A submit handler, which adds the id by which the server knows a repeat. The draft goes once `send` has worked; a refusal lands beside the field that it names. */
+  submit: (send: (values: Valid & { client_id: string }) => Promise<unknown>) => (event: BaseSyntheticEvent) => Promise<void>
 }
 
 /** A form whose text outlives a reload, and which starts from the name and phone that the visitor last sent. */
@@ -22,6 +23,7 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
 ): DraftForm<Typed, Valid> => {
   const site = useSite()
   const [failure, setFailure] = useState<string>()
+  const [client_id] = useState(randomId)
   const form = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema, inLanguage(site.store.language)),
     defaultValues: { ...blank, ...MemoryService.recall<object>(site, 'visitor'), ...MemoryService.recall<object>(site, draft) } as DefaultValues<Typed>,
@@ -32,7 +34,7 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
   const submit: DraftForm<Typed, Valid>['submit'] = (send) => form.handleSubmit(async (values) => {
     setFailure(undefined)
     try {
-      await send(values)
+      await send({ ...values, client_id })
       MemoryService.keep(site, 'visitor', { name: values.name, phone: values.phone })
       MemoryService.keep(site, draft, null)
     } catch (error) {

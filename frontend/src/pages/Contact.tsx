@@ -1,6 +1,6 @@
 import { id as anId } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useNavigate, useParams } from 'react-router'
 import Field from '@/components/Field'
 import Form from '@/components/Form'
@@ -13,7 +13,6 @@ import forms from '@/lang/forms'
 import { blankContact, contactForm } from '@/models/ContactForm'
 import * as ConversationService from '@/services/ConversationService'
 import * as MemoryService from '@/services/MemoryService'
-import { randomId } from '@/utils/randomId'
 
 /** An enquiry, which opens a conversation. */
 const Contact = (): ReactElement => {
@@ -22,13 +21,12 @@ const Contact = (): ReactElement => {
   const navigate = useNavigate()
   const { id } = useParams()
   const { car } = useVehicle(id)
-  const [client_id] = useState(randomId)
   const { control, submit, failure, formState } = useDraftForm('contact', contactForm, blankContact)
 
   const send = submit(async (values) => {
     // A link that was cut short must not cost the enquiry.
     const [vehicle_id, story_id] = [id, MemoryService.recall(site, 'story')].map((value) => anId.safeParse(value).data)
-    await ConversationService.start(site, { ...values, vehicle_id, story_id, client_id }, car ? vehicleTitle(car) : '')
+    await ConversationService.start(site, { ...values, vehicle_id, story_id }, car ? vehicleTitle(car) : '')
     await navigate('/conversation', { replace: true })
   })
 

@@ -1,6 +1,7 @@
 import { APPOINTMENT_KINDS, APPOINTMENT_STATES, holdsASlot, SLOT_MINUTES } from '@forecourt/rules'
 import { z } from 'zod'
 import { flag, id, instant, items, page, pageQuery, personName, phone, wallTime, weekday } from './common'
+import { formId } from './conversations'
 import { route } from './route'
 import { fault } from './validation'
 import { vehicleSummarySchema } from './vehicles'
@@ -32,7 +33,7 @@ export type Appointment = z.output<typeof appointmentSchema>
 
 const booking = { kind: z.enum(APPOINTMENT_KINDS), starts_at: instant, vehicle_id: id.optional() }
 
-export const visitorBookingSchema = z.object({ name: personName, phone, ...booking })
+export const visitorBookingSchema = z.object({ name: personName, phone, ...booking, client_id: formId })
 export const newAppointmentSchema = z.object({ lead_id: id, ...booking })
 
 export const appointmentApi = {

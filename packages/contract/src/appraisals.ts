@@ -1,6 +1,7 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, page, pageQuery, personName, phone } from './common'
+import { formId } from './conversations'
 import { photoSchema, storageKey } from './media'
 import { route } from './route'
 import { carFields } from './vehicles'
@@ -10,7 +11,13 @@ export const APPRAISAL_STATES = ['new', 'reviewing', 'offered', 'closed'] as con
 
 const offer = { ...carFields, intent: z.enum(APPRAISAL_INTENTS) }
 
-export const newAppraisalSchema = z.object({ name: personName, phone, ...offer, photo_keys: z.array(storageKey).max(PHOTO_LIMITS.appraisal.count).default([]) })
+export const newAppraisalSchema = z.object({
+  name: personName,
+  phone,
+  ...offer,
+  photo_keys: z.array(storageKey).max(PHOTO_LIMITS.appraisal.count).default([]),
+  client_id: formId,
+})
 
 export const appraisalSchema = z.object({
   id,

@@ -3,14 +3,16 @@ import { id, instant, items, personName, phone, text } from './common'
 import { clientId, LONGEST_MESSAGE, messageText } from './messages'
 import { route } from './route'
 
+/** A random text of a visitor's. The same form, sent again with the same one, has no second effect and gets the same answer. */
+export const formId = clientId.min(20).optional()
+
 export const contactSchema = z.object({
   name: personName,
   phone,
   message: text(LONGEST_MESSAGE).optional(),
   vehicle_id: id.optional(),
   story_id: id.optional(),
-  /** A random text of the sender's. The same enquiry with the same one has no second effect, and gets the same token. */
-  client_id: clientId.min(20).optional(),
+  client_id: formId,
 })
 export type Contact = z.output<typeof contactSchema>
 

@@ -3,7 +3,7 @@ import { BOOKING_WINDOW, isInBookingWindow, type Slot, slotStartingAt } from '@f
 import type { Wording } from '@/lang/i18n'
 import Appointment, { type AppointmentRow } from '@/models/Appointment'
 import type { BusinessRow } from '@/models/Business'
-import { newId } from '@/models/fields'
+import { idOfForm, newId } from '@/models/fields'
 import type { LeadRow } from '@/models/Lead'
 import Vehicle from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
@@ -20,11 +20,11 @@ import { transact } from '@/utils/transaction'
 import { describe } from './appointmentTrail'
 import * as AvailabilityService from './AvailabilityService'
 
-type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { vehicle_id?: string }
+type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string, vehicle_id?: string }
 
 /** Takes a free time, inside `transact`. `leadWith` writes the timeline entry, and gives the lead that it is for. */
 export const reserve = async (businessId: string, wanted: Wanted, leadWith: (entry: Entry) => Promise<LeadRow>): Promise<{ row: AppointmentRow, lead: LeadRow }> => {
-  const fields = { ...wanted, _id: newId(), business_id: businessId, vehicle_id: wanted.vehicle_id ?? null }
+  const fields = { _id: newId(), ...wanted, business_id: businessId, vehicle_id: wanted.vehicle_id ?? null }
   await AvailabilityService.requireFree(businessId, wanted)
   if (wanted.vehicle_id && !await Vehicle.exists({ _id: wanted.vehicle_id, business_id: businessId, in_stock: true }).hint('_id_')) {
     throw invalid('vehicle_id', 'agenda.car_gone')
@@ -54,10 +54,13 @@ export const book = async (business: BusinessRow, input: BodyOf<typeof appointme
   if (!slot || !isInBookingWindow(slot.starts_at, now())) {
     throw invalid('starts_at', 'agenda.not_offered', BOOKING_WINDOW)
   }
-  return transact(business._id, async () => {
-    const { row, lead } = await reserve(business._id, { ...slot, kind, vehicle_id }, (entry) =>
-      IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry, next_step: { key: 'agenda.step_confirm' }, notify: false }))
-    await tellTeam(business, lead, await describe(row))
-    return { id: row._id, kind, starts_at: row.starts_at.toISOString(), ends_at: row.ends_at.toISOString(), state: row.state }
+  const id = idOfForm(business._id, input)
+  await transact(business._id, async () => {
+    if (!await Appointment.exists({ _id: id })) {
+      const { row, lead } = await reserve(business._id, { ...slot, _id: id, kind, vehicle_id }, (entry) =>
+        IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry, next_step: { key: 'agenda.step_confirm' }, notify: false }))
+      await tellTeam(business, lead, await describe(row))
+    }
   })
+  return { id, kind, starts_at: slot.starts_at.toISOString(), ends_at: slot.ends_at.toISOString(), state: 'pending' }
 }

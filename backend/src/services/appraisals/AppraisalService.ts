@@ -3,7 +3,7 @@ import { vehicleTitle } from '@forecourt/rules'
 import type { Wording } from '@/lang/i18n'
 import Appraisal, { type AppraisalRow } from '@/models/Appraisal'
 import type { BusinessRow } from '@/models/Business'
-import { newId } from '@/models/fields'
+import { idOfForm } from '@/models/fields'
 import { emit } from '@/realtime/events'
 import * as NoticeService from '@/services/core/NoticeService'
 import { type Caller, inBusiness, inSight, visible } from '@/services/core/scope'
@@ -58,9 +58,13 @@ export const list = async (caller: Caller, { state, lead_id, ...query }: QueryOf
 }
 
 /** A visitor's car, to sell or to trade in. The answer is the same whether or not their phone was known. */
-export const submit = (business: BusinessRow, { name, phone, ...input }: BodyOf<typeof appraisalApi.submit>): Promise<ResponseOf<typeof appraisalApi.submit>> =>
+export const submit = (business: BusinessRow, form: BodyOf<typeof appraisalApi.submit>): Promise<ResponseOf<typeof appraisalApi.submit>> =>
   transact(business._id, async () => {
-    const id = newId()
+    const { name, phone, client_id, ...input } = form
+    const id = idOfForm(business._id, form)
+    if (await Appraisal.exists({ _id: id })) {
+      return { id, state: 'new' }
+    }
     const photo_keys = [...new Set(input.photo_keys)]
     const values = { car: vehicleTitle(input) }
     await MediaService.hold(business._id, id, 'appraisal', photo_keys)

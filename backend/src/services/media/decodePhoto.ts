@@ -35,8 +35,9 @@ const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isP
   if (!FORMATS[use].includes(format)) {
     throw invalid('file', 'stock.wrong_format', { file, format: format.toUpperCase() })
   }
-  if (width * height > PHOTO_LIMITS.pixels) {
-    throw tooLarge('stock.too_many_pixels', { file, limit: PHOTO_LIMITS.pixels / 1e6 })
+  const most = isProgressive && use === 'appraisal' ? PHOTO_LIMITS.progressivePixels : PHOTO_LIMITS.pixels
+  if (width * height > most) {
+    throw tooLarge('stock.too_many_pixels', { file, limit: most / 1e6 })
   }
   return { isProgressive }
 }

@@ -3,7 +3,7 @@ import { vehicleTitle } from '@forecourt/rules'
 import type { Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Conversation from '@/models/Conversation'
-import { newId } from '@/models/fields'
+import { idOfForm } from '@/models/fields'
 import type { VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import type { Entry } from '@/services/leads/ActivityService'
@@ -11,7 +11,6 @@ import * as IntakeService from '@/services/leads/IntakeService'
 import * as LeadService from '@/services/leads/LeadService'
 import * as ShowroomService from '@/services/storefront/ShowroomService'
 import * as StoryService from '@/services/stories/StoryService'
-import { digest } from '@/utils/secrets'
 import { transact } from '@/utils/transaction'
 import { addToConversation } from './messageWrites'
 import * as VisitorService from './VisitorService'
@@ -31,26 +30,21 @@ const entryOf = async ({ _id: business_id }: BusinessRow, { message, vehicle_id,
   return { kind: 'message', body: wordsOf(car, message), vehicle_ids: car ? [car._id] : [], origin, story_id: origin && story_id }
 }
 
-const start = async (business: BusinessRow, contact: Contact, handle: string | null): Promise<string> => {
+const start = async (business: BusinessRow, contact: Contact, _id: string): Promise<void> => {
   const { name, message, vehicle_id } = contact
   const phone = LeadService.readPhone(business, contact.phone)
-  const _id = newId()
   const entry = { ...await entryOf(business, contact), record_id: _id }
   const lead = await IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry })
-  const conversation = await Conversation.create({ _id, business_id: business._id, lead_id: lead._id, via: 'storefront', name, phone, vehicle_id: entry.vehicle_ids?.[0], handle })
+  const conversation = await Conversation.create({ _id, business_id: business._id, lead_id: lead._id, via: 'storefront', name, phone, vehicle_id: entry.vehicle_ids?.[0] })
   if (message) {
     await addToConversation(lead, conversation.toObject(), { sender: name, sender_kind: 'customer', body: message })
   }
-  return _id
 }
 
 /** A visitor's enquiry. It always starts a conversation of its own, so the answer is the same whether or not the phone was known. */
 export const contact = async (slug: string, input: Contact): Promise<{ conversation_token: string }> => {
   const business = await BusinessService.bySlug(slug)
-  const handle = input.client_id ? digest(JSON.stringify(input)) : null
-  const id = await transact(business._id, async () => {
-    const earlier = handle ? await Conversation.exists({ business_id: business._id, handle }) : null
-    return earlier?._id ?? start(business, input, handle)
-  })
+  const id = idOfForm(business._id, input)
+  await transact(business._id, async () => await Conversation.exists({ _id: id }) ?? start(business, input, id))
   return { conversation_token: VisitorService.tokenOf(id) }
 }
