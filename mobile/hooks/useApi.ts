@@ -32,9 +32,9 @@ export const Watching = createContext(true)
 const lifetimeOf = (route: Route, input: unknown, fleeting?: boolean) =>
   (fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q ? { gcTime: MINUTE, meta: { fleeting: true } } : {})
 
-const useQueryOptions = (route: Route, input: unknown, { enabled, keepPrevious, fleeting }: ReadOptions) => ({
-  enabled,
-  subscribed: use(Watching),
+const useQueryOptions = (route: Route, input: unknown, { enabled = true, keepPrevious, fleeting }: ReadOptions) => ({
+  // Not `subscribed`: a read must still hear that its answer was dropped, or it would show a lead that is no longer the seller's.
+  enabled: use(Watching) && enabled,
   placeholderData: keepPrevious ? keepPreviousData : undefined,
   ...lifetimeOf(route, input, fleeting),
 })
