@@ -4,10 +4,11 @@ import { type ReactElement, type ReactNode, useDeferredValue } from 'react'
 import { View, type ViewStyle } from 'react-native'
 import { IS_WEB } from '@/config/env.config'
 import { Watching } from '@/hooks/useApi'
+import { useTabStarts } from '@/stores/tabs'
 import { componentOf } from './componentOf'
 import ScreenScope from './ScreenScope'
 import { TABS } from './sections'
-import type { TabParams } from './types'
+import type { TabName, TabParams } from './types'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
@@ -15,10 +16,11 @@ const Tab = createBottomTabNavigator<TabParams>()
 const OUT_OF_SIGHT = IS_WEB && { contentVisibility: 'hidden' } as ViewStyle
 
 /** A tab that was left reads nothing until it is chosen again. Home goes on, since it keeps what is needed offline. */
-const TabScope = ({ name, children }: { name: string, children: ReactNode }): ReactElement => {
+const TabScope = ({ name, children }: { name: TabName, children: ReactNode }): ReactElement => {
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === name)
   const watching = useDeferredValue(chosen || name === 'Home')
-  return <View style={[{ flex: 1 }, !chosen && OUT_OF_SIGHT]}><Watching value={watching}><ScreenScope>{children}</ScreenScope></Watching></View>
+  const start = useTabStarts((starts) => starts[name])
+  return <View style={[{ flex: 1 }, !chosen && OUT_OF_SIGHT]}><Watching value={watching}><ScreenScope key={start}>{children}</ScreenScope></Watching></View>
 }
 
 /** The screens of the bottom bar, which each `Screen` draws itself. Once opened they stay mounted, so going back to one draws next to nothing. */

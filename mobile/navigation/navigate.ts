@@ -1,14 +1,41 @@
 import type { NoticeTarget } from '@forecourt/contract'
-import { CommonActions, createNavigationContainerRef, type Route, StackActions } from '@react-navigation/native'
+import { CommonActions, createNavigationContainerRef, getFocusedRouteNameFromRoute, type Route, StackActions } from '@react-navigation/native'
 import { nanoid } from 'nanoid'
+import { IS_WEB } from '@/config/env.config'
+import { restartTab } from '@/stores/tabs'
 import { isTab } from './sections'
 import type { ScreenName, StackParams, TabName, TabParams } from './types'
 
 export const navigationRef = createNavigationContainerRef<StackParams>()
 
-/** Closes what lies over the tabs and shows one of them: as it was left, unless `params` are given. */
-export const openTab = <Name extends TabName>(screen: Name, params?: TabParams[Name]): void =>
-  navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params, merge: !params }))
+const isOverHome = (): boolean => {
+  const [tabs, over] = navigationRef.getRootState()?.routes ?? []
+  return Boolean(tabs && over && (getFocusedRouteNameFromRoute(tabs) ?? 'Home') === 'Home')
+}
+
+/** Goes back to Home, and on from there unless an unsaved form held the user back. */
+const byWayOfHome = (goOn: () => void): void => {
+  const home = { screen: 'Home' }
+  const stop = navigationRef.addListener('state', () => {
+    stop()
+    if (navigationRef.getRootState()?.routes[0]?.params === home) {
+      queueMicrotask(goOn)
+    }
+  })
+  navigationRef.dispatch(StackActions.popTo('Tabs', home))
+}
+
+/** Closes what lies over the tabs and shows one of them: as it was left, or afresh if `params` are given. */
+export const openTab = <Name extends TabName>(screen: Name, params?: TabParams[Name]): void => {
+  const show = (): void => {
+    if (params) {
+      restartTab(screen)
+    }
+    navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params, merge: !params }))
+  }
+  // In one step, a browser would put the tab in the place of Home's page, and its Back would leave the app.
+  return IS_WEB && screen !== 'Home' && isOverHome() ? byWayOfHome(show) : show()
+}
 
 /** Goes to a screen of the bar or the drawer, with only the tabs left under it. */
 export const openSection = (screen: ScreenName): void => {
@@ -38,5 +65,5 @@ const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string) => [ScreenName,
 /** Opens what a notice or a reminder is about. */
 export const openTarget = ({ screen, id }: NoticeTarget): void => {
   const [name, params] = DESTINATIONS[screen](id)
-  return isTab(name) ? openTab(name, params) : navigationRef.dispatch(StackActions.push(name, params))
+  return isTab(name) ? openTab(name, params ?? {}) : navigationRef.dispatch(StackActions.push(name, params))
 }
