@@ -38,7 +38,9 @@ it('finds only other businesses\' eligible cars in stock while their terms are o
   await ask(shared).expect(404)
 
   await dealer.put('/partner-terms', TERMS).expect(200)
-  expect(await search()).toMatchObject([{ id: shared.id, commission_pct: 3, notes: TERMS.notes, business: { currency: 'EUR' }, partnership_id: null }])
+  const photo_keys = [await dealer.addPhoto(), await dealer.addPhoto()]
+  await dealer.patch(`/vehicles/${shared.id}`, { photo_keys }).expect(200)
+  expect(await search()).toMatchObject([{ id: shared.id, photos: [{ storage_key: photo_keys[0] }], commission_pct: 3, notes: TERMS.notes, business: { currency: 'EUR' }, partnership_id: null }])
   expect(JSON.stringify(await search(partner, ''))).not.toMatch(/SECRET1|plate|sale_price/)
   expect([await search(dealer), await search(partner, 'SECRET1')]).toEqual([[], []])
   await ask(kept).expect(404)
@@ -48,6 +50,8 @@ it('finds only other businesses\' eligible cars in stock while their terms are o
   const answers = await Promise.all([ask(shared), ask(shared)])
   expect(answers.map(({ status }) => status).sort()).toEqual([201, 409])
   expect(await search()).toMatchObject([{ partnership_id: (await itemsOf(partner, '/partnerships'))[0].id }])
+  await dealer.patch(`/partnerships/${answers.find(({ status }) => status === 201)!.body.id}`, { state: 'rejected' }).expect(200)
+  expect(await search()).toMatchObject([{ partnership_id: null }])
   await dealer.put('/partner-terms', { ...TERMS, enabled: false }).expect(200)
   expect(await search()).toEqual([])
 })

@@ -50,7 +50,7 @@ const rasterize = async (input: ArtworkInput, scale: number): Promise<Buffer> =>
 const inTurn = pLimit(3)
 
 const jpegs = new LRUCache<string, Buffer, [ArtworkInput, ArtworkSize]>({
-  maxSize: 12 * 1024 * 1024,
+  maxSize: 6 * 1024 * 1024,
   sizeCalculation: ({ length }) => length,
   ignoreFetchAbort: true,
   fetchMethod: (_key, _stale, { context: [input, size] }) => inTurn(rasterize, input, SCALES[size]),

@@ -35,6 +35,8 @@ const connect = async (uri: string): Promise<void> => {
     // Long enough for a replica set to elect a new primary. An answer has no time limit, since building an index can take minutes.
     serverSelectionTimeoutMS: 15_000,
     bufferCommands: false,
+    // All that is stored was written from JavaScript strings.
+    enableUtf8Validation: false,
     runtimeAdapters: { os },
   }).catch((error: Error) => {
     throw new SetupError(`The database cannot be reached: ${error.message}`)

@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader'
 import type { Model } from 'mongoose'
+import { findRows } from './findRows'
 import { inTransaction } from './transaction'
 
 /** Gives the rows that have some ids, whatever their business. Requests may share a row, so none changes one. */
@@ -10,7 +11,7 @@ export type Reader<Row> = (ids: string[]) => Promise<Row[]>
  * It starts after the last of them was asked for and nothing is kept, so each is as fresh as its own would be.
  */
 export const createReader = <Row extends { _id: string }>(model: Model<Row>, select?: string): Reader<Row> => {
-  const read = (ids: string[]): Promise<Row[]> => (model as Model<{ _id: string }>).find({ _id: { $in: [...new Set(ids)] } }, select).lean<Row[]>().exec()
+  const read = (ids: string[]): Promise<Row[]> => findRows(model, { _id: { $in: [...new Set(ids)] } }, { select, limit: ids.length })
   const together = new DataLoader<string[], Row[]>(async (asked) => {
     const rows = new Map((await read(asked.flat())).map((row) => [row._id, row]))
     return asked.map((ids) => [...new Set(ids)].flatMap((id) => rows.get(id) ?? []))

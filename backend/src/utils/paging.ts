@@ -1,14 +1,15 @@
 import type { PageQuery } from '@forecourt/contract'
 import type { Model, QueryFilter } from 'mongoose'
 import { z } from 'zod'
-import { invalid } from '@/utils/AppError'
+import { invalid } from './AppError'
+import { findRows, type Wanted } from './findRows'
 
 export interface Listing<Row> {
   filter: QueryFilter<Row>
   /** A field that always holds a date; equal dates go by id. */
   by: keyof Row & string
   order: 'ascending' | 'descending'
-  select?: string
+  select?: Wanted['select']
   hint?: string
 }
 
@@ -38,7 +39,7 @@ export const pageOf = async <Row extends { _id: string }>(model: Model<Row>, lis
   const { filter, by, order, select, hint } = listing
   const [direction, beyond] = order === 'ascending' ? [1, '$gt'] as const : [-1, '$lt'] as const
   const find = (narrowed: object, count: number): Promise<Row[]> =>
-    model.find(narrowed as QueryFilter<Row>, select, { sort: { [by]: direction, _id: direction }, limit: count, ...(hint && { hint }) }).lean<Row[]>().exec()
+    findRows(model, narrowed, { select, sort: { [by]: direction, _id: direction }, limit: count, ...(hint && { hint }) })
 
   let rows: Row[]
   if (cursor) {

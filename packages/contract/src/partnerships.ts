@@ -8,6 +8,7 @@ import { vehicleSummarySchema } from './vehicles'
 export const partnerTermsSchema = z.object({ enabled: z.boolean(), commission_pct: z.number().min(0).max(100), notes: text(2000).default('') })
 export type PartnerTerms = z.output<typeof partnerTermsSchema>
 
+/** It has only its first photo; the others are at its `storefront_url`. */
 export const partnerVehicleSchema = publicVehicleSchema.extend({
   business: storeSchema.pick({ name: true, city: true, currency: true, distance_unit: true }),
   commission_pct: z.number(),

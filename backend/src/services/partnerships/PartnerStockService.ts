@@ -11,6 +11,8 @@ import { pageOf } from '@/utils/paging'
 import { matching } from '@/utils/search'
 import * as TermsService from './TermsService'
 
+const WITH_COVER = { ...Object.fromEntries(ShowroomService.SHOWN_FIELDS.split(' ').map((field) => [field, 1])), photo_keys: { $slice: 1 } }
+
 /** The request that a business has open for each of some cars, or null. */
 const openRequests = createRowCache<string | null>({ outdatedBy: ['partnership.changed'], capacity: 10_000 }, async (businessId, ids) => {
   const open = await Partnership.find({ business_ids: businessId, vehicle_id: { $in: ids }, state: { $in: OPEN_PARTNERSHIP_STATES } }, 'vehicle_id')
@@ -18,12 +20,12 @@ const openRequests = createRowCache<string | null>({ outdatedBy: ['partnership.c
   return ids.map((id) => [id, open.find(({ vehicle_id }) => vehicle_id === id)?._id ?? null])
 })
 
-/** A page of the cars that other businesses share, newest first, as their storefronts show them. */
+/** A page of the cars that other businesses share, newest first, as their storefronts show them but with one photo. */
 export const search = async ({ business }: Caller, { q, ...query }: QueryOf<typeof partnershipApi.stock>): Promise<Page<PartnerVehicle>> => {
   const terms = await TermsService.onOffer()
   const partners = [...terms.keys()].filter((id) => id !== business._id)
   const shared = await matching({ model: Vehicle, hint: 'partner_search', field: 'public_terms', within: { in_stock: true, partner_eligible: true } }, q)
-  const listing = { filter: { ...shared, business_id: { $in: partners } }, select: ShowroomService.SHOWN_FIELDS, hint: q ? 'partner_search' : 'partner_stock' }
+  const listing = { filter: { ...shared, business_id: { $in: partners } }, select: WITH_COVER, hint: q ? 'partner_search' : 'partner_stock' }
   const { rows, next_cursor } = await pageOf(Vehicle, { ...listing, by: 'created_at', order: 'descending' }, query)
   const [dealers, asked] = await Promise.all([BusinessService.byIds(rows.map(({ business_id }) => business_id)), openRequests(business._id, rows.map(({ _id }) => _id))])
 
