@@ -88,6 +88,16 @@ test.describe('Sell my car', () => {
     await expect(page.getByText('Photos (0/10)')).toBeVisible()
   })
 
+  test('an offer whose answer was lost is taken once, though it is sent again after a reload', async ({ page, owner }) => {
+    await page.route('**/appraisals', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+    await page.getByRole('button', { name: 'Ask for an offer' }).click()
+    await expect(page.getByRole('alert')).toContainText('We could not get through')
+    await page.reload()
+    await page.getByRole('button', { name: 'Ask for an offer' }).click()
+    await expect(page.getByRole('status')).toContainText('Ford Ranger 2018')
+    expect(await itemsAt(owner, '/appraisals')).toHaveLength(1)
+  })
+
   test('a file of the wrong kind, size or content is refused by its name', async ({ page }) => {
     await pick(page, [
       { name: 'car.gif', mimeType: 'image/gif', buffer: Buffer.from('GIF89a') },

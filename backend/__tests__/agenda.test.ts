@@ -49,6 +49,10 @@ describe('booking', () => {
     await book(tuesday('10:00')).expect(409)
     expect(await itemsOf(owner, '/appointments')).toMatchObject([first.body])
     expect(await itemsOf(owner, '/notifications')).toHaveLength(1)
+
+    await owner.patch(`/appointments/${first.body.id}`, { state: 'cancelled' }).expect(200)
+    await book(tuesday('10:00'), { client_id }).expect(201)
+    expect(await itemsOf(owner, '/appointments?state=pending')).toHaveLength(1)
   })
 
   it('makes a lead, a pending appointment, an event, a notice and an e-mail', async () => {

@@ -23,7 +23,6 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
 ): DraftForm<Typed, Valid> => {
   const site = useSite()
   const [failure, setFailure] = useState<string>()
-  const [client_id] = useState(randomId)
   const form = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema, inLanguage(site.store.language)),
     defaultValues: { ...blank, ...MemoryService.recall<object>(site, 'visitor'), ...MemoryService.recall<object>(site, draft) } as DefaultValues<Typed>,
@@ -33,8 +32,12 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
 
   const submit: DraftForm<Typed, Valid>['submit'] = (send) => form.handleSubmit(async (values) => {
     setFailure(undefined)
+    // Kept beside the draft until an answer comes, since a reload may lie between two tries.
+    const client_id = MemoryService.recall<string>(site, `${draft} id`) ?? randomId()
+    MemoryService.keep(site, `${draft} id`, client_id)
     try {
       await send({ ...values, client_id })
+      MemoryService.keep(site, `${draft} id`, null)
       MemoryService.keep(site, 'visitor', { name: values.name, phone: values.phone })
       MemoryService.keep(site, draft, null)
     } catch (error) {

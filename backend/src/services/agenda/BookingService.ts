@@ -55,12 +55,15 @@ export const book = async (business: BusinessRow, input: BodyOf<typeof appointme
     throw invalid('starts_at', 'agenda.not_offered', BOOKING_WINDOW)
   }
   const id = idOfForm(business._id, input)
-  await transact(business._id, async () => {
-    if (!await Appointment.exists({ _id: id })) {
-      const { row, lead } = await reserve(business._id, { ...slot, _id: id, kind, vehicle_id }, (entry) =>
-        IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry, next_step: { key: 'agenda.step_confirm' }, notify: false }))
-      await tellTeam(business, lead, await describe(row))
+  const booked = await transact(business._id, async () => {
+    const earlier = await Appointment.findById(id).lean()
+    if (earlier && earlier.state !== 'cancelled') {
+      return earlier
     }
+    const { row, lead } = await reserve(business._id, { ...slot, _id: earlier ? newId() : id, kind, vehicle_id }, (entry) =>
+      IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry, next_step: { key: 'agenda.step_confirm' }, notify: false }))
+    await tellTeam(business, lead, await describe(row))
+    return row
   })
-  return { id, kind, starts_at: slot.starts_at.toISOString(), ends_at: slot.ends_at.toISOString(), state: 'pending' }
+  return { id: booked._id, kind, starts_at: booked.starts_at.toISOString(), ends_at: booked.ends_at.toISOString(), state: booked.state }
 }
