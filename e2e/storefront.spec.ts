@@ -78,6 +78,8 @@ test('the gallery follows a swipe and its thumbnails', async ({ page, owner }) =
   const touch = await page.context().newCDPSession(page)
   for (const [type, x] of [['touchStart', 350], ['touchMove', 280], ['touchMove', 180], ['touchMove', 60]] as const) {
     await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 250 }] })
+    // At a finger's pace: all at once, the fling can carry on to the third photo.
+    await page.waitForTimeout(100)
   }
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   await expect(page.getByAltText('photo 2 of 3')).toBeInViewport({ ratio: 0.99 })
