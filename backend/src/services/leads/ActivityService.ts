@@ -96,7 +96,10 @@ const broughtBy = createRowCache<string[]>({ outdatedBy: ['stories.changed', 'le
 /** How many of the caller's leads each of some Stories brought. */
 export const leadsByStory = async (caller: Caller, storyIds: string[]): Promise<Map<string, number>> => {
   const stories = await broughtBy(caller.business._id, storyIds)
-  const leads = seesAll(caller.member) ? [] : await briefsOf(caller.business._id, [...stories.values()].flat())
-  const hidden = new Set(leads.flatMap((lead) => (maySee(caller.member, lead) ? [] : lead._id)))
-  return new Map([...stories].map(([id, brought]) => [id, brought.filter((leadId) => !hidden.has(leadId)).length]))
+  if (seesAll(caller.member)) {
+    return new Map([...stories].map(([id, brought]) => [id, brought.length]))
+  }
+  const leads = await briefsOf(caller.business._id, [...stories.values()].flat())
+  const own = new Set(leads.filter((lead) => maySee(caller.member, lead)).map(({ _id }) => _id))
+  return new Map([...stories].map(([id, brought]) => [id, brought.filter((leadId) => own.has(leadId)).length]))
 }
