@@ -17,7 +17,12 @@ const hiddenFields = <Row>({ schema }: Model<Row>): Record<string, 0> =>
  */
 export const findRows = async <Row>(model: Model<Row>, filter: object, { select, ...options }: Wanted): Promise<Row[]> => {
   const query = model.find(filter as QueryFilter<Row>, select)
-  const command = { find: model.collection.name, filter: query.cast(model), projection: select ? query.projection() : hiddenFields(model), batchSize: options.limit + 1, ...options }
-  const reply = inTransaction() ? null : await model.db.db?.command(command).catch(() => null)
-  return reply && Number(reply.cursor.id) === 0 ? reply.cursor.firstBatch : query.setOptions(options).lean<Row[]>().exec()
+  if (!inTransaction()) {
+    const projection = select ? query.projection() : hiddenFields(model)
+    const reply = await model.db.db?.command({ find: model.collection.name, filter: query.cast(model), projection, batchSize: options.limit + 1, ...options }).catch(() => null)
+    if (reply && Number(reply.cursor.id) === 0) {
+      return reply.cursor.firstBatch
+    }
+  }
+  return query.setOptions(options).lean<Row[]>().exec()
 }

@@ -5,7 +5,7 @@ export const PHOTO_LIMITS = {
   vehicle: { count: 30, bytes: 25 * MEGABYTE },
   appraisal: { count: 10, bytes: 10 * MEGABYTE },
   pixels: 100_000_000,
-  /** Of a visitor's progressive picture, which is held whole while it is decoded. Cameras write none. */
+  /** Of a visitor's progressive picture, which is held whole while it is decoded. */
   progressivePixels: 25_000_000,
 } as const
 

@@ -1,11 +1,12 @@
 import type { VehicleSummary } from '@forecourt/contract'
-import { type ComparableCar, isOpenStage, queryTerms, SIMILAR_PRICE_SPREAD, similarCars, vehicleTitle } from '@forecourt/rules'
+import { type ComparableCar, isOpenStage, SIMILAR_PRICE_SPREAD, similarCars, vehicleTitle } from '@forecourt/rules'
 import type { Key, Values, Wording } from '@/lang/i18n'
 import Lead, { type LeadRow } from '@/models/Lead'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
+import * as ShowroomService from '@/services/storefront/ShowroomService'
 import { now } from '@/utils/clock'
 import * as ActivityService from './ActivityService'
 import { displaced, followUp } from './followUps'
@@ -25,7 +26,7 @@ const similarTo = async (car: VehicleRow, except: string[], most?: number): Prom
   const newest = (filter: object, hint: string): Promise<Alternative[]> => Vehicle
     .find({ business_id: car.business_id, in_stock: true, status: 'available', _id: { $nin: except }, ...filter }, 'make model year price_cents status photo_keys')
     .sort({ created_at: -1, _id: -1 }).hint(hint).limit(CANDIDATES).lean().exec()
-  const sameModel = await newest({ public_terms: { $all: queryTerms(`${car.model} ${car.make}`) } }, 'public_search')
+  const sameModel = await newest(await ShowroomService.forSale(car.business_id, `${car.make} ${car.model}`), 'public_search')
   const samePrice = await newest({ price_cents: { $gte: car.price_cents * (1 - SIMILAR_PRICE_SPREAD), $lte: car.price_cents * (1 + SIMILAR_PRICE_SPREAD) } }, 'in_stock')
   return similarCars(car, [...new Map([...sameModel, ...samePrice].map((row) => [row._id, row])).values()], most)
 }

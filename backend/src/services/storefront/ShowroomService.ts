@@ -57,9 +57,13 @@ export const read = async (business: BusinessRow, id: string): Promise<PublicVeh
   return presentVehicle(business, found(row?.in_stock ? row : null))
 }
 
+/** The filter for a business's cars for sale that hold every word of a search. */
+export const forSale = (business_id: string, search?: string): Promise<object> =>
+  matching({ model: Vehicle, hint: 'public_search', field: 'public_terms', within: { business_id, in_stock: true } }, search)
+
 /** A page of the cars for sale, newest first. */
 export const list = async (business: BusinessRow, { q, ...query }: StockQuery): Promise<Page<PublicVehicle>> => {
-  const filter = await matching({ model: Vehicle, hint: 'public_search', field: 'public_terms', within: { business_id: business._id, in_stock: true } }, q)
+  const filter = await forSale(business._id, q)
   const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending', select: SHOWN_FIELDS, hint: q ? 'public_search' : 'in_stock' }, query)
   return { items: rows.map((row) => presentVehicle(business, row)), next_cursor }
 }
