@@ -18,6 +18,7 @@ import { freezeClock, now } from '@/utils/clock'
 import { clientOf, memberOf, PASSWORD } from './client'
 import { freePort } from './installation'
 import { forecourt } from './process'
+import { playSecondEvents } from './sampleHistory'
 
 const EMAIL = 'owner@demo.example'
 const LISTS = ['vehicles', 'leads', 'members', 'invites', 'channels', 'stories', 'publications', 'appointments', 'appraisals', 'partnerships', 'notifications']
@@ -45,12 +46,12 @@ try {
     throw new Error(`${file}.tgz exists. A released format's sample is never made again; delete it first if this format is not released.`)
   }
   await playDemo(url, provider)
-  freezeClock(new Date())
+  await PasswordService.replace((await PasswordService.memberByEmail(EMAIL))!, PASSWORD)
+  const owner = memberOf(url, (await clientOf(url).post('/auth/login', { email: EMAIL, password: PASSWORD }).expect(200)).body)
+  await playSecondEvents(owner, new Date())
   await runDueJobs()
   await stopJobs()
 
-  await PasswordService.replace((await PasswordService.memberByEmail(EMAIL))!, PASSWORD)
-  const owner = memberOf(url, (await clientOf(url).post('/auth/login', { email: EMAIL, password: PASSWORD }).expect(200)).body)
   // With the jobs stopped, these leave the rows that otherwise last only a moment.
   await owner.post('/invites', { email: 'invited@demo.example', role: 'seller' }).set('Idempotency-Key', 'sample').expect(201)
   await Handover.create({ business_id: owner.business.id, former_id: newId(), former_name: 'Fran Former', successor_id: owner.member.id, run_at: now() })
