@@ -39,7 +39,7 @@ it.each(names)('restores the sample of %s, reads it back and works on', async (n
       expect((await sharp(await download(picture)).metadata()).format).toBe('jpeg')
     }
     expect(await itemsAt(owner, `/vehicles?q=${car.model}`)).toContainEqual(car)
-    await addLead(owner, { vehicle_ids: [car.id] })
+    await addLead(owner, { phone: '+13125550199', vehicle_ids: [car.id] })
     // The letter that was waiting is encrypted, so it goes out only if the secret came too.
     await runDueJobs()
     expect(readdirSync(dataPath('mail'))).toHaveLength(1)
