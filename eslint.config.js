@@ -1,5 +1,4 @@
 import js from '@eslint/js'
-import stylistic from '@stylistic/eslint-plugin'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
@@ -30,7 +29,6 @@ export default tseslint.config(
   { ignores: ['**/dist/', '**/.expo/', '**/test-results/', 'data/', 'mobile/android/', 'mobile/ios/'] },
   js.configs.recommended,
   tseslint.configs.strict,
-  stylistic.configs.customize({ braceStyle: '1tbs', arrowParens: true, quoteProps: 'as-needed' }),
   {
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: {
@@ -38,8 +36,6 @@ export default tseslint.config(
       eqeqeq: 'error',
       'func-style': ['error', 'expression'],
       'prefer-arrow-callback': 'error',
-      '@stylistic/jsx-one-expression-per-line': 'off',
-      '@stylistic/multiline-ternary': 'off',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
