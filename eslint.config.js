@@ -7,14 +7,18 @@ import tseslint from 'typescript-eslint'
 const forbid = (files, ...group) => ({
   files,
   rules: {
-    'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports point one way; see docs/architecture.md.' }] }],
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group, message: 'Imports point one way; see docs/architecture.md.' }] },
+    ],
   },
 })
 
 const colourLiteral = 'Literal[value=/^(#[0-9a-fA-F]{3,8}|rgba?\\(.*)$/]'
 const builtIconName = {
-  selector: ':matches(JSXAttribute[name.name=icon], Property[key.name=icon], JSXOpeningElement[name.name=Icon] > JSXAttribute[name.name=name]) TemplateLiteral',
-  message: 'Write an icon\'s name whole: the build keeps only the icons that it finds in quotes.',
+  selector:
+    ':matches(JSXAttribute[name.name=icon], Property[key.name=icon], JSXOpeningElement[name.name=Icon] > JSXAttribute[name.name=name]) TemplateLiteral',
+  message: "Write an icon's name whole: the build keeps only the icons that it finds in quotes.",
 }
 
 /** What the types allow, and neither Hermes in React Native 0.86 nor the app's polyfills have. */
@@ -22,7 +26,9 @@ const NOT_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },
   ...['groupBy', 'fromAsync'].flatMap((property) => ['Object', 'Map', 'Array'].map((object) => ({ object, property }))),
-  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map((property) => ({ object: 'Intl', property })),
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
 ]
 
 export default tseslint.config(
@@ -48,14 +54,24 @@ export default tseslint.config(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
-      'no-restricted-syntax': ['error', { selector: colourLiteral, message: 'Colours live in theme.ts.' }, builtIconName],
+      'no-restricted-syntax': [
+        'error',
+        { selector: colourLiteral, message: 'Colours live in theme.ts.' },
+        builtIconName,
+      ],
     },
   },
   {
     files: ['mobile/**/*.{ts,tsx}', 'packages/*/src/**'],
     ignores: ['**/*.web.*', '**/__tests__/**'],
     rules: {
-      'no-restricted-properties': ['error', ...NOT_IN_HERMES.map((member) => ({ ...member, message: 'A phone lacks it; see "On a phone" in docs/app.md.' }))],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((member) => ({
+          ...member,
+          message: 'A phone lacks it; see "On a phone" in docs/app.md.',
+        })),
+      ],
       'no-restricted-globals': ['error', 'FinalizationRegistry', 'Iterator', 'crypto', 'document', 'localStorage'],
     },
   },
@@ -72,7 +88,13 @@ export default tseslint.config(
   forbid(['packages/contract/src/**'], '@forecourt/*', '!@forecourt/rules', 'node:*'),
   forbid(['backend/src/routes/**'], '@/services/*', '@/models/*'),
   forbid(['backend/src/controllers/**'], '@/routes/*', '@/models/*'),
-  forbid(['backend/src/{services,jobs,channels,realtime,artwork}/**'], '@/routes/*', '@/controllers/*', '@/standin/*', 'express'),
+  forbid(
+    ['backend/src/{services,jobs,channels,realtime,artwork}/**'],
+    '@/routes/*',
+    '@/controllers/*',
+    '@/standin/*',
+    'express',
+  ),
   forbid(['backend/src/{models,utils,config,lang}/**'], '@/routes/*', '@/controllers/*', '@/services/*', '@/jobs/*'),
   forbid(['mobile/{components,hooks}/**'], '@/screens/*'),
   forbid(['mobile/{services,stores,utils}/**'], '@/screens/*', '@/components/*', '@/hooks/*'),

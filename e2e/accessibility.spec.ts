@@ -14,11 +14,15 @@ const { SCREENS } = createRequire(import.meta.url)('../mobile/navigation/screens
 const WINDOWS = { phone: { width: 360, height: 740 }, desk: { width: 1280, height: 800 } }
 
 /** An id, a phrase's key or placeholder, a code such as closed_won, or a value that was not there. */
-const RAW_TEXT = /[\da-f]{8}-[\da-f]{4}-|\[missing|%\{|\b[a-z]+_[a-z_]+\b|\b(undefined|null|NaN|Invalid Date)\b|\[object/
+const RAW_TEXT =
+  /[\da-f]{8}-[\da-f]{4}-|\[missing|%\{|\b[a-z]+_[a-z_]+\b|\b(undefined|null|NaN|Invalid Date)\b|\[object/
 
 /** The demo's owner, and a record of each kind. */
 const openDemo = async (url: string) => {
-  const owner = memberOf(url, (await clientOf(url).post('/auth/login', { email: 'owner@demo.example', password: PASSWORD }).expect(200)).body)
+  const owner = memberOf(
+    url,
+    (await clientOf(url).post('/auth/login', { email: 'owner@demo.example', password: PASSWORD }).expect(200)).body,
+  )
   const first = async (path: string): Promise<string> => (await owner.get(path).expect(200)).body.items[0].id
   const lead = await first('/leads?stage=proposal')
   return {
@@ -43,7 +47,16 @@ interface Visit<Name extends ScreenName> {
 }
 
 /** The compiler asks for a line here for every screen of the navigator. */
-const visitsOf = ({ lead, proposal, talker, car, story, failedStory, appraisal, deal }: Demo): { [Name in ScreenName]: Visit<Name>[] } => ({
+const visitsOf = ({
+  lead,
+  proposal,
+  talker,
+  car,
+  story,
+  failedStory,
+  appraisal,
+  deal,
+}: Demo): { [Name in ScreenName]: Visit<Name>[] } => ({
   SignIn: [{ sheets: ['English'] }],
   SignUp: [{ sheets: [/United States/] }],
   JoinTeam: [{}],
@@ -95,18 +108,24 @@ const addressOf = (name: ScreenName, params: Record<string, string> = {}) => {
 }
 
 const test = base.extend<object, { demo: Demo }>({
-  demo: [async ({ browserName: _ }, use) => {
-    const server = await spawnServer({ PORT: '0', RATE_LIMIT_FACTOR: '1000' }, ['standin.js', '--demo'])
-    await use(await openDemo(server.url))
-    await server.stop()
-  }, { scope: 'worker', timeout: 180_000 }],
+  demo: [
+    async ({ browserName: _ }, use) => {
+      const server = await spawnServer({ PORT: '0', RATE_LIMIT_FACTOR: '1000' }, ['standin.js', '--demo'])
+      await use(await openDemo(server.url))
+      await server.stop()
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
   baseURL: ({ demo }, use) => use(demo.owner.url),
   page: async ({ page, baseURL }, use) => {
     const elsewhere: string[] = []
-    await page.route(({ origin }) => origin !== baseURL, (route) => {
-      elsewhere.push(route.request().url())
-      return route.abort()
-    })
+    await page.route(
+      ({ origin }) => origin !== baseURL,
+      (route) => {
+        elsewhere.push(route.request().url())
+        return route.abort()
+      },
+    )
     await use(page)
     expect(elsewhere).toEqual([])
   },
@@ -114,10 +133,18 @@ const test = base.extend<object, { demo: Demo }>({
 
 /** Texts that reach past the window's edge, other than in a strip that is made to scroll. */
 const spilledTexts = () => {
-  const inStrip = (element: Element | null): boolean => element !== null && (/auto|scroll/.test(getComputedStyle(element).overflowX) || inStrip(element.parentElement))
-  const spilled = [...document.querySelectorAll('body *')]
-    .filter((element) => element.childElementCount === 0 && element.textContent && element.getBoundingClientRect().right > innerWidth + 1 && !inStrip(element))
-  return document.documentElement.scrollWidth > innerWidth ? ['the page'] : spilled.map(({ textContent }) => textContent)
+  const inStrip = (element: Element | null): boolean =>
+    element !== null && (/auto|scroll/.test(getComputedStyle(element).overflowX) || inStrip(element.parentElement))
+  const spilled = [...document.querySelectorAll('body *')].filter(
+    (element) =>
+      element.childElementCount === 0 &&
+      element.textContent &&
+      element.getBoundingClientRect().right > innerWidth + 1 &&
+      !inStrip(element),
+  )
+  return document.documentElement.scrollWidth > innerWidth
+    ? ['the page']
+    : spilled.map(({ textContent }) => textContent)
 }
 
 const expectSound = async (page: Page, place: string, part = 'body') => {
@@ -126,12 +153,22 @@ const expectSound = async (page: Page, place: string, part = 'body') => {
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false })
   const { violations } = await (part === 'body' ? axe : axe.include(part)).analyze()
   const text = await page.locator(part).innerText()
-  expect.soft([
-    ...violations.filter(({ impact }) => impact === 'serious' || impact === 'critical').map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`),
-    ...(await page.evaluate(spilledTexts)).map((spilled) => `too wide: ${spilled}`),
-    // Addresses that are there to be copied hold ids.
-    ...text.replace(/http\S+/g, '').split('\n').filter((line) => RAW_TEXT.test(line) || /^Could not (load|update)/.test(line)),
-  ], place).toEqual([])
+  expect
+    .soft(
+      [
+        ...violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .map(({ id, nodes }) => `${id}: ${nodes[0]!.html} ${nodes[0]!.failureSummary}`),
+        ...(await page.evaluate(spilledTexts)).map((spilled) => `too wide: ${spilled}`),
+        // Addresses that are there to be copied hold ids.
+        ...text
+          .replace(/http\S+/g, '')
+          .split('\n')
+          .filter((line) => RAW_TEXT.test(line) || /^Could not (load|update)/.test(line)),
+      ],
+      place,
+    )
+    .toEqual([])
 }
 
 /** Looks at the open page and its sheets, in each window. */
@@ -163,13 +200,31 @@ const tour = async (page: Page, demo: Demo, names: ScreenName[]) => {
 test('every screen of the app is accessible, fits and reads as words', async ({ page, demo }) => {
   test.setTimeout(600_000)
   const names = Object.keys(SCREENS) as ScreenName[]
-  await tour(page, demo, names.filter((name) => SCREENS[name].audience))
+  await tour(
+    page,
+    demo,
+    names.filter((name) => SCREENS[name].audience),
+  )
   await signIn(page, demo.owner)
-  await tour(page, demo, names.filter((name) => !SCREENS[name].audience))
+  await tour(
+    page,
+    demo,
+    names.filter((name) => !SCREENS[name].audience),
+  )
 })
 
 test('every page of the storefront is accessible, fits and reads as words', async ({ page, demo: { owner, car } }) => {
-  for (const path of ['', '?q=zzz', '/contact', '/book', '/sell', '/nowhere', `/vehicles/${car}/contact`, `/vehicles/${car}/book`, `/vehicles/${car}`]) {
+  for (const path of [
+    '',
+    '?q=zzz',
+    '/contact',
+    '/book',
+    '/sell',
+    '/nowhere',
+    `/vehicles/${car}/contact`,
+    `/vehicles/${car}/book`,
+    `/vehicles/${car}`,
+  ]) {
     await page.goto(storefrontOf(owner, path))
     await inspect(page, path)
   }

@@ -8,7 +8,10 @@ const title = (page: Page) => page.getByRole('heading', { level: 1 })
 test.describe('on a phone in São Paulo', () => {
   test.use({ locale: 'pt-BR', timezoneId: 'America/Sao_Paulo', viewport: { width: 360, height: 740 } })
 
-  test('signing up proposes the region and the address, and puts a taken address beside its field', async ({ page, owner }) => {
+  test('signing up proposes the region and the address, and puts a taken address beside its field', async ({
+    page,
+    owner,
+  }) => {
     await page.goto('/app')
     await button(page, 'Criar uma loja').click()
     await button(page, 'Criar loja').click()
@@ -28,12 +31,21 @@ test.describe('on a phone in São Paulo', () => {
     await field(page, 'Endereço da vitrine').fill(`${owner.business.slug}-2`)
     const answer = page.waitForResponse('**/auth/signup')
     await button(page, 'Criar loja').click()
-    expect((await (await answer).json()).business).toMatchObject({ country: 'BR', currency: 'BRL', time_zone: 'America/Sao_Paulo', language: 'pt', distance_unit: 'km' })
+    expect((await (await answer).json()).business).toMatchObject({
+      country: 'BR',
+      currency: 'BRL',
+      time_zone: 'America/Sao_Paulo',
+      language: 'pt',
+      distance_unit: 'km',
+    })
     await expect(page.getByRole('tab', { name: 'Início' })).toHaveAttribute('aria-selected', 'true')
   })
 })
 
-test('a link opened while signed out resumes after signing in, outlives a reload, and Back leads Home', async ({ page, owner }) => {
+test('a link opened while signed out resumes after signing in, outlives a reload, and Back leads Home', async ({
+  page,
+  owner,
+}) => {
   await page.goto('/app/team')
   await field(page, 'E-mail').fill(owner.member.email)
   await field(page, 'Password').fill(PASSWORD)
@@ -80,7 +92,10 @@ test('one 401 is mended by a refresh; a refused refresh returns to Sign in', asy
 test('without the server, the app opens on what it had, says so, and recovers by itself', async ({ page, owner }) => {
   await signIn(page, owner, 'team')
   await expect.poll(() => page.evaluate(() => localStorage.getItem('forecourt.cache'))).toContain(owner.member.email)
-  await page.route((url) => !url.pathname.startsWith('/app'), (route) => route.abort())
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  )
   await page.reload()
   await expect(page.getByRole('status')).toContainText('Offline')
   await expect(page.getByText(owner.member.email)).toBeVisible()
@@ -96,7 +111,10 @@ test('without the server, the app opens on what it had, says so, and recovers by
   await expect(page.getByTestId('invite-code')).toHaveCount(1)
 })
 
-test('the language changes at once, and signing out leaves nothing of the business on the device', async ({ page, owner }) => {
+test('the language changes at once, and signing out leaves nothing of the business on the device', async ({
+  page,
+  owner,
+}) => {
   await signIn(page, owner)
   await page.getByRole('tab', { name: 'More' }).click()
   await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click()

@@ -17,11 +17,23 @@ const fillBooking = async (page: Page, { business }: TestMember, name: string, p
 }
 
 const bookAsVisitor = ({ url, business }: TestMember, name: string, phone: string, time: string) =>
-  clientOf(url).post(`/public/${business.slug}/appointments`, { name, phone, kind: 'visit', starts_at: `2027-03-02T${time}:00-05:00` }).expect(201)
+  clientOf(url)
+    .post(`/public/${business.slug}/appointments`, {
+      name,
+      phone,
+      kind: 'visit',
+      starts_at: `2027-03-02T${time}:00-05:00`,
+    })
+    .expect(201)
 
 test.beforeEach(({ standin, baseURL: _ }) => standin.setClock(NOW))
 
-test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointment, a lead and an e-mail', async ({ page, context, owner, standin }) => {
+test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointment, a lead and an e-mail', async ({
+  page,
+  context,
+  owner,
+  standin,
+}) => {
   await signIn(page, owner, 'agenda')
   await button(page, 'Set hours').click()
   await button(page, 'Add hours').click()
@@ -51,7 +63,9 @@ test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointme
   await expect(page.getByText('Booked: Visit on Tue, Mar 2, 10:00')).toBeVisible()
   await standin.setClock(NOW)
   const { items } = (await clientOf(standin.url).get('/standin/mail')).body
-  expect(items.filter(({ to }: { to: string }) => to === owner.member.email)).toMatchObject([{ subject: 'New booking from Ana Example: Visit on Tue, Mar 2, 10:00' }])
+  expect(items.filter(({ to }: { to: string }) => to === owner.member.email)).toMatchObject([
+    { subject: 'New booking from Ana Example: Visit on Tue, Mar 2, 10:00' },
+  ])
 })
 
 test('check 5: the second visitor sees "slot taken" and fresh slots, with their form kept', async ({ page, owner }) => {

@@ -1,15 +1,29 @@
 import { expect, plainPhoto, signIn, test } from './support/fixtures'
 
-test('check 12: an appraisal is refused an eleventh photo, and goes on with ten to an offer', async ({ page, owner }) => {
+test('check 12: an appraisal is refused an eleventh photo, and goes on with ten to an offer', async ({
+  page,
+  owner,
+}) => {
   const buffer = await plainPhoto()
   await page.goto(`/s/${owner.business.slug}`)
   await page.getByRole('link', { name: 'Sell my car' }).first().click()
   await expect(page.getByText('Up to 10 photos, JPEG or PNG, 10 MB each.')).toBeVisible()
-  const fields = { Make: 'Honda', Model: 'Civic', Year: '2017', Mileage: '81000', 'Your name': 'Ana Example', 'Your phone': '(202) 555-0143' }
+  const fields = {
+    Make: 'Honda',
+    Model: 'Civic',
+    Year: '2017',
+    Mileage: '81000',
+    'Your name': 'Ana Example',
+    'Your phone': '(202) 555-0143',
+  }
   for (const [label, typed] of Object.entries(fields)) {
     await page.getByLabel(label).fill(typed)
   }
-  await page.locator('input[type=file]').setInputFiles(Array.from({ length: 11 }, (_, place) => ({ name: `car-${place + 1}.jpg`, mimeType: 'image/jpeg', buffer })))
+  await page
+    .locator('input[type=file]')
+    .setInputFiles(
+      Array.from({ length: 11 }, (_, place) => ({ name: `car-${place + 1}.jpg`, mimeType: 'image/jpeg', buffer })),
+    )
   await expect(page.getByText('At most 10 photos. Not added: car-11.jpg.')).toBeVisible()
   await expect(page.getByRole('img', { name: /^car-/ })).toHaveCount(10)
   await page.getByRole('button', { name: 'Ask for an offer' }).click()

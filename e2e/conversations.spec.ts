@@ -10,9 +10,14 @@ const say = async (page: Page, text: string) => {
   await page.getByRole('button', { name: 'Send', exact: true }).click()
 }
 
-const openThread = async (page: Page, owner: TestMember) => signIn(page, owner, `leads/${(await itemsAt(owner, '/leads'))[0].id}/messages`)
+const openThread = async (page: Page, owner: TestMember) =>
+  signIn(page, owner, `leads/${(await itemsAt(owner, '/leads'))[0].id}/messages`)
 
-test('a visitor and a seller talk live, and the visitor finds the conversation again', async ({ page: seller, browser, owner }) => {
+test('a visitor and a seller talk live, and the visitor finds the conversation again', async ({
+  page: seller,
+  browser,
+  owner,
+}) => {
   const car = await owner.addCar()
   const visitor = await (await browser.newContext()).newPage()
   const addresses: string[] = []
@@ -38,7 +43,10 @@ test('a visitor and a seller talk live, and the visitor finds the conversation a
   await visitor.context().close()
 })
 
-test('after a drop the thread has what it missed, and what was written meanwhile arrives once', async ({ page, owner }) => {
+test('after a drop the thread has what it missed, and what was written meanwhile arrives once', async ({
+  page,
+  owner,
+}) => {
   const visitor = await enquire(owner, { message: 'Hello' })
   let reachable = true
   const sockets: { close: () => unknown }[] = []
@@ -63,7 +71,10 @@ test('after a drop the thread has what it missed, and what was written meanwhile
   await expect(page.getByText('Written in a tunnel')).toHaveCount(1)
 })
 
-test('a half-written reply outlives a restart, and keeps its conversation when another one starts', async ({ page, owner }) => {
+test('a half-written reply outlives a restart, and keeps its conversation when another one starts', async ({
+  page,
+  owner,
+}) => {
   const first = await enquire(owner, { message: 'Best price?' })
   await openThread(page, owner)
   await box(page).fill('For you, 19,500')

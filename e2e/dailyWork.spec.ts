@@ -6,7 +6,10 @@ import { MONDAY } from './support/posting'
 
 const aMinuteAgo = () => ({ at: new Date(Date.now() - 60_000).toISOString() })
 
-test('an enquiry is read and answered from the top of its lead, which clears its notice and leaves New; a proposal goes to the same chat', async ({ page, owner }) => {
+test('an enquiry is read and answered from the top of its lead, which clears its notice and leaves New; a proposal goes to the same chat', async ({
+  page,
+  owner,
+}) => {
   await enquire(owner, { message: 'Is it still available?', vehicle_id: (await owner.addCar()).id })
   await signIn(page, owner)
   await expect(button(page, 'Notices, 1 unread')).toBeVisible()
@@ -31,10 +34,16 @@ test('an enquiry is read and answered from the top of its lead, which clears its
   await expect(box).toHaveValue(/^Here are the figures\.\n\n[^]*48 × \$456\.25[^]*not a bank offer/)
 })
 
-test('a call that reached the customer moves a new lead to Contacted, and one that did not leaves it', async ({ page, owner }) => {
+test('a call that reached the customer moves a new lead to Contacted, and one that did not leaves it', async ({
+  page,
+  owner,
+}) => {
   const lead = await addLead(owner, 'Ana Example')
   await signIn(page, owner, `leads/${lead.id}`)
-  for (const [outcome, stage] of [['No answer', 'New'], ['Talked', 'Contacted']]) {
+  for (const [outcome, stage] of [
+    ['No answer', 'New'],
+    ['Talked', 'Contacted'],
+  ]) {
     await button(page, 'Add to this lead').click()
     await button(page, 'Log a call').click()
     await page.getByRole('radio', { name: outcome }).click()
@@ -45,12 +54,18 @@ test('a call that reached the customer moves a new lead to Contacted, and one th
   await expect.poll(async () => (await readLead(owner, lead)).stage).toBe('contacted')
 })
 
-test('a seller who saw only Home has the board and a due lead\'s history offline, which catches up afterwards', async ({ page, context, owner }) => {
+test("a seller who saw only Home has the board and a due lead's history offline, which catches up afterwards", async ({
+  page,
+  context,
+  owner,
+}) => {
   const seller = await addSeller(owner)
   const lead = await addLead(seller, 'Ana Example', { followUp: aMinuteAgo() })
   await seller.post(`/leads/${lead.id}/activities`, { body: 'Wants a red one' }).expect(201)
   await signIn(page, seller)
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('forecourt.cache'))).toMatch(/^(?=.*Wants a red one)(?=.*\/leads\/board)/)
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('forecourt.cache')))
+    .toMatch(/^(?=.*Wants a red one)(?=.*\/leads\/board)/)
 
   await context.setOffline(true)
   await page.getByRole('tab', { name: 'Leads' }).click()
@@ -62,11 +77,30 @@ test('a seller who saw only Home has the board and a due lead\'s history offline
   await expect(page.getByTestId('last-word')).toContainText('Or a blue one', { timeout: 45_000 })
 })
 
-test('tomorrow\'s booking is confirmed from Home, and moved to a free time in a tap', async ({ page, owner, standin }) => {
+test("tomorrow's booking is confirmed from Home, and moved to a free time in a tap", async ({
+  page,
+  owner,
+  standin,
+}) => {
   await standin.setClock(MONDAY)
-  await owner.put('/availability', { items: [{ weekday: 2, start_time: '10:00', end_time: '13:00', slot_minutes: 60 }] }).expect(200)
-  await clientOf(owner.url).post(`/public/${owner.business.slug}/appointments`, { name: 'Ana Example', phone: '2025550143', kind: 'visit', starts_at: '2027-03-02T15:00:00Z' }).expect(201)
-  await owner.post('/appointments', { lead_id: (await addLead(owner, 'Tom Sample')).id, kind: 'visit', starts_at: '2027-03-02T16:00:00Z' }).expect(201)
+  await owner
+    .put('/availability', { items: [{ weekday: 2, start_time: '10:00', end_time: '13:00', slot_minutes: 60 }] })
+    .expect(200)
+  await clientOf(owner.url)
+    .post(`/public/${owner.business.slug}/appointments`, {
+      name: 'Ana Example',
+      phone: '2025550143',
+      kind: 'visit',
+      starts_at: '2027-03-02T15:00:00Z',
+    })
+    .expect(201)
+  await owner
+    .post('/appointments', {
+      lead_id: (await addLead(owner, 'Tom Sample')).id,
+      kind: 'visit',
+      starts_at: '2027-03-02T16:00:00Z',
+    })
+    .expect(201)
   await signIn(page, owner)
 
   const booking = page.getByTestId('appointment').filter({ hasText: 'Ana Example' })
@@ -78,10 +112,15 @@ test('tomorrow\'s booking is confirmed from Home, and moved to a free time in a 
   await expect(booking).toContainText('12:00')
   await booking.getByRole('button', { name: 'Confirm', exact: true }).click()
   await expect(booking).toHaveCount(0)
-  expect((await owner.get('/appointments?state=confirmed')).body.items).toContainEqual(expect.objectContaining({ starts_at: '2027-03-02T17:00:00.000Z' }))
+  expect((await owner.get('/appointments?state=confirmed')).body.items).toContainEqual(
+    expect.objectContaining({ starts_at: '2027-03-02T17:00:00.000Z' }),
+  )
 })
 
-test('a customer who is not buying is lost from Home with what they said, and Undo brings back the stage and the follow-up', async ({ page, owner }) => {
+test('a customer who is not buying is lost from Home with what they said, and Undo brings back the stage and the follow-up', async ({
+  page,
+  owner,
+}) => {
   const lead = await addLead(owner, 'Ana Example', { followUp: { ...aMinuteAgo(), note: 'Send the figures' } })
   await signIn(page, owner)
   await button(page, 'Follow-up done: Ana Example').click()
@@ -91,7 +130,9 @@ test('a customer who is not buying is lost from Home with what they said, and Un
   await button(page, 'Undo').click()
 
   await expect.poll(() => activitiesOf(owner, lead, 'stage_change')).toHaveLength(2)
-  await expect.poll(() => readLead(owner, lead)).toMatchObject({ stage: 'new', next_action_at: lead.next_action_at, next_action_note: 'Send the figures' })
+  await expect
+    .poll(() => readLead(owner, lead))
+    .toMatchObject({ stage: 'new', next_action_at: lead.next_action_at, next_action_note: 'Send the figures' })
   await expect(page.getByTestId('follow-up')).toContainText('Send the figures')
   expect(await activitiesOf(owner, lead, 'note')).toMatchObject([{ body: 'Found one nearer home' }])
 })

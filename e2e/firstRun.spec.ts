@@ -3,7 +3,9 @@ import { button } from './support/button'
 import { enterCar, open, signUp, test } from './support/installation'
 import { sendEnquiry } from './support/storefront'
 
-test('check 1 a new business adds a car with two photos, which is in Inventory and on the storefront, and brings a lead', async ({ device }) => {
+test('check 1 a new business adds a car with two photos, which is in Inventory and on the storefront, and brings a lead', async ({
+  device,
+}) => {
   const owner = await device()
   await signUp(owner, 'Olive Owner', 'Sample Motors')
   await button(owner, /^Add your first vehicle/).click()

@@ -4,7 +4,10 @@ import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
 import { activitiesOf, addLead, cardIn, column, readLead } from './support/leads'
 
 for (const pointer of ['touch', 'mouse'] as const) {
-  test(`check 6 and C7, by ${pointer}: a card dragged to Lost returns unless it is given a reason`, async ({ page, owner }) => {
+  test(`check 6 and C7, by ${pointer}: a card dragged to Lost returns unless it is given a reason`, async ({
+    page,
+    owner,
+  }) => {
     const lead = await addLead(owner, 'Ana Example')
     await signIn(page, owner, 'leads')
     const dragToLost = async () => {
@@ -31,7 +34,9 @@ for (const pointer of ['touch', 'mouse'] as const) {
     await expect(cardIn(page, 'lost', 'Ana Example')).toContainText('Moved abroad')
     await expect(column(page, 'new').getByRole('heading')).toHaveText('New · 0')
     expect(await readLead(owner, lead)).toMatchObject({ stage: 'lost', lost_reason: 'Moved abroad' })
-    expect(await activitiesOf(owner, lead, 'stage_change')).toMatchObject([{ body: expect.stringContaining('Moved abroad') }])
+    expect(await activitiesOf(owner, lead, 'stage_change')).toMatchObject([
+      { body: expect.stringContaining('Moved abroad') },
+    ])
   })
 }
 
@@ -55,16 +60,29 @@ test('a card held at the edge scrolls the board to a column out of sight', async
   expect((await readLead(owner, lead)).stage).toBe('new')
 })
 
-test('a swipe that starts on a card scrolls the column or the board, and moves nothing', async ({ page, context, owner }) => {
+test('a swipe that starts on a card scrolls the column or the board, and moves nothing', async ({
+  page,
+  context,
+  owner,
+}) => {
   for (let number = 1; number <= 10; number++) {
-    await addLead(owner, `Buyer ${number}`, { followUp: { at: new Date(Date.now() + number * 3_600_000).toISOString() } })
+    await addLead(owner, `Buyer ${number}`, {
+      followUp: { at: new Date(Date.now() + number * 3_600_000).toISOString() },
+    })
   }
   await signIn(page, owner, 'leads')
   const device = await context.newCDPSession(page)
-  const swipe = async (from: { x: number, y: number }, byX: number, byY: number) => {
+  const swipe = async (from: { x: number; y: number }, byX: number, byY: number) => {
     const points = [0, 0.2, 0.4, 0.6, 0.8, 1].map((share) => ({ x: from.x + byX * share, y: from.y + byY * share }))
     // Sent together, since waiting for each on a busy machine would turn the touch into a hold.
-    await Promise.all(points.map((point, step) => device.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints: [point] })))
+    await Promise.all(
+      points.map((point, step) =>
+        device.send('Input.dispatchTouchEvent', {
+          type: step === 0 ? 'touchStart' : 'touchMove',
+          touchPoints: [point],
+        }),
+      ),
+    )
     await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   }
 
@@ -75,7 +93,10 @@ test('a swipe that starts on a card scrolls the column or the board, and moves n
   await expect(button(page, 'New: 10')).toBeVisible()
 })
 
-test('at a desk a mouse drags at once, a colleague\'s move arrives live, and Enter saves a note', async ({ page, owner }) => {
+test("at a desk a mouse drags at once, a colleague's move arrives live, and Enter saves a note", async ({
+  page,
+  owner,
+}) => {
   const car = await owner.addCar()
   const seller = await addSeller(owner)
   await addLead(owner, 'Ana Example', { vehicle_ids: [car.id] })
@@ -99,7 +120,10 @@ test('at a desk a mouse drags at once, a colleague\'s move arrives live, and Ent
   await expect(page.getByLabel('Add a note')).toHaveValue('')
 })
 
-test('a move shows before the server answers, and returns with a message when it is refused', async ({ page, owner }) => {
+test('a move shows before the server answers, and returns with a message when it is refused', async ({
+  page,
+  owner,
+}) => {
   const lead = await addLead(owner, 'Ana Example')
   await signIn(page, owner, 'leads')
   let answer = () => {}
@@ -117,7 +141,10 @@ test('a move shows before the server answers, and returns with a message when it
   await expect(column(page, 'contacted').getByRole('heading')).toHaveText('Contacted · 0')
 })
 
-test('C8 a column of 120 says so before it is scrolled, and scrolling shows each lead once', async ({ page, owner }) => {
+test('C8 a column of 120 says so before it is scrolled, and scrolling shows each lead once', async ({
+  page,
+  owner,
+}) => {
   const at = new Date(Date.now() + 86_400_000).toISOString()
   for (let number = 1; number <= 120; number++) {
     await addLead(owner, `Buyer ${number}`, { followUp: { at } })
@@ -127,23 +154,33 @@ test('C8 a column of 120 says so before it is scrolled, and scrolling shows each
 
   const seen = new Set<string>()
   let unbroken = 0
-  await expect.poll(async () => {
-    const cards = column(page, 'new').getByText(/^Buyer \d+$/)
-    const names = await cards.allTextContents()
-    expect(new Set(names).size).toBe(names.length)
-    expect(names.length).toBeLessThan(80)
-    names.forEach((name) => seen.add(name))
-    // Never past a card that has not been seen, which a list that mounts only what is near could skip.
-    while (seen.has(`Buyer ${unbroken + 1}`)) {
-      unbroken++
-    }
-    await cards.evaluateAll((all, last) => all
-      .findLast((card) => Number(card.textContent!.split(' ')[1]) <= last)?.scrollIntoView({ block: 'start', inline: 'nearest' }), unbroken)
-    return seen.size
-  }, { intervals: [150], timeout: 60_000 }).toBe(120)
+  await expect
+    .poll(
+      async () => {
+        const cards = column(page, 'new').getByText(/^Buyer \d+$/)
+        const names = await cards.allTextContents()
+        expect(new Set(names).size).toBe(names.length)
+        expect(names.length).toBeLessThan(80)
+        names.forEach((name) => seen.add(name))
+        // Never past a card that has not been seen, which a list that mounts only what is near could skip.
+        while (seen.has(`Buyer ${unbroken + 1}`)) {
+          unbroken++
+        }
+        await cards.evaluateAll(
+          (all, last) =>
+            all
+              .findLast((card) => Number(card.textContent!.split(' ')[1]) <= last)
+              ?.scrollIntoView({ block: 'start', inline: 'nearest' }),
+          unbroken,
+        )
+        return seen.size
+      },
+      { intervals: [150], timeout: 60_000 },
+    )
+    .toBe(120)
 })
 
-test('Home\'s count opens the list of new leads, which search and filters narrow', async ({ page, owner }) => {
+test("Home's count opens the list of new leads, which search and filters narrow", async ({ page, owner }) => {
   await addLead(owner, 'Álvaro Example')
   await addLead(owner, 'Tom Sample')
   const contacted = await addLead(owner, 'Alva Sample')
@@ -164,7 +201,7 @@ test('Home\'s count opens the list of new leads, which search and filters narrow
   await expect(page.getByText('Nothing matches')).toBeVisible()
 })
 
-test('from a storefront enquiry to a won deal, its report, and the owner\'s undo', async ({ page, context, owner }) => {
+test("from a storefront enquiry to a won deal, its report, and the owner's undo", async ({ page, context, owner }) => {
   const car = await owner.addCarWithPhoto()
   await signIn(page, owner)
   await expect(button(page, 'New leads: 0')).toBeVisible()

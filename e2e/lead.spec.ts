@@ -8,12 +8,18 @@ const stored = (page: Page, key: string) => page.evaluate((name) => localStorage
 /** Cuts the app off from the API. Its own files still load, as they would from a phone's storage. */
 const unplug = async (page: Page) => {
   let plugged = false
-  await page.route((url) => !url.pathname.startsWith('/app'), (route) => (plugged ? route.continue() : route.abort('internetdisconnected')))
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => (plugged ? route.continue() : route.abort('internetdisconnected')),
+  )
   await page.routeWebSocket(/\/ws/, (socket) => (plugged ? void socket.connectToServer() : socket.close()))
   return () => (plugged = true)
 }
 
-test('check 11 a note written offline is pending, outlives a restart, and arrives once with the time that it was written', async ({ page, owner }) => {
+test('check 11 a note written offline is pending, outlives a restart, and arrives once with the time that it was written', async ({
+  page,
+  owner,
+}) => {
   const lead = await addLead(owner, 'Ana Example')
   await addLead(owner, 'Tom Sample')
   await signIn(page, owner, 'leads')
@@ -67,7 +73,10 @@ test('C11 a lead that is reassigned while open says so, and leaves no trace on t
   await expect(button(page, 'Overdue follow-ups: 0')).toBeVisible()
 })
 
-test('a walk-in takes a name and a phone; a known phone opens its lead, and a colleague\'s says whose it is', async ({ page, owner }) => {
+test("a walk-in takes a name and a phone; a known phone opens its lead, and a colleague's says whose it is", async ({
+  page,
+  owner,
+}) => {
   const seller = await addSeller(owner)
   const car = await owner.addCar()
   await addLead(owner, 'Private Person', { phone: '2025550199' })
@@ -95,9 +104,11 @@ test('a walk-in takes a name and a phone; a known phone opens its lead, and a co
 test.describe('with the phone in another zone than the store', () => {
   test.use({ timezoneId: 'Europe/Lisbon' })
 
-  test('a follow-up is snoozed, picked in the store\'s time, and done from Home', async ({ page, owner, standin }) => {
+  test("a follow-up is snoozed, picked in the store's time, and done from Home", async ({ page, owner, standin }) => {
     await standin.setClock('2027-03-10T15:00:00Z')
-    const lead = await addLead(owner, 'Ana Example', { followUp: { at: '2027-03-08T14:00:00Z', note: 'Send the figures' } })
+    const lead = await addLead(owner, 'Ana Example', {
+      followUp: { at: '2027-03-08T14:00:00Z', note: 'Send the figures' },
+    })
     await signIn(page, owner, `leads/${lead.id}`)
     await expect(page.getByTestId('next-step')).toContainText('2 days late')
 
@@ -118,12 +129,16 @@ test.describe('with the phone in another zone than the store', () => {
     await button(page, /^Tomorrow morning/).click()
     await expect(page.getByText('All caught up')).toBeVisible()
     expect((await readLead(owner, lead)).next_action_at).toBe('2027-03-11T14:00:00.000Z')
-    expect((await activitiesOf(owner, lead, 'follow_up')).map(({ body }) => body).join()).toContain('She wants 48 months')
+    expect((await activitiesOf(owner, lead, 'follow_up')).map(({ body }) => body).join()).toContain(
+      'She wants 48 months',
+    )
   })
 })
 
 test('Call asks how it went, and an unanswered call keeps what was to be done', async ({ page, owner }) => {
-  const lead = await addLead(owner, 'Ana Example', { followUp: { at: new Date(Date.now() - 60_000).toISOString(), note: 'Send the figures' } })
+  const lead = await addLead(owner, 'Ana Example', {
+    followUp: { at: new Date(Date.now() - 60_000).toISOString(), note: 'Send the figures' },
+  })
   await signIn(page, owner, 'follow-ups')
   await button(page, 'Call Ana Example').click()
   // The browser's own question about the dialler takes the pointer, so the page is driven directly.
@@ -136,14 +151,23 @@ test('Call asks how it went, and an unanswered call keeps what was to be done', 
 
 test('a merge shows what it will do, then does it', async ({ page, owner }) => {
   const inDays = (days: number) => new Date(Date.now() + days * 86_400_000).toISOString()
-  const lead = await addLead(owner, 'Ana E', { phone: '2025550143', followUp: { at: inDays(5), note: 'Ask about the trade-in' } })
-  const other = await addLead(owner, 'Ana Example', { phone: '2025550144', followUp: { at: inDays(2), note: 'Send the figures' } })
+  const lead = await addLead(owner, 'Ana E', {
+    phone: '2025550143',
+    followUp: { at: inDays(5), note: 'Ask about the trade-in' },
+  })
+  const other = await addLead(owner, 'Ana Example', {
+    phone: '2025550144',
+    followUp: { at: inDays(2), note: 'Send the figures' },
+  })
   await owner.post(`/leads/${lead.id}/activities`, { body: 'Came in on Saturday' }).expect(201)
   await signIn(page, owner, `leads/${lead.id}`)
 
   await button(page, 'More actions').click()
   await button(page, 'Merge with another lead').click()
-  await page.getByRole('dialog').getByRole('button', { name: /Ana Example/ }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Ana Example/ })
+    .click()
   await button(page, 'Swap').click()
   await expect(page.getByTestId('merge-preview')).toContainText(/Ana Example.*0144.*0143.*Send the figures/s)
   await button(page, 'Merge').click()
@@ -156,7 +180,10 @@ test('a merge shows what it will do, then does it', async ({ page, owner }) => {
   await owner.get(`/leads/${lead.id}`).expect(404)
 })
 
-test('when the car that a lead wants is sold, a similar one can take its place; the owner can erase the customer', async ({ page, owner }) => {
+test('when the car that a lead wants is sold, a similar one can take its place; the owner can erase the customer', async ({
+  page,
+  owner,
+}) => {
   const wanted = await owner.addCar()
   await owner.addCar({ year: 2022 })
   const lead = await addLead(owner, 'Ana Example', { vehicle_ids: [wanted.id] })
@@ -175,7 +202,10 @@ test('when the car that a lead wants is sold, a similar one can take its place; 
   await owner.get(`/leads/${lead.id}`).expect(404)
 })
 
-test('a new owner\'s checklist follows what the business has, and stays hidden once dismissed', async ({ page, owner }) => {
+test("a new owner's checklist follows what the business has, and stays hidden once dismissed", async ({
+  page,
+  owner,
+}) => {
   await signIn(page, owner)
   const checklist = page.getByTestId('checklist')
   await expect(checklist).toContainText('0 of 7 done')

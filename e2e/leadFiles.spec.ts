@@ -11,7 +11,11 @@ test('an owner previews a file, re-maps a column, imports it and exports the lea
   await choose('Choose a file', 'list.xlsx', 'PK\x03\x04'.padEnd(500, '\0'))
   await expect(page.getByText(/is a workbook/)).toBeVisible()
 
-  await choose('Choose another file', 'list.csv', 'Name;Who;Phone\nCorolla;Conceição Example;2025550143\nCivic;Tom Sample;2.02555E+09\n')
+  await choose(
+    'Choose another file',
+    'list.csv',
+    'Name;Who;Phone\nCorolla;Conceição Example;2025550143\nCivic;Tom Sample;2.02555E+09\n',
+  )
   await expect(page.getByText(/rounded the phone/)).toBeVisible()
   await expect(page.getByText('Row 3')).toBeVisible()
   await button('Who: Leave out').click()
@@ -26,5 +30,7 @@ test('an owner previews a file, re-maps a column, imports it and exports the lea
 
   await page.goto('/app/import')
   const [download] = await Promise.all([page.waitForEvent('download'), button('Export all leads').click()])
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFName,Phone,.*\r\nConceição Example,'\+12025550143,/)
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^\uFEFFName,Phone,.*\r\nConceição Example,'\+12025550143,/,
+  )
 })

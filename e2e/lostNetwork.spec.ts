@@ -9,16 +9,19 @@ const loseNetworkAt = async (page: Page, path: RegExp, moment: 'before' | 'after
   let state: 'armed' | 'lost' | 'back' = 'armed'
   let arrived: any
   let cut = false
-  await page.route((url) => !url.pathname.startsWith('/app'), async (route, request) => {
-    if (state === 'armed' && request.method() === 'POST' && path.test(new URL(request.url()).pathname)) {
-      state = 'lost'
-      arrived = moment === 'after' ? await (await route.fetch()).json() : null
-      cut = true
-    } else if (state !== 'lost') {
-      return route.continue()
-    }
-    return route.abort('internetdisconnected')
-  })
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    async (route, request) => {
+      if (state === 'armed' && request.method() === 'POST' && path.test(new URL(request.url()).pathname)) {
+        state = 'lost'
+        arrived = moment === 'after' ? await (await route.fetch()).json() : null
+        cut = true
+      } else if (state !== 'lost') {
+        return route.continue()
+      }
+      return route.abort('internetdisconnected')
+    },
+  )
   return {
     /** Answers what the server said that the app never heard. */
     lost: async () => {
@@ -46,7 +49,9 @@ for (const moment of ['before', 'after'] as const) {
       network.restore()
       await expect(page.getByText('Pending', { exact: true })).toHaveCount(0, { timeout: 45_000 })
       const first = moment === 'after' ? { storage_key: unheard.storage_key } : {}
-      expect((await owner.get('/vehicles')).body.items).toMatchObject([{ photos: [{ position: 0, ...first }, { position: 1 }] }])
+      expect((await owner.get('/vehicles')).body.items).toMatchObject([
+        { photos: [{ position: 0, ...first }, { position: 1 }] },
+      ])
     })
 
     test('a note: it outlives a restart and shows once', async ({ page, owner }) => {

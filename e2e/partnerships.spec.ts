@@ -3,8 +3,19 @@ import { expect, signIn, signUpAt, test } from './support/fixtures'
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click()
 
-test('check 9: a partner\'s deal on a car of 40,000 at 3% closes with 1,200 due', async ({ page, browser, owner, standin }) => {
-  const car = await owner.addCar({ make: 'Škoda', model: 'Octavia', price_cents: 4_000_000, plate: 'SECRET1', partner_eligible: true })
+test("check 9: a partner's deal on a car of 40,000 at 3% closes with 1,200 due", async ({
+  page,
+  browser,
+  owner,
+  standin,
+}) => {
+  const car = await owner.addCar({
+    make: 'Škoda',
+    model: 'Octavia',
+    price_cents: 4_000_000,
+    plate: 'SECRET1',
+    partner_eligible: true,
+  })
   const partner = await signUpAt(standin.url, { name: 'Beta Autos' })
   await partner.post('/leads', { name: 'Carla Customer', phone: '2025550143' }).expect(201)
 

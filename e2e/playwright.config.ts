@@ -2,7 +2,9 @@ import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import which from 'which'
 
-const chromium = ['chromium', 'chromium-browser', 'google-chrome'].map((name) => which.sync(name, { nothrow: true })).find(Boolean)
+const chromium = ['chromium', 'chromium-browser', 'google-chrome']
+  .map((name) => which.sync(name, { nothrow: true }))
+  .find(Boolean)
 
 export default defineConfig({
   testDir: '.',
@@ -19,6 +21,9 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM ?? chromium ?? undefined, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM ?? chromium ?? undefined,
+      args: ['--disable-gpu', '--disable-quic'],
+    },
   },
 })

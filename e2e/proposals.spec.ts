@@ -13,7 +13,10 @@ const fill = async (page: Page, fields: Record<string, string>) => {
   }
 }
 
-test('check 2 simulates 50,000 with 10,000 down over 48 months at 1.5%, beside three other terms', async ({ page, owner }) => {
+test('check 2 simulates 50,000 with 10,000 down over 48 months at 1.5%, beside three other terms', async ({
+  page,
+  owner,
+}) => {
   await signIn(page, owner, 'simulator')
   await expect(page.getByText(DISCLAIMER)).toBeInViewport()
   await fill(page, { Price: '50,000', 'Down payment': '10,000', 'Monthly rate': '1.5' })
@@ -37,7 +40,11 @@ test('check 3 a down payment equal to the price is an error, with no result', as
   await expect(page.getByText(DISCLAIMER)).toBeInViewport()
 })
 
-test('a lead\'s proposal is worked out offline, saved online, shared, accepted and won', async ({ page, context, owner }) => {
+test("a lead's proposal is worked out offline, saved online, shared, accepted and won", async ({
+  page,
+  context,
+  owner,
+}) => {
   const name = 'Ana <b>Example</b>'
   const car = await owner.addCarWithPhoto()
   const { body: lead } = await owner.post('/leads', { name, phone: '2025550143', vehicle_ids: [car.id] }).expect(201)
@@ -58,24 +65,40 @@ test('a lead\'s proposal is worked out offline, saved online, shared, accepted a
   await button(page, 'Share as PDF').click()
   const { text, pages } = await printedPdf(page, 'Letter')
   expect(pages).toBe(1)
-  expect(text.replace(/\s+/g, ' ')).toMatch(/Test Motors.*Ana <b>Example<\/b>.*Toyota Corolla 2021.*Trade-in \$8,000.*48 × \$250.*Valid until.*not a bank offer/)
+  expect(text.replace(/\s+/g, ' ')).toMatch(
+    /Test Motors.*Ana <b>Example<\/b>.*Toyota Corolla 2021.*Trade-in \$8,000.*48 × \$250.*Valid until.*not a bank offer/,
+  )
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   await button(page, 'Share').click()
   await button(page, 'Share as text').click()
-  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toMatch(/Installments: 48 × \$250[^]*not a bank offer/)
+  await expect
+    .poll(() => page.evaluate('navigator.clipboard.readText()'))
+    .toMatch(/Installments: 48 × \$250[^]*not a bank offer/)
 
   await button(page, 'Accepted').click()
   await expect(field(page, 'Sale price')).toHaveValue('21,000')
-  await page.getByRole('dialog').getByRole('button', { name: /^Confirm/ }).click()
-  await expect.poll(async () => (await owner.get(`/leads/${lead.id}`)).body).toMatchObject({ stage: 'won', value_cents: 2_100_000, sold_vehicle_id: car.id })
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Confirm/ })
+    .click()
+  await expect
+    .poll(async () => (await owner.get(`/leads/${lead.id}`)).body)
+    .toMatchObject({ stage: 'won', value_cents: 2_100_000, sold_vehicle_id: car.id })
 })
 
 test.describe('in Portuguese', () => {
   test.use({ locale: 'pt-BR', viewport: { width: 360, height: 740 } })
 
   test('C13 1.400,50 is 140050 cents when saved, and when reopened and saved twice more', async ({ page, standin }) => {
-    const owner = await signUpAt(standin.url, { country: 'BR', currency: 'BRL', language: 'pt', time_zone: 'America/Sao_Paulo' })
-    const { body: lead } = await owner.post('/leads', { name: 'Ana Exemplo', phone: '31988887777', vehicle_ids: [(await owner.addCar()).id] }).expect(201)
+    const owner = await signUpAt(standin.url, {
+      country: 'BR',
+      currency: 'BRL',
+      language: 'pt',
+      time_zone: 'America/Sao_Paulo',
+    })
+    const { body: lead } = await owner
+      .post('/leads', { name: 'Ana Exemplo', phone: '31988887777', vehicle_ids: [(await owner.addCar()).id] })
+      .expect(201)
     await signIn(page, owner, `simulator?leadId=${lead.id}`)
     await expect(field(page, 'Preço')).toHaveValue('21.900')
     await fill(page, { Entrada: '1.400,50', 'Taxa ao mês': '1,49' })
@@ -85,7 +108,9 @@ test.describe('in Portuguese', () => {
       await button(page, 'Salvar proposta').click()
       await button(page, 'Revisar').click()
       const { items } = (await owner.get(`/leads/${lead.id}/proposals`)).body
-      expect(items.map(({ down_cents, monthly_rate_pct }: any) => [down_cents, monthly_rate_pct])).toEqual(Array(saved).fill([140_050, 1.49]))
+      expect(items.map(({ down_cents, monthly_rate_pct }: any) => [down_cents, monthly_rate_pct])).toEqual(
+        Array(saved).fill([140_050, 1.49]),
+      )
     }
   })
 })

@@ -3,7 +3,10 @@ import { button } from './support/button'
 import { addSeller, expect, signIn, signUpAt, test } from './support/fixtures'
 import { connect, MONDAY, provider, schedule, shown } from './support/posting'
 
-test('check 7 marking a published vehicle sold removes its publication, and it leaves the storefront', async ({ page, owner }) => {
+test('check 7 marking a published vehicle sold removes its publication, and it leaves the storefront', async ({
+  page,
+  owner,
+}) => {
   const car = await owner.addCarWithPhoto()
   await connect(owner, 'connector', 'classified_a')
   await signIn(page, owner, `stock/${car.id}`)
@@ -24,7 +27,10 @@ test('check 7 marking a published vehicle sold removes its publication, and it l
   expect(await storefront()).not.toContain('Corolla')
 })
 
-test('check 8 publishing on a channel in the error state is blocked with a reconnect prompt', async ({ page, owner }) => {
+test('check 8 publishing on a channel in the error state is blocked with a reconnect prompt', async ({
+  page,
+  owner,
+}) => {
   const car = await owner.addCarWithPhoto()
   const channel = await connect(owner, 'connector', 'classified_a')
   await provider(owner, { revoked: true })
@@ -46,7 +52,7 @@ test('check 8 publishing on a channel in the error state is blocked with a recon
   await expect(button(page, 'Publish on 1 channel')).toBeEnabled()
 })
 
-test('Home\'s count opens the failed ads and Stories, and Retry sends each again', async ({ page, owner, standin }) => {
+test("Home's count opens the failed ads and Stories, and Retry sends each again", async ({ page, owner, standin }) => {
   await standin.setClock(MONDAY)
   const car = await owner.addCarWithPhoto()
   const channel = await connect(owner)
@@ -68,7 +74,11 @@ test('Home\'s count opens the failed ads and Stories, and Retry sends each again
   await expect(shown(page, 'story')).toContainText('Posted')
 })
 
-test('a feed and posting by hand connect in one tap, and a by-hand ad is shared, confirmed and taken down', async ({ page, owner, context }) => {
+test('a feed and posting by hand connect in one tap, and a by-hand ad is shared, confirmed and taken down', async ({
+  page,
+  owner,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText())
   const car = await owner.addCarWithPhoto()
@@ -124,7 +134,9 @@ test('channels outside the plan show a lock, and the features say why they are m
     await signIn(page, owner, 'integrations')
     await expect(page.getByTestId('channel-social_b')).toContainText('Not on your plan')
     await expect(page.getByTestId('channel-social_b').getByRole('button')).toHaveCount(0)
-    await expect(page.getByTestId('feature').filter({ hasText: 'Chatbot' })).toContainText('Not available. It comes with the Pro plan.')
+    await expect(page.getByTestId('feature').filter({ hasText: 'Chatbot' })).toContainText(
+      'Not available. It comes with the Pro plan.',
+    )
 
     await page.goto(`${server.url}/app/stock/${(await owner.addCar()).id}/publish`)
     await expect(page.getByText('Not on your plan')).toHaveCount(2)

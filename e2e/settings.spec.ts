@@ -18,7 +18,12 @@ test('an owner brands the storefront, is asked before losing changes, and previe
   await page.getByRole('textbox', { name: 'Storefront address' }).fill(slug)
   await page.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByText(`/s/${slug}`)).toBeVisible()
-  expect((await owner.get('/business')).body).toMatchObject({ slug, color: '#14365C', about: 'Family run, open on Saturdays.', logo_url: expect.any(String) })
+  expect((await owner.get('/business')).body).toMatchObject({
+    slug,
+    color: '#14365C',
+    about: 'Family run, open on Saturdays.',
+    logo_url: expect.any(String),
+  })
 
   await page.getByRole('button', { name: 'Preview' }).click()
   await expect(page.frameLocator('iframe').getByText('Family run, open on Saturdays.').first()).toBeAttached()
@@ -50,7 +55,9 @@ test('a change of time zone first says what happens to scheduled Stories', async
 
 test('an enquiry rings the bell, and its notice opens the lead', async ({ page, owner }) => {
   await signIn(page, owner, 'settings')
-  await owner.post(`/public/${owner.business.slug}/contacts`, { name: 'Vera Visitor', phone: '+12025550143' }).expect(201)
+  await owner
+    .post(`/public/${owner.business.slug}/contacts`, { name: 'Vera Visitor', phone: '+12025550143' })
+    .expect(201)
   await page.getByRole('button', { name: 'Notices, 1 unread' }).click()
   await page.getByRole('button', { name: /Vera Visitor/ }).click()
   await expect(page).toHaveURL(/\/app\/leads\/[\w-]+/)

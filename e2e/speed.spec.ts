@@ -5,7 +5,8 @@ import { hold } from './support/drag'
 import { expect, PASSWORD, signIn, test } from './support/fixtures'
 import { addLead, cardIn } from './support/leads'
 
-const scrollTo = (page: Page, share: number) => page.getByTestId('lead-list').evaluate((list, part) => list.scrollTop = list.scrollHeight * part, share)
+const scrollTo = (page: Page, share: number) =>
+  page.getByTestId('lead-list').evaluate((list, part) => (list.scrollTop = list.scrollHeight * part), share)
 /** Home, under the list, reads a few leads of its own. */
 const isList = ({ pathname, searchParams }: URL) => pathname === '/leads' && !searchParams.has('limit')
 
@@ -15,7 +16,10 @@ test('a cached screen draws before the network answers', async ({ page, owner })
   await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
   await page.waitForFunction(() => localStorage.getItem('forecourt.cache')?.includes('"columns"'))
 
-  await page.route(({ pathname }) => !pathname.startsWith('/app'), () => {})
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    () => {},
+  )
   await page.reload()
   await expect(cardIn(page, 'new', 'Ana Example')).toBeVisible()
 })
@@ -26,7 +30,7 @@ test.describe('the screens that are not in the first script', () => {
 
   test('are not waited for by Sign in or Home, and draw when they arrive', async ({ page, owner }) => {
     let arrive = () => {}
-    const arrived = new Promise<void>((resolve) => arrive = resolve)
+    const arrived = new Promise<void>((resolve) => (arrive = resolve))
     await page.route(LATER, (route) => arrived.then(() => route.continue()))
     await page.goto('/app/', { waitUntil: 'commit' })
     await page.locator('input[type=email]').fill(owner.member.email)
@@ -48,7 +52,11 @@ test.describe('the screens that are not in the first script', () => {
     await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
   })
 
-  test('are asked for again after a failure, and Try again does not reload without a server', async ({ page, owner, context }) => {
+  test('are asked for again after a failure, and Try again does not reload without a server', async ({
+    page,
+    owner,
+    context,
+  }) => {
     await page.route(LATER, (route) => route.abort())
     await signIn(page, owner, 'stock')
     await expect(page.getByRole('heading', { name: 'Could not load this' })).toBeVisible()
@@ -63,7 +71,7 @@ test.describe('the screens that are not in the first script', () => {
   test('come with a reload when a new release has removed their file', async ({ page, owner }) => {
     await signIn(page, owner)
     let loads = 0
-    page.on('request', (request) => loads += Number(request.isNavigationRequest()))
+    page.on('request', (request) => (loads += Number(request.isNavigationRequest())))
     await page.route(LATER, (route) => (loads < 2 ? route.fulfill({ status: 404 }) : route.continue()))
     await page.goto('/app/stock')
     await button(page, 'Try again').click()
@@ -77,18 +85,21 @@ test('the page is not blank while the first script arrives', async ({ page }) =>
   await expect(page.getByRole('status')).toHaveText('Forecourt', { useInnerText: true })
 })
 
-test('a tab that was left keeps its place, reads nothing, and catches up when it is chosen again', async ({ page, owner }) => {
+test('a tab that was left keeps its place, reads nothing, and catches up when it is chosen again', async ({
+  page,
+  owner,
+}) => {
   await importFile(owner, manyCustomers(20)).expect(200)
   await signIn(page, owner, 'leads?view=list')
   const list = page.getByTestId('lead-list')
   await expect(list.getByTestId('lead-card')).toHaveCount(20)
-  await list.evaluate((element) => element.scrollTop = 300)
+  await list.evaluate((element) => (element.scrollTop = 300))
   await page.getByRole('tab', { name: 'Stock' }).click()
   await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
   await expect(list).toBeHidden()
 
   let reads = 0
-  page.on('request', (request) => reads += Number(isList(new URL(request.url()))))
+  page.on('request', (request) => (reads += Number(isList(new URL(request.url())))))
   const [first] = (await owner.get('/leads')).body.items
   await owner.patch(`/leads/${first.id}`, { name: 'Renamed Meanwhile' }).expect(200)
   await page.waitForTimeout(1000)
@@ -99,7 +110,10 @@ test('a tab that was left keeps its place, reads nothing, and catches up when it
   expect(await list.evaluate((element) => element.scrollTop)).toBe(300)
 })
 
-test('the browser\'s Back leads from a screen of the drawer to the tab under it, and from there to Home', async ({ page, owner }) => {
+test("the browser's Back leads from a screen of the drawer to the tab under it, and from there to Home", async ({
+  page,
+  owner,
+}) => {
   await signIn(page, owner)
   await page.getByRole('tab', { name: 'Stock' }).click()
   await page.getByRole('tab', { name: 'More' }).click()
@@ -113,7 +127,9 @@ test('the browser\'s Back leads from a screen of the drawer to the tab under it,
 
 test('a drag causes no React render per frame', async ({ page, owner }) => {
   // React tells its developer tools of every commit, in a production build too.
-  await page.addInitScript('commits = 0; __REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => commits++ }')
+  await page.addInitScript(
+    'commits = 0; __REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => commits++ }',
+  )
   const commits = () => page.evaluate<number>('commits')
   await addLead(owner, 'Ana Example')
   await signIn(page, owner, 'leads')
@@ -127,7 +143,7 @@ test('a drag causes no React render per frame', async ({ page, owner }) => {
   expect((await lifted.boundingBox())!.y).toBeGreaterThan(from!.y + 200)
   expect(before).toBeGreaterThan(0)
   // Of 60 moves. The clock's minute or a late answer may draw once or twice meanwhile.
-  expect(await commits() - before).toBeLessThan(10)
+  expect((await commits()) - before).toBeLessThan(10)
 })
 
 test('a list of 10,000 rows mounts only what shows', async ({ page, owner }) => {
@@ -144,7 +160,10 @@ test('a list of 10,000 rows mounts only what shows', async ({ page, owner }) => 
   expect(await cards.count()).toBeLessThan(100)
 })
 
-test('a change reads again only the pages in view of a long list, and the others as they are scrolled to', async ({ page, owner }) => {
+test('a change reads again only the pages in view of a long list, and the others as they are scrolled to', async ({
+  page,
+  owner,
+}) => {
   await importFile(owner, manyCustomers(300)).expect(200)
   const { items, next_cursor } = (await owner.get('/leads?limit=100')).body
   const { items: rest } = (await owner.get(`/leads?limit=100&cursor=${next_cursor}`)).body
@@ -175,7 +194,7 @@ test('a change reads again only the pages in view of a long list, and the others
   expect(reads).toBeLessThanOrEqual(4)
 
   await expect(async () => {
-    await page.getByTestId('lead-list').evaluate((list) => list.scrollTop += 600)
+    await page.getByTestId('lead-list').evaluate((list) => (list.scrollTop += 600))
     await expect(cards.filter({ hasText: 'Far Below' })).toHaveCount(1, { timeout: 300 })
   }).toPass({ intervals: [0] })
 })

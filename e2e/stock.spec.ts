@@ -8,7 +8,10 @@ import { fillVehicle, pickPhotos } from './support/stock'
 
 const stockOf = async (member: TestMember) => (await member.get('/vehicles')).body.items
 
-test('a car saved offline is pending with its photo, outlives a restart, can be corrected, and arrives once', async ({ page, owner }) => {
+test('a car saved offline is pending with its photo, outlives a restart, can be corrected, and arrives once', async ({
+  page,
+  owner,
+}) => {
   await signIn(page, owner, 'stock')
   await expect(page.getByText('Add your first vehicle').filter({ visible: true })).toBeVisible()
   // The page itself still loads, as an installed app would.
@@ -39,10 +42,14 @@ test('a car saved offline is pending with its photo, outlives a restart, can be 
 test('a car whose creation arrived without an answer is not doubled', async ({ page, owner }) => {
   await signIn(page, owner, 'vehicle-form')
   await fillVehicle(page)
-  await page.route('**/vehicles', async (route) => {
-    await route.fetch()
-    await route.abort()
-  }, { times: 1 })
+  await page.route(
+    '**/vehicles',
+    async (route) => {
+      await route.fetch()
+      await route.abort()
+    },
+    { times: 1 },
+  )
   await button(page, 'Save').click()
   await expect(page.getByText('Available').nth(1)).toBeVisible()
   await expect(page.getByText('Pending', { exact: true })).toHaveCount(0)
@@ -61,7 +68,10 @@ test('P2 a file that is no photo is named, and the draft keeps everything else',
 })
 
 for (const pointer of ['mouse', 'touch'] as const) {
-  test(`photos are dragged into order by ${pointer}, and the edit leaves a colleague's change alone`, async ({ page, owner }) => {
+  test(`photos are dragged into order by ${pointer}, and the edit leaves a colleague's change alone`, async ({
+    page,
+    owner,
+  }) => {
     const keys = [await owner.addPhoto(), await owner.addPhoto(await plainPhoto(640, 480, '#1565C0'))]
     const car = await owner.addCar({ photo_keys: keys })
     await signIn(page, owner, `stock/${car.id}`)
@@ -73,7 +83,9 @@ for (const pointer of ['mouse', 'touch'] as const) {
     await expect(button(page, 'Photo 1, Cover').locator('img')).toHaveAttribute('src', new RegExp(keys[1]!))
     await owner.patch(`/vehicles/${car.id}`, { mileage: 40_000 }).expect(200)
     await button(page, 'Save').click()
-    await expect.poll(() => stockOf(owner)).toMatchObject([{ mileage: 40_000, photos: [{ storage_key: keys[1] }, { storage_key: keys[0] }] }])
+    await expect
+      .poll(() => stockOf(owner))
+      .toMatchObject([{ mileage: 40_000, photos: [{ storage_key: keys[1] }, { storage_key: keys[0] }] }])
   })
 }
 
@@ -98,8 +110,15 @@ test('a car is reserved, sold at an agreed price, and put back by the owner', as
   await expect(page.getByText('Available', { exact: true })).toBeVisible()
 })
 
-test('check 10 the PDF sheet is one page with the car\'s data and a QR code that opens its storefront page', async ({ page, owner }, info) => {
-  const car = await owner.addCarWithPhoto({ version: '<b>XEi</b> 2.0', description: 'One owner, full service history. '.repeat(100), plate: 'ABC1D23' })
+test("check 10 the PDF sheet is one page with the car's data and a QR code that opens its storefront page", async ({
+  page,
+  owner,
+}, info) => {
+  const car = await owner.addCarWithPhoto({
+    version: '<b>XEi</b> 2.0',
+    description: 'One owner, full service history. '.repeat(100),
+    plate: 'ABC1D23',
+  })
   await signIn(page, owner, `stock/${car.id}`)
   await button(page, 'PDF sheet').click()
   await button(page, 'Print').click()
@@ -112,7 +131,10 @@ test('check 10 the PDF sheet is one page with the car\'s data and a QR code that
   for (const fact of ['Test Motors', 'Toyota Corolla 2021', '<b>XEi</b> 2.0', '$21,900', '38,400 mi', 'Automatic']) {
     expect(text).toContain(fact)
   }
-  const { data, info: { width, height } } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
+  const {
+    data,
+    info: { width, height },
+  } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
   const link = jsQR(new Uint8ClampedArray(data), width, height)!.data
   expect(link).toBe(car.storefront_url)
   await page.goto(link)

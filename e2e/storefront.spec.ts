@@ -16,10 +16,16 @@ test.describe('without script', () => {
     await expect(page.getByRole('listitem')).toHaveCount(1)
     await page.getByRole('link', { name: /Toyota Corolla 2021/ }).click()
 
-    await expect(page.locator('meta[property="og:title"]')).toHaveAttribute('content', 'Toyota Corolla 2021 · $21,900 | Test Motors')
+    await expect(page.locator('meta[property="og:title"]')).toHaveAttribute(
+      'content',
+      'Toyota Corolla 2021 · $21,900 | Test Motors',
+    )
     await expect(page.locator('meta[property="og:image"]')).toHaveAttribute('content', car.photos[0].medium_url)
-    expect(JSON.parse((await page.locator('script[type="application/ld+json"]').textContent())!))
-      .toMatchObject({ '@type': 'Car', mileageFromOdometer: { value: 38_400, unitCode: 'SMI' }, offers: { price: '21900.00', priceCurrency: 'USD' } })
+    expect(JSON.parse((await page.locator('script[type="application/ld+json"]').textContent())!)).toMatchObject({
+      '@type': 'Car',
+      mileageFromOdometer: { value: 38_400, unitCode: 'SMI' },
+      offers: { price: '21900.00', priceCurrency: 'USD' },
+    })
     expect(await page.content()).not.toContain('ABC1D23')
   })
 })
@@ -29,7 +35,11 @@ test('the first load keeps to its script budget, and asks no other host for anyt
   for (const path of ['', `/vehicles/${car.id}`]) {
     await page.goto(storefrontOf(owner, path), { waitUntil: 'networkidle' })
     const loaded = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name))
-    const scripts = await Promise.all(loaded.filter((url) => url.endsWith('.js')).map(async (url) => gzipSync(await (await page.request.get(url)).body()).length))
+    const scripts = await Promise.all(
+      loaded
+        .filter((url) => url.endsWith('.js'))
+        .map(async (url) => gzipSync(await (await page.request.get(url)).body()).length),
+    )
 
     expect(scripts.length).toBeGreaterThan(0)
     expect(scripts.reduce((sum, bytes) => sum + bytes)).toBeLessThanOrEqual(SCRIPT_BUDGET)
@@ -43,7 +53,7 @@ test('what a dealer typed stays text, and no inline script may run', async ({ pa
   const car = await owner.addCar({ description: typed })
   const response = await page.goto(storefrontOf(owner, `/vehicles/${car.id}`))
 
-  expect(response!.headers()['content-security-policy']).toContain('script-src \'self\';')
+  expect(response!.headers()['content-security-policy']).toContain("script-src 'self';")
   await expect(page.getByText(typed)).toHaveCount(2)
   await expect(page.locator('img, b')).toHaveCount(0)
   await page.goto(storefrontOf(owner, `?q=${encodeURIComponent(typed)}`))
@@ -71,12 +81,19 @@ test('a visitor pages through the stock, comes back to their place, and searches
 })
 
 test('the gallery follows a swipe and its thumbnails', async ({ page, owner }) => {
-  const photo_keys = await Promise.all(['#B3261E', '#14365C', '#2E7D32'].map(async (paint) => owner.addPhoto(await plainPhoto(640, 480, paint))))
+  const photo_keys = await Promise.all(
+    ['#B3261E', '#14365C', '#2E7D32'].map(async (paint) => owner.addPhoto(await plainPhoto(640, 480, paint))),
+  )
   const car = await owner.addCar({ photo_keys })
   await page.goto(storefrontOf(owner, `/vehicles/${car.id}`), { waitUntil: 'networkidle' })
 
   const touch = await page.context().newCDPSession(page)
-  for (const [type, x] of [['touchStart', 350], ['touchMove', 280], ['touchMove', 180], ['touchMove', 60]] as const) {
+  for (const [type, x] of [
+    ['touchStart', 350],
+    ['touchMove', 280],
+    ['touchMove', 180],
+    ['touchMove', 60],
+  ] as const) {
     await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 250 }] })
     // At a finger's pace: all at once, the fling can carry on to the third photo.
     await page.waitForTimeout(100)
@@ -88,7 +105,7 @@ test('the gallery follows a swipe and its thumbnails', async ({ page, owner }) =
   await expect(page.getByAltText('photo 3 of 3')).toBeInViewport({ ratio: 0.99 })
 })
 
-test('a printed link outlives a change of slug and the car\'s sale', async ({ page, owner }) => {
+test("a printed link outlives a change of slug and the car's sale", async ({ page, owner }) => {
   const car = await owner.addCar()
   await owner.addCar({ make: 'Honda', model: 'Civic' })
   const slug = `${owner.business.slug}-new`
@@ -103,7 +120,11 @@ test('a printed link outlives a change of slug and the car\'s sale', async ({ pa
 })
 
 test('a wrong address gets a page that says so', async ({ page, owner }) => {
-  const answers = { '/s/no-such-dealer': 'There is no dealer', [storefrontOf(owner, '/nothing')]: 'We could not find', [storefrontOf(owner, '/vehicles/123')]: 'no longer for sale' }
+  const answers = {
+    '/s/no-such-dealer': 'There is no dealer',
+    [storefrontOf(owner, '/nothing')]: 'We could not find',
+    [storefrontOf(owner, '/vehicles/123')]: 'no longer for sale',
+  }
   for (const [address, heading] of Object.entries(answers)) {
     expect((await page.goto(address))!.status()).toBe(404)
     await expect(page.getByRole('heading', { level: 1 })).toContainText(heading)
@@ -112,14 +133,38 @@ test('a wrong address gets a page that says so', async ({ page, owner }) => {
   await expect(page).toHaveURL(storefrontOf(owner))
 })
 
-test('pages are accessible in a pale brand colour, in the dealer\'s language, and fit a small phone', async ({ page, standin }) => {
-  const owner = await signUpAt(standin.url, { language: 'pt', country: 'BR', currency: 'BRL', time_zone: 'America/Sao_Paulo' })
-  await owner.patch('/business', { color: '#F9E000', about: 'Carros revisados.', phone: '(31) 3888-7777', address: 'Rua Exemplo, 1' }).expect(200)
-  await owner.put('/availability', { items: [{ weekday: 2, start_time: '10:00', end_time: '12:00', slot_minutes: 60 }] }).expect(200)
+test("pages are accessible in a pale brand colour, in the dealer's language, and fit a small phone", async ({
+  page,
+  standin,
+}) => {
+  const owner = await signUpAt(standin.url, {
+    language: 'pt',
+    country: 'BR',
+    currency: 'BRL',
+    time_zone: 'America/Sao_Paulo',
+  })
+  await owner
+    .patch('/business', {
+      color: '#F9E000',
+      about: 'Carros revisados.',
+      phone: '(31) 3888-7777',
+      address: 'Rua Exemplo, 1',
+    })
+    .expect(200)
+  await owner
+    .put('/availability', { items: [{ weekday: 2, start_time: '10:00', end_time: '12:00', slot_minutes: 60 }] })
+    .expect(200)
   const car = await owner.addCar({ photo_keys: [await owner.addPhoto(), await owner.addPhoto()] })
   await page.setViewportSize({ width: 360, height: 740 })
 
-  const pages = { '': 'R$ 21.900', [`/vehicles/${car.id}`]: 'Ficha do carro', '/contact': 'Seu nome', '/book': 'Test drive', '/sell': 'Dar na troca', '/conversation': 'Nenhuma conversa' }
+  const pages = {
+    '': 'R$ 21.900',
+    [`/vehicles/${car.id}`]: 'Ficha do carro',
+    '/contact': 'Seu nome',
+    '/book': 'Test drive',
+    '/sell': 'Dar na troca',
+    '/conversation': 'Nenhuma conversa',
+  }
   for (const [path, text] of Object.entries(pages)) {
     await page.goto(storefrontOf(owner, path))
     await expect(page.getByText(text).first()).toBeVisible()

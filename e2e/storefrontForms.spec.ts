@@ -11,7 +11,9 @@ test.describe('booking, from a browser in another zone', () => {
 
   test.beforeEach(async ({ owner, standin }) => {
     await standin.setClock('2027-03-01T15:00:00Z')
-    await owner.put('/availability', { items: [{ weekday: 2, start_time: '10:00', end_time: '12:00', slot_minutes: 60 }] }).expect(200)
+    await owner
+      .put('/availability', { items: [{ weekday: 2, start_time: '10:00', end_time: '12:00', slot_minutes: 60 }] })
+      .expect(200)
   })
 
   const pickTen = async (page: Page) => {
@@ -20,7 +22,7 @@ test.describe('booking, from a browser in another zone', () => {
     await fillVisitor(page)
   }
 
-  test('a visitor books a test drive at the dealer\'s 10:00', async ({ page, owner }) => {
+  test("a visitor books a test drive at the dealer's 10:00", async ({ page, owner }) => {
     const car = await owner.addCar()
     await page.goto(car.storefront_url)
     await page.getByRole('link', { name: 'Book a test drive' }).click()
@@ -30,10 +32,15 @@ test.describe('booking, from a browser in another zone', () => {
     await page.getByRole('button', { name: 'Request this time' }).click()
 
     await expect(page.getByRole('status')).toContainText('Test drive: Tuesday, March 2, 10:00')
-    expect(await itemsAt(owner, '/appointments')).toMatchObject([{ state: 'pending', kind: 'test_drive', starts_at: TUESDAY_AT_TEN, vehicle_id: car.id }])
+    expect(await itemsAt(owner, '/appointments')).toMatchObject([
+      { state: 'pending', kind: 'test_drive', starts_at: TUESDAY_AT_TEN, vehicle_id: car.id },
+    ])
   })
 
-  test('a booking whose answer was lost is sent again, and not told that its own slot is taken', async ({ page, owner }) => {
+  test('a booking whose answer was lost is sent again, and not told that its own slot is taken', async ({
+    page,
+    owner,
+  }) => {
     await page.goto(storefrontOf(owner, '/book'))
     await pickTen(page)
     await page.route('**/appointments', (route) => route.fetch().then(() => route.abort()), { times: 1 })
@@ -48,7 +55,14 @@ test.describe('booking, from a browser in another zone', () => {
   test('"slot taken" keeps the form and shows fresh slots', async ({ page, owner }) => {
     await page.goto(storefrontOf(owner, '/book'))
     await pickTen(page)
-    await clientOf(owner.url).post(`/public/${owner.business.slug}/appointments`, { name: 'First', phone: '2025550177', kind: 'visit', starts_at: TUESDAY_AT_TEN }).expect(201)
+    await clientOf(owner.url)
+      .post(`/public/${owner.business.slug}/appointments`, {
+        name: 'First',
+        phone: '2025550177',
+        kind: 'visit',
+        starts_at: TUESDAY_AT_TEN,
+      })
+      .expect(201)
     await page.getByRole('button', { name: 'Request this time' }).click()
 
     await expect(page.getByRole('alert')).toContainText('Slot taken')
@@ -62,12 +76,18 @@ test.describe('booking, from a browser in another zone', () => {
 
 test.describe('Sell my car', () => {
   const photoNamed = async (name: string) => ({ name, mimeType: 'image/jpeg', buffer: await plainPhoto() })
-  const pick = (page: Page, files: Awaited<ReturnType<typeof photoNamed>>[]) => page.locator('input[type=file]').setInputFiles(files)
+  const pick = (page: Page, files: Awaited<ReturnType<typeof photoNamed>>[]) =>
+    page.locator('input[type=file]').setInputFiles(files)
 
   test.beforeEach(async ({ page, owner }) => {
     await page.goto(storefrontOf(owner))
     await page.getByRole('link', { name: 'Sell my car' }).click()
-    for (const [label, typed] of Object.entries({ Make: 'Ford', Model: 'Ranger', Year: '2018', 'Mileage (mi)': '82,500' })) {
+    for (const [label, typed] of Object.entries({
+      Make: 'Ford',
+      Model: 'Ranger',
+      Year: '2018',
+      'Mileage (mi)': '82,500',
+    })) {
       await page.getByLabel(label, { exact: true }).fill(typed)
     }
     await fillVisitor(page)
@@ -82,13 +102,18 @@ test.describe('Sell my car', () => {
     await page.reload()
     await page.getByRole('button', { name: 'Ask for an offer' }).click()
     await expect(page.getByRole('status')).toContainText('Ford Ranger 2018')
-    expect(await itemsAt(owner, '/appraisals')).toMatchObject([{ intent: 'trade_in', mileage: 82_500, photos: { length: 10 } }])
+    expect(await itemsAt(owner, '/appraisals')).toMatchObject([
+      { intent: 'trade_in', mileage: 82_500, photos: { length: 10 } },
+    ])
     await page.reload()
     await expect(page.getByLabel('Make', { exact: true })).toHaveValue('')
     await expect(page.getByText('Photos (0/10)')).toBeVisible()
   })
 
-  test('an offer whose answer was lost is taken once, though it is sent again after a reload', async ({ page, owner }) => {
+  test('an offer whose answer was lost is taken once, though it is sent again after a reload', async ({
+    page,
+    owner,
+  }) => {
     await page.route('**/appraisals', (route) => route.fetch().then(() => route.abort()), { times: 1 })
     await page.getByRole('button', { name: 'Ask for an offer' }).click()
     await expect(page.getByRole('alert')).toContainText('We could not get through')
@@ -105,7 +130,9 @@ test.describe('Sell my car', () => {
       { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Only text') },
       await photoNamed('good.jpg'),
     ])
-    await expect(page.getByRole('alert')).toContainText(/"car.gif" is not a JPEG or PNG.*"huge.jpg" is over 10 MB.*"notes.jpg" is not a picture/)
+    await expect(page.getByRole('alert')).toContainText(
+      /"car.gif" is not a JPEG or PNG.*"huge.jpg" is over 10 MB.*"notes.jpg" is not a picture/,
+    )
     await expect(page.locator('img')).toHaveAttribute('alt', 'good.jpg')
   })
 
@@ -123,7 +150,10 @@ test.describe('Sell my car', () => {
   })
 })
 
-test('Contact shows a bad phone beside its field, outlasts a lost connection, and names the Story that brought it', async ({ page, owner }) => {
+test('Contact shows a bad phone beside its field, outlasts a lost connection, and names the Story that brought it', async ({
+  page,
+  owner,
+}) => {
   const car = await owner.addCar()
   const story = '0194f3a0-0000-7000-8000-000000000001'
   await page.goto(`${car.storefront_url}?story=${story}`, { waitUntil: 'networkidle' })

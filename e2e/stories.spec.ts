@@ -7,7 +7,11 @@ test.beforeEach(({ standin, baseURL: _ }) => standin.setClock(MONDAY))
 
 const timesOf = (stories: any[]) => stories.map(({ scheduled_at }) => scheduled_at.slice(5, 16))
 
-test('a series from Vehicle detail: one is posted, a disconnect fails the rest, and reconnecting restores them', async ({ page, owner, standin }) => {
+test('a series from Vehicle detail: one is posted, a disconnect fails the rest, and reconnecting restores them', async ({
+  page,
+  owner,
+  standin,
+}) => {
   const car = await owner.addCarWithPhoto()
   await connect(owner)
   await signIn(page, owner, `stock/${car.id}`)
@@ -60,7 +64,10 @@ test('a series from Vehicle detail: one is posted, a disconnect fails the rest, 
 test.describe('on a phone set to Lisbon', () => {
   test.use({ timezoneId: 'Europe/Lisbon' })
 
-  test('S4 18:00 picked for a São Paulo store is stored as 21:00Z, and shown as 18:00 with the zone named', async ({ page, standin }) => {
+  test('S4 18:00 picked for a São Paulo store is stored as 21:00Z, and shown as 18:00 with the zone named', async ({
+    page,
+    standin,
+  }) => {
     const owner = await signUpAt(standin.url, { time_zone: 'America/Sao_Paulo', country: 'BR', currency: 'BRL' })
     const car = await owner.addCarWithPhoto()
     await connect(owner)
@@ -79,7 +86,7 @@ test.describe('on a phone set to Lisbon', () => {
   })
 })
 
-test('the date rules answer as the dealer picks, by the server\'s clock', async ({ page, owner }) => {
+test("the date rules answer as the dealer picks, by the server's clock", async ({ page, owner }) => {
   const car = await owner.addCarWithPhoto()
   await schedule(owner, car, await connect(owner), { scheduled_at: '2027-03-01T17:00:00Z' })
   await signIn(page, owner, `story-form?vehicleId=${car.id}`)
@@ -115,7 +122,11 @@ test('the date rules answer as the dealer picks, by the server\'s clock', async 
   await expect(page.getByRole('alert')).toContainText('more than 200 Stories')
 })
 
-test('what a Story lacks is named with its fix, and scheduling says that it needs a connection', async ({ page, owner, context }) => {
+test('what a Story lacks is named with its fix, and scheduling says that it needs a connection', async ({
+  page,
+  owner,
+  context,
+}) => {
   const car = await owner.addCar()
   await signIn(page, owner, `story-form?vehicleId=${car.id}`)
 
@@ -158,7 +169,11 @@ test('a Story is moved and redesigned with the rest of its series, and cancelled
   await expect(button(page, 'Schedule it again')).toBeVisible()
   const stories = await storiesOf(owner)
   expect(timesOf(stories)).toEqual(['03-02T14:00', '03-04T00:30', '03-05T00:30'])
-  expect(stories.map(({ state, design }) => `${state} ${design.template}`)).toEqual(['scheduled showroom', 'cancelled full_photo', 'scheduled full_photo'])
+  expect(stories.map(({ state, design }) => `${state} ${design.template}`)).toEqual([
+    'scheduled showroom',
+    'cancelled full_photo',
+    'scheduled full_photo',
+  ])
 })
 
 test('failed Stories say why, and are retried, given a new time or dismissed', async ({ page, owner, standin }) => {
@@ -202,7 +217,10 @@ test('Fill my week proposes from the stock at the usual times, and takes swaps a
   await expect(proposals.nth(1)).toContainText(/Honda Civic 2021.*Price drop/)
 
   await proposals.nth(0).getByRole('button', { name: /^Swap/ }).click()
-  await page.getByRole('dialog').getByRole('button', { name: /Honda Civic/ }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Honda Civic/ })
+    .click()
   await proposals.nth(1).getByRole('button', { name: /^Drop/ }).click()
   await button(page, 'See how they look').click()
   await button(page, 'Next Story').click()
@@ -219,9 +237,15 @@ test('Fill my week proposes from the stock at the usual times, and takes swaps a
   expect(stories[0].design.template).toBe('price_drop')
 })
 
-test('by hand: at its time a Story hands over its picture, and is posted only once confirmed', async ({ page, owner, standin }) => {
+test('by hand: at its time a Story hands over its picture, and is posted only once confirmed', async ({
+  page,
+  owner,
+  standin,
+}) => {
   const seller = await addSeller(owner)
-  await schedule(seller, await owner.addCarWithPhoto(), await connect(owner, 'manual'), { scheduled_at: '2027-03-01T17:00:00Z' })
+  await schedule(seller, await owner.addCarWithPhoto(), await connect(owner, 'manual'), {
+    scheduled_at: '2027-03-01T17:00:00Z',
+  })
   await signIn(page, seller, 'stories')
   await expect(shown(page, 'story')).toContainText('Scheduled')
   await expect(button(page, 'Post now')).toHaveCount(0)
@@ -229,39 +253,60 @@ test('by hand: at its time a Story hands over its picture, and is posted only on
   await standin.setClock('2027-03-01T17:00:00Z')
   const download = page.waitForEvent('download')
   await button(page, 'Post now').click()
-  expect(await sharp(await (await download).path()).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 })
+  expect(await sharp(await (await download).path()).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1080,
+    height: 1920,
+  })
   expect(await storiesOf(owner)).toMatchObject([{ state: 'scheduled' }])
 
   await button(page, 'I posted it').click()
   await expect(shown(page, 'story')).toContainText('Posted')
 })
 
-test('a new Story starts on the day in view, and a posted one is scheduled again with its design', async ({ page, owner, standin }) => {
-  const [story] = await schedule(owner, await owner.addCarWithPhoto(), await connect(owner), { scheduled_at: '2027-03-01T17:00:00Z', design: { template: 'full_photo', headline: 'One owner' } })
+test('a new Story starts on the day in view, and a posted one is scheduled again with its design', async ({
+  page,
+  owner,
+  standin,
+}) => {
+  const [story] = await schedule(owner, await owner.addCarWithPhoto(), await connect(owner), {
+    scheduled_at: '2027-03-01T17:00:00Z',
+    design: { template: 'full_photo', headline: 'One owner' },
+  })
   await standin.setClock(story.scheduled_at)
   await signIn(page, owner, 'stories')
 
   await page.getByRole('radio', { name: /Thursday/ }).click()
   await button(page, 'Schedule Story').click()
-  await page.getByRole('dialog').getByRole('button', { name: /Toyota Corolla/ }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Toyota Corolla/ })
+    .click()
   await expect(page.getByTestId('schedule-summary')).toContainText('Thu, Mar 4 12:00')
 
   await page.goto(`/app/stories/${story.id}`)
   await button(page, 'Schedule it again').click()
   await button(page, 'Schedule').click()
   await expect(page.getByText('1 Story scheduled')).toBeVisible()
-  expect(await storiesOf(owner, 'state=scheduled')).toMatchObject([{ scheduled_at: '2027-03-01T23:00:00.000Z', design: story.design }])
+  expect(await storiesOf(owner, 'state=scheduled')).toMatchObject([
+    { scheduled_at: '2027-03-01T23:00:00.000Z', design: story.design },
+  ])
 })
 
 test('at a desk the whole week shows, and each day takes another Story', async ({ page, owner }) => {
   await page.setViewportSize({ width: 1280, height: 800 })
-  await schedule(owner, await owner.addCarWithPhoto(), await connect(owner), { repeat: { weekdays: [2, 5], times: ['12:00', '18:00'], from: '2027-03-01', until: '2027-03-07' } })
+  await schedule(owner, await owner.addCarWithPhoto(), await connect(owner), {
+    repeat: { weekdays: [2, 5], times: ['12:00', '18:00'], from: '2027-03-01', until: '2027-03-07' },
+  })
   await signIn(page, owner, 'stories')
   const friday = page.getByRole('group', { name: /Friday/ })
   await expect(shown(page, 'story')).toHaveCount(4)
 
   await friday.getByRole('button', { name: /^Schedule a Story/ }).click()
-  await page.getByRole('dialog').getByRole('button', { name: /Toyota Corolla/ }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Toyota Corolla/ })
+    .click()
   await button(page, 'Schedule').click()
   await expect(friday.getByTestId('story')).toHaveText([/12:00/, /15:00/, /18:00/])
 })
@@ -270,7 +315,14 @@ test('a Story shows the leads that it brought', async ({ page, owner, standin })
   const car = await owner.addCarWithPhoto()
   const [story] = await schedule(owner, car, await connect(owner), { scheduled_at: '2027-03-01T17:00:00Z' })
   await standin.setClock(story.scheduled_at)
-  await clientOf(owner.url).post(`/public/${owner.business.slug}/contacts`, { name: 'Ana Example', phone: '2025550143', vehicle_id: car.id, story_id: story.id }).expect(201)
+  await clientOf(owner.url)
+    .post(`/public/${owner.business.slug}/contacts`, {
+      name: 'Ana Example',
+      phone: '2025550143',
+      vehicle_id: car.id,
+      story_id: story.id,
+    })
+    .expect(201)
   await signIn(page, owner, 'stories')
 
   await expect(shown(page, 'story')).toContainText('1 lead')

@@ -20,7 +20,9 @@ const pixelsOf = async (picture: Buffer) => {
   return data
 }
 
-const difference = async (one: Buffer, other: Buffer) => pixelmatch(await pixelsOf(one), await pixelsOf(other), undefined, WIDTH, HEIGHT, { threshold: 0.1 }) / (WIDTH * HEIGHT)
+const difference = async (one: Buffer, other: Buffer) =>
+  pixelmatch(await pixelsOf(one), await pixelsOf(other), undefined, WIDTH, HEIGHT, { threshold: 0.1 }) /
+  (WIDTH * HEIGHT)
 
 const settledPreview = async (page: Page) => {
   const preview = page.getByTestId('story-preview')
@@ -30,9 +32,11 @@ const settledPreview = async (page: Page) => {
 }
 
 test('the preview keeps its picture until the next one and its photo have arrived', async ({ page, owner }) => {
-  const car = await owner.addCar({ photo_keys: [await owner.addPhoto(), await owner.addPhoto(await plainPhoto(640, 480, '#1565C0'))] })
+  const car = await owner.addCar({
+    photo_keys: [await owner.addPhoto(), await owner.addPhoto(await plainPhoto(640, 480, '#1565C0'))],
+  })
   let letThrough = () => {}
-  const held = new Promise<void>((resolve) => letThrough = resolve)
+  const held = new Promise<void>((resolve) => (letThrough = resolve))
   await page.route(car.photos[1].url, (route) => held.then(() => route.continue()))
   await signIn(page, owner, `story-form?vehicleId=${car.id}`)
   const photo = page.getByTestId('story-preview').locator('image[href^=http]')
@@ -47,10 +51,16 @@ test('the preview keeps its picture until the next one and its photo have arrive
 })
 
 for (const design of ['Showroom', 'Full photo', 'Price drop']) {
-  for (const [photo, shape] of [['Photo 1', 'landscape'], ['Photo 2', 'portrait']]) {
+  for (const [photo, shape] of [
+    ['Photo 1', 'landscape'],
+    ['Photo 2', 'portrait'],
+  ]) {
     test(`S9 the preview is the posted JPEG: ${design}, ${shape} photo`, async ({ page, owner, standin }) => {
       await standin.setClock(MONDAY)
-      const logo = await owner.post('/media?use=logo').attach('file', await drawLogo('Test Motors', '#14365C'), 'logo.png').expect(201)
+      const logo = await owner
+        .post('/media?use=logo')
+        .attach('file', await drawLogo('Test Motors', '#14365C'), 'logo.png')
+        .expect(201)
       await owner.patch('/business', { color: '#14365C', logo_key: logo.body.storage_key }).expect(200)
       const car = await owner.addCar({
         photo_keys: [
@@ -73,7 +83,9 @@ for (const design of ['Showroom', 'Full photo', 'Price drop']) {
       await expect(page.getByTestId('story-preview')).toHaveCount(0)
 
       await standin.setClock(story.scheduled_at)
-      const posted = await (await page.request.get((await provider(owner)).live[`/stories/${story.id}`].body.image_url)).body()
+      const posted = await (
+        await page.request.get((await provider(owner)).live[`/stories/${story.id}`].body.image_url)
+      ).body()
       expect(await difference(preview, posted)).toBeLessThan(TOLERANCE)
       expect(await difference(untouched, posted)).toBeGreaterThan(10 * TOLERANCE)
     })

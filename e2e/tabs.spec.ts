@@ -10,7 +10,10 @@ const search = async (page: Page, text: string) => {
   await page.getByRole('searchbox').fill(text)
 }
 
-test('Home\'s count opens the leads that it counted, whatever the tab was narrowed by before', async ({ page, owner }) => {
+test("Home's count opens the leads that it counted, whatever the tab was narrowed by before", async ({
+  page,
+  owner,
+}) => {
   await addLead(owner, 'Ana Example')
   await addLead(owner, 'Tom Sample')
   await signIn(page, owner)
@@ -58,7 +61,7 @@ test.describe('at a desk, from a screen over Home', () => {
   test.use({ viewport: { width: 1280, height: 800 } })
   const choose = (page: Page, name: string) => button(page.getByRole('navigation'), name).click()
 
-  test('a tab opens with Home behind it for the browser\'s Back', async ({ page, owner }) => {
+  test("a tab opens with Home behind it for the browser's Back", async ({ page, owner }) => {
     await signIn(page, owner)
     await choose(page, 'Agenda')
     await expect(page).toHaveURL('/app/agenda')

@@ -1,6 +1,10 @@
 import { addSeller, expect, PASSWORD, signIn, test } from './support/fixtures'
 
-test('an owner invites a seller, who joins by the code, is let see all leads and is removed', async ({ page, browser, owner }) => {
+test('an owner invites a seller, who joins by the code, is let see all leads and is removed', async ({
+  page,
+  browser,
+  owner,
+}) => {
   const email = `sam-${owner.business.slug}@example.test`
   await signIn(page, owner, 'team')
   await page.getByRole('button', { name: 'Invite someone' }).click()

@@ -14,7 +14,8 @@ test.beforeAll(async () => {
 })
 test.afterAll(() => provider.stop())
 
-const inDialog = (page: Page, name: string | RegExp) => page.getByRole('dialog').last().getByRole('button', { name, exact: true })
+const inDialog = (page: Page, name: string | RegExp) =>
+  page.getByRole('dialog').last().getByRole('button', { name, exact: true })
 
 const openLead = async (page: Page, name: string) => {
   await open(page, 'Home')
@@ -36,14 +37,17 @@ const connect = async (owner: Page, label: string) => {
   await expect(shown(owner, 'channel-social_a')).toContainText('Connected')
 }
 
-test('a dealer\'s week, on the real server and through the screens alone', async ({ device, installation }) => {
+test("a dealer's week, on the real server and through the screens alone", async ({ device, installation }) => {
   test.setTimeout(600_000)
   const [owner, sam, tess] = [await device(), await device(), await device()]
 
   await test.step('the owner opens the store, and two sellers join by their mailed codes', async () => {
     await signUp(owner, 'Olive Owner', 'Sample Motors')
     await button(owner, 'Invite your team').click()
-    for (const [name, seller] of [['Sam Seller', sam], ['Tess Trader', tess]] as const) {
+    for (const [name, seller] of [
+      ['Sam Seller', sam],
+      ['Tess Trader', tess],
+    ] as const) {
       await button(owner, 'Invite someone').click()
       await fill(owner, { 'E-mail': emailOf(name) })
       await button(owner, 'Send invite').click()
@@ -60,7 +64,11 @@ test('a dealer\'s week, on the real server and through the screens alone', async
   })
 
   await test.step('cars are entered, and customers imported', async () => {
-    const cars: Record<string, string>[] = [{}, { Year: '2022', Price: '23,500' }, { Make: 'Ford', Model: 'Ranger', Price: '40,000' }]
+    const cars: Record<string, string>[] = [
+      {},
+      { Year: '2022', Price: '23,500' },
+      { Make: 'Ford', Model: 'Ranger', Price: '40,000' },
+    ]
     for (const fields of cars) {
       await open(owner, 'Stock')
       await button(owner, 'Add vehicle').first().click()
@@ -70,13 +78,17 @@ test('a dealer\'s week, on the real server and through the screens alone', async
     await open(owner, 'Home')
     await button(owner, 'Import').click()
     const [chooser] = await Promise.all([owner.waitForEvent('filechooser'), button(owner, 'Choose a file').click()])
-    await chooser.setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer: Buffer.from('Name,Phone\nIda Imported,2025550101\nIvo Imported,2025550102\n') })
+    await chooser.setFiles({
+      name: 'customers.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from('Name,Phone\nIda Imported,2025550101\nIvo Imported,2025550102\n'),
+    })
     await button(owner, 'Import 2 rows').click()
     await button(owner, 'See the leads').click()
     await expect(shown(owner, 'lead-card')).toHaveText([/Contacted/, /Contacted/])
   })
 
-  await test.step('the week\'s Stories are planned', async () => {
+  await test.step("the week's Stories are planned", async () => {
     await open(owner, 'Integrations')
     await connect(owner, 'Use a connector')
     await open(owner, 'Stories')
@@ -88,7 +100,11 @@ test('a dealer\'s week, on the real server and through the screens alone', async
 
   const visitor = await device()
   await test.step('three visitors want the same car; one books a test drive and offers a trade-in', async () => {
-    for (const [name, phone] of [['Cleo Caller', '2025550145'], ['Ben Browser', '2025550144'], ['Ana Asker', '2025550143']]) {
+    for (const [name, phone] of [
+      ['Cleo Caller', '2025550145'],
+      ['Ben Browser', '2025550144'],
+      ['Ana Asker', '2025550143'],
+    ]) {
       const page = name === 'Ana Asker' ? visitor : await device()
       await page.goto(STOREFRONT)
       await page.getByRole('link', { name: /Corolla.*2021/s }).click()
@@ -99,7 +115,10 @@ test('a dealer\'s week, on the real server and through the screens alone', async
       await expect(page.getByRole('log')).toContainText('Is it still available?')
     }
     await visitor.goto(`${STOREFRONT}/book`)
-    await visitor.getByRole('radio', { name: /^\d\d:\d\d$/ }).last().check()
+    await visitor
+      .getByRole('radio', { name: /^\d\d:\d\d$/ })
+      .last()
+      .check()
     await fillVisitor(visitor, 'Ana Asker')
     await button(visitor, 'Request this time').click()
     await expect(visitor.getByRole('heading', { name: 'Request sent' })).toBeVisible()
@@ -108,14 +127,19 @@ test('a dealer\'s week, on the real server and through the screens alone', async
     await visitor.getByRole('radio', { name: 'Trade it in' }).check()
     await fill(visitor, { Make: 'Honda', Model: 'Fit', Year: '2015', 'Mileage (mi)': '91,000' })
     await fillVisitor(visitor, 'Ana Asker')
-    await visitor.locator('input[type=file]').setInputFiles({ name: 'fit.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto() })
+    await visitor
+      .locator('input[type=file]')
+      .setInputFiles({ name: 'fit.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto() })
     await button(visitor, 'Ask for an offer').click()
     await expect(visitor.getByRole('status')).toContainText('Honda Fit 2015')
     await visitor.goto(`${STOREFRONT}/conversation`)
   })
 
   await test.step('the owner hands the leads out', async () => {
-    for (const [lead, seller] of [['Ana Asker', 'Sam Seller'], ['Ben Browser', 'Tess Trader']] as const) {
+    for (const [lead, seller] of [
+      ['Ana Asker', 'Sam Seller'],
+      ['Ben Browser', 'Tess Trader'],
+    ] as const) {
       await openLead(owner, lead)
       await button(owner, /^Seller: /).click()
       await owner.getByRole('radio', { name: seller }).click()
@@ -141,7 +165,9 @@ test('a dealer\'s week, on the real server and through the screens alone', async
     await button(sam, 'Back').click()
     await button(sam, 'Confirm').click()
     await expect(shown(sam, 'appointment')).toContainText('Confirmed')
-    await button(sam, /Honda Fit 2015/).first().click()
+    await button(sam, /Honda Fit 2015/)
+      .first()
+      .click()
     await sam.getByLabel('Offered value').fill('6,000')
     await button(sam, 'Save offer').click()
     await expect(sam.getByRole('radio', { name: 'Offered' })).toBeChecked()
@@ -234,7 +260,9 @@ test('a dealer\'s week, on the real server and through the screens alone', async
     await button(owner, 'Remove from the team').click()
     await expect(tess.getByText('Your sign-in has ended.')).toBeVisible()
     await openLead(sam, 'Ben Browser')
-    await expect(sam.getByTestId('entry').filter({ hasText: 'Will decide with his partner' })).toContainText('Tess Trader')
+    await expect(sam.getByTestId('entry').filter({ hasText: 'Will decide with his partner' })).toContainText(
+      'Tess Trader',
+    )
   })
 
   await test.step('the report adds the week up', async () => {

@@ -15,18 +15,32 @@ const firstLoad = (): typeof FIRST_LOAD => {
   const manifest: Manifest = JSON.parse(readFileSync(`${OUT_DIR}.vite/manifest.json`, 'utf8'))
   const withImports = (name: string): string[] => [name, ...(manifest[name]?.imports ?? []).flatMap(withImports)]
   const chunks = [...new Set(withImports(ENTRY))].flatMap((name) => manifest[name] ?? [])
-  return { scripts: chunks.map(({ file }) => BASE + file), styles: chunks.flatMap(({ css = [] }) => css.map((file) => BASE + file)) }
+  return {
+    scripts: chunks.map(({ file }) => BASE + file),
+    styles: chunks.flatMap(({ css = [] }) => css.map((file) => BASE + file)),
+  }
 }
 
 const forBrowser = (): UserConfig => ({
-  build: { outDir: OUT_DIR, emptyOutDir: true, manifest: true, assetsInlineLimit: 0, rolldownOptions: { input: ENTRY } },
+  build: {
+    outDir: OUT_DIR,
+    emptyOutDir: true,
+    manifest: true,
+    assetsInlineLimit: 0,
+    rolldownOptions: { input: ENTRY },
+  },
 })
 
 /** One file that imports nothing but Node's own modules. */
 const forServer = (): UserConfig => ({
   define: { FIRST_LOAD: JSON.stringify(firstLoad()), 'process.env.NODE_ENV': '"production"' },
   ssr: { noExternal: true },
-  build: { outDir: OUT_DIR, emptyOutDir: false, minify: true, rolldownOptions: { input: 'src/server.tsx', output: { codeSplitting: false } } },
+  build: {
+    outDir: OUT_DIR,
+    emptyOutDir: false,
+    minify: true,
+    rolldownOptions: { input: 'src/server.tsx', output: { codeSplitting: false } },
+  },
 })
 
 export default defineConfig(({ isSsrBuild }) => ({

@@ -4,5 +4,5 @@ declare module 'react-native-qrcode-svg/src/genMatrix' {
 }
 
 declare module 'react-native-qrcode-svg/src/transformMatrixIntoPath' {
-  export default function transformMatrixIntoPath(matrix: number[][], size: number): { path: string, cellSize: number }
+  export default function transformMatrixIntoPath(matrix: number[][], size: number): { path: string; cellSize: number }
 }

@@ -18,7 +18,10 @@ const SHARED = ['package-lock.json', 'scripts/build.ts', 'packages/rules/src', '
 const NOT_SOURCE = /^(node_modules|dist|android|ios|__tests__|\..*|.*\.tsbuildinfo)$/
 
 const run = async (folder: string, command: string, env: Record<string, string> = {}): Promise<void> => {
-  const [code] = await once(spawn(command, { cwd: folder, shell: true, stdio: ['ignore', 2, 2], env: { ...process.env, ...env } }), 'exit')
+  const [code] = await once(
+    spawn(command, { cwd: folder, shell: true, stdio: ['ignore', 2, 2], env: { ...process.env, ...env } }),
+    'exit',
+  )
   if (code !== 0) {
     throw new Error(`"${command}" failed in ${folder}`)
   }
@@ -27,32 +30,48 @@ const run = async (folder: string, command: string, env: Record<string, string> 
 const TARGETS: Record<string, Target> = {
   server: {
     sources: ['backend/src'],
-    build: () => esbuild.build({
-      entryPoints: { index: 'backend/src/index.ts', standin: 'backend/src/standin/index.ts' },
-      outdir: 'dist/server',
-      bundle: true,
-      splitting: true,
-      format: 'esm',
-      platform: 'node',
-      target: 'node20',
-      minifyWhitespace: true,
-      lineLimit: 200,
-      // The root package depends on just what cannot be bundled: native code, and packages that read their own files.
-      external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
-      banner: { js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);' },
-    }),
+    build: () =>
+      esbuild.build({
+        entryPoints: { index: 'backend/src/index.ts', standin: 'backend/src/standin/index.ts' },
+        outdir: 'dist/server',
+        bundle: true,
+        splitting: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+        minifyWhitespace: true,
+        lineLimit: 200,
+        // The root package depends on just what cannot be bundled: native code, and packages that read their own files.
+        external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
+        banner: {
+          js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
+        },
+      }),
   },
-  storefront: { sources: ['frontend'], build: () => run('frontend', 'npm run --silent --if-present build'), served: 'dist/storefront/assets' },
+  storefront: {
+    sources: ['frontend'],
+    build: () => run('frontend', 'npm run --silent --if-present build'),
+    served: 'dist/storefront/assets',
+  },
   app: {
     sources: ['mobile'],
     served: 'dist/app',
-    build: () => run('mobile', 'npx expo export --platform web --output-dir ../dist/app', { FORECOURT_WEB: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }),
+    build: () =>
+      run('mobile', 'npx expo export --platform web --output-dir ../dist/app', {
+        FORECOURT_WEB: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      }),
   },
 }
 
-const filesUnder = (source: string): string[] => (statSync(source).isDirectory()
-  ? readdirSync(source).filter((name) => !NOT_SOURCE.test(name)).sort().flatMap((name) => filesUnder(path.join(source, name)))
-  : [source])
+const filesUnder = (source: string): string[] =>
+  statSync(source).isDirectory()
+    ? readdirSync(source)
+        .filter((name) => !NOT_SOURCE.test(name))
+        .sort()
+        .flatMap((name) => filesUnder(path.join(source, name)))
+    : [source]
 
 /** Once here, and far smaller than the server could afford to make it for each request. Browsers ask for Brotli only over https. */
 const compress = async (file: string): Promise<void> => {
@@ -63,7 +82,10 @@ const compress = async (file: string): Promise<void> => {
 
 const buildIfStale = async (name: string, { sources, build, served }: Target): Promise<void> => {
   const stamp = `dist/${name}/.built-from`
-  const fingerprint = [...SHARED, ...sources].flatMap(filesUnder).reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256')).digest('hex')
+  const fingerprint = [...SHARED, ...sources]
+    .flatMap(filesUnder)
+    .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
+    .digest('hex')
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) {
     return
   }
@@ -77,4 +99,8 @@ const buildIfStale = async (name: string, { sources, build, served }: Target): P
 }
 
 const wanted = process.argv.slice(2)
-await Promise.all(Object.entries(TARGETS).filter(([name]) => wanted.length === 0 || wanted.includes(name)).map(([name, target]) => buildIfStale(name, target)))
+await Promise.all(
+  Object.entries(TARGETS)
+    .filter(([name]) => wanted.length === 0 || wanted.includes(name))
+    .map(([name, target]) => buildIfStale(name, target)),
+)

@@ -18,16 +18,22 @@ const total: Count = { passed: 0, failed: 0 }
 const step = (command: string, count?: (report: string) => Count): void => {
   console.log(`\n> ${command}`)
   rmSync(report, { force: true })
-  const { status } = spawnSync(command, { shell: true, stdio: 'inherit', env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report } })
-  const { passed, failed } = count && existsSync(report) ? count(readFileSync(report, 'utf8')) : { passed: 0, failed: 0 }
+  const { status } = spawnSync(command, {
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+  })
+  const { passed, failed } =
+    count && existsSync(report) ? count(readFileSync(report, 'utf8')) : { passed: 0, failed: 0 }
   total.passed += passed
   total.failed += status === 0 ? failed : Math.max(1, failed)
 }
 
-const jest = (options: string): void => step(`jest ${options} --json --outputFile ${report}`, (text) => {
-  const { numPassedTests, numFailedTests } = JSON.parse(text)
-  return { passed: numPassedTests, failed: numFailedTests }
-})
+const jest = (options: string): void =>
+  step(`jest ${options} --json --outputFile ${report}`, (text) => {
+    const { numPassedTests, numFailedTests } = JSON.parse(text)
+    return { passed: numPassedTests, failed: numFailedTests }
+  })
 
 if (process.argv.includes('faults')) {
   jest('--config jest.faults.config.js')

@@ -7,32 +7,70 @@ const refresh = (refresh_token: string) => server.visitor().post('/auth/refresh'
 const signIn = (email: string, password = PASSWORD) => server.visitor().post('/auth/login', { email, password })
 
 describe('signing up', () => {
-  const form = { name: 'Olive', email: ' Olive@Example.TEST ', password: PASSWORD, business: { name: 'Olive Cars', city: 'Exampleton', slug: 'olive-cars' } }
+  const form = {
+    name: 'Olive',
+    email: ' Olive@Example.TEST ',
+    password: PASSWORD,
+    business: { name: 'Olive Cars', city: 'Exampleton', slug: 'olive-cars' },
+  }
 
   it('makes an owner, whose e-mail matches in any case', async () => {
     const { body } = await server.visitor().post('/auth/signup', form).expect(201)
     expect(body.member).toMatchObject({ role: 'owner', email: 'olive@example.test' })
-    expect(body.business).toMatchObject({ plan: 'pro', storefront_url: `${server.url}/s/olive-cars`, links_are_public: false })
+    expect(body.business).toMatchObject({
+      plan: 'pro',
+      storefront_url: `${server.url}/s/olive-cars`,
+      links_are_public: false,
+    })
     await signIn('OLIVE@example.test').expect(200)
     await signIn('olive@example.test', 'not the password').expect(401)
     await signIn('nobody@example.test').expect(401)
   })
 
   it('lets one of several who want the same e-mail or slug at once have it', async () => {
-    const statuses = async (forms: object[]) => (await Promise.all(forms.map((one) => server.visitor().post('/auth/signup', one)))).map(({ status }) => status).sort()
-    expect(await statuses([1, 2, 3].map((n) => ({ ...form, email: 'same@example.test', business: { ...form.business, slug: `slug-${n}` } })))).toEqual([201, 409, 409])
-    expect(await statuses([1, 2, 3].map((n) => ({ ...form, email: `${n}@example.test`, business: { ...form.business, slug: 'same' } })))).toEqual([201, 409, 409])
+    const statuses = async (forms: object[]) =>
+      (await Promise.all(forms.map((one) => server.visitor().post('/auth/signup', one))))
+        .map(({ status }) => status)
+        .sort()
+    expect(
+      await statuses(
+        [1, 2, 3].map((n) => ({
+          ...form,
+          email: 'same@example.test',
+          business: { ...form.business, slug: `slug-${n}` },
+        })),
+      ),
+    ).toEqual([201, 409, 409])
+    expect(
+      await statuses(
+        [1, 2, 3].map((n) => ({ ...form, email: `${n}@example.test`, business: { ...form.business, slug: 'same' } })),
+      ),
+    ).toEqual([201, 409, 409])
   })
 
-  it('names each faulty field in the caller\'s language', async () => {
-    const { body } = await server.visitor().post('/auth/signup', { ...form, password: 'x', business: { ...form.business, time_zone: 'Mars/Base' } })
-      .set('Accept-Language', 'pt-BR').expect(422)
-    expect(body.error.fields).toEqual({ password: 'No mínimo 8 caracteres', 'business.time_zone': 'Fuso horário desconhecido' })
+  it("names each faulty field in the caller's language", async () => {
+    const { body } = await server
+      .visitor()
+      .post('/auth/signup', { ...form, password: 'x', business: { ...form.business, time_zone: 'Mars/Base' } })
+      .set('Accept-Language', 'pt-BR')
+      .expect(422)
+    expect(body.error.fields).toEqual({
+      password: 'No mínimo 8 caracteres',
+      'business.time_zone': 'Fuso horário desconhecido',
+    })
   })
 
   it('reads the whole of a long password', async () => {
     const long = 'x'.repeat(100)
-    await server.visitor().post('/auth/signup', { ...form, email: 'long@example.test', password: `${long}a`, business: { ...form.business, slug: 'long' } }).expect(201)
+    await server
+      .visitor()
+      .post('/auth/signup', {
+        ...form,
+        email: 'long@example.test',
+        password: `${long}a`,
+        business: { ...form.business, slug: 'long' },
+      })
+      .expect(201)
     await signIn('long@example.test', `${long}b`).expect(401)
   })
 })
@@ -71,9 +109,16 @@ describe('the team', () => {
     const owner = await server.signUp()
     const { code } = (await owner.post('/invites', { email: 'new@example.test', role: 'seller' }).expect(201)).body
     expect((await server.mailTo('new@example.test'))[0]!.text).toContain(code)
-    const accept = (email: string) => server.visitor().post('/invites/accept', { code: ` ${code.toLowerCase()} `, name: 'New', email, password: PASSWORD })
+    const accept = (email: string) =>
+      server
+        .visitor()
+        .post('/invites/accept', { code: ` ${code.toLowerCase()} `, name: 'New', email, password: PASSWORD })
     expect((await accept('other@example.test').expect(422)).body.error.fields).toHaveProperty('email')
-    expect((await accept('new@example.test').expect(201)).body.member).toMatchObject({ role: 'seller', see_all: false, business_id: owner.business.id })
+    expect((await accept('new@example.test').expect(201)).body.member).toMatchObject({
+      role: 'seller',
+      see_all: false,
+      business_id: owner.business.id,
+    })
     expect((await accept('new@example.test').expect(422)).body.error.fields).toHaveProperty('code')
   })
 
@@ -91,9 +136,14 @@ describe('the team', () => {
     const { socket } = await other.listen()
     await owner.patch(`/members/${other.member.id}`, { role: 'seller' }).expect(200)
     expect((await other.patch('/business', { name: 'Mine' }).expect(403)).body.error.code).toBe('owner_only')
-    await server.visitor().post('/invites/accept', { code, name: 'X', email: 'backdoor@example.test', password: PASSWORD }).expect(422)
+    await server
+      .visitor()
+      .post('/invites/accept', { code, name: 'X', email: 'backdoor@example.test', password: PASSWORD })
+      .expect(422)
 
-    expect((await owner.delete(`/members/${other.member.id}`).expect(422)).body.error.fields).toHaveProperty('successor_id')
+    expect((await owner.delete(`/members/${other.member.id}`).expect(422)).body.error.fields).toHaveProperty(
+      'successor_id',
+    )
     await owner.delete(`/members/${other.member.id}?successor_id=${owner.member.id}`).expect(204)
     await other.get('/vehicles').expect(401)
     await refresh(other.session.refresh_token).expect(401)
@@ -105,7 +155,12 @@ describe('the business', () => {
   it('changes only what is sent, and keeps an old slug from others', async () => {
     const [owner, rival] = [await server.signUp(), await server.signUp()]
     const { body } = await owner.patch('/business', { slug: 'Fresh-Name', color: '#00aa55' }).expect(200)
-    expect(body).toEqual({ ...owner.business, slug: 'fresh-name', color: '#00AA55', storefront_url: `${server.url}/s/fresh-name` })
+    expect(body).toEqual({
+      ...owner.business,
+      slug: 'fresh-name',
+      color: '#00AA55',
+      storefront_url: `${server.url}/s/fresh-name`,
+    })
     expect((await owner.get('/business')).body).toEqual(body)
     await rival.patch('/business', { slug: owner.business.slug }).expect(409)
     await owner.patch('/business', { slug: owner.business.slug }).expect(200)

@@ -17,16 +17,22 @@ const open = async () => {
   const store = `/public/${owner.business.slug}`
   return {
     owner,
-    book: (starts_at: string, fields: object = {}) => server.visitor().post(`${store}/appointments`, { ...ANA, kind: 'visit', starts_at, ...fields }),
-    slots: async (): Promise<string[]> => (await server.visitor().get(`${store}/slots`).expect(200)).body.items.map((slot: any) => slot.starts_at),
+    book: (starts_at: string, fields: object = {}) =>
+      server.visitor().post(`${store}/appointments`, { ...ANA, kind: 'visit', starts_at, ...fields }),
+    slots: async (): Promise<string[]> =>
+      (await server.visitor().get(`${store}/slots`).expect(200)).body.items.map((slot: any) => slot.starts_at),
   }
 }
-const itemsOf = async (member: TestMember, path: string): Promise<any[]> => (await member.get(path).expect(200)).body.items
+const itemsOf = async (member: TestMember, path: string): Promise<any[]> =>
+  (await member.get(path).expect(200)).body.items
 const timeline = async (member: TestMember, leadId: string) =>
-  (await itemsOf(member, `/leads/${leadId}/activities`)).filter(({ kind }) => kind === 'appointment').map(({ body }) => body).reverse()
+  (await itemsOf(member, `/leads/${leadId}/activities`))
+    .filter(({ kind }) => kind === 'appointment')
+    .map(({ body }) => body)
+    .reverse()
 
 describe('booking', () => {
-  it('offers slots from 2 hours to 30 days ahead, by the business\'s clocks', async () => {
+  it("offers slots from 2 hours to 30 days ahead, by the business's clocks", async () => {
     const { slots, book } = await open()
     expect(await slots()).toHaveLength(15)
     expect(await slots()).toEqual(expect.arrayContaining(['2027-03-09T15:00:00.000Z', '2027-03-16T14:00:00.000Z']))
@@ -43,7 +49,10 @@ describe('booking', () => {
   it('answers a repeated booking as it did the first, and tells anyone else that the slot is taken', async () => {
     const { owner, book } = await open()
     const client_id = 'a random text of the browser'
-    const [first, again] = [await book(tuesday('10:00'), { client_id }).expect(201), await book(tuesday('10:00'), { client_id }).expect(201)]
+    const [first, again] = [
+      await book(tuesday('10:00'), { client_id }).expect(201),
+      await book(tuesday('10:00'), { client_id }).expect(201),
+    ]
     expect(again.body).toEqual(first.body)
     await book(tuesday('10:00'), { ...BEN, client_id }).expect(409)
     await book(tuesday('10:00')).expect(409)
@@ -60,17 +69,37 @@ describe('booking', () => {
     const car = await owner.addCar()
     const { socket, events } = await owner.listen()
     const { body } = await book('2027-03-02T10:00:00-05:00', { kind: 'test_drive', vehicle_id: car.id }).expect(201)
-    expect(body).toEqual({ id: body.id, kind: 'test_drive', starts_at: tuesday('10:00'), ends_at: tuesday('11:00'), state: 'pending' })
+    expect(body).toEqual({
+      id: body.id,
+      kind: 'test_drive',
+      starts_at: tuesday('10:00'),
+      ends_at: tuesday('11:00'),
+      state: 'pending',
+    })
 
     const [lead] = await itemsOf(owner, '/leads')
-    expect(lead).toMatchObject({ name: ANA.name, source: 'storefront', vehicle_ids: [car.id], next_action_note: 'Confirm their booking' })
-    expect(await itemsOf(owner, '/appointments')).toMatchObject([{ ...body, lead_id: lead.id, lead: { phone: '+12025550143' }, vehicle: { id: car.id } }])
+    expect(lead).toMatchObject({
+      name: ANA.name,
+      source: 'storefront',
+      vehicle_ids: [car.id],
+      next_action_note: 'Confirm their booking',
+    })
+    expect(await itemsOf(owner, '/appointments')).toMatchObject([
+      { ...body, lead_id: lead.id, lead: { phone: '+12025550143' }, vehicle: { id: car.id } },
+    ])
     expect(await slots()).not.toContain(tuesday('10:00'))
     const told = 'New booking from Ana Example: Test drive (Toyota Corolla 2021) on Tue, Mar 2, 10:00'
     expect(await itemsOf(owner, '/notifications')).toMatchObject([{ body: told }])
     await server.setClock(NOW)
-    expect(await server.mailTo(owner.member.email)).toMatchObject([{ subject: told, text: expect.stringContaining('+1 202 555 0143') }])
-    await eventually(() => expect(events).toContainEqual({ type: 'appointment.new', data: { id: body.id, starts_at: body.starts_at, state: 'pending' } }))
+    expect(await server.mailTo(owner.member.email)).toMatchObject([
+      { subject: told, text: expect.stringContaining('+1 202 555 0143') },
+    ])
+    await eventually(() =>
+      expect(events).toContainEqual({
+        type: 'appointment.new',
+        data: { id: body.id, starts_at: body.starts_at, state: 'pending' },
+      }),
+    )
     socket.close()
   })
 
@@ -87,19 +116,24 @@ describe('booking', () => {
     await book(tuesday('10:00')).expect(201)
     await owner.put('/availability', { items: [{ ...TUESDAYS, slot_minutes: 30 }] }).expect(200)
     for (const time of ['10:00', '10:30']) {
-      expect((await book(tuesday(time), BEN).expect(409)).body.error).toMatchObject({ code: 'slot_taken', message: 'Slot taken. Choose another time.' })
+      expect((await book(tuesday(time), BEN).expect(409)).body.error).toMatchObject({
+        code: 'slot_taken',
+        message: 'Slot taken. Choose another time.',
+      })
     }
     expect((await slots())[0]).toBe(tuesday('11:00'))
     await book(tuesday('11:00'), { name: 'A. Example', phone: '+1 202 555 0143' }).expect(201)
     expect(await itemsOf(owner, '/leads')).toMatchObject([{ name: ANA.name }])
   })
 
-  it('refuses a bad phone, a sold car and another business\'s car', async () => {
+  it("refuses a bad phone, a sold car and another business's car", async () => {
     const { owner, book } = await open()
     const [sold, foreign] = [await owner.addCar(), await (await server.signUp()).addCar()]
     await owner.post(`/vehicles/${sold.id}/status`, { status: 'sold' }).expect(200)
     for (const fields of [{ phone: '123' }, { vehicle_id: sold.id }, { vehicle_id: foreign.id }]) {
-      expect(Object.keys((await book(tuesday('10:00'), fields).expect(422)).body.error.fields)).toEqual(Object.keys(fields))
+      expect(Object.keys((await book(tuesday('10:00'), fields).expect(422)).body.error.fields)).toEqual(
+        Object.keys(fields),
+      )
     }
     expect(await itemsOf(owner, '/appointments')).toEqual([])
   })
@@ -108,7 +142,9 @@ describe('booking', () => {
     const { owner } = await open()
     await (await addSeller(owner)).put('/availability', { items: [] }).expect(403)
     for (const end_time of ['09:00', '10:59']) {
-      expect((await owner.put('/availability', { items: [{ ...TUESDAYS, end_time }] }).expect(422)).body.error.fields).toHaveProperty(['items.0.end_time'])
+      expect(
+        (await owner.put('/availability', { items: [{ ...TUESDAYS, end_time }] }).expect(422)).body.error.fields,
+      ).toHaveProperty(['items.0.end_time'])
     }
     expect(await itemsOf(owner, '/availability')).toEqual([TUESDAYS])
   })
@@ -120,9 +156,15 @@ describe('the agenda', () => {
     const path = `/appointments/${(await book(tuesday('10:00'))).body.id}`
     const { lead_id } = (await owner.patch(path, { state: 'confirmed' }).expect(200)).body
     await owner.patch(path, { state: 'confirmed' }).expect(200)
-    expect((await owner.patch(path, { starts_at: tuesday('10:30') }).expect(200)).body).toMatchObject({ state: 'confirmed', ends_at: tuesday('11:30') })
+    expect((await owner.patch(path, { starts_at: tuesday('10:30') }).expect(200)).body).toMatchObject({
+      state: 'confirmed',
+      ends_at: tuesday('11:30'),
+    })
     expect((await slots())[0]).toBe(tuesday('12:00'))
-    expect((await owner.get(`/leads/${lead_id}`)).body).toMatchObject({ next_action_at: tuesday('11:30'), next_action_note: 'Follow up after the visit' })
+    expect((await owner.get(`/leads/${lead_id}`)).body).toMatchObject({
+      next_action_at: tuesday('11:30'),
+      next_action_note: 'Follow up after the visit',
+    })
 
     await owner.put(`/leads/${lead_id}/follow-up`, { at: tuesday('16:00'), note: 'Send photos' }).expect(200)
     await owner.patch(path, { state: 'no_show' }).expect(200)
@@ -153,7 +195,10 @@ describe('the agenda', () => {
     const { owner } = await open()
     const lead_id = (await owner.post('/leads', ANA).expect(201)).body.id
     const book = (starts_at: string) => owner.post('/appointments', { lead_id, kind: 'visit', starts_at })
-    expect((await book(tuesday('19:10')).expect(201)).body).toMatchObject({ state: 'pending', ends_at: tuesday('20:10') })
+    expect((await book(tuesday('19:10')).expect(201)).body).toMatchObject({
+      state: 'pending',
+      ends_at: tuesday('20:10'),
+    })
     await book(tuesday('18:11')).expect(409)
     await book('2027-03-01T11:45:00Z').expect(201)
     await book('2027-02-28T15:00:00Z').expect(422)
@@ -167,10 +212,13 @@ describe('the agenda', () => {
     const { socket, events } = await seller.listen()
     const { id } = (await book(tuesday('10:00'), { vehicle_id: (await owner.addCar()).id })).body
     const [{ lead_id }] = await itemsOf(owner, '/appointments')
-    const counts = () => Promise.all([owner, seller].map(async (member) => (await member.get('/home')).body.appointments_today))
+    const counts = () =>
+      Promise.all([owner, seller].map(async (member) => (await member.get('/home')).body.appointments_today))
     await server.setClock(tuesday('23:30'))
 
-    expect(await itemsOf(seller, '/appointments')).toMatchObject([{ id, lead_id: null, lead: null, vehicle_id: null, vehicle: null }])
+    expect(await itemsOf(seller, '/appointments')).toMatchObject([
+      { id, lead_id: null, lead: null, vehicle_id: null, vehicle: null },
+    ])
     expect(await itemsOf(seller, '/appointments?state=pending&in_sight=true')).toEqual([])
     await seller.get(`/appointments?lead_id=${lead_id}`).expect(403)
     await seller.patch(`/appointments/${id}`, { state: 'cancelled' }).expect(403)
@@ -183,7 +231,11 @@ describe('the agenda', () => {
     expect(await counts()).toEqual([1, 1])
     await seller.patch(`/appointments/${id}`, { state: 'cancelled' }).expect(200)
     expect(await counts()).toEqual([0, 0])
-    await eventually(() => expect(events.map(({ type }) => type).filter((type) => type.startsWith('appointment'))).toEqual(['appointment.changed']))
+    await eventually(() =>
+      expect(events.map(({ type }) => type).filter((type) => type.startsWith('appointment'))).toEqual([
+        'appointment.changed',
+      ]),
+    )
     socket.close()
   })
 

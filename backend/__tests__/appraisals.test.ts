@@ -3,12 +3,21 @@ import { useServer } from './support/server'
 
 const server = useServer()
 
-const OFFER = { name: 'Ana Example', phone: '(202) 555-0143', make: 'Honda', model: 'Civic', year: 2017, mileage: 81_000, intent: 'trade_in' }
+const OFFER = {
+  name: 'Ana Example',
+  phone: '(202) 555-0143',
+  make: 'Honda',
+  model: 'Civic',
+  year: 2017,
+  mileage: 81_000,
+  intent: 'trade_in',
+}
 
 const open = async () => {
   const owner = await server.signUp()
   const { slug } = owner.business
-  const upload = (content: Buffer) => server.visitor().post(`/media?storefront=${slug}`).attach('file', content, 'mine.jpg')
+  const upload = (content: Buffer) =>
+    server.visitor().post(`/media?storefront=${slug}`).attach('file', content, 'mine.jpg')
   return {
     owner,
     upload,
@@ -26,8 +35,17 @@ it('takes a car with 10 photos, and refuses 11', async () => {
 
   const { id } = (await submit({ photo_keys: keys.slice(1) }).expect(201)).body
   const { body } = await owner.get(`/appraisals/${id}`).expect(200)
-  expect(body).toMatchObject({ make: 'Honda', intent: 'trade_in', state: 'new', offered_cents: null, photos: keys.slice(1).map((storage_key) => ({ storage_key })) })
-  expect((await owner.get(`/leads/${body.lead_id}`)).body).toMatchObject({ source: 'appraisal', next_action_note: 'Make an offer for their Honda Civic 2017' })
+  expect(body).toMatchObject({
+    make: 'Honda',
+    intent: 'trade_in',
+    state: 'new',
+    offered_cents: null,
+    photos: keys.slice(1).map((storage_key) => ({ storage_key })),
+  })
+  expect((await owner.get(`/leads/${body.lead_id}`)).body).toMatchObject({
+    source: 'appraisal',
+    next_action_note: 'Make an offer for their Honda Civic 2017',
+  })
   expect((await owner.get('/notifications')).body.items).toMatchObject([{ target: { screen: 'appraisal', id } }])
 })
 
@@ -53,7 +71,10 @@ it('refuses a photo over 10 MB, a file that is none, and an upload made for some
 it('keeps the photos private, and for as long as the lead', async () => {
   const { owner, addPhoto, submit } = await open()
   const { id } = (await submit({ photo_keys: [await addPhoto()] }).expect(201)).body
-  const { lead_id, photos: [{ url }] } = (await owner.get(`/appraisals/${id}`)).body
+  const {
+    lead_id,
+    photos: [{ url }],
+  } = (await owner.get(`/appraisals/${id}`)).body
   const nextWeek = new Date(Date.now() + 7 * 86_400_000)
   await server.setClock(nextWeek)
   await fetchPhoto(url).expect(200)
@@ -76,9 +97,13 @@ it('writes offers and states on the timeline', async () => {
   const { lead_id, offered_cents } = await change({ state: 'closed' })
 
   expect(offered_cents).toBe(900_050)
-  expect((await owner.get(`/leads/${lead_id}`)).body.next_action_note).toBe('Discuss your offer for their Honda Civic 2017')
+  expect((await owner.get(`/leads/${lead_id}`)).body.next_action_note).toBe(
+    'Discuss your offer for their Honda Civic 2017',
+  )
   expect((await owner.get('/appraisals?state=new')).body.items).toEqual([])
-  expect((await owner.get(`/leads/${lead_id}/activities`)).body.items.map((entry: any) => entry.body).reverse()).toEqual([
+  expect(
+    (await owner.get(`/leads/${lead_id}/activities`)).body.items.map((entry: any) => entry.body).reverse(),
+  ).toEqual([
     'Wants to trade in a Honda Civic 2017',
     'Offered $9,500 for their Honda Civic 2017',
     'Withdrew the offer for their Honda Civic 2017',
@@ -88,12 +113,13 @@ it('writes offers and states on the timeline', async () => {
   ])
 })
 
-it('is seen by its lead\'s viewers alone, through a reassignment and a merge', async () => {
+it("is seen by its lead's viewers alone, through a reassignment and a merge", async () => {
   const { owner, submit } = await open()
   const [seller, other] = [await addSeller(owner), await addSeller(owner, 'Tess Trader')]
   const path = `/appraisals/${(await submit().expect(201)).body.id}`
   const { lead_id } = (await owner.get(path)).body
-  const counts = () => Promise.all([seller, other].map(async (member) => (await member.get('/appraisals')).body.items.length))
+  const counts = () =>
+    Promise.all([seller, other].map(async (member) => (await member.get('/appraisals')).body.items.length))
   expect(await counts()).toEqual([0, 0])
   await seller.get(path).expect(403)
   await seller.patch(path, { offered_cents: 1 }).expect(403)

@@ -14,19 +14,30 @@ const setUp = async (enabled = true) => {
   const provider = await newProvider()
   const { secret } = provider.view()
   const channel = await provider.connect(owner, 'messaging')
-  await owner.put('/chatbot', { enabled, greeting: 'Welcome!', questions: ['Which car?', 'What budget?'], handoff_member_id: seller.member.id }).expect(200)
+  await owner
+    .put('/chatbot', {
+      enabled,
+      greeting: 'Welcome!',
+      questions: ['Which car?', 'What budget?'],
+      handoff_member_id: seller.member.id,
+    })
+    .expect(200)
 
   let read = 0
   /** What the customer has been sent since the last look. */
   const received = async () => {
     await server.setClock(new Date())
-    const sent = provider.view().calls.filter(({ method }) => method === 'PUT').map(({ body }: any) => body)
+    const sent = provider
+      .view()
+      .calls.filter(({ method }) => method === 'PUT')
+      .map(({ body }: any) => body)
     const fresh = sent.slice(read)
     read = sent.length
     expect(fresh.every(({ to }) => to === PHONE)).toBe(true)
     return fresh.map(({ body }) => body)
   }
-  const deliver = (body: string, id: string = randomUUID(), token = secret) => server.visitor(token).post(`/channels/${channel.id}/inbound`, { id, from: PHONE, name: 'Ana', body })
+  const deliver = (body: string, id: string = randomUUID(), token = secret) =>
+    server.visitor(token).post(`/channels/${channel.id}/inbound`, { id, from: PHONE, name: 'Ana', body })
   const write = async (body: string, id?: string) => {
     await deliver(body, id).expect(200)
     return received()
@@ -46,11 +57,17 @@ it('greets, asks in turn, shows matching cars with their links, and hands off', 
   expect(await write('Hi', 'first')).toEqual([])
   expect(await write('A Toyota')).toEqual(['What budget?'])
   expect((await seller.get('/notifications')).body.items).toEqual([])
-  expect(await write('Up to 25k')).toEqual([`Toyota Corolla 2021, $21,900\n${corolla.storefront_url}`, 'Sam Seller from our team will continue with you here.'])
+  expect(await write('Up to 25k')).toEqual([
+    `Toyota Corolla 2021, $21,900\n${corolla.storefront_url}`,
+    'Sam Seller from our team will continue with you here.',
+  ])
 
   const { id, ...handed } = await lead()
   expect(handed).toMatchObject({ source: 'chatbot', phone: PHONE, assigned_member_id: seller.member.id })
-  expect((await seller.get(`/leads/${id}/activities`)).body.items[0]).toMatchObject({ kind: 'handoff', body: 'The chatbot handed over to Sam Seller' })
+  expect((await seller.get(`/leads/${id}/activities`)).body.items[0]).toMatchObject({
+    kind: 'handoff',
+    body: 'The chatbot handed over to Sam Seller',
+  })
   expect((await seller.get('/notifications')).body.items).toHaveLength(1)
   expect((await seller.get(`/messages?thread_kind=lead&thread_id=${id}`)).body.items).toHaveLength(8)
 
@@ -86,14 +103,17 @@ it('keeps the message and tells the team while it is off, and takes none without
 
 it('takes a customer who has no name, and names the field of a bad phone', async () => {
   const { provider, channel, lead } = await setUp(false)
-  const send = (fields: object) => server.visitor(provider.view().secret).post(`/channels/${channel.id}/inbound`, { id: randomUUID(), from: PHONE, body: 'Hi', ...fields })
+  const send = (fields: object) =>
+    server
+      .visitor(provider.view().secret)
+      .post(`/channels/${channel.id}/inbound`, { id: randomUUID(), from: PHONE, body: 'Hi', ...fields })
   await send({ name: '' }).expect(200)
   await send({ name: null }).expect(200)
   expect((await lead()).name).toContain('0143')
   expect(Object.keys((await send({ from: 'nobody' }).expect(422)).body.error.fields)).toEqual(['from'])
 })
 
-it('does not take another provider\'s message for a repeat', async () => {
+it("does not take another provider's message for a repeat", async () => {
   const { owner, deliver, lead } = await setUp(false)
   await deliver('Hi', '1').expect(200)
   const other = await newProvider()
@@ -103,13 +123,19 @@ it('does not take another provider\'s message for a repeat', async () => {
 })
 
 describe('a connector without GET /messages/{id}', () => {
-  const replyMeeting = async (lookUp: number, failure: { status: number | 'drop', takes_effect?: boolean }) => {
+  const replyMeeting = async (lookUp: number, failure: { status: number | 'drop'; takes_effect?: boolean }) => {
     await server.setClock('2027-03-01T12:00:00Z')
     const { owner, provider, deliver, lead } = await setUp(false)
     await deliver('Hi').expect(200)
-    provider.script({ failures: [{ method: 'GET', path: '/messages', status: lookUp }, { method: 'PUT', times: 1, ...failure }] })
+    provider.script({
+      failures: [
+        { method: 'GET', path: '/messages', status: lookUp },
+        { method: 'PUT', times: 1, ...failure },
+      ],
+    })
     const thread_id = (await lead()).id
-    const { id } = (await owner.post('/messages', { thread_kind: 'lead', thread_id, body: 'Hello Ana' }).expect(201)).body
+    const { id } = (await owner.post('/messages', { thread_kind: 'lead', thread_id, body: 'Hello Ana' }).expect(201))
+      .body
     const replyAt = async (minute: string) => {
       await server.setClock(`2027-03-01T12:${minute}:00Z`)
       const { state, error } = (await owner.get(`/messages?thread_kind=lead&thread_id=${thread_id}`)).body.items[1]
@@ -125,10 +151,14 @@ describe('a connector without GET /messages/{id}', () => {
     expect((await Message.findById(id).lean())?.sent_through).toBeNull()
   })
 
-  it('gets a message that it never answered again only on a member\'s word', async () => {
+  it("gets a message that it never answered again only on a member's word", async () => {
     const { owner, id, replyAt } = await replyMeeting(405, { status: 'drop', takes_effect: true })
     await replyAt('01')
-    expect(await replyAt('30')).toEqual({ state: 'failed', error: expect.stringContaining('cannot say whether it arrived'), puts: 1 })
+    expect(await replyAt('30')).toEqual({
+      state: 'failed',
+      error: expect.stringContaining('cannot say whether it arrived'),
+      puts: 1,
+    })
     await owner.post(`/messages/${id}/retry`).expect(200)
     expect(await replyAt('30')).toMatchObject({ state: 'sent', puts: 2 })
   })
@@ -136,9 +166,15 @@ describe('a connector without GET /messages/{id}', () => {
 
 it('shows a failed message as sent once the provider can say that it arrived', async () => {
   const { owner, provider, write, lead } = await setUp()
-  provider.script({ failures: [{ method: 'PUT', status: 400, takes_effect: true }, { method: 'GET', status: 503, times: 1 }] })
+  provider.script({
+    failures: [
+      { method: 'PUT', status: 400, takes_effect: true },
+      { method: 'GET', status: 503, times: 1 },
+    ],
+  })
   await write('A person, please')
-  const state = async () => (await owner.get(`/messages?thread_kind=lead&thread_id=${(await lead()).id}`)).body.items[1].state
+  const state = async () =>
+    (await owner.get(`/messages?thread_kind=lead&thread_id=${(await lead()).id}`)).body.items[1].state
   expect(await state()).toBe('failed')
   await server.setClock(new Date(Date.now() + 120_000))
   expect(await state()).toBe('sent')

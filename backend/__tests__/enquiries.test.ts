@@ -12,24 +12,41 @@ test('an enquiry makes a lead with its car, a timeline entry, a follow-up and a 
   const visitor = await enquire(owner, { message: 'Is it $& still %{car} available?', vehicle_id: car.id })
 
   const [lead] = await itemsAt(owner, '/leads')
-  expect(lead).toMatchObject({ name: 'Vera Visitor', phone: '+12025550143', source: 'storefront', stage: 'new', vehicle_ids: [car.id], next_action_at: '2027-03-01T16:00:00.000Z' })
-  expect(await itemsAt(owner, `/leads/${lead.id}/activities`))
-    .toMatchObject([{ kind: 'message', body: 'Asked about the Toyota Corolla 2021: “Is it $& still %{car} available?”', vehicles: [{ id: car.id }] }])
-  expect(await itemsAt(owner, '/notifications')).toMatchObject([{ body: 'New lead: Vera Visitor', target: { id: lead.id } }])
+  expect(lead).toMatchObject({
+    name: 'Vera Visitor',
+    phone: '+12025550143',
+    source: 'storefront',
+    stage: 'new',
+    vehicle_ids: [car.id],
+    next_action_at: '2027-03-01T16:00:00.000Z',
+  })
+  expect(await itemsAt(owner, `/leads/${lead.id}/activities`)).toMatchObject([
+    {
+      kind: 'message',
+      body: 'Asked about the Toyota Corolla 2021: “Is it $& still %{car} available?”',
+      vehicles: [{ id: car.id }],
+    },
+  ])
+  expect(await itemsAt(owner, '/notifications')).toMatchObject([
+    { body: 'New lead: Vera Visitor', target: { id: lead.id } },
+  ])
   expect(await visitor.bodies()).toEqual(['Is it $& still %{car} available?'])
 })
 
 test('C1 two spellings of a known phone write in at the same moment: one lead, both contacts, its name unchanged', async () => {
   const owner = await server.signUp()
   const known = (await owner.post('/leads', { name: 'Ana Lima', phone: '2025550143' }).expect(201)).body
-  await Promise.all([enquire(owner, { name: 'A.', phone: '(202) 555-0143', message: 'First' }), enquire(owner, { name: 'B.', phone: '+1 202 555 0143', message: 'Second' })])
+  await Promise.all([
+    enquire(owner, { name: 'A.', phone: '(202) 555-0143', message: 'First' }),
+    enquire(owner, { name: 'B.', phone: '+1 202 555 0143', message: 'Second' }),
+  ])
 
   expect(await itemsAt(owner, '/leads')).toMatchObject([{ id: known.id, name: 'Ana Lima' }])
   const messages = (await itemsAt(owner, `/leads/${known.id}/activities`)).filter(({ kind }) => kind === 'message')
   expect(messages.map(({ body }) => body).sort()).toEqual(['First', 'Second'])
 })
 
-test('a visitor who types another\'s phone reads only their own conversation, and learns of no match', async () => {
+test("a visitor who types another's phone reads only their own conversation, and learns of no match", async () => {
   const owner = await server.signUp()
   const customer = await enquire(owner, { name: 'Ana Lima', message: 'My budget is 20,000' })
   const [lead] = await itemsAt(owner, '/leads')
@@ -49,7 +66,10 @@ test('a token opens nothing at another dealer, when altered, or once the custome
   const path = `/public/${owner.business.slug}/conversation`
 
   await server.visitor(visitor.token).get(`/public/${other.business.slug}/conversation`).expect(401)
-  await server.visitor(`${neighbour.token.split('.')[0]}.${visitor.token.split('.')[1]}`).get(path).expect(401)
+  await server
+    .visitor(`${neighbour.token.split('.')[0]}.${visitor.token.split('.')[1]}`)
+    .get(path)
+    .expect(401)
   await server.visitor().post(path, { body: 'Hello' }).expect(401)
   await owner.get(path).expect(401)
   await server.visitor(visitor.token).get('/leads').expect(401)
@@ -78,11 +98,17 @@ test('an enquiry names the Story that brought it', async () => {
   await server.setClock('2027-03-01T15:00:00Z')
   const car = await owner.addCarWithPhoto()
   const channel = await connectChannel(owner, 'social_a', { mode: 'manual' })
-  const [story] = (await owner.post('/stories', { vehicle_id: car.id, channel_id: channel.id, scheduled_at: '2027-03-01T23:00:00Z' }).expect(201)).body.items
+  const [story] = (
+    await owner
+      .post('/stories', { vehicle_id: car.id, channel_id: channel.id, scheduled_at: '2027-03-01T23:00:00Z' })
+      .expect(201)
+  ).body.items
   await enquire(owner, { vehicle_id: car.id, story_id: story.id })
 
   const [lead] = await itemsAt(owner, '/leads')
-  expect(await itemsAt(owner, `/leads/${lead.id}/activities`)).toMatchObject([{ story_id: story.id, origin: expect.stringMatching(/Story.*Mar 1, 18:00/) }])
+  expect(await itemsAt(owner, `/leads/${lead.id}/activities`)).toMatchObject([
+    { story_id: story.id, origin: expect.stringMatching(/Story.*Mar 1, 18:00/) },
+  ])
 })
 
 test('an enquiry or a message that is sent again after a lost answer has one effect', async () => {
@@ -98,7 +124,10 @@ test('an enquiry or a message that is sent again after a lost answer has one eff
 
 test('a phone that cannot be called is refused by its field, and leaves no lead', async () => {
   const owner = await server.signUp()
-  const { body } = await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Vera', phone: '12345' }).expect(422)
+  const { body } = await server
+    .visitor()
+    .post(`/public/${owner.business.slug}/contacts`, { name: 'Vera', phone: '12345' })
+    .expect(422)
   expect(Object.keys(body.error.fields)).toEqual(['phone'])
   expect(await itemsAt(owner, '/leads')).toEqual([])
 })

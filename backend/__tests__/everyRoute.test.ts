@@ -31,7 +31,9 @@ const fillBusiness = async () => {
   const channel = (await owner.get('/channels')).body.items.find(({ kind }: any) => kind === 'social_a')
   const customer = { name: PRIVATE, phone: '2025550143' }
   await made(owner.post(`/channels/${channel.id}/connect`, { mode: 'manual' }))
-  await made(owner.put('/availability', { items: [{ weekday: 2, start_time: '09:00', end_time: '18:00', slot_minutes: 60 }] }))
+  await made(
+    owner.put('/availability', { items: [{ weekday: 2, start_time: '09:00', end_time: '18:00', slot_minutes: 60 }] }),
+  )
   await made(owner.put('/partner-terms', { enabled: true, commission_pct: 3 }))
   await made(server.visitor().post(`/public/${slug}/contacts`, { ...customer, message: PRIVATE, vehicle_id: car.id }))
   const lead = await made(owner.get('/leads'))
@@ -43,12 +45,17 @@ const fillBusiness = async () => {
     leads: lead.id,
     members: seller.member.id,
     invites: (await made(owner.post('/invites', { email: 'invited@example.test', role: 'seller' }))).id,
-    stories: (await made(owner.post('/stories', { vehicle_id: car.id, channel_id: channel.id, scheduled_at: SOON }))).id,
+    stories: (await made(owner.post('/stories', { vehicle_id: car.id, channel_id: channel.id, scheduled_at: SOON })))
+      .id,
     publications: (await made(owner.post('/publications', { vehicle_id: car.id, channel_ids: [channel.id] }))).id,
     proposals: (await made(owner.post(`/leads/${lead.id}/proposals`, { vehicle_id: car.id, ...terms }))).id,
     messages: (await made(owner.post('/messages', { thread_kind: 'lead', thread_id: lead.id, body: PRIVATE }))).id,
-    appointments: (await made(server.visitor().post(`/public/${slug}/appointments`, { ...customer, kind: 'visit', starts_at: SOON }))).id,
-    appraisals: (await made(server.visitor().post(`/public/${slug}/appraisals`, { ...customer, ...CAR, intent: 'sell' }))).id,
+    appointments: (
+      await made(server.visitor().post(`/public/${slug}/appointments`, { ...customer, kind: 'visit', starts_at: SOON }))
+    ).id,
+    appraisals: (
+      await made(server.visitor().post(`/public/${slug}/appraisals`, { ...customer, ...CAR, intent: 'sell' }))
+    ).id,
     partnerships: (await made(partner.post('/partnerships', { vehicle_id: car.id }))).id,
     public: car.id,
   }
@@ -73,17 +80,24 @@ const fillBusiness = async () => {
   }
 
   /** A valid request for a route, with some of its query or body replaced. */
-  const send = (client: ReturnType<typeof clientOf>, route: Route, change: { query?: object, body?: object } = {}) => {
+  const send = (client: ReturnType<typeof clientOf>, route: Route, change: { query?: object; body?: object } = {}) => {
     const path = route.path.replace('{slug}', slug).replace(/\{\w+\}/, ids[route.path.split('/')[1]!] ?? 'unknown')
     const period = route.path.startsWith('/reports') ? { from: '2027-03-01', to: '2027-03-31' } : {}
-    const query = { ...route.query && sampleOf(jsonSchemaOf(route.query), known), ...period, ...change.query }
-    return client[route.method](`${path}?${new URLSearchParams(query)}`, route.body && { ...sampleOf(jsonSchemaOf(route.body), known), ...change.body })
+    const query = { ...(route.query && sampleOf(jsonSchemaOf(route.query), known)), ...period, ...change.query }
+    return client[route.method](
+      `${path}?${new URLSearchParams(query)}`,
+      route.body && { ...sampleOf(jsonSchemaOf(route.body), known), ...change.body },
+    )
   }
   return { owner, seller, partner, send }
 }
 
 /** Asks every route, and gives those whose answer does not pass. */
-const failing = async (routes: Route[], ask: (route: Route) => PromiseLike<any>, passes: (response: any, route: Route) => boolean) => {
+const failing = async (
+  routes: Route[],
+  ask: (route: Route) => PromiseLike<any>,
+  passes: (response: any, route: Route) => boolean,
+) => {
   const found: string[] = []
   for (const route of routes) {
     const response = await ask(route)
@@ -101,15 +115,27 @@ it('describes every route at /openapi.json', async () => {
   expect(ROUTES.filter(({ path, method }) => !paths[path]?.[method]).map(nameOf)).toEqual([])
 })
 
-it('answers 401 without a good token, and 403 to a seller on an owner\'s route', async () => {
+it("answers 401 without a good token, and 403 to a seller on an owner's route", async () => {
   const { seller, send } = await fillBusiness()
   for (const token of [undefined, `${seller.session.access_token.slice(0, -4)}AAAA`, seller.session.refresh_token]) {
-    expect(await failing(SIGNED_IN, (route) => send(server.visitor(token), route), ({ status }) => status === 401)).toEqual([])
+    expect(
+      await failing(
+        SIGNED_IN,
+        (route) => send(server.visitor(token), route),
+        ({ status }) => status === 401,
+      ),
+    ).toEqual([])
   }
-  expect(await failing(ROUTES.filter(({ access }) => access === 'owner'), (route) => send(seller, route), ({ body }) => body.error?.code === 'owner_only')).toEqual([])
+  expect(
+    await failing(
+      ROUTES.filter(({ access }) => access === 'owner'),
+      (route) => send(seller, route),
+      ({ body }) => body.error?.code === 'owner_only',
+    ),
+  ).toEqual([])
 })
 
-it('answers 404 for another business\'s record, and changes nothing of it', async () => {
+it("answers 404 for another business's record, and changes nothing of it", async () => {
   const { owner, send } = await fillBusiness()
   const stranger = await server.signUp()
   const reads = SIGNED_IN.filter(({ method }) => method === 'get')
@@ -117,7 +143,13 @@ it('answers 404 for another business\'s record, and changes nothing of it', asyn
   await server.setClock(NOW)
   const before = await readAll(owner)
 
-  expect(await failing(SIGNED_IN, (route) => send(stranger, route), (response, { path }) => keepsQuiet(response) && (!path.includes('{id}') || response.status === 404))).toEqual([])
+  expect(
+    await failing(
+      SIGNED_IN,
+      (route) => send(stranger, route),
+      (response, { path }) => keepsQuiet(response) && (!path.includes('{id}') || response.status === 404),
+    ),
+  ).toEqual([])
   expect(await readAll(owner)).toEqual(before)
 })
 
@@ -133,9 +165,23 @@ it('shows no customer to a seller who is not theirs, nor a customer or plate to 
 it('refuses a body that is not JSON, too large or too deep, naming the cause', async () => {
   const { owner, send } = await fillBusiness()
   const withBody = ROUTES.filter(({ body }) => body)
-  const bodies = { '{"name":': 422, '[]': 422, [`${'['.repeat(50_000)}${']'.repeat(50_000)}`]: 422, [`"${'x'.repeat(1024 * 1024)}"`]: 413 }
+  const bodies = {
+    '{"name":': 422,
+    '[]': 422,
+    [`${'['.repeat(50_000)}${']'.repeat(50_000)}`]: 422,
+    [`"${'x'.repeat(1024 * 1024)}"`]: 413,
+  }
   for (const [body, status] of Object.entries(bodies)) {
-    expect(await failing(withBody, (route) => send(owner, { ...route, body: undefined }).type('json').send(body), (response) => response.status === status)).toEqual([])
+    expect(
+      await failing(
+        withBody,
+        (route) =>
+          send(owner, { ...route, body: undefined })
+            .type('json')
+            .send(body),
+        (response) => response.status === status,
+      ),
+    ).toEqual([])
   }
   await owner.get('/vehicles/%E0%A4%A').expect(422)
 })
@@ -143,11 +189,16 @@ it('refuses a body that is not JSON, too large or too deep, naming the cause', a
 it('refuses each field just past its limits by name, and survives awkward values in each', async () => {
   const { owner, send } = await fillBusiness()
   const faults: string[] = []
-  for (const route of ROUTES.toSorted((one, other) => Number(one.method === 'delete') - Number(other.method === 'delete'))) {
+  for (const route of ROUTES.toSorted(
+    (one, other) => Number(one.method === 'delete') - Number(other.method === 'delete'),
+  )) {
     for (const part of ['query', 'body'] as const) {
       for (const [field, schema] of Object.entries<any>((route[part] && jsonSchemaOf(route[part]).properties) ?? {})) {
         const ask = (value: unknown) => send(owner, route, { [part]: { [field]: value } })
-        const note = (value: unknown, { status, text }: any) => faults.push(`${nameOf(route)} ${field}=${JSON.stringify(value).slice(0, 40)}: ${status} ${text.slice(0, 200)}`)
+        const note = (value: unknown, { status, text }: any) =>
+          faults.push(
+            `${nameOf(route)} ${field}=${JSON.stringify(value).slice(0, 40)}: ${status} ${text.slice(0, 200)}`,
+          )
         for (const value of part === 'body' ? refusedFor(schema) : []) {
           const response = await ask(value)
           const named = Object.keys(response.body.error?.fields ?? {}).some((name) => name.split('.')[0] === field)

@@ -8,23 +8,30 @@ import { useServer } from './support/server'
 const server = useServer()
 
 const leadsOf = async (member: TestMember) => (await member.get('/leads?limit=100').expect(200)).body.items
-const timelineOf = async (member: TestMember, { id }: { id: string }) => (await member.get(`/leads/${id}/activities`).expect(200)).body.items.map(({ body }: any) => body)
-const addLead = async (member: TestMember, name: string, phone: string, fields = {}) => (await member.post('/leads', { name, phone, ...fields }).expect(201)).body
+const timelineOf = async (member: TestMember, { id }: { id: string }) =>
+  (await member.get(`/leads/${id}/activities`).expect(200)).body.items.map(({ body }: any) => body)
+const addLead = async (member: TestMember, name: string, phone: string, fields = {}) =>
+  (await member.post('/leads', { name, phone, ...fields }).expect(201)).body
 
 it('C5 a name that holds the separator, imported twice, is one lead with its whole name', async () => {
   const owner = await server.signUp()
   const content = 'name;phone\n"Silva; Ana";2025550143\n'
   expect((await importFile(owner, content).expect(200)).body).toEqual({ created: 1, merged: 0, skipped: [] })
   expect((await importFile(owner, content).expect(200)).body).toEqual({ created: 0, merged: 1, skipped: [] })
-  expect(await leadsOf(owner)).toMatchObject([{ name: 'Silva; Ana', phone: '+12025550143', source: 'import', stage: 'new', assigned_member_id: owner.member.id }])
+  expect(await leadsOf(owner)).toMatchObject([
+    { name: 'Silva; Ana', phone: '+12025550143', source: 'import', stage: 'new', assigned_member_id: owner.member.id },
+  ])
 })
 
-it('can start past customers in Contacted, out of Home\'s new leads, and moves no known one', async () => {
+it("can start past customers in Contacted, out of Home's new leads, and moves no known one", async () => {
   const owner = await server.signUp()
   await addLead(owner, 'Known', '2022000000')
   await importFile(owner, manyCustomers(3), 'stage=won').expect(422)
   await importFile(owner, manyCustomers(3), 'stage=contacted').expect(200)
-  expect((await owner.get('/leads/board').expect(200)).body.columns.slice(0, 2)).toMatchObject([{ count: 1, items: [{ name: 'Known' }] }, { count: 2 }])
+  expect((await owner.get('/leads/board').expect(200)).body.columns.slice(0, 2)).toMatchObject([
+    { count: 1, items: [{ name: 'Known' }] },
+    { count: 2 },
+  ])
   expect((await owner.get('/home').expect(200)).body.new_leads).toBe(1)
 })
 
@@ -33,7 +40,11 @@ it('does just what its dry run said, with repeats near and far, and alerts nobod
   await addLead(owner, 'Known', '2022000005')
   const content = `${manyCustomers(600)}Again,(202) 200-0000\nNew,2025550143\nNew again,+1 202 555 0143\nNew once more,202.555.0143\nNobody,12\n`
   const { preview, ...foreseen } = (await importFile(owner, content, 'dry_run=true').expect(200)).body
-  expect(foreseen).toEqual({ created: 600, merged: 4, skipped: [{ row: 606, reason: '"12" is not a valid phone number' }] })
+  expect(foreseen).toEqual({
+    created: 600,
+    merged: 4,
+    skipped: [{ row: 606, reason: '"12" is not a valid phone number' }],
+  })
   expect(await leadsOf(owner)).toHaveLength(1)
 
   expect((await importFile(owner, content, 'dry_run=false').expect(200)).body).toEqual(foreseen)
@@ -45,13 +56,18 @@ it('does just what its dry run said, with repeats near and far, and alerts nobod
 
 it('keeps on the timeline what a lead has no field for', async () => {
   const owner = await server.signUp()
-  await importFile(owner, 'Name,Home Phone,Mobile Phone,Email,Notes\nAna,2025550111,2025550112,ana at example,"Wants a pickup\nin red"').expect(200)
+  await importFile(
+    owner,
+    'Name,Home Phone,Mobile Phone,Email,Notes\nAna,2025550111,2025550112,ana at example,"Wants a pickup\nin red"',
+  ).expect(200)
   const [lead] = await leadsOf(owner)
   expect(lead).toMatchObject({ phone: '+12025550112', email: null })
-  expect(await timelineOf(owner, lead)).toEqual(['Other phones: +1 202 555 0111\nEmail: ana at example\nWants a pickup\nin red'])
+  expect(await timelineOf(owner, lead)).toEqual([
+    'Other phones: +1 202 555 0111\nEmail: ana at example\nWants a pickup\nin red',
+  ])
 })
 
-it('tells a seller only whose a colleague\'s customer is, and changes nothing of theirs', async () => {
+it("tells a seller only whose a colleague's customer is, and changes nothing of theirs", async () => {
   const owner = await server.signUp()
   const seller = await addSeller(owner)
   const theirs = await addLead(owner, 'Private Person', '2025550143')
@@ -59,7 +75,11 @@ it('tells a seller only whose a colleague\'s customer is, and changes nothing of
   const content = 'Name,Phone,Email,Notes\nGuess,2025550143,guess@example.test,Mine now\nOwn,2025550144,,\n'
   for (const query of ['dry_run=true', '']) {
     const { body, text } = await importFile(seller, content, query).expect(200)
-    expect(body).toMatchObject({ created: 1, merged: 0, skipped: [{ row: 2, reason: 'Already a customer of Olive Owner' }] })
+    expect(body).toMatchObject({
+      created: 1,
+      merged: 0,
+      skipped: [{ row: 2, reason: 'Already a customer of Olive Owner' }],
+    })
     expect(text).not.toMatch(new RegExp(`Private|${theirs.id}`))
   }
   expect((await owner.get(`/leads/${theirs.id}`)).body).toEqual(theirs)
@@ -72,11 +92,14 @@ it('has one effect and one answer for an Idempotency-Key, sent at once or again 
   const owner = await server.signUp()
   const send = (content = manyCustomers(900)) => importFile(owner, content).set('Idempotency-Key', 'import-1')
   const insertMany = Lead.insertMany.bind(Lead) as any
-  const failing = jest.spyOn(Lead, 'insertMany').mockImplementationOnce(insertMany).mockRejectedValueOnce(new Error('The disk is full'))
+  const failing = jest
+    .spyOn(Lead, 'insertMany')
+    .mockImplementationOnce(insertMany)
+    .mockRejectedValueOnce(new Error('The disk is full'))
   await send().expect(500)
   failing.mockRestore()
 
-  const answers = [...await Promise.all([send().expect(200), send().expect(200)]), await send().expect(200)]
+  const answers = [...(await Promise.all([send().expect(200), send().expect(200)])), await send().expect(200)]
   expect(answers.map(({ body }) => body)).toEqual(Array(3).fill({ created: 900, merged: 0, skipped: [] }))
   expect(await Lead.countDocuments({ business_id: owner.business.id })).toBe(900)
   expect(await Activity.countDocuments({ business_id: owner.business.id })).toBe(0)
@@ -94,9 +117,13 @@ it('reports progress to the importer alone', async () => {
   colleagues.socket.close()
 })
 
-it.each([['en', 'comma', ','], ['pt', 'semicolon', ';'], ['es', 'comma', ',']])('C14 an export in %s opens as text, and comes back unchanged', async (language, separator, delimiter) => {
+it.each([
+  ['en', 'comma', ','],
+  ['pt', 'semicolon', ';'],
+  ['es', 'comma', ','],
+])('C14 an export in %s opens as text, and comes back unchanged', async (language, separator, delimiter) => {
   const [owner, successor] = [await server.signUp({ language }), await server.signUp()]
-  const names = ['=1+1', '\'=1+1', '@SUM(A1)', '-Ana', '007', 'Silva; "Ana", =2', '\'t Hooft', 'Conceição']
+  const names = ['=1+1', "'=1+1", '@SUM(A1)', '-Ana', '007', 'Silva; "Ana", =2', "'t Hooft", 'Conceição']
   const leads = []
   for (const [at, name] of names.entries()) {
     leads.push(await addLead(owner, name, `202555014${at + 2}`, { email: `c${at}@example.test` }))
@@ -105,10 +132,13 @@ it.each([['en', 'comma', ','], ['pt', 'semicolon', ';'], ['es', 'comma', ',']])(
   await owner.post(`/leads/${leads[1].id}/stage`, { stage: 'lost', reason: '=HYPERLINK("x")' }).expect(200)
   const before = await leadsOf(owner)
 
-  const { text, headers } = await owner.get(`/leads/export?separator=${separator}`).set('Accept-Language', language).expect(200)
+  const { text, headers } = await owner
+    .get(`/leads/export?separator=${separator}`)
+    .set('Accept-Language', language)
+    .expect(200)
   expect(headers['content-disposition']).toMatch(/^attachment; filename=".+\.csv"$/)
   const rows: string[][] = parse(text, { bom: true, delimiter })
-  expect(rows[1]!.slice(0, 2)).toEqual(['\'=1+1', '\'+12025550142'])
+  expect(rows[1]!.slice(0, 2)).toEqual(["'=1+1", "'+12025550142"])
   expect(rows.flat().filter((cell) => /^[=+\-@]|^007/.test(cell))).toEqual([])
 
   expect((await importFile(owner, text).expect(200)).body).toEqual({ created: 0, merged: names.length, skipped: [] })
@@ -118,11 +148,14 @@ it.each([['en', 'comma', ','], ['pt', 'semicolon', ';'], ['es', 'comma', ',']])(
   expect(identities(await leadsOf(successor))).toEqual(identities(before))
 })
 
-it('exports each lead once across its pages, and none of another business\'s', async () => {
+it("exports each lead once across its pages, and none of another business's", async () => {
   const owner = await server.signUp()
   await server.setClock('2027-03-02T03:00:00Z')
   await importFile(owner, manyCustomers(1100)).expect(200)
-  const rows: Record<string, string>[] = parse((await owner.get('/leads/export').expect(200)).text, { bom: true, columns: true })
+  const rows: Record<string, string>[] = parse((await owner.get('/leads/export').expect(200)).text, {
+    bom: true,
+    columns: true,
+  })
   expect(rows.map(({ Name }) => Name)).toEqual(Array.from({ length: 1100 }, (_, at) => `Customer ${at}`))
   expect(rows[0]).toMatchObject({ Stage: 'New', Seller: 'Olive Owner', Added: '2027-03-01 22:00' })
 })

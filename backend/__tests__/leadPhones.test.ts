@@ -15,7 +15,10 @@ it('C2 matches an Argentine mobile with and without its 9 on every way in, and l
   for (const query of ['dry_run=true', '']) {
     expect((await importFile(owner, file, query).expect(200)).body).toMatchObject({ created: 1, merged: 2 })
   }
-  expect((await owner.patch(`/leads/${lead.id}`, { phone: '+5491123456789' }).expect(200)).body).toMatchObject({ phone: '+5491123456789', other_phones: [] })
+  expect((await owner.patch(`/leads/${lead.id}`, { phone: '+5491123456789' }).expect(200)).body).toMatchObject({
+    phone: '+5491123456789',
+    other_phones: [],
+  })
   expect(await namesFor(owner, { q: '011 15-2345-6789' })).toEqual(['Ana'])
 })
 

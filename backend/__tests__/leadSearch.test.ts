@@ -6,7 +6,9 @@ import { readSearch, searchFields } from '@/services/leads/leadSearch'
 const finds = (search: string, name: string, phone: string): boolean => {
   const { terms, words } = searchFields([name], [phone])
   const { keys, pattern = '' } = readSearch(search, 'US')
-  const answers = (keys.length > 0 ? keys : [terms]).map((some) => some.some((key) => terms.includes(key)) && new RegExp(pattern).test(words))
+  const answers = (keys.length > 0 ? keys : [terms]).map(
+    (some) => some.some((key) => terms.includes(key)) && new RegExp(pattern).test(words),
+  )
   expect(new Set(answers).size).toBe(1)
   return answers[0]!
 }
@@ -15,17 +17,29 @@ const word = fc.stringMatching(/^[abcÁçZ12]{1,14}$/)
 const phone = fc.stringMatching(/^\+[1-9][0-9]{9,12}$/)
 
 it('finds a lead by any part of its phone', () => {
-  fc.assert(fc.property(phone, fc.nat(), fc.nat(), (number, start, length) => {
-    const rest = number.slice(1 + start % (number.length - 1))
-    expect(finds(rest.slice(0, 1 + length % rest.length), 'Casey', number)).toBe(true)
-  }), { seed: 12, numRuns: 500 })
+  fc.assert(
+    fc.property(phone, fc.nat(), fc.nat(), (number, start, length) => {
+      const rest = number.slice(1 + (start % (number.length - 1)))
+      expect(finds(rest.slice(0, 1 + (length % rest.length)), 'Casey', number)).toBe(true)
+    }),
+    { seed: 12, numRuns: 500 },
+  )
 })
 
 it('finds a lead by words exactly when each starts a word of its name', () => {
   const letters = fc.stringMatching(/^[abÁ]{1,4}$/)
-  fc.assert(fc.property(fc.array(fc.oneof(word, letters), { minLength: 1, maxLength: 6 }), fc.array(letters, { minLength: 1, maxLength: 3 }), (name, search) => {
-    const expected = wordsOf(search.join(' ')).every((start) => wordsOf(name.join(' ')).some((each) => each.startsWith(start)))
-    expect(finds(search.join(' '), name.join(' '), '+12025550143')).toBe(expected)
-    expect(finds(`a ${name.toReversed().join(' ')}`, `${name.join(' ')} Ana`, '+12025550143')).toBe(true)
-  }), { seed: 12, numRuns: 1000 })
+  fc.assert(
+    fc.property(
+      fc.array(fc.oneof(word, letters), { minLength: 1, maxLength: 6 }),
+      fc.array(letters, { minLength: 1, maxLength: 3 }),
+      (name, search) => {
+        const expected = wordsOf(search.join(' ')).every((start) =>
+          wordsOf(name.join(' ')).some((each) => each.startsWith(start)),
+        )
+        expect(finds(search.join(' '), name.join(' '), '+12025550143')).toBe(expected)
+        expect(finds(`a ${name.toReversed().join(' ')}`, `${name.join(' ')} Ana`, '+12025550143')).toBe(true)
+      },
+    ),
+    { seed: 12, numRuns: 1000 },
+  )
 })

@@ -7,7 +7,19 @@ import { insertLeads } from '@/services/leads/leadWrites'
 import * as MediaService from '@/services/media/MediaService'
 import { addSeller, eventually } from './support/client'
 import { importFile } from './support/leadFiles'
-import { addLead, bodiesOf, freshPhone, leadOf, makeContact, moveLead, namesFor, noticesOf, planFollowUp, timelineOf, totalsOf } from './support/leads'
+import {
+  addLead,
+  bodiesOf,
+  freshPhone,
+  leadOf,
+  makeContact,
+  moveLead,
+  namesFor,
+  noticesOf,
+  planFollowUp,
+  timelineOf,
+  totalsOf,
+} from './support/leads'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -16,7 +28,11 @@ describe('adding and editing', () => {
   it('adds a walk-in for its maker, and changes only what is sent', async () => {
     const owner = await server.signUp()
     const [seller, car] = [await addSeller(owner), await owner.addCar()]
-    const lead = await addLead(seller, { phone: '(202) 555-0143', email: ' Casey@Example.test', vehicle_ids: [car.id, car.id] })
+    const lead = await addLead(seller, {
+      phone: '(202) 555-0143',
+      email: ' Casey@Example.test',
+      vehicle_ids: [car.id, car.id],
+    })
     expect(lead).toMatchObject({
       phone: '+12025550143',
       email: 'casey@example.test',
@@ -26,39 +42,65 @@ describe('adding and editing', () => {
       vehicle_ids: [car.id],
       value_cents: car.price_cents,
     })
-    expect((await seller.patch(`/leads/${lead.id}`, { name: 'Casey Changed' }).expect(200)).body).toEqual({ ...lead, name: 'Casey Changed' })
+    expect((await seller.patch(`/leads/${lead.id}`, { name: 'Casey Changed' }).expect(200)).body).toEqual({
+      ...lead,
+      name: 'Casey Changed',
+    })
     await seller.patch(`/leads/${lead.id}`, { phone: '202 555 0199', email: null, vehicle_ids: [] }).expect(200)
-    expect(await leadOf(seller, lead)).toMatchObject({ phone: '+12025550199', other_phones: [], email: null, value_cents: 0 })
-    expect([await namesFor(seller, 'q=0143'), await namesFor(seller, 'q=corolla'), await namesFor(seller, 'q=changed 0199')]).toEqual([[], [], ['Casey Changed']])
+    expect(await leadOf(seller, lead)).toMatchObject({
+      phone: '+12025550199',
+      other_phones: [],
+      email: null,
+      value_cents: 0,
+    })
+    expect([
+      await namesFor(seller, 'q=0143'),
+      await namesFor(seller, 'q=corolla'),
+      await namesFor(seller, 'q=changed 0199'),
+    ]).toEqual([[], [], ['Casey Changed']])
   })
 
-  it('names the field for a bad phone, and for another business\'s car or member', async () => {
+  it("names the field for a bad phone, and for another business's car or member", async () => {
     const [owner, rival] = [await server.signUp(), await server.signUp()]
-    for (const fault of [{ phone: '555' }, { vehicle_ids: [(await rival.addCar()).id] }, { assigned_member_id: rival.member.id }]) {
+    for (const fault of [
+      { phone: '555' },
+      { vehicle_ids: [(await rival.addCar()).id] },
+      { assigned_member_id: rival.member.id },
+    ]) {
       const { body } = await owner.post('/leads', { name: 'Casey', phone: freshPhone(), ...fault }).expect(422)
       expect(Object.keys(body.error.fields)).toEqual(Object.keys(fault))
     }
     await rival.get(`/leads/${(await addLead(owner)).id}`).expect(404)
   })
 
-  it('opens the lead that has a phone, but tells a seller only whose a colleague\'s is', async () => {
+  it("opens the lead that has a phone, but tells a seller only whose a colleague's is", async () => {
     const owner = await server.signUp()
     const seller = await addSeller(owner)
     const lead = await addLead(owner, { phone: '2025550143' })
     const again = { name: 'Again', phone: '+1 202-555-0143' }
-    expect((await owner.post('/leads', again).expect(409)).body.error).toMatchObject({ code: 'duplicate_phone', details: { lead_id: lead.id } })
-    for (const { body } of [await seller.post('/leads', again).expect(409), await seller.patch(`/leads/${(await addLead(seller)).id}`, again).expect(409)]) {
+    expect((await owner.post('/leads', again).expect(409)).body.error).toMatchObject({
+      code: 'duplicate_phone',
+      details: { lead_id: lead.id },
+    })
+    for (const { body } of [
+      await seller.post('/leads', again).expect(409),
+      await seller.patch(`/leads/${(await addLead(seller)).id}`, again).expect(409),
+    ]) {
       expect(body.error.message).toBe('This phone belongs to a customer of Olive Owner.')
       expect(JSON.stringify(body)).not.toMatch(new RegExp(`Casey|${lead.id}`))
     }
   })
 })
 
-describe('a customer\'s contact', () => {
+describe("a customer's contact", () => {
   it('C1 joins two spellings of a phone that write at once to the one lead', async () => {
     const owner = await server.signUp()
     const lead = await addLead(owner, { phone: '2025550143' })
-    await Promise.all(['(202) 555-0143', '+1 202 555 0143'].map((phone) => makeContact(owner, { phone, entry: { kind: 'message', body: phone } })))
+    await Promise.all(
+      ['(202) 555-0143', '+1 202 555 0143'].map((phone) =>
+        makeContact(owner, { phone, entry: { kind: 'message', body: phone } }),
+      ),
+    )
     expect(await namesFor(owner, '')).toEqual(['Casey Customer'])
     const timeline = await timelineOf(owner, lead)
     expect(bodiesOf(timeline).sort()).toEqual(['(202) 555-0143', '+1 202 555 0143'])
@@ -79,7 +121,11 @@ describe('a customer\'s contact', () => {
     await owner.patch('/business', { lead_assignment: 'in_turn' }).expect(200)
     expect(await sellerOf()).toBe(owner.member.id)
     const [one, two] = [await addSeller(owner), await addSeller(owner)]
-    expect([await sellerOf(), await sellerOf(), await sellerOf()]).toEqual([one.member.id, two.member.id, one.member.id])
+    expect([await sellerOf(), await sellerOf(), await sellerOf()]).toEqual([
+      one.member.id,
+      two.member.id,
+      one.member.id,
+    ])
     await owner.patch('/business', { lead_assignment: 'member', lead_assignee_id: two.member.id }).expect(200)
     expect(await sellerOf()).toBe(two.member.id)
     await owner.patch('/business', { lead_assignment: 'owner' }).expect(200)
@@ -91,9 +137,19 @@ describe('a customer\'s contact', () => {
     const owner = await server.signUp()
     const [seller, car] = [await addSeller(owner), await owner.addCar()]
     const lead = await moveLead(seller, await addLead(seller), 'lost', { reason: 'Price too high' })
-    expect(await makeContact(owner, { phone: lead.phone, vehicle_id: car.id }))
-      .toMatchObject({ id: lead.id, stage: 'new', lost_reason: null, source: 'manual', assigned_member_id: seller.member.id, vehicle_ids: [car.id] })
-    expect(bodiesOf(await timelineOf(seller, lead))).toEqual(['Is it available?', 'Moved from Lost to New: the customer made contact again', 'Moved from New to Lost: Price too high'])
+    expect(await makeContact(owner, { phone: lead.phone, vehicle_id: car.id })).toMatchObject({
+      id: lead.id,
+      stage: 'new',
+      lost_reason: null,
+      source: 'manual',
+      assigned_member_id: seller.member.id,
+      vehicle_ids: [car.id],
+    })
+    expect(bodiesOf(await timelineOf(seller, lead))).toEqual([
+      'Is it available?',
+      'Moved from Lost to New: the customer made contact again',
+      'Moved from New to Lost: Price too high',
+    ])
   })
 })
 
@@ -103,7 +159,24 @@ describe('search', () => {
     const car = await owner.addCar({ make: 'Citroën', model: 'C4', year: 2019 })
     await addLead(owner, { name: 'Álvaro Conceição', phone: '+1 202 555 0143', vehicle_ids: [car.id] })
     await addLead(owner, { name: 'Fleet 77881', phone: '+1 415 867 2660' })
-    for (const q of ['alvaro', 'CONCEI', 'con alv', '0143', '43', '014', '25550', '(202) 555-0143', '+1 202', '555-01', 'citroen', 'c4 2019', 'conceicao citroen', 'alv alvaro', '2019', 'alvaro 0143']) {
+    for (const q of [
+      'alvaro',
+      'CONCEI',
+      'con alv',
+      '0143',
+      '43',
+      '014',
+      '25550',
+      '(202) 555-0143',
+      '+1 202',
+      '555-01',
+      'citroen',
+      'c4 2019',
+      'conceicao citroen',
+      'alv alvaro',
+      '2019',
+      'alvaro 0143',
+    ]) {
       expect([q, await namesFor(owner, { q })]).toEqual([q, ['Álvaro Conceição']])
     }
     expect(await namesFor(owner, 'q=77881')).toEqual(['Fleet 77881'])
@@ -114,21 +187,37 @@ describe('search', () => {
     expect([await namesFor(owner, 'q=citroen'), await namesFor(owner, 'q=peug')]).toEqual([[], ['Álvaro Conceição']])
   })
 
-  it('finds the same leads whether a search\'s words are common or rare, and pages them once each', async () => {
+  it("finds the same leads whether a search's words are common or rare, and pages them once each", async () => {
     const owner = await server.signUp()
     const names = Array.from({ length: 130 }, (_, place) => (place % 26 ? 'Maria Ashton' : 'Maria Ashford'))
-    await importFile(owner, ['name,phone', ...names.map((name, place) => `${name},+1202555${1000 + place}`)].join('\n')).expect(200)
+    await importFile(
+      owner,
+      ['name,phone', ...names.map((name, place) => `${name},+1202555${1000 + place}`)].join('\n'),
+    ).expect(200)
     for (const [place, lead] of (await owner.get('/leads?limit=9')).body.items.entries()) {
       await planFollowUp(owner, lead, `2099-03-1${Math.floor(place / 2)}T15:00:00Z`)
     }
-    for (const [q, count] of Object.entries({ 'maria ash': 130, 'maria ashton': 125, 'ashford maria': 5, 'maria ashtons': 0, 'maria 1026': 1, 'ashf 202': 5, 112: 11 })) {
+    for (const [q, count] of Object.entries({
+      'maria ash': 130,
+      'maria ashton': 125,
+      'ashford maria': 5,
+      'maria ashtons': 0,
+      'maria 1026': 1,
+      'ashf 202': 5,
+      112: 11,
+    })) {
       const ids: string[] = []
       for (let cursor = ''; cursor !== null;) {
         const { body } = await owner.get('/leads').query({ q, cursor, limit: 3 }).expect(200)
         ids.push(...body.items.map(({ id }: any) => id))
         cursor = body.next_cursor
       }
-      expect([q, ids.length, new Set(ids).size, (await totalsOf(owner, `q=${q}`)).new?.[0] ?? 0]).toEqual([q, count, count, count])
+      expect([q, ids.length, new Set(ids).size, (await totalsOf(owner, `q=${q}`)).new?.[0] ?? 0]).toEqual([
+        q,
+        count,
+        count,
+        count,
+      ])
     }
   })
 
@@ -154,7 +243,10 @@ describe('who sees a lead', () => {
     const owner = await server.signUp()
     const [seller, other] = [await addSeller(owner), await addSeller(owner, 'Tess Other')]
     await server.setClock('2027-03-10T15:00:00Z')
-    const lead = await addLead(owner, { assigned_member_id: seller.member.id, vehicle_ids: [(await owner.addCar()).id] })
+    const lead = await addLead(owner, {
+      assigned_member_id: seller.member.id,
+      vehicle_ids: [(await owner.addCar()).id],
+    })
     await planFollowUp(seller, lead, '2027-03-10T14:00:00Z')
     await server.setClock('2027-03-10T15:00:00Z')
     expect(await noticesOf(seller)).toHaveLength(2)
@@ -166,7 +258,12 @@ describe('who sees a lead', () => {
     const car = await owner.addCar()
     await eventually(() => expect(events.at(-1)).toEqual({ type: 'vehicle.changed', data: { id: car.id } }))
     socket.close()
-    expect(events.slice(events.findIndex(({ type }) => type === 'lead.removed'), -1)).toEqual([{ type: 'lead.removed', data: { id: lead.id } }])
+    expect(
+      events.slice(
+        events.findIndex(({ type }) => type === 'lead.removed'),
+        -1,
+      ),
+    ).toEqual([{ type: 'lead.removed', data: { id: lead.id } }])
 
     const path = `/leads/${lead.id}`
     const own = await addLead(seller, { name: 'Own' })
@@ -186,29 +283,43 @@ describe('who sees a lead', () => {
     for (const request of refused) {
       expect((await request.expect(403)).body.error.code).toBe('not_assigned')
     }
-    for (const query of ['q=casey', `q=${lead.phone.slice(2)}`, 'due=overdue', `assigned_member_id=${other.member.id}`, `vehicle_id=${lead.vehicle_ids[0]}`]) {
+    for (const query of [
+      'q=casey',
+      `q=${lead.phone.slice(2)}`,
+      'due=overdue',
+      `assigned_member_id=${other.member.id}`,
+      `vehicle_id=${lead.vehicle_ids[0]}`,
+    ]) {
       expect([await namesFor(seller, query), await totalsOf(seller, query)]).toEqual([[], {}])
     }
     expect(await totalsOf(seller)).toEqual({ new: [1, 0] })
     expect((await seller.get('/home')).body).toMatchObject({ new_leads: 1, overdue_follow_ups: 0 })
     expect(await noticesOf(seller)).toEqual([])
-    const report = async (query = '') => (await seller.get(`/reports/funnel?from=2027-03-01&to=2027-03-31&${query}`).expect(200)).body
+    const report = async (query = '') =>
+      (await seller.get(`/reports/funnel?from=2027-03-01&to=2027-03-31&${query}`).expect(200)).body
     expect((await report()).by_seller).toMatchObject([{ member_id: seller.member.id, leads: 1 }])
     expect((await report(`assigned_member_id=${other.member.id}`)).total.leads).toBe(0)
 
     expect(await noticesOf(other)).toEqual(['Casey Customer was assigned to you'])
-    expect((await timelineOf(other, lead))[1]).toMatchObject({ kind: 'assignment', body: 'Assigned to Tess Other', author_name: 'Olive Owner' })
+    expect((await timelineOf(other, lead))[1]).toMatchObject({
+      kind: 'assignment',
+      body: 'Assigned to Tess Other',
+      author_name: 'Olive Owner',
+    })
     await owner.patch(`/members/${seller.member.id}`, { see_all: true }).expect(200)
     expect(await namesFor(seller, 'q=casey')).toEqual(['Casey Customer'])
   })
 
-  it('gives a removed member\'s leads and totals to the successor, and keeps their name on notes', async () => {
+  it("gives a removed member's leads and totals to the successor, and keeps their name on notes", async () => {
     const owner = await server.signUp()
     const [seller, heir] = [await addSeller(owner), await addSeller(owner, 'Tess Heir')]
     const lead = await planFollowUp(seller, await addLead(seller), '2020-01-01T10:00:00Z')
     await seller.post(`/leads/${lead.id}/activities`, { body: 'Wants blue' }).expect(201)
     await owner.delete(`/members/${seller.member.id}?successor_id=${heir.member.id}`).expect(204)
-    expect(await timelineOf(heir, lead)).toMatchObject([{ body: 'Assigned to Tess Heir when Sam Seller left the team' }, { body: 'Wants blue', author_name: 'Sam Seller' }])
+    expect(await timelineOf(heir, lead)).toMatchObject([
+      { body: 'Assigned to Tess Heir when Sam Seller left the team' },
+      { body: 'Wants blue', author_name: 'Sam Seller' },
+    ])
     for (const member of [heir, owner]) {
       expect((await member.get('/home')).body).toMatchObject({ new_leads: 1, overdue_follow_ups: 1 })
     }
@@ -217,7 +328,13 @@ describe('who sees a lead', () => {
   it('hands over more leads than one transaction takes, also when the successor leaves too', async () => {
     const owner = await server.signUp()
     const [seller, heir, last] = [await addSeller(owner), await addSeller(owner), await addSeller(owner)]
-    const fields = { business_id: owner.business.id, assigned_member_id: seller.member.id, name: 'Casey', phones: [], source: 'partner' as const }
+    const fields = {
+      business_id: owner.business.id,
+      assigned_member_id: seller.member.id,
+      name: 'Casey',
+      phones: [],
+      source: 'partner' as const,
+    }
     await insertLeads(owner.business.id, Array(2 * BATCH + 1).fill(fields))
     await owner.delete(`/members/${seller.member.id}?successor_id=${heir.member.id}`).expect(204)
     await owner.delete(`/members/${heir.member.id}?successor_id=${last.member.id}`).expect(204)
@@ -227,18 +344,40 @@ describe('who sees a lead', () => {
 })
 
 describe('merging and erasing', () => {
-  it('C3 keeps every note with its author and date, the proposal, the conversation, the sooner follow-up, and the other\'s text', async () => {
+  it("C3 keeps every note with its author and date, the proposal, the conversation, the sooner follow-up, and the other's text", async () => {
     const owner = await server.signUp()
     const seller = await addSeller(owner)
     await server.setClock('2027-03-08T15:00:00Z')
-    const [kept, gone] = [await addLead(owner, { name: 'Kept' }), await addLead(seller, { name: 'Gone', email: 'gone@example.test' })]
+    const [kept, gone] = [
+      await addLead(owner, { name: 'Kept' }),
+      await addLead(seller, { name: 'Gone', email: 'gone@example.test' }),
+    ]
     const notes = []
-    for (const [member, lead, day] of [[owner, kept, 1], [owner, kept, 3], [owner, kept, 5], [seller, gone, 2], [seller, gone, 4]] as const) {
-      notes[5 - day] = (await member.post(`/leads/${lead.id}/activities`, { body: `Note ${day}`, written_at: `2027-03-0${day}T12:00:00Z` }).expect(201)).body
+    for (const [member, lead, day] of [
+      [owner, kept, 1],
+      [owner, kept, 3],
+      [owner, kept, 5],
+      [seller, gone, 2],
+      [seller, gone, 4],
+    ] as const) {
+      notes[5 - day] = (
+        await member
+          .post(`/leads/${lead.id}/activities`, { body: `Note ${day}`, written_at: `2027-03-0${day}T12:00:00Z` })
+          .expect(201)
+      ).body
     }
-    const terms = { vehicle_id: (await owner.addCar()).id, price_cents: 2_000_000, down_cents: 0, term_months: 12, monthly_rate_pct: 1 }
+    const terms = {
+      vehicle_id: (await owner.addCar()).id,
+      price_cents: 2_000_000,
+      down_cents: 0,
+      term_months: 12,
+      monthly_rate_pct: 1,
+    }
     const proposal = (await seller.post(`/leads/${gone.id}/proposals`, terms).expect(201)).body
-    await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Gone', phone: gone.phone, message: 'Any news?' }).expect(201)
+    await server
+      .visitor()
+      .post(`/public/${owner.business.slug}/contacts`, { name: 'Gone', phone: gone.phone, message: 'Any news?' })
+      .expect(201)
     await moveLead(seller, gone, 'negotiating')
     await planFollowUp(owner, kept, '2027-03-12T15:00:00Z', 'Friday call')
     await planFollowUp(seller, gone, '2027-03-09T15:00:00Z', 'Tuesday call')
@@ -255,17 +394,28 @@ describe('merging and erasing', () => {
     })
     const timeline = await timelineOf(owner, kept)
     expect(timeline.filter(({ kind }) => kind === 'note')).toEqual(notes.map((note) => ({ ...note, lead_id: kept.id })))
-    expect(bodiesOf(timeline)).toEqual(expect.arrayContaining([expect.stringMatching(/Fri.*10:00: Friday call/), expect.stringMatching(/^Merged with Gone · \+1 312/)]))
+    expect(bodiesOf(timeline)).toEqual(
+      expect.arrayContaining([
+        expect.stringMatching(/Fri.*10:00: Friday call/),
+        expect.stringMatching(/^Merged with Gone · \+1 312/),
+      ]),
+    )
     expect([await totalsOf(owner), await totalsOf(seller)]).toEqual([{ negotiating: [1, 2_000_000] }, {}])
-    expect((await owner.get(`/leads/${kept.id}/proposals`).expect(200)).body.items).toEqual([{ ...proposal, lead_id: kept.id }])
-    expect(bodiesOf((await owner.get(`/messages?thread_kind=lead&thread_id=${kept.id}`).expect(200)).body.items)).toEqual(['Any news?'])
+    expect((await owner.get(`/leads/${kept.id}/proposals`).expect(200)).body.items).toEqual([
+      { ...proposal, lead_id: kept.id },
+    ])
+    expect(
+      bodiesOf((await owner.get(`/messages?thread_kind=lead&thread_id=${kept.id}`).expect(200)).body.items),
+    ).toEqual(['Any news?'])
     await eventually(() => expect(events).toContainEqual({ type: 'lead.removed', data: { id: gone.id } }))
     socket.close()
 
     await owner.get(`/leads/${gone.id}`).expect(404)
     expect(await namesFor(owner, { q: gone.phone })).toEqual(['Kept'])
     expect((await makeContact(owner, { phone: gone.phone })).id).toBe(kept.id)
-    expect((await owner.post(`/leads/${gone.id}/activities`, { body: 'Written offline' }).expect(201)).body.lead_id).toBe(kept.id)
+    expect(
+      (await owner.post(`/leads/${gone.id}/activities`, { body: 'Written offline' }).expect(201)).body.lead_id,
+    ).toBe(kept.id)
     await owner.post(`/leads/${kept.id}/merge`, { other_id: kept.id }).expect(422)
   })
 
@@ -273,20 +423,30 @@ describe('merging and erasing', () => {
     const owner = await server.signUp()
     const seller = await addSeller(owner)
     const key = randomUUID()
-    const create = () => seller.post('/leads', { name: 'Erasmus Erased', phone: '2025550143' }).set('Idempotency-Key', key)
+    const create = () =>
+      seller.post('/leads', { name: 'Erasmus Erased', phone: '2025550143' }).set('Idempotency-Key', key)
     const first = (await create().expect(201)).body
     const lead = await addLead(seller)
     await seller.post(`/leads/${lead.id}/merge`, { other_id: first.id }).expect(200)
-    await server.visitor().post(`/public/${owner.business.slug}/contacts`, { name: 'Erasmus', phone: first.phone, message: 'Erasmus here' }).expect(201)
+    await server
+      .visitor()
+      .post(`/public/${owner.business.slug}/contacts`, { name: 'Erasmus', phone: first.phone, message: 'Erasmus here' })
+      .expect(201)
     const photo = await owner.addPhoto()
-    const { _id } = await new Appraisal({ business_id: lead.business_id, lead_id: lead.id }).save({ validateBeforeSave: false })
+    const { _id } = await new Appraisal({ business_id: lead.business_id, lead_id: lead.id }).save({
+      validateBeforeSave: false,
+    })
     await MediaService.hold(lead.business_id, _id, 'vehicle', [photo])
 
     expect((await seller.delete(`/leads/${lead.id}`).expect(403)).body.error.code).toBe('owner_only')
     await owner.delete(`/leads/${lead.id}`).expect(204)
     await server.setClock(new Date())
-    for (const model of Object.values(mongoose.models).filter(({ modelName }) => !['Event', 'Receipt'].includes(modelName))) {
-      expect(JSON.stringify(await model.collection.find({ business_id: lead.business_id }).toArray())).not.toMatch(new RegExp(`Erasmus|2025550143|${lead.id}`))
+    for (const model of Object.values(mongoose.models).filter(
+      ({ modelName }) => !['Event', 'Receipt'].includes(modelName),
+    )) {
+      expect(JSON.stringify(await model.collection.find({ business_id: lead.business_id }).toArray())).not.toMatch(
+        new RegExp(`Erasmus|2025550143|${lead.id}`),
+      )
     }
     expect(await Media.exists({ _id: photo })).toBeNull()
     expect(await totalsOf(owner)).toEqual({})

@@ -9,7 +9,11 @@ jest.setTimeout(180_000)
 
 /** The ids of the database processes, and their watchers, on a folder. */
 const databaseProcesses = (folder: string) =>
-  execFileSync('ps', ['-A', '-ww', '-o', 'pid=,args=']).toString().split('\n').filter((line) => line.includes(`--dbpath ${folder}`)).map((line) => Number.parseInt(line))
+  execFileSync('ps', ['-A', '-ww', '-o', 'pid=,args='])
+    .toString()
+    .split('\n')
+    .filter((line) => line.includes(`--dbpath ${folder}`))
+    .map((line) => Number.parseInt(line))
 
 it('keeps everything through a stop and a kill, and leaves no database behind', async () => {
   const settings = freshSettings({ MONGODB_URI: '' })
@@ -50,10 +54,15 @@ it('has no stand-in controls, writes mail to its folder, limits sign-ins, and lo
     const owner = await signUpAt(server.url)
     await visitor.post('/auth/forgot', { email: owner.member.email }).expect(204)
     const folder = path.join(settings.DATA_DIR!, 'mail')
-    await eventually(() => expect(readFileSync(path.join(folder, readdirSync(folder)[0]!), 'utf8')).toContain(`To: ${owner.member.email}`))
+    await eventually(() =>
+      expect(readFileSync(path.join(folder, readdirSync(folder)[0]!), 'utf8')).toContain(`To: ${owner.member.email}`),
+    )
 
     await visitor.post('/auth/login', { email: owner.member.email, password: 'a guess' }).expect(401)
-    expect((await visitor.post('/auth/login', { email: owner.member.email, password: 'a guess' }).expect(429)).body.error.code).toBe('rate_limited')
+    expect(
+      (await visitor.post('/auth/login', { email: owner.member.email, password: 'a guess' }).expect(429)).body.error
+        .code,
+    ).toBe('rate_limited')
     await owner.listen()
     expect(server.output()).not.toContain(owner.session.access_token)
   } finally {
@@ -62,7 +71,9 @@ it('has no stand-in controls, writes mail to its folder, limits sign-ins, and lo
 })
 
 it('names a bad setting', async () => {
-  await expect(spawnServer(freshSettings({ PUBLIC_URL: 'example.test', DEFAULT_PLAN: 'gold' }))).rejects.toThrow(/^PUBLIC_URL: .*\nDEFAULT_PLAN: /)
+  await expect(spawnServer(freshSettings({ PUBLIC_URL: 'example.test', DEFAULT_PLAN: 'gold' }))).rejects.toThrow(
+    /^PUBLIC_URL: .*\nDEFAULT_PLAN: /,
+  )
 })
 
 it('as the stand-in, signs anyone in, fails on demand, and touches none of the real data', async () => {
@@ -70,7 +81,8 @@ it('as the stand-in, signs anyone in, fails on demand, and touches none of the r
   const server = await spawnServer(settings, ['standin.js'])
   try {
     const visitor = clientOf(server.url)
-    const signIn = async (password: string) => (await visitor.post('/auth/login', { email: 'anyone@example.test', password }).expect(200)).body
+    const signIn = async (password: string) =>
+      (await visitor.post('/auth/login', { email: 'anyone@example.test', password }).expect(200)).body
     const owner = memberOf(server.url, await signIn('one'))
     expect((await signIn('another')).member).toEqual(owner.member)
 

@@ -26,10 +26,11 @@ const withEnquiry = async () => {
   return { owner, visitor, lead, thread: threadOf(owner, lead.id) }
 }
 
-const heard = (events: { type: string, data: any }[]) => events.filter(({ type }) => type === 'message.new').map(({ data }) => data.body)
+const heard = (events: { type: string; data: any }[]) =>
+  events.filter(({ type }) => type === 'message.new').map(({ data }) => data.body)
 
-describe('a lead\'s thread', () => {
-  test('every message is on the timeline, and the customer\'s sets a follow-up and a notice', async () => {
+describe("a lead's thread", () => {
+  test("every message is on the timeline, and the customer's sets a follow-up and a notice", async () => {
     await server.setClock('2027-03-01T15:00:00Z')
     const { owner, visitor, lead, thread } = await withEnquiry()
     await thread.send('Good morning').expect(201)
@@ -37,9 +38,16 @@ describe('a lead\'s thread', () => {
     await visitor.write('Can I come by?').expect(201)
 
     const timeline = (await itemsAt(owner, `/leads/${lead.id}/activities`)).filter(({ kind }) => kind === 'message')
-    expect(timeline.map(({ body, author_name }) => [body, author_name])).toEqual([['Can I come by?', null], ['Good morning', 'Olive Owner'], ['Hello', null]])
+    expect(timeline.map(({ body, author_name }) => [body, author_name])).toEqual([
+      ['Can I come by?', null],
+      ['Good morning', 'Olive Owner'],
+      ['Hello', null],
+    ])
     expect((await owner.get(`/leads/${lead.id}`)).body.next_action_at).toBe('2027-03-01T16:10:00.000Z')
-    expect((await itemsAt(owner, '/notifications'))[0]).toMatchObject({ body: 'Vera Visitor sent a message', target: { screen: 'conversation', id: lead.id } })
+    expect((await itemsAt(owner, '/notifications'))[0]).toMatchObject({
+      body: 'Vera Visitor sent a message',
+      target: { screen: 'conversation', id: lead.id },
+    })
   })
 
   test('a reply goes where the customer last wrote, unless it names another conversation', async () => {
@@ -62,10 +70,13 @@ describe('a lead\'s thread', () => {
     const other = await enquire(owner, { message: 'From another browser' })
     await visitor.write('Back here').expect(201)
     await thread.send('Good').expect(201)
-    expect([await visitor.bodies(), await other.bodies()]).toEqual([['Hello', 'Back here', 'Good'], ['From another browser']])
+    expect([await visitor.bodies(), await other.bodies()]).toEqual([
+      ['Hello', 'Back here', 'Good'],
+      ['From another browser'],
+    ])
   })
 
-  test('a message to a lead who cannot be reached is kept and marked as not delivered, and never takes another\'s conversation', async () => {
+  test("a message to a lead who cannot be reached is kept and marked as not delivered, and never takes another's conversation", async () => {
     const { owner, thread } = await withEnquiry()
     const lead = (await owner.post('/leads', { name: 'Tom Reed', phone: '2025550177' }).expect(201)).body
     const walkIn = threadOf(owner, lead.id)
@@ -73,11 +84,16 @@ describe('a lead\'s thread', () => {
     const { socket, events } = await owner.listen()
     socket.send(JSON.stringify({ type: 'message', thread_kind: 'lead', thread_id: lead.id, body: 'Hi' }))
     const kept = { state: 'failed', conversation_id: null, error: expect.stringContaining('had not written') }
-    await eventually(() => expect(events).toContainEqual({ type: 'message.new', data: expect.objectContaining({ body: 'Hi', ...kept }) }))
+    await eventually(() =>
+      expect(events).toContainEqual({ type: 'message.new', data: expect.objectContaining({ body: 'Hi', ...kept }) }),
+    )
 
     const { body } = await walkIn.send('Anyone?').expect(201)
-    expect([body, ...await walkIn.read()]).toMatchObject([kept, kept, kept])
-    expect((await itemsAt(owner, `/leads/${lead.id}/activities`))[0]).toMatchObject({ body: 'Anyone?', origin: 'Not delivered' })
+    expect([body, ...(await walkIn.read())]).toMatchObject([kept, kept, kept])
+    expect((await itemsAt(owner, `/leads/${lead.id}/activities`))[0]).toMatchObject({
+      body: 'Anyone?',
+      origin: 'Not delivered',
+    })
     expect((await owner.get(`/leads/${lead.id}/conversations`)).body).toEqual({ items: [], reachable: false })
     expect((await owner.post(`/messages/${body.id}/retry`).expect(409)).body.error.code).toBe('no_conversation')
   })
@@ -108,13 +124,17 @@ describe('a lead\'s thread', () => {
 
     await owner.patch(`/leads/${lead.id}`, { assigned_member_id: seller.member.id }).expect(200)
     await visitor.write('Shared').expect(201)
-    await eventually(() => expect([heard(mine.events), heard(theirs.events)]).toEqual([['Private', 'Shared'], ['Shared']]))
+    await eventually(() =>
+      expect([heard(mine.events), heard(theirs.events)]).toEqual([['Private', 'Shared'], ['Shared']]),
+    )
   })
 
   test('a message sent on the socket and again by POST with the same key arrives once', async () => {
     const { owner, visitor, lead, thread } = await withEnquiry()
     const { socket, events } = await owner.listen()
-    socket.send(JSON.stringify({ type: 'message', thread_kind: 'lead', thread_id: lead.id, body: 'Once', client_id: 'key-1' }))
+    socket.send(
+      JSON.stringify({ type: 'message', thread_kind: 'lead', thread_id: lead.id, body: 'Once', client_id: 'key-1' }),
+    )
     const { body } = await thread.send('Once', { client_id: 'key-1' }).set('Idempotency-Key', 'key-1').expect(201)
 
     await eventually(() => expect(events).toContainEqual({ type: 'message.new', data: body }))
@@ -139,7 +159,8 @@ describe('the messaging channel', () => {
     const [owner, provider] = [await server.signUp(), await startProvider()]
     const channel = await provider.connect(owner, 'messaging')
     const business = await BusinessService.byId(owner.business.id)
-    const arrive = (id: string) => MessagingService.receive(business, { id, from: '+1 202 555 0143', name: 'Mia Chen', body: `Message ${id}` })
+    const arrive = (id: string) =>
+      MessagingService.receive(business, { id, from: '+1 202 555 0143', name: 'Mia Chen', body: `Message ${id}` })
     const { lead, conversation } = (await arrive('1'))!
     return { owner, provider, channel, business, arrive, conversation, lead, thread: threadOf(owner, lead._id) }
   }
@@ -149,10 +170,12 @@ describe('the messaging channel', () => {
     expect(await arrive('1')).toBeNull()
     expect(await arrive('2')).toMatchObject({ lead: { _id: lead._id, source: 'chatbot' } })
     expect(await thread.bodies()).toEqual(['Message 1', 'Message 2'])
-    expect(await itemsAt(owner, `/leads/${lead._id}/conversations`)).toMatchObject([{ via: 'messaging', phone: '+12025550143' }])
+    expect(await itemsAt(owner, `/leads/${lead._id}/conversations`)).toMatchObject([
+      { via: 'messaging', phone: '+12025550143' },
+    ])
   })
 
-  test('the team can write first, and the answer joins that conversation, also from a phone that was once another lead\'s', async () => {
+  test("the team can write first, and the answer joins that conversation, also from a phone that was once another lead's", async () => {
     const { owner, provider, lead, arrive, thread } = await withArrival()
     await owner.patch(`/leads/${lead._id}`, { phone: '2025550188' }).expect(200)
     const { id } = (await owner.post('/leads', { name: 'Tom Reed', phone: '2025550143' }).expect(201)).body
@@ -162,7 +185,10 @@ describe('the messaging channel', () => {
     expect(provider.liveBody(sent.id)).toMatchObject({ to: '+12025550143', body: 'Your car is in' })
 
     await arrive('2')
-    expect(await threadOf(owner, id).read()).toMatchObject([{ state: 'sent' }, { body: 'Message 2', conversation_id: sent.conversation_id }])
+    expect(await threadOf(owner, id).read()).toMatchObject([
+      { state: 'sent' },
+      { body: 'Message 2', conversation_id: sent.conversation_id },
+    ])
     expect(await thread.bodies()).toEqual(['Message 1'])
   })
 
@@ -175,8 +201,15 @@ describe('the messaging channel', () => {
     expect(provider.callsFor(second.id)).toEqual([])
 
     await server.setClock('2027-03-01T15:02:00Z')
-    expect([first._id, second.id].map(provider.liveBody)).toEqual([{ to: '+12025550143', body: 'Welcome' }, { to: '+12025550143', body: 'I am Olive' }])
-    expect(await thread.read()).toMatchObject([{ sender_kind: 'customer' }, { sender_kind: 'bot', state: 'sent' }, { state: 'sent', error: null }])
+    expect([first._id, second.id].map(provider.liveBody)).toEqual([
+      { to: '+12025550143', body: 'Welcome' },
+      { to: '+12025550143', body: 'I am Olive' },
+    ])
+    expect(await thread.read()).toMatchObject([
+      { sender_kind: 'customer' },
+      { sender_kind: 'bot', state: 'sent' },
+      { state: 'sent', error: null },
+    ])
   })
 
   test('a refused reply shows as failed with its reason, tells its writer, and can be sent again', async () => {
@@ -184,7 +217,10 @@ describe('the messaging channel', () => {
     provider.script({ failures: [{ status: 400, method: 'PUT', times: 1, message: 'Outside the reply window' }] })
     const { id } = (await thread.send('Still interested?').expect(201)).body
     await server.setClock('2027-03-01T15:00:01Z')
-    expect((await thread.read())[1]).toMatchObject({ state: 'failed', error: expect.stringContaining('Outside the reply window') })
+    expect((await thread.read())[1]).toMatchObject({
+      state: 'failed',
+      error: expect.stringContaining('Outside the reply window'),
+    })
     expect((await itemsAt(owner, '/notifications'))[0].body).toContain('A message to Mia Chen was not delivered')
 
     await owner.post(`/messages/${id}/retry`).expect(200)
@@ -200,17 +236,28 @@ describe('the messaging channel', () => {
   })
 })
 
-test('a partnership\'s thread joins its two businesses, and no third', async () => {
-  const [owner, partner, outsider] = [await server.signUp(), await server.signUp({ name: 'Partner Autos' }), await server.signUp()]
+test("a partnership's thread joins its two businesses, and no third", async () => {
+  const [owner, partner, outsider] = [
+    await server.signUp(),
+    await server.signUp({ name: 'Partner Autos' }),
+    await server.signUp(),
+  ]
   await owner.put('/partner-terms', { enabled: true, commission_pct: 3, notes: '' }).expect(200)
-  const deal = (await partner.post('/partnerships', { vehicle_id: (await owner.addCar({ partner_eligible: true })).id }).expect(201)).body
+  const deal = (
+    await partner.post('/partnerships', { vehicle_id: (await owner.addCar({ partner_eligible: true })).id }).expect(201)
+  ).body
   const [ours, theirs, others] = [owner, partner, outsider].map((member) => threadOf(member, deal.id, 'partnership'))
   const sockets = [await owner.listen(), await partner.listen()]
   await theirs!.send('I have a buyer').expect(201)
   await ours!.send('Bring them in').expect(201)
 
-  expect(await theirs!.read()).toMatchObject([{ sender_business_id: partner.business.id }, { sender_business_id: owner.business.id }])
-  await eventually(() => sockets.forEach(({ events }) => expect(heard(events)).toEqual(['I have a buyer', 'Bring them in'])))
+  expect(await theirs!.read()).toMatchObject([
+    { sender_business_id: partner.business.id },
+    { sender_business_id: owner.business.id },
+  ])
+  await eventually(() =>
+    sockets.forEach(({ events }) => expect(heard(events)).toEqual(['I have a buyer', 'Bring them in'])),
+  )
   expect((await itemsAt(owner, '/notifications'))[0].body).toBe('Olive Owner of Partner Autos sent a message')
   await others!.send('Me too').expect(404)
   await outsider.get(others!.path).expect(404)

@@ -13,9 +13,21 @@ const FRIDAY = '2027-03-05T15:00:00Z'
 const openStore = async () => {
   await server.setClock(NOW)
   const owner = await server.signUp()
-  await owner.put('/availability', { items: [{ weekday: 5, start_time: '10:00', end_time: '13:00', slot_minutes: 60 }] }).expect(200)
+  await owner
+    .put('/availability', { items: [{ weekday: 5, start_time: '10:00', end_time: '13:00', slot_minutes: 60 }] })
+    .expect(200)
   const book = async () =>
-    (await server.visitor().post(`/public/${owner.business.slug}/appointments`, { name: 'Vera Visitor', phone: '2025550143', kind: 'visit', starts_at: FRIDAY }).expect(201)).body
+    (
+      await server
+        .visitor()
+        .post(`/public/${owner.business.slug}/appointments`, {
+          name: 'Vera Visitor',
+          phone: '2025550143',
+          kind: 'visit',
+          starts_at: FRIDAY,
+        })
+        .expect(201)
+    ).body
   return { owner, book, onlyLead: async () => (await itemsAt(owner, '/leads'))[0], car: await owner.addCar() }
 }
 
@@ -25,7 +37,10 @@ it('confirming a booking does not put off a message that came meanwhile', async 
   const visitor = await enquire(owner, { message: 'Do you take trade-ins?' })
   await visitor.write('Hello?').expect(201)
   await owner.patch(`/appointments/${id}`, { state: 'confirmed' }).expect(200)
-  expect(await onlyLead()).toMatchObject({ next_action_at: IN_AN_HOUR, next_action_note: 'Confirm their booking · Answer their enquiry' })
+  expect(await onlyLead()).toMatchObject({
+    next_action_at: IN_AN_HOUR,
+    next_action_note: 'Confirm their booking · Answer their enquiry',
+  })
 })
 
 it('answering an enquiry does not put off a booking that came meanwhile', async () => {
@@ -33,7 +48,10 @@ it('answering an enquiry does not put off a booking that came meanwhile', async 
   await enquire(owner)
   await book()
   await owner.post('/messages', { thread_kind: 'lead', thread_id: (await onlyLead()).id, body: 'Yes' }).expect(201)
-  expect(await onlyLead()).toMatchObject({ next_action_at: IN_AN_HOUR, next_action_note: 'Answer their enquiry · Confirm their booking' })
+  expect(await onlyLead()).toMatchObject({
+    next_action_at: IN_AN_HOUR,
+    next_action_note: 'Answer their enquiry · Confirm their booking',
+  })
 })
 
 it('keeps on the timeline an unanswered enquiry that news of a car displaces, and no news twice', async () => {
@@ -41,15 +59,22 @@ it('keeps on the timeline an unanswered enquiry that news of a car displaces, an
   await enquire(owner, { vehicle_id: car.id })
   await owner.patch(`/vehicles/${car.id}`, { price_cents: 2_000_000 }).expect(200)
   await owner.post(`/vehicles/${car.id}/status`, { status: 'sold' }).expect(200)
-  expect(bodiesOf(await timelineOf(owner, await onlyLead())).filter((body) => body.startsWith('Was planned'))).toEqual([expect.stringContaining('Answer their enquiry')])
+  expect(bodiesOf(await timelineOf(owner, await onlyLead())).filter((body) => body.startsWith('Was planned'))).toEqual([
+    expect.stringContaining('Answer their enquiry'),
+  ])
 })
 
 it('tells a lead when the car that a member booked them to drive is sold first', async () => {
   const { owner, car } = await openStore()
   const lead = await addLead(owner)
-  await owner.post('/appointments', { lead_id: lead.id, kind: 'test_drive', starts_at: FRIDAY, vehicle_id: car.id }).expect(201)
+  await owner
+    .post('/appointments', { lead_id: lead.id, kind: 'test_drive', starts_at: FRIDAY, vehicle_id: car.id })
+    .expect(201)
   await owner.post(`/vehicles/${car.id}/status`, { status: 'sold' }).expect(200)
-  expect(await leadOf(owner, lead)).toMatchObject({ next_action_at: NOW, next_action_note: expect.stringContaining('was sold') })
+  expect(await leadOf(owner, lead)).toMatchObject({
+    next_action_at: NOW,
+    next_action_note: expect.stringContaining('was sold'),
+  })
 })
 
 it('takes a new reason for a lead that is lost already, and writes nothing for the same one', async () => {
@@ -58,27 +83,42 @@ it('takes a new reason for a lead that is lost already, and writes nothing for t
   for (const reason of ['Price too high', 'Bought elsewhere']) {
     expect((await moveLead(owner, lead, 'lost', { reason })).lost_reason).toBe(reason)
   }
-  expect(bodiesOf(await timelineOf(owner, lead))).toEqual(['Reason for losing changed: Bought elsewhere', 'Moved from New to Lost: Price too high'])
+  expect(bodiesOf(await timelineOf(owner, lead))).toEqual([
+    'Reason for losing changed: Bought elsewhere',
+    'Moved from New to Lost: Price too high',
+  ])
 })
 
-it.each([0, 1])('C3 values a merged lead by the later of two proposals made in one instant (lead %i stays)', async (stays) => {
-  const { owner, car } = await openStore()
-  const leads = [await addLead(owner), await addLead(owner)]
-  for (const [place, { id }] of leads.entries()) {
-    await owner.post(`/leads/${id}/proposals`, { kind: 'cash', vehicle_id: car.id, price_cents: 1000 * (place + 1) }).expect(201)
-  }
-  expect((await owner.post(`/leads/${leads[stays].id}/merge`, { other_id: leads[1 - stays].id }).expect(200)).body.value_cents).toBe(2000)
-})
+it.each([0, 1])(
+  'C3 values a merged lead by the later of two proposals made in one instant (lead %i stays)',
+  async (stays) => {
+    const { owner, car } = await openStore()
+    const leads = [await addLead(owner), await addLead(owner)]
+    for (const [place, { id }] of leads.entries()) {
+      await owner
+        .post(`/leads/${id}/proposals`, { kind: 'cash', vehicle_id: car.id, price_cents: 1000 * (place + 1) })
+        .expect(201)
+    }
+    expect(
+      (await owner.post(`/leads/${leads[stays].id}/merge`, { other_id: leads[1 - stays].id }).expect(200)).body
+        .value_cents,
+    ).toBe(2000)
+  },
+)
 
-it('reports a car sold with no buyer in the whole business\'s sales, and in no seller\'s or source\'s', async () => {
+it("reports a car sold with no buyer in the whole business's sales, and in no seller's or source's", async () => {
   const { owner, car } = await openStore()
   const seller = await addSeller(owner)
   await moveLead(owner, await addLead(owner), 'won', { vehicle_id: (await owner.addCar()).id, sale_price_cents: 1000 })
   await moveLead(owner, await addLead(owner), 'won', { sale_price_cents: 200 })
   await seller.post(`/vehicles/${car.id}/status`, { status: 'sold', sale_price_cents: 30 }).expect(200)
-  const report = async (query = '', member = owner) => (await member.get(`/reports/funnel?from=2027-03-01&to=2027-03-01${query}`).expect(200)).body
+  const report = async (query = '', member = owner) =>
+    (await member.get(`/reports/funnel?from=2027-03-01&to=2027-03-01${query}`).expect(200)).body
 
-  expect(await report()).toMatchObject({ total: { sales: 3, sales_cents: 1230 }, by_seller: [{ sales: 2 }, { member_id: null, name: 'No seller', sales: 1, sales_cents: 30 }] })
+  expect(await report()).toMatchObject({
+    total: { sales: 3, sales_cents: 1230 },
+    by_seller: [{ sales: 2 }, { member_id: null, name: 'No seller', sales: 1, sales_cents: 30 }],
+  })
   expect([(await report('&source=manual')).total.sales, (await report('', seller)).total.sales]).toEqual([2, 0])
   await owner.post(`/vehicles/${car.id}/status`, { status: 'available' }).expect(200)
   expect((await report()).total).toMatchObject({ sales: 2, sales_cents: 1200 })

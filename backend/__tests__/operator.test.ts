@@ -61,13 +61,21 @@ it('sets a plan and a password under a running server', async () => {
     const owner = await signUpAt(server.url)
     await forecourt(settings, 'plan', owner.business.slug, 'free')
     await eventually(async () => expect((await owner.get('/business')).body.plan).toBe('free'))
-    expect((await owner.get('/channels')).body.items.filter(({ state }: any) => state === 'unavailable')).toHaveLength(3)
-    await expect(forecourt(settings, 'plan', 'nobody', 'pro')).rejects.toThrow('No business has the storefront address "nobody"')
+    expect((await owner.get('/channels')).body.items.filter(({ state }: any) => state === 'unavailable')).toHaveLength(
+      3,
+    )
+    await expect(forecourt(settings, 'plan', 'nobody', 'pro')).rejects.toThrow(
+      'No business has the storefront address "nobody"',
+    )
 
-    const password = /password: (\S+)/.exec((await forecourt(settings, 'password', owner.member.email.toUpperCase())).stdout)![1]
+    const password = /password: (\S+)/.exec(
+      (await forecourt(settings, 'password', owner.member.email.toUpperCase())).stdout,
+    )![1]
     await owner.get('/me').expect(401)
     await clientOf(server.url).post('/auth/login', { email: owner.member.email, password }).expect(200)
-    await expect(forecourt({ DATA_DIR: scratchFolder() }, 'password', 'a@example.test')).rejects.toThrow('There is no Forecourt data')
+    await expect(forecourt({ DATA_DIR: scratchFolder() }, 'password', 'a@example.test')).rejects.toThrow(
+      'There is no Forecourt data',
+    )
   } finally {
     await server.stop()
   }

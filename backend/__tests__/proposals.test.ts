@@ -11,21 +11,34 @@ const dealOf = async (member: TestMember, phone = '2025550143') => {
   return {
     car,
     lead,
-    propose: (fields: object = {}) => member.post(`/leads/${lead.id}/proposals`, { vehicle_id: car.id, ...TERMS, ...fields }),
+    propose: (fields: object = {}) =>
+      member.post(`/leads/${lead.id}/proposals`, { vehicle_id: car.id, ...TERMS, ...fields }),
     readLead: async () => (await member.get(`/leads/${lead.id}`).expect(200)).body,
-    timeline: async () => (await member.get(`/leads/${lead.id}/activities`).expect(200)).body.items.map(({ body }: any) => body),
+    timeline: async () =>
+      (await member.get(`/leads/${lead.id}/activities`).expect(200)).body.items.map(({ body }: any) => body),
   }
 }
 
-it('computes the figures whatever the client claims, and makes the proposal the lead\'s value', async () => {
+it("computes the figures whatever the client claims, and makes the proposal the lead's value", async () => {
   const owner = await server.signUp()
   const { car, propose, readLead, timeline } = await dealOf(owner)
   await server.setClock('2027-03-02T03:00:00Z')
   const { body } = await propose({ installment_cents: 1, total_cents: 1 }).expect(201)
 
-  expect(body).toMatchObject({ ...TERMS, kind: 'financed', installment_cents: 117_500, total_cents: 6_640_000, interest_cents: 1_640_000, state: 'sent', valid_until: '2027-03-08' })
+  expect(body).toMatchObject({
+    ...TERMS,
+    kind: 'financed',
+    installment_cents: 117_500,
+    total_cents: 6_640_000,
+    interest_cents: 1_640_000,
+    state: 'sent',
+    valid_until: '2027-03-08',
+  })
   expect(await readLead()).toMatchObject({ stage: 'proposal', value_cents: 5_000_000, vehicle_ids: [car.id] })
-  expect((await timeline()).slice(0, 2)).toEqual(['Proposal: Toyota Corolla 2021 for $50,000, 48 × $1,175', expect.stringMatching(/New.*Proposal/)])
+  expect((await timeline()).slice(0, 2)).toEqual([
+    'Proposal: Toyota Corolla 2021 for $50,000, 48 × $1,175',
+    expect.stringMatching(/New.*Proposal/),
+  ])
 })
 
 it('refuses figures outside the limits, naming the field, and stores nothing', async () => {
@@ -55,16 +68,29 @@ it('refuses figures outside the limits, naming the field, and stores nothing', a
 it('counts a trade-in within the down payment, and takes a cash offer without terms', async () => {
   const owner = await server.signUp()
   const { car, lead, propose, timeline } = await dealOf(owner)
-  expect((await propose({ trade_in_cents: 800_000, trade_in_title: 'Honda Fit 2015' }).expect(201)).body)
-    .toMatchObject({ down_cents: 1_000_000, trade_in_cents: 800_000, trade_in_title: 'Honda Fit 2015', installment_cents: 117_500 })
+  expect((await propose({ trade_in_cents: 800_000, trade_in_title: 'Honda Fit 2015' }).expect(201)).body).toMatchObject(
+    { down_cents: 1_000_000, trade_in_cents: 800_000, trade_in_title: 'Honda Fit 2015', installment_cents: 117_500 },
+  )
 
-  const cash = (trade_in_cents: number) => owner.post(`/leads/${lead.id}/proposals`, { kind: 'cash', vehicle_id: car.id, price_cents: 2_000_000, trade_in_cents })
-  expect((await cash(800_000).expect(201)).body).toMatchObject({ kind: 'cash', down_cents: 800_000, term_months: 0, interest_cents: 0, total_cents: 2_000_000 })
+  const cash = (trade_in_cents: number) =>
+    owner.post(`/leads/${lead.id}/proposals`, {
+      kind: 'cash',
+      vehicle_id: car.id,
+      price_cents: 2_000_000,
+      trade_in_cents,
+    })
+  expect((await cash(800_000).expect(201)).body).toMatchObject({
+    kind: 'cash',
+    down_cents: 800_000,
+    term_months: 0,
+    interest_cents: 0,
+    total_cents: 2_000_000,
+  })
   expect((await timeline())[0]).toBe('Proposal: Toyota Corolla 2021 for $20,000 in cash')
   await cash(2_000_000).expect(422)
 })
 
-it('keeps a proposal as it was made, through a revision and the car\'s edit and deletion', async () => {
+it("keeps a proposal as it was made, through a revision and the car's edit and deletion", async () => {
   const owner = await server.signUp()
   const { car, lead, propose, readLead } = await dealOf(owner)
   const { body: first } = await propose().expect(201)
@@ -76,7 +102,10 @@ it('keeps a proposal as it was made, through a revision and the car\'s edit and 
   await owner.patch(`/proposals/${first.id}`, { state: 'sent', price_cents: 1 }).expect(422)
   await owner.delete(`/vehicles/${car.id}`).expect(204)
   const { items } = (await owner.get(`/leads/${lead.id}/proposals`).expect(200)).body
-  expect(items).toEqual([{ ...second, vehicle: expect.anything() }, { ...first, vehicle: expect.anything(), replaced_by_id: second.id }])
+  expect(items).toEqual([
+    { ...second, vehicle: expect.anything() },
+    { ...first, vehicle: expect.anything(), replaced_by_id: second.id },
+  ])
   expect(items[1]).toMatchObject({ vehicle_title: 'Toyota Corolla 2021', vehicle_version: 'XEi' })
 })
 
@@ -100,7 +129,10 @@ it('follows its lead: hidden from colleagues and rivals, kept by a merge, gone w
   const seller = await addSeller(owner)
   const { car, lead, propose } = await dealOf(owner)
   const { body: proposal } = await propose().expect(201)
-  for (const [stranger, status] of [[seller, 403], [rival, 404]] as const) {
+  for (const [stranger, status] of [
+    [seller, 403],
+    [rival, 404],
+  ] as const) {
     await stranger.get(`/leads/${lead.id}/proposals`).expect(status)
     await stranger.post(`/leads/${lead.id}/proposals`, { vehicle_id: car.id, ...TERMS }).expect(status)
     await stranger.get(`/proposals/${proposal.id}`).expect(status)

@@ -12,7 +12,9 @@ const newSeller = async (mode: 'connector' | 'feed' | 'manual' = 'connector', fi
   await server.setClock(START)
   const [owner, provider] = [await server.signUp(), await newProvider()]
   const car = await owner.addCarWithPhoto({ plate: 'ABC1D23', ...fields })
-  const channel = await (mode === 'connector' ? provider.connect(owner, 'classified_a') : connectChannel(owner, mode === 'feed' ? 'classified_a' : 'social_a', { mode }))
+  const channel = await (mode === 'connector'
+    ? provider.connect(owner, 'classified_a')
+    : connectChannel(owner, mode === 'feed' ? 'classified_a' : 'social_a', { mode }))
   const tryPublish = (channel_ids = [channel.id]) => owner.post('/publications', { vehicle_id: car.id, channel_ids })
   return {
     owner,
@@ -22,7 +24,8 @@ const newSeller = async (mode: 'connector' | 'feed' | 'manual' = 'connector', fi
     tryPublish,
     publish: async () => (await tryPublish().expect(201)).body.items[0],
     /** The car's latest ad, once the jobs due at some minute have run. */
-    adAt: async (minutes: number) => at(minutes).then(async () => (await owner.get(`/publications?vehicle_id=${car.id}`).expect(200)).body.items[0]),
+    adAt: async (minutes: number) =>
+      at(minutes).then(async () => (await owner.get(`/publications?vehicle_id=${car.id}`).expect(200)).body.items[0]),
     reprice: (price_cents: number) => owner.patch(`/vehicles/${car.id}`, { price_cents }).expect(200),
     sell: () => owner.post(`/vehicles/${car.id}/status`, { status: 'sold' }).expect(200),
   }
@@ -33,9 +36,19 @@ it('publishes a car once, sends its public edits, and removes it when it is sold
   const { socket, events } = await owner.listen()
   const { id } = await publish()
   expect(await adAt(0)).toMatchObject({ state: 'published', external_id: 'stand-in-1' })
-  await eventually(() => expect(events.filter(({ type }) => type === 'publication.state').map(({ data }) => data.state)).toEqual(['queued', 'publishing', 'published']))
+  await eventually(() =>
+    expect(events.filter(({ type }) => type === 'publication.state').map(({ data }) => data.state)).toEqual([
+      'queued',
+      'publishing',
+      'published',
+    ]),
+  )
   socket.close()
-  expect(provider.liveBody(id)).toMatchObject({ vehicle: { id: car.id, currency: 'USD' }, image_urls: [car.photos[0].url], link: car.storefront_url })
+  expect(provider.liveBody(id)).toMatchObject({
+    vehicle: { id: car.id, currency: 'USD' },
+    image_urls: [car.photos[0].url],
+    link: car.storefront_url,
+  })
   expect(JSON.stringify(provider.liveBody(id))).not.toContain('ABC1D23')
 
   expect((await publish()).id).toBe(id)
@@ -45,7 +58,11 @@ it('publishes a car once, sends its public edits, and removes it when it is sold
   await at(0)
   expect(provider.liveBody(id).vehicle.price_cents).toBe(1_990_000)
   await sell()
-  expect([(await adAt(0)).state, provider.callsFor(id), provider.view().live]).toEqual(['removed', ['PUT', 'PUT', 'DELETE'], {}])
+  expect([(await adAt(0)).state, provider.callsFor(id), provider.view().live]).toEqual([
+    'removed',
+    ['PUT', 'PUT', 'DELETE'],
+    {},
+  ])
   await tryPublish().expect(409)
 })
 
@@ -54,7 +71,10 @@ it('publishes on no channel when one of those chosen is in error, or takes no ad
   const feed = await connectChannel(owner, 'classified_b', { mode: 'feed' })
   provider.script({ revoked: true })
   await owner.post(`/channels/${channel.id}/check`).expect(200)
-  expect((await tryPublish([feed.id, channel.id]).expect(409)).body.error).toMatchObject({ code: 'reconnect_required', details: { channel_id: channel.id } })
+  expect((await tryPublish([feed.id, channel.id]).expect(409)).body.error).toMatchObject({
+    code: 'reconnect_required',
+    details: { channel_id: channel.id },
+  })
   await tryPublish([feed.id, (await channelOf(owner, 'messaging')).id]).expect(422)
   expect(await adAt(0)).toBeUndefined()
 })
@@ -63,23 +83,38 @@ it('retries after 1, 5 and 15 minutes, and then by hand', async () => {
   const { owner, provider, publish, adAt } = await newSeller()
   provider.script({ failures: [{ method: 'PUT', status: 503, times: 4 }] })
   const { id } = await publish()
-  for (const [now, next] of [[0, 1], [1, 6], [6, 21]] as const) {
+  for (const [now, next] of [
+    [0, 1],
+    [1, 6],
+    [6, 21],
+  ] as const) {
     expect(await adAt(now)).toMatchObject({ state: 'queued', next_attempt_at: minute(next) })
     await owner.post(`/publications/${id}/retry`).expect(409)
   }
-  expect(await adAt(21)).toMatchObject({ state: 'failed', error: 'The provider is having trouble (error 503).', next_attempt_at: null })
+  expect(await adAt(21)).toMatchObject({
+    state: 'failed',
+    error: 'The provider is having trouble (error 503).',
+    next_attempt_at: null,
+  })
   expect((await owner.get('/home')).body.failed_publications).toBe(1)
   await owner.post(`/publications/${id}/retry`).expect(200)
   expect(await adAt(21)).toMatchObject({ state: 'published', error: null })
 })
 
-it.each([[false, ['PUT', 'GET']], [true, ['PUT', 'GET', 'PUT']]])('sends an ad that proves live again only if the car changed meanwhile (%s)', async (changed, calls) => {
+it.each([
+  [false, ['PUT', 'GET']],
+  [true, ['PUT', 'GET', 'PUT']],
+])('sends an ad that proves live again only if the car changed meanwhile (%s)', async (changed, calls) => {
   const { provider, publish, adAt, reprice } = await newSeller()
   provider.script({ failures: [{ status: 503, times: 1, takes_effect: true }] })
   const { id } = await publish()
   await at(0)
   await reprice(changed ? 1_990_000 : 2_190_000)
-  expect([(await adAt(1)).state, provider.callsFor(id), provider.liveBody(id).vehicle.price_cents]).toEqual(['published', calls, changed ? 1_990_000 : 2_190_000])
+  expect([(await adAt(1)).state, provider.callsFor(id), provider.liveBody(id).vehicle.price_cents]).toEqual([
+    'published',
+    calls,
+    changed ? 1_990_000 : 2_190_000,
+  ])
 })
 
 it.each(['sale', 'edit'])('lets a %s reach an ad that is in flight', async (change) => {
@@ -89,7 +124,9 @@ it.each(['sale', 'edit'])('lets a %s reach an ad that is in flight', async (chan
   await eventually(() => expect(provider.callsFor(id)).toEqual(['PUT']))
   await (change === 'sale' ? sell() : reprice(1_990_000))
   provider.script({ hold: false })
-  expect([(await adAt(0)).state, provider.liveBody(id)?.vehicle.price_cents]).toEqual(change === 'sale' ? ['removed', undefined] : ['published', 1_990_000])
+  expect([(await adAt(0)).state, provider.liveBody(id)?.vehicle.price_cents]).toEqual(
+    change === 'sale' ? ['removed', undefined] : ['published', 1_990_000],
+  )
 })
 
 it('calls an ad removed only once it is, and shows a removal that keeps failing', async () => {
@@ -102,13 +139,15 @@ it('calls an ad removed only once it is, and shows a removal that keeps failing'
     expect(await adAt(minutes)).toMatchObject({ state: 'published', removing: true, error: expect.any(String) })
   }
   expect(await adAt(21)).toMatchObject({ state: 'failed', removing: true })
-  expect((await owner.get('/notifications')).body.items).toMatchObject([{ body: expect.stringContaining('may still be up') }])
+  expect((await owner.get('/notifications')).body.items).toMatchObject([
+    { body: expect.stringContaining('may still be up') },
+  ])
   provider.script({ failures: [] })
   await owner.post(`/publications/${id}/retry`).expect(200)
   expect([await adAt(21), provider.view().live]).toMatchObject([{ state: 'removed', removing: false, error: null }, {}])
 })
 
-it('sends an edit made while disconnected after the reconnect, and removes a sold car\'s ad even while disconnected', async () => {
+it("sends an edit made while disconnected after the reconnect, and removes a sold car's ad even while disconnected", async () => {
   const { owner, provider, channel, publish, adAt, reprice, sell } = await newSeller()
   const { id } = await publish()
   await at(0)
@@ -131,15 +170,21 @@ it('finds an ad live that a disconnect left in doubt, so that edits reach it', a
   expect([(await adAt(0)).state, provider.callsFor(id)]).toEqual(['published', ['PUT', 'GET']])
 })
 
-it('stops asking for a reconnect once a failed ad\'s channel is back', async () => {
+it("stops asking for a reconnect once a failed ad's channel is back", async () => {
   const { owner, provider, publish, adAt } = await newSeller()
   provider.script({ revoked: true })
   const { id } = await publish()
   await at(0)
-  expect((await owner.get('/notifications')).body.items).toMatchObject([{ body: expect.stringContaining('Reconnect it') }])
+  expect((await owner.get('/notifications')).body.items).toMatchObject([
+    { body: expect.stringContaining('Reconnect it') },
+  ])
   provider.script({ revoked: false })
   await provider.connect(owner, 'classified_a')
-  expect(await adAt(0)).toMatchObject({ state: 'failed', error: 'Access to Marketplace A was lost.', next_attempt_at: null })
+  expect(await adAt(0)).toMatchObject({
+    state: 'failed',
+    error: 'Access to Marketplace A was lost.',
+    next_attempt_at: null,
+  })
   await owner.post(`/publications/${id}/retry`).expect(200)
   expect((await adAt(0)).state).toBe('published')
 })
@@ -153,7 +198,10 @@ it('calls an ad removed when a last try that failed took it down', async () => {
   expect((await adAt(0)).state).toBe('removed')
 })
 
-it.each([[503, ['PUT', 'DELETE']], ['drop', ['PUT', 'DELETE', 'DELETE']]] as const)('removes an ad twice only if its try (%s) may still be running', async (status, calls) => {
+it.each([
+  [503, ['PUT', 'DELETE']],
+  ['drop', ['PUT', 'DELETE', 'DELETE']],
+] as const)('removes an ad twice only if its try (%s) may still be running', async (status, calls) => {
   const { provider, publish, adAt, sell } = await newSeller()
   provider.script({ failures: [{ method: 'PUT', status }] })
   const { id } = await publish()
@@ -184,29 +232,46 @@ describe('a channel that is connected elsewhere', () => {
     provider.script({ failures: [{ status: 'drop' }] })
     await moved.connect(owner, 'classified_a')
     await (change === 'sale' ? sell() : reprice(1_990_000))
-    expect([(await adAt(0)).state, moved.liveBody(id)?.vehicle.price_cents]).toEqual(change === 'sale' ? ['removed', undefined] : ['published', 1_990_000])
+    expect([(await adAt(0)).state, moved.liveBody(id)?.vehicle.price_cents]).toEqual(
+      change === 'sale' ? ['removed', undefined] : ['published', 1_990_000],
+    )
   })
 })
 
 it('lists published cars in a feed whose cells stay text, until they are sold or the channel is disconnected', async () => {
-  const { owner, car, channel, publish, adAt, reprice, sell } = await newSeller('feed', { description: '=1+1, "clean"\nOne owner', version: '@GLi' })
+  const { owner, car, channel, publish, adAt, reprice, sell } = await newSeller('feed', {
+    description: '=1+1, "clean"\nOne owner',
+    version: '@GLi',
+  })
   const path = new URL(channel.feed_url).pathname
-  const rows = async () => parse((await server.visitor().get(path).expect(200).expect('Content-Type', /text\/csv/)).text, { columns: true })
+  const rows = async () =>
+    parse(
+      (
+        await server
+          .visitor()
+          .get(path)
+          .expect(200)
+          .expect('Content-Type', /text\/csv/)
+      ).text,
+      { columns: true },
+    )
   expect(await rows()).toEqual([])
   await publish()
   await at(0)
-  expect(await rows()).toMatchObject([{
-    vehicle_id: car.id,
-    description: '\'=1+1, "clean"\nOne owner',
-    trim: '\'@GLi',
-    url: car.storefront_url,
-    price: '21900 USD',
-    'mileage.value': '38400',
-    'mileage.unit': 'mi',
-    availability: 'available',
-    'image[0].url': car.photos[0].url,
-    'image[1].url': '',
-  }])
+  expect(await rows()).toMatchObject([
+    {
+      vehicle_id: car.id,
+      description: '\'=1+1, "clean"\nOne owner',
+      trim: "'@GLi",
+      url: car.storefront_url,
+      price: '21900 USD',
+      'mileage.value': '38400',
+      'mileage.unit': 'mi',
+      availability: 'available',
+      'image[0].url': car.photos[0].url,
+      'image[1].url': '',
+    },
+  ])
   await reprice(1_990_050)
   expect(await rows()).toMatchObject([{ price: '19900.50 USD' }])
   await sell()
@@ -231,7 +296,9 @@ it('has a member put an ad up, reprice it and take it down by hand', async () =>
   await reprice(1_990_000)
   await sell()
   expect(await adAt(0)).toMatchObject({ state: 'published', removing: true, awaiting_confirmation: true })
-  expect((await server.mailTo(owner.member.email)).map(({ subject, attachments }) => [subject, ...attachments]).sort()).toEqual([
+  expect(
+    (await server.mailTo(owner.member.email)).map(({ subject, attachments }) => [subject, ...attachments]).sort(),
+  ).toEqual([
     ['Post the ad for Toyota Corolla 2021 on Social network A, then confirm it.', 'ad.jpg'],
     ['Take the ad for Toyota Corolla 2021 down from Social network A, then confirm it.'],
     ['Toyota Corolla 2021 now costs $19,900. Change its ad on Social network A.'],

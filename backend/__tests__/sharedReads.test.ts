@@ -15,11 +15,13 @@ it('gives each of many simultaneous requests its own member and its own rights',
   const members = await Promise.all(callers.map(async (caller) => (await caller.get('/me')).body.id))
   expect(members).toEqual(callers.map(({ member }) => member.id))
   for (const path of [`/leads/${lead.id}`, `/leads/${lead.id}/activities`]) {
-    expect(await Promise.all(callers.map(async (caller) => (await caller.get(path)).status))).toEqual(Array(10).fill([200, 403, 404]).flat())
+    expect(await Promise.all(callers.map(async (caller) => (await caller.get(path)).status))).toEqual(
+      Array(10).fill([200, 403, 404]).flat(),
+    )
   }
 })
 
-it('shows a car\'s change at once in the lists that keep it', async () => {
+it("shows a car's change at once in the lists that keep it", async () => {
   const owner = await server.signUp()
   const car = await owner.addCar()
   await owner.post('/leads', { name: 'Ada Example', phone: '202 555 0101', vehicle_ids: [car.id] }).expect(201)
@@ -52,8 +54,19 @@ it('finds the rows that a lean query does: few, past 16 MB, and written in the o
 
 it('opens every size of a private photo with its proof, and no other photo', async () => {
   const { business } = await server.signUp()
-  const upload = async () => (await server.visitor().post(`/media?storefront=${business.slug}`).attach('file', await plainPhoto(), 'mine.jpg').expect(201)).body
+  const upload = async () =>
+    (
+      await server
+        .visitor()
+        .post(`/media?storefront=${business.slug}`)
+        .attach('file', await plainPhoto(), 'mine.jpg')
+        .expect(201)
+    ).body
   const [mine, other] = [await upload(), await upload()]
   const borrowed = `${other.url.split('?')[0]}?${mine.url.split('?')[1]}`
-  expect(await Promise.all([mine.url, mine.medium_url, mine.thumb_url, borrowed].map(async (url) => (await fetch(url)).status))).toEqual([200, 200, 200, 404])
+  expect(
+    await Promise.all(
+      [mine.url, mine.medium_url, mine.thumb_url, borrowed].map(async (url) => (await fetch(url)).status),
+    ),
+  ).toEqual([200, 200, 200, 404])
 })

@@ -3,17 +3,33 @@ import { useServer } from './support/server'
 
 const server = useServer()
 
-const publicOf = (owner: { business: { slug: string } }) => (path = '') => server.visitor().get(`/public/${owner.business.slug}${path}`)
+const publicOf =
+  (owner: { business: { slug: string } }) =>
+  (path = '') =>
+    server.visitor().get(`/public/${owner.business.slug}${path}`)
 
-test('the public stock shows a car without its plate or anything of the team\'s', async () => {
+test("the public stock shows a car without its plate or anything of the team's", async () => {
   const owner = await server.signUp()
   const car = await owner.addCarWithPhoto({ plate: 'ABC1D23', partner_eligible: true })
   const get = publicOf(owner)
 
   const { body } = await get(`/vehicles/${car.id}`).expect(200)
-  expect(Object.keys(body).sort()).toEqual(
-    ['color', 'description', 'fuel', 'id', 'make', 'mileage', 'model', 'photos', 'price_cents', 'status', 'storefront_url', 'transmission', 'version', 'year'],
-  )
+  expect(Object.keys(body).sort()).toEqual([
+    'color',
+    'description',
+    'fuel',
+    'id',
+    'make',
+    'mileage',
+    'model',
+    'photos',
+    'price_cents',
+    'status',
+    'storefront_url',
+    'transmission',
+    'version',
+    'year',
+  ])
   expect(body.photos).toEqual(car.photos)
   expect((await get('/vehicles').expect(200)).body).toEqual({ items: [body], next_cursor: null })
   expect((await get('/vehicles?q=ABC1D23').expect(200)).body.items).toEqual([])
@@ -75,10 +91,14 @@ test('an old slug still answers, with the new addresses', async () => {
 
   expect((await publicOf(owner)().expect(200)).body.slug).toBe(slug)
   expect((await publicOf(owner)(`/vehicles/${car.id}`).expect(200)).body.storefront_url).toContain(`/s/${slug}/`)
-  await server.visitor().get(`/s/${owner.business.slug}/vehicles/${car.id}?story=1`).expect(301).expect('Location', `/s/${slug}/vehicles/${car.id}?story=1`)
+  await server
+    .visitor()
+    .get(`/s/${owner.business.slug}/vehicles/${car.id}?story=1`)
+    .expect(301)
+    .expect('Location', `/s/${slug}/vehicles/${car.id}?story=1`)
 })
 
-test('an unknown dealer, and another dealer\'s car, are not found', async () => {
+test("an unknown dealer, and another dealer's car, are not found", async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()]
   await publicOf(owner)(`/vehicles/${(await other.addCar()).id}`).expect(404)
   await server.visitor().get('/public/no-such-dealer/vehicles').expect(404)

@@ -12,7 +12,7 @@ const newProvider = useProviders()
 const newDealer = async () => {
   await server.setClock(START)
   const provider = await newProvider()
-  return { ...await dealerOf(await server.signUp(), provider), provider }
+  return { ...(await dealerOf(await server.signUp(), provider)), provider }
 }
 
 it('lets a change of price, photo, status or branding reach a Story, under a new address', async () => {
@@ -44,7 +44,9 @@ it('keeps the picture that went out, stored once for Stories that look alike, af
   await server.setClock(minute(32))
   const { artwork_key } = await read(story)
   expect((await read(twin)).artwork_key).toBe(artwork_key)
-  expect((await readdir(dataPath('media', 'stories'), { recursive: true })).filter((name) => name.includes(artwork_key))).toHaveLength(2)
+  expect(
+    (await readdir(dataPath('media', 'stories'), { recursive: true })).filter((name) => name.includes(artwork_key)),
+  ).toHaveLength(2)
 
   await server.setClock(minute(90 * 24 * 60))
   await server.visitor().get(new URL(car.photos[0].url).pathname).expect(404)
@@ -73,28 +75,45 @@ it('serves a picture only at an address that the server made', async () => {
   }
 })
 
-it.each([[4000, 3000], [3000, 4000]])('S9 shows the whole of a %d × %d photo in a 1080 × 1920 JPEG that matches the preview', async (width, height) => {
+it.each([
+  [4000, 3000],
+  [3000, 4000],
+])('S9 shows the whole of a %d × %d photo in a 1080 × 1920 JPEG that matches the preview', async (width, height) => {
   const { owner, schedule } = await newDealer()
   const car = await owner.addCar({ photo_keys: [await owner.addPhoto(await plainPhoto(width, height))] })
   const story = await schedule(30, { vehicle_id: car.id, design: { show_qr: true } })
   const jpeg = await download(story.artwork_url)
   expect(await sharp(jpeg).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 })
 
-  const { svg } = (await owner.post('/stories/preview', { vehicle_id: car.id, story_id: story.id, design: story.design }).expect(200)).body
+  const { svg } = (
+    await owner.post('/stories/preview', { vehicle_id: car.id, story_id: story.id, design: story.design }).expect(200)
+  ).body
   const tag = svg.match(/<image [^>]*>/g).find((image: string) => image.includes(car.photos[0].url))
-  const [drawnWidth, drawnHeight] = ['width', 'height'].map((name) => Number(new RegExp(` ${name}="([\\d.]+)"`).exec(tag)![1]))
+  const [drawnWidth, drawnHeight] = ['width', 'height'].map((name) =>
+    Number(new RegExp(` ${name}="([\\d.]+)"`).exec(tag)![1]),
+  )
   expect(drawnWidth! / drawnHeight!).toBeCloseTo(width / height, 1)
 
-  const inlined = svg.replaceAll(car.photos[0].url, `data:image/jpeg;base64,${(await download(car.photos[0].url)).toString('base64')}`)
-  const [preview, posted] = await Promise.all([sharp(Buffer.from(inlined)).removeAlpha().raw().toBuffer(), sharp(jpeg).raw().toBuffer()])
-  expect(preview.filter((sample, index) => Math.abs(sample - posted[index]!) > 32).length / posted.length).toBeLessThan(0.002)
+  const inlined = svg.replaceAll(
+    car.photos[0].url,
+    `data:image/jpeg;base64,${(await download(car.photos[0].url)).toString('base64')}`,
+  )
+  const [preview, posted] = await Promise.all([
+    sharp(Buffer.from(inlined)).removeAlpha().raw().toBuffer(),
+    sharp(jpeg).raw().toBuffer(),
+  ])
+  expect(preview.filter((sample, index) => Math.abs(sample - posted[index]!) > 32).length / posted.length).toBeLessThan(
+    0.002,
+  )
 })
 
-it('gives a Story no link or QR code while the server\'s address is private, unless it goes to an allowed connector', async () => {
+it("gives a Story no link or QR code while the server's address is private, unless it goes to an allowed connector", async () => {
   const { owner, car, schedule } = await newDealer()
   const byHand = await connectChannel(owner, 'social_b', { mode: 'manual' })
   expect((await schedule(20, { channel_id: byHand.id })).link).toBeNull()
-  expect((await owner.post('/stories/preview', { vehicle_id: car.id, channel_id: byHand.id }).expect(200)).body.link).toBeNull()
+  expect(
+    (await owner.post('/stories/preview', { vehicle_id: car.id, channel_id: byHand.id }).expect(200)).body.link,
+  ).toBeNull()
   const pictureOf = async (minutes: number, fields: object) => download((await schedule(minutes, fields)).thumb_url)
   const plain = await pictureOf(30, {})
   expect((await pictureOf(30, { channel_id: byHand.id, design: { show_qr: true } })).equals(plain)).toBe(true)

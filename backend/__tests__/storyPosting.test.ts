@@ -12,7 +12,11 @@ const newDealer = async () => {
   await server.setClock(START)
   const provider = await newProvider()
   const dealer = await dealerOf(await server.signUp(), provider)
-  return { ...dealer, provider, failedOnHome: async () => (await dealer.owner.get('/home').expect(200)).body.failed_publications }
+  return {
+    ...dealer,
+    provider,
+    failedOnHome: async () => (await dealer.owner.get('/home').expect(200)).body.failed_publications,
+  }
 }
 const at = (minutes: number) => server.setClock(minute(minutes))
 const PUT_503 = { method: 'PUT', status: 503 } as const
@@ -28,9 +32,14 @@ it('posts a Story once, at its time, with its link and caption', async () => {
   const posted = await read(story)
   expect(provider.callsFor(story.id)).toEqual(['PUT'])
   expect(posted).toMatchObject({ state: 'posted', external_id: 'stand-in-1', posted_at: minute(30), error: null })
-  expect(provider.liveBody(story.id))
-    .toEqual({ image_url: posted.artwork_url, link: `${car.storefront_url}?story=${story.id}`, caption: 'One owner\nToyota Corolla 2021 · 38,400 mi · $21,900' })
-  await eventually(() => expect(events).toContainEqual({ type: 'story.state', data: { id: story.id, state: 'posted' } }))
+  expect(provider.liveBody(story.id)).toEqual({
+    image_url: posted.artwork_url,
+    link: `${car.storefront_url}?story=${story.id}`,
+    caption: 'One owner\nToyota Corolla 2021 · 38,400 mi · $21,900',
+  })
+  await eventually(() =>
+    expect(events).toContainEqual({ type: 'story.state', data: { id: story.id, state: 'posted' } }),
+  )
   socket.close()
 })
 
@@ -38,14 +47,23 @@ it('S5 tries at 0, +1, +6 and +21 minutes, asking before each and after the last
   const { owner, provider, schedule, read, notices, failedOnHome } = await newDealer()
   provider.script({ failures: [PUT_503] })
   const story = await schedule(10)
-  for (const [now, next] of [[10, 11], [11, 16], [16, 31]] as const) {
+  for (const [now, next] of [
+    [10, 11],
+    [11, 16],
+    [16, 31],
+  ] as const) {
     await at(now)
     await at(next - 0.01)
     expect(await read(story)).toMatchObject({ state: 'scheduled', next_attempt_at: minute(next) })
   }
   await at(31)
   expect(provider.callsFor(story.id)).toEqual(['PUT', 'GET', 'PUT', 'GET', 'PUT', 'GET', 'PUT', 'GET'])
-  expect(await read(story)).toMatchObject({ state: 'failed', error: 'The provider is having trouble (error 503).', next_attempt_at: null, history: { length: 5 } })
+  expect(await read(story)).toMatchObject({
+    state: 'failed',
+    error: 'The provider is having trouble (error 503).',
+    next_attempt_at: null,
+    history: { length: 5 },
+  })
   expect([await failedOnHome(), await notices()]).toMatchObject([1, [{ target: { screen: 'story', id: story.id } }]])
   await at(55)
   expect(provider.callsFor(story.id)).toHaveLength(8)
@@ -53,23 +71,35 @@ it('S5 tries at 0, +1, +6 and +21 minutes, asking before each and after the last
   provider.script({ failures: [] })
   await owner.post(`/stories/${story.id}/retry`).expect(200)
   await at(55)
-  expect([(await read(story)).state, provider.callsFor(story.id).slice(8), await failedOnHome()]).toEqual(['posted', ['GET', 'PUT'], 0])
+  expect([(await read(story)).state, provider.callsFor(story.id).slice(8), await failedOnHome()]).toEqual([
+    'posted',
+    ['GET', 'PUT'],
+    0,
+  ])
 })
 
-it.each([503, 429, 'drop'] as const)('S6 stays connected after one %s, and posts at the first retry', async (status) => {
-  const { owner, provider, schedule, read } = await newDealer()
-  provider.script({ failures: [{ status, times: 1 }] })
-  const story = await schedule(10)
-  await at(10)
-  expect((await channelOf(owner)).state).toBe('connected')
-  await at(11)
-  expect([(await read(story)).state, provider.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET', 'PUT']])
-})
+it.each([503, 429, 'drop'] as const)(
+  'S6 stays connected after one %s, and posts at the first retry',
+  async (status) => {
+    const { owner, provider, schedule, read } = await newDealer()
+    provider.script({ failures: [{ status, times: 1 }] })
+    const story = await schedule(10)
+    await at(10)
+    expect((await channelOf(owner)).state).toBe('connected')
+    await at(11)
+    expect([(await read(story)).state, provider.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET', 'PUT']])
+  },
+)
 
 describe('never twice', () => {
   it('sends nothing while the provider cannot say what became of a try', async () => {
     const { provider, schedule, read } = await newDealer()
-    provider.script({ failures: [{ ...PUT_503, takes_effect: true }, { method: 'GET', status: 500, times: 1 }] })
+    provider.script({
+      failures: [
+        { ...PUT_503, takes_effect: true },
+        { method: 'GET', status: 500, times: 1 },
+      ],
+    })
     const story = await schedule(10)
     for (const minutes of [10, 11, 16]) {
       await at(minutes)
@@ -77,26 +107,42 @@ describe('never twice', () => {
     expect([(await read(story)).state, provider.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET', 'GET']])
   })
 
-  it.each([[false, 'failed'], [true, 'posted']])('does not repeat a refusal; one that took effect (%s) is %s', async (takes_effect, state) => {
+  it.each([
+    [false, 'failed'],
+    [true, 'posted'],
+  ])('does not repeat a refusal; one that took effect (%s) is %s', async (takes_effect, state) => {
     const { provider, schedule, read } = await newDealer()
     provider.script({ failures: [{ method: 'PUT', status: 400, message: 'Caption too long', takes_effect }] })
     const story = await schedule(10)
     await at(10)
-    expect(await read(story)).toMatchObject({ state, error: takes_effect ? null : 'The provider refused: Caption too long' })
+    expect(await read(story)).toMatchObject({
+      state,
+      error: takes_effect ? null : 'The provider refused: Caption too long',
+    })
     await at(40)
     expect(provider.callsFor(story.id).filter((method) => method === 'PUT')).toHaveLength(1)
   })
 
-  it.each(['disconnected', 'connected elsewhere', 'down for hours'])('asks the provider that had the try, though the channel is then %s', async (change) => {
-    const { owner, channel, provider, schedule, read } = await newDealer()
-    const other = await newProvider()
-    provider.script({ failures: [{ ...PUT_503, takes_effect: true }] })
-    const story = await schedule(10)
-    await at(10)
-    await { disconnected: () => owner.post(`/channels/${channel.id}/disconnect`), 'connected elsewhere': () => other.connect(owner) }[change]?.()
-    await at(change === 'down for hours' ? 400 : 11)
-    expect([(await read(story)).state, provider.callsFor(story.id), other.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET'], []])
-  })
+  it.each(['disconnected', 'connected elsewhere', 'down for hours'])(
+    'asks the provider that had the try, though the channel is then %s',
+    async (change) => {
+      const { owner, channel, provider, schedule, read } = await newDealer()
+      const other = await newProvider()
+      provider.script({ failures: [{ ...PUT_503, takes_effect: true }] })
+      const story = await schedule(10)
+      await at(10)
+      await {
+        disconnected: () => owner.post(`/channels/${channel.id}/disconnect`),
+        'connected elsewhere': () => other.connect(owner),
+      }[change]?.()
+      await at(change === 'down for hours' ? 400 : 11)
+      expect([(await read(story)).state, provider.callsFor(story.id), other.callsFor(story.id)]).toEqual([
+        'posted',
+        ['PUT', 'GET'],
+        [],
+      ])
+    },
+  )
 
   it('asks by the new secret once a revoked channel is reconnected', async () => {
     const { owner, provider, schedule, read } = await newDealer()
@@ -125,7 +171,13 @@ describe('stopping a Story whose last try is in doubt', () => {
 
   it('asks before a cancel, which answers alike when repeated and still reaches the rest of the series', async () => {
     const { owner, story, next, read, notices } = await withLiveTry()
-    const cancel = async () => (await owner.post(`/stories/${story.id}/cancel`, { scope: 'following' }).set('Idempotency-Key', 'once').expect(200)).body
+    const cancel = async () =>
+      (
+        await owner
+          .post(`/stories/${story.id}/cancel`, { scope: 'following' })
+          .set('Idempotency-Key', 'once')
+          .expect(200)
+      ).body
     const answer = await cancel()
     expect(kindsOf(answer)).toEqual(['scheduled', 'attempt_failed', 'posted'])
     expect([await cancel(), (await read(next)).state, await notices()]).toEqual([answer, 'cancelled', []])
@@ -144,12 +196,22 @@ describe('stopping a Story whose last try is in doubt', () => {
     expect((await owner.post(`/stories/${story.id}/cancel`).expect(200)).body.state).toBe('cancelled')
     provider.script({ delay_ms: 0 })
     await at(10)
-    await eventually(async () => expect([await read(story), await notices()]).toMatchObject([{ state: 'posted' }, [{ body: expect.stringContaining('did go out after all') }]]))
+    await eventually(async () =>
+      expect([await read(story), await notices()]).toMatchObject([
+        { state: 'posted' },
+        [{ body: expect.stringContaining('did go out after all') }],
+      ]),
+    )
   }, 30_000)
 
   it('looks once more at a try that was never answered, which a slow provider may finish after the sale', async () => {
     const { provider, schedule, read, sell } = await newDealer()
-    provider.script({ failures: [{ method: 'PUT', status: 'drop', takes_effect: true }, { method: 'GET', status: 404, times: 1 }] })
+    provider.script({
+      failures: [
+        { method: 'PUT', status: 'drop', takes_effect: true },
+        { method: 'GET', status: 404, times: 1 },
+      ],
+    })
     const story = await schedule(10)
     await at(10)
     await sell()
@@ -180,9 +242,13 @@ it('leaves a channel in error when a check that began before the denial passes a
 })
 
 describe.each(['sold', 'cancelled'])('S10 %s', (how) => {
-  const stop = (dealer: Awaited<ReturnType<typeof newDealer>>, story: any) => (how === 'sold' ? dealer.sell() : dealer.owner.post(`/stories/${story.id}/cancel`).expect(200))
+  const stop = (dealer: Awaited<ReturnType<typeof newDealer>>, story: any) =>
+    how === 'sold' ? dealer.sell() : dealer.owner.post(`/stories/${story.id}/cancel`).expect(200)
 
-  it.each([[false, 'cancelled'], [true, 'posted']])('while waiting for a retry, the earlier try live: %s', async (takes_effect, state) => {
+  it.each([
+    [false, 'cancelled'],
+    [true, 'posted'],
+  ])('while waiting for a retry, the earlier try live: %s', async (takes_effect, state) => {
     const dealer = await newDealer()
     dealer.provider.script({ failures: [{ ...PUT_503, takes_effect, times: 1 }] })
     const story = await dealer.schedule(10)
@@ -193,7 +259,10 @@ describe.each(['sold', 'cancelled'])('S10 %s', (how) => {
     expect(dealer.provider.callsFor(story.id).lastIndexOf('PUT')).toBe(0)
   })
 
-  it.each([[[PUT_503], 'cancelled'], [[], 'posted']])('while a try is in flight, which meets %j', async (failures, state) => {
+  it.each([
+    [[PUT_503], 'cancelled'],
+    [[], 'posted'],
+  ])('while a try is in flight, which meets %j', async (failures, state) => {
     const dealer = await newDealer()
     dealer.provider.script({ hold: true, failures })
     const story = await dealer.schedule(10)
@@ -214,7 +283,12 @@ it('S7 posts what is 5 minutes overdue, and fails what is hours overdue as misse
     await schedule(minutes)
   }
   await at(370)
-  expect((await all()).map(({ state, error_code }: any) => error_code ?? state)).toEqual(['missed', 'missed', 'missed', 'posted'])
+  expect((await all()).map(({ state, error_code }: any) => error_code ?? state)).toEqual([
+    'missed',
+    'missed',
+    'missed',
+    'posted',
+  ])
   expect(Object.keys(provider.view().live)).toHaveLength(1)
   expect(await notices()).toMatchObject([{ body: '3 Stories missed their time. Give them a new one.' }])
   expect(await server.mailTo(owner.member.email)).toMatchObject([{ subject: expect.stringContaining('3 Stories') }])
@@ -225,7 +299,10 @@ it('tells of Stories that are refused together in one notice, and dismisses one 
   provider.script({ failures: [{ method: 'PUT', status: 400 }] })
   const [first] = [await schedule(10), await schedule(11), await schedule(12)]
   await at(12)
-  expect([await notices(), await server.mailTo(owner.member.email)]).toMatchObject([[{ body: '3 Stories could not be posted.' }], { length: 1 }])
+  expect([await notices(), await server.mailTo(owner.member.email)]).toMatchObject([
+    [{ body: '3 Stories could not be posted.' }],
+    { length: 1 },
+  ])
   await owner.post(`/stories/${first.id}/dismiss`).expect(200)
   expect(await failedOnHome()).toBe(2)
   expect([(await owner.post('/stories/dismiss').expect(200)).body, await failedOnHome()]).toEqual([{ dismissed: 2 }, 0])
@@ -237,8 +314,11 @@ it('S8 finds a revoked channel within the hour, fails its Stories in one notice,
   provider.script({ revoked: true })
   await at(60)
   expect(await channelOf(owner)).toMatchObject({ state: 'error', scheduled_stories: 0, stopped_stories: 3 })
-  expect([await failedOnHome(), await notices(), await server.mailTo(owner.member.email)])
-    .toMatchObject([3, [{ body: expect.stringContaining('3 Stories will not go out') }], { length: 1 }])
+  expect([await failedOnHome(), await notices(), await server.mailTo(owner.member.email)]).toMatchObject([
+    3,
+    [{ body: expect.stringContaining('3 Stories will not go out') }],
+    { length: 1 },
+  ])
   await trySchedule({ scheduled_at: minute(2 * DAY) }).expect(409)
   await owner.post('/stories/restore', { channel_id: channel.id }).expect(409)
 
@@ -248,30 +328,44 @@ it('S8 finds a revoked channel within the hour, fails its Stories in one notice,
   const { body } = await owner.post('/stories/restore', { channel_id: channel.id }).expect(200)
   expect(body).toMatchObject({ restored: 2, too_late: [{ story: { id: late.id }, suggested_at: minute(2 * DAY) }] })
   const times = [{ id: late.id, scheduled_at: minute(2 * DAY) }]
-  expect((await owner.post('/stories/restore', { channel_id: channel.id, times }).expect(200)).body).toEqual({ restored: 1, too_late: [] })
+  expect((await owner.post('/stories/restore', { channel_id: channel.id, times }).expect(200)).body).toEqual({
+    restored: 1,
+    too_late: [],
+  })
   await at(DAY + 120)
   expect((await all()).map(({ state }: any) => state)).toEqual(['posted', 'scheduled', 'scheduled'])
 })
 
-it.each(['disconnected', 'plan_locked', 'access_lost'])('fails a channel\'s Stories at once, in one notice, when it is %s', async (error_code) => {
-  const { owner, provider, schedule, all, notices } = await newDealer()
-  const { id } = await provider.connect(owner, 'social_b')
-  for (const minutes of [10, 11, DAY]) {
-    await schedule(minutes, { channel_id: id })
-  }
-  if (error_code === 'access_lost') {
-    provider.script({ revoked: true })
-    await at(11)
-  } else {
-    await (error_code === 'disconnected' ? owner.post(`/channels/${id}/disconnect`).expect(200) : BusinessService.update(owner.business.id, { plan: 'free' }))
-  }
-  expect([await all(), await notices()]).toMatchObject([Array(3).fill({ state: 'failed', error_code }), [{ kind: 'stories_stopped' }]])
-})
+it.each(['disconnected', 'plan_locked', 'access_lost'])(
+  "fails a channel's Stories at once, in one notice, when it is %s",
+  async (error_code) => {
+    const { owner, provider, schedule, all, notices } = await newDealer()
+    const { id } = await provider.connect(owner, 'social_b')
+    for (const minutes of [10, 11, DAY]) {
+      await schedule(minutes, { channel_id: id })
+    }
+    if (error_code === 'access_lost') {
+      provider.script({ revoked: true })
+      await at(11)
+    } else {
+      await (error_code === 'disconnected'
+        ? owner.post(`/channels/${id}/disconnect`).expect(200)
+        : BusinessService.update(owner.business.id, { plan: 'free' }))
+    }
+    expect([await all(), await notices()]).toMatchObject([
+      Array(3).fill({ state: 'failed', error_code }),
+      [{ kind: 'stories_stopped' }],
+    ])
+  },
+)
 
 it('lets a provider that hangs delay no other', async () => {
   const [slow, quick] = [await newDealer(), await newDealer()]
   slow.provider.script({ hold: true })
-  const items = Array.from({ length: 150 }, (_, index) => ({ vehicle_id: slow.car.id, scheduled_at: minute(10 + index / 1000) }))
+  const items = Array.from({ length: 150 }, (_, index) => ({
+    vehicle_id: slow.car.id,
+    scheduled_at: minute(10 + index / 1000),
+  }))
   await slow.owner.post('/stories/batch', { channel_id: slow.channel.id, items }).expect(201)
   const story = await quick.schedule(11)
   const running = at(11).then()
@@ -285,7 +379,10 @@ it('stops the Stories of a car that loses its last photo, until it has one again
   const { owner, car, schedule, read, notices } = await newDealer()
   const story = await schedule(30)
   await owner.patch(`/vehicles/${car.id}`, { photo_keys: [] }).expect(200)
-  expect([await read(story), await notices()]).toMatchObject([{ state: 'failed', error_code: 'no_photo', artwork_url: null }, { length: 1 }])
+  expect([await read(story), await notices()]).toMatchObject([
+    { state: 'failed', error_code: 'no_photo', artwork_url: null },
+    { length: 1 },
+  ])
   await owner.post(`/stories/${story.id}/retry`).expect(422)
   await owner.patch(`/vehicles/${car.id}`, { photo_keys: [await owner.addPhoto()] }).expect(200)
   await at(30)
@@ -302,9 +399,18 @@ it('reminds whoever scheduled a Story by hand, or their successor, and counts it
   await owner.delete(`/members/${leaver.member.id}?successor_id=${successor.member.id}`).expect(204)
   await at(10)
   expect(await read(done)).toMatchObject({ state: 'scheduled', awaiting_confirmation: true, next_attempt_at: null })
-  expect([await notices(), await notices(successor)]).toMatchObject([[], [{ kind: 'story_due', target: { id: done.id } }]])
-  expect((await server.mailTo(successor.member.email)).at(-1)).toMatchObject({ attachments: ['story.jpg'], text: expect.stringContaining('$21,900') })
-  expect((await successor.post(`/stories/${done.id}/confirm`).expect(200)).body).toMatchObject({ state: 'posted', awaiting_confirmation: false })
+  expect([await notices(), await notices(successor)]).toMatchObject([
+    [],
+    [{ kind: 'story_due', target: { id: done.id } }],
+  ])
+  expect((await server.mailTo(successor.member.email)).at(-1)).toMatchObject({
+    attachments: ['story.jpg'],
+    text: expect.stringContaining('$21,900'),
+  })
+  expect((await successor.post(`/stories/${done.id}/confirm`).expect(200)).body).toMatchObject({
+    state: 'posted',
+    awaiting_confirmation: false,
+  })
 
   await at(DAY + 19)
   expect((await read(forgotten)).awaiting_confirmation).toBe(true)

@@ -21,7 +21,10 @@ const newInstallation = async (count: number) => {
   }
   const [node, provider] = [await startNode(), await newProvider()]
   const { owner, car, channel } = await dealerOf(await signUpAt(node.url), provider)
-  const items = Array.from({ length: count }, (_, index) => ({ vehicle_id: car.id, scheduled_at: new Date(Date.now() + 3_600_000 + index * 1000) }))
+  const items = Array.from({ length: count }, (_, index) => ({
+    vehicle_id: car.id,
+    scheduled_at: new Date(Date.now() + 3_600_000 + index * 1000),
+  }))
   const stories = (await owner.post('/stories/batch', { channel_id: channel.id, items }).expect(201)).body.items
 
   const database = await new mongoose.mongo.MongoClient(settings.MONGODB_URI!, { runtimeAdapters: { os } }).connect()
@@ -39,7 +42,15 @@ const newInstallation = async (count: number) => {
 }
 
 it('S1 does not post again after the server is killed between the provider taking a Story and our saving that', async () => {
-  const { node, provider, stories: [story], rows, startNode, makeDue, allPosted } = await newInstallation(1)
+  const {
+    node,
+    provider,
+    stories: [story],
+    rows,
+    startNode,
+    makeDue,
+    allPosted,
+  } = await newInstallation(1)
   provider.script({ hold: true })
   await makeDue()
   await eventually(() => expect(provider.liveBody(story.id)).toBeDefined())

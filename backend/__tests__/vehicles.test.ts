@@ -6,19 +6,32 @@ const server = useServer()
 it('keeps a car with its photos in order, and changes only what is sent', async () => {
   const owner = await server.signUp()
   const keys = [await owner.addPhoto(), await owner.addPhoto()]
-  const car = await owner.addCar({ photo_keys: keys, plate: 'ABC1D23', partner_eligible: true, description: 'One owner' })
-  expect(car).toMatchObject({ ...CAR, status: 'available', photos: keys.map((storage_key, position) => ({ storage_key, position })) })
+  const car = await owner.addCar({
+    photo_keys: keys,
+    plate: 'ABC1D23',
+    partner_eligible: true,
+    description: 'One owner',
+  })
+  expect(car).toMatchObject({
+    ...CAR,
+    status: 'available',
+    photos: keys.map((storage_key, position) => ({ storage_key, position })),
+  })
 
   const { body } = await owner.patch(`/vehicles/${car.id}`, { photo_keys: keys.toReversed() }).expect(200)
   expect(body.photos.map((photo: any) => photo.storage_key)).toEqual(keys.toReversed())
   expect({ ...body, photos: [], updated_at: '' }).toEqual({ ...car, photos: [], updated_at: '' })
 })
 
-it('refuses a 31st photo, and another business\'s', async () => {
+it("refuses a 31st photo, and another business's", async () => {
   const [owner, rival] = [await server.signUp(), await server.signUp()]
   const key = await rival.addPhoto()
-  expect((await rival.post('/vehicles', { ...CAR, photo_keys: Array(31).fill(key) }).expect(422)).body.error.fields).toEqual({ photo_keys: 'At most 30' })
-  expect((await owner.post('/vehicles', { ...CAR, photo_keys: [key] }).expect(422)).body.error.fields).toHaveProperty('photo_keys')
+  expect(
+    (await rival.post('/vehicles', { ...CAR, photo_keys: Array(31).fill(key) }).expect(422)).body.error.fields,
+  ).toEqual({ photo_keys: 'At most 30' })
+  expect((await owner.post('/vehicles', { ...CAR, photo_keys: [key] }).expect(422)).body.error.fields).toHaveProperty(
+    'photo_keys',
+  )
   expect((await owner.get('/vehicles')).body.items).toEqual([])
 })
 
@@ -28,7 +41,8 @@ it('searches by the start of any word, whatever the case or accents, and by stat
   await owner.addCar({ make: 'Land Rover', model: 'Discovery' })
   const honda = await owner.addCar({ make: 'Honda', model: 'CR-V' })
   await owner.post(`/vehicles/${honda.id}/status`, { status: 'reserved' }).expect(200)
-  const makes = async (query: string) => (await owner.get(`/vehicles?${encodeURI(query)}`).expect(200)).body.items.map((car: any) => car.make)
+  const makes = async (query: string) =>
+    (await owner.get(`/vehicles?${encodeURI(query)}`).expect(200)).body.items.map((car: any) => car.make)
 
   expect(await makes('q=CITROEN cac')).toEqual(['Citroën'])
   expect(await makes('q=xyz9876')).toEqual(['Citroën'])
@@ -65,8 +79,13 @@ it('pages through cars added in the same instant, giving each once', async () =>
 it('remembers the price before a drop, and forgets it after a rise', async () => {
   const owner = await server.signUp()
   const { id } = await owner.addCar({ price_cents: 1000 })
-  const previous = async (change: object) => (await owner.patch(`/vehicles/${id}`, change).expect(200)).body.previous_price_cents
-  expect([await previous({ price_cents: 900 }), await previous({ color: 'Red' }), await previous({ price_cents: 950 })]).toEqual([1000, 1000, null])
+  const previous = async (change: object) =>
+    (await owner.patch(`/vehicles/${id}`, change).expect(200)).body.previous_price_cents
+  expect([
+    await previous({ price_cents: 900 }),
+    await previous({ color: 'Red' }),
+    await previous({ price_cents: 950 }),
+  ]).toEqual([1000, 1000, null])
 })
 
 it('sells a car once, and lets only an owner undo it', async () => {
@@ -76,10 +95,16 @@ it('sells a car once, and lets only an owner undo it', async () => {
   const setStatus = (member: typeof owner, status: string) => member.post(`/vehicles/${id}/status`, { status })
 
   const tries = await Promise.all([setStatus(seller, 'sold'), setStatus(owner, 'sold')])
-  expect(tries.map(({ body }) => body.error?.code ?? body.sale_price_cents).sort()).toEqual([CAR.price_cents, 'already_sold'])
+  expect(tries.map(({ body }) => body.error?.code ?? body.sale_price_cents).sort()).toEqual([
+    CAR.price_cents,
+    'already_sold',
+  ])
   await owner.delete(`/vehicles/${id}`).expect(409)
   await setStatus(seller, 'available').expect(403)
-  expect((await setStatus(owner, 'available').expect(200)).body).toMatchObject({ status: 'available', sale_price_cents: null })
+  expect((await setStatus(owner, 'available').expect(200)).body).toMatchObject({
+    status: 'available',
+    sale_price_cents: null,
+  })
   await seller.delete(`/vehicles/${id}`).expect(204)
   await owner.get(`/vehicles/${id}`).expect(404)
   expect((await owner.get('/vehicles?q=toyota')).body.items).toEqual([])
@@ -97,10 +122,11 @@ it('gives repeats of an Idempotency-Key one effect, bound to the member and body
   expect((await owner.get('/vehicles')).body.items).toHaveLength(2)
 })
 
-it('tells the team\'s sockets of a change, and no other business\'s', async () => {
+it("tells the team's sockets of a change, and no other business's", async () => {
   const [owner, rival] = [await server.signUp(), await server.signUp()]
   const [ours, theirs] = [await owner.listen(), await rival.listen()]
-  const changed = ({ events }: typeof ours) => events.filter(({ type }) => type === 'vehicle.changed').map(({ data }) => data.id)
+  const changed = ({ events }: typeof ours) =>
+    events.filter(({ type }) => type === 'vehicle.changed').map(({ data }) => data.id)
   const [car, theirCar] = [await owner.addCar(), await rival.addCar()]
   await eventually(() => expect([changed(ours), changed(theirs)]).toEqual([[car.id], [theirCar.id]]))
 })

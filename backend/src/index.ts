@@ -8,26 +8,40 @@ import { runCommand, serveUntilSignal } from '@/cli/lifetime'
 import { loadSettings } from '@/config/env.config'
 import { startServer } from '@/setup/server'
 
-program.name('forecourt').description('Runs a Forecourt server. Settings come from the environment.')
+program
+  .name('forecourt')
+  .description('Runs a Forecourt server. Settings come from the environment.')
   .hook('preAction', () => loadSettings(process.env))
 
-program.command('start').description('serve the API, the storefronts and the app')
+program
+  .command('start')
+  .description('serve the API, the storefronts and the app')
   .action(async () => serveUntilSignal('Forecourt', (await startServer()).stop))
 
-program.command('backup').description('write the database, media and secret to one file, while the server runs or not')
+program
+  .command('backup')
+  .description('write the database, media and secret to one file, while the server runs or not')
   .argument('[file]', 'a new file', `forecourt-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}.tgz`)
   .action(async (file: string) => (await import('@/cli/backup')).backUp(file))
 
-program.command('restore').description('put a backup into an empty DATA_DIR')
+program
+  .command('restore')
+  .description('put a backup into an empty DATA_DIR')
   .argument('<file>', 'what backup wrote')
   .action(async (file: string) => (await import('@/cli/restore')).restore(file))
 
-program.command('plan').description('set a business\'s plan')
-  .argument('<slug>', 'the address of its storefront').addArgument(new Argument('<plan>').choices(PLANS))
+program
+  .command('plan')
+  .description("set a business's plan")
+  .argument('<slug>', 'the address of its storefront')
+  .addArgument(new Argument('<plan>').choices(PLANS))
   .action(setPlan)
 
-program.command('password').description('reset a user\'s password, and sign them out everywhere')
-  .argument('<email>').argument('[password]', 'made up and printed when left out')
+program
+  .command('password')
+  .description("reset a user's password, and sign them out everywhere")
+  .argument('<email>')
+  .argument('[password]', 'made up and printed when left out')
   .action(setPassword)
 
 await runCommand(() => program.parseAsync())

@@ -18,7 +18,8 @@ export const middleOf = async (target: Locator): Promise<Point> => {
 /** Holds an element with a real mouse or finger, and gives how to move it and let it go. */
 export const hold = async (page: Page, pointer: 'mouse' | 'touch', target: Locator) => {
   const device = await page.context().newCDPSession(page)
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) => device.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] })
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) =>
+    device.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] })
   let at = await middleOf(target)
   if (pointer === 'touch') {
     await touch('touchStart', at)
@@ -31,7 +32,7 @@ export const hold = async (page: Page, pointer: 'mouse' | 'touch', target: Locat
   return {
     moveTo: async (to: Point) => {
       for (let step = 1; step <= STEPS; step++) {
-        const point = { x: at.x + (to.x - at.x) * step / STEPS, y: at.y + (to.y - at.y) * step / STEPS }
+        const point = { x: at.x + ((to.x - at.x) * step) / STEPS, y: at.y + ((to.y - at.y) * step) / STEPS }
         await (pointer === 'touch' ? touch('touchMove', point) : page.mouse.move(point.x, point.y))
         await page.waitForTimeout(20)
       }

@@ -2,7 +2,16 @@ import { expect, type Page, test as base } from '@playwright/test'
 import { clientOf, PASSWORD, signUpAt, type TestMember } from '../../backend/__tests__/support/client'
 import { spawnServer } from '../../backend/__tests__/support/process'
 
-export { addSeller, CAR, clientOf, eventually, PASSWORD, plainPhoto, signUpAt, type TestMember } from '../../backend/__tests__/support/client'
+export {
+  addSeller,
+  CAR,
+  clientOf,
+  eventually,
+  PASSWORD,
+  plainPhoto,
+  signUpAt,
+  type TestMember,
+} from '../../backend/__tests__/support/client'
 export { expect }
 
 interface Standin {
@@ -13,11 +22,17 @@ interface Standin {
 
 /** Each worker has a stand-in of its own, and each test an `owner` with an empty business. An error thrown in the page fails the test. */
 export const test = base.extend<{ owner: TestMember }, { standin: Standin }>({
-  standin: [async ({ browserName: _ }, use) => {
-    const server = await spawnServer({ PORT: '0', RATE_LIMIT_FACTOR: '1000' }, ['standin.js'])
-    await use({ url: server.url, setClock: async (now) => clientOf(server.url).post('/standin/clock', { now }).expect(200) })
-    await server.stop()
-  }, { scope: 'worker' }],
+  standin: [
+    async ({ browserName: _ }, use) => {
+      const server = await spawnServer({ PORT: '0', RATE_LIMIT_FACTOR: '1000' }, ['standin.js'])
+      await use({
+        url: server.url,
+        setClock: async (now) => clientOf(server.url).post('/standin/clock', { now }).expect(200),
+      })
+      await server.stop()
+    },
+    { scope: 'worker' },
+  ],
   baseURL: async ({ standin }, use) => {
     await use(standin.url)
     await standin.setClock(null)

@@ -10,5 +10,9 @@ export const printedPdf = async (page: Page, format: 'A4' | 'Letter' = 'A4') => 
   const input = await paper.pdf({ format })
   await paper.close()
   const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input }).toString()
-  return { text, pages: text.split('\f').length - 1, picture: execFileSync('pdftoppm', ['-png', '-r', '120', '-singlefile', '-'], { input, maxBuffer: 1e8 }) }
+  return {
+    text,
+    pages: text.split('\f').length - 1,
+    picture: execFileSync('pdftoppm', ['-png', '-r', '120', '-singlefile', '-'], { input, maxBuffer: 1e8 }),
+  }
 }

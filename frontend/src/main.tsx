@@ -16,4 +16,9 @@ if (story) {
   MemoryService.keep(site, 'story', story)
 }
 
-hydrateRoot(byId('site'), <BrowserRouter basename={`/s/${site.store.slug}`}><App site={site} /></BrowserRouter>)
+hydrateRoot(
+  byId('site'),
+  <BrowserRouter basename={`/s/${site.store.slug}`}>
+    <App site={site} />
+  </BrowserRouter>,
+)

@@ -28,9 +28,16 @@ test('a point of the board is a column, Won, Lost or nothing', () => {
 test('a drag moves the lead with no render for its frames, and its follow-up is a reminder that names nobody', async () => {
   await signUp()
   const { id } = await call(leadApi.create, { body: { name: 'Ana Example', phone: '2025550143' } })
-  await call(leadApi.setFollowUp, { params: { id }, body: { at: new Date(Date.now() + 3_600_000).toISOString(), note: 'Send the figures' } })
+  await call(leadApi.setFollowUp, {
+    params: { id },
+    body: { at: new Date(Date.now() + 3_600_000).toISOString(), note: 'Send the figures' },
+  })
   const onRender = jest.fn()
-  render(<Profiler id="app" onRender={onRender}><App /></Profiler>)
+  render(
+    <Profiler id="app" onRender={onRender}>
+      <App />
+    </Profiler>,
+  )
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), patiently)
   act(() => openTab('Leads'))
   fireEvent(await screen.findByTestId('board', {}, patiently), 'layout', { nativeEvent: { layout: PHONE } })
@@ -46,9 +53,18 @@ test('a drag moves the lead with no render for its frames, and its follow-up is 
   }
   expect(onRender).not.toHaveBeenCalled()
 
-  await act(async () => fireGestureHandler(getByGestureTestId(`hold-${id}`), [{ state: State.ACTIVE, ...at(300) }, at(340), { state: State.END, ...at(340) }]))
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`hold-${id}`), [
+      { state: State.ACTIVE, ...at(300) },
+      at(340),
+      { state: State.END, ...at(340) },
+    ]),
+  )
   await waitFor(async () => expect((await call(leadApi.read, { params: { id } })).stage).toBe('contacted'), patiently)
 
   await waitFor(async () => expect(await Notifications.getAllScheduledNotificationsAsync()).toHaveLength(1), patiently)
-  expect((await Notifications.getAllScheduledNotificationsAsync())[0]?.content).toEqual({ title: 'Time for a follow-up', data: { target: { screen: 'lead', id } } })
+  expect((await Notifications.getAllScheduledNotificationsAsync())[0]?.content).toEqual({
+    title: 'Time for a follow-up',
+    data: { target: { screen: 'lead', id } },
+  })
 }, 180_000)

@@ -24,16 +24,27 @@ const scheduleByHand = async (days: number) => {
   const { id } = (await call(channelApi.list)).items.find(({ kind }) => kind === 'social_b')!
   await call(channelApi.connect, { params: { id }, body: { mode: 'manual' } })
   const scheduled_at = after(serverNow(), days * DAY).toISOString()
-  return (await call(storyApi.create, { body: { vehicle_id: standin.ids.vehicle!, channel_id: id, scheduled_at } })).items[0]!
+  return (await call(storyApi.create, { body: { vehicle_id: standin.ids.vehicle!, channel_id: id, scheduled_at } }))
+    .items[0]!
 }
 
 beforeAll(() => AccountService.enter('signIn', { email: standin.email, password: standin.password }))
 
 test('a Story to post by hand has a reminder that names no car, until it is cancelled', async () => {
   const { id } = await scheduleByHand(20)
-  const reminder = async () => (await Notifications.getAllScheduledNotificationsAsync()).find(({ identifier }) => identifier === `stories:${id}`)
-  renderHook(useStoryReminders, { wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider> })
-  await waitFor(async () => expect((await reminder())?.content).toEqual({ title: 'Time to post a Story', data: { target: { screen: 'story', id } } }), patiently)
+  const reminder = async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).find(({ identifier }) => identifier === `stories:${id}`)
+  renderHook(useStoryReminders, {
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  })
+  await waitFor(
+    async () =>
+      expect((await reminder())?.content).toEqual({
+        title: 'Time to post a Story',
+        data: { target: { screen: 'story', id } },
+      }),
+    patiently,
+  )
 
   await call(storyApi.cancel, { params: { id }, body: {} })
   await act(() => refresh(storyApi))
@@ -47,5 +58,8 @@ test('Post now copies the link, and opens the share sheet with the JPEG', async 
 
   expect(setStringAsync).toHaveBeenCalledWith('https://cars.example.test/corolla')
   expect(download.mock.calls[0]![0]).toBe(story.artwork_url)
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Toyota-Corolla-2021\.jpg$/), expect.objectContaining({ mimeType: 'image/jpeg' }))
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/Toyota-Corolla-2021\.jpg$/),
+    expect.objectContaining({ mimeType: 'image/jpeg' }),
+  )
 })

@@ -14,13 +14,23 @@ import { useSession } from '@/stores/session'
 import { createFormat } from '@/utils/format'
 
 const business: any = { country: 'BR', currency: 'BRL', distance_unit: 'km', time_zone: 'America/Sao_Paulo' }
-const show = (element: ReactElement) => render(<NavigationContainer><Portal.Host>{element}</Portal.Host></NavigationContainer>)
+const show = (element: ReactElement) =>
+  render(
+    <NavigationContainer>
+      <Portal.Host>{element}</Portal.Host>
+    </NavigationContainer>,
+  )
 
 beforeEach(() => useSession.setState({ business, chosenLanguage: 'pt' }))
 
-const PriceForm = ({ cents, onSave }: { cents?: number, onSave: (cents: number) => void }) => {
+const PriceForm = ({ cents, onSave }: { cents?: number; onSave: (cents: number) => void }) => {
   const { control, submit } = useZodForm(z.object({ cents: price }), { defaultValues: { cents } })
-  return <><MoneyField control={control} name="cents" label="Preço" /><Button label="Salvar" onPress={submit((values) => onSave(values.cents))} /></>
+  return (
+    <>
+      <MoneyField control={control} name="cents" label="Preço" />
+      <Button label="Salvar" onPress={submit((values) => onSave(values.cents))} />
+    </>
+  )
 }
 const save = () => act(async () => fireEvent.press(screen.getByText('Salvar')))
 
@@ -48,11 +58,14 @@ test('an unclear amount stays as typed, with an example, and is not saved', asyn
 test.each([
   [DateField, '2027-03-01', '2027-03-14'],
   [TimeField, '18:00', '02:30'],
-])('the platform\'s picker gives wall-clock text (%#)', async (ClockField, value, picked) => {
+])("the platform's picker gives wall-clock text (%#)", async (ClockField, value, picked) => {
   const onChange = jest.fn()
   show(<ClockField label="Quando" value={value} onChange={onChange} />)
   await act(async () => fireEvent.press(screen.getByRole('button')))
-  const picker = Platform.OS === 'android' ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0] : screen.UNSAFE_getByType('DateTimePicker' as any).props
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.UNSAFE_getByType('DateTimePicker' as any).props
   const date = new Date(picker.value)
   if (ClockField === DateField) {
     date.setDate(14)
@@ -66,14 +79,20 @@ test.each([
   expect(onChange.mock.calls).toEqual([[picked]])
 })
 
-test('with the Intl that a phone gets, times are in the business\'s zone and amounts in its money', () => {
+test("with the Intl that a phone gets, times are in the business's zone and amounts in its money", () => {
   const format = createFormat(business, 'pt', new Date('2027-03-11T01:00:00Z'))
   expect(format.today).toBe('2027-03-10')
   expect(format.when('2027-03-11T01:30:00Z')).toBe('Hoje 22:30')
   expect(format.when('2027-03-11T03:00:00Z')).toBe('Amanhã 00:00')
   expect(format.instant('2027-03-11T03:00:00Z', 'time')).toBe('00:00')
   expect(format.instant('2027-03-11T01:30:00Z', 'longDay')).toBe('quarta-feira, 10 de março')
-  expect(['2027-03-11T00:55:00Z', '2027-03-10T22:00:00Z', '2027-03-09T00:00:00Z'].map(format.late)).toEqual(['5 min de atraso', '3 h de atraso', '2 dias de atraso'])
+  expect(['2027-03-11T00:55:00Z', '2027-03-10T22:00:00Z', '2027-03-09T00:00:00Z'].map(format.late)).toEqual([
+    '5 min de atraso',
+    '3 h de atraso',
+    '2 dias de atraso',
+  ])
   expect(format.money(140_050)).toMatch(/^R\$\s1\.400,50$/)
-  expect(instantAt({ date: '2027-03-14', time: '02:30' }, 'America/Indiana/Indianapolis').toISOString()).toBe('2027-03-14T07:30:00.000Z')
+  expect(instantAt({ date: '2027-03-14', time: '02:30' }, 'America/Indiana/Indianapolis').toISOString()).toBe(
+    '2027-03-14T07:30:00.000Z',
+  )
 })

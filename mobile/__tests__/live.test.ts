@@ -8,7 +8,10 @@ import * as LiveService from '@/services/LiveService'
 import { CAR, delay, requests, signUp } from './support/network'
 
 const patiently = { timeout: 20_000 }
-const stock = new QueryObserver(queryClient, { queryKey: keyOf(vehicleApi.list), queryFn: ({ signal }) => call(vehicleApi.list, {}, { signal }) })
+const stock = new QueryObserver(queryClient, {
+  queryKey: keyOf(vehicleApi.list),
+  queryFn: ({ signal }) => call(vehicleApi.list, {}, { signal }),
+})
 const cars = () => stock.getCurrentResult().data?.items.length
 /** The member is read again whenever a socket opens or closes. */
 const socketChanges = () => requests.filter((request) => request === 'get /me').length
@@ -25,7 +28,10 @@ afterEach(() => stops.forEach((stop) => stop()))
 test('an event during a slow refresh lets it finish, and is read after it', async () => {
   const heard = jest.fn()
   const shown: unknown[] = []
-  stops.push(LiveService.subscribe(({ type }) => type === 'vehicle.changed' && heard()), stock.subscribe(() => shown.push(cars())))
+  stops.push(
+    LiveService.subscribe(({ type }) => type === 'vehicle.changed' && heard()),
+    stock.subscribe(() => shown.push(cars())),
+  )
   await waitFor(() => expect(cars()).toBe(0), patiently)
 
   await call(vehicleApi.create, { body: CAR })

@@ -4,8 +4,14 @@ import { setServerTime } from '@/stores/clock'
 import { clearReminders, type Reminder, replaceReminders } from '@/utils/reminders'
 
 const NOW = Date.parse('2031-03-01T12:00:00Z')
-const inHours = (hours: number): Reminder => ({ id: `${hours}`, at: new Date(NOW + hours * HOUR), title: 'Follow-up due', target: { screen: 'agenda' } })
-const scheduled = async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier)
+const inHours = (hours: number): Reminder => ({
+  id: `${hours}`,
+  at: new Date(NOW + hours * HOUR),
+  title: 'Follow-up due',
+  target: { screen: 'agenda' },
+})
+const scheduled = async () =>
+  (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier)
 
 beforeEach(() => {
   setServerTime(new Date(NOW).toISOString())
@@ -24,7 +30,7 @@ test('permission is asked once, with the first reminder', async () => {
   expect(await scheduled()).toHaveLength(2)
 })
 
-test('a group is replaced without touching the other, and rings by the server\'s clock', async () => {
+test("a group is replaced without touching the other, and rings by the server's clock", async () => {
   await replaceReminders('stories', [inHours(1)])
   await replaceReminders('followUps', [inHours(2), inHours(3)])
   await replaceReminders('followUps', [inHours(4)])

@@ -78,11 +78,18 @@ const visit = async (name: ScreenName) => {
   }
   await waitFor(() => {
     // Nothing is measured here, and the board draws its columns only once it knows its size.
-    screen.queryAllByTestId('board').forEach(({ props }) => props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } }))
+    screen
+      .queryAllByTestId('board')
+      .forEach(({ props }) => props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } }))
     expect(screen.queryAllByText(text).length).toBeGreaterThan(0)
   }, patiently)
   await waitFor(() => expect(queryClient.isFetching()).toBe(0), patiently)
-  expect(queryClient.getQueryCache().findAll({ type: 'active' }).flatMap(({ state }) => state.error ?? [])).toEqual([])
+  expect(
+    queryClient
+      .getQueryCache()
+      .findAll({ type: 'active' })
+      .flatMap(({ state }) => state.error ?? []),
+  ).toEqual([])
   expect(crashes).not.toHaveBeenCalled()
 }
 
@@ -109,8 +116,10 @@ describe('signed in', () => {
 
   test('a change made elsewhere shows by itself', async () => {
     await visit('Team')
-    await call(teamApi.invite, { body: { email: `${Platform.OS}@example.test`, role: 'seller' } })
-      .then(({ code, email }) => call(authApi.acceptInvite, { body: { code, email, password, name: `Newcomer on ${Platform.OS}` } }))
+    await call(teamApi.invite, { body: { email: `${Platform.OS}@example.test`, role: 'seller' } }).then(
+      ({ code, email }) =>
+        call(authApi.acceptInvite, { body: { code, email, password, name: `Newcomer on ${Platform.OS}` } }),
+    )
     expect(await screen.findByText(`Newcomer on ${Platform.OS}`, {}, patiently)).toBeOnTheScreen()
   })
 
@@ -125,8 +134,13 @@ describe('signed in', () => {
 
   test('a tap on a reminder that starts the app opens its target', async () => {
     const data = { target: { screen: 'vehicle', id: ids.vehicle } }
-    jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({ notification: { request: { content: { data } } } } as any)
+    jest
+      .mocked(Notifications.getLastNotificationResponse)
+      .mockReturnValueOnce({ notification: { request: { content: { data } } } } as any)
     await start()
-    await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Vehicle', params: { id: ids.vehicle } }), patiently)
+    await waitFor(
+      () => expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Vehicle', params: { id: ids.vehicle } }),
+      patiently,
+    )
   })
 })

@@ -36,12 +36,15 @@ test('a second 401 returns to Sign in, and empties the cache', async () => {
   expect(queryClient.getQueryCache().getAll()).toEqual([])
 })
 
-test.each(['offline', 'lost answer', 503, 429] as const)('a refresh that meets "%s" signs nobody out', async (fault) => {
-  fail('/me', 401, 2)
-  fail('/auth/refresh', fault, 1)
-  await expect(call(teamApi.me)).rejects.toMatchObject({ isPassing: true })
-  expect(await call(teamApi.me)).toMatchObject({ name: 'Olive Owner' })
-})
+test.each(['offline', 'lost answer', 503, 429] as const)(
+  'a refresh that meets "%s" signs nobody out',
+  async (fault) => {
+    fail('/me', 401, 2)
+    fail('/auth/refresh', fault, 1)
+    await expect(call(teamApi.me)).rejects.toMatchObject({ isPassing: true })
+    expect(await call(teamApi.me)).toMatchObject({ name: 'Olive Owner' })
+  },
+)
 
 test('a read is retried, and a write is not', async () => {
   fail('/vehicles', 503, 2)
@@ -52,7 +55,10 @@ test('a read is retried, and a write is not', async () => {
 
 test('a second tap after a lost answer does not double the write, but a later one adds another', async () => {
   fail('/vehicles', 'lost answer', 1)
-  await expect(call(vehicleApi.create, { body: CAR })).rejects.toMatchObject({ isOffline: true, message: expect.stringContaining('needs a connection') })
+  await expect(call(vehicleApi.create, { body: CAR })).rejects.toMatchObject({
+    isOffline: true,
+    message: expect.stringContaining('needs a connection'),
+  })
   expect(onlineManager.isOnline()).toBe(false)
   await call(vehicleApi.create, { body: CAR })
   expect(onlineManager.isOnline()).toBe(true)
@@ -84,9 +90,19 @@ test('C11 a lead that is taken away leaves every cached answer that mentions it'
 })
 
 test('the stored cache keeps the newest answers that fit, past one that never could', async () => {
-  const queries = [0, 1, 2, 3, 4].map((age) => ({ queryKey: [age], queryHash: `${age}`, state: { data: 'x'.repeat(age ? 500_000 : 2_000_000), dataUpdatedAt: -age } }))
-  await persistOptions.persister.persistClient({ timestamp: 0, buster: '', clientState: { mutations: [], queries: queries.reverse() as any } })
-  expect((await persistOptions.persister.restoreClient())!.clientState.queries.map(({ queryHash }) => queryHash)).toEqual(['1', '2'])
+  const queries = [0, 1, 2, 3, 4].map((age) => ({
+    queryKey: [age],
+    queryHash: `${age}`,
+    state: { data: 'x'.repeat(age ? 500_000 : 2_000_000), dataUpdatedAt: -age },
+  }))
+  await persistOptions.persister.persistClient({
+    timestamp: 0,
+    buster: '',
+    clientState: { mutations: [], queries: queries.reverse() as any },
+  })
+  expect(
+    (await persistOptions.persister.restoreClient())!.clientState.queries.map(({ queryHash }) => queryHash),
+  ).toEqual(['1', '2'])
 })
 
 test('a typed server address is taken only if a server answers there', async () => {

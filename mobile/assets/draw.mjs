@@ -2,8 +2,15 @@
 import { fileURLToPath } from 'node:url'
 import sharp from 'sharp'
 
-const pennants = [[16, 21.5, 14], [34, 25.4, 5], [52, 26.4, -5], [70.4, 24.8, -14]]
-  .map(([x, y, turn]) => `<path transform="translate(${x} ${y}) rotate(${turn})" d="M0 0H14L7 14Z" stroke="#fff" stroke-width="1.6" stroke-linejoin="round"/>`)
+const pennants = [
+  [16, 21.5, 14],
+  [34, 25.4, 5],
+  [52, 26.4, -5],
+  [70.4, 24.8, -14],
+].map(
+  ([x, y, turn]) =>
+    `<path transform="translate(${x} ${y}) rotate(${turn})" d="M0 0H14L7 14Z" stroke="#fff" stroke-width="1.6" stroke-linejoin="round"/>`,
+)
 
 /** A car under a string of pennants, in a square of 100. */
 const mark = `<g fill="#fff">
@@ -13,14 +20,18 @@ const mark = `<g fill="#fff">
   <path fill-rule="evenodd" d="M19 76a8 8 0 1 0 16 0 8 8 0 1 0-16 0m5 0a3 3 0 1 0 6 0 3 3 0 1 0-6 0M65 76a8 8 0 1 0 16 0 8 8 0 1 0-16 0m5 0a3 3 0 1 0 6 0 3 3 0 1 0-6 0"/>
 </g>`
 
-const ground = (corner) => `<linearGradient id="g" x2="0" y2="1"><stop stop-color="#F37022"/><stop offset="1" stop-color="#C2500A"/></linearGradient>
+const ground = (
+  corner,
+) => `<linearGradient id="g" x2="0" y2="1"><stop stop-color="#F37022"/><stop offset="1" stop-color="#C2500A"/></linearGradient>
   <rect width="100" height="100" rx="${corner}" fill="url(#g)"/>`
 
 const draw = (name, size, scale, behind = '') => {
   const inset = 50 - 50 * scale
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">
     ${behind}<g transform="translate(${inset} ${inset}) scale(${scale})">${mark}</g></svg>`
-  return sharp(Buffer.from(svg)).png({ compressionLevel: 9 }).toFile(fileURLToPath(new URL(name, import.meta.url)))
+  return sharp(Buffer.from(svg))
+    .png({ compressionLevel: 9 })
+    .toFile(fileURLToPath(new URL(name, import.meta.url)))
 }
 
 await Promise.all([

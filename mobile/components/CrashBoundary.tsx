@@ -13,9 +13,13 @@ class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolea
 
   override render(): ReactNode {
     const retry = { label: t('common.retry'), onPress: () => this.setState({ crashed: false }) }
-    return this.state.crashed
-      ? <Screen title={t('common.loadFailed')}><EmptyState icon="alert-circle-outline" title={t('common.unexpected')} action={retry} /></Screen>
-      : this.props.children
+    return this.state.crashed ? (
+      <Screen title={t('common.loadFailed')}>
+        <EmptyState icon="alert-circle-outline" title={t('common.unexpected')} action={retry} />
+      </Screen>
+    ) : (
+      this.props.children
+    )
   }
 }
 

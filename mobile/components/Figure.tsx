@@ -17,7 +17,9 @@ const LONGEST_LARGE = 9
 const Figure = ({ value = '–', label, alarming, onPress }: Props): ReactElement => (
   <Card gap="none" label={`${label}: ${value}`} onPress={onPress} style={styles.card}>
     <Text variant="caption">{label}</Text>
-    <Text variant="figure" color={alarming ? 'error' : 'text'} style={value.length > LONGEST_LARGE && styles.long}>{value}</Text>
+    <Text variant="figure" color={alarming ? 'error' : 'text'} style={value.length > LONGEST_LARGE && styles.long}>
+      {value}
+    </Text>
   </Card>
 )
 

@@ -22,8 +22,12 @@ interface Props {
 const Candidates = ({ onClose, onPick, exceptId, vehicleId, autoFocus }: Props): ReactElement => {
   const [q, setQ] = useState('')
   const leads = useLeadPages({ q: q || undefined })
-  const wanting = useRead(leadApi.list, { query: { vehicle_id: vehicleId } }, { enabled: Boolean(vehicleId), fleeting: true })
-  const first = vehicleId && !q ? wanting.data?.items ?? [] : []
+  const wanting = useRead(
+    leadApi.list,
+    { query: { vehicle_id: vehicleId } },
+    { enabled: Boolean(vehicleId), fleeting: true },
+  )
+  const first = vehicleId && !q ? (wanting.data?.items ?? []) : []
   const rest = leads.items.filter(({ id }) => id !== exceptId && !first.some((lead) => lead.id === id))
   const pick = (lead: Lead): void => {
     onClose()
@@ -37,10 +41,19 @@ const Candidates = ({ onClose, onPick, exceptId, vehicleId, autoFocus }: Props):
     <PagedList
       query={{ ...leads, items: [...first, ...rest] }}
       header={<SearchField label={t('leads.search')} onSearch={setQ} autoFocus={autoFocus} />}
-      empty={q ? { icon: 'magnify', title: t('common.noMatches'), message: t('leads.searchHint') } : { icon: 'account-multiple-outline', title: t('leads.nobodyToPick') }}
+      empty={
+        q
+          ? { icon: 'magnify', title: t('common.noMatches'), message: t('leads.searchHint') }
+          : { icon: 'account-multiple-outline', title: t('leads.nobodyToPick') }
+      }
       renderItem={(lead) => (
         <Card flush>
-          <ListRow title={lead.name} subtitle={[formatPhone(lead.phone), lead.vehicles[0]?.title].filter(Boolean).join(' · ')} onPress={() => pick(lead)} right={<StagePill stage={lead.stage} />} />
+          <ListRow
+            title={lead.name}
+            subtitle={[formatPhone(lead.phone), lead.vehicles[0]?.title].filter(Boolean).join(' · ')}
+            onPress={() => pick(lead)}
+            right={<StagePill stage={lead.stage} />}
+          />
         </Card>
       )}
     />
@@ -48,7 +61,10 @@ const Candidates = ({ onClose, onPick, exceptId, vehicleId, autoFocus }: Props):
 }
 
 /** A sheet that searches the member's leads. It closes on a choice. */
-const LeadPicker = (props: Props): ReactElement =>
-  <Sheet visible={props.visible} onClose={props.onClose} title={props.title ?? t('leads.choose')} scroll={false}><Candidates {...props} /></Sheet>
+const LeadPicker = (props: Props): ReactElement => (
+  <Sheet visible={props.visible} onClose={props.onClose} title={props.title ?? t('leads.choose')} scroll={false}>
+    <Candidates {...props} />
+  </Sheet>
+)
 
 export default LeadPicker

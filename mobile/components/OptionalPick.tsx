@@ -15,7 +15,9 @@ interface Props {
 const OptionalPick = ({ label, hint, text, onPick, onClear }: Props): ReactElement => (
   <Field label={label} hint={hint} optional>
     <Row>
-      <Stack flex><PickerBox label={label} text={text} onPress={onPick} /></Stack>
+      <Stack flex>
+        <PickerBox label={label} text={text} onPress={onPick} />
+      </Stack>
       {Boolean(text) && <IconButton variant="plain" icon="close" label={t('common.clear')} onPress={onClear} />}
     </Row>
   </Field>

@@ -15,7 +15,11 @@ const QuestionHost = (): ReactElement | null => {
       <Button variant="secondary" label={open.cancel ?? t('common.cancel')} onPress={() => open.answer(false)} />
     </>
   )
-  return <Sheet visible title={open.title} onClose={() => open.answer(false)} footer={buttons}>{Boolean(open.message) && <Text>{open.message}</Text>}</Sheet>
+  return (
+    <Sheet visible title={open.title} onClose={() => open.answer(false)} footer={buttons}>
+      {Boolean(open.message) && <Text>{open.message}</Text>}
+    </Sheet>
+  )
 }
 
 export default QuestionHost

@@ -23,11 +23,34 @@ const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () 
     }
   }
   return (
-    <Sheet visible title={t('settings.region')} onClose={onClose} unsaved={JSON.stringify(draft) !== JSON.stringify(region)} footer={<Button label={t('common.save')} onPress={save} />}>
-      <SelectField label={t('settings.country')} options={countryOptions()} value={draft.country} onChange={(country) => change({ country, ...(locked ? {} : unitsOf(country)) })} />
-      <SelectField label={t('settings.zone')} options={zoneOptions(draft)} value={draft.time_zone} onChange={(time_zone) => change({ time_zone })} />
+    <Sheet
+      visible
+      title={t('settings.region')}
+      onClose={onClose}
+      unsaved={JSON.stringify(draft) !== JSON.stringify(region)}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <SelectField
+        label={t('settings.country')}
+        options={countryOptions()}
+        value={draft.country}
+        onChange={(country) => change({ country, ...(locked ? {} : unitsOf(country)) })}
+      />
+      <SelectField
+        label={t('settings.zone')}
+        options={zoneOptions(draft)}
+        value={draft.time_zone}
+        onChange={(time_zone) => change({ time_zone })}
+      />
       <Row gap="md">
-        <SelectField flex label={t('settings.currency')} disabled={locked} options={CURRENCY_OPTIONS} value={draft.currency} onChange={(currency) => change({ currency })} />
+        <SelectField
+          flex
+          label={t('settings.currency')}
+          disabled={locked}
+          options={CURRENCY_OPTIONS}
+          value={draft.currency}
+          onChange={(currency) => change({ currency })}
+        />
         <SelectField
           flex
           label={t('settings.unit')}
@@ -38,7 +61,13 @@ const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () 
         />
       </Row>
       {locked && <Text variant="caption">{t('settings.unitsLocked')}</Text>}
-      <ChoiceField label={t('settings.storeLanguage')} layout="fill" options={LANGUAGE_OPTIONS} value={draft.language} onChange={(language) => change({ language })} />
+      <ChoiceField
+        label={t('settings.storeLanguage')}
+        layout="fill"
+        options={LANGUAGE_OPTIONS}
+        value={draft.language}
+        onChange={(language) => change({ language })}
+      />
     </Sheet>
   )
 }
@@ -47,7 +76,12 @@ const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () 
 const RegionRow = (props: Props): ReactElement => {
   const [open, setOpen] = useState(false)
   const { country, time_zone, currency, distance_unit, language } = props.region
-  const facts = [t('common.zoneTime', { city: cityOf(time_zone) }), currency, t(`settings.${distance_unit}`), LANGUAGE_NAMES[language]]
+  const facts = [
+    t('common.zoneTime', { city: cityOf(time_zone) }),
+    currency,
+    t(`settings.${distance_unit}`),
+    LANGUAGE_NAMES[language],
+  ]
   return (
     <>
       <ListRow icon="earth" title={countryName(country)} subtitle={facts.join(' · ')} onPress={() => setOpen(true)} />

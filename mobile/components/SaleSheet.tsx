@@ -26,31 +26,70 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
   const footer = (
     <>
       <Button label={t('stock.confirmSale')} onPress={sale.confirm} />
-      {lead && !start.vehicleId && <Button small variant="text" label={t('stock.wonWithoutCar')} onPress={sale.winWithoutCar} />}
+      {lead && !start.vehicleId && (
+        <Button small variant="text" label={t('stock.wonWithoutCar')} onPress={sale.winWithoutCar} />
+      )}
     </>
   )
 
   return (
-    <Sheet visible onClose={onClose} title={lead ? t('stock.wonTitle', { name: lead.name }) : t('stock.markSold')} footer={footer}>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={lead ? t('stock.wonTitle', { name: lead.name }) : t('stock.markSold')}
+      footer={footer}
+    >
       <Field label={t('stock.carSold')} error={faults.car}>
-        {car
-          ? <Card flush><VehicleRow vehicle={car} onPress={lead && pickCar} /></Card>
-          : <PickerBox label={t('stock.carSold')} invalid={Boolean(faults.car)} onPress={pickCar} />}
+        {car ? (
+          <Card flush>
+            <VehicleRow vehicle={car} onPress={lead && pickCar} />
+          </Card>
+        ) : (
+          <PickerBox label={t('stock.carSold')} invalid={Boolean(faults.car)} onPress={pickCar} />
+        )}
       </Field>
-      {!lead && <OptionalPick label={t('stock.buyer')} text={buyer?.name} onPick={() => setPicking('buyer')} onClear={() => sale.setBuyer(undefined)} />}
-      {car && <MoneyField key={car.id} label={t('stock.salePrice')} value={sale.cents} onChange={sale.setCents} error={faults.price} />}
+      {!lead && (
+        <OptionalPick
+          label={t('stock.buyer')}
+          text={buyer?.name}
+          onPick={() => setPicking('buyer')}
+          onClear={() => sale.setBuyer(undefined)}
+        />
+      )}
+      {car && (
+        <MoneyField
+          key={car.id}
+          label={t('stock.salePrice')}
+          value={sale.cents}
+          onChange={sale.setCents}
+          error={faults.price}
+        />
+      )}
       {partners.length > 0 && (
         <ChoiceField
           label={t('stock.partnerQuestion')}
-          options={[...partners.map(({ id, partner_name }) => ({ value: id, label: partner_name })), { value: NO_PARTNER, label: t('stock.noPartner') }]}
+          options={[
+            ...partners.map(({ id, partner_name }) => ({ value: id, label: partner_name })),
+            { value: NO_PARTNER, label: t('stock.noPartner') },
+          ]}
           value={sale.partnerId}
           onChange={sale.setPartnerId}
           error={faults.partner}
         />
       )}
       {car && <Text variant="caption">{t('stock.saleEffects')}</Text>}
-      <VehiclePicker visible={picking === 'car'} onClose={() => setPicking(undefined)} onPick={(picked) => sale.pickCar(summaryOf(picked))} />
-      <LeadPicker visible={picking === 'buyer'} title={t('stock.buyer')} vehicleId={car?.id} onClose={() => setPicking(undefined)} onPick={sale.setBuyer} />
+      <VehiclePicker
+        visible={picking === 'car'}
+        onClose={() => setPicking(undefined)}
+        onPick={(picked) => sale.pickCar(summaryOf(picked))}
+      />
+      <LeadPicker
+        visible={picking === 'buyer'}
+        title={t('stock.buyer')}
+        vehicleId={car?.id}
+        onClose={() => setPicking(undefined)}
+        onPick={sale.setBuyer}
+      />
     </Sheet>
   )
 }

@@ -15,8 +15,16 @@ const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>):
     {options.map((option) => {
       const current = option.value === value
       return (
-        <Touchable key={option.value} role="tab" aria-selected={current} onPress={() => onChange(option.value)} style={[styles.tab, current && styles.current]}>
-          <Text variant="strong" color={current ? 'accentText' : 'muted'} center style={styles.label}>{option.label}</Text>
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={current}
+          onPress={() => onChange(option.value)}
+          style={[styles.tab, current && styles.current]}
+        >
+          <Text variant="strong" color={current ? 'accentText' : 'muted'} center style={styles.label}>
+            {option.label}
+          </Text>
         </Touchable>
       )
     })}
@@ -25,7 +33,16 @@ const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>):
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card },
-  tab: { flexGrow: 1, flexShrink: 1, maxWidth: 200, minHeight: sizes.touch, justifyContent: 'center', padding: space.xs, borderBottomWidth: 3, borderBottomColor: colors.clear },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: 200,
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.clear,
+  },
   current: { borderBottomColor: colors.accent },
   label: { fontSize: 14, lineHeight: 18 },
 })

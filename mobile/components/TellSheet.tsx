@@ -26,12 +26,19 @@ const TellSheet = ({ lead: { id, phone }, text, extras = [], ...sheet }: Props):
 
   const writeInChat = (): void => {
     const begun = useMessageDrafts.getState().drafts[key]
-    keepDraft(key, { ...begun, text: begun?.text.includes(text) ? begun.text : [begun?.text, text].filter(Boolean).join('\n\n') })
+    keepDraft(key, {
+      ...begun,
+      text: begun?.text.includes(text) ? begun.text : [begun?.text, text].filter(Boolean).join('\n\n'),
+    })
     navigation.navigate('Conversation', { leadId: id })
   }
   const items: Actions = [
     hasChat && { icon: 'message-text-outline', label: t('conversations.sendInChat'), onPress: writeInChat },
-    phone !== '' && { icon: 'cellphone-message', label: t('conversations.sendSms'), onPress: () => composeSms(phone, text) },
+    phone !== '' && {
+      icon: 'cellphone-message',
+      label: t('conversations.sendSms'),
+      onPress: () => composeSms(phone, text),
+    },
     { icon: 'share-variant-outline', label: t('conversations.shareText'), onPress: () => shareText(text) },
     ...extras,
   ]

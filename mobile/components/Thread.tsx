@@ -32,30 +32,59 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
   const query = usePages(messageApi.list, { query: { thread_kind: kind, thread_id: id, order: 'newest', limit: 40 } })
   const paging = useScrollPaging(query)
   const messages = query.items
-  const unsent = useOutbox(messageOutbox).filter((entry) => entry.payload.thread_id === id && !messages.some(({ client_id }) => client_id === entry.id))
+  const unsent = useOutbox(messageOutbox).filter(
+    (entry) => entry.payload.thread_id === id && !messages.some(({ client_id }) => client_id === entry.id),
+  )
 
   /** Names a message's conversation, where it is not that of the message above. */
   const heading = (message: Placed, above: Placed | undefined): ReactElement | undefined => {
     const changes = conversations.length > 1 && message.conversation_id !== above?.conversation_id
     const opened = conversations.find((conversation) => changes && conversation.id === message.conversation_id)
-    return opened && <Text variant="caption" center style={styles.divider}>{`${nameOf(opened)}\n${detailOf(opened, format)}`}</Text>
+    return (
+      opened && (
+        <Text variant="caption" center style={styles.divider}>{`${nameOf(opened)}\n${detailOf(opened, format)}`}</Text>
+      )
+    )
   }
-  const waiting = unsent.map((entry, index) =>
-    <View key={entry.id}>{heading(entry.payload, unsent[index - 1]?.payload ?? messages[0])}<UnsentMessage entry={entry} /></View>)
+  const waiting = unsent.map((entry, index) => (
+    <View key={entry.id}>
+      {heading(entry.payload, unsent[index - 1]?.payload ?? messages[0])}
+      <UnsentMessage entry={entry} />
+    </View>
+  ))
 
   const emptyLead = conversations.length > 0 ? 'conversations.emptyLead' : 'conversations.writeFirst'
-  const empty = <EmptyState icon="message-text-outline" title={t('conversations.empty')} message={t(kind === 'lead' ? emptyLead : 'conversations.emptyPartnership')} />
+  const empty = (
+    <EmptyState
+      icon="message-text-outline"
+      title={t('conversations.empty')}
+      message={t(kind === 'lead' ? emptyLead : 'conversations.emptyPartnership')}
+    />
+  )
   return (
     <>
-      {messages.length + unsent.length === 0 ? <ScrollView style={styles.fill}><QueryView query={query}>{() => empty}</QueryView></ScrollView> : (
+      {messages.length + unsent.length === 0 ? (
+        <ScrollView style={styles.fill}>
+          <QueryView query={query}>{() => empty}</QueryView>
+        </ScrollView>
+      ) : (
         <FlatList
           ref={list}
           inverted
           data={messages}
           keyExtractor={(message) => message.id}
-          renderItem={({ item, index }) => <View>{heading(item, messages[index + 1])}<SentMessage message={item} /></View>}
+          renderItem={({ item, index }) => (
+            <View>
+              {heading(item, messages[index + 1])}
+              <SentMessage message={item} />
+            </View>
+          )}
           ListHeaderComponent={<View>{waiting}</View>}
-          ListFooterComponent={<View><QueryView query={query}>{() => query.isFetchingNextPage && <Spinner />}</QueryView></View>}
+          ListFooterComponent={
+            <View>
+              <QueryView query={query}>{() => query.isFetchingNextPage && <Spinner />}</QueryView>
+            </View>
+          }
           {...paging}
           onEndReachedThreshold={1}
           initialNumToRender={16}
@@ -64,7 +93,14 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
           contentContainerStyle={styles.messages}
         />
       )}
-      {!query.error?.isGone && <Composer thread_kind={kind} thread_id={id} conversations={conversations} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />}
+      {!query.error?.isGone && (
+        <Composer
+          thread_kind={kind}
+          thread_id={id}
+          conversations={conversations}
+          onSent={() => list.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
     </>
   )
 }
@@ -77,15 +113,25 @@ const LeadChat = ({ id }: { id: string }): ReactElement => {
   const sms = !!phone && { label: t('conversations.sendSms'), onPress: () => composeSms(phone) }
   return (
     <QueryView query={query}>
-      {({ items, reachable }) => (reachable
-        ? <Chat kind="lead" id={id} conversations={items} />
-        : <EmptyState icon="message-off-outline" title={t('conversations.none')} message={t('conversations.noneWhy')} action={sms} />)}
+      {({ items, reachable }) =>
+        reachable ? (
+          <Chat kind="lead" id={id} conversations={items} />
+        ) : (
+          <EmptyState
+            icon="message-off-outline"
+            title={t('conversations.none')}
+            message={t('conversations.noneWhy')}
+            action={sms}
+          />
+        )
+      }
     </QueryView>
   )
 }
 
 /** A live chat that fills its parent, in a Screen with `scroll={false}`. */
-const Thread = ({ kind, id }: Props): ReactElement => (kind === 'lead' ? <LeadChat key={id} id={id} /> : <Chat key={id} kind={kind} id={id} conversations={[]} />)
+const Thread = ({ kind, id }: Props): ReactElement =>
+  kind === 'lead' ? <LeadChat key={id} id={id} /> : <Chat key={id} kind={kind} id={id} conversations={[]} />
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

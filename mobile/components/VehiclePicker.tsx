@@ -25,8 +25,21 @@ const Cars = ({ onPick }: Pick<Props, 'onPick'>): ReactElement => {
     <PagedList
       query={cars}
       header={<SearchField label={t('stock.search')} onSearch={setQ} />}
-      empty={{ icon: 'car-search-outline', title: t(q ? 'common.noMatches' : 'stock.noneInStock'), action: !q && { label: t('stock.add'), onPress: add } }}
-      renderItem={(car) => <Card flush><VehicleRow vehicle={summaryOf(car)} detail={detailOf(car, format)} right={null} onPress={() => onPick(car)} /></Card>}
+      empty={{
+        icon: 'car-search-outline',
+        title: t(q ? 'common.noMatches' : 'stock.noneInStock'),
+        action: !q && { label: t('stock.add'), onPress: add },
+      }}
+      renderItem={(car) => (
+        <Card flush>
+          <VehicleRow
+            vehicle={summaryOf(car)}
+            detail={detailOf(car, format)}
+            right={null}
+            onPress={() => onPick(car)}
+          />
+        </Card>
+      )}
     />
   )
 }

@@ -16,8 +16,17 @@ interface Props {
 
 /** A car in a list: a ListRow, so it goes in a flush Card or a Sheet. */
 const VehicleRow = ({ vehicle, detail, right, onPress, badge, pictureWidth = 72 }: Props): ReactElement => (
-  <ListRow title={vehicle.title} left={<Picture uri={vehicle.thumb_url} width={pictureWidth} />} right={right} onPress={onPress}>
-    {Boolean(detail) && <Text variant="caption" numberOfLines={1}>{detail}</Text>}
+  <ListRow
+    title={vehicle.title}
+    left={<Picture uri={vehicle.thumb_url} width={pictureWidth} />}
+    right={right}
+    onPress={onPress}
+  >
+    {Boolean(detail) && (
+      <Text variant="caption" numberOfLines={1}>
+        {detail}
+      </Text>
+    )}
     <Row wrap style={{ marginTop: 2, rowGap: 2 }}>
       <Text variant="heading">{useFormat().money(vehicle.price_cents)}</Text>
       {badge ?? (vehicle.status !== 'available' && <VehicleStatusPill status={vehicle.status} />)}

@@ -7,6 +7,8 @@ import { Pill } from './kit'
 const TONES: Record<VehicleStatus, Tone> = { available: 'success', reserved: 'warning', sold: 'neutral' }
 
 /** Available, reserved or sold. */
-const VehicleStatusPill = ({ status }: { status: VehicleStatus }): ReactElement => <Pill tone={TONES[status]} label={VEHICLE_STATUS_NAMES[status][useLanguage()]} />
+const VehicleStatusPill = ({ status }: { status: VehicleStatus }): ReactElement => (
+  <Pill tone={TONES[status]} label={VEHICLE_STATUS_NAMES[status][useLanguage()]} />
+)
 
 export default VehicleStatusPill

@@ -23,8 +23,16 @@ const WebPage = ({ source, title }: WebPageProps): ReactElement => {
       minimumFontSize={1}
       textZoom={'html' in source ? 100 : undefined}
       startInLoadingState
-      renderLoading={() => <View style={styles.cover}><Spinner /></View>}
-      renderError={() => <View style={styles.cover}><EmptyState icon="alert-circle-outline" title={t('common.loadFailed')} action={retry} /></View>}
+      renderLoading={() => (
+        <View style={styles.cover}>
+          <Spinner />
+        </View>
+      )}
+      renderError={() => (
+        <View style={styles.cover}>
+          <EmptyState icon="alert-circle-outline" title={t('common.loadFailed')} action={retry} />
+        </View>
+      )}
     />
   )
 }

@@ -4,10 +4,10 @@ import { Platform } from 'react-native'
 export const IS_WEB = Platform.OS === 'web'
 
 /** Where the web build is served: "/app", or nothing under the dev server. */
-export const BASE_PATH = IS_WEB ? process.env.EXPO_BASE_URL ?? '' : ''
+export const BASE_PATH = IS_WEB ? (process.env.EXPO_BASE_URL ?? '') : ''
 
 /** The server to talk to until someone types another at Sign in. */
-export const DEFAULT_SERVER = BASE_PATH ? window.location.origin : process.env.EXPO_PUBLIC_API_URL ?? ''
+export const DEFAULT_SERVER = BASE_PATH ? window.location.origin : (process.env.EXPO_PUBLIC_API_URL ?? '')
 
 /** Crash reports are off without it. */
 export const SENTRY_DSN: string | undefined = Constants.expoConfig?.extra?.sentryDsn

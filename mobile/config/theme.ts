@@ -78,7 +78,14 @@ export const typography = {
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, color: colors.muted },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  overline: { fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.7, textTransform: 'uppercase', color: colors.muted },
+  overline: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+    color: colors.muted,
+  },
 } satisfies Record<string, TextStyle>
 
 export const paperTheme: typeof PaperDefaults = {
@@ -98,5 +105,11 @@ export const paperTheme: typeof PaperDefaults = {
 
 export const navigationTheme: Theme = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page, text: colors.text, border: colors.border },
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    text: colors.text,
+    border: colors.border,
+  },
 }

@@ -30,7 +30,9 @@ interface ReadOptions {
 export const Watching = createContext(true)
 
 const lifetimeOf = (route: Route, input: unknown, fleeting?: boolean) =>
-  (fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q ? { gcTime: MINUTE, meta: { fleeting: true } } : {})
+  fleeting || route.method !== 'get' || (input as AnyInput | undefined)?.query?.q
+    ? { gcTime: MINUTE, meta: { fleeting: true } }
+    : {}
 
 const useQueryOptions = (route: Route, input: unknown, { enabled = true, keepPrevious, fleeting }: ReadOptions) => ({
   // Not `subscribed`: a read must still hear that its answer was dropped, or it would show a lead that is no longer the seller's.
@@ -41,14 +43,24 @@ const useQueryOptions = (route: Route, input: unknown, { enabled = true, keepPre
 
 /** Reads an answer before `useRead` asks for it, unless the one held is younger than `staleTime`. */
 export const readAhead = <R extends Route>(route: R, input: Input<R>, staleTime: number): Promise<void> =>
-  queryClient.prefetchQuery({ queryKey: keyOf(route, input), queryFn: () => call(route, input), staleTime, ...lifetimeOf(route, input) })
+  queryClient.prefetchQuery({
+    queryKey: keyOf(route, input),
+    queryFn: () => call(route, input),
+    staleTime,
+    ...lifetimeOf(route, input),
+  })
 
 /** A route's answer: from the cache at once, then from the server. */
-export const useRead = <R extends Route>(route: R, input?: Input<R>, options: ReadOptions = {}): UseQueryResult<Answer<R>> => useQuery({
-  queryKey: keyOf(route, input),
-  queryFn: ({ signal }): Promise<unknown> => call(route, input, { signal }),
-  ...useQueryOptions(route, input, options),
-}) as UseQueryResult<Answer<R>>
+export const useRead = <R extends Route>(
+  route: R,
+  input?: Input<R>,
+  options: ReadOptions = {},
+): UseQueryResult<Answer<R>> =>
+  useQuery({
+    queryKey: keyOf(route, input),
+    queryFn: ({ signal }): Promise<unknown> => call(route, input, { signal }),
+    ...useQueryOptions(route, input, options),
+  }) as UseQueryResult<Answer<R>>
 
 type ItemOf<R extends Route> = ResponseOf<R> extends { items: (infer Item)[] } ? Item : never
 
@@ -67,7 +79,7 @@ const pageOptions = <R extends Route>(route: R, input: Input<R> | undefined, inV
       const held = client.getQueryData<InfiniteData<HeldPage>>(queryKey)?.pages ?? []
       return held[place] && inView.current && !isNearView(held, place, inView.current)
         ? { ...held[place], outdated: true }
-        : call(route, { ...parts, query: { ...parts.query, cursor } } as Input<R>, { signal }) as Promise<Page<never>>
+        : (call(route, { ...parts, query: { ...parts.query, cursor } } as Input<R>, { signal }) as Promise<Page<never>>)
     },
     initialPageParam: { place: 0, cursor: parts.query?.cursor },
     getNextPageParam: ({ next_cursor: cursor }, pages) => (cursor ? { place: pages.length, cursor } : null),
@@ -101,23 +113,27 @@ interface WriteOptions<R extends Route> {
 }
 
 /** A write that needs a connection: `write.mutate({ params, body })`. */
-export const useWrite = <R extends Route>(route: R, options: WriteOptions<R> = {}): UseMutationResult<Answer<R>, ApiError, Input<R>> => useMutation({
-  mutationFn: (input: Input<R>) => call(route, input),
-  onSuccess: async (answer, input) => {
-    if (options.success) {
-      toast(options.success)
-    }
-    await options.onSuccess?.(answer, input)
-  },
-  onError: (error, input) => {
-    if (options.onError?.(error, input) !== true) {
-      toastError(error)
-    }
-  },
-  onSettled: (_answer, error) => {
-    // A conflict means that the screen was out of date.
-    if (!error || error.status === 409 || error.isGone) {
-      void refresh(route, ...options.refreshes ?? [])
-    }
-  },
-})
+export const useWrite = <R extends Route>(
+  route: R,
+  options: WriteOptions<R> = {},
+): UseMutationResult<Answer<R>, ApiError, Input<R>> =>
+  useMutation({
+    mutationFn: (input: Input<R>) => call(route, input),
+    onSuccess: async (answer, input) => {
+      if (options.success) {
+        toast(options.success)
+      }
+      await options.onSuccess?.(answer, input)
+    },
+    onError: (error, input) => {
+      if (options.onError?.(error, input) !== true) {
+        toastError(error)
+      }
+    },
+    onSettled: (_answer, error) => {
+      // A conflict means that the screen was out of date.
+      if (!error || error.status === 409 || error.isGone) {
+        void refresh(route, ...(options.refreshes ?? []))
+      }
+    },
+  })

@@ -34,7 +34,12 @@ export const useBackgroundWork = (): void => {
   useEffect(() => {
     sweepPhotos(isPhotoQueued)
     const timer = setInterval(pulse, PULSE)
-    const stops = [LiveService.connect(), onReminderTap(openWhenReady), focusManager.subscribe(pulse), onlineManager.subscribe((online) => online && pulse())]
+    const stops = [
+      LiveService.connect(),
+      onReminderTap(openWhenReady),
+      focusManager.subscribe(pulse),
+      onlineManager.subscribe((online) => online && pulse()),
+    ]
     pulse()
     return () => {
       clearInterval(timer)

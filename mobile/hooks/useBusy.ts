@@ -3,7 +3,7 @@ import { useQuestion } from '@/stores/question'
 import { toastError } from '@/utils/toast'
 
 /** Wraps a press that may start slow work: it is `busy` until the work ends, and a failure that nobody caught is shown. */
-export const useBusy = (onPress?: () => unknown): { busy: boolean, press: () => void } => {
+export const useBusy = (onPress?: () => unknown): { busy: boolean; press: () => void } => {
   const [busy, setBusy] = useState(false)
   const press = (): void => {
     const work = onPress?.()

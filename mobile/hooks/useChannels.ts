@@ -4,7 +4,8 @@ import { useState } from 'react'
 import { useRead } from './useApi'
 
 /** The channels that Stories can go out on, in any state; undefined until they are known. */
-export const useSocialChannels = (): Channel[] | undefined => useRead(channelApi.list).data?.items.filter(({ kind }) => isSocial(kind))
+export const useSocialChannels = (): Channel[] | undefined =>
+  useRead(channelApi.list).data?.items.filter(({ kind }) => isSocial(kind))
 
 export interface ChannelChoice {
   connected: Channel[]
@@ -19,5 +20,5 @@ export const useChannelChoice = (preferredId?: string): ChannelChoice => {
   const [chosen, choose] = useState<string>()
   const connected = social?.filter(({ state }) => state === 'connected') ?? []
   const channel = connected.find(({ id }) => id === (chosen ?? preferredId))
-  return { connected, channel: chosen ? channel : channel ?? connected[0], choose }
+  return { connected, channel: chosen ? channel : (channel ?? connected[0]), choose }
 }

@@ -4,7 +4,7 @@ import { sizes } from '@/config/theme'
 import { useIsDesk } from './useIsDesk'
 
 /** How many columns of a width fit in the view that gets `onLayout`; until it is measured, a guess from the window. */
-export const useColumns = (columnWidth: number): { columns: number, onLayout: (event: LayoutChangeEvent) => void } => {
+export const useColumns = (columnWidth: number): { columns: number; onLayout: (event: LayoutChangeEvent) => void } => {
   const guess = Math.min(useWindowDimensions().width - (useIsDesk() ? sizes.drawer : 0), sizes.page)
   const [measured, setMeasured] = useState<number>()
   return {

@@ -17,8 +17,12 @@ export const useFollowUpReminders = (): void => {
 
   useEffect(() => {
     if (today && upcoming) {
-      void replaceReminders('followUps', [...today.items, ...upcoming.items].flatMap(({ id, next_action_at: at }) =>
-        (at ? [{ id, at, title: t('followUps.reminder'), target: { screen: 'lead' as const, id } }] : [])))
+      void replaceReminders(
+        'followUps',
+        [...today.items, ...upcoming.items].flatMap(({ id, next_action_at: at }) =>
+          at ? [{ id, at, title: t('followUps.reminder'), target: { screen: 'lead' as const, id } }] : [],
+        ),
+      )
     }
   }, [today, upcoming, language])
 }

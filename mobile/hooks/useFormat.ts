@@ -3,7 +3,7 @@ import { createFormat, type Format } from '@/utils/format'
 import { useServerNow } from './useServerNow'
 
 /** Every row of a list shares one. */
-let shared: { inputs: unknown[], format: Format } | undefined
+let shared: { inputs: unknown[]; format: Format } | undefined
 
 /** Writes money, distances and times for the signed-in member. */
 export const useFormat = (): Format => {

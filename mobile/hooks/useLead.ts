@@ -28,10 +28,12 @@ export const useLead = (id: string): LeadQuery => {
     }
   }, [gone, id])
 
-  const lead = gone ? undefined : data ?? LeadService.listed().find((listed) => listed.id === id)
+  const lead = gone ? undefined : (data ?? LeadService.listed().find((listed) => listed.id === id))
   return { data: lead && movingTo && isOpenStage(movingTo) ? { ...lead, stage: movingTo } : lead, error, refetch }
 }
 
 /** `useWrite` for a route that answers with the lead, which then shows without waiting for a read. */
-export const useLeadWrite = <R extends Route & Pick<typeof leadApi.read, 'response'>>(route: R): ReturnType<typeof useWrite<R>> =>
+export const useLeadWrite = <R extends Route & Pick<typeof leadApi.read, 'response'>>(
+  route: R,
+): ReturnType<typeof useWrite<R>> =>
   useWrite(route, { refreshes: LeadService.LEAD_ECHOES, onSuccess: (lead) => LeadService.remember(lead as Lead) })

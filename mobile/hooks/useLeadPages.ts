@@ -10,8 +10,10 @@ const SAME = ['stage', 'source', 'assigned_member_id'] as const
 const fits = (lead: Lead, filter: Filter): boolean => {
   const words = searchTerms(lead.name, ...lead.vehicles.map(({ title }) => title))
   const phones = [lead.phone, ...lead.other_phones]
-  return SAME.every((field) => !filter[field] || filter[field] === lead[field])
-    && queryTerms(filter.q ?? '').every((term) => words.includes(term) || phones.some((phone) => phone.includes(term)))
+  return (
+    SAME.every((field) => !filter[field] || filter[field] === lead[field]) &&
+    queryTerms(filter.q ?? '').every((term) => words.includes(term) || phones.some((phone) => phone.includes(term)))
+  )
 }
 
 const dueAt = ({ next_action_at: at }: Lead): number => (at ? Date.parse(at) : Number.MAX_SAFE_INTEGER)
@@ -22,7 +24,11 @@ export const useLeadPages = (filter: Filter): Omit<Pages<Lead>, 'items'> & { ite
   if (leads.data || !leads.error?.isOffline || filter.due) {
     return leads
   }
-  const items = LeadService.listed().filter((lead) => fits(lead, filter)).sort((one, other) => dueAt(one) - dueAt(other))
+  const items = LeadService.listed()
+    .filter((lead) => fits(lead, filter))
+    .sort((one, other) => dueAt(one) - dueAt(other))
   // Finding none here does not mean that there are none.
-  return items.length === 0 ? leads : { ...leads, items, data: { pages: [{ items, next_cursor: null }], pageParams: [null] } }
+  return items.length === 0
+    ? leads
+    : { ...leads, items, data: { pages: [{ items, next_cursor: null }], pageParams: [null] } }
 }

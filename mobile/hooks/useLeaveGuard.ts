@@ -4,12 +4,12 @@ import { IS_WEB } from '@/config/env.config'
 import { confirmDiscard } from '@/utils/confirm'
 
 /** Asks before leaving a screen with unsaved typing. Call the answer just before leaving on purpose, as after a save. */
-export const useLeaveGuard = (unsaved: boolean): () => void => {
+export const useLeaveGuard = (unsaved: boolean): (() => void) => {
   const navigation = useNavigation()
   const allowed = useRef(false)
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (allowed.current || await confirmDiscard()) {
+    if (allowed.current || (await confirmDiscard())) {
       navigation.dispatch(data.action)
     }
   })

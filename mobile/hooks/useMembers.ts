@@ -8,7 +8,7 @@ const NOBODY: Member[] = []
 
 const readFrom = async (cursor?: string): Promise<Member[]> => {
   const { items, next_cursor } = await call(teamApi.list, { query: { limit: 100, cursor } })
-  return next_cursor ? [...items, ...await readFrom(next_cursor)] : items
+  return next_cursor ? [...items, ...(await readFrom(next_cursor))] : items
 }
 
 // Every lead's card asks, so scrolling must not read it again; a live event says when it changes.

@@ -13,9 +13,13 @@ export const useNoticesSeen = (screen: NoticeTarget['screen'], id: string): void
   const inFront = useAppInFront()
   const looking = useIsFocused() && inFront
   const anyUnread = Boolean(useRead(notificationApi.list, { query: { limit: 1 } }).data?.unread)
-  const notices = useRead(notificationApi.list, NEWEST, { enabled: looking && anyUnread, fleeting: true }).data?.items ?? []
+  const notices =
+    useRead(notificationApi.list, NEWEST, { enabled: looking && anyUnread, fleeting: true }).data?.items ?? []
   const { mutate } = useWrite(notificationApi.markRead, { onError: () => true })
-  const seen = notices.filter(({ read, target }) => !read && target.screen === screen && target.id === id).map((notice) => notice.id).join()
+  const seen = notices
+    .filter(({ read, target }) => !read && target.screen === screen && target.id === id)
+    .map((notice) => notice.id)
+    .join()
 
   useEffect(() => {
     if (seen && looking) {

@@ -1,4 +1,16 @@
-import { inLanguage, type Lead, leadApi, type Partnership, partnershipApi, price, publicationApi, reportApi, storyApi, vehicleApi, type VehicleSummary } from '@forecourt/contract'
+import {
+  inLanguage,
+  type Lead,
+  leadApi,
+  type Partnership,
+  partnershipApi,
+  price,
+  publicationApi,
+  reportApi,
+  storyApi,
+  vehicleApi,
+  type VehicleSummary,
+} from '@forecourt/contract'
 import { useState } from 'react'
 import { t } from '@/lang/i18n'
 import { currentLanguage } from '@/stores/session'
@@ -27,7 +39,7 @@ export interface Sale {
   partners: Partnership[]
   partnerId?: string
   setPartnerId: (id: string) => void
-  faults: { car?: string, price?: string, partner?: string }
+  faults: { car?: string; price?: string; partner?: string }
   confirm: () => Promise<unknown>
   winWithoutCar: () => Promise<unknown>
 }
@@ -39,15 +51,20 @@ export const useSale = ({ vehicleId, lead, priceCents }: SaleStart, onDone: () =
   const car = picked ?? (vehicleId ? given && summaryOf(given) : lead?.vehicles.find(({ status }) => status !== 'sold'))
   const [buyer, setBuyer] = useState(lead)
   const [typed, setCents] = useState<number | null | undefined>(priceCents)
-  const cents = typed === undefined ? car?.price_cents ?? null : typed
+  const cents = typed === undefined ? (car?.price_cents ?? null) : typed
   const [partnerId, setPartnerId] = useState<string>()
-  const deals = useRead(partnershipApi.list, { query: { vehicle_id: car?.id, state: 'accepted', limit: 100 } }, { enabled: Boolean(car), fleeting: true })
+  const deals = useRead(
+    partnershipApi.list,
+    { query: { vehicle_id: car?.id, state: 'accepted', limit: 100 } },
+    { enabled: Boolean(car), fleeting: true },
+  )
   const [tried, setTried] = useState(false)
 
   const options = { refreshes: SALE_AREAS, success: t('stock.saleRecorded'), onSuccess: onDone }
   const sell = useWrite(vehicleApi.setStatus, options)
   const win = useWrite(leadApi.setStage, options)
-  const winWith = (terms: object): Promise<unknown> => win.mutateAsync({ params: { id: buyer?.id ?? '' }, body: { stage: 'won', ...terms } })
+  const winWith = (terms: object): Promise<unknown> =>
+    win.mutateAsync({ params: { id: buyer?.id ?? '' }, body: { stage: 'won', ...terms } })
 
   const faultsWith = (partners: Partnership[]): Sale['faults'] => ({
     car: car ? undefined : t('stock.chooseCar'),
@@ -58,12 +75,14 @@ export const useSale = ({ vehicleId, lead, priceCents }: SaleStart, onDone: () =
   const confirm = async (): Promise<unknown> => {
     setTried(true)
     // Read again, since a partner may have been accepted while the sheet was open.
-    const partners = car ? (await deals.refetch({ throwOnError: true })).data?.items ?? [] : []
+    const partners = car ? ((await deals.refetch({ throwOnError: true })).data?.items ?? []) : []
     if (!car || !cents || Object.values(faultsWith(partners)).some(Boolean)) {
       return
     }
     const terms = { sale_price_cents: cents, partnership_id: partnerId === NO_PARTNER ? null : partnerId }
-    return buyer ? winWith({ vehicle_id: car.id, ...terms }) : sell.mutateAsync({ params: { id: car.id }, body: { status: 'sold', ...terms } })
+    return buyer
+      ? winWith({ vehicle_id: car.id, ...terms })
+      : sell.mutateAsync({ params: { id: car.id }, body: { status: 'sold', ...terms } })
   }
 
   const partners = deals.data?.items ?? []

@@ -37,12 +37,15 @@ export const useScrollPaging = (query: Omit<Pages<unknown>, 'items'>): ScrollPag
       wantsMore.current = query.hasNextPage
       catchUp()
     },
-    onViewableItemsChanged: useCallback(({ viewableItems }) => {
-      // In a browser, a list under another screen has no rows in view, though it keeps its place.
-      if (viewableItems.length > 0) {
-        latest.current.inView.current = viewableItems.map(({ item }) => item.id)
-        catchUp()
-      }
-    }, [catchUp]),
+    onViewableItemsChanged: useCallback(
+      ({ viewableItems }) => {
+        // In a browser, a list under another screen has no rows in view, though it keeps its place.
+        if (viewableItems.length > 0) {
+          latest.current.inView.current = viewableItems.map(({ item }) => item.id)
+          catchUp()
+        }
+      },
+      [catchUp],
+    ),
   }
 }

@@ -12,7 +12,11 @@ export const useStoryReminders = (): void => {
   const language = useLanguage()
   const byHand = useSocialChannels()?.filter(({ mode, state }) => mode === 'manual' && state === 'connected')
   const wanted = byHand && byHand.length > 0
-  const query = { state: 'scheduled', channel_id: byHand?.length === 1 ? byHand[0]?.id : undefined, limit: 100 } as const
+  const query = {
+    state: 'scheduled',
+    channel_id: byHand?.length === 1 ? byHand[0]?.id : undefined,
+    limit: 100,
+  } as const
   const stories = useRead(storyApi.list, { query }, { enabled: wanted === true }).data?.items
 
   useEffect(() => {
@@ -21,6 +25,14 @@ export const useStoryReminders = (): void => {
       return
     }
     const mine = wanted ? stories?.filter((story) => story.created_by_member_id === memberId) : []
-    void replaceReminders('stories', (mine ?? []).map(({ id, scheduled_at }) => ({ id, at: scheduled_at, title: t('stories.reminder'), target: { screen: 'story', id } })))
+    void replaceReminders(
+      'stories',
+      (mine ?? []).map(({ id, scheduled_at }) => ({
+        id,
+        at: scheduled_at,
+        title: t('stories.reminder'),
+        target: { screen: 'story', id },
+      })),
+    )
   }, [wanted, stories, memberId, language])
 }

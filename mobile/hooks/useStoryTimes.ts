@@ -59,12 +59,16 @@ export const useStoryTimes = ({ vehicleId, channelId, story, day }: Subject): St
 
   const from = day && day > today ? day : today
   const week = useStoriesBetween(from, 7, onChannel)
-  const usual = useMemo(() => freeStoryTimes({ from, times, zone, now }, week.items.map(timeOf)).slice(0, 3), [from, times, zone, now, week.items])
+  const usual = useMemo(
+    () => freeStoryTimes({ from, times, zone, now }, week.items.map(timeOf)).slice(0, 3),
+    [from, times, zone, now, week.items],
+  )
   const earliest = earliestStoryTime(now)
   const standing = story?.state === 'scheduled' ? wallClock(story.scheduled_at) : undefined
   const proposed = wallClock(usual[0] ?? earliest)
   // A day that was asked for is kept, even when its usual times are taken.
-  const once = picked ?? standing ?? (from > today && proposed.date !== from ? { date: from, time: SPARE_TIME } : proposed)
+  const once =
+    picked ?? standing ?? (from > today && proposed.date !== from ? { date: from, time: SPARE_TIME } : proposed)
   const { date, time } = once
   const unmoved = date === standing?.date && time === standing.time
 
@@ -79,9 +83,29 @@ export const useStoryTimes = ({ vehicleId, channelId, story, day }: Subject): St
 
   // A day's margin on each side catches a neighbour across midnight.
   const first = addDays(wallClock(series.instants[0] ?? now).date, -1)
-  const around = useStoriesBetween(first, daysBetween(first, wallClock(series.instants.at(-1) ?? now).date) + 2, onChannel).items
-  const nearby = around.filter((other) => other.id !== story?.id && nearbyStoryTimes(series.instants, [timeOf(other)]).length > 0)
-  const twin = nearby.find((other) => other.vehicle_id === vehicleId && series.instants.some((at) => at.getTime() === timeOf(other).getTime()))
+  const around = useStoriesBetween(
+    first,
+    daysBetween(first, wallClock(series.instants.at(-1) ?? now).date) + 2,
+    onChannel,
+  ).items
+  const nearby = around.filter(
+    (other) => other.id !== story?.id && nearbyStoryTimes(series.instants, [timeOf(other)]).length > 0,
+  )
+  const twin = nearby.find(
+    (other) => other.vehicle_id === vehicleId && series.instants.some((at) => at.getTime() === timeOf(other).getTime()),
+  )
 
-  return { ...series, once, setOnce, repeat, setRepeat, earliest, usual, unmoved, nearby, twin, settling: !picked && !standing && !repeat && week.isLoading }
+  return {
+    ...series,
+    once,
+    setOnce,
+    repeat,
+    setRepeat,
+    earliest,
+    usual,
+    unmoved,
+    nearby,
+    twin,
+    settling: !picked && !standing && !repeat && week.isLoading,
+  }
 }

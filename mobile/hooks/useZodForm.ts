@@ -17,7 +17,10 @@ export const useZodForm = <Values extends FieldValues, Parsed extends FieldValue
   schema: z.ZodType<Parsed, Values>,
   options?: NoInfer<Omit<UseFormProps<Values, unknown, Parsed>, 'resolver'>>,
 ): ZodForm<Values, Parsed> => {
-  const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema, inLanguage(currentLanguage())), ...options })
+  const form = useForm<Values, unknown, Parsed>({
+    resolver: zodResolver(schema, inLanguage(currentLanguage())),
+    ...options,
+  })
 
   const showFailure = (error: unknown): void => {
     if (!(error instanceof ApiError)) {
@@ -26,19 +29,22 @@ export const useZodForm = <Values extends FieldValues, Parsed extends FieldValue
       return
     }
     const faults = Object.entries(error.fields ?? {}).filter(([name]) => get(form.getValues(), name) !== undefined)
-    faults.forEach(([name, message], place) => form.setError(name as FieldPath<Values>, { message }, { shouldFocus: place === 0 }))
+    faults.forEach(([name, message], place) =>
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: place === 0 }),
+    )
     if (faults.length === 0) {
       form.setError('root', { message: error.message })
     }
   }
 
-  const submit: ZodForm<Values, Parsed>['submit'] = (save) => () => form.handleSubmit(async (values) => {
-    try {
-      await save(values)
-    } catch (error) {
-      showFailure(error)
-    }
-  })()
+  const submit: ZodForm<Values, Parsed>['submit'] = (save) => () =>
+    form.handleSubmit(async (values) => {
+      try {
+        await save(values)
+      } catch (error) {
+        showFailure(error)
+      }
+    })()
 
   return Object.assign(form, { submit })
 }

@@ -13,14 +13,18 @@ export default {
     pt: 'As visitas marcadas na sua vitrine aparecem aqui. Você também pode agendar para um lead.',
     es: 'Las visitas reservadas en tu escaparate aparecen aquí. También puedes agendar una para un contacto.',
   },
-  allConfirmed: { en: 'Nothing waits for confirmation', pt: 'Nada aguardando confirmação', es: 'Nada pendiente de confirmar' },
+  allConfirmed: {
+    en: 'Nothing waits for confirmation',
+    pt: 'Nada aguardando confirmação',
+    es: 'Nada pendiente de confirmar',
+  },
   noHours: {
     en: 'Customers cannot book on your storefront until it has booking hours.',
     pt: 'Os clientes só conseguem agendar na vitrine quando há horários de visita.',
     es: 'Los clientes no pueden reservar en tu escaparate hasta que tenga horarios de visita.',
   },
   setHours: { en: 'Set hours', pt: 'Definir horários', es: 'Fijar horarios' },
-  colleagues: { en: 'A colleague\'s customer', pt: 'Cliente de um colega', es: 'Cliente de un colega' },
+  colleagues: { en: "A colleague's customer", pt: 'Cliente de um colega', es: 'Cliente de un colega' },
 
   pending: { en: 'Pending', pt: 'Pendente', es: 'Pendiente' },
   confirmed: { en: 'Confirmed', pt: 'Confirmado', es: 'Confirmada' },
@@ -60,8 +64,16 @@ export default {
   booked: { en: 'Booked for %{when}', pt: 'Agendado: %{when}', es: 'Agendada: %{when}' },
   kind: { en: 'Kind', pt: 'Tipo', es: 'Tipo' },
   car: { en: 'Car', pt: 'Carro', es: 'Coche' },
-  taken: { en: 'Already taken that day: %{times}', pt: 'Já ocupado nesse dia: %{times}', es: 'Ya ocupado ese día: %{times}' },
-  allFree: { en: 'Nothing else is booked that day.', pt: 'Nada mais agendado nesse dia.', es: 'No hay otras citas ese día.' },
+  taken: {
+    en: 'Already taken that day: %{times}',
+    pt: 'Já ocupado nesse dia: %{times}',
+    es: 'Ya ocupado ese día: %{times}',
+  },
+  allFree: {
+    en: 'Nothing else is booked that day.',
+    pt: 'Nada mais agendado nesse dia.',
+    es: 'No hay otras citas ese día.',
+  },
 
   weeklyHours: { en: 'Weekly hours', pt: 'Horários da semana', es: 'Horario semanal' },
   hoursHint: {
@@ -71,17 +83,29 @@ export default {
   },
   addHours: { en: 'Add hours', pt: 'Adicionar horários', es: 'Añadir horario' },
   from: { en: 'From', pt: 'Das', es: 'Desde' },
-  slotLength: { en: 'Slot length, in minutes', pt: 'Duração de cada horário, em minutos', es: 'Duración del turno, en minutos' },
+  slotLength: {
+    en: 'Slot length, in minutes',
+    pt: 'Duração de cada horário, em minutos',
+    es: 'Duración del turno, en minutos',
+  },
   slotsOf: { en: '%{count} min slots', pt: 'A cada %{count} min', es: 'Turnos de %{count} min' },
   notices: { en: 'When a customer books', pt: 'Quando um cliente agenda', es: 'Cuando un cliente reserva' },
   noticeApp: { en: 'Notice in the app', pt: 'Aviso no app', es: 'Aviso en la app' },
   noticeEmail: { en: 'Notice by e-mail', pt: 'Aviso por e-mail', es: 'Aviso por correo' },
-  noticeHint: { en: 'To the owners and the lead\'s seller.', pt: 'Para os proprietários e o vendedor do lead.', es: 'A los propietarios y al vendedor del contacto.' },
+  noticeHint: {
+    en: "To the owners and the lead's seller.",
+    pt: 'Para os proprietários e o vendedor do lead.',
+    es: 'A los propietarios y al vendedor del contacto.',
+  },
   mailNotSent: {
     en: 'This server has no mail server yet, so e-mails are only saved on it.',
     pt: 'Este servidor ainda não tem servidor de e-mail; as mensagens só ficam salvas nele.',
     es: 'Este servidor aún no tiene servidor de correo; los mensajes solo se guardan en él.',
   },
-  freeTimes: { en: 'Free times in your booking hours', pt: 'Horários livres no seu atendimento', es: 'Horas libres en tu horario de visitas' },
+  freeTimes: {
+    en: 'Free times in your booking hours',
+    pt: 'Horários livres no seu atendimento',
+    es: 'Horas libres en tu horario de visitas',
+  },
   hoursRemoved: { en: 'Hours removed', pt: 'Horário removido', es: 'Horario quitado' },
 } satisfies Phrases

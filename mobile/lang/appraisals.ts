@@ -9,7 +9,11 @@ export default {
   closed: { en: 'Closed', pt: 'Encerrada', es: 'Cerrada' },
   sell: { en: 'Wants to sell', pt: 'Quer vender', es: 'Quiere vender' },
   trade_in: { en: 'Wants to trade in', pt: 'Quer dar na troca', es: 'Lo entrega como parte de pago' },
-  empty: { en: 'No appraisal requests yet', pt: 'Nenhum pedido de avaliação ainda', es: 'Aún no hay solicitudes de tasación' },
+  empty: {
+    en: 'No appraisal requests yet',
+    pt: 'Nenhum pedido de avaliação ainda',
+    es: 'Aún no hay solicitudes de tasación',
+  },
   emptyHint: {
     en: 'Customers send their cars through "Sell my car" on your storefront.',
     pt: 'Os clientes enviam seus carros por "Vender meu carro", na sua vitrine.',
@@ -17,11 +21,15 @@ export default {
   },
   shareStorefront: { en: 'Share storefront', pt: 'Compartilhar vitrine', es: 'Compartir escaparate' },
   photo: { en: 'Photo %{number} of %{total}', pt: 'Foto %{number} de %{total}', es: 'Foto %{number} de %{total}' },
-  fullSize: { en: 'Open the photo at full size', pt: 'Abrir a foto em tamanho real', es: 'Abrir la foto a tamaño completo' },
+  fullSize: {
+    en: 'Open the photo at full size',
+    pt: 'Abrir a foto em tamanho real',
+    es: 'Abrir la foto a tamaño completo',
+  },
   noPhotos: { en: 'No photos were sent.', pt: 'Nenhuma foto foi enviada.', es: 'No se enviaron fotos.' },
   offer: { en: 'Offered value', pt: 'Valor oferecido', es: 'Valor ofrecido' },
   offerHint: {
-    en: 'It goes on the lead\'s timeline. The customer hears of it only from you.',
+    en: "It goes on the lead's timeline. The customer hears of it only from you.",
     pt: 'Fica no histórico do lead. O cliente só fica sabendo por você.',
     es: 'Queda en el historial del contacto. El cliente solo se entera por ti.',
   },

@@ -63,7 +63,11 @@ export default {
   reconnect: { en: 'Reconnect', pt: 'Reconectar', es: 'Reconectar' },
   how: { en: 'How it posts', pt: 'Como publica', es: 'Cómo publica' },
   name: { en: 'Name', pt: 'Nome', es: 'Nombre' },
-  nameHint: { en: 'What your team calls this channel.', pt: 'Como a sua equipe chama este canal.', es: 'Cómo llama tu equipo a este canal.' },
+  nameHint: {
+    en: 'What your team calls this channel.',
+    pt: 'Como a sua equipe chama este canal.',
+    es: 'Cómo llama tu equipo a este canal.',
+  },
   address: { en: 'Connector address', pt: 'Endereço do conector', es: 'Dirección del conector' },
   addressHint: {
     en: 'Your provider gives you the address and the secret.',
@@ -81,8 +85,16 @@ export default {
     pt: 'Deixe em branco para manter a atual, a menos que o endereço mude.',
     es: 'Déjala vacía para conservar la actual, salvo que cambie la dirección.',
   },
-  feedAddress: { en: 'Address for the marketplace', pt: 'Endereço para o site de classificados', es: 'Dirección para el portal' },
-  inboundAddress: { en: 'Address for incoming messages', pt: 'Endereço para mensagens recebidas', es: 'Dirección para mensajes entrantes' },
+  feedAddress: {
+    en: 'Address for the marketplace',
+    pt: 'Endereço para o site de classificados',
+    es: 'Dirección para el portal',
+  },
+  inboundAddress: {
+    en: 'Address for incoming messages',
+    pt: 'Endereço para mensagens recebidas',
+    es: 'Dirección para mensajes entrantes',
+  },
   copy: { en: 'Copy: %{what}', pt: 'Copiar: %{what}', es: 'Copiar: %{what}' },
   addressCopied: { en: 'Address copied', pt: 'Endereço copiado', es: 'Dirección copiada' },
   check: { en: 'Check', pt: 'Testar', es: 'Probar' },
@@ -115,9 +127,21 @@ export default {
     },
   },
 
-  disconnectedTitle: { en: '%{channel} is disconnected.', pt: 'O canal %{channel} foi desconectado.', es: 'El canal %{channel} está desconectado.' },
-  errorTitle: { en: '%{channel} needs reconnecting.', pt: 'Reconecte %{channel}.', es: 'Hay que reconectar %{channel}.' },
-  unavailableTitle: { en: '%{channel} is not on your plan.', pt: '%{channel} está fora do seu plano.', es: '%{channel} está fuera de tu plan.' },
+  disconnectedTitle: {
+    en: '%{channel} is disconnected.',
+    pt: 'O canal %{channel} foi desconectado.',
+    es: 'El canal %{channel} está desconectado.',
+  },
+  errorTitle: {
+    en: '%{channel} needs reconnecting.',
+    pt: 'Reconecte %{channel}.',
+    es: 'Hay que reconectar %{channel}.',
+  },
+  unavailableTitle: {
+    en: '%{channel} is not on your plan.',
+    pt: '%{channel} está fora do seu plano.',
+    es: '%{channel} está fuera de tu plan.',
+  },
   willNotGoOut: {
     en: { one: '1 Story will not go out.', other: '%{count} Stories will not go out.' },
     pt: { one: '1 Story não será publicado.', other: '%{count} Stories não serão publicados.' },
@@ -150,21 +174,49 @@ export default {
   features: { en: 'What is available', pt: 'O que está disponível', es: 'Qué está disponible' },
   available: { en: 'Available: %{why}', pt: 'Disponível: %{why}', es: 'Disponible: %{why}' },
   notAvailable: { en: 'Not available. %{why}', pt: 'Indisponível. %{why}', es: 'No disponible. %{why}' },
-  socialFeature: { en: 'Stories and social ads', pt: 'Stories e anúncios em redes sociais', es: 'Stories y anuncios en redes' },
+  socialFeature: {
+    en: 'Stories and social ads',
+    pt: 'Stories e anúncios em redes sociais',
+    es: 'Stories y anuncios en redes',
+  },
   classifiedFeature: { en: 'Marketplace ads', pt: 'Anúncios em classificados', es: 'Anuncios en clasificados' },
-  linksFeature: { en: 'Links and QR codes for customers', pt: 'Links e QR codes para clientes', es: 'Enlaces y códigos QR para clientes' },
+  linksFeature: {
+    en: 'Links and QR codes for customers',
+    pt: 'Links e QR codes para clientes',
+    es: 'Enlaces y códigos QR para clientes',
+  },
   mailFeature: { en: 'Notices by e-mail', pt: 'Avisos por e-mail', es: 'Avisos por correo' },
-  needsSocial: { en: 'No social network is connected.', pt: 'Nenhuma rede social está conectada.', es: 'No hay ninguna red social conectada.' },
-  needsClassified: { en: 'No marketplace is connected.', pt: 'Nenhum site de classificados está conectado.', es: 'No hay ningún portal conectado.' },
-  needsMessaging: { en: 'The messaging app is not connected.', pt: 'O app de mensagens não está conectado.', es: 'La app de mensajería no está conectada.' },
-  chatbotOff: { en: 'It is switched off in its settings.', pt: 'Ele está desligado nas configurações.', es: 'Está apagado en sus ajustes.' },
+  needsSocial: {
+    en: 'No social network is connected.',
+    pt: 'Nenhuma rede social está conectada.',
+    es: 'No hay ninguna red social conectada.',
+  },
+  needsClassified: {
+    en: 'No marketplace is connected.',
+    pt: 'Nenhum site de classificados está conectado.',
+    es: 'No hay ningún portal conectado.',
+  },
+  needsMessaging: {
+    en: 'The messaging app is not connected.',
+    pt: 'O app de mensagens não está conectado.',
+    es: 'La app de mensajería no está conectada.',
+  },
+  chatbotOff: {
+    en: 'It is switched off in its settings.',
+    pt: 'Ele está desligado nas configurações.',
+    es: 'Está apagado en sus ajustes.',
+  },
   linksPublic: { en: 'they open from anywhere', pt: 'abrem de qualquer lugar', es: 'se abren desde cualquier lugar' },
   linksPrivate: {
     en: 'They open only on your network, so Stories go out without them. Ask whoever runs your server for an internet address.',
     pt: 'Eles só abrem na sua rede, então os Stories saem sem eles. Peça a quem cuida do servidor um endereço na internet.',
     es: 'Solo se abren en tu red, así que las Stories salen sin ellos. Pide a quien administra el servidor una dirección de internet.',
   },
-  mailSent: { en: 'sent to each member\'s address', pt: 'enviados ao e-mail de cada membro', es: 'se envían al correo de cada miembro' },
+  mailSent: {
+    en: "sent to each member's address",
+    pt: 'enviados ao e-mail de cada membro',
+    es: 'se envían al correo de cada miembro',
+  },
   mailKept: {
     en: 'The server has no mail service, so notices reach only the app. Ask whoever runs it.',
     pt: 'O servidor não tem serviço de e-mail, então os avisos chegam só ao app. Fale com quem cuida dele.',
@@ -192,8 +244,16 @@ export default {
   stillUp: { en: 'Removal failed', pt: 'Remoção falhou', es: 'No se pudo retirar' },
   nextTry: { en: 'Next try: %{when}', pt: 'Próxima tentativa: %{when}', es: 'Próximo intento: %{when}' },
   takeDown: { en: 'Take down', pt: 'Remover', es: 'Retirar' },
-  takeDownFrom: { en: 'Take the ad down from %{channel}', pt: 'Remover o anúncio de %{channel}', es: 'Retirar el anuncio de %{channel}' },
-  postByHand: { en: 'Share it to %{channel}, then confirm.', pt: 'Compartilhe em %{channel} e confirme.', es: 'Compártelo en %{channel} y confirma.' },
+  takeDownFrom: {
+    en: 'Take the ad down from %{channel}',
+    pt: 'Remover o anúncio de %{channel}',
+    es: 'Retirar el anuncio de %{channel}',
+  },
+  postByHand: {
+    en: 'Share it to %{channel}, then confirm.',
+    pt: 'Compartilhe em %{channel} e confirme.',
+    es: 'Compártelo en %{channel} y confirma.',
+  },
   takeDownByHand: {
     en: 'Delete the ad on %{channel}, then confirm.',
     pt: 'Apague o anúncio em %{channel} e confirme.',
@@ -201,7 +261,7 @@ export default {
   },
   tookItDown: { en: 'I took it down', pt: 'Já removi', es: 'Ya lo retiré' },
   textCopied: {
-    en: 'The ad\'s text is copied. Paste it into the post.',
+    en: "The ad's text is copied. Paste it into the post.",
     pt: 'Texto do anúncio copiado. Cole na publicação.',
     es: 'Texto del anuncio copiado. Pégalo en la publicación.',
   },
@@ -213,8 +273,16 @@ export default {
     es: { one: 'Publicar en 1 canal', other: 'Publicar en %{count} canales' },
   },
   chooseChannels: { en: 'Choose channels', pt: 'Escolha os canais', es: 'Elige los canales' },
-  manualAd: { en: 'You share it by hand, then confirm', pt: 'Você compartilha e depois confirma', es: 'Lo compartes a mano y confirmas' },
-  feedAd: { en: 'Listed in the marketplace\'s feed', pt: 'Entra no feed do site de classificados', es: 'Entra en el feed del portal' },
+  manualAd: {
+    en: 'You share it by hand, then confirm',
+    pt: 'Você compartilha e depois confirma',
+    es: 'Lo compartes a mano y confirmas',
+  },
+  feedAd: {
+    en: "Listed in the marketplace's feed",
+    pt: 'Entra no feed do site de classificados',
+    es: 'Entra en el feed del portal',
+  },
   connectorAd: { en: 'Goes out by itself', pt: 'Sai automaticamente', es: 'Sale automáticamente' },
   reconnectToPublish: {
     en: 'Reconnect %{channel} to publish there.',

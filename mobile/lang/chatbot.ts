@@ -21,7 +21,11 @@ export default {
   },
   questions: { en: 'Questions', pt: 'Perguntas', es: 'Preguntas' },
   question: { en: 'Question %{place}', pt: 'Pergunta %{place}', es: 'Pregunta %{place}' },
-  removeQuestion: { en: 'Remove question %{place}', pt: 'Remover a pergunta %{place}', es: 'Quitar la pregunta %{place}' },
+  removeQuestion: {
+    en: 'Remove question %{place}',
+    pt: 'Remover a pergunta %{place}',
+    es: 'Quitar la pregunta %{place}',
+  },
   addQuestion: { en: 'Add a question', pt: 'Adicionar pergunta', es: 'Añadir una pregunta' },
   questionsHint: {
     en: 'It finds cars by the make, model, fuel, transmission and budget in the answers.',
@@ -36,5 +40,9 @@ export default {
     pt: 'Um cliente já conhecido continua com o vendedor dele.',
     es: 'Un cliente ya conocido sigue con su vendedor.',
   },
-  usualRule: { en: 'Whoever gets new leads', pt: 'Quem recebe os novos leads', es: 'Quien recibe los contactos nuevos' },
+  usualRule: {
+    en: 'Whoever gets new leads',
+    pt: 'Quem recebe os novos leads',
+    es: 'Quien recibe los contactos nuevos',
+  },
 } satisfies Phrases

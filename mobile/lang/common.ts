@@ -18,7 +18,11 @@ export default {
   team: { en: 'Team', pt: 'Equipe', es: 'Equipo' },
   settings: { en: 'Settings', pt: 'Configurações', es: 'Ajustes' },
   notices: { en: 'Notices', pt: 'Avisos', es: 'Avisos' },
-  unreadNotices: { en: 'Notices, %{count} unread', pt: 'Avisos, não lidos: %{count}', es: 'Avisos, sin leer: %{count}' },
+  unreadNotices: {
+    en: 'Notices, %{count} unread',
+    pt: 'Avisos, não lidos: %{count}',
+    es: 'Avisos, sin leer: %{count}',
+  },
   reminders: { en: 'Reminders', pt: 'Lembretes', es: 'Recordatorios' },
 
   add: { en: 'Add', pt: 'Adicionar', es: 'Añadir' },
@@ -78,7 +82,11 @@ export default {
     es: { one: '1 día de retraso', other: '%{count} días de retraso' },
   },
 
-  offline: { en: 'Offline. Showing what was saved.', pt: 'Sem conexão. Mostrando o que foi salvo.', es: 'Sin conexión. Se muestra lo guardado.' },
+  offline: {
+    en: 'Offline. Showing what was saved.',
+    pt: 'Sem conexão. Mostrando o que foi salvo.',
+    es: 'Sin conexión. Se muestra lo guardado.',
+  },
   offlineTitle: { en: 'No connection', pt: 'Sem conexão', es: 'Sin conexión' },
   offlineEmpty: {
     en: 'This is not saved on this device yet. It will load once you are back online.',
@@ -91,13 +99,21 @@ export default {
     es: 'Esto necesita conexión. Revísala e inténtalo de nuevo.',
   },
   loadFailed: { en: 'Could not load this', pt: 'Não foi possível carregar', es: 'No se pudo cargar' },
-  notUpdated: { en: 'Could not update: %{reason}', pt: 'Não foi possível atualizar: %{reason}', es: 'No se pudo actualizar: %{reason}' },
+  notUpdated: {
+    en: 'Could not update: %{reason}',
+    pt: 'Não foi possível atualizar: %{reason}',
+    es: 'No se pudo actualizar: %{reason}',
+  },
   badAnswer: {
     en: 'The server did not answer as expected (%{status}). Try again in a moment.',
     pt: 'O servidor não respondeu como esperado (%{status}). Tente de novo em instantes.',
     es: 'El servidor no respondió como se esperaba (%{status}). Inténtalo en un momento.',
   },
-  unexpected: { en: 'Something went wrong. Try again.', pt: 'Algo deu errado. Tente de novo.', es: 'Algo salió mal. Inténtalo de nuevo.' },
+  unexpected: {
+    en: 'Something went wrong. Try again.',
+    pt: 'Algo deu errado. Tente de novo.',
+    es: 'Algo salió mal. Inténtalo de nuevo.',
+  },
   cannotOpen: {
     en: 'No app on this device can open that.',
     pt: 'Nenhum app deste aparelho consegue abrir isso.',
@@ -108,7 +124,11 @@ export default {
     pt: 'Sua sessão terminou. Entre de novo; nada do que faltava enviar se perdeu.',
     es: 'Tu sesión terminó. Entra de nuevo; no se perdió nada pendiente de envío.',
   },
-  ownerOnly: { en: 'Only an owner can change this.', pt: 'Só um proprietário pode alterar isto.', es: 'Solo un propietario puede cambiar esto.' },
+  ownerOnly: {
+    en: 'Only an owner can change this.',
+    pt: 'Só um proprietário pode alterar isto.',
+    es: 'Solo un propietario puede cambiar esto.',
+  },
 
   unsent: { en: 'Unsent work', pt: 'Envios pendentes', es: 'Envíos pendientes' },
   waiting: {
@@ -123,16 +143,37 @@ export default {
   },
   review: { en: 'Review', pt: 'Ver', es: 'Revisar' },
   discardTitle: { en: 'Discard your changes?', pt: 'Descartar as alterações?', es: '¿Descartar los cambios?' },
-  discardMessage: { en: 'What you entered has not been saved.', pt: 'O que você preencheu não foi salvo.', es: 'Lo que escribiste no se ha guardado.' },
+  discardMessage: {
+    en: 'What you entered has not been saved.',
+    pt: 'O que você preencheu não foi salvo.',
+    es: 'Lo que escribiste no se ha guardado.',
+  },
   keepEditing: { en: 'Keep editing', pt: 'Continuar editando', es: 'Seguir editando' },
-  signOutUnsentTitle: { en: 'Sign out with unsent work?', pt: 'Sair com envios pendentes?', es: '¿Salir con envíos pendientes?' },
+  signOutUnsentTitle: {
+    en: 'Sign out with unsent work?',
+    pt: 'Sair com envios pendentes?',
+    es: '¿Salir con envíos pendientes?',
+  },
   signOutUnsent: {
-    en: { one: '1 item has not reached the server and will be lost.', other: '%{count} items have not reached the server and will be lost.' },
-    pt: { one: '1 item não chegou ao servidor e será perdido.', other: '%{count} itens não chegaram ao servidor e serão perdidos.' },
-    es: { one: '1 elemento no llegó al servidor y se perderá.', other: '%{count} elementos no llegaron al servidor y se perderán.' },
+    en: {
+      one: '1 item has not reached the server and will be lost.',
+      other: '%{count} items have not reached the server and will be lost.',
+    },
+    pt: {
+      one: '1 item não chegou ao servidor e será perdido.',
+      other: '%{count} itens não chegaram ao servidor e serão perdidos.',
+    },
+    es: {
+      one: '1 elemento no llegó al servidor y se perderá.',
+      other: '%{count} elementos no llegaron al servidor y se perderán.',
+    },
   },
   discardAndSignOut: { en: 'Discard and sign out', pt: 'Descartar e sair', es: 'Descartar y salir' },
-  privateLinkTitle: { en: 'This link opens only on your network', pt: 'Este link só abre na sua rede', es: 'Este enlace solo abre en tu red' },
+  privateLinkTitle: {
+    en: 'This link opens only on your network',
+    pt: 'Este link só abre na sua rede',
+    es: 'Este enlace solo abre en tu red',
+  },
   privateLink: {
     en: 'Customers elsewhere cannot open it. For a public link, ask whoever runs your server to give it an internet address (the PUBLIC_URL setting).',
     pt: 'Clientes de fora não conseguem abri-lo. Para ter um link público, peça a quem cuida do servidor que dê a ele um endereço na internet (a configuração PUBLIC_URL).',

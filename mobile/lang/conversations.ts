@@ -16,8 +16,16 @@ export default {
     pt: 'O cliente fez contato sem mensagem. O que você escrever aparece na página particular dele, na sua vitrine.',
     es: 'Contactó sin dejar mensaje. Lo que escribas aparecerá en su página privada de tu escaparate.',
   },
-  emptyPartnership: { en: 'Both teams read what is written here.', pt: 'As duas equipes leem o que for escrito aqui.', es: 'Los dos equipos leen lo que se escriba aquí.' },
-  none: { en: 'No conversation to write in', pt: 'Não há conversa para responder', es: 'No hay conversación donde escribir' },
+  emptyPartnership: {
+    en: 'Both teams read what is written here.',
+    pt: 'As duas equipes leem o que for escrito aqui.',
+    es: 'Los dos equipos leen lo que se escriba aquí.',
+  },
+  none: {
+    en: 'No conversation to write in',
+    pt: 'Não há conversa para responder',
+    es: 'No hay conversación donde escribir',
+  },
   noneWhy: {
     en: 'A conversation starts when the customer uses Contact on your storefront, or writes to your messaging channel.',
     pt: 'A conversa começa quando o cliente usa o Contato da sua vitrine ou escreve para o seu canal de mensagens.',
@@ -31,11 +39,19 @@ export default {
   messaging: { en: 'Messaging app', pt: 'App de mensagens', es: 'App de mensajería' },
   replyTo: { en: 'To %{where}', pt: 'Para %{where}', es: 'Para %{where}' },
   change: { en: 'Change', pt: 'Trocar', es: 'Cambiar' },
-  chooseConversation: { en: 'Where should your reply go?', pt: 'Para onde vai sua resposta?', es: '¿Adónde va tu respuesta?' },
+  chooseConversation: {
+    en: 'Where should your reply go?',
+    pt: 'Para onde vai sua resposta?',
+    es: '¿Adónde va tu respuesta?',
+  },
   started: { en: 'Started: %{when}', pt: 'Início: %{when}', es: 'Inicio: %{when}' },
   bot: { en: 'Chatbot', pt: 'Chatbot', es: 'Chatbot' },
   sending: { en: 'Sending…', pt: 'Enviando…', es: 'Enviando…' },
-  willRetry: { en: 'Trying again soon. %{reason}', pt: 'Nova tentativa em breve. %{reason}', es: 'Se reintentará pronto. %{reason}' },
+  willRetry: {
+    en: 'Trying again soon. %{reason}',
+    pt: 'Nova tentativa em breve. %{reason}',
+    es: 'Se reintentará pronto. %{reason}',
+  },
   notSent: { en: 'Not sent. %{reason}', pt: 'Não enviada. %{reason}', es: 'No se envió. %{reason}' },
   unsent: { en: 'Message: %{body}', pt: 'Mensagem: %{body}', es: 'Mensaje: %{body}' },
 } satisfies Phrases

@@ -8,7 +8,11 @@ export default {
   none: { en: 'No next step', pt: 'Sem próximo passo', es: 'Sin próximo paso' },
   empty_overdue: { en: 'Nothing is overdue', pt: 'Nada atrasado', es: 'Nada atrasado' },
   empty_today: { en: 'Nothing more for today', pt: 'Nada mais para hoje', es: 'Nada más por hoy' },
-  empty_upcoming: { en: 'Nothing planned after today', pt: 'Nada planejado depois de hoje', es: 'Nada previsto después de hoy' },
+  empty_upcoming: {
+    en: 'Nothing planned after today',
+    pt: 'Nada planejado depois de hoje',
+    es: 'Nada previsto después de hoy',
+  },
   empty_none: {
     en: 'Every open lead has a next step',
     pt: 'Todos os leads abertos têm um próximo passo',
@@ -25,7 +29,11 @@ export default {
 
   nextStep: { en: 'Next step', pt: 'Próximo passo', es: 'Próximo paso' },
   unnamed: { en: 'Follow up', pt: 'Dar retorno', es: 'Dar seguimiento' },
-  whenNext: { en: 'When will you get back to them?', pt: 'Quando você vai dar retorno?', es: '¿Cuándo le darás seguimiento?' },
+  whenNext: {
+    en: 'When will you get back to them?',
+    pt: 'Quando você vai dar retorno?',
+    es: '¿Cuándo le darás seguimiento?',
+  },
   callName: { en: 'Call %{name}', pt: 'Ligar para %{name}', es: 'Llamar a %{name}' },
   done: { en: 'Done', pt: 'Feito', es: 'Hecho' },
   doneName: { en: 'Follow-up done: %{name}', pt: 'Retorno feito: %{name}', es: 'Seguimiento hecho: %{name}' },
@@ -36,15 +44,27 @@ export default {
   what: { en: 'What to do', pt: 'O que fazer', es: 'Qué hacer' },
   whatExample: { en: 'e.g. send the figures', pt: 'ex.: enviar a simulação', es: 'p. ej., enviar la simulación' },
   pick: { en: 'Pick a time', pt: 'Escolher horário', es: 'Elegir hora' },
-  past: { en: 'Choose a time that is still to come', pt: 'Escolha um horário que ainda não passou', es: 'Elige una hora que aún no haya pasado' },
+  past: {
+    en: 'Choose a time that is still to come',
+    pt: 'Escolha um horário que ainda não passou',
+    es: 'Elige una hora que aún no haya pasado',
+  },
 
   logCall: { en: 'Log a call', pt: 'Registrar ligação', es: 'Registrar llamada' },
-  howWasCall: { en: 'How did the call with %{name} go?', pt: 'Como foi a ligação com %{name}?', es: '¿Cómo fue la llamada con %{name}?' },
+  howWasCall: {
+    en: 'How did the call with %{name} go?',
+    pt: 'Como foi a ligação com %{name}?',
+    es: '¿Cómo fue la llamada con %{name}?',
+  },
   outcome: { en: 'What happened', pt: 'O que aconteceu', es: 'Qué pasó' },
   talked: { en: 'Talked', pt: 'Conversamos', es: 'Hablamos' },
   noAnswer: { en: 'No answer', pt: 'Não atendeu', es: 'No contestó' },
   leftMessage: { en: 'Left a message', pt: 'Deixei recado', es: 'Dejé mensaje' },
-  keepStep: { en: 'Keep the next step at %{when}', pt: 'Manter o próximo passo: %{when}', es: 'Mantener el próximo paso: %{when}' },
+  keepStep: {
+    en: 'Keep the next step at %{when}',
+    pt: 'Manter o próximo passo: %{when}',
+    es: 'Mantener el próximo paso: %{when}',
+  },
   called: { en: 'Called', pt: 'Liguei', es: 'Llamé' },
   keepAsNote: { en: 'Save as a note', pt: 'Salvar como nota', es: 'Guardar como nota' },
   offline: {
@@ -53,5 +73,9 @@ export default {
     es: 'Cambiar el próximo paso necesita conexión. Lo que pasó se puede guardar ahora y se envía después.',
   },
   notBuying: { en: 'Not buying', pt: 'Não vai comprar', es: 'No va a comprar' },
-  scheduleOffline: { en: 'Changing the next step needs a connection.', pt: 'Mudar o próximo passo precisa de conexão.', es: 'Cambiar el próximo paso necesita conexión.' },
+  scheduleOffline: {
+    en: 'Changing the next step needs a connection.',
+    pt: 'Mudar o próximo passo precisa de conexão.',
+    es: 'Cambiar el próximo paso necesita conexión.',
+  },
 } satisfies Phrases

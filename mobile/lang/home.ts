@@ -14,7 +14,11 @@ export default {
   },
   moreToday: { en: 'More for today', pt: 'Mais para hoje', es: 'Más para hoy' },
   caughtUp: { en: 'All caught up', pt: 'Tudo em dia', es: 'Todo al día' },
-  caughtUpHint: { en: 'Nothing is due today. See what comes next.', pt: 'Nada para hoje. Veja o que vem depois.', es: 'Nada para hoy. Mira lo que sigue.' },
+  caughtUpHint: {
+    en: 'Nothing is due today. See what comes next.',
+    pt: 'Nada para hoje. Veja o que vem depois.',
+    es: 'Nada para hoy. Mira lo que sigue.',
+  },
   unplannedHint: {
     en: 'Nothing is due today, but some leads have no next step.',
     pt: 'Nada para hoje, mas há leads sem próximo passo.',
@@ -27,17 +31,33 @@ export default {
   progress: { en: '%{done} of %{all} done', pt: '%{done} de %{all} concluídos', es: '%{done} de %{all} listos' },
   dismiss: { en: 'Hide', pt: 'Ocultar', es: 'Ocultar' },
   car: { en: 'Add your first vehicle', pt: 'Adicione seu primeiro veículo', es: 'Añade tu primer vehículo' },
-  carHint: { en: 'It shows on your storefront at once.', pt: 'Ele aparece na sua vitrine na hora.', es: 'Aparece en tu escaparate al instante.' },
-  storefront: { en: 'Brand and share your storefront', pt: 'Personalize e divulgue sua vitrine', es: 'Personaliza y comparte tu escaparate' },
+  carHint: {
+    en: 'It shows on your storefront at once.',
+    pt: 'Ele aparece na sua vitrine na hora.',
+    es: 'Aparece en tu escaparate al instante.',
+  },
+  storefront: {
+    en: 'Brand and share your storefront',
+    pt: 'Personalize e divulgue sua vitrine',
+    es: 'Personaliza y comparte tu escaparate',
+  },
   storefrontHint: {
     en: 'Your logo, your colour and a link for customers.',
     pt: 'Seu logo, sua cor e um link para os clientes.',
     es: 'Tu logo, tu color y un enlace para los clientes.',
   },
   channel: { en: 'Connect a channel', pt: 'Conecte um canal', es: 'Conecta un canal' },
-  channelHint: { en: 'Where your ads and Stories go out.', pt: 'Por onde saem seus anúncios e Stories.', es: 'Por donde salen tus anuncios y Stories.' },
+  channelHint: {
+    en: 'Where your ads and Stories go out.',
+    pt: 'Por onde saem seus anúncios e Stories.',
+    es: 'Por donde salen tus anuncios y Stories.',
+  },
   story: { en: 'Schedule your first Story', pt: 'Agende seu primeiro Story', es: 'Programa tu primera Story' },
-  storyHint: { en: 'The artwork is made from a car\'s photo.', pt: 'A arte é feita com a foto do carro.', es: 'El diseño se hace con la foto del auto.' },
+  storyHint: {
+    en: "The artwork is made from a car's photo.",
+    pt: 'A arte é feita com a foto do carro.',
+    es: 'El diseño se hace con la foto del auto.',
+  },
   customers: { en: 'Add your customers', pt: 'Adicione seus clientes', es: 'Añade a tus clientes' },
   customersHint: {
     en: 'One by one, or from a file of contacts.',
@@ -52,6 +72,10 @@ export default {
     es: 'Los clientes reservan visitas y pruebas por su cuenta.',
   },
   team: { en: 'Invite your team', pt: 'Convide sua equipe', es: 'Invita a tu equipo' },
-  teamHint: { en: 'Each seller gets their own leads.', pt: 'Cada vendedor recebe os próprios leads.', es: 'Cada vendedor recibe sus propios contactos.' },
+  teamHint: {
+    en: 'Each seller gets their own leads.',
+    pt: 'Cada vendedor recebe os próprios leads.',
+    es: 'Cada vendedor recibe sus propios contactos.',
+  },
   hidden: { en: 'Set-up list hidden', pt: 'Lista de preparação ocultada', es: 'Lista de preparación oculta' },
 } satisfies Phrases

@@ -15,7 +15,11 @@ export default {
   fromExcel: { en: 'File, Save As, CSV', pt: 'Arquivo, Salvar como, CSV', es: 'Archivo, Guardar como, CSV' },
   google: { en: 'Google Contacts', pt: 'Google Contatos', es: 'Contactos de Google' },
   fromGoogle: { en: 'Export, Google CSV', pt: 'Exportar, CSV do Google', es: 'Exportar, CSV de Google' },
-  fromOutlook: { en: 'People, Manage contacts, Export', pt: 'Pessoas, Gerenciar contatos, Exportar', es: 'Contactos, Administrar contactos, Exportar' },
+  fromOutlook: {
+    en: 'People, Manage contacts, Export',
+    pt: 'Pessoas, Gerenciar contatos, Exportar',
+    es: 'Contactos, Administrar contactos, Exportar',
+  },
   tooLarge: {
     en: 'The file is over %{limit} MB. Split it, and import each part.',
     pt: 'O arquivo passa de %{limit} MB. Divida e importe cada parte.',
@@ -24,8 +28,16 @@ export default {
 
   sending: { en: 'Sending the file', pt: 'Enviando o arquivo', es: 'Enviando el archivo' },
   reading: { en: 'Reading the file', pt: 'Lendo o arquivo', es: 'Leyendo el archivo' },
-  checking: { en: 'Checked %{done} of %{total} rows', pt: '%{done} de %{total} linhas conferidas', es: '%{done} de %{total} filas revisadas' },
-  importing: { en: 'Importing: %{done} of %{total} rows', pt: 'Importando: %{done} de %{total} linhas', es: 'Importando: %{done} de %{total} filas' },
+  checking: {
+    en: 'Checked %{done} of %{total} rows',
+    pt: '%{done} de %{total} linhas conferidas',
+    es: '%{done} de %{total} filas revisadas',
+  },
+  importing: {
+    en: 'Importing: %{done} of %{total} rows',
+    pt: 'Importando: %{done} de %{total} linhas',
+    es: 'Importando: %{done} de %{total} filas',
+  },
   interrupted: {
     en: 'Trying again goes on from where it stopped, and adds nobody twice.',
     pt: 'Tentar de novo continua de onde parou e não duplica ninguém.',
@@ -50,8 +62,16 @@ export default {
     pt: { one: 'Ver mais 1 coluna', other: 'Ver mais %{count} colunas' },
     es: { one: 'Ver 1 columna más', other: 'Ver %{count} columnas más' },
   },
-  needs_phone: { en: 'Choose the column that holds the phone.', pt: 'Escolha a coluna que tem o telefone.', es: 'Elige la columna que tiene el teléfono.' },
-  needs_name: { en: 'Choose the column that holds the name.', pt: 'Escolha a coluna que tem o nome.', es: 'Elige la columna que tiene el nombre.' },
+  needs_phone: {
+    en: 'Choose the column that holds the phone.',
+    pt: 'Escolha a coluna que tem o telefone.',
+    es: 'Elige la columna que tiene el teléfono.',
+  },
+  needs_name: {
+    en: 'Choose the column that holds the name.',
+    pt: 'Escolha a coluna que tem o nome.',
+    es: 'Elige la columna que tiene el nombre.',
+  },
   name: { en: 'Name', pt: 'Nome', es: 'Nombre' },
   first_name: { en: 'First name', pt: 'Primeiro nome', es: 'Primer nombre' },
   middle_name: { en: 'Middle name', pt: 'Nome do meio', es: 'Segundo nombre' },
@@ -62,11 +82,19 @@ export default {
   email: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
   note: { en: 'Note', pt: 'Nota', es: 'Nota' },
   ignore: { en: 'Leave out', pt: 'Não importar', es: 'No importar' },
-  companyUse: { en: 'Used when a row has no name', pt: 'Usada quando a linha não tem nome', es: 'Se usa cuando la fila no tiene nombre' },
+  companyUse: {
+    en: 'Used when a row has no name',
+    pt: 'Usada quando a linha não tem nome',
+    es: 'Se usa cuando la fila no tiene nombre',
+  },
 
   skippedRows: { en: 'Skipped rows', pt: 'Linhas ignoradas', es: 'Filas omitidas' },
   row: { en: 'Row %{row}', pt: 'Linha %{row}', es: 'Fila %{row}' },
-  saveSkipped: { en: 'Save the whole list (%{total})', pt: 'Salvar a lista completa (%{total})', es: 'Guardar la lista completa (%{total})' },
+  saveSkipped: {
+    en: 'Save the whole list (%{total})',
+    pt: 'Salvar a lista completa (%{total})',
+    es: 'Guardar la lista completa (%{total})',
+  },
   import: {
     en: { one: 'Import 1 row', other: 'Import %{total} rows' },
     pt: { one: 'Importar 1 linha', other: 'Importar %{total} linhas' },
@@ -85,7 +113,7 @@ export default {
   },
   stage: { en: 'They start in', pt: 'Eles começam em', es: 'Empiezan en' },
   stage_contacted: {
-    en: 'For people you already know. They stay out of Home\'s count of new leads.',
+    en: "For people you already know. They stay out of Home's count of new leads.",
     pt: 'Para quem você já conhece. Ficam fora da contagem de leads novos do Início.',
     es: 'Para quienes ya conoces. Quedan fuera del recuento de contactos nuevos de Inicio.',
   },

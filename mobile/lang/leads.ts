@@ -4,7 +4,11 @@ export default {
   board: { en: 'Board', pt: 'Funil', es: 'Embudo' },
   list: { en: 'List', pt: 'Lista', es: 'Lista' },
   report: { en: 'Report', pt: 'Relatório', es: 'Informe' },
-  search: { en: 'Search by name, phone or car', pt: 'Buscar por nome, telefone ou carro', es: 'Buscar por nombre, teléfono o auto' },
+  search: {
+    en: 'Search by name, phone or car',
+    pt: 'Buscar por nome, telefone ou carro',
+    es: 'Buscar por nombre, teléfono o auto',
+  },
   searchHint: {
     en: 'Try the start of a name, a few digits of the phone, or the car.',
     pt: 'Tente o começo do nome, alguns dígitos do telefone ou o carro.',
@@ -12,7 +16,11 @@ export default {
   },
   closeSearch: { en: 'Close the search', pt: 'Fechar a busca', es: 'Cerrar la búsqueda' },
   choose: { en: 'Choose a customer', pt: 'Escolha um cliente', es: 'Elige un cliente' },
-  nobodyToPick: { en: 'No customers to choose from', pt: 'Nenhum cliente para escolher', es: 'No hay clientes para elegir' },
+  nobodyToPick: {
+    en: 'No customers to choose from',
+    pt: 'Nenhum cliente para escolher',
+    es: 'No hay clientes para elegir',
+  },
   filter: { en: 'Filter', pt: 'Filtrar', es: 'Filtrar' },
   clearFilters: { en: 'Clear filters', pt: 'Limpar filtros', es: 'Quitar filtros' },
   removeFilter: { en: 'Remove the filter %{name}', pt: 'Remover o filtro %{name}', es: 'Quitar el filtro %{name}' },
@@ -22,7 +30,11 @@ export default {
   source: { en: 'Source', pt: 'Origem', es: 'Origen' },
   add: { en: 'Add a lead', pt: 'Adicionar lead', es: 'Añadir contacto' },
   import: { en: 'Import customers', pt: 'Importar clientes', es: 'Importar clientes' },
-  importExport: { en: 'Import or export customers', pt: 'Importar ou exportar clientes', es: 'Importar o exportar clientes' },
+  importExport: {
+    en: 'Import or export customers',
+    pt: 'Importar ou exportar clientes',
+    es: 'Importar o exportar clientes',
+  },
   emptyTitle: { en: 'No leads yet', pt: 'Nenhum lead ainda', es: 'Aún no hay contactos' },
   emptyMessage: {
     en: 'Add whoever walks in. Enquiries from your storefront arrive here by themselves.',
@@ -38,7 +50,11 @@ export default {
 
   moveName: { en: 'Move %{name} to…', pt: 'Mover %{name} para…', es: 'Mover a %{name} a…' },
   moved: { en: '%{name} moved to %{stage}', pt: '%{name} foi para %{stage}', es: '%{name} pasó a %{stage}' },
-  notMoved: { en: '%{name} was not moved. %{reason}', pt: 'Não foi possível mover %{name}. %{reason}', es: 'No se pudo mover a %{name}. %{reason}' },
+  notMoved: {
+    en: '%{name} was not moved. %{reason}',
+    pt: 'Não foi possível mover %{name}. %{reason}',
+    es: 'No se pudo mover a %{name}. %{reason}',
+  },
   whyLost: { en: 'Why was %{name} lost?', pt: 'Por que perdemos %{name}?', es: '¿Por qué se perdió a %{name}?' },
   otherReason: { en: 'Another reason', pt: 'Outro motivo', es: 'Otro motivo' },
   markLost: { en: 'Mark as lost', pt: 'Marcar como perdido', es: 'Marcar como perdido' },
@@ -60,13 +76,13 @@ export default {
   email: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
   car: { en: 'Car of interest', pt: 'Carro de interesse', es: 'Auto de interés' },
   knownPhone: {
-    en: 'That phone is already a customer\'s. Here is their lead.',
+    en: "That phone is already a customer's. Here is their lead.",
     pt: 'Esse telefone já é de um cliente. Este é o lead dele.',
     es: 'Ese teléfono ya es de un cliente. Este es su contacto.',
   },
   samePerson: { en: 'Is this the same person?', pt: 'É a mesma pessoa?', es: '¿Es la misma persona?' },
   noPhone: {
-    en: 'The partner keeps this customer\'s phone',
+    en: "The partner keeps this customer's phone",
     pt: 'O telefone deste cliente fica com o parceiro',
     es: 'El socio conserva el teléfono de este cliente',
   },
@@ -75,7 +91,11 @@ export default {
   assign: { en: 'Assign a seller', pt: 'Atribuir vendedor', es: 'Asignar vendedor' },
   sellerIs: { en: 'Seller: %{name}', pt: 'Vendedor: %{name}', es: 'Vendedor: %{name}' },
   assigned: { en: 'Assigned to %{name}', pt: 'Atribuído a %{name}', es: 'Asignado a %{name}' },
-  handOverTitle: { en: 'Hand this lead to %{name}?', pt: 'Passar este lead para %{name}?', es: '¿Pasar este contacto a %{name}?' },
+  handOverTitle: {
+    en: 'Hand this lead to %{name}?',
+    pt: 'Passar este lead para %{name}?',
+    es: '¿Pasar este contacto a %{name}?',
+  },
   handOverMessage: { en: 'You will no longer see it.', pt: 'Você deixará de vê-lo.', es: 'Dejarás de verlo.' },
   handOver: { en: 'Hand over', pt: 'Passar', es: 'Pasar' },
   askOwner: {
@@ -91,7 +111,11 @@ export default {
   carRemoved: { en: '%{car} removed', pt: '%{car} removido', es: '%{car} quitado' },
   similar: { en: 'Similar cars in stock', pt: 'Carros parecidos no estoque', es: 'Autos similares en inventario' },
   addProposal: { en: 'Add a proposal', pt: 'Adicionar proposta', es: 'Añadir propuesta' },
-  book: { en: 'Book a visit or test drive', pt: 'Agendar visita ou test drive', es: 'Agendar visita o prueba de manejo' },
+  book: {
+    en: 'Book a visit or test drive',
+    pt: 'Agendar visita ou test drive',
+    es: 'Agendar visita o prueba de manejo',
+  },
   addToLead: { en: 'Add to this lead', pt: 'Adicionar a este lead', es: 'Añadir a este contacto' },
   erase: { en: 'Erase customer', pt: 'Apagar cliente', es: 'Borrar cliente' },
   eraseTitle: { en: 'Erase %{name}?', pt: 'Apagar %{name}?', es: '¿Borrar a %{name}?' },
@@ -118,7 +142,11 @@ export default {
   chooseAnother: { en: 'Choose another', pt: 'Escolher outro', es: 'Elegir otro' },
   swap: { en: 'Swap', pt: 'Inverter', es: 'Invertir' },
   afterMerge: { en: 'After the merge', pt: 'Depois de mesclar', es: 'Después de fusionar' },
-  phones: { en: 'Either phone finds this lead', pt: 'Qualquer dos telefones encontra este lead', es: 'Cualquiera de los teléfonos encuentra este contacto' },
+  phones: {
+    en: 'Either phone finds this lead',
+    pt: 'Qualquer dos telefones encontra este lead',
+    es: 'Cualquiera de los teléfonos encuentra este contacto',
+  },
   mergeKeeps: {
     en: 'Every note, message, proposal, appointment and appraisal is kept, with its author and date. A merge cannot be undone.',
     pt: 'Todas as notas, mensagens, propostas, visitas e avaliações são mantidas, com autor e data. Não dá para desfazer.',

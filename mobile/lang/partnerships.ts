@@ -6,13 +6,21 @@ export default {
   stock: { en: 'Partner stock', pt: 'Estoque de parceiros', es: 'Inventario de aliados' },
   terms: { en: 'My terms', pt: 'Minhas condições', es: 'Mis condiciones' },
 
-  enabled: { en: 'Share my cars with partners', pt: 'Compartilhar meus carros com parceiros', es: 'Compartir mis coches con aliados' },
+  enabled: {
+    en: 'Share my cars with partners',
+    pt: 'Compartilhar meus carros com parceiros',
+    es: 'Compartir mis coches con aliados',
+  },
   enabledHint: {
     en: 'Other dealers find only the cars that you mark for partners, and never their plates.',
     pt: 'Outras lojas só encontram os carros que você marca para parceiros, e nunca as placas.',
     es: 'Otros concesionarios solo encuentran los coches que marcas para aliados, y nunca sus matrículas.',
   },
-  percent: { en: 'Commission, % of the sale price', pt: 'Comissão, % do preço de venda', es: 'Comisión, % del precio de venta' },
+  percent: {
+    en: 'Commission, % of the sale price',
+    pt: 'Comissão, % do preço de venda',
+    es: 'Comisión, % del precio de venta',
+  },
   percentHint: {
     en: 'A deal keeps the percentage that it was accepted with.',
     pt: 'Cada negócio mantém a porcentagem com que foi aceito.',
@@ -28,21 +36,37 @@ export default {
     es: 'Los coches aparecen aquí cuando otros concesionarios de este servidor los comparten.',
   },
   commission: { en: '%{percent}% commission', pt: '%{percent}% de comissão', es: '%{percent}% de comisión' },
-  atAskingPrice: { en: 'You earn %{amount} at the asking price', pt: 'Você ganha %{amount} no preço anunciado', es: 'Ganas %{amount} al precio anunciado' },
+  atAskingPrice: {
+    en: 'You earn %{amount} at the asking price',
+    pt: 'Você ganha %{amount} no preço anunciado',
+    es: 'Ganas %{amount} al precio anunciado',
+  },
   request: { en: 'Request partnership', pt: 'Pedir parceria', es: 'Solicitar alianza' },
   sent: { en: 'Request sent', pt: 'Pedido enviado', es: 'Solicitud enviada' },
   asked: { en: 'Already requested', pt: 'Já solicitado', es: 'Ya solicitado' },
   customer: { en: 'Your customer', pt: 'Seu cliente', es: 'Tu cliente' },
-  customerHint: { en: 'The other dealer never sees who it is.', pt: 'A outra loja nunca vê quem é.', es: 'El otro concesionario nunca ve quién es.' },
+  customerHint: {
+    en: 'The other dealer never sees who it is.',
+    pt: 'A outra loja nunca vê quem é.',
+    es: 'El otro concesionario nunca ve quién es.',
+  },
   seeAd: { en: 'See the full ad', pt: 'Ver o anúncio completo', es: 'Ver el anuncio completo' },
 
-  noDeals: { en: 'No requests or deals yet', pt: 'Nenhum pedido ou negócio ainda', es: 'Aún no hay solicitudes ni tratos' },
+  noDeals: {
+    en: 'No requests or deals yet',
+    pt: 'Nenhum pedido ou negócio ainda',
+    es: 'Aún no hay solicitudes ni tratos',
+  },
   noDealsHint: {
     en: 'Have a customer but not the car? Find it at a partner and earn a commission.',
     pt: 'Tem o cliente, mas não o carro? Encontre-o em um parceiro e ganhe comissão.',
     es: '¿Tienes el cliente pero no el coche? Búscalo en un aliado y gana una comisión.',
   },
-  yourCar: { en: 'Your car · %{seller}, %{partner}', pt: 'Seu carro · %{seller}, %{partner}', es: 'Tu coche · %{seller}, %{partner}' },
+  yourCar: {
+    en: 'Your car · %{seller}, %{partner}',
+    pt: 'Seu carro · %{seller}, %{partner}',
+    es: 'Tu coche · %{seller}, %{partner}',
+  },
   theirCar: { en: 'Car at %{partner}', pt: 'Carro de %{partner}', es: 'Coche de %{partner}' },
   requested: { en: 'Requested', pt: 'Solicitada', es: 'Solicitada' },
   accepted: { en: 'Accepted', pt: 'Aceita', es: 'Aceptada' },
@@ -52,21 +76,37 @@ export default {
   due: { en: '%{amount} due', pt: '%{amount} em aberto', es: '%{amount} pendiente' },
   paid: { en: '%{amount} paid', pt: '%{amount} pagos', es: '%{amount} pagado' },
   soldFor: { en: 'Sold for %{amount}', pt: 'Vendido por %{amount}', es: 'Vendido por %{amount}' },
-  waitsForPartner: { en: 'Waiting for %{partner} to answer.', pt: 'Aguardando a resposta de %{partner}.', es: 'Esperando la respuesta de %{partner}.' },
-  waitsForOwner: { en: 'Waiting for an owner to answer.', pt: 'Aguardando a resposta de um proprietário.', es: 'Esperando la respuesta de un propietario.' },
+  waitsForPartner: {
+    en: 'Waiting for %{partner} to answer.',
+    pt: 'Aguardando a resposta de %{partner}.',
+    es: 'Esperando la respuesta de %{partner}.',
+  },
+  waitsForOwner: {
+    en: 'Waiting for an owner to answer.',
+    pt: 'Aguardando a resposta de um proprietário.',
+    es: 'Esperando la respuesta de un propietario.',
+  },
 
   accept: { en: 'Accept', pt: 'Aceitar', es: 'Aceptar' },
   reject: { en: 'Reject', pt: 'Recusar', es: 'Rechazar' },
   rejectTitle: { en: 'Reject this request?', pt: 'Recusar este pedido?', es: '¿Rechazar esta solicitud?' },
   win: { en: 'Close as won', pt: 'Fechar como ganha', es: 'Cerrar como ganada' },
   lose: { en: 'Close as lost', pt: 'Fechar como perdida', es: 'Cerrar como perdida' },
-  loseTitle: { en: 'Close this deal as lost?', pt: 'Fechar este negócio como perdido?', es: '¿Cerrar este trato como perdido?' },
+  loseTitle: {
+    en: 'Close this deal as lost?',
+    pt: 'Fechar este negócio como perdido?',
+    es: '¿Cerrar este trato como perdido?',
+  },
   final: {
     en: '%{partner} will be told, and would have to ask again.',
     pt: 'Vamos avisar %{partner}, que teria de pedir de novo.',
     es: 'Avisaremos a %{partner}, que tendría que solicitarlo de nuevo.',
   },
-  owed: { en: 'You will owe %{partner} %{amount}.', pt: 'Você deverá %{amount} a %{partner}.', es: 'Deberás %{amount} a %{partner}.' },
+  owed: {
+    en: 'You will owe %{partner} %{amount}.',
+    pt: 'Você deverá %{amount} a %{partner}.',
+    es: 'Deberás %{amount} a %{partner}.',
+  },
   winHint: {
     en: 'This marks the car sold, takes down its ads and closes its other deals.',
     pt: 'Isto marca o carro como vendido, retira seus anúncios e encerra os outros negócios dele.',
@@ -74,6 +114,10 @@ export default {
   },
   sell: { en: 'Sell the car', pt: 'Vender o carro', es: 'Vender el coche' },
   markPaid: { en: 'Mark commission paid', pt: 'Marcar comissão como paga', es: 'Marcar comisión como pagada' },
-  markUnpaid: { en: 'Mark commission unpaid', pt: 'Marcar comissão como não paga', es: 'Marcar comisión como no pagada' },
+  markUnpaid: {
+    en: 'Mark commission unpaid',
+    pt: 'Marcar comissão como não paga',
+    es: 'Marcar comisión como no pagada',
+  },
   openCar: { en: 'Open car', pt: 'Abrir carro', es: 'Abrir coche' },
 } satisfies Phrases

@@ -17,7 +17,11 @@ export default {
   hours: { en: '%{count} h', pt: '%{count} h', es: '%{count} h' },
   days: { en: '%{count} days', pt: '%{count} dias', es: '%{count} días' },
   funnel: { en: 'How far leads got', pt: 'Até onde os leads chegaram', es: 'Hasta dónde llegaron' },
-  ofPrevious: { en: '%{share} of the stage before', pt: '%{share} da etapa anterior', es: '%{share} de la etapa anterior' },
+  ofPrevious: {
+    en: '%{share} of the stage before',
+    pt: '%{share} da etapa anterior',
+    es: '%{share} de la etapa anterior',
+  },
   bySeller: { en: 'By seller', pt: 'Por vendedor', es: 'Por vendedor' },
   bySource: { en: 'By source', pt: 'Por origem', es: 'Por origen' },
   lostReasons: { en: 'Why leads were lost', pt: 'Motivos de perda', es: 'Motivos de pérdida' },

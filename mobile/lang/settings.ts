@@ -43,14 +43,26 @@ export default {
     es: 'Invitación creada. Este servidor no envía correo; comparte tú el código.',
   },
   invites: { en: 'Waiting to join', pt: 'Aguardando entrada', es: 'Pendientes de unirse' },
-  inviteUntil: { en: '%{role} · valid until %{day}', pt: '%{role} · vale até %{day}', es: '%{role} · válida hasta %{day}' },
-  shareInvite: { en: 'Share the invite for %{email}', pt: 'Compartilhar o convite de %{email}', es: 'Compartir la invitación de %{email}' },
+  inviteUntil: {
+    en: '%{role} · valid until %{day}',
+    pt: '%{role} · vale até %{day}',
+    es: '%{role} · válida hasta %{day}',
+  },
+  shareInvite: {
+    en: 'Share the invite for %{email}',
+    pt: 'Compartilhar o convite de %{email}',
+    es: 'Compartir la invitación de %{email}',
+  },
   inviteText: {
     en: 'Join %{business} on Forecourt with the code %{code}',
     pt: 'Entre na equipe de %{business} no Forecourt com o código %{code}',
     es: 'Únete a %{business} en Forecourt con el código %{code}',
   },
-  withdrawInvite: { en: 'Withdraw the invite for %{email}', pt: 'Cancelar o convite de %{email}', es: 'Retirar la invitación de %{email}' },
+  withdrawInvite: {
+    en: 'Withdraw the invite for %{email}',
+    pt: 'Cancelar o convite de %{email}',
+    es: 'Retirar la invitación de %{email}',
+  },
   withdraw: { en: 'Withdraw invite', pt: 'Cancelar convite', es: 'Retirar invitación' },
   withdrawMessage: {
     en: 'The code sent to %{email} will stop working.',
@@ -75,11 +87,15 @@ export default {
   successor: { en: 'Who takes their leads', pt: 'Quem fica com os leads', es: 'Quién se queda con sus contactos' },
   removed: { en: '%{name} was removed', pt: '%{name} saiu da equipe', es: '%{name} ya no está en el equipo' },
 
-  yourLink: { en: 'Your storefront\'s link', pt: 'O link da sua vitrine', es: 'El enlace de tu escaparate' },
+  yourLink: { en: "Your storefront's link", pt: 'O link da sua vitrine', es: 'El enlace de tu escaparate' },
   preview: { en: 'Preview', pt: 'Visualizar', es: 'Vista previa' },
   openInBrowser: { en: 'Open in the browser', pt: 'Abrir no navegador', es: 'Abrir en el navegador' },
   brand: { en: 'Brand', pt: 'Marca', es: 'Marca' },
-  brandOwnerOnly: { en: 'Only an owner can change the branding.', pt: 'Só um proprietário pode alterar a marca.', es: 'Solo un propietario puede cambiar la marca.' },
+  brandOwnerOnly: {
+    en: 'Only an owner can change the branding.',
+    pt: 'Só um proprietário pode alterar a marca.',
+    es: 'Solo un propietario puede cambiar la marca.',
+  },
   addLogo: { en: 'Add a logo', pt: 'Adicionar logo', es: 'Añadir logo' },
   changeLogo: { en: 'Change logo', pt: 'Trocar logo', es: 'Cambiar logo' },
   removeLogo: { en: 'Remove logo', pt: 'Remover logo', es: 'Quitar logo' },
@@ -111,7 +127,7 @@ export default {
   appLanguage: { en: 'Your language', pt: 'Seu idioma', es: 'Tu idioma' },
   morningEmail: { en: 'Morning e-mail', pt: 'E-mail da manhã', es: 'Correo de la mañana' },
   morningEmailHint: {
-    en: 'The day\'s follow-ups, before you open.',
+    en: "The day's follow-ups, before you open.",
     pt: 'Os retornos do dia, antes de abrir a loja.',
     es: 'Los seguimientos del día, antes de abrir.',
   },
@@ -128,8 +144,16 @@ export default {
     pt: 'Moeda e distância ficam fixas agora que você tem veículos.',
     es: 'La moneda y la distancia quedan fijas ahora que tienes vehículos.',
   },
-  storeLanguage: { en: 'Language of the storefront and Stories', pt: 'Idioma da vitrine e dos Stories', es: 'Idioma del escaparate y las Stories' },
-  zoneTitle: { en: 'Change to %{city} time?', pt: 'Mudar para o horário de %{city}?', es: '¿Cambiar a la hora de %{city}?' },
+  storeLanguage: {
+    en: 'Language of the storefront and Stories',
+    pt: 'Idioma da vitrine e dos Stories',
+    es: 'Idioma del escaparate y las Stories',
+  },
+  zoneTitle: {
+    en: 'Change to %{city} time?',
+    pt: 'Mudar para o horário de %{city}?',
+    es: '¿Cambiar a la hora de %{city}?',
+  },
   zoneMessage: {
     en: 'Scheduled Stories keep the time on the clock: one set for 18:00 will go out at 18:00 in %{city}. Appointments and follow-ups keep their moment, so their times will read differently.',
     pt: 'Os Stories agendados mantêm a hora do relógio: um marcado para 18:00 sairá às 18:00 em %{city}. Visitas e retornos mantêm o mesmo instante, então aparecerão com outra hora.',
@@ -145,8 +169,16 @@ export default {
     pt: 'Grátis: uma rede social e um site de classificados. Quem cuida do servidor pode mudar.',
     es: 'Gratis: una red social y un sitio de clasificados. Quien administra el servidor puede cambiarlo.',
   },
-  pro: { en: 'Pro: every channel is included.', pt: 'Pro: todos os canais estão incluídos.', es: 'Pro: incluye todos los canales.' },
-  noMailTitle: { en: 'E-mail is not being sent', pt: 'Os e-mails não estão sendo enviados', es: 'No se están enviando correos' },
+  pro: {
+    en: 'Pro: every channel is included.',
+    pt: 'Pro: todos os canais estão incluídos.',
+    es: 'Pro: incluye todos los canales.',
+  },
+  noMailTitle: {
+    en: 'E-mail is not being sent',
+    pt: 'Os e-mails não estão sendo enviados',
+    es: 'No se están enviando correos',
+  },
   noMail: {
     en: 'Invites, password links and notices are saved as files on the server. Ask whoever runs it to set SMTP_URL.',
     pt: 'Convites, links de senha e avisos ficam salvos como arquivos no servidor. Peça a quem cuida dele para definir SMTP_URL.',

@@ -4,7 +4,11 @@ export default {
   add: { en: 'Add vehicle', pt: 'Adicionar veículo', es: 'Añadir vehículo' },
   edit: { en: 'Edit vehicle', pt: 'Editar veículo', es: 'Editar vehículo' },
   vehicle: { en: 'Vehicle', pt: 'Veículo', es: 'Vehículo' },
-  search: { en: 'Search make, model or plate', pt: 'Buscar marca, modelo ou placa', es: 'Buscar marca, modelo o matrícula' },
+  search: {
+    en: 'Search make, model or plate',
+    pt: 'Buscar marca, modelo ou placa',
+    es: 'Buscar marca, modelo o matrícula',
+  },
   status: { en: 'Status', pt: 'Situação', es: 'Estado' },
   emptyTitle: { en: 'Add your first vehicle', pt: 'Adicione seu primeiro veículo', es: 'Añade tu primer vehículo' },
   emptyMessage: {
@@ -12,7 +16,11 @@ export default {
     pt: 'Cadastre uma vez. Ele entra na sua vitrine, pronto para Stories e anúncios.',
     es: 'Regístralo una vez. Aparece en tu escaparate, listo para Stories y anuncios.',
   },
-  noMatchesHint: { en: 'Try other words, or another status.', pt: 'Tente outras palavras ou outra situação.', es: 'Prueba otras palabras u otro estado.' },
+  noMatchesHint: {
+    en: 'Try other words, or another status.',
+    pt: 'Tente outras palavras ou outra situação.',
+    es: 'Prueba otras palabras u otro estado.',
+  },
   chooseCar: { en: 'Choose a car', pt: 'Escolha um carro', es: 'Elige un coche' },
   noneInStock: { en: 'No cars in stock', pt: 'Nenhum carro em estoque', es: 'No hay coches en el inventario' },
 
@@ -39,11 +47,23 @@ export default {
     pt: 'Salvo neste aparelho. Será enviado quando a conexão voltar.',
     es: 'Guardado en este dispositivo. Se enviará cuando vuelva la conexión.',
   },
-  beingSent: { en: 'This vehicle is being sent now.', pt: 'Este veículo está sendo enviado.', es: 'Este vehículo se está enviando.' },
+  beingSent: {
+    en: 'This vehicle is being sent now.',
+    pt: 'Este veículo está sendo enviado.',
+    es: 'Este vehículo se está enviando.',
+  },
   notAccepted: { en: 'Not accepted', pt: 'Não aceito', es: 'No aceptado' },
-  changesPending: { en: 'Your changes have not been sent yet.', pt: 'Suas alterações ainda não foram enviadas.', es: 'Tus cambios aún no se han enviado.' },
+  changesPending: {
+    en: 'Your changes have not been sent yet.',
+    pt: 'Suas alterações ainda não foram enviadas.',
+    es: 'Tus cambios aún no se han enviado.',
+  },
 
-  photos: { en: 'Photos · %{count} of %{limit}', pt: 'Fotos · %{count} de %{limit}', es: 'Fotos · %{count} de %{limit}' },
+  photos: {
+    en: 'Photos · %{count} of %{limit}',
+    pt: 'Fotos · %{count} de %{limit}',
+    es: 'Fotos · %{count} de %{limit}',
+  },
   photo: { en: 'Photo %{place}', pt: 'Foto %{place}', es: 'Foto %{place}' },
   previousPhoto: { en: 'Previous photo', pt: 'Foto anterior', es: 'Foto anterior' },
   nextPhoto: { en: 'Next photo', pt: 'Próxima foto', es: 'Foto siguiente' },
@@ -51,7 +71,11 @@ export default {
   camera: { en: 'Camera', pt: 'Câmera', es: 'Cámara' },
   library: { en: 'Library', pt: 'Galeria', es: 'Galería' },
   takePhoto: { en: 'Take photo', pt: 'Tirar foto', es: 'Hacer foto' },
-  reorderHint: { en: 'Hold and drag to reorder.', pt: 'Segure e arraste para reordenar.', es: 'Mantén y arrastra para ordenar.' },
+  reorderHint: {
+    en: 'Hold and drag to reorder.',
+    pt: 'Segure e arraste para reordenar.',
+    es: 'Mantén y arrastra para ordenar.',
+  },
   makeCover: { en: 'Make it the cover', pt: 'Usar como capa', es: 'Usar como portada' },
   moveEarlier: { en: 'Move earlier', pt: 'Mover para antes', es: 'Mover antes' },
   moveLater: { en: 'Move later', pt: 'Mover para depois', es: 'Mover después' },
@@ -59,22 +83,39 @@ export default {
   uploading: { en: 'Uploading', pt: 'Enviando', es: 'Subiendo' },
   notUploaded: { en: 'Not uploaded', pt: 'Não enviada', es: 'Sin subir' },
   photosWaiting: {
-    en: { one: '1 photo is not uploaded yet. It is kept, and goes when you save.', other: '%{count} photos are not uploaded yet. They are kept, and go when you save.' },
-    pt: { one: '1 foto ainda não foi enviada. Ela fica guardada e vai ao salvar.', other: '%{count} fotos ainda não foram enviadas. Elas ficam guardadas e vão ao salvar.' },
-    es: { one: '1 foto aún no se subió. Se conserva y se envía al guardar.', other: '%{count} fotos aún no se subieron. Se conservan y se envían al guardar.' },
+    en: {
+      one: '1 photo is not uploaded yet. It is kept, and goes when you save.',
+      other: '%{count} photos are not uploaded yet. They are kept, and go when you save.',
+    },
+    pt: {
+      one: '1 foto ainda não foi enviada. Ela fica guardada e vai ao salvar.',
+      other: '%{count} fotos ainda não foram enviadas. Elas ficam guardadas e vão ao salvar.',
+    },
+    es: {
+      one: '1 foto aún no se subió. Se conserva y se envía al guardar.',
+      other: '%{count} fotos aún no se subieron. Se conservan y se envían al guardar.',
+    },
   },
   tooManyPhotos: {
     en: 'A vehicle can have %{limit} photos; the rest were left out.',
     pt: 'Um veículo pode ter %{limit} fotos; as outras ficaram de fora.',
     es: 'Un vehículo admite %{limit} fotos; las demás quedaron fuera.',
   },
-  unreadablePhoto: { en: '"%{file}" could not be opened as a photo.', pt: 'Não foi possível abrir "%{file}" como foto.', es: 'No se pudo abrir "%{file}" como foto.' },
+  unreadablePhoto: {
+    en: '"%{file}" could not be opened as a photo.',
+    pt: 'Não foi possível abrir "%{file}" como foto.',
+    es: 'No se pudo abrir "%{file}" como foto.',
+  },
   photoLost: {
     en: '"%{file}" is no longer on this device. Remove it and add it again.',
     pt: '"%{file}" não está mais neste aparelho. Remova e adicione de novo.',
     es: '"%{file}" ya no está en este dispositivo. Quítala y añádela de nuevo.',
   },
-  cameraFailed: { en: 'The camera did not work. Try the library.', pt: 'A câmera não funcionou. Tente a galeria.', es: 'La cámara no funcionó. Prueba la galería.' },
+  cameraFailed: {
+    en: 'The camera did not work. Try the library.',
+    pt: 'A câmera não funcionou. Tente a galeria.',
+    es: 'La cámara no funcionó. Prueba la galería.',
+  },
   cameraDenied: {
     en: 'Forecourt needs the camera to photograph your vehicles. Allow it in settings.',
     pt: 'O Forecourt precisa da câmera para fotografar seus veículos. Permita nas configurações.',
@@ -95,9 +136,17 @@ export default {
   markSold: { en: 'Mark sold', pt: 'Marcar vendido', es: 'Marcar vendido' },
   details: { en: 'Details', pt: 'Detalhes', es: 'Detalles' },
   interested: { en: 'Interested customers', pt: 'Clientes interessados', es: 'Clientes interesados' },
-  nobodyInterested: { en: 'No one has asked about it yet.', pt: 'Ninguém perguntou por ele ainda.', es: 'Nadie ha preguntado por él todavía.' },
+  nobodyInterested: {
+    en: 'No one has asked about it yet.',
+    pt: 'Ninguém perguntou por ele ainda.',
+    es: 'Nadie ha preguntado por él todavía.',
+  },
   was: { en: 'Was %{price}', pt: 'Era %{price}', es: 'Antes %{price}' },
-  soldFor: { en: 'Sold for %{price} on %{date}', pt: 'Vendido por %{price} em %{date}', es: 'Vendido por %{price} el %{date}' },
+  soldFor: {
+    en: 'Sold for %{price} on %{date}',
+    pt: 'Vendido por %{price} em %{date}',
+    es: 'Vendido por %{price} el %{date}',
+  },
   undoSale: { en: 'Undo sale', pt: 'Desfazer venda', es: 'Deshacer venta' },
   undoSaleMessage: {
     en: 'The car is available again and its buyer goes back a stage. An unpaid commission is withdrawn. Ads and Stories stay down until you send them again.',
@@ -115,7 +164,11 @@ export default {
   carSold: { en: 'Car sold', pt: 'Carro vendido', es: 'Coche vendido' },
   buyer: { en: 'Buyer', pt: 'Comprador', es: 'Comprador' },
   salePrice: { en: 'Sale price', pt: 'Preço de venda', es: 'Precio de venta' },
-  partnerQuestion: { en: 'Did the buyer come through a partner?', pt: 'O comprador veio por um parceiro?', es: '¿El comprador llegó por un socio?' },
+  partnerQuestion: {
+    en: 'Did the buyer come through a partner?',
+    pt: 'O comprador veio por um parceiro?',
+    es: '¿El comprador llegó por un socio?',
+  },
   noPartner: { en: 'No', pt: 'Não', es: 'No' },
   answerPartner: {
     en: 'Answer this, so that no commission is missed.',
@@ -128,16 +181,28 @@ export default {
     es: 'El coche sale del escaparate, se retiran sus anuncios y se cancelan sus Stories.',
   },
   confirmSale: { en: 'Confirm sale', pt: 'Confirmar venda', es: 'Confirmar venta' },
-  wonWithoutCar: { en: 'Won without a car from stock', pt: 'Ganho sem carro do estoque', es: 'Ganado sin coche del inventario' },
+  wonWithoutCar: {
+    en: 'Won without a car from stock',
+    pt: 'Ganho sem carro do estoque',
+    es: 'Ganado sin coche del inventario',
+  },
   saleRecorded: { en: 'Sale recorded', pt: 'Venda registrada', es: 'Venta registrada' },
 
   sheetNeedsPhoto: { en: 'A sheet needs a photo', pt: 'A ficha precisa de uma foto', es: 'La ficha necesita una foto' },
-  noPhotos: { en: 'Stories and the PDF sheet need a photo.', pt: 'Stories e a ficha em PDF precisam de uma foto.', es: 'Las Stories y la ficha en PDF necesitan una foto.' },
+  noPhotos: {
+    en: 'Stories and the PDF sheet need a photo.',
+    pt: 'Stories e a ficha em PDF precisam de uma foto.',
+    es: 'Las Stories y la ficha en PDF necesitan una foto.',
+  },
   addPhoto: { en: 'Add a photo', pt: 'Adicionar foto', es: 'Añadir una foto' },
   sheetHint: {
     en: 'One page for the windscreen. Its code opens this car on your storefront.',
     pt: 'Uma página para o para-brisa. O código abre este carro na sua vitrine.',
     es: 'Una página para el parabrisas. Su código abre este coche en tu escaparate.',
   },
-  scan: { en: 'Scan for photos and a test drive', pt: 'Escaneie para ver fotos e agendar um test drive', es: 'Escanea para ver fotos y reservar una prueba' },
+  scan: {
+    en: 'Scan for photos and a test drive',
+    pt: 'Escaneie para ver fotos e agendar um test drive',
+    es: 'Escanea para ver fotos y reservar una prueba',
+  },
 } satisfies Phrases

@@ -33,19 +33,30 @@ export default {
   previous: { en: 'Previous Story', pt: 'Story anterior', es: 'Story anterior' },
   earlier: { en: 'Earlier Stories', pt: 'Stories anteriores', es: 'Stories anteriores' },
   waiting: {
-    en: { one: '1 Story is waiting to be posted by hand.', other: '%{count} Stories are waiting to be posted by hand.' },
+    en: {
+      one: '1 Story is waiting to be posted by hand.',
+      other: '%{count} Stories are waiting to be posted by hand.',
+    },
     pt: { one: '1 Story espera a publicação manual.', other: '%{count} Stories esperam a publicação manual.' },
     es: { one: '1 Story espera que la publiques a mano.', other: '%{count} Stories esperan que las publiques a mano.' },
   },
 
   schedule: { en: 'Schedule Story', pt: 'Agendar Story', es: 'Programar Story' },
-  scheduleOn: { en: 'Schedule a Story for %{day}', pt: 'Agendar um Story para %{day}', es: 'Programar una Story para el %{day}' },
+  scheduleOn: {
+    en: 'Schedule a Story for %{day}',
+    pt: 'Agendar um Story para %{day}',
+    es: 'Programar una Story para el %{day}',
+  },
   edit: { en: 'Edit Story', pt: 'Editar Story', es: 'Editar Story' },
   whichCar: { en: 'Which car?', pt: 'Qual carro?', es: '¿Qué coche?' },
   chooseCar: { en: 'Choose a car', pt: 'Escolher um carro', es: 'Elegir un coche' },
   preview: { en: 'Preview', pt: 'Prévia', es: 'Vista previa' },
   enlarge: { en: 'Enlarge the preview', pt: 'Ampliar a prévia', es: 'Ampliar la vista previa' },
-  previewOffline: { en: 'The preview needs a connection.', pt: 'A prévia precisa de conexão.', es: 'La vista previa necesita conexión.' },
+  previewOffline: {
+    en: 'The preview needs a connection.',
+    pt: 'A prévia precisa de conexão.',
+    es: 'La vista previa necesita conexión.',
+  },
   previewFailed: {
     en: 'The preview did not load. Tap to try again.',
     pt: 'A prévia não carregou. Toque para tentar de novo.',
@@ -55,7 +66,11 @@ export default {
   showroom: { en: 'Showroom', pt: 'Showroom', es: 'Vitrina' },
   full_photo: { en: 'Full photo', pt: 'Foto inteira', es: 'Foto entera' },
   price_drop: { en: 'Price drop', pt: 'Baixou', es: 'Rebaja' },
-  noPriceDrop: { en: 'Lower the price to get Price drop.', pt: 'Reduza o preço para usar o Baixou.', es: 'Baja el precio para usar Rebaja.' },
+  noPriceDrop: {
+    en: 'Lower the price to get Price drop.',
+    pt: 'Reduza o preço para usar o Baixou.',
+    es: 'Baja el precio para usar Rebaja.',
+  },
   show: { en: 'Show', pt: 'Mostrar', es: 'Mostrar' },
   qr: { en: 'QR code', pt: 'QR code', es: 'Código QR' },
   noQr: { en: 'The QR code is left out', pt: 'O QR code fica de fora', es: 'El código QR no se incluye' },
@@ -67,7 +82,11 @@ export default {
   applyTo: { en: 'Apply to', pt: 'Aplicar a', es: 'Aplicar a' },
   onlyThis: { en: 'Only this Story', pt: 'Só este Story', es: 'Solo esta Story' },
   thisAndLater: { en: 'This and later ones', pt: 'Este e os próximos', es: 'Esta y las siguientes' },
-  saveFollowing: { en: 'Save this and later ones', pt: 'Salvar este e os próximos', es: 'Guardar esta y las siguientes' },
+  saveFollowing: {
+    en: 'Save this and later ones',
+    pt: 'Salvar este e os próximos',
+    es: 'Guardar esta y las siguientes',
+  },
 
   noPhoto: { en: 'No photo yet', pt: 'Ainda sem foto', es: 'Aún sin foto' },
   needsPhoto: {
@@ -85,7 +104,11 @@ export default {
     pt: 'Este Story não está mais agendado e não pode ser alterado.',
     es: 'Esta Story ya no está programada y no se puede cambiar.',
   },
-  noChannel: { en: 'Stories need a social channel', pt: 'Stories precisam de uma rede social', es: 'Las Stories necesitan una red social' },
+  noChannel: {
+    en: 'Stories need a social channel',
+    pt: 'Stories precisam de uma rede social',
+    es: 'Las Stories necesitan una red social',
+  },
   noChannelOwner: {
     en: 'By hand needs no set-up: you get a reminder at the time, and share the picture in a tap.',
     pt: 'O modo manual não exige configuração: você recebe um lembrete na hora e compartilha a imagem com um toque.',
@@ -96,7 +119,11 @@ export default {
   when: { en: 'When', pt: 'Quando', es: 'Cuándo' },
   once: { en: 'Once', pt: 'Uma vez', es: 'Una vez' },
   repeat: { en: 'Repeat', pt: 'Repetir', es: 'Repetir' },
-  goodTimes: { en: 'The earliest and your usual times', pt: 'O mais cedo e seus horários habituais', es: 'Lo antes posible y tus horas habituales' },
+  goodTimes: {
+    en: 'The earliest and your usual times',
+    pt: 'O mais cedo e seus horários habituais',
+    es: 'Lo antes posible y tus horas habituales',
+  },
   times: { en: 'Times', pt: 'Horários', es: 'Horas' },
   addTime: { en: 'Add a time', pt: 'Adicionar um horário', es: 'Añadir una hora' },
   too_soon: {
@@ -114,7 +141,11 @@ export default {
     pt: 'Isso passa de %{most} Stories. Escolha menos dias ou horários, ou termine antes.',
     es: 'Son más de %{most} Stories. Elige menos días u horas, o termina antes.',
   },
-  ends_before_start: { en: 'The last date is before the first.', pt: 'A data final é anterior à inicial.', es: 'La fecha final es anterior a la inicial.' },
+  ends_before_start: {
+    en: 'The last date is before the first.',
+    pt: 'A data final é anterior à inicial.',
+    es: 'La fecha final es anterior a la inicial.',
+  },
   no_dates: {
     en: 'Choose a time, and a weekday that falls between these dates.',
     pt: 'Escolha um horário e um dia da semana que caia entre estas datas.',
@@ -132,13 +163,28 @@ export default {
     es: 'El reloj se salta las %{picked} ese día, así que sale a las %{time}.',
   },
   leftOut: {
-    en: { one: '1 is left out, as it is past or too soon.', other: '%{count} are left out, as they are past or too soon.' },
-    pt: { one: '1 fica de fora: já passou ou está perto demais.', other: '%{count} ficam de fora: já passaram ou estão perto demais.' },
-    es: { one: '1 queda fuera: ya pasó o falta muy poco.', other: '%{count} quedan fuera: ya pasaron o falta muy poco.' },
+    en: {
+      one: '1 is left out, as it is past or too soon.',
+      other: '%{count} are left out, as they are past or too soon.',
+    },
+    pt: {
+      one: '1 fica de fora: já passou ou está perto demais.',
+      other: '%{count} ficam de fora: já passaram ou estão perto demais.',
+    },
+    es: {
+      one: '1 queda fuera: ya pasó o falta muy poco.',
+      other: '%{count} quedan fuera: ya pasaron o falta muy poco.',
+    },
   },
   nearby: {
-    en: { one: 'Another Story is within %{minutes} minutes: %{car}, %{when}.', other: '%{count} other Stories are within %{minutes} minutes. First: %{car}, %{when}.' },
-    pt: { one: 'Há outro Story a até %{minutes} minutos: %{car}, %{when}.', other: 'Há outros %{count} Stories a até %{minutes} minutos. Primeiro: %{car}, %{when}.' },
+    en: {
+      one: 'Another Story is within %{minutes} minutes: %{car}, %{when}.',
+      other: '%{count} other Stories are within %{minutes} minutes. First: %{car}, %{when}.',
+    },
+    pt: {
+      one: 'Há outro Story a até %{minutes} minutos: %{car}, %{when}.',
+      other: 'Há outros %{count} Stories a até %{minutes} minutos. Primeiro: %{car}, %{when}.',
+    },
     es: {
       one: 'Hay otra Story a %{minutes} minutos o menos: %{car}, %{when}.',
       other: 'Hay otras %{count} Stories a %{minutes} minutos o menos. Primera: %{car}, %{when}.',
@@ -167,7 +213,7 @@ export default {
   brought: { en: 'Brought', pt: 'Trouxe', es: 'Trajo' },
   inSeries: { en: 'In a series', pt: 'Em série', es: 'En serie' },
   staysFresh: {
-    en: 'The picture follows the car\'s price and photos until it is posted.',
+    en: "The picture follows the car's price and photos until it is posted.",
     pt: 'A imagem acompanha o preço e as fotos do carro até ser publicada.',
     es: 'La imagen sigue el precio y las fotos del coche hasta que se publica.',
   },
@@ -178,7 +224,11 @@ export default {
   cancel: { en: 'Cancel Story', pt: 'Cancelar Story', es: 'Cancelar Story' },
   cancelTitle: { en: 'Cancel this Story?', pt: 'Cancelar este Story?', es: '¿Cancelar esta Story?' },
   cancelAbout: { en: 'It will not be posted.', pt: 'Ele não será publicado.', es: 'No se publicará.' },
-  cancelWhich: { en: 'Cancel which Stories of the series?', pt: 'Cancelar quais Stories da série?', es: '¿Qué Stories de la serie cancelas?' },
+  cancelWhich: {
+    en: 'Cancel which Stories of the series?',
+    pt: 'Cancelar quais Stories da série?',
+    es: '¿Qué Stories de la serie cancelas?',
+  },
   redesign: { en: 'Redesign', pt: 'Mudar a arte', es: 'Rediseñar' },
   alreadyLive: {
     en: 'Too late to cancel: an earlier try had already posted it.',
@@ -197,7 +247,11 @@ export default {
   newTime: { en: 'New time', pt: 'Reagendar', es: 'Otra hora' },
   dismiss: { en: 'Dismiss', pt: 'Dispensar', es: 'Descartar' },
   dismissAll: { en: 'Dismiss all', pt: 'Dispensar todos', es: 'Descartar todas' },
-  dismissAllTitle: { en: 'Dismiss every failed Story?', pt: 'Dispensar todos os Stories com falha?', es: '¿Descartar todas las Stories fallidas?' },
+  dismissAllTitle: {
+    en: 'Dismiss every failed Story?',
+    pt: 'Dispensar todos os Stories com falha?',
+    es: '¿Descartar todas las Stories fallidas?',
+  },
   dismissAllAbout: {
     en: 'They leave this list and the count on Home, and reconnecting will not restore them.',
     pt: 'Eles saem desta lista e da contagem do Início, e reconectar não vai restaurá-los.',
@@ -236,7 +290,11 @@ export default {
   drop: { en: 'Drop %{car}, %{when}', pt: 'Tirar %{car}, %{when}', es: 'Quitar %{car}, %{when}' },
   dropped: { en: 'No Story at this time', pt: 'Sem Story neste horário', es: 'Sin Story a esta hora' },
   twice: { en: 'Twice on this day', pt: 'Duas vezes neste dia', es: 'Dos veces este día' },
-  nothingToPropose: { en: 'Nothing to add this week', pt: 'Nada a acrescentar nesta semana', es: 'Nada que añadir esta semana' },
+  nothingToPropose: {
+    en: 'Nothing to add this week',
+    pt: 'Nada a acrescentar nesta semana',
+    es: 'Nada que añadir esta semana',
+  },
   nothingToProposeWhy: {
     en: 'Your usual times are taken, or no car with a photo is free for them. Add a time, or a car.',
     pt: 'Seus horários habituais estão ocupados, ou não há carro com foto livre para eles. Adicione um horário ou um carro.',

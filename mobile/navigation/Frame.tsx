@@ -17,7 +17,7 @@ const BackgroundWork = (): null => {
 }
 
 /** What surrounds the screens: the drawer, and the work that runs while someone is signed in. */
-const Frame = ({ section, children }: { section?: string, children: ReactNode }): ReactElement => {
+const Frame = ({ section, children }: { section?: string; children: ReactNode }): ReactElement => {
   const memberId = useSession(currentMemberId)
   const language = useLanguage()
   const fixed = useIsDesk() && Boolean(memberId)
@@ -37,7 +37,9 @@ const Frame = ({ section, children }: { section?: string, children: ReactNode })
       overlayAccessibilityLabel={t('common.close')}
       renderDrawerContent={() => (open || fixed) && <DrawerMenu key={language} current={section} />}
     >
-      <View aria-hidden={covered || undefined} collapsable={false} style={styles.screens}>{children}</View>
+      <View aria-hidden={covered || undefined} collapsable={false} style={styles.screens}>
+        {children}
+      </View>
       {memberId && <BackgroundWork key={memberId} />}
     </Drawer>
   )

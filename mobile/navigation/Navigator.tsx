@@ -14,21 +14,35 @@ const Stack = createNativeStackNavigator<StackParams>()
 
 const STACKED = Object.keys(SCREENS).filter((name) => !isTab(name)) as Exclude<ScreenName, TabName>[]
 
-const screenOf = (route: Route<string>): string => (route.name === 'Tabs' ? getFocusedRouteNameFromRoute(route) ?? 'Home' : route.name)
+const screenOf = (route: Route<string>): string =>
+  route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name
 
 /** One stack of the screens that the user may see, with the tabs at its bottom. A link to any other is kept, and opens after signing in. */
 const Navigator = (): ReactElement => {
   const memberId = useSession(currentMemberId)
-  const allowed = STACKED.filter((name) => SCREENS[name].audience === 'anyone' || !memberId === (SCREENS[name].audience === 'guests'))
+  const allowed = STACKED.filter(
+    (name) => SCREENS[name].audience === 'anyone' || !memberId === (SCREENS[name].audience === 'guests'),
+  )
   return (
     <Stack.Navigator
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      layout={({ state, children }) => <Frame section={state.routes.map(screenOf).findLast(isSection)}>{children}</Frame>}
+      layout={({ state, children }) => (
+        <Frame section={state.routes.map(screenOf).findLast(isSection)}>{children}</Frame>
+      )}
       screenLayout={({ route, children }) => (route.name === 'Tabs' ? children : <ScreenScope>{children}</ScreenScope>)}
       screenOptions={{ headerShown: false }}
     >
-      {memberId && <Stack.Screen name="Tabs" navigationKey={memberId} component={TabNavigator} options={{ animation: 'none' }} />}
-      {allowed.map((name) => <Stack.Screen key={name} name={name} navigationKey={memberId ?? 'guest'} getComponent={() => componentOf(name)} />)}
+      {memberId && (
+        <Stack.Screen name="Tabs" navigationKey={memberId} component={TabNavigator} options={{ animation: 'none' }} />
+      )}
+      {allowed.map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          navigationKey={memberId ?? 'guest'}
+          getComponent={() => componentOf(name)}
+        />
+      ))}
     </Stack.Navigator>
   )
 }

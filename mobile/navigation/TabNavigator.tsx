@@ -13,20 +13,32 @@ import type { TabName, TabParams } from './types'
 const Tab = createBottomTabNavigator<TabParams>()
 
 /** In a browser the other tabs only lie behind the chosen one, within reach of the Tab key. Unlike `display: none`, this keeps their layout. */
-const OUT_OF_SIGHT = IS_WEB && { contentVisibility: 'hidden' } as ViewStyle
+const OUT_OF_SIGHT = IS_WEB && ({ contentVisibility: 'hidden' } as ViewStyle)
 
 /** A tab that was left reads nothing until it is chosen again. Home goes on, since it keeps what is needed offline. */
-const TabScope = ({ name, children }: { name: TabName, children: ReactNode }): ReactElement => {
+const TabScope = ({ name, children }: { name: TabName; children: ReactNode }): ReactElement => {
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === name)
   const watching = useDeferredValue(chosen || name === 'Home')
   const start = useTabStarts((starts) => starts[name])
-  return <View style={[{ flex: 1 }, !chosen && OUT_OF_SIGHT]}><Watching value={watching}><ScreenScope key={start}>{children}</ScreenScope></Watching></View>
+  return (
+    <View style={[{ flex: 1 }, !chosen && OUT_OF_SIGHT]}>
+      <Watching value={watching}>
+        <ScreenScope key={start}>{children}</ScreenScope>
+      </Watching>
+    </View>
+  )
 }
 
 /** The screens of the bottom bar, which each `Screen` draws itself. Once opened they stay mounted, so going back to one draws next to nothing. */
 const TabNavigator = (): ReactElement => (
-  <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }} screenLayout={({ route, children }) => <TabScope name={route.name}>{children}</TabScope>}>
-    {TABS.map(({ screen }) => <Tab.Screen key={screen} name={screen} getComponent={() => componentOf(screen)} />)}
+  <Tab.Navigator
+    tabBar={() => null}
+    screenOptions={{ headerShown: false }}
+    screenLayout={({ route, children }) => <TabScope name={route.name}>{children}</TabScope>}
+  >
+    {TABS.map(({ screen }) => (
+      <Tab.Screen key={screen} name={screen} getComponent={() => componentOf(screen)} />
+    ))}
   </Tab.Navigator>
 )
 

@@ -13,27 +13,41 @@ type Files = Partial<typeof SCREEN_FILES>
 const PAUSE = 1500
 
 /** The first script holds the screens that the app starts on. The others are one file, since Expo loads what two would share up front. */
-const useScripts = create<{ files: Files, state?: 'asked' | 'failed' }>(() => ({
+const useScripts = create<{ files: Files; state?: 'asked' | 'failed' }>(() => ({
   files: { Home: () => require('@/screens/home/Home'), SignIn: () => require('@/screens/auth/SignIn') },
 }))
 
 const fetchTheRest = (): void => {
-  import('./screenFiles').then(({ SCREEN_FILES: files }) => {
-    useScripts.setState({ files })
-    // The board's libraries are slow to start, so that is done before its tab is tapped.
-    setTimeout(files.Leads, PAUSE)
-  }, () => {
-    useScripts.setState({ state: 'failed' })
-    setTimeout(fetchTheRest, PAUSE)
-  })
+  import('./screenFiles').then(
+    ({ SCREEN_FILES: files }) => {
+      useScripts.setState({ files })
+      // The board's libraries are slow to start, so that is done before its tab is tapped.
+      setTimeout(files.Leads, PAUSE)
+    },
+    () => {
+      useScripts.setState({ state: 'failed' })
+      setTimeout(fetchTheRest, PAUSE)
+    },
+  )
 }
 
 /** A new release removes the file that this page asks for. Without a server, though, a reload would lose the app. */
 const reload = (): Promise<void> => http.head(window.location.href).then(() => window.location.reload(), toastError)
 
-const Missing = (): ReactElement => (useScripts(({ state }) => state === 'failed')
-  ? <Screen title={t('common.loadFailed')}><EmptyState icon="cloud-off-outline" title={t('common.needsConnection')} action={{ label: t('common.retry'), onPress: reload }} /></Screen>
-  : <Screen title={t('common.loading')}><Spinner /></Screen>)
+const Missing = (): ReactElement =>
+  useScripts(({ state }) => state === 'failed') ? (
+    <Screen title={t('common.loadFailed')}>
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('common.needsConnection')}
+        action={{ label: t('common.retry'), onPress: reload }}
+      />
+    </Screen>
+  ) : (
+    <Screen title={t('common.loading')}>
+      <Spinner />
+    </Screen>
+  )
 
 /** Whichever screen draws first fetches the rest, so that every one of them opens offline. */
 const FetchedScreen = (props: { route: { name: ScreenName } }): ReactElement => {

@@ -6,7 +6,11 @@ import { isTab } from './sections'
 import type { StackParams } from './types'
 
 const pathsOf = (where: 'tabs' | 'stack'): Record<string, string> =>
-  Object.fromEntries(Object.entries(SCREENS).filter(([name]) => isTab(name) === (where === 'tabs')).map(([name, { path }]) => [name, path]))
+  Object.fromEntries(
+    Object.entries(SCREENS)
+      .filter(([name]) => isTab(name) === (where === 'tabs'))
+      .map(([name, { path }]) => [name, path]),
+  )
 
 /** Every screen has an address, and opens with Home under it so that Back leads somewhere. */
 export const linking: LinkingOptions<StackParams> = {

@@ -1,5 +1,11 @@
 import type { NoticeTarget } from '@forecourt/contract'
-import { CommonActions, createNavigationContainerRef, getFocusedRouteNameFromRoute, type Route, StackActions } from '@react-navigation/native'
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  getFocusedRouteNameFromRoute,
+  type Route,
+  StackActions,
+} from '@react-navigation/native'
 import { nanoid } from 'nanoid'
 import { IS_WEB } from '@/config/env.config'
 import { restartTab } from '@/stores/tabs'
@@ -43,7 +49,8 @@ export const openSection = (screen: ScreenName): void => {
   if (isTab(screen)) {
     openTab(screen)
   } else if (stack) {
-    const open = (name: string): Route<string> => stack.routes.slice(0, 2).find((route) => route.name === name) ?? { name, key: nanoid() }
+    const open = (name: string): Route<string> =>
+      stack.routes.slice(0, 2).find((route) => route.name === name) ?? { name, key: nanoid() }
     // It stays the same stack, or a browser would overwrite the page that its Back leads to.
     navigationRef.dispatch(CommonActions.reset({ ...stack, routes: [open('Tabs'), open(screen)], index: 1 }))
   }

@@ -16,28 +16,28 @@ export type ScreenParams = {
   StorefrontSettings: undefined
   StorefrontPreview: undefined
   Settings: undefined
-  Leads: { view?: 'board' | 'list' | 'report', stage?: Stage, due?: DueFilter } | undefined
+  Leads: { view?: 'board' | 'list' | 'report'; stage?: Stage; due?: DueFilter } | undefined
   Lead: { id: string }
-  LeadForm: { id?: string, vehicleId?: string } | undefined
-  LeadMerge: { id: string, otherId?: string }
+  LeadForm: { id?: string; vehicleId?: string } | undefined
+  LeadMerge: { id: string; otherId?: string }
   FollowUps: { due?: DueFilter } | undefined
-  Simulator: { vehicleId?: string, leadId?: string, proposalId?: string } | undefined
-  Proposal: { leadId: string, id: string }
+  Simulator: { vehicleId?: string; leadId?: string; proposalId?: string } | undefined
+  Proposal: { leadId: string; id: string }
   LeadImport: undefined
   Conversation: { leadId: string }
   Stock: undefined
   Vehicle: { id: string }
-  VehicleForm: { id?: string, draftId?: string } | undefined
+  VehicleForm: { id?: string; draftId?: string } | undefined
   VehicleSheet: { id: string }
-  Stories: { date?: string, filter?: 'failed' } | undefined
+  Stories: { date?: string; filter?: 'failed' } | undefined
   Story: { id: string }
-  StoryForm: { vehicleId?: string, storyId?: string, likeId?: string, date?: string } | undefined
+  StoryForm: { vehicleId?: string; storyId?: string; likeId?: string; date?: string } | undefined
   FillWeek: undefined
   Integrations: undefined
   Publications: { state?: Publication['state'] } | undefined
   Publish: { vehicleId: string }
   ChatbotSettings: undefined
-  Agenda: { date?: string, view?: 'day' | 'week' | 'toConfirm' } | undefined
+  Agenda: { date?: string; view?: 'day' | 'week' | 'toConfirm' } | undefined
   Availability: undefined
   AppointmentForm: { leadId: string }
   Appraisals: undefined

@@ -1,4 +1,4 @@
-<!DOCTYPE html>
+<!doctype html>
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
@@ -6,15 +6,53 @@
     <title>%WEB_TITLE%</title>
     <style>
       /* The app fills the window and scrolls by itself. */
-      html, body, #root { height: 100%; }
-      body { margin: 0; overflow: hidden; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
 
       /* Shows until the app has drawn something, in the accent of config/theme.ts. */
-      #root:not(:empty) + #launch { display: none; }
-      #launch { position: fixed; inset: 0; display: grid; place-content: center; justify-items: center; gap: 20px; background: #C2500A; color: #FFFFFF; font: 700 28px/34px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif; }
-      #launch::after { content: ''; width: 22px; height: 22px; border: 3px solid; border-right-color: transparent; border-radius: 50%; animation: turn 1s linear infinite; }
-      @keyframes turn { to { rotate: 1turn; } }
+      #root:not(:empty) + #launch {
+        display: none;
+      }
+      #launch {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 20px;
+        background: #c2500a;
+        color: #ffffff;
+        font:
+          700 28px/34px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          sans-serif;
+      }
+      #launch::after {
+        content: '';
+        width: 22px;
+        height: 22px;
+        border: 3px solid;
+        border-right-color: transparent;
+        border-radius: 50%;
+        animation: turn 1s linear infinite;
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
     </style>
   </head>
   <body>

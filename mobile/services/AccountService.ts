@@ -16,7 +16,10 @@ export const enter = async <Name extends Way>(way: Name, body: BodyInput<(typeof
 export const chooseServer = async (typed: string): Promise<boolean> => {
   const [, scheme, host] = /^(https?:\/\/)?([^/]*)/i.exec(typed) ?? []
   for (const address of (scheme ? [scheme.toLowerCase()] : ['https://', 'http://']).map((start) => start + host)) {
-    const answered = await http.get(`${address}/health`, { timeout: 5000, 'axios-retry': { retries: 0 } }).then(({ headers }) => 'x-server-time' in headers, () => false)
+    const answered = await http.get(`${address}/health`, { timeout: 5000, 'axios-retry': { retries: 0 } }).then(
+      ({ headers }) => 'x-server-time' in headers,
+      () => false,
+    )
     if (answered) {
       useSession.setState({ typedServer: address })
       return true

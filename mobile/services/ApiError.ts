@@ -30,7 +30,10 @@ export class ApiError extends Error {
       return new ApiError({ code: 'offline', message: t('common.needsConnection') })
     }
     const { status, data } = error.response
-    return new ApiError(errorSchema.safeParse(data).data?.error ?? { code: 'bad_answer', message: t('common.badAnswer', { status }) }, status)
+    return new ApiError(
+      errorSchema.safeParse(data).data?.error ?? { code: 'bad_answer', message: t('common.badAnswer', { status }) },
+      status,
+    )
   }
 
   get isOffline(): boolean {

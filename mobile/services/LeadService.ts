@@ -13,7 +13,8 @@ export const remember = (lead: Lead): void => setCached(leadApi.read, { params: 
 
 type Listing = Page<Lead> | InfiniteData<Page<Lead>> | { columns: BoardColumn[] }
 
-const pagesOf = (listing: Listing): Page<Lead>[] => ('columns' in listing ? listing.columns : 'pages' in listing ? listing.pages : [listing])
+const pagesOf = (listing: Listing): Page<Lead>[] =>
+  'columns' in listing ? listing.columns : 'pages' in listing ? listing.pages : [listing]
 
 /** Every lead in any cached list, each as it was last read. It is what can be opened and searched offline. */
 export const listed = (): Lead[] => {
@@ -50,12 +51,15 @@ export const move = async (lead: Lead, to: Stage, reason?: string): Promise<void
 }
 
 /** Gives a known customer's lead the car and the e-mail that were typed for a new one; it overwrites nothing. */
-export const complete = async (id: string, { email, vehicleId }: { email: string | null, vehicleId?: string }): Promise<void> => {
+export const complete = async (
+  id: string,
+  { email, vehicleId }: { email: string | null; vehicleId?: string },
+): Promise<void> => {
   const params = { id }
   const lead = await call(leadApi.read, { params })
   const body = {
-    ...email && !lead.email && { email },
-    ...vehicleId && !lead.vehicle_ids.includes(vehicleId) && { vehicle_ids: [...lead.vehicle_ids, vehicleId] },
+    ...(email && !lead.email && { email }),
+    ...(vehicleId && !lead.vehicle_ids.includes(vehicleId) && { vehicle_ids: [...lead.vehicle_ids, vehicleId] }),
   }
   remember(Object.keys(body).length > 0 ? await call(leadApi.change, { params, body }) : lead)
 }

@@ -16,17 +16,21 @@ let socket: ReconnectingWebSocket | undefined
 let refreshing = false
 
 /** A burst of events costs one read of each area. The next waits for it, or on a slow network each would cancel the last and none would end. */
-const refreshStale = debounce(async () => {
-  if (refreshing || stale.size === 0) {
-    return
-  }
-  refreshing = true
-  const reading = refresh(...stale)
-  stale.clear()
-  await reading
-  refreshing = false
-  void refreshStale()
-}, 150, { maxWait: 1000 })
+const refreshStale = debounce(
+  async () => {
+    if (refreshing || stale.size === 0) {
+      return
+    }
+    refreshing = true
+    const reading = refresh(...stale)
+    stale.clear()
+    await reading
+    refreshing = false
+    void refreshStale()
+  },
+  150,
+  { maxWait: 1000 },
+)
 
 const receive = (event: LiveEvent): void => {
   // The server also answers what a client sends, and a newer one may know more events.
@@ -45,14 +49,18 @@ const receive = (event: LiveEvent): void => {
 }
 
 /** Keeps a socket open, with backoff, until the answer is called. */
-export const connect = (): () => void => {
+export const connect = (): (() => void) => {
   let token: string | undefined
   let refused: string | undefined
   const address = async (): Promise<string> => {
     token = await TokenService.accessToken(refused)
     return `${serverUrl().replace(/^http/, 'ws')}/ws?token=${token}`
   }
-  const opened = new ReconnectingWebSocket(address, [], { minReconnectionDelay: 500, maxReconnectionDelay: 8000, maxEnqueuedMessages: 0 })
+  const opened = new ReconnectingWebSocket(address, [], {
+    minReconnectionDelay: 500,
+    maxReconnectionDelay: 8000,
+    maxEnqueuedMessages: 0,
+  })
   opened.onmessage = ({ data }) => receive(JSON.parse(data))
   opened.onclose = ({ code }) => {
     refused = code === SOCKET_UNAUTHORIZED ? token : refused
@@ -77,7 +85,7 @@ export const connect = (): () => void => {
 }
 
 /** Calls `listener` with every event, until the answer is called. */
-export const subscribe = (listener: (event: LiveEvent) => void): () => void => {
+export const subscribe = (listener: (event: LiveEvent) => void): (() => void) => {
   listeners.add(listener)
   return () => listeners.delete(listener)
 }

@@ -11,7 +11,7 @@ interface Handler<Payload> {
   /** Names an entry in the list of unsent work. */
   describe(payload: Payload): string
   /** Makes the write, with `id` as its Idempotency-Key. `save` keeps progress, such as the photos already up, across a restart. */
-  send(payload: Payload, entry: { id: string, save: (payload: Payload) => void }): Promise<unknown>
+  send(payload: Payload, entry: { id: string; save: (payload: Payload) => void }): Promise<unknown>
   /** Frees what an entry kept on the device, once it is sent or discarded. */
   release?(payload: Payload): unknown
   /** Read again before a sent entry goes, so that the record takes its place with no gap. */
@@ -33,10 +33,12 @@ const setEntries = (change: (entries: OutboxEntry[]) => OutboxEntry[]): void => 
   useOutboxStore.setState(({ entries }) => ({ entries: change(entries) }))
 }
 
-const update = (id: string, change: Partial<OutboxEntry>): void => setEntries((entries) => entries.map((entry) => (entry.id === id ? { ...entry, ...change } : entry)))
+const update = (id: string, change: Partial<OutboxEntry>): void =>
+  setEntries((entries) => entries.map((entry) => (entry.id === id ? { ...entry, ...change } : entry)))
 
 /** The signed-in member's unsent writes, oldest first. */
-export const unsent = (): OutboxEntry[] => useOutboxStore.getState().entries.filter(({ memberId }) => memberId === currentMemberId())
+export const unsent = (): OutboxEntry[] =>
+  useOutboxStore.getState().entries.filter(({ memberId }) => memberId === currentMemberId())
 
 /** An entry's name in the list of unsent work. */
 export const describe = ({ kind, payload }: OutboxEntry): string => handlers.get(kind)?.describe(payload) ?? ''
@@ -63,7 +65,7 @@ const sendInOrder = async (): Promise<void> => {
     }
     try {
       await handler?.send(payload, { id, save })
-      await refresh(...handler?.refreshes ?? [])
+      await refresh(...(handler?.refreshes ?? []))
       discard(id)
     } catch (thrown) {
       const error = ApiError.from(thrown)
@@ -100,7 +102,13 @@ export const define = <Payload>(name: string, handler: Handler<Payload>): Outbox
   return {
     name,
     add: (payload) => {
-      const entry = { id: nanoid(), kind: name, memberId: currentMemberId() ?? '', payload, createdAt: serverNow().toISOString() }
+      const entry = {
+        id: nanoid(),
+        kind: name,
+        memberId: currentMemberId() ?? '',
+        payload,
+        createdAt: serverNow().toISOString(),
+      }
       setEntries((entries) => [...entries, entry])
       void flush()
       return entry.id

@@ -19,7 +19,10 @@ const transfer = async ({ id, name }: DraftPhoto): Promise<UploadedPhoto> => {
     if (!file) {
       throw new ApiError({ code: 'photo_lost', message: t('stock.photoLost', { file: name }) })
     }
-    const { storage_key, thumb_url } = await upload(mediaApi.upload, file, { key: id, onProgress: (share) => report(id, { share }) })
+    const { storage_key, thumb_url } = await upload(mediaApi.upload, file, {
+      key: id,
+      onProgress: (share) => report(id, { share }),
+    })
     report(id, undefined)
     return { id, name, uploaded: { storage_key, thumb_url } }
   } catch (thrown) {

@@ -18,24 +18,33 @@ export const sync = async (): Promise<void> => {
 }
 
 /** Keeps the device from holding what its user may no longer see, until the answer is called. */
-export const guardCache = (): () => void => useSession.subscribe((now, before) => {
-  if (!before.signedIn) {
-    return
-  }
-  if (!now.signedIn || now.member?.id !== before.member?.id) {
-    void clearCache()
-    void clearReminders()
-  } else if (now.member?.role !== before.member?.role || now.member?.see_all !== before.member?.see_all) {
-    void queryClient.resetQueries()
-  } else if (now.chosenLanguage !== before.chosenLanguage || now.business?.time_zone !== before.business?.time_zone) {
-    void queryClient.invalidateQueries()
-  }
-})
+export const guardCache = (): (() => void) =>
+  useSession.subscribe((now, before) => {
+    if (!before.signedIn) {
+      return
+    }
+    if (!now.signedIn || now.member?.id !== before.member?.id) {
+      void clearCache()
+      void clearReminders()
+    } else if (now.member?.role !== before.member?.role || now.member?.see_all !== before.member?.see_all) {
+      void queryClient.resetQueries()
+    } else if (now.chosenLanguage !== before.chosenLanguage || now.business?.time_zone !== before.business?.time_zone) {
+      void queryClient.invalidateQueries()
+    }
+  })
 
 /** Signs out, after asking whether to drop any unsent work. */
 export const signOut = async (): Promise<void> => {
   const count = OutboxService.unsent().length
-  if (count > 0 && !await confirm({ title: t('common.signOutUnsentTitle'), message: t('common.signOutUnsent', { count }), action: t('common.discardAndSignOut'), danger: true })) {
+  if (
+    count > 0 &&
+    !(await confirm({
+      title: t('common.signOutUnsentTitle'),
+      message: t('common.signOutUnsent', { count }),
+      action: t('common.discardAndSignOut'),
+      danger: true,
+    }))
+  ) {
     return
   }
   OutboxService.unsent().forEach(({ id }) => OutboxService.discard(id))

@@ -9,7 +9,7 @@ import { http } from './http'
 /** A token is renewed this long before it ends. */
 const MARGIN = 30_000
 
-let access: { token: string, renewAt: number } | undefined
+let access: { token: string; renewAt: number } | undefined
 let renewal: Promise<string> | undefined
 
 // Whichever way the member changes, another tab's sign-in included, the old token must not be used again.

@@ -1,4 +1,11 @@
-import { type BodyInput, type ParamsOf, pathOf, type QueryInput, type ResponseOf, type Route } from '@forecourt/contract'
+import {
+  type BodyInput,
+  type ParamsOf,
+  pathOf,
+  type QueryInput,
+  type ResponseOf,
+  type Route,
+} from '@forecourt/contract'
 import { MINUTE } from '@forecourt/rules'
 import type { AxiosRequestConfig } from 'axios'
 import { nanoid } from 'nanoid'
@@ -9,10 +16,16 @@ import { http } from './http'
 import * as TokenService from './TokenService'
 
 /** A part of a request, which may be left out when all of it may. */
-type Part<Name extends string, Value> = [Value] extends [undefined] ? unknown : object extends Value ? Partial<Record<Name, Value>> : Record<Name, Value>
+type Part<Name extends string, Value> = [Value] extends [undefined]
+  ? unknown
+  : object extends Value
+    ? Partial<Record<Name, Value>>
+    : Record<Name, Value>
 
 /** What a route takes: `params` for its path, `query` and `body`. */
-export type Input<R extends Route> = Part<'params', ParamsOf<R>> & Part<'query', QueryInput<R>> & Part<'body', BodyInput<R>>
+export type Input<R extends Route> = Part<'params', ParamsOf<R>> &
+  Part<'query', QueryInput<R>> &
+  Part<'body', BodyInput<R>>
 
 /** What a route answers: its record, or the text of the file that it produces. */
 export type Answer<R extends Route> = R extends { produces: string } ? string : ResponseOf<R>
@@ -30,24 +43,35 @@ interface CallOptions {
 }
 
 /** A file on the phone, or a Blob in a browser. */
-export type UploadFile = { uri: string, name: string, type: string } | Blob
+export type UploadFile = { uri: string; name: string; type: string } | Blob
 
 const KEY_LIFETIME = 10 * MINUTE
 
 /** The keys of writes that may or may not have arrived, by request: the next tap repeats the key, and so cannot double the write. */
-const unsettled = new Map<string, { key: string, until: number }>()
+const unsettled = new Map<string, { key: string; until: number }>()
 
-const send = async <R extends Route>(route: R, { params, query, body }: AnyInput, key?: string, config?: AxiosRequestConfig): Promise<Answer<R>> => {
-  const request = (token?: string): Promise<Answer<R>> => http.request<Answer<R>>({
-    method: route.method,
-    url: pathOf<Route>(route, params),
-    params: query,
-    data: body ?? (route.body ? {} : undefined),
-    responseType: route.produces ? 'text' : 'json',
-    timeout: route.produces || route.upload ? FILE_TIMEOUT : REQUEST_TIMEOUT,
-    headers: token ? { Authorization: `Bearer ${token}`, 'Idempotency-Key': key } : {},
-    ...config,
-  }).then(({ data }) => data, (error) => Promise.reject(ApiError.from(error)))
+const send = async <R extends Route>(
+  route: R,
+  { params, query, body }: AnyInput,
+  key?: string,
+  config?: AxiosRequestConfig,
+): Promise<Answer<R>> => {
+  const request = (token?: string): Promise<Answer<R>> =>
+    http
+      .request<Answer<R>>({
+        method: route.method,
+        url: pathOf<Route>(route, params),
+        params: query,
+        data: body ?? (route.body ? {} : undefined),
+        responseType: route.produces ? 'text' : 'json',
+        timeout: route.produces || route.upload ? FILE_TIMEOUT : REQUEST_TIMEOUT,
+        headers: token ? { Authorization: `Bearer ${token}`, 'Idempotency-Key': key } : {},
+        ...config,
+      })
+      .then(
+        ({ data }) => data,
+        (error) => Promise.reject(ApiError.from(error)),
+      )
 
   if (route.access === 'public') {
     return request()
@@ -74,7 +98,11 @@ const send = async <R extends Route>(route: R, { params, query, body }: AnyInput
 }
 
 /** Calls a route of the contract. It fails with an `ApiError`. */
-export const call = async <R extends Route>(route: R, input?: Input<R>, { key, signal }: CallOptions = {}): Promise<Answer<R>> => {
+export const call = async <R extends Route>(
+  route: R,
+  input?: Input<R>,
+  { key, signal }: CallOptions = {},
+): Promise<Answer<R>> => {
   const parts = (input ?? {}) as AnyInput
   if (route.method !== 'post' || route.access === 'public' || key) {
     return send(route, parts, key, { signal })
@@ -99,10 +127,18 @@ export const call = async <R extends Route>(route: R, input?: Input<R>, { key, s
 export const upload = <R extends Route & { upload: true }>(
   route: R,
   file: UploadFile,
-  { query, key, signal, onProgress }: CallOptions & { query?: QueryInput<R>, onProgress?: (share: number) => void } = {},
+  {
+    query,
+    key,
+    signal,
+    onProgress,
+  }: CallOptions & { query?: QueryInput<R>; onProgress?: (share: number) => void } = {},
 ): Promise<Answer<R>> => {
   const body = new FormData()
   // React Native's FormData takes a file's address where a browser's takes its bytes.
   body.append('file', file as Blob)
-  return send(route, { query, body } as AnyInput, key, { signal, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) })
+  return send(route, { query, body } as AnyInput, key, {
+    signal,
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  })
 }

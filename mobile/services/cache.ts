@@ -22,7 +22,9 @@ const KEPT_FOR = 14 * DAY
 const MOST_STORED_CHARACTERS = 1_200_000
 const MOST_STORED_PAGES = 4
 
-const areaNames = new Map<Area | Route, string>(Object.entries(API).flatMap(([name, area]) => [area, ...Object.values(area)].map((part) => [part, name] as const)))
+const areaNames = new Map<Area | Route, string>(
+  Object.entries(API).flatMap(([name, area]) => [area, ...Object.values(area)].map((part) => [part, name] as const)),
+)
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -40,8 +42,12 @@ export const queryClient = new QueryClient({
 })
 
 /** Where a route's answer is cached: under its area, so that one change refreshes all that may show it. */
-export const keyOf = <R extends Route>(route: R, input?: Input<R>, shape: 'one' | 'pages' = 'one'): QueryKey =>
-  [areaNames.get(route), route.path, shape, input ?? {}]
+export const keyOf = <R extends Route>(route: R, input?: Input<R>, shape: 'one' | 'pages' = 'one'): QueryKey => [
+  areaNames.get(route),
+  route.path,
+  shape,
+  input ?? {},
+]
 
 /** Marks areas as changed (a route stands for its area), and resolves once what is on screen has been read again. */
 export const refresh = async (...areas: (Area | Route)[]): Promise<void> => {
@@ -50,7 +56,11 @@ export const refresh = async (...areas: (Area | Route)[]): Promise<void> => {
 }
 
 /** Changes what `useRead` holds for a route, ahead of the server's answer. */
-export const setCached = <R extends Route>(route: R, input: Input<R>, change: (held: Answer<R> | undefined) => Answer<R> | undefined): void => {
+export const setCached = <R extends Route>(
+  route: R,
+  input: Input<R>,
+  change: (held: Answer<R> | undefined) => Answer<R> | undefined,
+): void => {
   queryClient.setQueryData<Answer<R> | undefined, QueryKey, Answer<R> | undefined>(keyOf(route, input), change)
 }
 
@@ -58,8 +68,10 @@ export const setCached = <R extends Route>(route: R, input: Input<R>, change: (h
 export const forget = (id: string): Promise<void> =>
   queryClient.resetQueries({ predicate: ({ queryKey, state }) => JSON.stringify([queryKey, state.data]).includes(id) })
 
-const firstPages = ({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> =>
-  ({ pages: pages.slice(0, MOST_STORED_PAGES), pageParams: pageParams.slice(0, MOST_STORED_PAGES) })
+const firstPages = ({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> => ({
+  pages: pages.slice(0, MOST_STORED_PAGES),
+  pageParams: pageParams.slice(0, MOST_STORED_PAGES),
+})
 
 /** Keeps the newest answers that fit, each marked as old so that it is read again once shown. */
 const serialize = (client: PersistedClient): string => {
@@ -68,7 +80,10 @@ const serialize = (client: PersistedClient): string => {
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
     .map(({ state, ...query }) => {
       const data = query.queryKey[2] === 'pages' ? firstPages(state.data as InfiniteData<unknown>) : state.data
-      return JSON.stringify({ ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } })
+      return JSON.stringify({
+        ...query,
+        state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+      })
     })
     .filter(({ length }) => {
       const fits = length < room
@@ -83,7 +98,10 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'forecourt.cache', serialize }),
   maxAge: KEPT_FOR,
   buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting, shouldDehydrateMutation: () => false },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting,
+    shouldDehydrateMutation: () => false,
+  },
 }
 
 /** Empties the cache, in memory and on the device. */

@@ -11,7 +11,8 @@ export const http = axios.create({ timeout: REQUEST_TIMEOUT })
 axiosRetry(http, {
   retries: 2,
   retryDelay: exponentialDelay,
-  retryCondition: (error) => error.config?.method === 'get' && !isCancel(error) && onlineManager.isOnline() && isRetryableError(error),
+  retryCondition: (error) =>
+    error.config?.method === 'get' && !isCancel(error) && onlineManager.isOnline() && isRetryableError(error),
 })
 
 http.interceptors.request.use((request) => {

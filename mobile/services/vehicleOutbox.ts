@@ -18,7 +18,7 @@ export interface VehicleDraft {
   fields: VehicleFields
   photos: DraftPhoto[]
   /** An edit sends only what was changed, so that it undoes nothing of a colleague's. */
-  edits?: { id: string, changed: (keyof NewVehicle)[] }
+  edits?: { id: string; changed: (keyof NewVehicle)[] }
   /** A creation that may have arrived. It is repeated as it was, and later changes follow as an edit. */
   firstSent?: NewVehicle
 }
@@ -32,7 +32,9 @@ const create = async (draft: VehicleDraft, body: NewVehicle, save: (draft: Vehic
     }
     throw error
   })
-  return JSON.stringify(firstSent) === JSON.stringify(body) ? vehicle : call(vehicleApi.change, { params: { id: vehicle.id }, body })
+  return JSON.stringify(firstSent) === JSON.stringify(body)
+    ? vehicle
+    : call(vehicleApi.change, { params: { id: vehicle.id }, body })
 }
 
 /** Uploads a draft's photos and writes the car. `save` hears each step, so that another try goes on from there. */
@@ -50,12 +52,20 @@ export const sendDraft = async (original: VehicleDraft, save: (draft: VehicleDra
     return create(draft, body, save)
   }
   const { id, changed } = draft.edits
-  return call(vehicleApi.change, { params: { id }, body: Object.fromEntries(changed.map((field) => [field, body[field]])) })
+  return call(vehicleApi.change, {
+    params: { id },
+    body: Object.fromEntries(changed.map((field) => [field, body[field]])),
+  })
 }
 
 /** Whether any member's unsent work needs a kept photo. */
-export const isPhotoQueued = (photoId: string): boolean => useOutboxStore.getState().entries
-  .some(({ kind, payload }) => kind === vehicleOutbox.name && (payload as VehicleDraft).photos.some(({ id }) => id === photoId))
+export const isPhotoQueued = (photoId: string): boolean =>
+  useOutboxStore
+    .getState()
+    .entries.some(
+      ({ kind, payload }) =>
+        kind === vehicleOutbox.name && (payload as VehicleDraft).photos.some(({ id }) => id === photoId),
+    )
 
 /** The entries that the form or the outbox has in hand. Neither may take the other's. */
 const inHand = new Set<string>()

@@ -12,7 +12,7 @@ export interface Move {
 }
 
 /** The card in the hand, and the moves under way. They lie over the cache, so a refused move has nothing to undo. */
-export const useBoard = create<{ lifted: Lead | null, moves: Move[] }>(() => ({ lifted: null, moves: [] }))
+export const useBoard = create<{ lifted: Lead | null; moves: Move[] }>(() => ({ lifted: null, moves: [] }))
 
 const othersThan = (leadId: string): Move[] => useBoard.getState().moves.filter(({ lead }) => lead.id !== leadId)
 
@@ -20,4 +20,5 @@ const othersThan = (leadId: string): Move[] => useBoard.getState().moves.filter(
 export const showMove = (move: Move): void => useBoard.setState({ moves: [move, ...othersThan(move.lead.id)] })
 
 /** Stops showing a move, unless a later one has taken its place. */
-export const endMove = (move: Move): void => useBoard.setState(({ moves }) => ({ moves: moves.filter((held) => held !== move) }))
+export const endMove = (move: Move): void =>
+  useBoard.setState(({ moves }) => ({ moves: moves.filter((held) => held !== move) }))

@@ -3,10 +3,9 @@ import { persist } from 'zustand/middleware'
 import { deviceStorage } from './deviceStorage'
 
 /** The businesses whose set-up list was finished or hidden on this device. */
-export const useChecklist = create<{ closed: string[] }>()(persist(
-  (): { closed: string[] } => ({ closed: [] }),
-  { name: 'forecourt.checklist', storage: deviceStorage() },
-))
+export const useChecklist = create<{ closed: string[] }>()(
+  persist((): { closed: string[] } => ({ closed: [] }), { name: 'forecourt.checklist', storage: deviceStorage() }),
+)
 
 /** Brings back a set-up list that was hidden. */
 export const reopenChecklist = (businessId: string): void => {

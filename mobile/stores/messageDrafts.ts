@@ -10,15 +10,16 @@ export interface MessageDraft {
 }
 
 /** Drafts by member and thread. They outlive the screen and a restart. */
-export const useMessageDrafts = create<{ drafts: Record<string, MessageDraft> }>()(persist(
-  () => ({ drafts: {} }),
-  { name: 'forecourt.messageDrafts', storage: deviceStorage() },
-))
+export const useMessageDrafts = create<{ drafts: Record<string, MessageDraft> }>()(
+  persist(() => ({ drafts: {} }), { name: 'forecourt.messageDrafts', storage: deviceStorage() }),
+)
 
 /** Where a member's draft in a thread is kept. */
 export const draftKey = (memberId: string, threadId: string): string => `${memberId} ${threadId}`
 
 /** Keeps a draft; an empty one is dropped. */
 export const keepDraft = (key: string, draft: MessageDraft): void => {
-  useMessageDrafts.setState(({ drafts: { [key]: _earlier, ...others } }) => ({ drafts: draft.text ? { ...others, [key]: draft } : others }))
+  useMessageDrafts.setState(({ drafts: { [key]: _earlier, ...others } }) => ({
+    drafts: draft.text ? { ...others, [key]: draft } : others,
+  }))
 }

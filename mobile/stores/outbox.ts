@@ -12,11 +12,10 @@ export interface OutboxEntry<Payload = unknown> {
   payload: Payload
   createdAt: string
   /** Why the server would not take it; it then waits for Retry or Discard. */
-  refusal?: { code: string, message: string, fields?: Record<string, string> }
+  refusal?: { code: string; message: string; fields?: Record<string, string> }
 }
 
 /** Every member's unsent writes on this device, oldest first. */
-export const useOutboxStore = create<{ entries: OutboxEntry[] }>()(persist(
-  (): { entries: OutboxEntry[] } => ({ entries: [] }),
-  { name: 'forecourt.outbox', storage: deviceStorage() },
-))
+export const useOutboxStore = create<{ entries: OutboxEntry[] }>()(
+  persist((): { entries: OutboxEntry[] } => ({ entries: [] }), { name: 'forecourt.outbox', storage: deviceStorage() }),
+)

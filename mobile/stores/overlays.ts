@@ -4,7 +4,7 @@ import { create } from 'zustand'
 export const useOverlays = create<{ open: string[] }>(() => ({ open: [] }))
 
 /** Counts a sheet as open until the answer is called. */
-export const raiseOverlay = (id: string): () => void => {
+export const raiseOverlay = (id: string): (() => void) => {
   useOverlays.setState(({ open }) => ({ open: [...open, id] }))
   return () => useOverlays.setState(({ open }) => ({ open: open.filter((other) => other !== id) }))
 }

@@ -19,21 +19,33 @@ interface SessionState {
 }
 
 /** Who is signed in, and where. It is stored so that the app opens offline; tokens are not part of it. */
-export const useSession = create<SessionState>()(persist(
-  (): SessionState => ({ signedIn: false, member: null, business: null, expired: false, typedServer: null, chosenLanguage: null }),
-  {
-    name: 'forecourt.session',
-    storage: deviceStorage(),
-    partialize: (state) => (state.signedIn ? state : { ...state, member: null, business: null }),
-  },
-))
+export const useSession = create<SessionState>()(
+  persist(
+    (): SessionState => ({
+      signedIn: false,
+      member: null,
+      business: null,
+      expired: false,
+      typedServer: null,
+      chosenLanguage: null,
+    }),
+    {
+      name: 'forecourt.session',
+      storage: deviceStorage(),
+      partialize: (state) => (state.signedIn ? state : { ...state, member: null, business: null }),
+    },
+  ),
+)
 
 /** Notes who is signed in. What has not changed stays the same object, since nearly every part of every screen draws from it. */
 export const setSignedIn = (member: Member, business: Business): void => {
   useSession.setState((held) => replaceEqualDeep(held, { ...held, signedIn: true, expired: false, member, business }))
 }
 
-const deviceLanguage = getLocales().map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode)).find(Boolean) ?? 'en'
+const deviceLanguage =
+  getLocales()
+    .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
+    .find(Boolean) ?? 'en'
 
 /** The language that the app speaks. */
 export const currentLanguage = (): Language => useSession.getState().chosenLanguage ?? deviceLanguage

@@ -8,7 +8,9 @@ interface UsualTerms {
 }
 
 /** The rate and terms last simulated on this device, which the next simulation starts from. */
-export const useUsualTerms = create<UsualTerms>()(persist(
-  (): UsualTerms => ({ rate: null, terms: [36, 48, 60] }),
-  { name: 'forecourt.simulator', storage: deviceStorage() },
-))
+export const useUsualTerms = create<UsualTerms>()(
+  persist((): UsualTerms => ({ rate: null, terms: [36, 48, 60] }), {
+    name: 'forecourt.simulator',
+    storage: deviceStorage(),
+  }),
+)

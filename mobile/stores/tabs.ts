@@ -5,4 +5,5 @@ import type { TabName } from '@/navigation/types'
 export const useTabStarts = create<Partial<Record<TabName, number>>>(() => ({}))
 
 /** Drops what a tab was left with: its search, its filters and its place. */
-export const restartTab = (name: TabName): void => useTabStarts.setState((starts) => ({ [name]: (starts[name] ?? 0) + 1 }))
+export const restartTab = (name: TabName): void =>
+  useTabStarts.setState((starts) => ({ [name]: (starts[name] ?? 0) + 1 }))

@@ -6,14 +6,14 @@ export interface DraftPhoto {
   id: string
   name: string
   /** Once the server has it. */
-  uploaded?: { storage_key: string, thumb_url: string }
+  uploaded?: { storage_key: string; thumb_url: string }
 }
 
 export interface Upload {
   /** From 0 to 1. */
   share: number
   /** `passing` when the same upload may work later. */
-  failure?: { message: string, passing: boolean }
+  failure?: { message: string; passing: boolean }
 }
 
 /** The uploads that are under way or have failed, by photo. */

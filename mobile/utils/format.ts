@@ -11,7 +11,6 @@ import {
   formatNumber,
   type Language,
   localeOf,
-
   type WallClock,
   wallClockOf,
 } from '@forecourt/rules'
@@ -51,7 +50,22 @@ export interface Format {
 }
 
 /** Zones are named in plain ASCII, which misspells these. */
-const ACCENTED_CITIES = ['São Paulo', 'Belém', 'Maceió', 'Cuiabá', 'Araguaína', 'Santarém', 'Eirunepé', 'Bogotá', 'Asunción', 'Córdoba', 'Tucumán', 'Mérida', 'Cancún', 'Mazatlán']
+const ACCENTED_CITIES = [
+  'São Paulo',
+  'Belém',
+  'Maceió',
+  'Cuiabá',
+  'Araguaína',
+  'Santarém',
+  'Eirunepé',
+  'Bogotá',
+  'Asunción',
+  'Córdoba',
+  'Tucumán',
+  'Mérida',
+  'Cancún',
+  'Mazatlán',
+]
 const SPELLINGS = new Map(ACCENTED_CITIES.map((city) => [fold(city), city]))
 
 /** The place that names a zone: "São Paulo". */
@@ -61,12 +75,21 @@ export const cityOf = (zone: string): string => {
 }
 
 /** Makes the `Format` of a reader at one moment. */
-export const createFormat = ({ country, currency, distance_unit, time_zone: zone }: Business, language: Language, now: Date): Format => {
+export const createFormat = (
+  { country, currency, distance_unit, time_zone: zone }: Business,
+  language: Language,
+  now: Date,
+): Format => {
   const locale = localeOf(language, country)
   const wallClock = (instant: Instant): WallClock => wallClockOf(new Date(instant), zone)
   const today = wallClock(now).date
-  const nearDays = { [addDays(today, -1)]: t('common.yesterday'), [today]: t('common.today'), [addDays(today, 1)]: t('common.tomorrow') }
-  const day = (date: string): string => nearDays[date] ?? formatLocalDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'date', locale)
+  const nearDays = {
+    [addDays(today, -1)]: t('common.yesterday'),
+    [today]: t('common.today'),
+    [addDays(today, 1)]: t('common.tomorrow'),
+  }
+  const day = (date: string): string =>
+    nearDays[date] ?? formatLocalDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'date', locale)
   const when = (instant: Instant): string => {
     const { date, time } = wallClock(instant)
     return `${day(date)} ${time}`
@@ -100,7 +123,9 @@ export const createFormat = ({ country, currency, distance_unit, time_zone: zone
       if (hours >= 24) {
         return t('common.daysLate', { count: Math.floor(hours / 24) })
       }
-      return hours > 0 ? t('common.hoursLate', { count: hours }) : t('common.minutesLate', { count: Math.max(1, differenceInMinutes(now, instant)) })
+      return hours > 0
+        ? t('common.hoursLate', { count: hours })
+        : t('common.minutesLate', { count: Math.max(1, differenceInMinutes(now, instant)) })
     },
   }
 }

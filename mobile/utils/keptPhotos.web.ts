@@ -6,7 +6,8 @@ const keyOf = (id: string): string => `draft-photo.${id}`
 const shown = new Map<string, string>()
 
 /** Keeps the file as it is: a canvas would paint half of a damaged photo, where the server names the fault. */
-export const keepPhoto = async (id: string, { uri }: PickedPhoto): Promise<void> => set(keyOf(id), await (await fetch(uri)).blob())
+export const keepPhoto = async (id: string, { uri }: PickedPhoto): Promise<void> =>
+  set(keyOf(id), await (await fetch(uri)).blob())
 
 /** A kept photo, to upload; null when it is gone. */
 export const keptFile = async (id: string, name: string): Promise<UploadFile | null> => {

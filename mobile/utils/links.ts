@@ -6,8 +6,9 @@ import { shareText } from './sharing'
 import { toastError } from './toast'
 
 /** Call before a link or QR code goes out: while the server's address is private, it warns, and answers whether to go on. */
-export const confirmLinkReach = async (): Promise<boolean> => currentBusiness().links_are_public
-  || confirm({ title: t('common.privateLinkTitle'), message: t('common.privateLink'), action: t('common.continueAnyway') })
+export const confirmLinkReach = async (): Promise<boolean> =>
+  currentBusiness().links_are_public ||
+  confirm({ title: t('common.privateLinkTitle'), message: t('common.privateLink'), action: t('common.continueAnyway') })
 
 /** Shares a link to this server, after `confirmLinkReach`. */
 export const shareLink = async (url: string, message?: string): Promise<void> => {
@@ -17,7 +18,8 @@ export const shareLink = async (url: string, message?: string): Promise<void> =>
 }
 
 /** Opens an address in the app that handles it. */
-export const openLink = (url: string): Promise<void> => Linking.openURL(url).catch(() => toastError(t('common.cannotOpen')))
+export const openLink = (url: string): Promise<void> =>
+  Linking.openURL(url).catch(() => toastError(t('common.cannotOpen')))
 
 /** Opens the phone's own messages with a text ready for an E.164 number. iOS takes the text after an ampersand. */
 export const composeSms = (phone: string, text = ''): Promise<void> =>

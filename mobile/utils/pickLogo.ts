@@ -10,7 +10,9 @@ export const pickLogo = async (): Promise<UploadFile | null> => {
   if (!asset || asset.file) {
     return asset?.file ?? null
   }
-  const image = await ImageManipulator.manipulate(asset.uri).resize({ width: Math.min(asset.width || WIDEST, WIDEST) }).renderAsync()
+  const image = await ImageManipulator.manipulate(asset.uri)
+    .resize({ width: Math.min(asset.width || WIDEST, WIDEST) })
+    .renderAsync()
   const { uri } = await image.saveAsync({ format: SaveFormat.PNG })
   return { uri, name: 'logo.png', type: 'image/png' }
 }

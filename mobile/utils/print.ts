@@ -7,12 +7,13 @@ import { fileToShare } from './sharing'
 const PAGE = { width: 595, height: 842, textZoom: 100 }
 
 /** Opens the print dialog with an HTML page. Its pictures must be data URIs or on the web, since iOS prints no local file. */
-export const printHtml = (html: string): Promise<void> => Print.printAsync({ html, ...PAGE }).catch((error: { code?: string }) => {
-  // iOS reports a dialog closed without printing as an error.
-  if (error.code !== 'ERR_PRINT_INCOMPLETE') {
-    throw error
-  }
-})
+export const printHtml = (html: string): Promise<void> =>
+  Print.printAsync({ html, ...PAGE }).catch((error: { code?: string }) => {
+    // iOS reports a dialog closed without printing as an error.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') {
+      throw error
+    }
+  })
 
 /** Makes a PDF of an HTML page and opens the share sheet with it. `name` has no extension. */
 export const sharePdf = async (html: string, name: string): Promise<void> => {

@@ -22,7 +22,11 @@ const frameStyle = (brand: string): string => `
 /** A picture for a printed page, or nothing. */
 export const picture = (url?: string | null): string => (url ? `<img src="${escape(url)}" alt="">` : '')
 
-const whereToFind = ({ address, city, phone }: Business): string => [address, city, phone].filter(Boolean).map((part) => `<span>${escape(part)}</span>`).join(' · ')
+const whereToFind = ({ address, city, phone }: Business): string =>
+  [address, city, phone]
+    .filter(Boolean)
+    .map((part) => `<span>${escape(part)}</span>`)
+    .join(' · ')
 
 /** One page under the dealer's letterhead. `style` is in vw, so that the page scales to any paper; `body` is HTML, escaped already. */
 export const printedPage = (business: Business, title: string, style: string, body: string): string => `<!doctype html>

@@ -17,30 +17,43 @@ interface Named {
   detail?: string
 }
 
-const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = { en: en.countries, pt: pt.countries, es: es.countries }
+const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
+  en: en.countries,
+  pt: pt.countries,
+  es: es.countries,
+}
 const CURRENCIES: Record<string, string> = currencies
 
-export const CURRENCY_OPTIONS: Named[] = [...new Set(Object.values(CURRENCIES))].sort().map((value) => ({ value, label: value }))
+export const CURRENCY_OPTIONS: Named[] = [...new Set(Object.values(CURRENCIES))]
+  .sort()
+  .map((value) => ({ value, label: value }))
 
 /** A country's name in the user's language. */
 export const countryName = (code: string): string => [COUNTRY_NAMES[currentLanguage()][code] ?? code].flat()[0] ?? code
 
 /** The countries whose phone numbers can be read, by name. */
-export const countryOptions = (): Named[] => COUNTRIES
-  .filter((code) => code in COUNTRY_NAMES.en)
-  .map((value) => ({ value, label: countryName(value) }))
-  .sort((one, other) => one.label.localeCompare(other.label))
+export const countryOptions = (): Named[] =>
+  COUNTRIES.filter((code) => code in COUNTRY_NAMES.en)
+    .map((value) => ({ value, label: countryName(value) }))
+    .sort((one, other) => one.label.localeCompare(other.label))
 
 const zonesOf = (country: string): string[] => getCountry(country)?.timezones ?? []
 
 /** Every zone: the chosen one first, then its country's. */
 export const zoneOptions = ({ country, time_zone }: Region): Named[] =>
-  [...new Set([time_zone, ...zonesOf(country), ...Object.keys(getAllTimezones()).filter((zone) => !/^(Etc|Factory)/.test(zone))])]
-    .map((value) => ({ value, label: cityOf(value), detail: `${value} · UTC${getTimezone(value)?.utcOffsetStr ?? ''}` }))
+  [
+    ...new Set([
+      time_zone,
+      ...zonesOf(country),
+      ...Object.keys(getAllTimezones()).filter((zone) => !/^(Etc|Factory)/.test(zone)),
+    ]),
+  ].map((value) => ({ value, label: cityOf(value), detail: `${value} · UTC${getTimezone(value)?.utcOffsetStr ?? ''}` }))
 
 /** The currency and distance unit usual in a country. */
-export const unitsOf = (country: string): Pick<Region, 'currency' | 'distance_unit'> =>
-  ({ currency: CURRENCIES[country] ?? 'USD', distance_unit: distanceUnitOf(country) })
+export const unitsOf = (country: string): Pick<Region, 'currency' | 'distance_unit'> => ({
+  currency: CURRENCIES[country] ?? 'USD',
+  distance_unit: distanceUnitOf(country),
+})
 
 /** A guess from the device, for its owner to confirm. The zone says more about where a phone is than its language does. */
 export const proposeRegion = (): Region => {

@@ -19,7 +19,12 @@ const MOST_IN_GROUP = 30
 const CHANNEL = 'reminders'
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
 })
 
 let lastChange = Promise.resolve()
@@ -34,7 +39,10 @@ let asked = false
 
 /** Asks only when there is something to be reminded of, and once in a run. Android 13 says "denied" before it was ever asked, so the status is no guide. */
 const isAllowed = async (): Promise<boolean> => {
-  await Notifications.setNotificationChannelAsync(CHANNEL, { name: t('common.reminders'), importance: Notifications.AndroidImportance.HIGH })
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t('common.reminders'),
+    importance: Notifications.AndroidImportance.HIGH,
+  })
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
   if (granted || !canAskAgain || asked) {
     return granted
@@ -44,32 +52,40 @@ const isAllowed = async (): Promise<boolean> => {
 }
 
 /** Sets the phone's reminders of one group to the soonest of these. */
-export const replaceReminders = (group: ReminderGroup, reminders: Reminder[]): Promise<void> => inTurn(async () => {
-  const old = (await Notifications.getAllScheduledNotificationsAsync()).filter(({ identifier }) => identifier.startsWith(`${group}:`))
-  await Promise.all(old.map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)))
-  const coming = reminders
-    .map((reminder) => ({ ...reminder, wait: new Date(reminder.at).getTime() - serverNow().getTime() }))
-    .filter(({ wait }) => wait > 0)
-    .sort((one, other) => one.wait - other.wait)
-    .slice(0, MOST_IN_GROUP)
-  const now = Date.now()
-  if (coming.length > 0 && await isAllowed()) {
-    await Promise.all(coming.map(({ id, wait, title, target }) => Notifications.scheduleNotificationAsync({
-      identifier: `${group}:${id}`,
-      content: { title, data: { target } },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: now + wait, channelId: CHANNEL },
-    })))
-  }
-})
+export const replaceReminders = (group: ReminderGroup, reminders: Reminder[]): Promise<void> =>
+  inTurn(async () => {
+    const old = (await Notifications.getAllScheduledNotificationsAsync()).filter(({ identifier }) =>
+      identifier.startsWith(`${group}:`),
+    )
+    await Promise.all(old.map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)))
+    const coming = reminders
+      .map((reminder) => ({ ...reminder, wait: new Date(reminder.at).getTime() - serverNow().getTime() }))
+      .filter(({ wait }) => wait > 0)
+      .sort((one, other) => one.wait - other.wait)
+      .slice(0, MOST_IN_GROUP)
+    const now = Date.now()
+    if (coming.length > 0 && (await isAllowed())) {
+      await Promise.all(
+        coming.map(({ id, wait, title, target }) =>
+          Notifications.scheduleNotificationAsync({
+            identifier: `${group}:${id}`,
+            content: { title, data: { target } },
+            trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: now + wait, channelId: CHANNEL },
+          }),
+        ),
+      )
+    }
+  })
 
 /** Removes every reminder, set or shown. */
-export const clearReminders = (): Promise<void> => inTurn(async () => {
-  await Notifications.cancelAllScheduledNotificationsAsync()
-  await Notifications.dismissAllNotificationsAsync()
-})
+export const clearReminders = (): Promise<void> =>
+  inTurn(async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync()
+    await Notifications.dismissAllNotificationsAsync()
+  })
 
 /** Calls `open` for each tap on a reminder, the one that started the app included, until the answer is called. */
-export const onReminderTap = (open: (target: NoticeTarget) => void): () => void => {
+export const onReminderTap = (open: (target: NoticeTarget) => void): (() => void) => {
   const handle = (response: Notifications.NotificationResponse | null): void => {
     const { data: target } = noticeTargetSchema.safeParse(response?.notification.request.content.data?.target)
     if (target) {

@@ -13,7 +13,10 @@ export const shareText = async (message: string): Promise<void> => {
 
 /** Saves a file to the browser's downloads. */
 export const shareFile = async ({ name, mimeType, source }: SharedFile): Promise<void> => {
-  const blob = 'url' in source ? (await http.get<Blob>(source.url, { responseType: 'blob' })).data : new Blob([source.text], { type: mimeType })
+  const blob =
+    'url' in source
+      ? (await http.get<Blob>(source.url, { responseType: 'blob' })).data
+      : new Blob([source.text], { type: mimeType })
   const href = URL.createObjectURL(blob)
   Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), MINUTE)

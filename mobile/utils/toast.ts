@@ -19,4 +19,8 @@ export const toast = (message: string, action?: ToastAction): void =>
 
 /** Says what went wrong, from a text or from whatever was thrown. */
 export const toastError = (error: unknown): void =>
-  show(typeof error === 'string' ? error : ApiError.from(error).message, { type: 'error', props: {}, visibilityTime: 6000 })
+  show(typeof error === 'string' ? error : ApiError.from(error).message, {
+    type: 'error',
+    props: {},
+    visibilityTime: 6000,
+  })

@@ -8,4 +8,5 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS)
 
 /** Stores the refresh token, or forgets it. */
-export const writeToken = (token: string | null): Promise<void> => (token ? SecureStore.setItemAsync(KEY, token, OPTIONS) : SecureStore.deleteItemAsync(KEY))
+export const writeToken = (token: string | null): Promise<void> =>
+  token ? SecureStore.setItemAsync(KEY, token, OPTIONS) : SecureStore.deleteItemAsync(KEY)

@@ -10,7 +10,10 @@ const { later, startNode } = useProcesses()
 /** The server gives its database ten seconds; the driver by itself would take two minutes for each write in turn. */
 const PATIENCE_MS = 30_000
 
-it.each([['is down', 'kill', 'start'], ['hangs', 'freeze', 'thaw']] as const)('refuses clearly while the database %s, and goes on when it is back', async (_, harm, mend) => {
+it.each([
+  ['is down', 'kill', 'start'],
+  ['hangs', 'freeze', 'thaw'],
+] as const)('refuses clearly while the database %s, and goes on when it is back', async (_, harm, mend) => {
   const database = await startReplicaSet(1, later)
   const member = await database.primary()
   const server = await startNode(await nodeSettings({ MONGODB_URI: database.uri }))
@@ -20,10 +23,25 @@ it.each([['is down', 'kill', 'start'], ['hangs', 'freeze', 'thaw']] as const)('r
   const addCar = () => owner.post('/vehicles', CAR).set('Idempotency-Key', 'the one car')
   const store = `/public/${owner.business.slug}`
   const askAll = async () => {
-    const calls = [visitor.get('/health'), owner.get('/leads'), addCar(), visitor.get(`${store}/vehicles`), visitor.post('/auth/refresh', owner.session)]
-    const page = visitor.get(`/s/${owner.business.slug}`).timeout(PATIENCE_MS).expect(503, /^The server cannot reach its database/)
-    const [answers] = await Promise.all([Promise.all(calls.map((call) => call.timeout(PATIENCE_MS))), page, expect(owner.listen()).rejects.toThrow('503')])
-    expect(answers.map(({ status, body }) => [status, body.error?.message])).toEqual(calls.map(() => [503, expect.stringContaining('cannot reach its database')]))
+    const calls = [
+      visitor.get('/health'),
+      owner.get('/leads'),
+      addCar(),
+      visitor.get(`${store}/vehicles`),
+      visitor.post('/auth/refresh', owner.session),
+    ]
+    const page = visitor
+      .get(`/s/${owner.business.slug}`)
+      .timeout(PATIENCE_MS)
+      .expect(503, /^The server cannot reach its database/)
+    const [answers] = await Promise.all([
+      Promise.all(calls.map((call) => call.timeout(PATIENCE_MS))),
+      page,
+      expect(owner.listen()).rejects.toThrow('503'),
+    ])
+    expect(answers.map(({ status, body }) => [status, body.error?.message])).toEqual(
+      calls.map(() => [503, expect.stringContaining('cannot reach its database')]),
+    )
   }
 
   await writers.progress(10)
@@ -42,7 +60,10 @@ it.each([['is down', 'kill', 'start'], ['hangs', 'freeze', 'thaw']] as const)('r
   await writers.progress(10)
   await writers.verify()
   await addCar().expect(201)
-  expect([await itemsAt(owner, '/vehicles'), await itemsAt(owner, '/leads')]).toMatchObject([{ length: 1 }, { length: 0 }])
+  expect([await itemsAt(owner, '/vehicles'), await itemsAt(owner, '/leads')]).toMatchObject([
+    { length: 1 },
+    { length: 0 },
+  ])
   expect(server.output()).toContain('The database answers again')
   expect(server.output().slice(logged).split('\n').slice(8)).toEqual([])
 })

@@ -35,17 +35,34 @@ it('runs from its package in an empty folder, with the app, the storefront and S
   const { owner, car, trySchedule } = await dealerOf(await signUpAt(server.url))
   expect(readdirSync(home)).toEqual(['data'])
 
-  for (const [page, content] of Object.entries({ '/app/sign-in': 'id="root"', [`/s/${owner.business.slug}`]: 'Corolla' })) {
+  for (const [page, content] of Object.entries({
+    '/app/sign-in': 'id="root"',
+    [`/s/${owner.business.slug}`]: 'Corolla',
+  })) {
     const { text } = await owner.get(page).expect(200)
     const scripts = [...text.matchAll(/<script[^>]* src="([^"]+)"/g)]
     expect([text.includes(content), scripts.length > 0]).toEqual([true, true])
-    await Promise.all(scripts.map(([, script]) => owner.get(script!).expect(200).expect('Content-Type', /javascript/)))
+    await Promise.all(
+      scripts.map(([, script]) =>
+        owner
+          .get(script!)
+          .expect(200)
+          .expect('Content-Type', /javascript/),
+      ),
+    )
   }
   await owner.post('/stories/preview', { vehicle_id: car.id }).expect(200)
   const [story] = (await trySchedule({ scheduled_at: new Date(Date.now() + 3_600_000) }).expect(201)).body.items
-  expect(await sharp(await download(story.artwork_url)).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 })
+  expect(await sharp(await download(story.artwork_url)).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1080,
+    height: 1920,
+  })
   // An import loads code of its own at first use.
-  await owner.post('/leads/import').attach('file', Buffer.from('Name,Phone\nAna Example,2025550143'), 'leads.csv').expect(200)
+  await owner
+    .post('/leads/import')
+    .attach('file', Buffer.from('Name,Phone\nAna Example,2025550143'), 'leads.csv')
+    .expect(200)
   expect(await server.stop()).toBe(0)
 }, 480_000)
 
@@ -54,7 +71,10 @@ it('downloads MongoDB once where there is neither mongod nor micromamba, and get
   symlinkSync('/bin/sh', path.join(bin, 'sh'))
   // Laid out as the official archive is, around a script that runs the tests' own MongoDB. The library takes a small program for a damaged one.
   mkdirSync(path.join(source, 'mongodb/bin'), { recursive: true })
-  writeFileSync(path.join(source, 'mongodb/bin/mongod'), `#!/bin/sh\nexec '${await findMongod()}' "$@"\n`.padEnd(2 * 1024 * 1024, '\n'))
+  writeFileSync(
+    path.join(source, 'mongodb/bin/mongod'),
+    `#!/bin/sh\nexec '${await findMongod()}' "$@"\n`.padEnd(2 * 1024 * 1024, '\n'),
+  )
   await tar.create({ cwd: source, file: path.join(source, 'archive'), gzip: true }, ['mongodb'])
   const archive = readFileSync(path.join(source, 'archive'))
 
@@ -62,19 +82,32 @@ it('downloads MongoDB once where there is neither mongod nor micromamba, and get
   let damaged = true
   const mirror = createServer(({ url = '' }, response) => {
     asked.push(url)
-    response.end(url.endsWith('.md5') ? createHash('md5').update(archive).digest('hex') : archive.subarray(damaged ? 1 : 0))
+    response.end(
+      url.endsWith('.md5') ? createHash('md5').update(archive).digest('hex') : archive.subarray(damaged ? 1 : 0),
+    )
   }).listen(0, '127.0.0.1')
   later(() => mirror.close().closeAllConnections())
   await once(mirror, 'listening')
 
   const address = `http://127.0.0.1:${(mirror.address() as AddressInfo).port}`
-  const settings = await nodeSettings({ MONGODB_URI: '', PATH: bin, HOME: cache, XDG_CACHE_HOME: cache, MONGOMS_DOWNLOAD_MIRROR: address, MONGOMS_USE_HTTP: '1' })
-  await expect(spawnServer(settings)).rejects.toThrow('MongoDB 8.0 could not be installed. Put its mongod on PATH, or set MONGODB_URI.')
+  const settings = await nodeSettings({
+    MONGODB_URI: '',
+    PATH: bin,
+    HOME: cache,
+    XDG_CACHE_HOME: cache,
+    MONGOMS_DOWNLOAD_MIRROR: address,
+    MONGOMS_USE_HTTP: '1',
+  })
+  await expect(spawnServer(settings)).rejects.toThrow(
+    'MongoDB 8.0 could not be installed. Put its mongod on PATH, or set MONGODB_URI.',
+  )
   damaged = false
   for (let start = 1; start <= 2; start++) {
     const server = await startNode(settings)
     await signUpAt(server.url)
     await server.stop()
   }
-  expect(asked.filter((url) => !url.endsWith('.md5'))).toEqual(Array(2).fill(expect.stringMatching(/\/mongodb-.*-8\.0\.\d+\.tgz$/)))
+  expect(asked.filter((url) => !url.endsWith('.md5'))).toEqual(
+    Array(2).fill(expect.stringMatching(/\/mongodb-.*-8\.0\.\d+\.tgz$/)),
+  )
 })

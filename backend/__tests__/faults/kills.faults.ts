@@ -25,7 +25,7 @@ it('loses and doubles no write through 20 kills of the server and its database, 
   const { settings, server: first, writers, inDatabase, killDatabase } = await setUp()
   let server = first
   for (let kill = 1; kill <= 20; kill++) {
-    await writers.progress(5 + kill % 7)
+    await writers.progress(5 + (kill % 7))
     const socketFolder = path.dirname(readFileSync(inDatabase('forecourt.address'), 'utf8'))
     // Half of the time the server outlives its database by a moment, and is caught restarting it.
     killDatabase()
@@ -44,7 +44,7 @@ it('loses and doubles no write through 20 kills of the server and its database, 
 it('restarts a database that is killed under writes, also when its first tries fail', async () => {
   const { server, owner, writers, inDatabase, killDatabase } = await setUp()
   for (let kill = 1; kill <= 10; kill++) {
-    await writers.progress(5 + kill % 7)
+    await writers.progress(5 + (kill % 7))
     killDatabase()
   }
   await writers.progress(10)
@@ -62,7 +62,10 @@ it('restarts a database that is killed under writes, also when its first tries f
     const { socket, events } = await owner.listen()
     later(() => socket.terminate())
     const { id } = await owner.addCar()
-    await eventually(() => expect(events).toContainEqual(expect.objectContaining({ data: expect.objectContaining({ id }) })), 3000)
+    await eventually(
+      () => expect(events).toContainEqual(expect.objectContaining({ data: expect.objectContaining({ id }) })),
+      3000,
+    )
   }, 30_000)
 })
 

@@ -27,7 +27,11 @@ let mostResidentMb: number
 beforeEach(async () => {
   mostResidentMb = 450
   uploads = scratchFolder()
-  server = await startNode(await nodeSettings({ TMPDIR: uploads, MALLOC_ARENA_MAX: '2' }), [`--max-old-space-size=${HEAP_MB}`, 'index.js', 'start'])
+  server = await startNode(await nodeSettings({ TMPDIR: uploads, MALLOC_ARENA_MAX: '2' }), [
+    `--max-old-space-size=${HEAP_MB}`,
+    'index.js',
+    'start',
+  ])
   owner = await signUpAt(server.url)
 })
 
@@ -37,7 +41,9 @@ afterEach(async () => {
   expect(server.output()).not.toMatch(/ error /)
   // Buffers and pictures lie outside the heap. Only Linux tells a process's peak.
   const status = `/proc/${server.pid}/status`
-  expect(existsSync(status) ? Number(/VmHWM:\s+(\d+)/.exec(readFileSync(status, 'utf8'))![1]) / 1024 : 0).toBeLessThan(mostResidentMb)
+  expect(existsSync(status) ? Number(/VmHWM:\s+(\d+)/.exec(readFileSync(status, 'utf8'))![1]) / 1024 : 0).toBeLessThan(
+    mostResidentMb,
+  )
 })
 
 // After the checks above, since these hooks run in the order written and this one stops the server.
@@ -45,7 +51,11 @@ const { startNode } = useProcesses()
 
 /** Begins a POST that is never finished. */
 const begin = (path: string, headers: object, ...chunks: (string | Buffer)[]) => {
-  const call = request(server.url + path, { method: 'POST', agent: false, headers: { Authorization: `Bearer ${owner.session.access_token}`, Connection: 'keep-alive', ...headers } })
+  const call = request(server.url + path, {
+    method: 'POST',
+    agent: false,
+    headers: { Authorization: `Bearer ${owner.session.access_token}`, Connection: 'keep-alive', ...headers },
+  })
   call.on('error', () => undefined).flushHeaders()
   chunks.forEach((chunk) => call.write(chunk))
   return call
@@ -55,18 +65,24 @@ const begin = (path: string, headers: object, ...chunks: (string | Buffer)[]) =>
 const answerTo = async (...parts: Parameters<typeof begin>) => {
   const call = begin(...parts)
   const [response] = await once(call, 'response', { signal: AbortSignal.timeout(30_000) })
-  const { error } = await json(response) as any
+  const { error } = (await json(response)) as any
   call.destroy()
   return `${response.statusCode} ${error.message}`
 }
 
 it('refuses a megabyte of items in each list of each route, ten at a time', async () => {
-  const lists = (schema: any): object[] => Object.entries<any>(schema.properties ?? {}).flatMap(([field, inner]) =>
-    (inner.type === 'array' ? [{ [field]: Array(340_000).fill({}) }] : lists(inner).map((body) => ({ [field]: body }))))
+  const lists = (schema: any): object[] =>
+    Object.entries<any>(schema.properties ?? {}).flatMap(([field, inner]) =>
+      inner.type === 'array' ? [{ [field]: Array(340_000).fill({}) }] : lists(inner).map((body) => ({ [field]: body })),
+    )
   let tried = 0
   for (const { method, path, body } of Object.values(API).flatMap((routes) => Object.values(routes))) {
     for (const list of body ? lists(jsonSchemaOf(body)).map((one) => JSON.stringify(one)) : []) {
-      const send = () => owner[method](path.replace('{slug}', owner.business.slug).replace('{id}', owner.member.id)).type('json').send(list).expect(422, /too many items/)
+      const send = () =>
+        owner[method](path.replace('{slug}', owner.business.slug).replace('{id}', owner.member.id))
+          .type('json')
+          .send(list)
+          .expect(422, /too many items/)
       await Promise.all(Array.from({ length: tried++ === 0 ? 10 : 1 }, send))
     }
   }
@@ -78,7 +94,9 @@ it('refuses a body that is announced as too large before it comes, and an unanno
   for (const [path, limit] of Object.entries(uploadLimits)) {
     const refusal = `413 The file is over ${limit} MB.`
     expect(await answerTo(path, { ...MULTIPART, 'Content-Length': 1000 * MB })).toBe(refusal)
-    const chunked = Array.from({ length: 8 }, () => answerTo(path, MULTIPART, FILE_START, Buffer.alloc((limit + 1) * MB)))
+    const chunked = Array.from({ length: 8 }, () =>
+      answerTo(path, MULTIPART, FILE_START, Buffer.alloc((limit + 1) * MB)),
+    )
     expect(await Promise.all(chunked)).toEqual(Array(8).fill(refusal))
   }
   for (const path of ['/vehicles', '/auth/login']) {
@@ -89,15 +107,22 @@ it('refuses a body that is announced as too large before it comes, and an unanno
 
 it('holds a compressed body to the limit of what it unpacks to', async () => {
   const spaces = Buffer.alloc(500 * MB, ' ')
-  const packed = { gzip: gzipSync(spaces), br: brotliCompressSync(spaces, { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } }) }
+  const packed = {
+    gzip: gzipSync(spaces),
+    br: brotliCompressSync(spaces, { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } }),
+  }
   for (const [encoding, body] of Object.entries(packed)) {
     expect(body.length).toBeLessThan(MB)
-    expect(await answerTo('/auth/login', { 'Content-Encoding': encoding, 'Content-Length': body.length }, body)).toBe('413 The request is over 1 MB.')
+    expect(await answerTo('/auth/login', { 'Content-Encoding': encoding, 'Content-Length': body.length }, body)).toBe(
+      '413 The request is over 1 MB.',
+    )
   }
 })
 
 it('keeps no file of an upload that is cut off', async () => {
-  const calls = ['/media', '/leads/import', `/media?storefront=${owner.business.slug}`].map((path) => begin(path, MULTIPART, FILE_START, Buffer.alloc(MB)))
+  const calls = ['/media', '/leads/import', `/media?storefront=${owner.business.slug}`].map((path) =>
+    begin(path, MULTIPART, FILE_START, Buffer.alloc(MB)),
+  )
   await eventually(() => expect(readdirSync(uploads)).toHaveLength(3))
   calls.forEach((call) => call.destroy())
 })
@@ -110,10 +135,15 @@ it('refuses an import of too many rows, or of one endless row, and stores none o
   expect((await owner.get('/leads').expect(200)).body.items).toEqual([])
 })
 
-it.each([['plain', 450], ['progressive', 1100]])('takes three %s photos of the most pixels at once, within %i MB', async (kind, megabytes) => {
+it.each([
+  ['plain', 450],
+  ['progressive', 1100],
+])('takes three %s photos of the most pixels at once, within %i MB', async (kind, megabytes) => {
   mostResidentMb = megabytes
   const create = { width: 10_000, height: 10_000, channels: 3, background: 'red' } as const
-  const photo = await sharp({ create }).jpeg({ progressive: kind === 'progressive', chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer()
+  const photo = await sharp({ create })
+    .jpeg({ progressive: kind === 'progressive', chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer()
   await Promise.all([1, 2, 3].map(() => owner.addPhoto(photo)))
 })
 

@@ -40,7 +40,11 @@ it('posts a Story once through a provider that hangs, and shows the failure of o
   const [first, second] = [await schedule(10), await schedule(60)]
   provider.script({ failures: [{ status: 'timeout', method: 'PUT', times: 1, takes_effect: true }] })
   await Promise.all([at(10), owner.addCar()])
-  expect(await read(first)).toMatchObject({ state: 'scheduled', error: expect.stringContaining('15 seconds'), next_attempt_at: minute(11) })
+  expect(await read(first)).toMatchObject({
+    state: 'scheduled',
+    error: expect.stringContaining('15 seconds'),
+    next_attempt_at: minute(11),
+  })
   await at(11)
   expect([(await read(first)).state, provider.callsFor(first.id)]).toEqual(['posted', ['PUT', 'GET']])
 
@@ -55,12 +59,19 @@ it('posts a Story once through a provider that hangs, and shows the failure of o
 it('refuses photos and artwork clearly while the media folder is unusable, does all else, and recovers', async () => {
   const { owner, car, schedule } = await dealerOf(await server.signUp())
   const artwork = new URL((await schedule(600)).artwork_url).pathname
-  const upload = async () => owner.post('/media').set('Idempotency-Key', 'one photo').attach('file', await plainPhoto(), 'car.jpg')
+  const upload = async () =>
+    owner
+      .post('/media')
+      .set('Idempotency-Key', 'one photo')
+      .attach('file', await plainPhoto(), 'car.jpg')
   // A file in its place stops root too.
   renameSync(dataPath('media'), dataPath('elsewhere'))
   writeFileSync(dataPath('media'), '')
 
-  const asVisitor = server.visitor().post(`/media?storefront=${owner.business.slug}`).attach('file', await plainPhoto(), 'mine.jpg')
+  const asVisitor = server
+    .visitor()
+    .post(`/media?storefront=${owner.business.slug}`)
+    .attach('file', await plainPhoto(), 'mine.jpg')
   for (const { status, body } of [await upload(), await asVisitor, await owner.get(artwork)]) {
     expect([status, body.error.message]).toEqual([503, expect.stringContaining('files right now')])
   }

@@ -24,12 +24,15 @@ it('works as two nodes on a replica set of three, through the death of its prima
   const [lead] = await itemsAt(atOne, '/leads')
 
   // A socket may be closed while its node finds the new primary, and the app then opens another.
-  const messageCrosses = (body: string) => eventually(async () => {
-    const { socket, events } = await atTwo.listen()
-    later(() => socket.terminate())
-    await atOne.post('/messages', { thread_kind: 'lead', thread_id: lead.id, body }).expect(201)
-    await eventually(() => expect(events).toContainEqual({ type: 'message.new', data: expect.objectContaining({ body }) }))
-  }, 40_000)
+  const messageCrosses = (body: string) =>
+    eventually(async () => {
+      const { socket, events } = await atTwo.listen()
+      later(() => socket.terminate())
+      await atOne.post('/messages', { thread_kind: 'lead', thread_id: lead.id, body }).expect(201)
+      await eventually(() =>
+        expect(events).toContainEqual({ type: 'message.new', data: expect.objectContaining({ body }) }),
+      )
+    }, 40_000)
 
   /** The median of several edits, since a busy machine can stall any one. */
   const pagesFollow = async (name: string) => {
@@ -47,8 +50,13 @@ it('works as two nodes on a replica set of three, through the death of its prima
 
   /** Makes Stories due, does `harm` while both nodes wait for the provider's answers, and expects each to be posted once. */
   const storiesPostOnce = async (harm: () => Promise<unknown>) => {
-    const items = Array.from({ length: STORIES }, (_, index) => ({ vehicle_id: car.id, scheduled_at: new Date(Date.now() + 3_600_000 + index * 1000) }))
-    const ids: string[] = (await atTwo.post('/stories/batch', { channel_id: channel.id, items }).expect(201)).body.items.map(({ id }: any) => id)
+    const items = Array.from({ length: STORIES }, (_, index) => ({
+      vehicle_id: car.id,
+      scheduled_at: new Date(Date.now() + 3_600_000 + index * 1000),
+    }))
+    const ids: string[] = (
+      await atTwo.post('/stories/batch', { channel_id: channel.id, items }).expect(201)
+    ).body.items.map(({ id }: any) => id)
     provider.script({ hold: true })
     // Real servers have no clock control.
     const rows = database.client.db().collection('stories')
@@ -57,7 +65,9 @@ it('works as two nodes on a replica set of three, through the death of its prima
     await harm()
     provider.script({ hold: false })
     await eventually(async () => expect(await rows.countDocuments({ state: { $ne: 'posted' } })).toBe(0), 120_000)
-    expect(ids.map((id) => provider.callsFor(id).filter((method) => method === 'PUT').length)).toEqual(Array(STORIES).fill(1))
+    expect(ids.map((id) => provider.callsFor(id).filter((method) => method === 'PUT').length)).toEqual(
+      Array(STORIES).fill(1),
+    )
   }
 
   await messageCrosses('Before')
@@ -90,7 +100,12 @@ it('frees a business whose node died in the middle of a transaction', async () =
     await writers.progress(2)
     process.kill(one.pid, 'SIGSTOP')
     await sleep(300)
-    expect(await database.client.db('admin').aggregate([{ $currentOp: {} }, { $match: { type: 'idleSession' } }]).toArray()).not.toEqual([])
+    expect(
+      await database.client
+        .db('admin')
+        .aggregate([{ $currentOp: {} }, { $match: { type: 'idleSession' } }])
+        .toArray(),
+    ).not.toEqual([])
   }, 60_000).finally(one.kill)
 
   // MongoDB by itself would hold the business for a minute or more.

@@ -8,7 +8,10 @@ import { freshSettings } from './settings'
 export const freePort = async (): Promise<number> => {
   const port = randomInt(20_000, 32_000)
   const probe = createServer().listen(port, '127.0.0.1')
-  const free = await once(probe, 'listening').then(() => true, () => false)
+  const free = await once(probe, 'listening').then(
+    () => true,
+    () => false,
+  )
   await new Promise((resolve) => probe.close(resolve))
   return free ? port : freePort()
 }

@@ -7,9 +7,11 @@ let phones = 0
 /** A valid United States number that no other lead of the test file has. */
 export const freshPhone = () => `+1312555${String(1000 + phones++)}`
 
-export const addLead = async (member: TestMember, fields: object = {}) => (await member.post('/leads', { name: 'Casey Customer', phone: freshPhone(), ...fields }).expect(201)).body
+export const addLead = async (member: TestMember, fields: object = {}) =>
+  (await member.post('/leads', { name: 'Casey Customer', phone: freshPhone(), ...fields }).expect(201)).body
 
-export const leadOf = async (member: TestMember, { id }: { id: string }) => (await member.get(`/leads/${id}`).expect(200)).body
+export const leadOf = async (member: TestMember, { id }: { id: string }) =>
+  (await member.get(`/leads/${id}`).expect(200)).body
 
 export const moveLead = async (member: TestMember, { id }: { id: string }, stage: string, fields: object = {}) =>
   (await member.post(`/leads/${id}/stage`, { stage, ...fields }).expect(200)).body
@@ -25,16 +27,31 @@ export const bodiesOf = (items: { body: string }[]) => items.map(({ body }) => b
 
 /** The names that a list gives for a query string. */
 export const namesFor = async (member: TestMember, query: string | Record<string, string>): Promise<string[]> =>
-  (await member.get(`/leads?${new URLSearchParams(query)}`).expect(200)).body.items.map(({ name }: { name: string }) => name)
+  (await member.get(`/leads?${new URLSearchParams(query)}`).expect(200)).body.items.map(
+    ({ name }: { name: string }) => name,
+  )
 
 /** The board's columns that are not empty, as [count, value]. */
-export const totalsOf = async (member: TestMember, query = '') => Object.fromEntries((await member.get(`/leads/board?${query}`).expect(200)).body.columns
-  .filter((column: any) => column.count || column.value_cents).map((column: any) => [column.stage, [column.count, column.value_cents]]))
+export const totalsOf = async (member: TestMember, query = '') =>
+  Object.fromEntries(
+    (await member.get(`/leads/board?${query}`).expect(200)).body.columns
+      .filter((column: any) => column.count || column.value_cents)
+      .map((column: any) => [column.stage, [column.count, column.value_cents]]),
+  )
 
-export const noticesOf = async (member: TestMember) => bodiesOf((await member.get('/notifications?limit=100').expect(200)).body.items)
+export const noticesOf = async (member: TestMember) =>
+  bodiesOf((await member.get('/notifications?limit=100').expect(200)).body.items)
 
 /** A customer makes contact, by the way in that enquiries, bookings and appraisals share. */
 export const makeContact = async (owner: TestMember, fields: Partial<IntakeService.Contact> = {}) => {
-  const contact = { name: 'Vera Visitor', phone: freshPhone(), source: 'storefront', entry: { kind: 'message', body: 'Is it available?' }, ...fields } as const
-  return leadOf(owner, { id: (await IntakeService.receiveContact(await BusinessService.byId(owner.business.id), contact))._id })
+  const contact = {
+    name: 'Vera Visitor',
+    phone: freshPhone(),
+    source: 'storefront',
+    entry: { kind: 'message', body: 'Is it available?' },
+    ...fields,
+  } as const
+  return leadOf(owner, {
+    id: (await IntakeService.receiveContact(await BusinessService.byId(owner.business.id), contact))._id,
+  })
 }

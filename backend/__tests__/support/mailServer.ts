@@ -14,13 +14,14 @@ export const useMailServer = () => {
 
   const mail = {
     mood: 'taking' as 'taking' | 'refusing' | 'hanging',
-    received: [] as { to: string[], raw: string }[],
+    received: [] as { to: string[]; raw: string }[],
     start: async () => {
       server = new SMTPServer({
         disabledCommands: ['STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
-        onAuth: ({ username, password }, _session, done) => done(password === PASSWORD ? null : new Error('Wrong password'), { user: username }),
+        onAuth: ({ username, password }, _session, done) =>
+          done(password === PASSWORD ? null : new Error('Wrong password'), { user: username }),
         onRcptTo: (_address, _session, done) => {
           if (mail.mood !== 'hanging') {
             done(mail.mood === 'refusing' ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null)

@@ -21,12 +21,28 @@ import { forecourt } from './process'
 import { playSecondEvents } from './sampleHistory'
 
 const EMAIL = 'owner@demo.example'
-const LISTS = ['vehicles', 'leads', 'members', 'invites', 'channels', 'stories', 'publications', 'appointments', 'appraisals', 'partnerships', 'notifications']
+const LISTS = [
+  'vehicles',
+  'leads',
+  'members',
+  'invites',
+  'channels',
+  'stories',
+  'publications',
+  'appointments',
+  'appraisals',
+  'partnerships',
+  'notifications',
+]
 const SINGLES = ['business', 'home', 'availability', 'partner-terms', 'chatbot']
 /** What a later release must still say. It is free to reword its texts and to change its addresses. */
-const FACT = /^(\d+|id|name|phone|email|make|model|stage|state|status|kind|role|storage_key|enabled|greeting|weekday|new_leads|overdue_follow_ups)$|_(id|at|cents|pct)$/
+const FACT =
+  /^(\d+|id|name|phone|email|make|model|stage|state|status|kind|role|storage_key|enabled|greeting|weekday|new_leads|overdue_follow_ups)$|_(id|at|cents|pct)$/
 
-const factsOf = (answer: unknown): string => JSON.stringify(answer, (key, value) => (value === null || (typeof value !== 'object' && !FACT.test(key)) ? undefined : value))
+const factsOf = (answer: unknown): string =>
+  JSON.stringify(answer, (key, value) =>
+    value === null || (typeof value !== 'object' && !FACT.test(key)) ? undefined : value,
+  )
 
 const shrinkPictures = async () => {
   for (const name of (await readdir(dataPath('media'), { recursive: true })).filter((file) => path.extname(file))) {
@@ -36,42 +52,74 @@ const shrinkPictures = async () => {
 
 const [scratch, provider, port] = [await createScratch(), await startProvider(), await freePort()]
 const url = `http://127.0.0.1:${port}`
-const settings = { HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url, DATA_DIR: scratch.folder, RATE_LIMIT_FACTOR: '1000', CONNECTOR_ALLOW_HOSTS: '127.0.0.1' }
+const settings = {
+  HOST: '127.0.0.1',
+  PORT: String(port),
+  PUBLIC_URL: url,
+  DATA_DIR: scratch.folder,
+  RATE_LIMIT_FACTOR: '1000',
+  CONNECTOR_ALLOW_HOSTS: '127.0.0.1',
+}
 loadSettings(settings)
 const { stop } = await startServer()
 try {
   const { version } = (await rawDatabase().collection('meta').findOne())!
   const file = path.join(import.meta.dirname, `../samples/format-${version}`)
   if (existsSync(`${file}.tgz`)) {
-    throw new Error(`${file}.tgz exists. A released format's sample is never made again; delete it first if this format is not released.`)
+    throw new Error(
+      `${file}.tgz exists. A released format's sample is never made again; delete it first if this format is not released.`,
+    )
   }
   await playDemo(url, provider)
   await PasswordService.replace((await PasswordService.memberByEmail(EMAIL))!, PASSWORD)
-  const owner = memberOf(url, (await clientOf(url).post('/auth/login', { email: EMAIL, password: PASSWORD }).expect(200)).body)
+  const owner = memberOf(
+    url,
+    (await clientOf(url).post('/auth/login', { email: EMAIL, password: PASSWORD }).expect(200)).body,
+  )
   await playSecondEvents(owner, new Date())
   await runDueJobs()
   await stopJobs()
 
   // With the jobs stopped, these leave the rows that otherwise last only a moment.
-  await owner.post('/invites', { email: 'invited@demo.example', role: 'seller' }).set('Idempotency-Key', 'sample').expect(201)
-  await Handover.create({ business_id: owner.business.id, former_id: newId(), former_name: 'Fran Former', successor_id: owner.member.id, run_at: now() })
+  await owner
+    .post('/invites', { email: 'invited@demo.example', role: 'seller' })
+    .set('Idempotency-Key', 'sample')
+    .expect(201)
+  await Handover.create({
+    business_id: owner.business.id,
+    former_id: newId(),
+    former_name: 'Fran Former',
+    successor_id: owner.member.id,
+    run_at: now(),
+  })
   for (const model of Object.values(mongoose.models)) {
-    if (!await model.exists({})) {
+    if (!(await model.exists({}))) {
       throw new Error(`The sample has no ${model.modelName}; add one here or to the demo.`)
     }
   }
 
   const read = async (address: string) => (await owner.get(address).expect(200)).body
-  const ofLeads = (await read('/leads?limit=100')).items.flatMap(({ id }: any) => [`/leads/${id}/activities`, `/leads/${id}/proposals`, `/messages?thread_kind=lead&thread_id=${id}`])
+  const ofLeads = (await read('/leads?limit=100')).items.flatMap(({ id }: any) => [
+    `/leads/${id}/activities`,
+    `/leads/${id}/proposals`,
+    `/messages?thread_kind=lead&thread_id=${id}`,
+  ])
   const lines: string[] = []
-  for (const address of [...LISTS.map((list) => `/${list}?limit=100`), ...SINGLES.map((single) => `/${single}`), ...ofLeads]) {
+  for (const address of [
+    ...LISTS.map((list) => `/${list}?limit=100`),
+    ...SINGLES.map((single) => `/${single}`),
+    ...ofLeads,
+  ]) {
     lines.push(`${JSON.stringify(address)}: ${factsOf(await read(address))}`)
   }
   await shrinkPictures()
   await mkdir(path.dirname(file), { recursive: true })
   await forecourt(settings, 'backup', `${file}.tgz`)
   await chmod(`${file}.tgz`, 0o644)
-  await writeFile(`${file}.json`, `{"made_at": "${now().toISOString()}", "email": "${EMAIL}", "answers": {\n${lines.join(',\n')}\n}}\n`)
+  await writeFile(
+    `${file}.json`,
+    `{"made_at": "${now().toISOString()}", "email": "${EMAIL}", "answers": {\n${lines.join(',\n')}\n}}\n`,
+  )
   console.log(`Made ${file}.tgz and .json`)
 } finally {
   await stop()

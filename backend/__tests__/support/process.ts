@@ -6,14 +6,23 @@ import { promisify } from 'node:util'
 
 export const DIST = path.resolve(fileURLToPath(import.meta.url), '../../../../dist')
 
-const environment = (settings: Record<string, string>) => ({ PATH: process.env.PATH, HOME: process.env.HOME, XDG_CACHE_HOME: process.env.XDG_CACHE_HOME, ...settings })
+const environment = (settings: Record<string, string>) => ({
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  XDG_CACHE_HOME: process.env.XDG_CACHE_HOME,
+  ...settings,
+})
 
 /** Runs one of the built command's short jobs, with only the given settings. */
 export const forecourt = (settings: Record<string, string>, ...args: string[]) =>
   promisify(execFile)(process.execPath, [path.join(DIST, 'server/index.js'), ...args], { env: environment(settings) })
 
 /** Runs the built server as a real process, with only the given settings. */
-export const spawnServer = async (settings: Record<string, string>, args = ['index.js', 'start'], { program = process.execPath, cwd = path.join(DIST, 'server') } = {}) => {
+export const spawnServer = async (
+  settings: Record<string, string>,
+  args = ['index.js', 'start'],
+  { program = process.execPath, cwd = path.join(DIST, 'server') } = {},
+) => {
   const child = spawn(program, args, { cwd, env: environment(settings) })
   const exited = once(child, 'close')
   let output = ''

@@ -7,14 +7,25 @@ import { eventually } from './client'
 import { freePort } from './installation'
 import { scratchFolder } from './settings'
 
-const connect = (uri: string) => new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: 60_000, runtimeAdapters: { os } }).connect()
+const connect = (uri: string) =>
+  new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: 60_000, runtimeAdapters: { os } }).connect()
 
 const startMember = async () => {
   const [program, folder, port] = [await findMongod(), scratchFolder(), await freePort()]
   let child: ChildProcess
   let exited: Promise<unknown>
   const start = () => {
-    const options = ['--replSet', 'test', '--bind_ip', '127.0.0.1', '--nounixsocket', '--oplogSize', '50', '--wiredTigerCacheSizeGB', '0.25']
+    const options = [
+      '--replSet',
+      'test',
+      '--bind_ip',
+      '127.0.0.1',
+      '--nounixsocket',
+      '--oplogSize',
+      '50',
+      '--wiredTigerCacheSizeGB',
+      '0.25',
+    ]
     child = spawn(program, ['--dbpath', folder, '--port', String(port), ...options], { stdio: 'ignore' })
     exited = once(child, 'exit')
   }
@@ -37,7 +48,11 @@ export const startReplicaSet = async (size: number, later: (step: () => unknown)
   const members = await Promise.all(Array.from({ length: size }, startMember))
   members.forEach(({ kill }) => later(kill))
   const first = await connect(`mongodb://${members[0]!.host}/?directConnection=true`)
-  const set = { _id: 'test', members: members.map(({ host }, _id) => ({ _id, host })), settings: { electionTimeoutMillis: 5000 } }
+  const set = {
+    _id: 'test',
+    members: members.map(({ host }, _id) => ({ _id, host })),
+    settings: { electionTimeoutMillis: 5000 },
+  }
   await eventually(() => first.db('admin').command({ replSetInitiate: set }), 60_000).finally(() => first.close())
 
   const uri = `mongodb://${members.map(({ host }) => host).join()}/forecourt?replicaSet=test`

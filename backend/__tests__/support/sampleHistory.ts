@@ -16,8 +16,10 @@ export const playSecondEvents = async (owner: TestMember, end: Date) => {
   const inDays = (days: number) => after(end, days * 24 * HOUR).toISOString()
   const win = (member: TestMember, lead: { id: string }, car: { id: string }, sale_price_cents: number) =>
     moveLead(member, lead, 'won', { vehicle_id: car.id, sale_price_cents })
-  const enquire = (lead: { name: string, phone: string }, fields: object) =>
-    clientOf(owner.url).post(`/public/${owner.business.slug}/contacts`, { name: lead.name, phone: lead.phone, ...fields }).expect(201)
+  const enquire = (lead: { name: string; phone: string }, fields: object) =>
+    clientOf(owner.url)
+      .post(`/public/${owner.business.slug}/contacts`, { name: lead.name, phone: lead.phone, ...fields })
+      .expect(201)
 
   daysAgo(44)
   const first = await addSeller(owner, 'Alex First')
@@ -58,10 +60,18 @@ export const playSecondEvents = async (owner: TestMember, end: Date) => {
   await win(first, repeatBuyer, cars.Camry!, 2_150_000)
   const kept = await addLead(owner, { name: 'Mona Merged', vehicle_ids: [cars.Tundra!.id] })
   const duplicate = await addLead(owner, { name: 'Mona M.', email: 'mona@demo.example', vehicle_ids: [cars.Supra!.id] })
-  const terms = { vehicle_id: cars.Supra!.id, price_cents: 2_100_000, down_cents: 300_000, term_months: 36, monthly_rate_pct: 1 }
+  const terms = {
+    vehicle_id: cars.Supra!.id,
+    price_cents: 2_100_000,
+    down_cents: 300_000,
+    term_months: 36,
+    monthly_rate_pct: 1,
+  }
   const proposal = (await owner.post(`/leads/${duplicate.id}/proposals`, terms).expect(201)).body
   await owner.patch(`/proposals/${proposal.id}`, { state: 'accepted' }).expect(200)
-  await owner.post(`/leads/${duplicate.id}/proposals`, { ...terms, price_cents: 2_050_000, revises_id: proposal.id }).expect(201)
+  await owner
+    .post(`/leads/${duplicate.id}/proposals`, { ...terms, price_cents: 2_050_000, revises_id: proposal.id })
+    .expect(201)
   await owner.post(`/leads/${duplicate.id}/activities`, { body: 'Called from her work phone.' }).expect(201)
   await planFollowUp(owner, kept, inDays(2), 'Show the pickup')
   await planFollowUp(owner, duplicate, inDays(5), 'Ask about the coupé')

@@ -13,8 +13,12 @@ const plain = (schema: Schema): Schema => schema.anyOf?.[0] ?? schema
 export const sampleOf = (given: Schema, known: Record<string, unknown>): any => {
   const schema = plain(given)
   if (schema.type === 'object') {
-    const fields = Object.entries<Schema>(schema.properties ?? {}).filter(([name]) => name in known || schema.required?.includes(name))
-    return Object.fromEntries(fields.map(([name, field]) => [name, name in known ? known[name] : sampleOf(field, known)]))
+    const fields = Object.entries<Schema>(schema.properties ?? {}).filter(
+      ([name]) => name in known || schema.required?.includes(name),
+    )
+    return Object.fromEntries(
+      fields.map(([name, field]) => [name, name in known ? known[name] : sampleOf(field, known)]),
+    )
   }
   const byType: Record<string, () => unknown> = {
     array: () => [sampleOf(schema.items, known)],
@@ -41,4 +45,23 @@ export const refusedFor = (given: Schema): unknown[] => {
 }
 
 /** Values that a field may take or refuse, and must survive. */
-export const AWKWARD = [null, '', ' ', 0, 1.5, 1e308, [], [[]], true, '$where', '.*(', '%{count} $&', '\u0000', '\uD800', '𝒜😀\u202E', '__proto__', '9999-12-31', '2199-12-31T23:59:59-23:59']
+export const AWKWARD = [
+  null,
+  '',
+  ' ',
+  0,
+  1.5,
+  1e308,
+  [],
+  [[]],
+  true,
+  '$where',
+  '.*(',
+  '%{count} $&',
+  '\u0000',
+  '\uD800',
+  '𝒜😀\u202E',
+  '__proto__',
+  '9999-12-31',
+  '2199-12-31T23:59:59-23:59',
+]

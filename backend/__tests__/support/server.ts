@@ -20,7 +20,11 @@ export const useServer = (settings: Record<string, string> = {}) => {
   afterEach(() => freezeClock(null))
   afterAll(async () => {
     await stopJobs()
-    await Promise.all(Object.values(mongoose.models).filter(({ modelName }) => modelName !== 'Event').map((model) => model.collection.drop()))
+    await Promise.all(
+      Object.values(mongoose.models)
+        .filter(({ modelName }) => modelName !== 'Event')
+        .map((model) => model.collection.drop()),
+    )
     await running.stop()
   }, 120_000)
 
@@ -33,7 +37,9 @@ export const useServer = (settings: Record<string, string> = {}) => {
     signUp: (business?: object) => signUpAt(url(), business),
     /** Freezes the business clock, and runs every job then due. */
     setClock: (now: string | Date) => clientOf(url()).post('/standin/clock', { now }).expect(200),
-    mailTo: async (address: string): Promise<{ subject: string, text: string, attachments: string[] }[]> =>
-      (await clientOf(url()).get('/standin/mail').expect(200)).body.items.filter(({ to }: { to: string }) => to === address),
+    mailTo: async (address: string): Promise<{ subject: string; text: string; attachments: string[] }[]> =>
+      (await clientOf(url()).get('/standin/mail').expect(200)).body.items.filter(
+        ({ to }: { to: string }) => to === address,
+      ),
   }
 }

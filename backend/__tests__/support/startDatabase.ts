@@ -7,7 +7,10 @@ const backend = path.resolve(__dirname, '../..')
 export default async () => {
   // Some tests run the built server as a real process.
   execSync('npm run --silent build server storefront', { cwd: path.dirname(backend) })
-  const child = spawn(process.execPath, ['--import', 'tsx', '__tests__/support/database.ts'], { cwd: backend, stdio: ['pipe', 'pipe', 'inherit'] })
+  const child = spawn(process.execPath, ['--import', 'tsx', '__tests__/support/database.ts'], {
+    cwd: backend,
+    stdio: ['pipe', 'pipe', 'inherit'],
+  })
   Object.assign(globalThis, { testDatabase: child })
   for await (const line of createInterface(child.stdout)) {
     if (line.startsWith('{')) {

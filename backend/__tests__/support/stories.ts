@@ -15,13 +15,15 @@ export const download = async (url: string): Promise<Buffer> => (await request(u
 export const dealerOf = async (owner: TestMember, provider?: TestProvider) => {
   const car = await owner.addCarWithPhoto()
   const channel = await (provider ? provider.connect(owner) : connectChannel(owner, 'social_a', { mode: 'manual' }))
-  const trySchedule = (fields: object, member = owner) => member.post('/stories', { vehicle_id: car.id, channel_id: channel.id, ...fields })
+  const trySchedule = (fields: object, member = owner) =>
+    member.post('/stories', { vehicle_id: car.id, channel_id: channel.id, ...fields })
   return {
     owner,
     car,
     channel,
     trySchedule,
-    schedule: async (minutes: number, fields: object = {}, member = owner) => (await trySchedule({ scheduled_at: minute(minutes), ...fields }, member).expect(201)).body.items[0],
+    schedule: async (minutes: number, fields: object = {}, member = owner) =>
+      (await trySchedule({ scheduled_at: minute(minutes), ...fields }, member).expect(201)).body.items[0],
     read: async ({ id }: { id: string }) => (await owner.get(`/stories/${id}`).expect(200)).body,
     all: async (query = '') => (await owner.get(`/stories?limit=100&${query}`).expect(200)).body.items,
     notices: async (member = owner) => (await member.get('/notifications').expect(200)).body.items,

@@ -19,22 +19,29 @@ const line = (parts: Parts, along: keyof Size, spacing: number, align: Align): B
   const length = Math.max(0, lengthOf(blocks) - spacing)
   const breadth = Math.max(0, ...blocks.map((block) => block[across]))
   return {
-    ...along === 'width' ? { width: length, height: breadth } : { width: breadth, height: length },
-    draw: (x, y) => blocks.map((block, index) => {
-      const ahead = lengthOf(blocks.slice(0, index))
-      const aside = (breadth - block[across]) * ALIGN[align]
-      return along === 'width' ? block.draw(x + ahead, y + aside) : block.draw(x + aside, y + ahead)
-    }).join(''),
+    ...(along === 'width' ? { width: length, height: breadth } : { width: breadth, height: length }),
+    draw: (x, y) =>
+      blocks
+        .map((block, index) => {
+          const ahead = lengthOf(blocks.slice(0, index))
+          const aside = (breadth - block[across]) * ALIGN[align]
+          return along === 'width' ? block.draw(x + ahead, y + aside) : block.draw(x + aside, y + ahead)
+        })
+        .join(''),
   }
 }
 
-export const column = (parts: Parts, spacing: number, align: Align = 'start'): Block => line(parts, 'height', spacing, align)
+export const column = (parts: Parts, spacing: number, align: Align = 'start'): Block =>
+  line(parts, 'height', spacing, align)
 
-export const row = (parts: Parts, spacing: number, align: Align = 'middle'): Block => line(parts, 'width', spacing, align)
+export const row = (parts: Parts, spacing: number, align: Align = 'middle'): Block =>
+  line(parts, 'width', spacing, align)
 
 /** One block at each end of a width. */
-export const spread = (left: Block, right: Block | null, width: number, align: Align = 'middle'): Block =>
-  ({ ...row([left, right], width - left.width - (right?.width ?? 0), align), width })
+export const spread = (left: Block, right: Block | null, width: number, align: Align = 'middle'): Block => ({
+  ...row([left, right], width - left.width - (right?.width ?? 0), align),
+  width,
+})
 
 /** A block with room around it, on the ground that `behind` draws. */
 export const padded = (block: Block, sides: number, ends: number, behind: (box: Box) => string): Block => {

@@ -23,15 +23,18 @@ const fonts = new Map<string, fontkit.Font>()
 /** Opens a file on first use, and fontkit with it, so that a server that draws nothing holds neither. */
 const open = (subset: string, weight: Weight): fontkit.Font => {
   const file = `@fontsource/inter/files/inter-${subset}-${weight}-normal.woff2`
-  const font = fonts.get(file) ?? (load('fontkit') as typeof fontkit).create(readFileSync(load.resolve(file))) as fontkit.Font
+  const font =
+    fonts.get(file) ?? ((load('fontkit') as typeof fontkit).create(readFileSync(load.resolve(file))) as fontkit.Font)
   fonts.set(file, font)
   return font
 }
 
-const subsetOf = (character: string): string | undefined => SUBSETS.find((subset) => open(subset, 700).hasGlyphForCodePoint(character.codePointAt(0) ?? 0))
+const subsetOf = (character: string): string | undefined =>
+  SUBSETS.find((subset) => open(subset, 700).hasGlyphForCodePoint(character.codePointAt(0) ?? 0))
 
 /** Whether the fonts have a glyph for every character of a text. */
-export const canDraw = (text: string): boolean => [...text].every((character) => /\s/.test(character) || subsetOf(character))
+export const canDraw = (text: string): boolean =>
+  [...text].every((character) => /\s/.test(character) || subsetOf(character))
 
 /**
  * What can be drawn of a text: a character with no glyph becomes its plain form ("Ａ" is "A") or is dropped,
@@ -39,13 +42,18 @@ export const canDraw = (text: string): boolean => [...text].every((character) =>
  */
 export const drawable = (text: string): string => {
   const plain = (character: string): string => [...character.normalize('NFKD')].filter(canDraw).join('')
-  const kept = [...text.normalize('NFC')].map((character) => canDraw(character) ? character : plain(character)).join('')
-    .replace(/\s/g, ' ').replace(/[\p{C}\p{M}\uFFFD]/gu, '').replace(/ +/g, ' ').trim()
+  const kept = [...text.normalize('NFC')]
+    .map((character) => (canDraw(character) ? character : plain(character)))
+    .join('')
+    .replace(/\s/g, ' ')
+    .replace(/[\p{C}\p{M}\uFFFD]/gu, '')
+    .replace(/ +/g, ' ')
+    .trim()
   return /[\p{L}\p{N}]/u.test(kept) ? kept : ''
 }
 
 const shape = (word: string, weight: Weight): Outline => {
-  const runs: { subset: string, text: string }[] = []
+  const runs: { subset: string; text: string }[] = []
   for (const character of word) {
     const subset = subsetOf(character)
     const last = runs.at(-1)

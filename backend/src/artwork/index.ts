@@ -21,10 +21,21 @@ const DESIGNS = { showroom, full_photo: fullPhoto, price_drop: priceDrop }
 const SCALES: Record<ArtworkSize, number> = { full: 1, thumb: 0.25 }
 
 /** The one source of preview and JPEG, which differ only in how a picture of a given size is addressed. */
-const draw = async (input: ArtworkInput, scale: number, addressOf: (picture: ArtworkImage, size: Size) => string): Promise<string> => {
+const draw = async (
+  input: ArtworkInput,
+  scale: number,
+  addressOf: (picture: ArtworkImage, size: Size) => string,
+): Promise<string> => {
   const { design, car, business, photo, logo, link } = input
-  const placed = (picture: ArtworkImage): Picture => ({ width: picture.width, height: picture.height, draw: (box) => image(addressOf(picture, box), box) })
-  const template = design.template === 'price_drop' && !hasPriceDrop(car.priceCents, car.previousPriceCents) ? 'showroom' : design.template
+  const placed = (picture: ArtworkImage): Picture => ({
+    width: picture.width,
+    height: picture.height,
+    draw: (box) => image(addressOf(picture, box), box),
+  })
+  const template =
+    design.template === 'price_drop' && !hasPriceDrop(car.priceCents, car.previousPriceCents)
+      ? 'showroom'
+      : design.template
   const content = await DESIGNS[template]({
     words: wordsFor(input),
     brand: business.color,
@@ -40,10 +51,15 @@ const draw = async (input: ArtworkInput, scale: number, addressOf: (picture: Art
 const rasterize = async (input: ArtworkInput, scale: number): Promise<Buffer> => {
   const wanted: [ArtworkImage, Size][] = []
   const svg = await draw(input, scale, (picture, size) => `picture:${wanted.push([picture, size]) - 1}`)
-  const pictures = await Promise.all(wanted.map(([picture, { width, height }]) =>
-    inline(picture, { width: width * scale, height: height * scale }, picture === input.logo ? 'png' : 'jpeg')))
+  const pictures = await Promise.all(
+    wanted.map(([picture, { width, height }]) =>
+      inline(picture, { width: width * scale, height: height * scale }, picture === input.logo ? 'png' : 'jpeg'),
+    ),
+  )
   return sharp(Buffer.from(svg.replace(/picture:(\d+)/g, (_, index: string) => pictures[Number(index)] ?? '')))
-    .removeAlpha().jpeg({ quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer()
+    .removeAlpha()
+    .jpeg({ quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer()
 }
 
 /** Three at a time, which leaves one of Node's threads for passwords and files while a crowd of Stories is fetched. */
@@ -63,4 +79,5 @@ export const fingerprint = (facts: object): string => hash('sha256', JSON.string
 export const renderSvg = (input: ArtworkInput): Promise<string> => draw(input, 1, ({ url }) => url)
 
 /** The picture that is posted (1080 × 1920), or its thumbnail (270 × 480). The latest are kept. */
-export const renderJpeg = (input: ArtworkInput, size: ArtworkSize): Promise<Buffer> => jpegs.forceFetch(`${size} ${fingerprint(input)}`, { context: [input, size] })
+export const renderJpeg = (input: ArtworkInput, size: ArtworkSize): Promise<Buffer> =>
+  jpegs.forceFetch(`${size} ${fingerprint(input)}`, { context: [input, size] })

@@ -16,7 +16,12 @@ const hazes = new LRUCache<string, string>({
 const paleLogos = new LRUCache<string, boolean>({
   max: 500,
   fetchMethod: async (path) => {
-    const pixels = await sharp(path).resize(48, 48, { fit: 'fill' }).toColourspace('srgb').ensureAlpha().raw().toBuffer()
+    const pixels = await sharp(path)
+      .resize(48, 48, { fit: 'fill' })
+      .toColourspace('srgb')
+      .ensureAlpha()
+      .raw()
+      .toBuffer()
     let ink = 0
     let pale = 0
     for (let at = 0; at < pixels.length; at += 4) {
@@ -24,7 +29,7 @@ const paleLogos = new LRUCache<string, boolean>({
       ink += alpha / 255
       pale += 0.3 * red + 0.59 * green + 0.11 * blue > 190 ? alpha / 255 : 0
     }
-    const bringsItsOwnGround = ink > 0.95 * pixels.length / 4
+    const bringsItsOwnGround = ink > (0.95 * pixels.length) / 4
     return !bringsItsOwnGround && pale > 0.6 * ink
   },
 })
@@ -36,7 +41,14 @@ export const hazeOf = (photo: ArtworkImage): Promise<string> => hazes.forceFetch
 export const isPale = (logo: ArtworkImage): Promise<boolean> => paleLogos.forceFetch(logo.path)
 
 /** A picture at the very size that it is drawn: sharp scales better and faster than its SVG renderer would. */
-export const inline = async (picture: ArtworkImage, { width, height }: Size, format: 'jpeg' | 'png'): Promise<string> => {
+export const inline = async (
+  picture: ArtworkImage,
+  { width, height }: Size,
+  format: 'jpeg' | 'png',
+): Promise<string> => {
   const resized = sharp(picture.path).resize(Math.ceil(width), Math.ceil(height), { fit: 'fill' })
-  return dataUri(format, await (format === 'png' ? resized.png() : resized.jpeg({ quality: 95, optimiseCoding: false })).toBuffer())
+  return dataUri(
+    format,
+    await (format === 'png' ? resized.png() : resized.jpeg({ quality: 95, optimiseCoding: false })).toBuffer(),
+  )
 }

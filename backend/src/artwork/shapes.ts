@@ -27,7 +27,11 @@ export interface Paint {
 const place = ({ x, y, width, height }: Box): string =>
   `x="${Math.round(x)}" y="${Math.round(y)}" width="${Math.round(width)}" height="${Math.round(height)}"`
 
-const idOf = (...parts: unknown[]): string => `a${parts.flat(2).join('-').replace(/[^\w-]/g, '')}`
+const idOf = (...parts: unknown[]): string =>
+  `a${parts
+    .flat(2)
+    .join('-')
+    .replace(/[^\w-]/g, '')}`
 
 export const rect = (box: Box, { fill, opacity = 1, radius = 0 }: Paint): string =>
   `<rect ${place(box)} rx="${radius}" fill="${fill}" fill-opacity="${opacity}"/>`
@@ -37,17 +41,29 @@ export const polygon = (points: [number, number][], { fill, opacity = 1 }: Paint
 
 /** A box whose top is pushed to the right by a quarter of its height, the lean that all the designs share. */
 export const slant = ({ x, y, width, height }: Box, paint: Paint): string =>
-  polygon([[x + height / 4, y], [x + width + height / 4, y], [x + width, y + height], [x, y + height]], paint)
+  polygon(
+    [
+      [x + height / 4, y],
+      [x + width + height / 4, y],
+      [x + width, y + height],
+      [x, y + height],
+    ],
+    paint,
+  )
 
 /** A box filled from top to bottom through evenly spaced colours. */
 export const fade = (box: Box, stops: [color: string, opacity: number][]): string => {
   const id = idOf(stops)
-  const colors = stops.map(([color, opacity], index) => `<stop offset="${index / (stops.length - 1)}" stop-color="${color}" stop-opacity="${opacity}"/>`)
+  const colors = stops.map(
+    ([color, opacity], index) =>
+      `<stop offset="${index / (stops.length - 1)}" stop-color="${color}" stop-opacity="${opacity}"/>`,
+  )
   return `<defs><linearGradient id="${id}" x1="0" y1="0" x2="0" y2="1">${colors.join('')}</linearGradient></defs>${rect(box, { fill: `url(#${id})` })}`
 }
 
 /** A picture stretched over a box; `contain` gives the box that keeps its shape. */
-export const image = (href: string, box: Box): string => `<image ${place(box)} preserveAspectRatio="none" href="${escapeHtml(href)}"/>`
+export const image = (href: string, box: Box): string =>
+  `<image ${place(box)} preserveAspectRatio="none" href="${escapeHtml(href)}"/>`
 
 export const rounded = (box: Box, radius: number, content: string): string => {
   const id = idOf(box.x, box.y, box.width, box.height, radius)
@@ -59,8 +75,18 @@ export const contain = (picture: Size, box: Box): Box => {
   const scale = Math.min(box.width / picture.width, box.height / picture.height)
   const width = Math.max(1, Math.round(picture.width * scale))
   const height = Math.max(1, Math.round(picture.height * scale))
-  return { x: Math.round(box.x + (box.width - width) / 2), y: Math.round(box.y + (box.height - height) / 2), width, height }
+  return {
+    x: Math.round(box.x + (box.width - width) / 2),
+    y: Math.round(box.y + (box.height - height) / 2),
+    width,
+    height,
+  }
 }
 
 /** A box grown by `margin` on every side. */
-export const grow = ({ x, y, width, height }: Box, margin: number): Box => ({ x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin })
+export const grow = ({ x, y, width, height }: Box, margin: number): Box => ({
+  x: x - margin,
+  y: y - margin,
+  width: width + 2 * margin,
+  height: height + 2 * margin,
+})

@@ -48,19 +48,26 @@ const cut = (content: string, weight: Weight, room: number, count: number): stri
     lines[lines.length - 1] += letter
     used += width
   }
-  return lines.slice(0, count).map((text, index) => `${text.trim()}${index === count - 1 && lines.length > count ? '…' : ''}`.split(' '))
+  return lines
+    .slice(0, count)
+    .map((text, index) => `${text.trim()}${index === count - 1 && lines.length > count ? '…' : ''}`.split(' '))
 }
 
 /** The largest setting that fits. Each further line costs size, so that a long text takes about the room of a short one. */
-const fit = (content: string, { size, weight, width, lines: most = 1, least = size / 2 }: TextStyle): { size: number, lines: string[][] } => {
+const fit = (
+  content: string,
+  { size, weight, width, lines: most = 1, least = size / 2 }: TextStyle,
+): { size: number; lines: string[][] } => {
   const words = content.split(' ')
   for (let tried = size; tried >= least; tried -= 2) {
     const room = width / tried
     const lines = wrap(words, weight, room)
-    const allowed = Math.min(most, Math.max(1, Math.floor(1.45 * size / tried)))
+    const allowed = Math.min(most, Math.max(1, Math.floor((1.45 * size) / tried)))
     if (lines.length <= allowed && lines.every((line) => measure(line, weight) <= room)) {
       // The narrowest wrap with as many lines, so that no word is left alone on the last.
-      const even = [0.6, 0.7, 0.8, 0.9].map((share) => wrap(words, weight, room * share)).find(({ length }) => length === lines.length)
+      const even = [0.6, 0.7, 0.8, 0.9]
+        .map((share) => wrap(words, weight, room * share))
+        .find(({ length }) => length === lines.length)
       return { size: tried, lines: even ?? lines }
     }
   }
@@ -76,10 +83,18 @@ export const text = (content: string, style: TextStyle): Block => {
   return {
     width,
     height: lines.length * size * LINE_HEIGHT,
-    draw: (x, y) => lines.flatMap((line, lineIndex) => line.map((word, index) => {
-      const left = x + (width - measure(line, weight) * size) * ALIGN[align] + (measure(line.slice(0, index), weight) + SPACE) * size
-      const baseline = y + (lineIndex * LINE_HEIGHT + BASELINE) * size
-      return `<path fill="${color}" transform="matrix(${scale} 0 0 -${scale} ${left.toFixed(1)} ${baseline.toFixed(1)})" d="${outlineOf(word, weight).path}"/>`
-    })).join(''),
+    draw: (x, y) =>
+      lines
+        .flatMap((line, lineIndex) =>
+          line.map((word, index) => {
+            const left =
+              x +
+              (width - measure(line, weight) * size) * ALIGN[align] +
+              (measure(line.slice(0, index), weight) + SPACE) * size
+            const baseline = y + (lineIndex * LINE_HEIGHT + BASELINE) * size
+            return `<path fill="${color}" transform="matrix(${scale} 0 0 -${scale} ${left.toFixed(1)} ${baseline.toFixed(1)})" d="${outlineOf(word, weight).path}"/>`
+          }),
+        )
+        .join(''),
   }
 }

@@ -1,5 +1,13 @@
 import { createTranslator } from '@forecourt/contract'
-import { formatDistance, formatMoney, formatNumber, FUEL_NAMES, hasPriceDrop, localeOf, TRANSMISSION_NAMES } from '@forecourt/rules'
+import {
+  formatDistance,
+  formatMoney,
+  formatNumber,
+  FUEL_NAMES,
+  hasPriceDrop,
+  localeOf,
+  TRANSMISSION_NAMES,
+} from '@forecourt/rules'
 import { canDraw, drawable } from './fonts'
 import type { ArtworkInput } from './input'
 
@@ -26,11 +34,11 @@ export interface Words {
   headline: string
   title: string
   version: string
-  facts: { label: string, value: string }[]
+  facts: { label: string; value: string }[]
   price: string
   /** Stands where a hidden price would. */
   invitation: string
-  drop: { heading: string, was: string, saving: string }
+  drop: { heading: string; was: string; saving: string }
 }
 
 export const wordsFor = ({ design, car, business }: ArtworkInput): Words => {
@@ -53,9 +61,14 @@ export const wordsFor = ({ design, car, business }: ArtworkInput): Words => {
     version: drawable(car.version),
     facts: [
       { label: translate(language, 'artwork.year'), value: String(car.year) },
-      { label: translate(language, 'artwork.mileage'), value: drawable(formatDistance(car.mileage, business.distanceUnit, locale)) },
+      {
+        label: translate(language, 'artwork.mileage'),
+        value: drawable(formatDistance(car.mileage, business.distanceUnit, locale)),
+      },
       { label: translate(language, 'artwork.transmission'), value: TRANSMISSION_NAMES[car.transmission][language] },
-      ...car.fuel === 'other' ? [] : [{ label: translate(language, 'artwork.fuel'), value: FUEL_NAMES[car.fuel][language] }],
+      ...(car.fuel === 'other'
+        ? []
+        : [{ label: translate(language, 'artwork.fuel'), value: FUEL_NAMES[car.fuel][language] }]),
     ],
     price: design.show_price ? money(car.priceCents) : '',
     invitation: translate(language, 'artwork.askUs'),

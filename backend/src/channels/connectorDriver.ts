@@ -21,7 +21,13 @@ const account = z.object({ account: name.nullish() })
 const receipt = z.object({ external_id: name })
 const refusal = z.object({ message: z.string().trim().min(1) })
 
-const client = axios.create({ adapter: 'http', proxy: false, maxRedirects: 0, maxContentLength: LONGEST_ANSWER, validateStatus: null })
+const client = axios.create({
+  adapter: 'http',
+  proxy: false,
+  maxRedirects: 0,
+  maxContentLength: LONGEST_ANSWER,
+  validateStatus: null,
+})
 
 const open = (sealed: string): string => {
   try {
@@ -46,12 +52,25 @@ const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
     const message = refusal.safeParse(data).data?.message
     if (status === 429 || status >= 500) {
       const fault: Wording = { key: status === 429 ? 'channels.busy' : 'channels.provider_down', values: { status } }
-      return new ChannelFault('passing', message ? { key: 'channels.it_says', values: { fault, message: quote(message) } } : fault, status === GATEWAY_TIMEOUT)
+      return new ChannelFault(
+        'passing',
+        message ? { key: 'channels.it_says', values: { fault, message: quote(message) } } : fault,
+        status === GATEWAY_TIMEOUT,
+      )
     }
-    return new ChannelFault('refused', message ? { key: 'channels.refused_with', values: { message: quote(message) } } : { key: 'channels.refused', values: { status } })
+    return new ChannelFault(
+      'refused',
+      message
+        ? { key: 'channels.refused_with', values: { message: quote(message) } }
+        : { key: 'channels.refused', values: { status } },
+    )
   }
 
-  const call = async (method: 'GET' | 'PUT' | 'DELETE', path: string, data?: object): Promise<AxiosResponse<unknown>> => {
+  const call = async (
+    method: 'GET' | 'PUT' | 'DELETE',
+    path: string,
+    data?: object,
+  ): Promise<AxiosResponse<unknown>> => {
     const key = addressFault(url)
     if (key) {
       throw new ChannelFault('refused', { key })
@@ -59,13 +78,17 @@ const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
     const headers = { Authorization: `Bearer ${open(sealed)}` }
     const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000)
     // axios's own error holds the secret, so it goes no further.
-    return client.request({ method, url: url + path, data, headers, signal, ...agentsFor(url) }).catch((error: AxiosError) => {
-      if (error.message.startsWith('maxContentLength')) {
-        throw new ChannelFault('passing', { key: 'channels.unreadable' }, true)
-      }
-      const reason: Wording = signal.aborted ? { key: 'channels.no_answer', values: { seconds: TIMEOUT_SECONDS } } : { key: 'channels.no_connection' }
-      throw new ChannelFault('passing', reason, !NEVER_SENT.includes(error.code ?? ''))
-    })
+    return client
+      .request({ method, url: url + path, data, headers, signal, ...agentsFor(url) })
+      .catch((error: AxiosError) => {
+        if (error.message.startsWith('maxContentLength')) {
+          throw new ChannelFault('passing', { key: 'channels.unreadable' }, true)
+        }
+        const reason: Wording = signal.aborted
+          ? { key: 'channels.no_answer', values: { seconds: TIMEOUT_SECONDS } }
+          : { key: 'channels.no_connection' }
+        throw new ChannelFault('passing', reason, !NEVER_SENT.includes(error.code ?? ''))
+      })
   }
 
   const read = <Shape extends z.ZodType>(response: AxiosResponse<unknown>, shape: Shape): z.output<Shape> => {
@@ -81,7 +104,8 @@ const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
 
   return {
     status: async () => quote(read(await call('GET', '/status'), account).account ?? '') || null,
-    send: async (shelf, id, parcel) => read(await call('PUT', `/${shelf}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
+    send: async (shelf, id, parcel) =>
+      read(await call('PUT', `/${shelf}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
     find: async (shelf, id) => {
       const response = await call('GET', `/${shelf}/${id}`)
       if (shelf === 'messages' && NO_SUCH_ROUTE.includes(response.status)) {

@@ -2,9 +2,9 @@ import type { Wording } from '@/lang/i18n'
 
 /** What goes out, by the connector protocol's name for it. */
 export interface Parcels {
-  stories: { image_url: string, link: string | null, caption: string }
-  listings: { vehicle: object, image_urls: string[], link: string | null }
-  messages: { to: string, body: string, image_url?: string }
+  stories: { image_url: string; link: string | null; caption: string }
+  listings: { vehicle: object; image_urls: string[]; link: string | null }
+  messages: { to: string; body: string; image_url?: string }
 }
 
 export type Shelf = keyof Parcels
@@ -17,7 +17,11 @@ export const BY_HAND = Symbol('by hand')
  * or it was a question that this provider does not take. An `unanswered` call may have reached the provider, and may still be running there.
  */
 export class ChannelFault extends Error {
-  constructor(readonly kind: 'denied' | 'refused' | 'passing' | 'unsupported', readonly reason: Wording, readonly unanswered = false) {
+  constructor(
+    readonly kind: 'denied' | 'refused' | 'passing' | 'unsupported',
+    readonly reason: Wording,
+    readonly unanswered = false,
+  ) {
     super(reason.key)
   }
 }
@@ -35,9 +39,10 @@ export interface Driver {
 }
 
 /** A driver's answer, or its fault as a value. Any other error is thrown on. */
-export const orFault = <Answer>(call: Promise<Answer>): Promise<Answer | ChannelFault> => call.catch((error: unknown) => {
-  if (error instanceof ChannelFault) {
-    return error
-  }
-  throw error
-})
+export const orFault = <Answer>(call: Promise<Answer>): Promise<Answer | ChannelFault> =>
+  call.catch((error: unknown) => {
+    if (error instanceof ChannelFault) {
+      return error
+    }
+    throw error
+  })

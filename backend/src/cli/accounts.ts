@@ -9,23 +9,31 @@ import { newToken } from '@/utils/secrets'
 import { withStore } from './withStore'
 
 /** `forecourt plan`. */
-export const setPlan = (slug: string, plan: Plan): Promise<void> => withStore(async () => {
-  await prepareData()
-  const business = await BusinessService.bySlug(slug).catch((error: unknown) => {
-    throw error instanceof AppError ? new SetupError(`No business has the storefront address "${slug}".`) : error
+export const setPlan = (slug: string, plan: Plan): Promise<void> =>
+  withStore(async () => {
+    await prepareData()
+    const business = await BusinessService.bySlug(slug).catch((error: unknown) => {
+      throw error instanceof AppError ? new SetupError(`No business has the storefront address "${slug}".`) : error
+    })
+    await BusinessService.update(business._id, { plan })
+    console.log(`${business.slug} is on the ${plan} plan.`)
   })
-  await BusinessService.update(business._id, { plan })
-  console.log(`${business.slug} is on the ${plan} plan.`)
-})
 
 /** `forecourt password`. */
-export const setPassword = (address: string, chosen?: string): Promise<void> => withStore(async () => {
-  await prepareData()
-  const member = await PasswordService.memberByEmail(email.safeParse(address).data ?? '')
-  const password = newPassword.safeParse(chosen ?? newToken().slice(0, 16))
-  if (!member || !password.success) {
-    throw new SetupError(member ? `A password has ${newPassword.minLength} to ${newPassword.maxLength} characters.` : `No user has the e-mail "${address}".`)
-  }
-  await PasswordService.replace(member, password.data)
-  console.log(`${member.email} is signed out everywhere, and has a new password${chosen ? '.' : `: ${password.data}`}`)
-})
+export const setPassword = (address: string, chosen?: string): Promise<void> =>
+  withStore(async () => {
+    await prepareData()
+    const member = await PasswordService.memberByEmail(email.safeParse(address).data ?? '')
+    const password = newPassword.safeParse(chosen ?? newToken().slice(0, 16))
+    if (!member || !password.success) {
+      throw new SetupError(
+        member
+          ? `A password has ${newPassword.minLength} to ${newPassword.maxLength} characters.`
+          : `No user has the e-mail "${address}".`,
+      )
+    }
+    await PasswordService.replace(member, password.data)
+    console.log(
+      `${member.email} is signed out everywhere, and has a new password${chosen ? '.' : `: ${password.data}`}`,
+    )
+  })

@@ -3,10 +3,11 @@ import { appUrl, publicUrl } from '@/utils/links'
 import { logFault } from '@/utils/logger'
 
 /** Runs a command; a fault in the set-up ends it with its message alone. */
-export const runCommand = (command: () => Promise<unknown>): Promise<unknown> => command().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error)
-  process.exit(1)
-})
+export const runCommand = (command: () => Promise<unknown>): Promise<unknown> =>
+  command().catch((error: unknown) => {
+    console.error(error instanceof SetupError ? error.message : error)
+    process.exit(1)
+  })
 
 /** Says where a started server is, and stops it cleanly on a signal. */
 export const serveUntilSignal = (name: string, stop: () => Promise<void>): void => {
@@ -17,10 +18,12 @@ export const serveUntilSignal = (name: string, stop: () => Promise<void>): void 
     })
   }
   process.on('unhandledRejection', (error) => logFault('Unhandled', error))
-  console.log([
-    `${name} is running at ${publicUrl('')}`,
-    `  App          ${appUrl('')}`,
-    `  Storefronts  ${publicUrl('/s/<address>')}`,
-    `  API          ${publicUrl('/openapi.json')}`,
-  ].join('\n'))
+  console.log(
+    [
+      `${name} is running at ${publicUrl('')}`,
+      `  App          ${appUrl('')}`,
+      `  Storefronts  ${publicUrl('/s/<address>')}`,
+      `  API          ${publicUrl('/openapi.json')}`,
+    ].join('\n'),
+  )
 }

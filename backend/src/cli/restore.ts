@@ -36,7 +36,9 @@ const unpack = async (file: string): Promise<void> => {
   await mkdir(dataPath(UNPACKED), { recursive: true, mode: 0o700 })
   const secret = extract(file)
   if (settings.APP_SECRET && settings.APP_SECRET !== secret) {
-    throw new SetupError('APP_SECRET is not the one that this backup was made with. Leave it unset to use the backup\'s.')
+    throw new SetupError(
+      "APP_SECRET is not the one that this backup was made with. Leave it unset to use the backup's.",
+    )
   }
   settings.APP_SECRET = secret
 }
@@ -60,12 +62,14 @@ export const restore = async (file: string): Promise<void> => {
   }
   // After any other fault the unpacked folder stays, and keeps a server from starting on half of the data.
   const tidy = (): Promise<void> => rm(dataPath(UNPACKED), { recursive: true })
-  const close = await unpack(file).then(() => openStore(load)).catch(async (error: unknown) => {
-    if (error instanceof SetupError) {
-      await tidy()
-    }
-    throw error
-  })
+  const close = await unpack(file)
+    .then(() => openStore(load))
+    .catch(async (error: unknown) => {
+      if (error instanceof SetupError) {
+        await tidy()
+      }
+      throw error
+    })
   await close()
   await tidy()
   console.log(`Restored into ${settings.DATA_DIR}.`)

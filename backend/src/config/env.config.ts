@@ -9,13 +9,21 @@ const schema = z.object({
   /** The address to listen on. */
   HOST: z.string().default(DEFAULT_HOST),
   /** The start of every link and QR code. When absent, this machine's address on its network. */
-  PUBLIC_URL: z.url({ protocol: /^https?$/ })
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
     .refine((url) => !URL.canParse(url) || new URL(url).pathname === '/', 'must have no path')
-    .transform((url) => new URL(url).origin).default(''),
+    .transform((url) => new URL(url).origin)
+    .default(''),
   /** Holds the database, media, secret and unsent mail. */
-  DATA_DIR: z.string().default('data').transform((folder) => path.resolve(folder)),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((folder) => path.resolve(folder)),
   /** A replica set to use in place of the server's own database. */
-  MONGODB_URI: z.string().regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb://').optional(),
+  MONGODB_URI: z
+    .string()
+    .regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb://')
+    .optional(),
   /** When absent, mail is written to DATA_DIR/mail. */
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Forecourt <forecourt@localhost>'),
@@ -23,11 +31,21 @@ const schema = z.object({
   APP_SECRET: z.string().min(32).default(''),
   DEFAULT_PLAN: z.enum(PLANS).default('pro'),
   /** How many proxies stand in front of the server. */
-  TRUST_PROXY: z.preprocess((value) => ({ true: 1, false: 0 })[String(value)] ?? value, z.coerce.number().int().min(0)).default(0),
+  TRUST_PROXY: z
+    .preprocess((value) => ({ true: 1, false: 0 })[String(value)] ?? value, z.coerce.number().int().min(0))
+    .default(0),
   /** Multiplies every rate limit. */
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   /** Hosts, separated by commas, that a connector may be on although they are private or plain http. */
-  CONNECTOR_ALLOW_HOSTS: z.string().default('').transform((hosts) => hosts.toLowerCase().split(/[\s,]+/).filter(Boolean)),
+  CONNECTOR_ALLOW_HOSTS: z
+    .string()
+    .default('')
+    .transform((hosts) =>
+      hosts
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    ),
 })
 
 export type Settings = z.output<typeof schema>

@@ -5,16 +5,22 @@ import * as AvailabilityService from '@/services/agenda/AvailabilityService'
 import * as BookingService from '@/services/agenda/BookingService'
 import type { Handler } from './handler'
 
-export const availability: Handler<typeof appointmentApi.availability> = ({ caller }) => AvailabilityService.read(caller)
+export const availability: Handler<typeof appointmentApi.availability> = ({ caller }) =>
+  AvailabilityService.read(caller)
 
-export const saveAvailability: Handler<typeof appointmentApi.saveAvailability> = ({ caller, body }) => AvailabilityService.save(caller, body)
+export const saveAvailability: Handler<typeof appointmentApi.saveAvailability> = ({ caller, body }) =>
+  AvailabilityService.save(caller, body)
 
 export const list: Handler<typeof appointmentApi.list> = ({ caller, query }) => AppointmentService.list(caller, query)
 
-export const create: Handler<typeof appointmentApi.create> = ({ caller, body }) => AppointmentService.create(caller, body)
+export const create: Handler<typeof appointmentApi.create> = ({ caller, body }) =>
+  AppointmentService.create(caller, body)
 
-export const change: Handler<typeof appointmentApi.change> = ({ caller, params, body }) => AppointmentService.change(caller, params.id, body)
+export const change: Handler<typeof appointmentApi.change> = ({ caller, params, body }) =>
+  AppointmentService.change(caller, params.id, body)
 
-export const slots: Handler<typeof appointmentApi.slots> = async ({ params }) => AvailabilityService.offered(await BusinessService.bySlug(params.slug))
+export const slots: Handler<typeof appointmentApi.slots> = async ({ params }) =>
+  AvailabilityService.offered(await BusinessService.bySlug(params.slug))
 
-export const book: Handler<typeof appointmentApi.book> = async ({ params, body }) => BookingService.book(await BusinessService.bySlug(params.slug), body)
+export const book: Handler<typeof appointmentApi.book> = async ({ params, body }) =>
+  BookingService.book(await BusinessService.bySlug(params.slug), body)

@@ -7,6 +7,8 @@ export const list: Handler<typeof appraisalApi.list> = ({ caller, query }) => Ap
 
 export const read: Handler<typeof appraisalApi.read> = ({ caller, params }) => AppraisalService.read(caller, params.id)
 
-export const change: Handler<typeof appraisalApi.change> = ({ caller, params, body }) => AppraisalService.change(caller, params.id, body)
+export const change: Handler<typeof appraisalApi.change> = ({ caller, params, body }) =>
+  AppraisalService.change(caller, params.id, body)
 
-export const submit: Handler<typeof appraisalApi.submit> = async ({ params, body }) => AppraisalService.submit(await BusinessService.bySlug(params.slug), body)
+export const submit: Handler<typeof appraisalApi.submit> = async ({ params, body }) =>
+  AppraisalService.submit(await BusinessService.bySlug(params.slug), body)

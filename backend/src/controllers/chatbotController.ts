@@ -7,4 +7,5 @@ export const read: Handler<typeof chatbotApi.read> = ({ caller }) => ChatbotServ
 
 export const save: Handler<typeof chatbotApi.save> = ({ caller, body }) => ChatbotService.save(caller, body)
 
-export const inbound: Handler<typeof chatbotApi.inbound> = ({ params, bearer, body }) => TalkService.receive(params.id, bearer, body)
+export const inbound: Handler<typeof chatbotApi.inbound> = ({ params, bearer, body }) =>
+  TalkService.receive(params.id, bearer, body)

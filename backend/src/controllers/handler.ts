@@ -23,6 +23,10 @@ export interface Call<R extends Route> {
   commitPart: CommitPart
 }
 
-type Answer<R extends Route> = R extends { response: unknown } ? ResponseOf<R> | Payload : R extends { produces: string } ? Payload : unknown
+type Answer<R extends Route> = R extends { response: unknown }
+  ? ResponseOf<R> | Payload
+  : R extends { produces: string }
+    ? Payload
+    : unknown
 
 export type Handler<R extends Route> = (call: Call<R>) => Answer<R> | Promise<Answer<R>>

@@ -21,23 +21,31 @@ export const create: Handler<typeof leadApi.create> = ({ caller, body }) => Lead
 
 export const read: Handler<typeof leadApi.read> = ({ caller, params }) => LeadService.read(caller, params.id)
 
-export const change: Handler<typeof leadApi.change> = ({ caller, params, body }) => LeadFormService.change(caller, params.id, body)
+export const change: Handler<typeof leadApi.change> = ({ caller, params, body }) =>
+  LeadFormService.change(caller, params.id, body)
 
 export const erase: Handler<typeof leadApi.erase> = ({ caller, params }) => ErasureService.erase(caller, params.id)
 
-export const merge: Handler<typeof leadApi.merge> = ({ caller, params, body }) => MergeService.merge(caller, params.id, body.other_id)
+export const merge: Handler<typeof leadApi.merge> = ({ caller, params, body }) =>
+  MergeService.merge(caller, params.id, body.other_id)
 
-export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) => MoveService.setStage(caller, params.id, body)
+export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) =>
+  MoveService.setStage(caller, params.id, body)
 
-export const setFollowUp: Handler<typeof leadApi.setFollowUp> = ({ caller, params, body }) => FollowUpService.set(caller, params.id, body)
+export const setFollowUp: Handler<typeof leadApi.setFollowUp> = ({ caller, params, body }) =>
+  FollowUpService.set(caller, params.id, body)
 
-export const completeFollowUp: Handler<typeof leadApi.completeFollowUp> = ({ caller, params, body }) => FollowUpService.complete(caller, params.id, body)
+export const completeFollowUp: Handler<typeof leadApi.completeFollowUp> = ({ caller, params, body }) =>
+  FollowUpService.complete(caller, params.id, body)
 
-export const similarVehicles: Handler<typeof leadApi.similarVehicles> = ({ caller, params }) => InterestService.similarVehicles(caller, params.id)
+export const similarVehicles: Handler<typeof leadApi.similarVehicles> = ({ caller, params }) =>
+  InterestService.similarVehicles(caller, params.id)
 
-export const timeline: Handler<typeof activityApi.list> = ({ caller, params, query }) => ActivityService.list(caller, params.id, query)
+export const timeline: Handler<typeof activityApi.list> = ({ caller, params, query }) =>
+  ActivityService.list(caller, params.id, query)
 
-export const addNote: Handler<typeof activityApi.addNote> = ({ caller, params, body }) => NoteService.add(caller, params.id, body)
+export const addNote: Handler<typeof activityApi.addNote> = ({ caller, params, body }) =>
+  NoteService.add(caller, params.id, body)
 
 export const home: Handler<typeof reportApi.home> = ({ caller }) => HomeService.counts(caller)
 

@@ -6,11 +6,14 @@ import * as OutgoingService from '@/services/messages/OutgoingService'
 import * as VisitorService from '@/services/messages/VisitorService'
 import type { Handler } from './handler'
 
-export const contact: Handler<typeof conversationApi.contact> = ({ params, body }) => EnquiryService.contact(params.slug, body)
+export const contact: Handler<typeof conversationApi.contact> = ({ params, body }) =>
+  EnquiryService.contact(params.slug, body)
 
-export const readAsVisitor: Handler<typeof conversationApi.read> = ({ params, bearer }) => VisitorService.read(params.slug, bearer)
+export const readAsVisitor: Handler<typeof conversationApi.read> = ({ params, bearer }) =>
+  VisitorService.read(params.slug, bearer)
 
-export const writeAsVisitor: Handler<typeof conversationApi.write> = ({ params, bearer, body }) => VisitorService.write(params.slug, bearer, body)
+export const writeAsVisitor: Handler<typeof conversationApi.write> = ({ params, bearer, body }) =>
+  VisitorService.write(params.slug, bearer, body)
 
 export const list: Handler<typeof messageApi.list> = ({ caller, query }) => MessageService.list(caller, query)
 
@@ -18,4 +21,5 @@ export const send: Handler<typeof messageApi.send> = ({ caller, body }) => Messa
 
 export const retry: Handler<typeof messageApi.retry> = ({ caller, params }) => OutgoingService.retry(caller, params.id)
 
-export const conversations: Handler<typeof messageApi.conversations> = ({ caller, params }) => ConversationService.list(caller, params.id)
+export const conversations: Handler<typeof messageApi.conversations> = ({ caller, params }) =>
+  ConversationService.list(caller, params.id)

@@ -4,4 +4,5 @@ import type { Handler } from './handler'
 
 export const list: Handler<typeof notificationApi.list> = ({ caller, query }) => NoticeService.list(caller, query)
 
-export const markRead: Handler<typeof notificationApi.markRead> = ({ caller, body }) => NoticeService.markRead(caller, body.ids)
+export const markRead: Handler<typeof notificationApi.markRead> = ({ caller, body }) =>
+  NoticeService.markRead(caller, body.ids)

@@ -11,7 +11,8 @@ import { unlessDown } from '@/utils/outage'
 
 const ADDRESS = /^\/s\/[^/?]+([^?]*)(\??.*)$/i
 
-const nullIfRefused = (error: unknown): Promise<null> => (error instanceof AppError ? Promise.resolve(null) : Promise.reject(error))
+const nullIfRefused = (error: unknown): Promise<null> =>
+  error instanceof AppError ? Promise.resolve(null) : Promise.reject(error)
 
 export const assets = (): RequestHandler => builtFiles(path.join(PageService.STOREFRONT_DIR, 'assets'))
 
@@ -30,7 +31,11 @@ const sendPage = async (request: Request<{ slug: string }>, response: Response):
   }
 
   const parameters = new URLSearchParams(search)
-  const address = { path: rest.replace(/\/$/, '') || '/', q: parameters.get('q') ?? '', cursor: parameters.get('cursor') ?? '' }
+  const address = {
+    path: rest.replace(/\/$/, '') || '/',
+    q: parameters.get('q') ?? '',
+    cursor: parameters.get('cursor') ?? '',
+  }
   const made = await PageService.page(business._id, address).catch(nullIfRefused)
   if (!made) {
     // A search or a cursor that cannot be read leads to the whole stock.
@@ -42,4 +47,5 @@ const sendPage = async (request: Request<{ slug: string }>, response: Response):
   }
 }
 
-export const page: RequestHandler<{ slug: string }> = (request, response) => unlessDown(() => sendPage(request, response))
+export const page: RequestHandler<{ slug: string }> = (request, response) =>
+  unlessDown(() => sendPage(request, response))

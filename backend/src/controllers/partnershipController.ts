@@ -9,12 +9,15 @@ export const terms: Handler<typeof partnershipApi.terms> = ({ caller }) => Terms
 
 export const saveTerms: Handler<typeof partnershipApi.saveTerms> = ({ caller, body }) => TermsService.save(caller, body)
 
-export const stock: Handler<typeof partnershipApi.stock> = ({ caller, query }) => PartnerStockService.search(caller, query)
+export const stock: Handler<typeof partnershipApi.stock> = ({ caller, query }) =>
+  PartnerStockService.search(caller, query)
 
 export const list: Handler<typeof partnershipApi.list> = ({ caller, query }) => PartnershipService.list(caller, query)
 
 export const request: Handler<typeof partnershipApi.request> = ({ caller, body }) => DealService.request(caller, body)
 
-export const read: Handler<typeof partnershipApi.read> = ({ caller, params }) => PartnershipService.read(caller, params.id)
+export const read: Handler<typeof partnershipApi.read> = ({ caller, params }) =>
+  PartnershipService.read(caller, params.id)
 
-export const change: Handler<typeof partnershipApi.change> = ({ caller, params, body }) => DealService.change(caller, params.id, body)
+export const change: Handler<typeof partnershipApi.change> = ({ caller, params, body }) =>
+  DealService.change(caller, params.id, body)

@@ -5,12 +5,16 @@ import type { Handler } from './handler'
 
 export const list: Handler<typeof publicationApi.list> = ({ caller, query }) => PublicationService.list(caller, query)
 
-export const create: Handler<typeof publicationApi.create> = ({ caller, body }) => PublicationService.create(caller, body)
+export const create: Handler<typeof publicationApi.create> = ({ caller, body }) =>
+  PublicationService.create(caller, body)
 
-export const retry: Handler<typeof publicationApi.retry> = ({ caller, params }) => PublicationService.retry(caller, params.id)
+export const retry: Handler<typeof publicationApi.retry> = ({ caller, params }) =>
+  PublicationService.retry(caller, params.id)
 
-export const confirm: Handler<typeof publicationApi.confirm> = ({ caller, params }) => PublicationService.confirm(caller, params.id)
+export const confirm: Handler<typeof publicationApi.confirm> = ({ caller, params }) =>
+  PublicationService.confirm(caller, params.id)
 
-export const takeDown: Handler<typeof publicationApi.takeDown> = ({ caller, params }) => PublicationService.takeDown(caller, params.id)
+export const takeDown: Handler<typeof publicationApi.takeDown> = ({ caller, params }) =>
+  PublicationService.takeDown(caller, params.id)
 
 export const feed: Handler<typeof channelApi.feed> = ({ params }) => FeedService.read(params.token)

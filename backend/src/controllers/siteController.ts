@@ -17,7 +17,10 @@ export const requireProof: RequestHandler = ({ path: file, query }, _response, n
   next(isProven(file, String(query.until), String(query.proof)) ? undefined : notFound())
 
 export const privateMedia = (): RequestHandler =>
-  express.static(mediaFolder('private'), { ...FOR_GOOD, setHeaders: (response) => response.setHeader('Cache-Control', 'private, max-age=86400') })
+  express.static(mediaFolder('private'), {
+    ...FOR_GOOD,
+    setHeaders: (response) => response.setHeader('Cache-Control', 'private, max-age=86400'),
+  })
 
 export const appFiles = (): RequestHandler => builtFiles(APP_DIR)
 
@@ -26,7 +29,11 @@ export const appPage: RequestHandler = (request, response, next) => {
   if (path.extname(request.path)) {
     next()
   } else {
-    response.sendFile('index.html', { root: APP_DIR, headers: { 'Cache-Control': 'no-cache' } }, (error) => error && next())
+    response.sendFile(
+      'index.html',
+      { root: APP_DIR, headers: { 'Cache-Control': 'no-cache' } },
+      (error) => error && next(),
+    )
   }
 }
 
@@ -40,5 +47,5 @@ export const health: RequestHandler = async (_request, response) => {
 let description: object | undefined
 
 export const openApi: RequestHandler = (_request, response) => {
-  response.json(description ??= describeApi(settings.PUBLIC_URL))
+  response.json((description ??= describeApi(settings.PUBLIC_URL)))
 }

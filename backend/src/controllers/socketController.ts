@@ -33,14 +33,18 @@ const listen = (socket: WebSocket, token: string, caller: Caller, sendMessage: S
   let inOrder = Promise.resolve()
   let waiting = 0
   const refuse = (fault: unknown, client_id?: string): void =>
-    socket.send(JSON.stringify({ type: 'error', data: { ...describeError(fault, caller, 'A socket message').error, client_id } }))
+    socket.send(
+      JSON.stringify({ type: 'error', data: { ...describeError(fault, caller, 'A socket message').error, client_id } }),
+    )
 
   const handle = async (text: string): Promise<void> => {
     let key: string | undefined
     try {
       const frame = validate(frameSchema, parse(text), caller.language)
       key = frame.client_id
-      await unlessDown(async () => sendMessage({ caller: await TokenService.identify(token), params: {}, body: frame, key }))
+      await unlessDown(async () =>
+        sendMessage({ caller: await TokenService.identify(token), params: {}, body: frame, key }),
+      )
     } catch (fault) {
       refuse(fault, key)
     }
@@ -80,7 +84,7 @@ const supervise = (socket: WebSocket, expiresAt: number): void => {
 }
 
 /** Serves /ws?token= until the function that it returns is called. */
-export const serveSockets = (server: Server, sendMessage: SendMessage): () => void => {
+export const serveSockets = (server: Server, sendMessage: SendMessage): (() => void) => {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 64 * 1024 })
 
   const accept = async (request: IncomingMessage, connection: Duplex, head: Buffer): Promise<void> => {
@@ -89,7 +93,10 @@ export const serveSockets = (server: Server, sendMessage: SendMessage): () => vo
       throw notFound()
     }
     const token = new URLSearchParams(search).get('token') ?? ''
-    const [{ exp }, caller] = await Promise.all([TokenService.claimsOf(token), unlessDown(() => TokenService.identify(token))])
+    const [{ exp }, caller] = await Promise.all([
+      TokenService.claimsOf(token),
+      unlessDown(() => TokenService.identify(token)),
+    ])
     sockets.handleUpgrade(request, connection, head, (socket) => {
       supervise(socket, exp * 1000)
       subscribe(socket, caller.member)

@@ -7,7 +7,8 @@ import type { Handler } from './handler'
 const JSON_TYPE = 'application/json; charset=utf-8'
 const GZIPPED = { 'Content-Encoding': 'gzip' }
 
-export const store: Handler<typeof storefrontApi.store> = async ({ params }) => new Payload(JSON_TYPE, plainOf(await PublicApiService.store(params.slug)))
+export const store: Handler<typeof storefrontApi.store> = async ({ params }) =>
+  new Payload(JSON_TYPE, plainOf(await PublicApiService.store(params.slug)))
 
 export const vehicles: Handler<typeof storefrontApi.vehicles> = async ({ params, query }) =>
   new Payload(JSON_TYPE, plainOf(await PublicApiService.vehicles(params.slug, query)))

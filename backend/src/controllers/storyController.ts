@@ -13,23 +13,30 @@ export const read: Handler<typeof storyApi.read> = ({ caller, params }) => Story
 
 export const preview: Handler<typeof storyApi.preview> = ({ caller, body }) => ArtworkService.preview(caller, body)
 
-export const artwork: Handler<typeof storyApi.artwork> = ({ params, query }) => ArtworkService.serve(params.key, query.size)
+export const artwork: Handler<typeof storyApi.artwork> = ({ params, query }) =>
+  ArtworkService.serve(params.key, query.size)
 
 export const suggest: Handler<typeof storyApi.suggest> = ({ caller, query }) => WeekService.suggest(caller, query)
 
 export const create: Handler<typeof storyApi.create> = ({ caller, body }) => ScheduleService.create(caller, body)
 
-export const createMany: Handler<typeof storyApi.createMany> = ({ caller, body }) => ScheduleService.createMany(caller, body)
+export const createMany: Handler<typeof storyApi.createMany> = ({ caller, body }) =>
+  ScheduleService.createMany(caller, body)
 
-export const change: Handler<typeof storyApi.change> = ({ caller, params, body }) => ScheduleService.change(caller, params.id, body)
+export const change: Handler<typeof storyApi.change> = ({ caller, params, body }) =>
+  ScheduleService.change(caller, params.id, body)
 
-export const cancel: Handler<typeof storyApi.cancel> = ({ caller, params, body, commit }) => OutcomeService.cancel(caller, params.id, body, commit)
+export const cancel: Handler<typeof storyApi.cancel> = ({ caller, params, body, commit }) =>
+  OutcomeService.cancel(caller, params.id, body, commit)
 
-export const retry: Handler<typeof storyApi.retry> = ({ caller, params, body }) => OutcomeService.retry(caller, params.id, body)
+export const retry: Handler<typeof storyApi.retry> = ({ caller, params, body }) =>
+  OutcomeService.retry(caller, params.id, body)
 
-export const confirm: Handler<typeof storyApi.confirm> = ({ caller, params }) => OutcomeService.confirm(caller, params.id)
+export const confirm: Handler<typeof storyApi.confirm> = ({ caller, params }) =>
+  OutcomeService.confirm(caller, params.id)
 
-export const dismiss: Handler<typeof storyApi.dismiss> = ({ caller, params }) => OutcomeService.dismiss(caller, params.id)
+export const dismiss: Handler<typeof storyApi.dismiss> = ({ caller, params }) =>
+  OutcomeService.dismiss(caller, params.id)
 
 export const dismissAll: Handler<typeof storyApi.dismissAll> = ({ caller }) => OutcomeService.dismissAll(caller)
 

@@ -10,8 +10,10 @@ export const read: Handler<typeof vehicleApi.read> = ({ caller, params }) => Veh
 
 export const create: Handler<typeof vehicleApi.create> = ({ caller, body }) => StockService.create(caller, body)
 
-export const change: Handler<typeof vehicleApi.change> = ({ caller, params, body }) => StockService.change(caller, params.id, body)
+export const change: Handler<typeof vehicleApi.change> = ({ caller, params, body }) =>
+  StockService.change(caller, params.id, body)
 
 export const remove: Handler<typeof vehicleApi.remove> = ({ caller, params }) => StockService.remove(caller, params.id)
 
-export const setStatus: Handler<typeof vehicleApi.setStatus> = ({ caller, params, body }) => SaleService.setStatus(caller, params.id, body)
+export const setStatus: Handler<typeof vehicleApi.setStatus> = ({ caller, params, body }) =>
+  SaleService.setStatus(caller, params.id, body)

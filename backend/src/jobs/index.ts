@@ -20,16 +20,31 @@ import * as PostingService from '@/services/stories/PostingService'
 import { createWorker } from './runner'
 
 const workers = [
-  createWorker({ model: Story, concurrency: 256, lane: { field: 'channel_id', concurrency: 32 }, run: PostingService.run }),
+  createWorker({
+    model: Story,
+    concurrency: 256,
+    lane: { field: 'channel_id', concurrency: 32 },
+    run: PostingService.run,
+  }),
   createWorker({ model: SentPicture, concurrency: 1, run: pictures.store }),
-  createWorker({ model: Publication, concurrency: 64, lane: { field: 'channel_id', concurrency: 8 }, run: PublishingService.run }),
+  createWorker({
+    model: Publication,
+    concurrency: 64,
+    lane: { field: 'channel_id', concurrency: 8 },
+    run: PublishingService.run,
+  }),
   createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
   createWorker({ model: Lead, concurrency: 4, run: ReminderService.remind }),
   createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume }),
   createWorker({ model: Member, concurrency: 4, run: ReminderService.sendMorningMail }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
-  createWorker({ model: Message, concurrency: 64, lane: { field: 'business_id', concurrency: 8 }, run: OutgoingService.deliver }),
+  createWorker({
+    model: Message,
+    concurrency: 64,
+    lane: { field: 'business_id', concurrency: 8 },
+    run: OutgoingService.deliver,
+  }),
 ]
 
 /** Starts running jobs as they fall due. */

@@ -16,7 +16,7 @@ export interface Job<Row extends JobRow> {
   /** How many rows a node runs at once. */
   concurrency: number
   /** Rows that share this field share a smaller limit, so that one slow provider cannot take every place. */
-  lane?: { field: keyof Row & string, concurrency: number }
+  lane?: { field: keyof Row & string; concurrency: number }
   /** Must end by deleting the row or setting its next `run_at`. It runs again if it throws or its node dies. */
   run: (row: Row) => Promise<void>
 }
@@ -29,7 +29,7 @@ export interface Worker {
 }
 
 /** Matches a row only while the lease under which it was read still holds. */
-export const stillLeased = (row: JobRow): { _id: string, lease: string | null } => ({ _id: row._id, lease: row.lease })
+export const stillLeased = (row: JobRow): { _id: string; lease: string | null } => ({ _id: row._id, lease: row.lease })
 
 /** Runs the rows of one model as they fall due, each on one node at a time. */
 export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run }: Job<Row>): Worker => {
@@ -49,14 +49,22 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
       return {}
     }
     const taken = [...running.keys()].map((row) => row[lane.field])
-    return { [lane.field]: { $nin: [...new Set(taken)].filter((name) => taken.filter((other) => other === name).length >= lane.concurrency) } }
+    return {
+      [lane.field]: {
+        $nin: [...new Set(taken)].filter((name) => taken.filter((other) => other === name).length >= lane.concurrency),
+      },
+    }
   }
 
-  const claim = (): Promise<Row | null> => rows.findOneAndUpdate(
-    { run_at: { ...HAS_JOB, $lte: now() }, leased_until: { $not: { $gt: new Date() } }, ...freeLanes() },
-    { lease: randomUUID(), leased_until: after(new Date(), LEASE_MS) },
-    { sort: { run_at: 1 }, returnDocument: 'after' },
-  ).lean<Row>().exec()
+  const claim = (): Promise<Row | null> =>
+    rows
+      .findOneAndUpdate(
+        { run_at: { ...HAS_JOB, $lte: now() }, leased_until: { $not: { $gt: new Date() } }, ...freeLanes() },
+        { lease: randomUUID(), leased_until: after(new Date(), LEASE_MS) },
+        { sort: { run_at: 1 }, returnDocument: 'after' },
+      )
+      .lean<Row>()
+      .exec()
 
   const work = async (row: Row): Promise<void> => {
     const renewal = setInterval(() => void holdFor(row, LEASE_MS), RENEW_MS)
@@ -78,16 +86,22 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
         return
       }
       claimed++
-      running.set(row, work(row).finally(() => {
-        running.delete(row)
-        void fill()
-      }))
+      running.set(
+        row,
+        work(row).finally(() => {
+          running.delete(row)
+          void fill()
+        }),
+      )
     }
   }
 
-  const fill = (): Promise<void> => filling ??= claimWhileThereIsRoom().catch(report).finally(() => {
-    filling = null
-  })
+  const fill = (): Promise<void> =>
+    (filling ??= claimWhileThereIsRoom()
+      .catch(report)
+      .finally(() => {
+        filling = null
+      }))
 
   const settle = async (): Promise<void> => {
     while (filling || running.size > 0) {

@@ -1,15 +1,31 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  wrong_password: { en: 'Wrong e-mail or password.', pt: 'E-mail ou senha incorretos.', es: 'Correo o contraseña incorrectos.' },
-  email_taken: { en: 'This e-mail already has an account.', pt: 'Este e-mail já tem uma conta.', es: 'Este correo ya tiene una cuenta.' },
-  slug_taken: { en: 'Another store has this address.', pt: 'Outra loja já usa este endereço.', es: 'Otra tienda ya usa esta dirección.' },
+  wrong_password: {
+    en: 'Wrong e-mail or password.',
+    pt: 'E-mail ou senha incorretos.',
+    es: 'Correo o contraseña incorrectos.',
+  },
+  email_taken: {
+    en: 'This e-mail already has an account.',
+    pt: 'Este e-mail já tem uma conta.',
+    es: 'Este correo ya tiene una cuenta.',
+  },
+  slug_taken: {
+    en: 'Another store has this address.',
+    pt: 'Outra loja já usa este endereço.',
+    es: 'Otra tienda ya usa esta dirección.',
+  },
   bad_invite: {
     en: 'This invite code is wrong, used or expired.',
     pt: 'Este código de convite está errado, já foi usado ou expirou.',
     es: 'Este código de invitación es incorrecto, ya se usó o caducó.',
   },
-  other_invitee: { en: 'This invite was sent to another e-mail.', pt: 'Este convite foi enviado para outro e-mail.', es: 'Esta invitación se envió a otro correo.' },
+  other_invitee: {
+    en: 'This invite was sent to another e-mail.',
+    pt: 'Este convite foi enviado para outro e-mail.',
+    es: 'Esta invitación se envió a otro correo.',
+  },
   bad_reset: {
     en: 'This link was used or has expired. Ask for a new one.',
     pt: 'Este link já foi usado ou expirou. Peça um novo.',
@@ -25,19 +41,31 @@ export default {
     pt: 'Escolha outra pessoa da equipe para assumir os leads.',
     es: 'Elige a otra persona del equipo para que reciba sus contactos.',
   },
-  not_in_team: { en: 'Choose a member of your team.', pt: 'Escolha alguém da sua equipe.', es: 'Elige a alguien de tu equipo.' },
+  not_in_team: {
+    en: 'Choose a member of your team.',
+    pt: 'Escolha alguém da sua equipe.',
+    es: 'Elige a alguien de tu equipo.',
+  },
   units_locked: {
     en: 'Currency and distance unit cannot change once a vehicle exists.',
     pt: 'A moeda e a unidade de distância não mudam depois do primeiro veículo.',
     es: 'La moneda y la unidad de distancia no cambian tras el primer vehículo.',
   },
-  invite_subject: { en: 'Join %{business} on Forecourt', pt: 'Entre na equipe de %{business} no Forecourt', es: 'Únete a %{business} en Forecourt' },
+  invite_subject: {
+    en: 'Join %{business} on Forecourt',
+    pt: 'Entre na equipe de %{business} no Forecourt',
+    es: 'Únete a %{business} en Forecourt',
+  },
   invite_text: {
     en: '%{name} invited you to the team of %{business}.\n\nOpen %{link}\nor type this code in the app: %{code}\n\nIt works for %{days} days.',
     pt: '%{name} convidou você para a equipe de %{business}.\n\nAbra %{link}\nou digite este código no app: %{code}\n\nEle vale por %{days} dias.',
     es: '%{name} te invitó al equipo de %{business}.\n\nAbre %{link}\no escribe este código en la app: %{code}\n\nVale durante %{days} días.',
   },
-  reset_subject: { en: 'Reset your Forecourt password', pt: 'Redefina sua senha do Forecourt', es: 'Restablece tu contraseña de Forecourt' },
+  reset_subject: {
+    en: 'Reset your Forecourt password',
+    pt: 'Redefina sua senha do Forecourt',
+    es: 'Restablece tu contraseña de Forecourt',
+  },
   reset_text: {
     en: 'Open this link within an hour to choose a new password:\n\n%{link}\n\nIf you did not ask for it, ignore this message.',
     pt: 'Abra este link em até uma hora para escolher uma nova senha:\n\n%{link}\n\nSe você não pediu, ignore esta mensagem.',

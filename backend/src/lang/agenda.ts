@@ -1,14 +1,26 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  slot_taken: { en: 'Slot taken. Choose another time.', pt: 'Horário ocupado. Escolha outro.', es: 'Horario ocupado. Elige otro.' },
+  slot_taken: {
+    en: 'Slot taken. Choose another time.',
+    pt: 'Horário ocupado. Escolha outro.',
+    es: 'Horario ocupado. Elige otro.',
+  },
   not_offered: {
     en: 'This time is not on offer. Choose one of the free slots, from %{hours} hours to %{days} days ahead.',
     pt: 'Este horário não está disponível. Escolha um dos horários livres, com %{hours} horas a %{days} dias de antecedência.',
     es: 'Este horario no está disponible. Elige uno de los libres, con %{hours} horas a %{days} días de antelación.',
   },
-  passed: { en: 'This time has passed. Choose a later one.', pt: 'Este horário já passou. Escolha outro.', es: 'Esta hora ya pasó. Elige una posterior.' },
-  car_gone: { en: 'This car is no longer for sale.', pt: 'Este carro não está mais à venda.', es: 'Este coche ya no está en venta.' },
+  passed: {
+    en: 'This time has passed. Choose a later one.',
+    pt: 'Este horário já passou. Escolha outro.',
+    es: 'Esta hora ya pasó. Elige una posterior.',
+  },
+  car_gone: {
+    en: 'This car is no longer for sale.',
+    pt: 'Este carro não está mais à venda.',
+    es: 'Este coche ya no está en venta.',
+  },
   ended: {
     en: 'This appointment is cancelled or over. Put it back on the agenda first.',
     pt: 'Este agendamento foi cancelado ou já terminou. Volte-o para a agenda antes.',
@@ -23,13 +35,29 @@ export default {
   cancelled: { en: 'Cancelled: %{what}', pt: 'Cancelado: %{what}', es: 'Cancelada: %{what}' },
   done: { en: 'Done: %{what}', pt: 'Realizado: %{what}', es: 'Realizada: %{what}' },
   no_show: { en: 'Did not come: %{what}', pt: 'Não compareceu: %{what}', es: 'No se presentó: %{what}' },
-  moved: { en: 'Rescheduled: %{what} (was %{from})', pt: 'Remarcado: %{what} (era %{from})', es: 'Reprogramada: %{what} (antes %{from})' },
+  moved: {
+    en: 'Rescheduled: %{what} (was %{from})',
+    pt: 'Remarcado: %{what} (era %{from})',
+    es: 'Reprogramada: %{what} (antes %{from})',
+  },
 
   step_confirm: { en: 'Confirm their booking', pt: 'Confirmar o agendamento', es: 'Confirmar su reserva' },
-  step_after: { en: 'Follow up after the visit', pt: 'Dar retorno depois da visita', es: 'Hacer seguimiento tras la visita' },
-  step_rebook: { en: 'Offer another time to visit', pt: 'Oferecer outro horário de visita', es: 'Ofrecer otro horario de visita' },
+  step_after: {
+    en: 'Follow up after the visit',
+    pt: 'Dar retorno depois da visita',
+    es: 'Hacer seguimiento tras la visita',
+  },
+  step_rebook: {
+    en: 'Offer another time to visit',
+    pt: 'Oferecer outro horário de visita',
+    es: 'Ofrecer otro horario de visita',
+  },
 
-  notice: { en: 'New booking from %{name}: %{what}', pt: 'Novo agendamento de %{name}: %{what}', es: 'Nueva reserva de %{name}: %{what}' },
+  notice: {
+    en: 'New booking from %{name}: %{what}',
+    pt: 'Novo agendamento de %{name}: %{what}',
+    es: 'Nueva reserva de %{name}: %{what}',
+  },
   mail: {
     en: 'A customer booked on the storefront of %{business}.\n\n%{what}\n%{contact}\n\nIt stays pending until you confirm it: %{url}',
     pt: 'Um cliente agendou na vitrine de %{business}.\n\n%{what}\n%{contact}\n\nFica pendente até você confirmar: %{url}',

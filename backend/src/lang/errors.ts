@@ -2,17 +2,61 @@ import type { Phrases } from '@forecourt/contract'
 
 export default {
   unauthorized: { en: 'Sign in to continue.', pt: 'Entre para continuar.', es: 'Inicia sesión para continuar.' },
-  not_assigned: { en: 'This lead is not assigned to you.', pt: 'Este lead não está atribuído a você.', es: 'Este contacto no está asignado a ti.' },
-  owner_only: { en: 'Only an owner can do this.', pt: 'Só um proprietário pode fazer isso.', es: 'Solo un propietario puede hacer esto.' },
-  plan_locked: { en: 'Your plan does not include this channel.', pt: 'Seu plano não inclui este canal.', es: 'Tu plan no incluye este canal.' },
-  not_found: { en: 'This does not exist, or no longer does.', pt: 'Isto não existe, ou não existe mais.', es: 'Esto no existe, o ya no existe.' },
-  conflict: { en: 'Someone else changed this first. Try again.', pt: 'Outra pessoa mudou isto antes. Tente de novo.', es: 'Otra persona cambió esto antes. Inténtalo de nuevo.' },
-  invalid: { en: 'Check these fields. %{faults}', pt: 'Confira estes campos. %{faults}', es: 'Revisa estos campos. %{faults}' },
-  unreadable: { en: 'The request could not be read: %{cause}', pt: 'Não foi possível ler o pedido: %{cause}', es: 'No se pudo leer la solicitud: %{cause}' },
-  bad_cursor: { en: 'This is not a cursor that the list gave.', pt: 'Este cursor não veio da lista.', es: 'Este cursor no viene de la lista.' },
-  body_too_large: { en: 'The request is over %{limit} MB.', pt: 'O pedido passa de %{limit} MB.', es: 'La solicitud supera los %{limit} MB.' },
-  list_too_long: { en: 'This list has too many items.', pt: 'Esta lista tem itens demais.', es: 'Esta lista tiene demasiados elementos.' },
-  file_too_large: { en: 'The file is over %{limit} MB.', pt: 'O arquivo passa de %{limit} MB.', es: 'El archivo supera los %{limit} MB.' },
+  not_assigned: {
+    en: 'This lead is not assigned to you.',
+    pt: 'Este lead não está atribuído a você.',
+    es: 'Este contacto no está asignado a ti.',
+  },
+  owner_only: {
+    en: 'Only an owner can do this.',
+    pt: 'Só um proprietário pode fazer isso.',
+    es: 'Solo un propietario puede hacer esto.',
+  },
+  plan_locked: {
+    en: 'Your plan does not include this channel.',
+    pt: 'Seu plano não inclui este canal.',
+    es: 'Tu plan no incluye este canal.',
+  },
+  not_found: {
+    en: 'This does not exist, or no longer does.',
+    pt: 'Isto não existe, ou não existe mais.',
+    es: 'Esto no existe, o ya no existe.',
+  },
+  conflict: {
+    en: 'Someone else changed this first. Try again.',
+    pt: 'Outra pessoa mudou isto antes. Tente de novo.',
+    es: 'Otra persona cambió esto antes. Inténtalo de nuevo.',
+  },
+  invalid: {
+    en: 'Check these fields. %{faults}',
+    pt: 'Confira estes campos. %{faults}',
+    es: 'Revisa estos campos. %{faults}',
+  },
+  unreadable: {
+    en: 'The request could not be read: %{cause}',
+    pt: 'Não foi possível ler o pedido: %{cause}',
+    es: 'No se pudo leer la solicitud: %{cause}',
+  },
+  bad_cursor: {
+    en: 'This is not a cursor that the list gave.',
+    pt: 'Este cursor não veio da lista.',
+    es: 'Este cursor no viene de la lista.',
+  },
+  body_too_large: {
+    en: 'The request is over %{limit} MB.',
+    pt: 'O pedido passa de %{limit} MB.',
+    es: 'La solicitud supera los %{limit} MB.',
+  },
+  list_too_long: {
+    en: 'This list has too many items.',
+    pt: 'Esta lista tem itens demais.',
+    es: 'Esta lista tiene demasiados elementos.',
+  },
+  file_too_large: {
+    en: 'The file is over %{limit} MB.',
+    pt: 'O arquivo passa de %{limit} MB.',
+    es: 'El archivo supera los %{limit} MB.',
+  },
   no_file: {
     en: 'Send one file, in a multipart field named "file".',
     pt: 'Envie um arquivo, em um campo multipart chamado "file".',
@@ -38,5 +82,9 @@ export default {
     pt: 'O servidor não consegue guardar arquivos agora. Tente mais tarde.',
     es: 'El servidor no puede guardar archivos ahora. Inténtalo más tarde.',
   },
-  internal: { en: 'Something went wrong on the server. Try again.', pt: 'Algo deu errado no servidor. Tente de novo.', es: 'Algo falló en el servidor. Inténtalo de nuevo.' },
+  internal: {
+    en: 'Something went wrong on the server. Try again.',
+    pt: 'Algo deu errado no servidor. Tente de novo.',
+    es: 'Algo falló en el servidor. Inténtalo de nuevo.',
+  },
 } satisfies Phrases

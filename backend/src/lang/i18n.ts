@@ -37,7 +37,8 @@ const translate = createTranslator(catalogue)
 export type Key = PhraseKey<typeof catalogue>
 
 /** Amounts, instants and phrases are kept raw, to be written in the way of whoever reads them. */
-export type Value = string | number | { cents: number, currency?: string } | { instant: Date, style?: DateStyle } | Phrase | Wording
+export type Value =
+  string | number | { cents: number; currency?: string } | { instant: Date; style?: DateStyle } | Phrase | Wording
 export type Values = Record<string, Value>
 
 /** A text of Forecourt's own that can be stored, and worded later for each reader. */
@@ -48,7 +49,7 @@ export interface Wording {
 
 export interface Reader {
   language: Language
-  business?: { country: string, currency: string, time_zone: string }
+  business?: { country: string; currency: string; time_zone: string }
 }
 
 const NOWHERE = { country: '001', currency: 'XXX', time_zone: 'UTC' }

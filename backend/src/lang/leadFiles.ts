@@ -11,7 +11,11 @@ export default {
     pt: '"%{file}" não é um arquivo CSV. Salve ou exporte seus contatos como CSV e escolha esse arquivo.',
     es: '"%{file}" no es un archivo CSV. Guarda o exporta tus contactos como CSV y elige ese archivo.',
   },
-  empty: { en: 'The file has no rows of customers.', pt: 'O arquivo não tem nenhuma linha de cliente.', es: 'El archivo no tiene ninguna fila de clientes.' },
+  empty: {
+    en: 'The file has no rows of customers.',
+    pt: 'O arquivo não tem nenhuma linha de cliente.',
+    es: 'El archivo no tiene ninguna fila de clientes.',
+  },
   too_many_rows: {
     en: 'The file has over %{limit},000 rows. Split it, and import each part.',
     pt: 'O arquivo passa de %{limit}.000 linhas. Divida e importe cada parte.',
@@ -39,8 +43,16 @@ export default {
   },
 
   phone_missing: { en: 'No phone number', pt: 'Sem telefone', es: 'Sin teléfono' },
-  phone_fax: { en: 'Only a fax number, and no phone', pt: 'Só tem fax, sem telefone', es: 'Solo tiene fax, sin teléfono' },
-  phone_invalid: { en: '"%{text}" is not a valid phone number', pt: '"%{text}" não é um telefone válido', es: '"%{text}" no es un teléfono válido' },
+  phone_fax: {
+    en: 'Only a fax number, and no phone',
+    pt: 'Só tem fax, sem telefone',
+    es: 'Solo tiene fax, sin teléfono',
+  },
+  phone_invalid: {
+    en: '"%{text}" is not a valid phone number',
+    pt: '"%{text}" não é um telefone válido',
+    es: '"%{text}" no es un teléfono válido',
+  },
   phone_mangled: {
     en: 'The spreadsheet rounded the phone to %{text}. Format the column as text and type it again',
     pt: 'A planilha arredondou o telefone para %{text}. Formate a coluna como texto e digite de novo',

@@ -21,17 +21,29 @@ export default {
     es: 'El cliente no te había escrito y no se le pudo contactar por un canal de mensajería. Llámale.',
   },
   undelivered: { en: 'Not delivered', pt: 'Não entregue', es: 'No entregado' },
-  other_conversation: { en: 'That conversation is not part of this thread.', pt: 'Essa conversa não faz parte deste histórico.', es: 'Esa conversación no es de este hilo.' },
+  other_conversation: {
+    en: 'That conversation is not part of this thread.',
+    pt: 'Essa conversa não faz parte deste histórico.',
+    es: 'Esa conversación no es de este hilo.',
+  },
   bad_after: {
     en: 'Give the id of a message of this thread, or a date and time.',
     pt: 'Informe o identificador de uma mensagem desta conversa, ou data e hora.',
     es: 'Indica el identificador de un mensaje de este hilo, o una fecha y hora.',
   },
-  not_failed: { en: 'This message has not failed.', pt: 'Esta mensagem não falhou.', es: 'Este mensaje no ha fallado.' },
+  not_failed: {
+    en: 'This message has not failed.',
+    pt: 'Esta mensagem não falhou.',
+    es: 'Este mensaje no ha fallado.',
+  },
   not_delivered: {
     en: 'A message to %{name} was not delivered. %{reason}',
     pt: 'Uma mensagem para %{name} não foi entregue. %{reason}',
     es: 'Un mensaje para %{name} no se entregó. %{reason}',
   },
-  partner_wrote: { en: '%{name} of %{business} sent a message', pt: '%{name}, de %{business}, enviou uma mensagem', es: '%{name}, de %{business}, envió un mensaje' },
+  partner_wrote: {
+    en: '%{name} of %{business} sent a message',
+    pt: '%{name}, de %{business}, enviou uma mensagem',
+    es: '%{name}, de %{business}, envió un mensaje',
+  },
 } satisfies Phrases

@@ -1,16 +1,36 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  own_car: { en: 'This car is in your own stock.', pt: 'Este carro é do seu próprio estoque.', es: 'Este coche es de tu propio inventario.' },
+  own_car: {
+    en: 'This car is in your own stock.',
+    pt: 'Este carro é do seu próprio estoque.',
+    es: 'Este coche es de tu propio inventario.',
+  },
   already_requested: {
     en: 'Your business already has an open request or deal on this car.',
     pt: 'Sua loja já tem um pedido ou negócio em aberto para este carro.',
     es: 'Tu negocio ya tiene una solicitud o un trato abierto por este coche.',
   },
-  not_your_car: { en: 'Only the car\'s business can do this.', pt: 'Só a loja do carro pode fazer isso.', es: 'Solo el negocio del coche puede hacer esto.' },
-  accept_first: { en: 'Accept this request before closing it.', pt: 'Aceite este pedido antes de fechá-lo.', es: 'Acepta esta solicitud antes de cerrarla.' },
-  answered: { en: 'This request is already answered.', pt: 'Este pedido já foi respondido.', es: 'Esta solicitud ya fue respondida.' },
-  over: { en: 'This partnership is already closed.', pt: 'Esta parceria já foi encerrada.', es: 'Esta alianza ya está cerrada.' },
+  not_your_car: {
+    en: "Only the car's business can do this.",
+    pt: 'Só a loja do carro pode fazer isso.',
+    es: 'Solo el negocio del coche puede hacer esto.',
+  },
+  accept_first: {
+    en: 'Accept this request before closing it.',
+    pt: 'Aceite este pedido antes de fechá-lo.',
+    es: 'Acepta esta solicitud antes de cerrarla.',
+  },
+  answered: {
+    en: 'This request is already answered.',
+    pt: 'Este pedido já foi respondido.',
+    es: 'Esta solicitud ya fue respondida.',
+  },
+  over: {
+    en: 'This partnership is already closed.',
+    pt: 'Esta parceria já foi encerrada.',
+    es: 'Esta alianza ya está cerrada.',
+  },
   not_accepted: {
     en: 'This is not an accepted partnership on this car.',
     pt: 'Esta não é uma parceria aceita para este carro.',
@@ -21,9 +41,13 @@ export default {
     pt: 'O preço de venda só é informado ao fechar um negócio como ganho.',
     es: 'El precio de venta solo se indica al cerrar un trato como ganado.',
   },
-  nothing_due: { en: 'Only a deal that was won has a commission.', pt: 'Só um negócio ganho tem comissão.', es: 'Solo un trato ganado tiene comisión.' },
+  nothing_due: {
+    en: 'Only a deal that was won has a commission.',
+    pt: 'Só um negócio ganho tem comissão.',
+    es: 'Solo un trato ganado tiene comisión.',
+  },
   commission_paid: {
-    en: 'The partner\'s commission on this sale is already paid, so the sale cannot be undone.',
+    en: "The partner's commission on this sale is already paid, so the sale cannot be undone.",
     pt: 'A comissão do parceiro nesta venda já foi paga, então a venda não pode ser desfeita.',
     es: 'La comisión del aliado por esta venta ya está pagada, así que la venta no se puede deshacer.',
   },
@@ -38,7 +62,11 @@ export default {
     pt: '%{dealer} aceitou a parceria no %{car}, com %{percent}%',
     es: '%{dealer} aceptó la alianza por el %{car}, con un %{percent}%',
   },
-  rejected: { en: '%{dealer} rejected the partnership on the %{car}', pt: '%{dealer} recusou a parceria no %{car}', es: '%{dealer} rechazó la alianza por el %{car}' },
+  rejected: {
+    en: '%{dealer} rejected the partnership on the %{car}',
+    pt: '%{dealer} recusou a parceria no %{car}',
+    es: '%{dealer} rechazó la alianza por el %{car}',
+  },
   lost: {
     en: '%{dealer} closed the deal on the %{car} without a sale',
     pt: '%{dealer} encerrou o negócio do %{car} sem venda',
@@ -49,7 +77,11 @@ export default {
     pt: '%{dealer} vendeu o %{car} a outro comprador',
     es: '%{dealer} vendió el %{car} a otro comprador',
   },
-  car_gone: { en: '%{dealer} took the %{car} out of stock', pt: '%{dealer} tirou o %{car} do estoque', es: '%{dealer} retiró el %{car} del inventario' },
+  car_gone: {
+    en: '%{dealer} took the %{car} out of stock',
+    pt: '%{dealer} tirou o %{car} do estoque',
+    es: '%{dealer} retiró el %{car} del inventario',
+  },
   due: {
     en: '%{dealer} owes a commission of %{amount} for the sale of the %{car}',
     pt: '%{dealer} deve %{amount} de comissão pela venda do %{car}',
@@ -67,9 +99,13 @@ export default {
   },
 
   step: {
-    en: 'Arrange the sale with the partner, in the partnership\'s chat',
+    en: "Arrange the sale with the partner, in the partnership's chat",
     pt: 'Combinar a venda com o parceiro, na conversa da parceria',
     es: 'Coordinar la venta con el aliado, en el chat de la alianza',
   },
-  lead_lost: { en: 'The partnership closed without a sale', pt: 'A parceria terminou sem venda', es: 'La alianza terminó sin venta' },
+  lead_lost: {
+    en: 'The partnership closed without a sale',
+    pt: 'A parceria terminou sem venda',
+    es: 'La alianza terminó sin venta',
+  },
 } satisfies Phrases

@@ -10,11 +10,19 @@ export default {
   made: { en: 'Proposal: %{offer}', pt: 'Proposta: %{offer}', es: 'Propuesta: %{offer}' },
   revised: { en: 'Revised proposal: %{offer}', pt: 'Proposta revisada: %{offer}', es: 'Propuesta revisada: %{offer}' },
   accepted: { en: 'Proposal accepted: %{offer}', pt: 'Proposta aceita: %{offer}', es: 'Propuesta aceptada: %{offer}' },
-  declined: { en: 'Proposal declined: %{offer}', pt: 'Proposta recusada: %{offer}', es: 'Propuesta rechazada: %{offer}' },
+  declined: {
+    en: 'Proposal declined: %{offer}',
+    pt: 'Proposta recusada: %{offer}',
+    es: 'Propuesta rechazada: %{offer}',
+  },
   sent: { en: 'Proposal open again: %{offer}', pt: 'Proposta reaberta: %{offer}', es: 'Propuesta reabierta: %{offer}' },
-  already_expired: { en: 'Choose today or a later date.', pt: 'Escolha hoje ou uma data futura.', es: 'Elige hoy o una fecha posterior.' },
+  already_expired: {
+    en: 'Choose today or a later date.',
+    pt: 'Escolha hoje ou uma data futura.',
+    es: 'Elige hoy o una fecha posterior.',
+  },
   not_this_leads: {
-    en: 'The proposal to revise is not one of this lead\'s.',
+    en: "The proposal to revise is not one of this lead's.",
     pt: 'A proposta a revisar não é deste lead.',
     es: 'La propuesta que se revisa no es de este contacto.',
   },

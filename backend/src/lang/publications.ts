@@ -1,9 +1,21 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  not_for_ads: { en: 'Ads go on social networks and marketplaces only.', pt: 'Anúncios só saem em redes sociais e classificados.', es: 'Los anuncios solo salen en redes sociales y portales.' },
-  not_failed: { en: 'Only an ad that failed can be tried again.', pt: 'Só dá para tentar de novo um anúncio que falhou.', es: 'Solo se puede reintentar un anuncio que falló.' },
-  nothing_to_confirm: { en: 'This ad is not waiting for anyone.', pt: 'Este anúncio não está esperando por ninguém.', es: 'Este anuncio no está esperando a nadie.' },
+  not_for_ads: {
+    en: 'Ads go on social networks and marketplaces only.',
+    pt: 'Anúncios só saem em redes sociais e classificados.',
+    es: 'Los anuncios solo salen en redes sociales y portales.',
+  },
+  not_failed: {
+    en: 'Only an ad that failed can be tried again.',
+    pt: 'Só dá para tentar de novo um anúncio que falhou.',
+    es: 'Solo se puede reintentar un anuncio que falló.',
+  },
+  nothing_to_confirm: {
+    en: 'This ad is not waiting for anyone.',
+    pt: 'Este anúncio não está esperando por ninguém.',
+    es: 'Este anuncio no está esperando a nadie.',
+  },
   put_up: {
     en: 'Post the ad for %{car} on %{channel}, then confirm it.',
     pt: 'Publique o anúncio de %{car} em %{channel} e depois confirme.',

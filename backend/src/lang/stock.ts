@@ -16,12 +16,24 @@ export default {
     pt: '"%{file}" está danificada ou incompleta. Escolha a foto de novo.',
     es: '"%{file}" está dañada o incompleta. Vuelve a elegir la foto.',
   },
-  too_many_pixels: { en: '"%{file}" is over %{limit} megapixels.', pt: '"%{file}" passa de %{limit} megapixels.', es: '"%{file}" supera los %{limit} megapíxeles.' },
+  too_many_pixels: {
+    en: '"%{file}" is over %{limit} megapixels.',
+    pt: '"%{file}" passa de %{limit} megapixels.',
+    es: '"%{file}" supera los %{limit} megapíxeles.',
+  },
   unknown_photo: {
     en: 'A photo is no longer on the server. Add it again.',
     pt: 'Uma foto não está mais no servidor. Adicione de novo.',
     es: 'Una foto ya no está en el servidor. Añádela de nuevo.',
   },
-  already_sold: { en: 'This car is already sold.', pt: 'Este carro já foi vendido.', es: 'Este coche ya está vendido.' },
-  undo_first: { en: 'This car is sold. Undo the sale first.', pt: 'Este carro foi vendido. Desfaça a venda antes.', es: 'Este coche está vendido. Deshaz antes la venta.' },
+  already_sold: {
+    en: 'This car is already sold.',
+    pt: 'Este carro já foi vendido.',
+    es: 'Este coche ya está vendido.',
+  },
+  undo_first: {
+    en: 'This car is sold. Undo the sale first.',
+    pt: 'Este carro foi vendido. Desfaça a venda antes.',
+    es: 'Este coche está vendido. Deshaz antes la venta.',
+  },
 } satisfies Phrases

@@ -1,34 +1,78 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  too_soon: { en: 'Choose a time at least %{minutes} minutes from now.', pt: 'Escolha um horário daqui a pelo menos %{minutes} minutos.', es: 'Elige una hora dentro de al menos %{minutes} minutos.' },
-  too_far: { en: 'Stories can be scheduled up to a year ahead.', pt: 'Dá para agendar Stories com até um ano de antecedência.', es: 'Las Stories se pueden programar con hasta un año de antelación.' },
+  too_soon: {
+    en: 'Choose a time at least %{minutes} minutes from now.',
+    pt: 'Escolha um horário daqui a pelo menos %{minutes} minutos.',
+    es: 'Elige una hora dentro de al menos %{minutes} minutos.',
+  },
+  too_far: {
+    en: 'Stories can be scheduled up to a year ahead.',
+    pt: 'Dá para agendar Stories com até um ano de antecedência.',
+    es: 'Las Stories se pueden programar con hasta un año de antelación.',
+  },
   too_many: {
     en: 'A repeat makes at most %{most} Stories. End it sooner, or choose fewer times.',
     pt: 'Uma repetição cria no máximo %{most} Stories. Termine antes ou escolha menos horários.',
     es: 'Una repetición crea como máximo %{most} Stories. Termínala antes o elige menos horas.',
   },
-  ends_before_start: { en: 'The last day is before the first.', pt: 'O último dia vem antes do primeiro.', es: 'El último día es anterior al primero.' },
-  no_dates: { en: 'None of the chosen weekdays falls between those dates.', pt: 'Nenhum dos dias escolhidos cai entre essas datas.', es: 'Ninguno de los días elegidos cae entre esas fechas.' },
+  ends_before_start: {
+    en: 'The last day is before the first.',
+    pt: 'O último dia vem antes do primeiro.',
+    es: 'El último día es anterior al primero.',
+  },
+  no_dates: {
+    en: 'None of the chosen weekdays falls between those dates.',
+    pt: 'Nenhum dos dias escolhidos cai entre essas datas.',
+    es: 'Ninguno de los días elegidos cae entre esas fechas.',
+  },
   duplicate: {
     en: 'This car already has a Story on this channel for %{when}.',
     pt: 'Este carro já tem um Story neste canal para %{when}.',
     es: 'Este auto ya tiene una Story en este canal para el %{when}.',
   },
-  needs_social: { en: 'Stories go out on social networks only.', pt: 'Stories só saem em redes sociais.', es: 'Las Stories solo salen en redes sociales.' },
-  needs_photo: { en: 'Add a photo of the car first.', pt: 'Adicione antes uma foto do carro.', es: 'Añade antes una foto del auto.' },
+  needs_social: {
+    en: 'Stories go out on social networks only.',
+    pt: 'Stories só saem em redes sociais.',
+    es: 'Las Stories solo salen en redes sociales.',
+  },
+  needs_photo: {
+    en: 'Add a photo of the car first.',
+    pt: 'Adicione antes uma foto do carro.',
+    es: 'Añade antes una foto del auto.',
+  },
   car_is_sold: { en: '%{car} is already sold.', pt: '%{car} já foi vendido.', es: '%{car} ya está vendido.' },
-  not_its_photo: { en: 'Choose one of this car\'s photos.', pt: 'Escolha uma das fotos deste carro.', es: 'Elige una de las fotos de este auto.' },
+  not_its_photo: {
+    en: "Choose one of this car's photos.",
+    pt: 'Escolha uma das fotos deste carro.',
+    es: 'Elige una de las fotos de este auto.',
+  },
   no_price_drop: {
-    en: 'This car\'s price has not dropped. Choose another design.',
+    en: "This car's price has not dropped. Choose another design.",
     pt: 'O preço deste carro não baixou. Escolha outro modelo de arte.',
     es: 'El precio de este auto no ha bajado. Elige otro diseño.',
   },
-  is_scheduled: { en: 'This Story is still scheduled.', pt: 'Este Story ainda está agendado.', es: 'Esta Story sigue programada.' },
-  is_posted: { en: 'This Story has already been posted.', pt: 'Este Story já foi publicado.', es: 'Esta Story ya se publicó.' },
-  is_failed: { en: 'This Story has failed. Try it again first.', pt: 'Este Story falhou. Tente de novo primeiro.', es: 'Esta Story falló. Reinténtala primero.' },
+  is_scheduled: {
+    en: 'This Story is still scheduled.',
+    pt: 'Este Story ainda está agendado.',
+    es: 'Esta Story sigue programada.',
+  },
+  is_posted: {
+    en: 'This Story has already been posted.',
+    pt: 'Este Story já foi publicado.',
+    es: 'Esta Story ya se publicó.',
+  },
+  is_failed: {
+    en: 'This Story has failed. Try it again first.',
+    pt: 'Este Story falhou. Tente de novo primeiro.',
+    es: 'Esta Story falló. Reinténtala primero.',
+  },
   is_cancelled: { en: 'This Story was cancelled.', pt: 'Este Story foi cancelado.', es: 'Esta Story se canceló.' },
-  not_by_hand: { en: 'This Story goes out by itself, so there is nothing to confirm.', pt: 'Este Story sai sozinho, então não há o que confirmar.', es: 'Esta Story sale sola, así que no hay nada que confirmar.' },
+  not_by_hand: {
+    en: 'This Story goes out by itself, so there is nothing to confirm.',
+    pt: 'Este Story sai sozinho, então não há o que confirmar.',
+    es: 'Esta Story sale sola, así que no hay nada que confirmar.',
+  },
   not_stopped: {
     en: 'One of these Stories no longer waits to be restored. Look at the list again.',
     pt: 'Um destes Stories não precisa mais ser restaurado. Confira a lista de novo.',
@@ -36,31 +80,87 @@ export default {
   },
 
   scheduled_by: { en: 'Scheduled by %{name}', pt: 'Agendado por %{name}', es: 'Programada por %{name}' },
-  moved_by: { en: 'Moved to %{when} by %{name}', pt: 'Movido para %{when} por %{name}', es: 'Movida al %{when} por %{name}' },
-  zone_changed: { en: 'Kept at the same time in the store\'s new time zone', pt: 'Mantido no mesmo horário no novo fuso da loja', es: 'Mantenida a la misma hora en la nueva zona horaria del negocio' },
-  redesigned_by: { en: 'Design changed by %{name}', pt: 'Arte alterada por %{name}', es: 'Diseño cambiado por %{name}' },
-  restored_by: { en: 'Scheduled again for %{when} by %{name}', pt: 'Reagendado para %{when} por %{name}', es: 'Reprogramada para el %{when} por %{name}' },
-  has_photo_again: { en: 'Scheduled again, now that the car has a photo', pt: 'Reagendado, agora que o carro tem foto', es: 'Reprogramada, ahora que el auto tiene foto' },
+  moved_by: {
+    en: 'Moved to %{when} by %{name}',
+    pt: 'Movido para %{when} por %{name}',
+    es: 'Movida al %{when} por %{name}',
+  },
+  zone_changed: {
+    en: "Kept at the same time in the store's new time zone",
+    pt: 'Mantido no mesmo horário no novo fuso da loja',
+    es: 'Mantenida a la misma hora en la nueva zona horaria del negocio',
+  },
+  redesigned_by: {
+    en: 'Design changed by %{name}',
+    pt: 'Arte alterada por %{name}',
+    es: 'Diseño cambiado por %{name}',
+  },
+  restored_by: {
+    en: 'Scheduled again for %{when} by %{name}',
+    pt: 'Reagendado para %{when} por %{name}',
+    es: 'Reprogramada para el %{when} por %{name}',
+  },
+  has_photo_again: {
+    en: 'Scheduled again, now that the car has a photo',
+    pt: 'Reagendado, agora que o carro tem foto',
+    es: 'Reprogramada, ahora que el auto tiene foto',
+  },
   cancelled_by: { en: 'Cancelled by %{name}', pt: 'Cancelado por %{name}', es: 'Cancelada por %{name}' },
-  car_was_sold: { en: 'Cancelled because the car was sold', pt: 'Cancelado porque o carro foi vendido', es: 'Cancelada porque el auto se vendió' },
-  car_was_deleted: { en: 'Cancelled because the car was deleted', pt: 'Cancelado porque o carro foi excluído', es: 'Cancelada porque el auto se eliminó' },
-  reminded: { en: 'Reminder sent to post it by hand', pt: 'Lembrete enviado para publicar à mão', es: 'Recordatorio enviado para publicarla a mano' },
-  will_retry: { en: '%{reason} Next try at %{when}.', pt: '%{reason} Nova tentativa às %{when}.', es: '%{reason} Próximo intento a las %{when}.' },
+  car_was_sold: {
+    en: 'Cancelled because the car was sold',
+    pt: 'Cancelado porque o carro foi vendido',
+    es: 'Cancelada porque el auto se vendió',
+  },
+  car_was_deleted: {
+    en: 'Cancelled because the car was deleted',
+    pt: 'Cancelado porque o carro foi excluído',
+    es: 'Cancelada porque el auto se eliminó',
+  },
+  reminded: {
+    en: 'Reminder sent to post it by hand',
+    pt: 'Lembrete enviado para publicar à mão',
+    es: 'Recordatorio enviado para publicarla a mano',
+  },
+  will_retry: {
+    en: '%{reason} Next try at %{when}.',
+    pt: '%{reason} Nova tentativa às %{when}.',
+    es: '%{reason} Próximo intento a las %{when}.',
+  },
   posted: { en: 'Posted', pt: 'Publicado', es: 'Publicada' },
   posted_by: { en: 'Posted by hand by %{name}', pt: 'Publicado à mão por %{name}', es: 'Publicada a mano por %{name}' },
-  proved_live: { en: 'Posted: the last try had gone through after all', pt: 'Publicado: a última tentativa tinha dado certo', es: 'Publicada: el último intento sí había funcionado' },
+  proved_live: {
+    en: 'Posted: the last try had gone through after all',
+    pt: 'Publicado: a última tentativa tinha dado certo',
+    es: 'Publicada: el último intento sí había funcionado',
+  },
 
   no_photo: { en: 'The car has no photo.', pt: 'O carro está sem foto.', es: 'El auto no tiene foto.' },
-  too_late: { en: 'Missed: it was more than an hour late, so it was not posted.', pt: 'Horário perdido: atrasou mais de uma hora e não foi publicado.', es: 'Hora perdida: se retrasó más de una hora y no se publicó.' },
-  unconfirmed: { en: 'Missed: nobody confirmed posting it within a day.', pt: 'Horário perdido: ninguém confirmou a publicação em um dia.', es: 'Hora perdida: nadie confirmó su publicación en un día.' },
+  too_late: {
+    en: 'Missed: it was more than an hour late, so it was not posted.',
+    pt: 'Horário perdido: atrasou mais de uma hora e não foi publicado.',
+    es: 'Hora perdida: se retrasó más de una hora y no se publicó.',
+  },
+  unconfirmed: {
+    en: 'Missed: nobody confirmed posting it within a day.',
+    pt: 'Horário perdido: ninguém confirmou a publicação em um dia.',
+    es: 'Hora perdida: nadie confirmó su publicación en un día.',
+  },
 
   one_failed: {
     en: 'The Story of %{car} for %{when} on %{channel} failed. %{reason}',
     pt: 'O Story de %{car} de %{when} em %{channel} falhou. %{reason}',
     es: 'La Story de %{car} del %{when} en %{channel} falló. %{reason}',
   },
-  many_failed: { en: '%{count} Stories could not be posted.', pt: '%{count} Stories não puderam ser publicados.', es: 'No se pudieron publicar %{count} Stories.' },
-  many_missed: { en: '%{count} Stories missed their time. Give them a new one.', pt: '%{count} Stories perderam o horário. Escolha outro.', es: '%{count} Stories perdieron su hora. Elige otra.' },
+  many_failed: {
+    en: '%{count} Stories could not be posted.',
+    pt: '%{count} Stories não puderam ser publicados.',
+    es: 'No se pudieron publicar %{count} Stories.',
+  },
+  many_missed: {
+    en: '%{count} Stories missed their time. Give them a new one.',
+    pt: '%{count} Stories perderam o horário. Escolha outro.',
+    es: '%{count} Stories perdieron su hora. Elige otra.',
+  },
   one_went_out: {
     en: 'The Story of %{car} for %{when} on %{channel} did go out after all, just before it was stopped.',
     pt: 'O Story de %{car} de %{when} em %{channel} acabou saindo, pouco antes de ser interrompido.',
@@ -72,15 +172,32 @@ export default {
     es: '%{count} Stories que aparecían como fallidas o canceladas sí salieron.',
   },
   stopped_for_photo: {
-    en: { one: '%{car} has no photo, so its Story is stopped until you add one.', other: '%{car} has no photo, so its %{count} Stories are stopped until you add one.' },
-    pt: { one: '%{car} está sem foto, e seu Story fica parado até você adicionar uma.', other: '%{car} está sem foto, e seus %{count} Stories ficam parados até você adicionar uma.' },
-    es: { one: '%{car} no tiene foto, y su Story queda detenida hasta que añadas una.', other: '%{car} no tiene foto, y sus %{count} Stories quedan detenidas hasta que añadas una.' },
+    en: {
+      one: '%{car} has no photo, so its Story is stopped until you add one.',
+      other: '%{car} has no photo, so its %{count} Stories are stopped until you add one.',
+    },
+    pt: {
+      one: '%{car} está sem foto, e seu Story fica parado até você adicionar uma.',
+      other: '%{car} está sem foto, e seus %{count} Stories ficam parados até você adicionar uma.',
+    },
+    es: {
+      one: '%{car} no tiene foto, y su Story queda detenida hasta que añadas una.',
+      other: '%{car} no tiene foto, y sus %{count} Stories quedan detenidas hasta que añadas una.',
+    },
   },
-  time_to_post: { en: 'Time to post the Story of %{car} on %{channel}.', pt: 'Hora de publicar o Story de %{car} em %{channel}.', es: 'Es hora de publicar la Story de %{car} en %{channel}.' },
+  time_to_post: {
+    en: 'Time to post the Story of %{car} on %{channel}.',
+    pt: 'Hora de publicar o Story de %{car} em %{channel}.',
+    es: 'Es hora de publicar la Story de %{car} en %{channel}.',
+  },
   how_to_post: {
     en: 'Post the attached picture with the text below, then tap "I posted it" in Forecourt.',
     pt: 'Publique a imagem anexa com o texto abaixo e depois toque em "Já publiquei" no Forecourt.',
     es: 'Publica la imagen adjunta con el texto de abajo y luego toca "Ya la publiqué" en Forecourt.',
   },
-  origin: { en: 'From the Story of %{car} on %{channel}, %{when}', pt: 'Veio do Story de %{car} em %{channel}, %{when}', es: 'Llegó por la Story de %{car} en %{channel}, %{when}' },
+  origin: {
+    en: 'From the Story of %{car} on %{channel}, %{when}',
+    pt: 'Veio do Story de %{car} em %{channel}, %{when}',
+    es: 'Llegó por la Story de %{car} en %{channel}, %{when}',
+  },
 } satisfies Phrases

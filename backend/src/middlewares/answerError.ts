@@ -10,7 +10,7 @@ const asRefusal = (error: unknown, doing: string): AppError => {
   if (error instanceof AppError) {
     return error
   }
-  const { message = '', status = 500, syscall } = error as Partial<Error & { status: number, syscall: string }>
+  const { message = '', status = 500, syscall } = error as Partial<Error & { status: number; syscall: string }>
   if (status === 400) {
     return invalid('path', 'errors.unreadable', { cause: message })
   }
@@ -20,13 +20,21 @@ const asRefusal = (error: unknown, doing: string): AppError => {
   }
   // sharp opens files itself, and gives no more than this message.
   const inFiles = syscall || message.startsWith('Input file is missing')
-  return inFiles ? new AppError(503, 'unavailable', { key: 'errors.storage_down' }) : new AppError(500, 'internal', { key: 'errors.internal' })
+  return inFiles
+    ? new AppError(503, 'unavailable', { key: 'errors.storage_down' })
+    : new AppError(500, 'internal', { key: 'errors.internal' })
 }
 
 /** Any fault in the API's one error format. What is not a refusal is logged, and its cause is not shown. */
 export const describeError = (error: unknown, reader: Reader, doing: string): ErrorBody & { status: number } => {
-  const { status, code, wording, particulars: { fields, details } } = asRefusal(error, doing)
-  const worded = fields && Object.fromEntries(Object.entries(fields).map(([field, text]) => [field, word(reader, text)]))
+  const {
+    status,
+    code,
+    wording,
+    particulars: { fields, details },
+  } = asRefusal(error, doing)
+  const worded =
+    fields && Object.fromEntries(Object.entries(fields).map(([field, text]) => [field, word(reader, text)]))
   return { status, error: { code, message: word(reader, wording), fields: worded, details } }
 }
 

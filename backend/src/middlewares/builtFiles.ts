@@ -5,4 +5,5 @@ import expressStaticGzip from 'express-static-gzip'
 export const FOR_GOOD = { immutable: true, maxAge: '1y', index: false, redirect: false }
 
 /** Serves a build, whose files have their content's hash in their names, from the compressed copies that lie beside them. */
-export const builtFiles = (folder: string): RequestHandler => expressStaticGzip(folder, { enableBrotli: true, orderPreference: ['br'], index: false, serveStatic: FOR_GOOD })
+export const builtFiles = (folder: string): RequestHandler =>
+  expressStaticGzip(folder, { enableBrotli: true, orderPreference: ['br'], index: false, serveStatic: FOR_GOOD })

@@ -27,7 +27,10 @@ interface Served {
 }
 
 /** Validates a request and runs its handler. A signed-in write runs as one transaction, once for its Idempotency-Key. */
-export const perform = async ({ route, handler, slow }: Served, { key, fileDigest, ...input }: Input): Promise<unknown> => {
+export const perform = async (
+  { route, handler, slow }: Served,
+  { key, fileDigest, ...input }: Input,
+): Promise<unknown> => {
   const { caller, params } = input
   const language = caller?.language ?? input.language ?? 'en'
   const query = route.query && validate(route.query, input.query, language)
@@ -43,7 +46,8 @@ export const perform = async ({ route, handler, slow }: Served, { key, fileDiges
     return commit(async () => handler(call))
   }
   // No header holds a line break, so a part's key is never another request's.
-  const commitPart: ReceiptService.CommitPart = (part, work) => ReceiptService.commitOnce(caller, keyed && { ...keyed, key: `${keyed.key}\n${part}` }, work)
-  const earlier = keyed && await ReceiptService.earlierReply(caller, keyed)
+  const commitPart: ReceiptService.CommitPart = (part, work) =>
+    ReceiptService.commitOnce(caller, keyed && { ...keyed, key: `${keyed.key}\n${part}` }, work)
+  const earlier = keyed && (await ReceiptService.earlierReply(caller, keyed))
   return earlier ? earlier.reply : handler({ ...call, commit, commitPart })
 }

@@ -14,18 +14,19 @@ export const RATES = {
 
 export type Rate = keyof typeof RATES
 
-const create = (rate: Rate): RequestHandler => rateLimit({
-  windowMs: 60_000,
-  limit: () => Math.ceil(RATES[rate] * settings.RATE_LIMIT_FACTOR),
-  legacyHeaders: false,
-  validate: false,
-  handler: (_request, response, next) => {
-    response.setHeader('Retry-After', 60)
-    next(new AppError(429, 'rate_limited', { key: 'errors.rate_limited' }))
-  },
-})
+const create = (rate: Rate): RequestHandler =>
+  rateLimit({
+    windowMs: 60_000,
+    limit: () => Math.ceil(RATES[rate] * settings.RATE_LIMIT_FACTOR),
+    legacyHeaders: false,
+    validate: false,
+    handler: (_request, response, next) => {
+      response.setHeader('Retry-After', 60)
+      next(new AppError(429, 'rate_limited', { key: 'errors.rate_limited' }))
+    },
+  })
 
 const limiters: Partial<Record<Rate, RequestHandler>> = {}
 
 /** Refuses an address that is past a rate. */
-export const limitRate = (rate: Rate): RequestHandler => limiters[rate] ??= create(rate)
+export const limitRate = (rate: Rate): RequestHandler => (limiters[rate] ??= create(rate))

@@ -4,7 +4,7 @@ import { settings } from '@/config/env.config'
 
 /** helmet's headers, for a server that may be reached over plain http, and by another name than its public one. */
 export const securityHeaders = (): RequestHandler => {
-  const ours = ['\'self\'', settings.PUBLIC_URL]
+  const ours = ["'self'", settings.PUBLIC_URL]
   const secure = settings.PUBLIC_URL.startsWith('https:')
   return helmet({
     contentSecurityPolicy: {

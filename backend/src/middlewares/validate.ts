@@ -19,7 +19,11 @@ const refuseLongLists = (value: unknown, path: string[] = []): void => {
 }
 
 /** A body or query as its schema reads it, or 422 naming each faulty field. */
-export const validate = <Schema extends z.ZodType>(schema: Schema, input: unknown, language: Language): z.output<Schema> => {
+export const validate = <Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  language: Language,
+): z.output<Schema> => {
   refuseLongLists(input)
   const result = schema.safeParse(input, inLanguage(language))
   if (result.success) {
@@ -29,6 +33,8 @@ export const validate = <Schema extends z.ZodType>(schema: Schema, input: unknow
   for (const { path, message } of result.error.issues.slice(0, MOST_FAULTS)) {
     fields[path.join('.') || 'body'] ??= message
   }
-  const faults = Object.entries(fields).map(([field, message]) => `${field}: ${message}.`).join(' ')
+  const faults = Object.entries(fields)
+    .map(([field, message]) => `${field}: ${message}.`)
+    .join(' ')
   throw new AppError(422, 'invalid', { key: 'errors.invalid', values: { faults } }, { fields })
 }

@@ -17,20 +17,26 @@ export interface ActivityRow extends BusinessOwned {
   vehicle_ids: string[]
 }
 
-const schema = new Schema<ActivityRow>({
-  ...businessFields,
-  lead_id: requiredString,
-  kind: requiredString,
-  body: whole,
-  origin: whole,
-  story_id: nullString,
-  author_member_id: nullString,
-  author_name: nullString,
-  record_id: nullString,
-  vehicle_ids: [String],
-}, OPTIONS)
+const schema = new Schema<ActivityRow>(
+  {
+    ...businessFields,
+    lead_id: requiredString,
+    kind: requiredString,
+    body: whole,
+    origin: whole,
+    story_id: nullString,
+    author_member_id: nullString,
+    author_name: nullString,
+    record_id: nullString,
+    vehicle_ids: [String],
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, lead_id: 1, created_at: -1, _id: -1 }, { name: 'timeline' })
-schema.index({ business_id: 1, story_id: 1, lead_id: 1 }, { name: 'story', partialFilterExpression: { story_id: { $gt: '' } } })
+schema.index(
+  { business_id: 1, story_id: 1, lead_id: 1 },
+  { name: 'story', partialFilterExpression: { story_id: { $gt: '' } } },
+)
 
 export default model<ActivityRow>('Activity', schema)

@@ -11,16 +11,19 @@ export interface AppointmentRow extends BusinessOwned, Slot {
   state: AppointmentState
 }
 
-const schema = new Schema<AppointmentRow>({
-  ...businessFields,
-  lead_id: requiredString,
-  assigned_member_id: nullString,
-  vehicle_id: nullString,
-  kind: requiredString,
-  starts_at: requiredDate,
-  ends_at: requiredDate,
-  state: { type: String, default: 'pending' },
-}, OPTIONS)
+const schema = new Schema<AppointmentRow>(
+  {
+    ...businessFields,
+    lead_id: requiredString,
+    assigned_member_id: nullString,
+    vehicle_id: nullString,
+    kind: requiredString,
+    starts_at: requiredDate,
+    ends_at: requiredDate,
+    state: { type: String, default: 'pending' },
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, starts_at: 1, _id: 1 }, { name: 'by_time' })
 schema.index({ business_id: 1, lead_id: 1, starts_at: 1, _id: 1 }, { name: 'of_lead' })

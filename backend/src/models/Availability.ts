@@ -8,4 +8,7 @@ export interface AvailabilityRow {
   openings: Opening[]
 }
 
-export default model<AvailabilityRow>('Availability', new Schema<AvailabilityRow>({ _id: requiredString, openings: whole }, OPTIONS))
+export default model<AvailabilityRow>(
+  'Availability',
+  new Schema<AvailabilityRow>({ _id: requiredString, openings: whole }, OPTIONS),
+)

@@ -9,7 +9,10 @@ export interface BotTalkRow extends BusinessOwned {
   handed_off: boolean
 }
 
-const schema = new Schema<BotTalkRow>({ ...businessFields, lead_id: requiredString, heard: [String], handed_off: falseFlag }, OPTIONS)
+const schema = new Schema<BotTalkRow>(
+  { ...businessFields, lead_id: requiredString, heard: [String], handed_off: falseFlag },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, lead_id: 1 })
 

@@ -2,7 +2,19 @@ import type { Channel as ChannelView } from '@forecourt/contract'
 import type { ChannelKind } from '@forecourt/rules'
 import { model, Schema } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
-import { businessFields, type BusinessOwned, emptyString, indexJobs, jobFields, type JobRow, nullDate, nullString, OPTIONS, requiredString, whole } from './fields'
+import {
+  businessFields,
+  type BusinessOwned,
+  emptyString,
+  indexJobs,
+  jobFields,
+  type JobRow,
+  nullDate,
+  nullString,
+  OPTIONS,
+  requiredString,
+  whole,
+} from './fields'
 
 /** Its secret is sealed, so it also tells one connecting from the next. */
 export interface Connector {
@@ -12,7 +24,7 @@ export interface Connector {
 }
 
 /** How a channel is reached. */
-export type Connection = { mode: 'manual' } | { mode: 'feed', token: string } | Connector
+export type Connection = { mode: 'manual' } | { mode: 'feed'; token: string } | Connector
 
 /** Its job is the hourly check. */
 export interface ChannelRow extends BusinessOwned, JobRow {
@@ -26,17 +38,20 @@ export interface ChannelRow extends BusinessOwned, JobRow {
   checked_at: Date | null
 }
 
-const schema = new Schema<ChannelRow>({
-  ...businessFields,
-  ...jobFields,
-  kind: requiredString,
-  state: requiredString,
-  label: emptyString,
-  connection: whole,
-  external_account: nullString,
-  last_error: whole,
-  checked_at: nullDate,
-}, OPTIONS)
+const schema = new Schema<ChannelRow>(
+  {
+    ...businessFields,
+    ...jobFields,
+    kind: requiredString,
+    state: requiredString,
+    label: emptyString,
+    connection: whole,
+    external_account: nullString,
+    last_error: whole,
+    checked_at: nullDate,
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, kind: 1 }, { unique: true })
 schema.index({ 'connection.token': 1 }, { sparse: true })

@@ -7,4 +7,10 @@ export interface ChatbotRow extends Omit<Chatbot, 'business_id'> {
   _id: string
 }
 
-export default model<ChatbotRow>('Chatbot', new Schema<ChatbotRow>({ _id: String, enabled: falseFlag, greeting: emptyString, questions: [String], handoff_member_id: nullString }, OPTIONS))
+export default model<ChatbotRow>(
+  'Chatbot',
+  new Schema<ChatbotRow>(
+    { _id: String, enabled: falseFlag, greeting: emptyString, questions: [String], handoff_member_id: nullString },
+    OPTIONS,
+  ),
+)

@@ -15,17 +15,20 @@ export interface ConversationRow extends BusinessOwned, Pick<ConversationView, '
   handle: string | null
 }
 
-const schema = new Schema<ConversationRow>({
-  ...businessFields,
-  lead_id: requiredString,
-  via: requiredString,
-  name: requiredString,
-  phone: requiredString,
-  vehicle_id: nullString,
-  customer_wrote_at: { type: Date, default: now },
-  wrote_order: { type: String, default: newId },
-  handle: nullString,
-}, OPTIONS)
+const schema = new Schema<ConversationRow>(
+  {
+    ...businessFields,
+    lead_id: requiredString,
+    via: requiredString,
+    name: requiredString,
+    phone: requiredString,
+    vehicle_id: nullString,
+    customer_wrote_at: { type: Date, default: now },
+    wrote_order: { type: String, default: newId },
+    handle: nullString,
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, lead_id: 1, customer_wrote_at: -1, wrote_order: -1 })
 schema.index({ business_id: 1, handle: 1 })

@@ -14,13 +14,16 @@ export interface EventRow {
   made_at: Date
 }
 
-const schema = new Schema<EventRow>({
-  _id: { type: String, default: newId },
-  business_id: requiredString,
-  event: whole,
-  audience: whole,
-  made_at: { type: Date, default: () => new Date() },
-}, OPTIONS)
+const schema = new Schema<EventRow>(
+  {
+    _id: { type: String, default: newId },
+    business_id: requiredString,
+    event: whole,
+    audience: whole,
+    made_at: { type: Date, default: () => new Date() },
+  },
+  OPTIONS,
+)
 
 schema.index({ made_at: 1 }, { expireAfterSeconds: 60 })
 

@@ -10,14 +10,17 @@ export interface InviteRow extends BusinessOwned {
   expires_at: Date
 }
 
-const schema = new Schema<InviteRow>({
-  ...businessFields,
-  email: requiredString,
-  role: requiredString,
-  code: requiredString,
-  invited_by: requiredString,
-  expires_at: requiredDate,
-}, OPTIONS)
+const schema = new Schema<InviteRow>(
+  {
+    ...businessFields,
+    email: requiredString,
+    role: requiredString,
+    code: requiredString,
+    invited_by: requiredString,
+    expires_at: requiredDate,
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, created_at: -1, _id: -1 })
 schema.index({ code: 1 }, { unique: true })

@@ -57,7 +57,7 @@ export interface LeadRow extends BusinessOwned, JobRow, DerivedLeadFields {
   next_action_note: Wording | string | null
   vehicle_ids: string[]
   /** Its latest proposal. */
-  proposal: { id: string, price_cents: number } | null
+  proposal: { id: string; price_cents: number } | null
   /** Oldest first. The last is the one that it is won by; a repeat buyer keeps the others. */
   sales: LeadSale[]
   /** When the customer first made contact, and how long the team took to answer. */
@@ -67,39 +67,48 @@ export interface LeadRow extends BusinessOwned, JobRow, DerivedLeadFields {
   merged_ids: string[]
 }
 
-const sale = new Schema<LeadSale>({ vehicle_id: nullString, price_cents: requiredNumber, at: requiredDate, from_stage: requiredString }, { _id: false })
+const sale = new Schema<LeadSale>(
+  { vehicle_id: nullString, price_cents: requiredNumber, at: requiredDate, from_stage: requiredString },
+  { _id: false },
+)
 
-const schema = new Schema<LeadRow>({
-  ...businessFields,
-  ...jobFields,
-  assigned_member_id: nullString,
-  name: requiredString,
-  phones: [String],
-  email: nullString,
-  source: requiredString,
-  stage: requiredString,
-  lost_reason: whole,
-  lost_at: nullDate,
-  next_action_at: nullDate,
-  next_action_note: whole,
-  vehicle_ids: [String],
-  proposal: whole,
-  sales: [sale],
-  asked_at: nullDate,
-  first_reply_minutes: nullNumber,
-  merged_ids: [String],
-  due_at: requiredDate,
-  value_cents: requiredNumber,
-  progress: requiredNumber,
-  terms: { type: [String], select: false },
-  words: { ...emptyString, select: false },
-}, OPTIONS)
+const schema = new Schema<LeadRow>(
+  {
+    ...businessFields,
+    ...jobFields,
+    assigned_member_id: nullString,
+    name: requiredString,
+    phones: [String],
+    email: nullString,
+    source: requiredString,
+    stage: requiredString,
+    lost_reason: whole,
+    lost_at: nullDate,
+    next_action_at: nullDate,
+    next_action_note: whole,
+    vehicle_ids: [String],
+    proposal: whole,
+    sales: [sale],
+    asked_at: nullDate,
+    first_reply_minutes: nullNumber,
+    merged_ids: [String],
+    due_at: requiredDate,
+    value_cents: requiredNumber,
+    progress: requiredNumber,
+    terms: { type: [String], select: false },
+    words: { ...emptyString, select: false },
+  },
+  OPTIONS,
+)
 
 const SOONEST = { due_at: 1, _id: 1 } as const
 const PRESENT = { $gt: '' }
 const DATED = { $gte: new Date(0) }
 
-for (const [whose, scope] of [['team', { business_id: 1 }], ['seller', { business_id: 1, assigned_member_id: 1 }]] as const) {
+for (const [whose, scope] of [
+  ['team', { business_id: 1 }],
+  ['seller', { business_id: 1, assigned_member_id: 1 }],
+] as const) {
   schema.index({ ...scope, ...SOONEST }, { name: whose })
   schema.index({ ...scope, stage: 1, ...SOONEST }, { name: `${whose}_stage` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
@@ -107,11 +116,17 @@ for (const [whose, scope] of [['team', { business_id: 1 }], ['seller', { busines
   schema.index({ ...scope, terms: 1, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_search` })
 }
 schema.index({ business_id: 1, vehicle_ids: 1, ...SOONEST }, { name: 'vehicle' })
-schema.index({ business_id: 1, phones: 1 }, { name: 'phone', unique: true, partialFilterExpression: { phones: PRESENT } })
+schema.index(
+  { business_id: 1, phones: 1 },
+  { name: 'phone', unique: true, partialFilterExpression: { phones: PRESENT } },
+)
 schema.index({ business_id: 1, created_at: 1, _id: 1 }, { name: 'created' })
 schema.index({ business_id: 1, lost_at: 1 }, { name: 'lost', partialFilterExpression: { lost_at: DATED } })
 schema.index({ business_id: 1, 'sales.at': 1 }, { name: 'sold', partialFilterExpression: { 'sales.at': DATED } })
-schema.index({ business_id: 1, 'sales.vehicle_id': 1 }, { name: 'buyer', partialFilterExpression: { 'sales.vehicle_id': PRESENT } })
+schema.index(
+  { business_id: 1, 'sales.vehicle_id': 1 },
+  { name: 'buyer', partialFilterExpression: { 'sales.vehicle_id': PRESENT } },
+)
 schema.index({ business_id: 1, merged_ids: 1 }, { name: 'merged', partialFilterExpression: { merged_ids: PRESENT } })
 indexJobs(schema)
 

@@ -1,5 +1,14 @@
 import { model, Schema } from 'mongoose'
-import { businessFields, type BusinessOwned, indexJobs, jobFields, type JobRow, OPTIONS, requiredNumber, requiredString } from './fields'
+import {
+  businessFields,
+  type BusinessOwned,
+  indexJobs,
+  jobFields,
+  type JobRow,
+  OPTIONS,
+  requiredNumber,
+  requiredString,
+} from './fields'
 
 export type MediaUse = 'vehicle' | 'logo' | 'appraisal'
 
@@ -13,7 +22,17 @@ export interface MediaRow extends BusinessOwned, JobRow {
   holders: string[]
 }
 
-const schema = new Schema<MediaRow>({ ...businessFields, ...jobFields, use: requiredString, width: requiredNumber, height: requiredNumber, holders: [String] }, OPTIONS)
+const schema = new Schema<MediaRow>(
+  {
+    ...businessFields,
+    ...jobFields,
+    use: requiredString,
+    width: requiredNumber,
+    height: requiredNumber,
+    holders: [String],
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, holders: 1 })
 indexJobs(schema)

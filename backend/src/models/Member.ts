@@ -1,6 +1,15 @@
 import type { Member as MemberView } from '@forecourt/contract'
 import { model, Schema } from 'mongoose'
-import { businessFields, type BusinessOwned, falseFlag, indexJobs, jobFields, type JobRow, OPTIONS, requiredString } from './fields'
+import {
+  businessFields,
+  type BusinessOwned,
+  falseFlag,
+  indexJobs,
+  jobFields,
+  type JobRow,
+  OPTIONS,
+  requiredString,
+} from './fields'
 
 /** Its job is the morning e-mail. */
 export interface MemberRow extends BusinessOwned, JobRow, Omit<MemberView, 'id'> {
@@ -8,18 +17,21 @@ export interface MemberRow extends BusinessOwned, JobRow, Omit<MemberView, 'id'>
   token_epoch: number
 }
 
-const schema = new Schema<MemberRow>({
-  ...businessFields,
-  ...jobFields,
-  user_id: requiredString,
-  role: requiredString,
-  see_all: falseFlag,
-  name: requiredString,
-  email: requiredString,
-  language: requiredString,
-  morning_email: { type: Boolean, default: true },
-  token_epoch: { type: Number, default: 0 },
-}, OPTIONS)
+const schema = new Schema<MemberRow>(
+  {
+    ...businessFields,
+    ...jobFields,
+    user_id: requiredString,
+    role: requiredString,
+    see_all: falseFlag,
+    name: requiredString,
+    email: requiredString,
+    language: requiredString,
+    morning_email: { type: Boolean, default: true },
+    token_epoch: { type: Number, default: 0 },
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, created_at: 1, _id: 1 })
 schema.index({ user_id: 1 }, { unique: true })

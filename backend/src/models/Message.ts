@@ -3,7 +3,15 @@ import { model, Schema } from 'mongoose'
 import { deliveryFields, type DeliveryRow } from './deliveryFields'
 import { businessFields, type BusinessOwned, indexJobs, nullString, OPTIONS, requiredString } from './fields'
 
-type Shown = 'conversation_id' | 'sender' | 'sender_kind' | 'sender_member_id' | 'sender_business_id' | 'body' | 'client_id' | 'state'
+type Shown =
+  | 'conversation_id'
+  | 'sender'
+  | 'sender_kind'
+  | 'sender_member_id'
+  | 'sender_business_id'
+  | 'body'
+  | 'client_id'
+  | 'state'
 
 /** In a lead's thread or a partnership's; the latter is filed under the car's business. Its job sends it through the messaging channel. */
 export interface MessageRow extends BusinessOwned, DeliveryRow, Pick<MessageView, Shown> {
@@ -15,22 +23,25 @@ export interface MessageRow extends BusinessOwned, DeliveryRow, Pick<MessageView
   inbound_id: string | null
 }
 
-const schema = new Schema<MessageRow>({
-  ...businessFields,
-  ...deliveryFields,
-  lead_id: nullString,
-  partnership_id: nullString,
-  conversation_id: nullString,
-  sender: requiredString,
-  sender_kind: requiredString,
-  sender_member_id: nullString,
-  sender_business_id: nullString,
-  body: requiredString,
-  image_url: nullString,
-  client_id: nullString,
-  inbound_id: nullString,
-  state: { type: String, default: 'sent' },
-}, OPTIONS)
+const schema = new Schema<MessageRow>(
+  {
+    ...businessFields,
+    ...deliveryFields,
+    lead_id: nullString,
+    partnership_id: nullString,
+    conversation_id: nullString,
+    sender: requiredString,
+    sender_kind: requiredString,
+    sender_member_id: nullString,
+    sender_business_id: nullString,
+    body: requiredString,
+    image_url: nullString,
+    client_id: nullString,
+    inbound_id: nullString,
+    state: { type: String, default: 'sent' },
+  },
+  OPTIONS,
+)
 
 const IN_ORDER = { created_at: 1, _id: 1 } as const
 

@@ -13,16 +13,19 @@ export interface NotificationRow extends BusinessOwned {
   assigned_member_id: string | null
 }
 
-const schema = new Schema<NotificationRow>({
-  ...businessFields,
-  member_id: requiredString,
-  kind: requiredString,
-  wording: whole,
-  target: whole,
-  read: falseFlag,
-  lead_id: nullString,
-  assigned_member_id: nullString,
-}, OPTIONS)
+const schema = new Schema<NotificationRow>(
+  {
+    ...businessFields,
+    member_id: requiredString,
+    kind: requiredString,
+    wording: whole,
+    target: whole,
+    read: falseFlag,
+    lead_id: nullString,
+    assigned_member_id: nullString,
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, member_id: 1, created_at: -1, _id: -1 }, { name: 'inbox' })
 schema.index({ business_id: 1, member_id: 1, read: 1 }, { name: 'unread' })

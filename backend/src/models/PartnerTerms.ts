@@ -7,7 +7,10 @@ export interface PartnerTermsRow extends TermsView {
   _id: string
 }
 
-const schema = new Schema<PartnerTermsRow>({ _id: requiredString, enabled: falseFlag, commission_pct: requiredNumber, notes: emptyString }, OPTIONS)
+const schema = new Schema<PartnerTermsRow>(
+  { _id: requiredString, enabled: falseFlag, commission_pct: requiredNumber, notes: emptyString },
+  OPTIONS,
+)
 
 schema.index({ enabled: 1, _id: 1 })
 

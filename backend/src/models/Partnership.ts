@@ -3,7 +3,8 @@ import { model, Schema } from 'mongoose'
 import { nullNumber, nullString, OPTIONS, requiredNumber, requiredString, type Row, rowFields } from './fields'
 
 /** It belongs to two businesses and has a lead in each, so it has no `business_id` or `lead_id` of its own. */
-export interface PartnershipRow extends Row, Omit<PartnershipView, 'id' | 'vehicle' | 'currency' | 'partner_name' | 'lead_id' | 'created_at'> {
+export interface PartnershipRow
+  extends Row, Omit<PartnershipView, 'id' | 'vehicle' | 'currency' | 'partner_name' | 'lead_id' | 'created_at'> {
   /** Both sides, so that one index lists a business's deals of either kind. */
   business_ids: string[]
   /** The lead that the car's business gets on accepting. */
@@ -13,22 +14,25 @@ export interface PartnershipRow extends Row, Omit<PartnershipView, 'id' | 'vehic
   requester_member_id: string
 }
 
-const schema = new Schema<PartnershipRow>({
-  ...rowFields,
-  vehicle_id: requiredString,
-  business_ids: [String],
-  owner_business_id: requiredString,
-  owner_lead_id: nullString,
-  requester_business_id: requiredString,
-  requester_lead_id: nullString,
-  requester_member_id: requiredString,
-  requester_name: requiredString,
-  state: { type: String, default: 'requested' },
-  commission_pct: requiredNumber,
-  sale_price_cents: nullNumber,
-  commission_cents: nullNumber,
-  commission_state: { type: String, default: 'none' },
-}, OPTIONS)
+const schema = new Schema<PartnershipRow>(
+  {
+    ...rowFields,
+    vehicle_id: requiredString,
+    business_ids: [String],
+    owner_business_id: requiredString,
+    owner_lead_id: nullString,
+    requester_business_id: requiredString,
+    requester_lead_id: nullString,
+    requester_member_id: requiredString,
+    requester_name: requiredString,
+    state: { type: String, default: 'requested' },
+    commission_pct: requiredNumber,
+    sale_price_cents: nullNumber,
+    commission_cents: nullNumber,
+    commission_state: { type: String, default: 'none' },
+  },
+  OPTIONS,
+)
 
 const NEWEST = { created_at: -1, _id: -1 } as const
 

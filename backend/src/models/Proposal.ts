@@ -1,33 +1,44 @@
 import type { Proposal as ProposalView } from '@forecourt/contract'
 import { model, Schema } from 'mongoose'
-import { businessFields, type BusinessOwned, emptyString, nullString, OPTIONS, requiredNumber, requiredString } from './fields'
+import {
+  businessFields,
+  type BusinessOwned,
+  emptyString,
+  nullString,
+  OPTIONS,
+  requiredNumber,
+  requiredString,
+} from './fields'
 
 /** An offer as it was made. Only its state, and what replaced it, change afterwards. */
 export interface ProposalRow extends BusinessOwned, Omit<ProposalView, 'id' | 'vehicle' | 'created_at'> {}
 
-const schema = new Schema<ProposalRow>({
-  ...businessFields,
-  lead_id: requiredString,
-  vehicle_id: requiredString,
-  vehicle_title: requiredString,
-  vehicle_version: emptyString,
-  vehicle_mileage: requiredNumber,
-  kind: requiredString,
-  price_cents: requiredNumber,
-  down_cents: requiredNumber,
-  trade_in_cents: requiredNumber,
-  trade_in_title: emptyString,
-  term_months: requiredNumber,
-  monthly_rate_pct: requiredNumber,
-  installment_cents: requiredNumber,
-  last_installment_cents: requiredNumber,
-  interest_cents: requiredNumber,
-  total_cents: requiredNumber,
-  state: { type: String, default: 'sent' },
-  valid_until: requiredString,
-  replaced_by_id: nullString,
-  author_name: requiredString,
-}, OPTIONS)
+const schema = new Schema<ProposalRow>(
+  {
+    ...businessFields,
+    lead_id: requiredString,
+    vehicle_id: requiredString,
+    vehicle_title: requiredString,
+    vehicle_version: emptyString,
+    vehicle_mileage: requiredNumber,
+    kind: requiredString,
+    price_cents: requiredNumber,
+    down_cents: requiredNumber,
+    trade_in_cents: requiredNumber,
+    trade_in_title: emptyString,
+    term_months: requiredNumber,
+    monthly_rate_pct: requiredNumber,
+    installment_cents: requiredNumber,
+    last_installment_cents: requiredNumber,
+    interest_cents: requiredNumber,
+    total_cents: requiredNumber,
+    state: { type: String, default: 'sent' },
+    valid_until: requiredString,
+    replaced_by_id: nullString,
+    author_name: requiredString,
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, lead_id: 1, created_at: -1, _id: -1 }, { name: 'lead' })
 

@@ -5,7 +5,11 @@ import { deliveryFields, type DeliveryRow } from './deliveryFields'
 import { businessFields, type BusinessOwned, falseFlag, indexJobs, OPTIONS, requiredString } from './fields'
 
 /** An ad. Its job puts it up, brings it up to date or takes it down. */
-export interface PublicationRow extends BusinessOwned, DeliveryRow, Pick<PublicationView, 'vehicle_id' | 'channel_id' | 'state' | 'removing' | 'awaiting_confirmation'> {
+export interface PublicationRow
+  extends
+    BusinessOwned,
+    DeliveryRow,
+    Pick<PublicationView, 'vehicle_id' | 'channel_id' | 'state' | 'removing' | 'awaiting_confirmation'> {
   /** The car has changed since the last attempt. */
   outdated: boolean
   /** Who published it, or their successor. */
@@ -13,18 +17,21 @@ export interface PublicationRow extends BusinessOwned, DeliveryRow, Pick<Publica
   updated_at: Date
 }
 
-const schema = new Schema<PublicationRow>({
-  ...businessFields,
-  ...deliveryFields,
-  vehicle_id: requiredString,
-  channel_id: requiredString,
-  state: { type: String, default: 'queued' },
-  removing: falseFlag,
-  awaiting_confirmation: falseFlag,
-  outdated: falseFlag,
-  created_by_member_id: requiredString,
-  updated_at: { type: Date, default: now },
-}, OPTIONS)
+const schema = new Schema<PublicationRow>(
+  {
+    ...businessFields,
+    ...deliveryFields,
+    vehicle_id: requiredString,
+    channel_id: requiredString,
+    state: { type: String, default: 'queued' },
+    removing: falseFlag,
+    awaiting_confirmation: falseFlag,
+    outdated: falseFlag,
+    created_by_member_id: requiredString,
+    updated_at: { type: Date, default: now },
+  },
+  OPTIONS,
+)
 
 const NEWEST = { created_at: -1, _id: -1 } as const
 

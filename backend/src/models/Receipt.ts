@@ -18,15 +18,18 @@ export interface ReceiptRow {
   made_at: Date
 }
 
-const schema = new Schema<ReceiptRow>({
-  _id: String,
-  business_id: requiredString,
-  request: requiredString,
-  reply: nullString,
-  about: [String],
-  given_away: falseFlag,
-  made_at: { type: Date, default: () => new Date() },
-}, OPTIONS)
+const schema = new Schema<ReceiptRow>(
+  {
+    _id: String,
+    business_id: requiredString,
+    request: requiredString,
+    reply: nullString,
+    about: [String],
+    given_away: falseFlag,
+    made_at: { type: Date, default: () => new Date() },
+  },
+  OPTIONS,
+)
 
 schema.index({ business_id: 1, about: 1 })
 schema.index({ made_at: 1 }, { expireAfterSeconds: KEPT_SECONDS })

@@ -11,7 +11,16 @@ export interface RefreshTokenRow {
   expires_at: Date
 }
 
-const schema = new Schema<RefreshTokenRow>({ _id: String, member_id: requiredString, family: requiredString, generation: requiredNumber, expires_at: requiredDate }, OPTIONS)
+const schema = new Schema<RefreshTokenRow>(
+  {
+    _id: String,
+    member_id: requiredString,
+    family: requiredString,
+    generation: requiredNumber,
+    expires_at: requiredDate,
+  },
+  OPTIONS,
+)
 
 schema.index({ member_id: 1, family: 1 })
 schema.index({ expires_at: 1 }, { expireAfterSeconds: 0 })

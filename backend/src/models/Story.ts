@@ -3,7 +3,18 @@ import type { WallClock } from '@forecourt/rules'
 import { model, Schema } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
 import { deliveryFields, type DeliveryRow } from './deliveryFields'
-import { businessFields, type BusinessOwned, falseFlag, indexJobs, nullDate, nullString, OPTIONS, requiredDate, requiredString, whole } from './fields'
+import {
+  businessFields,
+  type BusinessOwned,
+  falseFlag,
+  indexJobs,
+  nullDate,
+  nullString,
+  OPTIONS,
+  requiredDate,
+  requiredString,
+  whole,
+} from './fields'
 
 export interface StoryEvent {
   at: Date
@@ -25,30 +36,33 @@ export interface StoryRow extends BusinessOwned, DeliveryRow {
   reminded: boolean
   dismissed: boolean
   /** What its last attempt carried. */
-  sent: { picture_key: string, link: string | null, caption: string } | null
+  sent: { picture_key: string; link: string | null; caption: string } | null
   posted_at: Date | null
   history: StoryEvent[]
   /** Who scheduled it, or their successor. */
   created_by_member_id: string
 }
 
-const schema = new Schema<StoryRow>({
-  ...businessFields,
-  ...deliveryFields,
-  vehicle_id: requiredString,
-  channel_id: requiredString,
-  series_id: nullString,
-  scheduled_at: requiredDate,
-  wall_clock: whole,
-  state: { type: String, default: 'scheduled' },
-  design: whole,
-  reminded: falseFlag,
-  dismissed: falseFlag,
-  sent: whole,
-  posted_at: nullDate,
-  history: [{ _id: false, at: Date, kind: String, wording: whole }],
-  created_by_member_id: requiredString,
-}, OPTIONS)
+const schema = new Schema<StoryRow>(
+  {
+    ...businessFields,
+    ...deliveryFields,
+    vehicle_id: requiredString,
+    channel_id: requiredString,
+    series_id: nullString,
+    scheduled_at: requiredDate,
+    wall_clock: whole,
+    state: { type: String, default: 'scheduled' },
+    design: whole,
+    reminded: falseFlag,
+    dismissed: falseFlag,
+    sent: whole,
+    posted_at: nullDate,
+    history: [{ _id: false, at: Date, kind: String, wording: whole }],
+    created_by_member_id: requiredString,
+  },
+  OPTIONS,
+)
 
 const BY_TIME = { scheduled_at: 1, _id: 1 } as const
 

@@ -3,7 +3,7 @@ import { model, Schema } from 'mongoose'
 import { OPTIONS, requiredString, whole } from './fields'
 
 /** How many leads there are in each stage, and their value. */
-export type Totals = Partial<Record<Stage, { count?: number, value_cents?: number }>>
+export type Totals = Partial<Record<Stage, { count?: number; value_cents?: number }>>
 
 /** A sheet of a business's running totals, written in the transaction of what it counts. */
 export interface TallyRow {

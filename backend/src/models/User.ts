@@ -9,7 +9,16 @@ export interface UserRow extends Row {
   reset_expires_at: Date | null
 }
 
-const schema = new Schema<UserRow>({ ...rowFields, email: requiredString, password_hash: requiredString, reset_digest: nullString, reset_expires_at: nullDate }, OPTIONS)
+const schema = new Schema<UserRow>(
+  {
+    ...rowFields,
+    email: requiredString,
+    password_hash: requiredString,
+    reset_digest: nullString,
+    reset_expires_at: nullDate,
+  },
+  OPTIONS,
+)
 
 schema.index({ email: 1 }, { unique: true })
 schema.index({ reset_digest: 1 })

@@ -1,9 +1,23 @@
 import type { Vehicle as VehicleView } from '@forecourt/contract'
 import { model, Schema } from 'mongoose'
 import { now } from '@/utils/clock'
-import { businessFields, type BusinessOwned, emptyString, falseFlag, nullDate, nullNumber, nullString, OPTIONS, requiredNumber, requiredString } from './fields'
+import {
+  businessFields,
+  type BusinessOwned,
+  emptyString,
+  falseFlag,
+  nullDate,
+  nullNumber,
+  nullString,
+  OPTIONS,
+  requiredNumber,
+  requiredString,
+} from './fields'
 
-export interface VehicleRow extends BusinessOwned, Omit<VehicleView, 'id' | 'photos' | 'storefront_url' | 'sold_at' | 'created_at' | 'updated_at'> {
+export interface VehicleRow
+  extends
+    BusinessOwned,
+    Omit<VehicleView, 'id' | 'photos' | 'storefront_url' | 'sold_at' | 'created_at' | 'updated_at'> {
   photo_keys: string[]
   /** Neither sold nor deleted: what the storefront shows. */
   in_stock: boolean
@@ -19,32 +33,35 @@ export interface VehicleRow extends BusinessOwned, Omit<VehicleView, 'id' | 'pho
 
 const terms = { type: [String], select: false }
 
-const schema = new Schema<VehicleRow>({
-  ...businessFields,
-  make: requiredString,
-  model: requiredString,
-  version: emptyString,
-  year: requiredNumber,
-  mileage: requiredNumber,
-  price_cents: requiredNumber,
-  color: emptyString,
-  fuel: requiredString,
-  transmission: requiredString,
-  plate: nullString,
-  description: emptyString,
-  partner_eligible: falseFlag,
-  photo_keys: [String],
-  status: { type: String, default: 'available' },
-  in_stock: { type: Boolean, default: true },
-  deleted: falseFlag,
-  previous_price_cents: nullNumber,
-  price_dropped_at: nullDate,
-  sale_price_cents: nullNumber,
-  sold_at: nullDate,
-  updated_at: { type: Date, default: now },
-  public_terms: terms,
-  team_terms: terms,
-}, OPTIONS)
+const schema = new Schema<VehicleRow>(
+  {
+    ...businessFields,
+    make: requiredString,
+    model: requiredString,
+    version: emptyString,
+    year: requiredNumber,
+    mileage: requiredNumber,
+    price_cents: requiredNumber,
+    color: emptyString,
+    fuel: requiredString,
+    transmission: requiredString,
+    plate: nullString,
+    description: emptyString,
+    partner_eligible: falseFlag,
+    photo_keys: [String],
+    status: { type: String, default: 'available' },
+    in_stock: { type: Boolean, default: true },
+    deleted: falseFlag,
+    previous_price_cents: nullNumber,
+    price_dropped_at: nullDate,
+    sale_price_cents: nullNumber,
+    sold_at: nullDate,
+    updated_at: { type: Date, default: now },
+    public_terms: terms,
+    team_terms: terms,
+  },
+  OPTIONS,
+)
 
 const NEWEST = { created_at: -1, _id: -1 } as const
 
@@ -52,8 +69,14 @@ schema.index({ business_id: 1, deleted: 1, ...NEWEST }, { name: 'all' })
 schema.index({ business_id: 1, in_stock: 1, ...NEWEST }, { name: 'in_stock' })
 schema.index({ business_id: 1, status: 1, ...NEWEST }, { name: 'status' })
 schema.index({ business_id: 1, team_terms: 1, ...NEWEST }, { name: 'team_search' })
-schema.index({ business_id: 1, public_terms: 1, ...NEWEST }, { name: 'public_search', partialFilterExpression: { in_stock: true } })
-schema.index({ business_id: 1, sold_at: 1, sale_price_cents: 1 }, { name: 'sold', partialFilterExpression: { sold_at: { $gte: new Date(0) } } })
+schema.index(
+  { business_id: 1, public_terms: 1, ...NEWEST },
+  { name: 'public_search', partialFilterExpression: { in_stock: true } },
+)
+schema.index(
+  { business_id: 1, sold_at: 1, sale_price_cents: 1 },
+  { name: 'sold', partialFilterExpression: { sold_at: { $gte: new Date(0) } } },
+)
 
 // Partners search every business at once. The business comes last, so that cars of those that do not share are passed over unread.
 const SHARED = { partialFilterExpression: { in_stock: true, partner_eligible: true } }

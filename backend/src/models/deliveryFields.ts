@@ -31,7 +31,16 @@ export interface DeliveryRow extends JobRow, Pick<BusinessOwned, 'business_id'> 
 
 const zero = { type: Number, default: 0 }
 
-export const deliveryFields = { ...jobFields, sent_through: whole, unanswered: falseFlag, external_id: nullString, tries: zero, error: whole, error_code: nullString, edition: zero }
+export const deliveryFields = {
+  ...jobFields,
+  sent_through: whole,
+  unanswered: falseFlag,
+  external_id: nullString,
+  tries: zero,
+  error: whole,
+  error_code: nullString,
+  edition: zero,
+}
 
 /** The fields of a row that starts its tries anew. */
 export const FRESH_START = { tries: 0, error: null, error_code: null } as const

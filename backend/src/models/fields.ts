@@ -6,7 +6,8 @@ import { now } from '@/utils/clock'
 export const newId = (): string => timeOrderedUuid()
 
 /** The id of what a visitor's form makes. With a `client_id`, a repeat of the form gets the same one. */
-export const idOfForm = (businessId: string, form: { client_id?: string }): string => (form.client_id ? namedUuid(Buffer.from(JSON.stringify(form)), businessId) : newId())
+export const idOfForm = (businessId: string, form: { client_id?: string }): string =>
+  form.client_id ? namedUuid(Buffer.from(JSON.stringify(form)), businessId) : newId()
 
 export const OPTIONS = { versionKey: false, minimize: false, id: false } as const
 

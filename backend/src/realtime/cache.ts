@@ -31,7 +31,7 @@ signals.on('listening', (open) => {
  * Gives a function that names the state of a business's data, or null when nothing may be kept or served.
  * An entry carries the state in which its load began, so a load that overlaps a write is never served after it.
  */
-const followStates = (outdatedBy: EventType[]): (businessId: string) => number | null => {
+const followStates = (outdatedBy: EventType[]): ((businessId: string) => number | null) => {
   const states = new Map<string, number>()
   let latest = 0
   let oldest = 0
@@ -45,12 +45,15 @@ const followStates = (outdatedBy: EventType[]): (businessId: string) => number |
     oldest = ++latest
     states.clear()
   })
-  return (businessId) => (!listening || inTransaction() ? null : states.get(businessId) ?? oldest)
+  return (businessId) => (!listening || inTransaction() ? null : (states.get(businessId) ?? oldest))
 }
 
 /** A cache that is never stale on the node that took a write, and follows the others' through the change stream. */
 export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: CacheOptions<Value>): Cache<Value> => {
-  const kept = new LRUCache<string, Kept<Value>>({ maxSize: capacity, sizeCalculation: ({ value }) => Math.max(1, Math.ceil(weigh(value))) })
+  const kept = new LRUCache<string, Kept<Value>>({
+    maxSize: capacity,
+    sizeCalculation: ({ value }) => Math.max(1, Math.ceil(weigh(value))),
+  })
   const loading = new Map<string, Promise<Value>>()
   const stateOf = followStates(outdatedBy)
 
@@ -65,10 +68,14 @@ export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: Ca
       return entry.value
     }
     const loadKey = `${state} ${fullKey}`
-    const pending = loading.get(loadKey) ?? load().then((value) => {
-      kept.set(fullKey, { state, value })
-      return value
-    }).finally(() => loading.delete(loadKey))
+    const pending =
+      loading.get(loadKey) ??
+      load()
+        .then((value) => {
+          kept.set(fullKey, { state, value })
+          return value
+        })
+        .finally(() => loading.delete(loadKey))
     loading.set(loadKey, pending)
     return pending
   }
@@ -78,7 +85,7 @@ export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: Ca
 export const createRowCache = <Value>(
   { outdatedBy, capacity }: Omit<CacheOptions<Value>, 'weigh'>,
   load: (businessId: string, ids: string[]) => Promise<[id: string, value: Value][]>,
-): (businessId: string, ids: string[]) => Promise<ReadonlyMap<string, Value>> => {
+): ((businessId: string, ids: string[]) => Promise<ReadonlyMap<string, Value>>) => {
   const kept = new LRUCache<string, Kept<Value> & { businessId: string }>({ max: capacity })
   const stateOf = followStates(outdatedBy)
 

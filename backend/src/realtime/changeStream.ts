@@ -11,7 +11,9 @@ type Stream = mongo.ChangeStream<EventRow, mongo.ChangeStreamInsertDocument<Even
 const open = async (): Promise<Stream> => {
   // A stream opens lazily, so it is told where to start: nothing after this call is missed.
   const reply = await mongoose.connection.getClient().db().command({ ping: 1 })
-  const stream: Stream = Event.collection.watch([{ $match: { operationType: 'insert' } }], { startAtOperationTime: reply.operationTime })
+  const stream: Stream = Event.collection.watch([{ $match: { operationType: 'insert' } }], {
+    startAtOperationTime: reply.operationTime,
+  })
   signals.emit('listening', true)
   return stream
 }

@@ -15,8 +15,17 @@ interface Signals {
 export const signals = new EventEmitter<Signals>().setMaxListeners(0)
 
 /** Tells caches and sockets on every node of a change, once it commits. Pass the lead as `audience` for whatever hangs off one. */
-export const emit = async <Type extends EventType>(businessId: string, type: Type, data: EventData[Type], audience: Audience = null): Promise<void> => {
-  const narrowed = audience && ('assigned_member_id' in audience ? { assigned_member_id: audience.assigned_member_id } : { member_id: audience.member_id })
+export const emit = async <Type extends EventType>(
+  businessId: string,
+  type: Type,
+  data: EventData[Type],
+  audience: Audience = null,
+): Promise<void> => {
+  const narrowed =
+    audience &&
+    ('assigned_member_id' in audience
+      ? { assigned_member_id: audience.assigned_member_id }
+      : { member_id: audience.member_id })
   await Event.create({ business_id: businessId, event: { type, data } as LiveEvent, audience: narrowed })
   afterCommit(() => signals.emit('committed', businessId, type))
 }

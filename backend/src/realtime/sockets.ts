@@ -17,7 +17,10 @@ const inOrder = new AsyncLock({ maxPending: Infinity })
 const receives = (member: MemberRow, audience: Audience): boolean =>
   !audience || ('member_id' in audience ? audience.member_id === member._id : maySee(member, audience))
 
-const deliver = async ({ business_id, event, audience }: EventRow, sockets: Map<WebSocket, MemberRow>): Promise<void> => {
+const deliver = async (
+  { business_id, event, audience }: EventRow,
+  sockets: Map<WebSocket, MemberRow>,
+): Promise<void> => {
   // Read for each event, so that a change of role or a removal holds on sockets that are already open.
   const team = await Member.find({ business_id }).lean()
   const text = JSON.stringify(event)
@@ -38,10 +41,12 @@ const dropAll = (sockets: Map<WebSocket, MemberRow>): void => sockets.forEach((_
 signals.on('arrived', (row) => {
   const sockets = byBusiness.get(row.business_id)
   if (sockets) {
-    inOrder.acquire(row.business_id, () => deliver(row, sockets)).catch((error: unknown) => {
-      logFault('Delivering an event', error)
-      dropAll(sockets)
-    })
+    inOrder
+      .acquire(row.business_id, () => deliver(row, sockets))
+      .catch((error: unknown) => {
+        logFault('Delivering an event', error)
+        dropAll(sockets)
+      })
   }
 })
 

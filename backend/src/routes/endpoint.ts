@@ -28,8 +28,11 @@ export interface Endpoint extends Options {
 }
 
 /** One line of a routes table: a route of the contract and its handler. */
-export const endpoint = <R extends Route>(route: R, handler: Handler<R>, options: Options = {}): Endpoint =>
-  ({ route, handler: handler as Endpoint['handler'], ...options })
+export const endpoint = <R extends Route>(route: R, handler: Handler<R>, options: Options = {}): Endpoint => ({
+  route,
+  handler: handler as Endpoint['handler'],
+  ...options,
+})
 
 const digestOfFile = async (path: string): Promise<string> => {
   const hash = createHash('sha256')
@@ -54,23 +57,29 @@ const inputOf = async (request: Request, response: Response): Promise<Input> => 
   }
 }
 
-const answer = (served: Endpoint): RequestHandler => async (request, response) => {
-  const result = await inputOf(request, response).then((input) => unlessDown(() => perform(served, input))).finally(() => discardFile(request.file))
-  response.status(statusOf(served.route)).setHeader('Cache-Control', 'no-store')
-  if (!(result instanceof Payload)) {
-    response.json(response.statusCode === 204 ? undefined : result)
-  } else if (Buffer.isBuffer(result.content)) {
-    response.type(result.type).set(result.headers).send(result.content)
-  } else {
-    await pipeline(result.content, response.type(result.type).set(result.headers))
+const answer =
+  (served: Endpoint): RequestHandler =>
+  async (request, response) => {
+    const result = await inputOf(request, response)
+      .then((input) => unlessDown(() => perform(served, input)))
+      .finally(() => discardFile(request.file))
+    response.status(statusOf(served.route)).setHeader('Cache-Control', 'no-store')
+    if (!(result instanceof Payload)) {
+      response.json(response.statusCode === 204 ? undefined : result)
+    } else if (Buffer.isBuffer(result.content)) {
+      response.type(result.type).set(result.headers).send(result.content)
+    } else {
+      await pipeline(result.content, response.type(result.type).set(result.headers))
+    }
   }
-}
 
 const guardsOf = ({ route, rate, fileBytes = 0, when }: Endpoint): RequestHandler[] => {
   const choose: RequestHandler = (request, _response, next) => next(when?.(request) ? undefined : 'route')
   return [
     when && choose,
-    route.access === 'public' ? limitRate(rate ?? (route.method === 'get' ? 'visitorRead' : 'visitorWrite')) : identify(route.access),
+    route.access === 'public'
+      ? limitRate(rate ?? (route.method === 'get' ? 'visitorRead' : 'visitorWrite'))
+      : identify(route.access),
     route.upload ? readFile(fileBytes) : route.body && readJson,
   ].filter((guard) => guard !== undefined)
 }

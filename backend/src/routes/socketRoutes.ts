@@ -6,7 +6,7 @@ import { found } from '@/utils/AppError'
 import endpoints from './index'
 
 /** A message sent on the socket is handled as POST /messages is. */
-const mountSockets = (server: Server): () => void =>
+const mountSockets = (server: Server): (() => void) =>
   serveSockets(server, (input) => perform(found(endpoints.find(({ route }) => route === messageApi.send)), input))
 
 export default mountSockets

@@ -5,7 +5,10 @@ import * as vehicleController from '@/controllers/vehicleController'
 import { endpoint } from './endpoint'
 
 export default [
-  endpoint(visitorUpload, mediaController.uploadAsVisitor, { fileBytes: PHOTO_LIMITS.appraisal.bytes, when: ({ query }) => 'storefront' in query }),
+  endpoint(visitorUpload, mediaController.uploadAsVisitor, {
+    fileBytes: PHOTO_LIMITS.appraisal.bytes,
+    when: ({ query }) => 'storefront' in query,
+  }),
   endpoint(mediaApi.upload, mediaController.upload, { fileBytes: PHOTO_LIMITS.vehicle.bytes, slow: true }),
   endpoint(vehicleApi.list, vehicleController.list),
   endpoint(vehicleApi.create, vehicleController.create),

@@ -9,12 +9,14 @@ const MIGRATIONS: Migration[] = []
 
 /** Stamps new data with the present format, brings older data up to it, and refuses newer data untouched. */
 export const migrate = async (database: mongo.Db, migrations = MIGRATIONS): Promise<void> => {
-  const meta = database.collection<{ _id: string, version: number }>('meta')
+  const meta = database.collection<{ _id: string; version: number }>('meta')
   const latest = migrations.length + 1
   const stored = await meta.findOneAndUpdate({ _id: 'format' }, { $setOnInsert: { version: latest } }, { upsert: true })
   const version = stored?.version ?? latest
   if (version > latest) {
-    throw new SetupError(`This data is in format ${version}, from a newer Forecourt; this one reads up to format ${latest}. Upgrade Forecourt.`)
+    throw new SetupError(
+      `This data is in format ${version}, from a newer Forecourt; this one reads up to format ${latest}. Upgrade Forecourt.`,
+    )
   }
   for (const [step, migration] of migrations.slice(version - 1).entries()) {
     logger.info(`Migrating the data to format ${version + step + 1}`)

@@ -32,52 +32,63 @@ const addressFile = (folder: string): string => path.join(folder, 'forecourt.add
 const isRunning = (child: ChildProcess): boolean => child.exitCode === null && child.signalCode === null
 
 /** The socket on which a folder's database last ran, and whether it still does: a kill leaves the file behind. */
-const lastSocket = async (folder: string): Promise<{ socket: string, live: boolean } | null> => {
+const lastSocket = async (folder: string): Promise<{ socket: string; live: boolean } | null> => {
   const socket = await readFile(addressFile(folder), 'utf8').catch(() => '')
   if (!socket) {
     return null
   }
   const probe = connect({ path: socket })
-  const live = await once(probe, 'connect').then(() => true, () => false)
+  const live = await once(probe, 'connect').then(
+    () => true,
+    () => false,
+  )
   probe.destroy()
   return { socket, live }
 }
 
-const launch = (program: string, folder: string, socket: string): ChildProcess => spawn('sh', [
-  '-c',
-  WATCHED,
-  'sh',
-  program,
-  '--dbpath',
-  folder,
-  '--logpath',
-  path.join(folder, 'mongod.log'),
-  '--logappend',
-  '--quiet',
-  '--slowms',
-  '5000',
-  '--replSet',
-  REPLICA_SET,
-  '--bind_ip',
-  socket,
-  '--nounixsocket',
-  '--oplogSize',
-  '500',
-  '--wiredTigerCacheSizeGB',
-  '1',
-  // An import changes pages all over the search indexes. At the default twentieth of so small a cache, each is written out again and again.
-  '--wiredTigerEngineConfigString',
-  'eviction_dirty_target=25,eviction_dirty_trigger=45,eviction_updates_target=20,eviction_updates_trigger=35',
-  '--setParameter',
-  'shutdownTimeoutMillisForSignaledShutdown=0',
-  '--setParameter',
-  'diagnosticDataCollectionEnabled=false',
-  // Detached, so that Ctrl-C reaches the server first and it can finish its work.
-], { stdio: ['pipe', 'ignore', 'ignore'], detached: true })
+const launch = (program: string, folder: string, socket: string): ChildProcess =>
+  spawn(
+    'sh',
+    [
+      '-c',
+      WATCHED,
+      'sh',
+      program,
+      '--dbpath',
+      folder,
+      '--logpath',
+      path.join(folder, 'mongod.log'),
+      '--logappend',
+      '--quiet',
+      '--slowms',
+      '5000',
+      '--replSet',
+      REPLICA_SET,
+      '--bind_ip',
+      socket,
+      '--nounixsocket',
+      '--oplogSize',
+      '500',
+      '--wiredTigerCacheSizeGB',
+      '1',
+      // An import changes pages all over the search indexes. At the default twentieth of so small a cache, each is written out again and again.
+      '--wiredTigerEngineConfigString',
+      'eviction_dirty_target=25,eviction_dirty_trigger=45,eviction_updates_target=20,eviction_updates_trigger=35',
+      '--setParameter',
+      'shutdownTimeoutMillisForSignaledShutdown=0',
+      '--setParameter',
+      'diagnosticDataCollectionEnabled=false',
+      // Detached, so that Ctrl-C reaches the server first and it can finish its work.
+    ],
+    { stdio: ['pipe', 'ignore', 'ignore'], detached: true },
+  )
 
 /** Makes the server the primary of a set of one, at its present address. False when it exits first. */
 const elect = async (child: ChildProcess, socket: string): Promise<boolean> => {
-  const client = new mongoose.mongo.MongoClient(uriOf(socket), { serverSelectionTimeoutMS: 1000, runtimeAdapters: { os } })
+  const client = new mongoose.mongo.MongoClient(uriOf(socket), {
+    serverSelectionTimeoutMS: 1000,
+    runtimeAdapters: { os },
+  })
   const set = { _id: REPLICA_SET, version: 1, members: [{ _id: 0, host: socket }] }
   const isPrimary = async (): Promise<boolean> => {
     // Asked each time: a client whose own first connection timed out stays closed.
@@ -90,14 +101,19 @@ const elect = async (child: ChildProcess, socket: string): Promise<boolean> => {
     return hello.isWritablePrimary
   }
   // Each step is refused until mongod has recovered its data, however long that takes.
-  while (isRunning(child) && !(existsSync(socket) && await isPrimary().catch(() => false))) {
+  while (isRunning(child) && !(existsSync(socket) && (await isPrimary().catch(() => false)))) {
     await sleep(50)
   }
   await client.close()
   return isRunning(child)
 }
 
-const bringUp = async (program: string, folder: string, socket: string, giveUpAt = Date.now() + BUSY_WAIT_MS): Promise<ChildProcess> => {
+const bringUp = async (
+  program: string,
+  folder: string,
+  socket: string,
+  giveUpAt = Date.now() + BUSY_WAIT_MS,
+): Promise<ChildProcess> => {
   const child = launch(program, folder, socket)
   if (await elect(child, socket)) {
     return child
@@ -106,7 +122,10 @@ const bringUp = async (program: string, folder: string, socket: string, giveUpAt
     await sleep(250)
     return bringUp(program, folder, socket, giveUpAt)
   }
-  const cause = child.exitCode === FOLDER_BUSY ? 'Is another Forecourt running on the same DATA_DIR?' : `It exited with ${child.exitCode ?? child.signalCode}.`
+  const cause =
+    child.exitCode === FOLDER_BUSY
+      ? 'Is another Forecourt running on the same DATA_DIR?'
+      : `It exited with ${child.exitCode ?? child.signalCode}.`
   throw new SetupError(`The database did not start. ${cause} See ${path.join(folder, 'mongod.log')}`)
 }
 
@@ -131,12 +150,13 @@ export const startOwnDatabase = async (folder: string): Promise<OwnDatabase> => 
       })
     }
   }
-  const supervise = async (): Promise<ChildProcess> => (await bringUp(program, folder, socket)).once('exit', () => {
-    if (!stopping) {
-      logger.warn('The database stopped; starting it again')
-    }
-    restart()
-  })
+  const supervise = async (): Promise<ChildProcess> =>
+    (await bringUp(program, folder, socket)).once('exit', () => {
+      if (!stopping) {
+        logger.warn('The database stopped; starting it again')
+      }
+      restart()
+    })
   let current = supervise()
 
   const stop = async (): Promise<void> => {
@@ -154,7 +174,9 @@ export const startOwnDatabase = async (folder: string): Promise<OwnDatabase> => 
   })
   const last = await lastSocket(folder)
   if (last && !last.live) {
-    await rm(last.socket, { force: true }).then(() => rmdir(path.dirname(last.socket))).catch(() => undefined)
+    await rm(last.socket, { force: true })
+      .then(() => rmdir(path.dirname(last.socket)))
+      .catch(() => undefined)
   }
   await writeFile(addressFile(folder), socket)
   return { uri: uriOf(socket), stop }

@@ -22,7 +22,9 @@ export interface RunningServer {
 const listen = async (): Promise<Server> => {
   const server = createServer({ keepAliveTimeout: 65_000 }).listen(settings.PORT, settings.HOST)
   await once(server, 'listening').catch((error: Error) => {
-    throw new SetupError(`Cannot listen on ${settings.HOST}:${settings.PORT}; set another PORT or HOST. ${error.message}`)
+    throw new SetupError(
+      `Cannot listen on ${settings.HOST}:${settings.PORT}; set another PORT or HOST. ${error.message}`,
+    )
   })
   settings.PUBLIC_URL ||= reachableUrl(settings.HOST, (server.address() as AddressInfo).port)
   return server

@@ -8,7 +8,12 @@ interface Particulars {
 
 /** A refusal, which the error middleware words in the caller's language. */
 export class AppError extends Error {
-  constructor(readonly status: number, readonly code: string, readonly wording: Wording, readonly particulars: Particulars = {}) {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    readonly wording: Wording,
+    readonly particulars: Particulars = {},
+  ) {
     super(code)
   }
 }
@@ -17,13 +22,15 @@ export class AppError extends Error {
 export const unauthorized = (key: Key = 'errors.unauthorized'): AppError => new AppError(401, 'unauthorized', { key })
 
 /** 403. */
-export const forbidden = (code: 'not_assigned' | 'owner_only' | 'plan_locked'): AppError => new AppError(403, code, { key: `errors.${code}` })
+export const forbidden = (code: 'not_assigned' | 'owner_only' | 'plan_locked'): AppError =>
+  new AppError(403, code, { key: `errors.${code}` })
 
 /** 404, also for another business's record. */
 export const notFound = (): AppError => new AppError(404, 'not_found', { key: 'errors.not_found' })
 
 /** 409. */
-export const conflict = (code: string, key: Key, values?: Values, particulars?: Particulars): AppError => new AppError(409, code, { key, values }, particulars)
+export const conflict = (code: string, key: Key, values?: Values, particulars?: Particulars): AppError =>
+  new AppError(409, code, { key, values }, particulars)
 
 /** 413. */
 export const tooLarge = (key: Key, values?: Values): AppError => new AppError(413, 'too_large', { key, values })

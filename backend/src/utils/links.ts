@@ -17,7 +17,9 @@ export const appUrl = (path: string): string => publicUrl(`/app/${path}`)
 /** Whether a URL's host is, by its spelling alone, one that only a local network can reach. */
 export const isPrivateUrl = (url: string): boolean => {
   const host = new URL(url).hostname.replace(/^\[|\]$/g, '')
-  return ipaddr.isValid(host) ? ipaddr.process(host).range() !== 'unicast' : /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/.test(host)
+  return ipaddr.isValid(host)
+    ? ipaddr.process(host).range() !== 'unicast'
+    : /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/.test(host)
 }
 
 /** It is asked for each row of a list. */

@@ -6,7 +6,10 @@ const { combine, printf, timestamp } = winston.format
 
 /** Log a route's pattern and never a URL, header or body: those can hold tokens. */
 export const logger = winston.createLogger({
-  format: combine(timestamp(), printf((entry) => `${String(entry.timestamp)} ${entry.level} ${String(entry.message)}`)),
+  format: combine(
+    timestamp(),
+    printf((entry) => `${String(entry.timestamp)} ${entry.level} ${String(entry.message)}`),
+  ),
   transports: [new winston.transports.Console({ stderrLevels: ['error', 'warn'] })],
 })
 
@@ -19,7 +22,9 @@ const lately = new LRUCache<string, true>({ max: 1000, ttl: 60_000 })
 export const logFault = (doing: string, error: unknown): void => {
   const { message, stack = String(error) } = (error ?? {}) as Partial<Error>
   // File names and ids differ between the repeats of one fault.
-  const [kind, line] = isOutage(error) ? ['outage', `The database is out of reach: ${message}`] : [`${doing} ${message?.replace(/\S*\d\S*/g, '')}`, `${doing}: ${stack}`]
+  const [kind, line] = isOutage(error)
+    ? ['outage', `The database is out of reach: ${message}`]
+    : [`${doing} ${message?.replace(/\S*\d\S*/g, '')}`, `${doing}: ${stack}`]
   if (!lately.has(kind)) {
     lately.set(kind, true)
     logger.error(line)

@@ -35,11 +35,20 @@ const readCursor = (cursor: string): z.output<typeof position> => {
 }
 
 /** One page of a list. Given an index that ends in `by` and `_id`, a deep page costs what the first does. */
-export const pageOf = async <Row extends { _id: string }>(model: Model<Row>, listing: Listing<Row>, { limit, cursor }: PageQuery): Promise<RowPage<Row>> => {
+export const pageOf = async <Row extends { _id: string }>(
+  model: Model<Row>,
+  listing: Listing<Row>,
+  { limit, cursor }: PageQuery,
+): Promise<RowPage<Row>> => {
   const { filter, by, order, select, hint } = listing
-  const [direction, beyond] = order === 'ascending' ? [1, '$gt'] as const : [-1, '$lt'] as const
+  const [direction, beyond] = order === 'ascending' ? ([1, '$gt'] as const) : ([-1, '$lt'] as const)
   const find = (narrowed: object, count: number): Promise<Row[]> =>
-    findRows(model, narrowed, { select, sort: { [by]: direction, _id: direction }, limit: count, ...(hint && { hint }) })
+    findRows(model, narrowed, {
+      select,
+      sort: { [by]: direction, _id: direction },
+      limit: count,
+      ...(hint && { hint }),
+    })
 
   let rows: Row[]
   if (cursor) {
@@ -47,7 +56,7 @@ export const pageOf = async <Row extends { _id: string }>(model: Model<Row>, lis
     const [date, id] = readCursor(cursor)
     rows = id ? await find({ $and: [filter, { [by]: date, _id: { [beyond]: id } }] }, limit + 1) : []
     if (rows.length <= limit) {
-      rows.push(...await find({ $and: [filter, { [by]: { [beyond]: date } }] }, limit + 1 - rows.length))
+      rows.push(...(await find({ $and: [filter, { [by]: { [beyond]: date } }] }, limit + 1 - rows.length)))
     }
   } else {
     rows = await find(filter, limit + 1)

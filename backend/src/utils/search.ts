@@ -20,7 +20,10 @@ const rare = new LRUCache<string, boolean, [SearchIndex, string[]]>({
   ttl: 10 * MINUTE,
   ignoreFetchAbort: true,
   fetchMethod: async (_name, _stale, { context: [{ model, hint, field, within }, keys] }) =>
-    !await model.collection.findOne({ ...within, [field]: { $in: keys } }, { hint, skip: FEW_ROWS, projection: { _id: 1 } }),
+    !(await model.collection.findOne(
+      { ...within, [field]: { $in: keys } },
+      { hint, skip: FEW_ROWS, projection: { _id: 1 } },
+    )),
 })
 
 /** Of some ways to look up the same rows, the first that leaves few to check; failing that, the very first. */
@@ -36,6 +39,9 @@ export const rarest = async (index: SearchIndex, ways: string[][]): Promise<stri
 /** The filter for the rows of an index that hold every word of a search. The database reads the index by the first. */
 export const matching = async (index: SearchIndex, search = ''): Promise<object> => {
   const terms = queryTerms(search).sort((one, other) => other.length - one.length)
-  const first = await rarest(index, terms.map((term) => [term]))
+  const first = await rarest(
+    index,
+    terms.map((term) => [term]),
+  )
   return { ...index.within, ...(search && { [index.field]: { $all: [...new Set([...first, ...terms])] } }) }
 }

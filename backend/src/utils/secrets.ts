@@ -15,13 +15,15 @@ export const newToken = (): string => randomBytes(32).toString('base64url')
 export const digest = (content: string | Buffer): string => createHash('sha256').update(content).digest('base64url')
 
 /** Compares two secrets in constant time. */
-export const sameSecret = (one: string, other: string): boolean => timingSafeEqual(Buffer.from(digest(one)), Buffer.from(digest(other)))
+export const sameSecret = (one: string, other: string): boolean =>
+  timingSafeEqual(Buffer.from(digest(one)), Buffer.from(digest(other)))
 
 /** A list signs an address for each of its pictures, and is read again at every change. */
 const signatures = new LRUCache<string, string, string>({
   maxSize: 500_000,
   sizeCalculation: (_proof, name) => name.length,
-  memoMethod: (_name, _stale, { context }) => createHmac('sha256', keyFor('signature')).update(context).digest('base64url'),
+  memoMethod: (_name, _stale, { context }) =>
+    createHmac('sha256', keyFor('signature')).update(context).digest('base64url'),
 })
 
 /** Proof that this server made a text. */

@@ -31,15 +31,20 @@ export const transact = async <Result>(businessId: string, work: () => Promise<R
     await takeTurn(outer, businessId)
     return work()
   }
-  const { result, afterwards } = await queue.acquire(businessId, () => mongoose.connection.transaction(() => {
-    // Empties the queue, so that a write which was refused long ago does not happen when the database returns.
-    requireDatabase()
-    const open: Open = { businesses: new Set(), afterwards: [] }
-    return current.run(open, async () => {
-      await takeTurn(open, businessId)
-      return { result: await work(), afterwards: open.afterwards }
-    })
-  }, { readConcern: { level: 'local' }, writeConcern: { w: 'majority' } }))
+  const { result, afterwards } = await queue.acquire(businessId, () =>
+    mongoose.connection.transaction(
+      () => {
+        // Empties the queue, so that a write which was refused long ago does not happen when the database returns.
+        requireDatabase()
+        const open: Open = { businesses: new Set(), afterwards: [] }
+        return current.run(open, async () => {
+          await takeTurn(open, businessId)
+          return { result: await work(), afterwards: open.afterwards }
+        })
+      },
+      { readConcern: { level: 'local' }, writeConcern: { w: 'majority' } },
+    ),
+  )
   afterwards.forEach((step) => step())
   return result
 }

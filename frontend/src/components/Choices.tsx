@@ -8,13 +8,28 @@ import { colors, RADIUS, unseen } from '@/config/theme'
 const LAYOUTS = {
   fill: { gridAutoFlow: 'column', gridAutoColumns: '1fr' },
   wrap: { gridTemplateColumns: 'repeat(auto-fill, minmax(74px, 1fr))' },
-  scroll: { gridAutoFlow: 'column', gridAutoColumns: 'max-content', overflowX: 'auto', scrollbarWidth: 'thin', m: -0.5, p: 0.5 },
+  scroll: {
+    gridAutoFlow: 'column',
+    gridAutoColumns: 'max-content',
+    overflowX: 'auto',
+    scrollbarWidth: 'thin',
+    m: -0.5,
+    p: 0.5,
+  },
 }
 
 const Choice = styled('label')(({ theme }) => ({
   position: 'relative',
   cursor: 'pointer',
-  '& input': { position: 'absolute', inset: 0, width: '100%', height: '100%', margin: 0, opacity: 0, cursor: 'inherit' },
+  '& input': {
+    position: 'absolute',
+    inset: 0,
+    width: '100%',
+    height: '100%',
+    margin: 0,
+    opacity: 0,
+    cursor: 'inherit',
+  },
   '& span': {
     display: 'grid',
     placeItems: 'center',
@@ -40,7 +55,7 @@ const Choice = styled('label')(({ theme }) => ({
 interface Props {
   label: string
   hideLabel?: boolean
-  options: { value: string, label: string }[]
+  options: { value: string; label: string }[]
   value: string | undefined
   onChange: (value: string) => void
   layout: keyof typeof LAYOUTS
@@ -54,16 +69,28 @@ const Choices = ({ label, hideLabel, options, value, onChange, layout, error, re
   const group = useId()
   return (
     <Box component="fieldset" sx={{ minWidth: 0, m: 0, p: 0, border: 0 }}>
-      <Typography component="legend" variant="subtitle2" sx={hideLabel ? unseen : { mb: 0.75, p: 0 }}>{label}</Typography>
+      <Typography component="legend" variant="subtitle2" sx={hideLabel ? unseen : { mb: 0.75, p: 0 }}>
+        {label}
+      </Typography>
       <Box sx={{ display: 'grid', gap: 1, ...LAYOUTS[layout] }}>
         {options.map((option, index) => (
           <Choice key={option.value}>
-            <input ref={index === 0 ? ref : undefined} type="radio" name={group} checked={option.value === value} onChange={() => onChange(option.value)} />
+            <input
+              ref={index === 0 ? ref : undefined}
+              type="radio"
+              name={group}
+              checked={option.value === value}
+              onChange={() => onChange(option.value)}
+            />
             <span>{option.label}</span>
           </Choice>
         ))}
       </Box>
-      {error && <FormHelperText role="alert" error sx={{ fontSize: '0.875rem', mt: 1 }}>{error}</FormHelperText>}
+      {error && (
+        <FormHelperText role="alert" error sx={{ fontSize: '0.875rem', mt: 1 }}>
+          {error}
+        </FormHelperText>
+      )}
     </Box>
   )
 }

@@ -13,18 +13,34 @@ const line = { display: 'flex', alignItems: 'center', gap: 1.5, minHeight: THUMB
 /** Who the dealer is, and where. */
 const Footer = (): ReactElement => {
   const { store, t } = useSite()
-  const place = store.address.includes(store.city) ? store.address : [store.address, store.city].filter(Boolean).join(', ')
+  const place = store.address.includes(store.city)
+    ? store.address
+    : [store.address, store.city].filter(Boolean).join(', ')
   return (
     <Box component="footer" sx={{ bgcolor: colors.footer, color: colors.onFooter, py: { xs: 4, md: 7 } }}>
       <Container sx={{ display: 'grid', gridTemplateColumns: { md: '2fr 1fr' }, gap: { xs: 3, md: 10 } }}>
         <div>
           <Typography variant="h2">{store.about ? t(pages.about, { name: store.name }) : store.name}</Typography>
-          {store.about && <Typography sx={{ mt: 1.5, maxWidth: '65ch', color: colors.onFooterMuted, whiteSpace: 'pre-line' }}>{store.about}</Typography>}
+          {store.about && (
+            <Typography sx={{ mt: 1.5, maxWidth: '65ch', color: colors.onFooterMuted, whiteSpace: 'pre-line' }}>
+              {store.about}
+            </Typography>
+          )}
         </div>
         <Box component="address" sx={{ fontStyle: 'normal' }}>
-          <Typography variant="h3" component="p" sx={{ mb: 0.5 }}>{t(pages.findUs)}</Typography>
-          <Box sx={line}><Icon name="place" />{place}</Box>
-          {store.phone && <Box component="a" href={dialLink(store)} sx={line}><Icon name="phone" />{store.phone}</Box>}
+          <Typography variant="h3" component="p" sx={{ mb: 0.5 }}>
+            {t(pages.findUs)}
+          </Typography>
+          <Box sx={line}>
+            <Icon name="place" />
+            {place}
+          </Box>
+          {store.phone && (
+            <Box component="a" href={dialLink(store)} sx={line}>
+              <Icon name="phone" />
+              {store.phone}
+            </Box>
+          )}
         </Box>
       </Container>
     </Box>

@@ -18,11 +18,20 @@ interface Props {
 const Form = ({ onSubmit, action, busy, failure, children }: Props): ReactElement => {
   const { t, store } = useSite()
   return (
-    <Box component="form" noValidate onSubmit={onSubmit} sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2.5 }}>
+    <Box
+      component="form"
+      noValidate
+      onSubmit={onSubmit}
+      sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2.5 }}
+    >
       {children}
       {failure && <Problem>{failure}</Problem>}
-      <Button type="submit" variant="contained" size="large" loading={busy} loadingPosition="start">{action}</Button>
-      <Typography variant="body2" color="textSecondary" align="center" sx={{ mt: -1 }}>{t(forms.onlyDealer, { name: store.name })}</Typography>
+      <Button type="submit" variant="contained" size="large" loading={busy} loadingPosition="start">
+        {action}
+      </Button>
+      <Typography variant="body2" color="textSecondary" align="center" sx={{ mt: -1 }}>
+        {t(forms.onlyDealer, { name: store.name })}
+      </Typography>
     </Box>
   )
 }

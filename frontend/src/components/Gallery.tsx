@@ -10,7 +10,13 @@ import Icon from './Icon'
 import Picture from './Picture'
 
 const overPhoto = { position: 'absolute', bgcolor: colors.overPhoto, color: colors.onPhoto, borderRadius: 99 }
-const arrow = { ...overPhoto, top: `calc(50% - ${THUMB / 2}px)`, width: THUMB, height: THUMB, '@media (hover: none)': { display: 'none' } }
+const arrow = {
+  ...overPhoto,
+  top: `calc(50% - ${THUMB / 2}px)`,
+  width: THUMB,
+  height: THUMB,
+  '@media (hover: none)': { display: 'none' },
+}
 const strip = { display: 'flex', overflowX: 'auto', '& > *': { flex: 'none' } }
 
 /** A car's photos. The swipe is the browser's own scrolling, so it needs no script. */
@@ -19,7 +25,8 @@ const Gallery = ({ car }: { car: PublicVehicle }): ReactElement => {
   const track = useRef<HTMLDivElement>(null)
   const [shown, setShown] = useState(0)
   const count = car.photos.length
-  const show = (index: number): void => track.current?.scrollTo({ left: (index + count) % count * track.current.clientWidth })
+  const show = (index: number): void =>
+    track.current?.scrollTo({ left: ((index + count) % count) * track.current.clientWidth })
 
   return (
     <section aria-label={t(pages.photos)}>
@@ -39,14 +46,27 @@ const Gallery = ({ car }: { car: PublicVehicle }): ReactElement => {
         >
           {count === 0 && <Picture photo={undefined} size="whole" />}
           {car.photos.map((photo, index) => (
-            <Picture key={photo.storage_key} photo={photo} size="whole" eager={index <= shown + 1} alt={t(pages.photoOf, { car: vehicleTitle(car), number: index + 1, count })} />
+            <Picture
+              key={photo.storage_key}
+              photo={photo}
+              size="whole"
+              eager={index <= shown + 1}
+              alt={t(pages.photoOf, { car: vehicleTitle(car), number: index + 1, count })}
+            />
           ))}
         </Box>
         {count > 1 && (
           <>
-            <ButtonBase aria-label={t(pages.previousPhoto)} onClick={() => show(shown - 1)} sx={{ ...arrow, left: 12 }}><Icon name="back" /></ButtonBase>
-            <ButtonBase aria-label={t(pages.nextPhoto)} onClick={() => show(shown + 1)} sx={{ ...arrow, right: 12 }}><Icon name="next" /></ButtonBase>
-            <Box aria-hidden sx={{ ...overPhoto, right: 12, bottom: 12, px: 1.25, py: 0.25, fontSize: '0.8125rem' }}>{`${shown + 1} / ${count}`}</Box>
+            <ButtonBase aria-label={t(pages.previousPhoto)} onClick={() => show(shown - 1)} sx={{ ...arrow, left: 12 }}>
+              <Icon name="back" />
+            </ButtonBase>
+            <ButtonBase aria-label={t(pages.nextPhoto)} onClick={() => show(shown + 1)} sx={{ ...arrow, right: 12 }}>
+              <Icon name="next" />
+            </ButtonBase>
+            <Box
+              aria-hidden
+              sx={{ ...overPhoto, right: 12, bottom: 12, px: 1.25, py: 0.25, fontSize: '0.8125rem' }}
+            >{`${shown + 1} / ${count}`}</Box>
           </>
         )}
       </Box>
@@ -58,7 +78,13 @@ const Gallery = ({ car }: { car: PublicVehicle }): ReactElement => {
               aria-label={t(pages.showPhoto, { number: index + 1 })}
               aria-current={index === shown}
               onClick={() => show(index)}
-              sx={{ width: { xs: 68, md: 104 }, overflow: 'hidden', borderRadius: 1, border: '2px solid transparent', '&[aria-current=true]': { borderColor: 'primary.dark' } }}
+              sx={{
+                width: { xs: 68, md: 104 },
+                overflow: 'hidden',
+                borderRadius: 1,
+                border: '2px solid transparent',
+                '&[aria-current=true]': { borderColor: 'primary.dark' },
+              }}
             >
               <Picture photo={photo} size="thumb" />
             </ButtonBase>

@@ -20,8 +20,19 @@ const PATHS = {
 export type IconName = keyof typeof PATHS
 
 /** A line drawing in the colour of the text around it. */
-const Icon = ({ name, size = 20 }: { name: IconName, size?: number }): ReactElement => (
-  <svg aria-hidden viewBox="0 0 24 24" width={size} height={size} fill="none" stroke="currentColor" strokeWidth={1.8} strokeLinecap="round" strokeLinejoin="round" style={{ flex: 'none' }}>
+const Icon = ({ name, size = 20 }: { name: IconName; size?: number }): ReactElement => (
+  <svg
+    aria-hidden
+    viewBox="0 0 24 24"
+    width={size}
+    height={size}
+    fill="none"
+    stroke="currentColor"
+    strokeWidth={1.8}
+    strokeLinecap="round"
+    strokeLinejoin="round"
+    style={{ flex: 'none' }}
+  >
     <path d={PATHS[name]} />
   </svg>
 )

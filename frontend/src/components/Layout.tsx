@@ -24,13 +24,26 @@ const Layout = ({ title, kind = 'browse', vehicleId, children }: Props): ReactEl
   return (
     <Box sx={{ display: 'flex', flexDirection: 'column', minHeight: '100dvh' }}>
       <Header actions={kind === 'browse' && !vehicleId} />
-      <Box component="main" sx={{ flex: 1, display: 'flex', flexDirection: 'column', pb: kind === 'chat' ? 0 : { xs: 5, md: 9 } }}>{children}</Box>
+      <Box
+        component="main"
+        sx={{ flex: 1, display: 'flex', flexDirection: 'column', pb: kind === 'chat' ? 0 : { xs: 5, md: 9 } }}
+      >
+        {children}
+      </Box>
       {kind !== 'chat' && <Footer />}
       {kind === 'browse' && (
         <Box
           component="nav"
           aria-label={t(pages.actions)}
-          sx={{ display: { md: 'none' }, position: 'sticky', bottom: 0, zIndex: 2, p: 1, bgcolor: colors.card, borderTop: `1px solid ${colors.line}` }}
+          sx={{
+            display: { md: 'none' },
+            position: 'sticky',
+            bottom: 0,
+            zIndex: 2,
+            p: 1,
+            bgcolor: colors.card,
+            borderTop: `1px solid ${colors.line}`,
+          }}
         >
           <Actions layout="bar" vehicleId={vehicleId} />
         </Box>

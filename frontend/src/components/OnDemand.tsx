@@ -7,7 +7,7 @@ import Layout from './Layout'
 import Problem from './Problem'
 import Spinner from './Spinner'
 
-class Fallback extends Component<{ instead: ReactNode, children: ReactNode }> {
+class Fallback extends Component<{ instead: ReactNode; children: ReactNode }> {
   override state = { failed: false }
 
   static getDerivedStateFromError = (): { failed: boolean } => ({ failed: true })
@@ -20,7 +20,13 @@ class Fallback extends Component<{ instead: ReactNode, children: ReactNode }> {
 /** Holds a page whose script is fetched when it opens, and which the server leaves to the browser. */
 const OnDemand = ({ children }: { children: ReactNode }): ReactElement => {
   const { t } = useSite()
-  const framed = (content: ReactNode): ReactElement => <Layout title={t(pages.actions)} kind="chat"><Container maxWidth="sm" sx={{ py: 4 }}>{content}</Container></Layout>
+  const framed = (content: ReactNode): ReactElement => (
+    <Layout title={t(pages.actions)} kind="chat">
+      <Container maxWidth="sm" sx={{ py: 4 }}>
+        {content}
+      </Container>
+    </Layout>
+  )
   if (!useInBrowser()) {
     return framed(<Spinner />)
   }

@@ -7,15 +7,19 @@ import pages from '@/lang/pages'
 import VehicleGrid from './VehicleGrid'
 
 /** The newest cars in stock; nothing when there are none. */
-const OtherCars = ({ count, exceptId }: { count: number, exceptId?: string }): ReactElement | null => {
+const OtherCars = ({ count, exceptId }: { count: number; exceptId?: string }): ReactElement | null => {
   const { t } = useSite()
-  const cars = useStock().cars?.filter(({ id }) => id !== exceptId).slice(0, count)
+  const cars = useStock()
+    .cars?.filter(({ id }) => id !== exceptId)
+    .slice(0, count)
   if (!cars?.length) {
     return null
   }
   return (
     <Container component="section" sx={{ mt: { xs: 4, md: 7 } }}>
-      <Typography variant="h2" sx={{ mb: 2 }}>{t(pages.otherCars)}</Typography>
+      <Typography variant="h2" sx={{ mb: 2 }}>
+        {t(pages.otherCars)}
+      </Typography>
       <VehicleGrid cars={cars} />
     </Container>
   )

@@ -15,7 +15,15 @@ import Problem from './Problem'
 
 const { count, bytes } = PHOTO_LIMITS.appraisal
 
-const tile = { position: 'relative', display: 'grid', placeItems: 'center', aspectRatio: '1', overflow: 'hidden', borderRadius: 1, bgcolor: colors.blank }
+const tile = {
+  position: 'relative',
+  display: 'grid',
+  placeItems: 'center',
+  aspectRatio: '1',
+  overflow: 'hidden',
+  borderRadius: 1,
+  bgcolor: colors.blank,
+}
 const fill = { position: 'absolute', inset: 0, width: '100%', height: '100%' }
 
 /** The photos of a car on offer, with the rules that they must meet. */
@@ -26,7 +34,9 @@ const PhotoPicker = ({ photos, refusals, add, retry, remove }: Photos): ReactEle
     <Box role="group" aria-label={t(pages.photos)} sx={{ display: 'grid', gap: 1.25 }}>
       <div>
         <Typography variant="subtitle2" component="p">{`${t(pages.photos)} (${photos.length}/${count})`}</Typography>
-        <Typography variant="body2" color="textSecondary">{t(forms.photoRules, { count, size: megabytes(bytes) })}</Typography>
+        <Typography variant="body2" color="textSecondary">
+          {t(forms.photoRules, { count, size: megabytes(bytes) })}
+        </Typography>
       </div>
       {photos.length > 0 && (
         <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(100px, 1fr))', gap: 1 }}>
@@ -38,21 +48,51 @@ const PhotoPicker = ({ photos, refusals, add, retry, remove }: Photos): ReactEle
                 <ButtonBase
                   aria-label={t(forms.retryPhoto, { file: name })}
                   onClick={() => retry(id)}
-                  sx={{ ...fill, flexDirection: 'column', gap: 0.5, pt: 2, font: 'inherit', fontSize: '0.8125rem', bgcolor: colors.errorTint }}
+                  sx={{
+                    ...fill,
+                    flexDirection: 'column',
+                    gap: 0.5,
+                    pt: 2,
+                    font: 'inherit',
+                    fontSize: '0.8125rem',
+                    bgcolor: colors.errorTint,
+                  }}
                 >
-                  <Icon name="retry" />{t(pages.retry)}
+                  <Icon name="retry" />
+                  {t(pages.retry)}
                 </ButtonBase>
               )}
-              <ButtonBase aria-label={t(forms.removePhoto, { file: name })} onClick={() => remove(id)} sx={{ position: 'absolute', top: 0, right: 0, width: THUMB, height: THUMB }}>
-                <Box sx={{ display: 'grid', p: 0.5, borderRadius: 99, bgcolor: colors.overPhoto, color: colors.onPhoto }}><Icon name="close" size={16} /></Box>
+              <ButtonBase
+                aria-label={t(forms.removePhoto, { file: name })}
+                onClick={() => remove(id)}
+                sx={{ position: 'absolute', top: 0, right: 0, width: THUMB, height: THUMB }}
+              >
+                <Box
+                  sx={{ display: 'grid', p: 0.5, borderRadius: 99, bgcolor: colors.overPhoto, color: colors.onPhoto }}
+                >
+                  <Icon name="close" size={16} />
+                </Box>
               </ButtonBase>
             </Box>
           ))}
         </Box>
       )}
-      {refusals.length > 0 && <Problem>{refusals.map((refusal, index) => <div key={index}>{refusal}</div>)}</Problem>}
-      <Button variant="outlined" size="large" disabled={photos.length >= count} onClick={() => input.current?.click()} sx={{ borderStyle: 'dashed' }}>
-        <Icon name="camera" />{t(forms.addPhotos)}
+      {refusals.length > 0 && (
+        <Problem>
+          {refusals.map((refusal, index) => (
+            <div key={index}>{refusal}</div>
+          ))}
+        </Problem>
+      )}
+      <Button
+        variant="outlined"
+        size="large"
+        disabled={photos.length >= count}
+        onClick={() => input.current?.click()}
+        sx={{ borderStyle: 'dashed' }}
+      >
+        <Icon name="camera" />
+        {t(forms.addPhotos)}
       </Button>
       <input
         ref={input}
@@ -61,7 +101,7 @@ const PhotoPicker = ({ photos, refusals, add, retry, remove }: Photos): ReactEle
         multiple
         accept={PHOTO_TYPES.join(',')}
         onChange={({ target }) => {
-          add([...target.files ?? []])
+          add([...(target.files ?? [])])
           // So that picking the same file again is a change.
           target.value = ''
         }}

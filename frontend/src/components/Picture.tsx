@@ -21,8 +21,18 @@ const Picture = ({ photo, alt = '', size, eager = false }: Props): ReactElement 
   const { t } = useSite()
   if (!photo) {
     return (
-      <Box sx={{ ...frame, display: 'grid', placeContent: 'center', justifyItems: 'center', color: colors.muted, fontSize: '0.875rem' }}>
-        <Icon name="car" size={44} />{size !== 'thumb' && t(pages.noPhoto)}
+      <Box
+        sx={{
+          ...frame,
+          display: 'grid',
+          placeContent: 'center',
+          justifyItems: 'center',
+          color: colors.muted,
+          fontSize: '0.875rem',
+        }}
+      >
+        <Icon name="car" size={44} />
+        {size !== 'thumb' && t(pages.noPhoto)}
       </Box>
     )
   }
@@ -30,7 +40,10 @@ const Picture = ({ photo, alt = '', size, eager = false }: Props): ReactElement 
     <Box
       component="img"
       loading={eager ? 'eager' : 'lazy'}
-      {...(size === 'whole' && { srcSet: `${photo.medium_url} 800w, ${photo.url} 1920w`, sizes: '(min-width: 900px) 760px, 100vw' })}
+      {...(size === 'whole' && {
+        srcSet: `${photo.medium_url} 800w, ${photo.url} 1920w`,
+        sizes: '(min-width: 900px) 760px, 100vw',
+      })}
       src={size === 'thumb' ? photo.thumb_url : photo.medium_url}
       alt={alt}
       sx={{ ...frame, display: 'block', objectFit: size === 'whole' ? 'contain' : 'cover' }}

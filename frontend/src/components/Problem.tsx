@@ -6,12 +6,28 @@ import { useSite } from '@/context/site'
 import pages from '@/lang/pages'
 
 /** Says what went wrong, aloud too. */
-const Problem = ({ onRetry, children }: { onRetry?: () => void, children: ReactNode }): ReactElement => {
+const Problem = ({ onRetry, children }: { onRetry?: () => void; children: ReactNode }): ReactElement => {
   const { t } = useSite()
   return (
-    <Box role="alert" sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5, px: 2, py: 1.5, borderRadius: 1, bgcolor: colors.errorTint }}>
+    <Box
+      role="alert"
+      sx={{
+        display: 'flex',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 1.5,
+        px: 2,
+        py: 1.5,
+        borderRadius: 1,
+        bgcolor: colors.errorTint,
+      }}
+    >
       <Box sx={{ flex: '1 1 200px' }}>{children}</Box>
-      {onRetry && <Button variant="outlined" onClick={onRetry}>{t(pages.retry)}</Button>}
+      {onRetry && (
+        <Button variant="outlined" onClick={onRetry}>
+          {t(pages.retry)}
+        </Button>
+      )}
     </Box>
   )
 }

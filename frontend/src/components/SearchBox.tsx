@@ -19,11 +19,21 @@ const Form = styled('form')({
   borderRadius: RADIUS,
   boxShadow: LIFT,
   '&:focus-within': { outline: `2px solid ${colors.text}` },
-  '& input': { flex: 1, minWidth: 0, height: 55, border: 0, outline: 0, font: 'inherit', color: colors.text, background: 'none', '&::placeholder': { color: colors.muted } },
+  '& input': {
+    flex: 1,
+    minWidth: 0,
+    height: 55,
+    border: 0,
+    outline: 0,
+    font: 'inherit',
+    color: colors.text,
+    background: 'none',
+    '&::placeholder': { color: colors.muted },
+  },
 })
 
 /** Searches as the visitor types. It is a plain form, so it also works before the script has loaded. */
-const SearchBox = ({ q, onSearch }: { q: string, onSearch: (q: string) => void }): ReactElement => {
+const SearchBox = ({ q, onSearch }: { q: string; onSearch: (q: string) => void }): ReactElement => {
   const { t } = useSite()
   const input = useRef<HTMLInputElement>(null)
   const pause = useRef(0)

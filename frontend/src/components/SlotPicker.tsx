@@ -27,12 +27,20 @@ const SlotPicker = ({ slots, value, onChange, error, ref }: Props): ReactElement
 
   return (
     <>
-      <Choices label={t(forms.day)} layout="scroll" options={days.map((label) => ({ value: label, label }))} value={day} onChange={pickDay} />
+      <Choices
+        label={t(forms.day)}
+        layout="scroll"
+        options={days.map((label) => ({ value: label, label }))}
+        value={day}
+        onChange={pickDay}
+      />
       <Choices
         ref={ref}
         label={t(forms.time)}
         layout="wrap"
-        options={slots.filter((slot) => write(slot, 'day') === day).map((slot) => ({ value: slot, label: write(slot, 'time') }))}
+        options={slots
+          .filter((slot) => write(slot, 'day') === day)
+          .map((slot) => ({ value: slot, label: write(slot, 'time') }))}
         value={value}
         onChange={onChange}
         error={error}

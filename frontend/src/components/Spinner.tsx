@@ -7,7 +7,11 @@ import pages from '@/lang/pages'
 /** Stands in for what is loading. */
 const Spinner = (): ReactElement => {
   const { t } = useSite()
-  return <Box sx={{ display: 'grid', placeItems: 'center', py: 10, color: 'primary.dark' }}><CircularProgress aria-label={t(pages.loading)} /></Box>
+  return (
+    <Box sx={{ display: 'grid', placeItems: 'center', py: 10, color: 'primary.dark' }}>
+      <CircularProgress aria-label={t(pages.loading)} />
+    </Box>
+  )
 }
 
 export default Spinner

@@ -30,7 +30,7 @@ const Card = styled(Link)(({ theme }) => ({
 }))
 
 /** A car in a grid. Its figures may be spaced differently by the server's Intl and the browser's, which is no fault. */
-const VehicleCard = ({ car, eager }: { car: PublicVehicle, eager: boolean }): ReactElement => {
+const VehicleCard = ({ car, eager }: { car: PublicVehicle; eager: boolean }): ReactElement => {
   const site = useSite()
   return (
     <Card to={`/vehicles/${car.id}`}>
@@ -39,7 +39,11 @@ const VehicleCard = ({ car, eager }: { car: PublicVehicle, eager: boolean }): Re
       {car.version && <p>{car.version}</p>}
       <p suppressHydrationWarning>{factsOf(site, car)}</p>
       <strong suppressHydrationWarning>{site.money(car.price_cents)}</strong>
-      {car.status === 'reserved' && <span className="mark"><Reserved /></span>}
+      {car.status === 'reserved' && (
+        <span className="mark">
+          <Reserved />
+        </span>
+      )}
     </Card>
   )
 }

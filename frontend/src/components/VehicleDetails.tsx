@@ -34,11 +34,21 @@ const VehicleDetails = ({ car }: { car: PublicVehicle }): ReactElement => {
           '& dd': { m: 0, fontWeight: 600 },
         }}
       >
-        {facts.map(([name, value]) => value && <div key={name.en}><dt>{t(name)}</dt><dd suppressHydrationWarning>{value}</dd></div>)}
+        {facts.map(
+          ([name, value]) =>
+            value && (
+              <div key={name.en}>
+                <dt>{t(name)}</dt>
+                <dd suppressHydrationWarning>{value}</dd>
+              </div>
+            ),
+        )}
       </Box>
       {car.description && (
         <>
-          <Typography variant="h2" sx={{ mt: 4, mb: 1.5 }}>{t(pages.description)}</Typography>
+          <Typography variant="h2" sx={{ mt: 4, mb: 1.5 }}>
+            {t(pages.description)}
+          </Typography>
           <Typography sx={{ maxWidth: '70ch', lineHeight: 1.65, whiteSpace: 'pre-line' }}>{car.description}</Typography>
         </>
       )}

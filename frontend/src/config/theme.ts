@@ -27,9 +27,21 @@ export const THUMB = 44
 export const LIFT = '0 6px 24px rgba(0, 0, 0, 0.12)'
 
 /** Hides a part from the eye and leaves it to screen readers and the keyboard. */
-export const unseen = { position: 'absolute', width: '1px', height: '1px', overflow: 'hidden', clipPath: 'inset(50%)', whiteSpace: 'nowrap' } as const
+export const unseen = {
+  position: 'absolute',
+  width: '1px',
+  height: '1px',
+  overflow: 'hidden',
+  clipPath: 'inset(50%)',
+  whiteSpace: 'nowrap',
+} as const
 
-export const twoLines = { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: 2, overflow: 'hidden' } as const
+export const twoLines = {
+  display: '-webkit-box',
+  WebkitBoxOrient: 'vertical',
+  WebkitLineClamp: 2,
+  overflow: 'hidden',
+} as const
 
 export const card = { bgcolor: colors.card, border: `1px solid ${colors.line}`, borderRadius: '14px' } as const
 
@@ -53,7 +65,12 @@ export const themeOf = (brand: string): Theme => {
       fontFamily: FONT,
       fontWeightMedium: 600,
       fontWeightBold: 600,
-      h1: { fontSize: 'clamp(1.625rem, 1.3rem + 1.2vw, 2.125rem)', fontWeight: 600, lineHeight: 1.15, letterSpacing: '-0.025em' },
+      h1: {
+        fontSize: 'clamp(1.625rem, 1.3rem + 1.2vw, 2.125rem)',
+        fontWeight: 600,
+        lineHeight: 1.15,
+        letterSpacing: '-0.025em',
+      },
       h2: { fontSize: '1.3125rem', fontWeight: 600, lineHeight: 1.25, letterSpacing: '-0.015em' },
       h3: { fontSize: '1.0625rem', fontWeight: 600, lineHeight: 1.3, letterSpacing: '-0.01em' },
       button: { fontSize: '0.9375rem', textTransform: 'none', lineHeight: 1.2 },
@@ -71,7 +88,14 @@ export const themeOf = (brand: string): Theme => {
       MuiButton: {
         defaultProps: { disableElevation: true },
         styleOverrides: {
-          root: { minHeight: THUMB, paddingInline: 16, gap: 8, textAlign: 'center', overflowWrap: 'normal', '&.Mui-focusVisible': { outline: `2px solid ${colors.text}`, outlineOffset: 2 } },
+          root: {
+            minHeight: THUMB,
+            paddingInline: 16,
+            gap: 8,
+            textAlign: 'center',
+            overflowWrap: 'normal',
+            '&.Mui-focusVisible': { outline: `2px solid ${colors.text}`, outlineOffset: 2 },
+          },
           sizeLarge: { minHeight: 55, fontSize: '1rem' },
           contained: { boxShadow: 'inset 0 0 0 1px rgba(0, 0, 0, 0.12)', '&:hover': { backgroundColor: pressed } },
           outlined: { color: colors.text, borderColor: colors.fieldLine, backgroundColor: colors.card },
@@ -81,7 +105,10 @@ export const themeOf = (brand: string): Theme => {
       MuiCircularProgress: { styleOverrides: { root: { color: 'inherit' } } },
       MuiOutlinedInput: {
         styleOverrides: {
-          root: { backgroundColor: colors.card, '&.Mui-focused:not(.Mui-error) .MuiOutlinedInput-notchedOutline': { borderColor: ink } },
+          root: {
+            backgroundColor: colors.card,
+            '&.Mui-focused:not(.Mui-error) .MuiOutlinedInput-notchedOutline': { borderColor: ink },
+          },
           input: { '&::placeholder': { color: colors.muted, opacity: 1 } },
           notchedOutline: { borderColor: colors.fieldLine },
         },

@@ -12,11 +12,13 @@ interface DraftForm<Typed extends FieldValues, Valid> extends UseFormReturn<Type
   /** Why the last try failed, when no field shows it. */
   failure: string | undefined
   /** A submit handler, which adds the id by which the server knows a repeat. The draft goes once `send` has worked; a refusal lands beside the field that it names. */
-  submit: (send: (values: Valid & { client_id: string }) => Promise<unknown>) => (event: BaseSyntheticEvent) => Promise<void>
+  submit: (
+    send: (values: Valid & { client_id: string }) => Promise<unknown>,
+  ) => (event: BaseSyntheticEvent) => Promise<void>
 }
 
 /** A form whose text outlives a reload, and which starts from the name and phone that the visitor last sent. */
-export const useDraftForm = <Typed extends FieldValues, Valid extends { name: string, phone: string }>(
+export const useDraftForm = <Typed extends FieldValues, Valid extends { name: string; phone: string }>(
   draft: string,
   schema: z.ZodType<Valid, Typed>,
   blank: Typed,
@@ -25,27 +27,37 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
   const [failure, setFailure] = useState<string>()
   const form = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema, inLanguage(site.store.language)),
-    defaultValues: { ...blank, ...MemoryService.recall<object>(site, 'visitor'), ...MemoryService.recall<object>(site, draft) } as DefaultValues<Typed>,
+    defaultValues: {
+      ...blank,
+      ...MemoryService.recall<object>(site, 'visitor'),
+      ...MemoryService.recall<object>(site, draft),
+    } as DefaultValues<Typed>,
   })
   const { watch } = form
-  useEffect(() => watch((values, { name }) => name && MemoryService.keep(site, draft, values)).unsubscribe, [watch, site, draft])
+  useEffect(
+    () => watch((values, { name }) => name && MemoryService.keep(site, draft, values)).unsubscribe,
+    [watch, site, draft],
+  )
 
-  const submit: DraftForm<Typed, Valid>['submit'] = (send) => form.handleSubmit(async (values) => {
-    setFailure(undefined)
-    // Kept beside the draft until an answer comes, since a reload may lie between two tries.
-    const client_id = MemoryService.recall<string>(site, `${draft} id`) ?? randomId()
-    MemoryService.keep(site, `${draft} id`, client_id)
-    try {
-      await send({ ...values, client_id })
-      MemoryService.keep(site, `${draft} id`, null)
-      MemoryService.keep(site, 'visitor', { name: values.name, phone: values.phone })
-      MemoryService.keep(site, draft, null)
-    } catch (error) {
-      const { fields = {}, message } = error as ApiError
-      const shown = Object.entries(fields).filter(([field]) => field in blank)
-      shown.forEach(([field, text], index) => form.setError(field as Path<Typed>, { message: text }, { shouldFocus: index === 0 }))
-      setFailure(shown.length > 0 ? undefined : message)
-    }
-  })
+  const submit: DraftForm<Typed, Valid>['submit'] = (send) =>
+    form.handleSubmit(async (values) => {
+      setFailure(undefined)
+      // Kept beside the draft until an answer comes, since a reload may lie between two tries.
+      const client_id = MemoryService.recall<string>(site, `${draft} id`) ?? randomId()
+      MemoryService.keep(site, `${draft} id`, client_id)
+      try {
+        await send({ ...values, client_id })
+        MemoryService.keep(site, `${draft} id`, null)
+        MemoryService.keep(site, 'visitor', { name: values.name, phone: values.phone })
+        MemoryService.keep(site, draft, null)
+      } catch (error) {
+        const { fields = {}, message } = error as ApiError
+        const shown = Object.entries(fields).filter(([field]) => field in blank)
+        shown.forEach(([field, text], index) =>
+          form.setError(field as Path<Typed>, { message: text }, { shouldFocus: index === 0 }),
+        )
+        setFailure(shown.length > 0 ? undefined : message)
+      }
+    })
   return { ...form, failure, submit }
 }

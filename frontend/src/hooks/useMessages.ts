@@ -25,10 +25,13 @@ export const useMessages = (token: string, onGone: () => void): Messages => {
     let stopped = false
     const poll = async (): Promise<void> => {
       if (!document.hidden) {
-        await ConversationService.read(site, token).then((items) => {
-          setRead(items)
-          setUnreachable(false)
-        }, (error: ApiError) => (error.status === 401 ? gone() : setUnreachable(true)))
+        await ConversationService.read(site, token).then(
+          (items) => {
+            setRead(items)
+            setUnreachable(false)
+          },
+          (error: ApiError) => (error.status === 401 ? gone() : setUnreachable(true)),
+        )
       }
       timer = stopped ? undefined : window.setTimeout(poll, POLL_MS)
     }
@@ -45,5 +48,9 @@ export const useMessages = (token: string, onGone: () => void): Messages => {
   }
 
   // A read that began before a write would otherwise take that message off the page for a moment.
-  return { messages: read && [...read, ...written.filter(({ id }) => !read.some((message) => message.id === id))], unreachable, send }
+  return {
+    messages: read && [...read, ...written.filter(({ id }) => !read.some((message) => message.id === id))],
+    unreachable,
+    send,
+  }
 }

@@ -39,31 +39,52 @@ export const usePhotos = (): Photos => {
   const [photos, setPhotos] = useState(() => MemoryService.recall<Photo[]>(site, DRAFT) ?? [])
   const [refusals, setRefusals] = useState<string[]>([])
 
-  useEffect(() => MemoryService.keep(site, DRAFT, photos.filter(({ state }) => state === 'sent')), [site, photos])
+  useEffect(
+    () =>
+      MemoryService.keep(
+        site,
+        DRAFT,
+        photos.filter(({ state }) => state === 'sent'),
+      ),
+    [site, photos],
+  )
 
   const next = photos.find(({ state }) => state === 'waiting')
   useEffect(() => {
     if (next?.file) {
-      const become = (...after: Photo[]): void => setPhotos((all) => all.flatMap((photo) => (photo === next ? after : photo)))
-      AppraisalService.uploadPhoto(store, next.file).then((media) => become({ id: next.id, name: next.name, state: 'sent', media }), (error: ApiError) => {
-        if (error.isPassing) {
-          become({ ...next, state: 'failed' })
-        } else {
-          become()
-          setRefusals((earlier) => [...earlier, error.message])
-        }
-      })
+      const become = (...after: Photo[]): void =>
+        setPhotos((all) => all.flatMap((photo) => (photo === next ? after : photo)))
+      AppraisalService.uploadPhoto(store, next.file).then(
+        (media) => become({ id: next.id, name: next.name, state: 'sent', media }),
+        (error: ApiError) => {
+          if (error.isPassing) {
+            become({ ...next, state: 'failed' })
+          } else {
+            become()
+            setRefusals((earlier) => [...earlier, error.message])
+          }
+        },
+      )
     }
   }, [store, next])
 
   const faultOf = ({ name, type, size }: File): string | false =>
-    PHOTO_TYPES.includes(type) ? size > bytes && t(forms.tooLarge, { file: name, size: megabytes(bytes) }) : t(forms.wrongType, { file: name })
+    PHOTO_TYPES.includes(type)
+      ? size > bytes && t(forms.tooLarge, { file: name, size: megabytes(bytes) })
+      : t(forms.wrongType, { file: name })
 
   const add = (files: File[]): void => {
     const fitting = files.filter((file) => !faultOf(file))
     const beyond = fitting.splice(count - photos.length).map(({ name }) => name)
-    setRefusals([...files.map(faultOf), beyond.length > 0 && t(forms.tooMany, { count, files: beyond.join(', ') })].filter((fault) => fault !== false))
-    setPhotos((all) => [...all, ...fitting.map((file): Photo => ({ id: randomId(), name: file.name, state: 'waiting', file }))])
+    setRefusals(
+      [...files.map(faultOf), beyond.length > 0 && t(forms.tooMany, { count, files: beyond.join(', ') })].filter(
+        (fault) => fault !== false,
+      ),
+    )
+    setPhotos((all) => [
+      ...all,
+      ...fitting.map((file): Photo => ({ id: randomId(), name: file.name, state: 'waiting', file })),
+    ])
   }
 
   const remove = (id: string): void => {
@@ -72,8 +93,11 @@ export const usePhotos = (): Photos => {
   }
 
   // To the back of the queue, so that it does not displace the photo that is on its way.
-  const retry = (id: string): void => setPhotos((all) =>
-    [...all.filter((photo) => photo.id !== id), ...all.filter((photo) => photo.id === id).map((photo): Photo => ({ ...photo, state: 'waiting' }))])
+  const retry = (id: string): void =>
+    setPhotos((all) => [
+      ...all.filter((photo) => photo.id !== id),
+      ...all.filter((photo) => photo.id === id).map((photo): Photo => ({ ...photo, state: 'waiting' })),
+    ])
 
   return { photos, refusals, add, retry, remove, clear: () => setPhotos([]) }
 }

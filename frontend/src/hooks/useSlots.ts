@@ -11,10 +11,14 @@ interface Slots {
 export const useSlots = (): Slots & { load: () => Promise<void> } => {
   const { store } = useSite()
   const [state, setState] = useState<Slots>({})
-  const load = useCallback(() => BookingService.freeSlots(store).then(
-    (slots) => setState({ slots }),
-    (error: Error) => setState(({ slots }) => ({ slots, error: error.message })),
-  ), [store])
+  const load = useCallback(
+    () =>
+      BookingService.freeSlots(store).then(
+        (slots) => setState({ slots }),
+        (error: Error) => setState(({ slots }) => ({ slots, error: error.message })),
+      ),
+    [store],
+  )
   useEffect(() => {
     void load()
   }, [load])

@@ -17,16 +17,19 @@ interface Stock {
 export const useStock = (q = '', cursor = ''): Stock => {
   const { store, lists } = useSite()
   const key = listKey(q, cursor)
-  const [requests, setRequests] = useState<Record<string, { busy?: true, error?: string }>>({})
+  const [requests, setRequests] = useState<Record<string, { busy?: true; error?: string }>>({})
 
   const load = useCallback(() => {
     const held = lists.get(key)
     const report = (state: (typeof requests)[string]): void => setRequests((all) => ({ ...all, [key]: state }))
     report({ busy: true })
-    StockService.list(store, q, held?.next_cursor ?? cursor).then(({ items, next_cursor }) => {
-      lists.set(key, { items: [...held?.items ?? [], ...items], next_cursor })
-      report({})
-    }, (error: Error) => report({ error: error.message }))
+    StockService.list(store, q, held?.next_cursor ?? cursor).then(
+      ({ items, next_cursor }) => {
+        lists.set(key, { items: [...(held?.items ?? []), ...items], next_cursor })
+        report({})
+      },
+      (error: Error) => report({ error: error.message }),
+    )
   }, [store, lists, key, q, cursor])
 
   useEffect(() => {
@@ -36,5 +39,11 @@ export const useStock = (q = '', cursor = ''): Stock => {
   }, [lists, key, load])
 
   const list = lists.get(key)
-  return { cars: list?.items, next: list?.next_cursor ?? null, busy: requests[key]?.busy ?? false, error: requests[key]?.error, load }
+  return {
+    cars: list?.items,
+    next: list?.next_cursor ?? null,
+    busy: requests[key]?.busy ?? false,
+    error: requests[key]?.error,
+    load,
+  }
 }

@@ -11,16 +11,21 @@ interface Found {
 }
 
 const alreadySeen = ({ vehicle, lists }: Site, id?: string): Found['car'] =>
-  vehicle && vehicle.id === id ? vehicle.car : [...lists.values()].flatMap(({ items }) => items).find((car) => car.id === id)
+  vehicle && vehicle.id === id
+    ? vehicle.car
+    : [...lists.values()].flatMap(({ items }) => items).find((car) => car.id === id)
 
 /** One car: as the page or a list showed it, and then as the server has it. */
 export const useVehicle = (id?: string): Found => {
   const site = useSite()
-  const [answer, setAnswer] = useState<{ id: string, car?: PublicVehicle | null, error?: string }>()
+  const [answer, setAnswer] = useState<{ id: string; car?: PublicVehicle | null; error?: string }>()
 
   const load = useCallback(() => {
     if (id && id !== site.vehicle?.id) {
-      StockService.read(site.store, id).then((car) => setAnswer({ id, car }), (error: Error) => setAnswer({ id, error: error.message }))
+      StockService.read(site.store, id).then(
+        (car) => setAnswer({ id, car }),
+        (error: Error) => setAnswer({ id, error: error.message }),
+      )
     }
   }, [site, id])
   useEffect(load, [load])

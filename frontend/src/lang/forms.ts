@@ -4,7 +4,11 @@ export default {
   name: { en: 'Your name', pt: 'Seu nome', es: 'Tu nombre' },
   phone: { en: 'Your phone', pt: 'Seu telefone', es: 'Tu teléfono' },
   phoneHint: { en: 'With the area code', pt: 'Com o DDD', es: 'Con el prefijo' },
-  onlyDealer: { en: 'Your details go only to %{name}.', pt: 'Seus dados vão apenas para %{name}.', es: 'Tus datos solo llegan a %{name}.' },
+  onlyDealer: {
+    en: 'Your details go only to %{name}.',
+    pt: 'Seus dados vão apenas para %{name}.',
+    es: 'Tus datos solo llegan a %{name}.',
+  },
   browse: { en: 'See the cars', pt: 'Ver os carros', es: 'Ver los coches' },
 
   contactTitle: { en: 'Contact us', pt: 'Fale com a gente', es: 'Contáctanos' },
@@ -30,14 +34,22 @@ export default {
     pt: 'Sem conexão. Novas respostas aparecem quando ela voltar.',
     es: 'Sin conexión. Las respuestas nuevas aparecerán cuando vuelva.',
   },
-  noConversation: { en: 'No conversation in this browser', pt: 'Nenhuma conversa neste navegador', es: 'No hay conversaciones en este navegador' },
+  noConversation: {
+    en: 'No conversation in this browser',
+    pt: 'Nenhuma conversa neste navegador',
+    es: 'No hay conversaciones en este navegador',
+  },
   noConversationNote: {
     en: 'A conversation is private to the browser that started it. Contact us to start one here.',
     pt: 'Cada conversa fica só no navegador em que começou. Entre em contato para começar uma aqui.',
     es: 'Cada conversación es privada del navegador donde empezó. Contáctanos para empezar una aquí.',
   },
 
-  bookTitle: { en: 'Book a visit or test drive', pt: 'Agende uma visita ou test drive', es: 'Reserva una visita o una prueba' },
+  bookTitle: {
+    en: 'Book a visit or test drive',
+    pt: 'Agende uma visita ou test drive',
+    es: 'Reserva una visita o una prueba',
+  },
   bookLead: {
     en: 'Pick a time and we will confirm it. Times are local to %{city}.',
     pt: 'Escolha um horário e a gente confirma. Os horários são de %{city}.',
@@ -54,7 +66,11 @@ export default {
     es: 'Hora ocupada: alguien acaba de reservarla. Elige otra.',
   },
   noSlots: { en: 'No times are open for booking', pt: 'Não há horários disponíveis', es: 'No hay horas disponibles' },
-  noSlotsNote: { en: 'Contact us and we will arrange one.', pt: 'Fale com a gente para combinar um.', es: 'Contáctanos y acordaremos una.' },
+  noSlotsNote: {
+    en: 'Contact us and we will arrange one.',
+    pt: 'Fale com a gente para combinar um.',
+    es: 'Contáctanos y acordaremos una.',
+  },
   booked: { en: 'Request sent', pt: 'Pedido enviado', es: 'Solicitud enviada' },
   bookedNote: {
     en: '%{kind}: %{day}, %{time}. We will get in touch to confirm it.',
@@ -83,15 +99,27 @@ export default {
     pt: 'No máximo %{count} fotos. Ficou de fora: %{files}.',
     es: 'Como máximo %{count} fotos. No se añadió: %{files}.',
   },
-  wrongType: { en: '"%{file}" is not a JPEG or PNG photo.', pt: '"%{file}" não é uma foto JPEG ou PNG.', es: '"%{file}" no es una foto JPEG o PNG.' },
-  tooLarge: { en: '"%{file}" is over %{size} MB.', pt: '"%{file}" passa de %{size} MB.', es: '"%{file}" supera los %{size} MB.' },
+  wrongType: {
+    en: '"%{file}" is not a JPEG or PNG photo.',
+    pt: '"%{file}" não é uma foto JPEG ou PNG.',
+    es: '"%{file}" no es una foto JPEG o PNG.',
+  },
+  tooLarge: {
+    en: '"%{file}" is over %{size} MB.',
+    pt: '"%{file}" passa de %{size} MB.',
+    es: '"%{file}" supera los %{size} MB.',
+  },
   photosFailed: {
     en: 'Some photos were not sent. Try them again, or remove them.',
     pt: 'Algumas fotos não foram enviadas. Tente de novo ou remova.',
     es: 'Algunas fotos no se enviaron. Reinténtalo o quítalas.',
   },
   askOffer: { en: 'Ask for an offer', pt: 'Pedir avaliação', es: 'Pedir tasación' },
-  offered: { en: 'We have your car’s details', pt: 'Recebemos os dados do seu carro', es: 'Recibimos los datos de tu coche' },
+  offered: {
+    en: 'We have your car’s details',
+    pt: 'Recebemos os dados do seu carro',
+    es: 'Recibimos los datos de tu coche',
+  },
   offeredNote: {
     en: 'We will look at your %{car} and call you with an offer.',
     pt: 'Vamos avaliar o seu %{car} e ligar com uma oferta.',

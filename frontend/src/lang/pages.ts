@@ -15,7 +15,11 @@ export default {
   inStock: { en: 'In stock', pt: 'Em estoque', es: 'En stock' },
   resultsFor: { en: 'Results for “%{q}”', pt: 'Resultados para “%{q}”', es: 'Resultados de «%{q}»' },
   more: { en: 'Show more cars', pt: 'Ver mais carros', es: 'Ver más coches' },
-  noStock: { en: 'No cars are listed right now', pt: 'Nenhum carro anunciado no momento', es: 'Ahora mismo no hay coches anunciados' },
+  noStock: {
+    en: 'No cars are listed right now',
+    pt: 'Nenhum carro anunciado no momento',
+    es: 'Ahora mismo no hay coches anunciados',
+  },
   noMatch: { en: 'No car matches that', pt: 'Nenhum carro encontrado', es: 'Ningún coche coincide' },
   tellUs: {
     en: 'Tell us what you are looking for, and we will help you find it.',
@@ -39,20 +43,32 @@ export default {
   transmission: { en: 'Transmission', pt: 'Câmbio', es: 'Cambio' },
   color: { en: 'Colour', pt: 'Cor', es: 'Color' },
   photos: { en: 'Photos', pt: 'Fotos', es: 'Fotos' },
-  photoOf: { en: '%{car}, photo %{number} of %{count}', pt: '%{car}, foto %{number} de %{count}', es: '%{car}, foto %{number} de %{count}' },
+  photoOf: {
+    en: '%{car}, photo %{number} of %{count}',
+    pt: '%{car}, foto %{number} de %{count}',
+    es: '%{car}, foto %{number} de %{count}',
+  },
   showPhoto: { en: 'Show photo %{number}', pt: 'Ver foto %{number}', es: 'Ver foto %{number}' },
   previousPhoto: { en: 'Previous photo', pt: 'Foto anterior', es: 'Foto anterior' },
   nextPhoto: { en: 'Next photo', pt: 'Próxima foto', es: 'Foto siguiente' },
   noPhoto: { en: 'No photo yet', pt: 'Ainda sem foto', es: 'Aún sin foto' },
   otherCars: { en: 'More from our stock', pt: 'Mais do nosso estoque', es: 'Más de nuestro stock' },
-  gone: { en: 'This car is no longer for sale', pt: 'Este carro não está mais à venda', es: 'Este coche ya no está en venta' },
+  gone: {
+    en: 'This car is no longer for sale',
+    pt: 'Este carro não está mais à venda',
+    es: 'Este coche ya no está en venta',
+  },
   goneNote: {
     en: 'It has probably found a new owner. Tell us what you liked about it, and we will look for one like it.',
     pt: 'Ele provavelmente já tem um novo dono. Conte do que você gostou e a gente procura um parecido.',
     es: 'Seguramente ya tiene nuevo dueño. Cuéntanos qué te gustó y buscaremos uno parecido.',
   },
   noPage: { en: 'We could not find that page', pt: 'Não encontramos essa página', es: 'No encontramos esa página' },
-  noStore: { en: 'There is no dealer at this address', pt: 'Não há loja neste endereço', es: 'No hay ningún concesionario en esta dirección' },
+  noStore: {
+    en: 'There is no dealer at this address',
+    pt: 'Não há loja neste endereço',
+    es: 'No hay ningún concesionario en esta dirección',
+  },
   checkLink: {
     en: 'Check the link, or ask for it again.',
     pt: 'Confira o link ou peça que o enviem de novo.',

@@ -2,7 +2,8 @@ import { fault, visitorBookingSchema } from '@forecourt/contract'
 import { z } from 'zod'
 import forms from '@/lang/forms'
 
-export const bookingForm = visitorBookingSchema.pick({ name: true, phone: true, kind: true })
+export const bookingForm = visitorBookingSchema
+  .pick({ name: true, phone: true, kind: true })
   .extend({ starts_at: z.string().refine(Boolean, fault(forms.pickTime)) })
 
 export type Booking = z.output<typeof bookingForm>

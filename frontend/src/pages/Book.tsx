@@ -28,7 +28,10 @@ const Book = (): ReactElement => {
   const { car } = useVehicle(id)
   const { slots, error, load } = useSlots()
   const [booked, setBooked] = useState<Booking>()
-  const { control, submit, failure, formState, getValues, setValue } = useDraftForm('booking', bookingForm, { ...blankBooking, kind: id ? 'test_drive' : 'visit' })
+  const { control, submit, failure, formState, getValues, setValue } = useDraftForm('booking', bookingForm, {
+    ...blankBooking,
+    kind: id ? 'test_drive' : 'visit',
+  })
 
   useEffect(() => {
     if (slots && !slots.includes(getValues('starts_at'))) {
@@ -42,14 +45,23 @@ const Book = (): ReactElement => {
       if (taken || refusal.fields.starts_at) {
         await load()
       }
-      throw taken ? new ApiError(refusal.status, refusal.code, refusal.message, { starts_at: t(forms.slotTaken) }) : refusal
+      throw taken
+        ? new ApiError(refusal.status, refusal.code, refusal.message, { starts_at: t(forms.slotTaken) })
+        : refusal
     })
     setBooked(values)
   })
 
   if (booked) {
-    const [day = '', time = ''] = (['longDay', 'time'] as const).map((style) => formatInstant(booked.starts_at, style, store.time_zone, locale))
-    return <Thanks title={t(forms.booked)} note={t(forms.bookedNote, { kind: t(APPOINTMENT_KIND_NAMES[booked.kind]), day, time })} />
+    const [day = '', time = ''] = (['longDay', 'time'] as const).map((style) =>
+      formatInstant(booked.starts_at, style, store.time_zone, locale),
+    )
+    return (
+      <Thanks
+        title={t(forms.booked)}
+        note={t(forms.bookedNote, { kind: t(APPOINTMENT_KIND_NAMES[booked.kind]), day, time })}
+      />
+    )
   }
 
   const kinds = APPOINTMENT_KINDS.map((value) => ({ value, label: t(APPOINTMENT_KIND_NAMES[value]) }))
@@ -58,11 +70,23 @@ const Book = (): ReactElement => {
     <FormPage title={t(forms.bookTitle)} lead={t(forms.bookLead, { city: store.city })} car={car}>
       {!slots && (error ? <Problem onRetry={load}>{error}</Problem> : <Spinner />)}
       {slots?.length === 0 && formState.errors.starts_at && <Problem>{formState.errors.starts_at.message}</Problem>}
-      {slots?.length === 0 && <Announcement icon="calendar" title={t(forms.noSlots)} note={t(forms.noSlotsNote)} action={contact} />}
+      {slots?.length === 0 && (
+        <Announcement icon="calendar" title={t(forms.noSlots)} note={t(forms.noSlotsNote)} action={contact} />
+      )}
       {slots && slots.length > 0 && (
         <Form onSubmit={send} action={t(forms.book)} busy={formState.isSubmitting} failure={failure}>
-          <Controller control={control} name="kind" render={({ field }) => <Choices {...field} label={t(forms.kind)} layout="fill" options={kinds} />} />
-          <Controller control={control} name="starts_at" render={({ field, fieldState }) => <SlotPicker {...field} slots={slots} error={fieldState.error?.message} />} />
+          <Controller
+            control={control}
+            name="kind"
+            render={({ field }) => <Choices {...field} label={t(forms.kind)} layout="fill" options={kinds} />}
+          />
+          <Controller
+            control={control}
+            name="starts_at"
+            render={({ field, fieldState }) => (
+              <SlotPicker {...field} slots={slots} error={fieldState.error?.message} />
+            )}
+          />
           <VisitorFields control={control} />
         </Form>
       )}

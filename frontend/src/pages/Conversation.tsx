@@ -23,7 +23,13 @@ const Conversation = (): ReactElement => {
   if (!open) {
     return (
       <Layout title={t(pages.myMessages)}>
-        <Announcement icon="chat" level={1} title={t(forms.noConversation)} note={t(forms.noConversationNote)} action={{ to: '/contact', label: t(pages.contact) }} />
+        <Announcement
+          icon="chat"
+          level={1}
+          title={t(forms.noConversation)}
+          note={t(forms.noConversationNote)}
+          action={{ to: '/contact', label: t(pages.contact) }}
+        />
       </Layout>
     )
   }
@@ -32,8 +38,10 @@ const Conversation = (): ReactElement => {
     MemoryService.dropConversation(site, open.token)
     setKept(MemoryService.conversations(site))
   }
-  const options = kept.map(({ token, subject, started_at }) =>
-    ({ value: token, label: `${subject || t(forms.general)} · ${formatInstant(started_at, 'day', store.time_zone, locale)}` }))
+  const options = kept.map(({ token, subject, started_at }) => ({
+    value: token,
+    label: `${subject || t(forms.general)} · ${formatInstant(started_at, 'day', store.time_zone, locale)}`,
+  }))
 
   return (
     <Layout title={t(pages.myMessages)} kind="chat">
@@ -41,9 +49,18 @@ const Conversation = (): ReactElement => {
         <BackLink to="/" label={t(pages.allCars)} />
         <Typography variant="h1">{t(pages.myMessages)}</Typography>
         <Box sx={{ mt: 1, mb: 2 }}>
-          {kept.length > 1
-            ? <Choices label={t(forms.conversations)} hideLabel layout="scroll" options={options} value={open.token} onChange={setPicked} />
-            : <Typography color="textSecondary">{open.subject || t(forms.general)}</Typography>}
+          {kept.length > 1 ? (
+            <Choices
+              label={t(forms.conversations)}
+              hideLabel
+              layout="scroll"
+              options={options}
+              value={open.token}
+              onChange={setPicked}
+            />
+          ) : (
+            <Typography color="textSecondary">{open.subject || t(forms.general)}</Typography>
+          )}
         </Box>
         <Chat key={open.token} conversation={open} onGone={drop} />
       </Container>

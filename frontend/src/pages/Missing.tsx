@@ -9,10 +9,18 @@ import pages from '@/lang/pages'
 const Missing = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
   const { t } = useSite()
   const title = t(vehicleId ? pages.gone : pages.noPage)
-  const action = vehicleId ? { to: `/vehicles/${vehicleId}/contact`, label: t(pages.contact) } : { to: '/', label: t(pages.allCars) }
+  const action = vehicleId
+    ? { to: `/vehicles/${vehicleId}/contact`, label: t(pages.contact) }
+    : { to: '/', label: t(pages.allCars) }
   return (
     <Layout title={title}>
-      <Announcement icon="car" level={1} title={title} note={t(vehicleId ? pages.goneNote : pages.checkLink)} action={action} />
+      <Announcement
+        icon="car"
+        level={1}
+        title={title}
+        note={t(vehicleId ? pages.goneNote : pages.checkLink)}
+        action={action}
+      />
       <OtherCars count={6} exceptId={vehicleId} />
     </Layout>
   )

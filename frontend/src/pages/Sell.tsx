@@ -22,13 +22,20 @@ const Sell = (): ReactElement => {
   const { t, store, locale } = useSite()
   const album = usePhotos()
   const [offered, setOffered] = useState<string>()
-  const { control, submit, failure, formState } = useDraftForm('offer', useMemo(() => sellForm(locale), [locale]), blankOffer)
+  const { control, submit, failure, formState } = useDraftForm(
+    'offer',
+    useMemo(() => sellForm(locale), [locale]),
+    blankOffer,
+  )
 
   const send = submit(async (values) => {
     if (album.photos.some(({ state }) => state !== 'sent')) {
       throw new Error(t(forms.photosFailed))
     }
-    await AppraisalService.submit(store, { ...values, photo_keys: album.photos.flatMap(({ media }) => media?.storage_key ?? []) })
+    await AppraisalService.submit(store, {
+      ...values,
+      photo_keys: album.photos.flatMap(({ media }) => media?.storage_key ?? []),
+    })
     album.clear()
     setOffered(vehicleTitle(values))
   })
@@ -37,12 +44,19 @@ const Sell = (): ReactElement => {
     return <Thanks title={t(forms.offered)} note={t(forms.offeredNote, { car: offered })} />
   }
 
-  const intents = [{ value: 'sell', label: t(forms.sellIt) }, { value: 'trade_in', label: t(forms.tradeIn) }]
+  const intents = [
+    { value: 'sell', label: t(forms.sellIt) },
+    { value: 'trade_in', label: t(forms.tradeIn) },
+  ]
   const busy = formState.isSubmitting || album.photos.some(({ state }) => state === 'waiting')
   return (
     <FormPage title={t(pages.sell)} lead={t(forms.sellLead)}>
       <Form onSubmit={send} action={t(forms.askOffer)} busy={busy} failure={failure}>
-        <Controller control={control} name="intent" render={({ field }) => <Choices {...field} label={t(forms.intent)} layout="fill" options={intents} />} />
+        <Controller
+          control={control}
+          name="intent"
+          render={({ field }) => <Choices {...field} label={t(forms.intent)} layout="fill" options={intents} />}
+        />
         <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(2, minmax(0, 1fr))', columnGap: 1.5, rowGap: 2.5 }}>
           <Field control={control} name="make" label={t(pages.make)} />
           <Field control={control} name="model" label={t(pages.model)} />

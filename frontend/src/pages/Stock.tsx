@@ -35,19 +35,42 @@ const Stock = (): ReactElement => {
   return (
     <Layout title={taglineOf(site)}>
       <Box sx={{ bgcolor: 'primary.main', color: 'primary.contrastText', py: { xs: 3, md: 6 } }}>
-        <Container sx={{ display: 'grid', gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 368px' }, alignItems: 'center', gap: { xs: 2, md: 6 } }}>
+        <Container
+          sx={{
+            display: 'grid',
+            gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 368px' },
+            alignItems: 'center',
+            gap: { xs: 2, md: 6 },
+          }}
+        >
           <div>
-            <Typography variant="h1" sx={{ fontSize: { md: '2.75rem' } }}>{taglineOf(site)}</Typography>
-            {store.about && <Typography sx={{ ...twoLines, mt: 1.25, maxWidth: '62ch', fontSize: { md: '1.125rem' } }}>{store.about}</Typography>}
+            <Typography variant="h1" sx={{ fontSize: { md: '2.75rem' } }}>
+              {taglineOf(site)}
+            </Typography>
+            {store.about && (
+              <Typography sx={{ ...twoLines, mt: 1.25, maxWidth: '62ch', fontSize: { md: '1.125rem' } }}>
+                {store.about}
+              </Typography>
+            )}
           </div>
           <SearchBox q={q} onSearch={(typed) => setSearch(typed ? { q: typed } : {}, { replace: true })} />
         </Container>
       </Box>
-      <Container sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 2, md: 3 }, pt: { xs: 3, md: 5 } }}>
-        <Typography variant="h2" aria-live="polite">{q ? t(pages.resultsFor, { q }) : t(pages.inStock)}</Typography>
+      <Container
+        sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 2, md: 3 }, pt: { xs: 3, md: 5 } }}
+      >
+        <Typography variant="h2" aria-live="polite">
+          {q ? t(pages.resultsFor, { q }) : t(pages.inStock)}
+        </Typography>
         {cars && cars.length > 0 && <VehicleGrid cars={cars} eager={FIRST_ROW} />}
         {cars?.length === 0 && (
-          <Announcement icon={q ? 'search' : 'car'} level={3} title={t(q ? pages.noMatch : pages.noStock)} note={t(pages.tellUs)} action={{ to: '/contact', label: t(pages.contact) }} />
+          <Announcement
+            icon={q ? 'search' : 'car'}
+            level={3}
+            title={t(q ? pages.noMatch : pages.noStock)}
+            note={t(pages.tellUs)}
+            action={{ to: '/contact', label: t(pages.contact) }}
+          />
         )}
         {!cars && !error && <Spinner />}
         {error && <Problem onRetry={load}>{error}</Problem>}

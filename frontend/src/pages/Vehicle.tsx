@@ -20,7 +20,13 @@ import pages from '@/lang/pages'
 import { factsOf, headlineOf } from '@/utils/words'
 import Missing from './Missing'
 
-const columns = { display: 'grid', gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 360px' }, columnGap: 4, rowGap: { xs: 2.5, md: 4 }, alignItems: 'start' }
+const columns = {
+  display: 'grid',
+  gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 360px' },
+  columnGap: 4,
+  rowGap: { xs: 2.5, md: 4 },
+  alignItems: 'start',
+}
 const sideCard = { ...card, p: 3, position: 'sticky', top: 96, gridColumn: 2, gridRow: '1 / 3' }
 
 /** One car for sale. */
@@ -37,19 +43,39 @@ const Vehicle = (): ReactElement => {
     <Layout title={car ? headlineOf(site, car) : t(pages.loading)} vehicleId={id}>
       <Container>
         <BackLink to="/" label={t(pages.allCars)} />
-        {error && <Box sx={{ mb: 2 }}><Problem onRetry={load}>{error}</Problem></Box>}
+        {error && (
+          <Box sx={{ mb: 2 }}>
+            <Problem onRetry={load}>{error}</Problem>
+          </Box>
+        )}
         {!car && !error && <Spinner />}
         {car && (
           <Box sx={columns}>
             <Gallery key={car.id} car={car} />
             <Box sx={({ breakpoints }) => ({ [breakpoints.up('md')]: sideCard })}>
-              {car.status === 'reserved' && <Box sx={{ mb: 1 }}><Reserved /></Box>}
-              <Typography variant="h1" sx={{ fontSize: { md: '1.75rem' } }}>{vehicleTitle(car)}</Typography>
+              {car.status === 'reserved' && (
+                <Box sx={{ mb: 1 }}>
+                  <Reserved />
+                </Box>
+              )}
+              <Typography variant="h1" sx={{ fontSize: { md: '1.75rem' } }}>
+                {vehicleTitle(car)}
+              </Typography>
               {car.version && <Typography sx={{ mt: 0.5 }}>{car.version}</Typography>}
-              <Typography variant="body2" color="textSecondary" sx={{ mt: 0.5 }} suppressHydrationWarning>{factsOf(site, car)}</Typography>
-              <Typography variant="h1" component="p" sx={{ mt: 1.5, color: 'primary.dark' }} suppressHydrationWarning>{site.money(car.price_cents)}</Typography>
-              {car.status === 'reserved' && <Typography variant="body2" color="textSecondary" sx={{ mt: 1 }}>{t(pages.reservedNote)}</Typography>}
-              <Box sx={{ display: { xs: 'none', md: 'block' }, mt: 3 }}><Actions layout="column" vehicleId={car.id} /></Box>
+              <Typography variant="body2" color="textSecondary" sx={{ mt: 0.5 }} suppressHydrationWarning>
+                {factsOf(site, car)}
+              </Typography>
+              <Typography variant="h1" component="p" sx={{ mt: 1.5, color: 'primary.dark' }} suppressHydrationWarning>
+                {site.money(car.price_cents)}
+              </Typography>
+              {car.status === 'reserved' && (
+                <Typography variant="body2" color="textSecondary" sx={{ mt: 1 }}>
+                  {t(pages.reservedNote)}
+                </Typography>
+              )}
+              <Box sx={{ display: { xs: 'none', md: 'block' }, mt: 3 }}>
+                <Actions layout="column" vehicleId={car.id} />
+              </Box>
             </Box>
             <VehicleDetails car={car} />
           </Box>

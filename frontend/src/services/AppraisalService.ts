@@ -20,4 +20,5 @@ export const uploadPhoto = async (store: Store, file: File, waits = RETRY_AFTER_
 }
 
 /** Offers a car to the dealer. */
-export const submit = (store: Store, body: BodyInput<typeof appraisalApi.submit>): Promise<unknown> => call<typeof appraisalApi.submit>(store, appraisalApi.submit, { body })
+export const submit = (store: Store, body: BodyInput<typeof appraisalApi.submit>): Promise<unknown> =>
+  call<typeof appraisalApi.submit>(store, appraisalApi.submit, { body })

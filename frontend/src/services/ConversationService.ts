@@ -5,7 +5,11 @@ import * as MemoryService from './MemoryService'
 
 /** Sends an enquiry, and keeps its conversation in this browser. */
 export const start = async (site: Site, body: Contact, subject: string): Promise<void> => {
-  const { conversation_token: token } = await call<typeof conversationApi.contact>(site.store, conversationApi.contact, { body })
+  const { conversation_token: token } = await call<typeof conversationApi.contact>(
+    site.store,
+    conversationApi.contact,
+    { body },
+  )
   MemoryService.keepConversation(site, { token, subject, started_at: new Date().toISOString() })
 }
 

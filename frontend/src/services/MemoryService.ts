@@ -21,7 +21,7 @@ const keyOf = ({ id }: Site, name: string): string => `forecourt ${id} ${name}`
 export const recall = <Value>(site: Site, name: string, shelf: Shelf = 'sessionStorage'): Value | null => {
   const key = keyOf(site, name)
   try {
-    return refused.has(key) ? refused.get(key) as Value : JSON.parse(window[shelf].getItem(key) ?? 'null')
+    return refused.has(key) ? (refused.get(key) as Value) : JSON.parse(window[shelf].getItem(key) ?? 'null')
   } catch {
     return null
   }
@@ -39,11 +39,17 @@ export const keep = (site: Site, name: string, value: unknown, shelf: Shelf = 's
 }
 
 /** The conversations that this browser started, newest first. */
-export const conversations = (site: Site): KeptConversation[] => recall<KeptConversation[]>(site, 'conversations', 'localStorage') ?? []
+export const conversations = (site: Site): KeptConversation[] =>
+  recall<KeptConversation[]>(site, 'conversations', 'localStorage') ?? []
 
 /** Forgets a conversation's token. */
 export const dropConversation = (site: Site, token: string): void =>
-  keep(site, 'conversations', conversations(site).filter((kept) => kept.token !== token), 'localStorage')
+  keep(
+    site,
+    'conversations',
+    conversations(site).filter((kept) => kept.token !== token),
+    'localStorage',
+  )
 
 /** Keeps a conversation's token, which is the only way back to it. */
 export const keepConversation = (site: Site, conversation: KeptConversation): void => {

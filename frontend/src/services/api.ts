@@ -7,7 +7,12 @@ const UPLOAD_TIMEOUT_MS = 180_000
 
 /** A refusal, or a request that did not get through (status 0). Its message is fit to show. */
 export class ApiError extends Error {
-  constructor(readonly status: number, readonly code: string, message: string, readonly fields: Record<string, string> = {}) {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields: Record<string, string> = {},
+  ) {
     super(message)
   }
 
@@ -25,18 +30,30 @@ interface Input<R extends Route> {
 }
 
 /** Calls a public route of the contract. It needs only the method and path, so a caller can leave the schemas out of its bundle. */
-export const call = async <R extends Route>(store: Store, route: Pick<R, 'method' | 'path'>, { id = '', query, body, token }: Input<R> = {}): Promise<ResponseOf<R>> => {
+export const call = async <R extends Route>(
+  store: Store,
+  route: Pick<R, 'method' | 'path'>,
+  { id = '', query, body, token }: Input<R> = {},
+): Promise<ResponseOf<R>> => {
   const path = route.path.replace('{slug}', store.slug).replace('{id}', encodeURIComponent(id))
-  const search = String(new URLSearchParams(Object.entries(query ?? {}).flatMap(([name, value]) => (value ? [[name, String(value)]] : []))))
+  const search = String(
+    new URLSearchParams(Object.entries(query ?? {}).flatMap(([name, value]) => (value ? [[name, String(value)]] : []))),
+  )
   const isUpload = body instanceof FormData
   const { ok, status, answer } = await fetch(search ? `${path}?${search}` : path, {
     method: route.method,
-    headers: { 'Accept-Language': store.language, ...(token && { Authorization: `Bearer ${token}` }), ...(body && !isUpload && { 'Content-Type': 'application/json' }) },
+    headers: {
+      'Accept-Language': store.language,
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(body && !isUpload && { 'Content-Type': 'application/json' }),
+    },
     body: isUpload ? body : JSON.stringify(body),
     signal: AbortSignal.timeout(isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
-  }).then(async (response) => ({ ok: response.ok, status: response.status, answer: await response.json() })).catch(() => {
-    throw new ApiError(0, 'unreachable', word(store.language, pages.unreachable))
   })
+    .then(async (response) => ({ ok: response.ok, status: response.status, answer: await response.json() }))
+    .catch(() => {
+      throw new ApiError(0, 'unreachable', word(store.language, pages.unreachable))
+    })
   if (!ok) {
     const { code, message, fields } = (answer as ErrorBody).error
     throw new ApiError(status, code, message, fields)

@@ -15,7 +15,12 @@ const dealerOf = (store: Store): object => ({
   url: store.storefront_url,
   logo: store.logo_url ?? undefined,
   telephone: store.phone || undefined,
-  address: { '@type': 'PostalAddress', streetAddress: store.address || undefined, addressLocality: store.city, addressCountry: store.country },
+  address: {
+    '@type': 'PostalAddress',
+    streetAddress: store.address || undefined,
+    addressLocality: store.city,
+    addressCountry: store.country,
+  },
 })
 
 const offerOf = (store: Store, car: PublicVehicle): object => ({

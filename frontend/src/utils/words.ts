@@ -8,7 +8,8 @@ export const factsOf = ({ t, distance }: Site, car: PublicVehicle): string =>
   [distance(car.mileage), t(TRANSMISSION_NAMES[car.transmission]), t(FUEL_NAMES[car.fuel])].join(' · ')
 
 /** What a car's page is called. */
-export const headlineOf = ({ money }: Site, car: PublicVehicle): string => `${vehicleTitle(car)} · ${money(car.price_cents)}`
+export const headlineOf = ({ money }: Site, car: PublicVehicle): string =>
+  `${vehicleTitle(car)} · ${money(car.price_cents)}`
 
 /** What the stock page is called. */
 export const taglineOf = ({ t, store }: Site): string => t(pages.carsIn, { city: store.city })

@@ -4,12 +4,14 @@ import * as AccountService from '@/services/AccountService'
 import { http } from '@/services/http'
 import { useSession } from '@/stores/session'
 
-export const standin: { url: string, email: string, password: string, ids: any, days: any } = JSON.parse(process.env.STANDIN!)
+export const standin: { url: string; email: string; password: string; ids: any; days: any } = JSON.parse(
+  process.env.STANDIN!,
+)
 
 /** The request never leaves, it arrives but its answer is lost, or something on the way answers with a status. */
 type Fault = 'offline' | 'lost answer' | number
 
-const faults: { path: string, fault: Fault, times: number }[] = []
+const faults: { path: string; fault: Fault; times: number }[] = []
 const overHttp = axios.getAdapter('http')
 
 /** Every request that the app has tried, as "post /auth/refresh". */
@@ -18,13 +20,15 @@ export const requests: string[] = []
 /** Has the next requests under a path fail. The stand-in's own faults would reach the other test files too. */
 export const fail = (path: string, fault: Fault, times = Infinity) => faults.push({ path, fault, times })
 
-const delays: { path: string, wait: () => Promise<void> }[] = []
+const delays: { path: string; wait: () => Promise<void> }[] = []
 
 /** Holds back the answer to the next request under a path, until it is released. */
 export const delay = (path: string) => {
   let release = () => {}
-  const released = new Promise<void>((resolve) => release = resolve)
-  const arrived = new Promise<void>((resolve) => delays.push({ path, wait: () => Promise.resolve(resolve()).then(() => released) }))
+  const released = new Promise<void>((resolve) => (release = resolve))
+  const arrived = new Promise<void>((resolve) =>
+    delays.push({ path, wait: () => Promise.resolve(resolve()).then(() => released) }),
+  )
   return { arrived, release }
 }
 
@@ -42,8 +46,17 @@ http.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
   if (waiting.fault === 'lost answer') {
     await overHttp(config)
   }
-  const response = typeof waiting.fault === 'number' ? { status: waiting.fault, headers: {}, data: '', config } as AxiosResponse : undefined
-  throw new AxiosError('Failed', response ? AxiosError.ERR_BAD_RESPONSE : AxiosError.ERR_NETWORK, config, undefined, response)
+  const response =
+    typeof waiting.fault === 'number'
+      ? ({ status: waiting.fault, headers: {}, data: '', config } as AxiosResponse)
+      : undefined
+  throw new AxiosError(
+    'Failed',
+    response ? AxiosError.ERR_BAD_RESPONSE : AxiosError.ERR_NETWORK,
+    config,
+    undefined,
+    response,
+  )
 }
 
 useSession.setState({ typedServer: standin.url })
@@ -52,11 +65,23 @@ useSession.setState({ typedServer: standin.url })
 export const signUp = async () => {
   const slug = `test-${randomUUID().slice(0, 8)}`
   const credentials = { email: `${slug}@example.test`, password: standin.password }
-  await AccountService.enter('signUp', { name: 'Olive Owner', ...credentials, business: { name: 'Test Motors', city: 'Exampleton', slug, country: 'US' } })
+  await AccountService.enter('signUp', {
+    name: 'Olive Owner',
+    ...credentials,
+    business: { name: 'Test Motors', city: 'Exampleton', slug, country: 'US' },
+  })
   return credentials
 }
 
-export const CAR = { make: 'Honda', model: 'Civic', year: 2019, mileage: 50_000, price_cents: 1_740_000, fuel: 'gasoline', transmission: 'manual' } as const
+export const CAR = {
+  make: 'Honda',
+  model: 'Civic',
+  year: 2019,
+  mileage: 50_000,
+  price_cents: 1_740_000,
+  fuel: 'gasoline',
+  transmission: 'manual',
+} as const
 
 afterEach(() => {
   mend()

@@ -4,11 +4,19 @@ import 'react-native-gesture-handler/jestSetup'
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: { open: jest.fn() } }))
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes) }))
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes: Uint8Array) => require('node:crypto').randomFillSync(bytes),
+}))
 jest.mock('expo-linking', () => ({ createURL: () => 'forecourt://' }))
 
 jest.mock('expo-localization', () => ({
@@ -28,7 +36,11 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-notifications', () => {
   const scheduled = new Map()
   // As each platform answers before the user was ever asked.
-  const permission = { status: require('react-native').Platform.OS === 'android' ? 'denied' : 'undetermined', granted: false, canAskAgain: true }
+  const permission = {
+    status: require('react-native').Platform.OS === 'android' ? 'denied' : 'undetermined',
+    granted: false,
+    canAskAgain: true,
+  }
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },

@@ -18,16 +18,29 @@ interface Props extends AmountProps, Held<number, number | null> {
 
 /** An iPhone's decimal pad has only the mark of the phone's region, which may not be the one that the field reads. */
 const decimalKeypad = (locale: string): TextInputProps =>
-  (Platform.OS === 'ios' && getLocales()[0].decimalSeparator !== separatorsOf(locale).decimal ? { keyboardType: 'numbers-and-punctuation' } : { inputMode: 'decimal' })
+  Platform.OS === 'ios' && getLocales()[0].decimalSeparator !== separatorsOf(locale).decimal
+    ? { keyboardType: 'numbers-and-punctuation' }
+    : { inputMode: 'decimal' }
 
 /** A typed number, held as null when empty and as NaN when unclear, so that no form can save a guess. */
-const AmountInput = ({ locale, parse, write, example, decimals, value = null, onChange, onBlur, error, ...field }: Props): ReactElement => {
-  const read = (typed: string): number | null => (typed.trim() === '' ? null : parse(typed) ?? NaN)
+const AmountInput = ({
+  locale,
+  parse,
+  write,
+  example,
+  decimals,
+  value = null,
+  onChange,
+  onBlur,
+  error,
+  ...field
+}: Props): ReactElement => {
+  const read = (typed: string): number | null => (typed.trim() === '' ? null : (parse(typed) ?? NaN))
   const written = value === null || Number.isNaN(value) ? '' : write(value)
   const [draft, setDraft] = useState({ text: '', left: false })
   // What was typed stays on screen for as long as it means the value held; a value set from outside replaces it.
   const text = Object.is(read(draft.text), value) ? draft.text : written
-  const { inputMode, keyboardType } = decimals ? decimalKeypad(locale) : { inputMode: 'numeric' } as TextInputProps
+  const { inputMode, keyboardType } = decimals ? decimalKeypad(locale) : ({ inputMode: 'numeric' } as TextInputProps)
 
   return (
     <TextField

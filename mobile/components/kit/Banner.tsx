@@ -20,21 +20,35 @@ interface Props {
   icon?: IconName
   title?: string
   message?: string | null
-  action?: { label: string, onPress: () => unknown } | false
+  action?: { label: string; onPress: () => unknown } | false
 }
 
 /** Says what is wrong or worth knowing, and what to do about it. */
 const Banner = ({ tone = 'info', icon = ICONS[tone], title, message, action }: Props): ReactElement => {
   const ink = { color: tones[tone].text }
   return (
-    <Row role={tone === 'danger' ? 'alert' : undefined} gap="md" style={[styles.banner, { backgroundColor: tones[tone].ground }]}>
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      gap="md"
+      style={[styles.banner, { backgroundColor: tones[tone].ground }]}
+    >
       <Icon name={icon} tone={tone} />
       <Row flex wrap justify="flex-end">
         <Stack gap="none" style={styles.words}>
-          {Boolean(title) && <Text variant="strong" style={ink}>{title}</Text>}
+          {Boolean(title) && (
+            <Text variant="strong" style={ink}>
+              {title}
+            </Text>
+          )}
           {Boolean(message) && <Text style={[styles.message, ink]}>{message}</Text>}
         </Stack>
-        {action && <Touchable onPress={() => action.onPress()} style={styles.action}><Text variant="strong" style={ink}>{action.label}</Text></Touchable>}
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="strong" style={ink}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </Row>
     </Row>
   )
@@ -45,7 +59,13 @@ const styles = StyleSheet.create({
   // With less room than this, the action goes under the words.
   words: { flexBasis: 196, flexGrow: 1, flexShrink: 1 },
   message: { fontSize: 14, lineHeight: 19 },
-  action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', alignItems: 'flex-end', marginVertical: -space.md },
+  action: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+    marginVertical: -space.md,
+  },
 })
 
 export default Banner

@@ -14,8 +14,18 @@ import Touchable from './Touchable'
 
 const Tab = ({ icon, label, onPress, current }: Action & { current?: boolean }): ReactElement => (
   <Touchable role="tab" aria-selected={Boolean(current)} onPress={onPress} style={styles.tab}>
-    <View style={[styles.mark, current && styles.current]}><Icon name={icon} size={24} color={current ? 'accent' : 'muted'} /></View>
-    <Text variant={current ? 'label' : 'caption'} color={current ? 'accentText' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>{label}</Text>
+    <View style={[styles.mark, current && styles.current]}>
+      <Icon name={icon} size={24} color={current ? 'accent' : 'muted'} />
+    </View>
+    <Text
+      variant={current ? 'label' : 'caption'}
+      color={current ? 'accentText' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.label}
+    >
+      {label}
+    </Text>
   </Touchable>
 )
 
@@ -24,7 +34,9 @@ const BottomBar = (): ReactElement => {
   const { name } = useRoute()
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      {TABS.map(({ screen, icon, label }) => <Tab key={screen} icon={icon} label={t(label)} current={screen === name} onPress={() => openTab(screen)} />)}
+      {TABS.map(({ screen, icon, label }) => (
+        <Tab key={screen} icon={icon} label={t(label)} current={screen === name} onPress={() => openTab(screen)} />
+      ))}
       <Tab icon="menu" label={t('common.more')} onPress={() => setDrawerOpen(true)} />
     </View>
   )
@@ -33,7 +45,14 @@ const BottomBar = (): ReactElement => {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   tab: { flex: 1, minHeight: sizes.control + space.xs, alignItems: 'center', justifyContent: 'center' },
-  mark: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, overflow: 'hidden' },
+  mark: {
+    width: 52,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
   current: { backgroundColor: colors.tint },
   label: { fontSize: 12 },
 })

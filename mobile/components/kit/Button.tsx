@@ -34,7 +34,20 @@ interface Props {
 }
 
 /** A button. It spins, and takes no second tap, while the promise from `onPress` is open. */
-const Button = ({ label, onPress, variant = 'primary', icon, small, flex, grow, loading, disabled, accessibilityLabel, style, testID }: Props): ReactElement => {
+const Button = ({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  small,
+  flex,
+  grow,
+  loading,
+  disabled,
+  accessibilityLabel,
+  style,
+  testID,
+}: Props): ReactElement => {
   const { busy, press } = useBusy(onPress)
   const { ground, edge, text } = VARIANTS[variant]
   const waiting = loading || busy
@@ -45,10 +58,23 @@ const Button = ({ label, onPress, variant = 'primary', icon, small, flex, grow, 
       testID={testID}
       disabled={disabled}
       onPress={waiting ? undefined : press}
-      style={[styles.button, small && styles.small, flex && styles.flex, grow && styles.grow, { backgroundColor: colors[ground], borderColor: colors[edge] }, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        flex && styles.flex,
+        grow && styles.grow,
+        { backgroundColor: colors[ground], borderColor: colors[edge] },
+        style,
+      ]}
     >
-      {waiting ? <ActivityIndicator aria-hidden size={20} color={colors[text]} /> : icon && <Icon name={icon} size={20} color={text} />}
-      <Text variant={small ? 'strong' : 'heading'} color={text} center>{label}</Text>
+      {waiting ? (
+        <ActivityIndicator aria-hidden size={20} color={colors[text]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={text} />
+      )}
+      <Text variant={small ? 'strong' : 'heading'} color={text} center>
+        {label}
+      </Text>
     </Touchable>
   )
 }

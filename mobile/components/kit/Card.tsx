@@ -20,11 +20,29 @@ interface Props {
 
 /** A white panel on the page. */
 const Card = ({ children, onPress, label, tone, flush, gap = 'sm', style, testID }: Props): ReactElement => {
-  const look = [styles.card, flush ? styles.flush : { padding: space.md, gap: space[gap] }, tone && { borderColor: tones[tone].text }, style]
+  const look = [
+    styles.card,
+    flush ? styles.flush : { padding: space.md, gap: space[gap] },
+    tone && { borderColor: tones[tone].text },
+    style,
+  ]
   const content = flush
-    ? Children.toArray(children).map((child, place) => <Fragment key={isValidElement(child) ? child.key : place}>{place > 0 && <Divider />}{child}</Fragment>)
+    ? Children.toArray(children).map((child, place) => (
+        <Fragment key={isValidElement(child) ? child.key : place}>
+          {place > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))
     : children
-  return onPress ? <Touchable label={label} testID={testID} onPress={onPress} style={look}>{content}</Touchable> : <View testID={testID} style={look}>{content}</View>
+  return onPress ? (
+    <Touchable label={label} testID={testID} onPress={onPress} style={look}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={testID} style={look}>
+      {content}
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({

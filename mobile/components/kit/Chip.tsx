@@ -32,7 +32,9 @@ const Chip = ({ label, onPress, selected, radio, icon, flex, disabled, accessibi
       style={[styles.chip, selected && styles.selected, flex && styles.flex]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant={selected ? 'strong' : 'body'} color={color} center style={styles.text}>{label}</Text>
+      <Text variant={selected ? 'strong' : 'body'} color={color} center style={styles.text}>
+        {label}
+      </Text>
     </Touchable>
   )
 }

@@ -26,7 +26,14 @@ export interface ChoicesProps<Value> {
 }
 
 /** One choice among a few, as chips. */
-const Choices = <Value = unknown>({ label, options, value, onChange, layout = 'wrap', disabled }: ChoicesProps<Value>): ReactElement => {
+const Choices = <Value = unknown,>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'wrap',
+  disabled,
+}: ChoicesProps<Value>): ReactElement => {
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={layout === 'wrap'} align="stretch">
       {options.map((option) => (
@@ -43,9 +50,19 @@ const Choices = <Value = unknown>({ label, options, value, onChange, layout = 'w
       ))}
     </Row>
   )
-  return layout === 'scroll'
-    ? <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.inset}>{chips}</ScrollView>
-    : chips
+  return layout === 'scroll' ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.inset}
+    >
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
+  )
 }
 
 const styles = StyleSheet.create({

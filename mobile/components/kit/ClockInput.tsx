@@ -35,7 +35,13 @@ const ClockInput = ({ mode, value, min, max, onChange, ...box }: ClockInputProps
   const open = (): void => {
     const start = toPicker(value || (mode === 'date' ? format.today : '12:00'))
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ mode, value: start, is24Hour: true, ...limits, onValueChange: (_event, picked) => pick(picked) })
+      DateTimePickerAndroid.open({
+        mode,
+        value: start,
+        is24Hour: true,
+        ...limits,
+        onValueChange: (_event, picked) => pick(picked),
+      })
     } else {
       setDraft(start)
     }
@@ -48,9 +54,19 @@ const ClockInput = ({ mode, value, min, max, onChange, ...box }: ClockInputProps
   const text = mode === 'date' && value ? format.day(value) : value
   return (
     <>
-      <PickerBox {...box} text={text || undefined} icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} onPress={open} />
+      <PickerBox
+        {...box}
+        text={text || undefined}
+        icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+        onPress={open}
+      />
       {draft && (
-        <Sheet visible title={box.label} onClose={() => setDraft(undefined)} footer={<Button label={t('common.done')} onPress={() => accept(draft)} />}>
+        <Sheet
+          visible
+          title={box.label}
+          onClose={() => setDraft(undefined)}
+          footer={<Button label={t('common.done')} onPress={() => accept(draft)} />}
+        >
           <DateTimePicker
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}

@@ -5,10 +5,30 @@ import { colors, sizes } from '@/config/theme'
 import type { ClockInputProps } from './ClockInput'
 import { boxStyles } from './InputBox'
 
-const style: CSSProperties = { flex: 1, minWidth: 0, height: sizes.touch, padding: 0, border: 0, background: 'none', color: colors.text, font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif', outline: 0 }
+const style: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  height: sizes.touch,
+  padding: 0,
+  border: 0,
+  background: 'none',
+  color: colors.text,
+  font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  outline: 0,
+}
 
 /** The browser's date or time input, whose value is wall-clock text already. */
-const ClockInput = ({ mode, label, value, min, max, onChange, invalid, disabled, testID }: ClockInputProps): ReactElement => {
+const ClockInput = ({
+  mode,
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  invalid,
+  disabled,
+  testID,
+}: ClockInputProps): ReactElement => {
   // On the way to 2027 a typed year is 0002, which no screen should be given.
   const [halfTyped, setHalfTyped] = useState<string>()
   const [focused, setFocused] = useState(false)
@@ -25,7 +45,14 @@ const ClockInput = ({ mode, label, value, min, max, onChange, invalid, disabled,
   }
 
   return (
-    <View style={[boxStyles.box, focused && boxStyles.focused, invalid && boxStyles.invalid, disabled && boxStyles.disabled]}>
+    <View
+      style={[
+        boxStyles.box,
+        focused && boxStyles.focused,
+        invalid && boxStyles.invalid,
+        disabled && boxStyles.disabled,
+      ]}
+    >
       <input
         type={mode}
         aria-label={label}

@@ -42,22 +42,48 @@ export const bind = <Props, Value, Next, Values extends FieldValues, Parsed>(
     <Controller
       control={control}
       name={name}
-      render={({ field: { value, onChange, onBlur, ref }, fieldState: { error } }) =>
-        <Input {...own as Props} value={value} onChange={onChange} onBlur={onBlur} inputRef={ref} error={error?.message} />}
+      render={({ field: { value, onChange, onBlur, ref }, fieldState: { error } }) => (
+        <Input
+          {...(own as Props)}
+          value={value}
+          onChange={onChange}
+          onBlur={onBlur}
+          inputRef={ref}
+          error={error?.message}
+        />
+      )}
     />
   )
 }
 
 /** Lets an input be used with `control` and `name`, as well as with `value` and `onChange`. */
-export const asField = <Props, Value, Next = Value>(Input: (props: Props & Held<Value, Next>) => ReactElement) =>
-  <Values extends FieldValues, Parsed>(props: Props & (Held<Value, Next> | InForm<Values, Parsed>)): ReactElement => bind<Props, Value, Next, Values, Parsed>(Input, props)
+export const asField =
+  <Props, Value, Next = Value>(Input: (props: Props & Held<Value, Next>) => ReactElement) =>
+  <Values extends FieldValues, Parsed>(props: Props & (Held<Value, Next> | InForm<Values, Parsed>)): ReactElement =>
+    bind<Props, Value, Next, Values, Parsed>(Input, props)
 
 /** A label over a control, and its fault or hint under it. */
-const Field = ({ label, hint, optional, flex, error, children }: FieldProps & { error?: string, children: ReactNode }): ReactElement => (
+const Field = ({
+  label,
+  hint,
+  optional,
+  flex,
+  error,
+  children,
+}: FieldProps & { error?: string; children: ReactNode }): ReactElement => (
   <Stack gap="xs" flex={flex} style={flex && { alignSelf: 'flex-start' }}>
-    <Text variant="label">{label}{optional && <Text variant="caption" style={{ fontWeight: '400' }}>{` (${t('common.optional')})`}</Text>}</Text>
+    <Text variant="label">
+      {label}
+      {optional && <Text variant="caption" style={{ fontWeight: '400' }}>{` (${t('common.optional')})`}</Text>}
+    </Text>
     {children}
-    {error ? <Text variant="caption" color="error" role="alert">{error}</Text> : Boolean(hint) && <Text variant="caption">{hint}</Text>}
+    {error ? (
+      <Text variant="caption" color="error" role="alert">
+        {error}
+      </Text>
+    ) : (
+      Boolean(hint) && <Text variant="caption">{hint}</Text>
+    )}
   </Stack>
 )
 

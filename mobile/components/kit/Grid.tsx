@@ -18,7 +18,11 @@ const Grid = ({ minWidth, gap = 'md', children }: Props): ReactElement => {
   const width = `${Math.floor(10_000 / Math.min(columns, cells.length)) / 100}%` as const
   return (
     <View onLayout={onLayout} style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -half }}>
-      {cells.map((cell, place) => <View key={isValidElement(cell) ? cell.key : place} style={{ width, padding: half }}>{cell}</View>)}
+      {cells.map((cell, place) => (
+        <View key={isValidElement(cell) ? cell.key : place} style={{ width, padding: half }}>
+          {cell}
+        </View>
+      ))}
     </View>
   )
 }

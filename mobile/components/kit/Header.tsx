@@ -27,8 +27,19 @@ const Bell = (): ReactElement => {
   const count = useRead(notificationApi.list, { query: { limit: 1 } }).data?.unread ?? 0
   return (
     <View>
-      <IconButton variant="onAccent" icon="bell" label={count > 0 ? t('common.unreadNotices', { count }) : t('common.notices')} onPress={() => navigation.navigate('Notifications')} />
-      {count > 0 && <View aria-hidden style={styles.badge}><Text allowFontScaling={false} style={styles.count}>{count > 99 ? '99+' : count}</Text></View>}
+      <IconButton
+        variant="onAccent"
+        icon="bell"
+        label={count > 0 ? t('common.unreadNotices', { count }) : t('common.notices')}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+      {count > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <Text allowFontScaling={false} style={styles.count}>
+            {count > 99 ? '99+' : count}
+          </Text>
+        </View>
+      )}
     </View>
   )
 }
@@ -49,11 +60,30 @@ const Header = ({ title, actions = [], menu = [] }: HeaderProps): ReactElement =
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <Row gap="none" style={styles.bar}>
-        {(back || guest) && <IconButton variant="onAccent" icon="arrow-left" label={t('common.back')} onPress={goBack} />}
-        <Text variant="title" role="heading" aria-level={1} color="onAccent" numberOfLines={1} flex style={styles.title}>{title}</Text>
+        {(back || guest) && (
+          <IconButton variant="onAccent" icon="arrow-left" label={t('common.back')} onPress={goBack} />
+        )}
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={1}
+          color="onAccent"
+          numberOfLines={1}
+          flex
+          style={styles.title}
+        >
+          {title}
+        </Text>
         {actions.map((action) => action && <IconButton key={action.label} variant="onAccent" {...action} />)}
         {isSection(name) && <Bell />}
-        {menu.some(Boolean) && <IconButton variant="onAccent" icon="dots-vertical" label={t('common.moreActions')} onPress={() => setMenuOpen(true)} />}
+        {menu.some(Boolean) && (
+          <IconButton
+            variant="onAccent"
+            icon="dots-vertical"
+            label={t('common.moreActions')}
+            onPress={() => setMenuOpen(true)}
+          />
+        )}
       </Row>
       <MenuSheet visible={menuOpen} onClose={() => setMenuOpen(false)} title={title} items={menu} />
     </View>
@@ -64,7 +94,16 @@ const styles = StyleSheet.create({
   ground: { backgroundColor: colors.accent },
   bar: { minHeight: sizes.header, paddingHorizontal: space.xs },
   title: { fontSize: 19, fontWeight: '600', paddingHorizontal: space.md },
-  badge: { position: 'absolute', top: 3, right: 1, minWidth: 18, paddingHorizontal: 4, borderRadius: radius.pill, backgroundColor: colors.inverse, pointerEvents: 'none' },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    right: 1,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inverse,
+    pointerEvents: 'none',
+  },
   count: { fontSize: 11, lineHeight: 18, fontWeight: '700', textAlign: 'center', color: colors.onAccent },
 })
 

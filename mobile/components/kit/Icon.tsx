@@ -13,7 +13,8 @@ interface Props {
 }
 
 /** An icon. Screen readers skip it, so what it means must also be in a text or a label. */
-const Icon = ({ name, size = 22, color = 'muted', tone }: Props): ReactElement =>
+const Icon = ({ name, size = 22, color = 'muted', tone }: Props): ReactElement => (
   <MaterialCommunityIcons aria-hidden name={name} size={size} color={tone ? tones[tone].text : colors[color]} />
+)
 
 export default Icon

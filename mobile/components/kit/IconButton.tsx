@@ -26,7 +26,15 @@ export interface Action {
 export type Actions = (Action | false | null | undefined)[]
 
 /** A round button with only an icon; `label` is what a screen reader says. */
-const IconButton = ({ icon, label, onPress, disabled, loading, variant = 'tonal', testID }: Action & {
+const IconButton = ({
+  icon,
+  label,
+  onPress,
+  disabled,
+  loading,
+  variant = 'tonal',
+  testID,
+}: Action & {
   variant?: keyof typeof VARIANTS
   loading?: boolean
   testID?: string
@@ -35,14 +43,30 @@ const IconButton = ({ icon, label, onPress, disabled, loading, variant = 'tonal'
   const { ground, mark } = VARIANTS[variant]
   const waiting = loading || busy
   return (
-    <Touchable label={label} testID={testID} disabled={disabled} onPress={waiting ? undefined : press} style={[styles.button, { backgroundColor: colors[ground] }]}>
-      {waiting ? <ActivityIndicator aria-hidden color={colors[mark]} /> : <Icon name={icon} size={variant === 'onAccent' ? 24 : 22} color={mark} />}
+    <Touchable
+      label={label}
+      testID={testID}
+      disabled={disabled}
+      onPress={waiting ? undefined : press}
+      style={[styles.button, { backgroundColor: colors[ground] }]}
+    >
+      {waiting ? (
+        <ActivityIndicator aria-hidden color={colors[mark]} />
+      ) : (
+        <Icon name={icon} size={variant === 'onAccent' ? 24 : 22} color={mark} />
+      )}
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touch, height: sizes.touch, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: sizes.touch,
+    height: sizes.touch,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 })
 
 export default IconButton

@@ -15,16 +15,44 @@ export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>
 }
 
-const end = (content: ReactNode): ReactNode => (typeof content === 'string' ? <Text color="muted" style={styles.unit}>{content}</Text> : content)
+const end = (content: ReactNode): ReactNode =>
+  typeof content === 'string' ? (
+    <Text color="muted" style={styles.unit}>
+      {content}
+    </Text>
+  ) : (
+    content
+  )
 
 /** The bare box that text is typed in, with no label over it: for a search or a message. */
-const InputBox = ({ label, invalid, disabled, small, prefix, suffix, value, onChangeText, onFocus, onBlur, style, ...input }: InputBoxProps): ReactElement => {
+const InputBox = ({
+  label,
+  invalid,
+  disabled,
+  small,
+  prefix,
+  suffix,
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: InputBoxProps): ReactElement => {
   const [focused, setFocused] = useState(false)
   // In a phone's sheet the new value arrives one render late, which would throw the caret to the end.
   const [justTyped, setJustTyped] = useState<string>()
   useEffect(() => setJustTyped(undefined), [justTyped])
   return (
-    <View style={[boxStyles.box, small && styles.small, focused && boxStyles.focused, invalid && boxStyles.invalid, disabled && boxStyles.disabled]}>
+    <View
+      style={[
+        boxStyles.box,
+        small && styles.small,
+        focused && boxStyles.focused,
+        invalid && boxStyles.invalid,
+        disabled && boxStyles.disabled,
+      ]}
+    >
       {end(prefix)}
       <TextInput
         aria-label={label}
@@ -33,7 +61,7 @@ const InputBox = ({ label, invalid, disabled, small, prefix, suffix, value, onCh
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         {...input}
-        value={value === undefined ? undefined : justTyped ?? value}
+        value={value === undefined ? undefined : (justTyped ?? value)}
         onChangeText={(text) => {
           setJustTyped(text)
           onChangeText?.(text)
@@ -74,7 +102,17 @@ export const boxStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   small: { minHeight: sizes.touch + 2, borderColor: colors.border },
   // Under 16, a phone's browser zooms in on a field. The box draws the focus ring.
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', paddingVertical: 10, paddingHorizontal: 0, fontSize: 16, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: 10,
+    paddingHorizontal: 0,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   unit: { flexShrink: 0 },
 })
 

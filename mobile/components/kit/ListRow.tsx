@@ -25,12 +25,26 @@ interface Props {
 }
 
 /** One row of a list, in a flush Card or a Sheet. */
-const ListRow = ({ title, subtitle, icon, left, right, children, onPress, label, danger, disabled, testID }: Props): ReactElement => {
+const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  left,
+  right,
+  children,
+  onPress,
+  label,
+  danger,
+  disabled,
+  testID,
+}: Props): ReactElement => {
   const content = (
     <>
       {left ?? (icon && <Icon name={icon} color={danger ? 'error' : 'muted'} />)}
       <Stack flex gap="none">
-        <Text variant="strong" color={danger ? 'error' : 'text'}>{title}</Text>
+        <Text variant="strong" color={danger ? 'error' : 'text'}>
+          {title}
+        </Text>
         {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
         {children}
       </Stack>
@@ -39,14 +53,27 @@ const ListRow = ({ title, subtitle, icon, left, right, children, onPress, label,
   )
   return (
     <Row gap="none" testID={testID}>
-      {onPress ? <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.main}>{content}</Touchable> : <View style={styles.main}>{content}</View>}
+      {onPress ? (
+        <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
       {Boolean(right) && <Row style={styles.right}>{right}</Row>}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1, minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  main: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
   right: { paddingRight: space.md, paddingVertical: space.xs },
 })
 

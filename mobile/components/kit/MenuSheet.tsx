@@ -14,18 +14,20 @@ interface Props {
 /** A list of things to do, within the thumb's reach. It closes on a choice. */
 const MenuSheet = ({ items, ...sheet }: Props): ReactElement => (
   <Sheet {...sheet} flush>
-    {items.filter((item) => !!item).map(({ label, onPress, ...row }) => (
-      <ListRow
-        key={label}
-        {...row}
-        title={label}
-        right={null}
-        onPress={() => {
-          sheet.onClose()
-          Promise.resolve(onPress()).catch(toastError)
-        }}
-      />
-    ))}
+    {items
+      .filter((item) => !!item)
+      .map(({ label, onPress, ...row }) => (
+        <ListRow
+          key={label}
+          {...row}
+          title={label}
+          right={null}
+          onPress={() => {
+            sheet.onClose()
+            Promise.resolve(onPress()).catch(toastError)
+          }}
+        />
+      ))}
   </Sheet>
 )
 

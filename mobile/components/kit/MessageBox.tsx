@@ -49,7 +49,17 @@ const MessageBox = ({ label, sendLabel, maxLength, value, onChange, onSend }: Pr
   return (
     <Row flex align="flex-end">
       <Stack flex>
-        <InputBox small multiline label={label} placeholder={label} maxLength={maxLength} value={value} onChangeText={onChange} style={styles.input} {...IS_WEB && inBrowser} />
+        <InputBox
+          small
+          multiline
+          label={label}
+          placeholder={label}
+          maxLength={maxLength}
+          value={value}
+          onChangeText={onChange}
+          style={styles.input}
+          {...(IS_WEB && inBrowser)}
+        />
       </Stack>
       <IconButton variant="primary" icon="send" label={sendLabel} disabled={blank} onPress={send} />
     </Row>

@@ -13,7 +13,12 @@ interface Props extends AmountProps {
   example?: number
 }
 
-const NumberInput = ({ decimals = 0, grouped = true, example = decimals > 0 ? 1.5 : 2400, ...props }: Props & Held<number, number | null>): ReactElement => {
+const NumberInput = ({
+  decimals = 0,
+  grouped = true,
+  example = decimals > 0 ? 1.5 : 2400,
+  ...props
+}: Props & Held<number, number | null>): ReactElement => {
   const { locale } = useFormat()
   return (
     <AmountInput

@@ -24,11 +24,19 @@ interface Props<Value> {
   onChange: (value: Value) => void
 }
 
-const SearchedOptions = <Value = unknown>({ options, row }: { options: readonly Option<Value>[], row: (option: Option<Value>) => ReactElement }): ReactElement => {
+const SearchedOptions = <Value = unknown,>({
+  options,
+  row,
+}: {
+  options: readonly Option<Value>[]
+  row: (option: Option<Value>) => ReactElement
+}): ReactElement => {
   const [search, setSearch] = useState('')
   return (
     <>
-      <View style={styles.search}><SearchField label={t('common.search')} onSearch={setSearch} /></View>
+      <View style={styles.search}>
+        <SearchField label={t('common.search')} onSearch={setSearch} />
+      </View>
       <FlatList
         role="radiogroup"
         data={options.filter(({ label, detail = '' }) => fold(`${label} ${detail}`).includes(fold(search)))}
@@ -44,7 +52,7 @@ const SearchedOptions = <Value = unknown>({ options, row }: { options: readonly 
 }
 
 /** A sheet to choose one option from. It closes on a choice. */
-const OptionSheet = <Value = unknown>({ options, value, onChange, ...sheet }: Props<Value>): ReactElement => {
+const OptionSheet = <Value = unknown,>({ options, value, onChange, ...sheet }: Props<Value>): ReactElement => {
   const row = (option: Option<Value>): ReactElement => {
     const chosen = option.value === value
     const choose = (): void => {
@@ -52,7 +60,14 @@ const OptionSheet = <Value = unknown>({ options, value, onChange, ...sheet }: Pr
       onChange(option.value)
     }
     return (
-      <Touchable key={String(option.value)} role="radio" aria-checked={chosen} disabled={option.disabled} onPress={choose} style={[styles.row, chosen && styles.chosen]}>
+      <Touchable
+        key={String(option.value)}
+        role="radio"
+        aria-checked={chosen}
+        disabled={option.disabled}
+        onPress={choose}
+        style={[styles.row, chosen && styles.chosen]}
+      >
         {option.icon && <Icon name={option.icon} />}
         <Stack flex gap="none">
           <Text variant={chosen ? 'strong' : 'body'}>{option.label}</Text>
@@ -63,15 +78,29 @@ const OptionSheet = <Value = unknown>({ options, value, onChange, ...sheet }: Pr
     )
   }
 
-  return options.length > MOST_WITHOUT_SEARCH
-    ? <Sheet {...sheet} scroll={false}><SearchedOptions options={options} row={row} /></Sheet>
-    : <Sheet {...sheet} flush><View role="radiogroup">{options.map(row)}</View></Sheet>
+  return options.length > MOST_WITHOUT_SEARCH ? (
+    <Sheet {...sheet} scroll={false}>
+      <SearchedOptions options={options} row={row} />
+    </Sheet>
+  ) : (
+    <Sheet {...sheet} flush>
+      <View role="radiogroup">{options.map(row)}</View>
+    </Sheet>
+  )
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   list: { paddingHorizontal: space.xs },
-  row: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.md },
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
   chosen: { backgroundColor: colors.tint },
 })
 

@@ -23,8 +23,17 @@ const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
     <Portal>
       <NavigationContext value={use(NavigationContext)}>
         <NavigationRouteContext value={use(NavigationRouteContext)}>
-          <View role="dialog" aria-modal aria-hidden={covered} aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{children}</KeyboardAvoidingView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-hidden={covered}
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={StyleSheet.absoluteFill}
+          >
+            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+              {children}
+            </KeyboardAvoidingView>
           </View>
         </NavigationRouteContext>
       </NavigationContext>

@@ -35,14 +35,23 @@ interface CellProps<Item> extends Pick<Props<Item>, 'renderItem'> {
   columns: number
 }
 
-const PlainCell = <Item extends object>({ item, index, columns, renderItem }: CellProps<Item>): ReactElement =>
+const PlainCell = <Item extends object>({ item, index, columns, renderItem }: CellProps<Item>): ReactElement => (
   <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item, index)}</View>
+)
 
 /** A FlatList would draw all of its rows again whenever it mounts more of them, or a read starts or ends. */
 const Cell = memo(PlainCell) as typeof PlainCell
 
 /** A list that loads as it scrolls and mounts only what shows. It fills a Screen or Sheet with `scroll={false}`. */
-const PagedList = <Item extends { id: string }>({ query, renderItem, empty, header, footer, columnWidth = Infinity, testID }: Props<Item>): ReactElement => {
+const PagedList = <Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  footer,
+  columnWidth = Infinity,
+  testID,
+}: Props<Item>): ReactElement => {
   const { columns, onLayout } = useColumns(columnWidth)
   const pull = usePullToRefresh(query.refetch)
   const paging = useScrollPaging(query)
@@ -56,12 +65,18 @@ const PagedList = <Item extends { id: string }>({ query, renderItem, empty, head
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => <Cell item={item} index={index} columns={columns} renderItem={renderItem} />}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-      ListFooterComponent={(
+      ListFooterComponent={
         <Stack style={styles.cell}>
-          <QueryView query={query}>{() => (query.hasNextPage ? !query.error && <Spinner /> : query.items.length === 0 && empty && <EmptyState {...empty} />)}</QueryView>
+          <QueryView query={query}>
+            {() =>
+              query.hasNextPage
+                ? !query.error && <Spinner />
+                : query.items.length === 0 && empty && <EmptyState {...empty} />
+            }
+          </QueryView>
           {footer}
         </Stack>
-      )}
+      }
       onLayout={onLayout}
       {...paging}
       onEndReachedThreshold={1.5}

@@ -18,9 +18,22 @@ interface Props {
 }
 
 /** Looks like a field, and opens a picker. */
-const PickerBox = ({ label, text, placeholder = t('common.choose'), icon = 'chevron-down', invalid, ...press }: Props): ReactElement => (
-  <Touchable {...press} label={`${label}: ${text ?? placeholder}`} style={[boxStyles.box, invalid && boxStyles.invalid]}>
-    <Text flex numberOfLines={2} color={text ? 'text' : 'muted'} style={{ fontSize: 16 }}>{text ?? placeholder}</Text>
+const PickerBox = ({
+  label,
+  text,
+  placeholder = t('common.choose'),
+  icon = 'chevron-down',
+  invalid,
+  ...press
+}: Props): ReactElement => (
+  <Touchable
+    {...press}
+    label={`${label}: ${text ?? placeholder}`}
+    style={[boxStyles.box, invalid && boxStyles.invalid]}
+  >
+    <Text flex numberOfLines={2} color={text ? 'text' : 'muted'} style={{ fontSize: 16 }}>
+      {text ?? placeholder}
+    </Text>
     <Icon name={icon} />
   </Touchable>
 )

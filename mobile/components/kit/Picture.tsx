@@ -21,7 +21,17 @@ interface Props {
 }
 
 /** A picture, kept on the device once seen. */
-const Picture = ({ uri, smallUri, label, width = '100%', height, aspectRatio = 4 / 3, fit = 'cover', icon = 'car-side', style }: Props): ReactElement => {
+const Picture = ({
+  uri,
+  smallUri,
+  label,
+  width = '100%',
+  height,
+  aspectRatio = 4 / 3,
+  fit = 'cover',
+  icon = 'car-side',
+  style,
+}: Props): ReactElement => {
   // It is tried again when the connection comes back.
   const attempt = `${useOnline()} ${uri}`
   const [failed, setFailed] = useState<string>()
@@ -38,13 +48,21 @@ const Picture = ({ uri, smallUri, label, width = '100%', height, aspectRatio = 4
           style={StyleSheet.absoluteFill}
           onError={() => setFailed(attempt)}
         />
-      ) : <Icon name={icon} size={28} color="inputBorder" />}
+      ) : (
+        <Icon name={icon} size={28} color="inputBorder" />
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colors.divider },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.divider,
+  },
 })
 
 export default Picture

@@ -6,11 +6,13 @@ import Row from './Row'
 import Text from './Text'
 
 /** A status, in words and in colour. It is as wide as its text, in a Stack as in a Row. */
-const Pill = ({ label, tone = 'neutral', icon }: { label: string, tone?: Tone, icon?: IconName }): ReactElement => (
+const Pill = ({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; icon?: IconName }): ReactElement => (
   <View style={styles.line}>
     <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].ground }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="label" numberOfLines={1} style={[styles.text, { color: tones[tone].text }]}>{label}</Text>
+      <Text variant="label" numberOfLines={1} style={[styles.text, { color: tones[tone].text }]}>
+        {label}
+      </Text>
     </Row>
   </View>
 )

@@ -31,13 +31,22 @@ interface Props extends HeaderProps {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode
   /** The floating button; its icon is a plus unless given. */
-  fab?: Omit<Action, 'icon'> & Partial<Action> | false
+  fab?: (Omit<Action, 'icon'> & Partial<Action>) | false
   /** Pull to refresh, when the screen scrolls. */
   onRefresh?: () => unknown
 }
 
 /** The frame of every screen: header, offline bar, safe areas, keyboard, footer and bottom bar. */
-const Screen = ({ children, scroll = true, width = 'page', tabs, footer, fab, onRefresh, ...header }: Props): ReactElement => {
+const Screen = ({
+  children,
+  scroll = true,
+  width = 'page',
+  tabs,
+  footer,
+  fab,
+  onRefresh,
+  ...header
+}: Props): ReactElement => {
   const desk = useIsDesk()
   const hasBar = isTab(useRoute().name) && !desk
   const signedIn = useSession((state) => state.signedIn)
@@ -50,13 +59,22 @@ const Screen = ({ children, scroll = true, width = 'page', tabs, footer, fab, on
   const room = underContent + (fab ? FAB_SIZE + space.lg : 0)
   const column = [styles.column, { maxWidth: WIDTHS[width] }]
   const floating = fab && (
-    <Touchable label={fab.label} onPress={() => fab.onPress()} style={[styles.fab, { bottom: space.lg + underContent }]}>
+    <Touchable
+      label={fab.label}
+      onPress={() => fab.onPress()}
+      style={[styles.fab, { bottom: space.lg + underContent }]}
+    >
       <Icon name={fab.icon ?? 'plus'} size={28} color="onAccent" />
     </Touchable>
   )
   const foot = Boolean(footer) && (
-    <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={[styles.footer, { paddingBottom: homeBar }]}>
-      <Stack gap="sm" padding="md" style={column}>{footer}</Stack>
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: homeBar }]}
+    >
+      <Stack gap="sm" padding="md" style={column}>
+        {footer}
+      </Stack>
     </View>
   )
 
@@ -64,16 +82,24 @@ const Screen = ({ children, scroll = true, width = 'page', tabs, footer, fab, on
     <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...header} />
       {signedIn && <SyncBar />}
-      {Boolean(tabs) && <View style={styles.tabs}><View style={column}>{tabs}</View></View>}
+      {Boolean(tabs) && (
+        <View style={styles.tabs}>
+          <View style={column}>{tabs}</View>
+        </View>
+      )}
       {scroll ? (
         <>
           <View style={styles.fill}>
             <KeyboardAwareScrollView
               bottomOffset={space.xxl + (footer ? footerHeight : 0)}
               keyboardShouldPersistTaps="handled"
-              refreshControl={onRefresh && <RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />}
+              refreshControl={
+                onRefresh && <RefreshControl {...pull} colors={[colors.brand]} tintColor={colors.brand} />
+              }
             >
-              <Stack padding="md" style={[column, { paddingBottom: space.xl + room }]}>{children}</Stack>
+              <Stack padding="md" style={[column, { paddingBottom: space.xl + room }]}>
+                {children}
+              </Stack>
             </KeyboardAwareScrollView>
             {floating}
           </View>
@@ -82,7 +108,9 @@ const Screen = ({ children, scroll = true, width = 'page', tabs, footer, fab, on
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -homeBar : 0} style={styles.fill}>
           <View style={styles.fill}>
-            <View style={[styles.fill, column]}><BottomRoom value={room}>{children}</BottomRoom></View>
+            <View style={[styles.fill, column]}>
+              <BottomRoom value={room}>{children}</BottomRoom>
+            </View>
             {floating}
           </View>
           {foot}

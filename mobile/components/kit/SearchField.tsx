@@ -45,7 +45,13 @@ const SearchField = ({ label, onSearch, initial = '', autoFocus }: Props): React
       onChangeText={type}
       onSubmitEditing={() => search.flush()}
       prefix={<Icon name="magnify" />}
-      suffix={text !== '' && <View style={{ marginRight: -space.md }}><IconButton variant="plain" icon="close" label={t('common.clear')} onPress={() => type('')} /></View>}
+      suffix={
+        text !== '' && (
+          <View style={{ marginRight: -space.md }}>
+            <IconButton variant="plain" icon="close" label={t('common.clear')} onPress={() => type('')} />
+          </View>
+        )
+      }
     />
   )
 }

@@ -9,7 +9,7 @@ import Text from './Text'
 interface Props {
   title: string
   /** A small text button beside the title, such as "See all". */
-  action?: { label: string, onPress: () => unknown } | false
+  action?: { label: string; onPress: () => unknown } | false
   children?: ReactNode
   testID?: string
 }
@@ -18,7 +18,9 @@ interface Props {
 const Section = ({ title, action, children, testID }: Props): ReactElement => (
   <Stack gap="sm" testID={testID} style={styles.section}>
     <Row>
-      <Text variant="overline" role="heading" aria-level={2} flex>{title}</Text>
+      <Text variant="overline" role="heading" aria-level={2} flex>
+        {title}
+      </Text>
       {action && <Button variant="text" small label={action.label} onPress={action.onPress} style={styles.action} />}
     </Row>
     {children}

@@ -10,20 +10,42 @@ interface Props<Value> extends FieldProps {
   placeholder?: string
 }
 
-const SelectInput = <Value = unknown>({ options, placeholder, value, onChange, ...field }: Props<Value> & Held<Value>): ReactElement => {
+const SelectInput = <Value = unknown,>({
+  options,
+  placeholder,
+  value,
+  onChange,
+  ...field
+}: Props<Value> & Held<Value>): ReactElement => {
   const [open, setOpen] = useState(false)
   const { label, disabled, error, testID } = field
   const text = options.find((option) => option.value === value)?.label
   return (
     <Field {...field}>
-      <PickerBox label={label} text={text} placeholder={placeholder} invalid={Boolean(error)} disabled={disabled} testID={testID} onPress={() => setOpen(true)} />
-      <OptionSheet visible={open} onClose={() => setOpen(false)} title={label} options={options} value={value} onChange={onChange} />
+      <PickerBox
+        label={label}
+        text={text}
+        placeholder={placeholder}
+        invalid={Boolean(error)}
+        disabled={disabled}
+        testID={testID}
+        onPress={() => setOpen(true)}
+      />
+      <OptionSheet
+        visible={open}
+        onClose={() => setOpen(false)}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </Field>
   )
 }
 
 /** One choice among many, made in a sheet. */
-const SelectField = <Value, Values extends FieldValues, Parsed>(props: Props<Value> & (Held<Value> | InForm<Values, Parsed>)): ReactElement =>
-  bind<Props<Value>, Value, Value, Values, Parsed>(SelectInput, props)
+const SelectField = <Value, Values extends FieldValues, Parsed>(
+  props: Props<Value> & (Held<Value> | InForm<Values, Parsed>),
+): ReactElement => bind<Props<Value>, Value, Value, Values, Parsed>(SelectInput, props)
 
 export default SelectField

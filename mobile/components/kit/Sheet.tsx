@@ -30,33 +30,62 @@ interface Props {
   testID?: string
 }
 
-const OpenSheet = ({ onClose, title, children, footer, unsaved, scroll = true, flush, testID }: Props): ReactElement => {
+const OpenSheet = ({
+  onClose,
+  title,
+  children,
+  footer,
+  unsaved,
+  scroll = true,
+  flush,
+  testID,
+}: Props): ReactElement => {
   const desk = useIsDesk()
   const insets = useSafeAreaInsets()
   const [shown] = useState(() => new Animated.Value(0))
   useEffect(() => Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver: !IS_WEB }).start(), [shown])
   const rise = { transform: [{ translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [space.xxl, 0] }) }] }
   const close = async (): Promise<void> => {
-    if (!unsaved || await confirmDiscard()) {
+    if (!unsaved || (await confirmDiscard())) {
       onClose()
     }
   }
 
   return (
     <Overlay label={title} onClose={close}>
-      <Animated.View testID="sheet-stage" style={[styles.stage, desk ? styles.deskStage : { paddingTop: insets.top + space.xl }, { opacity: shown }]}>
+      <Animated.View
+        testID="sheet-stage"
+        style={[styles.stage, desk ? styles.deskStage : { paddingTop: insets.top + space.xl }, { opacity: shown }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
-        <Animated.View testID={testID} style={[styles.panel, desk ? styles.dialog : { paddingBottom: insets.bottom }, !scroll && styles.tall, rise]}>
+        <Animated.View
+          testID={testID}
+          style={[styles.panel, desk ? styles.dialog : { paddingBottom: insets.bottom }, !scroll && styles.tall, rise]}
+        >
           <Row style={styles.head}>
-            <Text variant="title" role="heading" aria-level={2} flex style={styles.title}>{title}</Text>
+            <Text variant="title" role="heading" aria-level={2} flex style={styles.title}>
+              {title}
+            </Text>
             <IconButton variant="plain" icon="close" label={t('common.close')} onPress={() => void close()} />
           </Row>
           <BottomRoom value={0}>
-            {scroll
-              ? <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={flush ? styles.flush : styles.body}>{children}</ScrollView>
-              : <View style={styles.fill}>{children}</View>}
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroll}
+                contentContainerStyle={flush ? styles.flush : styles.body}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
           </BottomRoom>
-          {Boolean(footer) && <Stack gap="sm" style={styles.footer}>{footer}</Stack>}
+          {Boolean(footer) && (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
         </Animated.View>
       </Animated.View>
     </Overlay>

@@ -4,6 +4,8 @@ import { colors, space } from '@/config/theme'
 import { t } from '@/lang/i18n'
 
 /** Shows that something is on its way. */
-const Spinner = (): ReactElement => <ActivityIndicator aria-label={t('common.loading')} size={28} color={colors.brand} style={{ padding: space.xl }} />
+const Spinner = (): ReactElement => (
+  <ActivityIndicator aria-label={t('common.loading')} size={28} color={colors.brand} style={{ padding: space.xl }} />
+)
 
 export default Spinner

@@ -13,7 +13,14 @@ export interface StackProps extends ViewProps {
 
 /** Children one under another. */
 const Stack = ({ gap = 'md', padding, flex, align, justify, style, ...props }: StackProps): ReactElement => (
-  <View {...props} style={[{ gap: space[gap], padding: padding && space[padding], alignItems: align, justifyContent: justify }, flex && { flex: 1, minWidth: 0 }, style]} />
+  <View
+    {...props}
+    style={[
+      { gap: space[gap], padding: padding && space[padding], alignItems: align, justifyContent: justify },
+      flex && { flex: 1, minWidth: 0 },
+      style,
+    ]}
+  />
 )
 
 export default Stack

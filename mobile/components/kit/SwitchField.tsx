@@ -6,13 +6,38 @@ import Stack from './Stack'
 import Text from './Text'
 import Touchable from './Touchable'
 
-const SwitchInput = ({ label, hint, disabled, value, onChange, error, testID }: FieldProps & Held<boolean>): ReactElement => (
-  <Touchable role="switch" aria-checked={Boolean(value)} label={label} accessibilityHint={hint} testID={testID} disabled={disabled} onPress={() => onChange(!value)} style={[styles.row, disabled && styles.readable]}>
+const SwitchInput = ({
+  label,
+  hint,
+  disabled,
+  value,
+  onChange,
+  error,
+  testID,
+}: FieldProps & Held<boolean>): ReactElement => (
+  <Touchable
+    role="switch"
+    aria-checked={Boolean(value)}
+    label={label}
+    accessibilityHint={hint}
+    testID={testID}
+    disabled={disabled}
+    onPress={() => onChange(!value)}
+    style={[styles.row, disabled && styles.readable]}
+  >
     <Stack flex gap="none">
       <Text variant="strong">{label}</Text>
-      {error ? <Text variant="caption" color="error">{error}</Text> : Boolean(hint) && <Text variant="caption">{hint}</Text>}
+      {error ? (
+        <Text variant="caption" color="error">
+          {error}
+        </Text>
+      ) : (
+        Boolean(hint) && <Text variant="caption">{hint}</Text>
+      )}
     </Stack>
-    <View aria-hidden style={[styles.track, value && styles.on, disabled && styles.locked]}><View style={styles.thumb} /></View>
+    <View aria-hidden style={[styles.track, value && styles.on, disabled && styles.locked]}>
+      <View style={styles.thumb} />
+    </View>
   </Touchable>
 )
 

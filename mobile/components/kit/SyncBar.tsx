@@ -19,7 +19,9 @@ import UnsentActions from './UnsentActions'
 
 const Unsent = ({ entry }: { entry: OutboxEntry }): ReactElement => (
   <Card>
-    <Text variant="strong" selectable>{OutboxService.describe(entry)}</Text>
+    <Text variant="strong" selectable>
+      {OutboxService.describe(entry)}
+    </Text>
     {entry.refusal ? <Text color="error">{entry.refusal.message}</Text> : <Pill label={t('common.pending')} />}
     <UnsentActions entry={entry} />
   </Card>
@@ -39,19 +41,31 @@ const SyncBar = (): ReactElement | null => {
 
   const tone = refused > 0 ? 'danger' : 'neutral'
   const ink = { color: tones[tone].text }
-  const waiting = [!online && t('common.offlineTitle'), t('common.waiting', { count: entries.length })].filter(Boolean).join(' · ')
+  const waiting = [!online && t('common.offlineTitle'), t('common.waiting', { count: entries.length })]
+    .filter(Boolean)
+    .join(' · ')
   const state = entries.length > 0 ? waiting : t('common.offline')
   return (
     <>
       {(!online || stuck || refused > 0) && (
         <Row role="status" style={[styles.bar, { backgroundColor: tones[tone].ground }]}>
           <Icon name={refused > 0 ? 'alert-circle-outline' : 'cloud-off-outline'} size={18} tone={tone} />
-          <Text variant="label" flex style={[styles.text, ink]}>{refused > 0 ? t('common.refused', { count: refused }) : state}</Text>
-          {entries.length > 0 && <Touchable onPress={() => setOpen(true)} style={styles.review}><Text variant="strong" style={ink}>{t('common.review')}</Text></Touchable>}
+          <Text variant="label" flex style={[styles.text, ink]}>
+            {refused > 0 ? t('common.refused', { count: refused }) : state}
+          </Text>
+          {entries.length > 0 && (
+            <Touchable onPress={() => setOpen(true)} style={styles.review}>
+              <Text variant="strong" style={ink}>
+                {t('common.review')}
+              </Text>
+            </Touchable>
+          )}
         </Row>
       )}
       <Sheet visible={open} onClose={() => setOpen(false)} title={t('common.unsent')}>
-        {entries.map((entry) => <Unsent key={entry.id} entry={entry} />)}
+        {entries.map((entry) => (
+          <Unsent key={entry.id} entry={entry} />
+        ))}
       </Sheet>
     </>
   )

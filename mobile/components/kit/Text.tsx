@@ -12,7 +12,17 @@ interface Props extends TextProps {
 
 /** Text in one of the theme's styles. */
 const Text = ({ variant = 'body', color, center, flex, style, ...props }: Props): ReactElement => (
-  <NativeText {...props} style={[styles.text, typography[variant], color && { color: colors[color] }, center && styles.center, flex && styles.flex, style]} />
+  <NativeText
+    {...props}
+    style={[
+      styles.text,
+      typography[variant],
+      color && { color: colors[color] },
+      center && styles.center,
+      flex && styles.flex,
+      style,
+    ]}
+  />
 )
 
 const styles = StyleSheet.create({

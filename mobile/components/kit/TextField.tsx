@@ -21,18 +21,44 @@ const KINDS = {
   secret: { ...exact, autoComplete: 'off' },
 } satisfies Record<string, TextInputProps>
 
-type Passed = 'placeholder' | 'multiline' | 'maxLength' | 'autoFocus' | 'autoComplete' | 'onSubmitEditing' | 'inputMode' | 'keyboardType' | 'prefix' | 'suffix'
+type Passed =
+  | 'placeholder'
+  | 'multiline'
+  | 'maxLength'
+  | 'autoFocus'
+  | 'autoComplete'
+  | 'onSubmitEditing'
+  | 'inputMode'
+  | 'keyboardType'
+  | 'prefix'
+  | 'suffix'
 
 export interface TextFieldProps extends FieldProps, Pick<InputBoxProps, Passed> {
   kind?: keyof typeof KINDS
 }
 
-const TextInput = ({ label, hint, optional, flex, kind = 'text', value, onChange, error, inputRef, ...input }: TextFieldProps & Held<string>): ReactElement => {
+const TextInput = ({
+  label,
+  hint,
+  optional,
+  flex,
+  kind = 'text',
+  value,
+  onChange,
+  error,
+  inputRef,
+  ...input
+}: TextFieldProps & Held<string>): ReactElement => {
   const [revealed, setRevealed] = useState(false)
   const hidden = kind === 'password' || kind === 'newPassword' || kind === 'secret'
   const eye = hidden && (
     <View style={styles.eye}>
-      <IconButton variant="plain" icon={revealed ? 'eye-off-outline' : 'eye-outline'} label={t(revealed ? 'common.hideTyped' : 'common.showTyped')} onPress={() => setRevealed(!revealed)} />
+      <IconButton
+        variant="plain"
+        icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+        label={t(revealed ? 'common.hideTyped' : 'common.showTyped')}
+        onPress={() => setRevealed(!revealed)}
+      />
     </View>
   )
   return (

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react'
-import { type GestureResponderEvent, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native'
 import { IS_WEB } from '@/config/env.config'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -9,14 +16,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** react-native-web answers Space only on a button, though a browser's own checkboxes and radios do too. */
-const withSpaceKey = ({ role = 'button', onPress }: TouchableProps): object | undefined => (IS_WEB && role !== 'button' ? {
-  onKeyDown: (event: GestureResponderEvent & { key: string }) => {
-    if (event.key === ' ') {
-      event.preventDefault()
-      onPress?.(event)
-    }
-  },
-} : undefined)
+const withSpaceKey = ({ role = 'button', onPress }: TouchableProps): object | undefined =>
+  IS_WEB && role !== 'button'
+    ? {
+        onKeyDown: (event: GestureResponderEvent & { key: string }) => {
+          if (event.key === ' ') {
+            event.preventDefault()
+            onPress?.(event)
+          }
+        },
+      }
+    : undefined
 
 /** Anything that can be pressed: a button to screen readers, and dimmed under the finger. */
 const Touchable = ({ label, style, disabled, ...props }: TouchableProps): ReactElement => (
@@ -24,9 +34,14 @@ const Touchable = ({ label, style, disabled, ...props }: TouchableProps): ReactE
     role="button"
     aria-label={label}
     disabled={disabled}
-    {...!disabled && withSpaceKey(props)}
+    {...(!disabled && withSpaceKey(props))}
     {...props}
-    style={({ pressed, hovered }) => [hovered && styles.hovered, pressed && styles.pressed, disabled && styles.disabled, style]}
+    style={({ pressed, hovered }) => [
+      hovered && styles.hovered,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+      style,
+    ]}
   />
 )
 

@@ -55,7 +55,13 @@ const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => 
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingHorizontal: space.md, paddingTop: space.sm, backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  composer: {
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 })
 
 export default Composer

@@ -18,15 +18,25 @@ const ReplyTarget = ({ conversations, target, onChange }: Props): ReactElement =
   return (
     <Row>
       <Stack flex gap="none">
-        <Text variant="label" numberOfLines={1}>{t('conversations.replyTo', { where: nameOf(target) })}</Text>
-        <Text variant="caption" numberOfLines={1}>{detailOf(target, format)}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {t('conversations.replyTo', { where: nameOf(target) })}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {detailOf(target, format)}
+        </Text>
       </Stack>
-      {conversations.length > 1 && <Button small variant="tonal" label={t('conversations.change')} onPress={() => setChoosing(true)} />}
+      {conversations.length > 1 && (
+        <Button small variant="tonal" label={t('conversations.change')} onPress={() => setChoosing(true)} />
+      )}
       <OptionSheet
         visible={choosing}
         onClose={() => setChoosing(false)}
         title={t('conversations.chooseConversation')}
-        options={conversations.map((conversation) => ({ value: conversation.id, label: nameOf(conversation), detail: detailOf(conversation, format) }))}
+        options={conversations.map((conversation) => ({
+          value: conversation.id,
+          label: nameOf(conversation),
+          detail: detailOf(conversation, format),
+        }))}
         value={target.id}
         onChange={onChange}
       />

@@ -21,9 +21,21 @@ const SentMessage = ({ message }: { message: Message }): ReactElement => {
   }[state]
 
   return (
-    <Bubble ours={message.sender_business_id === member.business_id} body={message.body} caption={caption} failed={state === 'failed'}>
-      {state === 'failed' && message.conversation_id !== null
-        && <Button small variant="tonal" label={t('common.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params: { id } })} />}
+    <Bubble
+      ours={message.sender_business_id === member.business_id}
+      body={message.body}
+      caption={caption}
+      failed={state === 'failed'}
+    >
+      {state === 'failed' && message.conversation_id !== null && (
+        <Button
+          small
+          variant="tonal"
+          label={t('common.retry')}
+          loading={retry.isPending}
+          onPress={() => retry.mutate({ params: { id } })}
+        />
+      )}
     </Bubble>
   )
 }

@@ -10,7 +10,12 @@ import Bubble from './Bubble'
 const UnsentMessage = ({ entry: { id, payload, refusal } }: { entry: OutboxEntry<NewMessage> }): ReactElement => {
   const waiting = t(useOnline() ? 'conversations.sending' : 'common.pending')
   return (
-    <Bubble ours body={payload.body} caption={refusal ? t('conversations.notSent', { reason: refusal.message }) : waiting} failed={Boolean(refusal)}>
+    <Bubble
+      ours
+      body={payload.body}
+      caption={refusal ? t('conversations.notSent', { reason: refusal.message }) : waiting}
+      failed={Boolean(refusal)}
+    >
       {refusal && <UnsentActions entry={{ id, refusal }} />}
     </Bubble>
   )

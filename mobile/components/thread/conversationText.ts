@@ -8,4 +8,6 @@ export const nameOf = ({ name, via }: Conversation): string => `${name} · ${t(`
 
 /** What tells it from the lead's others. */
 export const detailOf = ({ via, phone, vehicle, created_at }: Conversation, format: Format): string =>
-  (via === 'messaging' ? formatPhone(phone) : [vehicle?.title, t('conversations.started', { when: format.when(created_at) })].filter(Boolean).join(' · '))
+  via === 'messaging'
+    ? formatPhone(phone)
+    : [vehicle?.title, t('conversations.started', { when: format.when(created_at) })].filter(Boolean).join(' · ')

@@ -25,25 +25,36 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const [first, days] = view === 'week' ? [mondayOf(date), 7] : [date, 1]
   const last = addDays(first, days - 1)
   const { from, to } = dayRange(view === 'toConfirm' ? format.today : first, format.zone, days)
-  const narrowed = view === 'toConfirm' ? { state: 'pending', in_sight: 'true' } as const : { to: to.toISOString() }
+  const narrowed = view === 'toConfirm' ? ({ state: 'pending', in_sight: 'true' } as const) : { to: to.toISOString() }
   const appointments = usePages(appointmentApi.list, { query: { from: from.toISOString(), ...narrowed } })
   const hasNoHours = useRead(appointmentApi.availability).data?.items.length === 0
 
   const goTo = (next?: string) => () => navigation.setParams({ date: next })
   const editHours = (): void => navigation.navigate('Availability')
-  const dateOf = (appointment?: Appointment): string | undefined => appointment && format.wallClock(appointment.starts_at).date
+  const dateOf = (appointment?: Appointment): string | undefined =>
+    appointment && format.wallClock(appointment.starts_at).date
   const renderItem = (appointment: Appointment, place: number): ReactElement => {
     const day = dateOf(appointment)
     const card = <AppointmentCard appointment={appointment} />
-    return day && view !== 'day' && day !== dateOf(appointments.items[place - 1]) ? <Section title={format.date(day, 'longDay')}>{card}</Section> : card
+    return day && view !== 'day' && day !== dateOf(appointments.items[place - 1]) ? (
+      <Section title={format.date(day, 'longDay')}>{card}</Section>
+    ) : (
+      card
+    )
   }
   const header = (
     <>
-      {hasNoHours && isOwner && <Banner message={t('agenda.noHours')} action={{ label: t('agenda.setHours'), onPress: editHours }} />}
+      {hasNoHours && isOwner && (
+        <Banner message={t('agenda.noHours')} action={{ label: t('agenda.setHours'), onPress: editHours }} />
+      )}
       {view !== 'toConfirm' && (
         <Row gap="xs">
-          <Text variant="heading" role="heading" aria-level={2} flex>{view === 'week' ? `${format.date(first)} – ${format.date(last)}` : format.day(date)}</Text>
-          {(format.today < first || format.today > last) && <Button small variant="text" label={t('common.today')} onPress={goTo()} />}
+          <Text variant="heading" role="heading" aria-level={2} flex>
+            {view === 'week' ? `${format.date(first)} – ${format.date(last)}` : format.day(date)}
+          </Text>
+          {(format.today < first || format.today > last) && (
+            <Button small variant="text" label={t('common.today')} onPress={goTo()} />
+          )}
           <IconButton icon="chevron-left" label={t('agenda.earlier')} onPress={goTo(addDays(date, -days))} />
           <IconButton icon="chevron-right" label={t('agenda.later')} onPress={goTo(addDays(date, days))} />
         </Row>
@@ -51,7 +62,13 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
     </>
   )
 
-  const tabs = <Tabs options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+  const tabs = (
+    <Tabs
+      options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))}
+      value={view}
+      onChange={(value) => navigation.setParams({ view: value })}
+    />
+  )
 
   return (
     <Screen
@@ -66,9 +83,18 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
         query={appointments}
         header={header}
         renderItem={renderItem}
-        empty={view === 'toConfirm' ? { icon: 'calendar-check', title: t('agenda.allConfirmed') } : { icon: 'calendar-blank', title: t('agenda.empty'), message: t('agenda.emptyHint') }}
+        empty={
+          view === 'toConfirm'
+            ? { icon: 'calendar-check', title: t('agenda.allConfirmed') }
+            : { icon: 'calendar-blank', title: t('agenda.empty'), message: t('agenda.emptyHint') }
+        }
       />
-      <LeadPicker visible={picking} title={t('agenda.bookFor')} onClose={() => setPicking(false)} onPick={({ id }) => navigation.navigate('AppointmentForm', { leadId: id })} />
+      <LeadPicker
+        visible={picking}
+        title={t('agenda.bookFor')}
+        onClose={() => setPicking(false)}
+        onPick={({ id }) => navigation.navigate('AppointmentForm', { leadId: id })}
+      />
     </Screen>
   )
 }

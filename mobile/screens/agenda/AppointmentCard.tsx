@@ -1,5 +1,11 @@
 import { type Appointment, appointmentApi, reportApi } from '@forecourt/contract'
-import { APPOINTMENT_KIND_NAMES, APPOINTMENT_MOVES, type AppointmentState, HOLDING_STATES, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
+import {
+  APPOINTMENT_KIND_NAMES,
+  APPOINTMENT_MOVES,
+  type AppointmentState,
+  HOLDING_STATES,
+  VEHICLE_STATUS_NAMES,
+} from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -16,7 +22,13 @@ import { toast } from '@/utils/toast'
 import { appointmentText, textThem } from './appointmentText'
 import RescheduleSheet from './RescheduleSheet'
 
-const TONES: Record<AppointmentState, Tone> = { pending: 'warning', confirmed: 'info', done: 'success', no_show: 'danger', cancelled: 'neutral' }
+const TONES: Record<AppointmentState, Tone> = {
+  pending: 'warning',
+  confirmed: 'info',
+  done: 'success',
+  no_show: 'danger',
+  cancelled: 'neutral',
+}
 
 /** The states that the customer would want to hear of. */
 const NEWS: AppointmentState[] = ['confirmed', 'cancelled']
@@ -37,7 +49,11 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
   const [open, setOpen] = useState<'menu' | 'reschedule' | 'tell'>()
   const change = useWrite(appointmentApi.change, {
     refreshes: [reportApi],
-    onSuccess: (changed) => toast(t(`agenda.${changed.state}`), NEWS.includes(changed.state) && new Date(starts_at) > format.now ? textThem(changed, format) : undefined),
+    onSuccess: (changed) =>
+      toast(
+        t(`agenda.${changed.state}`),
+        NEWS.includes(changed.state) && new Date(starts_at) > format.now ? textThem(changed, format) : undefined,
+      ),
   })
 
   const moveTo = (next: AppointmentState) => () => change.mutate({ params: { id }, body: { state: next } })
@@ -45,7 +61,15 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
   const holds = HOLDING_STATES.includes(state)
   const name = lead?.name ?? t('agenda.colleagues')
   const cancel = async (): Promise<void> => {
-    if (await confirm({ title: t('agenda.cancelTitle'), message: t('agenda.cancelMessage', { name }), action: t('agenda.cancel'), cancel: t('common.keep'), danger: true })) {
+    if (
+      await confirm({
+        title: t('agenda.cancelTitle'),
+        message: t('agenda.cancelMessage', { name }),
+        action: t('agenda.cancel'),
+        cancel: t('common.keep'),
+        danger: true,
+      })
+    ) {
       moveTo('cancelled')()
     }
   }
@@ -55,9 +79,18 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
     can('done') && { icon: 'check-all', label: t('agenda.markDone'), onPress: moveTo('done') },
     can('no_show') && { icon: 'account-off-outline', label: t('agenda.markNoShow'), onPress: moveTo('no_show') },
     !holds && { icon: 'undo', label: t('agenda.restore'), onPress: moveTo(can('pending') ? 'pending' : 'confirmed') },
-    NEWS.includes(state) && { icon: 'message-text-outline', label: t('conversations.tell'), onPress: () => setOpen('tell') },
+    NEWS.includes(state) && {
+      icon: 'message-text-outline',
+      label: t('conversations.tell'),
+      onPress: () => setOpen('tell'),
+    },
     !onLead && !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => dial(lead.phone) },
-    !onLead && !!lead_id && { icon: 'account-outline', label: t('agenda.openLead'), onPress: () => navigation.navigate('Lead', { id: lead_id }) },
+    !onLead &&
+      !!lead_id && {
+        icon: 'account-outline',
+        label: t('agenda.openLead'),
+        onPress: () => navigation.navigate('Lead', { id: lead_id }),
+      },
     can('cancelled') && { icon: 'calendar-remove', label: t('agenda.cancel'), danger: true, onPress: cancel },
   ]
   const day = format.day(format.wallClock(starts_at).date)
@@ -72,13 +105,15 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
         <Stack gap="none">
           <ListRow
             title={onLead ? day : name}
-            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone].filter(Boolean).join(' · ')}
-            left={(
+            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone]
+              .filter(Boolean)
+              .join(' · ')}
+            left={
               <Stack gap="none" align="center">
                 <Text variant="heading">{format.instant(starts_at, 'time')}</Text>
                 <Text variant="caption">{format.instant(ends_at, 'time')}</Text>
               </Stack>
-            )}
+            }
             onPress={lead ? () => setOpen('menu') : undefined}
           >
             {!waits && <Row style={styles.state}>{pill}</Row>}
@@ -86,15 +121,32 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
           {waits && (
             <Row justify="space-between" style={styles.answer}>
               <Row>{pill}</Row>
-              <Button small variant="tonal" icon="check" label={t('agenda.confirm')} loading={change.isPending} onPress={moveTo('confirmed')} />
+              <Button
+                small
+                variant="tonal"
+                icon="check"
+                label={t('agenda.confirm')}
+                loading={change.isPending}
+                onPress={moveTo('confirmed')}
+              />
             </Row>
           )}
         </Stack>
       </Card>
-      <MenuSheet visible={open === 'menu'} onClose={() => setOpen(undefined)} title={`${name} · ${format.when(starts_at)}`} items={actions} />
+      <MenuSheet
+        visible={open === 'menu'}
+        onClose={() => setOpen(undefined)}
+        title={`${name} · ${format.when(starts_at)}`}
+        items={actions}
+      />
       {open === 'reschedule' && <RescheduleSheet appointment={appointment} onClose={() => setOpen(undefined)} />}
       {open === 'tell' && lead && lead_id && (
-        <TellSheet title={t('conversations.tell')} lead={{ id: lead_id, phone: lead.phone }} text={appointmentText(appointment, format)} onClose={() => setOpen(undefined)} />
+        <TellSheet
+          title={t('conversations.tell')}
+          lead={{ id: lead_id, phone: lead.phone }}
+          text={appointmentText(appointment, format)}
+          onClose={() => setOpen(undefined)}
+        />
       )}
     </>
   )

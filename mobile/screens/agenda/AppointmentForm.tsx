@@ -25,11 +25,15 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
   const format = useFormat()
   const form = useZodForm(schema, { defaultValues: { kind: 'visit', date: format.today, time: '' } })
   const allowLeaving = useLeaveGuard(form.formState.isDirty)
-  const [car, setCar] = useState<Pick<VehicleSummary, 'id' | 'title'> | undefined>(lead.vehicles.find(({ status }) => status !== 'sold'))
+  const [car, setCar] = useState<Pick<VehicleSummary, 'id' | 'title'> | undefined>(
+    lead.vehicles.find(({ status }) => status !== 'sold'),
+  )
   const [picking, setPicking] = useState(false)
   const create = useWrite(appointmentApi.create, { refreshes: [reportApi], onError: () => true })
   const save = form.submit(async ({ kind, ...when }) => {
-    const booked = await create.mutateAsync({ body: { lead_id: lead.id, kind, vehicle_id: car?.id, starts_at: instantAt(when, format.zone).toISOString() } })
+    const booked = await create.mutateAsync({
+      body: { lead_id: lead.id, kind, vehicle_id: car?.id, starts_at: instantAt(when, format.zone).toISOString() },
+    })
     toast(t('agenda.booked', { when: format.when(booked.starts_at) }), textThem(booked, format))
     allowLeaving()
     navigation.popTo('Lead', { id: lead.id })
@@ -38,11 +42,24 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
 
   return (
     <Screen title={t('agenda.book')} width="form" footer={<Button label={t('agenda.bookIt')} onPress={save} />}>
-      <Card flush><ListRow icon="account-outline" title={lead.name} subtitle={formatPhone(lead.phone)} /></Card>
+      <Card flush>
+        <ListRow icon="account-outline" title={lead.name} subtitle={formatPhone(lead.phone)} />
+      </Card>
       <ChoiceField control={form.control} name="kind" label={t('agenda.kind')} options={kinds} layout="fill" />
-      <OptionalPick label={t('agenda.car')} text={car?.title} onPick={() => setPicking(true)} onClear={() => setCar(undefined)} />
-      <FormProvider {...form}><WhenFields /></FormProvider>
-      <VehiclePicker visible={picking} onClose={() => setPicking(false)} onPick={(picked) => setCar({ id: picked.id, title: vehicleTitle(picked) })} />
+      <OptionalPick
+        label={t('agenda.car')}
+        text={car?.title}
+        onPick={() => setPicking(true)}
+        onClear={() => setCar(undefined)}
+      />
+      <FormProvider {...form}>
+        <WhenFields />
+      </FormProvider>
+      <VehiclePicker
+        visible={picking}
+        onClose={() => setPicking(false)}
+        onPick={(picked) => setCar({ id: picked.id, title: vehicleTitle(picked) })}
+      />
     </Screen>
   )
 }
@@ -50,7 +67,13 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
 /** Books a visit or a test drive for a lead. */
 const AppointmentForm = ({ route }: ScreenProps<'AppointmentForm'>): ReactElement => {
   const lead = useLead(route.params.leadId)
-  return lead.data ? <Booking lead={lead.data} /> : <Screen title={t('agenda.book')}><QueryView query={lead} /></Screen>
+  return lead.data ? (
+    <Booking lead={lead.data} />
+  ) : (
+    <Screen title={t('agenda.book')}>
+      <QueryView query={lead} />
+    </Screen>
+  )
 }
 
 export default AppointmentForm

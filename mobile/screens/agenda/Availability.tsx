@@ -29,20 +29,38 @@ const Availability = (): ReactElement => {
         <QueryView query={hours}>
           {({ items }) => (
             <>
-              {items.length === 0 ? <Banner tone="warning" message={t('agenda.noHours')} /> : (
+              {items.length === 0 ? (
+                <Banner tone="warning" message={t('agenda.noHours')} />
+              ) : (
                 <Card flush>
-                  {weekOf(format.today).flatMap((date) => items.map(({ weekday, start_time, end_time, slot_minutes }, place) => weekday === weekdayOf(date) && (
-                    <ListRow
-                      key={place}
-                      left={<Text variant="strong" color="accentText" style={{ minWidth: sizes.touch }}>{shortWeekday(date, format)}</Text>}
-                      title={`${start_time}–${end_time}`}
-                      subtitle={t('agenda.slotsOf', { count: slot_minutes })}
-                      onPress={isOwner ? () => setEditing({ place }) : undefined}
-                    />
-                  )))}
+                  {weekOf(format.today).flatMap((date) =>
+                    items.map(
+                      ({ weekday, start_time, end_time, slot_minutes }, place) =>
+                        weekday === weekdayOf(date) && (
+                          <ListRow
+                            key={place}
+                            left={
+                              <Text variant="strong" color="accentText" style={{ minWidth: sizes.touch }}>
+                                {shortWeekday(date, format)}
+                              </Text>
+                            }
+                            title={`${start_time}–${end_time}`}
+                            subtitle={t('agenda.slotsOf', { count: slot_minutes })}
+                            onPress={isOwner ? () => setEditing({ place }) : undefined}
+                          />
+                        ),
+                    ),
+                  )}
                 </Card>
               )}
-              {isOwner && <Button variant={items.length === 0 ? 'primary' : 'secondary'} icon="plus" label={t('agenda.addHours')} onPress={() => setEditing({})} />}
+              {isOwner && (
+                <Button
+                  variant={items.length === 0 ? 'primary' : 'secondary'}
+                  icon="plus"
+                  label={t('agenda.addHours')}
+                  onPress={() => setEditing({})}
+                />
+              )}
               {editing && <OpeningSheet openings={items} place={editing.place} onClose={() => setEditing(undefined)} />}
             </>
           )}

@@ -10,7 +10,9 @@ const LeadAppointments = ({ leadId }: { leadId: string }): ReactElement | null =
   const appointments = useRead(appointmentApi.list, { query: { lead_id: leadId, limit: 100 } }).data?.items ?? []
   return appointments.length === 0 ? null : (
     <Section title={t('agenda.appointments')}>
-      {[...appointments].reverse().map((appointment) => <AppointmentCard key={appointment.id} appointment={appointment} onLead />)}
+      {[...appointments].reverse().map((appointment) => (
+        <AppointmentCard key={appointment.id} appointment={appointment} onLead />
+      ))}
     </Section>
   )
 }

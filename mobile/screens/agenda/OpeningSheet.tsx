@@ -23,17 +23,29 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
   const format = useFormat()
   const edited = place === undefined ? undefined : openings[place]
   const form = useZodForm(openingSchema, { defaultValues: edited ?? USUAL })
-  const [days, setDays] = useState(edited ? [edited.weekday] : [1, 2, 3, 4, 5].filter((day) => !openings.some(({ weekday }) => weekday === day)))
-  const write = useWrite(appointmentApi.saveAvailability, { success: t('common.saved'), onSuccess: onClose, onError: () => true })
+  const [days, setDays] = useState(
+    edited ? [edited.weekday] : [1, 2, 3, 4, 5].filter((day) => !openings.some(({ weekday }) => weekday === day)),
+  )
+  const write = useWrite(appointmentApi.saveAvailability, {
+    success: t('common.saved'),
+    onSuccess: onClose,
+    onError: () => true,
+  })
   const others = openings.filter((opening) => opening !== edited)
-  const save = form.submit((hours) => write.mutateAsync({ body: { items: [...others, ...days.map((weekday) => ({ ...hours, weekday }))] } }))
+  const save = form.submit((hours) =>
+    write.mutateAsync({ body: { items: [...others, ...days.map((weekday) => ({ ...hours, weekday }))] } }),
+  )
   const replace = useWrite(appointmentApi.saveAvailability)
   const remove = async (): Promise<void> => {
     await replace.mutateAsync({ body: { items: others } })
     onClose()
-    toast(t('agenda.hoursRemoved'), { label: t('common.undo'), onPress: () => replace.mutate({ body: { items: openings } }) })
+    toast(t('agenda.hoursRemoved'), {
+      label: t('common.undo'),
+      onPress: () => replace.mutate({ body: { items: openings } }),
+    })
   }
-  const toggle = (day: number): void => setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])
+  const toggle = (day: number): void =>
+    setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])
 
   return (
     <Sheet
@@ -41,17 +53,23 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
       onClose={onClose}
       unsaved={form.formState.isDirty}
       title={t(edited ? 'common.availability' : 'agenda.addHours')}
-      footer={(
+      footer={
         <Row>
           {edited && <Button flex variant="dangerText" label={t('common.remove')} onPress={remove} />}
           <Button flex label={t('common.save')} disabled={days.length === 0} onPress={save} />
         </Row>
-      )}
+      }
     >
       <Field label={t('common.days')}>
         <Row gap="xs">
           {weekOf(format.today).map((date) => (
-            <Chip key={date} flex label={shortWeekday(date, format)} selected={days.includes(weekdayOf(date))} onPress={() => toggle(weekdayOf(date))} />
+            <Chip
+              key={date}
+              flex
+              label={shortWeekday(date, format)}
+              selected={days.includes(weekdayOf(date))}
+              onPress={() => toggle(weekdayOf(date))}
+            />
           ))}
         </Row>
       </Field>

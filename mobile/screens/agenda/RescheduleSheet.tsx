@@ -12,7 +12,13 @@ import { textThem } from './appointmentText'
 import WhenFields, { whenSchema } from './WhenFields'
 
 /** Moves an appointment to another time. Mount it only while it is open. */
-const RescheduleSheet = ({ appointment: { id, starts_at }, onClose }: { appointment: Appointment, onClose: () => void }): ReactElement => {
+const RescheduleSheet = ({
+  appointment: { id, starts_at },
+  onClose,
+}: {
+  appointment: Appointment
+  onClose: () => void
+}): ReactElement => {
   const format = useFormat()
   const form = useZodForm(whenSchema, { defaultValues: format.wallClock(starts_at) })
   const change = useWrite(appointmentApi.change, {
@@ -23,11 +29,20 @@ const RescheduleSheet = ({ appointment: { id, starts_at }, onClose }: { appointm
       toast(t('agenda.moved'), textThem(moved, format))
     },
   })
-  const save = form.submit((when) => change.mutateAsync({ params: { id }, body: { starts_at: instantAt(when, format.zone).toISOString() } }))
+  const save = form.submit((when) =>
+    change.mutateAsync({ params: { id }, body: { starts_at: instantAt(when, format.zone).toISOString() } }),
+  )
 
   return (
-    <Sheet visible onClose={onClose} title={t('agenda.reschedule')} footer={<Button label={t('common.save')} onPress={save} />}>
-      <FormProvider {...form}><WhenFields exceptId={id} /></FormProvider>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('agenda.reschedule')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <FormProvider {...form}>
+        <WhenFields exceptId={id} />
+      </FormProvider>
     </Sheet>
   )
 }

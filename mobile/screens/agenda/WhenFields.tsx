@@ -12,14 +12,25 @@ export const whenSchema = z.object({ date: localDate, time: wallTime })
 
 /** The date and time of a form that has `whenSchema`'s fields, with the times that are free and taken that day and the server's refusal. */
 const WhenFields = ({ exceptId }: { exceptId?: string }): ReactElement => {
-  const { control, watch, setValue, formState: { errors } } = useFormContext<z.output<typeof whenSchema>>()
+  const {
+    control,
+    watch,
+    setValue,
+    formState: { errors },
+  } = useFormContext<z.output<typeof whenSchema>>()
   const format = useFormat()
   const date = localDate.safeParse(watch('date')).data
   const { from, to } = dayRange(date ?? format.today, format.zone)
-  const held = useRead(appointmentApi.list, { query: { from: from.toISOString(), to: to.toISOString(), limit: 100 } }, { fleeting: true }).data?.items
-    .filter(({ id, state }) => id !== exceptId && HOLDING_STATES.includes(state))
+  const held = useRead(
+    appointmentApi.list,
+    { query: { from: from.toISOString(), to: to.toISOString(), limit: 100 } },
+    { fleeting: true },
+  )
+    .data?.items.filter(({ id, state }) => id !== exceptId && HOLDING_STATES.includes(state))
     .map(({ starts_at, ends_at }) => ({ starts_at: new Date(starts_at), ends_at: new Date(ends_at) }))
-  const taken = held?.map(({ starts_at, ends_at }) => `${format.instant(starts_at, 'time')}–${format.instant(ends_at, 'time')}`)
+  const taken = held?.map(
+    ({ starts_at, ends_at }) => `${format.instant(starts_at, 'time')}–${format.instant(ends_at, 'time')}`,
+  )
   const openings = useRead(appointmentApi.availability).data?.items ?? []
   const free = (date && held ? freeSlots(slotsFrom(openings, format.zone, date, 1), held) : [])
     .filter(({ starts_at }) => starts_at > format.now)
@@ -39,7 +50,11 @@ const WhenFields = ({ exceptId }: { exceptId?: string }): ReactElement => {
           onChange={(time: string) => setValue('time', time, { shouldDirty: true, shouldValidate: true })}
         />
       )}
-      {date && taken && <Text variant="caption">{taken.length > 0 ? t('agenda.taken', { times: taken.join(', ') }) : t('agenda.allFree')}</Text>}
+      {date && taken && (
+        <Text variant="caption">
+          {taken.length > 0 ? t('agenda.taken', { times: taken.join(', ') }) : t('agenda.allFree')}
+        </Text>
+      )}
       {errors.root && <Banner tone="danger" message={errors.root.message} />}
     </>
   )

@@ -11,11 +11,22 @@ export const appointmentText = ({ kind, state, vehicle, starts_at }: Appointment
   const { name, address } = currentBusiness()
   const what = [APPOINTMENT_KIND_NAMES[kind][currentLanguage()], vehicle?.title].filter(Boolean).join(', ')
   const cancelled = state === 'cancelled'
-  return [t(cancelled ? 'agenda.cancelledText' : 'agenda.bookedText', { business: name, what, when: format.instant(starts_at) }), !cancelled && address].filter(Boolean).join('\n')
+  return [
+    t(cancelled ? 'agenda.cancelledText' : 'agenda.bookedText', {
+      business: name,
+      what,
+      when: format.instant(starts_at),
+    }),
+    !cancelled && address,
+  ]
+    .filter(Boolean)
+    .join('\n')
 }
 
 /** For a toast: the customer hears of a change only if someone tells them. */
 export const textThem = (appointment: Appointment, format: Format): ToastAction | undefined => {
   const phone = appointment.lead?.phone
-  return phone ? { label: t('agenda.textThem'), onPress: () => composeSms(phone, appointmentText(appointment, format)) } : undefined
+  return phone
+    ? { label: t('agenda.textThem'), onPress: () => composeSms(phone, appointmentText(appointment, format)) }
+    : undefined
 }

@@ -2,7 +2,19 @@ import { APPRAISAL_STATES, appraisalApi, appraisalSchema, type Appraisal as Appr
 import { formatPhone, vehicleTitle } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Card, ChoiceField, IconButton, ListRow, MoneyField, QueryView, Screen, Stack, Text } from '@/components/kit'
+import {
+  Banner,
+  Button,
+  Card,
+  ChoiceField,
+  IconButton,
+  ListRow,
+  MoneyField,
+  QueryView,
+  Screen,
+  Stack,
+  Text,
+} from '@/components/kit'
 import TellSheet from '@/components/TellSheet'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -28,14 +40,20 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
   const move = useWrite(appraisalApi.change)
   const business = useBusiness()
   const [telling, setTelling] = useState(false)
-  const states = APPRAISAL_STATES.map((value) => ({ value, label: t(`appraisals.${value}`), disabled: value === 'offered' && offered_cents === null }))
+  const states = APPRAISAL_STATES.map((value) => ({
+    value,
+    label: t(`appraisals.${value}`),
+    disabled: value === 'offered' && offered_cents === null,
+  }))
 
   return (
     <>
       <AppraisalPhotos photos={photos} />
       <Stack gap="none">
         <Text variant="title">{vehicleTitle(appraisal)}</Text>
-        <Text color="muted">{[format.distance(mileage), t(`appraisals.${intent}`), format.ago(created_at)].join(' · ')}</Text>
+        <Text color="muted">
+          {[format.distance(mileage), t(`appraisals.${intent}`), format.ago(created_at)].join(' · ')}
+        </Text>
       </Stack>
       <Card flush>
         <ListRow
@@ -43,30 +61,61 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
           title={lead.name}
           subtitle={formatPhone(lead.phone)}
           onPress={() => navigation.navigate('Lead', { id: lead_id })}
-          right={(
+          right={
             <>
               <IconButton icon="phone" label={t('common.call')} onPress={() => dial(lead.phone)} />
-              <IconButton icon="chevron-right" label={t('agenda.openLead')} onPress={() => navigation.navigate('Lead', { id: lead_id })} />
+              <IconButton
+                icon="chevron-right"
+                label={t('agenda.openLead')}
+                onPress={() => navigation.navigate('Lead', { id: lead_id })}
+              />
             </>
-          )}
+          }
         />
       </Card>
       <Card gap="md">
-        <MoneyField control={form.control} name="offered_cents" label={t('appraisals.offer')} hint={t('appraisals.offerHint')} />
+        <MoneyField
+          control={form.control}
+          name="offered_cents"
+          label={t('appraisals.offer')}
+          hint={t('appraisals.offerHint')}
+        />
         {errors.root && <Banner tone="danger" message={errors.root.message} />}
-        {isDirty || offered_cents === null
-          ? <Button small label={t('appraisals.saveOffer')} disabled={!isDirty} onPress={form.submit((body) => offer.mutateAsync({ params: { id }, body }))} />
-          : <Button small variant="secondary" icon="message-text-outline" label={t('conversations.tell')} onPress={() => setTelling(true)} />}
+        {isDirty || offered_cents === null ? (
+          <Button
+            small
+            label={t('appraisals.saveOffer')}
+            disabled={!isDirty}
+            onPress={form.submit((body) => offer.mutateAsync({ params: { id }, body }))}
+          />
+        ) : (
+          <Button
+            small
+            variant="secondary"
+            icon="message-text-outline"
+            label={t('conversations.tell')}
+            onPress={() => setTelling(true)}
+          />
+        )}
       </Card>
       {telling && offered_cents !== null && (
         <TellSheet
           title={t('conversations.tell')}
           lead={{ id: lead_id, phone: lead.phone }}
-          text={t('appraisals.offerText', { business: business.name, car: vehicleTitle(appraisal), amount: format.money(offered_cents) })}
+          text={t('appraisals.offerText', {
+            business: business.name,
+            car: vehicleTitle(appraisal),
+            amount: format.money(offered_cents),
+          })}
           onClose={() => setTelling(false)}
         />
       )}
-      <ChoiceField label={t('appraisals.state')} options={states} value={state} onChange={(next) => move.mutate({ params: { id }, body: { state: next } })} />
+      <ChoiceField
+        label={t('appraisals.state')}
+        options={states}
+        value={state}
+        onChange={(next) => move.mutate({ params: { id }, body: { state: next } })}
+      />
     </>
   )
 }

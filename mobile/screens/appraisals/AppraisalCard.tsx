@@ -7,10 +7,15 @@ import type { Tone } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
-const TONES: Record<Appraisal['state'], Tone> = { new: 'warning', reviewing: 'info', offered: 'success', closed: 'neutral' }
+const TONES: Record<Appraisal['state'], Tone> = {
+  new: 'warning',
+  reviewing: 'info',
+  offered: 'success',
+  closed: 'neutral',
+}
 
 /** An appraisal request in a list; it opens its screen. On its lead's own, it leaves out the name. */
-const AppraisalCard = ({ appraisal, onLead }: { appraisal: Appraisal, onLead?: boolean }): ReactElement => {
+const AppraisalCard = ({ appraisal, onLead }: { appraisal: Appraisal; onLead?: boolean }): ReactElement => {
   const { id, lead, photos, mileage, intent, state, offered_cents, created_at } = appraisal
   const navigation = useNavigation()
   const format = useFormat()

@@ -13,11 +13,17 @@ const AppraisalPhotos = ({ photos }: { photos: Photo[] }): ReactElement => {
   }
   return (
     <>
-      <Touchable label={t('appraisals.fullSize')} onPress={() => openLink(shown.url)}><Picture uri={shown.url} fit="contain" /></Touchable>
+      <Touchable label={t('appraisals.fullSize')} onPress={() => openLink(shown.url)}>
+        <Picture uri={shown.url} fit="contain" />
+      </Touchable>
       {photos.length > 1 && (
         <Row wrap>
           {photos.map(({ storage_key, thumb_url, position }) => (
-            <Touchable key={storage_key} label={t('appraisals.photo', { number: position + 1, total: photos.length })} onPress={() => setPlace(position)}>
+            <Touchable
+              key={storage_key}
+              label={t('appraisals.photo', { number: position + 1, total: photos.length })}
+              onPress={() => setPlace(position)}
+            >
               <Picture uri={thumb_url} width={60} height={45} />
             </Touchable>
           ))}

@@ -23,7 +23,14 @@ const ForgotPassword = ({ navigation }: ScreenProps<'ForgotPassword'>): ReactEle
       ) : (
         <>
           <Text>{t('auth.forgotIntro')}</Text>
-          <TextField control={control} name="email" kind="email" autoComplete="email" label={t('auth.email')} onSubmitEditing={send} />
+          <TextField
+            control={control}
+            name="email"
+            kind="email"
+            autoComplete="email"
+            label={t('auth.email')}
+            onSubmitEditing={send}
+          />
           <Button label={t('auth.sendLink')} loading={request.isPending} onPress={send} />
         </>
       )}

@@ -9,15 +9,33 @@ import * as AccountService from '@/services/AccountService'
 
 /** Makes an account with an invite code. */
 const JoinTeam = ({ route }: ScreenProps<'JoinTeam'>): ReactElement => {
-  const { control, submit, formState } = useZodForm(acceptInviteSchema, { defaultValues: { code: route.params?.code ?? '', name: '', email: '', password: '' } })
+  const { control, submit, formState } = useZodForm(acceptInviteSchema, {
+    defaultValues: { code: route.params?.code ?? '', name: '', email: '', password: '' },
+  })
   useLeaveGuard(formState.isDirty)
   const join = submit((body) => AccountService.enter('acceptInvite', body))
   return (
-    <Screen title={t('auth.joinTitle')} width="form" footer={<><FormError control={control} /><Button label={t('auth.join')} loading={formState.isSubmitting} onPress={join} /></>}>
+    <Screen
+      title={t('auth.joinTitle')}
+      width="form"
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={t('auth.join')} loading={formState.isSubmitting} onPress={join} />
+        </>
+      }
+    >
       <TextField control={control} name="code" kind="code" label={t('auth.code')} hint={t('auth.codeHint')} />
       <TextField control={control} name="name" kind="name" autoComplete="name" label={t('auth.yourName')} />
       <TextField control={control} name="email" kind="email" autoComplete="email" label={t('auth.email')} />
-      <TextField control={control} name="password" kind="newPassword" label={t('auth.password')} hint={t('auth.passwordHint')} onSubmitEditing={join} />
+      <TextField
+        control={control}
+        name="password"
+        kind="newPassword"
+        label={t('auth.password')}
+        hint={t('auth.passwordHint')}
+        onSubmitEditing={join}
+      />
     </Screen>
   )
 }

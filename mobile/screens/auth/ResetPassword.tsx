@@ -13,7 +13,9 @@ import { toast } from '@/utils/toast'
 const ResetPassword = ({ route, navigation }: ScreenProps<'ResetPassword'>): ReactElement => {
   // A link cut short has no params at all.
   const token = route.params?.token
-  const { control, submit, formState } = useZodForm(resetSchema.pick({ password: true }), { defaultValues: { password: '' } })
+  const { control, submit, formState } = useZodForm(resetSchema.pick({ password: true }), {
+    defaultValues: { password: '' },
+  })
   const save = submit(async ({ password }) => {
     const before = currentMemberId()
     await AccountService.enter('reset', { token, password })
@@ -27,8 +29,23 @@ const ResetPassword = ({ route, navigation }: ScreenProps<'ResetPassword'>): Rea
 
   return (
     <Screen title={t('auth.forgotTitle')} width="form">
-      {Boolean(fault) && <Banner tone="danger" message={fault} action={!currentMemberId() && { label: t('auth.newLink'), onPress: () => navigation.replace('ForgotPassword') }} />}
-      <TextField control={control} name="password" kind="newPassword" label={t('auth.newPassword')} hint={t('auth.passwordHint')} onSubmitEditing={save} />
+      {Boolean(fault) && (
+        <Banner
+          tone="danger"
+          message={fault}
+          action={
+            !currentMemberId() && { label: t('auth.newLink'), onPress: () => navigation.replace('ForgotPassword') }
+          }
+        />
+      )}
+      <TextField
+        control={control}
+        name="password"
+        kind="newPassword"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint')}
+        onSubmitEditing={save}
+      />
       <Button label={t('auth.setPassword')} disabled={!token} loading={formState.isSubmitting} onPress={save} />
     </Screen>
   )

@@ -8,7 +8,12 @@ import { serverUrl } from '@/stores/session'
 
 /** Asks a phone's user where their server is. */
 const ServerSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
-  const schema = z.object({ address: z.string().trim().regex(/^(https?:\/\/)?[\w.[\]:-]+(\/\S*)?$/i, t('auth.serverInvalid')) })
+  const schema = z.object({
+    address: z
+      .string()
+      .trim()
+      .regex(/^(https?:\/\/)?[\w.[\]:-]+(\/\S*)?$/i, t('auth.serverInvalid')),
+  })
   const form = useZodForm(schema, { defaultValues: { address: serverUrl() } })
   const connect = form.submit(async ({ address }) => {
     if (await AccountService.chooseServer(address)) {
@@ -18,8 +23,21 @@ const ServerSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
     }
   })
   return (
-    <Sheet visible title={t('auth.server')} onClose={onClose} footer={<Button label={t('auth.connect')} loading={form.formState.isSubmitting} onPress={connect} />}>
-      <TextField control={form.control} name="address" kind="url" label={t('auth.server')} hint={t('auth.serverHint')} placeholder="https://" onSubmitEditing={connect} />
+    <Sheet
+      visible
+      title={t('auth.server')}
+      onClose={onClose}
+      footer={<Button label={t('auth.connect')} loading={form.formState.isSubmitting} onPress={connect} />}
+    >
+      <TextField
+        control={form.control}
+        name="address"
+        kind="url"
+        label={t('auth.server')}
+        hint={t('auth.serverHint')}
+        placeholder="https://"
+        onSubmitEditing={connect}
+      />
     </Sheet>
   )
 }

@@ -2,7 +2,18 @@ import { signInSchema } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Banner, Button, Card, FormError, KeyboardAwareScrollView, OptionSheet, Row, Stack, Text, TextField } from '@/components/kit'
+import {
+  Banner,
+  Button,
+  Card,
+  FormError,
+  KeyboardAwareScrollView,
+  OptionSheet,
+  Row,
+  Stack,
+  Text,
+  TextField,
+} from '@/components/kit'
 import Mark from '@/components/Mark'
 import { IS_WEB } from '@/config/env.config'
 import { colors, sizes, space } from '@/config/theme'
@@ -23,38 +34,95 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
   const server = useSession(serverUrl)
   const language = useLanguage()
   const [sheet, setSheet] = useState<'server' | 'language' | null>(server ? null : 'server')
-  const { control, submit, setFocus, formState } = useZodForm(signInSchema, { defaultValues: { email: '', password: '' } })
+  const { control, submit, setFocus, formState } = useZodForm(signInSchema, {
+    defaultValues: { email: '', password: '' },
+  })
   const signIn = submit((body) => AccountService.enter('signIn', body))
   const withServer = (go: () => unknown) => (): unknown => (server ? go() : setSheet('server'))
 
   return (
     <>
       <View style={[styles.accent, { height: top }]} />
-      <KeyboardAwareScrollView bottomOffset={sizes.control * 2} keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={{ paddingBottom: bottom }}>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.control * 2}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
         <Stack align="center" gap="xs" style={[styles.accent, styles.hero]}>
           <Mark size={84} />
-          <Text variant="figure" role="heading" aria-level={1} color="onAccent">Forecourt</Text>
-          <Text color="onAccent" center>{t('auth.tagline')}</Text>
+          <Text variant="figure" role="heading" aria-level={1} color="onAccent">
+            Forecourt
+          </Text>
+          <Text color="onAccent" center>
+            {t('auth.tagline')}
+          </Text>
         </Stack>
         <Stack padding="lg" style={styles.column}>
           <Card gap="md" style={styles.card}>
             {expired && <Banner message={t('common.signInAgain')} />}
-            <TextField control={control} name="email" kind="email" autoComplete="email" label={t('auth.email')} onSubmitEditing={() => setFocus('password')} />
-            <TextField control={control} name="password" kind="password" label={t('auth.password')} onSubmitEditing={withServer(signIn)} />
+            <TextField
+              control={control}
+              name="email"
+              kind="email"
+              autoComplete="email"
+              label={t('auth.email')}
+              onSubmitEditing={() => setFocus('password')}
+            />
+            <TextField
+              control={control}
+              name="password"
+              kind="password"
+              label={t('auth.password')}
+              onSubmitEditing={withServer(signIn)}
+            />
             <FormError control={control} />
             <Stack gap="xs">
               <Button label={t('auth.signIn')} loading={formState.isSubmitting} onPress={withServer(signIn)} />
-              <Button small variant="text" label={t('auth.forgot')} onPress={withServer(() => navigation.navigate('ForgotPassword'))} />
+              <Button
+                small
+                variant="text"
+                label={t('auth.forgot')}
+                onPress={withServer(() => navigation.navigate('ForgotPassword'))}
+              />
             </Stack>
           </Card>
-          <Text variant="caption" center>{t('auth.newHere')}</Text>
+          <Text variant="caption" center>
+            {t('auth.newHere')}
+          </Text>
           <Stack gap="sm">
-            <Button small variant="secondary" icon="storefront-outline" label={t('auth.createBusiness')} onPress={withServer(() => navigation.navigate('SignUp'))} />
-            <Button small variant="secondary" icon="account-plus-outline" label={t('auth.haveInvite')} onPress={withServer(() => navigation.navigate('JoinTeam'))} />
+            <Button
+              small
+              variant="secondary"
+              icon="storefront-outline"
+              label={t('auth.createBusiness')}
+              onPress={withServer(() => navigation.navigate('SignUp'))}
+            />
+            <Button
+              small
+              variant="secondary"
+              icon="account-plus-outline"
+              label={t('auth.haveInvite')}
+              onPress={withServer(() => navigation.navigate('JoinTeam'))}
+            />
           </Stack>
           <Row wrap justify="center" gap="none">
-            <Button small variant="text" icon="translate" label={LANGUAGE_NAMES[language]} onPress={() => setSheet('language')} />
-            {!IS_WEB && <Button small variant="text" icon="server-network" label={server ? t('auth.serverIs', { address: server }) : t('auth.server')} onPress={() => setSheet('server')} />}
+            <Button
+              small
+              variant="text"
+              icon="translate"
+              label={LANGUAGE_NAMES[language]}
+              onPress={() => setSheet('language')}
+            />
+            {!IS_WEB && (
+              <Button
+                small
+                variant="text"
+                icon="server-network"
+                label={server ? t('auth.serverIs', { address: server }) : t('auth.server')}
+                onPress={() => setSheet('server')}
+              />
+            )}
           </Row>
         </Stack>
       </KeyboardAwareScrollView>

@@ -10,7 +10,12 @@ import * as AccountService from '@/services/AccountService'
 import { serverUrl } from '@/stores/session'
 import { proposeRegion, type Region } from '@/utils/region'
 
-const slugOf = (name: string): string => wordsOf(name.replace(/['’]/g, '')).filter((word) => /^[a-z0-9]+$/.test(word)).join('-').slice(0, 60).replace(/-$/, '')
+const slugOf = (name: string): string =>
+  wordsOf(name.replace(/['’]/g, ''))
+    .filter((word) => /^[a-z0-9]+$/.test(word))
+    .join('-')
+    .slice(0, 60)
+    .replace(/-$/, '')
 
 /** Creates a business and its owner. */
 const SignUp = (): ReactElement => {
@@ -31,30 +36,55 @@ const SignUp = (): ReactElement => {
     }
   }, [name, getValues, setValue, clearErrors])
 
-  const create = submit((body) => AccountService.enter('signUp', { ...body, business: { ...body.business, ...region } }))
+  const create = submit((body) =>
+    AccountService.enter('signUp', { ...body, business: { ...body.business, ...region } }),
+  )
   const takeRegion = async (chosen: Region): Promise<boolean> => {
     setRegion(chosen)
     return true
   }
 
   return (
-    <Screen title={t('auth.createBusiness')} width="form" footer={<><FormError control={control} /><Button label={t('auth.create')} onPress={create} /></>}>
+    <Screen
+      title={t('auth.createBusiness')}
+      width="form"
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={t('auth.create')} onPress={create} />
+        </>
+      }
+    >
       <Section title={t('auth.aboutYou')}>
         <Stack>
           <TextField control={control} name="name" kind="name" autoComplete="name" label={t('auth.yourName')} />
           <TextField control={control} name="email" kind="email" autoComplete="email" label={t('auth.email')} />
-          <TextField control={control} name="password" kind="newPassword" label={t('auth.password')} hint={t('auth.passwordHint')} />
+          <TextField
+            control={control}
+            name="password"
+            kind="newPassword"
+            label={t('auth.password')}
+            hint={t('auth.passwordHint')}
+          />
         </Stack>
       </Section>
       <Section title={t('auth.yourBusiness')}>
         <Stack>
           <TextField control={control} name="business.name" kind="name" label={t('auth.businessName')} />
           <TextField control={control} name="business.city" kind="name" label={t('auth.city')} />
-          <TextField control={control} name="business.slug" kind="url" label={t('auth.slug')} hint={`${serverUrl()}/s/${slug || '…'}`} />
+          <TextField
+            control={control}
+            name="business.slug"
+            kind="url"
+            label={t('auth.slug')}
+            hint={`${serverUrl()}/s/${slug || '…'}`}
+          />
         </Stack>
       </Section>
       <Section title={t('auth.checkRegion')}>
-        <Card flush><RegionRow region={region} onSave={takeRegion} /></Card>
+        <Card flush>
+          <RegionRow region={region} onSave={takeRegion} />
+        </Card>
         <Text variant="caption">{t('auth.regionHint')}</Text>
       </Section>
     </Screen>

@@ -12,20 +12,36 @@ import { confirm } from '@/utils/confirm'
 import { channelIcon } from './channelLook'
 import ReconnectButton from './ReconnectButton'
 
-const TONES: Record<Publication['state'], Tone> = { queued: 'info', publishing: 'info', published: 'success', failed: 'danger', removed: 'neutral' }
+const TONES: Record<Publication['state'], Tone> = {
+  queued: 'info',
+  publishing: 'info',
+  published: 'success',
+  failed: 'danger',
+  removed: 'neutral',
+}
 
-const adStatus = ({ state, removing, awaiting_confirmation, error, next_attempt_at }: Publication): { label: string, tone: Tone } => {
+const adStatus = ({
+  state,
+  removing,
+  awaiting_confirmation,
+  error,
+  next_attempt_at,
+}: Publication): { label: string; tone: Tone } => {
   if (awaiting_confirmation) {
     return { label: t('stories.yourTurn'), tone: 'warning' }
   }
   if (removing) {
-    return state === 'failed' ? { label: t('channels.stillUp'), tone: 'danger' } : { label: t('channels.comingDown'), tone: 'warning' }
+    return state === 'failed'
+      ? { label: t('channels.stillUp'), tone: 'danger' }
+      : { label: t('channels.comingDown'), tone: 'warning' }
   }
-  return error && next_attempt_at ? { label: t('stories.retrying'), tone: 'warning' } : { label: t(`channels.${state}`), tone: TONES[state] }
+  return error && next_attempt_at
+    ? { label: t('stories.retrying'), tone: 'warning' }
+    : { label: t(`channels.${state}`), tone: TONES[state] }
 }
 
 /** An ad on one channel, with what it waits for. With `ofCar`, the screen names the car already. */
-const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElement => {
+const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const retry = useWrite(publicationApi.retry, { refreshes: [reportApi] })
@@ -35,7 +51,14 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
   const params = { id: ad.id }
 
   const askToTakeDown = async (): Promise<void> => {
-    if (await confirm({ title: t('channels.takeDownFrom', { channel: channel.label }), message: vehicle.title, action: t('channels.takeDown'), danger: true })) {
+    if (
+      await confirm({
+        title: t('channels.takeDownFrom', { channel: channel.label }),
+        message: vehicle.title,
+        action: t('channels.takeDown'),
+        danger: true,
+      })
+    ) {
       takeDown.mutate({ params })
     }
   }
@@ -44,14 +67,28 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
     <>
       {ofCar ? <Icon name={channelIcon(channel.kind)} /> : <Picture uri={vehicle.thumb_url} width={72} />}
       <Stack flex gap="xs">
-        <Text variant="strong" numberOfLines={2}>{ofCar ? channel.label : vehicle.title}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {ofCar ? channel.label : vehicle.title}
+        </Text>
         <Row wrap>
           <Pill {...adStatus(ad)} />
-          <Text variant="caption">{[!ofCar && channel.label, format.ago(ad.updated_at)].filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">
+            {[!ofCar && channel.label, format.ago(ad.updated_at)].filter(Boolean).join(' · ')}
+          </Text>
         </Row>
-        {byHand && <Text variant="caption">{t(removing ? 'channels.takeDownByHand' : 'channels.postByHand', { channel: channel.label })}</Text>}
-        {error !== null && <Text variant="caption" color="error">{error}</Text>}
-        {error !== null && next_attempt_at !== null && <Text variant="caption">{t('channels.nextTry', { when: format.when(next_attempt_at) })}</Text>}
+        {byHand && (
+          <Text variant="caption">
+            {t(removing ? 'channels.takeDownByHand' : 'channels.postByHand', { channel: channel.label })}
+          </Text>
+        )}
+        {error !== null && (
+          <Text variant="caption" color="error">
+            {error}
+          </Text>
+        )}
+        {error !== null && next_attempt_at !== null && (
+          <Text variant="caption">{t('channels.nextTry', { when: format.when(next_attempt_at) })}</Text>
+        )}
       </Stack>
     </>
   )
@@ -59,20 +96,59 @@ const AdRow = ({ ad, ofCar }: { ad: Publication, ofCar?: boolean }): ReactElemen
   return (
     <Card flush testID="ad" tone={byHand ? 'warning' : undefined}>
       <Row gap="none">
-        {ofCar ? <Row style={styles.main}>{content}</Row> : <Touchable onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })} style={styles.main}>{content}</Touchable>}
+        {ofCar ? (
+          <Row style={styles.main}>{content}</Row>
+        ) : (
+          <Touchable onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })} style={styles.main}>
+            {content}
+          </Touchable>
+        )}
         {state !== 'removed' && !removing && (
-          <IconButton variant="plain" icon="trash-can-outline" label={t('channels.takeDownFrom', { channel: channel.label })} loading={takeDown.isPending} onPress={askToTakeDown} />
+          <IconButton
+            variant="plain"
+            icon="trash-can-outline"
+            label={t('channels.takeDownFrom', { channel: channel.label })}
+            loading={takeDown.isPending}
+            onPress={askToTakeDown}
+          />
         )}
       </Row>
       {(byHand || state === 'failed') && (
         <Row wrap padding="sm">
-          {byHand && !removing && <Button small grow icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareAd(ad)} />}
-          {(byHand || removing) && (
-            <Button small grow variant="secondary" icon="check" label={t(removing ? 'channels.tookItDown' : 'stories.postedIt')} loading={done.isPending} onPress={() => done.mutate({ params })} />
+          {byHand && !removing && (
+            <Button
+              small
+              grow
+              icon="share-variant"
+              label={t('stories.postNow')}
+              onPress={() => ByHandService.shareAd(ad)}
+            />
           )}
-          {!byHand && (channel.state === 'connected'
-            ? <Button small grow variant="tonal" icon="refresh" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params })} />
-            : <ReconnectButton channel={channel} />)}
+          {(byHand || removing) && (
+            <Button
+              small
+              grow
+              variant="secondary"
+              icon="check"
+              label={t(removing ? 'channels.tookItDown' : 'stories.postedIt')}
+              loading={done.isPending}
+              onPress={() => done.mutate({ params })}
+            />
+          )}
+          {!byHand &&
+            (channel.state === 'connected' ? (
+              <Button
+                small
+                grow
+                variant="tonal"
+                icon="refresh"
+                label={t('stories.retry')}
+                loading={retry.isPending}
+                onPress={() => retry.mutate({ params })}
+              />
+            ) : (
+              <ReconnectButton channel={channel} />
+            ))}
         </Row>
       )}
     </Card>

@@ -8,7 +8,7 @@ import { confirmLinkReach } from '@/utils/links'
 import { toast } from '@/utils/toast'
 
 /** An address of this server that a provider has to be given. */
-const AddressToCopy = ({ label, url }: { label: string, url: string }): ReactElement => {
+const AddressToCopy = ({ label, url }: { label: string; url: string }): ReactElement => {
   const copy = async (): Promise<void> => {
     if (await confirmLinkReach()) {
       await setStringAsync(url)
@@ -19,7 +19,9 @@ const AddressToCopy = ({ label, url }: { label: string, url: string }): ReactEle
     <Row padding="sm" style={styles.box}>
       <Stack flex gap="none">
         <Text variant="label">{label}</Text>
-        <Text variant="caption" selectable numberOfLines={1} ellipsizeMode="middle">{url}</Text>
+        <Text variant="caption" selectable numberOfLines={1} ellipsizeMode="middle">
+          {url}
+        </Text>
       </Stack>
       <IconButton icon="content-copy" label={t('channels.copy', { what: label })} onPress={copy} />
     </Row>

@@ -9,7 +9,8 @@ import { toast } from '@/utils/toast'
 import LateStoriesSheet, { type LateStory } from './LateStoriesSheet'
 
 /** Whether a channel has stopped working, as opposed to never having been set up. */
-export const isDown = ({ state, stopped_stories }: Channel): boolean => state === 'error' || (state !== 'connected' && stopped_stories > 0)
+export const isDown = ({ state, stopped_stories }: Channel): boolean =>
+  state === 'error' || (state !== 'connected' && stopped_stories > 0)
 
 /** A channel's trouble and the next step: reconnect while it is down, then restore the Stories that it stopped. Nothing when all is well. */
 const ChannelBanner = ({ channel }: { channel: Channel }): ReactElement | null => {
@@ -47,7 +48,10 @@ const ChannelBanner = ({ channel }: { channel: Channel }): ReactElement | null =
         icon="restore"
         title={t('channels.backTitle', { channel: label })}
         message={t('channels.stopped', { count })}
-        action={{ label: t('channels.restore'), onPress: () => !restore.isPending && restore.mutate({ body: { channel_id: id } }) }}
+        action={{
+          label: t('channels.restore'),
+          onPress: () => !restore.isPending && restore.mutate({ body: { channel_id: id } }),
+        }}
       />
       {late.length > 0 && <LateStoriesSheet channelId={id} late={late} onLate={setLate} />}
     </>

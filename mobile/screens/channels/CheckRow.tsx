@@ -4,7 +4,15 @@ import { Icon, Touchable } from '@/components/kit'
 import { sizes, space } from '@/config/theme'
 
 /** A row that is ticked or not; all of it is the control. */
-const CheckRow = ({ checked, onChange, children }: { checked: boolean, onChange: (checked: boolean) => void, children: ReactNode }): ReactElement => (
+const CheckRow = ({
+  checked,
+  onChange,
+  children,
+}: {
+  checked: boolean
+  onChange: (checked: boolean) => void
+  children: ReactNode
+}): ReactElement => (
   <Touchable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
     <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={checked ? 'accent' : 'muted'} />
     {children}

@@ -8,29 +8,59 @@ import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 
 /** A connector needs its address, and its secret unless the working one is being kept. */
-const formSchema = (keepsSecret: boolean) => z.discriminatedUnion('mode', [
-  connectSchema.extend({ mode: z.enum(['manual', 'feed']) }),
-  connectSchema.extend({ mode: z.literal('connector'), url: requiredText(500), secret: keepsSecret ? connectSchema.shape.secret : requiredText(500) }),
-])
+const formSchema = (keepsSecret: boolean) =>
+  z.discriminatedUnion('mode', [
+    connectSchema.extend({ mode: z.enum(['manual', 'feed']) }),
+    connectSchema.extend({
+      mode: z.literal('connector'),
+      url: requiredText(500),
+      secret: keepsSecret ? connectSchema.shape.secret : requiredText(500),
+    }),
+  ])
 
 /** Connects a channel, or changes its name and how it is reached. */
-const ConnectSheet = ({ channel, startMode, onClose }: { channel: Channel, startMode: ChannelMode, onClose: () => void }): ReactElement => {
+const ConnectSheet = ({
+  channel,
+  startMode,
+  onClose,
+}: {
+  channel: Channel
+  startMode: ChannelMode
+  onClose: () => void
+}): ReactElement => {
   const connected = channel.state === 'connected'
   const keepsSecret = connected && channel.mode === 'connector'
-  const form = useZodForm(formSchema(keepsSecret), { defaultValues: { mode: startMode, label: channel.label, url: channel.url ?? '', secret: '' } })
+  const form = useZodForm(formSchema(keepsSecret), {
+    defaultValues: { mode: startMode, label: channel.label, url: channel.url ?? '', secret: '' },
+  })
   const connect = useWrite(channelApi.connect, { onSuccess: onClose, onError: () => true })
-  const { control, formState: { isDirty } } = form
+  const {
+    control,
+    formState: { isDirty },
+  } = form
   const mode = form.watch('mode')
   const modes = modesOf(channel.kind)
 
-  const save = form.submit(({ label, url, secret }) => connect.mutateAsync({
-    params: { id: channel.id },
-    // An untouched name may be the kind's own, which must go on following each reader's language.
-    body: { mode, label: label === channel.label ? undefined : label, ...mode === 'connector' && { url, secret: secret || undefined } },
-  }))
+  const save = form.submit(({ label, url, secret }) =>
+    connect.mutateAsync({
+      params: { id: channel.id },
+      // An untouched name may be the kind's own, which must go on following each reader's language.
+      body: {
+        mode,
+        label: label === channel.label ? undefined : label,
+        ...(mode === 'connector' && { url, secret: secret || undefined }),
+      },
+    }),
+  )
 
   return (
-    <Sheet visible title={channel.label} unsaved={isDirty} onClose={onClose} footer={<Button label={t(connected ? 'common.save' : 'channels.connect')} onPress={save} />}>
+    <Sheet
+      visible
+      title={channel.label}
+      unsaved={isDirty}
+      onClose={onClose}
+      footer={<Button label={t(connected ? 'common.save' : 'channels.connect')} onPress={save} />}
+    >
       <FormError control={control} />
       {modes.length > 1 && (
         <ChoiceField
@@ -42,11 +72,31 @@ const ConnectSheet = ({ channel, startMode, onClose }: { channel: Channel, start
           options={modes.map((value) => ({ value, label: t(`channels.${value}`) }))}
         />
       )}
-      <TextField control={control} name="label" label={t('channels.name')} hint={t('channels.nameHint')} maxLength={40} />
+      <TextField
+        control={control}
+        name="label"
+        label={t('channels.name')}
+        hint={t('channels.nameHint')}
+        maxLength={40}
+      />
       {mode === 'connector' && (
         <>
-          <TextField control={control} name="url" kind="url" label={t('channels.address')} placeholder="https://" hint={t('channels.addressHint')} />
-          <TextField control={control} name="secret" kind="secret" label={t('channels.secret')} hint={t(keepsSecret ? 'channels.secretKept' : 'channels.secretHint')} onSubmitEditing={save} />
+          <TextField
+            control={control}
+            name="url"
+            kind="url"
+            label={t('channels.address')}
+            placeholder="https://"
+            hint={t('channels.addressHint')}
+          />
+          <TextField
+            control={control}
+            name="secret"
+            kind="secret"
+            label={t('channels.secret')}
+            hint={t(keepsSecret ? 'channels.secretKept' : 'channels.secretHint')}
+            onSubmitEditing={save}
+          />
         </>
       )}
     </Sheet>

@@ -17,13 +17,23 @@ interface Feature {
 const through = (title: string, channels: Channel[], whenNone: string): Feature => {
   const connected = channels.filter(({ state }) => state === 'connected')
   if (connected.length > 0) {
-    return { title, available: true, why: connected.map(({ label, mode }) => `${label} (${t(`channels.${mode ?? 'connector'}`).toLowerCase()})`).join(', ') }
+    return {
+      title,
+      available: true,
+      why: connected
+        .map(({ label, mode }) => `${label} (${t(`channels.${mode ?? 'connector'}`).toLowerCase()})`)
+        .join(', '),
+    }
   }
   const broken = channels.find(({ state }) => state === 'error')
   if (broken) {
     return { title, available: false, why: t('channels.errorTitle', { channel: broken.label }) }
   }
-  return { title, available: false, why: channels.every(({ state }) => state === 'unavailable') ? t('channels.lockedAbout') : whenNone }
+  return {
+    title,
+    available: false,
+    why: channels.every(({ state }) => state === 'unavailable') ? t('channels.lockedAbout') : whenNone,
+  }
 }
 
 /** What the business can do now, and for the rest, why not. */
@@ -36,8 +46,16 @@ const Features = ({ channels }: { channels: Channel[] }): ReactElement => {
     through(t('channels.socialFeature'), of('social'), t('channels.needsSocial')),
     through(t('channels.classifiedFeature'), of('classified'), t('channels.needsClassified')),
     chatbot.available && chatbotOff ? { ...chatbot, available: false, why: t('channels.chatbotOff') } : chatbot,
-    { title: t('channels.linksFeature'), available: links_are_public, why: t(links_are_public ? 'channels.linksPublic' : 'channels.linksPrivate') },
-    { title: t('channels.mailFeature'), available: mail_is_sent, why: t(mail_is_sent ? 'channels.mailSent' : 'channels.mailKept') },
+    {
+      title: t('channels.linksFeature'),
+      available: links_are_public,
+      why: t(links_are_public ? 'channels.linksPublic' : 'channels.linksPrivate'),
+    },
+    {
+      title: t('channels.mailFeature'),
+      available: mail_is_sent,
+      why: t(mail_is_sent ? 'channels.mailSent' : 'channels.mailKept'),
+    },
   ]
 
   return (
@@ -49,7 +67,12 @@ const Features = ({ channels }: { channels: Channel[] }): ReactElement => {
             testID="feature"
             title={title}
             subtitle={t(available ? 'channels.available' : 'channels.notAvailable', { why })}
-            left={<Icon name={available ? 'check-circle' : 'minus-circle-outline'} color={available ? 'success' : 'muted'} />}
+            left={
+              <Icon
+                name={available ? 'check-circle' : 'minus-circle-outline'}
+                color={available ? 'success' : 'muted'}
+              />
+            }
           />
         ))}
       </Card>

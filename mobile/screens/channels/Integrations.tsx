@@ -18,7 +18,11 @@ const Integrations = (): ReactElement => {
       <QueryView query={channels}>
         {({ items }) => (
           <>
-            <Grid minWidth={400}>{items.map((channel) => <ChannelCard key={channel.id} channel={channel} />)}</Grid>
+            <Grid minWidth={400}>
+              {items.map((channel) => (
+                <ChannelCard key={channel.id} channel={channel} />
+              ))}
+            </Grid>
             <Features channels={items} />
           </>
         )}

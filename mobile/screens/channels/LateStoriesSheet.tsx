@@ -15,11 +15,21 @@ export interface LateStory {
 const MOST_AT_ONCE = 200
 
 /** Offers new times to the Stories whose own passed while their channel was down. `onLate` with none closes it. */
-const LateStoriesSheet = ({ channelId, late, onLate }: { channelId: string, late: LateStory[], onLate: (late: LateStory[]) => void }): ReactElement => {
+const LateStoriesSheet = ({
+  channelId,
+  late,
+  onLate,
+}: {
+  channelId: string
+  late: LateStory[]
+  onLate: (late: LateStory[]) => void
+}): ReactElement => {
   const format = useFormat()
   const [skipped, setSkipped] = useState<Record<string, boolean>>({})
   const offers = late.slice(0, MOST_AT_ONCE)
-  const times = offers.filter(({ story }) => !skipped[story.id]).map(({ story, suggested_at }) => ({ id: story.id, scheduled_at: suggested_at }))
+  const times = offers
+    .filter(({ story }) => !skipped[story.id])
+    .map(({ story, suggested_at }) => ({ id: story.id, scheduled_at: suggested_at }))
   const restore = useWrite(storyApi.restore, {
     refreshes: [channelApi, reportApi],
     onSuccess: ({ restored, too_late }) => {
@@ -37,17 +47,21 @@ const LateStoriesSheet = ({ channelId, late, onLate }: { channelId: string, late
       flush
       title={t('channels.lateTitle', { count: late.length })}
       onClose={() => onLate([])}
-      footer={(
+      footer={
         <Button
           label={t('channels.useNewTimes', { count: Math.max(1, times.length) })}
           disabled={times.length === 0}
           loading={restore.isPending}
           onPress={() => restore.mutate({ body: { channel_id: channelId, times } })}
         />
-      )}
+      }
     >
       {offers.map(({ story, suggested_at }) => (
-        <CheckRow key={story.id} checked={!skipped[story.id]} onChange={(checked) => setSkipped({ ...skipped, [story.id]: !checked })}>
+        <CheckRow
+          key={story.id}
+          checked={!skipped[story.id]}
+          onChange={(checked) => setSkipped({ ...skipped, [story.id]: !checked })}
+        >
           <Picture uri={story.thumb_url} width={36} height={64} />
           <Stack flex gap="none">
             <Text variant="strong">{format.when(suggested_at)}</Text>

@@ -1,6 +1,18 @@
 import { type Channel, channelApi, publicationApi, vehicleApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Card, ListRow, NeedsConnection, Pill, QueryView, Screen, Section, Stack, Text } from '@/components/kit'
+import {
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  NeedsConnection,
+  Pill,
+  QueryView,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useOnline } from '@/hooks/useOnline'
@@ -14,7 +26,12 @@ import CheckRow from './CheckRow'
 import VehiclePublications from './VehiclePublications'
 
 /** Sends a car's ad to the chosen channels, and shows how each one stands as it goes. */
-const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'Publish'>): ReactElement => {
+const Publish = ({
+  route: {
+    params: { vehicleId },
+  },
+  navigation,
+}: ScreenProps<'Publish'>): ReactElement => {
   const online = useOnline()
   const owner = useIsOwner()
   const vehicle = useRead(vehicleApi.read, { params: { id: vehicleId } })
@@ -25,7 +42,10 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
   const publish = useWrite(publicationApi.create, { refreshes: [channelApi] })
 
   const sold = vehicle.data?.status === 'sold'
-  const open = channels.data?.items.filter(({ id, kind }) => kind !== 'messaging' && !ads?.some((ad) => ad.channel_id === id && ad.state !== 'removed')) ?? []
+  const open =
+    channels.data?.items.filter(
+      ({ id, kind }) => kind !== 'messaging' && !ads?.some((ad) => ad.channel_id === id && ad.state !== 'removed'),
+    ) ?? []
   const chosen = !ads ? [] : open.filter(({ id, state }) => state === 'connected' && !skipped[id]).map(({ id }) => id)
   const toIntegrations = (): void => navigation.navigate('Integrations')
 
@@ -61,7 +81,13 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
         icon={status.icon ?? 'link-variant-off'}
         title={label}
         subtitle={connectable ? status.label : undefined}
-        right={connectable ? <Button small variant="text" label={t('channels.connect')} onPress={toIntegrations} /> : <Pill label={status.label} />}
+        right={
+          connectable ? (
+            <Button small variant="text" label={t('channels.connect')} onPress={toIntegrations} />
+          ) : (
+            <Pill label={status.label} />
+          )
+        }
       />
     )
   }
@@ -69,7 +95,9 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
   const footer = vehicle.data && !sold && (
     <>
       <NeedsConnection message={t('channels.offline')} />
-      {ads?.length && !open.some(({ state }) => state === 'connected') ? <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} /> : (
+      {ads?.length && !open.some(({ state }) => state === 'connected') ? (
+        <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} />
+      ) : (
         <Button
           label={chosen.length > 0 ? t('channels.publishOn', { count: chosen.length }) : t('channels.publish')}
           disabled={!online || chosen.length === 0}
@@ -85,11 +113,21 @@ const Publish = ({ route: { params: { vehicleId } }, navigation }: ScreenProps<'
       <QueryView query={vehicle}>
         {(car) => (
           <>
-            <Card flush><VehicleRow vehicle={summaryOf(car)} /></Card>
+            <Card flush>
+              <VehicleRow vehicle={summaryOf(car)} />
+            </Card>
             {sold && <Banner tone="warning" message={t('channels.sold')} />}
             <VehiclePublications vehicleId={vehicleId} />
             {!sold && (
-              <QueryView<unknown> query={ads ? channels : adsQuery}>{() => open.length > 0 && <Section title={t('channels.chooseChannels')}><Card flush>{open.map(row)}</Card></Section>}</QueryView>
+              <QueryView<unknown> query={ads ? channels : adsQuery}>
+                {() =>
+                  open.length > 0 && (
+                    <Section title={t('channels.chooseChannels')}>
+                      <Card flush>{open.map(row)}</Card>
+                    </Section>
+                  )
+                }
+              </QueryView>
             )}
           </>
         )}

@@ -9,7 +9,15 @@ import { useIsOwner } from '@/stores/session'
 const ReconnectButton = ({ channel }: { channel: ChannelSummary }): ReactElement => {
   const navigation = useNavigation()
   const fixable = useIsOwner() && channel.state !== 'unavailable'
-  return <Button small grow variant="tonal" label={t(fixable ? 'channels.reconnect' : 'channels.seeChannels')} onPress={() => navigation.navigate('Integrations')} />
+  return (
+    <Button
+      small
+      grow
+      variant="tonal"
+      label={t(fixable ? 'channels.reconnect' : 'channels.seeChannels')}
+      onPress={() => navigation.navigate('Integrations')}
+    />
+  )
 }
 
 export default ReconnectButton

@@ -13,9 +13,13 @@ export const FAMILIES = {
   messaging: 'messaging',
 } as const satisfies Record<ChannelKind, string>
 
-const ICONS = { social: 'image-multiple-outline', classified: 'tag-multiple-outline', messaging: 'message-text-outline' } as const
+const ICONS = {
+  social: 'image-multiple-outline',
+  classified: 'tag-multiple-outline',
+  messaging: 'message-text-outline',
+} as const
 
-const STATES: Record<Channel['state'], { tone: Tone, icon?: IconName }> = {
+const STATES: Record<Channel['state'], { tone: Tone; icon?: IconName }> = {
   connected: { tone: 'success', icon: 'check' },
   disconnected: { tone: 'neutral' },
   error: { tone: 'danger', icon: 'alert-circle-outline' },
@@ -26,4 +30,7 @@ const STATES: Record<Channel['state'], { tone: Tone, icon?: IconName }> = {
 export const channelIcon = (kind: ChannelKind): IconName => ICONS[FAMILIES[kind]]
 
 /** A channel's state as its pill shows it. */
-export const channelStatus = (state: Channel['state']): { label: string, tone: Tone, icon?: IconName } => ({ ...STATES[state], label: t(`channels.${state}`) })
+export const channelStatus = (state: Channel['state']): { label: string; tone: Tone; icon?: IconName } => ({
+  ...STATES[state],
+  label: t(`channels.${state}`),
+})

@@ -8,9 +8,13 @@ import ChatbotForm from './ChatbotForm'
 /** The chatbot's settings, once they have loaded. */
 const ChatbotSettings = (): ReactElement => {
   const query = useRead(chatbotApi.read)
-  return query.data
-    ? <ChatbotForm key={JSON.stringify(query.data)} saved={query.data} />
-    : <Screen title={t('chatbot.title')}><QueryView query={query} /></Screen>
+  return query.data ? (
+    <ChatbotForm key={JSON.stringify(query.data)} saved={query.data} />
+  ) : (
+    <Screen title={t('chatbot.title')}>
+      <QueryView query={query} />
+    </Screen>
+  )
 }
 
 export default ChatbotSettings

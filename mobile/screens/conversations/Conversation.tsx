@@ -11,15 +11,28 @@ import { useFollowUpActions } from '../leads/followUps/useFollowUpActions'
 import { markContacted } from '../leads/stages/markContacted'
 
 /** A lead's messages. */
-const Conversation = ({ navigation, route: { params: { leadId } } }: ScreenProps<'Conversation'>): ReactElement => {
+const Conversation = ({
+  navigation,
+  route: {
+    params: { leadId },
+  },
+}: ScreenProps<'Conversation'>): ReactElement => {
   const lead = useLead(leadId).data
   const followUps = useFollowUpActions()
   useNoticesSeen('conversation', leadId)
   const me = useMember()
-  useLiveEvent('message.new', ({ thread_id, sender_member_id, state }) => thread_id === lead?.id && sender_member_id === me.id && state !== 'failed' && markContacted(lead))
+  useLiveEvent(
+    'message.new',
+    ({ thread_id, sender_member_id, state }) =>
+      thread_id === lead?.id && sender_member_id === me.id && state !== 'failed' && markContacted(lead),
+  )
   const actions: Actions = [
     !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => followUps.call(lead) },
-    lead && { icon: 'account-outline', label: t('conversations.openLead'), onPress: () => navigation.popTo('Lead', { id: leadId }) },
+    lead && {
+      icon: 'account-outline',
+      label: t('conversations.openLead'),
+      onPress: () => navigation.popTo('Lead', { id: leadId }),
+    },
   ]
   return (
     <Screen title={lead?.name ?? t('conversations.title')} width="form" scroll={false} actions={actions}>

@@ -31,8 +31,12 @@ const Checklist = (): ReactElement | null => {
     toast(t('home.hidden'), { label: t('common.undo'), onPress: () => reopenChecklist(business.id) })
   }
   const shortcuts: Partial<Record<SetUpStep['name'], ReactElement>> = {
-    storefront: <IconButton icon="share-variant" label={t('common.share')} onPress={() => shareLink(business.storefront_url)} />,
-    customers: <Button small variant="tonal" label={t('home.import')} onPress={() => navigation.navigate('LeadImport')} />,
+    storefront: (
+      <IconButton icon="share-variant" label={t('common.share')} onPress={() => shareLink(business.storefront_url)} />
+    ),
+    customers: (
+      <Button small variant="tonal" label={t('home.import')} onPress={() => navigation.navigate('LeadImport')} />
+    ),
   }
 
   return (
@@ -40,7 +44,9 @@ const Checklist = (): ReactElement | null => {
       <Stack gap="sm" padding="md">
         <Row>
           <Stack flex gap="none">
-            <Text variant="heading" role="heading" aria-level={2}>{t('home.setUp')}</Text>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {t('home.setUp')}
+            </Text>
             <Text variant="caption">{t('home.progress', { done, all: steps.length })}</Text>
           </Stack>
           <Button small variant="text" label={t('home.dismiss')} onPress={hide} />
@@ -52,7 +58,12 @@ const Checklist = (): ReactElement | null => {
           key={name}
           title={t(`home.${name}`)}
           subtitle={place === 0 ? t(`home.${name}Hint`) : undefined}
-          left={<Icon name={place === 0 ? 'arrow-right-circle' : 'circle-outline'} color={place === 0 ? 'accent' : 'inputBorder'} />}
+          left={
+            <Icon
+              name={place === 0 ? 'arrow-right-circle' : 'circle-outline'}
+              color={place === 0 ? 'accent' : 'inputBorder'}
+            />
+          }
           right={shortcuts[name]}
           onPress={() => navigation.navigate(screen)}
         />

@@ -15,16 +15,35 @@ const ComingVisits = (): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const { from, to } = dayRange(format.today, format.zone)
-  const today = useRead(appointmentApi.list, { query: { from: from.toISOString(), to: to.toISOString(), in_sight: 'true', limit: 50 } }).data?.items ?? []
-  const pending = useRead(appointmentApi.list, { query: { from: to.toISOString(), state: 'pending', in_sight: 'true', limit: SHOWN } }).data?.items ?? []
-  const coming = today.filter(({ state, ends_at }) => HOLDING_STATES.includes(state) && new Date(ends_at) > format.now).slice(0, SHOWN)
+  const today =
+    useRead(appointmentApi.list, {
+      query: { from: from.toISOString(), to: to.toISOString(), in_sight: 'true', limit: 50 },
+    }).data?.items ?? []
+  const pending =
+    useRead(appointmentApi.list, {
+      query: { from: to.toISOString(), state: 'pending', in_sight: 'true', limit: SHOWN },
+    }).data?.items ?? []
+  const coming = today
+    .filter(({ state, ends_at }) => HOLDING_STATES.includes(state) && new Date(ends_at) > format.now)
+    .slice(0, SHOWN)
 
-  const section = (title: string, appointments: Appointment[], view: 'day' | 'toConfirm'): ReactElement | false => appointments.length > 0 && (
-    <Section title={title} action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('Agenda', { view }) }}>
-      {appointments.map((appointment) => <AppointmentCard key={appointment.id} appointment={appointment} dated={view !== 'day'} />)}
-    </Section>
+  const section = (title: string, appointments: Appointment[], view: 'day' | 'toConfirm'): ReactElement | false =>
+    appointments.length > 0 && (
+      <Section
+        title={title}
+        action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('Agenda', { view }) }}
+      >
+        {appointments.map((appointment) => (
+          <AppointmentCard key={appointment.id} appointment={appointment} dated={view !== 'day'} />
+        ))}
+      </Section>
+    )
+  return (
+    <>
+      {section(t('home.comingToday'), coming, 'day')}
+      {section(t('home.toConfirm'), pending, 'toConfirm')}
+    </>
   )
-  return <>{section(t('home.comingToday'), coming, 'day')}{section(t('home.toConfirm'), pending, 'toConfirm')}</>
 }
 
 export default ComingVisits

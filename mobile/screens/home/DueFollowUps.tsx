@@ -36,14 +36,29 @@ const DueFollowUps = ({ overdue, today, late, coming, error, overdueCount = 0, o
   const known = late.length + coming.length > 0 || (overdue && today)
 
   return (
-    <Section title={t('common.followUps')} action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('FollowUps') }} testID="due-follow-ups">
+    <Section
+      title={t('common.followUps')}
+      action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('FollowUps') }}
+      testID="due-follow-ups"
+    >
       <QueryView query={{ data: known, error, refetch: onRetry }}>
         {() => (
           <Card flush>
-            {late.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
-            {hidden > 0 && <ListRow title={t('home.moreOverdue', { count: hidden })} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />}
-            {coming.map((lead) => <FollowUpRow key={lead.id} lead={lead} actions={actions} />)}
-            {Boolean(today?.next_cursor) && <ListRow title={t('home.moreToday')} onPress={() => navigation.navigate('FollowUps', { due: 'today' })} />}
+            {late.map((lead) => (
+              <FollowUpRow key={lead.id} lead={lead} actions={actions} />
+            ))}
+            {hidden > 0 && (
+              <ListRow
+                title={t('home.moreOverdue', { count: hidden })}
+                onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })}
+              />
+            )}
+            {coming.map((lead) => (
+              <FollowUpRow key={lead.id} lead={lead} actions={actions} />
+            ))}
+            {Boolean(today?.next_cursor) && (
+              <ListRow title={t('home.moreToday')} onPress={() => navigation.navigate('FollowUps', { due: 'today' })} />
+            )}
             {late.length + coming.length === 0 && <CaughtUp />}
           </Card>
         )}

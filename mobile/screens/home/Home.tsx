@@ -34,8 +34,10 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const [searching, setSearching] = useState(false)
   useReadAhead(dueIds)
 
-  const figure = (count: number | undefined, alarming = false): { value?: string, alarming: boolean } =>
-    ({ value: count === undefined ? undefined : format.number(count), alarming: alarming && Boolean(count) })
+  const figure = (count: number | undefined, alarming = false): { value?: string; alarming: boolean } => ({
+    value: count === undefined ? undefined : format.number(count),
+    alarming: alarming && Boolean(count),
+  })
   // A customer who is waiting comes before setting up.
   const busy = dueIds.length > 0
 
@@ -49,10 +51,26 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
       onRefresh={readAgain}
     >
       <Grid minWidth={140} gap="sm">
-        <Figure {...figure(counts?.appointments_today)} label={t('home.appointments')} onPress={() => navigation.navigate('Agenda', { date: format.today })} />
-        <Figure {...figure(counts?.overdue_follow_ups, true)} label={t('home.overdue')} onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })} />
-        <Figure {...figure(counts?.new_leads)} label={t('home.newLeads')} onPress={() => openTab('Leads', { view: 'list', stage: 'new' })} />
-        <Figure {...figure(counts?.failed_publications, true)} label={t('home.failed')} onPress={() => navigation.navigate('Publications', { state: 'failed' })} />
+        <Figure
+          {...figure(counts?.appointments_today)}
+          label={t('home.appointments')}
+          onPress={() => navigation.navigate('Agenda', { date: format.today })}
+        />
+        <Figure
+          {...figure(counts?.overdue_follow_ups, true)}
+          label={t('home.overdue')}
+          onPress={() => navigation.navigate('FollowUps', { due: 'overdue' })}
+        />
+        <Figure
+          {...figure(counts?.new_leads)}
+          label={t('home.newLeads')}
+          onPress={() => openTab('Leads', { view: 'list', stage: 'new' })}
+        />
+        <Figure
+          {...figure(counts?.failed_publications, true)}
+          label={t('home.failed')}
+          onPress={() => navigation.navigate('Publications', { state: 'failed' })}
+        />
       </Grid>
       {isOwner && channels.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}
       {settingUp && !busy && <Checklist />}
@@ -64,7 +82,13 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         </Stack>
       </Grid>
       {settingUp && busy && <Checklist />}
-      <LeadPicker autoFocus visible={searching} title={t('home.findCustomer')} onClose={() => setSearching(false)} onPick={({ id }) => navigation.navigate('Lead', { id })} />
+      <LeadPicker
+        autoFocus
+        visible={searching}
+        title={t('home.findCustomer')}
+        onClose={() => setSearching(false)}
+        onPick={({ id }) => navigation.navigate('Lead', { id })}
+      />
     </Screen>
   )
 }

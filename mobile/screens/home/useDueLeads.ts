@@ -18,5 +18,11 @@ export const useDueLeads = (): DueLeads => {
   const { data: today, error: todayError } = useRead(leadApi.list, { query: { due: 'today', limit: SHOWN } })
   const late = overdue?.items ?? []
   // The two lists are read apart, so a follow-up that has just come due can be in both.
-  return { overdue, today, error: error ?? todayError, late, coming: today?.items.filter(({ id }) => !late.some((lead) => lead.id === id)) ?? [] }
+  return {
+    overdue,
+    today,
+    error: error ?? todayError,
+    late,
+    coming: today?.items.filter(({ id }) => !late.some((lead) => lead.id === id)) ?? [],
+  }
 }

@@ -20,13 +20,20 @@ const useWhenIdle = (read: (subject: string) => unknown, subject: string): void 
   }, [read, subject, online, round])
 }
 
-const readLists = (memberId: string): Promise<unknown> => Promise.all([
-  readAhead(leadApi.board, { query: {} }, EVERY),
-  readAhead(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }, EVERY),
-  readFirstPage(vehicleApi.list, { query: {} }, EVERY),
-])
+const readLists = (memberId: string): Promise<unknown> =>
+  Promise.all([
+    readAhead(leadApi.board, { query: {} }, EVERY),
+    readAhead(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }, EVERY),
+    readFirstPage(vehicleApi.list, { query: {} }, EVERY),
+  ])
 
-const readTimelines = (leadIds: string): Promise<unknown> => Promise.all(leadIds.split(',').filter(Boolean).map((id) => readFirstPage(activityApi.list, { params: { id } }, EVERY)))
+const readTimelines = (leadIds: string): Promise<unknown> =>
+  Promise.all(
+    leadIds
+      .split(',')
+      .filter(Boolean)
+      .map((id) => readFirstPage(activityApi.list, { params: { id } }, EVERY)),
+  )
 
 /** Reads what a seller will want once the signal is gone: the board, their leads, the stock, and the history of those who are due. */
 export const useReadAhead = (dueIds: string[]): void => {

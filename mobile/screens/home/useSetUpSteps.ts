@@ -22,13 +22,20 @@ export const useSetUpSteps = (): SetUpStep[] | undefined => {
   const hours = useRead(appointmentApi.availability).data?.items
   const invites = useRead(teamApi.invites, JUST_ONE).data?.items
 
-  return cars && channels && stories && leads && hours && invites && [
-    { name: 'car', screen: 'VehicleForm', done: cars.length > 0 },
-    { name: 'storefront', screen: 'StorefrontSettings', done: Boolean(logo_key || about) },
-    { name: 'channel', screen: 'Integrations', done: channels.some(({ mode }) => mode !== null) },
-    { name: 'story', screen: 'StoryForm', done: stories.length > 0 },
-    { name: 'customers', screen: 'LeadForm', done: leads.length > 0 },
-    { name: 'hours', screen: 'Availability', done: hours.length > 0 },
-    { name: 'team', screen: 'Team', done: members.length > 1 || invites.length > 0 },
-  ]
+  return (
+    cars &&
+    channels &&
+    stories &&
+    leads &&
+    hours &&
+    invites && [
+      { name: 'car', screen: 'VehicleForm', done: cars.length > 0 },
+      { name: 'storefront', screen: 'StorefrontSettings', done: Boolean(logo_key || about) },
+      { name: 'channel', screen: 'Integrations', done: channels.some(({ mode }) => mode !== null) },
+      { name: 'story', screen: 'StoryForm', done: stories.length > 0 },
+      { name: 'customers', screen: 'LeadForm', done: leads.length > 0 },
+      { name: 'hours', screen: 'Availability', done: hours.length > 0 },
+      { name: 'team', screen: 'Team', done: members.length > 1 || invites.length > 0 },
+    ]
+  )
 }

@@ -9,13 +9,21 @@ import { t } from '@/lang/i18n'
 /** How many rows are new, already known and skipped. */
 const ImportCounts = ({ result }: { result: ImportResult }): ReactElement => {
   const format = useFormat()
-  const counts = [['created', result.created, 'success'], ['merged', result.merged, 'text'], ['skipped', result.skipped.length, 'error']] as const
+  const counts = [
+    ['created', result.created, 'success'],
+    ['merged', result.merged, 'text'],
+    ['skipped', result.skipped.length, 'error'],
+  ] as const
   return (
     <Row align="stretch">
       {counts.map(([name, count, color]) => (
         <Card key={name} testID={`count-${name}`} gap="none" style={styles.card}>
-          <Text variant="figure" center color={count > 0 ? color : 'muted'}>{format.number(count)}</Text>
-          <Text variant="caption" center>{t(`leadFiles.${name}`)}</Text>
+          <Text variant="figure" center color={count > 0 ? color : 'muted'}>
+            {format.number(count)}
+          </Text>
+          <Text variant="caption" center>
+            {t(`leadFiles.${name}`)}
+          </Text>
         </Card>
       ))}
     </Row>

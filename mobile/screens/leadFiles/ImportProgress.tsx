@@ -8,7 +8,13 @@ import { t } from '@/lang/i18n'
 import type { Progress } from './useImport'
 
 /** How much of the file has been sent, then how many rows the server has been through. */
-const ImportProgress = ({ progress: { sent, rows }, dryRun }: { progress: Progress, dryRun: boolean }): ReactElement => {
+const ImportProgress = ({
+  progress: { sent, rows },
+  dryRun,
+}: {
+  progress: Progress
+  dryRun: boolean
+}): ReactElement => {
   const { number } = useFormat()
   const label = rows
     ? t(dryRun ? 'leadFiles.checking' : 'leadFiles.importing', { done: number(rows.done), total: number(rows.total) })
@@ -17,7 +23,12 @@ const ImportProgress = ({ progress: { sent, rows }, dryRun }: { progress: Progre
     <Stack gap="sm" justify="center" style={styles.box}>
       <Text variant="strong">{label}</Text>
       <View style={styles.bar}>
-        <ProgressBar progress={rows ? rows.done / rows.total : sent} indeterminate={!rows && sent >= 1} color={colors.accent} style={styles.bar} />
+        <ProgressBar
+          progress={rows ? rows.done / rows.total : sent}
+          indeterminate={!rows && sent >= 1}
+          color={colors.accent}
+          style={styles.bar}
+        />
       </View>
     </Stack>
   )

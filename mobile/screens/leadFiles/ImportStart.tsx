@@ -12,15 +12,27 @@ const Export = (): ReactElement => {
   const { locale, today } = useFormat()
   const { slug } = useBusiness()
   const save = async (): Promise<void> => {
-    const csv = await call(leadFileApi.export, { query: { separator: separatorsOf(locale).decimal === ',' ? 'semicolon' : 'comma' } })
+    const csv = await call(leadFileApi.export, {
+      query: { separator: separatorsOf(locale).decimal === ',' ? 'semicolon' : 'comma' },
+    })
     // Reading the answer as text may drop the byte order mark, by which Excel knows UTF-8.
-    await shareFile({ name: `${slug}-leads-${today}.csv`, mimeType: 'text/csv', source: { text: csv.replace(/^\uFEFF?/, '\uFEFF') } })
+    await shareFile({
+      name: `${slug}-leads-${today}.csv`,
+      mimeType: 'text/csv',
+      source: { text: csv.replace(/^\uFEFF?/, '\uFEFF') },
+    })
   }
   return (
     <Section title={t('leadFiles.export')}>
       <Card>
         <Text color="muted">{t('leadFiles.exportHint')}</Text>
-        <Button small variant="secondary" icon="file-download-outline" label={t('leadFiles.exportAll')} onPress={save} />
+        <Button
+          small
+          variant="secondary"
+          icon="file-download-outline"
+          label={t('leadFiles.exportAll')}
+          onPress={save}
+        />
       </Card>
     </Section>
   )

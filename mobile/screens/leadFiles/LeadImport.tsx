@@ -13,7 +13,17 @@ import ImportStart from './ImportStart'
 import SkippedRows from './SkippedRows'
 import { type Import, useImport } from './useImport'
 
-const NextStep = ({ attempt, progress, failure, result, choose, run, retry, stage, onFinished }: Import & { stage: ImportStage, onFinished: () => void }): ReactElement => {
+const NextStep = ({
+  attempt,
+  progress,
+  failure,
+  result,
+  choose,
+  run,
+  retry,
+  stage,
+  onFinished,
+}: Import & { stage: ImportStage; onFinished: () => void }): ReactElement => {
   const format = useFormat()
   const missing = attempt?.roles && missingRole(attempt.roles)
   if (progress) {
@@ -25,18 +35,33 @@ const NextStep = ({ attempt, progress, failure, result, choose, run, retry, stag
   if (failure?.isPassing) {
     return (
       <>
-        <Banner tone="danger" message={attempt?.dryRun ? failure.message : `${failure.message} ${t('leadFiles.interrupted')}`} />
+        <Banner
+          tone="danger"
+          message={attempt?.dryRun ? failure.message : `${failure.message} ${t('leadFiles.interrupted')}`}
+        />
         <Button label={t('common.retry')} onPress={retry} />
       </>
     )
   }
   if (!result || failure) {
-    return <Button icon="file-upload-outline" label={t(attempt ? 'leadFiles.chooseAnother' : 'leadFiles.choose')} onPress={() => void choose()} />
+    return (
+      <Button
+        icon="file-upload-outline"
+        label={t(attempt ? 'leadFiles.chooseAnother' : 'leadFiles.choose')}
+        onPress={() => void choose()}
+      />
+    )
   }
   const count = result.created + result.merged
-  return result.preview
-    ? <Button label={count > 0 ? t('leadFiles.import', { count, total: format.number(count) }) : t('leadFiles.nothingToImport')} disabled={count === 0} onPress={() => run(stage)} />
-    : <Button label={t('leadFiles.seeLeads')} onPress={onFinished} />
+  return result.preview ? (
+    <Button
+      label={count > 0 ? t('leadFiles.import', { count, total: format.number(count) }) : t('leadFiles.nothingToImport')}
+      disabled={count === 0}
+      onPress={() => run(stage)}
+    />
+  ) : (
+    <Button label={t('leadFiles.seeLeads')} onPress={onFinished} />
+  )
 }
 
 /** Imports customers from a CSV file, after a preview; an owner also exports from here. */
@@ -50,13 +75,26 @@ const LeadImport = (): ReactElement => {
   const preview = result?.preview
 
   return (
-    <Screen title={t('leadFiles.title')} width="form" footer={<NextStep {...state} stage={stage} onFinished={() => openTab('Leads', { view: 'list' })} />}>
+    <Screen
+      title={t('leadFiles.title')}
+      width="form"
+      footer={<NextStep {...state} stage={stage} onFinished={() => openTab('Leads', { view: 'list' })} />}
+    >
       {attempt && (
         <Card flush>
           <ListRow
             icon="file-delimited-outline"
             title={attempt.name}
-            right={<Button small variant="text" label={t('leadFiles.change')} accessibilityLabel={t('leadFiles.chooseAnother')} disabled={importing} onPress={() => void state.choose()} />}
+            right={
+              <Button
+                small
+                variant="text"
+                label={t('leadFiles.change')}
+                accessibilityLabel={t('leadFiles.chooseAnother')}
+                disabled={importing}
+                onPress={() => void state.choose()}
+              />
+            }
           />
         </Card>
       )}
@@ -85,7 +123,9 @@ const LeadImport = (): ReactElement => {
                     key={row}
                     title={name}
                     subtitle={[formatPhone(phone), email].filter(Boolean).join(' · ')}
-                    right={<Pill label={t(`leadFiles.${outcome}One`)} tone={outcome === 'created' ? 'success' : 'info'} />}
+                    right={
+                      <Pill label={t(`leadFiles.${outcome}One`)} tone={outcome === 'created' ? 'success' : 'info'} />
+                    }
                   />
                 ))}
               </Card>
@@ -94,7 +134,9 @@ const LeadImport = (): ReactElement => {
           <ColumnRoles columns={preview.columns} roles={attempt?.roles} disabled={importing} onChange={state.remap} />
         </>
       )}
-      {attempt && result && result.skipped.length > 0 && <SkippedRows skipped={result.skipped} fileName={attempt.name} />}
+      {attempt && result && result.skipped.length > 0 && (
+        <SkippedRows skipped={result.skipped} fileName={attempt.name} />
+      )}
     </Screen>
   )
 }

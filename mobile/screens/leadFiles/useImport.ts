@@ -1,4 +1,14 @@
-import { activityApi, type ColumnRole, IMPORT_LIMITS, type ImportResult, type ImportStage, leadApi, leadFileApi, missingRole, reportApi } from '@forecourt/contract'
+import {
+  activityApi,
+  type ColumnRole,
+  IMPORT_LIMITS,
+  type ImportResult,
+  type ImportStage,
+  leadApi,
+  leadFileApi,
+  missingRole,
+  reportApi,
+} from '@forecourt/contract'
 import { megabytes } from '@forecourt/rules'
 import { getDocumentAsync } from 'expo-document-picker'
 import { nanoid } from 'nanoid'
@@ -24,7 +34,7 @@ interface Attempt {
 export interface Progress {
   /** The share of the file that has been sent. */
   sent: number
-  rows?: { done: number, total: number }
+  rows?: { done: number; total: number }
 }
 
 export interface Import {
@@ -65,10 +75,12 @@ export const useImport = (): Import => {
       key: dryRun ? undefined : id,
       signal: underWay.current.signal,
       onProgress: (sent) => hear(id, ({ progress }) => ({ progress: { ...progress, sent } })),
-    }).then(
-      (answer) => hear(id, () => ({ progress: undefined, result: answer })),
-      (error: unknown) => hear(id, () => ({ progress: undefined, failure: ApiError.from(error) })),
-    ).finally(() => dryRun || refresh(leadApi, activityApi, reportApi))
+    })
+      .then(
+        (answer) => hear(id, () => ({ progress: undefined, result: answer })),
+        (error: unknown) => hear(id, () => ({ progress: undefined, failure: ApiError.from(error) })),
+      )
+      .finally(() => dryRun || refresh(leadApi, activityApi, reportApi))
   }
 
   const choose = async (): Promise<void> => {

@@ -4,7 +4,14 @@ import { t } from '@/lang/i18n'
 import type { LeadFilters } from './useLeadFilters'
 
 /** Narrows the leads. A choice holds at once, and a second tap takes it back. */
-const FilterSheet = ({ filters: { facets, values, set, clear }, ...sheet }: { filters: LeadFilters, visible: boolean, onClose: () => void }): ReactElement => {
+const FilterSheet = ({
+  filters: { facets, values, set, clear },
+  ...sheet
+}: {
+  filters: LeadFilters
+  visible: boolean
+  onClose: () => void
+}): ReactElement => {
   const footer = (
     <Row>
       <Button flex variant="secondary" label={t('leads.clearFilters')} onPress={clear} />
@@ -14,7 +21,13 @@ const FilterSheet = ({ filters: { facets, values, set, clear }, ...sheet }: { fi
   return (
     <Sheet {...sheet} title={t('leads.filter')} footer={footer}>
       {facets.map(({ name, label, options }) => (
-        <ChoiceField key={name} label={label} options={options} value={values[name] ?? null} onChange={(value: string) => set(name, value === values[name] ? undefined : value)} />
+        <ChoiceField
+          key={name}
+          label={label}
+          options={options}
+          value={values[name] ?? null}
+          onChange={(value: string) => set(name, value === values[name] ? undefined : value)}
+        />
       ))}
     </Sheet>
   )

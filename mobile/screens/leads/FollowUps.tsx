@@ -20,9 +20,18 @@ const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElemen
   const [onlyMine, setOnlyMine] = useState(false)
   const leads = usePages(leadApi.list, { query: { due, assigned_member_id: onlyMine ? me.id : undefined } })
   const actions = useFollowUpActions()
-  const whose = [{ value: false, label: t('followUps.everyone') }, { value: true, label: t('followUps.mine') }]
+  const whose = [
+    { value: false, label: t('followUps.everyone') },
+    { value: true, label: t('followUps.mine') },
+  ]
 
-  const tabs = <Tabs options={DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) }))} value={due} onChange={(value) => navigation.setParams({ due: value })} />
+  const tabs = (
+    <Tabs
+      options={DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) }))}
+      value={due}
+      onChange={(value) => navigation.setParams({ due: value })}
+    />
+  )
 
   return (
     <Screen title={t('common.followUps')} scroll={false} tabs={tabs} width="full">
@@ -30,9 +39,21 @@ const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElemen
         key={due}
         query={leads}
         columnWidth={400}
-        header={useVisibleSellers().length > 1 && <Choices label={t('leads.seller')} options={whose} value={onlyMine} onChange={setOnlyMine} />}
-        empty={{ icon: 'alarm-check', title: t(`followUps.empty_${due}`), message: due === 'none' ? undefined : t('followUps.emptyHint') }}
-        renderItem={(lead) => <Card flush><FollowUpRow lead={lead} actions={actions} /></Card>}
+        header={
+          useVisibleSellers().length > 1 && (
+            <Choices label={t('leads.seller')} options={whose} value={onlyMine} onChange={setOnlyMine} />
+          )
+        }
+        empty={{
+          icon: 'alarm-check',
+          title: t(`followUps.empty_${due}`),
+          message: due === 'none' ? undefined : t('followUps.emptyHint'),
+        }}
+        renderItem={(lead) => (
+          <Card flush>
+            <FollowUpRow lead={lead} actions={actions} />
+          </Card>
+        )}
       />
       {actions.sheets}
     </Screen>

@@ -9,10 +9,18 @@ import type { ScreenProps } from '@/navigation/types'
 import LeadPage from './detail/LeadPage'
 
 /** One lead, or why it cannot be shown. When it is merged away, the screen follows it. */
-const Lead = ({ navigation, route: { params: { id } } }: ScreenProps<'Lead'>): ReactElement => {
+const Lead = ({
+  navigation,
+  route: {
+    params: { id },
+  },
+}: ScreenProps<'Lead'>): ReactElement => {
   const lead = useLead(id)
   useNoticesSeen('lead', id)
-  useLiveEvent('lead.removed', (removed) => removed.id === id && removed.merged_into && navigation.setParams({ id: removed.merged_into }))
+  useLiveEvent(
+    'lead.removed',
+    (removed) => removed.id === id && removed.merged_into && navigation.setParams({ id: removed.merged_into }),
+  )
 
   if (lead.data) {
     return <LeadPage lead={lead.data} />
@@ -27,7 +35,9 @@ const Lead = ({ navigation, route: { params: { id } } }: ScreenProps<'Lead'>): R
           message={error.status === 403 ? t('leads.askOwner') : undefined}
           action={{ label: t('leads.backToLeads'), onPress: () => openTab('Leads') }}
         />
-      ) : <QueryView query={lead} />}
+      ) : (
+        <QueryView query={lead} />
+      )}
     </Screen>
   )
 }

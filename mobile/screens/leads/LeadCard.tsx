@@ -35,32 +35,57 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
       <View>
         <Touchable onPress={onPress} style={styles.body}>
           <Row style={styles.title}>
-            <Text variant="heading" numberOfLines={1}>{lead.name}</Text>
+            <Text variant="heading" numberOfLines={1}>
+              {lead.name}
+            </Text>
             {showStage && <StagePill stage={lead.stage} />}
           </Row>
           {car && (
             <Row>
               <Picture uri={car.thumb_url} width={56} style={styles.picture} />
               <Stack flex gap="none">
-                <Text variant="caption" numberOfLines={1}>{others > 0 ? `${car.title} +${others}` : car.title}</Text>
+                <Text variant="caption" numberOfLines={1}>
+                  {others > 0 ? `${car.title} +${others}` : car.title}
+                </Text>
                 <Row wrap style={{ rowGap: 0 }}>
                   <Text variant="strong">{format.money(lead.value_cents)}</Text>
-                  {open && car.status !== 'available' && <Text variant="label" color="error">{VEHICLE_STATUS_NAMES[car.status][language]}</Text>}
+                  {open && car.status !== 'available' && (
+                    <Text variant="label" color="error">
+                      {VEHICLE_STATUS_NAMES[car.status][language]}
+                    </Text>
+                  )}
                 </Row>
               </Stack>
             </Row>
           )}
-          {!car && <Text variant="caption" numberOfLines={1}>{[formatPhone(lead.phone), LEAD_SOURCE_NAMES[lead.source][language]].filter(Boolean).join(' · ')}</Text>}
-          {Boolean(remark) && <Text numberOfLines={2} style={styles.remark}>{remark}</Text>}
+          {!car && (
+            <Text variant="caption" numberOfLines={1}>
+              {[formatPhone(lead.phone), LEAD_SOURCE_NAMES[lead.source][language]].filter(Boolean).join(' · ')}
+            </Text>
+          )}
+          {Boolean(remark) && (
+            <Text numberOfLines={2} style={styles.remark}>
+              {remark}
+            </Text>
+          )}
           {(open || colleague !== undefined) && (
             <Row>
               {open && <DuePill lead={lead} />}
-              <Text variant="caption" numberOfLines={1} flex style={open && styles.seller}>{colleague}</Text>
+              <Text variant="caption" numberOfLines={1} flex style={open && styles.seller}>
+                {colleague}
+              </Text>
             </Row>
           )}
         </Touchable>
         {onChoose && (
-          <View style={styles.move}><IconButton variant="plain" icon="swap-horizontal" label={t('leads.moveName', { name: lead.name })} onPress={() => onChoose(lead)} /></View>
+          <View style={styles.move}>
+            <IconButton
+              variant="plain"
+              icon="swap-horizontal"
+              label={t('leads.moveName', { name: lead.name })}
+              onPress={() => onChoose(lead)}
+            />
+          </View>
         )}
       </View>
     </Card>

@@ -18,10 +18,20 @@ const LeadList = ({ filter, empty, onChoose }: Props): ReactElement => {
   const navigation = useNavigation()
   const leads = useLeadPages(filter)
   const moves = useBoard((board) => board.moves)
-  const renderLead = useCallback((lead: Lead) => {
-    const stage = moves.find((move) => move.lead.id === lead.id)?.to ?? lead.stage
-    return <LeadCard showStage lead={{ ...lead, stage }} onChoose={onChoose} onPress={() => navigation.navigate('Lead', { id: lead.id })} />
-  }, [moves, navigation, onChoose])
+  const renderLead = useCallback(
+    (lead: Lead) => {
+      const stage = moves.find((move) => move.lead.id === lead.id)?.to ?? lead.stage
+      return (
+        <LeadCard
+          showStage
+          lead={{ ...lead, stage }}
+          onChoose={onChoose}
+          onPress={() => navigation.navigate('Lead', { id: lead.id })}
+        />
+      )
+    },
+    [moves, navigation, onChoose],
+  )
   return <PagedList testID="lead-list" query={leads} columnWidth={320} empty={empty} renderItem={renderLead} />
 }
 

@@ -11,11 +11,19 @@ import type { ScreenProps } from '@/navigation/types'
 import * as LeadService from '@/services/LeadService'
 import MergePreview from './MergePreview'
 
-const Person = ({ lead }: { lead: Lead }): ReactElement =>
-  <Card flush><ListRow title={lead.name} subtitle={formatPhone(lead.phone)} right={<StagePill stage={lead.stage} />} /></Card>
+const Person = ({ lead }: { lead: Lead }): ReactElement => (
+  <Card flush>
+    <ListRow title={lead.name} subtitle={formatPhone(lead.phone)} right={<StagePill stage={lead.stage} />} />
+  </Card>
+)
 
 /** Makes one lead of two, after showing what it will be. */
-const LeadMerge = ({ navigation, route: { params: { id, otherId } } }: ScreenProps<'LeadMerge'>): ReactElement => {
+const LeadMerge = ({
+  navigation,
+  route: {
+    params: { id, otherId },
+  },
+}: ScreenProps<'LeadMerge'>): ReactElement => {
   const lead = useLead(id)
   const other = useRead(leadApi.read, { params: { id: otherId ?? '' } }, { enabled: otherId !== undefined }).data
   const [picking, setPicking] = useState(otherId === undefined)
@@ -36,7 +44,12 @@ const LeadMerge = ({ navigation, route: { params: { id, otherId } } }: ScreenPro
     navigation.setParams({ otherId: picked.id })
   }
   const footer = stays && joins && (
-    <Button label={t('leads.mergeAction')} icon="call-merge" loading={merge.isPending} onPress={() => merge.mutate({ params: { id: stays.id }, body: { other_id: joins.id } })} />
+    <Button
+      label={t('leads.mergeAction')}
+      icon="call-merge"
+      loading={merge.isPending}
+      onPress={() => merge.mutate({ params: { id: stays.id }, body: { other_id: joins.id } })}
+    />
   )
 
   return (
@@ -44,15 +57,38 @@ const LeadMerge = ({ navigation, route: { params: { id, otherId } } }: ScreenPro
       <QueryView query={lead}>
         {() => (
           <>
-            <Section title={t('leads.stays')} action={other !== undefined && { label: t('leads.swap'), onPress: () => setSwapped(!swapped) }}>{stays && <Person lead={stays} />}</Section>
-            <Section title={t('leads.joins')} action={other !== undefined && { label: t('leads.chooseAnother'), onPress: () => setPicking(true) }}>
-              {joins ? <Person lead={joins} /> : <Button variant="secondary" icon="magnify" label={t('leads.chooseDuplicate')} onPress={() => setPicking(true)} />}
+            <Section
+              title={t('leads.stays')}
+              action={other !== undefined && { label: t('leads.swap'), onPress: () => setSwapped(!swapped) }}
+            >
+              {stays && <Person lead={stays} />}
+            </Section>
+            <Section
+              title={t('leads.joins')}
+              action={other !== undefined && { label: t('leads.chooseAnother'), onPress: () => setPicking(true) }}
+            >
+              {joins ? (
+                <Person lead={joins} />
+              ) : (
+                <Button
+                  variant="secondary"
+                  icon="magnify"
+                  label={t('leads.chooseDuplicate')}
+                  onPress={() => setPicking(true)}
+                />
+              )}
             </Section>
             {stays && joins && <MergePreview stays={stays} joins={joins} />}
           </>
         )}
       </QueryView>
-      <LeadPicker visible={picking} title={t('leads.chooseDuplicate')} exceptId={id} onClose={() => setPicking(false)} onPick={pick} />
+      <LeadPicker
+        visible={picking}
+        title={t('leads.chooseDuplicate')}
+        exceptId={id}
+        onClose={() => setPicking(false)}
+        onPick={pick}
+      />
     </Screen>
   )
 }

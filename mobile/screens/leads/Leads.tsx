@@ -19,7 +19,10 @@ const VIEWS: LeadView[] = ['board', 'list', 'report']
 
 /** The funnel as a board, as a list and as a report, under one search and one set of filters. */
 const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
-  const { navigation, route: { params } } = props
+  const {
+    navigation,
+    route: { params },
+  } = props
   const view = VIEWS.find((known) => known === params?.view) ?? (params?.stage ? 'list' : 'board')
   const filters = useLeadFilters(props, view)
   const [filtering, setFiltering] = useState(false)
@@ -33,13 +36,32 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
   // Only the server can count a search's columns; offline, its results are a list.
   const shown = !useOnline() && search && view === 'board' ? 'list' : view
   const filter = { ...filters.values, q: search || undefined }
-  const chosen = filters.facets.flatMap(({ name, options }) => options.filter(({ value }) => value === filters.values[name]).map(({ label }) => ({ name, label })))
+  const chosen = filters.facets.flatMap(({ name, options }) =>
+    options.filter(({ value }) => value === filters.values[name]).map(({ label }) => ({ name, label })),
+  )
   const add = { label: t('leads.add'), onPress: () => navigation.navigate('LeadForm') }
-  const empty: ComponentProps<typeof EmptyState> = search || chosen.length > 0
-    ? { icon: 'magnify', title: t('common.noMatches'), message: search ? t('leads.searchHint') : undefined, action: chosen.length > 0 && { label: t('leads.clearFilters'), onPress: filters.clear } }
-    : { icon: 'account-multiple-plus-outline', title: t('leads.emptyTitle'), message: t('leads.emptyMessage'), action: { label: t('leads.import'), onPress: () => navigation.navigate('LeadImport') } }
+  const empty: ComponentProps<typeof EmptyState> =
+    search || chosen.length > 0
+      ? {
+          icon: 'magnify',
+          title: t('common.noMatches'),
+          message: search ? t('leads.searchHint') : undefined,
+          action: chosen.length > 0 && { label: t('leads.clearFilters'), onPress: filters.clear },
+        }
+      : {
+          icon: 'account-multiple-plus-outline',
+          title: t('leads.emptyTitle'),
+          message: t('leads.emptyMessage'),
+          action: { label: t('leads.import'), onPress: () => navigation.navigate('LeadImport') },
+        }
 
-  const tabs = <Tabs options={VIEWS.map((value) => ({ value, label: t(`leads.${value}`) }))} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+  const tabs = (
+    <Tabs
+      options={VIEWS.map((value) => ({ value, label: t(`leads.${value}`) }))}
+      value={view}
+      onChange={(value) => navigation.setParams({ view: value })}
+    />
+  )
 
   return (
     <Screen
@@ -49,12 +71,20 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
       width="full"
       fab={view !== 'report' && !dragging && add}
       actions={[
-        view !== 'report' && { icon: searching ? 'magnify-close' : 'magnify', label: t(searching ? 'leads.closeSearch' : 'common.search'), onPress: () => setSearch(searching ? null : '') },
+        view !== 'report' && {
+          icon: searching ? 'magnify-close' : 'magnify',
+          label: t(searching ? 'leads.closeSearch' : 'common.search'),
+          onPress: () => setSearch(searching ? null : ''),
+        },
         { icon: 'filter-variant', label: t('leads.filter'), onPress: () => setFiltering(true) },
       ]}
       menu={[
         { icon: 'alarm-check', label: t('common.followUps'), onPress: () => navigation.navigate('FollowUps') },
-        { icon: 'file-swap-outline', label: t(isOwner ? 'leads.importExport' : 'leads.import'), onPress: () => navigation.navigate('LeadImport') },
+        {
+          icon: 'file-swap-outline',
+          label: t(isOwner ? 'leads.importExport' : 'leads.import'),
+          onPress: () => navigation.navigate('LeadImport'),
+        },
       ]}
     >
       {(searching || chosen.length > 0) && (
@@ -62,7 +92,15 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
           {searching && <SearchField autoFocus label={t('leads.search')} initial={search} onSearch={setSearch} />}
           {chosen.length > 0 && (
             <Row wrap>
-              {chosen.map(({ name, label }) => <Chip key={name} icon="close" label={label} accessibilityLabel={t('leads.removeFilter', { name: label })} onPress={() => filters.set(name)} />)}
+              {chosen.map(({ name, label }) => (
+                <Chip
+                  key={name}
+                  icon="close"
+                  label={label}
+                  accessibilityLabel={t('leads.removeFilter', { name: label })}
+                  onPress={() => filters.set(name)}
+                />
+              ))}
             </Row>
           )}
         </Stack>
@@ -77,7 +115,13 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  narrowing: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  narrowing: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
 })
 
 export default Leads

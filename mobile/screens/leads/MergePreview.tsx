@@ -8,22 +8,43 @@ import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
 
 /** The one lead that two will become. */
-const MergePreview = ({ stays, joins }: { stays: Lead, joins: Lead }): ReactElement => {
+const MergePreview = ({ stays, joins }: { stays: Lead; joins: Lead }): ReactElement => {
   const format = useFormat()
   const both = [stays, joins]
   const seller = useMembers().find(({ id }) => id === stays.assigned_member_id)?.name
-  const phones = both.flatMap(({ phone, other_phones }) => [phone, ...other_phones]).filter(Boolean).map(formatPhone)
+  const phones = both
+    .flatMap(({ phone, other_phones }) => [phone, ...other_phones])
+    .filter(Boolean)
+    .map(formatPhone)
   const cars = new Map(both.flatMap(({ vehicles }) => vehicles.map(({ id, title }) => [id, title])))
-  const [next, later] = both.flatMap(({ next_action_at: at, next_action_note: note }) => (at ? [{ at, note }] : [])).sort((one, other) => one.at.localeCompare(other.at))
+  const [next, later] = both
+    .flatMap(({ next_action_at: at, next_action_note: note }) => (at ? [{ at, note }] : []))
+    .sort((one, other) => one.at.localeCompare(other.at))
   const stage = STAGE_NAMES[mergedStage(stays.stage, joins.stage)][useLanguage()]
 
   return (
     <Section title={t('leads.afterMerge')} testID="merge-preview">
       <Card flush>
-        <ListRow icon="account" title={stays.name} subtitle={[stage, seller, stays.email ?? joins.email].filter(Boolean).join(' · ')} />
-        {phones.length > 0 && <ListRow icon="phone" title={phones.join('\n')} subtitle={phones.length > 1 ? t('leads.phones') : undefined} />}
+        <ListRow
+          icon="account"
+          title={stays.name}
+          subtitle={[stage, seller, stays.email ?? joins.email].filter(Boolean).join(' · ')}
+        />
+        {phones.length > 0 && (
+          <ListRow
+            icon="phone"
+            title={phones.join('\n')}
+            subtitle={phones.length > 1 ? t('leads.phones') : undefined}
+          />
+        )}
         {cars.size > 0 && <ListRow icon="car" title={[...cars.values()].join('\n')} />}
-        {next && <ListRow icon="alarm" title={[format.when(next.at), next.note].filter(Boolean).join(' · ')} subtitle={later && t('leads.laterStep')} />}
+        {next && (
+          <ListRow
+            icon="alarm"
+            title={[format.when(next.at), next.note].filter(Boolean).join(' · ')}
+            subtitle={later && t('leads.laterStep')}
+          />
+        )}
       </Card>
       <Banner message={t('leads.mergeKeeps')} />
     </Section>

@@ -45,17 +45,38 @@ export const useLeadFilters = ({ navigation, route }: ScreenProps<'Leads'>, view
   const held: Filters = { ...own, stage: route.params?.stage, due: route.params?.due }
 
   const all: Facet[] = [
-    { name: 'stage', label: t('leads.stage'), options: STAGES.map((value) => ({ value, label: STAGE_NAMES[value][language] })) },
-    { name: 'due', label: t('followUps.due'), options: DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) })) },
-    { name: 'assigned_member_id', label: t('leads.seller'), options: sellers.map(({ id, name }) => ({ value: id, label: name })) },
-    { name: 'source', label: t('leads.source'), options: LEAD_SOURCES.map((value) => ({ value, label: LEAD_SOURCE_NAMES[value][language] })) },
+    {
+      name: 'stage',
+      label: t('leads.stage'),
+      options: STAGES.map((value) => ({ value, label: STAGE_NAMES[value][language] })),
+    },
+    {
+      name: 'due',
+      label: t('followUps.due'),
+      options: DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) })),
+    },
+    {
+      name: 'assigned_member_id',
+      label: t('leads.seller'),
+      options: sellers.map(({ id, name }) => ({ value: id, label: name })),
+    },
+    {
+      name: 'source',
+      label: t('leads.source'),
+      options: LEAD_SOURCES.map((value) => ({ value, label: LEAD_SOURCE_NAMES[value][language] })),
+    },
   ]
   const facets = all.filter(({ name, options }) => HEEDED[view].includes(name) && options.length > 1)
 
   return {
-    values: Object.fromEntries(facets.filter(({ name, options }) => options.some(({ value }) => value === held[name])).map(({ name }) => [name, held[name]])),
+    values: Object.fromEntries(
+      facets
+        .filter(({ name, options }) => options.some(({ value }) => value === held[name]))
+        .map(({ name }) => [name, held[name]]),
+    ),
     facets,
-    set: (name, value) => (name === 'stage' || name === 'due' ? navigation.setParams({ [name]: value }) : setOwn({ ...own, [name]: value })),
+    set: (name, value) =>
+      name === 'stage' || name === 'due' ? navigation.setParams({ [name]: value }) : setOwn({ ...own, [name]: value }),
     clear: () => {
       setOwn({})
       navigation.setParams({ stage: undefined, due: undefined })

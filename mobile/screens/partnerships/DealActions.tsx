@@ -16,7 +16,14 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
   const partner = deal.partner_name
   const send = (body: BodyInput<typeof partnershipApi.change>): void => change.mutate({ params: { id: deal.id }, body })
   const end = async (state: 'rejected' | 'closed_lost', step: 'reject' | 'lose'): Promise<void> => {
-    if (await confirm({ title: t(`partnerships.${step}Title`), message: t('partnerships.final', { partner }), action: t(`partnerships.${step}`), danger: true })) {
+    if (
+      await confirm({
+        title: t(`partnerships.${step}Title`),
+        message: t('partnerships.final', { partner }),
+        action: t(`partnerships.${step}`),
+        danger: true,
+      })
+    ) {
       send({ state })
     }
   }
@@ -25,24 +32,49 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
   if (deal.state === 'requested') {
     return decides ? (
       <Row align="stretch">
-        <Button {...button} variant="secondary" label={t('partnerships.reject')} onPress={() => end('rejected', 'reject')} />
+        <Button
+          {...button}
+          variant="secondary"
+          label={t('partnerships.reject')}
+          onPress={() => end('rejected', 'reject')}
+        />
         <Button {...button} label={t('partnerships.accept')} onPress={() => send({ state: 'accepted' })} />
       </Row>
-    ) : <Text variant="caption">{t(ours ? 'partnerships.waitsForOwner' : 'partnerships.waitsForPartner', { partner })}</Text>
+    ) : (
+      <Text variant="caption">
+        {t(ours ? 'partnerships.waitsForOwner' : 'partnerships.waitsForPartner', { partner })}
+      </Text>
+    )
   }
   if (deal.state === 'accepted' && ours) {
     return (
       <Row align="stretch">
-        <Button {...button} variant="secondary" label={t('partnerships.lose')} onPress={() => end('closed_lost', 'lose')} />
+        <Button
+          {...button}
+          variant="secondary"
+          label={t('partnerships.lose')}
+          onPress={() => end('closed_lost', 'lose')}
+        />
         <Button {...button} label={t('partnerships.win')} onPress={() => setWinning(true)} />
         {winning && <WinSheet deal={deal} onClose={() => setWinning(false)} />}
       </Row>
     )
   }
   if (deal.state === 'closed_won' && decides) {
-    return deal.commission_state === 'due'
-      ? <Row><Button {...button} label={t('partnerships.markPaid')} onPress={() => send({ commission_state: 'paid' })} /></Row>
-      : <Row><Button {...button} variant="text" label={t('partnerships.markUnpaid')} onPress={() => send({ commission_state: 'due' })} /></Row>
+    return deal.commission_state === 'due' ? (
+      <Row>
+        <Button {...button} label={t('partnerships.markPaid')} onPress={() => send({ commission_state: 'paid' })} />
+      </Row>
+    ) : (
+      <Row>
+        <Button
+          {...button}
+          variant="text"
+          label={t('partnerships.markUnpaid')}
+          onPress={() => send({ commission_state: 'due' })}
+        />
+      </Row>
+    )
   }
   return null
 }

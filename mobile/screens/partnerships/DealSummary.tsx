@@ -7,7 +7,13 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useBusiness } from '@/stores/session'
 
-const TONES: Record<PartnershipState, Tone> = { requested: 'warning', accepted: 'info', rejected: 'neutral', closed_won: 'success', closed_lost: 'neutral' }
+const TONES: Record<PartnershipState, Tone> = {
+  requested: 'warning',
+  accepted: 'info',
+  rejected: 'neutral',
+  closed_won: 'success',
+  closed_lost: 'neutral',
+}
 
 /** A request or deal: the car, the other side, and where it and its commission stand. */
 const DealSummary = ({ deal }: { deal: Partnership }): ReactElement => {
@@ -15,8 +21,14 @@ const DealSummary = ({ deal }: { deal: Partnership }): ReactElement => {
   const { locale, number } = useFormat()
   const ours = useBusiness().id === deal.owner_business_id
   const money = (cents: number): string => formatMoney(cents, deal.currency, locale)
-  const whose = t(ours ? 'partnerships.yourCar' : 'partnerships.theirCar', { partner: deal.partner_name, seller: deal.requester_name })
-  const price = sale_price_cents === null ? money(vehicle.price_cents) : t('partnerships.soldFor', { amount: money(sale_price_cents) })
+  const whose = t(ours ? 'partnerships.yourCar' : 'partnerships.theirCar', {
+    partner: deal.partner_name,
+    seller: deal.requester_name,
+  })
+  const price =
+    sale_price_cents === null
+      ? money(vehicle.price_cents)
+      : t('partnerships.soldFor', { amount: money(sale_price_cents) })
 
   return (
     <Row gap="md">
@@ -27,7 +39,11 @@ const DealSummary = ({ deal }: { deal: Partnership }): ReactElement => {
         <Row wrap gap="xs">
           <Pill label={t(`partnerships.${state}`)} tone={TONES[state]} />
           {commission_state !== 'none' && commission_cents !== null && (
-            <Pill icon="cash" label={t(`partnerships.${commission_state}`, { amount: money(commission_cents) })} tone={commission_state === 'due' ? 'warning' : 'success'} />
+            <Pill
+              icon="cash"
+              label={t(`partnerships.${commission_state}`, { amount: money(commission_cents) })}
+              tone={commission_state === 'due' ? 'warning' : 'success'}
+            />
           )}
         </Row>
       </Stack>

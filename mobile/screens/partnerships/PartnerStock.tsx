@@ -13,7 +13,8 @@ const PartnerStock = (): ReactElement => {
   const [q, setQ] = useState('')
   const [wanted, setWanted] = useState<PartnerVehicle>()
   const cars = usePages(partnershipApi.stock, { query: { q } }, { keepPrevious: true })
-  const open = (car: PartnerVehicle): void => (car.partnership_id ? navigation.navigate('Partnership', { id: car.partnership_id }) : setWanted(car))
+  const open = (car: PartnerVehicle): void =>
+    car.partnership_id ? navigation.navigate('Partnership', { id: car.partnership_id }) : setWanted(car)
 
   return (
     <>
@@ -21,8 +22,16 @@ const PartnerStock = (): ReactElement => {
         query={cars}
         columnWidth={400}
         header={<SearchField label={t('partnerships.search')} onSearch={setQ} />}
-        renderItem={(car) => <Card testID="partner-car" onPress={() => open(car)}><PartnerCar car={car} /></Card>}
-        empty={q ? { icon: 'magnify', title: t('common.noMatches') } : { icon: 'car-multiple', title: t('partnerships.noStock'), message: t('partnerships.noStockHint') }}
+        renderItem={(car) => (
+          <Card testID="partner-car" onPress={() => open(car)}>
+            <PartnerCar car={car} />
+          </Card>
+        )}
+        empty={
+          q
+            ? { icon: 'magnify', title: t('common.noMatches') }
+            : { icon: 'car-multiple', title: t('partnerships.noStock'), message: t('partnerships.noStockHint') }
+        }
       />
       {wanted && <RequestSheet car={wanted} onClose={() => setWanted(undefined)} />}
     </>

@@ -11,14 +11,28 @@ import DealActions from './DealActions'
 import DealSummary from './DealSummary'
 
 /** One request or deal, over the chat between its two businesses. It shrinks while the keyboard is open, to leave the chat room. */
-const Partnership = ({ navigation, route: { params: { id } } }: ScreenProps<'Partnership'>): ReactElement => {
+const Partnership = ({
+  navigation,
+  route: {
+    params: { id },
+  },
+}: ScreenProps<'Partnership'>): ReactElement => {
   const business = useBusiness()
   const typing = useKeyboardShown()
   const query = useRead(partnershipApi.read, { params: { id } })
   const { lead_id, vehicle_id, owner_business_id, partner_name } = query.data ?? {}
   const actions: Actions = [
-    !!lead_id && { icon: 'account-outline', label: t('agenda.openLead'), onPress: () => navigation.navigate('Lead', { id: lead_id }) },
-    !!vehicle_id && owner_business_id === business.id && { icon: 'car-side', label: t('partnerships.openCar'), onPress: () => navigation.navigate('Vehicle', { id: vehicle_id }) },
+    !!lead_id && {
+      icon: 'account-outline',
+      label: t('agenda.openLead'),
+      onPress: () => navigation.navigate('Lead', { id: lead_id }),
+    },
+    !!vehicle_id &&
+      owner_business_id === business.id && {
+        icon: 'car-side',
+        label: t('partnerships.openCar'),
+        onPress: () => navigation.navigate('Vehicle', { id: vehicle_id }),
+      },
   ]
 
   return (
@@ -27,7 +41,13 @@ const Partnership = ({ navigation, route: { params: { id } } }: ScreenProps<'Par
         {(deal) => (
           <>
             <Card style={{ margin: space.md, marginBottom: 0 }}>
-              {typing ? <Text variant="strong" numberOfLines={1}>{deal.vehicle.title}</Text> : <DealSummary deal={deal} />}
+              {typing ? (
+                <Text variant="strong" numberOfLines={1}>
+                  {deal.vehicle.title}
+                </Text>
+              ) : (
+                <DealSummary deal={deal} />
+              )}
               <DealActions deal={deal} />
             </Card>
             <Thread kind="partnership" id={id} />

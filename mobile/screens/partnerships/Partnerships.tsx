@@ -17,7 +17,9 @@ const Partnerships = ({ navigation, route }: ScreenProps<'Partnerships'>): React
   const deals = usePages(partnershipApi.list, undefined, { enabled: tab === 'deals' })
   const show = (next: string): void => navigation.setParams({ tab: next })
 
-  const tabs = <Tabs options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={show} />
+  const tabs = (
+    <Tabs options={TABS.map((value) => ({ value, label: t(`partnerships.${value}`) }))} value={tab} onChange={show} />
+  )
 
   return (
     <Screen title={t('common.partnerships')} scroll={false} tabs={tabs}>
@@ -27,7 +29,11 @@ const Partnerships = ({ navigation, route }: ScreenProps<'Partnerships'>): React
         <PagedList
           query={deals}
           columnWidth={400}
-          renderItem={(deal) => <Card testID="deal" onPress={() => navigation.navigate('Partnership', { id: deal.id })}><DealSummary deal={deal} /></Card>}
+          renderItem={(deal) => (
+            <Card testID="deal" onPress={() => navigation.navigate('Partnership', { id: deal.id })}>
+              <DealSummary deal={deal} />
+            </Card>
+          )}
           empty={{
             icon: 'handshake-outline',
             title: t('partnerships.noDeals'),

@@ -12,7 +12,7 @@ import { openLink } from '@/utils/links'
 import PartnerCar from './PartnerCar'
 
 /** Shows a partner's terms for a car, and asks for the partnership. Mount it only while it is open. */
-const RequestSheet = ({ car, onClose }: { car: PartnerVehicle, onClose: () => void }): ReactElement => {
+const RequestSheet = ({ car, onClose }: { car: PartnerVehicle; onClose: () => void }): ReactElement => {
   const navigation = useNavigation()
   const { locale } = useFormat()
   const [lead, setLead] = useState<Lead>()
@@ -33,15 +33,38 @@ const RequestSheet = ({ car, onClose }: { car: PartnerVehicle, onClose: () => vo
         visible={!picking}
         onClose={onClose}
         title={car.business.name}
-        footer={<Button label={t('partnerships.request')} loading={request.isPending} onPress={() => request.mutate({ body: { vehicle_id: car.id, lead_id: lead?.id } })} />}
+        footer={
+          <Button
+            label={t('partnerships.request')}
+            loading={request.isPending}
+            onPress={() => request.mutate({ body: { vehicle_id: car.id, lead_id: lead?.id } })}
+          />
+        }
       >
         <PartnerCar car={car} />
         <Banner tone="success" icon="cash" title={t('partnerships.atAskingPrice', { amount })} message={car.notes} />
-        <Button small variant="secondary" icon="open-in-new" label={t('partnerships.seeAd')} onPress={() => openLink(car.storefront_url)} />
-        <OptionalPick label={t('partnerships.customer')} hint={t('partnerships.customerHint')} text={lead?.name} onPick={() => setPicking(true)} onClear={() => setLead(undefined)} />
+        <Button
+          small
+          variant="secondary"
+          icon="open-in-new"
+          label={t('partnerships.seeAd')}
+          onPress={() => openLink(car.storefront_url)}
+        />
+        <OptionalPick
+          label={t('partnerships.customer')}
+          hint={t('partnerships.customerHint')}
+          text={lead?.name}
+          onPick={() => setPicking(true)}
+          onClear={() => setLead(undefined)}
+        />
         {request.error && <Banner tone="danger" message={request.error.message} />}
       </Sheet>
-      <LeadPicker visible={picking} title={t('partnerships.customer')} onClose={() => setPicking(false)} onPick={setLead} />
+      <LeadPicker
+        visible={picking}
+        title={t('partnerships.customer')}
+        onClose={() => setPicking(false)}
+        onPick={setLead}
+      />
     </>
   )
 }

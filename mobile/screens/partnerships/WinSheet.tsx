@@ -11,16 +11,26 @@ import { t } from '@/lang/i18n'
 const schema = z.object({ sale_price_cents: price })
 
 /** Closes a deal as won, which sells the car. Mount it only while it is open. */
-const WinSheet = ({ deal, onClose }: { deal: Partnership, onClose: () => void }): ReactElement => {
+const WinSheet = ({ deal, onClose }: { deal: Partnership; onClose: () => void }): ReactElement => {
   const { money } = useFormat()
   const form = useZodForm(schema, { defaultValues: { sale_price_cents: deal.vehicle.price_cents } })
   const close = useWrite(partnershipApi.change, { refreshes: [vehicleApi], onSuccess: onClose, onError: () => true })
-  const sell = form.submit((sale) => close.mutateAsync({ params: { id: deal.id }, body: { state: 'closed_won', ...sale } }))
+  const sell = form.submit((sale) =>
+    close.mutateAsync({ params: { id: deal.id }, body: { state: 'closed_won', ...sale } }),
+  )
   const typed = price.safeParse(form.watch('sale_price_cents')).data
-  const owed = typed === undefined ? undefined : t('partnerships.owed', { partner: deal.partner_name, amount: money(commissionOf(typed, deal.commission_pct)) })
+  const owed =
+    typed === undefined
+      ? undefined
+      : t('partnerships.owed', { partner: deal.partner_name, amount: money(commissionOf(typed, deal.commission_pct)) })
 
   return (
-    <Sheet visible onClose={onClose} title={t('partnerships.win')} footer={<Button label={t('partnerships.sell')} onPress={sell} />}>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('partnerships.win')}
+      footer={<Button label={t('partnerships.sell')} onPress={sell} />}
+    >
       <Text>{t('partnerships.winHint')}</Text>
       <MoneyField control={form.control} name="sale_price_cents" label={t('stock.salePrice')} hint={owed} />
       {close.error && <Banner tone="danger" message={close.error.message} />}

@@ -22,18 +22,28 @@ const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
   const [width, setWidth] = useState(Infinity)
   const withCents = useMemo(() => new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }), [locale])
   const amount = (cents: number): string => withCents.format(cents / 100)
-  const longest = Math.max(...offers.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]))
+  const longest = Math.max(
+    ...offers.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]),
+  )
   const crowded = longest * DIGIT_WIDTH * fontScale * offers.length > width
   const notes = [
     t('proposals.financing', { amount: money(chosen.price_cents - chosen.down_cents) }),
     chosen.trade_in_cents > 0 && t('proposals.downInAll', { amount: money(chosen.down_cents) }),
-    chosen.last_installment_cents !== chosen.installment_cents && t('proposals.lastIs', { amount: money(chosen.last_installment_cents) }),
+    chosen.last_installment_cents !== chosen.installment_cents &&
+      t('proposals.lastIs', { amount: money(chosen.last_installment_cents) }),
     t('proposals.amountsIn', { currency: currencySymbol }),
   ]
 
   return (
     <Stack gap="sm">
-      <Row role="radiogroup" aria-label={t('proposals.installments')} gap="xs" align="stretch" wrap={crowded} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Row
+        role="radiogroup"
+        aria-label={t('proposals.installments')}
+        gap="xs"
+        align="stretch"
+        wrap={crowded}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         {offers.map((offer) => (
           <Touchable
             key={offer.term_months}
@@ -42,11 +52,17 @@ const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
             onPress={() => onChoose(offer.term_months)}
             style={[styles.column, crowded && styles.half, offer === chosen && styles.chosen]}
           >
-            <Text variant="label" center color={offer === chosen ? 'accentText' : 'text'}>{t('proposals.months', { count: offer.term_months })}</Text>
+            <Text variant="label" center color={offer === chosen ? 'accentText' : 'text'}>
+              {t('proposals.months', { count: offer.term_months })}
+            </Text>
             {(['installment', 'interest', 'total'] as const).map((figure) => (
               <Stack key={figure} gap="none">
-                <Text variant="caption" center style={styles.name}>{t(`proposals.${figure}`)}</Text>
-                <Text variant={figure === 'installment' ? 'heading' : 'caption'} color="text" center>{amount(offer[`${figure}_cents`])}</Text>
+                <Text variant="caption" center style={styles.name}>
+                  {t(`proposals.${figure}`)}
+                </Text>
+                <Text variant={figure === 'installment' ? 'heading' : 'caption'} color="text" center>
+                  {amount(offer[`${figure}_cents`])}
+                </Text>
               </Stack>
             ))}
           </Touchable>

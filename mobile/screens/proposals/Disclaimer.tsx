@@ -7,7 +7,9 @@ import { useLanguage } from '@/stores/session'
 const Disclaimer = (): ReactElement => (
   <Row align="flex-start">
     <Icon name="information-outline" size={18} />
-    <Text variant="caption" flex>{FINANCING_DISCLAIMER[useLanguage()]}</Text>
+    <Text variant="caption" flex>
+      {FINANCING_DISCLAIMER[useLanguage()]}
+    </Text>
   </Row>
 )
 

@@ -8,8 +8,12 @@ const FigureLines = ({ figures }: { figures: Offer }): ReactElement => (
   <Stack gap="sm">
     {linesOf(figures, useFormat()).map(({ label, value, main }) => (
       <Row key={label} gap="md">
-        <Text flex variant={main ? 'strong' : 'body'} color={main ? 'text' : 'muted'}>{label}</Text>
-        <Text variant={main ? 'title' : 'body'} color={main ? 'accentText' : 'text'}>{value}</Text>
+        <Text flex variant={main ? 'strong' : 'body'} color={main ? 'text' : 'muted'}>
+          {label}
+        </Text>
+        <Text variant={main ? 'title' : 'body'} color={main ? 'accentText' : 'text'}>
+          {value}
+        </Text>
       </Row>
     ))}
   </Stack>

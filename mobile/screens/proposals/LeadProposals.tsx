@@ -22,9 +22,22 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
 
   return (
     <Section title={t('proposals.proposals')} action={shown.length > 0 && { label: t('proposals.add'), onPress: add }}>
-      {query.error && !query.error.isOffline && <Banner tone="warning" message={query.error.message} action={{ label: t('common.retry'), onPress: query.refetch }} />}
+      {query.error && !query.error.isOffline && (
+        <Banner
+          tone="warning"
+          message={query.error.message}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      )}
       <Card flush>
-        {shown.length === 0 && <ListRow icon="calculator-variant-outline" title={t('proposals.add')} subtitle={t(!query.data && query.error?.isOffline ? 'proposals.notOnDevice' : 'proposals.addHint')} onPress={add} />}
+        {shown.length === 0 && (
+          <ListRow
+            icon="calculator-variant-outline"
+            title={t('proposals.add')}
+            subtitle={t(!query.data && query.error?.isOffline ? 'proposals.notOnDevice' : 'proposals.addHint')}
+            onPress={add}
+          />
+        )}
         {shown.map((proposal) => (
           <ListRow
             key={proposal.id}
@@ -40,7 +53,12 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
           />
         ))}
         {(shown.length < query.items.length || query.hasNextPage) && (
-          <Button small variant="text" label={t('proposals.showOlder')} onPress={() => (expanded ? query.fetchNextPage() : setExpanded(true))} />
+          <Button
+            small
+            variant="text"
+            label={t('proposals.showOlder')}
+            onPress={() => (expanded ? query.fetchNextPage() : setExpanded(true))}
+          />
         )}
       </Card>
     </Section>

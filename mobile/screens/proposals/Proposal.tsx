@@ -18,11 +18,20 @@ import { proposalHtml } from './proposalHtml'
 import ProposalPill from './ProposalPill'
 
 /** One proposal: its figures, sharing it, revising it, and the customer's answer. */
-const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps<'Proposal'>): ReactElement => {
+const Proposal = ({
+  navigation,
+  route: {
+    params: { id, leadId },
+  },
+}: ScreenProps<'Proposal'>): ReactElement => {
   const query = useRead(proposalApi.read, { params: { id } })
   const proposal = query.data
   const lead = useLead(proposal?.lead_id ?? leadId).data
-  const car = useRead(vehicleApi.read, { params: { id: proposal?.vehicle_id ?? '' } }, { enabled: Boolean(proposal) }).data
+  const car = useRead(
+    vehicleApi.read,
+    { params: { id: proposal?.vehicle_id ?? '' } },
+    { enabled: Boolean(proposal) },
+  ).data
   const business = useBusiness()
   const format = useFormat()
   const [sheet, setSheet] = useState<'share' | 'sale'>()
@@ -36,8 +45,10 @@ const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps
       setSheet(answered.state === 'accepted' && forSale ? 'sale' : undefined)
     },
   })
-  const answer = (state: ProposalState): { onPress: () => void, loading: boolean } =>
-    ({ onPress: () => mutate({ params: { id }, body: { state } }), loading: isPending && variables.body.state === state })
+  const answer = (state: ProposalState): { onPress: () => void; loading: boolean } => ({
+    onPress: () => mutate({ params: { id }, body: { state } }),
+    loading: isPending && variables.body.state === state,
+  })
 
   const shared = proposal && lead && { proposal, customer: lead.name, business, format }
   const title = lead ? t('proposals.proposalFor', { name: lead.name }) : t('proposals.proposal')
@@ -45,7 +56,14 @@ const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps
     <>
       <Disclaimer />
       <Row>
-        <Button flex small variant="secondary" icon="pencil-outline" label={t('proposals.revise')} onPress={() => navigation.navigate('Simulator', { leadId: lead.id, proposalId: id })} />
+        <Button
+          flex
+          small
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('proposals.revise')}
+          onPress={() => navigation.navigate('Simulator', { leadId: lead.id, proposalId: id })}
+        />
         <Button flex small icon="share-variant-outline" label={t('common.share')} onPress={() => setSheet('share')} />
       </Row>
     </>
@@ -56,8 +74,18 @@ const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps
       <QueryView query={query}>
         {(shown) => (
           <>
-            {shown.replaced_by_id && <Banner message={t('proposals.replacedNote')} action={{ label: t('proposals.open'), onPress: () => navigation.setParams({ id: shown.replaced_by_id ?? id }) }} />}
-            {!forSale && lead && lead.sold_vehicle_id !== shown.vehicle_id && shown.state === 'sent' && <Banner tone="warning" message={t('proposals.soldNote')} />}
+            {shown.replaced_by_id && (
+              <Banner
+                message={t('proposals.replacedNote')}
+                action={{
+                  label: t('proposals.open'),
+                  onPress: () => navigation.setParams({ id: shown.replaced_by_id ?? id }),
+                }}
+              />
+            )}
+            {!forSale && lead && lead.sold_vehicle_id !== shown.vehicle_id && shown.state === 'sent' && (
+              <Banner tone="warning" message={t('proposals.soldNote')} />
+            )}
             <Card flush>
               <ListRow
                 title={shown.vehicle_title}
@@ -66,21 +94,49 @@ const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps
                 right={<ProposalPill proposal={shown} />}
                 onPress={car && (() => navigation.navigate('Vehicle', { id: car.id }))}
               />
-              {lead && <ListRow icon="account-outline" title={lead.name} onPress={() => navigation.navigate('Lead', { id: lead.id }, { pop: true })} />}
+              {lead && (
+                <ListRow
+                  icon="account-outline"
+                  title={lead.name}
+                  onPress={() => navigation.navigate('Lead', { id: lead.id }, { pop: true })}
+                />
+              )}
             </Card>
-            <Card><FigureLines figures={shown} /></Card>
+            <Card>
+              <FigureLines figures={shown} />
+            </Card>
             <Text variant="caption">{`${validityOf(shown, format)} · ${shown.author_name}, ${format.when(shown.created_at)}`}</Text>
             <Section title={t('proposals.answer')}>
               {shown.state === 'sent' && (
                 <Row>
-                  <Button flex small variant="secondary" icon="close" label={t('proposals.declined')} {...answer('declined')} />
-                  <Button flex small variant="secondary" icon="check" label={t('proposals.accepted')} {...answer('accepted')} />
+                  <Button
+                    flex
+                    small
+                    variant="secondary"
+                    icon="close"
+                    label={t('proposals.declined')}
+                    {...answer('declined')}
+                  />
+                  <Button
+                    flex
+                    small
+                    variant="secondary"
+                    icon="check"
+                    label={t('proposals.accepted')}
+                    {...answer('accepted')}
+                  />
                 </Row>
               )}
               {shown.state === 'accepted' && forSale && (
-                <Button icon="trophy-outline" label={t('proposals.markWon', { amount: format.money(shown.price_cents) })} onPress={() => setSheet('sale')} />
+                <Button
+                  icon="trophy-outline"
+                  label={t('proposals.markWon', { amount: format.money(shown.price_cents) })}
+                  onPress={() => setSheet('sale')}
+                />
               )}
-              {shown.state !== 'sent' && <Button small variant="secondary" icon="undo" label={t('proposals.reopen')} {...answer('sent')} />}
+              {shown.state !== 'sent' && (
+                <Button small variant="secondary" icon="undo" label={t('proposals.reopen')} {...answer('sent')} />
+              )}
             </Section>
           </>
         )}
@@ -92,11 +148,23 @@ const Proposal = ({ navigation, route: { params: { id, leadId } } }: ScreenProps
               title={t('common.share')}
               lead={lead}
               text={proposalText(shared)}
-              extras={[{ icon: 'file-pdf-box', label: t('proposals.sharePdf'), onPress: () => sharePdf(proposalHtml(shared, car?.photos[0]?.medium_url), title) }]}
+              extras={[
+                {
+                  icon: 'file-pdf-box',
+                  label: t('proposals.sharePdf'),
+                  onPress: () => sharePdf(proposalHtml(shared, car?.photos[0]?.medium_url), title),
+                },
+              ]}
               onClose={close}
             />
           )}
-          <SaleSheet visible={sheet === 'sale'} onClose={close} lead={lead} vehicleId={proposal.vehicle_id} priceCents={proposal.price_cents} />
+          <SaleSheet
+            visible={sheet === 'sale'}
+            onClose={close}
+            lead={lead}
+            vehicleId={proposal.vehicle_id}
+            priceCents={proposal.price_cents}
+          />
         </>
       )}
     </Screen>

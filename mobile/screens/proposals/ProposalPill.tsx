@@ -4,7 +4,13 @@ import { Pill } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
-const TONES = { sent: 'warning', accepted: 'success', declined: 'danger', replaced: 'neutral', expired: 'neutral' } as const
+const TONES = {
+  sent: 'warning',
+  accepted: 'success',
+  declined: 'danger',
+  replaced: 'neutral',
+  expired: 'neutral',
+} as const
 
 const standingOf = ({ state, replaced_by_id, valid_until }: Proposal, today: string): keyof typeof TONES => {
   if (state !== 'sent') {

@@ -1,4 +1,12 @@
-import { activityApi, type BodyInput, type Figures, leadApi, type Proposal, PROPOSAL_DAYS, proposalApi } from '@forecourt/contract'
+import {
+  activityApi,
+  type BodyInput,
+  type Figures,
+  leadApi,
+  type Proposal,
+  PROPOSAL_DAYS,
+  proposalApi,
+} from '@forecourt/contract'
 import { addDays } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, DateField, Field, NeedsConnection, PickerBox, Sheet, Text, TextField } from '@/components/kit'
@@ -45,8 +53,16 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
     setTried(true)
     if (lead && car) {
       const { installment_cents, last_installment_cents, interest_cents, total_cents, ...terms } = offer
-      const particulars = { vehicle_id: car.id, trade_in_title: typed.tradeInTitle, valid_until: validUntil, revises_id: revisesId }
-      create.mutate({ params: { id: lead.id }, body: { ...terms, ...particulars } as BodyInput<typeof proposalApi.create> })
+      const particulars = {
+        vehicle_id: car.id,
+        trade_in_title: typed.tradeInTitle,
+        valid_until: validUntil,
+        revises_id: revisesId,
+      }
+      create.mutate({
+        params: { id: lead.id },
+        body: { ...terms, ...particulars } as BodyInput<typeof proposalApi.create>,
+      })
     }
   }
   const footer = (
@@ -60,20 +76,45 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
 
   return (
     <Sheet visible onClose={onClose} title={t('proposals.saveAs')} footer={footer}>
-      <Text variant="title" color="accentText">{summaryOfOffer(offer, format)}</Text>
+      <Text variant="title" color="accentText">
+        {summaryOfOffer(offer, format)}
+      </Text>
       {!(fixedLead && lead) && (
         <Field label={t('proposals.customer')} error={tried && !lead ? t('proposals.pickCustomer') : undefined}>
-          <PickerBox label={t('proposals.customer')} text={lead?.name} invalid={tried && !lead} onPress={() => setPickingLead(true)} />
+          <PickerBox
+            label={t('proposals.customer')}
+            text={lead?.name}
+            invalid={tried && !lead}
+            onPress={() => setPickingLead(true)}
+          />
         </Field>
       )}
       <Field label={t('proposals.car')} error={tried && !car ? t('proposals.pickCar') : undefined}>
         <CarChoice car={car} invalid={tried} onPick={state.pickCar} />
       </Field>
       {offer.trade_in_cents > 0 && (
-        <TextField optional label={t('proposals.tradeInCar')} kind="name" maxLength={160} value={typed.tradeInTitle} onChange={(tradeInTitle) => state.change({ tradeInTitle })} />
+        <TextField
+          optional
+          label={t('proposals.tradeInCar')}
+          kind="name"
+          maxLength={160}
+          value={typed.tradeInTitle}
+          onChange={(tradeInTitle) => state.change({ tradeInTitle })}
+        />
       )}
-      <DateField label={t('proposals.validUntil')} min={format.today} value={validUntil} onChange={setValidUntil} error={dateFault} />
-      <LeadPicker visible={pickingLead} title={t('proposals.customer')} onClose={() => setPickingLead(false)} onPick={state.pickLead} />
+      <DateField
+        label={t('proposals.validUntil')}
+        min={format.today}
+        value={validUntil}
+        onChange={setValidUntil}
+        error={dateFault}
+      />
+      <LeadPicker
+        visible={pickingLead}
+        title={t('proposals.customer')}
+        onClose={() => setPickingLead(false)}
+        onPick={state.pickLead}
+      />
     </Sheet>
   )
 }

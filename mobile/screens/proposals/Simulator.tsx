@@ -19,29 +19,65 @@ const RATE_DECIMALS = 6
 
 const Amounts = ({ typed, change, faults, tradeIns }: SimulatorState): ReactElement => {
   const { money } = useFormat()
-  const tradeIn = <MoneyField flex label={t('proposals.tradeIn')} placeholder="0" value={typed.tradeIn} error={faults.tradeIn} onChange={(cents) => change({ tradeIn: cents })} />
+  const tradeIn = (
+    <MoneyField
+      flex
+      label={t('proposals.tradeIn')}
+      placeholder="0"
+      value={typed.tradeIn}
+      error={faults.tradeIn}
+      onChange={(cents) => change({ tradeIn: cents })}
+    />
+  )
   return (
     <>
       <Row>
-        <MoneyField flex label={t('proposals.price')} value={typed.price} error={faults.price} onChange={(price) => change({ price })} />
-        {typed.kind === 'cash'
-          ? tradeIn
-          : <MoneyField flex label={t('proposals.down')} placeholder="0" value={typed.down} error={faults.down} onChange={(down) => change({ down })} />}
+        <MoneyField
+          flex
+          label={t('proposals.price')}
+          value={typed.price}
+          error={faults.price}
+          onChange={(price) => change({ price })}
+        />
+        {typed.kind === 'cash' ? (
+          tradeIn
+        ) : (
+          <MoneyField
+            flex
+            label={t('proposals.down')}
+            placeholder="0"
+            value={typed.down}
+            error={faults.down}
+            onChange={(down) => change({ down })}
+          />
+        )}
       </Row>
       {typed.kind === 'financed' && (
         <Row>
-          <NumberField flex label={t('proposals.rate')} suffix="%" decimals={RATE_DECIMALS} value={typed.rate} error={faults.rate} onChange={(rate) => change({ rate })} />
+          <NumberField
+            flex
+            label={t('proposals.rate')}
+            suffix="%"
+            decimals={RATE_DECIMALS}
+            value={typed.rate}
+            error={faults.rate}
+            onChange={(rate) => change({ rate })}
+          />
           {tradeIn}
         </Row>
       )}
-      {!typed.tradeIn && tradeIns.map((appraisal) => (
-        <Chip
-          key={appraisal.id}
-          icon="swap-horizontal"
-          label={t('proposals.useAppraisal', { car: vehicleTitle(appraisal), amount: money(appraisal.offered_cents ?? 0) })}
-          onPress={() => change({ tradeIn: appraisal.offered_cents, tradeInTitle: vehicleTitle(appraisal) })}
-        />
-      ))}
+      {!typed.tradeIn &&
+        tradeIns.map((appraisal) => (
+          <Chip
+            key={appraisal.id}
+            icon="swap-horizontal"
+            label={t('proposals.useAppraisal', {
+              car: vehicleTitle(appraisal),
+              amount: money(appraisal.offered_cents ?? 0),
+            })}
+            onPress={() => change({ tradeIn: appraisal.offered_cents, tradeInTitle: vehicleTitle(appraisal) })}
+          />
+        ))}
     </>
   )
 }
@@ -49,11 +85,21 @@ const Amounts = ({ typed, change, faults, tradeIns }: SimulatorState): ReactElem
 const Result = ({ typed, change, offers, chosen, faults }: SimulatorState): ReactElement => {
   if (!chosen) {
     const missing = typed.kind === 'cash' ? 'proposals.fillInPrice' : 'proposals.fillIn'
-    return <Card><Text color="muted" center>{t(Object.keys(faults).length > 0 ? 'proposals.fixFirst' : missing)}</Text></Card>
+    return (
+      <Card>
+        <Text color="muted" center>
+          {t(Object.keys(faults).length > 0 ? 'proposals.fixFirst' : missing)}
+        </Text>
+      </Card>
+    )
   }
-  return chosen.kind === 'cash'
-    ? <Card><FigureLines figures={{ ...chosen, trade_in_title: typed.tradeInTitle }} /></Card>
-    : <Comparison offers={offers} chosen={chosen} onChoose={(term) => change({ term })} />
+  return chosen.kind === 'cash' ? (
+    <Card>
+      <FigureLines figures={{ ...chosen, trade_in_title: typed.tradeInTitle }} />
+    </Card>
+  ) : (
+    <Comparison offers={offers} chosen={chosen} onChoose={(term) => change({ term })} />
+  )
 }
 
 /** Compares financing terms as they are typed, with or without a connection, and saves one as a proposal. */
@@ -69,7 +115,11 @@ const Simulator = ({ navigation, route: { params = {} } }: ScreenProps<'Simulato
     setSaving(false)
   }
   if (refusal) {
-    return <Screen title={t('common.simulator')}><EmptyState icon="lock-outline" title={refusal.message} /></Screen>
+    return (
+      <Screen title={t('common.simulator')}>
+        <EmptyState icon="lock-outline" title={refusal.message} />
+      </Screen>
+    )
   }
 
   const footer = (
@@ -101,7 +151,9 @@ const Simulator = ({ navigation, route: { params = {} } }: ScreenProps<'Simulato
           onSaved={({ id, lead_id: leadId }) => {
             allowLeaving()
             // A revision goes back to the screen that it came from, which then shows the new proposal.
-            navigation.dispatch((params.proposalId ? StackActions.popTo : StackActions.replace)('Proposal', { leadId, id }))
+            navigation.dispatch(
+              (params.proposalId ? StackActions.popTo : StackActions.replace)('Proposal', { leadId, id }),
+            )
           }}
         />
       )}

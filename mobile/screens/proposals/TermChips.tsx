@@ -13,14 +13,19 @@ const otherTermSchema = z.object({ months: termMonths })
 
 const ascending = (terms: number[]): number[] => [...new Set(terms)].sort((one, other) => one - other)
 
-const OtherTerm = ({ onAdd, onClose }: { onAdd: (months: number) => void, onClose: () => void }): ReactElement => {
+const OtherTerm = ({ onAdd, onClose }: { onAdd: (months: number) => void; onClose: () => void }): ReactElement => {
   const form = useZodForm(otherTermSchema)
   const add = form.submit(({ months }) => {
     onClose()
     onAdd(months)
   })
   return (
-    <Sheet visible onClose={onClose} title={t('proposals.otherTerm')} footer={<Button label={t('common.add')} onPress={add} />}>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('proposals.otherTerm')}
+      footer={<Button label={t('common.add')} onPress={add} />}
+    >
       <NumberField
         autoFocus
         control={form.control}
@@ -35,16 +40,24 @@ const OtherTerm = ({ onAdd, onClose }: { onAdd: (months: number) => void, onClos
 }
 
 /** The terms to compare: the usual ones to tap, and any other to type. */
-const TermChips = ({ terms, onChange }: { terms: number[], onChange: (terms: number[]) => void }): ReactElement => {
+const TermChips = ({ terms, onChange }: { terms: number[]; onChange: (terms: number[]) => void }): ReactElement => {
   const [typing, setTyping] = useState(false)
-  const ifRoom = (go: () => void): void => (terms.length < comparedTerms ? go() : toastError(t('proposals.tooManyTerms', { count: comparedTerms })))
+  const ifRoom = (go: () => void): void =>
+    terms.length < comparedTerms ? go() : toastError(t('proposals.tooManyTerms', { count: comparedTerms }))
   const add = (months: number): void => onChange(ascending([...terms, months]))
-  const toggle = (months: number): void => (terms.includes(months) ? onChange(terms.filter((term) => term !== months)) : ifRoom(() => add(months)))
+  const toggle = (months: number): void =>
+    terms.includes(months) ? onChange(terms.filter((term) => term !== months)) : ifRoom(() => add(months))
   return (
     <Field label={t('proposals.terms', { count: comparedTerms })}>
       <Row wrap gap="xs">
         {ascending([...USUAL_TERMS, ...terms]).map((months) => (
-          <Chip key={months} label={String(months)} accessibilityLabel={t('proposals.months', { count: months })} selected={terms.includes(months)} onPress={() => toggle(months)} />
+          <Chip
+            key={months}
+            label={String(months)}
+            accessibilityLabel={t('proposals.months', { count: months })}
+            selected={terms.includes(months)}
+            onPress={() => toggle(months)}
+          />
         ))}
         <Chip label="+" accessibilityLabel={t('proposals.otherTerm')} onPress={() => ifRoom(() => setTyping(true))} />
       </Row>

@@ -24,12 +24,20 @@ const style = (brand: string, tint = mixColors(colors.card, brand, 0.1)): string
 /** A proposal as one page in the dealer's colours. */
 export const proposalHtml = ({ proposal, customer, business, format }: Shared, photoUrl?: string | null): string => {
   const title = t('proposals.proposalFor', { name: customer })
-  const rows = linesOf(proposal, format).map(({ label, value, main }) => `<tr${main ? ' class="main"' : ''}><td>${escape(label)}</td><td>${escape(value)}</td></tr>`)
-  return printedPage(business, title, style(business.color), `
+  const rows = linesOf(proposal, format).map(
+    ({ label, value, main }) =>
+      `<tr${main ? ' class="main"' : ''}><td>${escape(label)}</td><td>${escape(value)}</td></tr>`,
+  )
+  return printedPage(
+    business,
+    title,
+    style(business.color),
+    `
   <main>
     <div><h1>${escape(title)}</h1><p>${escape(proposal.author_name)} · ${escape(format.instant(proposal.created_at, 'date'))}</p></div>
     <section>${picture(photoUrl)}<div><h2>${escape(proposal.vehicle_title)}</h2><p>${escape(carDetailOf(proposal, format))}</p></div></section>
     <table>${rows.join('')}</table>
   </main>
-  <footer><b>${escape(validityOf(proposal, format))}</b>${escape(FINANCING_DISCLAIMER[currentLanguage()])}</footer>`)
+  <footer><b>${escape(validityOf(proposal, format))}</b>${escape(FINANCING_DISCLAIMER[currentLanguage()])}</footer>`,
+  )
 }

@@ -1,4 +1,12 @@
-import { type Appraisal, appraisalApi, type Lead, leadApi, proposalApi, vehicleApi, type VehicleSummary } from '@forecourt/contract'
+import {
+  type Appraisal,
+  appraisalApi,
+  type Lead,
+  leadApi,
+  proposalApi,
+  vehicleApi,
+  type VehicleSummary,
+} from '@forecourt/contract'
 import { useEffect, useState } from 'react'
 import { useRead } from '@/hooks/useApi'
 import type { ScreenProps } from '@/navigation/types'
@@ -24,7 +32,11 @@ export interface SimulatorState extends Simulation {
 }
 
 /** The simulator's fields, which start from the car, lead or proposal that it was opened with as each arrives. */
-export const useSimulator = ({ vehicleId, leadId, proposalId }: NonNullable<ScreenProps<'Simulator'>['route']['params']>): SimulatorState => {
+export const useSimulator = ({
+  vehicleId,
+  leadId,
+  proposalId,
+}: NonNullable<ScreenProps<'Simulator'>['route']['params']>): SimulatorState => {
   const revised = useRead(proposalApi.read, { params: { id: proposalId ?? '' } }, { enabled: Boolean(proposalId) })
   const givenLeadId = revised.data?.lead_id ?? leadId
   const givenLead = useRead(leadApi.read, { params: { id: givenLeadId ?? '' } }, { enabled: Boolean(givenLeadId) })
@@ -38,9 +50,17 @@ export const useSimulator = ({ vehicleId, leadId, proposalId }: NonNullable<Scre
   const lead = pickedLead ?? given
   const wanted = vehicleId || proposalId ? undefined : given?.vehicles.find(({ status }) => status !== 'sold')
   const car = pickedCar ?? revised.data?.vehicle ?? (givenCar && summaryOf(givenCar)) ?? wanted
-  const appraisals = useRead(appraisalApi.list, { query: { lead_id: lead?.id } }, { enabled: Boolean(lead) }).data?.items ?? []
+  const appraisals =
+    useRead(appraisalApi.list, { query: { lead_id: lead?.id } }, { enabled: Boolean(lead) }).data?.items ?? []
 
-  const start: Typed = { kind: 'financed', price: car?.price_cents ?? null, down: null, tradeIn: null, tradeInTitle: '', ...useUsualTerms() }
+  const start: Typed = {
+    kind: 'financed',
+    price: car?.price_cents ?? null,
+    down: null,
+    tradeIn: null,
+    tradeInTitle: '',
+    ...useUsualTerms(),
+  }
   const typed = { ...start, ...(revised.data && typedFrom(revised.data)), ...own }
   const simulation = simulate(typed, useLanguage())
 

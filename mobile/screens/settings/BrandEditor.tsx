@@ -28,12 +28,31 @@ const BrandEditor = ({ name, color, logoUrl, onColor, onLogo }: Props): ReactEle
   return (
     <>
       <Row gap="md" padding="md" style={[styles.sample, { backgroundColor: color }]}>
-        <Picture uri={logoUrl} label={t('settings.logo')} icon="storefront-outline" fit="contain" width={64} height={64} style={styles.logo} />
-        <Text variant="title" flex numberOfLines={2} style={{ color: textColorOn(color) }}>{name}</Text>
+        <Picture
+          uri={logoUrl}
+          label={t('settings.logo')}
+          icon="storefront-outline"
+          fit="contain"
+          width={64}
+          height={64}
+          style={styles.logo}
+        />
+        <Text variant="title" flex numberOfLines={2} style={{ color: textColorOn(color) }}>
+          {name}
+        </Text>
       </Row>
       <Row>
-        <Button small flex variant="secondary" icon="image-outline" label={t(logoUrl ? 'settings.changeLogo' : 'settings.addLogo')} onPress={chooseLogo} />
-        {logoUrl && <Button small flex variant="dangerText" label={t('settings.removeLogo')} onPress={() => onLogo(null)} />}
+        <Button
+          small
+          flex
+          variant="secondary"
+          icon="image-outline"
+          label={t(logoUrl ? 'settings.changeLogo' : 'settings.addLogo')}
+          onPress={chooseLogo}
+        />
+        {logoUrl && (
+          <Button small flex variant="dangerText" label={t('settings.removeLogo')} onPress={() => onLogo(null)} />
+        )}
       </Row>
       <Field label={t('settings.color')}>
         <Row wrap gap="xs" role="radiogroup" aria-label={t('settings.color')}>
@@ -58,7 +77,14 @@ const BrandEditor = ({ name, color, logoUrl, onColor, onLogo }: Props): ReactEle
 const styles = StyleSheet.create({
   sample: { borderRadius: radius.md },
   logo: { backgroundColor: colors.card },
-  ring: { width: sizes.touch, height: sizes.touch, padding: space.xs - 1, borderRadius: radius.pill, borderWidth: 2, borderColor: colors.clear },
+  ring: {
+    width: sizes.touch,
+    height: sizes.touch,
+    padding: space.xs - 1,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.clear,
+  },
   chosen: { borderColor: colors.text },
   swatch: { flex: 1, borderRadius: radius.pill },
 })

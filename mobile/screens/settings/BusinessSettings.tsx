@@ -18,9 +18,20 @@ const BusinessSettings = (): ReactElement => {
 
   const saveRegion = async (body: Region): Promise<boolean> => {
     const city = cityOf(body.time_zone)
-    const agreed = body.time_zone === time_zone
-      || await confirm({ title: t('settings.zoneTitle', { city }), message: t('settings.zoneMessage', { city }), action: t('settings.changeZone') })
-    return agreed && change.mutateAsync({ body }).then(() => true, () => false)
+    const agreed =
+      body.time_zone === time_zone ||
+      (await confirm({
+        title: t('settings.zoneTitle', { city }),
+        message: t('settings.zoneMessage', { city }),
+        action: t('settings.changeZone'),
+      }))
+    return (
+      agreed &&
+      change.mutateAsync({ body }).then(
+        () => true,
+        () => false,
+      )
+    )
   }
 
   const receiver = lead_assignment === 'member' ? lead_assignee_id : lead_assignment
@@ -30,17 +41,45 @@ const BusinessSettings = (): ReactElement => {
     ...useMembers().map(({ id, name }) => ({ value: id, label: name })),
   ]
   const saveReceiver = (value: string): void =>
-    change.mutate({ body: value === 'owner' || value === 'in_turn' ? { lead_assignment: value, lead_assignee_id: null } : { lead_assignment: 'member', lead_assignee_id: value } })
+    change.mutate({
+      body:
+        value === 'owner' || value === 'in_turn'
+          ? { lead_assignment: value, lead_assignee_id: null }
+          : { lead_assignment: 'member', lead_assignee_id: value },
+    })
 
   return (
     <Section title={t('settings.business')}>
       <Card flush>
-        <RegionRow region={{ country, time_zone, currency, distance_unit, language }} locked={business.units_locked} onSave={saveRegion} />
-        <ListRow icon="account-arrow-right-outline" title={t('settings.newLeads')} subtitle={receivers.find(({ value }) => value === receiver)?.label} onPress={() => setChoosing(true)} />
+        <RegionRow
+          region={{ country, time_zone, currency, distance_unit, language }}
+          locked={business.units_locked}
+          onSave={saveRegion}
+        />
+        <ListRow
+          icon="account-arrow-right-outline"
+          title={t('settings.newLeads')}
+          subtitle={receivers.find(({ value }) => value === receiver)?.label}
+          onPress={() => setChoosing(true)}
+        />
         <ListRow icon="star-outline" title={t('settings.plan')} subtitle={t(`settings.${business.plan}`)} />
       </Card>
-      {!business.mail_is_sent && <Banner tone="warning" icon="email-off-outline" title={t('settings.noMailTitle')} message={t('settings.noMail')} />}
-      <OptionSheet visible={choosing} onClose={() => setChoosing(false)} title={t('settings.newLeads')} options={receivers} value={receiver} onChange={saveReceiver} />
+      {!business.mail_is_sent && (
+        <Banner
+          tone="warning"
+          icon="email-off-outline"
+          title={t('settings.noMailTitle')}
+          message={t('settings.noMail')}
+        />
+      )}
+      <OptionSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        title={t('settings.newLeads')}
+        options={receivers}
+        value={receiver}
+        onChange={saveReceiver}
+      />
     </Section>
   )
 }

@@ -11,7 +11,9 @@ import RoleField from './RoleField'
 /** Invites someone by e-mail. */
 const InviteSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const { mail_is_sent } = useBusiness()
-  const { control, submit, watch, setValue, formState } = useZodForm(newInviteSchema, { defaultValues: { email: '', role: 'seller' } })
+  const { control, submit, watch, setValue, formState } = useZodForm(newInviteSchema, {
+    defaultValues: { email: '', role: 'seller' },
+  })
   const invite = useWrite(teamApi.invite)
   const send = submit(async (body) => {
     await invite.mutateAsync({ body })
@@ -19,7 +21,13 @@ const InviteSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
     onClose()
   })
   return (
-    <Sheet visible title={t('settings.invite')} unsaved={formState.isDirty} onClose={onClose} footer={<Button label={t('settings.sendInvite')} onPress={send} />}>
+    <Sheet
+      visible
+      title={t('settings.invite')}
+      unsaved={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('settings.sendInvite')} onPress={send} />}
+    >
       <TextField control={control} name="email" kind="email" label={t('auth.email')} />
       <RoleField value={watch('role')} onChange={(role) => setValue('role', role)} />
     </Sheet>

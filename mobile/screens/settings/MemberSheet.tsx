@@ -18,17 +18,27 @@ const Removal = ({ member, onClose }: Props): ReactElement => {
   const me = useMember()
   const others = useMembers().filter(({ id }) => id !== member.id)
   const [successor, setSuccessor] = useState(member.id === me.id ? others[0]?.id : me.id)
-  const removal = useWrite(teamApi.remove, { success: t('settings.removed', { name: member.name }), onSuccess: onClose })
+  const removal = useWrite(teamApi.remove, {
+    success: t('settings.removed', { name: member.name }),
+    onSuccess: onClose,
+  })
   const remove = (): void => removal.mutate({ params: { id: member.id }, query: { successor_id: successor } })
   return (
     <Sheet
       visible
       title={t('settings.removeTitle', { name: member.name })}
       onClose={onClose}
-      footer={<Button variant="danger" label={t('settings.removeMember')} loading={removal.isPending} onPress={remove} />}
+      footer={
+        <Button variant="danger" label={t('settings.removeMember')} loading={removal.isPending} onPress={remove} />
+      }
     >
       <Text>{t('settings.removeMessage')}</Text>
-      <SelectField label={t('settings.successor')} options={others.map(({ id, name }) => ({ value: id, label: name }))} value={successor} onChange={setSuccessor} />
+      <SelectField
+        label={t('settings.successor')}
+        options={others.map(({ id, name }) => ({ value: id, label: name }))}
+        value={successor}
+        onChange={setSuccessor}
+      />
     </Sheet>
   )
 }
@@ -48,7 +58,15 @@ const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   })
   const save = async (): Promise<void> => {
     const stepsDown = isMe && role !== member.role
-    if (!stepsDown || await confirm({ title: t('settings.stepDownTitle'), message: t('settings.stepDownMessage'), action: t('settings.stepDown'), danger: true })) {
+    if (
+      !stepsDown ||
+      (await confirm({
+        title: t('settings.stepDownTitle'),
+        message: t('settings.stepDownMessage'),
+        action: t('settings.stepDown'),
+        danger: true,
+      }))
+    ) {
       change.mutate({ params: { id: member.id }, body: { role, see_all: seeAll } })
     }
   }
@@ -66,7 +84,9 @@ const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   return (
     <Sheet visible title={member.name} unsaved={changed} onClose={onClose} footer={buttons}>
       <RoleField value={role} onChange={setRole} />
-      {role === 'seller' && <SwitchField label={t('settings.seeAll')} hint={t('settings.seeAllHint')} value={seeAll} onChange={setSeeAll} />}
+      {role === 'seller' && (
+        <SwitchField label={t('settings.seeAll')} hint={t('settings.seeAllHint')} value={seeAll} onChange={setSeeAll} />
+      )}
     </Sheet>
   )
 }

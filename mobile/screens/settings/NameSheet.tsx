@@ -12,7 +12,13 @@ const NameSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const change = useProfileChange()
   const save = submit((body) => change.mutateAsync({ body }).then(onClose))
   return (
-    <Sheet visible title={t('auth.aboutYou')} unsaved={formState.isDirty} onClose={onClose} footer={<Button label={t('common.save')} loading={change.isPending} onPress={save} />}>
+    <Sheet
+      visible
+      title={t('auth.aboutYou')}
+      unsaved={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} loading={change.isPending} onPress={save} />}
+    >
       <TextField control={control} name="name" kind="name" label={t('auth.yourName')} onSubmitEditing={save} />
     </Sheet>
   )

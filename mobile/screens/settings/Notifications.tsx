@@ -53,9 +53,19 @@ const Notifications = (): ReactElement => {
       title={t('common.notices')}
       width="form"
       scroll={false}
-      actions={[notices.items.some(({ read }) => !read) && { icon: 'check-all', label: t('settings.markAllRead'), onPress: () => markAll.mutate({}) }]}
+      actions={[
+        notices.items.some(({ read }) => !read) && {
+          icon: 'check-all',
+          label: t('settings.markAllRead'),
+          onPress: () => markAll.mutate({}),
+        },
+      ]}
     >
-      <PagedList query={notices} renderItem={row} empty={{ icon: 'bell-outline', title: t('settings.noNotices'), message: t('settings.noNoticesHint') }} />
+      <PagedList
+        query={notices}
+        renderItem={row}
+        empty={{ icon: 'bell-outline', title: t('settings.noNotices'), message: t('settings.noNoticesHint') }}
+      />
     </Screen>
   )
 }

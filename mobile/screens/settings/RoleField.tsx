@@ -4,7 +4,7 @@ import { ChoiceField } from '@/components/kit'
 import { t } from '@/lang/i18n'
 
 /** Seller or owner, with what the chosen one may do. */
-const RoleField = ({ value, onChange }: { value: Role, onChange: (role: Role) => void }): ReactElement => (
+const RoleField = ({ value, onChange }: { value: Role; onChange: (role: Role) => void }): ReactElement => (
   <ChoiceField
     label={t('settings.role')}
     layout="fill"

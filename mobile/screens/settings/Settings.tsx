@@ -24,8 +24,21 @@ const Settings = (): ReactElement => {
     <Screen title={t('common.settings')} width="form">
       <Section title={t('common.you')}>
         <Card flush>
-          <ListRow icon="account-circle-outline" title={member.name} subtitle={member.email} onPress={() => setRenaming(true)} />
-          <Stack padding="md"><ChoiceField label={t('settings.appLanguage')} layout="fill" options={LANGUAGE_OPTIONS} value={useLanguage()} onChange={speak} /></Stack>
+          <ListRow
+            icon="account-circle-outline"
+            title={member.name}
+            subtitle={member.email}
+            onPress={() => setRenaming(true)}
+          />
+          <Stack padding="md">
+            <ChoiceField
+              label={t('settings.appLanguage')}
+              layout="fill"
+              options={LANGUAGE_OPTIONS}
+              value={useLanguage()}
+              onChange={speak}
+            />
+          </Stack>
           <Stack padding="md">
             <SwitchField
               label={t('settings.morningEmail')}

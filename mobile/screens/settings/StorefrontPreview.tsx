@@ -21,7 +21,11 @@ const StorefrontPreview = (): ReactElement => {
         { icon: 'share-variant', label: t('common.share'), onPress: () => shareLink(storefront_url, name) },
       ]}
     >
-      {useOnline() ? <WebPage source={{ uri: url }} title={t('common.storefront')} /> : <EmptyState icon="cloud-off-outline" title={t('common.offlineTitle')} message={t('common.needsConnection')} />}
+      {useOnline() ? (
+        <WebPage source={{ uri: url }} title={t('common.storefront')} />
+      ) : (
+        <EmptyState icon="cloud-off-outline" title={t('common.offlineTitle')} message={t('common.needsConnection')} />
+      )}
     </Screen>
   )
 }

@@ -10,14 +10,18 @@ import { useBusiness, useIsOwner } from '@/stores/session'
 import { shareLink } from '@/utils/links'
 import BrandEditor from './BrandEditor'
 
-const schema = businessChangeSchema.pick({ name: true, city: true, slug: true, phone: true, address: true, about: true, color: true, logo_key: true }).required()
+const schema = businessChangeSchema
+  .pick({ name: true, city: true, slug: true, phone: true, address: true, about: true, color: true, logo_key: true })
+  .required()
 
 /** The storefront's link, for anyone to share, and its branding, for an owner to change. */
 const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): ReactElement => {
   const business = useBusiness()
   const isOwner = useIsOwner()
   const { name, city, slug, phone, address, about, color, logo_key } = business
-  const { control, submit, watch, setValue, reset, formState } = useZodForm(schema, { defaultValues: { name, city, slug, phone, address, about, color, logo_key } })
+  const { control, submit, watch, setValue, reset, formState } = useZodForm(schema, {
+    defaultValues: { name, city, slug, phone, address, about, color, logo_key },
+  })
   useLeaveGuard(formState.isDirty)
   const [newLogo, setNewLogo] = useState<Media | null>()
   const change = useBusinessChange()
@@ -29,15 +33,34 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
   }
 
   return (
-    <Screen title={t('common.storefront')} width={isOwner ? 'page' : 'form'} footer={formState.isDirty && <Button label={t('common.save')} onPress={save} />}>
+    <Screen
+      title={t('common.storefront')}
+      width={isOwner ? 'page' : 'form'}
+      footer={formState.isDirty && <Button label={t('common.save')} onPress={save} />}
+    >
       <Card gap="md">
         <Stack gap="none">
           <Text variant="caption">{t('settings.yourLink')}</Text>
-          <Text variant="heading" selectable>{business.storefront_url}</Text>
+          <Text variant="heading" selectable>
+            {business.storefront_url}
+          </Text>
         </Stack>
         <Row>
-          <Button small flex icon="share-variant" label={t('common.share')} onPress={() => shareLink(business.storefront_url, name)} />
-          <Button small flex variant="secondary" icon="eye-outline" label={t('settings.preview')} onPress={() => navigation.navigate('StorefrontPreview')} />
+          <Button
+            small
+            flex
+            icon="share-variant"
+            label={t('common.share')}
+            onPress={() => shareLink(business.storefront_url, name)}
+          />
+          <Button
+            small
+            flex
+            variant="secondary"
+            icon="eye-outline"
+            label={t('settings.preview')}
+            onPress={() => navigation.navigate('StorefrontPreview')}
+          />
         </Row>
       </Card>
       {isOwner ? (
@@ -47,7 +70,7 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
               <BrandEditor
                 name={watch('name')}
                 color={schema.shape.color.safeParse(watch('color')).data ?? color}
-                logoUrl={newLogo === undefined ? business.logo_url : newLogo?.medium_url ?? null}
+                logoUrl={newLogo === undefined ? business.logo_url : (newLogo?.medium_url ?? null)}
                 onColor={(chosen) => setValue('color', chosen, { shouldDirty: true, shouldValidate: true })}
                 onLogo={setLogo}
               />
@@ -57,15 +80,30 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
           <Section title={t('settings.details')}>
             <Stack>
               <TextField control={control} name="name" kind="name" label={t('auth.businessName')} />
-              <TextField control={control} name="about" multiline optional label={t('settings.about')} hint={t('settings.aboutHint')} />
+              <TextField
+                control={control}
+                name="about"
+                multiline
+                optional
+                label={t('settings.about')}
+                hint={t('settings.aboutHint')}
+              />
               <TextField control={control} name="phone" kind="phone" optional label={t('settings.phone')} />
               <TextField control={control} name="address" kind="name" optional label={t('settings.address')} />
               <TextField control={control} name="city" kind="name" label={t('auth.city')} />
-              <TextField control={control} name="slug" kind="url" label={t('auth.slug')} hint={t('settings.slugHint')} />
+              <TextField
+                control={control}
+                name="slug"
+                kind="url"
+                label={t('auth.slug')}
+                hint={t('settings.slugHint')}
+              />
             </Stack>
           </Section>
         </Grid>
-      ) : <Banner tone="neutral" icon="lock-outline" message={t('settings.brandOwnerOnly')} />}
+      ) : (
+        <Banner tone="neutral" icon="lock-outline" message={t('settings.brandOwnerOnly')} />
+      )}
     </Screen>
   )
 }

@@ -10,7 +10,12 @@ import Invites from './Invites'
 import InviteSheet from './InviteSheet'
 import MemberSheet from './MemberSheet'
 
-const initialsOf = (name: string): string => name.split(/\s+/, 2).map(([first]) => first).join('').toUpperCase()
+const initialsOf = (name: string): string =>
+  name
+    .split(/\s+/, 2)
+    .map(([first]) => first)
+    .join('')
+    .toUpperCase()
 
 /** Who works here. An owner also invites, sets roles and removes. */
 const Team = (): ReactElement => {
@@ -24,7 +29,16 @@ const Team = (): ReactElement => {
   const row = (member: Member): ReactElement => (
     <Card flush>
       <ListRow
-        left={<Avatar.Text aria-hidden size={40} label={initialsOf(member.name)} color={colors.accentText} style={{ backgroundColor: colors.tint }} labelStyle={{ fontSize: 15 }} />}
+        left={
+          <Avatar.Text
+            aria-hidden
+            size={40}
+            label={initialsOf(member.name)}
+            color={colors.accentText}
+            style={{ backgroundColor: colors.tint }}
+            labelStyle={{ fontSize: 15 }}
+          />
+        }
         title={member.id === me.id ? `${member.name} (${t('common.you').toLowerCase()})` : member.name}
         subtitle={member.email}
         onPress={isOwner && !alone ? () => setChosen(member) : undefined}
@@ -38,12 +52,25 @@ const Team = (): ReactElement => {
   )
 
   return (
-    <Screen title={t('common.team')} width="form" scroll={false} footer={isOwner && <Button icon="account-plus" label={t('settings.invite')} onPress={() => setInviting(true)} />}>
+    <Screen
+      title={t('common.team')}
+      width="form"
+      scroll={false}
+      footer={isOwner && <Button icon="account-plus" label={t('settings.invite')} onPress={() => setInviting(true)} />}
+    >
       <PagedList
         query={members}
         renderItem={row}
         empty={null}
-        footer={isOwner && members.data && <>{alone && <Text variant="caption">{t('settings.aloneHint')}</Text>}<Invites /></>}
+        footer={
+          isOwner &&
+          members.data && (
+            <>
+              {alone && <Text variant="caption">{t('settings.aloneHint')}</Text>}
+              <Invites />
+            </>
+          )
+        }
       />
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
       {chosen && <MemberSheet member={chosen} onClose={() => setChosen(undefined)} />}

@@ -7,7 +7,7 @@ import { toastError } from '@/utils/toast'
 import type { DraftPhotos } from './useDraftPhotos'
 
 /** Stays open for a whole walk around the car. */
-const CameraSheet = ({ draft, onClose }: { draft: DraftPhotos, onClose: () => void }): ReactElement => {
+const CameraSheet = ({ draft, onClose }: { draft: DraftPhotos; onClose: () => void }): ReactElement => {
   const camera = useRef<CameraView>(null)
   const [ready, setReady] = useState(false)
   const count = draft.photos.length
@@ -27,8 +27,21 @@ const CameraSheet = ({ draft, onClose }: { draft: DraftPhotos, onClose: () => vo
   )
 
   return (
-    <Sheet visible scroll={false} title={t('stock.photos', { count, limit: PHOTO_LIMITS.vehicle.count })} onClose={onClose} footer={footer}>
-      <CameraView ref={camera} facing="back" responsiveOrientationWhenOrientationLocked onCameraReady={() => setReady(true)} onMountError={failed} style={{ flex: 1 }} />
+    <Sheet
+      visible
+      scroll={false}
+      title={t('stock.photos', { count, limit: PHOTO_LIMITS.vehicle.count })}
+      onClose={onClose}
+      footer={footer}
+    >
+      <CameraView
+        ref={camera}
+        facing="back"
+        responsiveOrientationWhenOrientationLocked
+        onCameraReady={() => setReady(true)}
+        onMountError={failed}
+        style={{ flex: 1 }}
+      />
     </Sheet>
   )
 }

@@ -16,7 +16,13 @@ const DraftRow = ({ entry: { id, payload, refusal } }: { entry: OutboxEntry<Vehi
       <VehicleRow
         vehicle={{ id, title: payload.title, price_cents: payload.fields.price_cents, status: 'available', thumb_url }}
         detail={refusal?.message}
-        badge={refusal ? <Pill tone="danger" label={t('stock.notAccepted')} /> : <Pill icon="clock-outline" label={t('common.pending')} />}
+        badge={
+          refusal ? (
+            <Pill tone="danger" label={t('stock.notAccepted')} />
+          ) : (
+            <Pill icon="clock-outline" label={t('common.pending')} />
+          )
+        }
         pictureWidth={104}
         onPress={() => navigation.navigate('VehicleForm', { draftId: id })}
       />

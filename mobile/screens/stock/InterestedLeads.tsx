@@ -11,12 +11,24 @@ const InterestedLeads = ({ vehicleId }: { vehicleId: string }): ReactElement => 
   const navigation = useNavigation()
   const leads = usePages(leadApi.list, { query: { vehicle_id: vehicleId, limit: 5 } })
   return (
-    <Section title={t('stock.interested')} action={{ label: t('common.add'), onPress: () => navigation.navigate('LeadForm', { vehicleId }) }}>
+    <Section
+      title={t('stock.interested')}
+      action={{ label: t('common.add'), onPress: () => navigation.navigate('LeadForm', { vehicleId }) }}
+    >
       {leads.items.length > 0 ? (
         <Card flush>
-          {leads.items.map(({ id, name, stage }) => <ListRow key={id} title={name} right={<StagePill stage={stage} />} onPress={() => navigation.navigate('Lead', { id })} />)}
+          {leads.items.map(({ id, name, stage }) => (
+            <ListRow
+              key={id}
+              title={name}
+              right={<StagePill stage={stage} />}
+              onPress={() => navigation.navigate('Lead', { id })}
+            />
+          ))}
         </Card>
-      ) : !leads.isPending && <Text color="muted">{leads.data ? t('stock.nobodyInterested') : leads.error?.message}</Text>}
+      ) : (
+        !leads.isPending && <Text color="muted">{leads.data ? t('stock.nobodyInterested') : leads.error?.message}</Text>
+      )}
       <ShowMore query={leads} />
     </Section>
   )

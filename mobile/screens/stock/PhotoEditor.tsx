@@ -43,10 +43,24 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
         />
       )}
       {photos.length > 1 && <Text variant="caption">{t('stock.reorderHint')}</Text>}
-      {photos.map(({ id }, at) => failures[at]?.passing === false
-        && <Banner key={id} tone="danger" message={failures[at].message} action={{ label: t('common.remove'), onPress: () => remove(id) }} />)}
-      {waiting.length > 0
-        && <Banner tone="warning" message={t('stock.photosWaiting', { count: waiting.length })} action={{ label: t('common.retry'), onPress: () => waiting.forEach(upload) }} />}
+      {photos.map(
+        ({ id }, at) =>
+          failures[at]?.passing === false && (
+            <Banner
+              key={id}
+              tone="danger"
+              message={failures[at].message}
+              action={{ label: t('common.remove'), onPress: () => remove(id) }}
+            />
+          ),
+      )}
+      {waiting.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('stock.photosWaiting', { count: waiting.length })}
+          action={{ label: t('common.retry'), onPress: () => waiting.forEach(upload) }}
+        />
+      )}
       <PhotoSources draft={draft} />
       <MenuSheet
         visible={Boolean(chosen)}
@@ -55,8 +69,17 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
         items={[
           place > 0 && { icon: 'star-outline', label: t('stock.makeCover'), onPress: () => move(place, 0) },
           place > 1 && { icon: 'arrow-left', label: t('stock.moveEarlier'), onPress: () => move(place, place - 1) },
-          place < photos.length - 1 && { icon: 'arrow-right', label: t('stock.moveLater'), onPress: () => move(place, place + 1) },
-          chosen && { icon: 'trash-can-outline', label: t('common.remove'), danger: true, onPress: () => remove(chosen.id) },
+          place < photos.length - 1 && {
+            icon: 'arrow-right',
+            label: t('stock.moveLater'),
+            onPress: () => move(place, place + 1),
+          },
+          chosen && {
+            icon: 'trash-can-outline',
+            label: t('common.remove'),
+            danger: true,
+            onPress: () => remove(chosen.id),
+          },
         ]}
       />
     </Section>

@@ -23,7 +23,12 @@ const PhotoSources = ({ draft }: { draft: DraftPhotos }): ReactElement => {
     const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync()
     setDenied(granted ? null : 'stock.libraryDenied')
     if (granted) {
-      const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true, orderedSelection: true, selectionLimit: draft.room })
+      const { assets } = await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: draft.room,
+      })
       await draft.add((assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'photo.jpg' })))
     }
   }
@@ -31,10 +36,32 @@ const PhotoSources = ({ draft }: { draft: DraftPhotos }): ReactElement => {
   return (
     <>
       <Row>
-        <Button flex small variant="secondary" icon="camera-outline" label={t('stock.camera')} disabled={draft.room === 0 || draft.adding} onPress={openCamera} />
-        <Button flex small variant="secondary" icon="image-multiple-outline" label={t('stock.library')} disabled={draft.room === 0} onPress={openLibrary} />
+        <Button
+          flex
+          small
+          variant="secondary"
+          icon="camera-outline"
+          label={t('stock.camera')}
+          disabled={draft.room === 0 || draft.adding}
+          onPress={openCamera}
+        />
+        <Button
+          flex
+          small
+          variant="secondary"
+          icon="image-multiple-outline"
+          label={t('stock.library')}
+          disabled={draft.room === 0}
+          onPress={openLibrary}
+        />
       </Row>
-      {denied && <Banner tone="warning" message={t(denied)} action={!IS_WEB && { label: t('stock.openSettings'), onPress: () => Linking.openSettings() }} />}
+      {denied && (
+        <Banner
+          tone="warning"
+          message={t(denied)}
+          action={!IS_WEB && { label: t('stock.openSettings'), onPress: () => Linking.openSettings() }}
+        />
+      )}
       {shooting && <CameraSheet draft={draft} onClose={() => setShooting(false)} />}
     </>
   )

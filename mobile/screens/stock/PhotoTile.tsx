@@ -10,16 +10,30 @@ import { usePhotoUri } from './usePhotoUri'
 export const HOLD_MS = 250
 
 /** One photo of the form: its upload's progress or failure, a tap for its menu, a hold to drag it. */
-const PhotoTile = ({ photo, place, onPress }: { photo: DraftPhoto, place: number, onPress: () => void }): ReactElement => {
+const PhotoTile = ({
+  photo,
+  place,
+  onPress,
+}: {
+  photo: DraftPhoto
+  place: number
+  onPress: () => void
+}): ReactElement => {
   const upload = useUploads((uploads) => uploads[photo.id])
   const percent = Math.round((upload?.share ?? 0) * 100)
   const mark = upload?.failure ? t('stock.notUploaded') : place === 0 && t('stock.cover')
   const label = [t('stock.photo', { place: place + 1 }), mark].filter(Boolean).join(', ')
   return (
-    <Touchable label={label} onPress={onPress} onLongPress={useReorderableDrag()} delayLongPress={HOLD_MS} style={styles.tile}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      onLongPress={useReorderableDrag()}
+      delayLongPress={HOLD_MS}
+      style={styles.tile}
+    >
       <Picture uri={usePhotoUri(photo)} width={128} style={styles.picture} />
       <View style={styles.mark}>
-        {mark && <Pill label={mark} {...upload?.failure && { tone: 'danger', icon: 'alert-circle-outline' }} />}
+        {mark && <Pill label={mark} {...(upload?.failure && { tone: 'danger', icon: 'alert-circle-outline' })} />}
       </View>
       {upload && !upload.failure && (
         <View role="progressbar" aria-label={t('stock.uploading')} aria-valuenow={percent} style={styles.track}>
@@ -35,7 +49,16 @@ const styles = StyleSheet.create({
   // A browser would drag the picture itself.
   picture: { pointerEvents: 'none' },
   mark: { position: 'absolute', top: space.xs, left: space.xs, right: space.xs },
-  track: { position: 'absolute', bottom: space.sm, left: space.sm, right: space.sm, height: 6, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.card },
+  track: {
+    position: 'absolute',
+    bottom: space.sm,
+    left: space.sm,
+    right: space.sm,
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
   done: { height: '100%', backgroundColor: colors.brand },
 })
 

@@ -21,12 +21,21 @@ const CarCard = ({ car }: { car: Vehicle }): ReactElement => {
   const format = useFormat()
   const open = (): void => {
     // The row holds all that the next screen shows, so that it draws at once, and offline.
-    setCached(vehicleApi.read, { params: { id: car.id } }, (held) => (held && held.updated_at > car.updated_at ? held : car))
+    setCached(vehicleApi.read, { params: { id: car.id } }, (held) =>
+      held && held.updated_at > car.updated_at ? held : car,
+    )
     navigation.navigate('Vehicle', { id: car.id })
   }
   return (
     <Card flush>
-      <VehicleRow vehicle={summaryOf(car)} detail={detailOf(car, format)} badge={<VehicleStatusPill status={car.status} />} pictureWidth={104} right={null} onPress={open} />
+      <VehicleRow
+        vehicle={summaryOf(car)}
+        detail={detailOf(car, format)}
+        badge={<VehicleStatusPill status={car.status} />}
+        pictureWidth={104}
+        right={null}
+        onPress={open}
+      />
     </Card>
   )
 }
@@ -48,14 +57,22 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
       <Choices
         layout="scroll"
         label={t('stock.status')}
-        options={[{ value: undefined, label: t('common.all') }, ...VEHICLE_STATUSES.map((value) => ({ value, label: VEHICLE_STATUS_NAMES[value][language] }))]}
+        options={[
+          { value: undefined, label: t('common.all') },
+          ...VEHICLE_STATUSES.map((value) => ({ value, label: VEHICLE_STATUS_NAMES[value][language] })),
+        ]}
         value={status}
         onChange={setStatus}
       />
-      {drafts.map((entry) => <DraftRow key={entry.id} entry={entry} />)}
+      {drafts.map((entry) => (
+        <DraftRow key={entry.id} entry={entry} />
+      ))}
     </>
   )
-  const firstCar = drafts.length > 0 ? null : { icon: 'car-outline', title: t('stock.emptyTitle'), message: t('stock.emptyMessage'), action: add } as const
+  const firstCar =
+    drafts.length > 0
+      ? null
+      : ({ icon: 'car-outline', title: t('stock.emptyTitle'), message: t('stock.emptyMessage'), action: add } as const)
 
   return (
     <Screen title={t('common.stock')} scroll={false} fab={add}>
@@ -63,7 +80,11 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
         query={cars}
         header={header}
         columnWidth={400}
-        empty={q || status ? { icon: 'car-search-outline', title: t('common.noMatches'), message: t('stock.noMatchesHint') } : firstCar}
+        empty={
+          q || status
+            ? { icon: 'car-search-outline', title: t('common.noMatches'), message: t('stock.noMatchesHint') }
+            : firstCar
+        }
         renderItem={renderCar}
       />
     </Screen>

@@ -13,7 +13,12 @@ import { shareLink } from '@/utils/links'
 import VehicleDetails from './VehicleDetails'
 
 /** Vehicle detail. */
-const Vehicle = ({ navigation, route: { params: { id } } }: ScreenProps<'Vehicle'>): ReactElement => {
+const Vehicle = ({
+  navigation,
+  route: {
+    params: { id },
+  },
+}: ScreenProps<'Vehicle'>): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
   const remove = useWrite(vehicleApi.remove, { refreshes: SALE_AREAS, onSuccess: () => openTab('Stock') })
   const vehicle = query.data
@@ -22,7 +27,14 @@ const Vehicle = ({ navigation, route: { params: { id } } }: ScreenProps<'Vehicle
   const edit = (): void => navigation.navigate('VehicleForm', { id })
 
   const askToDelete = async (): Promise<void> => {
-    if (await confirm({ title: t('stock.deleteTitle', { title }), message: t('stock.deleteMessage'), action: t('common.delete'), danger: true })) {
+    if (
+      await confirm({
+        title: t('stock.deleteTitle', { title }),
+        message: t('stock.deleteMessage'),
+        action: t('common.delete'),
+        danger: true,
+      })
+    ) {
       remove.mutate({ params: { id } })
     }
   }
@@ -33,7 +45,11 @@ const Vehicle = ({ navigation, route: { params: { id } } }: ScreenProps<'Vehicle
       onRefresh={() => refresh(...SALE_AREAS)}
       actions={[vehicle && { icon: 'pencil-outline', label: t('common.edit'), onPress: edit }]}
       menu={[
-        forSale && { icon: 'share-variant-outline', label: t('stock.shareLink'), onPress: () => shareLink(forSale.storefront_url, title) },
+        forSale && {
+          icon: 'share-variant-outline',
+          label: t('stock.shareLink'),
+          onPress: () => shareLink(forSale.storefront_url, title),
+        },
         forSale && { icon: 'trash-can-outline', label: t('common.delete'), danger: true, onPress: askToDelete },
       ]}
     >

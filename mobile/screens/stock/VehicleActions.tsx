@@ -20,19 +20,46 @@ const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: 
 
   if (sold_at && sale_price_cents) {
     const message = t('stock.soldFor', { price: format.money(sale_price_cents), date: format.instant(sold_at, 'date') })
-    return <Banner tone="success" message={message} action={isOwner && { label: t('stock.undoSale'), onPress: () => undoSale(id) }} />
+    return (
+      <Banner
+        tone="success"
+        message={message}
+        action={isOwner && { label: t('stock.undoSale'), onPress: () => undoSale(id) }}
+      />
+    )
   }
   const reserved = status === 'reserved'
   const plain = { flex: true, small: true, variant: 'secondary' } as const
   return (
     <Stack gap="sm">
       <Row align="stretch">
-        <Button flex small icon="calendar-clock" label={t('stories.schedule')} onPress={() => navigation.navigate('StoryForm', { vehicleId: id })} />
-        <Button {...plain} icon="bullhorn-outline" label={t('channels.publish')} onPress={() => navigation.navigate('Publish', { vehicleId: id })} />
+        <Button
+          flex
+          small
+          icon="calendar-clock"
+          label={t('stories.schedule')}
+          onPress={() => navigation.navigate('StoryForm', { vehicleId: id })}
+        />
+        <Button
+          {...plain}
+          icon="bullhorn-outline"
+          label={t('channels.publish')}
+          onPress={() => navigation.navigate('Publish', { vehicleId: id })}
+        />
       </Row>
       <Row align="stretch">
-        <Button {...plain} icon="calculator-variant-outline" label={t('stock.simulate')} onPress={() => navigation.navigate('Simulator', { vehicleId: id })} />
-        <Button {...plain} icon="file-document-outline" label={t('stock.sheet')} onPress={() => navigation.navigate('VehicleSheet', { id })} />
+        <Button
+          {...plain}
+          icon="calculator-variant-outline"
+          label={t('stock.simulate')}
+          onPress={() => navigation.navigate('Simulator', { vehicleId: id })}
+        />
+        <Button
+          {...plain}
+          icon="file-document-outline"
+          label={t('stock.sheet')}
+          onPress={() => navigation.navigate('VehicleSheet', { id })}
+        />
       </Row>
       <Row align="stretch">
         <Button

@@ -15,7 +15,7 @@ import VehicleActions from './VehicleActions'
 import VehicleFacts from './VehicleFacts'
 
 /** All about one car. */
-const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle, onEdit: () => void }): ReactElement => {
+const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle; onEdit: () => void }): ReactElement => {
   const format = useFormat()
   const { id, photos, version, previous_price_cents } = vehicle
   const unsent = useOutbox(vehicleOutbox).some(({ payload }) => payload.edits?.id === id)
@@ -23,16 +23,34 @@ const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle, onEdit: () => v
   return (
     <Grid minWidth={400} gap="lg">
       <Stack>
-        {unsent && <Banner tone="warning" message={t('stock.changesPending')} action={{ label: t('common.review'), onPress: onEdit }} />}
-        {photos.length > 0 ? <Gallery photos={photos} /> : <Banner icon="camera-outline" message={t('stock.noPhotos')} action={{ label: t('stock.addPhoto'), onPress: onEdit }} />}
+        {unsent && (
+          <Banner
+            tone="warning"
+            message={t('stock.changesPending')}
+            action={{ label: t('common.review'), onPress: onEdit }}
+          />
+        )}
+        {photos.length > 0 ? (
+          <Gallery photos={photos} />
+        ) : (
+          <Banner
+            icon="camera-outline"
+            message={t('stock.noPhotos')}
+            action={{ label: t('stock.addPhoto'), onPress: onEdit }}
+          />
+        )}
         <Stack gap="xs">
           <Text variant="title">{vehicleTitle(vehicle)}</Text>
           {Boolean(version) && <Text color="muted">{version}</Text>}
           <Row wrap>
             <Text variant="figure">{format.money(vehicle.price_cents)}</Text>
-            {previous_price_cents !== null && <Text variant="caption">{t('stock.was', { price: format.money(previous_price_cents) })}</Text>}
+            {previous_price_cents !== null && (
+              <Text variant="caption">{t('stock.was', { price: format.money(previous_price_cents) })}</Text>
+            )}
             <VehicleStatusPill status={vehicle.status} />
-            {vehicle.partner_eligible && vehicle.status !== 'sold' && <Pill tone="info" label={t('stock.partnerEligible')} />}
+            {vehicle.partner_eligible && vehicle.status !== 'sold' && (
+              <Pill tone="info" label={t('stock.partnerEligible')} />
+            )}
           </Row>
         </Stack>
         <VehicleActions vehicle={vehicle} />

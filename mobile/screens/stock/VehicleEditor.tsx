@@ -29,14 +29,19 @@ type Start = Omit<VehicleDraft, 'title' | 'fields'> & { fields: Partial<VehicleF
 const startFrom = (vehicle?: Vehicle): Start => ({
   key: nanoid(),
   fields: vehicle ? { ...fieldsSchema.parse(vehicle), plate: vehicle.plate ?? '' } : BLANK,
-  photos: vehicle?.photos.map(({ storage_key, thumb_url }) => ({ id: storage_key, name: '', uploaded: { storage_key, thumb_url } })) ?? [],
+  photos:
+    vehicle?.photos.map(({ storage_key, thumb_url }) => ({
+      id: storage_key,
+      name: '',
+      uploaded: { storage_key, thumb_url },
+    })) ?? [],
   edits: vehicle && { id: vehicle.id, changed: [] },
 })
 
 const order = (photos: DraftPhoto[]): string => photos.map(({ id }) => id).join()
 
 /** The form for a new car, a car's edit, or a draft that waits in the outbox. */
-const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle, entry?: OutboxEntry<VehicleDraft> }): ReactElement => {
+const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEntry<VehicleDraft> }): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const [start] = useState<Start>(() => entry?.payload ?? startFrom(vehicle))
   const firstSent = useRef(start.firstSent)
@@ -70,7 +75,14 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle, entry?: OutboxEn
   const save = form.submit(async (fields) => {
     const touched = [...Object.keys(dirtyFields), ...(photosChanged ? ['photo_keys'] : [])] as (keyof NewVehicle)[]
     const edits = start.edits && { id: start.edits.id, changed: [...start.edits.changed, ...touched] }
-    let draft: VehicleDraft = { key: start.key, title: vehicleTitle(fields), fields, photos: draftPhotos.photos, edits, firstSent: firstSent.current }
+    let draft: VehicleDraft = {
+      key: start.key,
+      title: vehicleTitle(fields),
+      fields,
+      photos: draftPhotos.photos,
+      edits,
+      firstSent: firstSent.current,
+    }
     await sendDraft(draft, (progress) => {
       draft = progress
       firstSent.current = progress.firstSent

@@ -18,9 +18,21 @@ const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
     <Section title={t('stock.details')}>
       <Card gap="md">
         <Grid minWidth={92}>
-          {facts.map(({ label, value }) => <Stack key={label} gap="none"><Text variant="caption">{label}</Text><Text variant="strong">{value}</Text></Stack>)}
+          {facts.map(({ label, value }) => (
+            <Stack key={label} gap="none">
+              <Text variant="caption">{label}</Text>
+              <Text variant="strong">{value}</Text>
+            </Stack>
+          ))}
         </Grid>
-        {Boolean(description) && <><Divider /><Text selectable numberOfLines={folded ? 3 : undefined}>{description}</Text></>}
+        {Boolean(description) && (
+          <>
+            <Divider />
+            <Text selectable numberOfLines={folded ? 3 : undefined}>
+              {description}
+            </Text>
+          </>
+        )}
         {folded && <Button small variant="text" label={t('common.showMore')} onPress={() => setUnfolded(true)} />}
       </Card>
     </Section>

@@ -21,12 +21,24 @@ const WaitingDraft = ({ entry }: { entry: OutboxEntry<VehicleDraft> }): ReactEle
       void OutboxService.flush()
     }
   }, [entry.id])
-  return taken ? <VehicleEditor entry={entry} /> : <Screen title={t('stock.edit')}><EmptyState icon="cloud-upload-outline" title={t('stock.beingSent')} /></Screen>
+  return taken ? (
+    <VehicleEditor entry={entry} />
+  ) : (
+    <Screen title={t('stock.edit')}>
+      <EmptyState icon="cloud-upload-outline" title={t('stock.beingSent')} />
+    </Screen>
+  )
 }
 
 const SavedVehicle = ({ id }: { id: string }): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
-  return query.data ? <VehicleEditor vehicle={query.data} /> : <Screen title={t('stock.edit')}><QueryView query={query} /></Screen>
+  return query.data ? (
+    <VehicleEditor vehicle={query.data} />
+  ) : (
+    <Screen title={t('stock.edit')}>
+      <QueryView query={query} />
+    </Screen>
+  )
 }
 
 /** Opens the form on a draft, a saved car, or nothing. A car that has an unsent edit opens on that edit. */

@@ -19,11 +19,24 @@ const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, V
         <TextField control={control} name="version" label={t('stock.version')} kind="name" optional />
         <Row gap="md">
           <NumberField flex control={control} name="year" label={t('stock.year')} grouped={false} example={2021} />
-          <NumberField flex control={control} name="mileage" label={t('stock.mileage')} suffix={useBusiness().distance_unit} example={38_400} />
+          <NumberField
+            flex
+            control={control}
+            name="mileage"
+            label={t('stock.mileage')}
+            suffix={useBusiness().distance_unit}
+            example={38_400}
+          />
         </Row>
         <MoneyField control={control} name="price_cents" label={t('stock.price')} />
         <Row gap="md">
-          <SelectField flex control={control} name="fuel" label={t('stock.fuel')} options={FUELS.map((value) => ({ value, label: FUEL_NAMES[value][language] }))} />
+          <SelectField
+            flex
+            control={control}
+            name="fuel"
+            label={t('stock.fuel')}
+            options={FUELS.map((value) => ({ value, label: FUEL_NAMES[value][language] }))}
+          />
           <SelectField
             flex
             control={control}
@@ -37,7 +50,12 @@ const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, V
           <TextField flex control={control} name="plate" label={t('stock.plate')} kind="code" optional />
         </Row>
         <TextField control={control} name="description" label={t('stock.description')} multiline optional />
-        <SwitchField control={control} name="partner_eligible" label={t('stock.partnerEligible')} hint={t('stock.partnerHint')} />
+        <SwitchField
+          control={control}
+          name="partner_eligible"
+          label={t('stock.partnerEligible')}
+          hint={t('stock.partnerHint')}
+        />
       </Stack>
     </Section>
   )

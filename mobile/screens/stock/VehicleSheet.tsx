@@ -16,7 +16,12 @@ import { PAGE_HEIGHT } from '@/utils/printedPage'
 import { sheetHtml } from './sheetHtml'
 
 /** A car's PDF sheet: the page itself, to print or share. */
-const VehicleSheet = ({ navigation, route: { params: { id } } }: ScreenProps<'VehicleSheet'>): ReactElement => {
+const VehicleSheet = ({
+  navigation,
+  route: {
+    params: { id },
+  },
+}: ScreenProps<'VehicleSheet'>): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
   const business = useBusiness()
   const format = useFormat()
@@ -24,13 +29,19 @@ const VehicleSheet = ({ navigation, route: { params: { id } } }: ScreenProps<'Ve
   const output = (send: (html: string, name: string) => Promise<void>) => async (): Promise<void> => {
     // Read again, so that no sheet goes out with an old price, or without its photo for want of a connection.
     const { data: vehicle } = await query.refetch({ throwOnError: true })
-    if (vehicle?.photos[0] && await confirmLinkReach()) {
+    if (vehicle?.photos[0] && (await confirmLinkReach())) {
       await send(sheetHtml(vehicle, business, format), vehicleTitle(vehicle))
     }
   }
   const footer = query.data?.photos[0] && (
     <Row>
-      <Button flex variant="secondary" icon="share-variant-outline" label={t('common.share')} onPress={output(sharePdf)} />
+      <Button
+        flex
+        variant="secondary"
+        icon="share-variant-outline"
+        label={t('common.share')}
+        onPress={output(sharePdf)}
+      />
       <Button flex icon="printer-outline" label={t('common.print')} onPress={output(printHtml)} />
     </Row>
   )
@@ -38,19 +49,39 @@ const VehicleSheet = ({ navigation, route: { params: { id } } }: ScreenProps<'Ve
   return (
     <Screen title={t('stock.sheet')} width="form" footer={footer}>
       <QueryView query={query}>
-        {(vehicle) => (vehicle.photos[0] ? (
-          <>
-            <Text variant="caption" center>{t('stock.sheetHint')}</Text>
-            <View style={styles.paper}><WebPage source={{ html: sheetHtml(vehicle, business, format) }} title={t('stock.sheet')} /></View>
-          </>
-        ) : <EmptyState icon="camera-outline" title={t('stock.sheetNeedsPhoto')} action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id }) }} />)}
+        {(vehicle) =>
+          vehicle.photos[0] ? (
+            <>
+              <Text variant="caption" center>
+                {t('stock.sheetHint')}
+              </Text>
+              <View style={styles.paper}>
+                <WebPage source={{ html: sheetHtml(vehicle, business, format) }} title={t('stock.sheet')} />
+              </View>
+            </>
+          ) : (
+            <EmptyState
+              icon="camera-outline"
+              title={t('stock.sheetNeedsPhoto')}
+              action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id }) }}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  paper: { width: '100%', maxWidth: 460, aspectRatio: 100 / PAGE_HEIGHT, alignSelf: 'center', borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  paper: {
+    width: '100%',
+    maxWidth: 460,
+    aspectRatio: 100 / PAGE_HEIGHT,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 })
 
 export default VehicleSheet

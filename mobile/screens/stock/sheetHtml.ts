@@ -37,11 +37,21 @@ export const sheetHtml = (vehicle: Vehicle, business: Business, format: Format):
   const { price_cents, previous_price_cents } = vehicle
   const title = vehicleTitle(vehicle)
   const price = format.money(price_cents)
-  const before = previous_price_cents && hasPriceDrop(price_cents, previous_price_cents) ? `<s>${escape(format.money(previous_price_cents))}</s>` : ''
-  return printedPage(business, title, style(title.length, price.length), `
+  const before =
+    previous_price_cents && hasPriceDrop(price_cents, previous_price_cents)
+      ? `<s>${escape(format.money(previous_price_cents))}</s>`
+      : ''
+  return printedPage(
+    business,
+    title,
+    style(title.length, price.length),
+    `
   <h1>${escape(title)}<small>${escape(vehicle.version)}</small></h1>
   ${picture(vehicle.photos[0]?.url)}
   <p class="price">${before}${escape(price)}</p>
-  <dl>${factsOf(vehicle, format).map(({ label, value }) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`).join('')}</dl>
-  <footer><div><p>${escape(vehicle.description)}</p><b>${escape(t('stock.scan'))} →</b></div>${qrCode(vehicle.storefront_url)}</footer>`)
+  <dl>${factsOf(vehicle, format)
+    .map(({ label, value }) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`)
+    .join('')}</dl>
+  <footer><div><p>${escape(vehicle.description)}</p><b>${escape(t('stock.scan'))} →</b></div>${qrCode(vehicle.storefront_url)}</footer>`,
+  )
 }

@@ -30,7 +30,10 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
 
   const upload = useCallback((photo: DraftPhoto): void => {
     // A failure shows on the photo, through the uploads store.
-    PhotoService.send(photo).then((sent) => setPhotos((held) => held.map((one) => (one.id === sent.id ? sent : one))), () => undefined)
+    PhotoService.send(photo).then(
+      (sent) => setPhotos((held) => held.map((one) => (one.id === sent.id ? sent : one))),
+      () => undefined,
+    )
   }, [])
 
   useEffect(() => {
@@ -62,7 +65,10 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
     const place = photos.findIndex((photo) => photo.id === id)
     const removed = photos.slice(place, place + 1)
     setPhotos((held) => held.filter((photo) => photo.id !== id))
-    const undo = (): void => setPhotos((held) => (held.length < PHOTO_LIMITS.vehicle.count ? [...held.slice(0, place), ...removed, ...held.slice(place)] : held))
+    const undo = (): void =>
+      setPhotos((held) =>
+        held.length < PHOTO_LIMITS.vehicle.count ? [...held.slice(0, place), ...removed, ...held.slice(place)] : held,
+      )
     toast(t('stock.photoRemoved'), { label: t('common.undo'), onPress: undo })
   }
 

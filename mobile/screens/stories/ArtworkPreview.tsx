@@ -38,15 +38,38 @@ const ArtworkPreview = ({ svg, width, problem }: Props): ReactElement => {
   const height = width / STORY_SHAPE
 
   return (
-    <View role="img" aria-label={problem ?? t('stories.preview')} aria-busy={!problem && (!shown || shown !== svg)} testID="story-preview" style={[styles.frame, { width, height }]}>
-      {shown ? <SvgXml xml={shown} width={width} height={height} /> : !problem && <ActivityIndicator aria-hidden color={colors.accent} />}
-      {Boolean(problem) && <View style={styles.veil}><Text center color="onAccent">{problem}</Text></View>}
+    <View
+      role="img"
+      aria-label={problem ?? t('stories.preview')}
+      aria-busy={!problem && (!shown || shown !== svg)}
+      testID="story-preview"
+      style={[styles.frame, { width, height }]}
+    >
+      {shown ? (
+        <SvgXml xml={shown} width={width} height={height} />
+      ) : (
+        !problem && <ActivityIndicator aria-hidden color={colors.accent} />
+      )}
+      {Boolean(problem) && (
+        <View style={styles.veil}>
+          <Text center color="onAccent">
+            {problem}
+          </Text>
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.divider, boxShadow: STORY_EDGE },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.divider,
+    boxShadow: STORY_EDGE,
+  },
   veil: { position: 'absolute', left: 0, right: 0, padding: space.md, backgroundColor: colors.inverse },
 })
 

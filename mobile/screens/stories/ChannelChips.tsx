@@ -11,7 +11,12 @@ const ChannelChips = ({ choice: { connected, channel, choose } }: { choice: Chan
   }
   return (
     <Section title={t('stories.postOn')}>
-      <Choices label={t('stories.postOn')} options={connected.map(({ id, label }) => ({ value: id, label }))} value={channel?.id} onChange={choose} />
+      <Choices
+        label={t('stories.postOn')}
+        options={connected.map(({ id, label }) => ({ value: id, label }))}
+        value={channel?.id}
+        onChange={choose}
+      />
       {channel?.mode && <Text variant="caption">{t(`channels.${channel.mode}About`)}</Text>}
     </Section>
   )

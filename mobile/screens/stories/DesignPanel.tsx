@@ -41,14 +41,20 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   const hasPhoto = vehicle.photos.length > 0
   const body = { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design }
   const preview = useRead(storyApi.preview, { body }, { enabled: hasPhoto, keepPrevious: true })
-  const failure = preview.error ? t(preview.error.isOffline ? 'stories.previewOffline' : 'stories.previewFailed') : undefined
+  const failure = preview.error
+    ? t(preview.error.isOffline ? 'stories.previewOffline' : 'stories.previewFailed')
+    : undefined
   const artwork = { svg: preview.data?.svg, problem: hasPhoto ? failure : t('stories.noPhoto') }
   const dropped = hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
   const templates = STORY_TEMPLATES.filter((name) => dropped || name !== 'price_drop')
   const Group = desk ? Row : Stack
 
   // Trying the other designs is what comes first, so they are read as soon as one has arrived.
-  const readDesigns = useEffectEvent(() => templates.forEach((template) => void readAhead(storyApi.preview, { body: { ...body, design: { ...design, template } } }, MINUTE)))
+  const readDesigns = useEffectEvent(() =>
+    templates.forEach(
+      (template) => void readAhead(storyApi.preview, { body: { ...body, design: { ...design, template } } }, MINUTE),
+    ),
+  )
   const arrived = preview.data !== undefined
   useEffect(() => {
     if (arrived) {
@@ -57,7 +63,11 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
   }, [arrived, channelId])
 
   const picture = (
-    <Touchable label={t(preview.isError ? 'common.retry' : 'stories.enlarge')} onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))} style={desk && STICKY}>
+    <Touchable
+      label={t(preview.isError ? 'common.retry' : 'stories.enlarge')}
+      onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))}
+      style={desk && STICKY}
+    >
       <ArtworkPreview {...artwork} width={desk ? deskWidth : phoneWidth} />
     </Touchable>
   )
@@ -65,27 +75,56 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
     <Stack gap="sm" flex={!desk}>
       <Text variant="overline">{t('stories.design')}</Text>
       <Group gap="sm" role="radiogroup" aria-label={t('stories.design')}>
-        {templates.map((name) =>
-          <Chip key={name} radio label={t(`stories.${name}`)} selected={name === design.template} onPress={() => onChange({ template: name })} />)}
+        {templates.map((name) => (
+          <Chip
+            key={name}
+            radio
+            label={t(`stories.${name}`)}
+            selected={name === design.template}
+            onPress={() => onChange({ template: name })}
+          />
+        ))}
       </Group>
       {!dropped && <Text variant="caption">{t('stories.noPriceDrop')}</Text>}
-      <Text variant="overline" style={{ marginTop: space.xs }}>{t('stories.show')}</Text>
+      <Text variant="overline" style={{ marginTop: space.xs }}>
+        {t('stories.show')}
+      </Text>
       <Group gap="sm">
-        <Chip icon={design.show_price ? 'check' : 'tag-outline'} label={t('stock.price')} selected={design.show_price} onPress={() => onChange({ show_price: !design.show_price })} />
-        <Chip icon={design.show_qr ? 'check' : 'qrcode'} label={t('stories.qr')} selected={design.show_qr} onPress={() => onChange({ show_qr: !design.show_qr })} />
+        <Chip
+          icon={design.show_price ? 'check' : 'tag-outline'}
+          label={t('stock.price')}
+          selected={design.show_price}
+          onPress={() => onChange({ show_price: !design.show_price })}
+        />
+        <Chip
+          icon={design.show_qr ? 'check' : 'qrcode'}
+          label={t('stories.qr')}
+          selected={design.show_qr}
+          onPress={() => onChange({ show_qr: !design.show_qr })}
+        />
       </Group>
     </Stack>
   )
   const rest = (
     <>
-      {design.show_qr && preview.data?.link === null && <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />}
-      {vehicle.photos.length > 1 && <PhotoStrip photos={vehicle.photos} value={design.photo_key} onChange={(photo_key) => onChange({ photo_key })} />}
+      {design.show_qr && preview.data?.link === null && (
+        <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />
+      )}
+      {vehicle.photos.length > 1 && (
+        <PhotoStrip
+          photos={vehicle.photos}
+          value={design.photo_key}
+          onChange={(photo_key) => onChange({ photo_key })}
+        />
+      )}
       <TextField
         optional
         label={t('stories.headline')}
         placeholder={t('stories.headlineExample')}
         maxLength={HEADLINE_LENGTH}
-        suffix={design.headline !== '' && <Text variant="caption">{`${design.headline.length}/${HEADLINE_LENGTH}`}</Text>}
+        suffix={
+          design.headline !== '' && <Text variant="caption">{`${design.headline.length}/${HEADLINE_LENGTH}`}</Text>
+        }
         value={design.headline}
         onChange={(headline) => onChange({ headline })}
       />
@@ -94,9 +133,23 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
     </>
   )
 
-  return desk
-    ? <Row align="flex-start" gap="xl">{picture}<Stack flex>{switches}{rest}</Stack></Row>
-    : <><Row align="flex-start" gap="md">{picture}{switches}</Row>{rest}</>
+  return desk ? (
+    <Row align="flex-start" gap="xl">
+      {picture}
+      <Stack flex>
+        {switches}
+        {rest}
+      </Stack>
+    </Row>
+  ) : (
+    <>
+      <Row align="flex-start" gap="md">
+        {picture}
+        {switches}
+      </Row>
+      {rest}
+    </>
+  )
 }
 
 export default DesignPanel

@@ -30,7 +30,11 @@ const FillWeek = (): ReactElement => {
   const format = useFormat()
   const choice = useChannelChoice()
   const { channel } = choice
-  const suggestions = useRead(storyApi.suggest, { query: { channel_id: channel?.id ?? '' } }, { enabled: Boolean(channel), fleeting: true })
+  const suggestions = useRead(
+    storyApi.suggest,
+    { query: { channel_id: channel?.id ?? '' } },
+    { enabled: Boolean(channel), fleeting: true },
+  )
   // Kept by time, so that the dealer's choices outlast a fresh proposal.
   const [edits, setEdits] = useState<Record<string, Proposal>>({})
   const [swapping, setSwapping] = useState<Proposal>()
@@ -65,9 +69,18 @@ const FillWeek = (): ReactElement => {
       instants={kept.map(({ scheduled_at }) => new Date(scheduled_at))}
       channel={channel}
       saving={accept.isPending}
-      onSave={() => accept.mutate({
-        body: { channel_id: channel.id, items: kept.map(({ vehicle, scheduled_at, template }) => ({ vehicle_id: vehicle.id, scheduled_at, design: { template } })) },
-      })}
+      onSave={() =>
+        accept.mutate({
+          body: {
+            channel_id: channel.id,
+            items: kept.map(({ vehicle, scheduled_at, template }) => ({
+              vehicle_id: vehicle.id,
+              scheduled_at,
+              design: { template },
+            })),
+          },
+        })
+      }
     />
   )
   const day = (date: string): ReactElement => {
@@ -79,7 +92,9 @@ const FillWeek = (): ReactElement => {
             <ProposalRow
               key={proposal.scheduled_at}
               proposal={proposal}
-              twice={ofDay.some((other) => other !== proposal && !other.dropped && other.vehicle.id === proposal.vehicle.id)}
+              twice={ofDay.some(
+                (other) => other !== proposal && !other.dropped && other.vehicle.id === proposal.vehicle.id,
+              )}
               onShow={() => show(proposal)}
               onSwap={() => setSwapping(proposal)}
               onDrop={(dropped) => edit({ ...proposal, dropped })}
@@ -97,25 +112,46 @@ const FillWeek = (): ReactElement => {
       <ChannelChips choice={choice} />
       {channel && (
         <QueryView query={suggestions}>
-          {() => (proposals.length > 0 ? (
-            <>
-              <Button small variant="tonal" icon="play-circle-outline" label={t('stories.seeArtwork')} disabled={kept.length === 0} onPress={() => show(kept[0])} />
-              <Grid minWidth={400}>{[...new Set(proposals.map(dateOf))].map(day)}</Grid>
-            </>
-          ) : (
-            <EmptyState
-              icon="calendar-check-outline"
-              title={t('stories.nothingToPropose')}
-              message={t('stories.nothingToProposeWhy')}
-              action={{ label: t('stories.seeStock'), onPress: () => openTab('Stock') }}
-            />
-          ))}
+          {() =>
+            proposals.length > 0 ? (
+              <>
+                <Button
+                  small
+                  variant="tonal"
+                  icon="play-circle-outline"
+                  label={t('stories.seeArtwork')}
+                  disabled={kept.length === 0}
+                  onPress={() => show(kept[0])}
+                />
+                <Grid minWidth={400}>{[...new Set(proposals.map(dateOf))].map(day)}</Grid>
+              </>
+            ) : (
+              <EmptyState
+                icon="calendar-check-outline"
+                title={t('stories.nothingToPropose')}
+                message={t('stories.nothingToProposeWhy')}
+                action={{ label: t('stories.seeStock'), onPress: () => openTab('Stock') }}
+              />
+            )
+          }
         </QueryView>
       )}
       {shown && channel && !swapping && (
-        <ProposalSheet proposal={shown} week={kept} channelId={channel.id} onShow={show} onSwap={() => setSwapping(shown)} onDrop={() => edit({ ...shown, dropped: true })} />
+        <ProposalSheet
+          proposal={shown}
+          week={kept}
+          channelId={channel.id}
+          onShow={show}
+          onSwap={() => setSwapping(shown)}
+          onDrop={() => edit({ ...shown, dropped: true })}
+        />
       )}
-      <VehiclePicker visible={swapping !== undefined} title={t('stories.whichCar')} onClose={() => setSwapping(undefined)} onPick={swap} />
+      <VehiclePicker
+        visible={swapping !== undefined}
+        title={t('stories.whichCar')}
+        onClose={() => setSwapping(undefined)}
+        onPick={swap}
+      />
     </Screen>
   )
 }

@@ -16,14 +16,28 @@ const NeedsChannel = (): ReactElement | null => {
   const social = useSocialChannels()
   const { error, refetch } = useRead(channelApi.list)
   if (!social) {
-    return error && <Banner tone="warning" message={error.message} action={{ label: t('common.retry'), onPress: () => refetch() }} />
+    return (
+      error && (
+        <Banner
+          tone="warning"
+          message={error.message}
+          action={{ label: t('common.retry'), onPress: () => refetch() }}
+        />
+      )
+    )
   }
   if (social.some(({ state }) => state === 'connected')) {
     return null
   }
   const down = social.filter(isDown)
   if (down.length > 0) {
-    return <>{down.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}</>
+    return (
+      <>
+        {down.map((channel) => (
+          <ChannelBanner key={channel.id} channel={channel} />
+        ))}
+      </>
+    )
   }
 
   const free = social.find(({ state }) => state === 'disconnected')
@@ -33,8 +47,20 @@ const NeedsChannel = (): ReactElement | null => {
       <Text variant="caption">{t(owner ? 'stories.noChannelOwner' : 'channels.askOwner')}</Text>
       {owner && free && (
         <Row align="stretch">
-          <Button small flex label={t('channels.manualConnect')} loading={connect.isPending} onPress={() => connect.mutate({ params: { id: free.id }, body: { mode: 'manual' } })} />
-          <Button small flex variant="secondary" label={t('channels.seeChannels')} onPress={() => navigation.navigate('Integrations')} />
+          <Button
+            small
+            flex
+            label={t('channels.manualConnect')}
+            loading={connect.isPending}
+            onPress={() => connect.mutate({ params: { id: free.id }, body: { mode: 'manual' } })}
+          />
+          <Button
+            small
+            flex
+            variant="secondary"
+            label={t('channels.seeChannels')}
+            onPress={() => navigation.navigate('Integrations')}
+          />
         </Row>
       )}
     </Card>

@@ -10,7 +10,7 @@ import OncePicker from './OncePicker'
 import TimeNotes from './TimeNotes'
 
 /** Gives a failed Story another time. */
-const NewTimeSheet = ({ story, onClose }: { story: Story, onClose: () => void }): ReactElement => {
+const NewTimeSheet = ({ story, onClose }: { story: Story; onClose: () => void }): ReactElement => {
   const format = useFormat()
   const times = useStoryTimes({ vehicleId: story.vehicle_id, channelId: story.channel_id, story })
   const retry = useWrite(storyApi.retry, {
@@ -28,7 +28,14 @@ const NewTimeSheet = ({ story, onClose }: { story: Story, onClose: () => void })
       visible
       title={t('stories.newTime')}
       onClose={onClose}
-      footer={<Button label={t('stories.scheduleCount', { count: 1 })} disabled={!at || Boolean(times.twin) || times.settling} loading={retry.isPending} onPress={save} />}
+      footer={
+        <Button
+          label={t('stories.scheduleCount', { count: 1 })}
+          disabled={!at || Boolean(times.twin) || times.settling}
+          loading={retry.isPending}
+          onPress={save}
+        />
+      }
     >
       <Text color="muted">{`${story.vehicle.title} · ${format.zoneName}`}</Text>
       <OncePicker times={times} />

@@ -15,9 +15,18 @@ const NextStory = (): ReactElement | null => {
   }
   return (
     <Section title={t('stories.next')}>
-      {stories[0]
-        ? <StoryRow story={stories[0]} />
-        : <Card flush><ListRow icon="auto-fix" title={t('stories.fillWeek')} subtitle={t('stories.noneScheduled')} onPress={() => navigation.navigate('FillWeek')} /></Card>}
+      {stories[0] ? (
+        <StoryRow story={stories[0]} />
+      ) : (
+        <Card flush>
+          <ListRow
+            icon="auto-fix"
+            title={t('stories.fillWeek')}
+            subtitle={t('stories.noneScheduled')}
+            onPress={() => navigation.navigate('FillWeek')}
+          />
+        </Card>
+      )}
     </Section>
   )
 }

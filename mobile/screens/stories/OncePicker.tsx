@@ -15,7 +15,11 @@ const OncePicker = ({ times: { once, setOnce, earliest, usual, instants } }: { t
       <Choices
         label={t('stories.goodTimes')}
         layout="scroll"
-        options={offers.map((value, place) => ({ value, label: format.when(value), icon: place === 0 ? 'lightning-bolt' : undefined }))}
+        options={offers.map((value, place) => ({
+          value,
+          label: format.when(value),
+          icon: place === 0 ? 'lightning-bolt' : undefined,
+        }))}
         value={instants[0]?.toISOString()}
         onChange={(at) => setOnce(format.wallClock(at))}
       />

@@ -14,7 +14,10 @@ interface Props {
 
 /** The car's photos, of which a Story shows one. */
 const PhotoStrip = ({ photos, value, onChange }: Props): ReactElement => {
-  const chosen = Math.max(0, photos.findIndex(({ storage_key }) => storage_key === value))
+  const chosen = Math.max(
+    0,
+    photos.findIndex(({ storage_key }) => storage_key === value),
+  )
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
       <Row gap="xs" role="radiogroup" aria-label={t('stories.photo')}>

@@ -18,7 +18,9 @@ const PreviewSheet = ({ title, footer, onClose, ...artwork }: Props): ReactEleme
   const { width, height } = useWindowDimensions()
   return (
     <Sheet visible title={title} footer={footer} onClose={onClose}>
-      <Stack align="center"><ArtworkPreview {...artwork} width={Math.min(width - 2 * space.lg, (height - SHEET_FRAME) * STORY_SHAPE)} /></Stack>
+      <Stack align="center">
+        <ArtworkPreview {...artwork} width={Math.min(width - 2 * space.lg, (height - SHEET_FRAME) * STORY_SHAPE)} />
+      </Stack>
     </Sheet>
   )
 }

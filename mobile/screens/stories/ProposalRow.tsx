@@ -12,7 +12,12 @@ export interface Proposal extends Omit<StorySuggestion, 'reason'> {
   dropped?: boolean
 }
 
-const REASON_TONES: Record<Proposal['reason'], Tone> = { new_arrival: 'success', price_drop: 'warning', longest_unshown: 'info', your_pick: 'neutral' }
+const REASON_TONES: Record<Proposal['reason'], Tone> = {
+  new_arrival: 'success',
+  price_drop: 'warning',
+  longest_unshown: 'info',
+  your_pick: 'neutral',
+}
 
 interface Props {
   proposal: Proposal
@@ -24,22 +29,41 @@ interface Props {
 }
 
 /** A proposed Story and the reason for it. A tap shows its artwork. */
-const ProposalRow = ({ proposal: { vehicle, scheduled_at, reason, dropped }, twice, onShow, onSwap, onDrop }: Props): ReactElement => {
+const ProposalRow = ({
+  proposal: { vehicle, scheduled_at, reason, dropped },
+  twice,
+  onShow,
+  onSwap,
+  onDrop,
+}: Props): ReactElement => {
   const format = useFormat()
   const { time } = format.wallClock(scheduled_at)
   const names = { car: vehicle.title, when: format.when(scheduled_at) }
 
   if (dropped) {
-    return <ListRow title={time} subtitle={t('stories.dropped')} right={<Button small variant="text" label={t('common.undo')} onPress={() => onDrop(false)} />} />
+    return (
+      <ListRow
+        title={time}
+        subtitle={t('stories.dropped')}
+        right={<Button small variant="text" label={t('common.undo')} onPress={() => onDrop(false)} />}
+      />
+    )
   }
   return (
     <Row gap="none" testID="proposal">
       <Touchable onPress={onShow} style={styles.main}>
         <Picture uri={vehicle.thumb_url} width={76} />
         <Stack flex gap="xs">
-          <Stack gap="none"><Text variant="heading">{time}</Text><Text numberOfLines={2}>{vehicle.title}</Text></Stack>
+          <Stack gap="none">
+            <Text variant="heading">{time}</Text>
+            <Text numberOfLines={2}>{vehicle.title}</Text>
+          </Stack>
           <Pill label={t(`stories.${reason}`)} tone={REASON_TONES[reason]} />
-          {twice && <Text variant="caption" color="error">{t('stories.twice')}</Text>}
+          {twice && (
+            <Text variant="caption" color="error">
+              {t('stories.twice')}
+            </Text>
+          )}
         </Stack>
       </Touchable>
       <IconButton variant="plain" icon="swap-horizontal" label={t('stories.swap', names)} onPress={onSwap} />

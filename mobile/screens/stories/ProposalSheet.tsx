@@ -21,7 +21,9 @@ interface Props {
 /** Leafs through the proposed week as its audience will see it. */
 const ProposalSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: Props): ReactElement => {
   const { vehicle, template, scheduled_at } = proposal
-  const preview = useRead(storyApi.preview, { body: { vehicle_id: vehicle.id, channel_id: channelId, design: { template } } })
+  const preview = useRead(storyApi.preview, {
+    body: { vehicle_id: vehicle.id, channel_id: channelId, design: { template } },
+  })
   const place = week.indexOf(proposal)
   const [previous, next] = [week[place - 1], week[place + 1]]
   const drop = (): void => {
@@ -30,14 +32,27 @@ const ProposalSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: Pr
   }
   const footer = (
     <Row>
-      <IconButton icon="chevron-left" label={t('stories.previous')} disabled={!previous} onPress={() => onShow(previous)} />
+      <IconButton
+        icon="chevron-left"
+        label={t('stories.previous')}
+        disabled={!previous}
+        onPress={() => onShow(previous)}
+      />
       <Button small flex variant="secondary" label={t('stories.swapCar')} onPress={onSwap} />
       <Button small flex variant="secondary" label={t('common.remove')} onPress={drop} />
       <IconButton icon="chevron-right" label={t('stories.next')} disabled={!next} onPress={() => onShow(next)} />
     </Row>
   )
   const title = `${useFormat().when(scheduled_at)} · ${place + 1}/${week.length}`
-  return <PreviewSheet title={title} svg={preview.data?.svg} problem={preview.error?.message} footer={footer} onClose={() => onShow()} />
+  return (
+    <PreviewSheet
+      title={title}
+      svg={preview.data?.svg}
+      problem={preview.error?.message}
+      footer={footer}
+      onClose={() => onShow()}
+    />
+  )
 }
 
 export default ProposalSheet

@@ -30,7 +30,9 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
     format.zoneName,
     channel?.label,
     channel?.mode === 'manual' && t('channels.manual'),
-  ].filter(Boolean).join(' · ')
+  ]
+    .filter(Boolean)
+    .join(' · ')
 
   return (
     <>

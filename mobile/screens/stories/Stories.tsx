@@ -24,7 +24,14 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
   const dismissAll = useWrite(storyApi.dismissAll, { refreshes: [reportApi] })
 
   const askToDismiss = async (): Promise<void> => {
-    if (await confirm({ title: t('stories.dismissAllTitle'), message: t('stories.dismissAllAbout'), action: t('stories.dismissAll'), danger: true })) {
+    if (
+      await confirm({
+        title: t('stories.dismissAllTitle'),
+        message: t('stories.dismissAllAbout'),
+        action: t('stories.dismissAll'),
+        danger: true,
+      })
+    ) {
       dismissAll.mutate({})
     }
   }
@@ -32,7 +39,13 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
   const header = social?.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)
   const tabs = (showsFailed || failed.items.length > 0) && (
     <Tabs
-      options={[{ value: 'week', label: t('stories.week') }, { value: 'failed', label: t('stories.failedTab', { number: `${failed.items.length}${failed.hasNextPage ? '+' : ''}` }) }]}
+      options={[
+        { value: 'week', label: t('stories.week') },
+        {
+          value: 'failed',
+          label: t('stories.failedTab', { number: `${failed.items.length}${failed.hasNextPage ? '+' : ''}` }),
+        },
+      ]}
       value={showsFailed ? 'failed' : 'week'}
       onChange={(tab) => navigation.setParams({ filter: tab === 'failed' ? tab : undefined })}
     />
@@ -52,9 +65,21 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
             title: t('stories.noneFailed'),
             action: { label: t('stories.seeWeek'), onPress: () => navigation.setParams({ filter: undefined }) },
           }}
-          footer={failed.items.length > 1 && <Button small variant="text" label={t('stories.dismissAll')} loading={dismissAll.isPending} onPress={askToDismiss} />}
+          footer={
+            failed.items.length > 1 && (
+              <Button
+                small
+                variant="text"
+                label={t('stories.dismissAll')}
+                loading={dismissAll.isPending}
+                onPress={askToDismiss}
+              />
+            )
+          }
         />
-      ) : <StoryWeek date={date} onDate={(day) => navigation.setParams({ date: day })} header={header} />}
+      ) : (
+        <StoryWeek date={date} onDate={(day) => navigation.setParams({ date: day })} header={header} />
+      )}
     </Screen>
   )
 }

@@ -17,7 +17,9 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const desk = useIsDesk()
   const query = useRead(storyApi.read, { params })
   const [choosingScope, setChoosingScope] = useState(false)
-  const cancel = useWrite(storyApi.cancel, { onSuccess: ({ state }) => state === 'posted' && toastError(t('stories.alreadyLive')) })
+  const cancel = useWrite(storyApi.cancel, {
+    onSuccess: ({ state }) => state === 'posted' && toastError(t('stories.alreadyLive')),
+  })
   const confirmEarly = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
   const story = query.data
   const early = story?.state === 'scheduled' && story.channel.mode === 'manual' && !story.awaiting_confirmation
@@ -26,11 +28,23 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const askToCancel = async (): Promise<void> => {
     if (story?.series_id) {
       setChoosingScope(true)
-    } else if (await confirm({ title: t('stories.cancelTitle'), message: t('stories.cancelAbout'), action: t('stories.cancel'), cancel: t('common.keep'), danger: true })) {
+    } else if (
+      await confirm({
+        title: t('stories.cancelTitle'),
+        message: t('stories.cancelAbout'),
+        action: t('stories.cancel'),
+        cancel: t('common.keep'),
+        danger: true,
+      })
+    ) {
       cancelling('one')()
     }
   }
-  const edit = { icon: 'pencil-outline', label: t('stories.moveOrRedesign'), onPress: () => navigation.navigate('StoryForm', { storyId: params.id }) } as const
+  const edit = {
+    icon: 'pencil-outline',
+    label: t('stories.moveOrRedesign'),
+    onPress: () => navigation.navigate('StoryForm', { storyId: params.id }),
+  } as const
   const drop = { icon: 'close-circle-outline', label: t('stories.cancel'), danger: true, onPress: askToCancel } as const
 
   const footerOf = (shown: StoryRecord): ReactElement | false => {
@@ -38,10 +52,23 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
       return <StoryActions story={shown} />
     }
     if (shown.state === 'scheduled') {
-      return <Row wrap><Button small grow variant="dangerText" label={drop.label} loading={cancel.isPending} onPress={askToCancel} /><Button small grow label={edit.label} onPress={edit.onPress} /></Row>
+      return (
+        <Row wrap>
+          <Button small grow variant="dangerText" label={drop.label} loading={cancel.isPending} onPress={askToCancel} />
+          <Button small grow label={edit.label} onPress={edit.onPress} />
+        </Row>
+      )
     }
-    return shown.vehicle.status !== 'sold'
-      && <Button variant="secondary" icon="repeat" label={t('stories.another')} onPress={() => navigation.navigate('StoryForm', { likeId: shown.id })} />
+    return (
+      shown.vehicle.status !== 'sold' && (
+        <Button
+          variant="secondary"
+          icon="repeat"
+          label={t('stories.another')}
+          onPress={() => navigation.navigate('StoryForm', { likeId: shown.id })}
+        />
+      )
+    )
   }
 
   const footer = story && footerOf(story)
@@ -49,7 +76,13 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   return (
     <Screen
       title={t('stories.story')}
-      actions={[story && { icon: 'share-variant', label: t('stories.sharePicture'), onPress: () => ByHandService.shareStory(story) }]}
+      actions={[
+        story && {
+          icon: 'share-variant',
+          label: t('stories.sharePicture'),
+          onPress: () => ByHandService.shareStory(story),
+        },
+      ]}
       menu={[
         story?.awaiting_confirmation && edit,
         story?.state === 'failed' && { ...edit, label: t('stories.redesign') },
@@ -59,12 +92,19 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
       footer={footer && <Stack style={desk && { width: 420, alignSelf: 'flex-end' }}>{footer}</Stack>}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{(shown) => <StoryDetails story={shown} onVehicle={() => navigation.navigate('Vehicle', { id: shown.vehicle_id })} />}</QueryView>
+      <QueryView query={query}>
+        {(shown) => (
+          <StoryDetails story={shown} onVehicle={() => navigation.navigate('Vehicle', { id: shown.vehicle_id })} />
+        )}
+      </QueryView>
       <MenuSheet
         visible={choosingScope}
         title={t('stories.cancelWhich')}
         onClose={() => setChoosingScope(false)}
-        items={[{ ...drop, label: t('stories.onlyThis'), onPress: cancelling('one') }, { ...drop, icon: 'repeat-off', label: t('stories.thisAndLater'), onPress: cancelling('following') }]}
+        items={[
+          { ...drop, label: t('stories.onlyThis'), onPress: cancelling('one') },
+          { ...drop, icon: 'repeat-off', label: t('stories.thisAndLater'), onPress: cancelling('following') },
+        ]}
       />
     </Screen>
   )

@@ -28,8 +28,22 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
   if (story.awaiting_confirmation) {
     return (
       <Row wrap>
-        <Button small grow icon="share-variant" label={t('stories.postNow')} onPress={() => ByHandService.shareStory(story)} />
-        <Button small grow variant="secondary" icon="check" label={t('stories.postedIt')} loading={confirm.isPending} onPress={() => confirm.mutate({ params })} />
+        <Button
+          small
+          grow
+          icon="share-variant"
+          label={t('stories.postNow')}
+          onPress={() => ByHandService.shareStory(story)}
+        />
+        <Button
+          small
+          grow
+          variant="secondary"
+          icon="check"
+          label={t('stories.postedIt')}
+          loading={confirm.isPending}
+          onPress={() => confirm.mutate({ params })}
+        />
       </Row>
     )
   }
@@ -40,12 +54,28 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
     <Row wrap>
       {inStock && connected && (
         <>
-          <Button small grow variant="tonal" label={t('stories.retry')} loading={retry.isPending} onPress={() => retry.mutate({ params, body: {} })} />
+          <Button
+            small
+            grow
+            variant="tonal"
+            label={t('stories.retry')}
+            loading={retry.isPending}
+            onPress={() => retry.mutate({ params, body: {} })}
+          />
           <Button small grow variant="tonal" label={t('stories.newTime')} onPress={() => setPicking(true)} />
         </>
       )}
       {inStock && !connected && <ReconnectButton channel={story.channel} />}
-      {!story.dismissed && <Button small grow variant="text" label={t('stories.dismiss')} loading={dismiss.isPending} onPress={() => dismiss.mutate({ params })} />}
+      {!story.dismissed && (
+        <Button
+          small
+          grow
+          variant="text"
+          label={t('stories.dismiss')}
+          loading={dismiss.isPending}
+          onPress={() => dismiss.mutate({ params })}
+        />
+      )}
       {picking && <NewTimeSheet story={story} onClose={() => setPicking(false)} />}
     </Row>
   )

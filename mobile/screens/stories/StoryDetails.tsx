@@ -19,7 +19,7 @@ const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {
   cancelled: 'close-circle-outline',
 }
 
-const Fact = ({ label, value, detail }: { label: string, value: string, detail?: string | false }): ReactElement => (
+const Fact = ({ label, value, detail }: { label: string; value: string; detail?: string | false }): ReactElement => (
   <Stack gap="none">
     <Text variant="overline">{label}</Text>
     <Text variant="heading">{value}</Text>
@@ -28,14 +28,29 @@ const Fact = ({ label, value, detail }: { label: string, value: string, detail?:
 )
 
 /** A Story's picture and facts, over its history. */
-const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => void }): ReactElement => {
+const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => void }): ReactElement => {
   const format = useFormat()
   const { state, error, channel, next_attempt_at } = story
   return (
     <>
-      {state === 'failed' && <Banner tone={story.dismissed ? 'neutral' : 'danger'} title={t('stories.didNotGoOut')} message={failureOf(story)} />}
-      {isRetrying(story) && next_attempt_at && <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />}
-      {story.awaiting_confirmation && <Banner tone="warning" icon="bell-ring-outline" title={t('stories.reminder')} message={t('stories.byHandSteps', { channel: channel.label })} />}
+      {state === 'failed' && (
+        <Banner
+          tone={story.dismissed ? 'neutral' : 'danger'}
+          title={t('stories.didNotGoOut')}
+          message={failureOf(story)}
+        />
+      )}
+      {isRetrying(story) && next_attempt_at && (
+        <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />
+      )}
+      {story.awaiting_confirmation && (
+        <Banner
+          tone="warning"
+          icon="bell-ring-outline"
+          title={t('stories.reminder')}
+          message={t('stories.byHandSteps', { channel: channel.label })}
+        />
+      )}
       <Grid minWidth={400} gap="lg">
         <Row align="flex-start" gap="lg">
           <Picture
@@ -48,24 +63,41 @@ const StoryDetails = ({ story, onVehicle }: { story: Story, onVehicle: () => voi
           />
           <Stack flex gap="lg">
             <Pill {...storyStatus(story)} />
-            <Fact label={t('stories.when')} value={format.when(story.posted_at ?? story.scheduled_at)} detail={format.zoneName} />
-            <Fact label={t('stories.channel')} value={channel.label} detail={channel.mode === 'manual' && t('channels.manual')} />
-            {(state === 'posted' || story.lead_count > 0) && <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />}
+            <Fact
+              label={t('stories.when')}
+              value={format.when(story.posted_at ?? story.scheduled_at)}
+              detail={format.zoneName}
+            />
+            <Fact
+              label={t('stories.channel')}
+              value={channel.label}
+              detail={channel.mode === 'manual' && t('channels.manual')}
+            />
+            {(state === 'posted' || story.lead_count > 0) && (
+              <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />
+            )}
             {story.series_id !== null && <Pill icon="repeat" label={t('stories.inSeries')} />}
             {state === 'scheduled' && <Text variant="caption">{t('stories.staysFresh')}</Text>}
           </Stack>
         </Row>
         <Stack>
-          <Card flush><VehicleRow vehicle={story.vehicle} onPress={onVehicle} /></Card>
+          <Card flush>
+            <VehicleRow vehicle={story.vehicle} onPress={onVehicle} />
+          </Card>
           {story.history.length > 0 && (
             <Section title={t('stories.history')} testID="story-history">
               <Card gap="md">
-                {story.history.map(({ at, kind, body }, place) => (
-                  <Row key={place} gap="md" align="flex-start">
-                    <Icon name={EVENT_ICONS[kind]} size={20} />
-                    <Stack flex gap="none"><Text>{body}</Text><Text variant="caption">{format.when(at)}</Text></Stack>
-                  </Row>
-                )).reverse()}
+                {story.history
+                  .map(({ at, kind, body }, place) => (
+                    <Row key={place} gap="md" align="flex-start">
+                      <Icon name={EVENT_ICONS[kind]} size={20} />
+                      <Stack flex gap="none">
+                        <Text>{body}</Text>
+                        <Text variant="caption">{format.when(at)}</Text>
+                      </Stack>
+                    </Row>
+                  ))
+                  .reverse()}
               </Card>
             </Section>
           )}

@@ -30,8 +30,10 @@ interface Props {
   actions?: Actions
 }
 
-const firstDesign = ({ price_cents, previous_price_cents }: Vehicle): StoryDesign =>
-  ({ ...DEFAULT_STORY_DESIGN, template: hasPriceDrop(price_cents, previous_price_cents) ? 'price_drop' : 'showroom' })
+const firstDesign = ({ price_cents, previous_price_cents }: Vehicle): StoryDesign => ({
+  ...DEFAULT_STORY_DESIGN,
+  template: hasPriceDrop(price_cents, previous_price_cents) ? 'price_drop' : 'showroom',
+})
 
 /** Designs and times a car's Story. It opens ready to save: on a connected channel, at the next free usual time. */
 const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElement => {
@@ -46,7 +48,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   const [edits, setEdits] = useState<Partial<StoryDesign>>({})
   const [scope, setScope] = useState<'one' | 'following'>('one')
   const fallback = firstDesign(vehicle)
-  const wanted = { ...(story ?? like)?.design ?? fallback, ...edits }
+  const wanted = { ...((story ?? like)?.design ?? fallback), ...edits }
   // The car can change under the form: its price can go back up, and a photo can go.
   const design: StoryDesign = {
     ...wanted,
@@ -67,7 +69,9 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
       navigation.goBack()
     }
   }
-  const create = useWrite(storyApi.create, { onSuccess: ({ items }) => leave(t('stories.scheduledCount', { count: items.length }), items[0]) })
+  const create = useWrite(storyApi.create, {
+    onSuccess: ({ items }) => leave(t('stories.scheduledCount', { count: items.length }), items[0]),
+  })
   const change = useWrite(storyApi.change, { onSuccess: (saved) => leave(t('common.saved'), saved) })
 
   // A failed Story is only redesigned here; Retry or New time then sends it.
@@ -77,14 +81,23 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
     if (story) {
       change.mutate({ params: { id: story.id }, body: { scheduled_at, design: redesigned ? edits : undefined, scope } })
     } else if (channel) {
-      create.mutate({ body: { vehicle_id: vehicle.id, channel_id: channel.id, design, ...times.repeat ? { repeat: times.repeat } : { scheduled_at } } })
+      create.mutate({
+        body: {
+          vehicle_id: vehicle.id,
+          channel_id: channel.id,
+          design,
+          ...(times.repeat ? { repeat: times.repeat } : { scheduled_at }),
+        },
+      })
     }
   }
 
   const sold = vehicle.status === 'sold'
   const noPhoto = vehicle.photos.length === 0
   const over = story?.state === 'posted' || story?.state === 'cancelled'
-  const footer = failed ? <Button label={t('common.save')} loading={change.isPending} onPress={save} /> : (
+  const footer = failed ? (
+    <Button label={t('common.save')} loading={change.isPending} onPress={save} />
+  ) : (
     <>
       <TimeNotes times={times} />
       <ScheduleFooter
@@ -103,10 +116,21 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
       {sold && <Banner tone="danger" message={t('stories.sold')} />}
       {over && !sold && <Banner tone="warning" message={t('stories.over')} />}
       {noPhoto && !sold && (
-        <Banner tone="warning" icon="camera-outline" message={t('stories.needsPhoto')} action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id: vehicle.id }) }} />
+        <Banner
+          tone="warning"
+          icon="camera-outline"
+          message={t('stories.needsPhoto')}
+          action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id: vehicle.id }) }}
+        />
       )}
       {!story && !sold && <NeedsChannel />}
-      <DesignPanel vehicle={vehicle} channelId={channel?.id} storyId={story?.id} design={design} onChange={(part) => setEdits({ ...edits, ...part })}>
+      <DesignPanel
+        vehicle={vehicle}
+        channelId={channel?.id}
+        storyId={story?.id}
+        design={design}
+        onChange={(part) => setEdits({ ...edits, ...part })}
+      >
         {!failed && <WhenSection times={times} canRepeat={!story} />}
         {!story && <ChannelChips choice={choice} />}
         {story?.series_id && (
@@ -114,7 +138,12 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
             <Choices
               label={t('stories.applyTo')}
               layout="fill"
-              options={[{ value: 'one', label: t('stories.onlyThis') }, { value: 'following', label: t('stories.thisAndLater') }] as const}
+              options={
+                [
+                  { value: 'one', label: t('stories.onlyThis') },
+                  { value: 'following', label: t('stories.thisAndLater') },
+                ] as const
+              }
               value={scope}
               onChange={setScope}
             />

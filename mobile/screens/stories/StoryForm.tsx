@@ -17,7 +17,11 @@ const StoryForm = ({ route, navigation }: ScreenProps<'StoryForm'>): ReactElemen
   const id = sourceId ? story.data?.vehicle_id : vehicleId
   const vehicle = useRead(vehicleApi.read, { params: { id: id ?? '' } }, { enabled: Boolean(id) })
 
-  const chooseCar = { icon: 'car-search-outline', label: t('stories.chooseCar'), onPress: () => setPicking(true) } as const
+  const chooseCar = {
+    icon: 'car-search-outline',
+    label: t('stories.chooseCar'),
+    onPress: () => setPicking(true),
+  } as const
   const pick = (picked: Vehicle): void => {
     setCached(vehicleApi.read, { params: { id: picked.id } }, () => picked)
     navigation.setParams({ vehicleId: picked.id, likeId: undefined })
@@ -25,11 +29,20 @@ const StoryForm = ({ route, navigation }: ScreenProps<'StoryForm'>): ReactElemen
 
   return (
     <>
-      {vehicle.data ? <StoryEditor vehicle={vehicle.data} {...storyId ? { story: story.data } : { like: story.data }} day={localDate.safeParse(date).data} actions={[!storyId && chooseCar]} /> : (
+      {vehicle.data ? (
+        <StoryEditor
+          vehicle={vehicle.data}
+          {...(storyId ? { story: story.data } : { like: story.data })}
+          day={localDate.safeParse(date).data}
+          actions={[!storyId && chooseCar]}
+        />
+      ) : (
         <Screen title={t(storyId ? 'stories.edit' : 'stories.schedule')}>
-          {sourceId || vehicleId
-            ? <QueryView<unknown> query={id ? vehicle : story} />
-            : <EmptyState icon="car-side" title={t('stories.whichCar')} action={chooseCar} />}
+          {sourceId || vehicleId ? (
+            <QueryView<unknown> query={id ? vehicle : story} />
+          ) : (
+            <EmptyState icon="car-side" title={t('stories.whichCar')} action={chooseCar} />
+          )}
         </Screen>
       )}
       <VehiclePicker visible={picking} title={t('stories.whichCar')} onClose={() => setPicking(false)} onPick={pick} />

@@ -36,10 +36,18 @@ const StoryRow = ({ story, timeOnly, ofCar, fixable }: Props): ReactElement => {
           </Row>
           <Text numberOfLines={2}>{ofCar ? design.headline || t(`stories.${design.template}`) : vehicle.title}</Text>
           <Text variant="caption">{factsOf(story)}</Text>
-          {state === 'failed' && <Text variant="caption" color={story.dismissed ? 'muted' : 'error'} numberOfLines={3}>{failureOf(story)}</Text>}
+          {state === 'failed' && (
+            <Text variant="caption" color={story.dismissed ? 'muted' : 'error'} numberOfLines={3}>
+              {failureOf(story)}
+            </Text>
+          )}
         </Stack>
       </Touchable>
-      {(story.awaiting_confirmation || (fixable && needsFixing(story))) && <Stack padding="sm"><StoryActions story={story} /></Stack>}
+      {(story.awaiting_confirmation || (fixable && needsFixing(story))) && (
+        <Stack padding="sm">
+          <StoryActions story={story} />
+        </Stack>
+      )}
     </Card>
   )
 }

@@ -19,13 +19,21 @@ const byDate = (stories: Story[], zone: string): Map<string, Story[]> => {
   const days = new Map<string, Story[]>()
   for (const story of stories) {
     const { date } = wallClockOf(new Date(story.scheduled_at), zone)
-    days.set(date, [...days.get(date) ?? [], story])
+    days.set(date, [...(days.get(date) ?? []), story])
   }
   return days
 }
 
 /** The week's Stories: a strip over the chosen day's list, or at a desk all seven days. */
-const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: string) => void, header: ReactNode }): ReactElement => {
+const StoryWeek = ({
+  date,
+  onDate,
+  header,
+}: {
+  date: string
+  onDate: (date: string) => void
+  header: ReactNode
+}): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const week = useStoriesBetween(mondayOf(date), 7)
@@ -33,7 +41,11 @@ const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: stri
   const desk = useIsDesk()
   const storiesOn = (day: string): Story[] => days.get(day) ?? []
   const items = storiesOn(date)
-  const fillWeek = { label: t('stories.fillWeek'), icon: 'auto-fix', onPress: () => navigation.navigate('FillWeek') } as const
+  const fillWeek = {
+    label: t('stories.fillWeek'),
+    icon: 'auto-fix',
+    onPress: () => navigation.navigate('FillWeek'),
+  } as const
 
   if (desk) {
     return (
@@ -44,7 +56,12 @@ const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: stri
           <WeekHeading date={date} onChange={onDate}>
             <Row>
               <Button small variant="secondary" {...fillWeek} />
-              <Button small icon="plus" label={t('stories.schedule')} onPress={() => navigation.navigate('StoryForm')} />
+              <Button
+                small
+                icon="plus"
+                label={t('stories.schedule')}
+                onPress={() => navigation.navigate('StoryForm')}
+              />
             </Row>
           </WeekHeading>
           <QueryView query={week}>{() => <WeekBoard date={date} storiesOn={storiesOn} />}</QueryView>
@@ -56,18 +73,28 @@ const StoryWeek = ({ date, onDate, header }: { date: string, onDate: (date: stri
     <PagedList
       query={{ ...week, items }}
       columnWidth={400}
-      header={(
+      header={
         <>
           {header}
           <WaitingStories exceptOn={date} />
           <WeekStrip date={date} onChange={onDate} storiesOn={storiesOn} />
-          <Section title={format.date(date, 'longDay')} action={(items.length > 0 || date < format.today) && fillWeek} />
+          <Section
+            title={format.date(date, 'longDay')}
+            action={(items.length > 0 || date < format.today) && fillWeek}
+          />
         </>
-      )}
+      }
       renderItem={(story) => <StoryRow story={story} timeOnly />}
-      empty={date < format.today
-        ? { icon: 'image-multiple-outline', title: t('stories.nonePast') }
-        : { icon: 'image-multiple-outline', title: t('stories.noneYet'), message: t('stories.fillWeekAbout'), action: fillWeek }}
+      empty={
+        date < format.today
+          ? { icon: 'image-multiple-outline', title: t('stories.nonePast') }
+          : {
+              icon: 'image-multiple-outline',
+              title: t('stories.noneYet'),
+              message: t('stories.fillWeekAbout'),
+              action: fillWeek,
+            }
+      }
     />
   )
 }

@@ -35,9 +35,21 @@ const TimeChips = ({ value, onChange, offered, most }: Props): ReactElement => {
           />
         )
       })}
-      {!full && <Chip icon="plus" label={t('common.add')} accessibilityLabel={t('stories.addTime')} onPress={() => setAdding('15:00')} />}
+      {!full && (
+        <Chip
+          icon="plus"
+          label={t('common.add')}
+          accessibilityLabel={t('stories.addTime')}
+          onPress={() => setAdding('15:00')}
+        />
+      )}
       {adding !== undefined && (
-        <Sheet visible title={t('stories.addTime')} onClose={() => setAdding(undefined)} footer={<Button label={t('common.add')} onPress={() => add(adding)} />}>
+        <Sheet
+          visible
+          title={t('stories.addTime')}
+          onClose={() => setAdding(undefined)}
+          footer={<Button label={t('common.add')} onPress={() => add(adding)} />}
+        >
           <TimeField label={t('common.time')} value={adding} onChange={setAdding} />
         </Sheet>
       )}

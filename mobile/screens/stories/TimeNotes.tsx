@@ -8,12 +8,22 @@ import { t } from '@/lang/i18n'
 /** What the date rules have to say about the picked times: the one thing that stops them, or else what is worth knowing. */
 const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
   const format = useFormat()
-  const { fault, twin, nearby, leftOut, repeat, earliest, once, instants: [first] } = times
+  const {
+    fault,
+    twin,
+    nearby,
+    leftOut,
+    repeat,
+    earliest,
+    once,
+    instants: [first],
+  } = times
   const limits = { minutes: STORY_LIMITS.leadMinutes, most: STORY_LIMITS.series }
 
   if (fault) {
     const soonest = format.wallClock(earliest)
-    const offer = fault === 'too_soon' && !repeat && { label: t('stories.useTime', { time: soonest.time }), onPress: () => times.setOnce(soonest) }
+    const offer = fault === 'too_soon' &&
+      !repeat && { label: t('stories.useTime', { time: soonest.time }), onPress: () => times.setOnce(soonest) }
     return <Banner tone="danger" message={t(`stories.${fault}`, limits)} action={offer} />
   }
   if (twin) {
@@ -23,12 +33,24 @@ const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
   const shifted = !repeat && first && format.wallClock(first).time !== once.time
   return (
     <>
-      {shifted && <Banner icon="clock-alert-outline" message={t('stories.clockChange', { picked: once.time, time: format.wallClock(first).time })} />}
-      {leftOut > 0 && <Banner icon="clock-alert-outline" message={t('stories.leftOut', { count: leftOut, ...limits })} />}
+      {shifted && (
+        <Banner
+          icon="clock-alert-outline"
+          message={t('stories.clockChange', { picked: once.time, time: format.wallClock(first).time })}
+        />
+      )}
+      {leftOut > 0 && (
+        <Banner icon="clock-alert-outline" message={t('stories.leftOut', { count: leftOut, ...limits })} />
+      )}
       {neighbour && (
         <Banner
           tone="warning"
-          message={t('stories.nearby', { count: nearby.length, minutes: STORY_LIMITS.nearbyMinutes, car: neighbour.vehicle.title, when: format.when(neighbour.scheduled_at) })}
+          message={t('stories.nearby', {
+            count: nearby.length,
+            minutes: STORY_LIMITS.nearbyMinutes,
+            car: neighbour.vehicle.title,
+            when: format.when(neighbour.scheduled_at),
+          })}
         />
       )}
     </>

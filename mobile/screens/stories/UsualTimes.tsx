@@ -15,7 +15,10 @@ const MOST_TIMES = 8
 const UsualTimes = (): ReactElement => {
   const { story_times } = useBusiness()
   const owner = useIsOwner()
-  const change = useWrite(businessApi.change, { refreshes: [storyApi], onSuccess: (business) => useSession.setState({ business }) })
+  const change = useWrite(businessApi.change, {
+    refreshes: [storyApi],
+    onSuccess: (business) => useSession.setState({ business }),
+  })
   const times = (change.isPending && change.variables.body?.story_times) || story_times
 
   return (
@@ -25,9 +28,16 @@ const UsualTimes = (): ReactElement => {
           value={times}
           offered={COMMON_TIMES}
           most={MOST_TIMES}
-          onChange={(chosen) => (chosen.length > 0 ? change.mutate({ body: { story_times: chosen } }) : toastError(t('stories.keepOneTime')))}
+          onChange={(chosen) =>
+            chosen.length > 0 ? change.mutate({ body: { story_times: chosen } }) : toastError(t('stories.keepOneTime'))
+          }
         />
-      ) : <Text>{times.join(' · ')}<Text variant="caption">{`\n${t('common.ownerOnly')}`}</Text></Text>}
+      ) : (
+        <Text>
+          {times.join(' · ')}
+          <Text variant="caption">{`\n${t('common.ownerOnly')}`}</Text>
+        </Text>
+      )}
     </Section>
   )
 }

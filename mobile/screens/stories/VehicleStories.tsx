@@ -16,12 +16,22 @@ const VehicleStories = ({ vehicleId }: { vehicleId: string }): ReactElement => {
 
   return (
     <>
-      {([['common.stories', coming], ['stories.earlier', earlier]] as const).map(([title, stories]) => stories.items.length > 0 && (
-        <Section key={title} title={t(title)}>
-          {stories.items.map((story) => <StoryRow key={story.id} story={story} ofCar />)}
-          <ShowMore query={stories} />
-        </Section>
-      ))}
+      {(
+        [
+          ['common.stories', coming],
+          ['stories.earlier', earlier],
+        ] as const
+      ).map(
+        ([title, stories]) =>
+          stories.items.length > 0 && (
+            <Section key={title} title={t(title)}>
+              {stories.items.map((story) => (
+                <StoryRow key={story.id} story={story} ofCar />
+              ))}
+              <ShowMore query={stories} />
+            </Section>
+          ),
+      )}
     </>
   )
 }

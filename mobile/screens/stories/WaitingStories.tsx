@@ -10,8 +10,9 @@ import { t } from '@/lang/i18n'
 const WaitingStories = ({ exceptOn }: { exceptOn?: string }): ReactElement | null => {
   const navigation = useNavigation()
   const format = useFormat()
-  const waiting = useRead(storyApi.list, { query: { state: 'scheduled', limit: 10 } }).data?.items
-    .filter((story) => story.awaiting_confirmation && format.wallClock(story.scheduled_at).date !== exceptOn)
+  const waiting = useRead(storyApi.list, { query: { state: 'scheduled', limit: 10 } }).data?.items.filter(
+    (story) => story.awaiting_confirmation && format.wallClock(story.scheduled_at).date !== exceptOn,
+  )
   const first = waiting?.[0]
   return first ? (
     <Banner

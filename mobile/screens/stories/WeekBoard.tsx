@@ -18,12 +18,22 @@ const Tile = ({ story }: { story: Story }): ReactElement => {
   const navigation = useNavigation()
   const status = storyStatus(story)
   return (
-    <Card testID="story" gap="none" tone={story.awaiting_confirmation || needsFixing(story) ? status.tone : undefined} style={styles.tile} onPress={() => navigation.navigate('Story', { id: story.id })}>
+    <Card
+      testID="story"
+      gap="none"
+      tone={story.awaiting_confirmation || needsFixing(story) ? status.tone : undefined}
+      style={styles.tile}
+      onPress={() => navigation.navigate('Story', { id: story.id })}
+    >
       <Picture uri={story.thumb_url} aspectRatio={TILE_SHAPE} style={story.state === 'cancelled' && styles.faded} />
       <Stack gap="none" padding="xs">
         <Text variant="heading">{useFormat().wallClock(story.scheduled_at).time}</Text>
-        <Text variant="label" numberOfLines={1}>{story.vehicle.title}</Text>
-        <Text variant="caption" numberOfLines={2} style={styles.facts}>{factsOf(story)}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {story.vehicle.title}
+        </Text>
+        <Text variant="caption" numberOfLines={2} style={styles.facts}>
+          {factsOf(story)}
+        </Text>
         <Pill {...status} />
       </Stack>
     </Card>
@@ -39,9 +49,15 @@ const WeekBoard = ({ date, storiesOn }: Omit<WeekProps, 'onChange'>): ReactEleme
       {weekOf(date).map((day) => (
         <Stack key={day} flex gap="sm" role="group" aria-label={format.date(day, 'longDay')}>
           <DayMark date={day} chosen={day === format.today} />
-          {storiesOn(day).map((story) => <Tile key={story.id} story={story} />)}
+          {storiesOn(day).map((story) => (
+            <Tile key={story.id} story={story} />
+          ))}
           {day >= format.today && (
-            <Touchable label={t('stories.scheduleOn', { day: format.date(day, 'longDay') })} onPress={() => navigation.navigate('StoryForm', { date: day })} style={styles.add}>
+            <Touchable
+              label={t('stories.scheduleOn', { day: format.date(day, 'longDay') })}
+              onPress={() => navigation.navigate('StoryForm', { date: day })}
+              style={styles.add}
+            >
               <Icon name="plus" color="accent" />
             </Touchable>
           )}
@@ -55,7 +71,15 @@ const styles = StyleSheet.create({
   tile: { padding: space.xs },
   faded: { opacity: 0.4 },
   facts: { marginBottom: space.xs },
-  add: { minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder, borderRadius: radius.md },
+  add: {
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    borderRadius: radius.md,
+  },
 })
 
 export default WeekBoard

@@ -12,7 +12,13 @@ import WeekHeading from './WeekHeading'
 
 const MOST_MARKS = 4
 /** Brighter than the pills' text, which is too dark to tell apart in a dot. */
-const MARK_COLORS: Record<Tone, string> = { info: colors.link, success: colors.success, warning: colors.brand, danger: colors.error, neutral: colors.inputBorder }
+const MARK_COLORS: Record<Tone, string> = {
+  info: colors.link,
+  success: colors.success,
+  warning: colors.brand,
+  danger: colors.error,
+  neutral: colors.inputBorder,
+}
 
 export interface WeekProps {
   date: string
@@ -21,11 +27,15 @@ export interface WeekProps {
 }
 
 /** A day's marks, in the colours of its Stories' states. Those that need someone are never the ones left off. */
-const marksOf = (stories: Story[]): { id: string, color: string }[] => stories
-  .map((story) => ({ id: story.id, tone: storyStatus(story).tone }))
-  .sort((one, other) => Number(['danger', 'warning'].includes(other.tone)) - Number(['danger', 'warning'].includes(one.tone)))
-  .slice(0, MOST_MARKS)
-  .map(({ id, tone }) => ({ id, color: MARK_COLORS[tone] }))
+const marksOf = (stories: Story[]): { id: string; color: string }[] =>
+  stories
+    .map((story) => ({ id: story.id, tone: storyStatus(story).tone }))
+    .sort(
+      (one, other) =>
+        Number(['danger', 'warning'].includes(other.tone)) - Number(['danger', 'warning'].includes(one.tone)),
+    )
+    .slice(0, MOST_MARKS)
+    .map(({ id, tone }) => ({ id, color: MARK_COLORS[tone] }))
 
 /** The week around the chosen date, with a mark for each Story. */
 const WeekStrip = ({ date, onChange, storiesOn }: WeekProps): ReactElement => {
@@ -48,7 +58,11 @@ const WeekStrip = ({ date, onChange, storiesOn }: WeekProps): ReactElement => {
               style={styles.day}
             >
               <DayMark date={day} chosen={chosen} />
-              <View style={styles.marks}>{marksOf(stories).map(({ id, color }) => <View key={id} style={[styles.mark, { backgroundColor: color }]} />)}</View>
+              <View style={styles.marks}>
+                {marksOf(stories).map(({ id, color }) => (
+                  <View key={id} style={[styles.mark, { backgroundColor: color }]} />
+                ))}
+              </View>
             </Touchable>
           )
         })}

@@ -8,7 +8,7 @@ import OncePicker from './OncePicker'
 import RepeatPicker from './RepeatPicker'
 
 /** The time or times of a Story, under the name of the zone that they are in. */
-const WhenSection = ({ times, canRepeat }: { times: StoryTimes, canRepeat: boolean }): ReactElement => {
+const WhenSection = ({ times, canRepeat }: { times: StoryTimes; canRepeat: boolean }): ReactElement => {
   const { zoneName, today } = useFormat()
   const { once, repeat, setRepeat } = times
   const from = once.date > today ? once.date : today
@@ -21,9 +21,12 @@ const WhenSection = ({ times, canRepeat }: { times: StoryTimes, canRepeat: boole
           <Choices
             label={t('stories.when')}
             layout="fill"
-            options={[{ value: false, label: t('stories.once'), icon: 'calendar-blank-outline' }, { value: true, label: t('stories.repeat'), icon: 'repeat' }]}
+            options={[
+              { value: false, label: t('stories.once'), icon: 'calendar-blank-outline' },
+              { value: true, label: t('stories.repeat'), icon: 'repeat' },
+            ]}
             value={repeat !== null}
-            onChange={(repeats) => setRepeat(repeats ? repeat ?? fortnight : null)}
+            onChange={(repeats) => setRepeat(repeats ? (repeat ?? fortnight) : null)}
           />
         )}
         {repeat ? <RepeatPicker repeat={repeat} onChange={setRepeat} /> : <OncePicker times={times} />}

@@ -2,29 +2,46 @@ import type { Story } from '@forecourt/contract'
 import type { Tone } from '@/config/theme'
 import { t } from '@/lang/i18n'
 
-const TONES: Record<Story['state'], Tone> = { scheduled: 'info', posted: 'success', failed: 'danger', cancelled: 'neutral' }
+const TONES: Record<Story['state'], Tone> = {
+  scheduled: 'info',
+  posted: 'success',
+  failed: 'danger',
+  cancelled: 'neutral',
+}
 
 /** Whether a Story failed and nobody has dealt with it yet. */
 export const needsFixing = ({ state, dismissed }: Story): boolean => state === 'failed' && !dismissed
 
 /** Whether a try went wrong and another is coming by itself. */
-export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean => state === 'scheduled' && error !== null && next_attempt_at !== null
+export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean =>
+  state === 'scheduled' && error !== null && next_attempt_at !== null
 
 /** Why a Story failed. Once its channel is back, which outage it was no longer matters. */
 export const failureOf = ({ error, error_code, channel }: Story): string | null =>
-  (channel.state === 'connected' && ['disconnected', 'access_lost', 'plan_locked'].includes(error_code ?? '') ? t('stories.wasStopped') : error)
+  channel.state === 'connected' && ['disconnected', 'access_lost', 'plan_locked'].includes(error_code ?? '')
+    ? t('stories.wasStopped')
+    : error
 
 /** Where a Story goes, how, and what it brought. */
 export const factsOf = ({ channel, lead_count }: Story): string =>
-  [channel.label, channel.mode === 'manual' && t('channels.manual'), lead_count > 0 && t('stories.leads', { count: lead_count })].filter(Boolean).join(' · ')
+  [
+    channel.label,
+    channel.mode === 'manual' && t('channels.manual'),
+    lead_count > 0 && t('stories.leads', { count: lead_count }),
+  ]
+    .filter(Boolean)
+    .join(' · ')
 
 /** A Story's state as its pill shows it. */
-export const storyStatus = (story: Story): { label: string, tone: Tone } => {
+export const storyStatus = (story: Story): { label: string; tone: Tone } => {
   if (story.awaiting_confirmation) {
     return { label: t('stories.yourTurn'), tone: 'warning' }
   }
   if (isRetrying(story)) {
     return { label: t('stories.retrying'), tone: 'warning' }
   }
-  return { label: t(`stories.${story.state}`), tone: story.state === 'failed' && story.dismissed ? 'neutral' : TONES[story.state] }
+  return {
+    label: t(`stories.${story.state}`),
+    tone: story.state === 'failed' && story.dismissed ? 'neutral' : TONES[story.state],
+  }
 }

@@ -11,4 +11,5 @@ export const weekOf = (date: string): string[] => Array.from({ length: 7 }, (_, 
 export const capitalized = (text: string): string => text.replace(/^./, (initial) => initial.toUpperCase())
 
 /** A weekday's name, short enough for a seventh of a phone. */
-export const shortWeekday = (date: string, format: Format): string => capitalized(format.date(date, 'weekday').replace('.', ''))
+export const shortWeekday = (date: string, format: Format): string =>
+  capitalized(format.date(date, 'weekday').replace('.', ''))

@@ -3,7 +3,19 @@ import { id, instant, page, pageQuery, requiredText } from './common'
 import { route } from './route'
 import { vehicleSummarySchema } from './vehicles'
 
-export const ACTIVITY_KINDS = ['note', 'message', 'stage_change', 'appointment', 'appraisal', 'proposal', 'call', 'assignment', 'handoff', 'follow_up', 'stock'] as const
+export const ACTIVITY_KINDS = [
+  'note',
+  'message',
+  'stage_change',
+  'appointment',
+  'appraisal',
+  'proposal',
+  'call',
+  'assignment',
+  'handoff',
+  'follow_up',
+  'stock',
+] as const
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number]
 
 export const activitySchema = z.object({
@@ -33,6 +45,21 @@ export const newNoteSchema = z.object({
 })
 
 export const activityApi = {
-  list: route({ method: 'get', path: '/leads/{id}/activities', summary: 'The timeline, newest first', access: 'member', query: pageQuery, response: page(activitySchema) }),
-  addNote: route({ method: 'post', path: '/leads/{id}/activities', summary: 'Add a note or log a call', access: 'member', body: newNoteSchema, response: activitySchema, creates: true }),
+  list: route({
+    method: 'get',
+    path: '/leads/{id}/activities',
+    summary: 'The timeline, newest first',
+    access: 'member',
+    query: pageQuery,
+    response: page(activitySchema),
+  }),
+  addNote: route({
+    method: 'post',
+    path: '/leads/{id}/activities',
+    summary: 'Add a note or log a call',
+    access: 'member',
+    body: newNoteSchema,
+    response: activitySchema,
+    creates: true,
+  }),
 }

@@ -6,12 +6,24 @@ import { route } from './route'
 import { fault } from './validation'
 import { vehicleSummarySchema } from './vehicles'
 
-export const openingSchema = z.object({ weekday, start_time: wallTime, end_time: wallTime, slot_minutes: z.int().min(SLOT_MINUTES.least).max(SLOT_MINUTES.most) })
-  .refine(holdsASlot, fault({
-    en: 'End at least one slot after the start',
-    pt: 'Termine pelo menos um horário depois do início',
-    es: 'Termina al menos un turno después del inicio',
-  }, 'end_time'))
+export const openingSchema = z
+  .object({
+    weekday,
+    start_time: wallTime,
+    end_time: wallTime,
+    slot_minutes: z.int().min(SLOT_MINUTES.least).max(SLOT_MINUTES.most),
+  })
+  .refine(
+    holdsASlot,
+    fault(
+      {
+        en: 'End at least one slot after the start',
+        pt: 'Termine pelo menos um horário depois do início',
+        es: 'Termina al menos un turno después del inicio',
+      },
+      'end_time',
+    ),
+  )
 
 export const availabilitySchema = z.object({ items: z.array(openingSchema).max(50) })
 export type Availability = z.output<typeof availabilitySchema>
@@ -37,14 +49,30 @@ export const visitorBookingSchema = z.object({ name: personName, phone, ...booki
 export const newAppointmentSchema = z.object({ lead_id: id, ...booking })
 
 export const appointmentApi = {
-  availability: route({ method: 'get', path: '/availability', summary: 'The weekly hours for bookings', access: 'member', response: availabilitySchema }),
-  saveAvailability: route({ method: 'put', path: '/availability', summary: 'Set the weekly hours', access: 'owner', body: availabilitySchema, response: availabilitySchema }),
+  availability: route({
+    method: 'get',
+    path: '/availability',
+    summary: 'The weekly hours for bookings',
+    access: 'member',
+    response: availabilitySchema,
+  }),
+  saveAvailability: route({
+    method: 'put',
+    path: '/availability',
+    summary: 'Set the weekly hours',
+    access: 'owner',
+    body: availabilitySchema,
+    response: availabilitySchema,
+  }),
   list: route({
     method: 'get',
     path: '/appointments',
-    summary: 'The agenda, by time; in_sight=true leaves out colleagues\' customers',
+    summary: "The agenda, by time; in_sight=true leaves out colleagues' customers",
     access: 'member',
-    query: pageQuery.extend(z.object({ from: instant, to: instant, state: z.enum(APPOINTMENT_STATES), lead_id: id, in_sight: flag }).partial().shape),
+    query: pageQuery.extend(
+      z.object({ from: instant, to: instant, state: z.enum(APPOINTMENT_STATES), lead_id: id, in_sight: flag }).partial()
+        .shape,
+    ),
     response: page(appointmentSchema),
   }),
   create: route({
@@ -64,7 +92,13 @@ export const appointmentApi = {
     body: z.object({ state: z.enum(APPOINTMENT_STATES), starts_at: instant }).partial(),
     response: appointmentSchema,
   }),
-  slots: route({ method: 'get', path: '/public/{slug}/slots', summary: 'Every free slot', access: 'public', response: items(z.object({ starts_at: instant })) }),
+  slots: route({
+    method: 'get',
+    path: '/public/{slug}/slots',
+    summary: 'Every free slot',
+    access: 'public',
+    response: items(z.object({ starts_at: instant })),
+  }),
   book: route({
     method: 'post',
     path: '/public/{slug}/appointments',

@@ -42,7 +42,13 @@ export const appraisalApi = {
     query: pageQuery.extend({ state: z.enum(APPRAISAL_STATES).optional(), lead_id: id.optional() }),
     response: page(appraisalSchema),
   }),
-  read: route({ method: 'get', path: '/appraisals/{id}', summary: 'One appraisal request', access: 'member', response: appraisalSchema }),
+  read: route({
+    method: 'get',
+    path: '/appraisals/{id}',
+    summary: 'One appraisal request',
+    access: 'member',
+    response: appraisalSchema,
+  }),
   change: route({
     method: 'patch',
     path: '/appraisals/{id}',

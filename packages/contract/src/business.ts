@@ -5,25 +5,59 @@ import { storageKey } from './media'
 import { route } from './route'
 import { fault } from './validation'
 
-const slug = z.string().trim().toLowerCase().min(3).max(60).refine((value) => /^[a-z0-9]+(-[a-z0-9]+)*$/.test(value), fault({
-  en: 'Use letters, digits and single hyphens, as in "my-garage"',
-  pt: 'Use letras, números e hifens simples, como em "minha-loja"',
-  es: 'Usa letras, números y guiones simples, como en "mi-tienda"',
-}))
+const slug = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(3)
+  .max(60)
+  .refine(
+    (value) => /^[a-z0-9]+(-[a-z0-9]+)*$/.test(value),
+    fault({
+      en: 'Use letters, digits and single hyphens, as in "my-garage"',
+      pt: 'Use letras, números e hifens simples, como em "minha-loja"',
+      es: 'Usa letras, números y guiones simples, como en "mi-tienda"',
+    }),
+  )
 
 const region = {
-  time_zone: z.string().max(64).refine(isTimeZone, fault({ en: 'Not a known time zone', pt: 'Fuso horário desconhecido', es: 'Zona horaria desconocida' })),
-  country: z.string().trim().toUpperCase().refine((code) => COUNTRIES.includes(code), fault({ en: 'Not a known country', pt: 'País desconhecido', es: 'País desconocido' })),
-  currency: z.string().trim().toUpperCase().refine((code) => /^[A-Z]{3}$/.test(code), fault({
-    en: 'Enter a three-letter currency code, such as USD',
-    pt: 'Digite um código de moeda de três letras, como BRL',
-    es: 'Escribe un código de moneda de tres letras, como EUR',
-  })),
+  time_zone: z
+    .string()
+    .max(64)
+    .refine(
+      isTimeZone,
+      fault({ en: 'Not a known time zone', pt: 'Fuso horário desconhecido', es: 'Zona horaria desconocida' }),
+    ),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (code) => COUNTRIES.includes(code),
+      fault({ en: 'Not a known country', pt: 'País desconhecido', es: 'País desconocido' }),
+    ),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (code) => /^[A-Z]{3}$/.test(code),
+      fault({
+        en: 'Enter a three-letter currency code, such as USD',
+        pt: 'Digite um código de moeda de três letras, como BRL',
+        es: 'Escribe un código de moneda de tres letras, como EUR',
+      }),
+    ),
   language: z.enum(LANGUAGES),
   distance_unit: z.enum(DISTANCE_UNITS),
 }
 
-export const newBusinessSchema = z.object({ name: requiredText(80), city: requiredText(80), slug, ...z.object(region).partial().shape })
+export const newBusinessSchema = z.object({
+  name: requiredText(80),
+  city: requiredText(80),
+  slug,
+  ...z.object(region).partial().shape,
+})
 
 const settings = z.object({
   name: requiredText(80),
@@ -32,11 +66,18 @@ const settings = z.object({
   phone: text(40),
   address: text(200),
   about: text(2000),
-  color: z.string().trim().toUpperCase().refine((value) => /^#[0-9A-F]{6}$/.test(value), fault({
-    en: 'Enter a colour as #1A73E8',
-    pt: 'Digite a cor como #1A73E8',
-    es: 'Escribe el color como #1A73E8',
-  })),
+  color: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (value) => /^#[0-9A-F]{6}$/.test(value),
+      fault({
+        en: 'Enter a colour as #1A73E8',
+        pt: 'Digite a cor como #1A73E8',
+        es: 'Escribe el color como #1A73E8',
+      }),
+    ),
   logo_key: storageKey.nullable(),
   ...region,
   booking_notice_email: z.boolean(),
@@ -67,6 +108,19 @@ export const businessSchema = settings.extend({
 export type Business = z.output<typeof businessSchema>
 
 export const businessApi = {
-  read: route({ method: 'get', path: '/business', summary: 'The caller\'s business', access: 'member', response: businessSchema }),
-  change: route({ method: 'patch', path: '/business', summary: 'Change branding and settings', access: 'owner', body: businessChangeSchema, response: businessSchema }),
+  read: route({
+    method: 'get',
+    path: '/business',
+    summary: "The caller's business",
+    access: 'member',
+    response: businessSchema,
+  }),
+  change: route({
+    method: 'patch',
+    path: '/business',
+    summary: 'Change branding and settings',
+    access: 'owner',
+    body: businessChangeSchema,
+    response: businessSchema,
+  }),
 }

@@ -33,15 +33,56 @@ export const channelSummarySchema = channelSchema.pick({ id: true, kind: true, l
 export type ChannelSummary = z.output<typeof channelSummarySchema>
 
 /** With the address unchanged, a connector's `secret` may be left out. */
-export const connectSchema = z.object({ mode: z.enum(CHANNEL_MODES), label: text(40).optional(), url: text(500).optional(), secret: text(500).optional() })
+export const connectSchema = z.object({
+  mode: z.enum(CHANNEL_MODES),
+  label: text(40).optional(),
+  url: text(500).optional(),
+  secret: text(500).optional(),
+})
 
 /** Messaging apps give an empty or null name for a customer who has none, and texts of up to 4,096 characters. */
-export const inboundSchema = z.object({ id: requiredText(200), from: phone, name: text(120).nullish(), body: requiredText(4096) })
+export const inboundSchema = z.object({
+  id: requiredText(200),
+  from: phone,
+  name: text(120).nullish(),
+  body: requiredText(4096),
+})
 
 export const channelApi = {
-  list: route({ method: 'get', path: '/channels', summary: 'The five channels', access: 'member', response: page(channelSchema) }),
-  connect: route({ method: 'post', path: '/channels/{id}/connect', summary: 'Connect or reconnect', access: 'owner', body: connectSchema, response: channelSchema }),
-  disconnect: route({ method: 'post', path: '/channels/{id}/disconnect', summary: 'Disconnect; its scheduled Stories fail', access: 'owner', response: channelSchema }),
-  check: route({ method: 'post', path: '/channels/{id}/check', summary: 'Ask the provider whether the channel works', access: 'member', response: channelSchema }),
-  feed: route({ method: 'get', path: '/feeds/{token}.csv', summary: 'The listings of a channel in feed mode', access: 'public', produces: 'text/csv' }),
+  list: route({
+    method: 'get',
+    path: '/channels',
+    summary: 'The five channels',
+    access: 'member',
+    response: page(channelSchema),
+  }),
+  connect: route({
+    method: 'post',
+    path: '/channels/{id}/connect',
+    summary: 'Connect or reconnect',
+    access: 'owner',
+    body: connectSchema,
+    response: channelSchema,
+  }),
+  disconnect: route({
+    method: 'post',
+    path: '/channels/{id}/disconnect',
+    summary: 'Disconnect; its scheduled Stories fail',
+    access: 'owner',
+    response: channelSchema,
+  }),
+  check: route({
+    method: 'post',
+    path: '/channels/{id}/check',
+    summary: 'Ask the provider whether the channel works',
+    access: 'member',
+    response: channelSchema,
+  }),
+  feed: route({
+    method: 'get',
+    path: '/feeds/{token}.csv',
+    summary: 'The listings of a channel in feed mode',
+    access: 'public',
+    produces: 'text/csv',
+  }),
 }

@@ -16,12 +16,25 @@ export const chatbotSchema = chatbotSettingsSchema.extend({ business_id: id })
 export type Chatbot = z.output<typeof chatbotSchema>
 
 export const chatbotApi = {
-  read: route({ method: 'get', path: '/chatbot', summary: 'The chatbot\'s settings', access: 'member', response: chatbotSchema }),
-  save: route({ method: 'put', path: '/chatbot', summary: 'Set the chatbot up', access: 'owner', body: chatbotSettingsSchema, response: chatbotSchema }),
+  read: route({
+    method: 'get',
+    path: '/chatbot',
+    summary: "The chatbot's settings",
+    access: 'member',
+    response: chatbotSchema,
+  }),
+  save: route({
+    method: 'put',
+    path: '/chatbot',
+    summary: 'Set the chatbot up',
+    access: 'owner',
+    body: chatbotSettingsSchema,
+    response: chatbotSchema,
+  }),
   inbound: route({
     method: 'post',
     path: '/channels/{id}/inbound',
-    summary: 'A customer\'s message from the messaging connector, with its secret as Bearer',
+    summary: "A customer's message from the messaging connector, with its secret as Bearer",
     access: 'public',
     body: inboundSchema,
     response: z.object({ received: z.literal(true) }),

@@ -3,8 +3,13 @@ import { fault } from './validation'
 
 export const id = z.uuid()
 
-const inOurEra = fault({ en: 'Choose a year from 2000 to 2199', pt: 'Escolha um ano de 2000 a 2199', es: 'Elige un año de 2000 a 2199' })
-const isInOurEra = (date: string): boolean => new Date(date) >= new Date('2000-01-01') && new Date(date) < new Date('2200-01-01')
+const inOurEra = fault({
+  en: 'Choose a year from 2000 to 2199',
+  pt: 'Escolha um ano de 2000 a 2199',
+  es: 'Elige un año de 2000 a 2199',
+})
+const isInOurEra = (date: string): boolean =>
+  new Date(date) >= new Date('2000-01-01') && new Date(date) < new Date('2200-01-01')
 
 /** An instant with its offset on the way in; UTC on the way out. */
 export const instant = z.iso.datetime({ offset: true }).refine(isInOurEra, inOurEra)
@@ -14,11 +19,26 @@ export const wallTime = z.iso.time({ precision: -1 })
 export const weekday = z.int().min(0).max(6)
 
 export const cents = z.int().min(0).max(1_000_000_000_000)
-export const price = cents.refine((value) => value > 0, fault({ en: 'Enter a price above zero', pt: 'Digite um preço maior que zero', es: 'Escribe un precio mayor que cero' }))
+export const price = cents.refine(
+  (value) => value > 0,
+  fault({
+    en: 'Enter a price above zero',
+    pt: 'Digite um preço maior que zero',
+    es: 'Escribe un precio mayor que cero',
+  }),
+)
 
 /** Typed text that may be empty: trimmed, composed, and without the control characters that no one types. */
 export const text = (longest: number): z.ZodString =>
-  z.string().overwrite((value) => value.replace(/[^\P{Cc}\n\t]/gu, '').normalize().trim()).max(longest)
+  z
+    .string()
+    .overwrite((value) =>
+      value
+        .replace(/[^\P{Cc}\n\t]/gu, '')
+        .normalize()
+        .trim(),
+    )
+    .max(longest)
 
 /** Typed text that must be there. */
 export const requiredText = (longest: number): z.ZodString => text(longest).min(1)
@@ -44,11 +64,14 @@ export interface Page<Item> {
 }
 
 /** A list that is paged. */
-export const page = <Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item>, next_cursor: z.ZodNullable<z.ZodString> }> =>
+export const page = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next_cursor: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next_cursor: z.string().nullable() })
 
 /** A list that comes whole. */
-export const items = <Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> => z.object({ items: z.array(item) })
+export const items = <Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> =>
+  z.object({ items: z.array(item) })
 
 export const errorSchema = z.object({
   error: z.object({

@@ -17,7 +17,13 @@ export const contactSchema = z.object({
 export type Contact = z.output<typeof contactSchema>
 
 /** A message as its visitor reads it. */
-export const visitorMessageSchema = z.object({ id, sender: z.string(), mine: z.boolean(), body: z.string(), sent_at: instant })
+export const visitorMessageSchema = z.object({
+  id,
+  sender: z.string(),
+  mine: z.boolean(),
+  body: z.string(),
+  sent_at: instant,
+})
 export type VisitorMessage = z.output<typeof visitorMessageSchema>
 
 export const conversationApi = {

@@ -12,7 +12,7 @@ export interface EventData {
   /** A message on the messaging channel was sent, failed or is being tried again. */
   'message.state': Changed
   'publication.state': Pick<Publication, 'id' | 'vehicle_id' | 'channel_id' | 'state'>
-  'appointment.new': Changed & { starts_at: string, state: string }
+  'appointment.new': Changed & { starts_at: string; state: string }
   'appointment.changed': Changed
   'story.state': Pick<Story, 'id' | 'state'>
   /** Many Stories changed at once; `id` is their channel's or their business's. */
@@ -25,7 +25,7 @@ export interface EventData {
   /** Many leads changed at once; `id` is the business's. */
   'leads.changed': Changed
   /** To the member who is importing; `id` is the request's `progress_id`. */
-  'import.progress': Changed & { done: number, total: number }
+  'import.progress': Changed & { done: number; total: number }
   'appraisal.changed': Changed
   'partnership.changed': Changed
   'vehicle.changed': Changed
@@ -35,7 +35,7 @@ export interface EventData {
 }
 
 export type EventType = keyof EventData
-export type LiveEvent = { [Type in EventType]: { type: Type, data: EventData[Type] } }[EventType]
+export type LiveEvent = { [Type in EventType]: { type: Type; data: EventData[Type] } }[EventType]
 
 /** The close code of a socket whose token has expired or whose member is gone. */
 export const SOCKET_UNAUTHORIZED = 4401

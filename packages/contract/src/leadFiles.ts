@@ -5,7 +5,18 @@ import { route } from './route'
 export const IMPORT_LIMITS = { rows: 50_000, bytes: 25 * 1024 * 1024 }
 
 /** What a column of an imported file can hold. A `company` names a row that names nobody. */
-export const COLUMN_ROLES = ['name', 'first_name', 'middle_name', 'last_name', 'company', 'mobile', 'phone', 'email', 'note', 'ignore'] as const
+export const COLUMN_ROLES = [
+  'name',
+  'first_name',
+  'middle_name',
+  'last_name',
+  'company',
+  'mobile',
+  'phone',
+  'email',
+  'note',
+  'ignore',
+] as const
 export type ColumnRole = (typeof COLUMN_ROLES)[number]
 
 /** What a file's columns must hold and do not. */
@@ -24,7 +35,15 @@ export const importPreviewSchema = z.object({
   /** `header` is empty when the file has none; `examples` is empty when the first rows leave the column blank. */
   columns: z.array(z.object({ header: z.string(), role: z.enum(COLUMN_ROLES), examples: z.array(z.string()) })),
   /** The first rows that would be created or merged, as the file has them. */
-  sample: z.array(z.object({ row, name: z.string(), phone: z.string(), email: z.string().nullable(), outcome: z.enum(['created', 'merged']) })),
+  sample: z.array(
+    z.object({
+      row,
+      name: z.string(),
+      phone: z.string(),
+      email: z.string().nullable(),
+      outcome: z.enum(['created', 'merged']),
+    }),
+  ),
 })
 export type ImportPreview = z.output<typeof importPreviewSchema>
 
@@ -45,7 +64,12 @@ export type ImportStage = (typeof IMPORT_STAGES)[number]
 export const importQuerySchema = z.object({
   dry_run: flag.optional(),
   /** Each column's role, from the left and with commas between, in place of what the headers say. */
-  columns: z.string().max(6000).transform((roles) => roles.split(',')).pipe(z.array(z.enum(COLUMN_ROLES))).optional(),
+  columns: z
+    .string()
+    .max(6000)
+    .transform((roles) => roles.split(','))
+    .pipe(z.array(z.enum(COLUMN_ROLES)))
+    .optional(),
   /** For the leads that it creates; new when absent. */
   stage: z.enum(IMPORT_STAGES).optional(),
   /** Asks for `import.progress` events, which carry it as their `id`. */

@@ -57,17 +57,30 @@ export const newLeadSchema = z.object({
   assigned_member_id: id.optional(),
 })
 
-export const stageChangeSchema = z.object({ stage: z.enum(STAGES), reason: text(500).optional(), vehicle_id: id.optional(), ...saleFields })
-  .refine((change) => change.stage !== 'lost' || Boolean(change.reason), fault({
-    en: 'Say why the lead was lost',
-    pt: 'Diga por que o lead foi perdido',
-    es: 'Indica por qué se perdió el contacto',
-  }, 'reason'))
-  .refine((change) => !change.partnership_id || Boolean(change.vehicle_id), fault({
-    en: 'Say which car was sold through the partner',
-    pt: 'Diga qual carro foi vendido pelo parceiro',
-    es: 'Indica qué coche se vendió a través del socio',
-  }, 'vehicle_id'))
+export const stageChangeSchema = z
+  .object({ stage: z.enum(STAGES), reason: text(500).optional(), vehicle_id: id.optional(), ...saleFields })
+  .refine(
+    (change) => change.stage !== 'lost' || Boolean(change.reason),
+    fault(
+      {
+        en: 'Say why the lead was lost',
+        pt: 'Diga por que o lead foi perdido',
+        es: 'Indica por qué se perdió el contacto',
+      },
+      'reason',
+    ),
+  )
+  .refine(
+    (change) => !change.partnership_id || Boolean(change.vehicle_id),
+    fault(
+      {
+        en: 'Say which car was sold through the partner',
+        pt: 'Diga qual carro foi vendido pelo parceiro',
+        es: 'Indica qué coche se vendió a través del socio',
+      },
+      'vehicle_id',
+    ),
+  )
 
 export const followUpSchema = z.object({ at: instant, note: text(500).optional() })
 
@@ -81,7 +94,11 @@ export const leadFilterSchema = z.object({
 export type LeadFilter = z.output<typeof leadFilterSchema>
 
 /** A column's `next_cursor` continues at `GET /leads?stage=` with the same filters. */
-export const boardColumnSchema = page(leadSchema).extend({ stage: z.enum(STAGES), count: z.int(), value_cents: z.number() })
+export const boardColumnSchema = page(leadSchema).extend({
+  stage: z.enum(STAGES),
+  count: z.int(),
+  value_cents: z.number(),
+})
 export type BoardColumn = z.output<typeof boardColumnSchema>
 
 export const leadApi = {
@@ -111,8 +128,20 @@ export const leadApi = {
     creates: true,
   }),
   read: route({ method: 'get', path: '/leads/{id}', summary: 'One lead', access: 'member', response: leadSchema }),
-  change: route({ method: 'patch', path: '/leads/{id}', summary: 'Edit or assign', access: 'member', body: newLeadSchema.partial(), response: leadSchema }),
-  erase: route({ method: 'delete', path: '/leads/{id}', summary: 'Erase a customer and all that hangs off them', access: 'owner' }),
+  change: route({
+    method: 'patch',
+    path: '/leads/{id}',
+    summary: 'Edit or assign',
+    access: 'member',
+    body: newLeadSchema.partial(),
+    response: leadSchema,
+  }),
+  erase: route({
+    method: 'delete',
+    path: '/leads/{id}',
+    summary: 'Erase a customer and all that hangs off them',
+    access: 'owner',
+  }),
   setStage: route({
     method: 'post',
     path: '/leads/{id}/stage',
@@ -134,9 +163,26 @@ export const leadApi = {
     path: '/leads/{id}/follow-up/done',
     summary: 'Record the outcome and the next step',
     access: 'member',
-    body: z.object({ outcome: text(2000).optional(), kind: z.enum(['follow_up', 'call']).default('follow_up'), next: followUpSchema.optional() }),
+    body: z.object({
+      outcome: text(2000).optional(),
+      kind: z.enum(['follow_up', 'call']).default('follow_up'),
+      next: followUpSchema.optional(),
+    }),
     response: leadSchema,
   }),
-  merge: route({ method: 'post', path: '/leads/{id}/merge', summary: 'Merge another lead into this one', access: 'member', body: z.object({ other_id: id }), response: leadSchema }),
-  similarVehicles: route({ method: 'get', path: '/leads/{id}/similar-vehicles', summary: 'Cars in stock like those the lead wants', access: 'member', response: items(vehicleSummarySchema) }),
+  merge: route({
+    method: 'post',
+    path: '/leads/{id}/merge',
+    summary: 'Merge another lead into this one',
+    access: 'member',
+    body: z.object({ other_id: id }),
+    response: leadSchema,
+  }),
+  similarVehicles: route({
+    method: 'get',
+    path: '/leads/{id}/similar-vehicles',
+    summary: 'Cars in stock like those the lead wants',
+    access: 'member',
+    response: items(vehicleSummarySchema),
+  }),
 }

@@ -31,4 +31,8 @@ export const mediaApi = {
 }
 
 /** The same route as a storefront visitor calls it, for the photos of an appraisal. */
-export const visitorUpload = route({ ...mediaApi.upload, access: 'public', query: z.object({ storefront: z.string().max(60) }) })
+export const visitorUpload = route({
+  ...mediaApi.upload,
+  access: 'public',
+  query: z.object({ storefront: z.string().max(60) }),
+})

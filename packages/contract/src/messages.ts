@@ -32,7 +32,12 @@ export const messageSchema = z.object({
 })
 export type Message = z.output<typeof messageSchema>
 
-export const newMessageSchema = z.object({ ...thread, body: messageText, conversation_id: id.optional(), client_id: clientId.optional() })
+export const newMessageSchema = z.object({
+  ...thread,
+  body: messageText,
+  conversation_id: id.optional(),
+  client_id: clientId.optional(),
+})
 export type NewMessage = z.output<typeof newMessageSchema>
 
 /** One way of reaching a lead: a visitor's private page on the storefront, or a phone on the messaging channel. */
@@ -55,7 +60,11 @@ export const messageApi = {
     path: '/messages',
     summary: 'A thread, oldest first unless order=newest; `after` is the id of the last message held',
     access: 'member',
-    query: pageQuery.extend({ ...thread, after: z.string().max(40).optional(), order: z.enum(['oldest', 'newest']).default('oldest') }),
+    query: pageQuery.extend({
+      ...thread,
+      after: z.string().max(40).optional(),
+      order: z.enum(['oldest', 'newest']).default('oldest'),
+    }),
     response: page(messageSchema),
   }),
   send: route({
@@ -67,11 +76,18 @@ export const messageApi = {
     response: messageSchema,
     creates: true,
   }),
-  retry: route({ method: 'post', path: '/messages/{id}/retry', summary: 'Send a failed message again', access: 'member', response: messageSchema }),
+  retry: route({
+    method: 'post',
+    path: '/messages/{id}/retry',
+    summary: 'Send a failed message again',
+    access: 'member',
+    response: messageSchema,
+  }),
   conversations: route({
     method: 'get',
     path: '/leads/{id}/conversations',
-    summary: 'A lead\'s conversations, first the one where the customer last wrote; `reachable` says whether a message can get to them',
+    summary:
+      "A lead's conversations, first the one where the customer last wrote; `reachable` says whether a message can get to them",
     access: 'member',
     response: items(conversationSchema).extend({ reachable: z.boolean() }),
   }),

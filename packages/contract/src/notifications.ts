@@ -4,12 +4,30 @@ import { route } from './route'
 
 /** What a notice opens; `id` is the record's, where there is one. */
 export const noticeTargetSchema = z.object({
-  screen: z.enum(['lead', 'conversation', 'story', 'failed_stories', 'publications', 'integrations', 'agenda', 'appraisal', 'partnership', 'vehicle']),
+  screen: z.enum([
+    'lead',
+    'conversation',
+    'story',
+    'failed_stories',
+    'publications',
+    'integrations',
+    'agenda',
+    'appraisal',
+    'partnership',
+    'vehicle',
+  ]),
   id: id.optional(),
 })
 export type NoticeTarget = z.output<typeof noticeTargetSchema>
 
-export const notificationSchema = z.object({ id, kind: z.string(), body: z.string(), read: z.boolean(), target: noticeTargetSchema, created_at: instant })
+export const notificationSchema = z.object({
+  id,
+  kind: z.string(),
+  body: z.string(),
+  read: z.boolean(),
+  target: noticeTargetSchema,
+  created_at: instant,
+})
 export type Notification = z.output<typeof notificationSchema>
 
 const unread = z.int()
@@ -18,7 +36,7 @@ export const notificationApi = {
   list: route({
     method: 'get',
     path: '/notifications',
-    summary: 'The caller\'s notices, newest first; `unread` counts up to 100',
+    summary: "The caller's notices, newest first; `unread` counts up to 100",
     access: 'member',
     query: pageQuery,
     response: page(notificationSchema).extend({ unread }),

@@ -10,14 +10,30 @@ const schemaOf = (schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.
 
 const json = (schema: object): object => ({ 'application/json': { schema } })
 
-const FILE = { 'multipart/form-data': { schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } } } }
+const FILE = {
+  'multipart/form-data': {
+    schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } },
+  },
+}
 
 const parametersOf = ({ path, query, method, access }: Route): object[] => {
   const { properties = {}, required = [] } = query ? schemaOf(query, 'input') : {}
   return [
-    ...[...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string' } })),
-    ...Object.entries(properties).map(([name, schema]) => ({ name, in: 'query', required: required.includes(name), schema })),
-    ...(method === 'post' && access !== 'public' ? [{ name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } }] : []),
+    ...[...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => ({
+      name,
+      in: 'path',
+      required: true,
+      schema: { type: 'string' },
+    })),
+    ...Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+    })),
+    ...(method === 'post' && access !== 'public'
+      ? [{ name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } }]
+      : []),
   ]
 }
 
@@ -32,7 +48,10 @@ const operationOf = (area: string, name: string, route: Route): object => {
     parameters: parametersOf(route),
     requestBody: request && { required: true, content: request },
     responses: {
-      [statusOf(route)]: { description: 'Success', content: produces ? { [produces]: {} } : response && json(schemaOf(response, 'output')) },
+      [statusOf(route)]: {
+        description: 'Success',
+        content: produces ? { [produces]: {} } : response && json(schemaOf(response, 'output')),
+      },
       default: { description: 'A refusal or a fault', content: json({ $ref: '#/components/schemas/Error' }) },
     },
   }
@@ -51,6 +70,9 @@ export const describeApi = (url: string): object => {
     info: { title: 'Forecourt', version: '1' },
     servers: [{ url }],
     paths,
-    components: { schemas: { Error: schemaOf(errorSchema, 'output') }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    components: {
+      schemas: { Error: schemaOf(errorSchema, 'output') },
+      securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+    },
   }
 }

@@ -5,7 +5,11 @@ import { route } from './route'
 import { publicVehicleSchema, storeSchema } from './storefront'
 import { vehicleSummarySchema } from './vehicles'
 
-export const partnerTermsSchema = z.object({ enabled: z.boolean(), commission_pct: z.number().min(0).max(100), notes: text(2000).default('') })
+export const partnerTermsSchema = z.object({
+  enabled: z.boolean(),
+  commission_pct: z.number().min(0).max(100),
+  notes: text(2000).default(''),
+})
 export type PartnerTerms = z.output<typeof partnerTermsSchema>
 
 /** It has only its first photo; the others are at its `storefront_url`. */
@@ -43,12 +47,25 @@ export const partnershipSchema = z.object({
 export type Partnership = z.output<typeof partnershipSchema>
 
 export const partnershipApi = {
-  terms: route({ method: 'get', path: '/partner-terms', summary: 'The business\'s terms', access: 'member', response: partnerTermsSchema }),
-  saveTerms: route({ method: 'put', path: '/partner-terms', summary: 'Set the terms', access: 'owner', body: partnerTermsSchema, response: partnerTermsSchema }),
+  terms: route({
+    method: 'get',
+    path: '/partner-terms',
+    summary: "The business's terms",
+    access: 'member',
+    response: partnerTermsSchema,
+  }),
+  saveTerms: route({
+    method: 'put',
+    path: '/partner-terms',
+    summary: 'Set the terms',
+    access: 'owner',
+    body: partnerTermsSchema,
+    response: partnerTermsSchema,
+  }),
   stock: route({
     method: 'get',
     path: '/partner-stock',
-    summary: 'Other businesses\' eligible cars',
+    summary: "Other businesses' eligible cars",
     access: 'member',
     query: pageQuery.extend({ q: searchText.optional() }),
     response: page(partnerVehicleSchema),
@@ -70,13 +87,21 @@ export const partnershipApi = {
     response: partnershipSchema,
     creates: true,
   }),
-  read: route({ method: 'get', path: '/partnerships/{id}', summary: 'One request or deal', access: 'member', response: partnershipSchema }),
+  read: route({
+    method: 'get',
+    path: '/partnerships/{id}',
+    summary: 'One request or deal',
+    access: 'member',
+    response: partnershipSchema,
+  }),
   change: route({
     method: 'patch',
     path: '/partnerships/{id}',
-    summary: 'Accept, reject, close or mark paid; only for the car\'s business',
+    summary: "Accept, reject, close or mark paid; only for the car's business",
     access: 'member',
     response: partnershipSchema,
-    body: z.object({ state: z.enum(PARTNERSHIP_STATES), sale_price_cents: price, commission_state: z.enum(['due', 'paid']) }).partial(),
+    body: z
+      .object({ state: z.enum(PARTNERSHIP_STATES), sale_price_cents: price, commission_state: z.enum(['due', 'paid']) })
+      .partial(),
   }),
 }

@@ -46,7 +46,25 @@ export const publicationApi = {
     query: pageQuery.extend({ vehicle_id: id.optional(), state: z.enum(PUBLICATION_STATES).optional() }),
     response: page(publicationSchema),
   }),
-  retry: route({ method: 'post', path: '/publications/{id}/retry', summary: 'Try a failed ad or removal again', access: 'member', response: publicationSchema }),
-  confirm: route({ method: 'post', path: '/publications/{id}/confirm', summary: 'I posted it, or took it down, by hand; the latter also after a failed removal', access: 'member', response: publicationSchema }),
-  takeDown: route({ method: 'post', path: '/publications/{id}/remove', summary: 'Take an ad down', access: 'member', response: publicationSchema }),
+  retry: route({
+    method: 'post',
+    path: '/publications/{id}/retry',
+    summary: 'Try a failed ad or removal again',
+    access: 'member',
+    response: publicationSchema,
+  }),
+  confirm: route({
+    method: 'post',
+    path: '/publications/{id}/confirm',
+    summary: 'I posted it, or took it down, by hand; the latter also after a failed removal',
+    access: 'member',
+    response: publicationSchema,
+  }),
+  takeDown: route({
+    method: 'post',
+    path: '/publications/{id}/remove',
+    summary: 'Take an ad down',
+    access: 'member',
+    response: publicationSchema,
+  }),
 }

@@ -4,7 +4,12 @@ import { id, localDate } from './common'
 import { LEAD_SOURCES } from './leads'
 import { route } from './route'
 
-export const homeSchema = z.object({ appointments_today: z.int(), overdue_follow_ups: z.int(), new_leads: z.int(), failed_publications: z.int() })
+export const homeSchema = z.object({
+  appointments_today: z.int(),
+  overdue_follow_ups: z.int(),
+  new_leads: z.int(),
+  failed_publications: z.int(),
+})
 export type Home = z.output<typeof homeSchema>
 
 const figures = z.object({
@@ -27,13 +32,18 @@ export const reportSchema = z.object({
 export type Report = z.output<typeof reportSchema>
 
 export const reportApi = {
-  home: route({ method: 'get', path: '/home', summary: 'Home\'s four counts', access: 'member', response: homeSchema }),
+  home: route({ method: 'get', path: '/home', summary: "Home's four counts", access: 'member', response: homeSchema }),
   funnel: route({
     method: 'get',
     path: '/reports/funnel',
     summary: 'The sales report for a period, both dates included',
     access: 'member',
-    query: z.object({ from: localDate, to: localDate, assigned_member_id: id.optional(), source: z.enum(LEAD_SOURCES).optional() }),
+    query: z.object({
+      from: localDate,
+      to: localDate,
+      assigned_member_id: id.optional(),
+      source: z.enum(LEAD_SOURCES).optional(),
+    }),
     response: reportSchema,
   }),
 }

@@ -20,7 +20,9 @@ export interface Route {
   creates?: true
 }
 
-type ParamNames<Path extends string> = Path extends `${string}{${infer Name}}${infer Rest}` ? Name | ParamNames<Rest> : never
+type ParamNames<Path extends string> = Path extends `${string}{${infer Name}}${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : never
 
 export type ParamsOf<R extends Route> = Record<ParamNames<R['path']>, string>
 /** What a client sends. */

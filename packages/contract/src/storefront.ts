@@ -47,9 +47,9 @@ export interface PageContent {
   store_id: string
   store: Store
   /** Each car with its first photo only, and no description. */
-  stock: Page<PublicVehicle> & { q: string, cursor: string }
+  stock: Page<PublicVehicle> & { q: string; cursor: string }
   /** The car that the address names; `car` is null when it is not for sale. */
-  vehicle: { id: string, car: PublicVehicle | null } | null
+  vehicle: { id: string; car: PublicVehicle | null } | null
 }
 
 /** What the storefront's server bundle exports. `path` follows the slug: "/", "/sell". */
@@ -59,7 +59,13 @@ export interface PageRenderer {
 }
 
 export const storefrontApi = {
-  store: route({ method: 'get', path: '/public/{slug}', summary: 'A dealer\'s public details', access: 'public', response: storeSchema }),
+  store: route({
+    method: 'get',
+    path: '/public/{slug}',
+    summary: "A dealer's public details",
+    access: 'public',
+    response: storeSchema,
+  }),
   vehicles: route({
     method: 'get',
     path: '/public/{slug}/vehicles',
@@ -68,5 +74,11 @@ export const storefrontApi = {
     query: pageQuery.extend({ q: searchText.optional() }),
     response: page(publicVehicleSchema),
   }),
-  vehicle: route({ method: 'get', path: '/public/{slug}/vehicles/{id}', summary: 'One car for sale', access: 'public', response: publicVehicleSchema }),
+  vehicle: route({
+    method: 'get',
+    path: '/public/{slug}/vehicles/{id}',
+    summary: 'One car for sale',
+    access: 'public',
+    response: publicVehicleSchema,
+  }),
 }

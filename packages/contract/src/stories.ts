@@ -8,7 +8,17 @@ import { vehicleSummarySchema } from './vehicles'
 
 export const STORY_TEMPLATES = ['showroom', 'full_photo', 'price_drop'] as const
 export const STORY_STATES = ['scheduled', 'posted', 'failed', 'cancelled'] as const
-export const STORY_EVENTS = ['scheduled', 'moved', 'redesigned', 'reminded', 'attempt_failed', 'posted', 'failed', 'restored', 'cancelled'] as const
+export const STORY_EVENTS = [
+  'scheduled',
+  'moved',
+  'redesigned',
+  'reminded',
+  'attempt_failed',
+  'posted',
+  'failed',
+  'restored',
+  'cancelled',
+] as const
 
 export const storyDesignSchema = z.object({
   template: z.enum(STORY_TEMPLATES),
@@ -20,19 +30,37 @@ export const storyDesignSchema = z.object({
 })
 export type StoryDesign = z.output<typeof storyDesignSchema>
 
-export const DEFAULT_STORY_DESIGN: StoryDesign = { template: 'showroom', photo_key: null, headline: '', show_price: true, show_qr: false }
+export const DEFAULT_STORY_DESIGN: StoryDesign = {
+  template: 'showroom',
+  photo_key: null,
+  headline: '',
+  show_price: true,
+  show_qr: false,
+}
 
 const design = storyDesignSchema.partial().optional()
 
 /** Wall-clock times in the business's zone, with both dates included. */
-export const repeatSchema = z.object({ weekdays: z.array(weekday).min(1).max(7), times: z.array(wallTime).min(1).max(24), from: localDate, until: localDate })
+export const repeatSchema = z.object({
+  weekdays: z.array(weekday).min(1).max(7),
+  times: z.array(wallTime).min(1).max(24),
+  from: localDate,
+  until: localDate,
+})
 
-export const newStorySchema = z.object({ vehicle_id: id, channel_id: id, design, scheduled_at: instant.optional(), repeat: repeatSchema.optional() })
-  .refine((story) => (story.scheduled_at === undefined) !== (story.repeat === undefined), fault({
-    en: 'Give either one time or a repeat',
-    pt: 'Informe um horário ou uma repetição',
-    es: 'Indica una hora o una repetición',
-  }, 'scheduled_at'))
+export const newStorySchema = z
+  .object({ vehicle_id: id, channel_id: id, design, scheduled_at: instant.optional(), repeat: repeatSchema.optional() })
+  .refine(
+    (story) => (story.scheduled_at === undefined) !== (story.repeat === undefined),
+    fault(
+      {
+        en: 'Give either one time or a repeat',
+        pt: 'Informe um horário ou uma repetição',
+        es: 'Indica una hora o una repetición',
+      },
+      'scheduled_at',
+    ),
+  )
 
 export const storySchema = z.object({
   id,
@@ -54,7 +82,9 @@ export const storySchema = z.object({
   link: z.string().nullable(),
   caption: z.string(),
   error: z.string().nullable(),
-  error_code: z.enum(['disconnected', 'access_lost', 'plan_locked', 'missed', 'refused', 'unreachable', 'no_photo']).nullable(),
+  error_code: z
+    .enum(['disconnected', 'access_lost', 'plan_locked', 'missed', 'refused', 'unreachable', 'no_photo'])
+    .nullable(),
   dismissed: z.boolean(),
   next_attempt_at: instant.nullable(),
   posted_at: instant.nullable(),
@@ -89,7 +119,7 @@ export const storyApi = {
   suggest: route({
     method: 'get',
     path: '/stories/suggestions',
-    summary: 'Fill my week: a proposal for seven days, at the business\'s story_times',
+    summary: "Fill my week: a proposal for seven days, at the business's story_times",
     access: 'member',
     query: z.object({ channel_id: id, from: localDate.optional() }),
     response: items(storySuggestionSchema),
@@ -100,16 +130,31 @@ export const storyApi = {
     summary: 'Schedule several Stories, all or none',
     access: 'member',
     creates: true,
-    body: z.object({ channel_id: id, items: z.array(z.object({ vehicle_id: id, scheduled_at: instant, design })).min(1).max(200) }),
+    body: z.object({
+      channel_id: id,
+      items: z
+        .array(z.object({ vehicle_id: id, scheduled_at: instant, design }))
+        .min(1)
+        .max(200),
+    }),
     response: items(storySchema),
   }),
   restore: route({
     method: 'post',
     path: '/stories/restore',
-    summary: 'Reschedule the Stories that a channel\'s outage stopped; the too-late ones come back with a time to offer',
+    summary: "Reschedule the Stories that a channel's outage stopped; the too-late ones come back with a time to offer",
     access: 'member',
-    body: z.object({ channel_id: id, times: z.array(z.object({ id, scheduled_at: instant })).max(200).optional() }),
-    response: z.object({ restored: z.int(), too_late: z.array(z.object({ story: storySchema, suggested_at: instant })) }),
+    body: z.object({
+      channel_id: id,
+      times: z
+        .array(z.object({ id, scheduled_at: instant }))
+        .max(200)
+        .optional(),
+    }),
+    response: z.object({
+      restored: z.int(),
+      too_late: z.array(z.object({ story: storySchema, suggested_at: instant })),
+    }),
   }),
   create: route({
     method: 'post',
@@ -145,7 +190,14 @@ export const storyApi = {
     body: z.object({ scheduled_at: instant.optional(), design, scope }),
     response: storySchema,
   }),
-  cancel: route({ method: 'post', path: '/stories/{id}/cancel', summary: 'Cancel; one whose earlier try proves to be live comes back posted', access: 'member', body: z.object({ scope }), response: storySchema }),
+  cancel: route({
+    method: 'post',
+    path: '/stories/{id}/cancel',
+    summary: 'Cancel; one whose earlier try proves to be live comes back posted',
+    access: 'member',
+    body: z.object({ scope }),
+    response: storySchema,
+  }),
   retry: route({
     method: 'post',
     path: '/stories/{id}/retry',
@@ -154,13 +206,31 @@ export const storyApi = {
     body: z.object({ scheduled_at: instant.optional() }),
     response: storySchema,
   }),
-  confirm: route({ method: 'post', path: '/stories/{id}/confirm', summary: 'I posted it', access: 'member', response: storySchema }),
-  dismiss: route({ method: 'post', path: '/stories/{id}/dismiss', summary: 'Stop counting a failure', access: 'member', response: storySchema }),
-  dismissAll: route({ method: 'post', path: '/stories/dismiss', summary: 'Stop counting every failed Story', access: 'member', response: z.object({ dismissed: z.int() }) }),
+  confirm: route({
+    method: 'post',
+    path: '/stories/{id}/confirm',
+    summary: 'I posted it',
+    access: 'member',
+    response: storySchema,
+  }),
+  dismiss: route({
+    method: 'post',
+    path: '/stories/{id}/dismiss',
+    summary: 'Stop counting a failure',
+    access: 'member',
+    response: storySchema,
+  }),
+  dismissAll: route({
+    method: 'post',
+    path: '/stories/dismiss',
+    summary: 'Stop counting every failed Story',
+    access: 'member',
+    response: z.object({ dismissed: z.int() }),
+  }),
   artwork: route({
     method: 'get',
     path: '/artwork/{key}.jpg',
-    summary: 'A Story\'s picture',
+    summary: "A Story's picture",
     access: 'public',
     query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
     produces: 'image/jpeg',

@@ -20,20 +20,36 @@ export const memberSchema = z.object({
 })
 export type Member = z.output<typeof memberSchema>
 
-export const profileChangeSchema = z.object({ name: personName, language: z.enum(LANGUAGES), morning_email: z.boolean() }).partial()
+export const profileChangeSchema = z
+  .object({ name: personName, language: z.enum(LANGUAGES), morning_email: z.boolean() })
+  .partial()
 
 export const newInviteSchema = z.object({ email, role: z.enum(ROLES) })
 export const inviteSchema = newInviteSchema.extend({ id, code: z.string(), expires_at: instant })
 export type Invite = z.output<typeof inviteSchema>
 
 export const teamApi = {
-  list: route({ method: 'get', path: '/members', summary: 'The team', access: 'member', query: pageQuery, response: page(memberSchema) }),
+  list: route({
+    method: 'get',
+    path: '/members',
+    summary: 'The team',
+    access: 'member',
+    query: pageQuery,
+    response: page(memberSchema),
+  }),
   me: route({ method: 'get', path: '/me', summary: 'The caller', access: 'member', response: memberSchema }),
-  changeMe: route({ method: 'patch', path: '/me', summary: 'Change one\'s own name and mail settings', access: 'member', body: profileChangeSchema, response: memberSchema }),
+  changeMe: route({
+    method: 'patch',
+    path: '/me',
+    summary: "Change one's own name and mail settings",
+    access: 'member',
+    body: profileChangeSchema,
+    response: memberSchema,
+  }),
   change: route({
     method: 'patch',
     path: '/members/{id}',
-    summary: 'Set a member\'s role or see-all',
+    summary: "Set a member's role or see-all",
     access: 'owner',
     body: z.object({ role: z.enum(ROLES), see_all: z.boolean() }).partial(),
     response: memberSchema,
@@ -45,7 +61,22 @@ export const teamApi = {
     access: 'owner',
     query: z.object({ successor_id: id.optional() }),
   }),
-  invite: route({ method: 'post', path: '/invites', summary: 'Invite by e-mail', access: 'owner', body: newInviteSchema, response: inviteSchema, creates: true }),
-  invites: route({ method: 'get', path: '/invites', summary: 'Invites not yet accepted', access: 'owner', query: pageQuery, response: page(inviteSchema) }),
+  invite: route({
+    method: 'post',
+    path: '/invites',
+    summary: 'Invite by e-mail',
+    access: 'owner',
+    body: newInviteSchema,
+    response: inviteSchema,
+    creates: true,
+  }),
+  invites: route({
+    method: 'get',
+    path: '/invites',
+    summary: 'Invites not yet accepted',
+    access: 'owner',
+    query: pageQuery,
+    response: page(inviteSchema),
+  }),
   withdrawInvite: route({ method: 'delete', path: '/invites/{id}', summary: 'Withdraw an invite', access: 'owner' }),
 }

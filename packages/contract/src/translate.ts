@@ -2,13 +2,15 @@ import { type Language, LANGUAGES, type Phrase } from '@forecourt/rules'
 import { I18n } from 'i18n-js'
 
 /** A phrase that depends on `%{count}`. */
-export type CountedPhrase = Record<Language, { one: string, other: string }>
+export type CountedPhrase = Record<Language, { one: string; other: string }>
 
 /** One area's texts, each with its languages side by side. `%{name}` stands for a value. */
 export type Phrases = Record<string, Phrase | CountedPhrase>
 
 /** The keys of a catalogue of areas: "stock.title". */
-export type PhraseKey<Catalogue> = { [Area in keyof Catalogue & string]: `${Area}.${keyof Catalogue[Area] & string}` }[keyof Catalogue & string]
+export type PhraseKey<Catalogue> = {
+  [Area in keyof Catalogue & string]: `${Area}.${keyof Catalogue[Area] & string}`
+}[keyof Catalogue & string]
 
 export type PhraseValues = Record<string, string | number>
 
@@ -16,17 +18,28 @@ const mapValues = <From, To>(record: Record<string, From>, change: (value: From)
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]))
 
 /** In one pass: i18n-js's own goes placeholder by placeholder, and would fill in those that a customer had typed as their name. */
-const fillIn = (text: string, values: PhraseValues): string => text.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder))
+const fillIn = (text: string, values: PhraseValues): string =>
+  text.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder))
 
 /** Makes the function that words a catalogue's keys, which the compiler checks. */
 export const createTranslator = <Catalogue extends Record<string, Phrases>>(
   catalogue: Catalogue,
-): (language: Language, key: PhraseKey<Catalogue>, values?: PhraseValues) => string => {
-  const i18n = new I18n(Object.fromEntries(LANGUAGES.map((language) =>
-    [language, mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language]))])))
+): ((language: Language, key: PhraseKey<Catalogue>, values?: PhraseValues) => string) => {
+  const i18n = new I18n(
+    Object.fromEntries(
+      LANGUAGES.map((language) => [
+        language,
+        mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language])),
+      ]),
+    ),
+  )
   i18n.interpolate = (_i18n, text, values) => fillIn(text, values as PhraseValues)
   // Finding a phrase is most of what `t` costs, and a list words one for each row.
-  const phrases = new Map(Object.entries(catalogue).flatMap(([area, texts]) => Object.entries(texts).map(([name, phrase]) => [`${area}.${name}`, phrase])))
+  const phrases = new Map(
+    Object.entries(catalogue).flatMap(([area, texts]) =>
+      Object.entries(texts).map(([name, phrase]) => [`${area}.${name}`, phrase]),
+    ),
+  )
   return (language, key, values = {}) => {
     const text = phrases.get(key)?.[language]
     return typeof text === 'string' ? fillIn(text, values) : i18n.t(key, { ...values, locale: language })

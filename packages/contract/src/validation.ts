@@ -9,7 +9,11 @@ const MESSAGES = {
   int: { en: 'Enter a whole number', pt: 'Digite um número inteiro', es: 'Escribe un número entero' },
   email: { en: 'Enter a valid e-mail address', pt: 'Digite um e-mail válido', es: 'Escribe un correo válido' },
   uuid: { en: 'Not a valid id', pt: 'Identificador inválido', es: 'Identificador no válido' },
-  date: { en: 'Enter a date as 2027-03-01', pt: 'Digite a data como 2027-03-01', es: 'Escribe la fecha como 2027-03-01' },
+  date: {
+    en: 'Enter a date as 2027-03-01',
+    pt: 'Digite a data como 2027-03-01',
+    es: 'Escribe la fecha como 2027-03-01',
+  },
   time: { en: 'Enter a time as 18:00', pt: 'Digite a hora como 18:00', es: 'Escribe la hora como 18:00' },
   datetime: {
     en: 'Enter a date and time with an offset, as 2027-03-01T18:00:00-03:00',
@@ -24,7 +28,8 @@ const MESSAGES = {
   max: { en: 'Must be % or less', pt: 'Deve ser % ou menos', es: 'Debe ser % o menos' },
 } satisfies Record<string, Phrase>
 
-const phrase = (...keys: string[]): Phrase => keys.map((key) => (MESSAGES as Record<string, Phrase>)[key]).find(Boolean) ?? MESSAGES.invalid
+const phrase = (...keys: string[]): Phrase =>
+  keys.map((key) => (MESSAGES as Record<string, Phrase>)[key]).find(Boolean) ?? MESSAGES.invalid
 
 const describe = (issue: z.core.$ZodRawIssue): [Phrase, unknown?] => {
   if (issue.code === 'custom') {
@@ -58,5 +63,7 @@ export const inLanguage = (language: Language): { error: z.core.$ZodErrorMap } =
 })
 
 /** Options for `refine` that give its fault a message in every language, and the field that it belongs to. */
-export const fault = (text: Phrase, field?: string): { params: { phrase: Phrase }, path: string[] } =>
-  ({ params: { phrase: text }, path: field ? [field] : [] })
+export const fault = (text: Phrase, field?: string): { params: { phrase: Phrase }; path: string[] } => ({
+  params: { phrase: text },
+  path: field ? [field] : [],
+})

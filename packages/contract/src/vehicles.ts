@@ -47,7 +47,13 @@ export const vehicleSchema = z.object({
 export type Vehicle = z.output<typeof vehicleSchema>
 
 /** A car as other records show it. */
-export const vehicleSummarySchema = z.object({ id, title: z.string(), price_cents: cents, status: z.enum(VEHICLE_STATUSES), thumb_url: z.string().nullable() })
+export const vehicleSummarySchema = z.object({
+  id,
+  title: z.string(),
+  price_cents: cents,
+  status: z.enum(VEHICLE_STATUSES),
+  thumb_url: z.string().nullable(),
+})
 export type VehicleSummary = z.output<typeof vehicleSummarySchema>
 
 /** What a sale asks for, from the car or from the lead. */
@@ -69,14 +75,40 @@ export const vehicleApi = {
     query: pageQuery.extend({ q: searchText.optional(), status: z.enum([...VEHICLE_STATUSES, 'in_stock']).optional() }),
     response: page(vehicleSchema),
   }),
-  create: route({ method: 'post', path: '/vehicles', summary: 'Add a vehicle', access: 'member', body: newVehicleSchema, response: vehicleSchema, creates: true }),
-  read: route({ method: 'get', path: '/vehicles/{id}', summary: 'One vehicle', access: 'member', response: vehicleSchema }),
-  change: route({ method: 'patch', path: '/vehicles/{id}', summary: 'Change a vehicle', access: 'member', body: newVehicleSchema.partial(), response: vehicleSchema }),
-  remove: route({ method: 'delete', path: '/vehicles/{id}', summary: 'Delete a vehicle that is not sold', access: 'member' }),
+  create: route({
+    method: 'post',
+    path: '/vehicles',
+    summary: 'Add a vehicle',
+    access: 'member',
+    body: newVehicleSchema,
+    response: vehicleSchema,
+    creates: true,
+  }),
+  read: route({
+    method: 'get',
+    path: '/vehicles/{id}',
+    summary: 'One vehicle',
+    access: 'member',
+    response: vehicleSchema,
+  }),
+  change: route({
+    method: 'patch',
+    path: '/vehicles/{id}',
+    summary: 'Change a vehicle',
+    access: 'member',
+    body: newVehicleSchema.partial(),
+    response: vehicleSchema,
+  }),
+  remove: route({
+    method: 'delete',
+    path: '/vehicles/{id}',
+    summary: 'Delete a vehicle that is not sold',
+    access: 'member',
+  }),
   setStatus: route({
     method: 'post',
     path: '/vehicles/{id}/status',
-    summary: 'Reserve, release or sell; from sold back to available is the owner\'s undo',
+    summary: "Reserve, release or sell; from sold back to available is the owner's undo",
     access: 'member',
     body: statusChangeSchema,
     response: vehicleSchema,

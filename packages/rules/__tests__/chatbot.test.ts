@@ -1,8 +1,13 @@
 import fc from 'fast-check'
 import { asksForPerson, budgetOf, carsFor } from '../src'
 
-const car = (make: string, model: string, price: number, transmission: 'manual' | 'automatic' = 'manual') =>
-  ({ make, model, price_cents: price * 100, fuel: 'gasoline' as const, transmission })
+const car = (make: string, model: string, price: number, transmission: 'manual' | 'automatic' = 'manual') => ({
+  make,
+  model,
+  price_cents: price * 100,
+  fuel: 'gasoline' as const,
+  transmission,
+})
 
 it.each([
   ['Can I talk to a person?', true],
@@ -38,9 +43,17 @@ it('offers the named model first, and nothing else of other makes', () => {
 
 it('never offers a car over the budget, however the budget is written', () => {
   const stock = fc.array(fc.integer({ min: 1000, max: 900_000 }).map((price) => car('Fiat', 'Uno', price)))
-  fc.assert(fc.property(stock, fc.integer({ min: 2200, max: 900_000 }), fc.constantFrom('en-US', 'pt-BR', 'es-ES', 'pt-PT'), (cars, budget, locale) => {
-    const offered = carsFor(['an Uno', budget.toLocaleString(locale)], cars)
-    expect(offered).toHaveLength(Math.min(3, cars.filter(({ price_cents }) => price_cents <= budget * 100).length))
-    expect(offered.every(({ price_cents }) => price_cents <= budget * 100)).toBe(true)
-  }), { seed: 1 })
+  fc.assert(
+    fc.property(
+      stock,
+      fc.integer({ min: 2200, max: 900_000 }),
+      fc.constantFrom('en-US', 'pt-BR', 'es-ES', 'pt-PT'),
+      (cars, budget, locale) => {
+        const offered = carsFor(['an Uno', budget.toLocaleString(locale)], cars)
+        expect(offered).toHaveLength(Math.min(3, cars.filter(({ price_cents }) => price_cents <= budget * 100).length))
+        expect(offered.every(({ price_cents }) => price_cents <= budget * 100)).toBe(true)
+      },
+    ),
+    { seed: 1 },
+  )
 })

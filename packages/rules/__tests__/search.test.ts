@@ -24,10 +24,13 @@ test('every word must match', () => {
 })
 
 test('any start of a name finds it, in any case and however its accents are encoded', () => {
-  const names = fc.string({ unit: fc.constantFrom(...'abcsÁéçñßøŁıжЙσΣςễ12 -.\''), minLength: 1, maxLength: 40 })
-  check(fc.property(names, fc.nat(40), (name, end) => {
-    const start = name.slice(0, end)
-    expect([start, start.toUpperCase(), start.normalize('NFD')].filter((query) => !finds(query, name))).toEqual([])
-    expect(fold(fold(name))).toBe(fold(name))
-  }), 300)
+  const names = fc.string({ unit: fc.constantFrom(..."abcsÁéçñßøŁıжЙσΣςễ12 -.'"), minLength: 1, maxLength: 40 })
+  check(
+    fc.property(names, fc.nat(40), (name, end) => {
+      const start = name.slice(0, end)
+      expect([start, start.toUpperCase(), start.normalize('NFD')].filter((query) => !finds(query, name))).toEqual([])
+      expect(fold(fold(name))).toBe(fold(name))
+    }),
+    300,
+  )
 })

@@ -55,14 +55,31 @@ test('a mileage takes no decimals, and a rate as many as it is allowed', () => {
 })
 
 test('what is written for a field reads back as the same amount', () => {
-  fc.assert(fc.property(fc.integer({ min: 0, max: 1e12 }), locale, (cents, where) => parseTypedMoney(writeTypedMoney(cents, where), where) === cents), { seed: 1 })
-  fc.assert(fc.property(fc.nat(1e9), locale, (units, where) => parseTypedNumber(writeTypedNumber(units / 1e4, where), where, 4) === units / 1e4), { seed: 1 })
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: 1e12 }),
+      locale,
+      (cents, where) => parseTypedMoney(writeTypedMoney(cents, where), where) === cents,
+    ),
+    { seed: 1 },
+  )
+  fc.assert(
+    fc.property(
+      fc.nat(1e9),
+      locale,
+      (units, where) => parseTypedNumber(writeTypedNumber(units / 1e4, where), where, 4) === units / 1e4,
+    ),
+    { seed: 1 },
+  )
 })
 
 test('an amount written in another language is read as itself or refused', () => {
-  fc.assert(fc.property(fc.nat(1e9), locale, locale, (cents, writer, reader) => {
-    expect([cents, null]).toContain(parseTypedMoney(writeTypedMoney(cents, writer), reader))
-  }), { seed: 1, numRuns: 500 })
+  fc.assert(
+    fc.property(fc.nat(1e9), locale, locale, (cents, writer, reader) => {
+      expect([cents, null]).toContain(parseTypedMoney(writeTypedMoney(cents, writer), reader))
+    }),
+    { seed: 1, numRuns: 500 },
+  )
 })
 
 test('a currency has its sign', () => {

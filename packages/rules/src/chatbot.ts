@@ -42,11 +42,17 @@ const DISTANCES = /^(km|kms|mi|miles|milhas|millas|(quilo|kilo)met\w+)$/
 
 /** The most that a customer says they would pay, in cents; null when they name no amount. Years and mileages are not amounts. */
 export const budgetOf = (answers: string[]): number | null => {
-  const amounts = answers.flatMap((answer) => [...fold(answer).matchAll(AMOUNT)]).flatMap(([, whole = '', decimals = '0', next = '', nextButOne = '']) => {
-    const inThousands = THOUSANDS.includes(next)
-    const amount = Number(`${whole.replace(/\D/g, '')}.${decimals}`) * (inThousands ? 1000 : 1)
-    return amount < 1000 || /^(19|20)\d[1-9]$|^(19\d|20[1-9])0$/.test(whole) || DISTANCES.test(inThousands ? nextButOne : next) ? [] : [amount]
-  })
+  const amounts = answers
+    .flatMap((answer) => [...fold(answer).matchAll(AMOUNT)])
+    .flatMap(([, whole = '', decimals = '0', next = '', nextButOne = '']) => {
+      const inThousands = THOUSANDS.includes(next)
+      const amount = Number(`${whole.replace(/\D/g, '')}.${decimals}`) * (inThousands ? 1000 : 1)
+      return amount < 1000 ||
+        /^(19|20)\d[1-9]$|^(19\d|20[1-9])0$/.test(whole) ||
+        DISTANCES.test(inThousands ? nextButOne : next)
+        ? []
+        : [amount]
+    })
   return amounts.length > 0 ? Math.round(Math.max(...amounts) * 100) : null
 }
 
@@ -61,17 +67,24 @@ interface Car {
 /** The cars within a customer's budget that best fit their answers: model, then make, then fuel and gearbox; of equals, the dearer. */
 export const carsFor = <Stock extends Car>(answers: string[], stock: Stock[], most = 3): Stock[] => {
   const said = new Set(answers.flatMap((answer) => [...wordsOf(answer), ...wordsOf(answer.replaceAll('-', ''))]))
-  const named = (...names: string[]): number => Number(names.some((name) => said.has(wordsOf(name.replaceAll('-', ''))[0] ?? '')))
+  const named = (...names: string[]): number =>
+    Number(names.some((name) => said.has(wordsOf(name.replaceAll('-', ''))[0] ?? '')))
   const budget = budgetOf(answers) ?? Infinity
-  return stock
-    .filter(({ price_cents }) => price_cents <= budget)
-    .map((car) => ({
-      car,
-      fit: 8 * named(car.model) + 4 * named(car.make) + named(...Object.values(FUEL_NAMES[car.fuel])) + named(...Object.values(TRANSMISSION_NAMES[car.transmission])),
-    }))
-    .sort((one, other) => other.fit - one.fit || other.car.price_cents - one.car.price_cents)
-    // Once a make or model was named and is in stock, other cars would only be noise.
-    .filter(({ fit }, _, [best]) => fit >= 4 || (best?.fit ?? 0) < 4)
-    .slice(0, most)
-    .map(({ car }) => car)
+  return (
+    stock
+      .filter(({ price_cents }) => price_cents <= budget)
+      .map((car) => ({
+        car,
+        fit:
+          8 * named(car.model) +
+          4 * named(car.make) +
+          named(...Object.values(FUEL_NAMES[car.fuel])) +
+          named(...Object.values(TRANSMISSION_NAMES[car.transmission])),
+      }))
+      .sort((one, other) => other.fit - one.fit || other.car.price_cents - one.car.price_cents)
+      // Once a make or model was named and is in stock, other cars would only be noise.
+      .filter(({ fit }, _, [best]) => fit >= 4 || (best?.fit ?? 0) < 4)
+      .slice(0, most)
+      .map(({ car }) => car)
+  )
 }

@@ -13,7 +13,8 @@ export const contrastRatio = (one: string, other: string): number => getContrast
 export const mixColors = (color: string, towards: string, share: number): string => toHex(mix(color, towards, share))
 
 /** White where it can be read on `background`, else black, which then can. */
-export const textColorOn = (background: string): string => contrastRatio(WHITE, background) >= READABLE_CONTRAST ? WHITE : BLACK
+export const textColorOn = (background: string): string =>
+  contrastRatio(WHITE, background) >= READABLE_CONTRAST ? WHITE : BLACK
 
 /** `color`, darkened or lightened just enough to be read on `background`: a yellow brand's price on a white page. */
 export const readableOn = (color: string, background: string, contrast = READABLE_CONTRAST): string => {

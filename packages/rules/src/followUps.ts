@@ -58,15 +58,16 @@ export interface ComparableCar {
 export const SIMILAR_PRICE_SPREAD = 0.25
 
 /** The cars of `stock` that the buyer of `wanted` would look at, the closest first: the same model, then the same make, price and age. */
-export const similarCars = <Car extends ComparableCar>(wanted: ComparableCar, stock: Car[], most = 3): Car[] => stock
-  .map((car) => {
-    const sameMake = fold(car.make) === fold(wanted.make)
-    const sameModel = sameMake && fold(car.model) === fold(wanted.model)
-    const priceGap = Math.abs(car.price_cents - wanted.price_cents) / wanted.price_cents
-    const distance = priceGap + Math.abs(car.year - wanted.year) * 0.02 - Number(sameMake) * 0.1 - Number(sameModel)
-    return { car, distance, fits: sameModel || priceGap <= SIMILAR_PRICE_SPREAD }
-  })
-  .filter(({ fits }) => fits)
-  .sort((one, other) => one.distance - other.distance)
-  .slice(0, most)
-  .map(({ car }) => car)
+export const similarCars = <Car extends ComparableCar>(wanted: ComparableCar, stock: Car[], most = 3): Car[] =>
+  stock
+    .map((car) => {
+      const sameMake = fold(car.make) === fold(wanted.make)
+      const sameModel = sameMake && fold(car.model) === fold(wanted.model)
+      const priceGap = Math.abs(car.price_cents - wanted.price_cents) / wanted.price_cents
+      const distance = priceGap + Math.abs(car.year - wanted.year) * 0.02 - Number(sameMake) * 0.1 - Number(sameModel)
+      return { car, distance, fits: sameModel || priceGap <= SIMILAR_PRICE_SPREAD }
+    })
+    .filter(({ fits }) => fits)
+    .sort((one, other) => one.distance - other.distance)
+    .slice(0, most)
+    .map(({ car }) => car)

@@ -1,5 +1,7 @@
 /** Keeps what `build` makes for each key: an Intl formatter costs far more to build than to use. */
-const kept = <Options, Made>(build: (locale: string, options: Options) => Made): (locale: string, options: Options) => Made => {
+const kept = <Options, Made>(
+  build: (locale: string, options: Options) => Made,
+): ((locale: string, options: Options) => Made) => {
   const made = new Map<string, Made>()
   return (locale, options) => {
     const key = locale + JSON.stringify(options)
@@ -11,4 +13,6 @@ const kept = <Options, Made>(build: (locale: string, options: Options) => Made):
 
 export const numberFormat = kept((locale, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options))
 
-export const dateTimeFormat = kept((locale, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options))
+export const dateTimeFormat = kept(
+  (locale, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
+)

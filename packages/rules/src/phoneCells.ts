@@ -13,7 +13,7 @@ export interface PhonesRead {
   /** In E.164, the best one to call first. */
   phones: string[]
   /** Why there are none. */
-  fault?: { kind: 'missing' | 'fax' | 'mangled' | 'invalid', text: string }
+  fault?: { kind: 'missing' | 'fax' | 'mangled' | 'invalid'; text: string }
 }
 
 const FAX = /\b(tele)?fax|\bpager\b/
@@ -41,16 +41,18 @@ const unmangled = (text: string): string | null => {
   if (first) {
     return rest.length === Number(exponent) && !ROUNDED.test(first + rest) ? first + rest : null
   }
-  const whole = /^(\d{7,}|\d{1,3}(?:,\d{3}){2,}|\d{1,3}(?:\.\d{3}){2,})(?:[.,]00?)?$/.exec(text)?.[1]?.replace(/\D/g, '') ?? text
+  const whole =
+    /^(\d{7,}|\d{1,3}(?:,\d{3}){2,}|\d{1,3}(?:\.\d{3}){2,})(?:[.,]00?)?$/.exec(text)?.[1]?.replace(/\D/g, '') ?? text
   return ROUNDED.test(whole) ? null : whole
 }
 
-const phonesIn = ({ text, label }: PhoneCell, country: string): { phone: string, label: string }[] => {
-  const read = (parts: string[]): { phone: string, label: string }[] => parts.flatMap((part) => {
-    const typed = saysFax(part) ? null : unmangled(part.trim())
-    const phone = typed && normalizePhone(typed, country)
-    return phone ? [{ phone, label: `${label} ${part}` }] : []
-  })
+const phonesIn = ({ text, label }: PhoneCell, country: string): { phone: string; label: string }[] => {
+  const read = (parts: string[]): { phone: string; label: string }[] =>
+    parts.flatMap((part) => {
+      const typed = saysFax(part) ? null : unmangled(part.trim())
+      const phone = typed && normalizePhone(typed, country)
+      return phone ? [{ phone, label: `${label} ${part}` }] : []
+    })
   // Whole first, since one number may hold a separator too: 202/555-0143.
   const whole = read([text])
   return whole.length > 0 || unmangled(text) === null ? whole : read(text.split(BETWEEN_PHONES))
@@ -69,13 +71,18 @@ const faultOf = (filled: PhoneCell[]): PhonesRead['fault'] => {
 /** The valid phones in a row's cells: those called mobiles, then those that are, then the rest. Never a fax. */
 export const readPhoneCells = (cells: PhoneCell[], country: string): PhonesRead => {
   const filled = cells.filter(({ text }) => text !== '')
-  const found = filled.filter(({ text, label }) => text.length <= LONGEST_CELL && !saysFax(label)).flatMap((cell) => phonesIn(cell, country))
+  const found = filled
+    .filter(({ text, label }) => text.length <= LONGEST_CELL && !saysFax(label))
+    .flatMap((cell) => phonesIn(cell, country))
   if (found.length === 0) {
     return { phones: [], fault: faultOf(filled) }
   }
-  const mobiles = found.length === 1 ? [] : [
-    ...found.filter(({ label }) => saysMobile(label)),
-    ...found.filter(({ phone }) => parsePhoneNumberFromString(phone)?.getType() === 'MOBILE'),
-  ]
+  const mobiles =
+    found.length === 1
+      ? []
+      : [
+          ...found.filter(({ label }) => saysMobile(label)),
+          ...found.filter(({ phone }) => parsePhoneNumberFromString(phone)?.getType() === 'MOBILE'),
+        ]
   return { phones: [...new Set([...mobiles, ...found].map(({ phone }) => phone))] }
 }

@@ -1,4 +1,9 @@
-import { type CountryCode, getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/max'
+import {
+  type CountryCode,
+  getCountries,
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max'
 
 /** Other spellings of a number, each with the one that it is stored in, where that is valid. */
 const SPELLINGS: [RegExp, string][] = [
@@ -20,8 +25,12 @@ export const normalizePhone = (typed: string, country: string): string | null =>
     return null
   }
   // Exports from messaging apps leave out the plus before the country's own code.
-  const readings = [parsed.number, ...parsed.nationalNumber.startsWith(parsed.countryCallingCode) ? [`+${parsed.nationalNumber}`] : []]
-  const respelled = (number: string): string => SPELLINGS.reduce((text, [spelling, stored]) => text.replace(spelling, stored), number)
+  const readings = [
+    parsed.number,
+    ...(parsed.nationalNumber.startsWith(parsed.countryCallingCode) ? [`+${parsed.nationalNumber}`] : []),
+  ]
+  const respelled = (number: string): string =>
+    SPELLINGS.reduce((text, [spelling, stored]) => text.replace(spelling, stored), number)
   return readings.flatMap((number) => [respelled(number), number]).find(isValid) ?? null
 }
 
@@ -29,7 +38,9 @@ export const normalizePhone = (typed: string, country: string): string | null =>
 export const lineOf = (phone: string): string => phone.replace(/^\+549(?=\d{10}$)/, '+54')
 
 /** Every way in which a number's line can be stored. */
-export const sameLine = (phone: string): string[] => [...new Set([lineOf(phone), lineOf(phone).replace(/^\+54(?=\d{10}$)/, '+549')])]
+export const sameLine = (phone: string): string[] => [
+  ...new Set([lineOf(phone), lineOf(phone).replace(/^\+54(?=\d{10}$)/, '+549')]),
+]
 
 /** The digits that start a country's numbers in E.164. */
 export const callingCodeOf = (country: string): string => getCountryCallingCode(country as CountryCode)

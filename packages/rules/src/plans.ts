@@ -8,7 +8,8 @@ export const CHANNEL_MODES = ['manual', 'feed', 'connector'] as const
 export type ChannelMode = (typeof CHANNEL_MODES)[number]
 
 /** Whether a plan includes a channel. */
-export const planIncludes = (plan: Plan, kind: ChannelKind): boolean => plan === 'pro' || kind === 'social_a' || kind === 'classified_a'
+export const planIncludes = (plan: Plan, kind: ChannelKind): boolean =>
+  plan === 'pro' || kind === 'social_a' || kind === 'classified_a'
 
 /** Whether Stories can go out on a channel. */
 export const isSocial = (kind: ChannelKind): boolean => kind === 'social_a' || kind === 'social_b'

@@ -45,18 +45,22 @@ export interface Slot {
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 
 /** Whether an opening is long enough for one of its slots. */
-export const holdsASlot = ({ start_time, end_time, slot_minutes }: Opening): boolean => minutesOf(end_time) - minutesOf(start_time) >= slot_minutes
+export const holdsASlot = ({ start_time, end_time, slot_minutes }: Opening): boolean =>
+  minutesOf(end_time) - minutesOf(start_time) >= slot_minutes
 
 /** Whether two slots share any time; back to back, they do not. */
-export const overlap = (one: Slot, other: Slot): boolean => one.starts_at < other.ends_at && other.starts_at < one.ends_at
+export const overlap = (one: Slot, other: Slot): boolean =>
+  one.starts_at < other.ends_at && other.starts_at < one.ends_at
 
 // Stepping in real time keeps each slot at its full length on the day that the clocks change.
 const cut = (opening: Opening, date: string, zone: string): Slot[] => {
   const opens = instantAt({ date, time: opening.start_time }, zone)
   const closes = instantAt({ date, time: opening.end_time }, zone)
   const length = opening.slot_minutes * MINUTE
-  return Array.from({ length: Math.floor((closes.getTime() - opens.getTime()) / length) }, (_, place) =>
-    ({ starts_at: after(opens, place * length), ends_at: after(opens, (place + 1) * length) }))
+  return Array.from({ length: Math.floor((closes.getTime() - opens.getTime()) / length) }, (_, place) => ({
+    starts_at: after(opens, place * length),
+    ends_at: after(opens, (place + 1) * length),
+  }))
 }
 
 /** The slots of some days from a calendar date on, in order. Of those that start together, the shortest is kept. */
@@ -66,11 +70,15 @@ export const slotsFrom = (openings: Opening[], zone: string, firstDate: string, 
       const weekday = weekdayOf(date)
       return openings.filter((opening) => opening.weekday === weekday).flatMap((opening) => cut(opening, date, zone))
     })
-    .sort((one, other) => one.starts_at.getTime() - other.starts_at.getTime() || one.ends_at.getTime() - other.ends_at.getTime())
+    .sort(
+      (one, other) =>
+        one.starts_at.getTime() - other.starts_at.getTime() || one.ends_at.getTime() - other.ends_at.getTime(),
+    )
     .filter((slot, place, all) => slot.starts_at.getTime() !== all[place - 1]?.starts_at.getTime())
 
 /** The slots that no appointment overlaps. */
-export const freeSlots = (slots: Slot[], taken: Slot[]): Slot[] => slots.filter((slot) => !taken.some((held) => overlap(slot, held)))
+export const freeSlots = (slots: Slot[], taken: Slot[]): Slot[] =>
+  slots.filter((slot) => !taken.some((held) => overlap(slot, held)))
 
 /** Whether a visitor can book this far ahead; both ends of the window count. */
 export const isInBookingWindow = (startsAt: Date, now: Date): boolean =>
@@ -79,12 +87,20 @@ export const isInBookingWindow = (startsAt: Date, now: Date): boolean =>
 /** The slot of the weekly hours that starts at an instant, if one does. */
 export const slotStartingAt = (openings: Opening[], zone: string, startsAt: Date): Slot | undefined =>
   // From the day before, whose last slots a clock change can push past midnight.
-  slotsFrom(openings, zone, addDays(wallClockOf(startsAt, zone).date, -1), 2).find((slot) => slot.starts_at.getTime() === startsAt.getTime())
+  slotsFrom(openings, zone, addDays(wallClockOf(startsAt, zone).date, -1), 2).find(
+    (slot) => slot.starts_at.getTime() === startsAt.getTime(),
+  )
 
 /** An appointment at any time: as long as the slots of that hour, or else of that weekday, or else of the week. */
 export const slotAround = (openings: Opening[], zone: string, startsAt: Date): Slot => {
   const { date, time } = wallClockOf(startsAt, zone)
   const thatDay = openings.filter(({ weekday }) => weekday === weekdayOf(date))
-  const nearest = thatDay.find(({ start_time, end_time }) => start_time <= time && time < end_time) ?? thatDay[0] ?? openings[0]
-  return slotStartingAt(openings, zone, startsAt) ?? { starts_at: startsAt, ends_at: after(startsAt, (nearest?.slot_minutes ?? SLOT_MINUTES.usual) * MINUTE) }
+  const nearest =
+    thatDay.find(({ start_time, end_time }) => start_time <= time && time < end_time) ?? thatDay[0] ?? openings[0]
+  return (
+    slotStartingAt(openings, zone, startsAt) ?? {
+      starts_at: startsAt,
+      ends_at: after(startsAt, (nearest?.slot_minutes ?? SLOT_MINUTES.usual) * MINUTE),
+    }
+  )
 }

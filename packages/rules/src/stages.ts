@@ -17,7 +17,7 @@ export const STAGE_NAMES: Record<Stage, Phrase> = {
 export const isOpenStage = (stage: Stage): boolean => stage !== 'won' && stage !== 'lost'
 
 /** Whether a lead's follow-up is overdue. */
-export const isOverdue = (lead: { stage: Stage, next_action_at: Date | string | null }, now: Date): boolean =>
+export const isOverdue = (lead: { stage: Stage; next_action_at: Date | string | null }, now: Date): boolean =>
   isOpenStage(lead.stage) && lead.next_action_at !== null && new Date(lead.next_action_at) < now
 
 /** The stages that a deal passes on its way to a sale. */

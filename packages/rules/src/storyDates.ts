@@ -1,4 +1,15 @@
-import { addDays, after, DAY, daysBetween, HOUR, instantAt, MINUTE, type WallClock, wallClockOf, weekdayOf } from './zones'
+import {
+  addDays,
+  after,
+  DAY,
+  daysBetween,
+  HOUR,
+  instantAt,
+  MINUTE,
+  type WallClock,
+  wallClockOf,
+  weekdayOf,
+} from './zones'
 
 export const STORY_LIMITS = {
   /** How far ahead a Story must be scheduled. */
@@ -54,11 +65,12 @@ export const storyTimeFault = (at: Date, now: Date): StoryTimeFault | null => {
 }
 
 /** The first round time to offer. It stays valid for two minutes or more, so that it can still be saved once read. */
-export const earliestStoryTime = (now: Date): Date => new Date(Math.ceil((now.getTime() + LEAD + 2 * MINUTE) / PICKER_STEP) * PICKER_STEP)
+export const earliestStoryTime = (now: Date): Date =>
+  new Date(Math.ceil((now.getTime() + LEAD + 2 * MINUTE) / PICKER_STEP) * PICKER_STEP)
 
 /** How many of the `days` dates from `from` on fall on the weekdays, without walking them. */
 const countDates = (from: string, days: number, weekdays: Set<number>): number =>
-  [...weekdays].reduce((count, weekday) => count + Math.ceil((days - (weekday - weekdayOf(from) + 7) % 7) / 7), 0)
+  [...weekdays].reduce((count, weekday) => count + Math.ceil((days - ((weekday - weekdayOf(from) + 7) % 7)) / 7), 0)
 
 /** The Stories that a repeat makes in `zone`. It walks only from yesterday to the first limit, however long the range. */
 export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): StorySeries => {
@@ -96,22 +108,29 @@ export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): Stor
     return refuse('too_soon', leftOut)
   }
   const inOrder = [...kept].sort(([a], [b]) => a - b)
-  return { instants: inOrder.map(([at]) => new Date(at)), wallClocks: inOrder.map(([, wallClock]) => wallClock), leftOut, fault: null }
+  return {
+    instants: inOrder.map(([at]) => new Date(at)),
+    wallClocks: inOrder.map(([, wallClock]) => wallClock),
+    leftOut,
+    fault: null,
+  }
 }
 
 /** Those of `others` that are within 30 minutes of any of `instants`. */
 export const nearbyStoryTimes = (instants: Date[], others: Date[]): Date[] =>
-  others.filter((other) => instants.some((at) => Math.abs(at.getTime() - other.getTime()) <= STORY_LIMITS.nearbyMinutes * MINUTE))
+  others.filter((other) =>
+    instants.some((at) => Math.abs(at.getTime() - other.getTime()) <= STORY_LIMITS.nearbyMinutes * MINUTE),
+  )
 
 /** The wall-clock time that a Story at `at` stands for: the one `asked` for while that still gives `at`, as a skipped 02:30 gives 03:30. */
 export const askedWallClock = (at: Date, asked: WallClock | null, zone: string): WallClock =>
-  (asked && instantAt(asked, zone).getTime() === at.getTime() ? asked : wallClockOf(at, zone))
+  asked && instantAt(asked, zone).getTime() === at.getTime() ? asked : wallClockOf(at, zone)
 
 /** A wall clock as if it were UTC's, where days and minutes add up with no clock change. */
 const flat = (wallClock: WallClock): number => instantAt(wallClock, 'UTC').getTime()
 
 /** Where a Story goes when one of its series moves `from` one wall-clock time `to` another: by the same days and minutes. */
-export const moveWithSeries = (at: WallClock, { from, to }: { from: WallClock, to: WallClock }): WallClock =>
+export const moveWithSeries = (at: WallClock, { from, to }: { from: WallClock; to: WallClock }): WallClock =>
   wallClockOf(new Date(flat(at) + flat(to) - flat(from)), 'UTC')
 
 /**

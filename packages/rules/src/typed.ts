@@ -3,10 +3,10 @@ import { numberFormat } from './intl'
 /** No amount in the product is longer, and longer ones would lose digits as floats. */
 const MOST_DIGITS = 15
 
-const plainSpaces = (text: string): string => text.replace(/\s/g, ' ').replace(/’/g, '\'')
+const plainSpaces = (text: string): string => text.replace(/\s/g, ' ').replace(/’/g, "'")
 
 /** The marks with which a locale groups thousands and starts decimals. */
-export const separatorsOf = (locale: string): { group: string, decimal: string } => {
+export const separatorsOf = (locale: string): { group: string; decimal: string } => {
   const parts = numberFormat(locale, {}).formatToParts(1_234_567.5)
   const mark = (type: string): string => plainSpaces(parts.find((part) => part.type === type)?.value ?? '')
   return { group: mark('group'), decimal: mark('decimal') }
@@ -50,8 +50,12 @@ export const writeTypedNumber = (value: number, locale: string, grouped = true):
 
 /** Writes cents for a field, in the form that `parseTypedMoney` reads back. */
 export const writeTypedMoney = (cents: number, locale: string): string =>
-  numberFormat(locale, { minimumFractionDigits: cents % 100 === 0 ? 0 : 2, maximumFractionDigits: 2 }).format(cents / 100)
+  numberFormat(locale, { minimumFractionDigits: cents % 100 === 0 ? 0 : 2, maximumFractionDigits: 2 }).format(
+    cents / 100,
+  )
 
 /** The sign that stands beside an amount's field: "R$". */
 export const currencySymbol = (currency: string, locale: string): string =>
-  numberFormat(locale, { style: 'currency', currency }).formatToParts(0).find(({ type }) => type === 'currency')?.value ?? currency
+  numberFormat(locale, { style: 'currency', currency })
+    .formatToParts(0)
+    .find(({ type }) => type === 'currency')?.value ?? currency

@@ -34,4 +34,5 @@ export const VEHICLE_STATUS_NAMES: Record<VehicleStatus, Phrase> = {
 }
 
 /** How a car is named everywhere: "Toyota Corolla 2021". */
-export const vehicleTitle = ({ make, model, year }: { make: string, model: string, year: number }): string => `${make} ${model} ${year}`
+export const vehicleTitle = ({ make, model, year }: { make: string; model: string; year: number }): string =>
+  `${make} ${model} ${year}`

@@ -25,7 +25,7 @@ export interface WeekPlanInput {
   now: Date
   cars: PlanCar[]
   /** The Stories that the week already has, scheduled or posted. */
-  existing: { vehicleId: string, at: Date }[]
+  existing: { vehicleId: string; at: Date }[]
 }
 
 export interface PlannedStory {
@@ -47,7 +47,8 @@ interface Candidate {
 export const isNewArrival = (createdAt: Date, now: Date): boolean => now < after(createdAt, NEW_ARRIVAL_DAYS * DAY)
 
 /** Whether a car has a real earlier price, above its present one. */
-export const hasPriceDrop = (priceCents: number, previousPriceCents: number | null): boolean => previousPriceCents !== null && previousPriceCents > priceCents
+export const hasPriceDrop = (priceCents: number, previousPriceCents: number | null): boolean =>
+  previousPriceCents !== null && previousPriceCents > priceCents
 
 const reasonFor = (car: PlanCar, now: Date): StoryReason => {
   if (car.priceDropped) {
@@ -57,25 +58,40 @@ const reasonFor = (car: PlanCar, now: Date): StoryReason => {
 }
 
 /** The usual times of the seven dates that are far enough ahead and near none of `taken`. */
-export const freeStoryTimes = ({ from, times, zone, now }: Pick<WeekPlanInput, 'from' | 'times' | 'zone' | 'now'>, taken: Date[]): Date[] => {
-  const usual = Array.from({ length: 7 }, (_, day) => times.map((time) => instantAt({ date: addDays(from, day), time }, zone).getTime())).flat()
-  return [...new Set(usual)].sort((a, b) => a - b).map((at) => new Date(at))
-    .filter((at) => at >= earliestStoryTime(now) && !storyTimeFault(at, now) && nearbyStoryTimes([at], taken).length === 0)
+export const freeStoryTimes = (
+  { from, times, zone, now }: Pick<WeekPlanInput, 'from' | 'times' | 'zone' | 'now'>,
+  taken: Date[],
+): Date[] => {
+  const usual = Array.from({ length: 7 }, (_, day) =>
+    times.map((time) => instantAt({ date: addDays(from, day), time }, zone).getTime()),
+  ).flat()
+  return [...new Set(usual)]
+    .sort((a, b) => a - b)
+    .map((at) => new Date(at))
+    .filter(
+      (at) => at >= earliestStoryTime(now) && !storyTimeFault(at, now) && nearbyStoryTimes([at], taken).length === 0,
+    )
 }
 
 /** Orders cars for one time: fewest Stories this week, then the reason whose turn it is, then news, then the longest wait. */
-const precedence = (turn: StoryReason | undefined) => (a: Candidate, b: Candidate): number =>
-  a.dates.length - b.dates.length
-  || Number(b.reason === turn) - Number(a.reason === turn)
-  || Number(a.reason === 'longest_unshown') - Number(b.reason === 'longest_unshown')
-  || a.lastShown - b.lastShown
-  || a.car.createdAt.getTime() - b.car.createdAt.getTime()
+const precedence =
+  (turn: StoryReason | undefined) =>
+  (a: Candidate, b: Candidate): number =>
+    a.dates.length - b.dates.length ||
+    Number(b.reason === turn) - Number(a.reason === turn) ||
+    Number(a.reason === 'longest_unshown') - Number(b.reason === 'longest_unshown') ||
+    a.lastShown - b.lastShown ||
+    a.car.createdAt.getTime() - b.car.createdAt.getTime()
 
 /** Fill my week: a Story for each free usual time, with no car twice in a day and none again before every other has had its turn. */
 export const planWeek = (input: WeekPlanInput): PlannedStory[] => {
   const { zone, now } = input
-  const candidates = new Map(input.cars.map((car): [string, Candidate] =>
-    [car.id, { car, reason: reasonFor(car, now), dates: [], lastShown: car.lastShownAt?.getTime() ?? 0 }]))
+  const candidates = new Map(
+    input.cars.map((car): [string, Candidate] => [
+      car.id,
+      { car, reason: reasonFor(car, now), dates: [], lastShown: car.lastShownAt?.getTime() ?? 0 },
+    ]),
+  )
   const week = dayRange(input.from, zone, 7)
   const show = (candidate: Candidate, at: Date): void => {
     candidate.lastShown = Math.max(candidate.lastShown, at.getTime())
@@ -91,7 +107,10 @@ export const planWeek = (input: WeekPlanInput): PlannedStory[] => {
   }
 
   const plan: PlannedStory[] = []
-  for (const at of freeStoryTimes(input, input.existing.map((story) => story.at))) {
+  for (const at of freeStoryTimes(
+    input,
+    input.existing.map((story) => story.at),
+  )) {
     const { date } = wallClockOf(at, zone)
     const free = [...candidates.values()].filter(({ dates }) => !dates.includes(date))
     if (free.length > 0) {
@@ -99,9 +118,14 @@ export const planWeek = (input: WeekPlanInput): PlannedStory[] => {
       const order = free.some(({ dates }) => dates.length === 0)
         ? precedence(STORY_REASONS[plan.length % STORY_REASONS.length])
         : (a: Candidate, b: Candidate) => a.dates.length - b.dates.length || a.lastShown - b.lastShown
-      const chosen = free.reduce((best, other) => order(other, best) < 0 ? other : best)
+      const chosen = free.reduce((best, other) => (order(other, best) < 0 ? other : best))
       const plain = plan.at(-1)?.template === 'showroom' ? 'full_photo' : 'showroom'
-      plan.push({ vehicleId: chosen.car.id, at, reason: chosen.reason, template: chosen.reason === 'price_drop' ? 'price_drop' : plain })
+      plan.push({
+        vehicleId: chosen.car.id,
+        at,
+        reason: chosen.reason,
+        template: chosen.reason === 'price_drop' ? 'price_drop' : plain,
+      })
       show(chosen, at)
     }
   }

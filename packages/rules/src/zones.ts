@@ -15,7 +15,10 @@ export const after = (instant: Date, milliseconds: number): Date => new Date(ins
 
 /** The instant at which `zone` shows a wall-clock time. A skipped time moves on by the gap; a repeated one is the first. */
 export const instantAt = ({ date, time }: WallClock, zone: string): Date =>
-  new Date(Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(zone, { disambiguation: 'compatible' }).epochMilliseconds)
+  new Date(
+    Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(zone, { disambiguation: 'compatible' })
+      .epochMilliseconds,
+  )
 
 /** What `zone` shows at an instant, to the minute. */
 export const wallClockOf = (instant: Date, zone: string): WallClock => {
@@ -33,7 +36,7 @@ export const daysBetween = (from: string, to: string): number => (Date.parse(to)
 export const weekdayOf = (date: string): number => Temporal.PlainDate.from(date).dayOfWeek % 7
 
 /** The instants from the start of a calendar date in `zone` to the start of the date `days` later. */
-export const dayRange = (date: string, zone: string, days = 1): { from: Date, to: Date } => ({
+export const dayRange = (date: string, zone: string, days = 1): { from: Date; to: Date } => ({
   from: instantAt({ date, time: '00:00' }, zone),
   to: instantAt({ date: addDays(date, days), time: '00:00' }, zone),
 })
@@ -41,7 +44,9 @@ export const dayRange = (date: string, zone: string, days = 1): { from: Date, to
 /** Whether a text names a time zone, such as "America/Chicago". */
 export const isTimeZone = (zone: string): boolean => {
   try {
-    return /^[A-Za-z][\w+\-/]*$/.test(zone) && Boolean(Temporal.Instant.fromEpochMilliseconds(0).toZonedDateTimeISO(zone))
+    return (
+      /^[A-Za-z][\w+\-/]*$/.test(zone) && Boolean(Temporal.Instant.fromEpochMilliseconds(0).toZonedDateTimeISO(zone))
+    )
   } catch {
     return false
   }

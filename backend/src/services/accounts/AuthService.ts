@@ -25,7 +25,16 @@ const join = async (business: BusinessRow, { name, email, password_hash, role }:
     throw conflict('email_taken', 'accounts.email_taken', {}, { fields: { email: { key: 'accounts.email_taken' } } })
   }
   const user = await User.create({ email, password_hash })
-  const member = (await Member.create({ business_id: business._id, user_id: user._id, name, email, role, language: business.language })).toObject()
+  const member = (
+    await Member.create({
+      business_id: business._id,
+      user_id: user._id,
+      name,
+      email,
+      role,
+      language: business.language,
+    })
+  ).toObject()
   await announce('memberJoined', business, member)
   await emit(business._id, 'member.changed', { id: member._id })
   return TokenService.issue(member)
@@ -35,11 +44,18 @@ const join = async (business: BusinessRow, { name, email, password_hash, role }:
 export const signUp = async ({ name, email, password, business }: BodyOf<typeof authApi.signUp>): Promise<Session> => {
   const password_hash = await PasswordService.hash(password)
   const id = newId()
-  return transact(id, async () => join(await BusinessService.create(id, business), { name, email, password_hash, role: 'owner' }))
+  return transact(id, async () =>
+    join(await BusinessService.create(id, business), { name, email, password_hash, role: 'owner' }),
+  )
 }
 
 /** Creates an invited member. */
-export const acceptInvite = async ({ code, name, email, password }: BodyOf<typeof authApi.acceptInvite>): Promise<Session> => {
+export const acceptInvite = async ({
+  code,
+  name,
+  email,
+  password,
+}: BodyOf<typeof authApi.acceptInvite>): Promise<Session> => {
   const { business_id } = await InviteService.find(code, email)
   const password_hash = await PasswordService.hash(password)
   return transact(business_id, async () => {
@@ -52,7 +68,7 @@ export const acceptInvite = async ({ code, name, email, password }: BodyOf<typeo
 /** Signs in with e-mail and password. */
 export const signIn = async ({ email, password }: BodyOf<typeof authApi.signIn>): Promise<Session> => {
   const user = await User.findOne({ email }).lean()
-  if (!await PasswordService.matches(password, user) || !user) {
+  if (!(await PasswordService.matches(password, user)) || !user) {
     throw unauthorized('accounts.wrong_password')
   }
   return TokenService.issue(found(await Member.findOne({ user_id: user._id }).lean()))

@@ -17,7 +17,8 @@ import * as MemberService from './MemberService'
 const cache = createCache<BusinessRow>({ outdatedBy: ['business.changed'], capacity: 2000 })
 
 /** A business by its id. */
-export const byId = (id: string): Promise<BusinessRow> => cache(id, '', async () => found(await Business.findById(id).lean()))
+export const byId = (id: string): Promise<BusinessRow> =>
+  cache(id, '', async () => found(await Business.findById(id).lean()))
 
 /** Some businesses by their ids. They are read in turn, since this may be inside a transaction. */
 export const byIds = async (ids: string[]): Promise<ReadonlyMap<string, BusinessRow>> => {
@@ -53,19 +54,22 @@ const requireFreeSlug = async (slug: string, id: string, field: string): Promise
 export const create = async (id: string, input: z.output<typeof newBusinessSchema>): Promise<BusinessRow> => {
   await requireFreeSlug(input.slug, id, 'business.slug')
   const distance_unit = input.distance_unit ?? distanceUnitOf(input.country)
-  const business = (await Business.create({ ...input, _id: id, slugs: [input.slug], plan: settings.DEFAULT_PLAN, distance_unit })).toObject()
+  const business = (
+    await Business.create({ ...input, _id: id, slugs: [input.slug], plan: settings.DEFAULT_PLAN, distance_unit })
+  ).toObject()
   await announce('businessCreated', business)
   return business
 }
 
 /** Writes a change that needs no checks, and lets the other areas follow it. */
-export const update = (id: string, change: Partial<BusinessRow>): Promise<BusinessRow> => transact(id, async () => {
-  const before = await byId(id)
-  const business = found(await Business.findByIdAndUpdate(id, change, { returnDocument: 'after' }).lean())
-  await announce('businessChanged', before, business)
-  await emit(id, 'business.changed', { id })
-  return business
-})
+export const update = (id: string, change: Partial<BusinessRow>): Promise<BusinessRow> =>
+  transact(id, async () => {
+    const before = await byId(id)
+    const business = found(await Business.findByIdAndUpdate(id, change, { returnDocument: 'after' }).lean())
+    await announce('businessChanged', before, business)
+    await emit(id, 'business.changed', { id })
+    return business
+  })
 
 /** The owner's change of branding and settings. */
 export const change = async (caller: Caller, input: BusinessChange): Promise<BusinessView> => {
@@ -73,7 +77,12 @@ export const change = async (caller: Caller, input: BusinessChange): Promise<Bus
   const wanted = { ...before, ...input }
   const unit = (['currency', 'distance_unit'] as const).find((field) => wanted[field] !== before[field])
   if (unit && before.units_locked) {
-    throw conflict('units_locked', 'accounts.units_locked', {}, { fields: { [unit]: { key: 'accounts.units_locked' } } })
+    throw conflict(
+      'units_locked',
+      'accounts.units_locked',
+      {},
+      { fields: { [unit]: { key: 'accounts.units_locked' } } },
+    )
   }
   if (wanted.lead_assignment === 'member' || input.lead_assignee_id) {
     await MemberService.requireInTeam(before._id, wanted.lead_assignee_id, 'lead_assignee_id')
@@ -82,5 +91,11 @@ export const change = async (caller: Caller, input: BusinessChange): Promise<Bus
     await MediaService.hold(before._id, before._id, 'logo', input.logo_key ? [input.logo_key] : [])
   }
   await requireFreeSlug(wanted.slug, before._id, 'slug')
-  return present(await update(before._id, { ...input, slugs: [...new Set([...before.slugs, wanted.slug])], story_times: [...new Set(wanted.story_times)].sort() }))
+  return present(
+    await update(before._id, {
+      ...input,
+      slugs: [...new Set([...before.slugs, wanted.slug])],
+      story_times: [...new Set(wanted.story_times)].sort(),
+    }),
+  )
 }

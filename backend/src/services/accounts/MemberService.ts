@@ -5,24 +5,39 @@ import { invalid } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 
 /** A member as their team sees them. */
-export const present = ({ _id, business_id, user_id, role, see_all, name, email, language, morning_email }: MemberRow): MemberView =>
-  ({ id: _id, business_id, user_id, role, see_all, name, email, language, morning_email })
+export const present = ({
+  _id,
+  business_id,
+  user_id,
+  role,
+  see_all,
+  name,
+  email,
+  language,
+  morning_email,
+}: MemberRow): MemberView => ({ id: _id, business_id, user_id, role, see_all, name, email, language, morning_email })
 
 /** A page of the team. */
 export const list = async (caller: Caller, query: PageQuery): Promise<Page<MemberView>> => {
-  const { rows, next_cursor } = await pageOf(Member, { filter: inBusiness(caller), by: 'created_at', order: 'ascending' }, query)
+  const { rows, next_cursor } = await pageOf(
+    Member,
+    { filter: inBusiness(caller), by: 'created_at', order: 'ascending' },
+    query,
+  )
   return { items: rows.map(present), next_cursor }
 }
 
 /** The whole team, the longest-serving first. */
-export const teamOf = (businessId: string): Promise<MemberRow[]> => Member.find({ business_id: businessId }).sort({ created_at: 1, _id: 1 }).lean()
+export const teamOf = (businessId: string): Promise<MemberRow[]> =>
+  Member.find({ business_id: businessId }).sort({ created_at: 1, _id: 1 }).lean()
 
 /** The owners, the longest-serving first. */
-export const ownersOf = async (businessId: string): Promise<MemberRow[]> => (await teamOf(businessId)).filter(({ role }) => role === 'owner')
+export const ownersOf = async (businessId: string): Promise<MemberRow[]> =>
+  (await teamOf(businessId)).filter(({ role }) => role === 'owner')
 
 /** The member that a request's `field` names, or 422 when they are not in this team. */
 export const requireInTeam = async (businessId: string, id: string | null, field: string): Promise<MemberRow> => {
-  const member = id && await Member.findOne({ _id: id, business_id: businessId }).lean()
+  const member = id && (await Member.findOne({ _id: id, business_id: businessId }).lean())
   if (!member) {
     throw invalid(field, 'accounts.not_in_team')
   }

@@ -24,7 +24,8 @@ const prepared = (password: string): string => digest(password.normalize())
 export const hash = (password: string): Promise<string> => bcrypt.hash(prepared(password), COST)
 
 /** Whether a password is this user's. */
-export const matches = (password: string, user: UserRow | null): Promise<boolean> => bcrypt.compare(prepared(password), user?.password_hash ?? NOBODYS_HASH)
+export const matches = (password: string, user: UserRow | null): Promise<boolean> =>
+  bcrypt.compare(prepared(password), user?.password_hash ?? NOBODYS_HASH)
 
 /** The member who signs in with an e-mail. */
 export const memberByEmail = async (email: string): Promise<MemberRow | null> => {
@@ -40,7 +41,10 @@ export const requestReset = async (email: string): Promise<void> => {
   }
   const token = newToken()
   await transact(member.business_id, async () => {
-    await User.updateOne({ _id: member.user_id }, { reset_digest: digest(token), reset_expires_at: after(new Date(), HOUR) })
+    await User.updateOne(
+      { _id: member.user_id },
+      { reset_digest: digest(token), reset_expires_at: after(new Date(), HOUR) },
+    )
     await MailService.queue(await BusinessService.byId(member.business_id), member, {
       subject: { key: 'accounts.reset_subject' },
       text: [{ key: 'accounts.reset_text', values: { link: appUrl(`reset?token=${token}`) } }],
@@ -61,8 +65,11 @@ export const replace = async ({ _id, user_id, business_id }: MemberRow, password
 
 /** Uses up a reset link. */
 export const reset = async (token: string, password: string): Promise<Session> => {
-  const user = await User.findOneAndUpdate({ reset_digest: digest(token), reset_expires_at: { $gt: new Date() } }, { reset_digest: null }).lean()
-  const member = user && await Member.findOne({ user_id: user._id }).lean()
+  const user = await User.findOneAndUpdate(
+    { reset_digest: digest(token), reset_expires_at: { $gt: new Date() } },
+    { reset_digest: null },
+  ).lean()
+  const member = user && (await Member.findOne({ user_id: user._id }).lean())
   if (!member) {
     throw invalid('token', 'accounts.bad_reset')
   }

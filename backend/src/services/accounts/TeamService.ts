@@ -11,18 +11,23 @@ import { conflict, found, invalid } from '@/utils/AppError'
 import * as BusinessService from './BusinessService'
 import * as MemberService from './MemberService'
 
-const find = async (caller: Caller, id: string): Promise<MemberRow> => found(await Member.findOne({ _id: id, ...inBusiness(caller) }).lean())
+const find = async (caller: Caller, id: string): Promise<MemberRow> =>
+  found(await Member.findOne({ _id: id, ...inBusiness(caller) }).lean())
 
 /** Someone stops being an owner: another must remain, and no invite of theirs may let them back in. */
 const stepDown = async ({ _id, business_id }: MemberRow): Promise<void> => {
-  if (!await Member.exists({ business_id, role: 'owner', _id: { $ne: _id } })) {
+  if (!(await Member.exists({ business_id, role: 'owner', _id: { $ne: _id } }))) {
     throw conflict('last_owner', 'accounts.last_owner')
   }
   await Invite.deleteMany({ business_id, invited_by: _id })
 }
 
 /** Changes a member's rights or profile. */
-export const change = async (caller: Caller, id: string, input: Partial<Omit<MemberView, 'id'>>): Promise<MemberView> => {
+export const change = async (
+  caller: Caller,
+  id: string,
+  input: Partial<Omit<MemberView, 'id'>>,
+): Promise<MemberView> => {
   const member = await find(caller, id)
   if (member.role === 'owner' && input.role === 'seller') {
     await stepDown(member)

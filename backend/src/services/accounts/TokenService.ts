@@ -27,7 +27,12 @@ const verified = new LRUCache<string, Claims>({ max: 5000 })
 
 /** An access token's claims; 401 when it is forged or has expired. */
 export const claimsOf = async (token: string): Promise<Claims> => {
-  const claims = verified.get(token) ?? await jwtVerify<Claims>(token, keyFor('access'), { algorithms: ['HS256'] }).then(({ payload }) => payload, () => null)
+  const claims =
+    verified.get(token) ??
+    (await jwtVerify<Claims>(token, keyFor('access'), { algorithms: ['HS256'] }).then(
+      ({ payload }) => payload,
+      () => null,
+    ))
   if (!claims || claims.exp * 1000 <= Date.now()) {
     throw unauthorized()
   }
@@ -57,14 +62,28 @@ export const issue = async (member: MemberRow, parent?: RefreshTokenRow): Promis
     generation: (parent?.generation ?? 0) + 1,
     expires_at: after(new Date(), REFRESH_DAYS * DAY),
   })
-  const access_token = await new SignJWT({ business_id: member.business_id, role: member.role, epoch: member.token_epoch })
-    .setProtectedHeader({ alg: 'HS256' }).setSubject(member._id).setJti(newId()).setIssuedAt().setExpirationTime(ACCESS_LIFETIME).sign(keyFor('access'))
-  return { access_token, refresh_token, member: MemberService.present(member), business: BusinessService.present(await BusinessService.byId(member.business_id)) }
+  const access_token = await new SignJWT({
+    business_id: member.business_id,
+    role: member.role,
+    epoch: member.token_epoch,
+  })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(member._id)
+    .setJti(newId())
+    .setIssuedAt()
+    .setExpirationTime(ACCESS_LIFETIME)
+    .sign(keyFor('access'))
+  return {
+    access_token,
+    refresh_token,
+    member: MemberService.present(member),
+    business: BusinessService.present(await BusinessService.byId(member.business_id)),
+  }
 }
 
-const holderOf = async (refreshToken: string): Promise<{ token: RefreshTokenRow, member: MemberRow }> => {
+const holderOf = async (refreshToken: string): Promise<{ token: RefreshTokenRow; member: MemberRow }> => {
   const token = await RefreshToken.findOne({ _id: digest(refreshToken), expires_at: { $gt: new Date() } }).lean()
-  const member = token && await Member.findById(token.member_id).lean()
+  const member = token && (await Member.findById(token.member_id).lean())
   if (!token || !member) {
     throw unauthorized()
   }
@@ -72,11 +91,16 @@ const holderOf = async (refreshToken: string): Promise<{ token: RefreshTokenRow,
 }
 
 /** Rotates a refresh token. It stays good until a successor is used, so a lost reply or two requests at once sign nobody out. */
-export const refresh = async (refreshToken: string): Promise<Session> => transact((await holderOf(refreshToken)).member.business_id, async () => {
-  const { token, member } = await holderOf(refreshToken)
-  await RefreshToken.deleteMany({ member_id: member._id, family: token.family, generation: { $lt: token.generation } })
-  return issue(member, token)
-})
+export const refresh = async (refreshToken: string): Promise<Session> =>
+  transact((await holderOf(refreshToken)).member.business_id, async () => {
+    const { token, member } = await holderOf(refreshToken)
+    await RefreshToken.deleteMany({
+      member_id: member._id,
+      family: token.family,
+      generation: { $lt: token.generation },
+    })
+    return issue(member, token)
+  })
 
 /** Ends the sign-in that a refresh token belongs to. */
 export const revoke = async (refreshToken: string): Promise<void> => {

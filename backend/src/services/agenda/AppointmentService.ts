@@ -19,8 +19,14 @@ import * as BookingService from './BookingService'
 /** Everyone sees that a time is taken; only the lead's viewers see for whom, and for which car. */
 const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]): Promise<AppointmentView[]> => {
   const seen = rows.filter((row) => maySee(member, row))
-  const leads = await contactsOf(business._id, seen.map(({ lead_id }) => lead_id))
-  const cars = await VehicleService.summaries(business._id, seen.flatMap(({ vehicle_id }) => vehicle_id ?? []))
+  const leads = await contactsOf(
+    business._id,
+    seen.map(({ lead_id }) => lead_id),
+  )
+  const cars = await VehicleService.summaries(
+    business._id,
+    seen.flatMap(({ vehicle_id }) => vehicle_id ?? []),
+  )
   return rows.map((row) => {
     const { lead_id, vehicle_id } = maySee(member, row) ? row : { lead_id: null, vehicle_id: null }
     return {
@@ -38,16 +44,29 @@ const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]):
   })
 }
 
-const present = async (caller: Caller, row: AppointmentRow): Promise<AppointmentView> => found((await presentAll(caller, [row]))[0])
+const present = async (caller: Caller, row: AppointmentRow): Promise<AppointmentView> =>
+  found((await presentAll(caller, [row]))[0])
 
 /** A page of the agenda: what starts from `from` and before `to`. */
-export const list = async (caller: Caller, { from, to, state, lead_id, in_sight, ...query }: QueryOf<typeof appointmentApi.list>): Promise<Page<AppointmentView>> => {
+export const list = async (
+  caller: Caller,
+  { from, to, state, lead_id, in_sight, ...query }: QueryOf<typeof appointmentApi.list>,
+): Promise<Page<AppointmentView>> => {
   if (lead_id) {
     await LeadService.findVisible(caller, lead_id)
   }
   const starts_at = { $gte: new Date(from ?? 0), ...(to && { $lt: new Date(to) }) }
-  const filter = { ...(in_sight ? inSight : inBusiness)(caller), starts_at, ...(state && { state }), ...(lead_id && { lead_id }) }
-  const { rows, next_cursor } = await pageOf(Appointment, { filter, by: 'starts_at', order: 'ascending', hint: lead_id ? 'of_lead' : 'by_time' }, query)
+  const filter = {
+    ...(in_sight ? inSight : inBusiness)(caller),
+    starts_at,
+    ...(state && { state }),
+    ...(lead_id && { lead_id }),
+  }
+  const { rows, next_cursor } = await pageOf(
+    Appointment,
+    { filter, by: 'starts_at', order: 'ascending', hint: lead_id ? 'of_lead' : 'by_time' },
+    query,
+  )
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
@@ -60,21 +79,35 @@ const notOver = (slot: Slot): Slot => {
 }
 
 /** A member's booking for a lead, at any free time. */
-export const create = async (caller: Caller, { lead_id, starts_at, ...input }: BodyOf<typeof appointmentApi.create>): Promise<AppointmentView> => {
+export const create = async (
+  caller: Caller,
+  { lead_id, starts_at, ...input }: BodyOf<typeof appointmentApi.create>,
+): Promise<AppointmentView> => {
   const { _id, time_zone } = caller.business
   const lead = await LeadService.findVisible(caller, lead_id)
   const slot = notOver(slotAround(await AvailabilityService.openingsOf(_id), time_zone, new Date(starts_at)))
   const { row } = await BookingService.reserve(_id, { ...slot, ...input }, async (entry) => {
     await ActivityService.write([[lead, { ...entry, author: caller.member }]])
     // A car that they come to see is one that they want, so they are told if it sells first.
-    return saveLead(lead, { vehicle_ids: [...new Set([...lead.vehicle_ids, ...input.vehicle_id ? [input.vehicle_id] : []])] })
+    return saveLead(lead, {
+      vehicle_ids: [...new Set([...lead.vehicle_ids, ...(input.vehicle_id ? [input.vehicle_id] : [])])],
+    })
   })
   return present(caller, row)
 }
 
 /** Confirms, reschedules, cancels or closes. A rescheduled appointment keeps its length. */
-export const change = async (caller: Caller, id: string, input: BodyOf<typeof appointmentApi.change>): Promise<AppointmentView> => {
-  const before = visible(caller, await Appointment.findOne({ _id: id, ...inBusiness(caller) }).hint('_id_').lean())
+export const change = async (
+  caller: Caller,
+  id: string,
+  input: BodyOf<typeof appointmentApi.change>,
+): Promise<AppointmentView> => {
+  const before = visible(
+    caller,
+    await Appointment.findOne({ _id: id, ...inBusiness(caller) })
+      .hint('_id_')
+      .lean(),
+  )
   const state = input.state ?? before.state
   const shift = new Date(input.starts_at ?? before.starts_at).getTime() - before.starts_at.getTime()
   const [moved, turned, holds] = [shift !== 0, state !== before.state, HOLDING_STATES.includes(state)]
@@ -84,7 +117,9 @@ export const change = async (caller: Caller, id: string, input: BodyOf<typeof ap
   if ((turned && !APPOINTMENT_MOVES[before.state].includes(state)) || (moved && !holds)) {
     throw conflict('wrong_state', 'agenda.ended')
   }
-  const slot = moved ? notOver({ starts_at: after(before.starts_at, shift), ends_at: after(before.ends_at, shift) }) : {}
+  const slot = moved
+    ? notOver({ starts_at: after(before.starts_at, shift), ends_at: after(before.ends_at, shift) })
+    : {}
   const row = { ...before, ...slot, state }
   if (holds) {
     await AvailabilityService.requireFree(row.business_id, row, id)
@@ -94,7 +129,8 @@ export const change = async (caller: Caller, id: string, input: BodyOf<typeof ap
 
   const lead = await LeadService.find(row.business_id, row.lead_id)
   const values = { what: await describe(row), from: { instant: before.starts_at } }
-  const record = (key: Wording['key']): Promise<unknown> => ActivityService.add(lead, { kind: 'appointment', body: { key, values }, author: caller.member, record_id: id })
+  const record = (key: Wording['key']): Promise<unknown> =>
+    ActivityService.add(lead, { kind: 'appointment', body: { key, values }, author: caller.member, record_id: id })
   if (moved) {
     await record('agenda.moved')
   }

@@ -20,37 +20,77 @@ import { transact } from '@/utils/transaction'
 import { describe } from './appointmentTrail'
 import * as AvailabilityService from './AvailabilityService'
 
-type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string, vehicle_id?: string }
+type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string; vehicle_id?: string }
 
 /** Takes a free time, inside `transact`. `leadWith` writes the timeline entry, and gives the lead that it is for. */
-export const reserve = async (businessId: string, wanted: Wanted, leadWith: (entry: Entry) => Promise<LeadRow>): Promise<{ row: AppointmentRow, lead: LeadRow }> => {
+export const reserve = async (
+  businessId: string,
+  wanted: Wanted,
+  leadWith: (entry: Entry) => Promise<LeadRow>,
+): Promise<{ row: AppointmentRow; lead: LeadRow }> => {
   const fields = { _id: newId(), ...wanted, business_id: businessId, vehicle_id: wanted.vehicle_id ?? null }
   await AvailabilityService.requireFree(businessId, wanted)
-  if (wanted.vehicle_id && !await Vehicle.exists({ _id: wanted.vehicle_id, business_id: businessId, in_stock: true }).hint('_id_')) {
+  if (
+    wanted.vehicle_id &&
+    !(await Vehicle.exists({ _id: wanted.vehicle_id, business_id: businessId, in_stock: true }).hint('_id_'))
+  ) {
     throw invalid('vehicle_id', 'agenda.car_gone')
   }
-  const lead = await leadWith({ kind: 'appointment', body: { key: 'agenda.booked', values: { what: await describe(fields) } }, record_id: fields._id })
-  const row = (await Appointment.create({ ...fields, lead_id: lead._id, assigned_member_id: lead.assigned_member_id })).toObject()
-  await emit(businessId, 'appointment.new', { id: row._id, starts_at: row.starts_at.toISOString(), state: row.state }, row)
+  const lead = await leadWith({
+    kind: 'appointment',
+    body: { key: 'agenda.booked', values: { what: await describe(fields) } },
+    record_id: fields._id,
+  })
+  const row = (
+    await Appointment.create({ ...fields, lead_id: lead._id, assigned_member_id: lead.assigned_member_id })
+  ).toObject()
+  await emit(
+    businessId,
+    'appointment.new',
+    { id: row._id, starts_at: row.starts_at.toISOString(), state: row.state },
+    row,
+  )
   return { row, lead }
 }
 
 const tellTeam = async (business: BusinessRow, lead: LeadRow, what: Wording): Promise<void> => {
-  const team = (await MemberService.teamOf(business._id)).filter(({ _id, role }) => role === 'owner' || _id === lead.assigned_member_id)
+  const team = (await MemberService.teamOf(business._id)).filter(
+    ({ _id, role }) => role === 'owner' || _id === lead.assigned_member_id,
+  )
   const wording: Wording = { key: 'agenda.notice', values: { name: lead.name, what } }
   if (business.booking_notice_app) {
-    await NoticeService.send(business._id, team.map(({ _id }) => _id), { kind: 'appointment', wording, target: { screen: 'lead', id: lead._id }, lead })
+    await NoticeService.send(
+      business._id,
+      team.map(({ _id }) => _id),
+      { kind: 'appointment', wording, target: { screen: 'lead', id: lead._id }, lead },
+    )
   }
-  const values = { business: business.name, what, contact: LeadService.describe(lead), url: appUrl(`leads/${lead._id}`) }
+  const values = {
+    business: business.name,
+    what,
+    contact: LeadService.describe(lead),
+    url: appUrl(`leads/${lead._id}`),
+  }
   for (const member of business.booking_notice_email ? team : []) {
-    await MailService.queue(business, member, { subject: wording, text: [{ key: 'agenda.mail', values }], lead_ids: [lead._id] })
+    await MailService.queue(business, member, {
+      subject: wording,
+      text: [{ key: 'agenda.mail', values }],
+      lead_ids: [lead._id],
+    })
   }
 }
 
 /** A visitor's booking of one of the offered slots. The answer is the same whether or not their phone was known. */
-export const book = async (business: BusinessRow, input: BodyOf<typeof appointmentApi.book>): Promise<ResponseOf<typeof appointmentApi.book>> => {
+export const book = async (
+  business: BusinessRow,
+  input: BodyOf<typeof appointmentApi.book>,
+): Promise<ResponseOf<typeof appointmentApi.book>> => {
   const { name, phone, kind, vehicle_id } = input
-  const slot = slotStartingAt(await AvailabilityService.openingsOf(business._id), business.time_zone, new Date(input.starts_at))
+  const slot = slotStartingAt(
+    await AvailabilityService.openingsOf(business._id),
+    business.time_zone,
+    new Date(input.starts_at),
+  )
   if (!slot || !isInBookingWindow(slot.starts_at, now())) {
     throw invalid('starts_at', 'agenda.not_offered', BOOKING_WINDOW)
   }
@@ -60,10 +100,28 @@ export const book = async (business: BusinessRow, input: BodyOf<typeof appointme
     if (earlier && earlier.state !== 'cancelled') {
       return earlier
     }
-    const { row, lead } = await reserve(business._id, { ...slot, _id: earlier ? newId() : id, kind, vehicle_id }, (entry) =>
-      IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry, next_step: { key: 'agenda.step_confirm' }, notify: false }))
+    const { row, lead } = await reserve(
+      business._id,
+      { ...slot, _id: earlier ? newId() : id, kind, vehicle_id },
+      (entry) =>
+        IntakeService.receiveContact(business, {
+          name,
+          phone,
+          source: 'storefront',
+          vehicle_id,
+          entry,
+          next_step: { key: 'agenda.step_confirm' },
+          notify: false,
+        }),
+    )
     await tellTeam(business, lead, await describe(row))
     return row
   })
-  return { id: booked._id, kind, starts_at: booked.starts_at.toISOString(), ends_at: booked.ends_at.toISOString(), state: booked.state }
+  return {
+    id: booked._id,
+    kind,
+    starts_at: booked.starts_at.toISOString(),
+    ends_at: booked.ends_at.toISOString(),
+    state: booked.state,
+  }
 }

@@ -8,7 +8,12 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 
 /** An appointment in a few words: "Test drive (Toyota Corolla 2021) on Tue, Mar 2, 10:00". */
-export const describe = async ({ business_id, vehicle_id, kind, starts_at }: Pick<AppointmentRow, 'business_id' | 'vehicle_id' | 'kind' | 'starts_at'>): Promise<Wording> => {
+export const describe = async ({
+  business_id,
+  vehicle_id,
+  kind,
+  starts_at,
+}: Pick<AppointmentRow, 'business_id' | 'vehicle_id' | 'kind' | 'starts_at'>): Promise<Wording> => {
   const values = { kind: APPOINTMENT_KIND_NAMES[kind], at: { instant: starts_at } }
   const car = vehicle_id && (await VehicleService.summaries(business_id, [vehicle_id])).get(vehicle_id)
   return car ? { key: 'agenda.what_car', values: { ...values, car: car.title } } : { key: 'agenda.what', values }
@@ -25,6 +30,9 @@ const NEXT_STEPS: Record<AppointmentState, Key> = {
 /** Keeps the follow-up that a booking set in step with its appointment. One that a member set is left alone. */
 export const advanceFollowUp = async (lead: LeadRow, { state, ends_at }: AppointmentRow): Promise<void> => {
   if (stepIs(lead, Object.values(NEXT_STEPS))) {
-    await saveLead(lead, followUp(state === 'confirmed' ? ends_at : lead.next_action_at ?? now(), { key: NEXT_STEPS[state] }))
+    await saveLead(
+      lead,
+      followUp(state === 'confirmed' ? ends_at : (lead.next_action_at ?? now()), { key: NEXT_STEPS[state] }),
+    )
   }
 }

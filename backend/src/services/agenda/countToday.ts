@@ -7,5 +7,9 @@ import { now } from '@/utils/clock'
 export const countAppointmentsToday = (caller: Caller): Promise<number> => {
   const zone = caller.business.time_zone
   const { from, to } = dayRange(wallClockOf(now(), zone).date, zone)
-  return Appointment.countDocuments({ ...inSight(caller), starts_at: { $gte: from, $lt: to }, state: { $ne: 'cancelled' } }).hint('by_time')
+  return Appointment.countDocuments({
+    ...inSight(caller),
+    starts_at: { $gte: from, $lt: to },
+    state: { $ne: 'cancelled' },
+  }).hint('by_time')
 }

@@ -35,7 +35,10 @@ const presentWith = (lead: LeadContact, row: AppraisalRow): AppraisalView => ({
 })
 
 const presentAll = async ({ business }: Caller, rows: AppraisalRow[]): Promise<AppraisalView[]> => {
-  const leads = await contactsOf(business._id, rows.map(({ lead_id }) => lead_id))
+  const leads = await contactsOf(
+    business._id,
+    rows.map(({ lead_id }) => lead_id),
+  )
   return rows.flatMap((row) => {
     // Its lead can be erased between the two reads.
     const lead = leads.get(row.lead_id)
@@ -43,22 +46,36 @@ const presentAll = async ({ business }: Caller, rows: AppraisalRow[]): Promise<A
   })
 }
 
-const present = async (caller: Caller, row: AppraisalRow): Promise<AppraisalView> => found((await presentAll(caller, [row]))[0])
+const present = async (caller: Caller, row: AppraisalRow): Promise<AppraisalView> =>
+  found((await presentAll(caller, [row]))[0])
 
-const find = async (caller: Caller, id: string): Promise<AppraisalRow> => visible(caller, await Appraisal.findOne({ _id: id, ...inBusiness(caller) }).hint('_id_').lean())
+const find = async (caller: Caller, id: string): Promise<AppraisalRow> =>
+  visible(
+    caller,
+    await Appraisal.findOne({ _id: id, ...inBusiness(caller) })
+      .hint('_id_')
+      .lean(),
+  )
 
 /** One request. */
-export const read = async (caller: Caller, id: string): Promise<AppraisalView> => present(caller, await find(caller, id))
+export const read = async (caller: Caller, id: string): Promise<AppraisalView> =>
+  present(caller, await find(caller, id))
 
 /** A page of the requests of the caller's leads. */
-export const list = async (caller: Caller, { state, lead_id, ...query }: QueryOf<typeof appraisalApi.list>): Promise<Page<AppraisalView>> => {
+export const list = async (
+  caller: Caller,
+  { state, lead_id, ...query }: QueryOf<typeof appraisalApi.list>,
+): Promise<Page<AppraisalView>> => {
   const filter = { ...inSight(caller), ...(state && { state }), ...(lead_id && { lead_id }) }
   const { rows, next_cursor } = await pageOf(Appraisal, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
 /** A visitor's car, to sell or to trade in. The answer is the same whether or not their phone was known. */
-export const submit = (business: BusinessRow, form: BodyOf<typeof appraisalApi.submit>): Promise<ResponseOf<typeof appraisalApi.submit>> =>
+export const submit = (
+  business: BusinessRow,
+  form: BodyOf<typeof appraisalApi.submit>,
+): Promise<ResponseOf<typeof appraisalApi.submit>> =>
   transact(business._id, async () => {
     const { name, phone, client_id, ...input } = form
     const id = idOfForm(business._id, form)
@@ -76,9 +93,21 @@ export const submit = (business: BusinessRow, form: BodyOf<typeof appraisalApi.s
       next_step: { key: 'appraisals.step', values },
       notify: false,
     })
-    const { state } = await Appraisal.create({ ...input, _id: id, business_id: business._id, lead_id: lead._id, assigned_member_id: lead.assigned_member_id, photo_keys })
+    const { state } = await Appraisal.create({
+      ...input,
+      _id: id,
+      business_id: business._id,
+      lead_id: lead._id,
+      assigned_member_id: lead.assigned_member_id,
+      photo_keys,
+    })
     const wording: Wording = { key: 'appraisals.notice', values: { ...values, name: lead.name } }
-    await NoticeService.send(business._id, [lead.assigned_member_id], { kind: 'appraisal', wording, target: { screen: 'appraisal', id }, lead })
+    await NoticeService.send(business._id, [lead.assigned_member_id], {
+      kind: 'appraisal',
+      wording,
+      target: { screen: 'appraisal', id },
+      lead,
+    })
     await emit(business._id, 'appraisal.changed', { id }, lead)
     return { id, state }
   })
@@ -92,7 +121,11 @@ const stateAfter = ({ state }: AppraisalRow, offer: number | null | undefined): 
 }
 
 /** Sets the offered value or the state, each on the lead's timeline. */
-export const change = async (caller: Caller, id: string, input: BodyOf<typeof appraisalApi.change>): Promise<AppraisalView> => {
+export const change = async (
+  caller: Caller,
+  id: string,
+  input: BodyOf<typeof appraisalApi.change>,
+): Promise<AppraisalView> => {
   const before = await find(caller, id)
   const { offered_cents = before.offered_cents, state = stateAfter(before, input.offered_cents) } = input
   if (state === 'offered' && offered_cents === null) {
@@ -102,17 +135,27 @@ export const change = async (caller: Caller, id: string, input: BodyOf<typeof ap
   await emit(before.business_id, 'appraisal.changed', { id }, before)
 
   const steps = new Set([
-    offered_cents !== before.offered_cents && (offered_cents === null ? 'withdrawn' as const : 'offered' as const),
+    offered_cents !== before.offered_cents && (offered_cents === null ? ('withdrawn' as const) : ('offered' as const)),
     state !== before.state && state,
   ])
   const lead = await LeadService.find(before.business_id, before.lead_id)
   const values = { car: vehicleTitle(before), value: { cents: offered_cents ?? 0 } }
   for (const step of [...steps].filter((taken) => taken !== false)) {
-    await ActivityService.add(lead, { kind: 'appraisal', body: { key: `appraisals.${step}`, values }, author: caller.member, record_id: id })
+    await ActivityService.add(lead, {
+      kind: 'appraisal',
+      body: { key: `appraisals.${step}`, values },
+      author: caller.member,
+      record_id: id,
+    })
   }
   const note = lead.next_action_note
   // The follow-up that asked for this offer is met; it stays due, since the customer has yet to hear it.
-  if (state === 'offered' && typeof note === 'object' && note?.key === 'appraisals.step' && note.values?.car === values.car) {
+  if (
+    state === 'offered' &&
+    typeof note === 'object' &&
+    note?.key === 'appraisals.step' &&
+    note.values?.car === values.car
+  ) {
     await saveLead(lead, { next_action_note: { key: 'appraisals.step_after', values } })
   }
   return present(caller, { ...before, offered_cents, state })

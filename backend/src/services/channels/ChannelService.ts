@@ -14,21 +14,34 @@ import { sameSecret, unseal } from '@/utils/secrets'
 const cache = createCache<ChannelRow[]>({ outdatedBy: ['channel.state'], capacity: 2000 })
 
 /** A business's five channels, in the order of their kinds. */
-export const allOf = (businessId: string): Promise<ChannelRow[]> => cache(businessId, '', async () =>
-  (await Channel.find({ business_id: businessId }).lean()).sort((one, other) => CHANNEL_KINDS.indexOf(one.kind) - CHANNEL_KINDS.indexOf(other.kind)))
+export const allOf = (businessId: string): Promise<ChannelRow[]> =>
+  cache(businessId, '', async () =>
+    (await Channel.find({ business_id: businessId }).lean()).sort(
+      (one, other) => CHANNEL_KINDS.indexOf(one.kind) - CHANNEL_KINDS.indexOf(other.kind),
+    ),
+  )
 
 /** One of a business's channels as it is stored this instant, or 404. */
-export const find = async (businessId: string, id: string): Promise<ChannelRow> => found(await Channel.findOne({ _id: id, business_id: businessId }).lean())
+export const find = async (businessId: string, id: string): Promise<ChannelRow> =>
+  found(await Channel.findOne({ _id: id, business_id: businessId }).lean())
 
 /** A business's channel of one kind. */
-export const ofKind = async (businessId: string, kind: ChannelKind): Promise<ChannelRow> => found(await Channel.findOne({ business_id: businessId, kind }).lean())
+export const ofKind = async (businessId: string, kind: ChannelKind): Promise<ChannelRow> =>
+  found(await Channel.findOne({ business_id: businessId, kind }).lean())
 
 /** What a channel is called: the owner's label, else its kind's name. */
 export const nameOf = ({ label, kind }: ChannelRow): Wording | string => label || { key: `channels.${kind}` }
 
 /** Why nothing can go out on a channel that is not connected. */
 export const outageOf = (channel: ChannelRow): Failure => {
-  const error_code = ({ connected: 'disconnected', disconnected: 'disconnected', error: 'access_lost', unavailable: 'plan_locked' } as const)[channel.state]
+  const error_code = (
+    {
+      connected: 'disconnected',
+      disconnected: 'disconnected',
+      error: 'access_lost',
+      unavailable: 'plan_locked',
+    } as const
+  )[channel.state]
   return { error_code, error: { key: `channels.${error_code}`, values: { channel: nameOf(channel) } } }
 }
 
@@ -54,25 +67,36 @@ export const authenticate = async (id: string, secret: string): Promise<ChannelR
 }
 
 /** A channel as other records show it. */
-export const summarize = (reader: Reader, channel: ChannelRow): ChannelSummary =>
-  ({ id: channel._id, kind: channel.kind, label: word(reader, nameOf(channel)), mode: channel.connection?.mode ?? null, state: channel.state })
+export const summarize = (reader: Reader, channel: ChannelRow): ChannelSummary => ({
+  id: channel._id,
+  kind: channel.kind,
+  label: word(reader, nameOf(channel)),
+  mode: channel.connection?.mode ?? null,
+  state: channel.state,
+})
 
 /** Matches the Stories that an outage of a channel stopped, and that are neither restored nor dismissed. */
-export const stoppedStories = ({ _id, business_id }: ChannelRow): object =>
-  ({ business_id, channel_id: _id, state: 'failed', dismissed: false, error_code: { $in: OUTAGES } })
+export const stoppedStories = ({ _id, business_id }: ChannelRow): object => ({
+  business_id,
+  channel_id: _id,
+  state: 'failed',
+  dismissed: false,
+  error_code: { $in: OUTAGES },
+})
 
 /** How many Stories an outage of a channel would stop. */
 export const countScheduled = async ({ _id, business_id, kind }: ChannelRow): Promise<number> =>
-  (isSocial(kind) ? Story.countDocuments({ business_id, channel_id: _id, state: 'scheduled' }).hint('channel') : 0)
+  isSocial(kind) ? Story.countDocuments({ business_id, channel_id: _id, state: 'scheduled' }).hint('channel') : 0
 
 type StoryCounts = Pick<ChannelView, 'scheduled_stories' | 'stopped_stories'>
 
 const storyCounts = createCache<StoryCounts>({ outdatedBy: ['story.state', 'stories.changed'], capacity: 5000 })
 
-const countStories = (channel: ChannelRow): Promise<StoryCounts> => storyCounts(channel.business_id, channel._id, async () => ({
-  scheduled_stories: await countScheduled(channel),
-  stopped_stories: isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)).hint('channel') : 0,
-}))
+const countStories = (channel: ChannelRow): Promise<StoryCounts> =>
+  storyCounts(channel.business_id, channel._id, async () => ({
+    scheduled_stories: await countScheduled(channel),
+    stopped_stories: isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)).hint('channel') : 0,
+  }))
 
 /** A channel as its team sees it. */
 export const present = async (caller: Caller, channel: ChannelRow): Promise<ChannelView> => {
@@ -86,10 +110,12 @@ export const present = async (caller: Caller, channel: ChannelRow): Promise<Chan
     external_account: channel.external_account,
     last_error: channel.last_error && word(caller, channel.last_error),
     checked_at: isoOrNull(channel.checked_at),
-    ...await countStories(channel),
+    ...(await countStories(channel)),
   }
 }
 
 /** The five channels. */
-export const list = async (caller: Caller): Promise<Page<ChannelView>> =>
-  ({ items: await Promise.all((await allOf(caller.business._id)).map((channel) => present(caller, channel))), next_cursor: null })
+export const list = async (caller: Caller): Promise<Page<ChannelView>> => ({
+  items: await Promise.all((await allOf(caller.business._id)).map((channel) => present(caller, channel))),
+  next_cursor: null,
+})

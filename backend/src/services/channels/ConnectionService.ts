@@ -59,7 +59,14 @@ export const connect = async (caller: Caller, id: string, wish: Wish, commit: Co
   }
   return commit(async () => {
     const before = await findUnlocked(caller, id)
-    const change = { state: 'connected', label: wish.label ?? before.label, connection, external_account, last_error: null, checked_at: now() } as const
+    const change = {
+      state: 'connected',
+      label: wish.label ?? before.label,
+      connection,
+      external_account,
+      last_error: null,
+      checked_at: now(),
+    } as const
     return ChannelService.present(caller, await saveChannel(before, change))
   })
 }
@@ -70,13 +77,22 @@ export const disconnect = async (caller: Caller, id: string, commit: Commit): Pr
   return commit(async () => {
     const before = await ChannelService.find(caller.business._id, id)
     const state = before.state === 'unavailable' ? before.state : 'disconnected'
-    return ChannelService.present(caller, await saveChannel(before, { state, connection: null, external_account: null, last_error: null, checked_at: null }))
+    return ChannelService.present(
+      caller,
+      await saveChannel(before, {
+        state,
+        connection: null,
+        external_account: null,
+        last_error: null,
+        checked_at: null,
+      }),
+    )
   })
 }
 
 /** Asks a channel's provider whether it works, and gives the write that records the answer. Only a denial puts it in error. */
 const examine = async ({ _id, business_id, connection, state }: ChannelRow): Promise<() => Promise<ChannelRow>> => {
-  const answer = connection && await orFault(driverOf(connection).status())
+  const answer = connection && (await orFault(driverOf(connection).status()))
   const found = (): Partial<ChannelRow> => {
     if (!(answer instanceof ChannelFault)) {
       return { state: 'connected', external_account: answer, last_error: null }
@@ -86,7 +102,9 @@ const examine = async ({ _id, business_id, connection, state }: ChannelRow): Pro
   return async () => {
     const channel = await ChannelService.find(business_id, _id)
     // A post that was denied while the answer was on its way is the later word.
-    return connection && stillUses(channel, connection) && channel.state === state ? saveChannel(channel, { ...found(), checked_at: now() }) : channel
+    return connection && stillUses(channel, connection) && channel.state === state
+      ? saveChannel(channel, { ...found(), checked_at: now() })
+      : channel
   }
 }
 

@@ -11,15 +11,15 @@ import { loseAccess } from './channelWrites'
 import { ask, type Look, nextLook, wayBack } from './doubt'
 
 type Setback =
-  | { kind: 'retry', progress: { tries: number, error: Wording, run_at: Date, unanswered?: boolean } }
-  | { kind: 'failed', progress: Failure & Look }
+  | { kind: 'retry'; progress: { tries: number; error: Wording; run_at: Date; unanswered?: boolean } }
+  | { kind: 'failed'; progress: Failure & Look }
 
 /** What came of a try. `progress` is what the row's job then writes, beside its own state. */
 export type Outcome =
-  | { kind: 'done', progress: Partial<DeliveryRow> }
-  | { kind: 'by_hand', progress: Partial<DeliveryRow> }
+  | { kind: 'done'; progress: Partial<DeliveryRow> }
+  | { kind: 'by_hand'; progress: Partial<DeliveryRow> }
   | Setback
-    /** Write nothing: the row's next job is set already, as by a change that came before anything was sent. */
+  /** Write nothing: the row's next job is set already, as by a change that came before anything was sent. */
   | { kind: 'nothing' }
 
 export interface Delivery<Row, Name extends Shelf> {
@@ -28,24 +28,37 @@ export interface Delivery<Row, Name extends Shelf> {
   channel: ChannelRow
   shelf: Name
   /** Called just before sending, so that nothing stale goes out. `marks` are written with the record of the attempt. */
-  prepare: (through: Connection) => Promise<{ parcel: Parcels[Name], marks?: Partial<Row> }>
+  prepare: (through: Connection) => Promise<{ parcel: Parcels[Name]; marks?: Partial<Row> }>
 }
 
 /** Matches a row only while nothing has overtaken the job that read it. */
-export const unchanged = (row: DeliveryRow): { _id: string, lease: string | null, edition: number } => ({ ...stillLeased(row), edition: row.edition })
+export const unchanged = (row: DeliveryRow): { _id: string; lease: string | null; edition: number } => ({
+  ...stillLeased(row),
+  edition: row.edition,
+})
 
-const done = (external_id: string | null, sent_through: Connection | null): Outcome => ({ kind: 'done', progress: { ...FRESH_START, external_id, sent_through, run_at: null } })
+const done = (external_id: string | null, sent_through: Connection | null): Outcome => ({
+  kind: 'done',
+  progress: { ...FRESH_START, external_id, sent_through, run_at: null },
+})
 const byHand = (): Outcome => ({ kind: 'by_hand', progress: { ...FRESH_START, run_at: null } })
 const failed = (failure: Failure): Setback => ({ kind: 'failed', progress: { ...failure, run_at: null } })
 
-const setback = async (row: DeliveryRow, channel: ChannelRow, through: Connection, { kind, reason }: ChannelFault): Promise<Setback> => {
-  const inError = kind === 'denied' && await loseAccess(channel, through, reason)
+const setback = async (
+  row: DeliveryRow,
+  channel: ChannelRow,
+  through: Connection,
+  { kind, reason }: ChannelFault,
+): Promise<Setback> => {
+  const inError = kind === 'denied' && (await loseAccess(channel, through, reason))
   if (inError) {
     return failed(ChannelService.outageOf(inError))
   }
   const final = kind === 'refused' || kind === 'unsupported'
   const run_at = final ? null : nextRetryAt(row.tries + 1, now())
-  return run_at ? { kind: 'retry', progress: { tries: row.tries + 1, error: reason, run_at } } : failed({ error: reason, error_code: final ? 'refused' : 'unreachable' })
+  return run_at
+    ? { kind: 'retry', progress: { tries: row.tries + 1, error: reason, run_at } }
+    : failed({ error: reason, error_code: final ? 'refused' : 'unreachable' })
 }
 
 /** Settles the doubt about an earlier attempt. Null means that it is safe to send. */
@@ -56,7 +69,12 @@ const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf):
   let through = wayBack(row.sent_through, channel)
   let answer = await ask(row, channel, shelf)
   // A provider that the channel has left may never answer again. Once that is plain, its successor speaks for it.
-  if (answer instanceof ChannelFault && channel.connection && through !== channel.connection && (answer.kind !== 'passing' || !nextRetryAt(row.tries + 1, now()))) {
+  if (
+    answer instanceof ChannelFault &&
+    channel.connection &&
+    through !== channel.connection &&
+    (answer.kind !== 'passing' || !nextRetryAt(row.tries + 1, now()))
+  ) {
     through = channel.connection
     answer = await orFault(driverOf(through).find(shelf, row._id))
   }
@@ -68,18 +86,35 @@ const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf):
     return null
   }
   const outcome = await setback(row, channel, through, answer)
-  return outcome.kind === 'retry' ? outcome : { ...outcome, progress: { ...outcome.progress, ...nextLook({ ...row, tries: 0 }, answer) } }
+  return outcome.kind === 'retry'
+    ? outcome
+    : { ...outcome, progress: { ...outcome.progress, ...nextLook({ ...row, tries: 0 }, answer) } }
 }
 
 /** Makes a call, and says where it went. When it fails at an ad's former address and the channel's present one has that ad, the provider has only moved. */
-const reach = async <Answer>(id: string, { connection }: ChannelRow, through: Connection, call: (driver: Driver) => Promise<Answer>): Promise<[Answer | ChannelFault, Connection]> => {
+const reach = async <Answer>(
+  id: string,
+  { connection }: ChannelRow,
+  through: Connection,
+  call: (driver: Driver) => Promise<Answer>,
+): Promise<[Answer | ChannelFault, Connection]> => {
   const answer = await orFault(call(driverOf(through)))
-  const moved = answer instanceof ChannelFault && connection && connection !== through && typeof await orFault(driverOf(connection).find('listings', id)) === 'string'
+  const moved =
+    answer instanceof ChannelFault &&
+    connection &&
+    connection !== through &&
+    typeof (await orFault(driverOf(connection).find('listings', id))) === 'string'
   return moved ? [await orFault(call(driverOf(connection))), connection] : [answer, through]
 }
 
 /** What follows an attempt that did not succeed. Straight after the last one, the provider is asked whether it went live. */
-const afterFault = async (tried: DeliveryRow, channel: ChannelRow, shelf: Shelf, through: Connection, fault: ChannelFault): Promise<Outcome> => {
+const afterFault = async (
+  tried: DeliveryRow,
+  channel: ChannelRow,
+  shelf: Shelf,
+  through: Connection,
+  fault: ChannelFault,
+): Promise<Outcome> => {
   const { unanswered } = fault
   const outcome = await setback(tried, channel, through, fault)
   if (outcome.kind === 'retry') {
@@ -87,14 +122,22 @@ const afterFault = async (tried: DeliveryRow, channel: ChannelRow, shelf: Shelf,
   }
   const row = { ...tried, sent_through: through, unanswered, tries: 0 }
   const lastWord = fault.kind === 'denied' ? fault : await ask(row, channel, shelf)
-  return typeof lastWord === 'string' ? done(lastWord, through) : { ...outcome, progress: { ...outcome.progress, unanswered, ...nextLook(row, lastWord) } }
+  return typeof lastWord === 'string'
+    ? done(lastWord, through)
+    : { ...outcome, progress: { ...outcome.progress, unanswered, ...nextLook(row, lastWord) } }
 }
 
 /**
  * One try at sending a Story, an ad or a message, from its job. Never twice: the attempt is recorded before it is sent,
  * and after one whose outcome is unknown the provider is asked first. A row that is known to be live is sent again as an update.
  */
-export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({ model, row, channel, shelf, prepare }: Delivery<Row, Name>): Promise<Outcome> => {
+export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({
+  model,
+  row,
+  channel,
+  shelf,
+  prepare,
+}: Delivery<Row, Name>): Promise<Outcome> => {
   const settled = await settleDoubt(row, channel, shelf)
   if (settled) {
     return settled
@@ -104,7 +147,11 @@ export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({ mod
   }
   const sent_through = row.external_id && row.sent_through ? wayBack(row.sent_through, channel) : channel.connection
   const { parcel, marks } = await prepare(sent_through)
-  const { matchedCount } = await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), { ...marks, sent_through, unanswered: true })
+  const { matchedCount } = await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), {
+    ...marks,
+    sent_through,
+    unanswered: true,
+  })
   if (matchedCount === 0) {
     return { kind: 'nothing' }
   }
@@ -117,7 +164,12 @@ export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({ mod
 }
 
 /** The job of a row that has failed: it sends nothing, and is `done` if its last attempt proves live. */
-export const lookAgain = async <Row extends DeliveryRow>({ model, row, channel, shelf }: Omit<Delivery<Row, Shelf>, 'prepare'>): Promise<Outcome> => {
+export const lookAgain = async <Row extends DeliveryRow>({
+  model,
+  row,
+  channel,
+  shelf,
+}: Omit<Delivery<Row, Shelf>, 'prepare'>): Promise<Outcome> => {
   const answer = await ask(row, channel, shelf)
   if (typeof answer === 'string') {
     return done(answer, row.sent_through)
@@ -132,10 +184,16 @@ export const withdraw = async (row: DeliveryRow, channel: ChannelRow): Promise<O
   if (!row.sent_through) {
     return gone
   }
-  const [answer, through] = await reach(row._id, channel, wayBack(row.sent_through, channel), (driver) => driver.remove(row._id))
+  const [answer, through] = await reach(row._id, channel, wayBack(row.sent_through, channel), (driver) =>
+    driver.remove(row._id),
+  )
   if (!(answer instanceof ChannelFault)) {
     return answer === BY_HAND ? byHand() : gone
   }
   const outcome = await setback(row, channel, through, answer)
-  return outcome.kind === 'failed' && answer.kind !== 'denied' && await orFault(driverOf(through).find('listings', row._id)) === null ? gone : outcome
+  return outcome.kind === 'failed' &&
+    answer.kind !== 'denied' &&
+    (await orFault(driverOf(through).find('listings', row._id))) === null
+    ? gone
+    : outcome
 }

@@ -17,7 +17,12 @@ import * as ChannelService from './ChannelService'
 /** News of one kind within this time shares a notice. */
 const TOGETHER = 10 * MINUTE
 
-const PATHS = { story: 'stories/', failed_stories: 'stories?filter=failed', publications: 'publications', integrations: 'integrations' }
+const PATHS = {
+  story: 'stories/',
+  failed_stories: 'stories?filter=failed',
+  publications: 'publications',
+  integrations: 'integrations',
+}
 
 export interface Alert extends Pick<NoticeService.Notice, 'kind' | 'wording'> {
   target: NoticeTarget & { screen: keyof typeof PATHS }
@@ -34,34 +39,70 @@ export interface Gathered extends Alert {
 }
 
 /** The values by which a text names a car on a channel. */
-export const naming = (car: VehicleRow, channel: ChannelRow): Values => ({ car: vehicleTitle(car), channel: ChannelService.nameOf(channel) })
+export const naming = (car: VehicleRow, channel: ChannelRow): Values => ({
+  car: vehicleTitle(car),
+  channel: ChannelService.nameOf(channel),
+})
 
 const tell = async (businessId: string, members: MemberRow[], { letter, ...notice }: Alert): Promise<void> => {
   const business = await BusinessService.byId(businessId)
-  const link: Wording = { key: 'channels.open_app', values: { url: appUrl(PATHS[notice.target.screen] + (notice.target.id ?? '')) } }
-  await NoticeService.send(businessId, members.map(({ _id }) => _id), notice)
+  const link: Wording = {
+    key: 'channels.open_app',
+    values: { url: appUrl(PATHS[notice.target.screen] + (notice.target.id ?? '')) },
+  }
+  await NoticeService.send(
+    businessId,
+    members.map(({ _id }) => _id),
+    notice,
+  )
   for (const member of members) {
-    await MailService.queue(business, member, { subject: notice.wording, ...letter, text: [notice.wording, ...letter?.text ?? [], link] })
+    await MailService.queue(business, member, {
+      subject: notice.wording,
+      ...letter,
+      text: [notice.wording, ...(letter?.text ?? []), link],
+    })
   }
 }
 
 /** Tells the owners, in the inbox, live and by e-mail. */
-export const alert = async (businessId: string, news: Alert): Promise<void> => tell(businessId, await MemberService.ownersOf(businessId), news)
+export const alert = async (businessId: string, news: Alert): Promise<void> =>
+  tell(businessId, await MemberService.ownersOf(businessId), news)
 
 /** Asks one member, in the same three ways, to do something by hand. */
 export const remind = async (businessId: string, memberId: string, news: Alert): Promise<void> =>
-  tell(businessId, (await MemberService.teamOf(businessId)).filter(({ _id }) => _id === memberId), news)
+  tell(
+    businessId,
+    (await MemberService.teamOf(businessId)).filter(({ _id }) => _id === memberId),
+    news,
+  )
 
 /** Tells the owners and the `makers` of what became of some posts. Whoever has just been told of the same kind sees that notice's count grow instead. */
-export const alertTogether = async (businessId: string, makers: string[], { count, many, list, ...news }: Gathered): Promise<void> => {
-  const several = (total: number): Pick<Alert, 'wording' | 'target'> => ({ wording: { key: many, values: { count: total } }, target: { screen: list } })
-  for (const member of (await MemberService.teamOf(businessId)).filter(({ _id, role }) => role === 'owner' || makers.includes(_id))) {
-    const recent = await Notification.findOne({ business_id: businessId, member_id: member._id, created_at: { $gt: after(now(), -TOGETHER) }, kind: news.kind }).lean()
+export const alertTogether = async (
+  businessId: string,
+  makers: string[],
+  { count, many, list, ...news }: Gathered,
+): Promise<void> => {
+  const several = (total: number): Pick<Alert, 'wording' | 'target'> => ({
+    wording: { key: many, values: { count: total } },
+    target: { screen: list },
+  })
+  for (const member of (await MemberService.teamOf(businessId)).filter(
+    ({ _id, role }) => role === 'owner' || makers.includes(_id),
+  )) {
+    const recent = await Notification.findOne({
+      business_id: businessId,
+      member_id: member._id,
+      created_at: { $gt: after(now(), -TOGETHER) },
+      kind: news.kind,
+    }).lean()
     if (!recent) {
       await tell(businessId, [member], { ...news, ...(count > 1 && several(count)) })
       continue
     }
-    await Notification.updateOne({ _id: recent._id }, { ...several(Number(recent.wording.values?.count ?? 1) + count), read: false })
+    await Notification.updateOne(
+      { _id: recent._id },
+      { ...several(Number(recent.wording.values?.count ?? 1) + count), read: false },
+    )
     if (recent.read) {
       await emit(businessId, 'notification.new', { id: recent._id }, { member_id: member._id })
     }

@@ -8,7 +8,13 @@ import { saveChannel } from './channelWrites'
 /** A business has one channel of each kind, which its plan locks and unlocks. */
 const channelReactions: Reactions = {
   businessCreated: ({ _id, plan }) =>
-    Channel.insertMany(CHANNEL_KINDS.map((kind) => ({ business_id: _id, kind, state: planIncludes(plan, kind) ? 'disconnected' : 'unavailable' }))),
+    Channel.insertMany(
+      CHANNEL_KINDS.map((kind) => ({
+        business_id: _id,
+        kind,
+        state: planIncludes(plan, kind) ? 'disconnected' : 'unavailable',
+      })),
+    ),
 
   businessChanged: async (before, { _id, plan }) => {
     for (const channel of before.plan === plan ? [] : await ChannelService.allOf(_id)) {

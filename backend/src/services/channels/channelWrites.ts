@@ -9,11 +9,16 @@ import * as ChannelService from './ChannelService'
 import { alert } from './alerts'
 
 const tellOfOutage = async (channel: ChannelRow, count: number): Promise<void> => {
-  const cause: Wording = channel.state === 'error'
-    ? { key: 'channels.reconnect_first', values: { channel: ChannelService.nameOf(channel) } }
-    : ChannelService.outageOf(channel).error
+  const cause: Wording =
+    channel.state === 'error'
+      ? { key: 'channels.reconnect_first', values: { channel: ChannelService.nameOf(channel) } }
+      : ChannelService.outageOf(channel).error
   if (count > 0) {
-    await alert(channel.business_id, { kind: 'stories_stopped', wording: { key: 'channels.stories_stopped', values: { cause, count } }, target: { screen: 'failed_stories' } })
+    await alert(channel.business_id, {
+      kind: 'stories_stopped',
+      wording: { key: 'channels.stories_stopped', values: { cause, count } },
+      target: { screen: 'failed_stories' },
+    })
   } else if (channel.state === 'error') {
     await alert(channel.business_id, { kind: 'channel_error', wording: cause, target: { screen: 'integrations' } })
   }
@@ -22,7 +27,10 @@ const tellOfOutage = async (channel: ChannelRow, count: number): Promise<void> =
 /** The one way in which a channel is written. When it stops working, what waits on it fails at once and the owners get one notice. */
 export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow>): Promise<ChannelRow> => {
   const channel = { ...before, ...change }
-  const run_at = channel.state === 'connected' && channel.connection?.mode === 'connector' ? change.run_at ?? after(now(), HOUR) : null
+  const run_at =
+    channel.state === 'connected' && channel.connection?.mode === 'connector'
+      ? (change.run_at ?? after(now(), HOUR))
+      : null
   await Channel.updateOne({ _id: channel._id }, { ...change, run_at })
   if (before.state === 'connected' && channel.state !== 'connected') {
     await tellOfOutage(channel, await ChannelService.countScheduled(channel))
@@ -36,13 +44,21 @@ export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow
 
 /** Whether a channel still has the very connection that a call went through, and its plan allows it. */
 export const stillUses = ({ connection, state }: ChannelRow, used: Connection): boolean =>
-  state !== 'unavailable' && connection?.mode === 'connector' && used.mode === 'connector' && connection.secret === used.secret
+  state !== 'unavailable' &&
+  connection?.mode === 'connector' &&
+  used.mode === 'connector' &&
+  connection.secret === used.secret
 
 /** Puts a channel in error because its provider denied a call. Gives null when it has been connected anew since, or disconnected. */
-export const loseAccess = ({ _id, business_id }: ChannelRow, used: Connection, reason: Wording): Promise<ChannelRow | null> => transact(business_id, async () => {
-  const channel = await ChannelService.find(business_id, _id)
-  if (!stillUses(channel, used)) {
-    return null
-  }
-  return channel.state === 'error' ? channel : saveChannel(channel, { state: 'error', last_error: reason })
-})
+export const loseAccess = (
+  { _id, business_id }: ChannelRow,
+  used: Connection,
+  reason: Wording,
+): Promise<ChannelRow | null> =>
+  transact(business_id, async () => {
+    const channel = await ChannelService.find(business_id, _id)
+    if (!stillUses(channel, used)) {
+      return null
+    }
+    return channel.state === 'error' ? channel : saveChannel(channel, { state: 'error', last_error: reason })
+  })

@@ -17,13 +17,19 @@ export const inDoubt = (row: DeliveryRow): boolean => row.sent_through?.mode ===
 export const IN_DOUBT = { 'sent_through.mode': 'connector', external_id: null } as const
 
 /** The way to where a row was sent: by the channel's newer secret, if it still leads there. */
-export const wayBack = (sent: Connection, { connection }: ChannelRow): Connection => (connection && samePlace(sent, connection) ? connection : sent)
+export const wayBack = (sent: Connection, { connection }: ChannelRow): Connection =>
+  connection && samePlace(sent, connection) ? connection : sent
 
 /** Asks the provider that an attempt went to, even if the channel has left it since. Gives its id if it is live, else null. */
-export const ask = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf): Promise<string | null | ChannelFault> =>
-  (row.sent_through && inDoubt(row) ? orFault(driverOf(wayBack(row.sent_through, channel)).find(shelf, row._id)) : null)
+export const ask = async (
+  row: DeliveryRow,
+  channel: ChannelRow,
+  shelf: Shelf,
+): Promise<string | null | ChannelFault> =>
+  row.sent_through && inDoubt(row) ? orFault(driverOf(wayBack(row.sent_through, channel)).find(shelf, row._id)) : null
 
 /** The next look after an answer other than "live": by the rule of retries after a fault, and otherwise at most one more. */
-export const nextLook = (row: DeliveryRow, answer: null | ChannelFault): Look => (answer
-  ? { tries: row.tries + 1, run_at: answer.kind === 'passing' ? nextRetryAt(row.tries + 1, now()) : null }
-  : { unanswered: false, run_at: inDoubt(row) && row.unanswered ? after(now(), SECOND_LOOK) : null })
+export const nextLook = (row: DeliveryRow, answer: null | ChannelFault): Look =>
+  answer
+    ? { tries: row.tries + 1, run_at: answer.kind === 'passing' ? nextRetryAt(row.tries + 1, now()) : null }
+    : { unanswered: false, run_at: inDoubt(row) && row.unanswered ? after(now(), SECOND_LOOK) : null }

@@ -6,7 +6,7 @@ import type { Caller } from '@/services/core/scope'
 
 /** A business's settings; off until it saves some. */
 export const read = async (business_id: string): Promise<ChatbotView> => {
-  const { _id, ...settings } = await Chatbot.findById(business_id).lean() ?? new Chatbot().toObject()
+  const { _id, ...settings } = (await Chatbot.findById(business_id).lean()) ?? new Chatbot().toObject()
   return { business_id, ...settings }
 }
 
@@ -20,5 +20,6 @@ export const save = async ({ business }: Caller, settings: Omit<ChatbotView, 'bu
 }
 
 export const reactions: Reactions = {
-  memberRemoved: (_caller, member, successor) => Chatbot.updateOne({ _id: member.business_id, handoff_member_id: member._id }, { handoff_member_id: successor._id }),
+  memberRemoved: (_caller, member, successor) =>
+    Chatbot.updateOne({ _id: member.business_id, handoff_member_id: member._id }, { handoff_member_id: successor._id }),
 }

@@ -27,19 +27,38 @@ type Say = (text: Wording | string, image?: string) => Promise<unknown>
 
 /** What the bot has heard from a phone so far; null once it has handed over, or a member has answered. */
 const heardFrom = async (business: BusinessRow, phone: string): Promise<string[] | null> => {
-  const conversation = await Conversation.findOne({ business_id: business._id, handle: LeadService.readPhone(business, phone, 'from') }).lean()
+  const conversation = await Conversation.findOne({
+    business_id: business._id,
+    handle: LeadService.readPhone(business, phone, 'from'),
+  }).lean()
   if (!conversation) {
     return []
   }
   const talk = await BotTalk.findById(conversation._id).lean()
-  return talk?.handed_off || await Message.exists({ ...within(conversation), sender_kind: 'member' }) ? null : talk?.heard ?? []
+  return talk?.handed_off || (await Message.exists({ ...within(conversation), sender_kind: 'member' }))
+    ? null
+    : (talk?.heard ?? [])
 }
 
 const matchingCars = async ({ _id }: BusinessRow, heard: string[]): Promise<VehicleRow[]> => {
-  const affordable = { business_id: _id, in_stock: true, status: 'available', price_cents: { $lte: budgetOf(heard) ?? Infinity } } as const
-  const terms = queryTerms(heard.join(' ')).filter((term) => term.length > 1).slice(0, MOST_TERMS)
-  const named = await Vehicle.find({ ...affordable, public_terms: { $in: terms } }).hint('public_search').limit(MOST_WEIGHED).lean()
-  const newest = await Vehicle.find({ ...affordable, _id: { $nin: named.map((car) => car._id) } }).sort({ created_at: -1 }).hint('in_stock').limit(MOST_WEIGHED).lean()
+  const affordable = {
+    business_id: _id,
+    in_stock: true,
+    status: 'available',
+    price_cents: { $lte: budgetOf(heard) ?? Infinity },
+  } as const
+  const terms = queryTerms(heard.join(' '))
+    .filter((term) => term.length > 1)
+    .slice(0, MOST_TERMS)
+  const named = await Vehicle.find({ ...affordable, public_terms: { $in: terms } })
+    .hint('public_search')
+    .limit(MOST_WEIGHED)
+    .lean()
+  const newest = await Vehicle.find({ ...affordable, _id: { $nin: named.map((car) => car._id) } })
+    .sort({ created_at: -1 })
+    .hint('in_stock')
+    .limit(MOST_WEIGHED)
+    .lean()
   return carsFor(heard, [...named, ...newest])
 }
 
@@ -48,12 +67,21 @@ const showCars = async (business: BusinessRow, cars: VehicleRow[], say: Say): Pr
     await say({ key: 'chatbot.no_car', values: { link: storefrontUrl(business.slug) } })
   }
   for (const car of cars) {
-    const values = { title: vehicleTitle(car), price: { cents: car.price_cents }, link: vehicleUrl(business.slug, car._id) }
+    const values = {
+      title: vehicleTitle(car),
+      price: { cents: car.price_cents },
+      link: vehicleUrl(business.slug, car._id),
+    }
     await say({ key: 'chatbot.car', values }, car.photo_keys[0] && mediaUrl(car.photo_keys[0], 'vehicle', 'medium'))
   }
 }
 
-const handOff = async (settings: Chatbot, { lead, conversation }: MessagingService.Arrival, cars: VehicleRow[], say: Say): Promise<void> => {
+const handOff = async (
+  settings: Chatbot,
+  { lead, conversation }: MessagingService.Arrival,
+  cars: VehicleRow[],
+  say: Say,
+): Promise<void> => {
   // A customer who came some other way first stays with the seller who knows them.
   const wanted = (lead.source === 'chatbot' && settings.handoff_member_id) || lead.assigned_member_id
   const team = await MemberService.teamOf(lead.business_id)
@@ -65,8 +93,19 @@ const handOff = async (settings: Chatbot, { lead, conversation }: MessagingServi
 }
 
 /** The bot's turn: greeting, the next question, or the cars and the handoff. Says whether it handed off. */
-const answer = async (business: BusinessRow, settings: Chatbot, arrival: MessagingService.Arrival, heard: string[]): Promise<boolean> => {
-  const say: Say = (text, image) => MessagingService.sendAsBot(business, arrival.conversation._id, word({ language: business.language, business }, text), image)
+const answer = async (
+  business: BusinessRow,
+  settings: Chatbot,
+  arrival: MessagingService.Arrival,
+  heard: string[],
+): Promise<boolean> => {
+  const say: Say = (text, image) =>
+    MessagingService.sendAsBot(
+      business,
+      arrival.conversation._id,
+      word({ language: business.language, business }, text),
+      image,
+    )
   if (asksForPerson(arrival.message.body)) {
     await handOff(settings, arrival, [], say)
     return true
@@ -86,7 +125,11 @@ const answer = async (business: BusinessRow, settings: Chatbot, arrival: Messagi
 }
 
 /** A customer's message from the messaging connector. It is kept for the team whether or not the bot answers. */
-export const receive = async (channelId: string, secret: string, inbound: BodyOf<typeof chatbotApi.inbound>): Promise<{ received: true }> => {
+export const receive = async (
+  channelId: string,
+  secret: string,
+  inbound: BodyOf<typeof chatbotApi.inbound>,
+): Promise<{ received: true }> => {
   const { business_id, kind, state, connection } = await ChannelService.authenticate(channelId, secret)
   if (kind !== 'messaging') {
     throw notFound()
@@ -105,7 +148,11 @@ export const receive = async (channelId: string, secret: string, inbound: BodyOf
     if (arrival && earlier) {
       const heard = [...earlier, inbound.body]
       const handed_off = await answer(business, settings, arrival, heard)
-      await BotTalk.updateOne({ _id: arrival.conversation._id }, { business_id, lead_id: arrival.lead._id, heard, handed_off }, { upsert: true })
+      await BotTalk.updateOne(
+        { _id: arrival.conversation._id },
+        { business_id, lead_id: arrival.lead._id, heard, handed_off },
+        { upsert: true },
+      )
     }
   })
   return { received: true }

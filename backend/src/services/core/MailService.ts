@@ -19,7 +19,7 @@ export interface Letter {
   subject: Wording | string
   /** Paragraphs of plain text. */
   text: (Wording | string)[]
-  attachments?: { filename: string, content: Buffer }[]
+  attachments?: { filename: string; content: Buffer }[]
   /** The leads that it names, by which it can be withdrawn. */
   lead_ids?: string[]
 }
@@ -34,7 +34,11 @@ export interface SentMail {
 export const outgoing = new EventEmitter<{ sent: [SentMail] }>()
 
 /** Queues a letter in its reader's language. It goes out once the transaction commits. */
-export const queue = async (business: BusinessRow, to: Pick<MemberRow, 'email' | 'language'>, letter: Letter): Promise<void> => {
+export const queue = async (
+  business: BusinessRow,
+  to: Pick<MemberRow, 'email' | 'language'>,
+  letter: Letter,
+): Promise<void> => {
   const reader = { language: to.language, business }
   await Mail.create({
     business_id: business._id,
@@ -54,7 +58,14 @@ export const withdraw = async (businessId: string, leadIds: string[], to?: strin
 
 const hand = async (id: string, message: SendMailOptions): Promise<void> => {
   if (settings.SMTP_URL) {
-    await nodemailer.createTransport({ url: settings.SMTP_URL, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS }).sendMail(message)
+    await nodemailer
+      .createTransport({
+        url: settings.SMTP_URL,
+        connectionTimeout: TIMEOUT_MS,
+        greetingTimeout: TIMEOUT_MS,
+        socketTimeout: TIMEOUT_MS,
+      })
+      .sendMail(message)
     return
   }
   const written = await nodemailer.createTransport({ streamTransport: true, buffer: true }).sendMail(message)
@@ -66,12 +77,17 @@ const hand = async (id: string, message: SendMailOptions): Promise<void> => {
 export const deliver = async ({ _id, to, subject, tries, ...mail }: MailRow): Promise<void> => {
   try {
     const text = unseal(mail.text)
-    const attachments = mail.attachments.map(({ filename, base64 }) => ({ filename, content: Buffer.from(base64, 'base64') }))
+    const attachments = mail.attachments.map(({ filename, base64 }) => ({
+      filename,
+      content: Buffer.from(base64, 'base64'),
+    }))
     await hand(_id, { from: settings.MAIL_FROM, to: { name: '', address: to }, subject, text, attachments })
     outgoing.emit('sent', { to, subject, text, attachments: attachments.map(({ filename }) => filename) })
   } catch (error) {
     const minutes = RETRY_MINUTES[tries]
-    logger.warn(`Mail ${_id} was not sent (${minutes ? `next try in ${minutes} min` : 'given up'}): ${(error as Error).message}`)
+    logger.warn(
+      `Mail ${_id} was not sent (${minutes ? `next try in ${minutes} min` : 'given up'}): ${(error as Error).message}`,
+    )
     if (minutes) {
       await Mail.updateOne({ _id }, { tries: tries + 1, run_at: after(now(), minutes * MINUTE) })
       return

@@ -17,9 +17,19 @@ export interface Notice {
 }
 
 /** Puts a notice in some members' inboxes, and tells their apps. */
-export const send = async (businessId: string, memberIds: (string | null)[], { lead, ...notice }: Notice): Promise<void> => {
+export const send = async (
+  businessId: string,
+  memberIds: (string | null)[],
+  { lead, ...notice }: Notice,
+): Promise<void> => {
   for (const member_id of new Set(memberIds.filter((id) => id !== null))) {
-    const row = await Notification.create({ ...notice, business_id: businessId, member_id, lead_id: lead?._id, assigned_member_id: lead?.assigned_member_id })
+    const row = await Notification.create({
+      ...notice,
+      business_id: businessId,
+      member_id,
+      lead_id: lead?._id,
+      assigned_member_id: lead?.assigned_member_id,
+    })
     await emit(businessId, 'notification.new', { id: row._id }, { member_id })
   }
 }
@@ -30,7 +40,8 @@ const inboxOf = (caller: Caller): QueryFilter<NotificationRow> => ({
   ...(!seesAll(caller.member) && { $or: [{ lead_id: null }, inSight(caller)] }),
 })
 
-const countUnread = (caller: Caller): Promise<number> => Notification.countDocuments({ ...inboxOf(caller), read: false }, { limit: MOST_COUNTED, hint: 'unread' })
+const countUnread = (caller: Caller): Promise<number> =>
+  Notification.countDocuments({ ...inboxOf(caller), read: false }, { limit: MOST_COUNTED, hint: 'unread' })
 
 /** The caller's inbox. */
 export const list = async (caller: Caller, query: PageQuery): Promise<ResponseOf<typeof notificationApi.list>> => {
@@ -38,8 +49,14 @@ export const list = async (caller: Caller, query: PageQuery): Promise<ResponseOf
     pageOf(Notification, { filter: inboxOf(caller), by: 'created_at', order: 'descending', hint: 'inbox' }, query),
     countUnread(caller),
   ])
-  const items = rows.map(({ _id, kind, wording, read, target, created_at }) =>
-    ({ id: _id, kind, body: word(caller, wording), read, target, created_at: created_at.toISOString() }))
+  const items = rows.map(({ _id, kind, wording, read, target, created_at }) => ({
+    id: _id,
+    kind,
+    body: word(caller, wording),
+    read,
+    target,
+    created_at: created_at.toISOString(),
+  }))
   return { items, next_cursor, unread }
 }
 

@@ -23,8 +23,12 @@ const digestOf = ({ content }: Keyed): string => digest(JSON.stringify(content))
 /** Refuses a reply about a lead that has left the caller's sight since, under its own id or by a merge. */
 const requireInSight = async (caller: Caller, about: string[]): Promise<void> => {
   if (!seesAll(caller.member) && about.length > 0) {
-    const own = await Lead.find({ ...inBusiness(caller), _id: { $in: about } }, 'assigned_member_id').hint('_id_').lean()
-    const heirs = await Lead.find({ ...inBusiness(caller), merged_ids: { $in: about } }, 'assigned_member_id').hint('merged').lean()
+    const own = await Lead.find({ ...inBusiness(caller), _id: { $in: about } }, 'assigned_member_id')
+      .hint('_id_')
+      .lean()
+    const heirs = await Lead.find({ ...inBusiness(caller), merged_ids: { $in: about } }, 'assigned_member_id')
+      .hint('merged')
+      .lean()
     for (const lead of [...own, ...heirs]) {
       visible(caller, lead)
     }
@@ -44,21 +48,29 @@ export const earlierReply = async <Reply>(caller: Caller, keyed: Keyed): Promise
 }
 
 /** Runs a write in a transaction that also keeps its reply, so that a repeat has no second effect. */
-export const commitOnce = <Reply>(caller: Caller, keyed: Keyed | null, work: () => Promise<Reply>): Promise<Reply> => transact(caller.business._id, async () => {
-  if (!keyed) {
-    return work()
-  }
-  const earlier = await earlierReply<Reply>(caller, keyed)
-  if (earlier) {
-    return earlier.reply
-  }
-  const reply = await work()
-  const { id, lead_id, thread_id, assigned_member_id } = (reply ?? {}) as Record<string, string | undefined>
-  const about = [keyed.about, id, lead_id, thread_id].filter((value) => typeof value === 'string')
-  const given_away = assigned_member_id !== undefined && !maySee(caller.member, { assigned_member_id })
-  await Receipt.create({ _id: idOf(caller, keyed), ...inBusiness(caller), request: digestOf(keyed), reply: seal(JSON.stringify({ reply })), about, given_away })
-  return reply
-})
+export const commitOnce = <Reply>(caller: Caller, keyed: Keyed | null, work: () => Promise<Reply>): Promise<Reply> =>
+  transact(caller.business._id, async () => {
+    if (!keyed) {
+      return work()
+    }
+    const earlier = await earlierReply<Reply>(caller, keyed)
+    if (earlier) {
+      return earlier.reply
+    }
+    const reply = await work()
+    const { id, lead_id, thread_id, assigned_member_id } = (reply ?? {}) as Record<string, string | undefined>
+    const about = [keyed.about, id, lead_id, thread_id].filter((value) => typeof value === 'string')
+    const given_away = assigned_member_id !== undefined && !maySee(caller.member, { assigned_member_id })
+    await Receipt.create({
+      _id: idOf(caller, keyed),
+      ...inBusiness(caller),
+      request: digestOf(keyed),
+      reply: seal(JSON.stringify({ reply })),
+      about,
+      given_away,
+    })
+    return reply
+  })
 
 /** Blanks the kept replies about records that are being erased; a repeat of their requests answers 404. */
 export const forget = async (businessId: string, ids: string[]): Promise<void> => {

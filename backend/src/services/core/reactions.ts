@@ -41,7 +41,10 @@ export const setReactions = (reactions: Reactions[]): void => {
 }
 
 /** Lets every area react to a change, inside its transaction. */
-export const announce = async <Name extends keyof Happenings>(name: Name, ...details: Happenings[Name]): Promise<void> => {
+export const announce = async <Name extends keyof Happenings>(
+  name: Name,
+  ...details: Happenings[Name]
+): Promise<void> => {
   for (const area of areas) {
     await area[name]?.(...details)
   }

@@ -16,17 +16,20 @@ export interface Assigned {
 }
 
 /** Narrows a query to the caller's business. */
-export const inBusiness = ({ business }: Pick<Caller, 'business'>): { business_id: string } => ({ business_id: business._id })
+export const inBusiness = ({ business }: Pick<Caller, 'business'>): { business_id: string } => ({
+  business_id: business._id,
+})
 
 /** Whether a member sees every lead of their business. */
 export const seesAll = (member: MemberRow): boolean => member.role === 'owner' || member.see_all
 
 /** Narrows a query of leads, or of rows that hang off them, to those that the caller may see. */
-export const inSight = (caller: Caller): { business_id: string, assigned_member_id?: string } =>
+export const inSight = (caller: Caller): { business_id: string; assigned_member_id?: string } =>
   seesAll(caller.member) ? inBusiness(caller) : { ...inBusiness(caller), assigned_member_id: caller.member._id }
 
 /** Whether a member may see a lead of their business, or what hangs off it. */
-export const maySee = (member: MemberRow, { assigned_member_id }: Assigned): boolean => seesAll(member) || assigned_member_id === member._id
+export const maySee = (member: MemberRow, { assigned_member_id }: Assigned): boolean =>
+  seesAll(member) || assigned_member_id === member._id
 
 /** A row read with `inBusiness`: 404 when there is none, 403 when its lead is a colleague's. */
 export const visible = <Row extends Assigned>(caller: Caller, row: Row | null): Row => {

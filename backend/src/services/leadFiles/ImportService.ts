@@ -21,15 +21,29 @@ type Outcome = BulkLeadService.ImportOutcome
 type Settle = (part: number, firsts: Contact[], repeats: Contact[]) => Promise<Outcome[]>
 
 /** Rows that repeat a phone go second, to be merged into the lead that its first row made, or would make. */
-const settleBatch = async (caller: Caller, firsts: Contact[], repeats: Contact[], dryRun: boolean, stage?: ImportQuery['stage']): Promise<Outcome[]> => {
-  const settle = async (contacts: Contact[]): Promise<Outcome[]> => (contacts.length > 0 ? BulkLeadService.importBatch(caller, contacts, dryRun, stage) : [])
-  return [...await settle(firsts), ...(await settle(repeats)).map((outcome) => (outcome === 'created' ? 'merged' : outcome))]
+const settleBatch = async (
+  caller: Caller,
+  firsts: Contact[],
+  repeats: Contact[],
+  dryRun: boolean,
+  stage?: ImportQuery['stage'],
+): Promise<Outcome[]> => {
+  const settle = async (contacts: Contact[]): Promise<Outcome[]> =>
+    contacts.length > 0 ? BulkLeadService.importBatch(caller, contacts, dryRun, stage) : []
+  return [
+    ...(await settle(firsts)),
+    ...(await settle(repeats)).map((outcome) => (outcome === 'created' ? 'merged' : outcome)),
+  ]
 }
 
 const byRow = (one: { row: number }, other: { row: number }): number => one.row - other.row
 
 /** Tells the importer how far it has got, a few times a second. */
-const progressReporter = ({ business, member }: Caller, total: number, id?: string): (done: number) => Promise<void> => {
+const progressReporter = (
+  { business, member }: Caller,
+  total: number,
+  id?: string,
+): ((done: number) => Promise<void>) => {
   let toldAt = -Infinity
   return async (done) => {
     if (id && performance.now() - toldAt > PROGRESS_EVERY) {
@@ -40,7 +54,12 @@ const progressReporter = ({ business, member }: Caller, total: number, id?: stri
 }
 
 /** Checks the rows a batch at a time, and counts what `settle` makes of those that pass. */
-const tally = async (caller: Caller, entries: Entry[], settle: Settle, progressId?: string): Promise<ImportResult & Pick<ImportPreview, 'sample'>> => {
+const tally = async (
+  caller: Caller,
+  entries: Entry[],
+  settle: Settle,
+  progressId?: string,
+): Promise<ImportResult & Pick<ImportPreview, 'sample'>> => {
   const report = progressReporter(caller, entries.length, progressId)
   const seen = new Set<string>()
   const counts = { created: 0, merged: 0 }
@@ -56,7 +75,7 @@ const tally = async (caller: Caller, entries: Entry[], settle: Settle, progressI
       if ('reason' in checked) {
         skip(checked)
       } else {
-        (seen.has(lineOf(checked.phone)) ? repeats : firsts).push(checked)
+        ;(seen.has(lineOf(checked.phone)) ? repeats : firsts).push(checked)
         seen.add(lineOf(checked.phone))
       }
     }
@@ -88,9 +107,15 @@ export const preview = async (caller: Caller, file: Upload, query: ImportQuery):
 }
 
 /** Imports a file, each batch in a transaction of its own. */
-export const run = async (caller: Caller, file: Upload, query: ImportQuery, commitPart: CommitPart): Promise<ImportResult> => {
+export const run = async (
+  caller: Caller,
+  file: Upload,
+  query: ImportQuery,
+  commitPart: CommitPart,
+): Promise<ImportResult> => {
   const { entries } = await readEntries(file, caller.business.country, query.columns)
-  const settle: Settle = (part, firsts, repeats) => commitPart(part, () => settleBatch(caller, firsts, repeats, false, query.stage))
+  const settle: Settle = (part, firsts, repeats) =>
+    commitPart(part, () => settleBatch(caller, firsts, repeats, false, query.stage))
   const { sample, ...result } = await tally(caller, entries, settle, query.progress_id)
   await emit(caller.business._id, 'leads.changed', { id: caller.business._id })
   return result

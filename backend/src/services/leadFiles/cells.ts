@@ -7,5 +7,5 @@ export const asText = (text: string): string => (NOT_TEXT.test(text) ? `'${text}
 /** A cell's text, without the marks that keep it text in a spreadsheet: ours, and Excel's ="…". */
 export const textOf = (cell: string): string => {
   const text = cell.trim().replace(/^="(.*)"$/, '$1')
-  return text.startsWith('\'') && NOT_TEXT.test(text) ? text.slice(1) : text
+  return text.startsWith("'") && NOT_TEXT.test(text) ? text.slice(1) : text
 }

@@ -2,10 +2,13 @@ import type { ColumnRole } from '@forecourt/contract'
 import { saysMobile, wordsOf } from '@forecourt/rules'
 
 /** Words that do not change what a header means: "Nome completo do cliente", "Phone 1 - Value". */
-const FILLER = /^(\d+|[sno]|n[or]|nro|num|number|numero|value|valor|full|completo|primary|main|principal|de|del|do|da|com|con|of|ddd|customer|client|cliente|contact|contato|contacto|lead|buyer|comprador)$/
+const FILLER =
+  /^(\d+|[sno]|n[or]|nro|num|number|numero|value|valor|full|completo|primary|main|principal|de|del|do|da|com|con|of|ddd|customer|client|cliente|contact|contato|contacto|lead|buyer|comprador)$/
 
-const PHONE = '(tele)?phones?|tele?fon[eo]s?|fones?|tel|telf|tlf|tfno|mobile|cell?|cellphone|celular|movil|movel|telemovel|whats ?app|whats|zap'
-const PHONE_KIND = 'home|work|business|office|other|car|alternate|secondary|day|evening|residencial|comercial|casa|trabalho|trabajo|oficina|particular|fixo|fijo|outros?|otros?|ou|or|e|y'
+const PHONE =
+  '(tele)?phones?|tele?fon[eo]s?|fones?|tel|telf|tlf|tfno|mobile|cell?|cellphone|celular|movil|movel|telemovel|whats ?app|whats|zap'
+const PHONE_KIND =
+  'home|work|business|office|other|car|alternate|secondary|day|evening|residencial|comercial|casa|trabalho|trabajo|oficina|particular|fixo|fijo|outros?|otros?|ou|or|e|y'
 
 /** Each is the whole header, since Outlook also has "Assistant's Phone" and "E-mail Display Name". */
 const HEADERS = Object.entries({
@@ -23,7 +26,9 @@ const HEADERS = Object.entries({
 const LONGEST_HEADER = 80
 
 const meaningOf = (header: string): string =>
-  wordsOf(header.replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)/gu, ' ')).filter((word) => !FILLER.test(word)).join(' ')
+  wordsOf(header.replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)/gu, ' '))
+    .filter((word) => !FILLER.test(word))
+    .join(' ')
 
 /** What a header says that its column holds, in any of our languages. */
 export const roleOfHeader = (header: string): ColumnRole => {
@@ -43,5 +48,8 @@ export const labelColumnOf = (header: string, headers: string[]): number => {
 
 /** Whether a row's cells are, beyond doubt, headers. */
 export const areHeaders = (cells: string[]): boolean =>
-  new Set(cells.map((cell) => (isVague(cell) && /\p{L}{4}/u.test(cell) ? 'vague' : roleOfHeader(cell))).filter((role) => role !== 'ignore')).size >= 2
-    && !cells.some((cell) => /@|\d{4}/.test(cell))
+  new Set(
+    cells
+      .map((cell) => (isVague(cell) && /\p{L}{4}/u.test(cell) ? 'vague' : roleOfHeader(cell)))
+      .filter((role) => role !== 'ignore'),
+  ).size >= 2 && !cells.some((cell) => /@|\d{4}/.test(cell))

@@ -24,9 +24,18 @@ const isName = (text: string): boolean => /\p{L}{2}/u.test(text) && !/[@\d]/.tes
 
 /** Headers that we know, under any titles; else the last row of mere words above the first phone. */
 const findHeaders = (rows: SheetRow[], isPhone: (text: string) => boolean): SheetRow | undefined => {
-  const aboveData = (): SheetRow[] => rows.slice(0, Math.max(0, rows.findIndex(({ cells }) => cells.some(isPhone))))
-  return rows.find(({ cells }) => areHeaders(cells))
-    ?? aboveData().findLast(({ cells }) => cells.filter(Boolean).length > 1 && !cells.some((cell) => /@|\d{3}/.test(cell)))
+  const aboveData = (): SheetRow[] =>
+    rows.slice(
+      0,
+      Math.max(
+        0,
+        rows.findIndex(({ cells }) => cells.some(isPhone)),
+      ),
+    )
+  return (
+    rows.find(({ cells }) => areHeaders(cells)) ??
+    aboveData().findLast(({ cells }) => cells.filter(Boolean).length > 1 && !cells.some((cell) => /@|\d{3}/.test(cell)))
+  )
 }
 
 /** Gives the roles that no header named to the columns whose cells fit them. */
@@ -38,7 +47,12 @@ const guessRoles = (headers: string[], values: string[][], isPhone: (text: strin
     }
     const fitting = [...headers.entries()].filter(([place, header]) => {
       const cells = values[place] ?? []
-      return roles[place] === 'ignore' && !saysFax(header) && cells.length > 0 && cells.filter(fits).length * 2 >= cells.length
+      return (
+        roles[place] === 'ignore' &&
+        !saysFax(header) &&
+        cells.length > 0 &&
+        cells.filter(fits).length * 2 >= cells.length
+      )
     })
     const [place] = fitting.find(([, header]) => isVague(header)) ?? fitting[0] ?? []
     if (place !== undefined) {
@@ -59,7 +73,10 @@ export const findLayout = (rows: SheetRow[], country: string, chosen?: ColumnRol
   if (body.length === 0) {
     throw invalid('file', 'leadFiles.empty')
   }
-  const headers = Array.from({ length: Math.max(named.length, ...body.map(({ cells }) => cells.length)) }, (_, place) => named[place] ?? '')
+  const headers = Array.from(
+    { length: Math.max(named.length, ...body.map(({ cells }) => cells.length)) },
+    (_, place) => named[place] ?? '',
+  )
   const values = headers.map((_, place) => body.map(({ cells }) => cells[place] ?? '').filter(Boolean))
   const roles = chosen?.slice(0, headers.length) ?? guessRoles(headers, values, isPhone)
   const missing = missingRole(roles)

@@ -37,16 +37,20 @@ const encodingOf = async (bytes: Buffer): Promise<string | undefined> => {
     return 'utf-8'
   }
   const { chardet } = await import('jschardet')
-  return chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1, compatNames: false }).encoding?.replace('-sig', '')
+  return chardet
+    .detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1, compatNames: false })
+    .encoding?.replace('-sig', '')
 }
 
 /** A text file's encoding and its start; any other file is refused. */
-const open = async ({ path, name }: Upload): Promise<{ encoding: string, head: string }> => {
+const open = async ({ path, name }: Upload): Promise<{ encoding: string; head: string }> => {
   const bytes = await readFile(path)
   const encoding = await encodingOf(bytes)
   const head = encoding ? iconv.decode(bytes.subarray(0, HEAD_BYTES), encoding) : ''
   if (!encoding || head.includes('\0') || OTHER_TEXT_FORMAT.test(head.trimStart())) {
-    throw invalid('file', /\.(xls[xmb]?|ods|numbers)$/i.test(name) ? 'leadFiles.workbook' : 'leadFiles.not_csv', { file: name })
+    throw invalid('file', /\.(xls[xmb]?|ods|numbers)$/i.test(name) ? 'leadFiles.workbook' : 'leadFiles.not_csv', {
+      file: name,
+    })
   }
   return { encoding, head }
 }
@@ -80,6 +84,8 @@ export const readRows = async function* (file: Upload): AsyncGenerator<SheetRow>
       }
     }
   } catch (error) {
-    throw error instanceof CsvError ? invalid('file', 'leadFiles.broken_row', { row: records.info.records + 1 - hidden }) : error
+    throw error instanceof CsvError
+      ? invalid('file', 'leadFiles.broken_row', { row: records.info.records + 1 - hidden })
+      : error
   }
 }

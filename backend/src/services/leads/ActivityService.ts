@@ -47,7 +47,10 @@ export const buildActivity = (lead: LeadRef, entry: Entry): ActivityRow => ({
 /** Writes entries without telling the apps, for a change that does so itself. */
 export const write = async (entries: [LeadRef, Entry][]): Promise<void> => {
   if (entries.length > 0) {
-    await Activity.insertMany(entries.map(([lead, entry]) => buildActivity(lead, entry)), { lean: true })
+    await Activity.insertMany(
+      entries.map(([lead, entry]) => buildActivity(lead, entry)),
+      { lean: true },
+    )
   }
 }
 
@@ -61,7 +64,10 @@ export const add = async (lead: LeadRef & Pick<LeadRow, 'assigned_member_id'>, e
 
 /** Entries as the caller reads them. */
 export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<ActivityView[]> => {
-  const cars = await VehicleService.summaries(caller.business._id, rows.flatMap(({ vehicle_ids }) => vehicle_ids))
+  const cars = await VehicleService.summaries(
+    caller.business._id,
+    rows.flatMap(({ vehicle_ids }) => vehicle_ids),
+  )
   return rows.map((row) => ({
     id: row._id,
     lead_id: row.lead_id,
@@ -81,17 +87,29 @@ export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<A
 export const list = async (caller: Caller, leadId: string, query: PageQuery): Promise<Page<ActivityView>> => {
   const [[lead = null], { rows, next_cursor }] = await Promise.all([
     briefsOf(caller.business._id, [leadId]),
-    pageOf(Activity, { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending', hint: 'timeline' }, query),
+    pageOf(
+      Activity,
+      { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending', hint: 'timeline' },
+      query,
+    ),
   ])
   visible(caller, lead)
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
 /** The leads that came through each of some Stories. An enquiry adds one, and only a merge or an erasure takes one away. */
-const broughtBy = createRowCache<string[]>({ outdatedBy: ['stories.changed', 'lead.removed'], capacity: 5000 }, async (business_id, ids) => {
-  const entries = await Activity.find({ business_id, story_id: { $in: ids } }, 'story_id lead_id -_id').hint('story').lean()
-  return ids.map((id) => [id, [...new Set(entries.flatMap(({ story_id, lead_id }) => (story_id === id ? lead_id : [])))]])
-})
+const broughtBy = createRowCache<string[]>(
+  { outdatedBy: ['stories.changed', 'lead.removed'], capacity: 5000 },
+  async (business_id, ids) => {
+    const entries = await Activity.find({ business_id, story_id: { $in: ids } }, 'story_id lead_id -_id')
+      .hint('story')
+      .lean()
+    return ids.map((id) => [
+      id,
+      [...new Set(entries.flatMap(({ story_id, lead_id }) => (story_id === id ? lead_id : [])))],
+    ])
+  },
+)
 
 /** How many of the caller's leads each of some Stories brought. */
 export const leadsByStory = async (caller: Caller, storyIds: string[]): Promise<Map<string, number>> => {

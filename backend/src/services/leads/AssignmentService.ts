@@ -18,26 +18,41 @@ export const nextSeller = async ({ _id, lead_assignment, lead_assignee_id }: Bus
   }
   const team = await MemberService.teamOf(_id)
   const sellers = lead_assignment === 'in_turn' ? team.filter(({ role }) => role === 'seller') : []
-  const chosen = sellers.length > 0 ? sellers[await TotalService.takeTurn(_id) % sellers.length] : team.find(({ role }) => role === 'owner')
+  const chosen =
+    sellers.length > 0
+      ? sellers[(await TotalService.takeTurn(_id)) % sellers.length]
+      : team.find(({ role }) => role === 'owner')
   return chosen?._id ?? null
 }
 
 /** Tells a lead's seller that it is now theirs, unless they took it themselves. */
-export const tellSeller = (lead: LeadRow, by: ActivityService.Author): Promise<void> => NoticeService.send(
-  lead.business_id,
-  lead.assigned_member_id === by?._id ? [] : [lead.assigned_member_id],
-  { kind: 'lead_assigned', wording: { key: 'leads.given_to_you', values: { name: lead.name } }, target: { screen: 'lead', id: lead._id }, lead },
-)
+export const tellSeller = (lead: LeadRow, by: ActivityService.Author): Promise<void> =>
+  NoticeService.send(lead.business_id, lead.assigned_member_id === by?._id ? [] : [lead.assigned_member_id], {
+    kind: 'lead_assigned',
+    wording: { key: 'leads.given_to_you', values: { name: lead.name } },
+    target: { screen: 'lead', id: lead._id },
+    lead,
+  })
 
 /** Gives a lead, with all that hangs off it, to a member. `entry` replaces the usual line on the timeline, as a handoff does. */
-export const assign = async (ref: LeadRef, seller: MemberRow, by: ActivityService.Author, entry?: ActivityService.Entry): Promise<LeadRow> => {
+export const assign = async (
+  ref: LeadRef,
+  seller: MemberRow,
+  by: ActivityService.Author,
+  entry?: ActivityService.Entry,
+): Promise<LeadRow> => {
   const before = await LeadService.find(ref.business_id, ref._id)
   if (before.assigned_member_id === seller._id && !entry) {
     return before
   }
   const lead = await saveLead(before, { assigned_member_id: seller._id })
   await followSeller(lead)
-  await ActivityService.write([[lead, entry ?? { kind: 'assignment', body: { key: 'leads.assigned', values: { seller: seller.name } }, author: by }]])
+  await ActivityService.write([
+    [
+      lead,
+      entry ?? { kind: 'assignment', body: { key: 'leads.assigned', values: { seller: seller.name } }, author: by },
+    ],
+  ])
   await tellSeller(lead, by)
   const former = await Member.findById(before.assigned_member_id).lean()
   if (former && !maySee(former, lead)) {

@@ -30,28 +30,49 @@ const fieldsOf = ({ business, member }: Caller, row: ImportedLead, stage: Import
   email: row.email,
 })
 
-const byPhone = (leads: LeadRow[]): Map<string, LeadRow> => new Map(leads.flatMap((lead) => lead.phones.flatMap(sameLine).map((phone) => [phone, lead] as const)))
+const byPhone = (leads: LeadRow[]): Map<string, LeadRow> =>
+  new Map(leads.flatMap((lead) => lead.phones.flatMap(sameLine).map((phone) => [phone, lead] as const)))
 
 /**
  * Creates or merges some hundreds of rows, no two with the same new phone, inside a transaction unless it is a dry run, and gives each one's outcome.
  * It raises no notice or reminder and changes no stage. The caller tells the apps.
  */
-export const importBatch = async (caller: Caller, rows: ImportedLead[], dryRun = false, stage: ImportStage = 'new'): Promise<ImportOutcome[]> => {
-  const { business: { _id: businessId }, member: author } = caller
-  const known = byPhone(await LeadService.withPhones(businessId, rows.map(({ phone }) => phone)))
+export const importBatch = async (
+  caller: Caller,
+  rows: ImportedLead[],
+  dryRun = false,
+  stage: ImportStage = 'new',
+): Promise<ImportOutcome[]> => {
+  const {
+    business: { _id: businessId },
+    member: author,
+  } = caller
+  const known = byPhone(
+    await LeadService.withPhones(
+      businessId,
+      rows.map(({ phone }) => phone),
+    ),
+  )
   const team = await MemberService.teamOf(businessId)
   const outcomes = rows.map(({ phone }): ImportOutcome => {
     const match = known.get(phone)
     if (!match) {
       return 'created'
     }
-    return maySee(author, match) ? 'merged' : { colleague: team.find(({ _id }) => _id === match.assigned_member_id)?.name ?? '' }
+    return maySee(author, match)
+      ? 'merged'
+      : { colleague: team.find(({ _id }) => _id === match.assigned_member_id)?.name ?? '' }
   })
   if (dryRun) {
     return outcomes
   }
 
-  const created = byPhone(await insertLeads(businessId, rows.filter(({ phone }) => !known.has(phone)).map((row) => fieldsOf(caller, row, stage))))
+  const created = byPhone(
+    await insertLeads(
+      businessId,
+      rows.filter(({ phone }) => !known.has(phone)).map((row) => fieldsOf(caller, row, stage)),
+    ),
+  )
   const gainingEmail = new Map<LeadRow, { email: string }>()
   const entries: [LeadRow, ActivityService.Entry][] = []
   for (const { name, phone, email, note } of rows) {
@@ -60,7 +81,14 @@ export const importBatch = async (caller: Caller, rows: ImportedLead[], dryRun =
       continue
     }
     if (known.has(phone)) {
-      entries.push([lead, { kind: 'note', body: { key: 'leads.imported_again', values: { contact: LeadService.describe({ name, phones: [], email }) } }, author }])
+      entries.push([
+        lead,
+        {
+          kind: 'note',
+          body: { key: 'leads.imported_again', values: { contact: LeadService.describe({ name, phones: [], email }) } },
+          author,
+        },
+      ])
     }
     if (note) {
       entries.push([lead, { kind: 'note', body: note, author }])

@@ -11,19 +11,26 @@ import { saveLead } from './leadWrites'
 import * as StageService from './StageService'
 
 /** A deal that was won without naming a car is no more than its stage, and goes when a member changes that. */
-export const withoutBareSale = (lead: LeadRow): LeadSale[] => (currentSale(lead)?.vehicle_id === null ? lead.sales.slice(0, -1) : lead.sales)
+export const withoutBareSale = (lead: LeadRow): LeadSale[] =>
+  currentSale(lead)?.vehicle_id === null ? lead.sales.slice(0, -1) : lead.sales
 
 /** A lead's sales with one more. */
 export const withSale = (lead: LeadRow, vehicle_id: string | null, price_cents: number, at = now()): LeadSale[] => {
   const sale = currentSale(lead)
-  return [...withoutBareSale(lead), { vehicle_id, price_cents, at, from_stage: sale?.vehicle_id === null ? sale.from_stage : lead.stage }]
+  return [
+    ...withoutBareSale(lead),
+    { vehicle_id, price_cents, at, from_stage: sale?.vehicle_id === null ? sale.from_stage : lead.stage },
+  ]
 }
 
 /** The buyer's side of a sale. */
 export const recordSale = async (lead: LeadRow, vehicle: VehicleRow, by: ActivityService.Author): Promise<void> => {
   const cents = vehicle.sale_price_cents ?? vehicle.price_cents
   const values = { car: vehicleTitle(vehicle), price: { cents } }
-  const change = { sales: withSale(lead, vehicle._id, cents, vehicle.sold_at ?? now()), vehicle_ids: [...new Set([vehicle._id, ...lead.vehicle_ids])] }
+  const change = {
+    sales: withSale(lead, vehicle._id, cents, vehicle.sold_at ?? now()),
+    vehicle_ids: [...new Set([vehicle._id, ...lead.vehicle_ids])],
+  }
   await StageService.moveTo(lead, 'won', { by, why: { key: 'leads.bought', values }, change })
   if (lead.stage === 'won') {
     await ActivityService.write([[lead, { kind: 'stock', body: { key: 'leads.sale_added', values }, author: by }]])
@@ -31,21 +38,30 @@ export const recordSale = async (lead: LeadRow, vehicle: VehicleRow, by: Activit
 }
 
 /** Wins a lead that stood for a buyer who has a lead of their own. The sale is the buyer's, so that it counts once. */
-export const shareSale = (lead: LeadRow, by: ActivityService.Author): Promise<LeadRow> => StageService.moveTo(lead, 'won', { by, change: { sales: withoutBareSale(lead) } })
+export const shareSale = (lead: LeadRow, by: ActivityService.Author): Promise<LeadRow> =>
+  StageService.moveTo(lead, 'won', { by, change: { sales: withoutBareSale(lead) } })
 
 /** The buyer's side of an undo. Only a lead that is still won by this very sale goes back; says who the buyer was. */
 export const undoSale = async ({ member: by }: Caller, vehicle: VehicleRow): Promise<string | undefined> => {
-  const lead = await Lead.findOne({ business_id: vehicle.business_id, 'sales.vehicle_id': vehicle._id }).hint('buyer').lean()
+  const lead = await Lead.findOne({ business_id: vehicle.business_id, 'sales.vehicle_id': vehicle._id })
+    .hint('buyer')
+    .lean()
   const undone = lead?.sales.find(({ vehicle_id }) => vehicle_id === vehicle._id)
   if (!lead || !undone) {
     return undefined
   }
   const next = lead.sales[lead.sales.indexOf(undone) + 1]
-  const sales = lead.sales.filter((sale) => sale !== undone).map((sale) => (sale === next && sale.from_stage === 'won' ? { ...sale, from_stage: undone.from_stage } : sale))
+  const sales = lead.sales
+    .filter((sale) => sale !== undone)
+    .map((sale) => (sale === next && sale.from_stage === 'won' ? { ...sale, from_stage: undone.from_stage } : sale))
   const why: Wording = { key: 'leads.sale_undone', values: { car: vehicleTitle(vehicle) } }
   if (currentSale(lead) === undone && (undone.from_stage !== 'won' || sales.length === 0)) {
     const stage = isOpenStage(undone.from_stage) ? undone.from_stage : 'negotiating'
-    await StageService.moveTo(lead, stage, { by, why, change: { sales, ...(!lead.next_action_at && followUp(now(), why)) } })
+    await StageService.moveTo(lead, stage, {
+      by,
+      why,
+      change: { sales, ...(!lead.next_action_at && followUp(now(), why)) },
+    })
   } else {
     await ActivityService.write([[await saveLead(lead, { sales }), { kind: 'stock', body: why, author: by }]])
   }

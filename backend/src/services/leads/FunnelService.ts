@@ -13,12 +13,19 @@ const CARDS_A_COLUMN = 10
 const NO_PAGE: Page<LeadView> = { items: [], next_cursor: null }
 
 const pageFor = async (caller: Caller, query: LeadQuery, page: PageQuery): Promise<Page<LeadView>> => {
-  const { rows, next_cursor } = await pageOf(Lead, { ...query, by: 'due_at', order: 'ascending', select: LeadService.SHOWN_FIELDS }, page)
+  const { rows, next_cursor } = await pageOf(
+    Lead,
+    { ...query, by: 'due_at', order: 'ascending', select: LeadService.SHOWN_FIELDS },
+    page,
+  )
   return { items: await LeadService.presentAll(caller, rows), next_cursor }
 }
 
 /** A page of leads by next follow-up, none last. */
-export const list = async (caller: Caller, { limit, cursor, ...filters }: QueryOf<typeof leadApi.list>): Promise<Page<LeadView>> => {
+export const list = async (
+  caller: Caller,
+  { limit, cursor, ...filters }: QueryOf<typeof leadApi.list>,
+): Promise<Page<LeadView>> => {
   const whose = whoseLeads(caller, filters.assigned_member_id)
   return whose ? pageFor(caller, await queryOf(caller.business, whose, filters), { limit, cursor }) : NO_PAGE
 }
@@ -38,9 +45,15 @@ const totalsFor = async ({ business }: Caller, whose: Whose, filters: LeadFilter
 export const board = async (caller: Caller, filters: LeadFilter): Promise<{ columns: BoardColumn[] }> => {
   const whose = whoseLeads(caller, filters.assigned_member_id)
   const totals = whose ? await totalsFor(caller, whose, filters) : {}
-  const columns = await Promise.all(STAGES.map(async (stage) => {
-    const total = TotalService.inStage(totals, stage)
-    return { stage, ...total, ...(total.count > 0 ? await list(caller, { ...filters, stage, limit: CARDS_A_COLUMN }) : NO_PAGE) }
-  }))
+  const columns = await Promise.all(
+    STAGES.map(async (stage) => {
+      const total = TotalService.inStage(totals, stage)
+      return {
+        stage,
+        ...total,
+        ...(total.count > 0 ? await list(caller, { ...filters, stage, limit: CARDS_A_COLUMN }) : NO_PAGE),
+      }
+    }),
+  )
   return { columns }
 }

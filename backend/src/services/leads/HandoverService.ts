@@ -15,17 +15,30 @@ import { COUNTED_FIELDS } from './totalSheets'
 export const BATCH = 1000
 
 /** Moves the leads that are due soonest, and says whether those were the last. */
-const moveBatch = async ({ former_id, former_name }: Pick<HandoverRow, 'former_id' | 'former_name'>, successor: MemberRow): Promise<boolean> => {
+const moveBatch = async (
+  { former_id, former_name }: Pick<HandoverRow, 'former_id' | 'former_name'>,
+  successor: MemberRow,
+): Promise<boolean> => {
   const { business_id } = successor
   const heir = { assigned_member_id: successor._id }
-  const leads = await Lead.find({ business_id, assigned_member_id: former_id }, `business_id ${COUNTED_FIELDS}`).hint('seller').limit(BATCH).lean()
+  const leads = await Lead.find({ business_id, assigned_member_id: former_id }, `business_id ${COUNTED_FIELDS}`)
+    .hint('seller')
+    .limit(BATCH)
+    .lean()
   const ids = leads.map(({ _id }) => _id)
   await Lead.updateMany({ _id: { $in: ids } }, heir)
   for (const model of modelsWith('lead_id', 'assigned_member_id')) {
     await model.updateMany({ business_id, lead_id: { $in: ids } }, heir)
   }
-  await TotalService.adjust(business_id, leads, leads.map((lead) => ({ ...lead, ...heir })))
-  const entry: ActivityService.Entry = { kind: 'assignment', body: { key: 'leads.inherited', values: { seller: successor.name, former: former_name } } }
+  await TotalService.adjust(
+    business_id,
+    leads,
+    leads.map((lead) => ({ ...lead, ...heir })),
+  )
+  const entry: ActivityService.Entry = {
+    kind: 'assignment',
+    body: { key: 'leads.inherited', values: { seller: successor.name, former: former_name } },
+  }
   await ActivityService.write(leads.filter(({ stage }) => isOpenStage(stage)).map((lead) => [lead, entry]))
   await emit(business_id, 'leads.changed', { id: business_id }, heir)
   return leads.length < BATCH
@@ -35,15 +48,16 @@ const moveBatch = async ({ former_id, former_name }: Pick<HandoverRow, 'former_i
 export const start = async ({ _id, business_id, name }: MemberRow, successor: MemberRow): Promise<void> => {
   const former = { former_id: _id, former_name: name }
   await Handover.updateMany({ business_id, successor_id: _id }, { successor_id: successor._id })
-  if (!await moveBatch(former, successor)) {
+  if (!(await moveBatch(former, successor))) {
     await Handover.create({ ...former, business_id, successor_id: successor._id, run_at: now() })
   }
 }
 
 /** The job, which stays due until the last batch. */
-export const resume = ({ _id, business_id }: HandoverRow): Promise<void> => transact(business_id, async () => {
-  const handover = await Handover.findById(_id).lean()
-  if (handover && await moveBatch(handover, found(await Member.findById(handover.successor_id).lean()))) {
-    await Handover.deleteOne({ _id })
-  }
-})
+export const resume = ({ _id, business_id }: HandoverRow): Promise<void> =>
+  transact(business_id, async () => {
+    const handover = await Handover.findById(_id).lean()
+    if (handover && (await moveBatch(handover, found(await Member.findById(handover.successor_id).lean())))) {
+      await Handover.deleteOne({ _id })
+    }
+  })

@@ -23,18 +23,40 @@ const MOST_SINGLE_EVENTS = 20
 type Alternative = ComparableCar & Pick<VehicleRow, '_id' | 'status' | 'photo_keys'>
 
 const similarTo = async (car: VehicleRow, except: string[], most?: number): Promise<Alternative[]> => {
-  const newest = (filter: object, hint: string): Promise<Alternative[]> => Vehicle
-    .find({ business_id: car.business_id, in_stock: true, status: 'available', _id: { $nin: except }, ...filter }, 'make model year price_cents status photo_keys')
-    .sort({ created_at: -1, _id: -1 }).hint(hint).limit(CANDIDATES).lean().exec()
-  const sameModel = await newest(await ShowroomService.forSale(car.business_id, `${car.make} ${car.model}`), 'public_search')
-  const samePrice = await newest({ price_cents: { $gte: car.price_cents * (1 - SIMILAR_PRICE_SPREAD), $lte: car.price_cents * (1 + SIMILAR_PRICE_SPREAD) } }, 'in_stock')
+  const newest = (filter: object, hint: string): Promise<Alternative[]> =>
+    Vehicle.find(
+      { business_id: car.business_id, in_stock: true, status: 'available', _id: { $nin: except }, ...filter },
+      'make model year price_cents status photo_keys',
+    )
+      .sort({ created_at: -1, _id: -1 })
+      .hint(hint)
+      .limit(CANDIDATES)
+      .lean()
+      .exec()
+  const sameModel = await newest(
+    await ShowroomService.forSale(car.business_id, `${car.make} ${car.model}`),
+    'public_search',
+  )
+  const samePrice = await newest(
+    {
+      price_cents: {
+        $gte: car.price_cents * (1 - SIMILAR_PRICE_SPREAD),
+        $lte: car.price_cents * (1 + SIMILAR_PRICE_SPREAD),
+      },
+    },
+    'in_stock',
+  )
   return similarCars(car, [...new Map([...sameModel, ...samePrice].map((row) => [row._id, row])).values()], most)
 }
 
 /** Available cars like the first that a lead wants. */
 export const similarVehicles = async (caller: Caller, id: string): Promise<{ items: VehicleSummary[] }> => {
   const { vehicle_ids } = await LeadService.findVisible(caller, id)
-  const wanted = vehicle_ids[0] && await Vehicle.findOne({ _id: vehicle_ids[0], ...inBusiness(caller) }).hint('_id_').lean()
+  const wanted =
+    vehicle_ids[0] &&
+    (await Vehicle.findOne({ _id: vehicle_ids[0], ...inBusiness(caller) })
+      .hint('_id_')
+      .lean())
   return { items: wanted ? (await similarTo(wanted, vehicle_ids, MOST_OFFERED)).map(VehicleService.summarize) : [] }
 }
 
@@ -60,11 +82,20 @@ const tellApps = async (businessId: string, leads: LeadRow[]): Promise<void> => 
   }
 }
 
-const alertsFor = async (car: VehicleRow, { key, values, gone }: News): Promise<{ entry: ActivityService.Entry, change: LeadChange }> => {
+const alertsFor = async (
+  car: VehicleRow,
+  { key, values, gone }: News,
+): Promise<{ entry: ActivityService.Entry; change: LeadChange }> => {
   const similar = await similarTo(car, [car._id])
   const what: Wording = { key, values: { car: vehicleTitle(car), ...values } }
-  const note: Wording = gone && similar.length > 0 ? { key: 'leads.similar', values: { what, cars: similar.map(vehicleTitle).join(', ') } } : what
-  return { entry: { kind: 'stock', body: note, vehicle_ids: similar.map(({ _id }) => _id) }, change: followUp(now(), note) }
+  const note: Wording =
+    gone && similar.length > 0
+      ? { key: 'leads.similar', values: { what, cars: similar.map(vehicleTitle).join(', ') } }
+      : what
+  return {
+    entry: { kind: 'stock', body: note, vehicle_ids: similar.map(({ _id }) => _id) },
+    change: followUp(now(), note),
+  }
 }
 
 /** Brings the leads that want a car up to date with it. With news, each open one gets a timeline entry and a follow-up due now, whose reminder is its notice. */
@@ -74,10 +105,23 @@ export const followCar = async (car: VehicleRow, news?: News): Promise<void> => 
   const alerted = new Set(wanting.filter(({ _id, stage }) => isOpenStage(stage) && _id !== news?.except))
   const alert = news && alerted.size > 0 ? await alertsFor(car, news) : undefined
   if (alert) {
-    await ActivityService.write([...alerted].flatMap((lead) => [...displaced(lead), alert.entry].map((entry): [LeadRow, ActivityService.Entry] => [lead, entry])))
+    await ActivityService.write(
+      [...alerted].flatMap((lead) =>
+        [...displaced(lead), alert.entry].map((entry): [LeadRow, ActivityService.Entry] => [lead, entry]),
+      ),
+    )
   }
-  await tellApps(business_id, await updateLeads(business_id, wanting.map((lead) => [lead, {
-    ...(alerted.has(lead) && alert?.change),
-    ...(car.deleted && { vehicle_ids: lead.vehicle_ids.filter((id) => id !== car._id) }),
-  }])))
+  await tellApps(
+    business_id,
+    await updateLeads(
+      business_id,
+      wanting.map((lead) => [
+        lead,
+        {
+          ...(alerted.has(lead) && alert?.change),
+          ...(car.deleted && { vehicle_ids: lead.vehicle_ids.filter((id) => id !== car._id) }),
+        },
+      ]),
+    ),
+  )
 }

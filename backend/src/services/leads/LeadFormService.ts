@@ -12,7 +12,8 @@ import { addLead, saveLead } from './leadWrites'
 
 type NewLead = BodyOf<typeof leadApi.create>
 
-const duplicatePhone = (wording: Wording, details?: { lead_id: string }): AppError => new AppError(409, 'duplicate_phone', wording, { fields: { phone: wording }, details })
+const duplicatePhone = (wording: Wording, details?: { lead_id: string }): AppError =>
+  new AppError(409, 'duplicate_phone', wording, { fields: { phone: wording }, details })
 
 /** A typed phone that no other lead has. Of a colleague's customer, the caller learns only whose it is. */
 const freePhone = async ({ business, member }: Caller, typed: string, own?: LeadRow): Promise<string> => {
@@ -30,15 +31,24 @@ const freePhone = async ({ business, member }: Caller, typed: string, own?: Lead
 
 const ownCars = async (caller: Caller, ids: string[]): Promise<string[]> => {
   const distinct = [...new Set(ids)]
-  if (distinct.length > 0 && await Vehicle.countDocuments({ _id: { $in: distinct }, ...inBusiness(caller), deleted: false }).hint('_id_') < distinct.length) {
+  if (
+    distinct.length > 0 &&
+    (await Vehicle.countDocuments({ _id: { $in: distinct }, ...inBusiness(caller), deleted: false }).hint('_id_')) <
+      distinct.length
+  ) {
     throw invalid('vehicle_ids', 'leads.unknown_vehicle')
   }
   return distinct
 }
 
 /** Adds a walk-in, who is the caller's unless they name a colleague. */
-export const create = async (caller: Caller, { name, phone, email = null, vehicle_ids = [], assigned_member_id }: NewLead): Promise<LeadView> => {
-  const seller = assigned_member_id ? await MemberService.requireInTeam(caller.business._id, assigned_member_id, 'assigned_member_id') : caller.member
+export const create = async (
+  caller: Caller,
+  { name, phone, email = null, vehicle_ids = [], assigned_member_id }: NewLead,
+): Promise<LeadView> => {
+  const seller = assigned_member_id
+    ? await MemberService.requireInTeam(caller.business._id, assigned_member_id, 'assigned_member_id')
+    : caller.member
   const lead = await addLead({
     ...inBusiness(caller),
     name,
@@ -59,9 +69,15 @@ const withFirst = (phones: string[], phone: string): string[] => {
 }
 
 /** Edits a lead, or assigns it. */
-export const change = async (caller: Caller, id: string, { phone, vehicle_ids, assigned_member_id, ...contact }: Partial<NewLead>): Promise<LeadView> => {
+export const change = async (
+  caller: Caller,
+  id: string,
+  { phone, vehicle_ids, assigned_member_id, ...contact }: Partial<NewLead>,
+): Promise<LeadView> => {
   const before = await LeadService.findVisible(caller, id)
-  const seller = assigned_member_id && await MemberService.requireInTeam(before.business_id, assigned_member_id, 'assigned_member_id')
+  const seller =
+    assigned_member_id &&
+    (await MemberService.requireInTeam(before.business_id, assigned_member_id, 'assigned_member_id'))
   const edited = {
     ...contact,
     ...(phone && { phones: withFirst(before.phones, await freePhone(caller, phone, before)) }),

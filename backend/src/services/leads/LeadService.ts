@@ -11,19 +11,24 @@ import { isoOrNull } from '@/utils/clock'
 import { currentSale } from './leadRows'
 
 /** All that a list reads. */
-export const SHOWN_FIELDS = 'business_id assigned_member_id name phones email source stage lost_reason next_action_at next_action_note vehicle_ids value_cents sales created_at due_at'
+export const SHOWN_FIELDS =
+  'business_id assigned_member_id name phones email source stage lost_reason next_action_at next_action_note vehicle_ids value_cents sales created_at due_at'
 
 const readLeads = createReader(Lead)
 
 /** One of a business's leads, whoever it is assigned to, or 404. */
-export const find = async (businessId: string, id: string): Promise<LeadRow> => found((await readLeads([id])).find((lead) => lead.business_id === businessId))
+export const find = async (businessId: string, id: string): Promise<LeadRow> =>
+  found((await readLeads([id])).find((lead) => lead.business_id === businessId))
 
 /** A lead that the caller may see: 404 when there is none, 403 when it is a colleague's. */
-export const findVisible = async (caller: Caller, id: string): Promise<LeadRow> => visible(caller, await find(caller.business._id, id))
+export const findVisible = async (caller: Caller, id: string): Promise<LeadRow> =>
+  visible(caller, await find(caller.business._id, id))
 
 /** The leads that have the line of any of some E.164 phones. */
 export const withPhones = (businessId: string, phones: string[]): Promise<LeadRow[]> =>
-  Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } }).hint('phone').lean()
+  Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } })
+    .hint('phone')
+    .lean()
 
 /** A typed phone in E.164, or 422. */
 export const readPhone = ({ country }: BusinessRow, typed: string, field = 'phone'): string => {
@@ -35,7 +40,11 @@ export const readPhone = ({ country }: BusinessRow, typed: string, field = 'phon
 }
 
 /** Who a lead is, on one line. */
-export const describe = ({ name, phones, email }: Pick<LeadRow, 'name' | 'phones'> & { email?: string | null }): string =>
+export const describe = ({
+  name,
+  phones,
+  email,
+}: Pick<LeadRow, 'name' | 'phones'> & { email?: string | null }): string =>
   [name, ...phones.map(formatPhone), email].filter(Boolean).join(' · ')
 
 const presentWith = (caller: Caller, cars: ReadonlyMap<string, VehicleSummary>, row: LeadRow): LeadView => ({
@@ -60,7 +69,10 @@ const presentWith = (caller: Caller, cars: ReadonlyMap<string, VehicleSummary>, 
 
 /** Leads as the caller reads them. */
 export const presentAll = async (caller: Caller, rows: LeadRow[]): Promise<LeadView[]> => {
-  const cars = await VehicleService.summaries(caller.business._id, rows.flatMap(({ vehicle_ids }) => vehicle_ids))
+  const cars = await VehicleService.summaries(
+    caller.business._id,
+    rows.flatMap(({ vehicle_ids }) => vehicle_ids),
+  )
   return rows.map((row) => presentWith(caller, cars, row))
 }
 
@@ -69,4 +81,5 @@ export const present = async (caller: Caller, row: LeadRow): Promise<LeadView> =
   presentWith(caller, await VehicleService.summaries(row.business_id, row.vehicle_ids), row)
 
 /** One lead. */
-export const read = async (caller: Caller, id: string): Promise<LeadView> => present(caller, await findVisible(caller, id))
+export const read = async (caller: Caller, id: string): Promise<LeadView> =>
+  present(caller, await findVisible(caller, id))

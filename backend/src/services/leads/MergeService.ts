@@ -16,7 +16,7 @@ import * as StageService from './StageService'
 
 /** The two leads by a date of theirs; one that has none goes second. */
 const inOrderOf = (one: LeadRow, other: LeadRow, dateOf: (lead: LeadRow) => Date | null): [LeadRow, LeadRow] =>
-  ((dateOf(other)?.getTime() ?? Infinity) < (dateOf(one)?.getTime() ?? Infinity) ? [other, one] : [one, other])
+  (dateOf(other)?.getTime() ?? Infinity) < (dateOf(one)?.getTime() ?? Infinity) ? [other, one] : [one, other]
 
 const combined = (kept: LeadRow, gone: LeadRow): LeadChange => {
   const [{ created_at }] = inOrderOf(kept, gone, (lead) => lead.created_at)
@@ -55,13 +55,25 @@ export const merge = async (caller: Caller, id: string, otherId: string): Promis
   await deleteLead(gone)
 
   const [{ next_action_at, next_action_note, run_at }, dueLater] = inOrderOf(kept, gone, (lead) => lead.next_action_at)
-  const merged: ActivityService.Entry = { kind: 'assignment', body: { key: 'leads.merged', values: { contact: LeadService.describe(gone) } }, author: by }
+  const merged: ActivityService.Entry = {
+    kind: 'assignment',
+    body: { key: 'leads.merged', values: { contact: LeadService.describe(gone) } },
+    author: by,
+  }
   await ActivityService.write([...wasPlanned(dueLater), merged].map((entry) => [kept, entry]))
-  const lead = await StageService.moveTo(kept, mergedStage(kept.stage, gone.stage), { by, change: { ...combined(kept, gone), next_action_at, next_action_note, run_at } })
+  const lead = await StageService.moveTo(kept, mergedStage(kept.stage, gone.stage), {
+    by,
+    change: { ...combined(kept, gone), next_action_at, next_action_note, run_at },
+  })
 
   await followSeller(lead)
   for (const member of (await MemberService.teamOf(business._id)).filter((each) => maySee(each, gone))) {
-    await emit(business._id, 'lead.removed', { id: gone._id, ...(maySee(member, lead) && { merged_into: lead._id }) }, { member_id: member._id })
+    await emit(
+      business._id,
+      'lead.removed',
+      { id: gone._id, ...(maySee(member, lead) && { merged_into: lead._id }) },
+      { member_id: member._id },
+    )
   }
   return LeadService.present(caller, lead)
 }

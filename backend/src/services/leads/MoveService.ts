@@ -13,7 +13,11 @@ import * as StageService from './StageService'
 
 type StageChange = BodyOf<typeof leadApi.setStage>
 
-const win = async (caller: Caller, lead: LeadRow, { vehicle_id, sale_price_cents, partnership_id }: StageChange): Promise<LeadRow> => {
+const win = async (
+  caller: Caller,
+  lead: LeadRow,
+  { vehicle_id, sale_price_cents, partnership_id }: StageChange,
+): Promise<LeadRow> => {
   const by = caller.member
   if (vehicle_id) {
     await SaleService.sell(caller, vehicle_id, { lead_id: lead._id, sale_price_cents, partnership_id })
@@ -22,7 +26,10 @@ const win = async (caller: Caller, lead: LeadRow, { vehicle_id, sale_price_cents
   // A card that was dragged out of Won and back returns to the sale that still stands, which is not counted twice.
   const hasCar = Boolean(lead.sales.at(-1)?.vehicle_id)
   const isSameSale = lead.stage === 'won' ? hasCar || !sale_price_cents : hasCar && !sale_price_cents
-  return StageService.moveTo(lead, 'won', { by, change: isSameSale ? undefined : { sales: withSale(lead, null, sale_price_cents ?? lead.value_cents) } })
+  return StageService.moveTo(lead, 'won', {
+    by,
+    change: isSameSale ? undefined : { sales: withSale(lead, null, sale_price_cents ?? lead.value_cents) },
+  })
 }
 
 /** A member's move in the funnel. A car that the lead bought stays sold, so that a returning buyer can be worked again. */
@@ -33,7 +40,9 @@ export const setStage = async (caller: Caller, id: string, input: StageChange): 
     return LeadService.present(caller, await win(caller, lead, input))
   }
   if (stage === 'lost' && lead.stage === 'lost' && reason && reason !== lead.lost_reason) {
-    await ActivityService.write([[lead, { kind: 'note', body: { key: 'leads.new_reason', values: { why: reason } }, author: caller.member }]])
+    await ActivityService.write([
+      [lead, { kind: 'note', body: { key: 'leads.new_reason', values: { why: reason } }, author: caller.member }],
+    ])
     return LeadService.present(caller, await saveLead(lead, { lost_reason: reason }))
   }
   const change = { sales: withoutBareSale(lead), ...(progressOf(stage) > progressOf('new') && firstReply(lead, now())) }

@@ -9,8 +9,14 @@ import * as LeadService from './LeadService'
 import { saveLead } from './leadWrites'
 
 /** Adds a note or logs a call. One that waited offline keeps its time, and follows its lead through a merge. */
-export const add = async (caller: Caller, id: string, { body, kind, written_at }: BodyOf<typeof activityApi.addNote>): Promise<ActivityView> => {
-  const heir = await Lead.findOne({ ...inBusiness(caller), merged_ids: id }, '_id').hint('merged').lean()
+export const add = async (
+  caller: Caller,
+  id: string,
+  { body, kind, written_at }: BodyOf<typeof activityApi.addNote>,
+): Promise<ActivityView> => {
+  const heir = await Lead.findOne({ ...inBusiness(caller), merged_ids: id }, '_id')
+    .hint('merged')
+    .lean()
   const lead = await LeadService.findVisible(caller, heir?._id ?? id)
   const created_at = written_at && new Date(written_at) < now() ? new Date(written_at) : now()
   const row = await ActivityService.add(lead, { kind, body, created_at, author: caller.member })

@@ -16,29 +16,54 @@ import type { Whose } from './totalSheets'
 
 const MOST_LINES = 25
 
-const withNote = (what: Wording, { next_action_note: why }: LeadRow): Wording => (why ? { key: 'leads.because', values: { what, why } } : what)
+const withNote = (what: Wording, { next_action_note: why }: LeadRow): Wording =>
+  why ? { key: 'leads.because', values: { what, why } } : what
 
 /** A lead's job: the notice at its follow-up's time. It is read again, since the follow-up may have moved meanwhile. */
-export const remind = ({ _id, business_id }: LeadRow): Promise<void> => transact(business_id, async () => {
-  const lead = await Lead.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: null }).lean()
-  if (lead) {
-    const wording = withNote({ key: 'leads.reminder', values: { name: lead.name } }, lead)
-    await NoticeService.send(business_id, [lead.assigned_member_id], { kind: 'follow_up', wording, target: { screen: 'lead', id: _id }, lead })
-  }
-})
+export const remind = ({ _id, business_id }: LeadRow): Promise<void> =>
+  transact(business_id, async () => {
+    const lead = await Lead.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: null }).lean()
+    if (lead) {
+      const wording = withNote({ key: 'leads.reminder', values: { name: lead.name } }, lead)
+      await NoticeService.send(business_id, [lead.assigned_member_id], {
+        kind: 'follow_up',
+        wording,
+        target: { screen: 'lead', id: _id },
+        lead,
+      })
+    }
+  })
 
 /** Sets the next morning e-mail of a team, or of one of its members. */
 export const planMorningMail = async (business: BusinessRow, member?: MemberRow): Promise<void> => {
-  await Member.updateMany({ business_id: business._id, ...(member && { _id: member._id }) }, { run_at: nextMorningMail(now(), business.time_zone) })
+  await Member.updateMany(
+    { business_id: business._id, ...(member && { _id: member._id }) },
+    { run_at: nextMorningMail(now(), business.time_zone) },
+  )
 }
 
 const soonest = (whose: Whose, due_at: TotalService.DuePeriod): Promise<LeadRow[]> =>
-  Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }).sort({ due_at: 1, _id: 1 }).hint('seller_stage').limit(MOST_LINES).lean()
+  Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at })
+    .sort({ due_at: 1, _id: 1 })
+    .hint('seller_stage')
+    .limit(MOST_LINES)
+    .lean()
 
 const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): Wording[] => {
   const lines = leads.map((lead) =>
-    withNote({ key: 'leads.morning_line', values: { at: { instant: lead.due_at, style }, contact: LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) }) } }, lead))
-  const more: Wording[] = count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } }] : []
+    withNote(
+      {
+        key: 'leads.morning_line',
+        values: {
+          at: { instant: lead.due_at, style },
+          contact: LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) }),
+        },
+      },
+      lead,
+    ),
+  )
+  const more: Wording[] =
+    count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } }] : []
   return count > 0 ? [{ key, values: { count } }, ...lines, ...more] : []
 }
 
@@ -64,13 +89,14 @@ const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> 
 }
 
 /** A member's job: the morning e-mail of their own follow-ups, on a day that has some. */
-export const sendMorningMail = ({ _id, business_id }: MemberRow): Promise<void> => transact(business_id, async () => {
-  const business = await BusinessService.byId(business_id)
-  const next = nextMorningMail(now(), business.time_zone)
-  const member = await Member.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: next }).lean()
-  // A server that comes back before dawn skips the mail that it missed, since today's is still to come.
-  const todaysIsAhead = next < endOfToday(business)
-  if (member?.morning_email && !todaysIsAhead) {
-    await mailDay(business, member)
-  }
-})
+export const sendMorningMail = ({ _id, business_id }: MemberRow): Promise<void> =>
+  transact(business_id, async () => {
+    const business = await BusinessService.byId(business_id)
+    const next = nextMorningMail(now(), business.time_zone)
+    const member = await Member.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: next }).lean()
+    // A server that comes back before dawn skips the mail that it missed, since today's is still to come.
+    const todaysIsAhead = next < endOfToday(business)
+    if (member?.morning_email && !todaysIsAhead) {
+      await mailDay(business, member)
+    }
+  })

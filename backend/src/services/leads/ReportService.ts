@@ -13,7 +13,7 @@ const GROUP = { seller: '$assigned_member_id', source: '$source' }
 
 /** Some of one seller's leads from one source. */
 interface Group {
-  _id: { seller: string | null, source?: LeadSource, reached?: number }
+  _id: { seller: string | null; source?: LeadSource; reached?: number }
   leads?: number
   replies?: number[]
   sales?: number
@@ -29,7 +29,8 @@ const median = (values: number[]): number | null => {
   return low === undefined || high === undefined ? null : Math.round((low + high) / 2)
 }
 
-const sum = (groups: Group[], field: Exclude<keyof Group, '_id' | 'replies'>): number => groups.reduce((total, group) => total + (group[field] ?? 0), 0)
+const sum = (groups: Group[], field: Exclude<keyof Group, '_id' | 'replies'>): number =>
+  groups.reduce((total, group) => total + (group[field] ?? 0), 0)
 
 const figuresOf = (groups: Group[]): Report['total'] => ({
   leads: sum(groups, 'leads'),
@@ -38,31 +39,46 @@ const figuresOf = (groups: Group[]): Report['total'] => ({
   median_first_reply_minutes: median(groups.flatMap(({ replies = [] }) => replies)),
 })
 
-const arrivals = (match: object): Promise<Group[]> => Lead.aggregate<Group>([
-  { $match: match },
-  { $group: {
-    _id: { ...GROUP, reached: { $cond: [{ $or: [{ $eq: ['$stage', 'won'] }, { $size: '$sales' }] }, progressOf('won'), '$progress'] } },
-    leads: { $sum: 1 },
-    replies: { $push: { $ifNull: ['$first_reply_minutes', '$$REMOVE'] } },
-  } },
-]).hint('created').exec()
+const arrivals = (match: object): Promise<Group[]> =>
+  Lead.aggregate<Group>([
+    { $match: match },
+    {
+      $group: {
+        _id: {
+          ...GROUP,
+          reached: {
+            $cond: [{ $or: [{ $eq: ['$stage', 'won'] }, { $size: '$sales' }] }, progressOf('won'), '$progress'],
+          },
+        },
+        leads: { $sum: 1 },
+        replies: { $push: { $ifNull: ['$first_reply_minutes', '$$REMOVE'] } },
+      },
+    },
+  ])
+    .hint('created')
+    .exec()
 
-const sales = (match: object, period: object): Promise<Group[]> => Lead.aggregate<Group>([
-  { $match: { ...match, sales: { $elemMatch: { at: period } } } },
-  { $unwind: '$sales' },
-  { $match: { 'sales.at': period } },
-  { $group: {
-    _id: GROUP,
-    sales: { $sum: 1 },
-    sales_cents: { $sum: '$sales.price_cents' },
-    cars: { $sum: { $cond: ['$sales.vehicle_id', 1, 0] } },
-    cars_cents: { $sum: { $cond: ['$sales.vehicle_id', '$sales.price_cents', 0] } },
-  } },
-]).hint('sold').exec()
+const sales = (match: object, period: object): Promise<Group[]> =>
+  Lead.aggregate<Group>([
+    { $match: { ...match, sales: { $elemMatch: { at: period } } } },
+    { $unwind: '$sales' },
+    { $match: { 'sales.at': period } },
+    {
+      $group: {
+        _id: GROUP,
+        sales: { $sum: 1 },
+        sales_cents: { $sum: '$sales.price_cents' },
+        cars: { $sum: { $cond: ['$sales.vehicle_id', 1, 0] } },
+        cars_cents: { $sum: { $cond: ['$sales.vehicle_id', '$sales.price_cents', 0] } },
+      },
+    },
+  ])
+    .hint('sold')
+    .exec()
 
 /** The cars that no lead bought: marked sold with no buyer, or their buyer was erased. */
 const otherSales = async (caller: Caller, period: object, toLeads: Group[]): Promise<Group[]> => {
-  const [all] = await Vehicle.aggregate<{ cars: number, cents: number }>([
+  const [all] = await Vehicle.aggregate<{ cars: number; cents: number }>([
     { $match: { ...inBusiness(caller), sold_at: period } },
     { $group: { _id: null, cars: { $sum: 1 }, cents: { $sum: '$sale_price_cents' } } },
   ]).hint('sold')
@@ -72,25 +88,36 @@ const otherSales = async (caller: Caller, period: object, toLeads: Group[]): Pro
 
 /** A common reason counts as one in whatever language it was given, and a typed one whatever its case or accents. */
 const lostReasons = async (caller: Caller, match: object): Promise<Report['lost_reasons']> => {
-  const given = await Lead.aggregate<{ _id: LeadRow['lost_reason'], count: number }>([{ $match: match }, { $sortByCount: '$lost_reason' }]).hint('lost')
-  const reasons = new Map<string, { reason: string, count: number }>()
+  const given = await Lead.aggregate<{ _id: LeadRow['lost_reason']; count: number }>([
+    { $match: match },
+    { $sortByCount: '$lost_reason' },
+  ]).hint('lost')
+  const reasons = new Map<string, { reason: string; count: number }>()
   for (const { _id, count } of given) {
     const text = word(caller, _id ?? '')
     const reason = commonLostReason(text)?.[caller.language] ?? text
     const known = reasons.get(fold(reason))
     reasons.set(fold(reason), { reason: known?.reason ?? reason, count: count + (known?.count ?? 0) })
   }
-  return [...reasons.values()].sort((one, other) => other.count - one.count || one.reason.localeCompare(other.reason)).slice(0, MOST_REASONS)
+  return [...reasons.values()]
+    .sort((one, other) => other.count - one.count || one.reason.localeCompare(other.reason))
+    .slice(0, MOST_REASONS)
 }
 
 /** The sales report for a period of the business's calendar, over the leads that the caller may see. */
-export const funnel = async (caller: Caller, { from, to, assigned_member_id, source }: QueryOf<typeof reportApi.funnel>): Promise<Report> => {
+export const funnel = async (
+  caller: Caller,
+  { from, to, assigned_member_id, source }: QueryOf<typeof reportApi.funnel>,
+): Promise<Report> => {
   if (to < from) {
     throw invalid('to', 'leads.period_reversed')
   }
   const range = dayRange(from, caller.business.time_zone, daysBetween(from, to) + 1)
   const period = { $gte: range.from, $lt: range.to }
-  const match = { ...whoseLeads(caller, assigned_member_id) ?? { ...inBusiness(caller), assigned_member_id: { $in: [] } }, ...(source && { source }) }
+  const match = {
+    ...(whoseLeads(caller, assigned_member_id) ?? { ...inBusiness(caller), assigned_member_id: { $in: [] } }),
+    ...(source && { source }),
+  }
   const [came, sold, lost_reasons, team] = await Promise.all([
     arrivals({ ...match, created_at: period }),
     sales(match, period),
@@ -98,15 +125,28 @@ export const funnel = async (caller: Caller, { from, to, assigned_member_id, sou
     MemberService.teamOf(caller.business._id),
   ])
   const isWholeBusiness = seesAll(caller.member) && !assigned_member_id && !source
-  const groups = [...came, ...sold, ...isWholeBusiness ? await otherSales(caller, period, sold) : []]
-  const where = (test: (id: Group['_id']) => boolean): Report['total'] => figuresOf(groups.filter(({ _id }) => test(_id)))
+  const groups = [...came, ...sold, ...(isWholeBusiness ? await otherSales(caller, period, sold) : [])]
+  const where = (test: (id: Group['_id']) => boolean): Report['total'] =>
+    figuresOf(groups.filter(({ _id }) => test(_id)))
   return {
     total: figuresOf(groups),
-    funnel: FUNNEL_STAGES.map((stage) => ({ stage, reached: where(({ reached = 0 }) => reached >= progressOf(stage)).leads })),
+    funnel: FUNNEL_STAGES.map((stage) => ({
+      stage,
+      reached: where(({ reached = 0 }) => reached >= progressOf(stage)).leads,
+    })),
     by_seller: [...new Set(groups.map(({ _id }) => _id.seller))]
-      .map((member_id) => ({ member_id, name: team.find(({ _id }) => _id === member_id)?.name ?? word(caller, { key: 'leads.nobody' }), ...where(({ seller }) => seller === member_id) }))
-      .sort((one, other) => other.sales_cents - one.sales_cents || other.leads - one.leads || one.name.localeCompare(other.name)),
-    by_source: LEAD_SOURCES.map((each) => ({ source: each, ...where((id) => id.source === each) })).filter((figures) => figures.leads + figures.sales > 0),
+      .map((member_id) => ({
+        member_id,
+        name: team.find(({ _id }) => _id === member_id)?.name ?? word(caller, { key: 'leads.nobody' }),
+        ...where(({ seller }) => seller === member_id),
+      }))
+      .sort(
+        (one, other) =>
+          other.sales_cents - one.sales_cents || other.leads - one.leads || one.name.localeCompare(other.name),
+      ),
+    by_source: LEAD_SOURCES.map((each) => ({ source: each, ...where((id) => id.source === each) })).filter(
+      (figures) => figures.leads + figures.sales > 0,
+    ),
     lost_reasons,
   }
 }

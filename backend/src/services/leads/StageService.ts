@@ -33,16 +33,30 @@ export const moveTo = async (ref: LeadRef, stage: Stage, { by, why, change }: Mo
   const lead = await saveLead(before, { stage, ...lost, ...(closes && NO_FOLLOW_UP), ...change })
   const what = movedWording(before.stage, stage, why)
   const sale = currentSale(before)
-  const body: Wording = by && sale?.vehicle_id && lead.sales.some(({ vehicle_id }) => vehicle_id === sale.vehicle_id) ? { key: 'leads.sale_stands', values: { what } } : what
-  const entries = [...closes ? membersPlan(before) : [], { kind: 'stage_change', body, author: by } as const]
+  const body: Wording =
+    by && sale?.vehicle_id && lead.sales.some(({ vehicle_id }) => vehicle_id === sale.vehicle_id)
+      ? { key: 'leads.sale_stands', values: { what } }
+      : what
+  const entries = [...(closes ? membersPlan(before) : []), { kind: 'stage_change', body, author: by } as const]
   await ActivityService.write(entries.map((entry) => [lead, entry]))
   return lead
 }
 
 /** Makes a price the lead's latest proposal, adds its car to those wanted, and moves an earlier stage to Proposal. */
-export const recordProposal = async (ref: LeadRef, proposal: ProposalRow, by: ActivityService.Author): Promise<LeadRow> => {
+export const recordProposal = async (
+  ref: LeadRef,
+  proposal: ProposalRow,
+  by: ActivityService.Author,
+): Promise<LeadRow> => {
   const lead = await LeadService.find(ref.business_id, ref._id)
   const stage = isOpenStage(lead.stage) && progressOf(lead.stage) < progressOf('proposal') ? 'proposal' : lead.stage
   const vehicle_ids = [...new Set([...lead.vehicle_ids, proposal.vehicle_id])]
-  return moveTo(lead, stage, { by, change: { proposal: { id: proposal._id, price_cents: proposal.price_cents }, vehicle_ids, ...firstReply(lead, now()) } })
+  return moveTo(lead, stage, {
+    by,
+    change: {
+      proposal: { id: proposal._id, price_cents: proposal.price_cents },
+      vehicle_ids,
+      ...firstReply(lead, now()),
+    },
+  })
 }

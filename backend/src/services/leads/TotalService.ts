@@ -34,7 +34,16 @@ export const adjust = async (business_id: string, before: Counted[], after: Coun
 
   const writes = [...sheets].flatMap(([_id, amounts]) => {
     const changed = Object.entries(amounts).filter(([, amount]) => amount !== 0)
-    return changed.length > 0 ? { updateOne: { filter: { _id }, update: { $inc: Object.fromEntries(changed), $set: { business_id } }, upsert: true, setDefaultsOnInsert: false } } : []
+    return changed.length > 0
+      ? {
+          updateOne: {
+            filter: { _id },
+            update: { $inc: Object.fromEntries(changed), $set: { business_id } },
+            upsert: true,
+            setDefaultsOnInsert: false,
+          },
+        }
+      : []
   })
   if (writes.length > 0) {
     await Tally.bulkWrite(writes)
@@ -48,15 +57,29 @@ export const recount = async (business_id: string): Promise<void> => {
 }
 
 /** The count and value of a stage's leads. */
-export const inStage = (totals: Totals, stage: Stage): Total => ({ count: totals[stage]?.count ?? 0, value_cents: totals[stage]?.value_cents ?? 0 })
+export const inStage = (totals: Totals, stage: Stage): Total => ({
+  count: totals[stage]?.count ?? 0,
+  value_cents: totals[stage]?.value_cents ?? 0,
+})
 
 /** Adds up the open stages of some totals, and takes off those of others. */
-const sumOpen = (added: Totals[], taken: Totals[] = []): Totals => Object.fromEntries(OPEN_STAGES.map((stage) => {
-  const sum = (parts: Totals[], field: keyof Total): number => parts.reduce((total, part) => total + (part[stage]?.[field] ?? 0), 0)
-  return [stage, { count: sum(added, 'count') - sum(taken, 'count'), value_cents: sum(added, 'value_cents') - sum(taken, 'value_cents') }]
-}))
+const sumOpen = (added: Totals[], taken: Totals[] = []): Totals =>
+  Object.fromEntries(
+    OPEN_STAGES.map((stage) => {
+      const sum = (parts: Totals[], field: keyof Total): number =>
+        parts.reduce((total, part) => total + (part[stage]?.[field] ?? 0), 0)
+      return [
+        stage,
+        {
+          count: sum(added, 'count') - sum(taken, 'count'),
+          value_cents: sum(added, 'value_cents') - sum(taken, 'value_cents'),
+        },
+      ]
+    }),
+  )
 
-const countOpen = (totals: Totals = {}): number => OPEN_STAGES.reduce((count, stage) => count + inStage(totals, stage).count, 0)
+const countOpen = (totals: Totals = {}): number =>
+  OPEN_STAGES.reduce((count, stage) => count + inStage(totals, stage).count, 0)
 
 /** The totals of the leads that match a query, which are counted one by one. */
 export const ofMatches = async (filter: QueryFilter<LeadRow>, hint: string): Promise<Totals> => {
@@ -70,17 +93,28 @@ export const ofMatches = async (filter: QueryFilter<LeadRow>, hint: string): Pro
 
 /** The totals of all leads, then those of the open ones that are due before each of some instants. */
 const read = async (whose: Whose, instants: Date[]): Promise<[all: Totals, ...before: Totals[]]> => {
-  const rows = await Tally.find({ _id: { $in: [EVERY_LEAD, ...instants.flatMap(placesOf)].map(({ sheet }) => sheetId(whose, sheet)) } }, 'lines').lean()
-  const linesOn = (sheet: string): Record<number, Totals> => rows.find(({ _id }) => _id === sheetId(whose, sheet))?.lines ?? {}
+  const rows = await Tally.find(
+    { _id: { $in: [EVERY_LEAD, ...instants.flatMap(placesOf)].map(({ sheet }) => sheetId(whose, sheet)) } },
+    'lines',
+  ).lean()
+  const linesOn = (sheet: string): Record<number, Totals> =>
+    rows.find(({ _id }) => _id === sheetId(whose, sheet))?.lines ?? {}
 
   const before: Totals[] = []
   for (const instant of instants) {
     const places = placesOf(instant)
-    const parts = places.flatMap(({ sheet, line }) => Object.entries(linesOn(sheet)).flatMap(([other, totals]) => (Number(other) < line ? totals : [])))
+    const parts = places.flatMap(({ sheet, line }) =>
+      Object.entries(linesOn(sheet)).flatMap(([other, totals]) => (Number(other) < line ? totals : [])),
+    )
     const minute = found(places.at(-1))
     const due_at = { $gte: new Date(minute.line * MINUTE), $lt: instant }
     if (due_at.$gte < instant && countOpen(linesOn(minute.sheet)[minute.line]) > 0) {
-      parts.push(await ofMatches({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }, whose.assigned_member_id ? 'seller_stage' : 'team_stage'))
+      parts.push(
+        await ofMatches(
+          { ...whose, stage: { $in: [...OPEN_STAGES] }, due_at },
+          whose.assigned_member_id ? 'seller_stage' : 'team_stage',
+        ),
+      )
     }
     before.push(sumOpen(parts))
   }
@@ -92,20 +126,26 @@ export const ofAll = async (whose: Whose): Promise<Totals> => (await read(whose,
 
 /** The same for the open leads that are due in a period. */
 export const ofDue = async (whose: Whose, { $gte: from, $lt: to }: DuePeriod): Promise<Totals> => {
-  const [all, ...before] = await read(whose, [to, from].filter((instant) => instant !== undefined))
+  const [all, ...before] = await read(
+    whose,
+    [to, from].filter((instant) => instant !== undefined),
+  )
   const [untilEnd = {}, ...untilStart] = to ? before : [all, ...before]
   return sumOpen([untilEnd], untilStart)
 }
 
 /** How many leads are new, and how many open ones have a follow-up before an instant. */
-export const waiting = async (whose: Whose, instant: Date): Promise<{ new_leads: number, due: number }> => {
+export const waiting = async (whose: Whose, instant: Date): Promise<{ new_leads: number; due: number }> => {
   const [all, due] = await read(whose, [instant])
   return { new_leads: inStage(all, 'new').count, due: countOpen(due) }
 }
 
 /** Counts one more lead given out in turn, and says how many went before it. */
 export const takeTurn = async (business_id: string): Promise<number> => {
-  const before = await Tally
-    .findOneAndUpdate({ _id: sheetId({ business_id }, 'turns') }, { $inc: { turns: 1 }, business_id }, { upsert: true, setDefaultsOnInsert: false }).lean()
+  const before = await Tally.findOneAndUpdate(
+    { _id: sheetId({ business_id }, 'turns') },
+    { $inc: { turns: 1 }, business_id },
+    { upsert: true, setDefaultsOnInsert: false },
+  ).lean()
   return before?.turns ?? 0
 }

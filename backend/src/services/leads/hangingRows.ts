@@ -22,5 +22,9 @@ export const followSeller = async (lead: LeadRow): Promise<void> => {
     await model.updateMany({ business_id, lead_id: _id }, { assigned_member_id })
   }
   const outsiders = (await MemberService.teamOf(business_id)).filter((member) => !maySee(member, lead))
-  await MailService.withdraw(business_id, [_id, ...lead.merged_ids], outsiders.map(({ email }) => email))
+  await MailService.withdraw(
+    business_id,
+    [_id, ...lead.merged_ids],
+    outsiders.map(({ email }) => email),
+  )
 }

@@ -10,7 +10,10 @@ export interface LeadContact {
 const readContacts = createReader(Lead, 'business_id assigned_member_id name phones')
 
 /** Who some of a business's leads are, and whose. */
-export const briefsOf = async (businessId: string, ids: string[]): Promise<Pick<LeadRow, '_id' | 'assigned_member_id' | 'name' | 'phones'>[]> =>
+export const briefsOf = async (
+  businessId: string,
+  ids: string[],
+): Promise<Pick<LeadRow, '_id' | 'assigned_member_id' | 'name' | 'phones'>[]> =>
   (await readContacts(ids)).filter(({ business_id }) => business_id === businessId)
 
 /** The names and phones of some of a business's leads, by id. */

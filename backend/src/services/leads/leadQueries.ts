@@ -26,7 +26,8 @@ export const whoseLeads = (caller: Caller, sellerId: string | undefined): Whose 
 }
 
 /** When the business's day ends. */
-export const endOfToday = ({ time_zone }: BusinessRow): Date => dayRange(wallClockOf(now(), time_zone).date, time_zone).to
+export const endOfToday = ({ time_zone }: BusinessRow): Date =>
+  dayRange(wallClockOf(now(), time_zone).date, time_zone).to
 
 /** What each filter by follow-up takes in. */
 export const DUE_PERIODS: Record<DueFilter, (business: BusinessRow) => DuePeriod> = {
@@ -37,7 +38,11 @@ export const DUE_PERIODS: Record<DueFilter, (business: BusinessRow) => DuePeriod
 }
 
 /** The query for some filters. */
-export const queryOf = async (business: BusinessRow, whose: Whose, filters: LeadFilter & { stage?: Stage }): Promise<LeadQuery> => {
+export const queryOf = async (
+  business: BusinessRow,
+  whose: Whose,
+  filters: LeadFilter & { stage?: Stage },
+): Promise<LeadQuery> => {
   const { q, source, due, vehicle_id, stage } = filters
   const { keys = [], pattern } = q ? readSearch(q, business.country) : {}
   const index = (keys.length > 0 && 'search') || (source && 'source') || ((stage ?? due) && 'stage')
@@ -48,8 +53,18 @@ export const queryOf = async (business: BusinessRow, whose: Whose, filters: Lead
     ...(source && { source }),
     ...(vehicle_id && { vehicle_ids: vehicle_id }),
     ...(due && { due_at: DUE_PERIODS[due](business) }),
-    ...(keys.length > 0 && { terms: { $in: await rarest({ model: Lead, hint: 'team_search', field: 'terms', within: { business_id: business._id } }, keys) } }),
+    ...(keys.length > 0 && {
+      terms: {
+        $in: await rarest(
+          { model: Lead, hint: 'team_search', field: 'terms', within: { business_id: business._id } },
+          keys,
+        ),
+      },
+    }),
     ...(pattern && { words: { $regex: pattern } }),
   }
-  return { filter, hint: vehicle_id ? 'vehicle' : [whose.assigned_member_id ? 'seller' : 'team', index].filter(Boolean).join('_') }
+  return {
+    filter,
+    hint: vehicle_id ? 'vehicle' : [whose.assigned_member_id ? 'seller' : 'team', index].filter(Boolean).join('_'),
+  }
 }

@@ -18,7 +18,10 @@ const leadReactions: Reactions = {
 
   vehicleEdited: async (_caller, before, after) => {
     if (after.in_stock && after.price_cents < before.price_cents) {
-      await InterestService.followCar(after, { key: 'leads.car_cheaper', values: { from: { cents: before.price_cents }, to: { cents: after.price_cents } } })
+      await InterestService.followCar(after, {
+        key: 'leads.car_cheaper',
+        values: { from: { cents: before.price_cents }, to: { cents: after.price_cents } },
+      })
     } else if (after.price_cents !== before.price_cents || vehicleTitle(after) !== vehicleTitle(before)) {
       await InterestService.followCar(after)
     }
@@ -31,7 +34,8 @@ const leadReactions: Reactions = {
     await InterestService.followCar(vehicle, { key: 'leads.car_sold', gone: true })
   },
 
-  saleUndone: async (caller, sold) => InterestService.followCar(sold, { key: 'leads.car_back', except: await BuyerService.undoSale(caller, sold) }),
+  saleUndone: async (caller, sold) =>
+    InterestService.followCar(sold, { key: 'leads.car_back', except: await BuyerService.undoSale(caller, sold) }),
 
   vehicleDeleted: (_caller, vehicle) => InterestService.followCar(vehicle, { key: 'leads.car_gone', gone: true }),
 }

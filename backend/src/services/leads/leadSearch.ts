@@ -18,12 +18,16 @@ const isNumber = (word: string): boolean => /^\d+$/.test(word)
 const longestFirst = (one: string, other: string): number => other.length - one.length
 
 /** The last is one digit short, so that the digits at a number's very end are found too. */
-const runsOf = (number: string): string[] => Array.from({ length: number.length - RUN + 2 }, (_, start) => number.slice(start, start + RUN))
+const runsOf = (number: string): string[] =>
+  Array.from({ length: number.length - RUN + 2 }, (_, start) => number.slice(start, start + RUN))
 
-const keysOfNumber = (number: string): string[] => (number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)])
+const keysOfNumber = (number: string): string[] =>
+  number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)]
 
 const pairsOf = (words: string[]): string[] => {
-  const starts = [...new Set(words.filter((word) => word.length >= PAIRED_LETTERS).map((word) => word.slice(0, PAIRED_LETTERS)))].filter((start) => !isNumber(start))
+  const starts = [
+    ...new Set(words.filter((word) => word.length >= PAIRED_LETTERS).map((word) => word.slice(0, PAIRED_LETTERS))),
+  ].filter((start) => !isNumber(start))
   return starts.flatMap((one, at) => starts.slice(at + 1).map((other) => [one, other].sort().join(' ')))
 }
 
@@ -47,7 +51,8 @@ const spellingsOf = (number: string, typed: string, country: string): string[] =
 }
 
 /** Digits start a word or are anywhere in a phone; with a plus, they start a phone. */
-const patternOf = (spelling: string): string => (spelling.startsWith('+') ? `\\${spelling}` : `(?: |\\+\\d*)${spelling}`)
+const patternOf = (spelling: string): string =>
+  spelling.startsWith('+') ? `\\${spelling}` : `(?: |\\+\\d*)${spelling}`
 
 /** How to find a search's leads. */
 export interface LeadSearch {
@@ -66,10 +71,20 @@ export const readSearch = (search: string, country: string): LeadSearch => {
   }
   // Words hold only letters and digits, so none can be read as a pattern.
   const spelled = (word: string): string[] => spellingsOf(word, isPhone ? search : word, country)
-  const checks = words.map((word) => (isNumber(word) ? `(?=.*(?:${spelled(word).map(patternOf).join('|')}))` : `(?=.* ${word})`))
+  const checks = words.map((word) =>
+    isNumber(word) ? `(?=.*(?:${spelled(word).map(patternOf).join('|')}))` : `(?=.* ${word})`,
+  )
   const letters = words.filter((word) => !isNumber(word)).sort(longestFirst)
-  const numbers = words.filter((word) => isNumber(word) && word.length >= RUN - 1).sort(longestFirst)
+  const numbers = words
+    .filter((word) => isNumber(word) && word.length >= RUN - 1)
+    .sort(longestFirst)
     .map((number) => [...new Set(spelled(number).flatMap((spelling) => keysOfNumber(spelling.replace('+', ''))))])
-  const keys = [...pairsOf(letters).slice(0, 1).map((pair) => [pair]), ...numbers, ...letters.map((word) => [word])]
+  const keys = [
+    ...pairsOf(letters)
+      .slice(0, 1)
+      .map((pair) => [pair]),
+    ...numbers,
+    ...letters.map((word) => [word]),
+  ]
   return words.length === 1 && !isNumber(words.join('')) ? { keys } : { keys, pattern: `^${checks.join('')}` }
 }

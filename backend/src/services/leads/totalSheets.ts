@@ -38,7 +38,10 @@ export const sheetId = ({ business_id, assigned_member_id, source }: Whose, shee
 
 /** Each line on which a lead is counted, its sheet named by its id. */
 export const linesOf = (business_id: string, lead: Counted): Place[] => {
-  const places = [EVERY_LEAD, ...lead.next_action_at && isOpenStage(lead.stage) ? placesOf(lead.next_action_at) : []]
-  return [...new Set([null, lead.assigned_member_id])].flatMap((assigned_member_id) => [undefined, lead.source].flatMap((source) =>
-    places.map(({ sheet, line }) => ({ sheet: sheetId({ business_id, assigned_member_id, source }, sheet), line }))))
+  const places = [EVERY_LEAD, ...(lead.next_action_at && isOpenStage(lead.stage) ? placesOf(lead.next_action_at) : [])]
+  return [...new Set([null, lead.assigned_member_id])].flatMap((assigned_member_id) =>
+    [undefined, lead.source].flatMap((source) =>
+      places.map(({ sheet, line }) => ({ sheet: sheetId({ business_id, assigned_member_id, source }, sheet), line })),
+    ),
+  )
 }

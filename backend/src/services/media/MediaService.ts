@@ -28,13 +28,19 @@ export const store = async (businessId: string, use: MediaUse, upload: Upload): 
 
 /** Lets go of a record's uploads; those that nothing else holds are swept at `sweepAt`. */
 export const release = async (businessId: string, holderId: string, sweepAt: Date): Promise<void> => {
-  await Media.updateMany({ business_id: businessId, holders: holderId }, { $pull: { holders: holderId }, run_at: sweepAt })
+  await Media.updateMany(
+    { business_id: businessId, holders: holderId },
+    { $pull: { holders: holderId }, run_at: sweepAt },
+  )
 }
 
 /** Makes `keys` the uploads that a record shows, refusing any that is not this business's upload for this use. */
 export const hold = async (businessId: string, holderId: string, use: MediaUse, keys: string[]): Promise<void> => {
   await release(businessId, holderId, sweepTime(use))
-  const { matchedCount } = await Media.updateMany({ _id: { $in: keys }, business_id: businessId, use }, { $addToSet: { holders: holderId }, run_at: null })
+  const { matchedCount } = await Media.updateMany(
+    { _id: { $in: keys }, business_id: businessId, use },
+    { $addToSet: { holders: holderId }, run_at: null },
+  )
   if (matchedCount !== new Set(keys).size) {
     throw invalid(use === 'logo' ? 'logo_key' : 'photo_keys', 'stock.unknown_photo')
   }

@@ -16,7 +16,11 @@ export interface Decoded {
   sizes: [Size, Buffer][]
 }
 
-const FORMATS: Record<MediaUse, string[]> = { vehicle: ['jpeg', 'png', 'webp'], logo: ['jpeg', 'png', 'webp'], appraisal: ['jpeg', 'png'] }
+const FORMATS: Record<MediaUse, string[]> = {
+  vehicle: ['jpeg', 'png', 'webp'],
+  logo: ['jpeg', 'png', 'webp'],
+  appraisal: ['jpeg', 'png'],
+}
 
 /** Leaves threads and memory for other requests while a batch of photos arrives. */
 const fewAtOnce = pLimit(2)
@@ -29,9 +33,11 @@ sharp.cache(false)
 sharp.concurrency(1)
 
 const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isProgressive: boolean }> => {
-  const { format, width, height, isProgressive } = await sharp(path, { limitInputPixels: false }).metadata().catch(() => {
-    throw invalid('file', 'stock.not_a_picture', { file })
-  })
+  const { format, width, height, isProgressive } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(() => {
+      throw invalid('file', 'stock.not_a_picture', { file })
+    })
   if (!FORMATS[use].includes(format)) {
     throw invalid('file', 'stock.wrong_format', { file, format: format.toUpperCase() })
   }
@@ -42,20 +48,39 @@ const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isP
   return { isProgressive }
 }
 
-const decode = (upload: Upload, use: MediaUse): Promise<Decoded> => fewAtOnce(async () => {
-  const encode = (picture: Sharp, size: Size): Sharp => {
-    const resized = picture.resize({ width: SIZES[size], height: SIZES[size], fit: 'inside', withoutEnlargement: true })
-    return use === 'logo' ? resized.png() : resized.flatten({ background: 'white' }).jpeg({ quality: 84 })
-  }
-  // Some cameras write harmless oddities that the default, "warning", would refuse.
-  const upright = sharp(upload.path, { failOn: 'error', autoOrient: true }).toColourspace('srgb')
-  const { data: large, info: { width, height } } = await encode(upright, 'large').toBuffer({ resolveWithObject: true }).catch(() => {
-    throw invalid('file', 'stock.damaged', { file: upload.name })
+const decode = (upload: Upload, use: MediaUse): Promise<Decoded> =>
+  fewAtOnce(async () => {
+    const encode = (picture: Sharp, size: Size): Sharp => {
+      const resized = picture.resize({
+        width: SIZES[size],
+        height: SIZES[size],
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      return use === 'logo' ? resized.png() : resized.flatten({ background: 'white' }).jpeg({ quality: 84 })
+    }
+    // Some cameras write harmless oddities that the default, "warning", would refuse.
+    const upright = sharp(upload.path, { failOn: 'error', autoOrient: true }).toColourspace('srgb')
+    const {
+      data: large,
+      info: { width, height },
+    } = await encode(upright, 'large')
+      .toBuffer({ resolveWithObject: true })
+      .catch(() => {
+        throw invalid('file', 'stock.damaged', { file: upload.name })
+      })
+    // From the large file and not from its pixels, whose 8 MB would lie about until the next collection of garbage.
+    return {
+      width,
+      height,
+      sizes: [
+        ['large', large],
+        ['medium', await encode(sharp(large), 'medium').toBuffer()],
+        ['thumb', await encode(sharp(large), 'thumb').toBuffer()],
+      ],
+    }
   })
-  // From the large file and not from its pixels, whose 8 MB would lie about until the next collection of garbage.
-  return { width, height, sizes: [['large', large], ['medium', await encode(sharp(large), 'medium').toBuffer()], ['thumb', await encode(sharp(large), 'thumb').toBuffer()]] }
-})
 
 /** Proves that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
 export const decodePhoto = async (upload: Upload, use: MediaUse): Promise<Decoded> =>
-  ((await check(upload, use)).isProgressive ? oneAtOnce(decode, upload, use) : decode(upload, use))
+  (await check(upload, use)).isProgressive ? oneAtOnce(decode, upload, use) : decode(upload, use)

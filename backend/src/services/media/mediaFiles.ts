@@ -19,10 +19,12 @@ export const mediaFolder = (shelf: 'public' | 'private'): string => dataPath('me
 const stemOf = (key: string): string => `${key.slice(0, 2)}/${key}`
 const endingOf = (use: MediaUse, size: Size): string => `-${size}.${use === 'logo' ? 'png' : 'jpg'}`
 
-const stemUrl = (key: string, use: MediaUse): string => publicUrl(`/${use === 'appraisal' ? 'private-media' : 'media'}/${stemOf(key)}`)
+const stemUrl = (key: string, use: MediaUse): string =>
+  publicUrl(`/${use === 'appraisal' ? 'private-media' : 'media'}/${stemOf(key)}`)
 
 /** Where one size of an upload is stored. */
-export const mediaPath = (key: string, use: MediaUse, size: Size): string => `${mediaFolder(use === 'appraisal' ? 'private' : 'public')}/${stemOf(key)}${endingOf(use, size)}`
+export const mediaPath = (key: string, use: MediaUse, size: Size): string =>
+  `${mediaFolder(use === 'appraisal' ? 'private' : 'public')}/${stemOf(key)}${endingOf(use, size)}`
 
 /** Where one size of an upload is served. An appraisal's needs a proof after it. */
 export const mediaUrl = (key: string, use: MediaUse, size: Size): string => stemUrl(key, use) + endingOf(use, size)
@@ -44,7 +46,13 @@ export const presentPhotos = (keys: string[], use: MediaUse): Photo[] => {
   const [large, medium, thumb] = [endingOf(use, 'large'), endingOf(use, 'medium'), endingOf(use, 'thumb')]
   return keys.map((storage_key, position) => {
     const [stem, proof] = [stemUrl(storage_key, use), use === 'appraisal' ? proofOf(storage_key) : '']
-    return { storage_key, position, url: stem + large + proof, medium_url: stem + medium + proof, thumb_url: stem + thumb + proof }
+    return {
+      storage_key,
+      position,
+      url: stem + large + proof,
+      medium_url: stem + medium + proof,
+      thumb_url: stem + thumb + proof,
+    }
   })
 }
 

@@ -19,23 +19,43 @@ const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording |
   if (!car) {
     return message || { key: 'messages.asked' }
   }
-  const what: Wording = { key: car.in_stock ? 'messages.asked_about' : 'messages.asked_about_gone', values: { car: vehicleTitle(car) } }
+  const what: Wording = {
+    key: car.in_stock ? 'messages.asked_about' : 'messages.asked_about_gone',
+    values: { car: vehicleTitle(car) },
+  }
   return message ? { key: 'messages.saying', values: { what, message } } : what
 }
 
 /** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and costs nothing else. */
-const entryOf = async ({ _id: business_id }: BusinessRow, { message, vehicle_id, story_id }: Contact): Promise<Entry> => {
+const entryOf = async (
+  { _id: business_id }: BusinessRow,
+  { message, vehicle_id, story_id }: Contact,
+): Promise<Entry> => {
   const car = vehicle_id ? await ShowroomService.findEver(business_id, vehicle_id) : null
   const origin = story_id ? await StoryService.credit(business_id, story_id) : null
-  return { kind: 'message', body: wordsOf(car, message), vehicle_ids: car ? [car._id] : [], origin, story_id: origin && story_id }
+  return {
+    kind: 'message',
+    body: wordsOf(car, message),
+    vehicle_ids: car ? [car._id] : [],
+    origin,
+    story_id: origin && story_id,
+  }
 }
 
 const start = async (business: BusinessRow, contact: Contact, _id: string): Promise<void> => {
   const { name, message, vehicle_id } = contact
   const phone = LeadService.readPhone(business, contact.phone)
-  const entry = { ...await entryOf(business, contact), record_id: _id }
+  const entry = { ...(await entryOf(business, contact)), record_id: _id }
   const lead = await IntakeService.receiveContact(business, { name, phone, source: 'storefront', vehicle_id, entry })
-  const conversation = await Conversation.create({ _id, business_id: business._id, lead_id: lead._id, via: 'storefront', name, phone, vehicle_id: entry.vehicle_ids?.[0] })
+  const conversation = await Conversation.create({
+    _id,
+    business_id: business._id,
+    lead_id: lead._id,
+    via: 'storefront',
+    name,
+    phone,
+    vehicle_id: entry.vehicle_ids?.[0],
+  })
   if (message) {
     await addToConversation(lead, conversation.toObject(), { sender: name, sender_kind: 'customer', body: message })
   }
@@ -45,6 +65,6 @@ const start = async (business: BusinessRow, contact: Contact, _id: string): Prom
 export const contact = async (slug: string, input: Contact): Promise<{ conversation_token: string }> => {
   const business = await BusinessService.bySlug(slug)
   const id = idOfForm(business._id, input)
-  await transact(business._id, async () => await Conversation.exists({ _id: id }) ?? start(business, input, id))
+  await transact(business._id, async () => (await Conversation.exists({ _id: id })) ?? start(business, input, id))
   return { conversation_token: VisitorService.tokenOf(id) }
 }

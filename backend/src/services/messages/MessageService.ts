@@ -1,4 +1,11 @@
-import { instant, type Message as MessageView, type messageApi, type NewMessage, type Page, type QueryOf } from '@forecourt/contract'
+import {
+  instant,
+  type Message as MessageView,
+  type messageApi,
+  type NewMessage,
+  type Page,
+  type QueryOf,
+} from '@forecourt/contract'
 import type { QueryFilter } from 'mongoose'
 import Message, { type MessageRow } from '@/models/Message'
 import type { Caller } from '@/services/core/scope'
@@ -13,16 +20,19 @@ import { writeToPartner } from './partnerThread'
 type Filter = QueryFilter<MessageRow>
 
 /** Matches a thread that the caller may read. */
-const threadOf = async (caller: Caller, kind: MessageView['thread_kind'], id: string): Promise<Filter> => (kind === 'lead'
-  ? { business_id: (await LeadService.findVisible(caller, id)).business_id, lead_id: id }
-  : { business_id: (await findPartnership(caller, id)).owner_business_id, partnership_id: id })
+const threadOf = async (caller: Caller, kind: MessageView['thread_kind'], id: string): Promise<Filter> =>
+  kind === 'lead'
+    ? { business_id: (await LeadService.findVisible(caller, id)).business_id, lead_id: id }
+    : { business_id: (await findPartnership(caller, id)).owner_business_id, partnership_id: id }
 
 /** Matches what follows a message of the thread, or an instant. */
 const following = async (thread: Filter, after: string): Promise<Filter> => {
   if (instant.safeParse(after).success) {
     return { created_at: { $gt: new Date(after) } }
   }
-  const last = await Message.findOne({ ...thread, _id: after }, { created_at: 1 }).hint('_id_').lean()
+  const last = await Message.findOne({ ...thread, _id: after }, { created_at: 1 })
+    .hint('_id_')
+    .lean()
   if (!last) {
     throw invalid('after', 'messages.bad_after')
   }
@@ -30,10 +40,17 @@ const following = async (thread: Filter, after: string): Promise<Filter> => {
 }
 
 /** A page of a thread. */
-export const list = async (caller: Caller, { thread_kind, thread_id, after, order, ...query }: QueryOf<typeof messageApi.list>): Promise<Page<MessageView>> => {
+export const list = async (
+  caller: Caller,
+  { thread_kind, thread_id, after, order, ...query }: QueryOf<typeof messageApi.list>,
+): Promise<Page<MessageView>> => {
   const thread = await threadOf(caller, thread_kind, thread_id)
-  const filter = { ...thread, ...(after && await following(thread, after)) }
-  const { rows, next_cursor } = await pageOf(Message, { filter, by: 'created_at', order: order === 'newest' ? 'descending' : 'ascending', hint: thread_kind }, query)
+  const filter = { ...thread, ...(after && (await following(thread, after))) }
+  const { rows, next_cursor } = await pageOf(
+    Message,
+    { filter, by: 'created_at', order: order === 'newest' ? 'descending' : 'ascending', hint: thread_kind },
+    query,
+  )
   return { items: rows.map((row) => present(row, caller)), next_cursor }
 }
 
@@ -48,5 +65,8 @@ export const send = async (caller: Caller, input: NewMessage): Promise<MessageVi
     body: input.body,
     client_id: input.client_id,
   }
-  return present(await (input.thread_kind === 'lead' ? ConversationService.reply : writeToPartner)(caller, input, written), caller)
+  return present(
+    await (input.thread_kind === 'lead' ? ConversationService.reply : writeToPartner)(caller, input, written),
+    caller,
+  )
 }

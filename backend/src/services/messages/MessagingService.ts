@@ -21,28 +21,67 @@ export interface Arrival {
 }
 
 /** A customer's message arrived on the messaging channel; null when its id was seen before. With `notify` false, the seller gets no notice. */
-export const receive = (business: BusinessRow, inbound: z.output<typeof inboundSchema>, { notify = true } = {}): Promise<Arrival | null> => transact(business._id, async () => {
-  const { id: inbound_id, body } = inbound
-  const business_id = business._id
-  if (await Message.exists({ business_id, inbound_id })) {
-    return null
-  }
-  const phone = LeadService.readPhone(business, inbound.from, 'from')
-  const known = await Conversation.findOne({ business_id, handle: phone }).lean()
-  const name = inbound.name || known?.name || formatPhone(phone)
-  const entry = { kind: 'message', body, record_id: known?._id ?? newId() } as const
-  const lead = await (known
-    ? IntakeService.receiveMessage(business, known.lead_id, { entry, notify })
-    : IntakeService.receiveContact(business, { name, phone, source: 'chatbot', entry, notify }))
-  const conversation = known ?? (await Conversation.create({ _id: entry.record_id, business_id, lead_id: lead._id, via: 'messaging', name, phone, handle: phone })).toObject()
-  const message = await addToConversation(lead, conversation, { sender: name, sender_kind: 'customer', body, inbound_id })
-  return { lead, conversation, message }
-})
+export const receive = (
+  business: BusinessRow,
+  inbound: z.output<typeof inboundSchema>,
+  { notify = true } = {},
+): Promise<Arrival | null> =>
+  transact(business._id, async () => {
+    const { id: inbound_id, body } = inbound
+    const business_id = business._id
+    if (await Message.exists({ business_id, inbound_id })) {
+      return null
+    }
+    const phone = LeadService.readPhone(business, inbound.from, 'from')
+    const known = await Conversation.findOne({ business_id, handle: phone }).lean()
+    const name = inbound.name || known?.name || formatPhone(phone)
+    const entry = { kind: 'message', body, record_id: known?._id ?? newId() } as const
+    const lead = await (known
+      ? IntakeService.receiveMessage(business, known.lead_id, { entry, notify })
+      : IntakeService.receiveContact(business, { name, phone, source: 'chatbot', entry, notify }))
+    const conversation =
+      known ??
+      (
+        await Conversation.create({
+          _id: entry.record_id,
+          business_id,
+          lead_id: lead._id,
+          via: 'messaging',
+          name,
+          phone,
+          handle: phone,
+        })
+      ).toObject()
+    const message = await addToConversation(lead, conversation, {
+      sender: name,
+      sender_kind: 'customer',
+      body,
+      inbound_id,
+    })
+    return { lead, conversation, message }
+  })
 
 /** The chatbot's message in a conversation. It is on the timeline, and does not count as the team's reply. */
-export const sendAsBot = (business: BusinessRow, conversationId: string, body: string, image_url: string | null = null): Promise<MessageRow> => transact(business._id, async () => {
-  const conversation = found(await Conversation.findOne({ _id: conversationId, business_id: business._id }).lean())
-  const lead = await LeadService.find(business._id, conversation.lead_id)
-  await ActivityService.add(lead, { kind: 'message', body, origin: { key: 'messages.from_bot' }, record_id: conversationId })
-  return addToConversation(lead, conversation, { sender: business.name, sender_kind: 'bot', sender_business_id: business._id, body, image_url })
-})
+export const sendAsBot = (
+  business: BusinessRow,
+  conversationId: string,
+  body: string,
+  image_url: string | null = null,
+): Promise<MessageRow> =>
+  transact(business._id, async () => {
+    const conversation = found(await Conversation.findOne({ _id: conversationId, business_id: business._id }).lean())
+    const lead = await LeadService.find(business._id, conversation.lead_id)
+    await ActivityService.add(lead, {
+      kind: 'message',
+      body,
+      origin: { key: 'messages.from_bot' },
+      record_id: conversationId,
+    })
+    return addToConversation(lead, conversation, {
+      sender: business.name,
+      sender_kind: 'bot',
+      sender_business_id: business._id,
+      body,
+      image_url,
+    })
+  })

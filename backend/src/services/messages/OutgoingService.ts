@@ -16,12 +16,18 @@ import { present, queued, within } from './messageWrites'
 const STATE_AFTER = { done: 'sent', by_hand: 'sent', retry: 'sending', failed: 'failed' } as const
 
 const record = async (row: MessageRow, conversation: ConversationRow, change: Partial<MessageRow>): Promise<void> => {
-  const message = await Message.findOneAndUpdate(DeliveryService.unchanged(row), change, { returnDocument: 'after' }).lean()
+  const message = await Message.findOneAndUpdate(DeliveryService.unchanged(row), change, {
+    returnDocument: 'after',
+  }).lean()
   if (!message?.lead_id) {
     return
   }
   if (row.state === 'sending' && message.state !== 'sending') {
-    await Message.findOneAndUpdate({ ...within(conversation), state: 'sending' }, { run_at: now() }, { sort: { created_at: 1, _id: 1 }, hint: 'conversation' })
+    await Message.findOneAndUpdate(
+      { ...within(conversation), state: 'sending' },
+      { run_at: now() },
+      { sort: { created_at: 1, _id: 1 }, hint: 'conversation' },
+    )
   }
   const lead = await LeadService.find(message.business_id, message.lead_id)
   await emit(lead.business_id, 'message.state', { id: message._id }, lead)
@@ -42,19 +48,34 @@ export const deliver = async (row: MessageRow): Promise<void> => {
     // Its customer was erased just now, and this row with them.
     return
   }
-  const delivery = { model: Message, row, channel: await ChannelService.ofKind(row.business_id, 'messaging'), shelf: 'messages' } as const
+  const delivery = {
+    model: Message,
+    row,
+    channel: await ChannelService.ofKind(row.business_id, 'messaging'),
+    shelf: 'messages',
+  } as const
   const parcel = { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined }
-  const outcome = await (row.state === 'failed' ? DeliveryService.lookAgain(delivery) : DeliveryService.deliver({ ...delivery, prepare: async () => ({ parcel }) }))
+  const outcome = await (row.state === 'failed'
+    ? DeliveryService.lookAgain(delivery)
+    : DeliveryService.deliver({ ...delivery, prepare: async () => ({ parcel }) }))
   if (outcome.kind !== 'nothing') {
     // A sent message has no more use for the secret.
-    const change = { ...outcome.progress, ...(outcome.kind === 'done' && { sent_through: null }), state: STATE_AFTER[outcome.kind] }
+    const change = {
+      ...outcome.progress,
+      ...(outcome.kind === 'done' && { sent_through: null }),
+      state: STATE_AFTER[outcome.kind],
+    }
     await transact(row.business_id, () => record(row, conversation, change))
   }
 }
 
 /** Sets a failed message going again. Where the provider cannot say whether it arrived, the member's word is that it did not. */
 export const retry = async (caller: Caller, id: string): Promise<MessageView> => {
-  const row = found(await Message.findOne({ _id: id, ...inBusiness(caller) }).hint('_id_').lean())
+  const row = found(
+    await Message.findOne({ _id: id, ...inBusiness(caller) })
+      .hint('_id_')
+      .lean(),
+  )
   const lead = await LeadService.findVisible(caller, found(row.lead_id))
   if (row.state !== 'failed') {
     throw conflict('not_failed', 'messages.not_failed')
@@ -63,7 +84,12 @@ export const retry = async (caller: Caller, id: string): Promise<MessageView> =>
     throw conflict('no_conversation', 'messages.no_conversation')
   }
   ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
-  const change = { ...FRESH_START, unanswered: false, edition: row.edition + 1, ...await queued({ _id: row.conversation_id, business_id: row.business_id }) }
+  const change = {
+    ...FRESH_START,
+    unanswered: false,
+    edition: row.edition + 1,
+    ...(await queued({ _id: row.conversation_id, business_id: row.business_id })),
+  }
   await Message.updateOne({ _id: id }, change)
   await emit(row.business_id, 'message.state', { id }, lead)
   return present({ ...row, ...change })

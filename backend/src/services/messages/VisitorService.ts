@@ -13,39 +13,68 @@ import { addToConversation, within } from './messageWrites'
 const MOST_SHOWN = 300
 
 /** What opens a conversation to its visitor. It is signed, so nothing that opens one is stored. */
-export const tokenOf = (conversationId: string): string => `${conversationId}.${signature(`conversation ${conversationId}`)}`
+export const tokenOf = (conversationId: string): string =>
+  `${conversationId}.${signature(`conversation ${conversationId}`)}`
 
 const open = async (business: BusinessRow, token: string): Promise<ConversationRow> => {
   const [id = ''] = token.split('.')
-  const conversation = sameSecret(token, tokenOf(id)) && await Conversation.findOne({ _id: id, business_id: business._id }).hint('_id_').lean()
+  const conversation =
+    sameSecret(token, tokenOf(id)) &&
+    (await Conversation.findOne({ _id: id, business_id: business._id }).hint('_id_').lean())
   if (!conversation) {
     throw unauthorized('messages.not_yours')
   }
   return conversation
 }
 
-const present = ({ _id, sender, sender_kind, body, created_at }: MessageRow): VisitorMessage =>
-  ({ id: _id, sender, mine: sender_kind === 'customer', body, sent_at: created_at.toISOString() })
+const present = ({ _id, sender, sender_kind, body, created_at }: MessageRow): VisitorMessage => ({
+  id: _id,
+  sender,
+  mine: sender_kind === 'customer',
+  body,
+  sent_at: created_at.toISOString(),
+})
 
 /** The conversation that a token opens, oldest message first. */
 export const read = async (slug: string, token: string): Promise<{ items: VisitorMessage[] }> => {
   const conversation = await open(await BusinessService.bySlug(slug), token)
-  const rows = await Message.find(within(conversation), 'sender sender_kind body created_at').sort({ created_at: -1, _id: -1 }).limit(MOST_SHOWN).hint('conversation').lean()
+  const rows = await Message.find(within(conversation), 'sender sender_kind body created_at')
+    .sort({ created_at: -1, _id: -1 })
+    .limit(MOST_SHOWN)
+    .hint('conversation')
+    .lean()
   return { items: rows.reverse().map(present) }
 }
 
 /** A visitor's message, which sets a follow-up and tells the seller. A repeated `client_id` has no second effect. */
-export const write = async (slug: string, token: string, { body, client_id }: BodyOf<typeof conversationApi.write>): Promise<VisitorMessage> => {
+export const write = async (
+  slug: string,
+  token: string,
+  { body, client_id }: BodyOf<typeof conversationApi.write>,
+): Promise<VisitorMessage> => {
   const business = await BusinessService.bySlug(slug)
   // Checked before the transaction too, so that a stranger's tries never take the business's turn.
   await open(business, token)
-  return present(await transact(business._id, async () => {
-    const conversation = await open(business, token)
-    const earlier = client_id && await Message.findOne({ ...within(conversation), sender_kind: 'customer', client_id, body }).hint('conversation').lean()
-    if (earlier) {
-      return earlier
-    }
-    const lead = await IntakeService.receiveMessage(business, conversation.lead_id, { entry: { kind: 'message', body, record_id: conversation._id } })
-    return addToConversation(lead, conversation, { sender: conversation.name, sender_kind: 'customer', body, client_id })
-  }))
+  return present(
+    await transact(business._id, async () => {
+      const conversation = await open(business, token)
+      const earlier =
+        client_id &&
+        (await Message.findOne({ ...within(conversation), sender_kind: 'customer', client_id, body })
+          .hint('conversation')
+          .lean())
+      if (earlier) {
+        return earlier
+      }
+      const lead = await IntakeService.receiveMessage(business, conversation.lead_id, {
+        entry: { kind: 'message', body, record_id: conversation._id },
+      })
+      return addToConversation(lead, conversation, {
+        sender: conversation.name,
+        sender_kind: 'customer',
+        body,
+        client_id,
+      })
+    }),
+  )
 }

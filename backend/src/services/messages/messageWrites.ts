@@ -14,7 +14,7 @@ export type Written = Pick<MessageRow, 'sender' | 'sender_kind' | 'body'> & Part
 export const present = (row: MessageRow, reader?: Reader): MessageView => ({
   id: row._id,
   thread_kind: row.partnership_id ? 'partnership' : 'lead',
-  thread_id: row.partnership_id ?? row.lead_id as string,
+  thread_id: row.partnership_id ?? (row.lead_id as string),
   conversation_id: row.conversation_id,
   sender: row.sender,
   sender_kind: row.sender_kind,
@@ -28,12 +28,21 @@ export const present = (row: MessageRow, reader?: Reader): MessageView => ({
 })
 
 /** Matches a conversation's messages. */
-export const within = ({ _id, business_id }: Pick<ConversationRow, '_id' | 'business_id'>): { business_id: string, conversation_id: string } =>
-  ({ business_id, conversation_id: _id })
+export const within = ({
+  _id,
+  business_id,
+}: Pick<ConversationRow, '_id' | 'business_id'>): { business_id: string; conversation_id: string } => ({
+  business_id,
+  conversation_id: _id,
+})
 
 /** The fields of a message that is to leave by the messaging channel. Behind another it waits to be woken, so that they arrive in order. */
-export const queued = async (conversation: Pick<ConversationRow, '_id' | 'business_id'>): Promise<Pick<MessageRow, 'state' | 'run_at'>> =>
-  ({ state: 'sending', run_at: await Message.exists({ ...within(conversation), state: 'sending' }) ? null : now() })
+export const queued = async (
+  conversation: Pick<ConversationRow, '_id' | 'business_id'>,
+): Promise<Pick<MessageRow, 'state' | 'run_at'>> => ({
+  state: 'sending',
+  run_at: (await Message.exists({ ...within(conversation), state: 'sending' })) ? null : now(),
+})
 
 /** The one way in which a message joins a lead's thread. Only those who may see the lead hear of it. */
 export const addToThread = async (lead: LeadRow, written: Written, reader?: Reader): Promise<MessageRow> => {
@@ -43,11 +52,15 @@ export const addToThread = async (lead: LeadRow, written: Written, reader?: Read
 }
 
 /** Adds a message to one of a lead's conversations, and sets it going if it is to leave by the messaging channel. */
-export const addToConversation = async (lead: LeadRow, conversation: ConversationRow, written: Written): Promise<MessageRow> => {
+export const addToConversation = async (
+  lead: LeadRow,
+  conversation: ConversationRow,
+  written: Written,
+): Promise<MessageRow> => {
   const fromCustomer = written.sender_kind === 'customer'
   if (fromCustomer) {
     await Conversation.updateOne({ _id: conversation._id }, { customer_wrote_at: now(), wrote_order: newId() })
   }
-  const delivery = !fromCustomer && conversation.via === 'messaging' && await queued(conversation)
+  const delivery = !fromCustomer && conversation.via === 'messaging' && (await queued(conversation))
   return addToThread(lead, { ...written, ...within(conversation), ...delivery })
 }

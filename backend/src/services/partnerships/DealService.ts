@@ -16,7 +16,10 @@ import * as PartnershipService from './PartnershipService'
 import * as TermsService from './TermsService'
 
 /** Asks another business for a partnership on one of the cars that it shares. */
-export const request = async (caller: Caller, { vehicle_id, lead_id }: BodyOf<typeof partnershipApi.request>): Promise<PartnershipView> => {
+export const request = async (
+  caller: Caller,
+  { vehicle_id, lead_id }: BodyOf<typeof partnershipApi.request>,
+): Promise<PartnershipView> => {
   const { business, member } = caller
   const car = found(await Vehicle.findById(vehicle_id).lean())
   if (car.business_id === business._id) {
@@ -28,20 +31,31 @@ export const request = async (caller: Caller, { vehicle_id, lead_id }: BodyOf<ty
     if (!enabled || !car.partner_eligible || !car.in_stock) {
       throw notFound()
     }
-    const open = await Partnership.exists({ business_ids: business._id, vehicle_id, state: { $in: OPEN_PARTNERSHIP_STATES } })
-    if (open) {
-      throw conflict('already_requested', 'partnerships.already_requested', {}, { details: { partnership_id: open._id } })
-    }
-    const deal = (await Partnership.create({
+    const open = await Partnership.exists({
+      business_ids: business._id,
       vehicle_id,
-      business_ids: [car.business_id, business._id],
-      owner_business_id: car.business_id,
-      requester_business_id: business._id,
-      requester_lead_id: lead_id ? (await LeadService.findVisible(caller, lead_id))._id : null,
-      requester_member_id: member._id,
-      requester_name: member.name,
-      commission_pct,
-    })).toObject()
+      state: { $in: OPEN_PARTNERSHIP_STATES },
+    })
+    if (open) {
+      throw conflict(
+        'already_requested',
+        'partnerships.already_requested',
+        {},
+        { details: { partnership_id: open._id } },
+      )
+    }
+    const deal = (
+      await Partnership.create({
+        vehicle_id,
+        business_ids: [car.business_id, business._id],
+        owner_business_id: car.business_id,
+        requester_business_id: business._id,
+        requester_lead_id: lead_id ? (await LeadService.findVisible(caller, lead_id))._id : null,
+        requester_member_id: member._id,
+        requester_name: member.name,
+        commission_pct,
+      })
+    ).toObject()
     await tell(deal, 'requested')
     return PartnershipService.present(caller, deal)
   })
@@ -62,19 +76,34 @@ const accept = async ({ business }: Caller, deal: PartnershipRow): Promise<void>
 export const lose = async ({ member: by }: Caller, deal: PartnershipRow, news: News): Promise<void> => {
   await saveDeal(deal, { state: 'closed_lost' }, news)
   const lead = await leadOf(deal, 'owner')
-  if (lead && isOpenStage(lead.stage) && lead.phones.length === 0
-    && !await Partnership.exists({ owner_business_id: lead.business_id, owner_lead_id: lead._id, state: 'accepted' })) {
+  if (
+    lead &&
+    isOpenStage(lead.stage) &&
+    lead.phones.length === 0 &&
+    !(await Partnership.exists({ owner_business_id: lead.business_id, owner_lead_id: lead._id, state: 'accepted' }))
+  ) {
     await StageService.moveTo(lead, 'lost', { by, why: { key: 'partnerships.lead_lost' } })
   }
 }
 
 const whyNot = (from: PartnershipState): AppError => {
-  const keys = { requested: 'accept_first', accepted: 'answered', rejected: 'answered', closed_won: 'over', closed_lost: 'over' } as const
+  const keys = {
+    requested: 'accept_first',
+    accepted: 'answered',
+    rejected: 'answered',
+    closed_won: 'over',
+    closed_lost: 'over',
+  } as const
   return conflict('wrong_state', `partnerships.${keys[from]}`)
 }
 
 /** An owner answers a request. Any member closes a deal, since any member can sell the car. */
-const move = async (caller: Caller, deal: PartnershipRow, state: PartnershipState, sale_price_cents?: number): Promise<unknown> => {
+const move = async (
+  caller: Caller,
+  deal: PartnershipRow,
+  state: PartnershipState,
+  sale_price_cents?: number,
+): Promise<unknown> => {
   if (!PARTNERSHIP_MOVES[deal.state].includes(state)) {
     throw whyNot(deal.state)
   }
@@ -99,7 +128,11 @@ const settle = async (caller: Caller, deal: PartnershipRow, commission_state: 'd
 }
 
 /** Accepts, rejects, closes or marks paid, which only the car's business does. */
-export const change = async (caller: Caller, id: string, { state, sale_price_cents, commission_state }: BodyOf<typeof partnershipApi.change>): Promise<PartnershipView> => {
+export const change = async (
+  caller: Caller,
+  id: string,
+  { state, sale_price_cents, commission_state }: BodyOf<typeof partnershipApi.change>,
+): Promise<PartnershipView> => {
   const deal = await findPartnership(caller, id)
   if (deal.owner_business_id !== caller.business._id) {
     throw new AppError(403, 'owner_only', { key: 'partnerships.not_your_car' })

@@ -11,28 +11,64 @@ import { pageOf } from '@/utils/paging'
 import { matching } from '@/utils/search'
 import * as TermsService from './TermsService'
 
-const WITH_COVER = { ...Object.fromEntries(ShowroomService.SHOWN_FIELDS.split(' ').map((field) => [field, 1])), photo_keys: { $slice: 1 } }
+const WITH_COVER = {
+  ...Object.fromEntries(ShowroomService.SHOWN_FIELDS.split(' ').map((field) => [field, 1])),
+  photo_keys: { $slice: 1 },
+}
 
 /** The request that a business has open for each of some cars, or null. */
-const openRequests = createRowCache<string | null>({ outdatedBy: ['partnership.changed'], capacity: 10_000 }, async (businessId, ids) => {
-  const open = await Partnership.find({ business_ids: businessId, vehicle_id: { $in: ids }, state: { $in: OPEN_PARTNERSHIP_STATES } }, 'vehicle_id')
-    .hint({ business_ids: 1, vehicle_id: 1, created_at: -1, _id: -1 }).lean()
-  return ids.map((id) => [id, open.find(({ vehicle_id }) => vehicle_id === id)?._id ?? null])
-})
+const openRequests = createRowCache<string | null>(
+  { outdatedBy: ['partnership.changed'], capacity: 10_000 },
+  async (businessId, ids) => {
+    const open = await Partnership.find(
+      { business_ids: businessId, vehicle_id: { $in: ids }, state: { $in: OPEN_PARTNERSHIP_STATES } },
+      'vehicle_id',
+    )
+      .hint({ business_ids: 1, vehicle_id: 1, created_at: -1, _id: -1 })
+      .lean()
+    return ids.map((id) => [id, open.find(({ vehicle_id }) => vehicle_id === id)?._id ?? null])
+  },
+)
 
 /** A page of the cars that other businesses share, newest first, as their storefronts show them but with one photo. */
-export const search = async ({ business }: Caller, { q, ...query }: QueryOf<typeof partnershipApi.stock>): Promise<Page<PartnerVehicle>> => {
+export const search = async (
+  { business }: Caller,
+  { q, ...query }: QueryOf<typeof partnershipApi.stock>,
+): Promise<Page<PartnerVehicle>> => {
   const terms = await TermsService.onOffer()
   const partners = [...terms.keys()].filter((id) => id !== business._id)
-  const shared = await matching({ model: Vehicle, hint: 'partner_search', field: 'public_terms', within: { in_stock: true, partner_eligible: true } }, q)
-  const listing = { filter: { ...shared, business_id: { $in: partners } }, select: WITH_COVER, hint: q ? 'partner_search' : 'partner_stock' }
+  const shared = await matching(
+    {
+      model: Vehicle,
+      hint: 'partner_search',
+      field: 'public_terms',
+      within: { in_stock: true, partner_eligible: true },
+    },
+    q,
+  )
+  const listing = {
+    filter: { ...shared, business_id: { $in: partners } },
+    select: WITH_COVER,
+    hint: q ? 'partner_search' : 'partner_stock',
+  }
   const { rows, next_cursor } = await pageOf(Vehicle, { ...listing, by: 'created_at', order: 'descending' }, query)
-  const [dealers, asked] = await Promise.all([BusinessService.byIds(rows.map(({ business_id }) => business_id)), openRequests(business._id, rows.map(({ _id }) => _id))])
+  const [dealers, asked] = await Promise.all([
+    BusinessService.byIds(rows.map(({ business_id }) => business_id)),
+    openRequests(
+      business._id,
+      rows.map(({ _id }) => _id),
+    ),
+  ])
 
   const items = rows.map((row) => {
     const [dealer, offer] = [found(dealers.get(row.business_id)), found(terms.get(row.business_id))]
     return Object.assign(ShowroomService.presentVehicle(dealer, row), {
-      business: { name: dealer.name, city: dealer.city, currency: dealer.currency, distance_unit: dealer.distance_unit },
+      business: {
+        name: dealer.name,
+        city: dealer.city,
+        currency: dealer.currency,
+        distance_unit: dealer.distance_unit,
+      },
       commission_pct: offer.commission_pct,
       notes: offer.notes,
       partnership_id: asked.get(row._id) ?? null,

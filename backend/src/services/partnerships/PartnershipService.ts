@@ -10,17 +10,31 @@ import { found } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 import { findPartnership } from './access'
 
-const carsOfAnyone = createRowCache<VehicleSummary>({ outdatedBy: ['vehicle.changed'], capacity: 1000 }, async (_anyone, ids) =>
-  (await Vehicle.find({ _id: { $in: ids } }, VehicleService.SUMMARY_FIELDS).lean()).map((row) => [row._id, VehicleService.summarize(row)]))
+const carsOfAnyone = createRowCache<VehicleSummary>(
+  { outdatedBy: ['vehicle.changed'], capacity: 1000 },
+  async (_anyone, ids) =>
+    (await Vehicle.find({ _id: { $in: ids } }, VehicleService.SUMMARY_FIELDS).lean()).map((row) => [
+      row._id,
+      VehicleService.summarize(row),
+    ]),
+)
 
 /** Fields are named one by one, so that nothing of one side reaches the other unawares. */
 const presentAll = async (caller: Caller, rows: PartnershipRow[]): Promise<PartnershipView[]> => {
   const isOurCar = (row: PartnershipRow): boolean => row.owner_business_id === caller.business._id
   const ourLead = (row: PartnershipRow): string | null => (isOurCar(row) ? row.owner_lead_id : row.requester_lead_id)
   const partnerOf = (row: PartnershipRow): string => (isOurCar(row) ? row.requester_business_id : row.owner_business_id)
-  const cars = await carsOfAnyone(EVERY_BUSINESS, rows.map(({ vehicle_id }) => vehicle_id))
+  const cars = await carsOfAnyone(
+    EVERY_BUSINESS,
+    rows.map(({ vehicle_id }) => vehicle_id),
+  )
   const partners = await BusinessService.byIds(rows.map(partnerOf))
-  const seen = (await briefsOf(caller.business._id, rows.flatMap((row) => ourLead(row) ?? []))).filter((lead) => maySee(caller.member, lead))
+  const seen = (
+    await briefsOf(
+      caller.business._id,
+      rows.flatMap((row) => ourLead(row) ?? []),
+    )
+  ).filter((lead) => maySee(caller.member, lead))
 
   return rows.map((row) => {
     const partner = found(partners.get(partnerOf(row)))
@@ -45,13 +59,18 @@ const presentAll = async (caller: Caller, rows: PartnershipRow[]): Promise<Partn
 }
 
 /** A request or deal as one side reads it. */
-export const present = async (caller: Caller, row: PartnershipRow): Promise<PartnershipView> => found((await presentAll(caller, [row]))[0])
+export const present = async (caller: Caller, row: PartnershipRow): Promise<PartnershipView> =>
+  found((await presentAll(caller, [row]))[0])
 
 /** One request or deal. */
-export const read = async (caller: Caller, id: string): Promise<PartnershipView> => present(caller, await findPartnership(caller, id))
+export const read = async (caller: Caller, id: string): Promise<PartnershipView> =>
+  present(caller, await findPartnership(caller, id))
 
 /** A page of the requests and deals of the caller's business, on either side. */
-export const list = async (caller: Caller, { vehicle_id, state, ...query }: QueryOf<typeof partnershipApi.list>): Promise<Page<PartnershipView>> => {
+export const list = async (
+  caller: Caller,
+  { vehicle_id, state, ...query }: QueryOf<typeof partnershipApi.list>,
+): Promise<Page<PartnershipView>> => {
   const filter = { business_ids: caller.business._id, ...(vehicle_id && { vehicle_id }), ...(state && { state }) }
   const { rows, next_cursor } = await pageOf(Partnership, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }

@@ -13,11 +13,16 @@ import { found } from '@/utils/AppError'
 import { transact } from '@/utils/transaction'
 
 /** What happened to a partnership. */
-export type News = keyof Pick<typeof phrases, 'requested' | 'accepted' | 'rejected' | 'lost' | 'sold_elsewhere' | 'car_gone' | 'due' | 'paid' | 'undone'>
+export type News = keyof Pick<
+  typeof phrases,
+  'requested' | 'accepted' | 'rejected' | 'lost' | 'sold_elsewhere' | 'car_gone' | 'due' | 'paid' | 'undone'
+>
 
 /** The lead that one side has for a partnership, unless it has none or erased it. */
 export const leadOf = async (deal: PartnershipRow, side: 'owner' | 'requester'): Promise<LeadRow | null> =>
-  Lead.findOne({ _id: deal[`${side}_lead_id`], business_id: deal[`${side}_business_id`] }).hint('_id_').lean()
+  Lead.findOne({ _id: deal[`${side}_lead_id`], business_id: deal[`${side}_business_id`] })
+    .hint('_id_')
+    .lean()
 
 /** News in words that both sides may read: it names no customer. */
 export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wording> => {
@@ -28,7 +33,9 @@ export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wordi
     requester: requester.name,
     seller: deal.requester_name,
     car: vehicleTitle(found(await Vehicle.findById(deal.vehicle_id, 'make model year').lean())),
-    percent: Object.fromEntries(LANGUAGES.map((language) => [language, formatNumber(deal.commission_pct, localeOf(language, requester.country))])) as Phrase,
+    percent: Object.fromEntries(
+      LANGUAGES.map((language) => [language, formatNumber(deal.commission_pct, localeOf(language, requester.country))]),
+    ) as Phrase,
     amount: { cents: deal.commission_cents ?? 0, currency: dealer.currency },
   }
   return { key: `partnerships.${news}`, values }
@@ -36,10 +43,15 @@ export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wordi
 
 /** Tells the side that did not act, writes on the timeline of the requester's customer, and refreshes both sides' apps. */
 export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
-  const [businessId, sellerId] = news === 'requested' ? [deal.owner_business_id, null] : [deal.requester_business_id, deal.requester_member_id]
+  const [businessId, sellerId] =
+    news === 'requested' ? [deal.owner_business_id, null] : [deal.requester_business_id, deal.requester_member_id]
   const wording = await wordingOf(deal, news)
   const owners = await MemberService.ownersOf(businessId)
-  await NoticeService.send(businessId, [sellerId, ...owners.map(({ _id }) => _id)], { kind: 'partnership', wording, target: { screen: 'partnership', id: deal._id } })
+  await NoticeService.send(businessId, [sellerId, ...owners.map(({ _id }) => _id)], {
+    kind: 'partnership',
+    wording,
+    target: { screen: 'partnership', id: deal._id },
+  })
   const customer = await leadOf(deal, 'requester')
   if (customer) {
     await ActivityService.add(customer, { kind: 'stock', body: wording, record_id: deal._id })
@@ -50,9 +62,14 @@ export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
 }
 
 /** The one way in which the car's business changes a partnership. It writes on the requester's side too, so it takes that side's turn. */
-export const saveDeal = (before: PartnershipRow, change: Partial<PartnershipRow>, news: News): Promise<PartnershipRow> => transact(before.requester_business_id, async () => {
-  const deal = { ...before, ...change }
-  await Partnership.updateOne({ _id: deal._id }, change)
-  await tell(deal, news)
-  return deal
-})
+export const saveDeal = (
+  before: PartnershipRow,
+  change: Partial<PartnershipRow>,
+  news: News,
+): Promise<PartnershipRow> =>
+  transact(before.requester_business_id, async () => {
+    const deal = { ...before, ...change }
+    await Partnership.updateOne({ _id: deal._id }, change)
+    await tell(deal, news)
+    return deal
+  })

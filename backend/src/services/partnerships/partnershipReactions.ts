@@ -14,7 +14,16 @@ const dealsOn = ({ _id, business_id }: VehicleRow, states: PartnershipState[]): 
 
 const win = async ({ member: by }: Caller, deal: PartnershipRow, { vehicle, lead_id }: Sale): Promise<void> => {
   const sale_price_cents = vehicle.sale_price_cents ?? vehicle.price_cents
-  await saveDeal(deal, { state: 'closed_won', sale_price_cents, commission_cents: commissionOf(sale_price_cents, deal.commission_pct), commission_state: 'due' }, 'due')
+  await saveDeal(
+    deal,
+    {
+      state: 'closed_won',
+      sale_price_cents,
+      commission_cents: commissionOf(sale_price_cents, deal.commission_pct),
+      commission_state: 'due',
+    },
+    'due',
+  )
   const lead = await leadOf(deal, 'owner')
   if (lead && lead._id !== lead_id) {
     await (lead_id ? BuyerService.shareSale(lead, by) : BuyerService.recordSale(lead, vehicle, by))
@@ -23,7 +32,10 @@ const win = async ({ member: by }: Caller, deal: PartnershipRow, { vehicle, lead
 
 const repoint = async (businessId: string, fromId: string, toId: string | null): Promise<void> => {
   await Partnership.updateMany({ owner_business_id: businessId, owner_lead_id: fromId }, { owner_lead_id: toId })
-  await Partnership.updateMany({ requester_business_id: businessId, requester_lead_id: fromId }, { requester_lead_id: toId })
+  await Partnership.updateMany(
+    { requester_business_id: businessId, requester_lead_id: fromId },
+    { requester_lead_id: toId },
+  )
 }
 
 /** Listed before the leads' reactions, which then find a partner's lead already won or lost. */
@@ -31,8 +43,11 @@ const partnershipReactions: Reactions = {
   vehicleSold: async (caller, sale) => {
     const open = await dealsOn(sale.vehicle, OPEN_PARTNERSHIP_STATES)
     // A sale to a partner's lead came through that partner, whether or not it says so.
-    const won = open.find(({ _id, state, owner_lead_id }) =>
-      state === 'accepted' && (sale.partnership_id ? _id === sale.partnership_id : sale.lead_id !== null && owner_lead_id === sale.lead_id))
+    const won = open.find(
+      ({ _id, state, owner_lead_id }) =>
+        state === 'accepted' &&
+        (sale.partnership_id ? _id === sale.partnership_id : sale.lead_id !== null && owner_lead_id === sale.lead_id),
+    )
     if (won) {
       await win(caller, won, sale)
     } else if (sale.partnership_id) {
@@ -51,11 +66,18 @@ const partnershipReactions: Reactions = {
     if (deal.commission_state === 'paid') {
       throw conflict('commission_paid', 'partnerships.commission_paid')
     }
-    await saveDeal(deal, { state: 'accepted', sale_price_cents: null, commission_cents: null, commission_state: 'none' }, 'undone')
+    await saveDeal(
+      deal,
+      { state: 'accepted', sale_price_cents: null, commission_cents: null, commission_state: 'none' },
+      'undone',
+    )
     const lead = await leadOf(deal, 'owner')
     // One that holds the sale is taken back by the leads' own reaction.
     if (lead?.stage === 'won' && lead.sales.length === 0) {
-      await StageService.moveTo(lead, 'negotiating', { by, why: { key: 'leads.sale_undone', values: { car: vehicleTitle(sold) } } })
+      await StageService.moveTo(lead, 'negotiating', {
+        by,
+        why: { key: 'leads.sale_undone', values: { car: vehicleTitle(sold) } },
+      })
     }
   },
 
@@ -68,7 +90,10 @@ const partnershipReactions: Reactions = {
   leadsMerged: ({ _id }, keptId, goneId) => repoint(_id, goneId, keptId),
   leadErased: ({ _id }, leadId) => repoint(_id, leadId, null),
   memberRemoved: (_caller, { _id, business_id }, successor) =>
-    Partnership.updateMany({ requester_business_id: business_id, requester_member_id: _id }, { requester_member_id: successor._id }),
+    Partnership.updateMany(
+      { requester_business_id: business_id, requester_member_id: _id },
+      { requester_member_id: successor._id },
+    ),
 }
 
 export default partnershipReactions

@@ -55,8 +55,20 @@ const cellsOf = ({ slug, currency, distance_unit }: BusinessRow, car: VehicleRow
 export const read = async (token: string): Promise<Payload> => {
   const { _id, business_id } = found(await Channel.findOne({ 'connection.token': token, state: 'connected' }).lean())
   const business = await BusinessService.byId(business_id)
-  const listed = await Publication.distinct('vehicle_id', { business_id, channel_id: _id, state: 'published', 'sent_through.mode': 'feed' })
-  const cars = Vehicle.find({ _id: { $in: listed }, business_id }).hint('_id_').lean().cursor().map((car) => cellsOf(business, car))
+  const listed = await Publication.distinct('vehicle_id', {
+    business_id,
+    channel_id: _id,
+    state: 'published',
+    'sent_through.mode': 'feed',
+  })
+  const cars = Vehicle.find({ _id: { $in: listed }, business_id })
+    .hint('_id_')
+    .lean()
+    .cursor()
+    .map((car) => cellsOf(business, car))
   // A fault destroys the last stream, and so reaches the answer that reads it.
-  return new Payload('text/csv', pipeline(cars, stringify({ header: true, columns: COLUMNS, escape_formulas: true }), () => undefined))
+  return new Payload(
+    'text/csv',
+    pipeline(cars, stringify({ header: true, columns: COLUMNS, escape_formulas: true }), () => undefined),
+  )
 }

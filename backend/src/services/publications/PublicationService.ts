@@ -14,14 +14,18 @@ import * as adWrites from './adWrites'
 import { adContentOf } from './listing'
 
 /** One of a business's ads, or 404. */
-export const find = async (businessId: string, id: string): Promise<PublicationRow> => found(await Publication.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
+export const find = async (businessId: string, id: string): Promise<PublicationRow> =>
+  found(await Publication.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
 
 /** A car's ads that are up, or meant to be: at most one a channel. */
 export const standingAds = (businessId: string, vehicleId: string): Promise<PublicationRow[]> =>
   Publication.find({ business_id: businessId, vehicle_id: vehicleId, removing: false }).hint('vehicle').lean()
 
 const present = async (caller: Caller, rows: PublicationRow[]): Promise<PublicationView[]> => {
-  const [channels, cars] = [await ChannelService.allOf(caller.business._id), await StoryService.carsOf(caller.business._id, rows)]
+  const [channels, cars] = [
+    await ChannelService.allOf(caller.business._id),
+    await StoryService.carsOf(caller.business._id, rows),
+  ]
   return rows.map((row) => {
     const car = found(cars.get(row.vehicle_id))
     const channel = found(channels.find(({ _id }) => _id === row.channel_id))
@@ -47,17 +51,31 @@ const present = async (caller: Caller, rows: PublicationRow[]): Promise<Publicat
   })
 }
 
-const presentOne = async (caller: Caller, row: PublicationRow): Promise<PublicationView> => found((await present(caller, [row]))[0])
+const presentOne = async (caller: Caller, row: PublicationRow): Promise<PublicationView> =>
+  found((await present(caller, [row]))[0])
 
 /** A page of ads, newest first. */
-export const list = async (caller: Caller, { limit, cursor, ...wanted }: QueryOf<typeof publicationApi.list>): Promise<Page<PublicationView>> => {
+export const list = async (
+  caller: Caller,
+  { limit, cursor, ...wanted }: QueryOf<typeof publicationApi.list>,
+): Promise<Page<PublicationView>> => {
   const hint = wanted.vehicle_id ? 'vehicle' : wanted.state && 'state'
-  const listing = { filter: { ...inBusiness(caller), ...wanted }, by: 'created_at', order: 'descending', hint: hint ?? 'all' } as const
+  const listing = {
+    filter: { ...inBusiness(caller), ...wanted },
+    by: 'created_at',
+    order: 'descending',
+    hint: hint ?? 'all',
+  } as const
   const { rows, next_cursor } = await pageOf(Publication, listing, { limit, cursor })
   return { items: await present(caller, rows), next_cursor }
 }
 
-const publishOn = async (caller: Caller, vehicle_id: string, channel_id: string, standing: PublicationRow | undefined): Promise<PublicationRow> => {
+const publishOn = async (
+  caller: Caller,
+  vehicle_id: string,
+  channel_id: string,
+  standing: PublicationRow | undefined,
+): Promise<PublicationRow> => {
   const channel = await ChannelService.find(caller.business._id, channel_id)
   if (channel.kind === 'messaging') {
     throw invalid('channel_ids', 'publications.not_for_ads')
@@ -69,20 +87,38 @@ const publishOn = async (caller: Caller, vehicle_id: string, channel_id: string,
   } else if (standing) {
     return standing.state === 'failed' ? adWrites.setGoing(standing) : standing
   }
-  const ad = (await Publication.create({ ...inBusiness(caller), vehicle_id, channel_id, run_at: now(), created_by_member_id: caller.member._id })).toObject()
+  const ad = (
+    await Publication.create({
+      ...inBusiness(caller),
+      vehicle_id,
+      channel_id,
+      run_at: now(),
+      created_by_member_id: caller.member._id,
+    })
+  ).toObject()
   await adWrites.announceAd(ad)
   return ad
 }
 
 /** Publishes a car on some channels, all or none. Where it already has an ad, that one stands, and is tried again if it had failed. */
-export const create = async (caller: Caller, { vehicle_id, channel_ids }: BodyOf<typeof publicationApi.create>): Promise<{ items: PublicationView[] }> => {
+export const create = async (
+  caller: Caller,
+  { vehicle_id, channel_ids }: BodyOf<typeof publicationApi.create>,
+): Promise<{ items: PublicationView[] }> => {
   if ((await VehicleService.find(caller.business._id, vehicle_id)).status === 'sold') {
     throw conflict('already_sold', 'stock.already_sold')
   }
   const standing = await standingAds(caller.business._id, vehicle_id)
   const ads: PublicationRow[] = []
   for (const channelId of new Set(channel_ids)) {
-    ads.push(await publishOn(caller, vehicle_id, channelId, standing.find(({ channel_id }) => channel_id === channelId)))
+    ads.push(
+      await publishOn(
+        caller,
+        vehicle_id,
+        channelId,
+        standing.find(({ channel_id }) => channel_id === channelId),
+      ),
+    )
   }
   return { items: await present(caller, ads) }
 }
@@ -105,7 +141,10 @@ export const confirm = async (caller: Caller, id: string): Promise<PublicationVi
   if (!ad.awaiting_confirmation && !(ad.removing && ad.state === 'failed')) {
     throw conflict('wrong_state', 'publications.nothing_to_confirm')
   }
-  return presentOne(caller, await adWrites.overtake(ad, ad.removing ? adWrites.REMOVED : { state: 'published', awaiting_confirmation: false }))
+  return presentOne(
+    caller,
+    await adWrites.overtake(ad, ad.removing ? adWrites.REMOVED : { state: 'published', awaiting_confirmation: false }),
+  )
 }
 
 /** Takes an ad down. */

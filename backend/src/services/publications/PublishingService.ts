@@ -18,8 +18,15 @@ import * as PublicationService from './PublicationService'
 const carOf = async (ad: PublicationRow): Promise<VehicleRow> => found(await Vehicle.findById(ad.vehicle_id).lean())
 
 const letterToPost = async (ad: PublicationRow, channel: ChannelRow): Promise<Partial<Letter>> => {
-  const { recipe, link, caption } = adContentOf(await BusinessService.byId(ad.business_id), await carOf(ad), channel.connection)
-  return { text: [[caption, link].filter(Boolean).join('\n')], attachments: recipe ? [{ filename: 'ad.jpg', content: await draw(recipe, 'full') }] : [] }
+  const { recipe, link, caption } = adContentOf(
+    await BusinessService.byId(ad.business_id),
+    await carOf(ad),
+    channel.connection,
+  )
+  return {
+    text: [[caption, link].filter(Boolean).join('\n')],
+    attachments: recipe ? [{ filename: 'ad.jpg', content: await draw(recipe, 'full') }] : [],
+  }
 }
 
 const recordSuccess = (ad: PublicationRow, progress: Partial<PublicationRow>): Promise<unknown> => {
@@ -31,13 +38,19 @@ const recordSuccess = (ad: PublicationRow, progress: Partial<PublicationRow>): P
   return saveAd(ad, { ...progress, state: 'published', run_at: ad.outdated ? now() : null })
 }
 
-const recordSetback = async (ad: PublicationRow, channel: ChannelRow, { kind, progress }: Outcome & { kind: 'retry' | 'failed' }): Promise<void> => {
+const recordSetback = async (
+  ad: PublicationRow,
+  channel: ChannelRow,
+  { kind, progress }: Outcome & { kind: 'retry' | 'failed' },
+): Promise<void> => {
   if (kind === 'retry') {
     await saveAd(ad, { ...progress, state: ad.state === 'published' ? 'published' : 'queued' })
     return
   }
   await saveAd(ad, { ...progress, state: 'failed' })
-  const key = ad.removing ? 'publications.removal_failed' : (ad.external_id && 'publications.update_failed') || 'publications.one_failed'
+  const key = ad.removing
+    ? 'publications.removal_failed'
+    : (ad.external_id && 'publications.update_failed') || 'publications.one_failed'
   await alertTogether(ad.business_id, [ad.created_by_member_id], {
     kind: 'ads_failed',
     wording: { key, values: { ...naming(await carOf(ad), channel), reason: progress.error } },
@@ -54,13 +67,23 @@ const record = async (tried: PublicationRow, channel: ChannelRow, outcome: Outco
   await transact(tried.business_id, async () => {
     const ad = await PublicationService.find(tried.business_id, tried._id)
     if (outcome.kind === 'done') {
-      await (ad.removing === tried.removing ? recordSuccess(ad, outcome.progress) : saveAd(ad, { external_id: outcome.progress.external_id }))
-    } else if (outcome.kind === 'nothing' || !await Publication.exists(unchanged(tried))) {
+      await (ad.removing === tried.removing
+        ? recordSuccess(ad, outcome.progress)
+        : saveAd(ad, { external_id: outcome.progress.external_id }))
+    } else if (outcome.kind === 'nothing' || !(await Publication.exists(unchanged(tried)))) {
       return
     } else if (outcome.kind === 'by_hand') {
       await saveAd(ad, { ...outcome.progress, awaiting_confirmation: true })
-      const wording = { key: ad.removing ? 'publications.take_down' : 'publications.put_up', values: naming(await carOf(ad), channel) } as const
-      await remind(ad.business_id, ad.created_by_member_id, { kind: 'ad_due', wording, target: { screen: 'publications' }, letter })
+      const wording = {
+        key: ad.removing ? 'publications.take_down' : 'publications.put_up',
+        values: naming(await carOf(ad), channel),
+      } as const
+      await remind(ad.business_id, ad.created_by_member_id, {
+        kind: 'ad_due',
+        wording,
+        target: { screen: 'publications' },
+        letter,
+      })
     } else {
       await recordSetback(ad, channel, outcome)
     }
@@ -73,11 +96,17 @@ const send = async (ad: PublicationRow, channel: ChannelRow): Promise<Outcome> =
     return lookAgain(delivery)
   }
   if (ad.state === 'queued') {
-    await transact(ad.business_id, async () => await Publication.exists(unchanged(ad)) && saveAd(ad, { state: 'publishing' }))
+    await transact(
+      ad.business_id,
+      async () => (await Publication.exists(unchanged(ad))) && saveAd(ad, { state: 'publishing' }),
+    )
   }
   return deliver({
     ...delivery,
-    prepare: async () => ({ parcel: listingOf(await BusinessService.byId(ad.business_id), await carOf(ad)), marks: { outdated: false } }),
+    prepare: async () => ({
+      parcel: listingOf(await BusinessService.byId(ad.business_id), await carOf(ad)),
+      marks: { outdated: false },
+    }),
   })
 }
 

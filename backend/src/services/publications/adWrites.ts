@@ -4,7 +4,14 @@ import { emit } from '@/realtime/events'
 import { now } from '@/utils/clock'
 
 /** An ad that is down, or was never up. */
-export const REMOVED = { ...FRESH_START, state: 'removed', removing: true, awaiting_confirmation: false, sent_through: null, run_at: null } as const
+export const REMOVED = {
+  ...FRESH_START,
+  state: 'removed',
+  removing: true,
+  awaiting_confirmation: false,
+  sent_through: null,
+  run_at: null,
+} as const
 
 /** Tells the apps of an ad's state. */
 export const announceAd = ({ _id, business_id, vehicle_id, channel_id, state }: PublicationRow): Promise<void> =>
@@ -19,14 +26,23 @@ export const saveAd = async (before: PublicationRow, change: Partial<Publication
 }
 
 /** Writes a change that overtakes whatever the ad's job is doing. */
-export const overtake = (ad: PublicationRow, change: Partial<PublicationRow>): Promise<PublicationRow> => saveAd(ad, { ...change, edition: ad.edition + 1 })
+export const overtake = (ad: PublicationRow, change: Partial<PublicationRow>): Promise<PublicationRow> =>
+  saveAd(ad, { ...change, edition: ad.edition + 1 })
 
 /** Has an ad's job run now, with all its tries before it. */
 export const setGoing = (ad: PublicationRow, change: Partial<PublicationRow> = {}): Promise<PublicationRow> =>
-  overtake(ad, { ...FRESH_START, state: ad.state === 'published' ? 'published' : 'queued', awaiting_confirmation: false, run_at: now(), ...change })
+  overtake(ad, {
+    ...FRESH_START,
+    state: ad.state === 'published' ? 'published' : 'queued',
+    awaiting_confirmation: false,
+    run_at: now(),
+    ...change,
+  })
 
 /** Takes an ad down. One that may be up somewhere, also one in flight, is called removed only once its job has seen to that. */
 export const takeDown = (ad: PublicationRow): Promise<PublicationRow> => {
   const mode = ad.sent_through?.mode
-  return mode === 'connector' || (mode === 'manual' && ad.state === 'published') ? setGoing(ad, { removing: true }) : overtake(ad, REMOVED)
+  return mode === 'connector' || (mode === 'manual' && ad.state === 'published')
+    ? setGoing(ad, { removing: true })
+    : overtake(ad, REMOVED)
 }

@@ -10,7 +10,12 @@ import * as ShowroomService from '@/services/storefront/ShowroomService'
 /** A car as a connector gets it: what the storefront shows and no more, with the units of its price and mileage. */
 export const listingOf = (business: BusinessRow, car: VehicleRow): Parcels['listings'] => {
   const { photos, storefront_url, ...facts } = ShowroomService.presentVehicle(business, car)
-  const vehicle = { ...facts, title: vehicleTitle(car), currency: business.currency, distance_unit: business.distance_unit }
+  const vehicle = {
+    ...facts,
+    title: vehicleTitle(car),
+    currency: business.currency,
+    distance_unit: business.distance_unit,
+  }
   return { vehicle, image_urls: photos.map(({ url }) => url), link: storefront_url }
 }
 

@@ -26,17 +26,32 @@ const bringUpToDate = async (ad: PublicationRow, before: VehicleRow, car: Vehicl
   } else if (mode === 'connector' || !mode) {
     await overtake(ad, { outdated: true })
   } else if (mode === 'manual' && ad.state === 'published' && before.price_cents !== car.price_cents) {
-    const values = { ...naming(car, await ChannelService.find(ad.business_id, ad.channel_id)), price: { cents: car.price_cents } }
-    await remind(ad.business_id, ad.created_by_member_id, { kind: 'ad_due', wording: { key: 'publications.change_price', values }, target: { screen: 'publications' } })
+    const values = {
+      ...naming(car, await ChannelService.find(ad.business_id, ad.channel_id)),
+      price: { cents: car.price_cents },
+    }
+    await remind(ad.business_id, ad.created_by_member_id, {
+      kind: 'ad_due',
+      wording: { key: 'publications.change_price', values },
+      target: { screen: 'publications' },
+    })
   }
 }
 
 /** Changes any number of a channel's ads in one write. One event is enough for the apps to read their lists again. */
-const changeAll = async ({ _id, business_id }: ChannelRow, filter: object, change: Partial<PublicationRow>): Promise<void> => {
+const changeAll = async (
+  { _id, business_id }: ChannelRow,
+  filter: object,
+  change: Partial<PublicationRow>,
+): Promise<void> => {
   const these = { business_id, channel_id: _id, ...filter }
   const first = await Publication.findOne(these).hint('channel').lean()
   if (first) {
-    await Publication.updateMany(these, { $set: { ...change, updated_at: now() }, $inc: { edition: 1 } }, { hint: 'channel' })
+    await Publication.updateMany(
+      these,
+      { $set: { ...change, updated_at: now() }, $inc: { edition: 1 } },
+      { hint: 'channel' },
+    )
     await announceAd({ ...first, ...change })
   }
 }
@@ -48,7 +63,9 @@ const publicationReactions: Reactions = {
   vehicleDeleted: (_caller, vehicle) => takeAllDown(vehicle),
 
   vehicleEdited: async ({ business }, before, car) => {
-    for (const ad of isDeepStrictEqual(listingOf(business, before), listingOf(business, car)) ? [] : await PublicationService.standingAds(business._id, car._id)) {
+    for (const ad of isDeepStrictEqual(listingOf(business, before), listingOf(business, car))
+      ? []
+      : await PublicationService.standingAds(business._id, car._id)) {
       await bringUpToDate(ad, before, car)
     }
   },
@@ -59,18 +76,29 @@ const publicationReactions: Reactions = {
     }
     if (channel.state === 'connected') {
       // What is up and wrong is mended unasked; what never went up waits for Retry.
-      const wrong = { state: 'failed', $or: [{ removing: true }, { external_id: { $ne: null }, error_code: { $in: OUTAGES } }] }
+      const wrong = {
+        state: 'failed',
+        $or: [{ removing: true }, { external_id: { $ne: null }, error_code: { $in: OUTAGES } }],
+      }
       await changeAll(channel, wrong, { ...FRESH_START, state: 'queued', run_at: now() })
     } else {
       const waiting = { state: { $in: ['queued', 'publishing'] }, removing: false }
-      await changeAll(channel, waiting, { ...ChannelService.outageOf(channel), state: 'failed', awaiting_confirmation: false, run_at: null })
+      await changeAll(channel, waiting, {
+        ...ChannelService.outageOf(channel),
+        state: 'failed',
+        awaiting_confirmation: false,
+        run_at: null,
+      })
     }
     // An attempt that the outage left in doubt may be live. Its provider is asked now, and again once the channel is back.
     await changeAll(channel, { state: 'failed', removing: false, ...IN_DOUBT }, { tries: 0, run_at: now() })
   },
 
   memberRemoved: (_caller, { _id, business_id }, successor) =>
-    Publication.updateMany({ business_id, state: { $ne: 'removed' }, created_by_member_id: _id }, { created_by_member_id: successor._id }),
+    Publication.updateMany(
+      { business_id, state: { $ne: 'removed' }, created_by_member_id: _id },
+      { created_by_member_id: successor._id },
+    ),
 }
 
 export default publicationReactions

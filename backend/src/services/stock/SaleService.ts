@@ -10,13 +10,25 @@ import { saveVehicle } from './vehicleWrites'
 type StatusChange = BodyOf<typeof vehicleApi.setStatus>
 
 /** Sells a car. Mark sold, Won and a partner's closed deal are all this one step, and the other areas react to it. */
-export const sell = async (caller: Caller, vehicleId: string, terms: Omit<StatusChange, 'status'>): Promise<VehicleRow> => {
+export const sell = async (
+  caller: Caller,
+  vehicleId: string,
+  terms: Omit<StatusChange, 'status'>,
+): Promise<VehicleRow> => {
   const before = await VehicleService.find(caller.business._id, vehicleId)
   if (before.status === 'sold') {
     throw conflict('already_sold', 'stock.already_sold')
   }
-  const vehicle = await saveVehicle(before, { status: 'sold', sale_price_cents: terms.sale_price_cents ?? before.price_cents, sold_at: now() })
-  await announce('vehicleSold', caller, { vehicle, lead_id: terms.lead_id ?? null, partnership_id: terms.partnership_id ?? null })
+  const vehicle = await saveVehicle(before, {
+    status: 'sold',
+    sale_price_cents: terms.sale_price_cents ?? before.price_cents,
+    sold_at: now(),
+  })
+  await announce('vehicleSold', caller, {
+    vehicle,
+    lead_id: terms.lead_id ?? null,
+    partnership_id: terms.partnership_id ?? null,
+  })
   return vehicle
 }
 

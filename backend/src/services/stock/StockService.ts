@@ -14,7 +14,9 @@ const priceHistory = (before: VehicleRow, price = before.price_cents): Partial<V
   if (price === before.price_cents) {
     return {}
   }
-  return price < before.price_cents ? { previous_price_cents: before.price_cents, price_dropped_at: now() } : { previous_price_cents: null, price_dropped_at: null }
+  return price < before.price_cents
+    ? { previous_price_cents: before.price_cents, price_dropped_at: now() }
+    : { previous_price_cents: null, price_dropped_at: null }
 }
 
 const write = async (before: VehicleRow, { photo_keys, ...input }: Partial<NewVehicle>): Promise<VehicleRow> => {
@@ -22,7 +24,12 @@ const write = async (before: VehicleRow, { photo_keys, ...input }: Partial<NewVe
     await MediaService.hold(before.business_id, before._id, 'vehicle', photo_keys)
   }
   const plate = (input.plate === undefined ? before.plate : input.plate) || null
-  return saveVehicle(before, { ...input, ...priceHistory(before, input.price_cents), plate, photo_keys: [...new Set(photo_keys ?? before.photo_keys)] })
+  return saveVehicle(before, {
+    ...input,
+    ...priceHistory(before, input.price_cents),
+    plate,
+    photo_keys: [...new Set(photo_keys ?? before.photo_keys)],
+  })
 }
 
 /** Adds a car. */
@@ -30,7 +37,10 @@ export const create = async (caller: Caller, input: NewVehicle): Promise<Vehicle
   if (!caller.business.units_locked) {
     await BusinessService.update(caller.business._id, { units_locked: true })
   }
-  return VehicleService.present(caller.business, await write(new Vehicle({ ...input, ...inBusiness(caller) }).toObject(), input))
+  return VehicleService.present(
+    caller.business,
+    await write(new Vehicle({ ...input, ...inBusiness(caller) }).toObject(), input),
+  )
 }
 
 /** Changes a car's data or photos. */

@@ -41,7 +41,9 @@ export const present = (business: BusinessRow, row: VehicleRow): VehicleView => 
 export const SUMMARY_FIELDS = { make: 1, model: 1, year: 1, price_cents: 1, status: 1, photo_keys: { $slice: 1 } }
 
 /** A car as other records show it. */
-export const summarize = (row: Pick<VehicleRow, '_id' | 'make' | 'model' | 'year' | 'price_cents' | 'status' | 'photo_keys'>): VehicleSummary => ({
+export const summarize = (
+  row: Pick<VehicleRow, '_id' | 'make' | 'model' | 'year' | 'price_cents' | 'status' | 'photo_keys'>,
+): VehicleSummary => ({
   id: row._id,
   title: vehicleTitle(row),
   price_cents: row.price_cents,
@@ -50,25 +52,51 @@ export const summarize = (row: Pick<VehicleRow, '_id' | 'make' | 'model' | 'year
 })
 
 /** The summaries of some of a business's cars, deleted ones too, by id. */
-export const summaries = createRowCache<VehicleSummary>({ outdatedBy: ['vehicle.changed'], capacity: 15_000 }, async (business_id, ids) =>
-  (await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).hint('_id_').lean()).map((row) => [row._id, summarize(row)]))
+export const summaries = createRowCache<VehicleSummary>(
+  { outdatedBy: ['vehicle.changed'], capacity: 15_000 },
+  async (business_id, ids) =>
+    (
+      await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS)
+        .hint('_id_')
+        .lean()
+    ).map((row) => [row._id, summarize(row)]),
+)
 
 /** Some of a business's cars, sold and deleted ones too, by id. */
-export const byIds = createRowCache<VehicleRow>({ outdatedBy: ['vehicle.changed'], capacity: 1000 }, async (business_id, ids) =>
-  (await Vehicle.find({ _id: { $in: ids }, business_id }).hint('_id_').lean()).map((row) => [row._id, row]))
+export const byIds = createRowCache<VehicleRow>(
+  { outdatedBy: ['vehicle.changed'], capacity: 1000 },
+  async (business_id, ids) =>
+    (
+      await Vehicle.find({ _id: { $in: ids }, business_id })
+        .hint('_id_')
+        .lean()
+    ).map((row) => [row._id, row]),
+)
 
 /** One of a business's cars, or 404. */
 export const find = async (businessId: string, id: string): Promise<VehicleRow> =>
   found(await Vehicle.findOne({ _id: id, business_id: businessId, deleted: false }).hint('_id_').lean())
 
 /** One car, for its team. */
-export const read = async ({ business }: Caller, id: string): Promise<VehicleView> => present(business, await find(business._id, id))
+export const read = async ({ business }: Caller, id: string): Promise<VehicleView> =>
+  present(business, await find(business._id, id))
 
 /** A page of stock. */
-export const list = async (caller: Caller, { q, status, ...query }: QueryOf<typeof vehicleApi.list>): Promise<Page<VehicleView>> => {
-  const [byStatus, index] = status === 'in_stock' ? [{ in_stock: true }, 'in_stock'] : [status && { status }, status ? 'status' : 'all']
-  const search = await matching({ model: Vehicle, hint: 'team_search', field: 'team_terms', within: inBusiness(caller) }, q)
+export const list = async (
+  caller: Caller,
+  { q, status, ...query }: QueryOf<typeof vehicleApi.list>,
+): Promise<Page<VehicleView>> => {
+  const [byStatus, index] =
+    status === 'in_stock' ? [{ in_stock: true }, 'in_stock'] : [status && { status }, status ? 'status' : 'all']
+  const search = await matching(
+    { model: Vehicle, hint: 'team_search', field: 'team_terms', within: inBusiness(caller) },
+    q,
+  )
   const filter = { ...search, deleted: false, ...byStatus }
-  const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending', hint: q ? 'team_search' : index }, query)
+  const { rows, next_cursor } = await pageOf(
+    Vehicle,
+    { filter, by: 'created_at', order: 'descending', hint: q ? 'team_search' : index },
+    query,
+  )
   return { items: rows.map((row) => present(caller.business, row)), next_cursor }
 }

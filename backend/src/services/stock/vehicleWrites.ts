@@ -8,7 +8,11 @@ export const derivedFields = (row: VehicleRow): Pick<VehicleRow, 'in_stock' | 'p
   const public_terms = searchTerms(row.make, row.model, row.version, String(row.year), row.color)
   // A status is found by its whole name only: "dis" looks for a Discovery, and not for all that is "disponível".
   const status = queryTerms(Object.values(VEHICLE_STATUS_NAMES[row.status]).join(' '))
-  return { in_stock: row.status !== 'sold' && !row.deleted, public_terms, team_terms: [...new Set([...public_terms, ...searchTerms(row.plate), ...status])] }
+  return {
+    in_stock: row.status !== 'sold' && !row.deleted,
+    public_terms,
+    team_terms: [...new Set([...public_terms, ...searchTerms(row.plate), ...status])],
+  }
 }
 
 /** The one way in which a car is written, new or changed. */

@@ -27,7 +27,10 @@ const renderer = (): Promise<PageRenderer> => import(pathToFileURL(path.join(STO
 
 const asCard = (car: PublicVehicle): PublicVehicle => ({ ...car, description: '', photos: car.photos.slice(0, 1) })
 
-const write = async (business: BusinessRow, { path: page, q, cursor }: Address): Promise<{ status: number, text: string }> => {
+const write = async (
+  business: BusinessRow,
+  { path: page, q, cursor }: Address,
+): Promise<{ status: number; text: string }> => {
   const [, id, form] = CAR_PAGE.exec(page) ?? []
   const [stock, row] = await Promise.all([
     ShowroomService.list(business, found(storefrontApi.vehicles.query.safeParse({ q, cursor }).data)),

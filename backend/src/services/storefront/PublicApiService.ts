@@ -4,7 +4,9 @@ import { readyMade, type ReadyMade } from './readyMade'
 import * as ShowroomService from './ShowroomService'
 
 const asJson = async (slug: string, key: string, load: (business: BusinessRow) => unknown): Promise<ReadyMade> =>
-  readyMade((await BusinessService.bySlug(slug))._id, key, async (business) => ({ text: JSON.stringify(await load(business)) }))
+  readyMade((await BusinessService.bySlug(slug))._id, key, async (business) => ({
+    text: JSON.stringify(await load(business)),
+  }))
 
 /** A dealer's public details. */
 export const store = (slug: string): Promise<ReadyMade> => asJson(slug, 'store', ShowroomService.presentStore)
@@ -14,4 +16,5 @@ export const vehicles = (slug: string, query: ShowroomService.StockQuery): Promi
   asJson(slug, `vehicles ${JSON.stringify(query)}`, (business) => ShowroomService.list(business, query))
 
 /** One car for sale. */
-export const vehicle = (slug: string, id: string): Promise<ReadyMade> => asJson(slug, `vehicle ${id}`, (business) => ShowroomService.read(business, id))
+export const vehicle = (slug: string, id: string): Promise<ReadyMade> =>
+  asJson(slug, `vehicle ${id}`, (business) => ShowroomService.read(business, id))

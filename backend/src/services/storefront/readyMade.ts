@@ -37,7 +37,11 @@ const unpacked = new LRUCache<ReadyMade, Buffer>({
 export const plainOf = (made: ReadyMade): Buffer => unpacked.memo(made)
 
 /** What `write` gives for a business, kept until its stock or its branding changes. */
-export const readyMade = (businessId: string, key: string, write: (business: BusinessRow) => Promise<{ status?: number, text: string }>): Promise<ReadyMade> =>
+export const readyMade = (
+  businessId: string,
+  key: string,
+  write: (business: BusinessRow) => Promise<{ status?: number; text: string }>,
+): Promise<ReadyMade> =>
   cache(businessId, key, async () => {
     // Read inside the load: a business read before it could be older than the entry claims to be.
     const { status = 200, text } = await write(await BusinessService.byId(businessId))

@@ -21,10 +21,21 @@ const jpeg = (content: Buffer, forGood: boolean): Payload =>
   new Payload('image/jpeg', content, { 'Cache-Control': forGood ? 'private, max-age=31536000, immutable' : 'no-store' })
 
 /** The artwork as SVG. With no channel named, it has a QR code if any social channel could carry one. */
-export const preview = async ({ business }: Caller, { vehicle_id, design, story_id, channel_id }: BodyOf<typeof storyApi.preview>): Promise<Preview> => {
-  const [car, channels] = await Promise.all([VehicleService.find(business._id, vehicle_id), ChannelService.allOf(business._id)])
-  const channel = channels.find(({ _id, kind, connection }) => (channel_id ? _id === channel_id : isSocial(kind) && carriesLinks(connection)))
-  const { recipe, link } = contentOf(business, car, channel?.connection ?? null, { _id: story_id, design: { ...DEFAULT_STORY_DESIGN, ...design } })
+export const preview = async (
+  { business }: Caller,
+  { vehicle_id, design, story_id, channel_id }: BodyOf<typeof storyApi.preview>,
+): Promise<Preview> => {
+  const [car, channels] = await Promise.all([
+    VehicleService.find(business._id, vehicle_id),
+    ChannelService.allOf(business._id),
+  ])
+  const channel = channels.find(({ _id, kind, connection }) =>
+    channel_id ? _id === channel_id : isSocial(kind) && carriesLinks(connection),
+  )
+  const { recipe, link } = contentOf(business, car, channel?.connection ?? null, {
+    _id: story_id,
+    design: { ...DEFAULT_STORY_DESIGN, ...design },
+  })
   if (!recipe) {
     throw invalid('vehicle_id', 'stories.needs_photo')
   }
@@ -39,7 +50,14 @@ const pictureOf = async (of: string | undefined, id: string | undefined): Promis
   }
   const car = found(await Vehicle.findById(story?.vehicle_id ?? id).lean())
   const channel = (await ChannelService.allOf(car.business_id)).find(({ _id }) => _id === story?.channel_id)
-  return found(contentOf(await BusinessService.byId(car.business_id), car, channel?.connection ?? null, story ?? { design: DEFAULT_STORY_DESIGN }).recipe)
+  return found(
+    contentOf(
+      await BusinessService.byId(car.business_id),
+      car,
+      channel?.connection ?? null,
+      story ?? { design: DEFAULT_STORY_DESIGN },
+    ).recipe,
+  )
 }
 
 /** The picture behind a key from `keep` or `liveKey`. An older live key gives the present picture, uncached. */
@@ -52,5 +70,7 @@ export const serve = async (key: string, size: ArtworkSize): Promise<Payload> =>
     throw notFound()
   }
   const picture = await pictureOf(of, id)
-  return typeof picture === 'string' ? jpeg(await readKept(picture, size), false) : jpeg(await draw(picture, size), version === fingerprint(picture))
+  return typeof picture === 'string'
+    ? jpeg(await readKept(picture, size), false)
+    : jpeg(await draw(picture, size), version === fingerprint(picture))
 }

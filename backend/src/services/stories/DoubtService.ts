@@ -14,17 +14,24 @@ const PATIENCE_MS = 5000
 const MOST_ASKED = 64
 
 /** Records that a Story is live. Whoever took it for failed or cancelled hears otherwise, so that they do not post it again. */
-export const recordLive = async (story: StoryRow, channel: ChannelRow, external_id: string | null | undefined, wording: Wording): Promise<void> => {
+export const recordLive = async (
+  story: StoryRow,
+  channel: ChannelRow,
+  external_id: string | null | undefined,
+  wording: Wording,
+): Promise<void> => {
   const was = await markPosted(story, { external_id }, wording)
   if (was === 'failed' || was === 'cancelled') {
-    await transact(story.business_id, async () => alertTogether(story.business_id, [story.created_by_member_id], {
-      kind: 'stories_went_out',
-      wording: { key: 'stories.one_went_out', values: await StoryService.describe(story, channel) },
-      target: { screen: 'story', id: story._id },
-      count: 1,
-      many: 'stories.many_went_out',
-      list: 'publications',
-    }))
+    await transact(story.business_id, async () =>
+      alertTogether(story.business_id, [story.created_by_member_id], {
+        kind: 'stories_went_out',
+        wording: { key: 'stories.one_went_out', values: await StoryService.describe(story, channel) },
+        target: { screen: 'story', id: story._id },
+        count: 1,
+        many: 'stories.many_went_out',
+        list: 'publications',
+      }),
+    )
   }
 }
 
@@ -38,9 +45,20 @@ export const askIfLive = async (story: StoryRow, channel: ChannelRow): ReturnTyp
 }
 
 /** Before a member stops some of a channel's Stories: asks about those in doubt, so that none that is live is called cancelled or failed. */
-export const askBeforeStopping = async (channel: ChannelRow, which: Partial<Pick<StoryRow, '_id' | 'state'>>): Promise<void> => {
-  const stories = await Story.find({ business_id: channel.business_id, channel_id: channel._id, ...which, ...IN_DOUBT }, '-history').limit(MOST_ASKED).lean()
-  await Promise.race([Promise.all(stories.map((story) => askIfLive(story, channel))), sleep(PATIENCE_MS, null, { ref: false })])
+export const askBeforeStopping = async (
+  channel: ChannelRow,
+  which: Partial<Pick<StoryRow, '_id' | 'state'>>,
+): Promise<void> => {
+  const stories = await Story.find(
+    { business_id: channel.business_id, channel_id: channel._id, ...which, ...IN_DOUBT },
+    '-history',
+  )
+    .limit(MOST_ASKED)
+    .lean()
+  await Promise.race([
+    Promise.all(stories.map((story) => askIfLive(story, channel))),
+    sleep(PATIENCE_MS, null, { ref: false }),
+  ])
 }
 
 /** The job of a Story that has failed or been cancelled: finds out whether its last attempt went live. */

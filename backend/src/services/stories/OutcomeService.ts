@@ -16,7 +16,12 @@ import { announceState, cancelAll, markPosted, setGoing } from './storyWrites'
 type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
 
 /** Asks about an attempt in doubt, and then cancels. A Story that proves live comes back posted, and the rest of its scope is still cancelled. */
-export const cancel = async (caller: Caller, id: string, { scope }: BodyOf<typeof storyApi.cancel>, commit: Commit): Promise<StoryView> => {
+export const cancel = async (
+  caller: Caller,
+  id: string,
+  { scope }: BodyOf<typeof storyApi.cancel>,
+  commit: Commit,
+): Promise<StoryView> => {
   const businessId = caller.business._id
   const asked = await StoryService.find(businessId, id)
   await DoubtService.askBeforeStopping(await ChannelService.find(businessId, asked.channel_id), { _id: id })
@@ -30,13 +35,22 @@ export const cancel = async (caller: Caller, id: string, { scope }: BodyOf<typeo
 }
 
 /** Tries a failed Story again: at a new time, else at its own if that is still ahead, else now. */
-export const retry = async (caller: Caller, id: string, { scheduled_at }: BodyOf<typeof storyApi.retry>): Promise<StoryView> => {
+export const retry = async (
+  caller: Caller,
+  id: string,
+  { scheduled_at }: BodyOf<typeof storyApi.retry>,
+): Promise<StoryView> => {
   const story = requireState(await StoryService.find(caller.business._id, id), 'failed')
   const channel = await readyChannel(story.business_id, story.channel_id)
   requireShowable(await VehicleService.find(story.business_id, story.vehicle_id))
-  const at = scheduled_at ? requireTime(scheduled_at) : new Date(Math.max(story.scheduled_at.getTime(), now().getTime()))
+  const at = scheduled_at
+    ? requireTime(scheduled_at)
+    : new Date(Math.max(story.scheduled_at.getTime(), now().getTime()))
   await requireFree(channel, [{ ...story, scheduled_at: at }])
-  await setGoing([{ story, at }], 'restored', () => ({ key: 'stories.restored_by', values: { name: caller.member.name, when: { instant: at } } }))
+  await setGoing([{ story, at }], 'restored', () => ({
+    key: 'stories.restored_by',
+    values: { name: caller.member.name, when: { instant: at } },
+  }))
   return StoryService.read(caller, id)
 }
 
@@ -62,7 +76,10 @@ export const dismiss = async (caller: Caller, id: string): Promise<StoryView> =>
 
 /** Stops counting every failure of the business's Stories. */
 export const dismissAll = async (caller: Caller): Promise<{ dismissed: number }> => {
-  const { modifiedCount } = await Story.updateMany({ ...inBusiness(caller), state: 'failed', dismissed: false }, { dismissed: true })
+  const { modifiedCount } = await Story.updateMany(
+    { ...inBusiness(caller), state: 'failed', dismissed: false },
+    { dismissed: true },
+  )
   await emit(caller.business._id, 'stories.changed', { id: caller.business._id })
   return { dismissed: modifiedCount }
 }

@@ -18,33 +18,54 @@ import * as StoryService from './StoryService'
 import { announceState, failAll, findAll, noting, readyingTime } from './storyWrites'
 
 /** Fixes what a Story shows, from its car and its business as they are stored this instant. A scheduled Story's car has a photo. */
-export const fixContent = async (story: StoryRow, connection: Connection | null): Promise<{ sent: NonNullable<StoryRow['sent']> }> => {
+export const fixContent = async (
+  story: StoryRow,
+  connection: Connection | null,
+): Promise<{ sent: NonNullable<StoryRow['sent']> }> => {
   const car = found(await Vehicle.findById(story.vehicle_id).lean())
-  const { recipe, link, caption } = contentOf(found(await Business.findById(story.business_id).lean()), car, connection, story)
+  const { recipe, link, caption } = contentOf(
+    found(await Business.findById(story.business_id).lean()),
+    car,
+    connection,
+    story,
+  )
   return { sent: { picture_key: await keep(story.business_id, found(recipe)), link, caption } }
 }
 
 /** Fails a Story from its job, along with any others that `alike` finds, and tells of them all in one notice. */
-const fail = (story: StoryRow, channel: ChannelRow, { error, error_code, ...look }: Failure & Look, alike = async (): Promise<StoryRow[]> => []): Promise<void> =>
+const fail = (
+  story: StoryRow,
+  channel: ChannelRow,
+  { error, error_code, ...look }: Failure & Look,
+  alike = async (): Promise<StoryRow[]> => [],
+): Promise<void> =>
   transact(story.business_id, async () => {
-    if (!await Story.exists(unchanged(story))) {
+    if (!(await Story.exists(unchanged(story)))) {
       return
     }
-    const stories = [story, ...await alike()]
+    const stories = [story, ...(await alike())]
     await failAll(stories, { error, error_code })
     await Story.updateOne({ _id: story._id }, look)
     const missed = error_code === 'missed'
-    await alertTogether(story.business_id, stories.map(({ created_by_member_id }) => created_by_member_id), {
-      kind: missed ? 'stories_missed' : 'stories_failed',
-      wording: { key: 'stories.one_failed', values: { ...await StoryService.describe(story, channel), reason: error } },
-      target: { screen: 'story', id: story._id },
-      count: stories.length,
-      many: missed ? 'stories.many_missed' : 'stories.many_failed',
-      list: 'failed_stories',
-    })
+    await alertTogether(
+      story.business_id,
+      stories.map(({ created_by_member_id }) => created_by_member_id),
+      {
+        kind: missed ? 'stories_missed' : 'stories_failed',
+        wording: {
+          key: 'stories.one_failed',
+          values: { ...(await StoryService.describe(story, channel)), reason: error },
+        },
+        target: { screen: 'story', id: story._id },
+        count: stories.length,
+        many: missed ? 'stories.many_missed' : 'stories.many_failed',
+        list: 'failed_stories',
+      },
+    )
   })
 
-const postingOf = (story: StoryRow, channel: ChannelRow): keyof typeof STORY_GRACE => (StoryService.isByHand(story, channel) ? 'byHand' : 'automatic')
+const postingOf = (story: StoryRow, channel: ChannelRow): keyof typeof STORY_GRACE =>
+  StoryService.isByHand(story, channel) ? 'byHand' : 'automatic'
 
 const miss = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const answer = await askIfLive(story, channel)
@@ -54,8 +75,20 @@ const miss = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const posting = postingOf(story, channel)
   const error = { key: posting === 'byHand' ? 'stories.unconfirmed' : 'stories.too_late' } as const
   await fail(story, channel, { error_code: 'missed', error, ...nextLook({ ...story, tries: 0 }, answer) }, async () => {
-    const overdue = await findAll({ business_id: story.business_id, state: 'scheduled', dismissed: false, scheduled_at: { $lt: now() }, channel_id: channel._id })
-    return overdue.filter((other) => other._id !== story._id && !inDoubt(other) && postingOf(other, channel) === posting && isStoryMissed(other.scheduled_at, now(), posting))
+    const overdue = await findAll({
+      business_id: story.business_id,
+      state: 'scheduled',
+      dismissed: false,
+      scheduled_at: { $lt: now() },
+      channel_id: channel._id,
+    })
+    return overdue.filter(
+      (other) =>
+        other._id !== story._id &&
+        !inDoubt(other) &&
+        postingOf(other, channel) === posting &&
+        isStoryMissed(other.scheduled_at, now(), posting),
+    )
   })
 }
 
@@ -64,7 +97,10 @@ const handOver = async (story: StoryRow, channel: ChannelRow): Promise<void> => 
   const attachments = [{ filename: 'story.jpg', content: await readKept(picture_key, 'full') }]
   await transact(story.business_id, async () => {
     const $set = { reminded: true, tries: 0, error: null, run_at: after(story.scheduled_at, STORY_GRACE.byHand) }
-    const reminded = await Story.findOneAndUpdate(unchanged(story), { $set, ...noting('reminded', { key: 'stories.reminded' }) }).lean()
+    const reminded = await Story.findOneAndUpdate(unchanged(story), {
+      $set,
+      ...noting('reminded', { key: 'stories.reminded' }),
+    }).lean()
     if (reminded) {
       await announceState(story, 'scheduled')
       await remind(story.business_id, reminded.created_by_member_id, {
@@ -97,7 +133,10 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
     await fail(story, channel, outcome.progress)
   } else if (outcome.kind === 'retry') {
     const { error: reason, run_at } = outcome.progress
-    const note = noting('attempt_failed', { key: 'stories.will_retry', values: { reason, when: { instant: run_at, style: 'time' } } })
+    const note = noting('attempt_failed', {
+      key: 'stories.will_retry',
+      values: { reason, when: { instant: run_at, style: 'time' } },
+    })
     if ((await Story.updateOne(unchanged(story), { $set: outcome.progress, ...note })).matchedCount > 0) {
       await announceState(story, 'scheduled')
     }
@@ -123,5 +162,7 @@ export const run = async (story: StoryRow): Promise<void> => {
   if (story.scheduled_at > now()) {
     return getReady(story, channel)
   }
-  return isStoryMissed(story.scheduled_at, now(), postingOf(story, channel)) ? miss(story, channel) : post(story, channel)
+  return isStoryMissed(story.scheduled_at, now(), postingOf(story, channel))
+    ? miss(story, channel)
+    : post(story, channel)
 }

@@ -14,12 +14,23 @@ import { announceAll, failAll, findAll, type Move, NO_PHOTO, setGoing } from './
 const isAhead = ({ scheduled_at }: StoryRow): boolean => storyTimeFault(scheduled_at, now()) === null
 
 /** Sets those of some failed Stories going again that are still far enough ahead. One that has been scheduled anew meanwhile is dismissed. */
-export const restoreAhead = async (channel: ChannelRow, failed: StoryRow[], why: (at: Date) => Wording): Promise<number> => {
+export const restoreAhead = async (
+  channel: ChannelRow,
+  failed: StoryRow[],
+  why: (at: Date) => Wording,
+): Promise<number> => {
   const ahead = failed.filter(isAhead)
   const replaced = new Set((await takenSlots(channel, ahead)).map(({ _id }) => _id))
   await Story.updateMany({ _id: { $in: [...replaced] } }, { dismissed: true })
-  await announceAll(ahead.filter(({ _id }) => replaced.has(_id)), 'failed')
-  await setGoing(ahead.filter(({ _id }) => !replaced.has(_id)).map((story) => ({ story, at: story.scheduled_at })), 'restored', why)
+  await announceAll(
+    ahead.filter(({ _id }) => replaced.has(_id)),
+    'failed',
+  )
+  await setGoing(
+    ahead.filter(({ _id }) => !replaced.has(_id)).map((story) => ({ story, at: story.scheduled_at })),
+    'restored',
+    why,
+  )
   return ahead.length - replaced.size
 }
 
@@ -28,22 +39,45 @@ const findRestorable = async (channel: ChannelRow): Promise<StoryRow[]> => {
   const stopped = await findAll(ChannelService.stoppedStories(channel))
   const cars = await StoryService.carsOf(channel.business_id, stopped)
   const hasPhoto = ({ vehicle_id }: StoryRow): boolean => found(cars.get(vehicle_id)).photo_keys.length > 0
-  await failAll(stopped.filter((story) => !hasPhoto(story)), NO_PHOTO)
+  await failAll(
+    stopped.filter((story) => !hasPhoto(story)),
+    NO_PHOTO,
+  )
   return stopped.filter(hasPhoto)
 }
 
-const offerTimes = async (caller: Caller, { _id, business_id }: ChannelRow, late: StoryRow[]): Promise<ResponseOf<typeof storyApi.restore>['too_late']> => {
+const offerTimes = async (
+  caller: Caller,
+  { _id, business_id }: ChannelRow,
+  late: StoryRow[],
+): Promise<ResponseOf<typeof storyApi.restore>['too_late']> => {
   const taken = await Story.distinct('scheduled_at', { business_id, channel_id: _id, state: 'scheduled' })
-  const offers = offerStoryTimes(late.map(({ scheduled_at }) => scheduled_at), taken, caller.business.time_zone, now())
-  const rows = await Story.find({ _id: { $in: late.map((story) => story._id) } }).sort({ scheduled_at: 1, _id: 1 }).lean()
-  return (await StoryService.present(caller, rows)).map((story, index) => ({ story, suggested_at: found(offers[index]).toISOString() }))
+  const offers = offerStoryTimes(
+    late.map(({ scheduled_at }) => scheduled_at),
+    taken,
+    caller.business.time_zone,
+    now(),
+  )
+  const rows = await Story.find({ _id: { $in: late.map((story) => story._id) } })
+    .sort({ scheduled_at: 1, _id: 1 })
+    .lean()
+  return (await StoryService.present(caller, rows)).map((story, index) => ({
+    story,
+    suggested_at: found(offers[index]).toISOString(),
+  }))
 }
 
 /** After a reconnect: restores the Stories that are still ahead or are given a new time, and offers a time for each of the rest. */
-export const restore = async (caller: Caller, { channel_id, times = [] }: BodyOf<typeof storyApi.restore>): Promise<ResponseOf<typeof storyApi.restore>> => {
+export const restore = async (
+  caller: Caller,
+  { channel_id, times = [] }: BodyOf<typeof storyApi.restore>,
+): Promise<ResponseOf<typeof storyApi.restore>> => {
   const channel = await readyChannel(caller.business._id, channel_id)
   const left = new Map((await findRestorable(channel)).map((story) => [story._id, story]))
-  const why = (at: Date): Wording => ({ key: 'stories.restored_by', values: { name: caller.member.name, when: { instant: at } } })
+  const why = (at: Date): Wording => ({
+    key: 'stories.restored_by',
+    values: { name: caller.member.name, when: { instant: at } },
+  })
 
   const moves = times.map(({ id, scheduled_at }, index): Move => {
     const story = left.get(id)
@@ -53,7 +87,10 @@ export const restore = async (caller: Caller, { channel_id, times = [] }: BodyOf
     return { story, at: requireTime(scheduled_at, `times.${index}.scheduled_at`) }
   })
   const restored = await restoreAhead(channel, [...left.values()], why)
-  await requireFree(channel, moves.map(({ story, at }) => ({ ...story, scheduled_at: at })))
+  await requireFree(
+    channel,
+    moves.map(({ story, at }) => ({ ...story, scheduled_at: at })),
+  )
   await setGoing(moves, 'restored', why)
 
   const late = [...left.values()].filter((story) => !isAhead(story)).slice(0, STORY_LIMITS.series)

@@ -17,16 +17,27 @@ import { contentOf } from './content'
 import { liveKey, pictureUrl } from './pictures'
 
 /** One of a business's Stories, or 404. */
-export const find = async (businessId: string, id: string): Promise<StoryRow> => found(await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
+export const find = async (businessId: string, id: string): Promise<StoryRow> =>
+  found(await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
 
 /** The cars that some rows name, sold and deleted ones too, by id. */
 export const carsOf = (businessId: string, rows: { vehicle_id: string }[]): Promise<ReadonlyMap<string, VehicleRow>> =>
-  VehicleService.byIds(businessId, rows.map(({ vehicle_id }) => vehicle_id))
+  VehicleService.byIds(
+    businessId,
+    rows.map(({ vehicle_id }) => vehicle_id),
+  )
 
 /** Whether a Story is for a member to post. */
-export const isByHand = (story: StoryRow, channel: ChannelRow): boolean => story.reminded || channel.connection?.mode === 'manual'
+export const isByHand = (story: StoryRow, channel: ChannelRow): boolean =>
+  story.reminded || channel.connection?.mode === 'manual'
 
-const presentOne = (caller: Caller, row: StoryRow, car: VehicleRow, channel: ChannelRow, lead_count: number): StoryView => {
+const presentOne = (
+  caller: Caller,
+  row: StoryRow,
+  car: VehicleRow,
+  channel: ChannelRow,
+  lead_count: number,
+): StoryView => {
   const shown = (row.state === 'posted' && row.sent) || contentOf(caller.business, car, channel.connection, row)
   const artwork_key = 'recipe' in shown ? shown.recipe && liveKey('story', row._id, shown.recipe) : shown.picture_key
   const waiting = row.state === 'scheduled'
@@ -62,21 +73,45 @@ const presentOne = (caller: Caller, row: StoryRow, car: VehicleRow, channel: Cha
 export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryView[]> => {
   const { _id } = caller.business
   const [channels, cars] = [await ChannelService.allOf(_id), await carsOf(_id, rows)]
-  const leads = await ActivityService.leadsByStory(caller, rows.map((row) => row._id))
+  const leads = await ActivityService.leadsByStory(
+    caller,
+    rows.map((row) => row._id),
+  )
   return rows.map((row) =>
-    presentOne(caller, row, found(cars.get(row.vehicle_id)), found(channels.find((channel) => channel._id === row.channel_id)), leads.get(row._id) ?? 0))
+    presentOne(
+      caller,
+      row,
+      found(cars.get(row.vehicle_id)),
+      found(channels.find((channel) => channel._id === row.channel_id)),
+      leads.get(row._id) ?? 0,
+    ),
+  )
 }
 
 /** One Story. */
-export const read = async (caller: Caller, id: string): Promise<StoryView> => found((await present(caller, [await find(caller.business._id, id)]))[0])
+export const read = async (caller: Caller, id: string): Promise<StoryView> =>
+  found((await present(caller, [await find(caller.business._id, id)]))[0])
 
 /** A page of Stories by time, from `from` up to but not including `to`. */
-export const list = async (caller: Caller, { from, to, order, limit, cursor, ...wanted }: QueryOf<typeof storyApi.list>): Promise<Page<StoryView>> => {
+export const list = async (
+  caller: Caller,
+  { from, to, order, limit, cursor, ...wanted }: QueryOf<typeof storyApi.list>,
+): Promise<Page<StoryView>> => {
   const period = { ...(from && { $gte: new Date(from) }), ...(to && { $lt: new Date(to) }) }
   // Naming both values of `dismissed` lets the index by state give its rows in order of time.
-  const filter = { ...inBusiness(caller), dismissed: { $in: [false, true] }, ...wanted, ...((from || to) && { scheduled_at: period }) }
+  const filter = {
+    ...inBusiness(caller),
+    dismissed: { $in: [false, true] },
+    ...wanted,
+    ...((from || to) && { scheduled_at: period }),
+  }
   const hint = wanted.vehicle_id ? 'vehicle' : wanted.state && 'state'
-  const listing = { filter, by: 'scheduled_at', order: order === 'latest' ? 'descending' : 'ascending', hint: hint ?? 'all' } as const
+  const listing = {
+    filter,
+    by: 'scheduled_at',
+    order: order === 'latest' ? 'descending' : 'ascending',
+    hint: hint ?? 'all',
+  } as const
   const { rows, next_cursor } = await pageOf(Story, listing, { limit, cursor })
   return { items: await present(caller, rows), next_cursor }
 }
@@ -91,8 +126,10 @@ export const countFailures = async (businessId: string): Promise<number> => {
 }
 
 /** The values by which a text names a Story. */
-export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Values> =>
-  ({ ...naming(found(await Vehicle.findById(story.vehicle_id).lean()), channel), when: { instant: story.scheduled_at } })
+export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Values> => ({
+  ...naming(found(await Vehicle.findById(story.vehicle_id).lean()), channel),
+  when: { instant: story.scheduled_at },
+})
 
 /** Tells caches and apps that a Story brought an enquiry, and says how a timeline names it; null when the id is not one of this business's Stories. */
 export const credit = async (businessId: string, id: string): Promise<Wording | null> => {
@@ -101,5 +138,8 @@ export const credit = async (businessId: string, id: string): Promise<Wording | 
     return null
   }
   await emit(businessId, 'stories.changed', { id: story.channel_id })
-  return { key: 'stories.origin', values: await describe(story, await ChannelService.find(businessId, story.channel_id)) }
+  return {
+    key: 'stories.origin',
+    values: await describe(story, await ChannelService.find(businessId, story.channel_id)),
+  }
 }

@@ -43,12 +43,21 @@ export const requireShowable = (row: VehicleRow | undefined, field = 'vehicle_id
 }
 
 /** A design with a change made, refusing a change that the car does not bear out. */
-export const redesign = (before: StoryDesign, change: Partial<StoryDesign> | undefined, car: VehicleRow, field = 'design'): StoryDesign => {
+export const redesign = (
+  before: StoryDesign,
+  change: Partial<StoryDesign> | undefined,
+  car: VehicleRow,
+  field = 'design',
+): StoryDesign => {
   const design = { ...before, ...change }
   if (design.photo_key && design.photo_key !== before.photo_key && !car.photo_keys.includes(design.photo_key)) {
     throw invalid(`${field}.photo_key`, 'stories.not_its_photo')
   }
-  if (design.template === 'price_drop' && before.template !== 'price_drop' && !hasPriceDrop(car.price_cents, car.previous_price_cents)) {
+  if (
+    design.template === 'price_drop' &&
+    before.template !== 'price_drop' &&
+    !hasPriceDrop(car.price_cents, car.previous_price_cents)
+  ) {
     throw invalid(`${field}.template`, 'stories.no_price_drop')
   }
   return design
@@ -56,7 +65,12 @@ export const redesign = (before: StoryDesign, change: Partial<StoryDesign> | und
 
 /** The refusal for a fault of the date rules. */
 export const dateRefusal = (field: string, fault: RepeatFault): AppError =>
-  invalid(field, `stories.${fault}`, { minutes: STORY_LIMITS.leadMinutes, most: STORY_LIMITS.series }, fault === 'too_soon' ? fault : 'invalid')
+  invalid(
+    field,
+    `stories.${fault}`,
+    { minutes: STORY_LIMITS.leadMinutes, most: STORY_LIMITS.series },
+    fault === 'too_soon' ? fault : 'invalid',
+  )
 
 /** A time at which a Story can be scheduled. */
 export const requireTime = (time: string | Date, field = 'scheduled_at'): Date => {
@@ -71,13 +85,18 @@ export const requireTime = (time: string | Date, field = 'scheduled_at'): Date =
 /** Those of the slots that another Story of the channel holds, or an earlier one of themselves. */
 export const takenSlots = async ({ _id, business_id }: ChannelRow, slots: Slot[]): Promise<Slot[]> => {
   const nameOf = ({ vehicle_id, scheduled_at }: Slot): string => `${vehicle_id} ${scheduled_at.getTime()}`
-  const others = await Story.find({
-    business_id,
-    scheduled_at: { $in: slots.map(({ scheduled_at }) => scheduled_at) },
-    _id: { $nin: slots.map((slot) => slot._id) },
-    channel_id: _id,
-    state: { $in: ['scheduled', 'posted'] },
-  }, 'vehicle_id scheduled_at').hint('all').lean()
+  const others = await Story.find(
+    {
+      business_id,
+      scheduled_at: { $in: slots.map(({ scheduled_at }) => scheduled_at) },
+      _id: { $nin: slots.map((slot) => slot._id) },
+      channel_id: _id,
+      state: { $in: ['scheduled', 'posted'] },
+    },
+    'vehicle_id scheduled_at',
+  )
+    .hint('all')
+    .lean()
   const held = new Set(others.map(nameOf))
   return slots.filter((slot) => held.size === held.add(nameOf(slot)).size)
 }

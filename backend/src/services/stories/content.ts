@@ -1,5 +1,12 @@
 import type { StoryDesign } from '@forecourt/contract'
-import { formatDistance, formatMoney, isNewArrival, localeOf, VEHICLE_STATUS_NAMES, vehicleTitle } from '@forecourt/rules'
+import {
+  formatDistance,
+  formatMoney,
+  isNewArrival,
+  localeOf,
+  VEHICLE_STATUS_NAMES,
+  vehicleTitle,
+} from '@forecourt/rules'
 import { carriesLinks } from '@/channels'
 import type { BusinessRow } from '@/models/Business'
 import type { Connection } from '@/models/Channel'
@@ -31,7 +38,12 @@ const captionOf = (business: BusinessRow, car: VehicleRow, design: StoryDesign):
   return [design.headline, facts.filter(Boolean).join(' · ')].filter(Boolean).join('\n')
 }
 
-const recipeOf = (business: BusinessRow, car: VehicleRow, { photo_key: chosen, ...design }: StoryDesign, link: string | null): Recipe | null => {
+const recipeOf = (
+  business: BusinessRow,
+  car: VehicleRow,
+  { photo_key: chosen, ...design }: StoryDesign,
+  link: string | null,
+): Recipe | null => {
   const photo_key = car.photo_keys.find((key) => key === chosen) ?? car.photo_keys[0]
   if (!photo_key) {
     return null
@@ -41,7 +53,19 @@ const recipeOf = (business: BusinessRow, car: VehicleRow, { photo_key: chosen, .
   const [reserved, newArrival] = [car.status === 'reserved', isNewArrival(car.created_at, now())]
   return {
     design,
-    car: { make, model, version, year, mileage, fuel, transmission, priceCents: car.price_cents, previousPriceCents: car.previous_price_cents, reserved, newArrival },
+    car: {
+      make,
+      model,
+      version,
+      year,
+      mileage,
+      fuel,
+      transmission,
+      priceCents: car.price_cents,
+      previousPriceCents: car.previous_price_cents,
+      reserved,
+      newArrival,
+    },
     business: { name, color, city, phone, language, country, currency, distanceUnit: business.distance_unit },
     photo_key,
     logo_key,
@@ -50,7 +74,12 @@ const recipeOf = (business: BusinessRow, car: VehicleRow, { photo_key: chosen, .
 }
 
 /** Nothing of this is stored before it goes out, so it is never stale. */
-export const contentOf = (business: BusinessRow, car: VehicleRow, connection: Connection | null, { _id, design }: Subject): Content => {
+export const contentOf = (
+  business: BusinessRow,
+  car: VehicleRow,
+  connection: Connection | null,
+  { _id, design }: Subject,
+): Content => {
   const link = carriesLinks(connection) ? vehicleUrl(business.slug, car._id) + (_id ? `?story=${_id}` : '') : null
   return { recipe: recipeOf(business, car, design, link), link, caption: captionOf(business, car, design) }
 }

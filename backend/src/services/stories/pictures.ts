@@ -26,18 +26,24 @@ export const inputOf = async ({ photo_key, logo_key, ...facts }: Recipe): Promis
 }
 
 /** Draws a picture. */
-export const draw = async (recipe: Recipe, size: ArtworkSize): Promise<Buffer> => renderJpeg(await inputOf(recipe), size)
+export const draw = async (recipe: Recipe, size: ArtworkSize): Promise<Buffer> =>
+  renderJpeg(await inputOf(recipe), size)
 
 /** Where a picture is served. */
 export const pictureUrl = (key: string): string => publicUrl(`/artwork/${key}.jpg`)
 
 /** The unguessable key of a Story's or a car's picture as it is now; it changes with the picture. */
-export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string => [of, id, fingerprint(recipe), signature(`artwork ${of} ${id}`)].join('.')
+export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string =>
+  [of, id, fingerprint(recipe), signature(`artwork ${of} ${id}`)].join('.')
 
 /** Fixes a picture for good and gives its unguessable key. */
 export const keep = async (businessId: string, recipe: Recipe): Promise<string> => {
   const key = keyFor(`picture ${businessId} ${fingerprint(recipe)}`).toString('hex')
-  await SentPicture.updateOne({ _id: key }, { $setOnInsert: { business_id: businessId, recipe, run_at: after(now(), DRAW_AFTER) } }, { upsert: true })
+  await SentPicture.updateOne(
+    { _id: key },
+    { $setOnInsert: { business_id: businessId, recipe, run_at: after(now(), DRAW_AFTER) } },
+    { upsert: true },
+  )
   return key
 }
 
@@ -54,7 +60,8 @@ const fileOf = async ({ _id, recipe }: SentPictureRow, size: ArtworkSize): Promi
 }
 
 /** A picture that was kept, or 404. */
-export const readKept = async (key: string, size: ArtworkSize): Promise<Buffer> => readFile(await fileOf(found(await SentPicture.findById(key).lean()), size))
+export const readKept = async (key: string, size: ArtworkSize): Promise<Buffer> =>
+  readFile(await fileOf(found(await SentPicture.findById(key).lean()), size))
 
 /** A kept picture's job: stores its files, which then outlast the car's photos. */
 export const store = async (picture: SentPictureRow): Promise<void> => {

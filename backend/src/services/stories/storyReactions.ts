@@ -10,15 +10,22 @@ import { now } from '@/utils/clock'
 import * as RestoreService from './RestoreService'
 import { cancelAll, failAll, findAll, NO_PHOTO, OPEN, setGoing } from './storyWrites'
 
-const ofCar = ({ _id, business_id }: VehicleRow): { business_id: string, vehicle_id: string } => ({ business_id, vehicle_id: _id })
+const ofCar = ({ _id, business_id }: VehicleRow): { business_id: string; vehicle_id: string } => ({
+  business_id,
+  vehicle_id: _id,
+})
 
-const cancelFor = async (car: VehicleRow, key: Key): Promise<void> => cancelAll(await findAll({ ...ofCar(car), ...OPEN }), { key })
+const cancelFor = async (car: VehicleRow, key: Key): Promise<void> =>
+  cancelAll(await findAll({ ...ofCar(car), ...OPEN }), { key })
 
 const stopForPhoto = async (car: VehicleRow): Promise<void> => {
   const stories = await findAll({ ...ofCar(car), state: 'scheduled' })
   if (stories.length > 0) {
     await failAll(stories, NO_PHOTO)
-    const wording = { key: 'stories.stopped_for_photo', values: { car: vehicleTitle(car), count: stories.length } } as const
+    const wording = {
+      key: 'stories.stopped_for_photo',
+      values: { car: vehicleTitle(car), count: stories.length },
+    } as const
     await alert(car.business_id, { kind: 'stories_stopped', wording, target: { screen: 'failed_stories' } })
   }
 }
@@ -48,8 +55,8 @@ const storyReactions: Reactions = {
   channelChanged: async (_before, channel) => {
     const onIt = { business_id: channel.business_id, channel_id: channel._id }
     await (channel.state === 'connected'
-      // The provider may answer again about the attempts that the outage left in doubt.
-      ? Story.updateMany({ ...onIt, state: { $in: ['failed', 'cancelled'] }, ...IN_DOUBT }, { tries: 0, run_at: now() })
+      ? // The provider may answer again about the attempts that the outage left in doubt.
+        Story.updateMany({ ...onIt, state: { $in: ['failed', 'cancelled'] }, ...IN_DOUBT }, { tries: 0, run_at: now() })
       : failAll(await findAll({ ...onIt, state: 'scheduled' }), ChannelService.outageOf(channel)))
   },
 
@@ -61,15 +68,26 @@ const storyReactions: Reactions = {
       const wall_clock = askedWallClock(story.scheduled_at, story.wall_clock, zoneBefore)
       return { story, at: instantAt(wall_clock, time_zone), wall_clock }
     })
-    await setGoing(moves.filter(({ story }) => story.state === 'scheduled'), 'moved', () => ({ key: 'stories.zone_changed' }))
+    await setGoing(
+      moves.filter(({ story }) => story.state === 'scheduled'),
+      'moved',
+      () => ({ key: 'stories.zone_changed' }),
+    )
     const stopped = moves.filter(({ story }) => story.state === 'failed')
     if (stopped.length > 0) {
-      await Story.bulkWrite(stopped.map(({ story, at, wall_clock }) => ({ updateOne: { filter: { _id: story._id }, update: { scheduled_at: at, wall_clock } } })))
+      await Story.bulkWrite(
+        stopped.map(({ story, at, wall_clock }) => ({
+          updateOne: { filter: { _id: story._id }, update: { scheduled_at: at, wall_clock } },
+        })),
+      )
     }
   },
 
   memberRemoved: (_caller, { _id, business_id }, successor) =>
-    Story.updateMany({ business_id, state: { $in: ['scheduled', 'failed'] }, created_by_member_id: _id }, { created_by_member_id: successor._id }),
+    Story.updateMany(
+      { business_id, state: { $in: ['scheduled', 'failed'] }, created_by_member_id: _id },
+      { created_by_member_id: successor._id },
+    ),
 }
 
 export default storyReactions

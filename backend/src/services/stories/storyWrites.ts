@@ -27,54 +27,103 @@ export const OPEN: QueryFilter<StoryRow> = { state: { $in: ['scheduled', 'failed
 export const readyingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
 
 /** The part of an update that adds a line to a Story's history. */
-export const noting = (kind: StoryEvent['kind'], wording: Wording): object => ({ $push: { history: { $each: [{ at: now(), kind, wording }], $slice: -HISTORY_KEPT } } })
+export const noting = (kind: StoryEvent['kind'], wording: Wording): object => ({
+  $push: { history: { $each: [{ at: now(), kind, wording }], $slice: -HISTORY_KEPT } },
+})
 
 /** Tells the apps that one Story changed. */
-export const announceState = ({ _id, business_id }: StoryRow, state: StoryRow['state']): Promise<void> => emit(business_id, 'story.state', { id: _id, state })
+export const announceState = ({ _id, business_id }: StoryRow, state: StoryRow['state']): Promise<void> =>
+  emit(business_id, 'story.state', { id: _id, state })
 
 /** Tells the apps that Stories of one business changed: a single one by its id, and more in one event. */
 export const announceAll = async (stories: StoryRow[], state: StoryRow['state']): Promise<void> => {
   const [first] = stories
   if (first) {
-    await (stories.length === 1 ? announceState(first, state) : emit(first.business_id, 'stories.changed', { id: first.channel_id }))
+    await (stories.length === 1
+      ? announceState(first, state)
+      : emit(first.business_id, 'stories.changed', { id: first.channel_id }))
   }
 }
 
 /** The Stories that match, without their history, in order of time. */
-export const findAll = (filter: QueryFilter<StoryRow>): Promise<StoryRow[]> => Story.find(filter, '-history').sort({ scheduled_at: 1, _id: 1 }).lean()
+export const findAll = (filter: QueryFilter<StoryRow>): Promise<StoryRow[]> =>
+  Story.find(filter, '-history').sort({ scheduled_at: 1, _id: 1 }).lean()
 
 /** Stops Stories, also those in flight. Any whose last attempt is in doubt keeps a job, which asks the provider at once. */
-const stop = async (stories: StoryRow[], change: Partial<StoryRow> & { state: 'failed' | 'cancelled' }, wording: Wording): Promise<void> => {
+const stop = async (
+  stories: StoryRow[],
+  change: Partial<StoryRow> & { state: 'failed' | 'cancelled' },
+  wording: Wording,
+): Promise<void> => {
   if (stories.length > 0) {
     const these = { _id: { $in: stories.map(({ _id }) => _id) }, state: { $ne: 'posted' } } as const
-    await Story.updateMany(these, { $set: { ...FRESH_START, ...change, run_at: null }, ...RAISE_EDITION, ...noting(change.state, wording) })
+    await Story.updateMany(these, {
+      $set: { ...FRESH_START, ...change, run_at: null },
+      ...RAISE_EDITION,
+      ...noting(change.state, wording),
+    })
     await Story.updateMany({ ...these, ...IN_DOUBT }, { run_at: now() })
     await announceAll(stories, change.state)
   }
 }
 
 /** Fails Stories for one reason. */
-export const failAll = (stories: StoryRow[], { error, error_code }: Failure): Promise<void> => stop(stories, { state: 'failed', error, error_code }, error)
+export const failAll = (stories: StoryRow[], { error, error_code }: Failure): Promise<void> =>
+  stop(stories, { state: 'failed', error, error_code }, error)
 
 /** Cancels Stories for one reason. */
-export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> => stop(stories, { state: 'cancelled' }, why)
+export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> =>
+  stop(stories, { state: 'cancelled' }, why)
 
 /** Sets Stories going at their times. One in doubt is asked about at once, and not only when its time comes. */
-export const setGoing = async (moves: Move[], kind: 'moved' | 'restored', why: (at: Date) => Wording): Promise<void> => {
+export const setGoing = async (
+  moves: Move[],
+  kind: 'moved' | 'restored',
+  why: (at: Date) => Wording,
+): Promise<void> => {
   if (moves.length > 0) {
-    await Story.bulkWrite(moves.map(({ story, at, wall_clock = story.wall_clock }) => {
-      const $set = { ...FRESH_START, state: 'scheduled', scheduled_at: at, wall_clock, run_at: inDoubt(story) ? now() : readyingTime(at), reminded: false, dismissed: false } as const
-      return { updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_EDITION, ...noting(kind, why(at)) } } }
-    }))
-    await announceAll(moves.map(({ story }) => story), 'scheduled')
+    await Story.bulkWrite(
+      moves.map(({ story, at, wall_clock = story.wall_clock }) => {
+        const $set = {
+          ...FRESH_START,
+          state: 'scheduled',
+          scheduled_at: at,
+          wall_clock,
+          run_at: inDoubt(story) ? now() : readyingTime(at),
+          reminded: false,
+          dismissed: false,
+        } as const
+        return {
+          updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_EDITION, ...noting(kind, why(at)) } },
+        }
+      }),
+    )
+    await announceAll(
+      moves.map(({ story }) => story),
+      'scheduled',
+    )
   }
 }
 
 /** Records that a Story is live, whatever has happened to it meanwhile, and gives the state that it had. One write, so that a crowd of them needs no transaction. */
-export const markPosted = async (story: StoryRow, change: Partial<StoryRow>, wording: Wording): Promise<StoryRow['state']> => {
-  const $set = { ...FRESH_START, ...change, state: 'posted', posted_at: now(), sent_through: null, dismissed: false, run_at: null }
+export const markPosted = async (
+  story: StoryRow,
+  change: Partial<StoryRow>,
+  wording: Wording,
+): Promise<StoryRow['state']> => {
+  const $set = {
+    ...FRESH_START,
+    ...change,
+    state: 'posted',
+    posted_at: now(),
+    sent_through: null,
+    dismissed: false,
+    run_at: null,
+  }
   const update = { $set, ...RAISE_EDITION, ...noting('posted', wording) }
-  const before = await Story.findOneAndUpdate({ _id: story._id, state: { $ne: 'posted' } }, update, { projection: 'state' }).lean()
+  const before = await Story.findOneAndUpdate({ _id: story._id, state: { $ne: 'posted' } }, update, {
+    projection: 'state',
+  }).lean()
   await announceState(story, 'posted')
   return before?.state ?? 'posted'
 }

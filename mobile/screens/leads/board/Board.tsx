@@ -22,7 +22,11 @@ interface Props {
   empty: ComponentProps<typeof EmptyState>
 }
 
-const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'empty'> & { columns: BoardColumn[] }): ReactElement => {
+const Columns = ({
+  columns,
+  filter,
+  stages: { move, choose },
+}: Omit<Props, 'empty'> & { columns: BoardColumn[] }): ReactElement => {
   const desk = useIsDesk()
   const [size, setSize] = useState<BoardSize>({ width: 0, height: 0, columnWidth: 0 })
   const drag = useBoardDrag(size)
@@ -30,7 +34,11 @@ const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'emp
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrolled.value = contentOffset.x
   })
-  const onLayout = ({ nativeEvent: { layout: { width, height } } }: LayoutChangeEvent): void => {
+  const onLayout = ({
+    nativeEvent: {
+      layout: { width, height },
+    },
+  }: LayoutChangeEvent): void => {
     // A screen under another one measures 0 on the web, and a new size draws every card again.
     if (width > 0 && (width !== size.width || height !== size.height)) {
       setSize({ width, height, columnWidth: columnWidthFor(width) })
@@ -39,7 +47,9 @@ const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'emp
   const onDrop = useCallback((lead: Lead, stage: Stage) => move(lead, stage, { quiet: true }), [move])
   // The columns in view are drawn first, and the others without holding up a frame.
   const measured = size.width > 0
-  const shown = useDeferredValue(measured) ? columns : columns.slice(0, measured ? Math.ceil(size.width / size.columnWidth) : 0)
+  const shown = useDeferredValue(measured)
+    ? columns
+    : columns.slice(0, measured ? Math.ceil(size.width / size.columnWidth) : 0)
 
   return (
     <>
@@ -59,7 +69,9 @@ const Columns = ({ columns, filter, stages: { move, choose } }: Omit<Props, 'emp
           style={StyleSheet.absoluteFill}
           contentContainerStyle={styles.columns}
         >
-          {shown.map((column) => <Column key={column.stage} column={column} filter={filter} drag={drag} onDrop={onDrop} onChoose={choose} />)}
+          {shown.map((column) => (
+            <Column key={column.stage} column={column} filter={filter} drag={drag} onDrop={onDrop} onChoose={choose} />
+          ))}
         </Animated.ScrollView>
         <DragLayer drag={drag} />
       </Animated.View>
@@ -73,7 +85,13 @@ const Board = ({ empty, ...props }: Props): ReactElement => {
   const moves = useBoard((state) => state.moves)
   return (
     <QueryView query={board}>
-      {({ columns }) => (columns.some(({ count }) => count > 0) ? <Columns columns={totalsWithMoves(columns, board.dataUpdatedAt, moves)} {...props} /> : <EmptyState {...empty} />)}
+      {({ columns }) =>
+        columns.some(({ count }) => count > 0) ? (
+          <Columns columns={totalsWithMoves(columns, board.dataUpdatedAt, moves)} {...props} />
+        ) : (
+          <EmptyState {...empty} />
+        )
+      }
     </QueryView>
   )
 }

@@ -29,7 +29,11 @@ interface Props {
 const { tint, clear } = colors
 
 /** One stage of the funnel: its true count and value, and its cards as far as it was scrolled. */
-const Column = ({ column: { stage, count, value_cents, items, next_cursor }, filter, ...card }: Props): ReactElement => {
+const Column = ({
+  column: { stage, count, value_cents, items, next_cursor },
+  filter,
+  ...card
+}: Props): ReactElement => {
   const format = useFormat()
   const moves = useBoard((board) => board.moves)
   const pull = usePullToRefresh(() => refresh(leadApi))
@@ -45,17 +49,35 @@ const Column = ({ column: { stage, count, value_cents, items, next_cursor }, fil
   const aimedAt = useAnimatedStyle(() => ({ backgroundColor: target.value === stage ? tint : clear }))
 
   return (
-    <Animated.View testID={`column-${stage}`} style={[styles.column, { width: size.columnWidth, height: size.height }, aimedAt]}>
+    <Animated.View
+      testID={`column-${stage}`}
+      style={[styles.column, { width: size.columnWidth, height: size.height }, aimedAt]}
+    >
       <Row role="heading" aria-level={2} style={styles.head}>
-        <Text variant="overline" color="text" numberOfLines={1} flex>{`${STAGE_NAMES[stage][useLanguage()]} · ${format.number(count)}`}</Text>
-        {value_cents > 0 && <Text variant="label" color="muted">{format.money(value_cents)}</Text>}
+        <Text
+          variant="overline"
+          color="text"
+          numberOfLines={1}
+          flex
+        >{`${STAGE_NAMES[stage][useLanguage()]} · ${format.number(count)}`}</Text>
+        {value_cents > 0 && (
+          <Text variant="label" color="muted">
+            {format.money(value_cents)}
+          </Text>
+        )}
       </Row>
       <FlatList
         testID={`cards-${stage}`}
         data={cardsWithMoves(stage, paged ? pages.items : items, moves)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DraggableCard lead={item} {...card} />}
-        ListEmptyComponent={isOpenStage(stage) ? <Text variant="caption" center style={styles.empty}>{t('leads.emptyColumn')}</Text> : null}
+        ListEmptyComponent={
+          isOpenStage(stage) ? (
+            <Text variant="caption" center style={styles.empty}>
+              {t('leads.emptyColumn')}
+            </Text>
+          ) : null
+        }
         ListFooterComponent={deep && hasMore ? <QueryView query={{ ...pages, data: undefined }} /> : null}
         {...paging}
         onEndReached={paged ? paging.onEndReached : () => setDeep(deep || hasMore)}
@@ -76,7 +98,13 @@ const styles = StyleSheet.create({
   column: { borderRadius: radius.md },
   head: { paddingHorizontal: INSET + space.xs, paddingTop: space.md, paddingBottom: space.sm },
   cards: { gap: space.sm, paddingHorizontal: INSET },
-  empty: { padding: space.xl, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder, borderRadius: radius.md },
+  empty: {
+    padding: space.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    borderRadius: radius.md,
+  },
 })
 
 export default Column

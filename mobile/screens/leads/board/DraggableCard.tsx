@@ -47,26 +47,27 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
         onDrop(lead, stage)
       }
     }
-    const carry = (pan: PanGesture): PanGesture => pan
-      .onStart((event) => {
-        'worklet'
-        const board = measure(frame)
-        corner.value = { x: board?.pageX ?? 0, y: board?.pageY ?? 0 }
-        finger.value = { x: event.absoluteX - corner.value.x, y: event.absoluteY - corner.value.y }
-        grip.value = { x: event.x, y: event.y }
-        held.value = true
-        pushed.value = false
-        scheduleOnRN(lift)
-      })
-      .onUpdate((event) => {
-        'worklet'
-        finger.value = { x: event.absoluteX - corner.value.x, y: event.absoluteY - corner.value.y }
-      })
-      .onEnd((_event, released) => {
-        'worklet'
-        held.value = false
-        scheduleOnRN(drop, released ? stageAt(finger.value, scrolled.value, size, pushed.value) : null)
-      })
+    const carry = (pan: PanGesture): PanGesture =>
+      pan
+        .onStart((event) => {
+          'worklet'
+          const board = measure(frame)
+          corner.value = { x: board?.pageX ?? 0, y: board?.pageY ?? 0 }
+          finger.value = { x: event.absoluteX - corner.value.x, y: event.absoluteY - corner.value.y }
+          grip.value = { x: event.x, y: event.y }
+          held.value = true
+          pushed.value = false
+          scheduleOnRN(lift)
+        })
+        .onUpdate((event) => {
+          'worklet'
+          finger.value = { x: event.absoluteX - corner.value.x, y: event.absoluteY - corner.value.y }
+        })
+        .onEnd((_event, released) => {
+          'worklet'
+          held.value = false
+          scheduleOnRN(drop, released ? stageAt(finger.value, scrolled.value, size, pushed.value) : null)
+        })
 
     const byHold = carry(Gesture.Pan().activateAfterLongPress(HOLD).withTestId(`hold-${lead.id}`))
     const byMouse = carry(Gesture.Pan().minDistance(MOUSE_SLACK)).onTouchesDown(({ pointerType }, state) => {
@@ -79,12 +80,15 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
   }, [lead, onDrop, corner, size, frame, scrolled, finger, grip, held, pushed])
 
   // A colleague can move the lead away in mid-drag, and its gesture then never ends.
-  useEffect(() => () => {
-    if (useBoard.getState().lifted?.id === lead.id) {
-      held.value = false
-      useBoard.setState({ lifted: null })
-    }
-  }, [held, lead.id])
+  useEffect(
+    () => () => {
+      if (useBoard.getState().lifted?.id === lead.id) {
+        held.value = false
+        useBoard.setState({ lifted: null })
+      }
+    },
+    [held, lead.id],
+  )
 
   const open = (): void => {
     if (!held.value && Date.now() - droppedAt.current > CLICK_ECHO) {
@@ -94,7 +98,9 @@ const DraggableCard = ({ lead, drag, onDrop, onChoose }: Props): ReactElement =>
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} style={lifted && styles.left}><LeadCard lead={lead} onPress={open} onChoose={onChoose} /></View>
+      <View collapsable={false} style={lifted && styles.left}>
+        <LeadCard lead={lead} onPress={open} onChoose={onChoose} />
+      </View>
     </GestureDetector>
   )
 }

@@ -47,21 +47,28 @@ export const useBoardDrag = (size: BoardSize): BoardDrag => {
   const untilPush = useSharedValue(FIRST_PUSH)
   const target = useDerivedValue(() => (held.value ? stageAt(finger.value, scrolled.value, size, pushed.value) : null))
 
-  const onFrame = useMemo(() => ({ timeSincePreviousFrame }: FrameInfo) => {
-    'worklet'
-    const push = held.value ? pushAt(finger.value, size) : 0
-    untilPush.value = push === 0 ? FIRST_PUSH : untilPush.value - (timeSincePreviousFrame ?? 0)
-    if (untilPush.value <= 0) {
-      untilPush.value = NEXT_PUSH
-      pushed.value = true
-      // The last column stops short of its place, so a place begun counts as reached.
-      const place = Math.ceil(scrolled.value / size.columnWidth - 0.05)
-      scrollTo(scroller, Math.max(0, place + push) * size.columnWidth, 0, true)
-    }
-  }, [finger, held, pushed, scrolled, scroller, size, untilPush])
+  const onFrame = useMemo(
+    () =>
+      ({ timeSincePreviousFrame }: FrameInfo) => {
+        'worklet'
+        const push = held.value ? pushAt(finger.value, size) : 0
+        untilPush.value = push === 0 ? FIRST_PUSH : untilPush.value - (timeSincePreviousFrame ?? 0)
+        if (untilPush.value <= 0) {
+          untilPush.value = NEXT_PUSH
+          pushed.value = true
+          // The last column stops short of its place, so a place begun counts as reached.
+          const place = Math.ceil(scrolled.value / size.columnWidth - 0.05)
+          scrollTo(scroller, Math.max(0, place + push) * size.columnWidth, 0, true)
+        }
+      },
+    [finger, held, pushed, scrolled, scroller, size, untilPush],
+  )
   const edges = useFrameCallback(onFrame, false)
   useEffect(() => useBoard.subscribe(({ lifted }) => edges.setActive(lifted !== null)), [edges])
   useScrollLock(() => held.value)
 
-  return useMemo(() => ({ size, frame, scroller, scrolled, finger, grip, held, pushed, target }), [size, frame, scroller, scrolled, finger, grip, held, pushed, target])
+  return useMemo(
+    () => ({ size, frame, scroller, scrolled, finger, grip, held, pushed, target }),
+    [size, frame, scroller, scrolled, finger, grip, held, pushed, target],
+  )
 }

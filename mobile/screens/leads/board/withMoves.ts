@@ -11,9 +11,15 @@ export const cardsWithMoves = (stage: BoardColumn['stage'], cards: Lead[], moves
 export const totalsWithMoves = (columns: BoardColumn[], readAt: number, moves: Move[]): BoardColumn[] => {
   const unseen = moves
     .filter(({ acceptedAt = Infinity }) => acceptedAt > readAt)
-    .map(({ lead, to }) => ({ lead, to, from: columns.find(({ items }) => items.some(({ id }) => id === lead.id))?.stage ?? lead.stage }))
-  return columns.map((column) => unseen.reduce((sum, { lead, from, to }) => {
-    const change = Number(to === column.stage) - Number(from === column.stage)
-    return { ...sum, count: sum.count + change, value_cents: sum.value_cents + change * lead.value_cents }
-  }, column))
+    .map(({ lead, to }) => ({
+      lead,
+      to,
+      from: columns.find(({ items }) => items.some(({ id }) => id === lead.id))?.stage ?? lead.stage,
+    }))
+  return columns.map((column) =>
+    unseen.reduce((sum, { lead, from, to }) => {
+      const change = Number(to === column.stage) - Number(from === column.stage)
+      return { ...sum, count: sum.count + change, value_cents: sum.value_cents + change * lead.value_cents }
+    }, column),
+  )
 }

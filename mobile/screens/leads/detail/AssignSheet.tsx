@@ -10,7 +10,7 @@ import { confirm } from '@/utils/confirm'
 import { toast } from '@/utils/toast'
 
 /** Gives a lead to another seller, after a warning to one who would then lose sight of it. */
-const AssignSheet = ({ lead, ...sheet }: { lead: Lead, visible: boolean, onClose: () => void }): ReactElement => {
+const AssignSheet = ({ lead, ...sheet }: { lead: Lead; visible: boolean; onClose: () => void }): ReactElement => {
   const navigation = useNavigation()
   const me = useMember()
   const members = useMembers()
@@ -19,8 +19,12 @@ const AssignSheet = ({ lead, ...sheet }: { lead: Lead, visible: boolean, onClose
   const assign = async (id: string): Promise<void> => {
     const name = members.find((member) => member.id === id)?.name ?? ''
     const losesSight = me.role !== 'owner' && !me.see_all
-    const question = { title: t('leads.handOverTitle', { name }), message: t('leads.handOverMessage'), action: t('leads.handOver') }
-    if (id === lead.assigned_member_id || (losesSight && !await confirm(question))) {
+    const question = {
+      title: t('leads.handOverTitle', { name }),
+      message: t('leads.handOverMessage'),
+      action: t('leads.handOver'),
+    }
+    if (id === lead.assigned_member_id || (losesSight && !(await confirm(question)))) {
       return
     }
     // The promise, unlike a callback, outlives this sheet, which goes with the lead. A failure is already shown.
@@ -32,7 +36,15 @@ const AssignSheet = ({ lead, ...sheet }: { lead: Lead, visible: boolean, onClose
     }
   }
 
-  return <OptionSheet {...sheet} title={t('leads.assign')} options={members.map(({ id, name }) => ({ value: id, label: name }))} value={lead.assigned_member_id} onChange={assign} />
+  return (
+    <OptionSheet
+      {...sheet}
+      title={t('leads.assign')}
+      options={members.map(({ id, name }) => ({ value: id, label: name }))}
+      value={lead.assigned_member_id}
+      onChange={assign}
+    />
+  )
 }
 
 export default AssignSheet

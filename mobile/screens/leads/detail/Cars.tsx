@@ -18,29 +18,51 @@ const Cars = ({ lead }: { lead: Lead }): ReactElement => {
   const [picking, setPicking] = useState(false)
   const write = useLeadWrite(leadApi.change)
   const params = { id: lead.id }
-  const missedOut = isOpenStage(lead.stage) && lead.vehicles.length > 0 && lead.vehicles.every(({ status }) => status === 'sold')
-  const similar = useRead(leadApi.similarVehicles, { params }, { enabled: missedOut }).data?.items.filter(({ id }) => !lead.vehicle_ids.includes(id)) ?? []
+  const missedOut =
+    isOpenStage(lead.stage) && lead.vehicles.length > 0 && lead.vehicles.every(({ status }) => status === 'sold')
+  const similar =
+    useRead(leadApi.similarVehicles, { params }, { enabled: missedOut }).data?.items.filter(
+      ({ id }) => !lead.vehicle_ids.includes(id),
+    ) ?? []
 
-  const want = (vehicle_ids: string[], onSuccess?: () => void): void => write.mutate({ params, body: { vehicle_ids } }, { onSuccess })
+  const want = (vehicle_ids: string[], onSuccess?: () => void): void =>
+    write.mutate({ params, body: { vehicle_ids } }, { onSuccess })
   const add = (id: string): void => want([...new Set([...lead.vehicle_ids, id])])
   const remove = (id: string, car: string): void =>
-    want(lead.vehicle_ids.filter((kept) => kept !== id), () => toast(t('leads.carRemoved', { car }), { label: t('common.undo'), onPress: () => want(lead.vehicle_ids) }))
+    want(
+      lead.vehicle_ids.filter((kept) => kept !== id),
+      () => toast(t('leads.carRemoved', { car }), { label: t('common.undo'), onPress: () => want(lead.vehicle_ids) }),
+    )
 
   return (
     <>
-      <Section title={t('leads.cars')} action={lead.vehicles.length > 0 && { label: t('common.add'), onPress: () => setPicking(true) }} testID="cars">
+      <Section
+        title={t('leads.cars')}
+        action={lead.vehicles.length > 0 && { label: t('common.add'), onPress: () => setPicking(true) }}
+        testID="cars"
+      >
         <Card flush>
           {lead.vehicles.map((car) => (
             <VehicleRow
               key={car.id}
               vehicle={car}
               onPress={() => navigation.navigate('Vehicle', { id: car.id })}
-              right={car.id !== lead.sold_vehicle_id && (
-                <IconButton variant="plain" icon="close" label={t('leads.removeCar', { car: car.title })} disabled={write.isPending} onPress={() => remove(car.id, car.title)} />
-              )}
+              right={
+                car.id !== lead.sold_vehicle_id && (
+                  <IconButton
+                    variant="plain"
+                    icon="close"
+                    label={t('leads.removeCar', { car: car.title })}
+                    disabled={write.isPending}
+                    onPress={() => remove(car.id, car.title)}
+                  />
+                )
+              }
             />
           ))}
-          {lead.vehicles.length === 0 && <ListRow icon="car-search" title={t('leads.addCar')} onPress={() => setPicking(true)} />}
+          {lead.vehicles.length === 0 && (
+            <ListRow icon="car-search" title={t('leads.addCar')} onPress={() => setPicking(true)} />
+          )}
         </Card>
       </Section>
       {missedOut && similar.length > 0 && (
@@ -51,13 +73,25 @@ const Cars = ({ lead }: { lead: Lead }): ReactElement => {
                 key={car.id}
                 vehicle={car}
                 onPress={() => navigation.navigate('Vehicle', { id: car.id })}
-                right={<IconButton icon="plus" label={t('leads.addThisCar', { car: car.title })} disabled={write.isPending} onPress={() => add(car.id)} />}
+                right={
+                  <IconButton
+                    icon="plus"
+                    label={t('leads.addThisCar', { car: car.title })}
+                    disabled={write.isPending}
+                    onPress={() => add(car.id)}
+                  />
+                }
               />
             ))}
           </Card>
         </Section>
       )}
-      <VehiclePicker visible={picking} title={t('leads.addCar')} onClose={() => setPicking(false)} onPick={({ id }) => add(id)} />
+      <VehiclePicker
+        visible={picking}
+        title={t('leads.addCar')}
+        onClose={() => setPicking(false)}
+        onPick={({ id }) => add(id)}
+      />
     </>
   )
 }

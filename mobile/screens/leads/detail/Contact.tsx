@@ -33,8 +33,18 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   const reach = (
     <>
       {phone !== '' && <IconButton icon="phone" label={t('common.call')} onPress={() => onCall(phone)} />}
-      {email !== null && <IconButton icon="email" label={t('leads.email')} onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)} />}
-      <IconButton icon="message-text" label={t('leads.messages')} onPress={() => navigation.navigate('Conversation', { leadId: lead.id })} />
+      {email !== null && (
+        <IconButton
+          icon="email"
+          label={t('leads.email')}
+          onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
+        />
+      )}
+      <IconButton
+        icon="message-text"
+        label={t('leads.messages')}
+        onPress={() => navigation.navigate('Conversation', { leadId: lead.id })}
+      />
     </>
   )
 
@@ -42,22 +52,55 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
     <Card flush testID="contact">
       {!desk && lead.name.length > FITS_THE_HEADER && <ListRow title={lead.name} />}
       <ListRow title={phone ? formatPhone(phone) : t('leads.noPhone')} right={reach}>
-        {email !== null && <Text variant="caption" numberOfLines={1} selectable>{email}</Text>}
+        {email !== null && (
+          <Text variant="caption" numberOfLines={1} selectable>
+            {email}
+          </Text>
+        )}
         <Text variant="caption">{LEAD_SOURCE_NAMES[lead.source][language]}</Text>
       </ListRow>
       {lead.other_phones.map((other) => (
-        <ListRow key={other} title={formatPhone(other)} right={<IconButton icon="phone" label={t('followUps.callName', { name: formatPhone(other) })} onPress={() => onCall(other)} />} />
+        <ListRow
+          key={other}
+          title={formatPhone(other)}
+          right={
+            <IconButton
+              icon="phone"
+              label={t('followUps.callName', { name: formatPhone(other) })}
+              onPress={() => onCall(other)}
+            />
+          }
+        />
       ))}
       <Stack gap="xs" style={styles.deal}>
         {open && <StageBar stage={lead.stage} onMove={onMove} />}
         <Row>
           <Touchable label={t('leads.sellerIs', { name: seller })} onPress={onAssign} style={styles.seller}>
             <Icon name="account-tie" size={18} />
-            <Text variant="label" numberOfLines={1}>{seller}</Text>
+            <Text variant="label" numberOfLines={1}>
+              {seller}
+            </Text>
             <Icon name="chevron-down" size={18} />
           </Touchable>
-          {open && <Button small variant="dangerText" label={STAGE_NAMES.lost[language]} accessibilityLabel={t('leads.markLost')} onPress={() => onMove('lost')} />}
-          {open && <Button small variant="secondary" icon="trophy-outline" label={STAGE_NAMES.won[language]} accessibilityLabel={t('leads.markWon')} onPress={() => onMove('won')} />}
+          {open && (
+            <Button
+              small
+              variant="dangerText"
+              label={STAGE_NAMES.lost[language]}
+              accessibilityLabel={t('leads.markLost')}
+              onPress={() => onMove('lost')}
+            />
+          )}
+          {open && (
+            <Button
+              small
+              variant="secondary"
+              icon="trophy-outline"
+              label={STAGE_NAMES.won[language]}
+              accessibilityLabel={t('leads.markWon')}
+              onPress={() => onMove('won')}
+            />
+          )}
         </Row>
       </Stack>
     </Card>

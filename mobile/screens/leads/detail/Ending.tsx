@@ -8,7 +8,7 @@ import { t } from '@/lang/i18n'
 import { useIsOwner, useLanguage } from '@/stores/session'
 
 /** How a won or lost lead ended, and the way back. */
-const Ending = ({ lead, onReopen }: { lead: Lead, onReopen: () => void }): ReactElement => {
+const Ending = ({ lead, onReopen }: { lead: Lead; onReopen: () => void }): ReactElement => {
   const format = useFormat()
   const name = STAGE_NAMES[lead.stage][useLanguage()]
   const undoSale = useUndoSale()

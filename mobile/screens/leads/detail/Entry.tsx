@@ -43,7 +43,10 @@ const Entry = ({ kind, body, byline, badge, onPress, children }: Props): ReactEl
     <>
       <Stack flex gap="none">
         <Text selectable={!onPress}>{body}</Text>
-        <Row wrap><Text variant="caption">{byline}</Text>{badge}</Row>
+        <Row wrap>
+          <Text variant="caption">{byline}</Text>
+          {badge}
+        </Row>
       </Stack>
       {onPress && <Icon name="chevron-right" />}
     </>
@@ -51,11 +54,19 @@ const Entry = ({ kind, body, byline, badge, onPress, children }: Props): ReactEl
   return (
     <Row align="stretch" testID="entry">
       <Stack gap="none" align="center">
-        <View style={[styles.disc, spoken && styles.spokenDisc]}><Icon name={ICONS[kind]} size={16} color={spoken ? 'accent' : 'muted'} /></View>
+        <View style={[styles.disc, spoken && styles.spokenDisc]}>
+          <Icon name={ICONS[kind]} size={16} color={spoken ? 'accent' : 'muted'} />
+        </View>
         {kind !== 'began' && <View style={styles.line} />}
       </Stack>
       <Stack flex gap="xs" style={styles.side}>
-        {onPress ? <Touchable onPress={onPress} style={look}>{content}</Touchable> : <View style={look}>{content}</View>}
+        {onPress ? (
+          <Touchable onPress={onPress} style={look}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={look}>{content}</View>
+        )}
         {children}
       </Stack>
     </Row>
@@ -63,12 +74,28 @@ const Entry = ({ kind, body, byline, badge, onPress, children }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  disc: { width: DISC, height: DISC, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  disc: {
+    width: DISC,
+    height: DISC,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   spokenDisc: { borderColor: colors.brand, backgroundColor: colors.tint },
   line: { flex: 1, width: 1, backgroundColor: colors.border },
   side: { paddingBottom: space.md },
   content: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  bubble: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.md, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  bubble: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 })
 
 export default Entry

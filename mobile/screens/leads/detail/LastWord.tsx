@@ -15,17 +15,26 @@ const LastWord = ({ leadId }: { leadId: string }): ReactElement | null => {
   const navigation = useNavigation()
   const format = useFormat()
   const me = useMember()
-  const last = usePages(activityApi.list, { params: { id: leadId } }).items.find((activity) => isSpoken(activity.kind) || isOutcome(activity))
+  const last = usePages(activityApi.list, { params: { id: leadId } }).items.find(
+    (activity) => isSpoken(activity.kind) || isOutcome(activity),
+  )
   return last ? (
     <>
       <Divider />
       <Row testID="last-word">
         <Stack flex gap="none">
           <Text numberOfLines={4}>{last.body}</Text>
-          <Text variant="caption">{[authorOf(last, me) ?? last.origin, format.ago(last.created_at)].filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">
+            {[authorOf(last, me) ?? last.origin, format.ago(last.created_at)].filter(Boolean).join(' · ')}
+          </Text>
         </Stack>
         {last.kind === 'message' && last.author_member_id === null && (
-          <Button small variant="tonal" label={t('leads.reply')} onPress={() => navigation.navigate('Conversation', { leadId })} />
+          <Button
+            small
+            variant="tonal"
+            label={t('leads.reply')}
+            onPress={() => navigation.navigate('Conversation', { leadId })}
+          />
         )}
       </Row>
     </>

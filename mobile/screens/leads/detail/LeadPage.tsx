@@ -33,9 +33,20 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
   const open = isOpenStage(lead.stage)
   const desk = useIsDesk()
 
-  const erasure = useWrite(leadApi.erase, { success: t('leads.erased'), refreshes: [reportApi, appointmentApi, appraisalApi], onSuccess: () => navigation.goBack() })
+  const erasure = useWrite(leadApi.erase, {
+    success: t('leads.erased'),
+    refreshes: [reportApi, appointmentApi, appraisalApi],
+    onSuccess: () => navigation.goBack(),
+  })
   const erase = async (): Promise<void> => {
-    if (await confirm({ title: t('leads.eraseTitle', { name }), message: t('leads.eraseMessage'), action: t('leads.erase'), danger: true })) {
+    if (
+      await confirm({
+        title: t('leads.eraseTitle', { name }),
+        message: t('leads.eraseMessage'),
+        action: t('leads.erase'),
+        danger: true,
+      })
+    ) {
       erasure.mutate({ params: { id } })
     }
   }
@@ -50,14 +61,33 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
   const extras: Actions = [
     open && { icon: 'alarm-plus', label: t('followUps.schedule'), onPress: () => followUps.schedule(lead) },
     { icon: 'phone-log', label: t('followUps.logCall'), onPress: () => followUps.logCall(lead) },
-    { icon: 'file-document-plus', label: t('leads.addProposal'), onPress: () => navigation.navigate('Simulator', { leadId: id }) },
-    { icon: 'calendar-plus', label: t('leads.book'), onPress: () => navigation.navigate('AppointmentForm', { leadId: id }) },
+    {
+      icon: 'file-document-plus',
+      label: t('leads.addProposal'),
+      onPress: () => navigation.navigate('Simulator', { leadId: id }),
+    },
+    {
+      icon: 'calendar-plus',
+      label: t('leads.book'),
+      onPress: () => navigation.navigate('AppointmentForm', { leadId: id }),
+    },
   ]
 
   const facts = (
     <>
-      {open ? <NextStep lead={lead} actions={followUps}><LastWord leadId={id} /></NextStep> : <Ending lead={lead} onReopen={() => stages.choose(lead)} />}
-      <Contact lead={lead} onCall={(phone) => followUps.call(lead, phone)} onMove={(stage) => stages.move(lead, stage, { quiet: true })} onAssign={() => setAssigning(true)} />
+      {open ? (
+        <NextStep lead={lead} actions={followUps}>
+          <LastWord leadId={id} />
+        </NextStep>
+      ) : (
+        <Ending lead={lead} onReopen={() => stages.choose(lead)} />
+      )}
+      <Contact
+        lead={lead}
+        onCall={(phone) => followUps.call(lead, phone)}
+        onMove={(stage) => stages.move(lead, stage, { quiet: true })}
+        onAssign={() => setAssigning(true)}
+      />
       <Cars lead={lead} />
       <LeadProposals lead={lead} />
       <LeadAppointments leadId={id} />
@@ -69,10 +99,16 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
     <Screen title={name} menu={menu} scroll={false} footer={<NoteBox leadId={id} extras={extras} />}>
       {desk ? (
         <Row flex gap="none" align="stretch">
-          <ScrollView style={styles.half}><Stack padding="md">{facts}</Stack></ScrollView>
-          <Stack flex><Timeline lead={lead} /></Stack>
+          <ScrollView style={styles.half}>
+            <Stack padding="md">{facts}</Stack>
+          </ScrollView>
+          <Stack flex>
+            <Timeline lead={lead} />
+          </Stack>
         </Row>
-      ) : <Timeline lead={lead}>{facts}</Timeline>}
+      ) : (
+        <Timeline lead={lead}>{facts}</Timeline>
+      )}
       <AssignSheet lead={lead} visible={assigning} onClose={() => setAssigning(false)} />
       {followUps.sheets}
       {stages.sheets}

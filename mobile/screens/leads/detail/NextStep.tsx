@@ -10,7 +10,15 @@ import type { FollowUpActions } from '../followUps/useFollowUpActions'
 const FITS_BESIDE_BUTTONS = 50
 
 /** What is to be done next about an open lead, or the question of what. */
-const NextStep = ({ lead, actions, children }: { lead: Lead, actions: FollowUpActions, children?: ReactNode }): ReactElement => {
+const NextStep = ({
+  lead,
+  actions,
+  children,
+}: {
+  lead: Lead
+  actions: FollowUpActions
+  children?: ReactNode
+}): ReactElement => {
   const format = useFormat()
   const at = lead.next_action_at
   const late = isOverdue(lead, format.now)
@@ -22,15 +30,29 @@ const NextStep = ({ lead, actions, children }: { lead: Lead, actions: FollowUpAc
     <Card tone={late ? 'danger' : undefined} testID="next-step">
       <Row>
         <Stack flex gap="none">
-          <Text variant="label" color={late ? 'error' : 'accentText'}>{when ? `${t('followUps.nextStep')} · ${when}` : t('followUps.none')}</Text>
+          <Text variant="label" color={late ? 'error' : 'accentText'}>
+            {when ? `${t('followUps.nextStep')} · ${when}` : t('followUps.none')}
+          </Text>
           {!long && <Text variant="strong">{what}</Text>}
         </Stack>
         {at ? (
           <>
             <IconButton icon="alarm-snooze" label={t('followUps.snooze')} onPress={() => actions.schedule(lead)} />
-            <IconButton variant="primary" icon="check" label={t('followUps.done')} onPress={() => actions.finish(lead)} />
+            <IconButton
+              variant="primary"
+              icon="check"
+              label={t('followUps.done')}
+              onPress={() => actions.finish(lead)}
+            />
           </>
-        ) : <IconButton variant="primary" icon="alarm-plus" label={t('followUps.schedule')} onPress={() => actions.schedule(lead)} />}
+        ) : (
+          <IconButton
+            variant="primary"
+            icon="alarm-plus"
+            label={t('followUps.schedule')}
+            onPress={() => actions.schedule(lead)}
+          />
+        )}
       </Row>
       {long && <Text variant="strong">{what}</Text>}
       {children}

@@ -8,7 +8,7 @@ import { addNote } from '@/services/noteOutbox'
 const { body: noteText } = newNoteSchema.shape
 
 /** The box in which a note is written, with all else that can be added to a lead behind its plus. */
-const NoteBox = ({ leadId, extras }: { leadId: string, extras: Actions }): ReactElement => {
+const NoteBox = ({ leadId, extras }: { leadId: string; extras: Actions }): ReactElement => {
   const [typed, setTyped] = useState('')
   const [adding, setAdding] = useState(false)
   const { data: body } = noteText.safeParse(typed)
@@ -24,7 +24,14 @@ const NoteBox = ({ leadId, extras }: { leadId: string, extras: Actions }): React
   return (
     <Row align="flex-end">
       <IconButton icon="plus" label={t('leads.addToLead')} onPress={() => setAdding(true)} />
-      <MessageBox label={t('leads.addNote')} sendLabel={t('leads.saveNote')} maxLength={noteText.maxLength ?? undefined} value={typed} onChange={setTyped} onSend={save} />
+      <MessageBox
+        label={t('leads.addNote')}
+        sendLabel={t('leads.saveNote')}
+        maxLength={noteText.maxLength ?? undefined}
+        value={typed}
+        onChange={setTyped}
+        onSend={save}
+      />
       <MenuSheet visible={adding} onClose={() => setAdding(false)} title={t('leads.addToLead')} items={extras} />
     </Row>
   )

@@ -7,14 +7,26 @@ import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
 
 /** How far an open lead has got; one tap moves it. */
-const StageBar = ({ stage: current, onMove }: { stage: Stage, onMove: (stage: Stage) => void }): ReactElement => {
+const StageBar = ({ stage: current, onMove }: { stage: Stage; onMove: (stage: Stage) => void }): ReactElement => {
   const language = useLanguage()
   return (
     <Row role="radiogroup" aria-label={t('leads.stage')} gap="xs">
       {OPEN_STAGES.map((stage) => (
-        <Touchable key={stage} role="radio" aria-checked={stage === current} onPress={() => onMove(stage)} style={styles.step}>
+        <Touchable
+          key={stage}
+          role="radio"
+          aria-checked={stage === current}
+          onPress={() => onMove(stage)}
+          style={styles.step}
+        >
           <View style={[styles.bar, progressOf(stage) <= progressOf(current) && styles.reached]} />
-          <Text variant={stage === current ? 'label' : 'caption'} color={stage === current ? 'accentText' : 'muted'} center numberOfLines={1} style={styles.name}>
+          <Text
+            variant={stage === current ? 'label' : 'caption'}
+            color={stage === current ? 'accentText' : 'muted'}
+            center
+            numberOfLines={1}
+            style={styles.name}
+          >
             {STAGE_NAMES[stage][language]}
           </Text>
         </Touchable>

@@ -19,14 +19,23 @@ import UnsentEntry from './UnsentEntry'
 const NEWEST_HEIGHT = 220
 
 /** A lead's history, newest first, under whatever `children` scroll with it. */
-const Timeline = ({ lead: { id: leadId, created_at: began }, children }: { lead: Lead, children?: ReactNode }): ReactElement => {
+const Timeline = ({
+  lead: { id: leadId, created_at: began },
+  children,
+}: {
+  lead: Lead
+  children?: ReactNode
+}): ReactElement => {
   const format = useFormat()
   const activities = usePages(activityApi.list, { params: { id: leadId } })
   const paging = useScrollPaging(activities)
   const pull = usePullToRefresh(() => refresh(leadApi, activityApi, proposalApi))
   // The list is read again before a sent note leaves the outbox, so for a moment both have it.
-  const unsent = useOutbox(noteOutbox).filter(({ payload }) => payload.leadId === leadId
-    && !activities.items.some(({ body, created_at }) => body === payload.body && created_at === payload.written_at))
+  const unsent = useOutbox(noteOutbox).filter(
+    ({ payload }) =>
+      payload.leadId === leadId &&
+      !activities.items.some(({ body, created_at }) => body === payload.body && created_at === payload.written_at),
+  )
 
   const list = useRef<FlatList<Activity>>(null)
   const heights = useRef({ above: 0, list: 0 })
@@ -35,7 +44,9 @@ const Timeline = ({ lead: { id: leadId, created_at: began }, children }: { lead:
   useEffect(() => {
     if (newest && newest !== shown.current) {
       shown.current = newest
-      list.current?.scrollToOffset({ offset: Math.max(0, heights.current.above + NEWEST_HEIGHT - heights.current.list) })
+      list.current?.scrollToOffset({
+        offset: Math.max(0, heights.current.above + NEWEST_HEIGHT - heights.current.list),
+      })
     }
   }, [newest])
 
@@ -46,20 +57,31 @@ const Timeline = ({ lead: { id: leadId, created_at: began }, children }: { lead:
       data={activities.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ActivityEntry activity={item} />}
-      ListHeaderComponent={(
+      ListHeaderComponent={
         <View>
-          <Stack onLayout={({ nativeEvent }) => (heights.current.above = nativeEvent.layout.height)} style={styles.above}>
+          <Stack
+            onLayout={({ nativeEvent }) => (heights.current.above = nativeEvent.layout.height)}
+            style={styles.above}
+          >
             {children}
             <Section title={t('leads.timeline')} />
           </Stack>
-          {[...unsent].reverse().map((entry) => <UnsentEntry key={entry.id} entry={entry} />)}
+          {[...unsent].reverse().map((entry) => (
+            <UnsentEntry key={entry.id} entry={entry} />
+          ))}
         </View>
-      )}
-      ListFooterComponent={(
+      }
+      ListFooterComponent={
         <QueryView query={activities}>
-          {() => (activities.hasNextPage ? !activities.error && <Spinner /> : <Entry kind="began" body={t('leads.began')} byline={format.ago(began)} />)}
+          {() =>
+            activities.hasNextPage ? (
+              !activities.error && <Spinner />
+            ) : (
+              <Entry kind="began" body={t('leads.began')} byline={format.ago(began)} />
+            )
+          }
         </QueryView>
-      )}
+      }
       onLayout={({ nativeEvent }) => (heights.current.list = nativeEvent.layout.height)}
       {...paging}
       windowSize={7}

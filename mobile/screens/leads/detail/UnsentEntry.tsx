@@ -12,11 +12,19 @@ const UnsentEntry = ({ entry: { id, payload, refusal } }: { entry: OutboxEntry<U
     kind={payload.kind}
     body={payload.body}
     byline={`${t('common.you')} · ${useFormat().ago(payload.written_at)}`}
-    badge={refusal ? <Pill tone="danger" label={t('leads.notAccepted')} /> : <Pill icon="clock-outline" label={t('common.pending')} />}
+    badge={
+      refusal ? (
+        <Pill tone="danger" label={t('leads.notAccepted')} />
+      ) : (
+        <Pill icon="clock-outline" label={t('common.pending')} />
+      )
+    }
   >
     {refusal && (
       <>
-        <Text variant="caption" color="error">{refusal.message}</Text>
+        <Text variant="caption" color="error">
+          {refusal.message}
+        </Text>
         <UnsentActions entry={{ id, refusal }} />
       </>
     )}

@@ -12,9 +12,11 @@ const DuePill = ({ lead }: { lead: Lead }): ReactElement => {
   if (!at) {
     return <Pill label={t('followUps.none')} />
   }
-  return isOverdue(lead, format.now)
-    ? <Pill tone="danger" label={format.late(at)} />
-    : <Pill tone={format.wallClock(at).date === format.today ? 'warning' : 'info'} label={format.when(at)} />
+  return isOverdue(lead, format.now) ? (
+    <Pill tone="danger" label={format.late(at)} />
+  ) : (
+    <Pill tone={format.wallClock(at).date === format.today ? 'warning' : 'info'} label={format.when(at)} />
+  )
 }
 
 export default DuePill

@@ -16,9 +16,20 @@ interface Props {
   onChoose: (at: string) => void
 }
 
-const Tile = ({ title, detail, ...press }: { title: string, detail: string, disabled: boolean, onPress: () => void }): ReactElement => (
+const Tile = ({
+  title,
+  detail,
+  ...press
+}: {
+  title: string
+  detail: string
+  disabled: boolean
+  onPress: () => void
+}): ReactElement => (
   <Touchable {...press} style={styles.tile}>
-    <Text variant="strong" color="accentText">{title}</Text>
+    <Text variant="strong" color="accentText">
+      {title}
+    </Text>
     <Text variant="caption">{detail}</Text>
   </Touchable>
 )
@@ -32,9 +43,18 @@ const WhenChoices = ({ current, busy, onChoose }: Props): ReactElement => {
   const zoneName = format.zoneName
 
   const startPicking = (): void =>
-    setPicked(format.wallClock(current && new Date(current) > format.now ? current : quickFollowUpTime('tomorrow_morning', format.now, format.zone)))
+    setPicked(
+      format.wallClock(
+        current && new Date(current) > format.now
+          ? current
+          : quickFollowUpTime('tomorrow_morning', format.now, format.zone),
+      ),
+    )
   const savePicked = (wall: WallClock): void => {
-    const at = localDate.safeParse(wall.date).success && wallTime.safeParse(wall.time).success ? instantAt(wall, format.zone) : null
+    const at =
+      localDate.safeParse(wall.date).success && wallTime.safeParse(wall.time).success
+        ? instantAt(wall, format.zone)
+        : null
     const isToCome = at !== null && at > serverNow()
     setFault(isToCome ? undefined : t('followUps.past'))
     if (isToCome) {
@@ -45,8 +65,21 @@ const WhenChoices = ({ current, busy, onChoose }: Props): ReactElement => {
   return picked ? (
     <>
       <Row>
-        <DateField flex label={t('common.date')} min={format.today} value={picked.date} onChange={(date) => setPicked({ ...picked, date })} error={fault} />
-        <TimeField flex label={t('common.time')} hint={zoneName} value={picked.time} onChange={(time) => setPicked({ ...picked, time })} />
+        <DateField
+          flex
+          label={t('common.date')}
+          min={format.today}
+          value={picked.date}
+          onChange={(date) => setPicked({ ...picked, date })}
+          error={fault}
+        />
+        <TimeField
+          flex
+          label={t('common.time')}
+          hint={zoneName}
+          value={picked.time}
+          onChange={(time) => setPicked({ ...picked, time })}
+        />
       </Row>
       <Row>
         <Button flex variant="secondary" label={t('common.back')} onPress={() => setPicked(undefined)} />
@@ -70,7 +103,16 @@ const WhenChoices = ({ current, busy, onChoose }: Props): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', minHeight: sizes.control, justifyContent: 'center', paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.md, backgroundColor: colors.tint },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.tint,
+  },
 })
 
 export default WhenChoices

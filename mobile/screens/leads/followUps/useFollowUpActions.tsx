@@ -19,7 +19,7 @@ export interface FollowUpActions {
 
 /** All that can be done about a lead's next step. */
 export const useFollowUpActions = (): FollowUpActions => {
-  const [open, setOpen] = useState<{ lead: Lead, kind: 'call' | 'follow_up' | 'schedule' }>()
+  const [open, setOpen] = useState<{ lead: Lead; kind: 'call' | 'follow_up' | 'schedule' }>()
   const stages = useStageMoves()
   const close = (): void => setOpen(undefined)
   useLiveEvent('lead.removed', ({ id }) => id === open?.lead.id && close())
@@ -35,7 +35,14 @@ export const useFollowUpActions = (): FollowUpActions => {
     sheets: (
       <>
         {open?.kind === 'schedule' && <ScheduleSheet lead={open.lead} onClose={close} />}
-        {open && open.kind !== 'schedule' && <OutcomeSheet lead={open.lead} kind={open.kind} onClose={close} onLost={() => stages.move(open.lead, 'lost')} />}
+        {open && open.kind !== 'schedule' && (
+          <OutcomeSheet
+            lead={open.lead}
+            kind={open.kind}
+            onClose={close}
+            onLost={() => stages.move(open.lead, 'lost')}
+          />
+        )}
         {stages.sheets}
       </>
     ),

@@ -17,7 +17,9 @@ const phoneless = leadFormSchema.extend({ phone: text(40) })
 /** Changes a lead's name, phone or e-mail. A phone that another lead has leads to merging the two. */
 const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
   const navigation = useNavigation<Navigation>()
-  const form = useZodForm(lead.phone ? leadFormSchema : phoneless, { defaultValues: { name: lead.name, phone: formatPhone(lead.phone), email: lead.email ?? '' } })
+  const form = useZodForm(lead.phone ? leadFormSchema : phoneless, {
+    defaultValues: { name: lead.name, phone: formatPhone(lead.phone), email: lead.email ?? '' },
+  })
   const { isDirty, dirtyFields, isSubmitting } = form.formState
   const allowLeaving = useLeaveGuard(isDirty)
   const change = useWrite(leadApi.change, { onSuccess: LeadService.remember, onError: () => true })
@@ -25,7 +27,10 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
 
   // Only what was changed is sent, so that a colleague's edit to another field stands.
   const save = form.submit(async (fields) => {
-    await change.mutateAsync({ params: { id: lead.id }, body: Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields)) })
+    await change.mutateAsync({
+      params: { id: lead.id },
+      body: Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields)),
+    })
     allowLeaving()
     navigation.goBack()
   })
@@ -35,11 +40,36 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
   }
 
   return (
-    <Screen title={t('leads.edit')} width="form" footer={<><FormError control={form.control} /><Button label={t('common.save')} loading={isSubmitting} onPress={save} /></>}>
+    <Screen
+      title={t('leads.edit')}
+      width="form"
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={t('common.save')} loading={isSubmitting} onPress={save} />
+        </>
+      }
+    >
       <TextField control={form.control} name="name" label={t('leads.name')} kind="name" onSubmitEditing={save} />
-      <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" optional={!lead.phone} onSubmitEditing={save} />
-      {otherId !== undefined && <Banner title={t('leads.samePerson')} action={{ label: t('leads.mergeAction'), onPress: merge }} />}
-      <TextField optional control={form.control} name="email" label={t('leads.email')} kind="email" onSubmitEditing={save} />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('leads.phone')}
+        kind="phone"
+        optional={!lead.phone}
+        onSubmitEditing={save}
+      />
+      {otherId !== undefined && (
+        <Banner title={t('leads.samePerson')} action={{ label: t('leads.mergeAction'), onPress: merge }} />
+      )}
+      <TextField
+        optional
+        control={form.control}
+        name="email"
+        label={t('leads.email')}
+        kind="email"
+        onSubmitEditing={save}
+      />
     </Screen>
   )
 }

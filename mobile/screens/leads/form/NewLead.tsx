@@ -21,9 +21,15 @@ import { duplicateOf, leadFormSchema } from './typedLead'
 const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const sellers = useVisibleSellers()
-  const form = useZodForm(leadFormSchema, { defaultValues: { name: '', phone: '', email: '', assigned_member_id: useMember().id } })
+  const form = useZodForm(leadFormSchema, {
+    defaultValues: { name: '', phone: '', email: '', assigned_member_id: useMember().id },
+  })
   const allowLeaving = useLeaveGuard(form.formState.isDirty)
-  const create = useWrite(leadApi.create, { refreshes: LeadService.LEAD_ECHOES, onSuccess: LeadService.remember, onError: () => true })
+  const create = useWrite(leadApi.create, {
+    refreshes: LeadService.LEAD_ECHOES,
+    onSuccess: LeadService.remember,
+    onError: () => true,
+  })
 
   const [carId, setCarId] = useState(vehicleId)
   const [picking, setPicking] = useState(false)
@@ -52,13 +58,46 @@ const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
   })
 
   return (
-    <Screen title={t('leads.new')} width="form" footer={<><FormError control={form.control} /><Button label={t('common.save')} loading={form.formState.isSubmitting} onPress={save} /></>}>
-      <TextField autoFocus control={form.control} name="name" label={t('leads.name')} kind="name" onSubmitEditing={() => form.setFocus('phone')} />
+    <Screen
+      title={t('leads.new')}
+      width="form"
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={t('common.save')} loading={form.formState.isSubmitting} onPress={save} />
+        </>
+      }
+    >
+      <TextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label={t('leads.name')}
+        kind="name"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
       <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" onSubmitEditing={save} />
-      <OptionalPick label={t('leads.car')} text={car && vehicleTitle(car)} onPick={() => setPicking(true)} onClear={() => setCarId(undefined)} />
-      <TextField optional control={form.control} name="email" label={t('leads.email')} kind="email" onSubmitEditing={save} />
+      <OptionalPick
+        label={t('leads.car')}
+        text={car && vehicleTitle(car)}
+        onPick={() => setPicking(true)}
+        onClear={() => setCarId(undefined)}
+      />
+      <TextField
+        optional
+        control={form.control}
+        name="email"
+        label={t('leads.email')}
+        kind="email"
+        onSubmitEditing={save}
+      />
       {sellers.length > 1 && (
-        <SelectField control={form.control} name="assigned_member_id" label={t('leads.seller')} options={sellers.map(({ id, name }) => ({ value: id, label: name }))} />
+        <SelectField
+          control={form.control}
+          name="assigned_member_id"
+          label={t('leads.seller')}
+          options={sellers.map(({ id, name }) => ({ value: id, label: name }))}
+        />
       )}
       <VehiclePicker
         visible={picking}

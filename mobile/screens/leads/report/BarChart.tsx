@@ -17,7 +17,15 @@ export interface Bar {
 }
 
 /** Labelled bars on one scale; nothing when there are none. */
-const BarChart = ({ title, bars, height = 10 }: { title: string, bars: Bar[], height?: number }): ReactElement | null => {
+const BarChart = ({
+  title,
+  bars,
+  height = 10,
+}: {
+  title: string
+  bars: Bar[]
+  height?: number
+}): ReactElement | null => {
   const most = Math.max(1, ...bars.flatMap(({ count, won = 0 }) => [count, won]))
   return bars.length === 0 ? null : (
     <Section title={title}>
@@ -33,7 +41,9 @@ const BarChart = ({ title, bars, height = 10 }: { title: string, bars: Bar[], he
         {bars.map(({ key, label, count, won = 0, figure, detail, color }) => (
           <Stack key={key} gap="xs" accessible testID="bar">
             <Row>
-              <Text flex numberOfLines={2}>{label}</Text>
+              <Text flex numberOfLines={2}>
+                {label}
+              </Text>
               <Text variant="strong">{figure}</Text>
             </Row>
             <Meter share={count / most} wonShare={won / most} color={color} height={height} />

@@ -17,7 +17,11 @@ const duration = (minutes: number): string => {
 }
 
 /** A period's figures: its totals, how far leads got, who and what brought the sales, and why others were lost. */
-const Charts = ({ report: { total, funnel, by_seller, by_source, lost_reasons } }: { report: Report }): ReactElement => {
+const Charts = ({
+  report: { total, funnel, by_seller, by_source, lost_reasons },
+}: {
+  report: Report
+}): ReactElement => {
   const format = useFormat()
   const language = useLanguage()
   if (total.leads + total.sales + lost_reasons.length === 0) {
@@ -31,17 +35,27 @@ const Charts = ({ report: { total, funnel, by_seller, by_source, lost_reasons } 
       label: STAGE_NAMES[stage][language],
       count: reached,
       figure: format.number(reached),
-      detail: before ? t('report.ofPrevious', { share: `${Math.round(100 * reached / before)}%` }) : undefined,
+      detail: before ? t('report.ofPrevious', { share: `${Math.round((100 * reached) / before)}%` }) : undefined,
       color: stage === 'won' ? 'success' : 'brand',
     }
   })
-  const barOf = (key: string, label: string, { leads, sales, sales_cents, median_first_reply_minutes: reply }: Report['total']): Bar => ({
+  const barOf = (
+    key: string,
+    label: string,
+    { leads, sales, sales_cents, median_first_reply_minutes: reply }: Report['total'],
+  ): Bar => ({
     key,
     label,
     count: leads,
     won: sales,
     figure: format.money(sales_cents),
-    detail: [t('report.leadCount', { count: leads }), t('report.saleCount', { count: sales }), reply !== null && t('report.repliesIn', { time: duration(reply) })].filter(Boolean).join(' · '),
+    detail: [
+      t('report.leadCount', { count: leads }),
+      t('report.saleCount', { count: sales }),
+      reply !== null && t('report.repliesIn', { time: duration(reply) }),
+    ]
+      .filter(Boolean)
+      .join(' · '),
   })
   const reply = total.median_first_reply_minutes
 
@@ -56,11 +70,26 @@ const Charts = ({ report: { total, funnel, by_seller, by_source, lost_reasons } 
       <Grid minWidth={400}>
         <Stack>
           <BarChart title={t('report.funnel')} bars={stageBars} height={18} />
-          <BarChart title={t('report.lostReasons')} bars={lost_reasons.map(({ reason, count }) => ({ key: reason, label: reason, count, figure: format.number(count), color: 'muted' }))} />
+          <BarChart
+            title={t('report.lostReasons')}
+            bars={lost_reasons.map(({ reason, count }) => ({
+              key: reason,
+              label: reason,
+              count,
+              figure: format.number(count),
+              color: 'muted',
+            }))}
+          />
         </Stack>
         <Stack>
-          <BarChart title={t('report.bySeller')} bars={by_seller.map((row) => barOf(row.member_id ?? '', row.name, row))} />
-          <BarChart title={t('report.bySource')} bars={by_source.map((row) => barOf(row.source, LEAD_SOURCE_NAMES[row.source][language], row))} />
+          <BarChart
+            title={t('report.bySeller')}
+            bars={by_seller.map((row) => barOf(row.member_id ?? '', row.name, row))}
+          />
+          <BarChart
+            title={t('report.bySource')}
+            bars={by_source.map((row) => barOf(row.source, LEAD_SOURCE_NAMES[row.source][language], row))}
+          />
         </Stack>
       </Grid>
     </>

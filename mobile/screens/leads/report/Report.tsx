@@ -24,11 +24,29 @@ const Report = ({ filter: { assigned_member_id, source } }: { filter: Filters })
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <Choices layout="scroll" label={t('report.period')} options={CHOICES.map((value) => ({ value, label: t(`report.${value}`) }))} value={choice} onChange={setChoice} />
+      <Choices
+        layout="scroll"
+        label={t('report.period')}
+        options={CHOICES.map((value) => ({ value, label: t(`report.${value}`) }))}
+        value={choice}
+        onChange={setChoice}
+      />
       {choice === 'custom' && (
         <Row>
-          <DateField flex label={t('common.from')} max={today} value={custom.from} onChange={(from) => setCustom({ ...custom, from })} />
-          <DateField flex label={t('report.to')} value={custom.to} onChange={(to) => setCustom({ ...custom, to })} error={backwards ? t('report.backwards') : undefined} />
+          <DateField
+            flex
+            label={t('common.from')}
+            max={today}
+            value={custom.from}
+            onChange={(from) => setCustom({ ...custom, from })}
+          />
+          <DateField
+            flex
+            label={t('report.to')}
+            value={custom.to}
+            onChange={(to) => setCustom({ ...custom, to })}
+            error={backwards ? t('report.backwards') : undefined}
+          />
         </Row>
       )}
       {complete && <QueryView query={report}>{(figures) => <Charts report={figures} />}</QueryView>}
@@ -37,7 +55,14 @@ const Report = ({ filter: { assigned_member_id, source } }: { filter: Filters })
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: sizes.page, alignSelf: 'center', gap: space.md, padding: space.md, paddingBottom: space.xl },
+  page: {
+    width: '100%',
+    maxWidth: sizes.page,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingBottom: space.xl,
+  },
 })
 
 export default Report

@@ -25,9 +25,30 @@ const LostSheet = ({ name, onLose, onClose }: Props): ReactElement => {
   }
 
   return (
-    <Sheet visible title={t('leads.whyLost', { name })} unsaved={isDirty} onClose={onClose} footer={<Button variant="danger" label={t('leads.markLost')} loading={isSubmitting} onPress={save} />}>
-      <Row wrap>{LOST_REASONS.map((reason) => <Chip key={reason.en} label={reason[language]} disabled={isSubmitting} onPress={() => choose(reason[language])} />)}</Row>
-      <TextField control={form.control} name="reason" label={t('leads.otherReason')} maxLength={450} onSubmitEditing={save} />
+    <Sheet
+      visible
+      title={t('leads.whyLost', { name })}
+      unsaved={isDirty}
+      onClose={onClose}
+      footer={<Button variant="danger" label={t('leads.markLost')} loading={isSubmitting} onPress={save} />}
+    >
+      <Row wrap>
+        {LOST_REASONS.map((reason) => (
+          <Chip
+            key={reason.en}
+            label={reason[language]}
+            disabled={isSubmitting}
+            onPress={() => choose(reason[language])}
+          />
+        ))}
+      </Row>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('leads.otherReason')}
+        maxLength={450}
+        onSubmitEditing={save}
+      />
       <FormError control={form.control} />
     </Sheet>
   )

@@ -24,7 +24,8 @@ export interface StageMoves {
   sheets: ReactElement
 }
 
-const sayMoved = ({ name }: Lead, to: Stage, action?: ToastAction): void => toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }), action)
+const sayMoved = ({ name }: Lead, to: Stage, action?: ToastAction): void =>
+  toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }), action)
 
 /** Puts a lost lead back as it was, with the follow-up that losing it cleared. */
 const undoLoss = async (before: Lead): Promise<void> => {
@@ -37,10 +38,15 @@ const undoLoss = async (before: Lead): Promise<void> => {
 }
 
 const confirmLeavingSale = ({ name }: Lead): Promise<boolean> =>
-  confirm({ title: t('leads.staysSoldTitle'), message: t('leads.staysSold', { name }), action: t('common.continueAnyway') })
+  confirm({
+    title: t('leads.staysSoldTitle'),
+    message: t('leads.staysSold', { name }),
+    action: t('common.continueAnyway'),
+  })
 
 /** A lead's value is its latest proposal's price, but only with a single car is it certain which car that was for. */
-const agreedPrice = ({ vehicles, value_cents }: Lead): number | undefined => (vehicles.length === 1 ? value_cents : undefined)
+const agreedPrice = ({ vehicles, value_cents }: Lead): number | undefined =>
+  vehicles.length === 1 ? value_cents : undefined
 
 /** Every way of changing a lead's stage, with the questions that Won and Lost ask. */
 export const useStageMoves = (): StageMoves => {
@@ -63,7 +69,7 @@ export const useStageMoves = (): StageMoves => {
   })
 
   const move = useCallback<StageMoves['move']>(async (lead, to, { quiet } = {}) => {
-    if (to === lead.stage || (lead.sold_vehicle_id && !await confirmLeavingSale(lead))) {
+    if (to === lead.stage || (lead.sold_vehicle_id && !(await confirmLeavingSale(lead)))) {
       return
     }
     if (!isOpenStage(to)) {
@@ -79,7 +85,13 @@ export const useStageMoves = (): StageMoves => {
   const lose = async (lead: Lead, reason: string): Promise<void> => {
     await LeadService.move(lead, 'lost', reason)
     close()
-    sayMoved(lead, 'lost', isOpenStage(lead.stage) ? { label: t('common.undo'), onPress: () => undoLoss(lead).catch(toastError) } : undefined)
+    sayMoved(
+      lead,
+      'lost',
+      isOpenStage(lead.stage)
+        ? { label: t('common.undo'), onPress: () => undoLoss(lead).catch(toastError) }
+        : undefined,
+    )
   }
 
   const sheets = (
@@ -94,8 +106,18 @@ export const useStageMoves = (): StageMoves => {
           onClose={() => choose(undefined)}
         />
       )}
-      {asking?.to === 'lost' && <LostSheet name={asking.lead.name} onLose={(reason) => lose(asking.lead, reason)} onClose={close} />}
-      {asking?.to === 'won' && <SaleSheet visible lead={asking.lead} priceCents={agreedPrice(asking.lead)} onSold={() => LeadService.showUntilRead(asking)} onClose={close} />}
+      {asking?.to === 'lost' && (
+        <LostSheet name={asking.lead.name} onLose={(reason) => lose(asking.lead, reason)} onClose={close} />
+      )}
+      {asking?.to === 'won' && (
+        <SaleSheet
+          visible
+          lead={asking.lead}
+          priceCents={agreedPrice(asking.lead)}
+          onSold={() => LeadService.showUntilRead(asking)}
+          onClose={close}
+        />
+      )}
     </>
   )
   return { move, choose, sheets }

@@ -23,9 +23,13 @@ export const instants = fc.date({ min: new Date('2026-01-01'), max: new Date('20
 
 const twoDigits = (max: number) => fc.nat(max).map((value) => String(value).padStart(2, '0'))
 
-export const wallTimes = fc.oneof(fc.constantFrom('00:00', '00:30', '01:30', '02:30', '03:30', '23:30'), fc.tuple(twoDigits(23), twoDigits(59)).map((parts) => parts.join(':')))
+export const wallTimes = fc.oneof(
+  fc.constantFrom('00:00', '00:30', '01:30', '02:30', '03:30', '23:30'),
+  fc.tuple(twoDigits(23), twoDigits(59)).map((parts) => parts.join(':')),
+)
 
 /** Checks a property on the same inputs every run. */
-export const check = <Inputs>(property: fc.IProperty<Inputs>, numRuns = 100) => fc.assert(property, { seed: 2027, numRuns })
+export const check = <Inputs>(property: fc.IProperty<Inputs>, numRuns = 100) =>
+  fc.assert(property, { seed: 2027, numRuns })
 
 export const iso = (dates: Date[]) => dates.map((date) => date.toISOString().replace(':00.000', ''))
