@@ -2,15 +2,13 @@ import type { PageQuery } from '@forecourt/contract'
 import type { Model, QueryFilter } from 'mongoose'
 import { z } from 'zod'
 import { invalid } from './AppError'
-import { findRows, type Wanted } from './findRows'
 
 export interface Listing<Row> {
   filter: QueryFilter<Row>
   /** A field that always holds a date; equal dates go by id. */
   by: keyof Row & string
   order: 'ascending' | 'descending'
-  select?: Wanted['select']
-  hint?: string
+  select?: string | Record<string, unknown>
 }
 
 export interface RowPage<Row> {
@@ -40,15 +38,15 @@ export const pageOf = async <Row extends { _id: string }>(
   listing: Listing<Row>,
   { limit, cursor }: PageQuery,
 ): Promise<RowPage<Row>> => {
-  const { filter, by, order, select, hint } = listing
+  const { filter, by, order, select } = listing
   const [direction, beyond] = order === 'ascending' ? ([1, '$gt'] as const) : ([-1, '$lt'] as const)
   const find = (narrowed: object, count: number): Promise<Row[]> =>
-    findRows(model, narrowed, {
-      select,
-      sort: { [by]: direction, _id: direction },
-      limit: count,
-      ...(hint && { hint }),
-    })
+    model
+      .find(narrowed as QueryFilter<Row>, select)
+      .sort({ [by]: direction, _id: direction })
+      .limit(count)
+      .lean<Row[]>()
+      .exec()
 
   let rows: Row[]
   if (cursor) {

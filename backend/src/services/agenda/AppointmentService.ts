@@ -62,11 +62,7 @@ export const list = async (
     ...(state && { state }),
     ...(lead_id && { lead_id }),
   }
-  const { rows, next_cursor } = await pageOf(
-    Appointment,
-    { filter, by: 'starts_at', order: 'ascending', hint: lead_id ? 'of_lead' : 'by_time' },
-    query,
-  )
+  const { rows, next_cursor } = await pageOf(Appointment, { filter, by: 'starts_at', order: 'ascending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
@@ -102,12 +98,7 @@ export const change = async (
   id: string,
   input: BodyOf<typeof appointmentApi.change>,
 ): Promise<AppointmentView> => {
-  const before = visible(
-    caller,
-    await Appointment.findOne({ _id: id, ...inBusiness(caller) })
-      .hint('_id_')
-      .lean(),
-  )
+  const before = visible(caller, await Appointment.findOne({ _id: id, ...inBusiness(caller) }).lean())
   const state = input.state ?? before.state
   const shift = new Date(input.starts_at ?? before.starts_at).getTime() - before.starts_at.getTime()
   const [moved, turned, holds] = [shift !== 0, state !== before.state, HOLDING_STATES.includes(state)]

@@ -54,9 +54,7 @@ const holding = (businessId: string, from: Date, to: Date): Promise<(Slot & { _i
       state: { $in: HOLDING_STATES },
     },
     'starts_at ends_at',
-  )
-    .hint('by_time')
-    .lean()
+  ).lean()
 
 /** Refuses a time that another appointment holds. Inside `transact` the answer stands until the commit, so the first write wins. */
 export const requireFree = async (

@@ -32,7 +32,7 @@ export const reserve = async (
   await AvailabilityService.requireFree(businessId, wanted)
   if (
     wanted.vehicle_id &&
-    !(await Vehicle.exists({ _id: wanted.vehicle_id, business_id: businessId, in_stock: true }).hint('_id_'))
+    !(await Vehicle.exists({ _id: wanted.vehicle_id, business_id: businessId, in_stock: true }))
   ) {
     throw invalid('vehicle_id', 'agenda.car_gone')
   }

@@ -11,5 +11,5 @@ export const countAppointmentsToday = (caller: Caller): Promise<number> => {
     ...inSight(caller),
     starts_at: { $gte: from, $lt: to },
     state: { $ne: 'cancelled' },
-  }).hint('by_time')
+  })
 }

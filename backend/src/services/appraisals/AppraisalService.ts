@@ -50,12 +50,7 @@ const present = async (caller: Caller, row: AppraisalRow): Promise<AppraisalView
   found((await presentAll(caller, [row]))[0])
 
 const find = async (caller: Caller, id: string): Promise<AppraisalRow> =>
-  visible(
-    caller,
-    await Appraisal.findOne({ _id: id, ...inBusiness(caller) })
-      .hint('_id_')
-      .lean(),
-  )
+  visible(caller, await Appraisal.findOne({ _id: id, ...inBusiness(caller) }).lean())
 
 /** One request. */
 export const read = async (caller: Caller, id: string): Promise<AppraisalView> =>

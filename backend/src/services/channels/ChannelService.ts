@@ -86,7 +86,7 @@ export const stoppedStories = ({ _id, business_id }: ChannelRow): object => ({
 
 /** How many Stories an outage of a channel would stop. */
 export const countScheduled = async ({ _id, business_id, kind }: ChannelRow): Promise<number> =>
-  isSocial(kind) ? Story.countDocuments({ business_id, channel_id: _id, state: 'scheduled' }).hint('channel') : 0
+  isSocial(kind) ? Story.countDocuments({ business_id, channel_id: _id, state: 'scheduled' }) : 0
 
 type StoryCounts = Pick<ChannelView, 'scheduled_stories' | 'stopped_stories'>
 
@@ -95,7 +95,7 @@ const storyCounts = createCache<StoryCounts>({ outdatedBy: ['story.state', 'stor
 const countStories = (channel: ChannelRow): Promise<StoryCounts> =>
   storyCounts(channel.business_id, channel._id, async () => ({
     scheduled_stories: await countScheduled(channel),
-    stopped_stories: isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)).hint('channel') : 0,
+    stopped_stories: isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)) : 0,
   }))
 
 /** A channel as its team sees it. */

@@ -41,12 +41,12 @@ const inboxOf = (caller: Caller): QueryFilter<NotificationRow> => ({
 })
 
 const countUnread = (caller: Caller): Promise<number> =>
-  Notification.countDocuments({ ...inboxOf(caller), read: false }, { limit: MOST_COUNTED, hint: 'unread' })
+  Notification.countDocuments({ ...inboxOf(caller), read: false }, { limit: MOST_COUNTED })
 
 /** The caller's inbox. */
 export const list = async (caller: Caller, query: PageQuery): Promise<ResponseOf<typeof notificationApi.list>> => {
   const [{ rows, next_cursor }, unread] = await Promise.all([
-    pageOf(Notification, { filter: inboxOf(caller), by: 'created_at', order: 'descending', hint: 'inbox' }, query),
+    pageOf(Notification, { filter: inboxOf(caller), by: 'created_at', order: 'descending' }, query),
     countUnread(caller),
   ])
   const items = rows.map(({ _id, kind, wording, read, target, created_at }) => ({

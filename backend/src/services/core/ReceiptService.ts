@@ -23,12 +23,8 @@ const digestOf = ({ content }: Keyed): string => digest(JSON.stringify(content))
 /** Refuses a reply about a lead that has left the caller's sight since, under its own id or by a merge. */
 const requireInSight = async (caller: Caller, about: string[]): Promise<void> => {
   if (!seesAll(caller.member) && about.length > 0) {
-    const own = await Lead.find({ ...inBusiness(caller), _id: { $in: about } }, 'assigned_member_id')
-      .hint('_id_')
-      .lean()
-    const heirs = await Lead.find({ ...inBusiness(caller), merged_ids: { $in: about } }, 'assigned_member_id')
-      .hint('merged')
-      .lean()
+    const own = await Lead.find({ ...inBusiness(caller), _id: { $in: about } }, 'assigned_member_id').lean()
+    const heirs = await Lead.find({ ...inBusiness(caller), merged_ids: { $in: about } }, 'assigned_member_id').lean()
     for (const lead of [...own, ...heirs]) {
       visible(caller, lead)
     }

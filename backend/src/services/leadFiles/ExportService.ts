@@ -79,7 +79,6 @@ const lines = async function* (
       by: 'created_at',
       order: 'ascending',
       select: LeadService.SHOWN_FIELDS,
-      hint: 'created',
     } as const
     const { rows, next_cursor } = await pageOf(Lead, listing, { limit: PAGE, cursor })
     yield stringify((await LeadService.presentAll(caller, rows)).map(rowOf), { ...options, columns: [...COLUMNS] })

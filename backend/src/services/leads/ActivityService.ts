@@ -89,7 +89,7 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
     briefsOf(caller.business._id, [leadId]),
     pageOf(
       Activity,
-      { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending', hint: 'timeline' },
+      { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending' },
       query,
     ),
   ])
@@ -101,9 +101,7 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
 const broughtBy = createRowCache<string[]>(
   { outdatedBy: ['stories.changed', 'lead.removed'], capacity: 5000 },
   async (business_id, ids) => {
-    const entries = await Activity.find({ business_id, story_id: { $in: ids } }, 'story_id lead_id -_id')
-      .hint('story')
-      .lean()
+    const entries = await Activity.find({ business_id, story_id: { $in: ids } }, 'story_id lead_id -_id').lean()
     return ids.map((id) => [
       id,
       [...new Set(entries.flatMap(({ story_id, lead_id }) => (story_id === id ? lead_id : [])))],

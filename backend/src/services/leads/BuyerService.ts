@@ -43,9 +43,7 @@ export const shareSale = (lead: LeadRow, by: ActivityService.Author): Promise<Le
 
 /** The buyer's side of an undo. Only a lead that is still won by this very sale goes back; says who the buyer was. */
 export const undoSale = async ({ member: by }: Caller, vehicle: VehicleRow): Promise<string | undefined> => {
-  const lead = await Lead.findOne({ business_id: vehicle.business_id, 'sales.vehicle_id': vehicle._id })
-    .hint('buyer')
-    .lean()
+  const lead = await Lead.findOne({ business_id: vehicle.business_id, 'sales.vehicle_id': vehicle._id }).lean()
   const undone = lead?.sales.find(({ vehicle_id }) => vehicle_id === vehicle._id)
   if (!lead || !undone) {
     return undefined

@@ -22,7 +22,6 @@ const moveBatch = async (
   const { business_id } = successor
   const heir = { assigned_member_id: successor._id }
   const leads = await Lead.find({ business_id, assigned_member_id: former_id }, `business_id ${COUNTED_FIELDS}`)
-    .hint('seller')
     .limit(BATCH)
     .lean()
   const ids = leads.map(({ _id }) => _id)

@@ -23,40 +23,29 @@ const MOST_SINGLE_EVENTS = 20
 type Alternative = ComparableCar & Pick<VehicleRow, '_id' | 'status' | 'photo_keys'>
 
 const similarTo = async (car: VehicleRow, except: string[], most?: number): Promise<Alternative[]> => {
-  const newest = (filter: object, hint: string): Promise<Alternative[]> =>
+  const newest = (filter: object): Promise<Alternative[]> =>
     Vehicle.find(
       { business_id: car.business_id, in_stock: true, status: 'available', _id: { $nin: except }, ...filter },
       'make model year price_cents status photo_keys',
     )
       .sort({ created_at: -1, _id: -1 })
-      .hint(hint)
       .limit(CANDIDATES)
       .lean()
       .exec()
-  const sameModel = await newest(
-    await ShowroomService.forSale(car.business_id, `${car.make} ${car.model}`),
-    'public_search',
-  )
-  const samePrice = await newest(
-    {
-      price_cents: {
-        $gte: car.price_cents * (1 - SIMILAR_PRICE_SPREAD),
-        $lte: car.price_cents * (1 + SIMILAR_PRICE_SPREAD),
-      },
+  const sameModel = await newest(ShowroomService.forSale(car.business_id, `${car.make} ${car.model}`))
+  const samePrice = await newest({
+    price_cents: {
+      $gte: car.price_cents * (1 - SIMILAR_PRICE_SPREAD),
+      $lte: car.price_cents * (1 + SIMILAR_PRICE_SPREAD),
     },
-    'in_stock',
-  )
+  })
   return similarCars(car, [...new Map([...sameModel, ...samePrice].map((row) => [row._id, row])).values()], most)
 }
 
 /** Available cars like the first that a lead wants. */
 export const similarVehicles = async (caller: Caller, id: string): Promise<{ items: VehicleSummary[] }> => {
   const { vehicle_ids } = await LeadService.findVisible(caller, id)
-  const wanted =
-    vehicle_ids[0] &&
-    (await Vehicle.findOne({ _id: vehicle_ids[0], ...inBusiness(caller) })
-      .hint('_id_')
-      .lean())
+  const wanted = vehicle_ids[0] && (await Vehicle.findOne({ _id: vehicle_ids[0], ...inBusiness(caller) }).lean())
   return { items: wanted ? (await similarTo(wanted, vehicle_ids, MOST_OFFERED)).map(VehicleService.summarize) : [] }
 }
 
@@ -101,7 +90,7 @@ const alertsFor = async (
 /** Brings the leads that want a car up to date with it. With news, each open one gets a timeline entry and a follow-up due now, whose reminder is its notice. */
 export const followCar = async (car: VehicleRow, news?: News): Promise<void> => {
   const { business_id } = car
-  const wanting = await Lead.find({ business_id, vehicle_ids: car._id }).hint('vehicle').lean()
+  const wanting = await Lead.find({ business_id, vehicle_ids: car._id }).lean()
   const alerted = new Set(wanting.filter(({ _id, stage }) => isOpenStage(stage) && _id !== news?.except))
   const alert = news && alerted.size > 0 ? await alertsFor(car, news) : undefined
   if (alert) {

@@ -33,8 +33,7 @@ const ownCars = async (caller: Caller, ids: string[]): Promise<string[]> => {
   const distinct = [...new Set(ids)]
   if (
     distinct.length > 0 &&
-    (await Vehicle.countDocuments({ _id: { $in: distinct }, ...inBusiness(caller), deleted: false }).hint('_id_')) <
-      distinct.length
+    (await Vehicle.countDocuments({ _id: { $in: distinct }, ...inBusiness(caller), deleted: false })) < distinct.length
   ) {
     throw invalid('vehicle_ids', 'leads.unknown_vehicle')
   }

@@ -26,9 +26,7 @@ export const findVisible = async (caller: Caller, id: string): Promise<LeadRow> 
 
 /** The leads that have the line of any of some E.164 phones. */
 export const withPhones = (businessId: string, phones: string[]): Promise<LeadRow[]> =>
-  Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } })
-    .hint('phone')
-    .lean()
+  Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } }).lean()
 
 /** A typed phone in E.164, or 422. */
 export const readPhone = ({ country }: BusinessRow, typed: string, field = 'phone'): string => {

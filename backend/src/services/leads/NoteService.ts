@@ -14,9 +14,7 @@ export const add = async (
   id: string,
   { body, kind, written_at }: BodyOf<typeof activityApi.addNote>,
 ): Promise<ActivityView> => {
-  const heir = await Lead.findOne({ ...inBusiness(caller), merged_ids: id }, '_id')
-    .hint('merged')
-    .lean()
+  const heir = await Lead.findOne({ ...inBusiness(caller), merged_ids: id }, '_id').lean()
   const lead = await LeadService.findVisible(caller, heir?._id ?? id)
   const created_at = written_at && new Date(written_at) < now() ? new Date(written_at) : now()
   const row = await ActivityService.add(lead, { kind, body, created_at, author: caller.member })

@@ -45,7 +45,6 @@ export const planMorningMail = async (business: BusinessRow, member?: MemberRow)
 const soonest = (whose: Whose, due_at: TotalService.DuePeriod): Promise<LeadRow[]> =>
   Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at })
     .sort({ due_at: 1, _id: 1 })
-    .hint('seller_stage')
     .limit(MOST_LINES)
     .lean()
 

@@ -54,9 +54,7 @@ const arrivals = (match: object): Promise<Group[]> =>
         replies: { $push: { $ifNull: ['$first_reply_minutes', '$$REMOVE'] } },
       },
     },
-  ])
-    .hint('created')
-    .exec()
+  ]).exec()
 
 const sales = (match: object, period: object): Promise<Group[]> =>
   Lead.aggregate<Group>([
@@ -72,16 +70,14 @@ const sales = (match: object, period: object): Promise<Group[]> =>
         cars_cents: { $sum: { $cond: ['$sales.vehicle_id', '$sales.price_cents', 0] } },
       },
     },
-  ])
-    .hint('sold')
-    .exec()
+  ]).exec()
 
 /** The cars that no lead bought: marked sold with no buyer, or their buyer was erased. */
 const otherSales = async (caller: Caller, period: object, toLeads: Group[]): Promise<Group[]> => {
   const [all] = await Vehicle.aggregate<{ cars: number; cents: number }>([
     { $match: { ...inBusiness(caller), sold_at: period } },
     { $group: { _id: null, cars: { $sum: 1 }, cents: { $sum: '$sale_price_cents' } } },
-  ]).hint('sold')
+  ])
   const [cars, cents] = [(all?.cars ?? 0) - sum(toLeads, 'cars'), (all?.cents ?? 0) - sum(toLeads, 'cars_cents')]
   return cars > 0 ? [{ _id: { seller: null }, sales: cars, sales_cents: cents }] : []
 }
@@ -91,7 +87,7 @@ const lostReasons = async (caller: Caller, match: object): Promise<Report['lost_
   const given = await Lead.aggregate<{ _id: LeadRow['lost_reason']; count: number }>([
     { $match: match },
     { $sortByCount: '$lost_reason' },
-  ]).hint('lost')
+  ])
   const reasons = new Map<string, { reason: string; count: number }>()
   for (const { _id, count } of given) {
     const text = word(caller, _id ?? '')

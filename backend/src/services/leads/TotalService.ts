@@ -53,7 +53,7 @@ export const adjust = async (business_id: string, before: Counted[], after: Coun
 /** Counts a business's leads from scratch, after they were inserted in bulk. */
 export const recount = async (business_id: string): Promise<void> => {
   await Tally.deleteMany({ business_id })
-  await adjust(business_id, [], await Lead.find({ business_id }, `${COUNTED_FIELDS} -_id`).hint('created').lean())
+  await adjust(business_id, [], await Lead.find({ business_id }, `${COUNTED_FIELDS} -_id`).lean())
 }
 
 /** The count and value of a stage's leads. */
@@ -82,12 +82,12 @@ const countOpen = (totals: Totals = {}): number =>
   OPEN_STAGES.reduce((count, stage) => count + inStage(totals, stage).count, 0)
 
 /** The totals of the leads that match a query, which are counted one by one. */
-export const ofMatches = async (filter: QueryFilter<LeadRow>, hint: string): Promise<Totals> => {
+export const ofMatches = async (filter: QueryFilter<LeadRow>): Promise<Totals> => {
   // Inside $facet, MongoDB 8.0 groups index keys in a third of the time that it takes for a bare $group.
   const [result] = await Lead.aggregate<{ stages: (Total & { _id: Stage })[] }>([
     { $match: filter },
     { $facet: { stages: [{ $group: { _id: '$stage', count: { $sum: 1 }, value_cents: { $sum: '$value_cents' } } }] } },
-  ]).hint(hint)
+  ])
   return Object.fromEntries(result?.stages.map(({ _id, ...total }) => [_id, total]) ?? [])
 }
 
@@ -109,12 +109,7 @@ const read = async (whose: Whose, instants: Date[]): Promise<[all: Totals, ...be
     const minute = found(places.at(-1))
     const due_at = { $gte: new Date(minute.line * MINUTE), $lt: instant }
     if (due_at.$gte < instant && countOpen(linesOn(minute.sheet)[minute.line]) > 0) {
-      parts.push(
-        await ofMatches(
-          { ...whose, stage: { $in: [...OPEN_STAGES] }, due_at },
-          whose.assigned_member_id ? 'seller_stage' : 'team_stage',
-        ),
-      )
+      parts.push(await ofMatches({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at }))
     }
     before.push(sumOpen(parts))
   }

@@ -3,14 +3,12 @@ import type { LeadRow } from '@/models/Lead'
 
 /*
  * A search looks up one telling key among the leads' `terms`, and checks each lead that has it against its `words`.
- * The keys are every start of a word, a phone's runs of digits, and the starts of each two words, since a first name
- * and a surname that are both common are rare together.
+ * The keys are every start of a word, and a phone's runs of digits.
  */
 
 /** A number is looked up by its last run of digits, where phones differ most. One digit fewer is looked up by each run that it starts. */
 const RUN = 4
 const DIGITS = [...'0123456789']
-const PAIRED_LETTERS = 3
 const SHORTEST_FULL_PHONE = 7
 
 const isNumber = (word: string): boolean => /^\d+$/.test(word)
@@ -24,19 +22,12 @@ const runsOf = (number: string): string[] =>
 const keysOfNumber = (number: string): string[] =>
   number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)]
 
-const pairsOf = (words: string[]): string[] => {
-  const starts = [
-    ...new Set(words.filter((word) => word.length >= PAIRED_LETTERS).map((word) => word.slice(0, PAIRED_LETTERS))),
-  ].filter((start) => !isNumber(start))
-  return starts.flatMap((one, at) => starts.slice(at + 1).map((other) => [one, other].sort().join(' ')))
-}
-
 /** What a lead is found by: the start of any word of `texts`, and any part of a phone. */
 export const searchFields = (texts: string[], phones: string[]): Required<Pick<LeadRow, 'terms' | 'words'>> => {
   const starts = searchTerms(...texts)
   const words = starts.filter((start) => !starts.some((longer) => longer !== start && longer.startsWith(start)))
   const numbers = [...starts.filter(isNumber), ...phones.map((phone) => phone.slice(1))]
-  const terms = [...starts.filter((start) => !isNumber(start)), ...pairsOf(starts), ...numbers.flatMap(runsOf)]
+  const terms = [...starts.filter((start) => !isNumber(start)), ...numbers.flatMap(runsOf)]
   return { terms: [...new Set(terms)], words: ['', ...phones, ...words].join(' ') }
 }
 
@@ -56,8 +47,8 @@ const patternOf = (spelling: string): string =>
 
 /** How to find a search's leads. */
 export interface LeadSearch {
-  /** Ways to look them up, the likeliest to be rare first: each match has one of the keys of every list. One or two digits are in most phones, and have none. */
-  keys: string[][]
+  /** Each match has one of these among its `terms`. A search of one or two digits has none, since most phones hold them. */
+  keys?: string[]
   /** What a match's `words` hold, unless its key says it all. */
   pattern?: string
 }
@@ -67,7 +58,7 @@ export const readSearch = (search: string, country: string): LeadSearch => {
   const isPhone = /^[\d\s()+./-]+$/.test(search)
   const words = isPhone ? wordsOf(search.replace(/\D/g, '')) : queryTerms(search)
   if (words.length === 0) {
-    return { keys: [[]] }
+    return { keys: [] }
   }
   // Words hold only letters and digits, so none can be read as a pattern.
   const spelled = (word: string): string[] => spellingsOf(word, isPhone ? search : word, country)
@@ -79,12 +70,6 @@ export const readSearch = (search: string, country: string): LeadSearch => {
     .filter((word) => isNumber(word) && word.length >= RUN - 1)
     .sort(longestFirst)
     .map((number) => [...new Set(spelled(number).flatMap((spelling) => keysOfNumber(spelling.replace('+', ''))))])
-  const keys = [
-    ...pairsOf(letters)
-      .slice(0, 1)
-      .map((pair) => [pair]),
-    ...numbers,
-    ...letters.map((word) => [word]),
-  ]
+  const keys = numbers[0] ?? (letters[0] ? [letters[0]] : undefined)
   return words.length === 1 && !isNumber(words.join('')) ? { keys } : { keys, pattern: `^${checks.join('')}` }
 }

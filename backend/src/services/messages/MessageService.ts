@@ -30,9 +30,7 @@ const following = async (thread: Filter, after: string): Promise<Filter> => {
   if (instant.safeParse(after).success) {
     return { created_at: { $gt: new Date(after) } }
   }
-  const last = await Message.findOne({ ...thread, _id: after }, { created_at: 1 })
-    .hint('_id_')
-    .lean()
+  const last = await Message.findOne({ ...thread, _id: after }, { created_at: 1 }).lean()
   if (!last) {
     throw invalid('after', 'messages.bad_after')
   }
@@ -48,7 +46,7 @@ export const list = async (
   const filter = { ...thread, ...(after && (await following(thread, after))) }
   const { rows, next_cursor } = await pageOf(
     Message,
-    { filter, by: 'created_at', order: order === 'newest' ? 'descending' : 'ascending', hint: thread_kind },
+    { filter, by: 'created_at', order: order === 'newest' ? 'descending' : 'ascending' },
     query,
   )
   return { items: rows.map((row) => present(row, caller)), next_cursor }

@@ -26,7 +26,7 @@ const record = async (row: MessageRow, conversation: ConversationRow, change: Pa
     await Message.findOneAndUpdate(
       { ...within(conversation), state: 'sending' },
       { run_at: now() },
-      { sort: { created_at: 1, _id: 1 }, hint: 'conversation' },
+      { sort: { created_at: 1, _id: 1 } },
     )
   }
   const lead = await LeadService.find(message.business_id, message.lead_id)
@@ -71,11 +71,7 @@ export const deliver = async (row: MessageRow): Promise<void> => {
 
 /** Sets a failed message going again. Where the provider cannot say whether it arrived, the member's word is that it did not. */
 export const retry = async (caller: Caller, id: string): Promise<MessageView> => {
-  const row = found(
-    await Message.findOne({ _id: id, ...inBusiness(caller) })
-      .hint('_id_')
-      .lean(),
-  )
+  const row = found(await Message.findOne({ _id: id, ...inBusiness(caller) }).lean())
   const lead = await LeadService.findVisible(caller, found(row.lead_id))
   if (row.state !== 'failed') {
     throw conflict('not_failed', 'messages.not_failed')

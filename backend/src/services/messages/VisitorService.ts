@@ -19,8 +19,7 @@ export const tokenOf = (conversationId: string): string =>
 const open = async (business: BusinessRow, token: string): Promise<ConversationRow> => {
   const [id = ''] = token.split('.')
   const conversation =
-    sameSecret(token, tokenOf(id)) &&
-    (await Conversation.findOne({ _id: id, business_id: business._id }).hint('_id_').lean())
+    sameSecret(token, tokenOf(id)) && (await Conversation.findOne({ _id: id, business_id: business._id }).lean())
   if (!conversation) {
     throw unauthorized('messages.not_yours')
   }
@@ -41,7 +40,6 @@ export const read = async (slug: string, token: string): Promise<{ items: Visito
   const rows = await Message.find(within(conversation), 'sender sender_kind body created_at')
     .sort({ created_at: -1, _id: -1 })
     .limit(MOST_SHOWN)
-    .hint('conversation')
     .lean()
   return { items: rows.reverse().map(present) }
 }
@@ -60,9 +58,7 @@ export const write = async (
       const conversation = await open(business, token)
       const earlier =
         client_id &&
-        (await Message.findOne({ ...within(conversation), sender_kind: 'customer', client_id, body })
-          .hint('conversation')
-          .lean())
+        (await Message.findOne({ ...within(conversation), sender_kind: 'customer', client_id, body }).lean())
       if (earlier) {
         return earlier
       }

@@ -23,9 +23,7 @@ const openRequests = createRowCache<string | null>(
     const open = await Partnership.find(
       { business_ids: businessId, vehicle_id: { $in: ids }, state: { $in: OPEN_PARTNERSHIP_STATES } },
       'vehicle_id',
-    )
-      .hint({ business_ids: 1, vehicle_id: 1, created_at: -1, _id: -1 })
-      .lean()
+    ).lean()
     return ids.map((id) => [id, open.find(({ vehicle_id }) => vehicle_id === id)?._id ?? null])
   },
 )
@@ -37,20 +35,8 @@ export const search = async (
 ): Promise<Page<PartnerVehicle>> => {
   const terms = await TermsService.onOffer()
   const partners = [...terms.keys()].filter((id) => id !== business._id)
-  const shared = await matching(
-    {
-      model: Vehicle,
-      hint: 'partner_search',
-      field: 'public_terms',
-      within: { in_stock: true, partner_eligible: true },
-    },
-    q,
-  )
-  const listing = {
-    filter: { ...shared, business_id: { $in: partners } },
-    select: WITH_COVER,
-    hint: q ? 'partner_search' : 'partner_stock',
-  }
+  const shared = { in_stock: true, partner_eligible: true, business_id: { $in: partners } }
+  const listing = { filter: { ...shared, ...matching('public_terms', q) }, select: WITH_COVER }
   const { rows, next_cursor } = await pageOf(Vehicle, { ...listing, by: 'created_at', order: 'descending' }, query)
   const [dealers, asked] = await Promise.all([
     BusinessService.byIds(rows.map(({ business_id }) => business_id)),

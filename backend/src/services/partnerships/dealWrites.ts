@@ -20,9 +20,7 @@ export type News = keyof Pick<
 
 /** The lead that one side has for a partnership, unless it has none or erased it. */
 export const leadOf = async (deal: PartnershipRow, side: 'owner' | 'requester'): Promise<LeadRow | null> =>
-  Lead.findOne({ _id: deal[`${side}_lead_id`], business_id: deal[`${side}_business_id`] })
-    .hint('_id_')
-    .lean()
+  Lead.findOne({ _id: deal[`${side}_lead_id`], business_id: deal[`${side}_business_id`] }).lean()
 
 /** News in words that both sides may read: it names no customer. */
 export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wording> => {

@@ -37,11 +37,7 @@ const present = async (caller: Caller, row: ProposalRow): Promise<ProposalView> 
   found((await presentAll(caller, [row]))[0])
 
 const findWithLead = async (caller: Caller, id: string): Promise<[ProposalRow, LeadRow]> => {
-  const row = found(
-    await Proposal.findOne({ _id: id, ...inBusiness(caller) })
-      .hint('_id_')
-      .lean(),
-  )
+  const row = found(await Proposal.findOne({ _id: id, ...inBusiness(caller) }).lean())
   return [row, await LeadService.findVisible(caller, row.lead_id)]
 }
 
@@ -92,7 +88,7 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
   await LeadService.findVisible(caller, leadId)
   const { rows, next_cursor } = await pageOf(
     Proposal,
-    { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending', hint: 'lead' },
+    { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending' },
     query,
   )
   return { items: await presentAll(caller, rows), next_cursor }

@@ -62,7 +62,6 @@ export const read = async (token: string): Promise<Payload> => {
     'sent_through.mode': 'feed',
   })
   const cars = Vehicle.find({ _id: { $in: listed }, business_id })
-    .hint('_id_')
     .lean()
     .cursor()
     .map((car) => cellsOf(business, car))

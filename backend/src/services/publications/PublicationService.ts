@@ -15,11 +15,11 @@ import { adContentOf } from './listing'
 
 /** One of a business's ads, or 404. */
 export const find = async (businessId: string, id: string): Promise<PublicationRow> =>
-  found(await Publication.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
+  found(await Publication.findOne({ _id: id, business_id: businessId }).lean())
 
 /** A car's ads that are up, or meant to be: at most one a channel. */
 export const standingAds = (businessId: string, vehicleId: string): Promise<PublicationRow[]> =>
-  Publication.find({ business_id: businessId, vehicle_id: vehicleId, removing: false }).hint('vehicle').lean()
+  Publication.find({ business_id: businessId, vehicle_id: vehicleId, removing: false }).lean()
 
 const present = async (caller: Caller, rows: PublicationRow[]): Promise<PublicationView[]> => {
   const [channels, cars] = [
@@ -59,12 +59,10 @@ export const list = async (
   caller: Caller,
   { limit, cursor, ...wanted }: QueryOf<typeof publicationApi.list>,
 ): Promise<Page<PublicationView>> => {
-  const hint = wanted.vehicle_id ? 'vehicle' : wanted.state && 'state'
   const listing = {
     filter: { ...inBusiness(caller), ...wanted },
     by: 'created_at',
     order: 'descending',
-    hint: hint ?? 'all',
   } as const
   const { rows, next_cursor } = await pageOf(Publication, listing, { limit, cursor })
   return { items: await present(caller, rows), next_cursor }

@@ -45,13 +45,9 @@ const changeAll = async (
   change: Partial<PublicationRow>,
 ): Promise<void> => {
   const these = { business_id, channel_id: _id, ...filter }
-  const first = await Publication.findOne(these).hint('channel').lean()
+  const first = await Publication.findOne(these).lean()
   if (first) {
-    await Publication.updateMany(
-      these,
-      { $set: { ...change, updated_at: now() }, $inc: { edition: 1 } },
-      { hint: 'channel' },
-    )
+    await Publication.updateMany(these, { $set: { ...change, updated_at: now() }, $inc: { edition: 1 } })
     await announceAd({ ...first, ...change })
   }
 }

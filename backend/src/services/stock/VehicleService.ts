@@ -55,27 +55,22 @@ export const summarize = (
 export const summaries = createRowCache<VehicleSummary>(
   { outdatedBy: ['vehicle.changed'], capacity: 15_000 },
   async (business_id, ids) =>
-    (
-      await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS)
-        .hint('_id_')
-        .lean()
-    ).map((row) => [row._id, summarize(row)]),
+    (await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).lean()).map((row) => [
+      row._id,
+      summarize(row),
+    ]),
 )
 
 /** Some of a business's cars, sold and deleted ones too, by id. */
 export const byIds = createRowCache<VehicleRow>(
   { outdatedBy: ['vehicle.changed'], capacity: 1000 },
   async (business_id, ids) =>
-    (
-      await Vehicle.find({ _id: { $in: ids }, business_id })
-        .hint('_id_')
-        .lean()
-    ).map((row) => [row._id, row]),
+    (await Vehicle.find({ _id: { $in: ids }, business_id }).lean()).map((row) => [row._id, row]),
 )
 
 /** One of a business's cars, or 404. */
 export const find = async (businessId: string, id: string): Promise<VehicleRow> =>
-  found(await Vehicle.findOne({ _id: id, business_id: businessId, deleted: false }).hint('_id_').lean())
+  found(await Vehicle.findOne({ _id: id, business_id: businessId, deleted: false }).lean())
 
 /** One car, for its team. */
 export const read = async ({ business }: Caller, id: string): Promise<VehicleView> =>
@@ -86,17 +81,8 @@ export const list = async (
   caller: Caller,
   { q, status, ...query }: QueryOf<typeof vehicleApi.list>,
 ): Promise<Page<VehicleView>> => {
-  const [byStatus, index] =
-    status === 'in_stock' ? [{ in_stock: true }, 'in_stock'] : [status && { status }, status ? 'status' : 'all']
-  const search = await matching(
-    { model: Vehicle, hint: 'team_search', field: 'team_terms', within: inBusiness(caller) },
-    q,
-  )
-  const filter = { ...search, deleted: false, ...byStatus }
-  const { rows, next_cursor } = await pageOf(
-    Vehicle,
-    { filter, by: 'created_at', order: 'descending', hint: q ? 'team_search' : index },
-    query,
-  )
+  const byStatus = status === 'in_stock' ? { in_stock: true } : status && { status }
+  const filter = { ...inBusiness(caller), deleted: false, ...byStatus, ...matching('team_terms', q) }
+  const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: rows.map((row) => present(caller.business, row)), next_cursor }
 }

@@ -51,7 +51,7 @@ export const presentVehicle = ({ slug }: Pick<BusinessRow, 'slug'>, row: Vehicle
 
 /** A car that the business has or once had, sold and deleted ones too. */
 export const findEver = (businessId: string, id: string): Promise<VehicleRow | null> =>
-  Vehicle.findOne({ _id: id, business_id: businessId }).hint('_id_').lean()
+  Vehicle.findOne({ _id: id, business_id: businessId }).lean()
 
 /** A car for sale, or 404. */
 export const read = async (business: BusinessRow, id: string): Promise<PublicVehicle> => {
@@ -60,18 +60,18 @@ export const read = async (business: BusinessRow, id: string): Promise<PublicVeh
 }
 
 /** The filter for a business's cars for sale that hold every word of a search. */
-export const forSale = (business_id: string, search?: string): Promise<object> =>
-  matching(
-    { model: Vehicle, hint: 'public_search', field: 'public_terms', within: { business_id, in_stock: true } },
-    search,
-  )
+export const forSale = (business_id: string, search?: string): object => ({
+  business_id,
+  in_stock: true,
+  ...matching('public_terms', search),
+})
 
 /** A page of the cars for sale, newest first. */
 export const list = async (business: BusinessRow, { q, ...query }: StockQuery): Promise<Page<PublicVehicle>> => {
-  const filter = await forSale(business._id, q)
+  const filter = forSale(business._id, q)
   const { rows, next_cursor } = await pageOf(
     Vehicle,
-    { filter, by: 'created_at', order: 'descending', select: SHOWN_FIELDS, hint: q ? 'public_search' : 'in_stock' },
+    { filter, by: 'created_at', order: 'descending', select: SHOWN_FIELDS },
     query,
   )
   return { items: rows.map((row) => presentVehicle(business, row)), next_cursor }

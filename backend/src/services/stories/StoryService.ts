@@ -18,7 +18,7 @@ import { liveKey, pictureUrl } from './pictures'
 
 /** One of a business's Stories, or 404. */
 export const find = async (businessId: string, id: string): Promise<StoryRow> =>
-  found(await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean())
+  found(await Story.findOne({ _id: id, business_id: businessId }).lean())
 
 /** The cars that some rows name, sold and deleted ones too, by id. */
 export const carsOf = (businessId: string, rows: { vehicle_id: string }[]): Promise<ReadonlyMap<string, VehicleRow>> =>
@@ -105,12 +105,10 @@ export const list = async (
     ...wanted,
     ...((from || to) && { scheduled_at: period }),
   }
-  const hint = wanted.vehicle_id ? 'vehicle' : wanted.state && 'state'
   const listing = {
     filter,
     by: 'scheduled_at',
     order: order === 'latest' ? 'descending' : 'ascending',
-    hint: hint ?? 'all',
   } as const
   const { rows, next_cursor } = await pageOf(Story, listing, { limit, cursor })
   return { items: await present(caller, rows), next_cursor }
@@ -119,8 +117,8 @@ export const list = async (
 /** How many failed Stories and ads need a look, for Home. */
 export const countFailures = async (businessId: string): Promise<number> => {
   const [stories, ads] = await Promise.all([
-    Story.countDocuments({ business_id: businessId, state: 'failed', dismissed: false }).hint('state'),
-    Publication.countDocuments({ business_id: businessId, state: 'failed' }).hint('state'),
+    Story.countDocuments({ business_id: businessId, state: 'failed', dismissed: false }),
+    Publication.countDocuments({ business_id: businessId, state: 'failed' }),
   ])
   return stories + ads
 }
@@ -133,7 +131,7 @@ export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Va
 
 /** Tells caches and apps that a Story brought an enquiry, and says how a timeline names it; null when the id is not one of this business's Stories. */
 export const credit = async (businessId: string, id: string): Promise<Wording | null> => {
-  const story = await Story.findOne({ _id: id, business_id: businessId }).hint('_id_').lean()
+  const story = await Story.findOne({ _id: id, business_id: businessId }).lean()
   if (!story) {
     return null
   }

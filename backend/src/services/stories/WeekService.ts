@@ -28,15 +28,12 @@ export const suggest = async (
     Vehicle.find(
       { ...inBusiness(caller), in_stock: true, 'photo_keys.0': { $exists: true } },
       'created_at price_cents previous_price_cents price_dropped_at',
-    )
-      .hint('in_stock')
-      .lean(),
+    ).lean(),
     Story.find(
       { ...inBusiness(caller), scheduled_at: period, channel_id: channel._id, state: { $in: ['scheduled', 'posted'] } },
       'vehicle_id scheduled_at',
     )
       .sort({ scheduled_at: 1 })
-      .hint('all')
       .lean(),
   ])
 

@@ -94,9 +94,7 @@ export const takenSlots = async ({ _id, business_id }: ChannelRow, slots: Slot[]
       state: { $in: ['scheduled', 'posted'] },
     },
     'vehicle_id scheduled_at',
-  )
-    .hint('all')
-    .lean()
+  ).lean()
   const held = new Set(others.map(nameOf))
   return slots.filter((slot) => held.size === held.add(nameOf(slot)).size)
 }
