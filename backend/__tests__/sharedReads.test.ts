@@ -1,6 +1,3 @@
-import Vehicle from '@/models/Vehicle'
-import { findRows } from '@/utils/findRows'
-import { transact } from '@/utils/transaction'
 import { addSeller, plainPhoto } from './support/client'
 import { useServer } from './support/server'
 
@@ -21,7 +18,7 @@ it('gives each of many simultaneous requests its own member and its own rights',
   }
 })
 
-it("shows a car's change at once in the lists that keep it", async () => {
+it("shows a car's change at once in the lists that name it", async () => {
   const owner = await server.signUp()
   const car = await owner.addCar()
   await owner.post('/leads', { name: 'Ada Example', phone: '202 555 0101', vehicle_ids: [car.id] }).expect(201)
@@ -31,25 +28,6 @@ it("shows a car's change at once in the lists that keep it", async () => {
     await Promise.all([shown(), owner.patch(`/vehicles/${car.id}`, { price_cents }).expect(200), shown()])
     expect([await shown(), await shown()]).toEqual([price_cents, price_cents])
   }
-})
-
-it('finds the rows that a lean query does: few, past 16 MB, and written in the open transaction', async () => {
-  const owner = await server.signUp()
-  const filter = { business_id: owner.business.id }
-  await Promise.all(Array.from({ length: 20 }, () => owner.addCar()))
-  const expectSame = async (select?: string) => {
-    const rows = await findRows(Vehicle, { ...filter, year: { $gt: '1900' } }, { select, sort: { _id: -1 }, limit: 19 })
-    expect(rows).toHaveLength(19)
-    expect(rows).toEqual(await Vehicle.find(filter, select).sort({ _id: -1 }).limit(19).lean())
-  }
-  await expectSame()
-  await expectSame('make created_at')
-  await transact(owner.business.id, async () => {
-    await Vehicle.updateMany(filter, { make: 'Changed' })
-    await expectSame('make')
-  })
-  await Vehicle.updateMany(filter, { description: 'x'.repeat(1_000_000) })
-  await expectSame()
 })
 
 it('opens every size of a private photo with its proof, and no other photo', async () => {

@@ -7,7 +7,6 @@ import Member, { type MemberRow } from '@/models/Member'
 import RefreshToken, { type RefreshTokenRow } from '@/models/RefreshToken'
 import type { Caller } from '@/services/core/scope'
 import { unauthorized } from '@/utils/AppError'
-import { createReader } from '@/utils/batch'
 import { digest, keyFor, newToken } from '@/utils/secrets'
 import { transact } from '@/utils/transaction'
 import * as BusinessService from './BusinessService'
@@ -40,12 +39,10 @@ export const claimsOf = async (token: string): Promise<Claims> => {
   return claims
 }
 
-const readMembers = createReader(Member)
-
 /** Who holds an access token. The member is read each time, so a change of rights holds from the next request on every node. */
 export const identify = async (token: string, language?: Language): Promise<Caller> => {
   const { sub, epoch } = await claimsOf(token)
-  const [member] = await readMembers([sub])
+  const member = await Member.findById(sub).lean()
   if (!member || member.token_epoch !== epoch) {
     throw unauthorized()
   }

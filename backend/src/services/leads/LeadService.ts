@@ -6,7 +6,6 @@ import Lead, { type LeadRow } from '@/models/Lead'
 import { type Caller, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found, invalid } from '@/utils/AppError'
-import { createReader } from '@/utils/batch'
 import { isoOrNull } from '@/utils/clock'
 import { currentSale } from './leadRows'
 
@@ -14,11 +13,9 @@ import { currentSale } from './leadRows'
 export const SHOWN_FIELDS =
   'business_id assigned_member_id name phones email source stage lost_reason next_action_at next_action_note vehicle_ids value_cents sales created_at due_at'
 
-const readLeads = createReader(Lead)
-
 /** One of a business's leads, whoever it is assigned to, or 404. */
 export const find = async (businessId: string, id: string): Promise<LeadRow> =>
-  found((await readLeads([id])).find((lead) => lead.business_id === businessId))
+  found(await Lead.findOne({ _id: id, business_id: businessId }).lean())
 
 /** A lead that the caller may see: 404 when there is none, 403 when it is a colleague's. */
 export const findVisible = async (caller: Caller, id: string): Promise<LeadRow> =>

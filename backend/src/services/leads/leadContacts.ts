@@ -1,5 +1,4 @@
 import Lead, { type LeadRow } from '@/models/Lead'
-import { createReader } from '@/utils/batch'
 
 /** Who a lead is, as the rows that hang off it show. */
 export interface LeadContact {
@@ -7,14 +6,14 @@ export interface LeadContact {
   phone: string
 }
 
-const readContacts = createReader(Lead, 'business_id assigned_member_id name phones')
-
 /** Who some of a business's leads are, and whose. */
 export const briefsOf = async (
   businessId: string,
   ids: string[],
 ): Promise<Pick<LeadRow, '_id' | 'assigned_member_id' | 'name' | 'phones'>[]> =>
-  (await readContacts(ids)).filter(({ business_id }) => business_id === businessId)
+  ids.length > 0
+    ? Lead.find({ _id: { $in: ids }, business_id: businessId }, 'assigned_member_id name phones').lean()
+    : []
 
 /** The names and phones of some of a business's leads, by id. */
 export const contactsOf = async (businessId: string, ids: string[]): Promise<Map<string, LeadContact>> =>
