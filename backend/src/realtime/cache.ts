@@ -80,31 +80,3 @@ export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: Ca
     return pending
   }
 }
-
-/** The same for rows that are asked for many at a time, by id; `load` gets those that are not kept. An id that it does not find is left out. */
-export const createRowCache = <Value>(
-  { outdatedBy, capacity }: Omit<CacheOptions<Value>, 'weigh'>,
-  load: (businessId: string, ids: string[]) => Promise<[id: string, value: Value][]>,
-): ((businessId: string, ids: string[]) => Promise<ReadonlyMap<string, Value>>) => {
-  const kept = new LRUCache<string, Kept<Value> & { businessId: string }>({ max: capacity })
-  const stateOf = followStates(outdatedBy)
-
-  return async (businessId, ids) => {
-    const state = stateOf(businessId)
-    const values = new Map<string, Value>()
-    for (const id of ids) {
-      const entry = kept.get(id)
-      if (entry?.state === state && entry.businessId === businessId) {
-        values.set(id, entry.value)
-      }
-    }
-    const missing = [...new Set(ids)].filter((id) => !values.has(id))
-    for (const [id, value] of missing.length > 0 ? await load(businessId, missing) : []) {
-      values.set(id, value)
-      if (state !== null) {
-        kept.set(id, { state, businessId, value })
-      }
-    }
-    return values
-  }
-}

@@ -4,7 +4,6 @@ import Activity, { type ActivityRow } from '@/models/Activity'
 import { newId } from '@/models/fields'
 import type { LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
-import { createRowCache } from '@/realtime/cache'
 import { type Caller, inBusiness, maySee, seesAll, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
@@ -97,17 +96,13 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
-/** The leads that came through each of some Stories. An enquiry adds one, and only a merge or an erasure takes one away. */
-const broughtBy = createRowCache<string[]>(
-  { outdatedBy: ['stories.changed', 'lead.removed'], capacity: 5000 },
-  async (business_id, ids) => {
-    const entries = await Activity.find({ business_id, story_id: { $in: ids } }, 'story_id lead_id -_id').lean()
-    return ids.map((id) => [
-      id,
-      [...new Set(entries.flatMap(({ story_id, lead_id }) => (story_id === id ? lead_id : [])))],
-    ])
-  },
-)
+/** The ids of the leads that came through each of some Stories. */
+const broughtBy = async (business_id: string, storyIds: string[]): Promise<Map<string, string[]>> => {
+  const entries = await Activity.find({ business_id, story_id: { $in: storyIds } }, 'story_id lead_id -_id').lean()
+  const leadsOf = (storyId: string): string[] =>
+    entries.filter((entry) => entry.story_id === storyId).map((entry) => entry.lead_id)
+  return new Map(storyIds.map((id) => [id, [...new Set(leadsOf(id))]]))
+}
 
 /** How many of the caller's leads each of some Stories brought. */
 export const leadsByStory = async (caller: Caller, storyIds: string[]): Promise<Map<string, number>> => {

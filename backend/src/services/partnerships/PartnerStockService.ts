@@ -2,7 +2,6 @@ import type { Page, partnershipApi, PartnerVehicle, QueryOf } from '@forecourt/c
 import { OPEN_PARTNERSHIP_STATES } from '@forecourt/rules'
 import Partnership from '@/models/Partnership'
 import Vehicle from '@/models/Vehicle'
-import { createRowCache } from '@/realtime/cache'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import type { Caller } from '@/services/core/scope'
 import * as ShowroomService from '@/services/storefront/ShowroomService'
@@ -16,17 +15,12 @@ const WITH_COVER = {
   photo_keys: { $slice: 1 },
 }
 
-/** The request that a business has open for each of some cars, or null. */
-const openRequests = createRowCache<string | null>(
-  { outdatedBy: ['partnership.changed'], capacity: 10_000 },
-  async (businessId, ids) => {
-    const open = await Partnership.find(
-      { business_ids: businessId, vehicle_id: { $in: ids }, state: { $in: OPEN_PARTNERSHIP_STATES } },
-      'vehicle_id',
-    ).lean()
-    return ids.map((id) => [id, open.find(({ vehicle_id }) => vehicle_id === id)?._id ?? null])
-  },
-)
+/** The id of the request that a business has open, for each of some cars that has one. */
+const openRequests = async (businessId: string, vehicleIds: string[]): Promise<Map<string, string>> => {
+  const filter = { business_ids: businessId, vehicle_id: { $in: vehicleIds }, state: { $in: OPEN_PARTNERSHIP_STATES } }
+  const open = await Partnership.find(filter, 'vehicle_id').lean()
+  return new Map(open.map(({ _id, vehicle_id }) => [vehicle_id, _id]))
+}
 
 /** A page of the cars that other businesses share, newest first, as their storefronts show them but with one photo. */
 export const search = async (

@@ -1,7 +1,6 @@
 import type { Page, partnershipApi, Partnership as PartnershipView, QueryOf, VehicleSummary } from '@forecourt/contract'
 import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import Vehicle from '@/models/Vehicle'
-import { createRowCache, EVERY_BUSINESS } from '@/realtime/cache'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { type Caller, maySee } from '@/services/core/scope'
 import { briefsOf } from '@/services/leads/leadContacts'
@@ -10,24 +9,19 @@ import { found } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 import { findPartnership } from './access'
 
-const carsOfAnyone = createRowCache<VehicleSummary>(
-  { outdatedBy: ['vehicle.changed'], capacity: 1000 },
-  async (_anyone, ids) =>
-    (await Vehicle.find({ _id: { $in: ids } }, VehicleService.SUMMARY_FIELDS).lean()).map((row) => [
-      row._id,
-      VehicleService.summarize(row),
-    ]),
-)
+/** The cars of some requests, by id, whichever side they belong to. */
+const carsOf = async (requests: PartnershipRow[]): Promise<Map<string, VehicleSummary>> => {
+  const ids = requests.map(({ vehicle_id }) => vehicle_id)
+  const cars = await Vehicle.find({ _id: { $in: ids } }, VehicleService.SUMMARY_FIELDS).lean()
+  return new Map(cars.map((car) => [car._id, VehicleService.summarize(car)]))
+}
 
 /** Fields are named one by one, so that nothing of one side reaches the other unawares. */
 const presentAll = async (caller: Caller, rows: PartnershipRow[]): Promise<PartnershipView[]> => {
   const isOurCar = (row: PartnershipRow): boolean => row.owner_business_id === caller.business._id
   const ourLead = (row: PartnershipRow): string | null => (isOurCar(row) ? row.owner_lead_id : row.requester_lead_id)
   const partnerOf = (row: PartnershipRow): string => (isOurCar(row) ? row.requester_business_id : row.owner_business_id)
-  const cars = await carsOfAnyone(
-    EVERY_BUSINESS,
-    rows.map(({ vehicle_id }) => vehicle_id),
-  )
+  const cars = await carsOf(rows)
   const partners = await BusinessService.byIds(rows.map(partnerOf))
   const seen = (
     await briefsOf(

@@ -2,7 +2,6 @@ import type { Page, QueryOf, Vehicle as VehicleView, vehicleApi, VehicleSummary 
 import { vehicleTitle } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
-import { createRowCache } from '@/realtime/cache'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
 import { found } from '@/utils/AppError'
@@ -52,21 +51,16 @@ export const summarize = (
 })
 
 /** The summaries of some of a business's cars, deleted ones too, by id. */
-export const summaries = createRowCache<VehicleSummary>(
-  { outdatedBy: ['vehicle.changed'], capacity: 15_000 },
-  async (business_id, ids) =>
-    (await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).lean()).map((row) => [
-      row._id,
-      summarize(row),
-    ]),
-)
+export const summaries = async (business_id: string, ids: string[]): Promise<Map<string, VehicleSummary>> => {
+  const rows = ids.length > 0 ? await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).lean() : []
+  return new Map(rows.map((row) => [row._id, summarize(row)]))
+}
 
 /** Some of a business's cars, sold and deleted ones too, by id. */
-export const byIds = createRowCache<VehicleRow>(
-  { outdatedBy: ['vehicle.changed'], capacity: 1000 },
-  async (business_id, ids) =>
-    (await Vehicle.find({ _id: { $in: ids }, business_id }).lean()).map((row) => [row._id, row]),
-)
+export const byIds = async (business_id: string, ids: string[]): Promise<Map<string, VehicleRow>> => {
+  const rows = await Vehicle.find({ _id: { $in: ids }, business_id }).lean()
+  return new Map(rows.map((row) => [row._id, row]))
+}
 
 /** One of a business's cars, or 404. */
 export const find = async (businessId: string, id: string): Promise<VehicleRow> =>
