@@ -1,5 +1,4 @@
 import ipaddr from 'ipaddr.js'
-import { LRUCache } from 'lru-cache'
 import { settings } from '@/config/env.config'
 
 /** The absolute address of a path on this server. */
@@ -22,8 +21,5 @@ export const isPrivateUrl = (url: string): boolean => {
     : /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/.test(host)
 }
 
-/** It is asked for each row of a list. */
-const privateUrls = new LRUCache<string, boolean>({ max: 1, memoMethod: isPrivateUrl })
-
 /** Whether this server's links open from anywhere. */
-export const linksArePublic = (): boolean => !privateUrls.memo(settings.PUBLIC_URL)
+export const linksArePublic = (): boolean => !isPrivateUrl(settings.PUBLIC_URL)

@@ -1,5 +1,4 @@
 import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto'
-import { LRUCache } from 'lru-cache'
 import { settings } from '@/config/env.config'
 
 const NONCE_BYTES = 12
@@ -18,16 +17,9 @@ export const digest = (content: string | Buffer): string => createHash('sha256')
 export const sameSecret = (one: string, other: string): boolean =>
   timingSafeEqual(Buffer.from(digest(one)), Buffer.from(digest(other)))
 
-/** A list signs an address for each of its pictures, and is read again at every change. */
-const signatures = new LRUCache<string, string, string>({
-  maxSize: 500_000,
-  sizeCalculation: (_proof, name) => name.length,
-  memoMethod: (_name, _stale, { context }) =>
-    createHmac('sha256', keyFor('signature')).update(context).digest('base64url'),
-})
-
 /** Proof that this server made a text. */
-export const signature = (text: string): string => signatures.memo(`${settings.APP_SECRET} ${text}`, { context: text })
+export const signature = (text: string): string =>
+  createHmac('sha256', keyFor('signature')).update(text).digest('base64url')
 
 /** Encrypts a text for storage. */
 export const seal = (text: string): string => {

@@ -1,7 +1,6 @@
 import type { Session } from '@forecourt/contract'
 import { after, DAY, type Language } from '@forecourt/rules'
 import { jwtVerify, SignJWT } from 'jose'
-import { LRUCache } from 'lru-cache'
 import { newId } from '@/models/fields'
 import Member, { type MemberRow } from '@/models/Member'
 import RefreshToken, { type RefreshTokenRow } from '@/models/RefreshToken'
@@ -21,22 +20,13 @@ interface Claims {
   epoch: number
 }
 
-/** Saves checking a token's signature on each of its requests. */
-const verified = new LRUCache<string, Claims>({ max: 5000 })
-
 /** An access token's claims; 401 when it is forged or has expired. */
 export const claimsOf = async (token: string): Promise<Claims> => {
-  const claims =
-    verified.get(token) ??
-    (await jwtVerify<Claims>(token, keyFor('access'), { algorithms: ['HS256'] }).then(
-      ({ payload }) => payload,
-      () => null,
-    ))
-  if (!claims || claims.exp * 1000 <= Date.now()) {
+  const verified = await jwtVerify<Claims>(token, keyFor('access'), { algorithms: ['HS256'] }).catch(() => null)
+  if (!verified) {
     throw unauthorized()
   }
-  verified.set(token, claims)
-  return claims
+  return verified.payload
 }
 
 /** Who holds an access token. The member is read each time, so a change of rights holds from the next request on every node. */
