@@ -2,10 +2,8 @@ import path from 'node:path'
 import type { Request, RequestHandler, Response } from 'express'
 import { builtFiles } from '@/middlewares/builtFiles'
 import { languageOf } from '@/middlewares/identify'
-import { takesGzip } from '@/middlewares/takesGzip'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as PageService from '@/services/storefront/PageService'
-import { plainOf } from '@/services/storefront/readyMade'
 import { AppError } from '@/utils/AppError'
 import { unlessDown } from '@/utils/outage'
 
@@ -36,14 +34,12 @@ const sendPage = async (request: Request<{ slug: string }>, response: Response):
     q: parameters.get('q') ?? '',
     cursor: parameters.get('cursor') ?? '',
   }
-  const made = await PageService.page(business._id, address).catch(nullIfRefused)
-  if (!made) {
+  const html = await PageService.page(business._id, address).catch(nullIfRefused)
+  if (!html) {
     // A search or a cursor that cannot be read leads to the whole stock.
     response.redirect(`/s/${business.slug}`)
-  } else if (takesGzip(request)) {
-    response.status(made.status).set('Content-Encoding', 'gzip').send(made.gzipped)
   } else {
-    response.status(made.status).send(plainOf(made))
+    response.status(html.status).send(html.body)
   }
 }
 

@@ -1,23 +1,16 @@
 import type { storefrontApi } from '@forecourt/contract'
 import * as PublicApiService from '@/services/storefront/PublicApiService'
-import { plainOf } from '@/services/storefront/readyMade'
+import type { CachedResponse } from '@/services/storefront/responseCache'
 import Payload from '@/utils/Payload'
 import type { Handler } from './handler'
 
-const JSON_TYPE = 'application/json; charset=utf-8'
-const GZIPPED = { 'Content-Encoding': 'gzip' }
+const asJson = ({ body }: CachedResponse): Payload => new Payload('application/json; charset=utf-8', body)
 
 export const store: Handler<typeof storefrontApi.store> = async ({ params }) =>
-  new Payload(JSON_TYPE, plainOf(await PublicApiService.store(params.slug)))
+  asJson(await PublicApiService.store(params.slug))
 
 export const vehicles: Handler<typeof storefrontApi.vehicles> = async ({ params, query }) =>
-  new Payload(JSON_TYPE, plainOf(await PublicApiService.vehicles(params.slug, query)))
-
-export const gzippedVehicles: Handler<typeof storefrontApi.vehicles> = async ({ params, query }) =>
-  new Payload(JSON_TYPE, (await PublicApiService.vehicles(params.slug, query)).gzipped, GZIPPED)
+  asJson(await PublicApiService.vehicles(params.slug, query))
 
 export const vehicle: Handler<typeof storefrontApi.vehicle> = async ({ params }) =>
-  new Payload(JSON_TYPE, plainOf(await PublicApiService.vehicle(params.slug, params.id)))
-
-export const gzippedVehicle: Handler<typeof storefrontApi.vehicle> = async ({ params }) =>
-  new Payload(JSON_TYPE, (await PublicApiService.vehicle(params.slug, params.id)).gzipped, GZIPPED)
+  asJson(await PublicApiService.vehicle(params.slug, params.id))

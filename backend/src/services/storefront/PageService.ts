@@ -5,7 +5,7 @@ import type { Language } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
 import { DIST_DIR } from '@/paths'
 import { found } from '@/utils/AppError'
-import { readyMade, type ReadyMade } from './readyMade'
+import { cachedResponse, type CachedResponse } from './responseCache'
 import * as ShowroomService from './ShowroomService'
 
 export const STOREFRONT_DIR = path.join(DIST_DIR, 'storefront')
@@ -48,10 +48,10 @@ const write = async (
 }
 
 /** A page of a storefront as HTML. A car that was sold or deleted answers 410, and one that never was 404. */
-export const page = (businessId: string, asked: Address): Promise<ReadyMade> => {
+export const page = (businessId: string, asked: Address): Promise<CachedResponse> => {
   const known = OTHER_PAGES.includes(asked.path) || CAR_PAGE.test(asked.path)
   const address = asked.path === '/' ? asked : { path: known ? asked.path : NO_PAGE, q: '', cursor: '' }
-  return readyMade(businessId, `page ${JSON.stringify(address)}`, (business) => write(business, address))
+  return cachedResponse(businessId, `page ${JSON.stringify(address)}`, (business) => write(business, address))
 }
 
 /** The HTML for an address that names no dealer. */
