@@ -34,14 +34,5 @@ export const createTranslator = <Catalogue extends Record<string, Phrases>>(
     ),
   )
   i18n.interpolate = (_i18n, text, values) => fillIn(text, values as PhraseValues)
-  // Finding a phrase is most of what `t` costs, and a list words one for each row.
-  const phrases = new Map(
-    Object.entries(catalogue).flatMap(([area, texts]) =>
-      Object.entries(texts).map(([name, phrase]) => [`${area}.${name}`, phrase]),
-    ),
-  )
-  return (language, key, values = {}) => {
-    const text = phrases.get(key)?.[language]
-    return typeof text === 'string' ? fillIn(text, values) : i18n.t(key, { ...values, locale: language })
-  }
+  return (language, key, values = {}) => i18n.t(key, { ...values, locale: language })
 }
