@@ -38,7 +38,7 @@ test("the public stock shows a car without its plate or anything of the team's",
 
 test('the same answer comes compressed or plain, as the caller accepts', async () => {
   const owner = await server.signUp()
-  const car = await owner.addCar()
+  const car = await owner.addCar({ description: 'One careful owner. '.repeat(60) })
   for (const path of ['/vehicles', `/vehicles/${car.id}`]) {
     const gzipped = await publicOf(owner)(path).set('Accept-Encoding', 'gzip').expect('Content-Encoding', 'gzip')
     const plain = await publicOf(owner)(path).set('Accept-Encoding', 'identity').expect(200)
