@@ -1,11 +1,15 @@
 import type { mongo } from 'mongoose'
 import { SetupError } from '@/config/env.config'
 import { logger } from '@/utils/logger'
+import { toFormat2 } from './format2'
 
 /** Entry n takes stored data from format n + 1 to n + 2. Each must be safe to run again, since a start can be cut short. */
 export type Migration = (database: mongo.Db) => Promise<void>
 
-const MIGRATIONS: Migration[] = []
+const MIGRATIONS: Migration[] = [toFormat2]
+
+/** The format in which this release stores its data. */
+export const LATEST_FORMAT = MIGRATIONS.length + 1
 
 /** Stamps new data with the present format, brings older data up to it, and refuses newer data untouched. */
 export const migrate = async (database: mongo.Db, migrations = MIGRATIONS): Promise<void> => {

@@ -1,0 +1,11 @@
+import type { mongo } from 'mongoose'
+
+/** Each step works on the raw collections, so that later changes to the models do not change what it does. */
+const STEPS: ((database: mongo.Db) => Promise<void>)[] = []
+
+/** Takes stored data from format 1 to format 2. */
+export const toFormat2 = async (database: mongo.Db): Promise<void> => {
+  for (const step of STEPS) {
+    await step(database)
+  }
+}
