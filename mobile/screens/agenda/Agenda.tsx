@@ -8,7 +8,7 @@ import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
-import { mondayOf } from '@/screens/stories/week'
+import { mondayOf } from '@/utils/week'
 import { useIsOwner } from '@/stores/session'
 import AppointmentCard from './AppointmentCard'
 

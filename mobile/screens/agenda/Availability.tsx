@@ -7,7 +7,7 @@ import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useBusinessChange } from '@/hooks/useSettings'
 import { t } from '@/lang/i18n'
-import { shortWeekday, weekOf } from '@/screens/stories/week'
+import { shortWeekday, weekOf } from '@/utils/week'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import OpeningSheet from './OpeningSheet'
 

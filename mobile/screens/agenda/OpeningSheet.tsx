@@ -6,7 +6,7 @@ import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import { shortWeekday, weekOf } from '@/screens/stories/week'
+import { shortWeekday, weekOf } from '@/utils/week'
 import { toast } from '@/utils/toast'
 
 const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slot_minutes: SLOT_MINUTES.usual }

@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
-import StoryRow from '@/screens/stories/StoryRow'
+import StoryRow from '@/screens/stories/rows/StoryRow'
 import AdRow from './AdRow'
 
 type Filter = 'all' | 'published' | 'failed'

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Stack, Text } from '@/components/kit'
 import { colors, radius } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
-import { shortWeekday } from './week'
+import { shortWeekday } from '@/utils/week'
 
 /** A day's name over its number, which is tinted today and filled when chosen. */
 const DayMark = ({ date, chosen }: { date: string; chosen?: boolean }): ReactElement => {

@@ -11,11 +11,11 @@ import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import { toast, toastError } from '@/utils/toast'
 import { summaryOf } from '@/utils/vehicleText'
-import ChannelChips from './ChannelChips'
-import NeedsChannel from './NeedsChannel'
-import ProposalRow, { type Proposal } from './ProposalRow'
-import ProposalSheet from './ProposalSheet'
-import ScheduleFooter from './ScheduleFooter'
+import ChannelChips from '../form/ChannelChips'
+import NeedsChannel from '../form/NeedsChannel'
+import SuggestionRow, { type Proposal } from './SuggestionRow'
+import SuggestionSheet from './SuggestionSheet'
+import ScheduleFooter from '../form/ScheduleFooter'
 import UsualTimes from './UsualTimes'
 
 const withCar = (proposal: Proposal, car: Vehicle): Proposal => ({
@@ -89,7 +89,7 @@ const FillWeek = (): ReactElement => {
       <Section key={date} title={format.day(date)}>
         <Card flush>
           {ofDay.map((proposal) => (
-            <ProposalRow
+            <SuggestionRow
               key={proposal.scheduled_at}
               proposal={proposal}
               twice={ofDay.some(
@@ -137,7 +137,7 @@ const FillWeek = (): ReactElement => {
         </QueryView>
       )}
       {shown && channel && !swapping && (
-        <ProposalSheet
+        <SuggestionSheet
           proposal={shown}
           week={kept}
           channelId={channel.id}

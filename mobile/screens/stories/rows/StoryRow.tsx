@@ -6,8 +6,8 @@ import { Card, Picture, Pill, Row, Stack, Text, Touchable } from '@/components/k
 import { space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import StoryActions from './StoryActions'
-import { factsOf, failureOf, needsFixing, storyStatus } from './storyStatus'
+import StoryActions from '../story/StoryActions'
+import { factsOf, failureOf, needsFixing, storyStatus } from '../story/storyStatus'
 
 interface Props {
   story: Story

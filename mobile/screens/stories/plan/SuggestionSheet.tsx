@@ -4,8 +4,8 @@ import { Button, IconButton, Row } from '@/components/kit'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import PreviewSheet from './PreviewSheet'
-import type { Proposal } from './ProposalRow'
+import PreviewSheet from '../design/PreviewSheet'
+import type { Proposal } from './SuggestionRow'
 
 interface Props {
   proposal: Proposal
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Leafs through the proposed week as its audience will see it. */
-const ProposalSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: Props): ReactElement => {
+const SuggestionSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: Props): ReactElement => {
   const { vehicle, template, scheduled_at } = proposal
   const preview = useRead(storyApi.preview, {
     body: { vehicle_id: vehicle.id, channel_id: channelId, design: { template } },
@@ -55,4 +55,4 @@ const ProposalSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: Pr
   )
 }
 
-export default ProposalSheet
+export default SuggestionSheet

@@ -4,7 +4,7 @@ import { Banner, Card, Grid, Icon, type IconName, Picture, Pill, Row, Section, S
 import VehicleRow from '@/components/VehicleRow'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import { STORY_EDGE, STORY_SHAPE } from './ArtworkPreview'
+import { STORY_EDGE, STORY_SHAPE } from '../design/ArtworkPreview'
 import { failureOf, isRetrying, storyStatus } from './storyStatus'
 
 const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {

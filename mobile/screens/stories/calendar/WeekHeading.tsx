@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Button, IconButton, Row, Stack, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import { capitalized } from './week'
+import { capitalized } from '@/utils/week'
 
 /** The month and the zone of the week in view, and the way to another. */
 const WeekHeading = ({

@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** A proposed Story and the reason for it. A tap shows its artwork. */
-const ProposalRow = ({
+const SuggestionRow = ({
   proposal: { vehicle, scheduled_at, reason, dropped },
   twice,
   onShow,
@@ -76,4 +76,4 @@ const styles = StyleSheet.create({
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, paddingRight: 0 },
 })
 
-export default ProposalRow
+export default SuggestionRow

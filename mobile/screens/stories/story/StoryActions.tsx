@@ -8,7 +8,7 @@ import ReconnectButton from '@/screens/channels/ReconnectButton'
 import * as ByHandService from '@/services/ByHandService'
 import { serverNow } from '@/stores/clock'
 import { toast } from '@/utils/toast'
-import NewTimeSheet from './NewTimeSheet'
+import NewTimeSheet from '../time/NewTimeSheet'
 
 /** What a Story waits for someone to do: post it by hand, or deal with its failure. */
 const StoryActions = ({ story }: { story: Story }): ReactElement => {

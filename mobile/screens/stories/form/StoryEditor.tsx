@@ -13,11 +13,11 @@ import { openTab } from '@/navigation/navigate'
 import type { Navigation } from '@/navigation/types'
 import { toast } from '@/utils/toast'
 import ChannelChips from './ChannelChips'
-import DesignPanel from './DesignPanel'
+import DesignPanel from '../design/DesignPanel'
 import NeedsChannel from './NeedsChannel'
 import ScheduleFooter from './ScheduleFooter'
-import TimeNotes from './TimeNotes'
-import WhenSection from './WhenSection'
+import TimeNotes from '../time/TimeNotes'
+import WhenSection from '../time/WhenSection'
 
 interface Props {
   vehicle: Vehicle

@@ -7,8 +7,8 @@ import { colors, radius, sizes, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import DayMark from './DayMark'
-import { factsOf, needsFixing, storyStatus } from './storyStatus'
-import { weekOf } from './week'
+import { factsOf, needsFixing, storyStatus } from '../story/storyStatus'
+import { weekOf } from '@/utils/week'
 import type { WeekProps } from './WeekStrip'
 
 /** Leaves off the artwork's top and bottom, which hold no text. */

@@ -6,8 +6,8 @@ import { colors, radius, space, type Tone } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import DayMark from './DayMark'
-import { storyStatus } from './storyStatus'
-import { weekOf } from './week'
+import { storyStatus } from '../story/storyStatus'
+import { weekOf } from '@/utils/week'
 import WeekHeading from './WeekHeading'
 
 const MOST_MARKS = 4

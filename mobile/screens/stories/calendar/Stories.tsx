@@ -10,7 +10,7 @@ import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import ChannelBanner from '@/screens/channels/ChannelBanner'
 import { confirm } from '@/utils/confirm'
-import StoryRow from './StoryRow'
+import StoryRow from '../rows/StoryRow'
 import StoryWeek from './StoryWeek'
 
 /** The Stories tab: the week, or the failures that wait for someone, under any trouble with a channel. */

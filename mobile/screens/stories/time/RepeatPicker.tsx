@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useBusiness } from '@/stores/session'
 import TimeChips from './TimeChips'
-import { shortWeekday, weekOf } from './week'
+import { shortWeekday, weekOf } from '@/utils/week'
 
 const MOST_TIMES = 24
 

@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useBusiness, useIsOwner, useSession } from '@/stores/session'
 import { toastError } from '@/utils/toast'
-import TimeChips from './TimeChips'
+import TimeChips from '../time/TimeChips'
 
 const COMMON_TIMES = ['09:00', '12:00', '18:00']
 const MOST_TIMES = 8
