@@ -104,11 +104,11 @@ const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
 
   return {
     status: async () => quote(read(await call('GET', '/status'), account).account ?? '') || null,
-    send: async (shelf, id, parcel) =>
-      read(await call('PUT', `/${shelf}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
-    find: async (shelf, id) => {
-      const response = await call('GET', `/${shelf}/${id}`)
-      if (shelf === 'messages' && NO_SUCH_ROUTE.includes(response.status)) {
+    send: async (resource, id, parcel) =>
+      read(await call('PUT', `/${resource}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
+    find: async (resource, id) => {
+      const response = await call('GET', `/${resource}/${id}`)
+      if (resource === 'messages' && NO_SUCH_ROUTE.includes(response.status)) {
         throw new ChannelFault('unsupported', { key: 'channels.cannot_say' })
       }
       return response.status === 404 ? null : read(response, receipt).external_id.slice(0, LONGEST_TEXT)

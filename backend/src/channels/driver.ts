@@ -1,13 +1,13 @@
 import type { Wording } from '@/lang/i18n'
 
 /** What goes out, by the connector protocol's name for it. */
-export interface Parcels {
+export interface Bodies {
   stories: { image_url: string; link: string | null; caption: string }
   listings: { vehicle: object; image_urls: string[]; link: string | null }
   messages: { to: string; body: string; image_url?: string }
 }
 
-export type Shelf = keyof Parcels
+export type Resource = keyof Bodies
 
 /** A person has to do it. */
 export const BY_HAND = Symbol('by hand')
@@ -31,9 +31,9 @@ export interface Driver {
   /** The name of the account, where there is one. */
   status: () => Promise<string | null>
   /** Gives the provider's id for what was sent. */
-  send: <Name extends Shelf>(shelf: Name, id: string, parcel: Parcels[Name]) => Promise<string | typeof BY_HAND>
+  send: <Name extends Resource>(resource: Name, id: string, parcel: Bodies[Name]) => Promise<string | typeof BY_HAND>
   /** Gives the provider's id for what is live, else null. */
-  find: (shelf: Shelf, id: string) => Promise<string | null>
+  find: (resource: Resource, id: string) => Promise<string | null>
   /** Takes an ad down, if it is still up. */
   remove: (id: string) => Promise<null | typeof BY_HAND>
 }

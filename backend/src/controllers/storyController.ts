@@ -1,6 +1,6 @@
 import type { storyApi } from '@forecourt/contract'
 import * as ArtworkService from '@/services/stories/ArtworkService'
-import * as OutcomeService from '@/services/stories/OutcomeService'
+import * as StoryActionService from '@/services/stories/StoryActionService'
 import * as RestoreService from '@/services/stories/RestoreService'
 import * as ScheduleService from '@/services/stories/ScheduleService'
 import * as StoryService from '@/services/stories/StoryService'
@@ -27,17 +27,17 @@ export const change: Handler<typeof storyApi.change> = ({ caller, params, body }
   ScheduleService.change(caller, params.id, body)
 
 export const cancel: Handler<typeof storyApi.cancel> = ({ caller, params, body, commit }) =>
-  OutcomeService.cancel(caller, params.id, body, commit)
+  StoryActionService.cancel(caller, params.id, body, commit)
 
 export const retry: Handler<typeof storyApi.retry> = ({ caller, params, body }) =>
-  OutcomeService.retry(caller, params.id, body)
+  StoryActionService.retry(caller, params.id, body)
 
 export const confirm: Handler<typeof storyApi.confirm> = ({ caller, params }) =>
-  OutcomeService.confirm(caller, params.id)
+  StoryActionService.confirm(caller, params.id)
 
 export const dismiss: Handler<typeof storyApi.dismiss> = ({ caller, params }) =>
-  OutcomeService.dismiss(caller, params.id)
+  StoryActionService.dismiss(caller, params.id)
 
-export const dismissAll: Handler<typeof storyApi.dismissAll> = ({ caller }) => OutcomeService.dismissAll(caller)
+export const dismissAll: Handler<typeof storyApi.dismissAll> = ({ caller }) => StoryActionService.dismissAll(caller)
 
 export const restore: Handler<typeof storyApi.restore> = ({ caller, body }) => RestoreService.restore(caller, body)

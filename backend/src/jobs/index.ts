@@ -14,7 +14,7 @@ import * as HandoverService from '@/services/leads/HandoverService'
 import * as ReminderService from '@/services/leads/ReminderService'
 import * as MediaService from '@/services/media/MediaService'
 import * as OutgoingService from '@/services/messages/OutgoingService'
-import * as PublishingService from '@/services/publications/PublishingService'
+import * as adJob from '@/services/publications/adJob'
 import * as pictures from '@/services/stories/pictures'
 import * as PostingService from '@/services/stories/PostingService'
 import { createWorker } from './runner'
@@ -31,7 +31,7 @@ const workers = [
     model: Publication,
     concurrency: 64,
     lane: { field: 'channel_id', concurrency: 8 },
-    run: PublishingService.run,
+    run: adJob.run,
   }),
   createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
   createWorker({ model: Lead, concurrency: 4, run: ReminderService.remind }),

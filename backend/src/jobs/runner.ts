@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { after } from '@forecourt/rules'
 import type { Model, QueryFilter } from 'mongoose'
-import { HAS_JOB, type JobRow } from '@/models/fields'
+import { HAS_JOB, type JobRow, stillLeased } from '@/models/fields'
 import { now } from '@/utils/clock'
 import { logFault } from '@/utils/logger'
 
@@ -27,9 +27,6 @@ export interface Worker {
   /** Runs what is due until nothing is; says whether there was anything. */
   drain: () => Promise<boolean>
 }
-
-/** Matches a row only while the lease under which it was read still holds. */
-export const stillLeased = (row: JobRow): { _id: string; lease: string | null } => ({ _id: row._id, lease: row.lease })
 
 /** Runs the rows of one model as they fall due, each on one node at a time. */
 export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run }: Job<Row>): Worker => {

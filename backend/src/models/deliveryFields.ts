@@ -26,7 +26,7 @@ export interface DeliveryRow extends JobRow, Pick<BusinessOwned, 'business_id'> 
   error: Wording | null
   error_code: FailureCode | null
   /** Raised by a change that its job must not send past or write over, such as a cancel. */
-  edition: number
+  revision: number
 }
 
 const zero = { type: Number, default: 0 }
@@ -39,7 +39,7 @@ export const deliveryFields = {
   tries: zero,
   error: whole,
   error_code: nullString,
-  edition: zero,
+  revision: zero,
 }
 
 /** The fields of a row that starts its tries anew. */

@@ -48,6 +48,9 @@ export const jobFields = { run_at: nullDate, lease: nullString, leased_until: nu
 /** Matches every row that has a job waiting. */
 export const HAS_JOB = { $gte: new Date(0) }
 
+/** Matches a row only while the lease under which it was read still holds. */
+export const stillLeased = (row: JobRow): { _id: string; lease: string | null } => ({ _id: row._id, lease: row.lease })
+
 /** Gives a model with `jobFields` the index that the runner reads. */
 export const indexJobs = (schema: Pick<Schema, 'index'>): void => {
   schema.index({ run_at: 1 }, { partialFilterExpression: { run_at: HAS_JOB } })

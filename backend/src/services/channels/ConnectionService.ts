@@ -4,7 +4,6 @@ import { ChannelFault, driverOf, orFault } from '@/channels'
 import { addressFault } from '@/channels/addressGuard'
 import type { ChannelRow, Connection } from '@/models/Channel'
 import type { Caller } from '@/services/core/scope'
-import * as DoubtService from '@/services/stories/DoubtService'
 import { forbidden, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { newToken, seal } from '@/utils/secrets'
@@ -71,23 +70,17 @@ export const connect = async (caller: Caller, id: string, wish: Wish, commit: Co
   })
 }
 
-/** Disconnects a channel and forgets its secret. A Story whose last try proves live is posted first, and so is not among those stopped. */
-export const disconnect = async (caller: Caller, id: string, commit: Commit): Promise<ChannelView> => {
-  await DoubtService.askBeforeStopping(await ChannelService.find(caller.business._id, id), { state: 'scheduled' })
-  return commit(async () => {
-    const before = await ChannelService.find(caller.business._id, id)
-    const state = before.state === 'unavailable' ? before.state : 'disconnected'
-    return ChannelService.present(
-      caller,
-      await saveChannel(before, {
-        state,
-        connection: null,
-        external_account: null,
-        last_error: null,
-        checked_at: null,
-      }),
-    )
+/** Disconnects a channel and forgets its secret. */
+export const disconnect = async (caller: Caller, id: string): Promise<ChannelView> => {
+  const before = await ChannelService.find(caller.business._id, id)
+  const channel = await saveChannel(before, {
+    state: before.state === 'unavailable' ? 'unavailable' : 'disconnected',
+    connection: null,
+    external_account: null,
+    last_error: null,
+    checked_at: null,
   })
+  return ChannelService.present(caller, channel)
 }
 
 /** Asks a channel's provider whether it works, and gives the write that records the answer. Only a denial puts it in error. */

@@ -1,18 +1,18 @@
 import { nextRetryAt } from '@forecourt/rules'
 import type { Model } from 'mongoose'
-import { BY_HAND, ChannelFault, type Driver, driverOf, orFault, type Parcels, type Shelf } from '@/channels'
-import { stillLeased } from '@/jobs/runner'
+import { BY_HAND, ChannelFault, type Driver, driverOf, orFault, type Bodies, type Resource } from '@/channels'
 import type { Wording } from '@/lang/i18n'
 import type { ChannelRow, Connection } from '@/models/Channel'
 import { type DeliveryRow, type Failure, FRESH_START } from '@/models/deliveryFields'
+import { stillLeased } from '@/models/fields'
 import { now } from '@/utils/clock'
 import * as ChannelService from './ChannelService'
 import { loseAccess } from './channelWrites'
-import { ask, type Look, nextLook, wayBack } from './doubt'
+import { ask, type Recheck, nextRecheck, connectionTo } from './attempts'
 
 type Setback =
   | { kind: 'retry'; progress: { tries: number; error: Wording; run_at: Date; unanswered?: boolean } }
-  | { kind: 'failed'; progress: Failure & Look }
+  | { kind: 'failed'; progress: Failure & Recheck }
 
 /** What came of a try. `progress` is what the row's job then writes, beside its own state. */
 export type Outcome =
@@ -22,19 +22,19 @@ export type Outcome =
   /** Write nothing: the row's next job is set already, as by a change that came before anything was sent. */
   | { kind: 'nothing' }
 
-export interface Delivery<Row, Name extends Shelf> {
+export interface Delivery<Row, Name extends Resource> {
   model: Model<Row>
   row: Row
   channel: ChannelRow
-  shelf: Name
+  resource: Name
   /** Called just before sending, so that nothing stale goes out. `marks` are written with the record of the attempt. */
-  prepare: (through: Connection) => Promise<{ parcel: Parcels[Name]; marks?: Partial<Row> }>
+  prepare: (through: Connection) => Promise<{ parcel: Bodies[Name]; marks?: Partial<Row> }>
 }
 
 /** Matches a row only while nothing has overtaken the job that read it. */
-export const unchanged = (row: DeliveryRow): { _id: string; lease: string | null; edition: number } => ({
+export const unchanged = (row: DeliveryRow): { _id: string; lease: string | null; revision: number } => ({
   ...stillLeased(row),
-  edition: row.edition,
+  revision: row.revision,
 })
 
 const done = (external_id: string | null, sent_through: Connection | null): Outcome => ({
@@ -62,12 +62,12 @@ const setback = async (
 }
 
 /** Settles the doubt about an earlier attempt. Null means that it is safe to send. */
-const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf): Promise<Outcome | null> => {
+const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, resource: Resource): Promise<Outcome | null> => {
   if (!row.sent_through) {
     return null
   }
-  let through = wayBack(row.sent_through, channel)
-  let answer = await ask(row, channel, shelf)
+  let through = connectionTo(row.sent_through, channel)
+  let answer = await ask(row, channel, resource)
   // A provider that the channel has left may never answer again. Once that is plain, its successor speaks for it.
   if (
     answer instanceof ChannelFault &&
@@ -76,7 +76,7 @@ const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf):
     (answer.kind !== 'passing' || !nextRetryAt(row.tries + 1, now()))
   ) {
     through = channel.connection
-    answer = await orFault(driverOf(through).find(shelf, row._id))
+    answer = await orFault(driverOf(through).find(resource, row._id))
   }
   if (!(answer instanceof ChannelFault)) {
     return answer === null ? null : done(answer, through)
@@ -88,7 +88,7 @@ const settleDoubt = async (row: DeliveryRow, channel: ChannelRow, shelf: Shelf):
   const outcome = await setback(row, channel, through, answer)
   return outcome.kind === 'retry'
     ? outcome
-    : { ...outcome, progress: { ...outcome.progress, ...nextLook({ ...row, tries: 0 }, answer) } }
+    : { ...outcome, progress: { ...outcome.progress, ...nextRecheck({ ...row, tries: 0 }, answer) } }
 }
 
 /** Makes a call, and says where it went. When it fails at an ad's former address and the channel's present one has that ad, the provider has only moved. */
@@ -111,7 +111,7 @@ const reach = async <Answer>(
 const afterFault = async (
   tried: DeliveryRow,
   channel: ChannelRow,
-  shelf: Shelf,
+  resource: Resource,
   through: Connection,
   fault: ChannelFault,
 ): Promise<Outcome> => {
@@ -121,31 +121,32 @@ const afterFault = async (
     return { ...outcome, progress: { ...outcome.progress, unanswered } }
   }
   const row = { ...tried, sent_through: through, unanswered, tries: 0 }
-  const lastWord = fault.kind === 'denied' ? fault : await ask(row, channel, shelf)
+  const lastWord = fault.kind === 'denied' ? fault : await ask(row, channel, resource)
   return typeof lastWord === 'string'
     ? done(lastWord, through)
-    : { ...outcome, progress: { ...outcome.progress, unanswered, ...nextLook(row, lastWord) } }
+    : { ...outcome, progress: { ...outcome.progress, unanswered, ...nextRecheck(row, lastWord) } }
 }
 
 /**
  * One try at sending a Story, an ad or a message, from its job. Never twice: the attempt is recorded before it is sent,
  * and after one whose outcome is unknown the provider is asked first. A row that is known to be live is sent again as an update.
  */
-export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({
+export const deliver = async <Row extends DeliveryRow, Name extends Resource>({
   model,
   row,
   channel,
-  shelf,
+  resource,
   prepare,
 }: Delivery<Row, Name>): Promise<Outcome> => {
-  const settled = await settleDoubt(row, channel, shelf)
+  const settled = await settleDoubt(row, channel, resource)
   if (settled) {
     return settled
   }
   if (channel.state !== 'connected' || !channel.connection) {
     return failed(ChannelService.outageOf(channel))
   }
-  const sent_through = row.external_id && row.sent_through ? wayBack(row.sent_through, channel) : channel.connection
+  const sent_through =
+    row.external_id && row.sent_through ? connectionTo(row.sent_through, channel) : channel.connection
   const { parcel, marks } = await prepare(sent_through)
   const { matchedCount } = await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), {
     ...marks,
@@ -156,25 +157,27 @@ export const deliver = async <Row extends DeliveryRow, Name extends Shelf>({
     return { kind: 'nothing' }
   }
 
-  const [answer, through] = await reach(row._id, channel, sent_through, (driver) => driver.send(shelf, row._id, parcel))
+  const [answer, through] = await reach(row._id, channel, sent_through, (driver) =>
+    driver.send(resource, row._id, parcel),
+  )
   if (answer instanceof ChannelFault) {
-    return afterFault(row, channel, shelf, through, answer)
+    return afterFault(row, channel, resource, through, answer)
   }
   return answer === BY_HAND ? byHand() : done(answer, through)
 }
 
 /** The job of a row that has failed: it sends nothing, and is `done` if its last attempt proves live. */
-export const lookAgain = async <Row extends DeliveryRow>({
+export const recheck = async <Row extends DeliveryRow>({
   model,
   row,
   channel,
-  shelf,
-}: Omit<Delivery<Row, Shelf>, 'prepare'>): Promise<Outcome> => {
-  const answer = await ask(row, channel, shelf)
+  resource,
+}: Omit<Delivery<Row, Resource>, 'prepare'>): Promise<Outcome> => {
+  const answer = await ask(row, channel, resource)
   if (typeof answer === 'string') {
     return done(answer, row.sent_through)
   }
-  await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), nextLook(row, answer))
+  await (model as unknown as Model<DeliveryRow>).updateOne(unchanged(row), nextRecheck(row, answer))
   return { kind: 'nothing' }
 }
 
@@ -184,7 +187,7 @@ export const withdraw = async (row: DeliveryRow, channel: ChannelRow): Promise<O
   if (!row.sent_through) {
     return gone
   }
-  const [answer, through] = await reach(row._id, channel, wayBack(row.sent_through, channel), (driver) =>
+  const [answer, through] = await reach(row._id, channel, connectionTo(row.sent_through, channel), (driver) =>
     driver.remove(row._id),
   )
   if (!(answer instanceof ChannelFault)) {

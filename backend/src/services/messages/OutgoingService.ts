@@ -52,11 +52,11 @@ export const deliver = async (row: MessageRow): Promise<void> => {
     model: Message,
     row,
     channel: await ChannelService.ofKind(row.business_id, 'messaging'),
-    shelf: 'messages',
+    resource: 'messages',
   } as const
   const parcel = { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined }
   const outcome = await (row.state === 'failed'
-    ? DeliveryService.lookAgain(delivery)
+    ? DeliveryService.recheck(delivery)
     : DeliveryService.deliver({ ...delivery, prepare: async () => ({ parcel }) }))
   if (outcome.kind !== 'nothing') {
     // A sent message has no more use for the secret.
@@ -83,7 +83,7 @@ export const retry = async (caller: Caller, id: string): Promise<MessageView> =>
   const change = {
     ...FRESH_START,
     unanswered: false,
-    edition: row.edition + 1,
+    revision: row.revision + 1,
     ...(await queued({ _id: row.conversation_id, business_id: row.business_id })),
   }
   await Message.updateOne({ _id: id }, change)

@@ -83,7 +83,7 @@ const publishOn = async (
     // It is up at a provider that the channel has left, so it makes way for one at the present provider.
     await adWrites.takeDown(standing)
   } else if (standing) {
-    return standing.state === 'failed' ? adWrites.setGoing(standing) : standing
+    return standing.state === 'failed' ? adWrites.enqueue(standing) : standing
   }
   const ad = (
     await Publication.create({
@@ -130,7 +130,7 @@ export const retry = async (caller: Caller, id: string): Promise<PublicationView
   if (!ad.removing) {
     ChannelService.requireConnected(await ChannelService.find(ad.business_id, ad.channel_id))
   }
-  return presentOne(caller, await adWrites.setGoing(ad))
+  return presentOne(caller, await adWrites.enqueue(ad))
 }
 
 /** A member has put an ad up by hand or taken it down, which is also the way out of a removal that keeps failing. */

@@ -27,10 +27,10 @@ export const saveAd = async (before: PublicationRow, change: Partial<Publication
 
 /** Writes a change that overtakes whatever the ad's job is doing. */
 export const overtake = (ad: PublicationRow, change: Partial<PublicationRow>): Promise<PublicationRow> =>
-  saveAd(ad, { ...change, edition: ad.edition + 1 })
+  saveAd(ad, { ...change, revision: ad.revision + 1 })
 
 /** Has an ad's job run now, with all its tries before it. */
-export const setGoing = (ad: PublicationRow, change: Partial<PublicationRow> = {}): Promise<PublicationRow> =>
+export const enqueue = (ad: PublicationRow, change: Partial<PublicationRow> = {}): Promise<PublicationRow> =>
   overtake(ad, {
     ...FRESH_START,
     state: ad.state === 'published' ? 'published' : 'queued',
@@ -43,6 +43,6 @@ export const setGoing = (ad: PublicationRow, change: Partial<PublicationRow> = {
 export const takeDown = (ad: PublicationRow): Promise<PublicationRow> => {
   const mode = ad.sent_through?.mode
   return mode === 'connector' || (mode === 'manual' && ad.state === 'published')
-    ? setGoing(ad, { removing: true })
+    ? enqueue(ad, { removing: true })
     : overtake(ad, REMOVED)
 }

@@ -1,6 +1,6 @@
 import { DEFAULT_STORY_DESIGN } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
-import type { Parcels } from '@/channels'
+import type { Bodies } from '@/channels'
 import type { BusinessRow } from '@/models/Business'
 import type { Connection } from '@/models/Channel'
 import type { VehicleRow } from '@/models/Vehicle'
@@ -8,7 +8,7 @@ import { type Content, contentOf } from '@/services/stories/content'
 import * as ShowroomService from '@/services/storefront/ShowroomService'
 
 /** A car as a connector gets it: what the storefront shows and no more, with the units of its price and mileage. */
-export const listingOf = (business: BusinessRow, car: VehicleRow): Parcels['listings'] => {
+export const listingOf = (business: BusinessRow, car: VehicleRow): Bodies['listings'] => {
   const { photos, storefront_url, ...facts } = ShowroomService.presentVehicle(business, car)
   const vehicle = {
     ...facts,

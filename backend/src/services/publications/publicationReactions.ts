@@ -5,10 +5,10 @@ import Publication, { type PublicationRow } from '@/models/Publication'
 import type { VehicleRow } from '@/models/Vehicle'
 import { naming, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { IN_DOUBT } from '@/services/channels/doubt'
+import { UNCONFIRMED } from '@/services/channels/attempts'
 import type { Reactions } from '@/services/core/reactions'
 import { now } from '@/utils/clock'
-import { announceAd, overtake, REMOVED, setGoing, takeDown } from './adWrites'
+import { announceAd, overtake, REMOVED, enqueue, takeDown } from './adWrites'
 import { listingOf } from './listing'
 import * as PublicationService from './PublicationService'
 
@@ -22,7 +22,7 @@ const takeAllDown = async ({ _id, business_id }: VehicleRow): Promise<void> => {
 const bringUpToDate = async (ad: PublicationRow, before: VehicleRow, car: VehicleRow): Promise<void> => {
   const mode = ad.sent_through?.mode
   if (mode === 'connector' && ad.external_id) {
-    await setGoing(ad, { outdated: true })
+    await enqueue(ad, { outdated: true })
   } else if (mode === 'connector' || !mode) {
     await overtake(ad, { outdated: true })
   } else if (mode === 'manual' && ad.state === 'published' && before.price_cents !== car.price_cents) {
@@ -47,7 +47,7 @@ const changeAll = async (
   const these = { business_id, channel_id: _id, ...filter }
   const first = await Publication.findOne(these).lean()
   if (first) {
-    await Publication.updateMany(these, { $set: { ...change, updated_at: now() }, $inc: { edition: 1 } })
+    await Publication.updateMany(these, { $set: { ...change, updated_at: now() }, $inc: { revision: 1 } })
     await announceAd({ ...first, ...change })
   }
 }
@@ -87,7 +87,7 @@ const publicationReactions: Reactions = {
       })
     }
     // An attempt that the outage left in doubt may be live. Its provider is asked now, and again once the channel is back.
-    await changeAll(channel, { state: 'failed', removing: false, ...IN_DOUBT }, { tries: 0, run_at: now() })
+    await changeAll(channel, { state: 'failed', removing: false, ...UNCONFIRMED }, { tries: 0, run_at: now() })
   },
 
   memberRemoved: (_caller, { _id, business_id }, successor) =>

@@ -7,18 +7,18 @@ import Vehicle from '@/models/Vehicle'
 import { alertTogether, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { deliver, unchanged } from '@/services/channels/DeliveryService'
-import { inDoubt, type Look, nextLook } from '@/services/channels/doubt'
+import { isUnconfirmed, type Recheck, nextRecheck } from '@/services/channels/attempts'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
 import { contentOf } from './content'
-import { askIfLive, recordLive, settle } from './DoubtService'
+import { askIfLive, recordLive, settle } from './RecheckService'
 import { keep, pictureUrl, readKept } from './pictures'
 import * as StoryService from './StoryService'
 import { announceState, failAll, findAll, noting, readyingTime } from './storyWrites'
 
 /** Fixes what a Story shows, from its car and its business as they are stored this instant. A scheduled Story's car has a photo. */
-export const fixContent = async (
+export const freezeContent = async (
   story: StoryRow,
   connection: Connection | null,
 ): Promise<{ sent: NonNullable<StoryRow['sent']> }> => {
@@ -36,7 +36,7 @@ export const fixContent = async (
 const fail = (
   story: StoryRow,
   channel: ChannelRow,
-  { error, error_code, ...look }: Failure & Look,
+  { error, error_code, ...look }: Failure & Recheck,
   alike = async (): Promise<StoryRow[]> => [],
 ): Promise<void> =>
   transact(story.business_id, async () => {
@@ -74,26 +74,31 @@ const miss = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   }
   const posting = postingOf(story, channel)
   const error = { key: posting === 'byHand' ? 'stories.unconfirmed' : 'stories.too_late' } as const
-  await fail(story, channel, { error_code: 'missed', error, ...nextLook({ ...story, tries: 0 }, answer) }, async () => {
-    const overdue = await findAll({
-      business_id: story.business_id,
-      state: 'scheduled',
-      dismissed: false,
-      scheduled_at: { $lt: now() },
-      channel_id: channel._id,
-    })
-    return overdue.filter(
-      (other) =>
-        other._id !== story._id &&
-        !inDoubt(other) &&
-        postingOf(other, channel) === posting &&
-        isStoryMissed(other.scheduled_at, now(), posting),
-    )
-  })
+  await fail(
+    story,
+    channel,
+    { error_code: 'missed', error, ...nextRecheck({ ...story, tries: 0 }, answer) },
+    async () => {
+      const overdue = await findAll({
+        business_id: story.business_id,
+        state: 'scheduled',
+        dismissed: false,
+        scheduled_at: { $lt: now() },
+        channel_id: channel._id,
+      })
+      return overdue.filter(
+        (other) =>
+          other._id !== story._id &&
+          !isUnconfirmed(other) &&
+          postingOf(other, channel) === posting &&
+          isStoryMissed(other.scheduled_at, now(), posting),
+      )
+    },
+  )
 }
 
 const handOver = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
-  const { picture_key, link, caption } = (await fixContent(story, channel.connection)).sent
+  const { picture_key, link, caption } = (await freezeContent(story, channel.connection)).sent
   const attachments = [{ filename: 'story.jpg', content: await readKept(picture_key, 'full') }]
   await transact(story.business_id, async () => {
     const $set = { reminded: true, tries: 0, error: null, run_at: after(story.scheduled_at, STORY_GRACE.byHand) }
@@ -118,9 +123,9 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
     model: Story,
     row: story,
     channel,
-    shelf: 'stories',
+    resource: 'stories',
     prepare: async (through) => {
-      const marks = await fixContent(story, through)
+      const marks = await freezeContent(story, through)
       const { picture_key, ...words } = marks.sent
       return { parcel: { image_url: pictureUrl(picture_key), ...words }, marks }
     },
@@ -148,7 +153,7 @@ const getReady = async (story: StoryRow, channel: ChannelRow): Promise<void> => 
   await askIfLive(story, channel)
   const soon = now() >= readyingTime(story.scheduled_at)
   if (soon) {
-    await fixContent(story, channel.connection)
+    await freezeContent(story, channel.connection)
   }
   await Story.updateOne(unchanged(story), { run_at: soon ? story.scheduled_at : readyingTime(story.scheduled_at) })
 }

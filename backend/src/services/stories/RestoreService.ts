@@ -9,7 +9,7 @@ import { conflict, found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { readyChannel, requireFree, requireTime, takenSlots } from './checks'
 import * as StoryService from './StoryService'
-import { announceAll, failAll, findAll, type Move, NO_PHOTO, setGoing } from './storyWrites'
+import { announceAll, failAll, findAll, type Move, NO_PHOTO, enqueue } from './storyWrites'
 
 const isAhead = ({ scheduled_at }: StoryRow): boolean => storyTimeFault(scheduled_at, now()) === null
 
@@ -26,7 +26,7 @@ export const restoreAhead = async (
     ahead.filter(({ _id }) => replaced.has(_id)),
     'failed',
   )
-  await setGoing(
+  await enqueue(
     ahead.filter(({ _id }) => !replaced.has(_id)).map((story) => ({ story, at: story.scheduled_at })),
     'restored',
     why,
@@ -91,7 +91,7 @@ export const restore = async (
     channel,
     moves.map(({ story, at }) => ({ ...story, scheduled_at: at })),
   )
-  await setGoing(moves, 'restored', why)
+  await enqueue(moves, 'restored', why)
 
   const late = [...left.values()].filter((story) => !isAhead(story)).slice(0, STORY_LIMITS.series)
   return { restored: restored + moves.length, too_late: await offerTimes(caller, channel, late) }

@@ -27,7 +27,7 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { dateRefusal, readyChannel, redesign, requireFree, requireShowable, requireState, requireTime } from './checks'
 import * as StoryService from './StoryService'
-import { announceAll, findAll, type Move, noting, OPEN, readyingTime, setGoing } from './storyWrites'
+import { announceAll, findAll, type Move, noting, OPEN, readyingTime, enqueue } from './storyWrites'
 
 type NewStory = BodyOf<typeof storyApi.create>
 type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'> & { wall_clock?: WallClock }
@@ -139,7 +139,7 @@ const move = async (caller: Caller, story: StoryRow, to: Date, all: StoryRow[]):
     await ChannelService.find(story.business_id, story.channel_id),
     moves.map(({ story: one, at }) => ({ ...one, scheduled_at: at })),
   )
-  await setGoing(moves, 'moved', (at) => ({
+  await enqueue(moves, 'moved', (at) => ({
     key: 'stories.moved_by',
     values: { name: caller.member.name, when: { instant: at } },
   }))

@@ -4,11 +4,11 @@ import Story from '@/models/Story'
 import type { VehicleRow } from '@/models/Vehicle'
 import { alert } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { IN_DOUBT } from '@/services/channels/doubt'
+import { UNCONFIRMED } from '@/services/channels/attempts'
 import type { Reactions } from '@/services/core/reactions'
 import { now } from '@/utils/clock'
 import * as RestoreService from './RestoreService'
-import { cancelAll, failAll, findAll, NO_PHOTO, OPEN, setGoing } from './storyWrites'
+import { cancelAll, failAll, findAll, NO_PHOTO, OPEN, enqueue } from './storyWrites'
 
 const ofCar = ({ _id, business_id }: VehicleRow): { business_id: string; vehicle_id: string } => ({
   business_id,
@@ -56,7 +56,10 @@ const storyReactions: Reactions = {
     const onIt = { business_id: channel.business_id, channel_id: channel._id }
     await (channel.state === 'connected'
       ? // The provider may answer again about the attempts that the outage left in doubt.
-        Story.updateMany({ ...onIt, state: { $in: ['failed', 'cancelled'] }, ...IN_DOUBT }, { tries: 0, run_at: now() })
+        Story.updateMany(
+          { ...onIt, state: { $in: ['failed', 'cancelled'] }, ...UNCONFIRMED },
+          { tries: 0, run_at: now() },
+        )
       : failAll(await findAll({ ...onIt, state: 'scheduled' }), ChannelService.outageOf(channel)))
   },
 
@@ -68,7 +71,7 @@ const storyReactions: Reactions = {
       const wall_clock = askedWallClock(story.scheduled_at, story.wall_clock, zoneBefore)
       return { story, at: instantAt(wall_clock, time_zone), wall_clock }
     })
-    await setGoing(
+    await enqueue(
       moves.filter(({ story }) => story.state === 'scheduled'),
       'moved',
       () => ({ key: 'stories.zone_changed' }),

@@ -4,11 +4,11 @@ import type { Wording } from '@/lang/i18n'
 import { type Failure, FRESH_START } from '@/models/deliveryFields'
 import Story, { type StoryEvent, type StoryRow } from '@/models/Story'
 import { emit } from '@/realtime/events'
-import { IN_DOUBT, inDoubt } from '@/services/channels/doubt'
+import { UNCONFIRMED, isUnconfirmed } from '@/services/channels/attempts'
 import { now } from '@/utils/clock'
 
 const HISTORY_KEPT = 50
-const RAISE_EDITION = { $inc: { edition: 1 } }
+const RAISE_REVISION = { $inc: { revision: 1 } }
 
 /** A Story and the time that it is to have. */
 export interface Move {
@@ -59,10 +59,10 @@ const stop = async (
     const these = { _id: { $in: stories.map(({ _id }) => _id) }, state: { $ne: 'posted' } } as const
     await Story.updateMany(these, {
       $set: { ...FRESH_START, ...change, run_at: null },
-      ...RAISE_EDITION,
+      ...RAISE_REVISION,
       ...noting(change.state, wording),
     })
-    await Story.updateMany({ ...these, ...IN_DOUBT }, { run_at: now() })
+    await Story.updateMany({ ...these, ...UNCONFIRMED }, { run_at: now() })
     await announceAll(stories, change.state)
   }
 }
@@ -76,11 +76,7 @@ export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> =>
   stop(stories, { state: 'cancelled' }, why)
 
 /** Sets Stories going at their times. One in doubt is asked about at once, and not only when its time comes. */
-export const setGoing = async (
-  moves: Move[],
-  kind: 'moved' | 'restored',
-  why: (at: Date) => Wording,
-): Promise<void> => {
+export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (at: Date) => Wording): Promise<void> => {
   if (moves.length > 0) {
     await Story.bulkWrite(
       moves.map(({ story, at, wall_clock = story.wall_clock }) => {
@@ -89,12 +85,12 @@ export const setGoing = async (
           state: 'scheduled',
           scheduled_at: at,
           wall_clock,
-          run_at: inDoubt(story) ? now() : readyingTime(at),
+          run_at: isUnconfirmed(story) ? now() : readyingTime(at),
           reminded: false,
           dismissed: false,
         } as const
         return {
-          updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_EDITION, ...noting(kind, why(at)) } },
+          updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_REVISION, ...noting(kind, why(at)) } },
         }
       }),
     )
@@ -120,7 +116,7 @@ export const markPosted = async (
     dismissed: false,
     run_at: null,
   }
-  const update = { $set, ...RAISE_EDITION, ...noting('posted', wording) }
+  const update = { $set, ...RAISE_REVISION, ...noting('posted', wording) }
   const before = await Story.findOneAndUpdate({ _id: story._id, state: { $ne: 'posted' } }, update, {
     projection: 'state',
   }).lean()

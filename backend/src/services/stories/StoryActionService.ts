@@ -7,11 +7,11 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { conflict } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { readyChannel, requireFree, requireShowable, requireState, requireTime } from './checks'
-import * as DoubtService from './DoubtService'
+import * as RecheckService from './RecheckService'
 import * as PostingService from './PostingService'
 import * as ScheduleService from './ScheduleService'
 import * as StoryService from './StoryService'
-import { announceState, cancelAll, markPosted, setGoing } from './storyWrites'
+import { announceState, cancelAll, markPosted, enqueue } from './storyWrites'
 
 type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
 
@@ -24,7 +24,7 @@ export const cancel = async (
 ): Promise<StoryView> => {
   const businessId = caller.business._id
   const asked = await StoryService.find(businessId, id)
-  await DoubtService.askBeforeStopping(await ChannelService.find(businessId, asked.channel_id), { _id: id })
+  await RecheckService.askBeforeStopping(businessId, { _id: id })
   return commit(async () => {
     const story = await StoryService.find(businessId, id)
     requireState(story.state === 'posted' ? asked : story, 'scheduled', 'failed')
@@ -47,7 +47,7 @@ export const retry = async (
     ? requireTime(scheduled_at)
     : new Date(Math.max(story.scheduled_at.getTime(), now().getTime()))
   await requireFree(channel, [{ ...story, scheduled_at: at }])
-  await setGoing([{ story, at }], 'restored', () => ({
+  await enqueue([{ story, at }], 'restored', () => ({
     key: 'stories.restored_by',
     values: { name: caller.member.name, when: { instant: at } },
   }))
@@ -61,7 +61,7 @@ export const confirm = async (caller: Caller, id: string): Promise<StoryView> =>
   if (!StoryService.isByHand(story, channel)) {
     throw conflict('wrong_state', 'stories.not_by_hand')
   }
-  const { sent } = await PostingService.fixContent(story, channel.connection)
+  const { sent } = await PostingService.freezeContent(story, channel.connection)
   await markPosted(story, { sent }, { key: 'stories.posted_by', values: { name: caller.member.name } })
   return StoryService.read(caller, id)
 }

@@ -9,8 +9,8 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import * as ByHandService from '@/services/ByHandService'
 import { confirm } from '@/utils/confirm'
-import { channelIcon } from './channelLook'
-import ReconnectButton from './ReconnectButton'
+import { channelIcon } from '@/screens/channels/channelLook'
+import ReconnectButton from '@/screens/channels/ReconnectButton'
 
 const TONES: Record<Publication['state'], Tone> = {
   queued: 'info',

@@ -21,8 +21,8 @@ import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { useIsOwner } from '@/stores/session'
 import { summaryOf } from '@/utils/vehicleText'
-import { channelStatus } from './channelLook'
-import CheckRow from './CheckRow'
+import { channelStatus } from '@/screens/channels/channelLook'
+import CheckRow from '@/screens/channels/CheckRow'
 import VehiclePublications from './VehiclePublications'
 
 /** Sends a car's ad to the chosen channels, and shows how each one stands as it goes. */

@@ -4,8 +4,8 @@ import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { alertTogether, naming, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { deliver, lookAgain, type Outcome, unchanged, withdraw } from '@/services/channels/DeliveryService'
-import { nextLook } from '@/services/channels/doubt'
+import { deliver, recheck, type Outcome, unchanged, withdraw } from '@/services/channels/DeliveryService'
+import { nextRecheck } from '@/services/channels/attempts'
 import type { Letter } from '@/services/core/MailService'
 import { draw } from '@/services/stories/pictures'
 import { found } from '@/utils/AppError'
@@ -32,7 +32,7 @@ const letterToPost = async (ad: PublicationRow, channel: ChannelRow): Promise<Pa
 const recordSuccess = (ad: PublicationRow, progress: Partial<PublicationRow>): Promise<unknown> => {
   if (ad.removing) {
     // A provider that never answered the attempt may put the ad up after this removal, so it gets a second one.
-    const sweep = nextLook(ad, null)
+    const sweep = nextRecheck(ad, null)
     return saveAd(ad, { ...REMOVED, ...(sweep.run_at && { ...sweep, sent_through: ad.sent_through }) })
   }
   return saveAd(ad, { ...progress, state: 'published', run_at: ad.outdated ? now() : null })
@@ -91,9 +91,9 @@ const record = async (tried: PublicationRow, channel: ChannelRow, outcome: Outco
 }
 
 const send = async (ad: PublicationRow, channel: ChannelRow): Promise<Outcome> => {
-  const delivery = { model: Publication, row: ad, channel, shelf: 'listings' } as const
+  const delivery = { model: Publication, row: ad, channel, resource: 'listings' } as const
   if (ad.state === 'failed') {
-    return lookAgain(delivery)
+    return recheck(delivery)
   }
   if (ad.state === 'queued') {
     await transact(

@@ -3,8 +3,9 @@ import type { Wording } from '@/lang/i18n'
 import type { ChannelRow } from '@/models/Channel'
 import Story, { type StoryRow } from '@/models/Story'
 import { alertTogether } from '@/services/channels/alerts'
+import * as ChannelService from '@/services/channels/ChannelService'
 import { unchanged } from '@/services/channels/DeliveryService'
-import { ask, IN_DOUBT, nextLook } from '@/services/channels/doubt'
+import { ask, UNCONFIRMED, nextRecheck } from '@/services/channels/attempts'
 import { transact } from '@/utils/transaction'
 import * as StoryService from './StoryService'
 import { markPosted } from './storyWrites'
@@ -46,17 +47,16 @@ export const askIfLive = async (story: StoryRow, channel: ChannelRow): ReturnTyp
 
 /** Before a member stops some of a channel's Stories: asks about those in doubt, so that none that is live is called cancelled or failed. */
 export const askBeforeStopping = async (
-  channel: ChannelRow,
-  which: Partial<Pick<StoryRow, '_id' | 'state'>>,
+  businessId: string,
+  which: Partial<Pick<StoryRow, '_id' | 'channel_id' | 'state'>>,
 ): Promise<void> => {
-  const stories = await Story.find(
-    { business_id: channel.business_id, channel_id: channel._id, ...which, ...IN_DOUBT },
-    '-history',
-  )
+  const stories = await Story.find({ business_id: businessId, ...which, ...UNCONFIRMED }, '-history')
     .limit(MOST_ASKED)
     .lean()
   await Promise.race([
-    Promise.all(stories.map((story) => askIfLive(story, channel))),
+    Promise.all(
+      stories.map(async (story) => askIfLive(story, await ChannelService.find(businessId, story.channel_id))),
+    ),
     sleep(PATIENCE_MS, null, { ref: false }),
   ])
 }
@@ -65,7 +65,7 @@ export const askBeforeStopping = async (
 export const settle = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const answer = await askIfLive(story, channel)
   if (typeof answer !== 'string') {
-    const look = nextLook(story, answer)
+    const look = nextRecheck(story, answer)
     // A failed one may be sent again, and so stays in doubt; a cancelled one has no more use for the secret.
     const closed = story.state === 'cancelled' && !answer && !look.run_at
     await Story.updateOne(unchanged(story), { ...look, ...(closed && { sent_through: null }) })
