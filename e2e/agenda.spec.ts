@@ -28,7 +28,7 @@ const bookAsVisitor = ({ url, business }: TestMember, name: string, phone: strin
 
 test.beforeEach(({ standin, baseURL: _ }) => standin.setClock(NOW))
 
-test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointment, a lead and an e-mail', async ({
+test('a visitor books Tuesday at 10:00, which gives a pending appointment, a lead and an e-mail', async ({
   page,
   context,
   owner,
@@ -68,7 +68,7 @@ test('check 4: a visitor books Tuesday at 10:00, which gives a pending appointme
   ])
 })
 
-test('check 5: the second visitor sees "slot taken" and fresh slots, with their form kept', async ({ page, owner }) => {
+test('the second visitor sees "slot taken" and fresh slots, with their form kept', async ({ page, owner }) => {
   await owner.put('/availability', { items: [TUESDAYS] }).expect(200)
   await fillBooking(page, owner, 'Ben Sample', '(202) 555-0144')
   await bookAsVisitor(owner, 'Ana Example', '2025550143', '10:00')

@@ -1,9 +1,6 @@
 import { expect, plainPhoto, signIn, test } from './support/fixtures'
 
-test('check 12: an appraisal is refused an eleventh photo, and goes on with ten to an offer', async ({
-  page,
-  owner,
-}) => {
+test('an appraisal is refused an eleventh photo, and goes on with ten to an offer', async ({ page, owner }) => {
   const buffer = await plainPhoto()
   await page.goto(`/s/${owner.business.slug}`)
   await page.getByRole('link', { name: 'Sell my car' }).first().click()

@@ -95,7 +95,7 @@ test('a half-written reply outlives a restart, and keeps its conversation when a
 test('a lead who never wrote has no box to write in, and the screen says why', async ({ page, owner }) => {
   await owner.post('/leads', { name: 'Tom Reed', phone: '2025550177' }).expect(201)
   await openThread(page, owner)
-  await expect(page.getByText('No conversation to write in')).toBeVisible()
+  await expect(page.getByText('They have not written yet')).toBeVisible()
   await expect(box(page)).toHaveCount(0)
 
   await enquire(owner, { name: 'Tom Reed', phone: '2025550177' })

@@ -4,15 +4,15 @@ import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
 import { activitiesOf, addLead, cardIn, column, readLead } from './support/leads'
 
 for (const pointer of ['touch', 'mouse'] as const) {
-  test(`check 6 and C7, by ${pointer}: a card dragged to Lost returns unless it is given a reason`, async ({
-    page,
-    owner,
-  }) => {
+  test(`a card dragged to Lost by ${pointer} returns unless it is given a reason`, async ({ page, owner }) => {
     const lead = await addLead(owner, 'Ana Example')
     await signIn(page, owner, 'leads')
     const dragToLost = async () => {
       const card = await hold(page, pointer, cardIn(page, 'new', 'Ana Example'))
       await card.moveTo(await middleOf(page.getByTestId('drop-lost')))
+      const dragged = (await page.getByTestId('dragged-card').boundingBox())!
+      const target = (await page.getByTestId('drop-lost').boundingBox())!
+      expect(dragged.y + dragged.height).toBeLessThanOrEqual(target.y)
       await card.letGo()
       await expect(page.getByRole('dialog')).toContainText('Why was Ana Example lost?')
     }
@@ -104,7 +104,8 @@ test("at a desk a mouse drags at once, a colleague's move arrives live, and Ente
   await page.setViewportSize({ width: 1280, height: 800 })
   await signIn(page, owner, 'leads')
 
-  const [from, to] = [await middleOf(cardIn(page, 'new', 'Ana Example')), await middleOf(column(page, 'negotiating'))]
+  const from = await middleOf(cardIn(page, 'new', 'Ana Example'))
+  const to = await middleOf(column(page, 'negotiating'))
   await page.mouse.move(from.x, from.y)
   await page.mouse.down()
   await page.mouse.move(to.x, to.y, { steps: 15 })
@@ -141,10 +142,7 @@ test('a move shows before the server answers, and returns with a message when it
   await expect(column(page, 'contacted').getByRole('heading')).toHaveText('Contacted · 0')
 })
 
-test('C8 a column of 120 says so before it is scrolled, and scrolling shows each lead once', async ({
-  page,
-  owner,
-}) => {
+test('a column of 120 says so before it is scrolled, and scrolling shows each lead once', async ({ page, owner }) => {
   const at = new Date(Date.now() + 86_400_000).toISOString()
   for (let number = 1; number <= 120; number++) {
     await addLead(owner, `Buyer ${number}`, { followUp: { at } })

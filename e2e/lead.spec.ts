@@ -16,7 +16,7 @@ const unplug = async (page: Page) => {
   return () => (plugged = true)
 }
 
-test('check 11 a note written offline is pending, outlives a restart, and arrives once with the time that it was written', async ({
+test('a note written offline is pending, outlives a restart, and arrives once with the time that it was written', async ({
   page,
   owner,
 }) => {
@@ -52,7 +52,7 @@ test('check 11 a note written offline is pending, outlives a restart, and arrive
   expect(Date.parse(notes[0].created_at)).toBeLessThanOrEqual(restartedAt)
 })
 
-test('C11 a lead that is reassigned while open says so, and leaves no trace on the device', async ({ page, owner }) => {
+test('a lead that is reassigned while open says so, and leaves no trace on the device', async ({ page, owner }) => {
   const seller = await addSeller(owner)
   const lead = await addLead(seller, 'Ana Example', { followUp: { at: new Date(Date.now() - 60_000).toISOString() } })
   await addLead(seller, 'Tom Sample')

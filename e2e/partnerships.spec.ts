@@ -3,12 +3,7 @@ import { expect, signIn, signUpAt, test } from './support/fixtures'
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click()
 
-test("check 9: a partner's deal on a car of 40,000 at 3% closes with 1,200 due", async ({
-  page,
-  browser,
-  owner,
-  standin,
-}) => {
+test("a partner's deal on a car of 40,000 at 3% closes with 1,200 due", async ({ page, browser, owner, standin }) => {
   const car = await owner.addCar({
     make: 'Škoda',
     model: 'Octavia',

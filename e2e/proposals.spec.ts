@@ -13,10 +13,7 @@ const fill = async (page: Page, fields: Record<string, string>) => {
   }
 }
 
-test('check 2 simulates 50,000 with 10,000 down over 48 months at 1.5%, beside three other terms', async ({
-  page,
-  owner,
-}) => {
+test('simulates 50,000 with 10,000 down over 48 months at 1.5%, beside three other terms', async ({ page, owner }) => {
   await signIn(page, owner, 'simulator')
   await expect(page.getByText(DISCLAIMER)).toBeInViewport()
   await fill(page, { Price: '50,000', 'Down payment': '10,000', 'Monthly rate': '1.5' })
@@ -29,7 +26,7 @@ test('check 2 simulates 50,000 with 10,000 down over 48 months at 1.5%, beside t
   await expect(page.getByRole('radio', { name: /months/ })).toHaveCount(4)
 })
 
-test('check 3 a down payment equal to the price is an error, with no result', async ({ page, owner }) => {
+test('a down payment equal to the price is an error, with no result', async ({ page, owner }) => {
   await signIn(page, owner, 'simulator')
   await fill(page, { Price: '50,000', 'Monthly rate': '1.5' })
   await expect(column(page, 48)).toBeVisible()
@@ -89,7 +86,7 @@ test("a lead's proposal is worked out offline, saved online, shared, accepted an
 test.describe('in Portuguese', () => {
   test.use({ locale: 'pt-BR', viewport: { width: 360, height: 740 } })
 
-  test('C13 1.400,50 is 140050 cents when saved, and when reopened and saved twice more', async ({ page, standin }) => {
+  test('1.400,50 is 140050 cents when saved, and when reopened and saved twice more', async ({ page, standin }) => {
     const owner = await signUpAt(standin.url, {
       country: 'BR',
       currency: 'BRL',

@@ -25,7 +25,10 @@ interface Props {
 
 type Placed = Partial<Pick<Message, 'conversation_id'>>
 
-/** The messages, newest at the foot, and where to write. Events and a reconnection read them again, which brings whatever was missed. */
+/**
+ * The messages, newest at the bottom, and the box to write in. They are read again on each live event and after a
+ * reconnection, so none is missed.
+ */
 const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation[] }): ReactElement => {
   const format = useFormat()
   const list = useRef<FlatList<Message>>(null)
@@ -118,7 +121,7 @@ const LeadChat = ({ id }: { id: string }): ReactElement => {
           <Chat kind="lead" id={id} conversations={items} />
         ) : (
           <EmptyState
-            icon="message-off-outline"
+            icon="message-text-outline"
             title={t('conversations.none')}
             message={t('conversations.noneWhy')}
             action={sms}

@@ -19,7 +19,8 @@ export const useLead = (id: string): LeadQuery => {
   const movingTo = useBoard(({ moves }) => moves.find((move) => move.lead.id === id && !move.acceptedAt)?.to)
   const gone = error?.isGone
 
-  // A device that was offline missed the event that clears its lists. Clearing reads the lead again, hence only once.
+  // A device that was offline missed the event that removes this lead from its lists, so it is removed here. That
+  // reads the lead again, which would loop without the ref.
   const forgotten = useRef<string>(undefined)
   useEffect(() => {
     if (gone && forgotten.current !== id) {
@@ -36,4 +37,4 @@ export const useLead = (id: string): LeadQuery => {
 export const useLeadWrite = <R extends Route & Pick<typeof leadApi.read, 'response'>>(
   route: R,
 ): ReturnType<typeof useWrite<R>> =>
-  useWrite(route, { refreshes: LeadService.LEAD_ECHOES, onSuccess: (lead) => LeadService.remember(lead as Lead) })
+  useWrite(route, { refreshes: LeadService.LEAD_AREAS, onSuccess: (lead) => LeadService.remember(lead as Lead) })

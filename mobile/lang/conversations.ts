@@ -21,15 +21,11 @@ export default {
     pt: 'As duas equipes leem o que for escrito aqui.',
     es: 'Los dos equipos leen lo que se escriba aquí.',
   },
-  none: {
-    en: 'No conversation to write in',
-    pt: 'Não há conversa para responder',
-    es: 'No hay conversación donde escribir',
-  },
+  none: { en: 'They have not written yet', pt: 'O cliente ainda não escreveu', es: 'El cliente aún no ha escrito' },
   noneWhy: {
-    en: 'A conversation starts when the customer uses Contact on your storefront, or writes to your messaging channel.',
-    pt: 'A conversa começa quando o cliente usa o Contato da sua vitrine ou escreve para o seu canal de mensagens.',
-    es: 'La conversación empieza cuando el cliente usa Contactar en tu escaparate o escribe a tu canal de mensajería.',
+    en: 'Their messages from your storefront or your messaging channel will appear here, and you can answer them.',
+    pt: 'As mensagens que vierem da sua vitrine ou do seu canal de mensagens aparecem aqui, e você responde por aqui.',
+    es: 'Los mensajes que lleguen de tu escaparate o de tu canal de mensajería aparecerán aquí, y podrás responderlos.',
   },
   sendInChat: { en: 'Send in the chat', pt: 'Enviar no chat', es: 'Enviar por el chat' },
   sendSms: { en: 'Send an SMS', pt: 'Enviar SMS', es: 'Enviar un SMS' },
@@ -54,4 +50,5 @@ export default {
   },
   notSent: { en: 'Not sent. %{reason}', pt: 'Não enviada. %{reason}', es: 'No se envió. %{reason}' },
   unsent: { en: 'Message: %{body}', pt: 'Mensagem: %{body}', es: 'Mensaje: %{body}' },
+  sendEmail: { en: 'Send an e-mail', pt: 'Enviar e-mail', es: 'Enviar un correo' },
 } satisfies Phrases

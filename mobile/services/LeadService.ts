@@ -6,7 +6,7 @@ import { call } from './api'
 import { keyOf, queryClient, refresh, setCached } from './cache'
 
 /** What a change to a lead makes stale, besides leads. */
-export const LEAD_ECHOES = [activityApi, reportApi]
+export const LEAD_AREAS = [activityApi, reportApi]
 
 /** Puts the server's answer to a write on the lead's screen, without waiting for a read. */
 export const remember = (lead: Lead): void => setCached(leadApi.read, { params: { id: lead.id } }, () => lead)
@@ -30,7 +30,7 @@ export const listed = (): Lead[] => {
 export const showUntilRead = (taken: Move): void => {
   const accepted = { ...taken, acceptedAt: Date.now() }
   showMove(accepted)
-  void refresh(leadApi, ...LEAD_ECHOES).finally(() => endMove(accepted))
+  void refresh(leadApi, ...LEAD_AREAS).finally(() => endMove(accepted))
 }
 
 /** Moves a lead, which shows at once. If the server refuses, the lead is back where it was when this fails. */

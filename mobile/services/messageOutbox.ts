@@ -24,7 +24,10 @@ const sendLive = (message: NewMessage): Promise<boolean> =>
     )
   })
 
-/** Every message goes through the outbox. Without its echo it is sent again by POST under the same key, which also brings the reason for a refusal. */
+/**
+ * Every message goes through the outbox. If the socket does not echo it, it is sent again by POST under the same
+ * key, whose answer also gives the reason for a refusal.
+ */
 export const messageOutbox = OutboxService.define<NewMessage>('message', {
   describe: ({ body }) => t('conversations.unsent', { body }),
   send: async (payload, { id }) => {

@@ -7,11 +7,14 @@ export interface Move {
   /** As it was before the move. */
   lead: Lead
   to: Stage
-  /** When the server took it, by the device's clock: whatever was read later already has it. */
+  /** When the server accepted it, by the device's clock. A list read after that already includes the move. */
   acceptedAt?: number
 }
 
-/** The card in the hand, and the moves under way. They lie over the cache, so a refused move has nothing to undo. */
+/**
+ * The card being dragged, and the moves under way. Moves are drawn over the cache and never change it, so a
+ * refused move needs no undoing.
+ */
 export const useBoard = create<{ lifted: Lead | null; moves: Move[] }>(() => ({ lifted: null, moves: [] }))
 
 const othersThan = (leadId: string): Move[] => useBoard.getState().moves.filter(({ lead }) => lead.id !== leadId)

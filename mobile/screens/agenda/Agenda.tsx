@@ -22,7 +22,8 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const [picking, setPicking] = useState(false)
 
   const date = localDate.safeParse(route.params?.date).data ?? format.today
-  const [first, days] = view === 'week' ? [mondayOf(date), 7] : [date, 1]
+  const first = view === 'week' ? mondayOf(date) : date
+  const days = view === 'week' ? 7 : 1
   const last = addDays(first, days - 1)
   const { from, to } = dayRange(view === 'toConfirm' ? format.today : first, format.zone, days)
   const narrowed = view === 'toConfirm' ? ({ state: 'pending', in_sight: 'true' } as const) : { to: to.toISOString() }

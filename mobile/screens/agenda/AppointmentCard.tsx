@@ -37,7 +37,7 @@ interface Props {
   appointment: Appointment
   /** On its lead's own screen, it is headed by its day instead of the name. */
   onLead?: boolean
-  /** Names its day, where no heading does. */
+  /** Shows the date too, for lists that are not grouped by day. */
   dated?: boolean
 }
 

@@ -13,7 +13,7 @@ const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slo
 
 interface Props {
   openings: Opening[]
-  /** The place of the opening to change; none adds hours. */
+  /** The index of the opening to change. Without it, the sheet adds hours. */
   place?: number
   onClose: () => void
 }

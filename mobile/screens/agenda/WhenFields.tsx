@@ -10,7 +10,10 @@ import { t } from '@/lang/i18n'
 
 export const whenSchema = z.object({ date: localDate, time: wallTime })
 
-/** The date and time of a form that has `whenSchema`'s fields, with the times that are free and taken that day and the server's refusal. */
+/**
+ * The date and time fields of a form built on `whenSchema`. It also shows that day's free and taken times, and why
+ * the server refused one.
+ */
 const WhenFields = ({ exceptId }: { exceptId?: string }): ReactElement => {
   const {
     control,

@@ -23,7 +23,7 @@ export const appointmentText = ({ kind, state, vehicle, starts_at }: Appointment
     .join('\n')
 }
 
-/** For a toast: the customer hears of a change only if someone tells them. */
+/** A toast's button to text the customer, since Forecourt does not tell them of a change by itself. */
 export const textThem = (appointment: Appointment, format: Format): ToastAction | undefined => {
   const phone = appointment.lead?.phone
   return phone

@@ -4,7 +4,7 @@ import { Picture, Row, Text, Touchable } from '@/components/kit'
 import { t } from '@/lang/i18n'
 import { openLink } from '@/utils/links'
 
-/** A customer's photos, one of them whole and large; a tap on that opens it where it can be zoomed. */
+/** A customer's photos. The chosen one is shown large, and a tap opens it for zooming. */
 const AppraisalPhotos = ({ photos }: { photos: Photo[] }): ReactElement => {
   const [place, setPlace] = useState(0)
   const shown = photos[place]

@@ -8,7 +8,7 @@ import FollowUpRow from '../leads/followUps/FollowUpRow'
 import { useFollowUpActions } from '../leads/followUps/useFollowUpActions'
 import type { DueLeads } from './useDueLeads'
 
-/** With nothing due, it points to the leads that could be forgotten, or else to what is planned. */
+/** Shown when nothing is due. It links to the leads with no next step, or else to the upcoming follow-ups. */
 const CaughtUp = (): ReactElement => {
   const navigation = useNavigation()
   const unplanned = Boolean(useRead(leadApi.list, { query: { due: 'none', limit: 1 } }).data?.items.length)
@@ -32,7 +32,7 @@ const DueFollowUps = ({ overdue, today, late, coming, error, overdueCount = 0, o
   const navigation = useNavigation()
   const actions = useFollowUpActions()
   const hidden = overdue?.next_cursor ? overdueCount - late.length : 0
-  // That nothing is due can be said only once both lists are in.
+  // "All caught up" would be a guess until both lists have loaded.
   const known = late.length + coming.length > 0 || (overdue && today)
 
   return (

@@ -17,7 +17,7 @@ export const useDueLeads = (): DueLeads => {
   const { data: overdue, error } = useRead(leadApi.list, { query: { due: 'overdue', limit: SHOWN } })
   const { data: today, error: todayError } = useRead(leadApi.list, { query: { due: 'today', limit: SHOWN } })
   const late = overdue?.items ?? []
-  // The two lists are read apart, so a follow-up that has just come due can be in both.
+  // The lists are two requests, so a follow-up that has just come due can be in both.
   return {
     overdue,
     today,

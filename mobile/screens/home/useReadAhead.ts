@@ -6,7 +6,7 @@ import { useOnline } from '@/hooks/useOnline'
 import { useServerNow } from '@/hooks/useServerNow'
 import { useMember } from '@/stores/session'
 
-/** Home draws first. */
+/** Milliseconds to wait, so that reading ahead does not slow the first drawing of Home. */
 const PAUSE = 3000
 const EVERY = 10 * MINUTE
 const OWN_LEADS = 100
@@ -35,7 +35,10 @@ const readTimelines = (leadIds: string): Promise<unknown> =>
       .map((id) => readFirstPage(activityApi.list, { params: { id } }, EVERY)),
   )
 
-/** Reads what a seller will want once the signal is gone: the board, their leads, the stock, and the history of those who are due. */
+/**
+ * Caches what a seller needs offline: the board, their leads, the stock, and the timelines of the leads that are
+ * due.
+ */
 export const useReadAhead = (dueIds: string[]): void => {
   useWhenIdle(readLists, useMember().id)
   useWhenIdle(readTimelines, dueIds.join())

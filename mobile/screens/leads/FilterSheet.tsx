@@ -3,7 +3,7 @@ import { Button, ChoiceField, Row, Sheet } from '@/components/kit'
 import { t } from '@/lang/i18n'
 import type { LeadFilters } from './useLeadFilters'
 
-/** Narrows the leads. A choice holds at once, and a second tap takes it back. */
+/** Filters the leads. A choice applies at once, and a second tap clears it. */
 const FilterSheet = ({
   filters: { facets, values, set, clear },
   ...sheet

@@ -16,7 +16,7 @@ interface Props {
   onPress?: () => void
   /** Opens "Move to…". */
   onChoose?: (lead: Lead) => void
-  /** Outside the board, where no column says it. */
+  /** For lists, which have no column to show the stage. */
   showStage?: boolean
 }
 

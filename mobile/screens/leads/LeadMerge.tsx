@@ -28,11 +28,12 @@ const LeadMerge = ({
   const other = useRead(leadApi.read, { params: { id: otherId ?? '' } }, { enabled: otherId !== undefined }).data
   const [picking, setPicking] = useState(otherId === undefined)
   const [swapped, setSwapped] = useState(false)
-  const [stays, joins] = swapped ? [other, lead.data] : [lead.data, other]
+  const stays = swapped ? other : lead.data
+  const joins = swapped ? lead.data : other
 
   const merge = useWrite(leadApi.merge, {
     success: t('leads.merged'),
-    refreshes: [...LeadService.LEAD_ECHOES, proposalApi, messageApi, appointmentApi, appraisalApi],
+    refreshes: [...LeadService.LEAD_AREAS, proposalApi, messageApi, appointmentApi, appraisalApi],
     onSuccess: (merged) => {
       LeadService.remember(merged)
       navigation.popTo('Lead', { id: merged.id })

@@ -24,14 +24,14 @@ export interface Facet {
 }
 
 export interface LeadFilters {
-  /** Only those that the view heeds. */
+  /** Only the filters that apply to the current view. */
   values: Filters
   facets: Facet[]
   set: (name: keyof Filters, value?: string) => void
   clear: () => void
 }
 
-const HEEDED: Record<LeadView, (keyof Filters)[]> = {
+const FILTERS_OF_VIEW: Record<LeadView, (keyof Filters)[]> = {
   board: ['due', 'assigned_member_id', 'source'],
   list: ['stage', 'due', 'assigned_member_id', 'source'],
   report: ['assigned_member_id', 'source'],
@@ -66,7 +66,7 @@ export const useLeadFilters = ({ navigation, route }: ScreenProps<'Leads'>, view
       options: LEAD_SOURCES.map((value) => ({ value, label: LEAD_SOURCE_NAMES[value][language] })),
     },
   ]
-  const facets = all.filter(({ name, options }) => HEEDED[view].includes(name) && options.length > 1)
+  const facets = all.filter(({ name, options }) => FILTERS_OF_VIEW[view].includes(name) && options.length > 1)
 
   return {
     values: Object.fromEntries(

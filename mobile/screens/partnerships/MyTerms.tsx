@@ -19,7 +19,10 @@ import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import { useIsOwner } from '@/stores/session'
 
-/** What the business offers to those who sell its cars. It stays mounted behind the other tabs, so that typing is not lost. */
+/**
+ * The terms offered to partners who sell our cars. It stays mounted behind the other tabs, so that typing is not
+ * lost.
+ */
 const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
   const isOwner = useIsOwner()
   const terms = useRead(partnershipApi.terms, undefined, { enabled: visible })

@@ -10,7 +10,10 @@ import { useBusiness } from '@/stores/session'
 import DealActions from './DealActions'
 import DealSummary from './DealSummary'
 
-/** One request or deal, over the chat between its two businesses. It shrinks while the keyboard is open, to leave the chat room. */
+/**
+ * One request or deal, above the chat between its two businesses. It shrinks while the keyboard is open, to leave
+ * room for the chat.
+ */
 const Partnership = ({
   navigation,
   route: {

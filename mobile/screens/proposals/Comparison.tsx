@@ -6,7 +6,7 @@ import { colors, radius, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
-/** About the width of a digit in a column, with the column's margins shared out. */
+/** The rough width of one digit, including its share of the column's margins. */
 const DIGIT_WIDTH = 7.8
 
 interface Props {

@@ -107,7 +107,7 @@ const Simulator = ({ navigation, route: { params = {} } }: ScreenProps<'Simulato
   const state = useSimulator(params)
   const { typed, change, chosen, car, lead, refusal } = state
   const [saving, setSaving] = useState(false)
-  // With no customer it is a calculator, and leaving one needs no question.
+  // With no customer chosen it is only a calculator, so leaving does not ask about unsaved figures.
   const allowLeaving = useLeaveGuard(state.touched && Boolean(lead))
   const title = lead ? t('proposals.proposalFor', { name: lead.name }) : t('common.simulator')
   if (saving && !chosen) {

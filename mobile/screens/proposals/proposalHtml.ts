@@ -6,7 +6,7 @@ import { currentLanguage } from '@/stores/session'
 import { picture, printedPage } from '@/utils/printedPage'
 import { carDetailOf, linesOf, type Shared, validityOf } from './offerText'
 
-/** Only the car's photo gives way to long names, so the figures and the disclaimer are always on the one page. */
+/** Long names shrink the car's photo and nothing else, so the figures and the disclaimer stay on one page. */
 const style = (brand: string, tint = mixColors(colors.card, brand, 0.1)): string => `
   main { flex: 1; min-height: 0; display: flex; flex-direction: column; gap: 3vw; padding-top: 2vw }
   h1 { font-size: 3.8vw; line-height: 1.2 }

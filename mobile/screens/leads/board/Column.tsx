@@ -1,9 +1,9 @@
 import { type BoardColumn, type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
 import { isOpenStage, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { type ReactElement, use, useState } from 'react'
-import { FlatList, RefreshControl, StyleSheet } from 'react-native'
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { BottomRoom, QueryView, Row, Text } from '@/components/kit'
+import { BottomRoom, QueryView, Text } from '@/components/kit'
 import { colors, radius, space } from '@/config/theme'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -14,7 +14,7 @@ import { refresh } from '@/services/cache'
 import { useBoard } from '@/stores/board'
 import { useLanguage } from '@/stores/session'
 import DraggableCard from './DraggableCard'
-import { INSET } from './geometry'
+import { INSET, USUAL_COLUMN } from './geometry'
 import type { BoardDrag } from './useBoardDrag'
 import { cardsWithMoves } from './withMoves'
 
@@ -35,13 +35,15 @@ const Column = ({
   ...card
 }: Props): ReactElement => {
   const format = useFormat()
+  const stageName = STAGE_NAMES[stage][useLanguage()]
   const moves = useBoard((board) => board.moves)
   const pull = usePullToRefresh(() => refresh(leadApi))
 
-  // Past the board's first cards the column becomes a list of its own, read from the top: a cursor from the board would go stale with each change.
-  const [deep, setDeep] = useState(false)
-  const pages = usePages(leadApi.list, { query: { ...filter, stage } }, { enabled: deep })
-  const paged = deep && pages.data !== undefined
+  // Scrolling past the board's first cards reads the column again as its own list, from the top. Continuing from
+  // the board's cursor would skip or repeat cards after a change.
+  const [scrolledPastBoard, setScrolledPastBoard] = useState(false)
+  const pages = usePages(leadApi.list, { query: { ...filter, stage } }, { enabled: scrolledPastBoard })
+  const paged = scrolledPastBoard && pages.data !== undefined
   const hasMore = paged ? pages.hasNextPage : next_cursor !== null
   const paging = useScrollPaging(pages)
 
@@ -53,19 +55,20 @@ const Column = ({
       testID={`column-${stage}`}
       style={[styles.column, { width: size.columnWidth, height: size.height }, aimedAt]}
     >
-      <Row role="heading" aria-level={2} style={styles.head}>
-        <Text
-          variant="overline"
-          color="text"
-          numberOfLines={1}
-          flex
-        >{`${STAGE_NAMES[stage][useLanguage()]} · ${format.number(count)}`}</Text>
+      <View
+        role="heading"
+        aria-level={2}
+        style={[styles.head, size.columnWidth >= USUAL_COLUMN ? styles.oneLine : styles.twoLines]}
+      >
+        <Text variant="overline" color="text" numberOfLines={1}>
+          {`${stageName} · ${format.number(count)}`}
+        </Text>
         {value_cents > 0 && (
           <Text variant="label" color="muted">
             {format.money(value_cents)}
           </Text>
         )}
-      </Row>
+      </View>
       <FlatList
         testID={`cards-${stage}`}
         data={cardsWithMoves(stage, paged ? pages.items : items, moves)}
@@ -78,9 +81,9 @@ const Column = ({
             </Text>
           ) : null
         }
-        ListFooterComponent={deep && hasMore ? <QueryView query={{ ...pages, data: undefined }} /> : null}
+        ListFooterComponent={scrolledPastBoard && hasMore ? <QueryView query={{ ...pages, data: undefined }} /> : null}
         {...paging}
-        onEndReached={paged ? paging.onEndReached : () => setDeep(deep || hasMore)}
+        onEndReached={paged ? paging.onEndReached : () => setScrolledPastBoard(scrolledPastBoard || hasMore)}
         onEndReachedThreshold={0.5}
         // Columns that only peek in, or are out of sight, fill after the first frame.
         initialNumToRender={(STAGES.indexOf(stage) + 1) * size.columnWidth < size.width ? 6 : 1}
@@ -97,6 +100,9 @@ const Column = ({
 const styles = StyleSheet.create({
   column: { borderRadius: radius.md },
   head: { paddingHorizontal: INSET + space.xs, paddingTop: space.md, paddingBottom: space.sm },
+  oneLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  // As tall without a value as with one, so that the first cards line up.
+  twoLines: { minHeight: 56 },
   cards: { gap: space.sm, paddingHorizontal: INSET },
   empty: {
     padding: space.xl,

@@ -1,7 +1,7 @@
 import { STAGE_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { Icon, Row, Text } from '@/components/kit'
 import { colors, radius, shadows, space, tones } from '@/config/theme'
 import { useBoard } from '@/stores/board'
@@ -39,23 +39,33 @@ const Ending = ({ stage, drag: { target } }: { stage: keyof typeof ENDINGS; drag
 const DragLayer = ({ drag }: { drag: BoardDrag }): ReactElement | null => {
   const lead = useBoard((board) => board.lifted)
   const { finger, grip, size } = drag
-  const following = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: finger.value.x - grip.value.x },
-      { translateY: finger.value.y - grip.value.y },
-      { rotate: '2deg' },
-    ],
-  }))
+  const cardHeight = useSharedValue(0)
+  const following = useAnimatedStyle(() => {
+    // The card stops at the top of the Won and Lost bar, so that neither hides the other.
+    const lowest = size.height - DOCK_HEIGHT - cardHeight.value
+    return {
+      transform: [
+        { translateX: finger.value.x - grip.value.x },
+        { translateY: Math.min(finger.value.y - grip.value.y, lowest) },
+        { rotate: '2deg' },
+      ],
+    }
+  })
+
   return (
     lead && (
       <View aria-hidden style={styles.layer}>
-        <Animated.View style={[styles.card, { width: size.columnWidth - 2 * INSET }, following]}>
-          <LeadCard lead={lead} />
-        </Animated.View>
         <Row gap="md" align="stretch" style={styles.dock}>
           <Ending stage="won" drag={drag} />
           <Ending stage="lost" drag={drag} />
         </Row>
+        <Animated.View
+          testID="dragged-card"
+          onLayout={({ nativeEvent }) => cardHeight.set(nativeEvent.layout.height)}
+          style={[styles.card, { width: size.columnWidth - 2 * INSET }, following]}
+        >
+          <LeadCard lead={lead} />
+        </Animated.View>
       </View>
     )
   )

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  // The name is read first and drawn second.
+  // Reversed, so that a screen reader says the name before the count that is drawn above it.
   step: {
     flexDirection: 'column-reverse',
     flexGrow: 1,

@@ -4,7 +4,9 @@ export const DOCK_HEIGHT = 84
 /** The room left and right of the columns. */
 export const INSET = 6
 
-const NARROWEST_COLUMN = 228
+export const USUAL_COLUMN = 228
+/** Columns go this narrow only to show the whole funnel, as in a 1440-pixel window beside the drawer. */
+const NARROWEST_COLUMN = 180
 /** How much of the next column shows, so that one sees there is more. */
 const PEEK = 0.2
 const EDGE = 44
@@ -24,8 +26,11 @@ export interface Point {
 /** The width at which as many whole columns as fit share the board. */
 export const columnWidthFor = (width: number): number => {
   const room = width - 2 * INSET
-  const fit = Math.max(1, Math.floor(room / NARROWEST_COLUMN - PEEK))
-  return Math.floor(room / Math.min(STAGES.length, fit + PEEK))
+  if (room >= STAGES.length * NARROWEST_COLUMN) {
+    return Math.floor(room / STAGES.length)
+  }
+  const wholeColumns = Math.max(1, Math.floor(room / USUAL_COLUMN - PEEK))
+  return Math.floor(room / (wholeColumns + PEEK))
 }
 
 const isOverDock = ({ y }: Point, { height }: BoardSize): boolean => {
@@ -35,7 +40,8 @@ const isOverDock = ({ y }: Point, { height }: BoardSize): boolean => {
 
 /**
  * The stage that a card let go at a point moves to; null off the board.
- * A finger that has `pushed` the columns along is still at the edge, and means the column that it brought into view, not the one peeking in after it.
+ * After scrolling the board (`pushed`), the finger is still at the edge, over the column that only peeks in.
+ * The card then goes to the last whole column, which is the one that the dealer scrolled to.
  */
 export const stageAt = (point: Point, scrolled: number, size: BoardSize, pushed = false): Stage | null => {
   'worklet'
@@ -52,5 +58,11 @@ export const stageAt = (point: Point, scrolled: number, size: BoardSize, pushed 
 /** Which way a card held at a point pushes the columns: -1, 1, or 0 away from the edges. */
 export const pushAt = (point: Point, size: BoardSize): number => {
   'worklet'
-  return point.y < 0 || isOverDock(point, size) ? 0 : Number(point.x > size.width - EDGE) - Number(point.x < EDGE)
+  if (point.y < 0 || isOverDock(point, size)) {
+    return 0
+  }
+  if (point.x < EDGE) {
+    return -1
+  }
+  return point.x > size.width - EDGE ? 1 : 0
 }

@@ -20,7 +20,9 @@ import { type BoardSize, type Point, pushAt, stageAt } from './geometry'
 const FIRST_PUSH = 350
 const NEXT_PUSH = 850
 
-/** All that changes from frame to frame during a drag. It lives on the UI thread, so a drag draws nothing in React. */
+/**
+ * The values that change on every frame of a drag. They live on the UI thread, so dragging causes no React render.
+ */
 export interface BoardDrag {
   size: BoardSize
   frame: AnimatedRef<Animated.View>
@@ -56,7 +58,7 @@ export const useBoardDrag = (size: BoardSize): BoardDrag => {
         if (untilPush.value <= 0) {
           untilPush.value = NEXT_PUSH
           pushed.value = true
-          // The last column stops short of its place, so a place begun counts as reached.
+          // The board cannot scroll the last column to the left edge, so a part-scrolled column is rounded up.
           const place = Math.ceil(scrolled.value / size.columnWidth - 0.05)
           scrollTo(scroller, Math.max(0, place + push) * size.columnWidth, 0, true)
         }

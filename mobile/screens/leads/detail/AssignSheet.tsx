@@ -24,11 +24,17 @@ const AssignSheet = ({ lead, ...sheet }: { lead: Lead; visible: boolean; onClose
       message: t('leads.handOverMessage'),
       action: t('leads.handOver'),
     }
-    if (id === lead.assigned_member_id || (losesSight && !(await confirm(question)))) {
+    if (id === lead.assigned_member_id) {
       return
     }
-    // The promise, unlike a callback, outlives this sheet, which goes with the lead. A failure is already shown.
-    if (await write.mutateAsync({ params: { id: lead.id }, body: { assigned_member_id: id } }).catch(() => null)) {
+    if (losesSight && !(await confirm(question))) {
+      return
+    }
+    // This sheet unmounts once the lead is out of sight, and an onSuccess callback would then never run. The hook
+    // has already shown any failure.
+    const change = { params: { id: lead.id }, body: { assigned_member_id: id } }
+    const assigned = await write.mutateAsync(change).catch(() => null)
+    if (assigned) {
       toast(t('leads.assigned', { name }))
       if (losesSight) {
         navigation.goBack()

@@ -22,7 +22,7 @@ interface Props {
   onAssign: () => void
 }
 
-/** How to reach the customer, where they came from, how far the deal is and whose it is. */
+/** How to reach the customer, where they came from, their stage and their seller. */
 const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   const navigation = useNavigation()
   const language = useLanguage()
@@ -72,7 +72,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
           }
         />
       ))}
-      <Stack gap="xs" style={styles.deal}>
+      <Stack gap="xs" style={styles.stage}>
         {open && <StageBar stage={lead.stage} onMove={onMove} />}
         <Row>
           <Touchable label={t('leads.sellerIs', { name: seller })} onPress={onAssign} style={styles.seller}>
@@ -108,7 +108,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  deal: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  stage: { paddingHorizontal: space.md, paddingVertical: space.sm },
   seller: { flex: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 })
 

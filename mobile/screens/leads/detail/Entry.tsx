@@ -7,7 +7,7 @@ import { isSpoken } from './activityText'
 
 const DISC = 30
 
-/** `began` closes every timeline. */
+/** `began` is the oldest entry of every timeline: the day that the lead was added. */
 type Kind = ActivityKind | 'began'
 
 const ICONS: Record<Kind, IconName> = {

@@ -26,7 +26,7 @@ const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
   })
   const allowLeaving = useLeaveGuard(form.formState.isDirty)
   const create = useWrite(leadApi.create, {
-    refreshes: LeadService.LEAD_ECHOES,
+    refreshes: LeadService.LEAD_AREAS,
     onSuccess: LeadService.remember,
     onError: () => true,
   })

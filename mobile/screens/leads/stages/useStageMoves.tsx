@@ -33,7 +33,7 @@ const undoLoss = async (before: Lead): Promise<void> => {
   await LeadService.move({ ...before, stage: 'lost' }, stage)
   if (at) {
     LeadService.remember(await call(leadApi.setFollowUp, { params: { id }, body: { at, note: note ?? undefined } }))
-    await refresh(leadApi, ...LeadService.LEAD_ECHOES)
+    await refresh(leadApi, ...LeadService.LEAD_AREAS)
   }
 }
 
