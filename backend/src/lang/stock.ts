@@ -26,6 +26,11 @@ export default {
     pt: 'Uma foto não está mais no servidor. Adicione de novo.',
     es: 'Una foto ya no está en el servidor. Añádela de nuevo.',
   },
+  arrival_in_future: {
+    en: 'Choose today or an earlier day.',
+    pt: 'Escolha hoje ou um dia anterior.',
+    es: 'Elige hoy o un día anterior.',
+  },
   already_sold: {
     en: 'This car is already sold.',
     pt: 'Este carro já foi vendido.',

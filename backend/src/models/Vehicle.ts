@@ -19,6 +19,7 @@ export interface VehicleRow
     BusinessOwned,
     Omit<VehicleView, 'id' | 'photos' | 'storefront_url' | 'sold_at' | 'created_at' | 'updated_at'> {
   photo_keys: string[]
+  cost_cents: number | null
   /** Neither sold nor deleted: what the storefront shows. */
   in_stock: boolean
   /** A deleted car stays on record for the Stories, ads and proposals that name it. */
@@ -49,6 +50,9 @@ const schema = new Schema<VehicleRow>(
     description: emptyString,
     partner_eligible: falseFlag,
     photo_keys: [String],
+    cost_cents: nullNumber,
+    arrived_on: nullString,
+    entered_late: falseFlag,
     status: { type: String, default: 'available' },
     in_stock: { type: Boolean, default: true },
     deleted: falseFlag,

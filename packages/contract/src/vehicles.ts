@@ -1,6 +1,6 @@
 import { FUELS, PHOTO_LIMITS, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
 import { z } from 'zod'
-import { cents, id, instant, page, pageQuery, price, requiredText, searchText, text } from './common'
+import { cents, id, instant, localDate, page, pageQuery, price, requiredText, searchText, text } from './common'
 import { photoSchema, storageKey } from './media'
 import { route } from './route'
 
@@ -20,6 +20,10 @@ const optional = z.object({
   plate: text(20).nullable(),
   description: text(5000),
   partner_eligible: z.boolean(),
+  /** The day on which the car came in, when that is not the day on which it was entered. */
+  arrived_on: localDate.nullable(),
+  /** What the dealer paid. Only an owner may send it, and it is absent from anyone else's answers. */
+  cost_cents: cents.nullable().optional(),
 })
 
 export const newVehicleSchema = z.object({
@@ -35,6 +39,8 @@ export const vehicleSchema = z.object({
   ...required,
   ...optional.shape,
   status: z.enum(VEHICLE_STATUSES),
+  /** The car was in stock before it was entered: without `arrived_on`, its arrival is unknown. */
+  entered_late: z.boolean(),
   /** The price before it last dropped; null when it has not. */
   previous_price_cents: cents.nullable(),
   sale_price_cents: cents.nullable(),

@@ -1,3 +1,4 @@
+export * from './arrival'
 export * from './chatbot'
 export * from './colors'
 export * from './commission'

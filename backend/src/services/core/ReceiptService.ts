@@ -3,6 +3,7 @@ import Receipt from '@/models/Receipt'
 import { conflict, found } from '@/utils/AppError'
 import { digest, seal, unseal } from '@/utils/secrets'
 import { transact } from '@/utils/transaction'
+import { parseAnswerFor } from './ownerFigures'
 import { type Caller, inBusiness, maySee, seesAll, visible } from './scope'
 
 /** A request that carries an Idempotency-Key. */
@@ -40,7 +41,7 @@ export const earlierReply = async <Reply>(caller: Caller, keyed: Keyed): Promise
   if (receipt && !receipt.given_away) {
     await requireInSight(caller, receipt.about)
   }
-  return receipt && JSON.parse(unseal(found(receipt.reply)))
+  return receipt && parseAnswerFor(caller, unseal(found(receipt.reply)))
 }
 
 /** Runs a write in a transaction that also keeps its reply, so that a repeat has no second effect. */

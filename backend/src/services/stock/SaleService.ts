@@ -58,4 +58,4 @@ const move = async (caller: Caller, id: string, { status, ...terms }: StatusChan
 
 /** Reserves, releases, sells, or undoes a sale. */
 export const setStatus = async (caller: Caller, id: string, change: StatusChange): Promise<VehicleView> =>
-  VehicleService.present(caller.business, await move(caller, id, change))
+  VehicleService.present(caller, await move(caller, id, change))

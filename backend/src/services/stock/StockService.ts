@@ -1,10 +1,11 @@
 import type { NewVehicle, Vehicle as VehicleView } from '@forecourt/contract'
+import { wallClockOf } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { announce } from '@/services/core/reactions'
-import { type Caller, inBusiness } from '@/services/core/scope'
+import { type Caller, inBusiness, requireOwner } from '@/services/core/scope'
 import * as MediaService from '@/services/media/MediaService'
-import { conflict } from '@/utils/AppError'
+import { conflict, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import * as VehicleService from './VehicleService'
 import { saveVehicle } from './vehicleWrites'
@@ -17,6 +18,15 @@ const priceHistory = (before: VehicleRow, price = before.price_cents): Partial<V
   return price < before.price_cents
     ? { previous_price_cents: before.price_cents, price_dropped_at: now() }
     : { previous_price_cents: null, price_dropped_at: null }
+}
+
+const checkCostAndArrival = (caller: Caller, { cost_cents, arrived_on }: Partial<NewVehicle>): void => {
+  if (cost_cents !== undefined) {
+    requireOwner(caller)
+  }
+  if (arrived_on && arrived_on > wallClockOf(now(), caller.business.time_zone).date) {
+    throw invalid('arrived_on', 'stock.arrival_in_future')
+  }
 }
 
 const write = async (before: VehicleRow, { photo_keys, ...input }: Partial<NewVehicle>): Promise<VehicleRow> => {
@@ -34,21 +44,21 @@ const write = async (before: VehicleRow, { photo_keys, ...input }: Partial<NewVe
 
 /** Adds a car. */
 export const create = async (caller: Caller, input: NewVehicle): Promise<VehicleView> => {
+  checkCostAndArrival(caller, input)
   if (!caller.business.units_locked) {
     await BusinessService.update(caller.business._id, { units_locked: true })
   }
-  return VehicleService.present(
-    caller.business,
-    await write(new Vehicle({ ...input, ...inBusiness(caller) }).toObject(), input),
-  )
+  const blank = new Vehicle({ ...input, ...inBusiness(caller) }).toObject()
+  return VehicleService.present(caller, await write(blank, input))
 }
 
 /** Changes a car's data or photos. */
 export const change = async (caller: Caller, id: string, input: Partial<NewVehicle>): Promise<VehicleView> => {
   const before = await VehicleService.find(caller.business._id, id)
+  checkCostAndArrival(caller, input)
   const vehicle = await write(before, input)
   await announce('vehicleEdited', caller, before, vehicle)
-  return VehicleService.present(caller.business, vehicle)
+  return VehicleService.present(caller, vehicle)
 }
 
 /** Deletes a car that is not sold. */

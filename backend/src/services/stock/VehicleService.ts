@@ -1,7 +1,7 @@
 import type { Page, QueryOf, Vehicle as VehicleView, vehicleApi, VehicleSummary } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
-import type { BusinessRow } from '@/models/Business'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import { seesCosts } from '@/services/core/ownerFigures'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
 import { found } from '@/utils/AppError'
@@ -10,8 +10,8 @@ import { vehicleUrl } from '@/utils/links'
 import { pageOf } from '@/utils/paging'
 import { matching } from '@/utils/search'
 
-/** A car as its team sees it. */
-export const present = (business: BusinessRow, row: VehicleRow): VehicleView => ({
+/** A car as a member of its team sees it. */
+export const present = (caller: Caller, row: VehicleRow): VehicleView => ({
   id: row._id,
   business_id: row.business_id,
   make: row.make,
@@ -26,12 +26,15 @@ export const present = (business: BusinessRow, row: VehicleRow): VehicleView => 
   plate: row.plate,
   description: row.description,
   partner_eligible: row.partner_eligible,
+  arrived_on: row.arrived_on,
+  entered_late: row.entered_late,
+  ...(seesCosts(caller) && { cost_cents: row.cost_cents }),
   status: row.status,
   previous_price_cents: row.previous_price_cents,
   sale_price_cents: row.sale_price_cents,
   sold_at: isoOrNull(row.sold_at),
   photos: presentPhotos(row.photo_keys, 'vehicle'),
-  storefront_url: vehicleUrl(business.slug, row._id),
+  storefront_url: vehicleUrl(caller.business.slug, row._id),
   created_at: row.created_at.toISOString(),
   updated_at: row.updated_at.toISOString(),
 })
@@ -67,8 +70,8 @@ export const find = async (businessId: string, id: string): Promise<VehicleRow> 
   found(await Vehicle.findOne({ _id: id, business_id: businessId, deleted: false }).lean())
 
 /** One car, for its team. */
-export const read = async ({ business }: Caller, id: string): Promise<VehicleView> =>
-  present(business, await find(business._id, id))
+export const read = async (caller: Caller, id: string): Promise<VehicleView> =>
+  present(caller, await find(caller.business._id, id))
 
 /** A page of stock. */
 export const list = async (
@@ -78,5 +81,5 @@ export const list = async (
   const byStatus = status === 'in_stock' ? { in_stock: true } : status && { status }
   const filter = { ...inBusiness(caller), deleted: false, ...byStatus, ...matching('team_terms', q) }
   const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending' }, query)
-  return { items: rows.map((row) => present(caller.business, row)), next_cursor }
+  return { items: rows.map((row) => present(caller, row)), next_cursor }
 }
