@@ -12,8 +12,6 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: Math.min(3, Math.ceil(availableParallelism() / 2)),
   reporter: 'list',
-  // A busy machine can miss a gesture's timing; a test that needed its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

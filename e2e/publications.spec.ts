@@ -94,8 +94,7 @@ test('a feed and posting by hand connect in one tap, and a by-hand ad is shared,
   await expect.poll(clipboard).toMatch(/\/feeds\/.+\.csv$/)
   const feed = await clipboard()
 
-  // An answer that arrives after the network has gone counts as a connection, until the next request fails.
-  await page.goto(`/app/stock/${car.id}/publish`, { waitUntil: 'networkidle' })
+  await page.goto(`/app/stock/${car.id}/publish`)
   await expect(button(page, 'Publish on 2 channels')).toBeEnabled()
   await context.setOffline(true)
   await expect(page.getByText('Publishing needs a connection.')).toBeVisible()

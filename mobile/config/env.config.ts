@@ -13,4 +13,6 @@ export const DEFAULT_SERVER = BASE_PATH ? window.location.origin : (process.env.
 export const SENTRY_DSN: string | undefined = Constants.expoConfig?.extra?.sentryDsn
 
 export const REQUEST_TIMEOUT = 15_000
+/** Longer than the 15 seconds that the server waits for a provider, so that its own explanation arrives. */
+export const WRITE_TIMEOUT = 20_000
 export const FILE_TIMEOUT = 180_000

@@ -12,11 +12,15 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { createContext, type RefObject, use, useMemo, useRef } from 'react'
+import { t } from '@/lang/i18n'
 import { type Answer, type AnyInput, call, type Input } from '@/services/api'
 import type { ApiError } from '@/services/ApiError'
 import { type Area, keyOf, queryClient, refresh } from '@/services/cache'
+import { fulfil, newIntention } from '@/services/intention'
 import { type HeldPage, isNearView, rowsOf } from '@/services/pages'
+import { whileSaving } from '@/stores/saves'
 import { toast, toastError } from '@/utils/toast'
+import { useScreenKey } from './useSaving'
 
 interface ReadOptions {
   enabled?: boolean
@@ -105,6 +109,13 @@ export const usePages = <R extends Route>(route: R, input?: Input<R>, options: R
 interface WriteOptions<R extends Route> {
   /** Areas to read again, besides the route's own. */
   refreshes?: Area[]
+  /**
+   * For a form that creates something: after a lost answer, the next tap creates nothing more, even if the form's
+   * values have changed meanwhile. Without it, only a tap with the same values is safe.
+   */
+  once?: boolean
+  /** The user did not ask for this write, so it does not lock the screen's fields. */
+  background?: boolean
   /** A toast for when it worked. */
   success?: string
   onSuccess?: (answer: Answer<R>, input: Input<R>) => unknown
@@ -116,14 +127,32 @@ interface WriteOptions<R extends Route> {
 export const useWrite = <R extends Route>(
   route: R,
   options: WriteOptions<R> = {},
-): UseMutationResult<Answer<R>, ApiError, Input<R>> =>
-  useMutation({
-    mutationFn: (input: Input<R>) => call(route, input),
+): UseMutationResult<Answer<R>, ApiError, Input<R>> => {
+  const screenKey = useScreenKey()
+  const intention = useRef(newIntention<R>())
+  const byEarlierTry = useRef(false)
+
+  const send = async (input: Input<R>): Promise<Answer<R>> => {
+    if (!options.once) {
+      return call(route, input)
+    }
+    const fulfilled = await fulfil(intention.current, route, input)
+    intention.current = newIntention()
+    byEarlierTry.current = fulfilled.byEarlierTry
+    return fulfilled.answer
+  }
+
+  return useMutation({
+    mutationFn: (input: Input<R>): Promise<Answer<R>> =>
+      options.background ? send(input) : whileSaving(screenKey, () => send(input)),
     onSuccess: async (answer, input) => {
       if (options.success) {
         toast(options.success)
       }
       await options.onSuccess?.(answer, input)
+      if (byEarlierTry.current) {
+        toast(t('common.earlierTryArrived'))
+      }
     },
     onError: (error, input) => {
       if (options.onError?.(error, input) !== true) {
@@ -137,3 +166,4 @@ export const useWrite = <R extends Route>(
       }
     },
   })
+}

@@ -1,15 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { IS_WEB } from '@/config/env.config'
-import { confirmDiscard } from '@/utils/confirm'
+import { mayDiscard } from '@/utils/confirm'
+import { useSaving } from './useSaving'
 
 /** Asks before leaving a screen with unsaved typing. Call the answer just before leaving on purpose, as after a save. */
 export const useLeaveGuard = (unsaved: boolean): (() => void) => {
   const navigation = useNavigation()
   const allowed = useRef(false)
+  const saving = useSaving()
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (allowed.current || (await confirmDiscard())) {
+    if (allowed.current || (await mayDiscard({ saving }))) {
       navigation.dispatch(data.action)
     }
   })

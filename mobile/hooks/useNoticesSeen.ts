@@ -15,7 +15,7 @@ export const useNoticesSeen = (screen: NoticeTarget['screen'], id: string): void
   const anyUnread = Boolean(useRead(notificationApi.list, { query: { limit: 1 } }).data?.unread)
   const notices =
     useRead(notificationApi.list, NEWEST, { enabled: looking && anyUnread, fleeting: true }).data?.items ?? []
-  const { mutate } = useWrite(notificationApi.markRead, { onError: () => true })
+  const { mutate } = useWrite(notificationApi.markRead, { background: true, onError: () => true })
   const seen = notices
     .filter(({ read, target }) => !read && target.screen === screen && target.id === id)
     .map((notice) => notice.id)

@@ -1,16 +1,25 @@
 import { inLanguage } from '@forecourt/contract'
 import { zodResolver } from '@hookform/resolvers/zod'
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { type FieldPath, type FieldValues, get, useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form'
 import type { z } from 'zod'
 import { ApiError } from '@/services/ApiError'
+import { whileSaving } from '@/stores/saves'
 import { currentLanguage } from '@/stores/session'
 import { reportCrash } from '@/utils/crashReports'
 import { toastError } from '@/utils/toast'
+import { useScreenKey } from './useSaving'
 
 export type ZodForm<Values extends FieldValues, Parsed = Values> = UseFormReturn<Values, unknown, Parsed> & {
-  /** Makes a button's `onPress`. When `save` fails, the server's faults go beside their fields, or else to `errors.root`. */
-  submit: (save: (values: Parsed) => unknown) => () => Promise<void>
+  /**
+   * Makes a button's `onPress`. `edited` has only the fields that the user changed: send that when changing a record,
+   * so that a colleague's changes to its other fields stay. When `save` fails, the server's faults go beside their
+   * fields, or else to `errors.root`.
+   */
+  submit: (save: (values: Parsed, edited: Partial<Parsed>) => unknown) => () => Promise<void>
 }
+
+const isSame = (one: unknown, other: unknown): boolean => Object.is(replaceEqualDeep(one, other), one)
 
 /** A form checked by one of the contract's schemas, in the user's language. */
 export const useZodForm = <Values extends FieldValues, Parsed extends FieldValues>(
@@ -21,6 +30,14 @@ export const useZodForm = <Values extends FieldValues, Parsed extends FieldValue
     resolver: zodResolver(schema, inLanguage(currentLanguage())),
     ...options,
   })
+
+  const screenKey = useScreenKey()
+
+  const editedOf = (values: Parsed): Partial<Parsed> => {
+    const typed = form.getValues()
+    const isEdited = (name: string): boolean => !isSame(typed[name], get(form.formState.defaultValues, name))
+    return Object.fromEntries(Object.entries(values).filter(([name]) => isEdited(name))) as Partial<Parsed>
+  }
 
   const showFailure = (error: unknown): void => {
     if (!(error instanceof ApiError)) {
@@ -40,7 +57,7 @@ export const useZodForm = <Values extends FieldValues, Parsed extends FieldValue
   const submit: ZodForm<Values, Parsed>['submit'] = (save) => () =>
     form.handleSubmit(async (values) => {
       try {
-        await save(values)
+        await whileSaving(screenKey, () => save(values, editedOf(values)))
       } catch (error) {
         showFailure(error)
       }

@@ -98,6 +98,26 @@ export default {
     pt: 'Isto precisa de conexão. Verifique e tente de novo.',
     es: 'Esto necesita conexión. Revísala e inténtalo de nuevo.',
   },
+  timedOut: {
+    en: 'The server took too long to answer. Check the signal and try again.',
+    pt: 'O servidor demorou demais para responder. Verifique o sinal e tente de novo.',
+    es: 'El servidor tardó demasiado en responder. Revisa la señal e inténtalo de nuevo.',
+  },
+  stillSaving: {
+    en: 'Still saving. Wait for the answer before you leave.',
+    pt: 'Ainda salvando. Espere a resposta antes de sair.',
+    es: 'Aún se está guardando. Espera la respuesta antes de salir.',
+  },
+  earlierTryArrived: {
+    en: 'Your earlier try had arrived. It is saved once, as it was then.',
+    pt: 'Sua tentativa anterior tinha chegado. Ficou salva uma vez, como estava.',
+    es: 'Tu intento anterior había llegado. Quedó guardado una vez, tal como estaba.',
+  },
+  savedOnDevice: {
+    en: 'Saved on this device. It will be sent as soon as possible.',
+    pt: 'Salvo neste aparelho. Será enviado assim que possível.',
+    es: 'Guardado en este dispositivo. Se enviará en cuanto sea posible.',
+  },
   loadFailed: { en: 'Could not load this', pt: 'Não foi possível carregar', es: 'No se pudo cargar' },
   notUpdated: {
     en: 'Could not update: %{reason}',

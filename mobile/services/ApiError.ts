@@ -1,5 +1,5 @@
 import { type ErrorBody, errorSchema } from '@forecourt/contract'
-import { isAxiosError } from 'axios'
+import { AxiosError, isAxiosError } from 'axios'
 import { t } from '@/lang/i18n'
 
 /** Why a call failed, with a message fit to show. */
@@ -26,6 +26,9 @@ export class ApiError extends Error {
     if (!isAxiosError(error)) {
       return new ApiError({ code: 'unexpected', message: t('common.unexpected') })
     }
+    if (error.code === AxiosError.ETIMEDOUT) {
+      return ApiError.timedOut()
+    }
     if (!error.response) {
       return new ApiError({ code: 'offline', message: t('common.needsConnection') })
     }
@@ -36,8 +39,14 @@ export class ApiError extends Error {
     )
   }
 
+  /** The request was given up after waiting too long. */
+  static timedOut(): ApiError {
+    return new ApiError({ code: 'timeout', message: t('common.timedOut') })
+  }
+
+  /** No answer came, for want of a network or in time. `message` says which. */
   get isOffline(): boolean {
-    return this.code === 'offline'
+    return this.code === 'offline' || this.code === 'timeout'
   }
 
   /** The record is not there, or no longer the caller's to see. */

@@ -1,5 +1,5 @@
 import { type LiveEvent, SOCKET_UNAUTHORIZED } from '@forecourt/contract'
-import { focusManager, onlineManager } from '@tanstack/react-query'
+import { focusManager } from '@tanstack/react-query'
 import debounce from 'lodash.debounce'
 import ReconnectingWebSocket from 'partysocket/ws'
 import { IS_WEB } from '@/config/env.config'
@@ -68,7 +68,6 @@ export const connect = (): (() => void) => {
     void SessionService.sync()
   }
   opened.onopen = () => {
-    onlineManager.setOnline(true)
     // Whatever happened while no socket was open went unheard.
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
     void SessionService.sync()

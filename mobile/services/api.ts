@@ -9,7 +9,7 @@ import {
 import { MINUTE } from '@forecourt/rules'
 import type { AxiosRequestConfig } from 'axios'
 import { nanoid } from 'nanoid'
-import { FILE_TIMEOUT, REQUEST_TIMEOUT } from '@/config/env.config'
+import { FILE_TIMEOUT, REQUEST_TIMEOUT, WRITE_TIMEOUT } from '@/config/env.config'
 import { currentMemberId } from '@/stores/session'
 import { ApiError } from './ApiError'
 import { http } from './http'
@@ -50,6 +50,13 @@ const KEY_LIFETIME = 10 * MINUTE
 /** The keys of writes that may or may not have arrived, by request: the next tap repeats the key, and so cannot double the write. */
 const unsettled = new Map<string, { key: string; until: number }>()
 
+const timeoutOf = (route: Route): number => {
+  if (route.produces || route.upload) {
+    return FILE_TIMEOUT
+  }
+  return route.method === 'get' ? REQUEST_TIMEOUT : WRITE_TIMEOUT
+}
+
 const send = async <R extends Route>(
   route: R,
   { params, query, body }: AnyInput,
@@ -64,7 +71,7 @@ const send = async <R extends Route>(
         params: query,
         data: body ?? (route.body ? {} : undefined),
         responseType: route.produces ? 'text' : 'json',
-        timeout: route.produces || route.upload ? FILE_TIMEOUT : REQUEST_TIMEOUT,
+        timeout: timeoutOf(route),
         headers: token ? { Authorization: `Bearer ${token}`, 'Idempotency-Key': key } : {},
         ...config,
       })

@@ -1,12 +1,19 @@
 import { onlineManager } from '@tanstack/react-query'
-import axios, { type AxiosError, type AxiosResponse, isCancel } from 'axios'
+import axios, { type AxiosError, type AxiosResponse, type InternalAxiosRequestConfig, isCancel } from 'axios'
 import axiosRetry, { exponentialDelay, isRetryableError } from 'axios-retry'
 import { REQUEST_TIMEOUT } from '@/config/env.config'
 import { setServerTime } from '@/stores/clock'
 import { currentLanguage, serverUrl } from '@/stores/session'
 
-/** The one axios instance. What it hears, or fails to, is how the app knows the server's time and whether it is online. */
-export const http = axios.create({ timeout: REQUEST_TIMEOUT })
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** Counts up with each request that starts. */
+    serial?: number
+  }
+}
+
+/** The one axios instance. Its answers and failures tell the app the server's time and whether it is online. */
+export const http = axios.create({ timeout: REQUEST_TIMEOUT, transitional: { clarifyTimeoutError: true } })
 
 axiosRetry(http, {
   retries: 2,
@@ -15,28 +22,41 @@ axiosRetry(http, {
     error.config?.method === 'get' && !isCancel(error) && onlineManager.isOnline() && isRetryableError(error),
 })
 
+let lastStarted = 0
+/** Requests up to this one began before the latest news of the network, so their outcome says nothing about it now. */
+let lastOutdated = 0
+
+onlineManager.subscribe(() => {
+  lastOutdated = lastStarted
+})
+
 http.interceptors.request.use((request) => {
+  request.serial = ++lastStarted
   request.baseURL = serverUrl()
   request.headers.set('Accept-Language', currentLanguage())
   return request
 })
 
-const hear = (response?: AxiosResponse): void => {
+const noteOutcome = (request: InternalAxiosRequestConfig | undefined, response?: AxiosResponse): void => {
   const time: unknown = response?.headers['x-server-time']
   if (typeof time === 'string') {
     setServerTime(time)
   }
-  onlineManager.setOnline(Boolean(response))
+  const serial = request?.serial ?? 0
+  if (serial > lastOutdated) {
+    lastOutdated = serial
+    onlineManager.setOnline(Boolean(response))
+  }
 }
 
 http.interceptors.response.use(
   (response) => {
-    hear(response)
+    noteOutcome(response.config, response)
     return response
   },
   (error: AxiosError) => {
     if (error.code !== 'ERR_CANCELED') {
-      hear(error.response)
+      noteOutcome(error.config, error.response)
     }
     throw error
   },

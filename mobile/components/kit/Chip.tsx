@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, radius, sizes, space } from '@/config/theme'
+import { useSaving } from '@/hooks/useSaving'
 import Icon, { type IconName } from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -21,13 +22,14 @@ interface Props {
 /** A rounded choice. */
 const Chip = ({ label, onPress, selected, radio, icon, flex, disabled, accessibilityLabel }: Props): ReactElement => {
   const color = selected ? 'accentText' : 'text'
+  const saving = useSaving()
   const choice = radio ? 'radio' : 'checkbox'
   return (
     <Touchable
       role={selected === undefined ? 'button' : choice}
       aria-checked={selected}
       label={accessibilityLabel}
-      disabled={disabled}
+      disabled={disabled || saving}
       onPress={onPress}
       style={[styles.chip, selected && styles.selected, flex && styles.flex]}
     >

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { type Control, Controller, type FieldPath, type FieldValues, type RefCallBack } from 'react-hook-form'
+import { useSaving } from '@/hooks/useSaving'
 import { t } from '@/lang/i18n'
 import Stack from './Stack'
 import Text from './Text'
@@ -29,13 +30,22 @@ export interface InForm<Values extends FieldValues, Parsed> {
   name: FieldPath<Values>
 }
 
+/** Makes a field read-only while its screen saves. */
+const LockedWhileSaving = <Props extends object>({
+  Input,
+  props,
+}: {
+  Input: (props: Props) => ReactElement
+  props: Props
+}): ReactElement => <Input {...props} {...(useSaving() && { disabled: true })} />
+
 /** Draws `Input` with its value from a form, or from its own props. */
 export const bind = <Props, Value, Next, Values extends FieldValues, Parsed>(
   Input: (props: Props & Held<Value, Next>) => ReactElement,
   props: Props & (Held<Value, Next> | InForm<Values, Parsed>),
 ): ReactElement => {
   if (!('control' in props)) {
-    return <Input {...props} />
+    return <LockedWhileSaving Input={Input} props={props} />
   }
   const { control, name, ...own } = props
   return (
@@ -43,13 +53,9 @@ export const bind = <Props, Value, Next, Values extends FieldValues, Parsed>(
       control={control}
       name={name}
       render={({ field: { value, onChange, onBlur, ref }, fieldState: { error } }) => (
-        <Input
-          {...(own as Props)}
-          value={value}
-          onChange={onChange}
-          onBlur={onBlur}
-          inputRef={ref}
-          error={error?.message}
+        <LockedWhileSaving
+          Input={Input}
+          props={{ ...(own as Props), value, onChange, onBlur, inputRef: ref, error: error?.message }}
         />
       )}
     />

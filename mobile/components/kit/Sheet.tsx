@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IS_WEB } from '@/config/env.config'
 import { colors, radius, shadows, space } from '@/config/theme'
 import { useIsDesk } from '@/hooks/useIsDesk'
+import { useSaving } from '@/hooks/useSaving'
 import { t } from '@/lang/i18n'
-import { confirmDiscard } from '@/utils/confirm'
+import { mayDiscard } from '@/utils/confirm'
 import IconButton from './IconButton'
 import Overlay from './Overlay'
 import { BottomRoom } from './room'
@@ -41,12 +42,13 @@ const OpenSheet = ({
   testID,
 }: Props): ReactElement => {
   const desk = useIsDesk()
+  const saving = useSaving()
   const insets = useSafeAreaInsets()
   const [shown] = useState(() => new Animated.Value(0))
   useEffect(() => Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver: !IS_WEB }).start(), [shown])
   const rise = { transform: [{ translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [space.xxl, 0] }) }] }
   const close = async (): Promise<void> => {
-    if (!unsaved || (await confirmDiscard())) {
+    if (!unsaved || (await mayDiscard({ saving }))) {
       onClose()
     }
   }
