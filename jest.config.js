@@ -3,9 +3,7 @@ const onNode = {
   testMatch: ['<rootDir>/**/__tests__/**/*.test.ts'],
   transform: { '\\.[cm]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These ship as ES modules only.
-  transformIgnorePatterns: [
-    '/node_modules/(?!(jose|temporal-[a-z]+|p-limit|yocto-queue|env-paths|request-filtering-agent)/)',
-  ],
+  transformIgnorePatterns: ['/node_modules/(?!(jose|p-limit|yocto-queue|env-paths|request-filtering-agent)/)'],
 }
 
 export default {

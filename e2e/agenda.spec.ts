@@ -11,7 +11,7 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const fillBooking = async (page: Page, { business }: TestMember, name: string, phone: string) => {
   await page.goto(`/s/${business.slug}`)
   await page.getByRole('link', { name: 'Book a visit' }).first().click()
-  await page.getByRole('radio', { name: '10:00' }).click()
+  await page.getByRole('radio', { name: '10:00 AM' }).click()
   await page.getByLabel('Your name').fill(name)
   await page.getByLabel('Your phone').fill(phone)
 }
@@ -46,7 +46,7 @@ test('a visitor books Tuesday at 10:00, which gives a pending appointment, a lea
   await expect(page.getByText('End at least one slot after the start')).toBeVisible()
   await page.getByLabel('Until').fill('11:00')
   await button(page, 'Save').click()
-  await expect(button(page, /Tue.*10:00–11:00/)).toBeVisible()
+  await expect(button(page, /Tue.*10:00 AM–11:00 AM/)).toBeVisible()
   await button(page, 'Back').click()
   await page.getByRole('tab', { name: 'Week' }).click()
   await expect(page.getByText('Nothing booked')).toBeVisible()
@@ -54,17 +54,17 @@ test('a visitor books Tuesday at 10:00, which gives a pending appointment, a lea
   const visitor = await context.newPage()
   await fillBooking(visitor, owner, 'Ana Example', '(202) 555-0143')
   await button(visitor, 'Request this time').click()
-  await expect(visitor.getByText('Visit: Tuesday, March 2, 10:00.')).toBeVisible()
+  await expect(visitor.getByText('Visit: Tuesday, March 2, 10:00 AM.')).toBeVisible()
 
   await expect(page.getByRole('heading', { name: 'Tuesday, March 2' })).toBeVisible()
-  await expect(shown(page, 'appointment')).toContainText(/10:00.*Ana Example.*Pending/)
+  await expect(shown(page, 'appointment')).toContainText(/10:00 AM.*Ana Example.*Pending/)
   await button(page, /Ana Example/).click()
   await button(page, 'Open lead').click()
-  await expect(page.getByText('Booked: Visit on Tue, Mar 2, 10:00')).toBeVisible()
+  await expect(page.getByText('Booked: Visit on Tue, Mar 2, 10:00 AM')).toBeVisible()
   await standin.setClock(NOW)
   const { items } = (await clientOf(standin.url).get('/standin/mail')).body
   expect(items.filter(({ to }: { to: string }) => to === owner.member.email)).toMatchObject([
-    { subject: 'New booking from Ana Example: Visit on Tue, Mar 2, 10:00' },
+    { subject: 'New booking from Ana Example: Visit on Tue, Mar 2, 10:00 AM' },
   ])
 })
 
@@ -75,10 +75,10 @@ test('the second visitor sees "slot taken" and fresh slots, with their form kept
   await button(page, 'Request this time').click()
 
   await expect(page.getByText(/slot taken/i)).toBeVisible()
-  await expect(page.getByRole('radio', { name: '10:00' })).toHaveCount(0)
+  await expect(page.getByRole('radio', { name: '10:00 AM' })).toHaveCount(0)
   await expect(page.getByLabel('Your name')).toHaveValue('Ben Sample')
   expect((await owner.get('/appointments')).body.items).toHaveLength(1)
-  await page.getByRole('radio', { name: '11:00' }).click()
+  await page.getByRole('radio', { name: '11:00 AM' }).click()
   await button(page, 'Request this time').click()
   await expect(page.getByText('Request sent')).toBeVisible()
 })
@@ -98,13 +98,13 @@ test('the agenda confirms, reschedules, cancels, restores, closes and books', as
   await card('Ana').getByRole('button', { name: 'Confirm', exact: true }).click()
   await expect(card('Ana')).toContainText('Confirmed')
   await act('Ana', 'Reschedule')
-  await expect(page.getByText('Already taken that day: 12:00–13:00')).toBeVisible()
+  await expect(page.getByText('Already taken that day: 12:00 PM–1:00 PM')).toBeVisible()
   await page.getByLabel('Time', { exact: true }).fill('11:30')
   await button(page, 'Save').click()
   await expect(page.getByText('Slot taken. Choose another time.')).toBeVisible()
   await page.getByLabel('Time', { exact: true }).fill('15:00')
   await button(page, 'Save').click()
-  await expect(card('Ana')).toContainText(/15:00.*16:00.*Confirmed/)
+  await expect(card('Ana')).toContainText(/3:00 PM.*4:00 PM.*Confirmed/)
   await act('Ana', 'Mark done')
   await expect(card('Ana')).toContainText('Done')
 
@@ -123,6 +123,6 @@ test('the agenda confirms, reschedules, cancels, restores, closes and books', as
   await page.getByLabel('Date').fill('2027-03-04')
   await page.getByLabel('Time', { exact: true }).fill('17:15')
   await button(page, 'Book').click()
-  await expect(page.getByText('Booked: Test drive on Thu, Mar 4, 17:15')).toBeVisible()
-  await expect(page.getByText('Did not come: Visit on Tue, Mar 2, 12:00')).toBeVisible()
+  await expect(page.getByText('Booked: Test drive on Thu, Mar 4, 5:15 PM')).toBeVisible()
+  await expect(page.getByText('Did not come: Visit on Tue, Mar 2, 12:00 PM')).toBeVisible()
 })

@@ -106,10 +106,10 @@ test("tomorrow's booking is confirmed from Home, and moved to a free time in a t
   const booking = page.getByTestId('appointment').filter({ hasText: 'Ana Example' })
   await booking.getByRole('button', { name: /Tomorrow/ }).click()
   await button(page, 'Reschedule').click()
-  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText(['10:00', '12:00'])
-  await page.getByRole('radio', { name: '12:00' }).click()
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText(['10:00 AM', '12:00 PM'])
+  await page.getByRole('radio', { name: '12:00 PM' }).click()
   await button(page, 'Save').click()
-  await expect(booking).toContainText('12:00')
+  await expect(booking).toContainText('12:00 PM')
   await booking.getByRole('button', { name: 'Confirm', exact: true }).click()
   await expect(booking).toHaveCount(0)
   expect((await owner.get('/appointments?state=confirmed')).body.items).toContainEqual(

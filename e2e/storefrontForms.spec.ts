@@ -18,7 +18,7 @@ test.describe('booking, from a browser in another zone', () => {
 
   const pickTen = async (page: Page) => {
     await page.getByRole('radio', { name: 'Tue, Mar 2', exact: true }).check()
-    await page.getByRole('radio', { name: '10:00' }).check()
+    await page.getByRole('radio', { name: '10:00 AM' }).check()
     await fillVisitor(page)
   }
 
@@ -31,7 +31,7 @@ test.describe('booking, from a browser in another zone', () => {
     await pickTen(page)
     await page.getByRole('button', { name: 'Request this time' }).click()
 
-    await expect(page.getByRole('status')).toContainText('Test drive: Tuesday, March 2, 10:00')
+    await expect(page.getByRole('status')).toContainText('Test drive: Tuesday, March 2, 10:00 AM')
     expect(await itemsAt(owner, '/appointments')).toMatchObject([
       { state: 'pending', kind: 'test_drive', starts_at: TUESDAY_AT_TEN, vehicle_id: car.id },
     ])
@@ -66,9 +66,9 @@ test.describe('booking, from a browser in another zone', () => {
     await page.getByRole('button', { name: 'Request this time' }).click()
 
     await expect(page.getByRole('alert')).toContainText('Slot taken')
-    await expect(page.getByRole('radio', { name: '10:00' })).toHaveCount(0)
+    await expect(page.getByRole('radio', { name: '10:00 AM' })).toHaveCount(0)
     await expect(page.getByLabel('Your name')).toHaveValue('Vera Visitor')
-    await page.getByRole('radio', { name: '11:00' }).check()
+    await page.getByRole('radio', { name: '11:00 AM' }).check()
     await page.getByRole('button', { name: 'Request this time' }).click()
     await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible()
   })

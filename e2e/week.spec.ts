@@ -60,7 +60,7 @@ test("a dealer's week, on the real server and through the screens alone", async 
     await open(owner, 'Booking hours')
     await button(owner, 'Add hours').click()
     await inDialog(owner, 'Save').click()
-    await expect(button(owner, /09:00–18:00/)).toHaveCount(5)
+    await expect(button(owner, /9:00 AM–6:00 PM/)).toHaveCount(5)
   })
 
   await test.step('cars are entered, and customers imported', async () => {

@@ -2,7 +2,7 @@ const path = require('node:path')
 
 const inPackage = (name, file) => path.join(path.dirname(require.resolve(`${name}/package.json`)), file)
 
-/** Packages that ship only as ES modules, or untranspiled. FormatJS's data is plain script, and large. */
+/** Packages that ship only as ES modules, or untranspiled. */
 const TRANSFORMED = [
   'react-native',
   '@react-native',
@@ -13,9 +13,8 @@ const TRANSFORMED = [
   '@sentry',
   'jose',
   'nanoid',
-  'temporal-',
   'country-to-currency',
-  '@formatjs/(?!.*(locale-data|add-all-tz))',
+  '@formatjs',
 ]
 
 const on = (platform) => {

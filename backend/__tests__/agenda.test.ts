@@ -88,7 +88,7 @@ describe('booking', () => {
       { ...body, lead_id: lead.id, lead: { phone: '+12025550143' }, vehicle: { id: car.id } },
     ])
     expect(await slots()).not.toContain(tuesday('10:00'))
-    const told = 'New booking from Ana Example: Test drive (Toyota Corolla 2021) on Tue, Mar 2, 10:00'
+    const told = 'New booking from Ana Example: Test drive (Toyota Corolla 2021) on Tue, Mar 2, 10:00 AM'
     expect(await itemsOf(owner, '/notifications')).toMatchObject([{ body: told }])
     await server.setClock(NOW)
     expect(await server.mailTo(owner.member.email)).toMatchObject([
@@ -173,11 +173,11 @@ describe('the agenda', () => {
     await owner.patch(path, { starts_at: tuesday('12:00') }).expect(409)
     expect((await owner.get(`/leads/${lead_id}`)).body.next_action_note).toBe('Send photos')
     expect(await timeline(owner, lead_id)).toEqual([
-      'Booked: Visit on Tue, Mar 2, 10:00',
-      'Confirmed: Visit on Tue, Mar 2, 10:00',
-      'Rescheduled: Visit on Tue, Mar 2, 10:30 (was Tue, Mar 2, 10:00)',
-      'Did not come: Visit on Tue, Mar 2, 10:30',
-      'Done: Visit on Tue, Mar 2, 10:30',
+      'Booked: Visit on Tue, Mar 2, 10:00 AM',
+      'Confirmed: Visit on Tue, Mar 2, 10:00 AM',
+      'Rescheduled: Visit on Tue, Mar 2, 10:30 AM (was Tue, Mar 2, 10:00 AM)',
+      'Did not come: Visit on Tue, Mar 2, 10:30 AM',
+      'Done: Visit on Tue, Mar 2, 10:30 AM',
     ])
   })
 

@@ -107,7 +107,7 @@ test('an enquiry names the Story that brought it', async () => {
 
   const [lead] = await itemsAt(owner, '/leads')
   expect(await itemsAt(owner, `/leads/${lead.id}/activities`)).toMatchObject([
-    { story_id: story.id, origin: expect.stringMatching(/Story.*Mar 1, 18:00/) },
+    { story_id: story.id, origin: expect.stringMatching(/Story.*Mar 1, 6:00 PM/) },
   ])
 })
 

@@ -190,6 +190,6 @@ it('shows and names a Story only within its business', async () => {
   expect((await rival.get('/stories')).body.items).toEqual([])
   expect(await StoryService.credit(rival.business.id, id)).toBeNull()
   expect(word({ language: 'en', business: owner.business }, (await StoryService.credit(owner.business.id, id))!)).toBe(
-    'From the Story of Toyota Corolla 2021 on Social network A, Mon, Mar 1, 08:00',
+    'From the Story of Toyota Corolla 2021 on Social network A, Mon, Mar 1, 8:00 AM',
   )
 })

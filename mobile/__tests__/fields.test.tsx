@@ -34,7 +34,7 @@ const PriceForm = ({ cents, onSave }: { cents?: number; onSave: (cents: number) 
 }
 const save = () => act(async () => fireEvent.press(screen.getByText('Salvar')))
 
-test('C13 1.400,50 typed in Portuguese is saved as 140050 cents, and reopens as typed', async () => {
+test('1.400,50 typed in Portuguese is saved as 140050 cents, and reopens as typed', async () => {
   const onSave = jest.fn()
   show(<PriceForm onSave={onSave} />)
   fireEvent.changeText(screen.getByLabelText('Preço'), '1.400,50')
@@ -66,11 +66,12 @@ test.each([
     Platform.OS === 'android'
       ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
       : screen.UNSAFE_getByType('DateTimePicker' as any).props
+  expect(picker.timeZoneName).toBe('UTC')
   const date = new Date(picker.value)
   if (ClockField === DateField) {
-    date.setDate(14)
+    date.setUTCDate(14)
   } else {
-    date.setHours(2, 30)
+    date.setUTCHours(2, 30)
   }
   act(() => picker.onValueChange({}, date))
   if (Platform.OS === 'ios') {
@@ -79,7 +80,7 @@ test.each([
   expect(onChange.mock.calls).toEqual([[picked]])
 })
 
-test("with the Intl that a phone gets, times are in the business's zone and amounts in its money", () => {
+test("times are in the business's zone and amounts in its money", () => {
   const format = createFormat(business, 'pt', new Date('2027-03-11T01:00:00Z'))
   expect(format.today).toBe('2027-03-10')
   expect(format.when('2027-03-11T01:30:00Z')).toBe('Hoje 22:30')

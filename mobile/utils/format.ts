@@ -9,10 +9,12 @@ import {
   formatLocalDate,
   formatMoney,
   formatNumber,
+  formatWallTime,
   type Language,
   localeOf,
   type WallClock,
   wallClockOf,
+  weekStartOf,
 } from '@forecourt/rules'
 import { differenceInHours } from 'date-fns/differenceInHours'
 import { differenceInMinutes } from 'date-fns/differenceInMinutes'
@@ -41,6 +43,12 @@ export interface Format {
   date: (date: string, style?: DateStyle) => string
   /** A calendar date as "Today", "Tomorrow", "Yesterday" or "Fri, Mar 5". */
   day: (date: string) => string
+  /** A time of day ("18:00") on the country's clock: "6:00 PM". */
+  time: (time: string) => string
+  /** The seven dates of a date's week, from the country's first day. */
+  week: (date: string) => string[]
+  /** The first of those. */
+  weekStart: (date: string) => string
   /** "Today 14:30". */
   when: (instant: Instant) => string
   /** "Just now", "5 min ago", then as `when`. */
@@ -92,7 +100,7 @@ export const createFormat = (
     nearDays[date] ?? formatLocalDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'date', locale)
   const when = (instant: Instant): string => {
     const { date, time } = wallClock(instant)
-    return `${day(date)} ${time}`
+    return `${day(date)} ${formatWallTime(time, locale)}`
   }
 
   return {
@@ -110,6 +118,9 @@ export const createFormat = (
     instant: (instant, style = 'dayTime') => formatInstant(instant, style, zone, locale),
     date: (date, style = 'day') => formatLocalDate(date, style, locale),
     day,
+    time: (time) => formatWallTime(time, locale),
+    week: (date) => Array.from({ length: 7 }, (_, days) => addDays(weekStartOf(date, country), days)),
+    weekStart: (date) => weekStartOf(date, country),
     when,
     ago: (instant) => {
       const count = differenceInMinutes(now, instant)

@@ -1,10 +1,11 @@
+import { hasTwelveHourClock } from '@forecourt/rules'
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { lightFormat } from 'date-fns/lightFormat'
 import { type ReactElement, useState } from 'react'
 import { Platform } from 'react-native'
 import { colors } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import { useBusiness } from '@/stores/session'
 import Button from './Button'
 import PickerBox from './PickerBox'
 import Sheet from './Sheet'
@@ -22,14 +23,20 @@ export interface ClockInputProps {
   testID?: string
 }
 
-/** The pickers speak in the phone's own zone, so a wall-clock text goes in and comes out as local fields, on a day with no clock change. */
-const toPicker = (text: string): Date => new Date(text.includes(':') ? `2001-01-15T${text}:00` : `${text}T12:00:00`)
+/** Hermes and the system's pickers can disagree on the offset of the phone's zone, so the pickers work in UTC. */
+const PICKER_ZONE = 'UTC'
+
+const toPicker = (text: string): Date => new Date(text.includes(':') ? `2001-01-15T${text}:00Z` : `${text}T12:00:00Z`)
+
+const fromPicker = (picked: Date, mode: ClockInputProps['mode']): string =>
+  mode === 'date' ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16)
 
 /** The platform's date or time picker. */
 const ClockInput = ({ mode, value, min, max, onChange, ...box }: ClockInputProps): ReactElement => {
   const format = useFormat()
+  const { country } = useBusiness()
   const [draft, setDraft] = useState<Date>()
-  const pick = (picked: Date): void => onChange(lightFormat(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'))
+  const pick = (picked: Date): void => onChange(fromPicker(picked, mode))
   const limits = { minimumDate: min ? toPicker(min) : undefined, maximumDate: max ? toPicker(max) : undefined }
 
   const open = (): void => {
@@ -38,7 +45,8 @@ const ClockInput = ({ mode, value, min, max, onChange, ...box }: ClockInputProps
       DateTimePickerAndroid.open({
         mode,
         value: start,
-        is24Hour: true,
+        is24Hour: !hasTwelveHourClock(country),
+        timeZoneName: PICKER_ZONE,
         ...limits,
         onValueChange: (_event, picked) => pick(picked),
       })
@@ -51,7 +59,7 @@ const ClockInput = ({ mode, value, min, max, onChange, ...box }: ClockInputProps
     pick(picked)
   }
 
-  const text = mode === 'date' && value ? format.day(value) : value
+  const text = value && (mode === 'date' ? format.day(value) : format.time(value))
   return (
     <>
       <PickerBox
@@ -72,6 +80,7 @@ const ClockInput = ({ mode, value, min, max, onChange, ...box }: ClockInputProps
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={draft}
             {...limits}
+            timeZoneName={PICKER_ZONE}
             locale={format.locale}
             accentColor={colors.accent}
             style={{ alignSelf: 'center' }}

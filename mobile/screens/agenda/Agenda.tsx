@@ -8,7 +8,6 @@ import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
-import { mondayOf } from '@/utils/week'
 import { useIsOwner } from '@/stores/session'
 import AppointmentCard from './AppointmentCard'
 
@@ -22,7 +21,7 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const [picking, setPicking] = useState(false)
 
   const date = localDate.safeParse(route.params?.date).data ?? format.today
-  const first = view === 'week' ? mondayOf(date) : date
+  const first = view === 'week' ? format.weekStart(date) : date
   const days = view === 'week' ? 7 : 1
   const last = addDays(first, days - 1)
   const { from, to } = dayRange(view === 'toConfirm' ? format.today : first, format.zone, days)

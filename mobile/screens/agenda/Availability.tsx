@@ -7,7 +7,7 @@ import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useBusinessChange } from '@/hooks/useSettings'
 import { t } from '@/lang/i18n'
-import { shortWeekday, weekOf } from '@/utils/week'
+import { shortWeekday } from '@/utils/week'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import OpeningSheet from './OpeningSheet'
 
@@ -33,7 +33,7 @@ const Availability = (): ReactElement => {
                 <Banner tone="warning" message={t('agenda.noHours')} />
               ) : (
                 <Card flush>
-                  {weekOf(format.today).flatMap((date) =>
+                  {format.week(format.today).flatMap((date) =>
                     items.map(
                       ({ weekday, start_time, end_time, slot_minutes }, place) =>
                         weekday === weekdayOf(date) && (
@@ -44,7 +44,7 @@ const Availability = (): ReactElement => {
                                 {shortWeekday(date, format)}
                               </Text>
                             }
-                            title={`${start_time}–${end_time}`}
+                            title={`${format.time(start_time)}–${format.time(end_time)}`}
                             subtitle={t('agenda.slotsOf', { count: slot_minutes })}
                             onPress={isOwner ? () => setEditing({ place }) : undefined}
                           />

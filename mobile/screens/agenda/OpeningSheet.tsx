@@ -6,7 +6,7 @@ import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import { shortWeekday, weekOf } from '@/utils/week'
+import { shortWeekday } from '@/utils/week'
 import { toast } from '@/utils/toast'
 
 const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slot_minutes: SLOT_MINUTES.usual }
@@ -62,7 +62,7 @@ const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
     >
       <Field label={t('common.days')}>
         <Row gap="xs">
-          {weekOf(format.today).map((date) => (
+          {format.week(format.today).map((date) => (
             <Chip
               key={date}
               flex

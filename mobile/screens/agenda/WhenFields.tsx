@@ -48,7 +48,7 @@ const WhenFields = ({ exceptId }: { exceptId?: string }): ReactElement => {
       {free.length > 0 && (
         <ChoiceField
           label={t('agenda.freeTimes')}
-          options={free.map((value) => ({ value, label: value }))}
+          options={free.map((value) => ({ value, label: format.time(value) }))}
           value={watch('time')}
           onChange={(time: string) => setValue('time', time, { shouldDirty: true, shouldValidate: true })}
         />

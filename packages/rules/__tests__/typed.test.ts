@@ -85,3 +85,14 @@ test('an amount written in another language is read as itself or refused', () =>
 test('a currency has its sign', () => {
   expect([currencySymbol('BRL', 'pt-BR'), currencySymbol('EUR', 'es-ES')]).toEqual(['R$', '€'])
 })
+
+test.each([
+  ['18.500', 'es-UY'],
+  ['18.500', 'es-EC'],
+  ['18.500', 'en-BR'],
+  ['18.500,00', 'en-AR'],
+  ['18,500', 'pt-US'],
+  ['18,500.00', 'pt-MX'],
+])('"%s" in %s is read as that country writes it', (typed, where) => {
+  expect(parseTypedMoney(typed, where)).toBe(1_850_000)
+})

@@ -6,3 +6,6 @@ export type Phrase = Record<Language, string>
 
 /** The locale that writes numbers and dates for a reader of `language` in `country`. */
 export const localeOf = (language: Language, country: string): string => `${language}-${country}`
+
+/** The country of a locale that `localeOf` made. */
+export const countryOf = (locale: string): string => locale.slice(-2)

@@ -10,7 +10,6 @@ import { useStoriesBetween } from '@/hooks/useStoriesBetween'
 import { t } from '@/lang/i18n'
 import StoryRow from '../rows/StoryRow'
 import WaitingStories from './WaitingStories'
-import { mondayOf } from '@/utils/week'
 import WeekBoard from './WeekBoard'
 import WeekHeading from './WeekHeading'
 import WeekStrip from './WeekStrip'
@@ -36,7 +35,7 @@ const StoryWeek = ({
 }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
-  const week = useStoriesBetween(mondayOf(date), 7)
+  const week = useStoriesBetween(format.weekStart(date), 7)
   const days = useMemo(() => byDate(week.items, format.zone), [week.items, format.zone])
   const desk = useIsDesk()
   const storiesOn = (day: string): Story[] => days.get(day) ?? []

@@ -8,7 +8,6 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import DayMark from './DayMark'
 import { factsOf, needsFixing, storyStatus } from '../story/storyStatus'
-import { weekOf } from '@/utils/week'
 import type { WeekProps } from './WeekStrip'
 
 /** Leaves off the artwork's top and bottom, which hold no text. */
@@ -27,7 +26,7 @@ const Tile = ({ story }: { story: Story }): ReactElement => {
     >
       <Picture uri={story.thumb_url} aspectRatio={TILE_SHAPE} style={story.state === 'cancelled' && styles.faded} />
       <Stack gap="none" padding="xs">
-        <Text variant="heading">{useFormat().wallClock(story.scheduled_at).time}</Text>
+        <Text variant="heading">{useFormat().instant(story.scheduled_at, 'time')}</Text>
         <Text variant="label" numberOfLines={1}>
           {story.vehicle.title}
         </Text>
@@ -46,7 +45,7 @@ const WeekBoard = ({ date, storiesOn }: Omit<WeekProps, 'onChange'>): ReactEleme
   const format = useFormat()
   return (
     <Row align="flex-start">
-      {weekOf(date).map((day) => (
+      {format.week(date).map((day) => (
         <Stack key={day} flex gap="sm" role="group" aria-label={format.date(day, 'longDay')}>
           <DayMark date={day} chosen={day === format.today} />
           {storiesOn(day).map((story) => (

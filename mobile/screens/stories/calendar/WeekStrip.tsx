@@ -7,7 +7,6 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import DayMark from './DayMark'
 import { storyStatus } from '../story/storyStatus'
-import { weekOf } from '@/utils/week'
 import WeekHeading from './WeekHeading'
 
 const MOST_MARKS = 4
@@ -45,7 +44,7 @@ const WeekStrip = ({ date, onChange, storiesOn }: WeekProps): ReactElement => {
     <Card gap="none" style={styles.card}>
       <WeekHeading date={date} onChange={onChange} />
       <Row gap="none" role="radiogroup" aria-label={t('common.days')}>
-        {weekOf(date).map((day) => {
+        {format.week(date).map((day) => {
           const stories = storiesOn(day).filter(({ state }) => state !== 'cancelled')
           const chosen = day === date
           return (

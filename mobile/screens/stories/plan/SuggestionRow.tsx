@@ -37,7 +37,7 @@ const SuggestionRow = ({
   onDrop,
 }: Props): ReactElement => {
   const format = useFormat()
-  const { time } = format.wallClock(scheduled_at)
+  const time = format.instant(scheduled_at, 'time')
   const names = { car: vehicle.title, when: format.when(scheduled_at) }
 
   if (dropped) {

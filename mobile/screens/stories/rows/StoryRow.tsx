@@ -31,7 +31,7 @@ const StoryRow = ({ story, timeOnly, ofCar, fixable }: Props): ReactElement => {
         <Picture uri={story.thumb_url} width={54} height={96} style={state === 'cancelled' && styles.faded} />
         <Stack flex gap="none">
           <Row justify="space-between" wrap gap="xs">
-            <Text variant="heading">{timeOnly ? format.wallClock(scheduled_at).time : format.when(scheduled_at)}</Text>
+            <Text variant="heading">{timeOnly ? format.instant(scheduled_at, 'time') : format.when(scheduled_at)}</Text>
             <Pill {...storyStatus(story)} />
           </Row>
           <Text numberOfLines={2}>{ofCar ? design.headline || t(`stories.${design.template}`) : vehicle.title}</Text>

@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useBusiness } from '@/stores/session'
 import TimeChips from './TimeChips'
-import { shortWeekday, weekOf } from '@/utils/week'
+import { shortWeekday } from '@/utils/week'
 
 const MOST_TIMES = 24
 
@@ -33,7 +33,7 @@ const RepeatPicker = ({
     <>
       <Field label={t('common.days')}>
         <Row gap="xs" role="group" aria-label={t('common.days')}>
-          {weekOf(format.today).map((date) => {
+          {format.week(format.today).map((date) => {
             const weekday = weekdayOf(date)
             const chosen = repeat.weekdays.includes(weekday)
             const weekdays = chosen

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { Button, Chip, Row, Sheet, TimeField } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
 interface Props {
@@ -14,6 +15,7 @@ const inOrder = (times: string[]): string[] => [...new Set(times)].sort()
 
 /** Times of day, each switched on or off in a tap, with a way to add any other. */
 const TimeChips = ({ value, onChange, offered, most }: Props): ReactElement => {
+  const format = useFormat()
   const [adding, setAdding] = useState<string>()
   const full = value.length >= most
   const add = (time: string): void => {
@@ -28,7 +30,7 @@ const TimeChips = ({ value, onChange, offered, most }: Props): ReactElement => {
         return (
           <Chip
             key={time}
-            label={time}
+            label={format.time(time)}
             selected={chosen}
             disabled={full && !chosen}
             onPress={() => (chosen ? onChange(value.filter((other) => other !== time)) : add(time))}

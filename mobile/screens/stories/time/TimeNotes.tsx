@@ -23,7 +23,10 @@ const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
   if (fault) {
     const soonest = format.wallClock(earliest)
     const offer = fault === 'too_soon' &&
-      !repeat && { label: t('stories.useTime', { time: soonest.time }), onPress: () => times.setOnce(soonest) }
+      !repeat && {
+        label: t('stories.useTime', { time: format.time(soonest.time) }),
+        onPress: () => times.setOnce(soonest),
+      }
     return <Banner tone="danger" message={t(`stories.${fault}`, limits)} action={offer} />
   }
   if (twin) {
@@ -36,7 +39,7 @@ const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
       {shifted && (
         <Banner
           icon="clock-alert-outline"
-          message={t('stories.clockChange', { picked: once.time, time: format.wallClock(first).time })}
+          message={t('stories.clockChange', { picked: format.time(once.time), time: format.instant(first, 'time') })}
         />
       )}
       {leftOut > 0 && (
