@@ -10,10 +10,15 @@ const SHORT_DESCRIPTION = 200
 
 /** A car's data and description. */
 const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
-  const { plate, description } = vehicle
+  const { plate, description, arrived_on } = vehicle
+  const format = useFormat()
   const [unfolded, setUnfolded] = useState(false)
   const folded = !unfolded && description.length > SHORT_DESCRIPTION
-  const facts = [...factsOf(vehicle, useFormat()), ...(plate ? [{ label: t('stock.plate'), value: plate }] : [])]
+  const facts = [
+    ...factsOf(vehicle, format),
+    { label: t('stock.plate'), value: plate },
+    { label: t('stock.arrivedOn'), value: arrived_on && format.date(arrived_on, 'date') },
+  ].filter(({ value }) => value)
   return (
     <Section title={t('stock.details')}>
       <Card gap="md">

@@ -4,11 +4,13 @@ import type { Control } from 'react-hook-form'
 import { MoneyField, NumberField, Row, Section, SelectField, Stack, SwitchField, TextField } from '@/components/kit'
 import { t } from '@/lang/i18n'
 import type { VehicleFields } from '@/services/vehicleOutbox'
-import { useBusiness, useLanguage } from '@/stores/session'
+import { useBusiness, useIsOwner, useLanguage } from '@/stores/session'
+import ArrivalField from './ArrivalField'
 
 /** The fields of the vehicle form. */
 const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, VehicleFields> }): ReactElement => {
   const language = useLanguage()
+  const isOwner = useIsOwner()
   return (
     <Section title={t('stock.details')}>
       <Stack>
@@ -28,7 +30,19 @@ const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, V
             example={38_400}
           />
         </Row>
-        <MoneyField control={control} name="price_cents" label={t('stock.price')} />
+        <Row gap="md">
+          <MoneyField flex control={control} name="price_cents" label={t('stock.price')} />
+          {isOwner && (
+            <MoneyField
+              flex
+              control={control}
+              name="cost_cents"
+              label={t('stock.cost')}
+              hint={t('stock.costHint')}
+              optional
+            />
+          )}
+        </Row>
         <Row gap="md">
           <SelectField
             flex
@@ -50,6 +64,7 @@ const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, V
           <TextField flex control={control} name="plate" label={t('stock.plate')} kind="code" optional />
         </Row>
         <TextField control={control} name="description" label={t('stock.description')} multiline optional />
+        <ArrivalField control={control} />
         <SwitchField
           control={control}
           name="partner_eligible"
