@@ -1,7 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
-import { STORY_TEMPLATES } from '@forecourt/contract'
+import { DEFAULT_STORY_DESIGN } from '@forecourt/contract'
+import { STORY_TEMPLATES } from '@forecourt/rules'
 import { contrastRatio } from '@forecourt/rules'
 import fc from 'fast-check'
 import jsQR from 'jsqr'
@@ -42,7 +43,8 @@ type Changes = { [Part in 'design' | 'car' | 'business']?: Partial<ArtworkInput[
 >
 
 const story = ({ design, car, business, ...rest }: Changes = {}): ArtworkInput => ({
-  design: { template: 'showroom', headline: '', show_price: true, show_qr: false, ...design },
+  design: { ...DEFAULT_STORY_DESIGN, ...design },
+  gallery: [],
   car: {
     make: 'Toyota',
     model: 'Corolla',

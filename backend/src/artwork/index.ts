@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto'
-import { hasPriceDrop } from '@forecourt/rules'
 import { LRUCache } from 'lru-cache'
 import pLimit from 'p-limit'
 import sharp from 'sharp'
@@ -17,7 +16,15 @@ export type * from './input'
 /** Raise it when a design changes, so that pictures cached under the old fingerprints are drawn again. */
 const EDITION = 1
 
-const DESIGNS = { showroom, full_photo: fullPhoto, price_drop: priceDrop }
+const DESIGNS = {
+  showroom,
+  gallery: showroom,
+  payment: showroom,
+  sold: showroom,
+  own_picture: fullPhoto,
+  full_photo: fullPhoto,
+  price_drop: priceDrop,
+}
 const SCALES: Record<ArtworkSize, number> = { full: 1, thumb: 0.25 }
 
 /** The one source of preview and JPEG, which differ only in how a picture of a given size is addressed. */
@@ -26,16 +33,13 @@ const draw = async (
   scale: number,
   addressOf: (picture: ArtworkImage, size: Size) => string,
 ): Promise<string> => {
-  const { design, car, business, photo, logo, link } = input
+  const { design, business, photo, logo, link } = input
   const placed = (picture: ArtworkImage): Picture => ({
     width: picture.width,
     height: picture.height,
     draw: (box) => image(addressOf(picture, box), box),
   })
-  const template =
-    design.template === 'price_drop' && !hasPriceDrop(car.priceCents, car.previousPriceCents)
-      ? 'showroom'
-      : design.template
+  const { template } = design
   const content = await DESIGNS[template]({
     words: wordsFor(input),
     brand: business.color,

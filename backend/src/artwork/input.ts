@@ -36,10 +36,13 @@ export interface ArtworkBusiness {
 
 /** Everything that a Story's picture is made from. */
 export interface ArtworkInput {
-  design: Omit<StoryDesign, 'photo_key'>
-  car: ArtworkCar
+  design: Omit<StoryDesign, 'photo_key' | 'gallery_keys'>
+  /** Null for an Own picture. */
+  car: ArtworkCar | null
   business: ArtworkBusiness
   photo: ArtworkImage
+  /** The Gallery's smaller photos. */
+  gallery: ArtworkImage[]
   logo: ArtworkImage | null
   /** What the QR code opens; with null there is no code, whatever the design asks. */
   link: string | null

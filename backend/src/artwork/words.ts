@@ -9,7 +9,7 @@ import {
   TRANSMISSION_NAMES,
 } from '@forecourt/rules'
 import { canDraw, drawable } from './fonts'
-import type { ArtworkInput } from './input'
+import type { ArtworkCar, ArtworkInput } from './input'
 
 const translate = createTranslator({
   artwork: {
@@ -41,7 +41,22 @@ export interface Words {
   drop: { heading: string; was: string; saving: string }
 }
 
-export const wordsFor = ({ design, car, business }: ArtworkInput): Words => {
+const NO_CAR: ArtworkCar = {
+  make: '',
+  model: '',
+  version: '',
+  year: 0,
+  mileage: 0,
+  fuel: 'other',
+  transmission: 'manual',
+  priceCents: 0,
+  previousPriceCents: null,
+  reserved: false,
+  newArrival: false,
+}
+
+export const wordsFor = ({ design, business, ...input }: ArtworkInput): Words => {
+  const car = input.car ?? NO_CAR
   const { language, currency } = business
   const locale = localeOf(language, business.country)
   const money = (cents: number): string => {

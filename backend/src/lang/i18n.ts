@@ -3,6 +3,7 @@ import { type DateStyle, formatInstant, formatMoney, type Language, localeOf, ty
 import accounts from './accounts'
 import agenda from './agenda'
 import appraisals from './appraisals'
+import artwork from './artwork'
 import channels from './channels'
 import chatbot from './chatbot'
 import errors from './errors'
@@ -19,6 +20,7 @@ const catalogue = {
   accounts,
   agenda,
   appraisals,
+  artwork,
   channels,
   chatbot,
   errors,

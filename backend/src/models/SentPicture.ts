@@ -3,8 +3,9 @@ import type { ArtworkInput } from '@/artwork/input'
 import { businessFields, type BusinessOwned, indexJobs, jobFields, type JobRow, OPTIONS, whole } from './fields'
 
 /** All that a picture is made from, with its photo and logo by their storage keys. */
-export interface Recipe extends Omit<ArtworkInput, 'photo' | 'logo'> {
+export interface Recipe extends Omit<ArtworkInput, 'photo' | 'gallery' | 'logo'> {
   photo_key: string
+  gallery_keys: string[]
   logo_key: string | null
 }
 

@@ -24,7 +24,8 @@ export interface StoryEvent {
 
 /** Its job has its picture drawn and posts it, or finds out what became of an attempt. */
 export interface StoryRow extends BusinessOwned, DeliveryRow {
-  vehicle_id: string
+  /** Null for an Own picture with no car. */
+  vehicle_id: string | null
   channel_id: string
   series_id: string | null
   scheduled_at: Date
@@ -47,7 +48,7 @@ const schema = new Schema<StoryRow>(
   {
     ...businessFields,
     ...deliveryFields,
-    vehicle_id: requiredString,
+    vehicle_id: nullString,
     channel_id: requiredString,
     series_id: nullString,
     scheduled_at: requiredDate,

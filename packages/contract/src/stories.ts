@@ -1,12 +1,12 @@
+import { STORY_TEMPLATES } from '@forecourt/rules'
 import { z } from 'zod'
 import { channelSummarySchema } from './channels'
-import { flag, id, instant, items, localDate, page, pageQuery, text, wallTime, weekday } from './common'
-import { storageKey } from './media'
+import { flag, id, instant, items, localDate, page, pageQuery, wallTime, weekday } from './common'
 import { route } from './route'
+import { designChange as design, previewRequestSchema, previewSchema, storyDesignSchema } from './storyDesign'
 import { fault } from './validation'
 import { vehicleSummarySchema } from './vehicles'
 
-export const STORY_TEMPLATES = ['showroom', 'full_photo', 'price_drop'] as const
 export const STORY_STATES = ['scheduled', 'posted', 'failed', 'cancelled'] as const
 export const STORY_EVENTS = [
   'scheduled',
@@ -20,26 +20,6 @@ export const STORY_EVENTS = [
   'cancelled',
 ] as const
 
-export const storyDesignSchema = z.object({
-  template: z.enum(STORY_TEMPLATES),
-  /** One of the car's photos; its first when null, or once that photo is gone. */
-  photo_key: storageKey.nullable(),
-  headline: text(40),
-  show_price: z.boolean(),
-  show_qr: z.boolean(),
-})
-export type StoryDesign = z.output<typeof storyDesignSchema>
-
-export const DEFAULT_STORY_DESIGN: StoryDesign = {
-  template: 'showroom',
-  photo_key: null,
-  headline: '',
-  show_price: true,
-  show_qr: false,
-}
-
-const design = storyDesignSchema.partial().optional()
-
 /** Wall-clock times in the business's zone, with both dates included. */
 export const repeatSchema = z.object({
   weekdays: z.array(weekday).min(1).max(7),
@@ -49,7 +29,13 @@ export const repeatSchema = z.object({
 })
 
 export const newStorySchema = z
-  .object({ vehicle_id: id, channel_id: id, design, scheduled_at: instant.optional(), repeat: repeatSchema.optional() })
+  .object({
+    vehicle_id: id.nullish(),
+    channel_id: id,
+    design,
+    scheduled_at: instant.optional(),
+    repeat: repeatSchema.optional(),
+  })
   .refine(
     (story) => (story.scheduled_at === undefined) !== (story.repeat === undefined),
     fault(
@@ -64,10 +50,13 @@ export const newStorySchema = z
 
 export const storySchema = z.object({
   id,
-  vehicle_id: id,
+  /** Null for an Own picture with no car. */
+  vehicle_id: id.nullable(),
   channel_id: id,
   series_id: id.nullable(),
-  vehicle: vehicleSummarySchema,
+  /** Its car's name, or else its headline. */
+  title: z.string(),
+  vehicle: vehicleSummarySchema.nullable(),
   channel: channelSummarySchema,
   scheduled_at: instant,
   state: z.enum(STORY_STATES),
@@ -113,8 +102,8 @@ export const storyApi = {
     path: '/stories/preview',
     summary: 'The artwork as SVG; with no `link`, it cannot have a QR code',
     access: 'member',
-    body: z.object({ vehicle_id: id, design, story_id: id.optional(), channel_id: id.optional() }),
-    response: z.object({ svg: z.string(), link: z.string().nullable() }),
+    body: previewRequestSchema,
+    response: previewSchema,
   }),
   suggest: route({
     method: 'get',
@@ -133,7 +122,7 @@ export const storyApi = {
     body: z.object({
       channel_id: id,
       items: z
-        .array(z.object({ vehicle_id: id, scheduled_at: instant, design }))
+        .array(z.object({ vehicle_id: id.nullish(), scheduled_at: instant, design }))
         .min(1)
         .max(200),
     }),

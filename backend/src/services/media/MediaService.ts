@@ -46,6 +46,15 @@ export const hold = async (businessId: string, holderId: string, use: MediaUse, 
   }
 }
 
+/** Whether a key is a business's own upload, other than a customer's private photo. */
+export const isPublicUpload = async (businessId: string, key: string): Promise<boolean> =>
+  Boolean(await Media.exists({ _id: key, business_id: businessId, use: { $ne: 'appraisal' } }))
+
+/** Keeps an upload for good: a Story is never deleted, and even a cancelled one shows its picture and can be scheduled again. */
+export const holdForStories = async (key: string): Promise<void> => {
+  await Media.updateOne({ _id: key }, { $addToSet: { holders: 'stories' }, run_at: null })
+}
+
 /** The media job: deletes an upload that nothing holds. */
 export const sweep = async ({ _id, business_id, use }: MediaRow): Promise<void> => {
   const unused = await transact(business_id, async () => {

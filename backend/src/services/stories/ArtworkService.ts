@@ -13,6 +13,7 @@ import { found, invalid, notFound } from '@/utils/AppError'
 import Payload from '@/utils/Payload'
 import { sameSecret, signature } from '@/utils/secrets'
 import { contentOf } from './content'
+import { requireOwnPicture } from './design'
 import { draw, inputOf, readKept } from './pictures'
 
 type Preview = ResponseOf<typeof storyApi.preview>
@@ -26,15 +27,19 @@ export const preview = async (
   { vehicle_id, design, story_id, channel_id }: BodyOf<typeof storyApi.preview>,
 ): Promise<Preview> => {
   const [car, channels] = await Promise.all([
-    VehicleService.find(business._id, vehicle_id),
+    vehicle_id ? VehicleService.find(business._id, vehicle_id) : null,
     ChannelService.allOf(business._id),
   ])
   const channel = channels.find(({ _id, kind, connection }) =>
     channel_id ? _id === channel_id : isSocial(kind) && carriesLinks(connection),
   )
+  const chosen = { ...DEFAULT_STORY_DESIGN, ...design }
+  if (!car || chosen.template === 'own_picture') {
+    await requireOwnPicture(business._id, chosen)
+  }
   const { recipe, link } = contentOf(business, car, channel?.connection ?? null, {
     _id: story_id,
-    design: { ...DEFAULT_STORY_DESIGN, ...design },
+    design: chosen,
   })
   if (!recipe) {
     throw invalid('vehicle_id', 'stories.needs_photo')
@@ -48,11 +53,13 @@ const pictureOf = async (of: string | undefined, id: string | undefined): Promis
   if (story?.state === 'posted' && story.sent) {
     return story.sent.picture_key
   }
-  const car = found(await Vehicle.findById(story?.vehicle_id ?? id).lean())
-  const channel = (await ChannelService.allOf(car.business_id)).find(({ _id }) => _id === story?.channel_id)
+  const carId = story ? story.vehicle_id : id
+  const car = carId ? found(await Vehicle.findById(carId).lean()) : null
+  const businessId = found(story ?? car).business_id
+  const channel = (await ChannelService.allOf(businessId)).find(({ _id }) => _id === story?.channel_id)
   return found(
     contentOf(
-      await BusinessService.byId(car.business_id),
+      await BusinessService.byId(businessId),
       car,
       channel?.connection ?? null,
       story ?? { design: DEFAULT_STORY_DESIGN },

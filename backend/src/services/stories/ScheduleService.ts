@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import {
   type BodyOf,
   DEFAULT_STORY_DESIGN,
@@ -25,7 +26,8 @@ import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
-import { dateRefusal, readyChannel, redesign, requireFree, requireShowable, requireState, requireTime } from './checks'
+import { dateRefusal, readyChannel, requireFree, requireState, requireTime } from './checks'
+import { redesign, requireShowable } from './design'
 import * as StoryService from './StoryService'
 import { announceAll, findAll, type Move, noting, OPEN, readyingTime, enqueue } from './storyWrites'
 
@@ -77,10 +79,13 @@ const findNearby = async ({ _id, business_id }: ChannelRow, instants: Date[]): P
 /** Schedules one Story, or a series. */
 export const create = async (caller: Caller, input: NewStory): Promise<ResponseOf<typeof storyApi.create>> => {
   const channel = await readyChannel(caller.business._id, input.channel_id)
-  const car = requireShowable(await VehicleService.find(caller.business._id, input.vehicle_id))
+  const businessId = caller.business._id
+  const car = input.vehicle_id ? await VehicleService.find(businessId, input.vehicle_id) : null
+  const design = await redesign({ businessId, car, before: DEFAULT_STORY_DESIGN, change: input.design })
+  requireShowable(car, design)
   const shared = {
-    vehicle_id: car._id,
-    design: redesign(DEFAULT_STORY_DESIGN, input.design, car),
+    vehicle_id: car?._id ?? null,
+    design,
     series_id: input.repeat ? newId() : null,
   }
   const { instants, wallClocks, leftOut } = timesOf(input, caller.business.time_zone)
@@ -100,17 +105,21 @@ export const createMany = async (
 ): Promise<{ items: StoryView[] }> => {
   const channel = await readyChannel(caller.business._id, channel_id)
   const cars = await StoryService.carsOf(caller.business._id, items)
-  const drafts = items.map(({ vehicle_id, scheduled_at, design }, index): Draft => ({
-    vehicle_id,
-    design: redesign(
-      DEFAULT_STORY_DESIGN,
-      design,
-      requireShowable(cars.get(vehicle_id), `items.${index}.vehicle_id`),
-      `items.${index}.design`,
-    ),
-    scheduled_at: requireTime(scheduled_at, `items.${index}.scheduled_at`),
-    series_id: null,
-  }))
+  const drafts: Draft[] = []
+  for (const [index, item] of items.entries()) {
+    const at = `items.${index}.`
+    const car = StoryService.carAmong(cars, item)
+    const design = await redesign({
+      businessId: caller.business._id,
+      car,
+      before: DEFAULT_STORY_DESIGN,
+      change: item.design,
+      at,
+    })
+    requireShowable(car, design, at)
+    const scheduled_at = requireTime(item.scheduled_at, `${at}scheduled_at`)
+    drafts.push({ vehicle_id: car?._id ?? null, design, scheduled_at, series_id: null })
+  }
   return { items: await add(caller, channel, drafts) }
 }
 
@@ -158,10 +167,11 @@ export const change = async (
   }
   const changes = Object.entries(design ?? {})
   const differing = all.filter((one) =>
-    changes.some(([name, value]) => one.design[name as keyof StoryRow['design']] !== value),
+    changes.some(([name, value]) => !isDeepStrictEqual(one.design[name as keyof StoryRow['design']], value)),
   )
   if (differing.length > 0) {
-    redesign(story.design, design, await VehicleService.find(story.business_id, story.vehicle_id))
+    const car = await StoryService.carOf(story)
+    await redesign({ businessId: story.business_id, car, before: story.design, change: design })
     await Story.updateMany(
       { _id: { $in: differing.map(({ _id }) => _id) } },
       {

@@ -1,11 +1,11 @@
 import type { Page, QueryOf, Story as StoryView, storyApi } from '@forecourt/contract'
+import { vehicleTitle } from '@forecourt/rules'
 import { type Values, word, type Wording } from '@/lang/i18n'
 import type { ChannelRow } from '@/models/Channel'
 import Publication from '@/models/Publication'
 import Story, { type StoryRow } from '@/models/Story'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
-import { naming } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as ActivityService from '@/services/leads/ActivityService'
@@ -21,11 +21,30 @@ export const find = async (businessId: string, id: string): Promise<StoryRow> =>
   found(await Story.findOne({ _id: id, business_id: businessId }).lean())
 
 /** The cars that some rows name, sold and deleted ones too, by id. */
-export const carsOf = (businessId: string, rows: { vehicle_id: string }[]): Promise<ReadonlyMap<string, VehicleRow>> =>
+export const carsOf = (
+  businessId: string,
+  rows: { vehicle_id?: string | null }[],
+): Promise<ReadonlyMap<string, VehicleRow>> =>
   VehicleService.byIds(
     businessId,
-    rows.map(({ vehicle_id }) => vehicle_id),
+    rows.flatMap(({ vehicle_id }) => vehicle_id ?? []),
   )
+
+/** A Story's car among those that `carsOf` gave: null when it names none, and 404 when it names an unknown one. */
+export const carAmong = (
+  cars: ReadonlyMap<string, VehicleRow>,
+  { vehicle_id }: { vehicle_id?: string | null },
+): VehicleRow | null => (vehicle_id ? found(cars.get(vehicle_id)) : null)
+
+/** A Story's car as it is stored now, sold or deleted too; null when it has none. */
+export const carOf = async ({
+  business_id,
+  vehicle_id,
+}: Pick<StoryRow, 'business_id' | 'vehicle_id'>): Promise<VehicleRow | null> =>
+  vehicle_id ? found(await Vehicle.findOne({ _id: vehicle_id, business_id }).lean()) : null
+
+const titleOf = ({ design }: StoryRow, car: VehicleRow | null): string | Wording =>
+  car ? vehicleTitle(car) : design.headline || { key: 'artwork.own_picture' }
 
 /** Whether a Story is for a member to post. */
 export const isByHand = (story: StoryRow, channel: ChannelRow): boolean =>
@@ -34,19 +53,21 @@ export const isByHand = (story: StoryRow, channel: ChannelRow): boolean =>
 const presentOne = (
   caller: Caller,
   row: StoryRow,
-  car: VehicleRow,
+  car: VehicleRow | null,
   channel: ChannelRow,
   lead_count: number,
 ): StoryView => {
   const shown = (row.state === 'posted' && row.sent) || contentOf(caller.business, car, channel.connection, row)
   const artwork_key = 'recipe' in shown ? shown.recipe && liveKey('story', row._id, shown.recipe) : shown.picture_key
+  const title = titleOf(row, car)
   const waiting = row.state === 'scheduled'
   return {
     id: row._id,
     vehicle_id: row.vehicle_id,
     channel_id: row.channel_id,
     series_id: row.series_id,
-    vehicle: VehicleService.summarize(car),
+    title: typeof title === 'string' ? title : word(caller, title),
+    vehicle: car && VehicleService.summarize(car),
     channel: ChannelService.summarize(caller, channel),
     scheduled_at: row.scheduled_at.toISOString(),
     state: row.state,
@@ -81,7 +102,7 @@ export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryVi
     presentOne(
       caller,
       row,
-      found(cars.get(row.vehicle_id)),
+      carAmong(cars, row),
       found(channels.find((channel) => channel._id === row.channel_id)),
       leads.get(row._id) ?? 0,
     ),
@@ -125,7 +146,8 @@ export const countFailures = async (businessId: string): Promise<number> => {
 
 /** The values by which a text names a Story. */
 export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Values> => ({
-  ...naming(found(await Vehicle.findById(story.vehicle_id).lean()), channel),
+  car: titleOf(story, await carOf(story)),
+  channel: ChannelService.nameOf(channel),
   when: { instant: story.scheduled_at },
 })
 

@@ -52,7 +52,7 @@ export const suggest = async (
   }))
   const existing = stories
     .filter(({ scheduled_at }) => scheduled_at >= after(week.from, -HOUR))
-    .map(({ vehicle_id, scheduled_at }) => ({ vehicleId: vehicle_id, at: scheduled_at }))
+    .map(({ vehicle_id, scheduled_at }) => ({ vehicleId: vehicle_id ?? '', at: scheduled_at }))
   const plan = planWeek({ from, times, zone, now: now(), cars, existing })
   const summaries = await VehicleService.summaries(
     _id,

@@ -1,10 +1,8 @@
-import type { StoryDesign } from '@forecourt/contract'
-import { hasPriceDrop, isSocial, type RepeatFault, STORY_LIMITS, storyTimeFault, vehicleTitle } from '@forecourt/rules'
+import { isSocial, type RepeatFault, STORY_LIMITS, storyTimeFault } from '@forecourt/rules'
 import type { ChannelRow } from '@/models/Channel'
 import Story, { type StoryRow } from '@/models/Story'
-import type { VehicleRow } from '@/models/Vehicle'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { type AppError, conflict, found, invalid } from '@/utils/AppError'
+import { type AppError, conflict, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 
 /** A car on a channel at a time, which only one Story may hold. */
@@ -29,39 +27,6 @@ export const requireSocial = (channel: ChannelRow): ChannelRow => {
 /** A channel on which a Story can be scheduled now. */
 export const readyChannel = async (businessId: string, id: string): Promise<ChannelRow> =>
   ChannelService.requireConnected(requireSocial(await ChannelService.find(businessId, id)))
-
-/** A car that a Story can show. */
-export const requireShowable = (row: VehicleRow | undefined, field = 'vehicle_id'): VehicleRow => {
-  const car = found(row?.deleted ? null : row)
-  if (car.status === 'sold') {
-    throw conflict('already_sold', 'stories.car_is_sold', { car: vehicleTitle(car) })
-  }
-  if (car.photo_keys.length === 0) {
-    throw invalid(field, 'stories.needs_photo')
-  }
-  return car
-}
-
-/** A design with a change made, refusing a change that the car does not bear out. */
-export const redesign = (
-  before: StoryDesign,
-  change: Partial<StoryDesign> | undefined,
-  car: VehicleRow,
-  field = 'design',
-): StoryDesign => {
-  const design = { ...before, ...change }
-  if (design.photo_key && design.photo_key !== before.photo_key && !car.photo_keys.includes(design.photo_key)) {
-    throw invalid(`${field}.photo_key`, 'stories.not_its_photo')
-  }
-  if (
-    design.template === 'price_drop' &&
-    before.template !== 'price_drop' &&
-    !hasPriceDrop(car.price_cents, car.previous_price_cents)
-  ) {
-    throw invalid(`${field}.template`, 'stories.no_price_drop')
-  }
-  return design
-}
 
 /** The refusal for a fault of the date rules. */
 export const dateRefusal = (field: string, fault: RepeatFault): AppError =>

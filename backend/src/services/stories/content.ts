@@ -1,20 +1,23 @@
 import type { StoryDesign } from '@forecourt/contract'
 import {
+  drawnTemplate,
   formatDistance,
   formatMoney,
+  GALLERY_PHOTOS,
   isNewArrival,
   localeOf,
   VEHICLE_STATUS_NAMES,
   vehicleTitle,
 } from '@forecourt/rules'
+import type { ArtworkBusiness, ArtworkCar } from '@/artwork'
 import { carriesLinks } from '@/channels'
 import type { BusinessRow } from '@/models/Business'
 import type { Connection } from '@/models/Channel'
 import type { Recipe } from '@/models/SentPicture'
-import type { StoryRow } from '@/models/Story'
 import type { VehicleRow } from '@/models/Vehicle'
 import { now } from '@/utils/clock'
-import { vehicleUrl } from '@/utils/links'
+import { storefrontUrl, vehicleUrl } from '@/utils/links'
+import { designCar } from './design'
 
 /** What a Story or an ad shows, as things stand. */
 export interface Content {
@@ -24,51 +27,91 @@ export interface Content {
   caption: string
 }
 
-/** A Story that is not saved yet has no id. */
-type Subject = Pick<StoryRow, 'design'> & { _id?: string }
+/** A Story that is not saved yet has no id, and an ad has no time either. */
+export interface Subject {
+  _id?: string
+  design: StoryDesign
+  scheduled_at?: Date
+}
 
-const captionOf = (business: BusinessRow, car: VehicleRow, design: StoryDesign): string => {
+const carLine = (business: BusinessRow, car: VehicleRow, design: StoryDesign): string => {
+  const name = `${vehicleTitle(car)} ${car.version}`.trim()
+  if (design.template === 'sold') {
+    return `${name} · ${VEHICLE_STATUS_NAMES.sold[business.language]}`
+  }
   const locale = localeOf(business.language, business.country)
   const facts = [
-    `${vehicleTitle(car)} ${car.version}`.trim(),
+    name,
     formatDistance(car.mileage, business.distance_unit, locale),
     design.show_price && formatMoney(car.price_cents, business.currency, locale),
     car.status === 'reserved' && VEHICLE_STATUS_NAMES.reserved[business.language],
   ]
-  return [design.headline, facts.filter(Boolean).join(' · ')].filter(Boolean).join('\n')
+  return facts.filter(Boolean).join(' · ')
+}
+
+const captionOf = (business: BusinessRow, car: VehicleRow | null, design: StoryDesign): string => {
+  const lines = [design.headline, car && carLine(business, car, design), design.call_to_action]
+  return lines.filter(Boolean).join('\n') || business.name
+}
+
+/** A sold car has no page, so its Story leads to the storefront, as one with no car does. */
+const linkOf = (business: BusinessRow, car: VehicleRow | null, { _id, design }: Subject): string => {
+  const page = car && design.template !== 'sold' ? vehicleUrl(business.slug, car._id) : storefrontUrl(business.slug)
+  return _id ? `${page}?story=${_id}` : page
+}
+
+const mainPhoto = (car: VehicleRow | null, design: StoryDesign): string | null | undefined =>
+  !car || design.template === 'own_picture'
+    ? design.photo_key
+    : (car.photo_keys.find((key) => key === design.photo_key) ?? car.photo_keys[0])
+
+const galleryPhotos = (car: VehicleRow, design: StoryDesign, main: string): string[] => {
+  const others = car.photo_keys.filter((key) => key !== main)
+  const chosen = [...new Set(design.gallery_keys)].filter((key) => others.includes(key))
+  const enough = chosen.length >= GALLERY_PHOTOS.fewest - 1
+  return enough ? chosen : [...new Set([...chosen, ...others])].slice(0, GALLERY_PHOTOS.most - 1)
+}
+
+const carFacts = (car: VehicleRow, shownAt: Date): ArtworkCar => ({
+  make: car.make,
+  model: car.model,
+  version: car.version,
+  year: car.year,
+  mileage: car.mileage,
+  fuel: car.fuel,
+  transmission: car.transmission,
+  priceCents: car.price_cents,
+  previousPriceCents: car.previous_price_cents,
+  reserved: car.status === 'reserved',
+  newArrival: isNewArrival(car.created_at, shownAt),
+})
+
+const businessFacts = (business: BusinessRow): ArtworkBusiness => {
+  const { name, color, city, phone, language, country, currency } = business
+  return { name, color, city, phone, language, country, currency, distanceUnit: business.distance_unit }
 }
 
 const recipeOf = (
   business: BusinessRow,
-  car: VehicleRow,
-  { photo_key: chosen, ...design }: StoryDesign,
+  car: VehicleRow | null,
+  { design, scheduled_at = now() }: Subject,
   link: string | null,
 ): Recipe | null => {
-  const photo_key = car.photo_keys.find((key) => key === chosen) ?? car.photo_keys[0]
-  if (!photo_key) {
+  const photo = mainPhoto(car, design)
+  if (!photo) {
     return null
   }
-  const { make, model, version, year, mileage, fuel, transmission } = car
-  const { name, color, city, phone, language, country, currency, logo_key } = business
-  const [reserved, newArrival] = [car.status === 'reserved', isNewArrival(car.created_at, now())]
+  const { photo_key, gallery_keys, ...choices } = design
+  const template = drawnTemplate(design.template, designCar(car))
+  // A framing was made for one photo, and would cut the one that takes its place at random.
+  const photoIsGone = photo_key !== null && photo_key !== photo
   return {
-    design,
-    car: {
-      make,
-      model,
-      version,
-      year,
-      mileage,
-      fuel,
-      transmission,
-      priceCents: car.price_cents,
-      previousPriceCents: car.previous_price_cents,
-      reserved,
-      newArrival,
-    },
-    business: { name, color, city, phone, language, country, currency, distanceUnit: business.distance_unit },
-    photo_key,
-    logo_key,
+    design: { ...choices, template, framing: photoIsGone ? null : design.framing },
+    car: car && template !== 'own_picture' ? carFacts(car, scheduled_at) : null,
+    business: businessFacts(business),
+    photo_key: photo,
+    gallery_keys: car && template === 'gallery' ? galleryPhotos(car, design, photo) : [],
+    logo_key: business.logo_key,
     link: design.show_qr ? link : null,
   }
 }
@@ -76,10 +119,10 @@ const recipeOf = (
 /** Nothing of this is stored before it goes out, so it is never stale. */
 export const contentOf = (
   business: BusinessRow,
-  car: VehicleRow,
+  car: VehicleRow | null,
   connection: Connection | null,
-  { _id, design }: Subject,
+  subject: Subject,
 ): Content => {
-  const link = carriesLinks(connection) ? vehicleUrl(business.slug, car._id) + (_id ? `?story=${_id}` : '') : null
-  return { recipe: recipeOf(business, car, design, link), link, caption: captionOf(business, car, design) }
+  const link = carriesLinks(connection) ? linkOf(business, car, subject) : null
+  return { recipe: recipeOf(business, car, subject, link), link, caption: captionOf(business, car, subject.design) }
 }

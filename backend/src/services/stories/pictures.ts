@@ -16,13 +16,21 @@ import { keyFor, newToken, signature } from '@/utils/secrets'
 const DRAW_AFTER = MINUTE
 
 /** What the renderer takes. */
-export const inputOf = async ({ photo_key, logo_key, ...facts }: Recipe): Promise<ArtworkInput> => {
-  const uploads = await Media.find({ _id: { $in: [photo_key, logo_key ?? ''] } }, 'use width height').lean()
+export const inputOf = async ({ photo_key, gallery_keys, logo_key, ...facts }: Recipe): Promise<ArtworkInput> => {
+  const uploads = await Media.find(
+    { _id: { $in: [photo_key, ...gallery_keys, logo_key ?? ''] } },
+    'use width height',
+  ).lean()
   const imageOf = (key: string): ArtworkImage => {
     const { use, width, height } = found(uploads.find(({ _id }) => _id === key))
     return { path: mediaPath(key, use, 'large'), url: mediaUrl(key, use, 'large'), width, height }
   }
-  return { ...facts, photo: imageOf(photo_key), logo: logo_key ? imageOf(logo_key) : null }
+  return {
+    ...facts,
+    photo: imageOf(photo_key),
+    gallery: gallery_keys.map(imageOf),
+    logo: logo_key ? imageOf(logo_key) : null,
+  }
 }
 
 /** Draws a picture. */

@@ -1,4 +1,4 @@
-import { STORY_TEMPLATES, storyApi, type StoryDesign, storyDesignSchema, type Vehicle } from '@forecourt/contract'
+import { storyApi, type StoryDesign, storyDesignSchema, type Vehicle } from '@forecourt/contract'
 import { hasPriceDrop, MINUTE } from '@forecourt/rules'
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -46,7 +46,9 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
     : undefined
   const artwork = { svg: preview.data?.svg, problem: hasPhoto ? failure : t('stories.noPhoto') }
   const dropped = hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
-  const templates = STORY_TEMPLATES.filter((name) => dropped || name !== 'price_drop')
+  const templates = (['showroom', 'full_photo', 'price_drop'] as const).filter(
+    (name) => dropped || name !== 'price_drop',
+  )
   const Group = desk ? Row : Stack
 
   // Trying the other designs is what comes first, so they are read as soon as one has arrived.

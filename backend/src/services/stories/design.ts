@@ -1,0 +1,83 @@
+import type { StoryDesign } from '@forecourt/contract'
+import { type DesignCar, type DesignFault, designFault, drawnTemplate, vehicleTitle } from '@forecourt/rules'
+import type { VehicleRow } from '@/models/Vehicle'
+import * as MediaService from '@/services/media/MediaService'
+import { type AppError, conflict, invalid, notFound } from '@/utils/AppError'
+
+/** A stored car as the rule of designs takes it. */
+export const designCar = (car: VehicleRow | null): DesignCar | null =>
+  car && { ...car, photo_count: car.photo_keys.length }
+
+/** `at` leads each field's name, as "items.0." does in a batch. */
+const refusal = (fault: DesignFault, car: VehicleRow | null, at: string): AppError => {
+  switch (fault) {
+    case 'car_is_sold':
+      return conflict('already_sold', 'stories.car_is_sold', { car: car ? vehicleTitle(car) : '' })
+    case 'needs_car':
+      return invalid(`${at}vehicle_id`, 'artwork.needs_car')
+    case 'needs_photo':
+      return invalid(`${at}vehicle_id`, 'stories.needs_photo')
+    case 'no_price_drop':
+      return invalid(`${at}design.template`, 'stories.no_price_drop')
+    default:
+      return invalid(`${at}design.template`, `artwork.${fault}`)
+  }
+}
+
+/** Refuses a Story that cannot go out as its car is now: deleted, sold or unsold against its design, or without a photo. */
+export const requireShowable = (car: VehicleRow | null, design: StoryDesign, at = ''): void => {
+  if (car?.deleted) {
+    throw notFound()
+  }
+  const fault = designFault(drawnTemplate(design.template, designCar(car)), designCar(car))
+  if (fault) {
+    throw refusal(fault, car, at)
+  }
+}
+
+const requireItsPhotos = (before: StoryDesign, design: StoryDesign, car: VehicleRow, at: string): void => {
+  // A photo that was chosen earlier may have gone since; the picture then falls back to the car's first.
+  const known = [...car.photo_keys, ...before.gallery_keys, before.photo_key, null]
+  if (!known.includes(design.photo_key)) {
+    throw invalid(`${at}design.photo_key`, 'stories.not_its_photo')
+  }
+  if (!design.gallery_keys.every((key) => known.includes(key))) {
+    throw invalid(`${at}design.gallery_keys`, 'stories.not_its_photo')
+  }
+}
+
+/** The upload that an Own picture shows, or a refusal. */
+export const requireOwnPicture = async (businessId: string, { photo_key }: StoryDesign, at = ''): Promise<string> => {
+  if (!photo_key) {
+    throw invalid(`${at}design.photo_key`, 'artwork.needs_picture')
+  }
+  if (!(await MediaService.isPublicUpload(businessId, photo_key))) {
+    throw invalid(`${at}design.photo_key`, 'artwork.unknown_picture')
+  }
+  return photo_key
+}
+
+export interface Redesign {
+  businessId: string
+  car: VehicleRow | null
+  /** For a new Story, the default design. */
+  before: StoryDesign
+  change: Partial<StoryDesign> | undefined
+  /** Leads the name of a refused field, as "items.0." does in a batch. */
+  at?: string
+}
+
+/** A design with a change made, ready to be saved. It refuses what the car does not bear out, and keeps an Own picture's upload. */
+export const redesign = async ({ businessId, car, before, change, at = '' }: Redesign): Promise<StoryDesign> => {
+  const design = { ...before, ...change }
+  const fault = design.template === before.template ? null : designFault(design.template, designCar(car))
+  if (fault) {
+    throw refusal(fault, car, at)
+  }
+  if (design.template === 'own_picture') {
+    await MediaService.holdForStories(await requireOwnPicture(businessId, design, at))
+  } else if (car) {
+    requireItsPhotos(before, design, car, at)
+  }
+  return design
+}

@@ -1,0 +1,71 @@
+import { FINANCING_LIMITS, GALLERY_PHOTOS, STORY_TEMPLATES, ZOOM_LIMITS } from '@forecourt/rules'
+import { z } from 'zod'
+import { id, text } from './common'
+import { storageKey } from './media'
+
+/** The longest of each text that a member can put on a picture. */
+export const DESIGN_TEXT_LIMITS = { headline: 40, call_to_action: 30, badge: 16 }
+
+const share = z.number().min(0).max(1)
+
+export const framingSchema = z.object({
+  zoom: z.number().min(ZOOM_LIMITS.least).max(ZOOM_LIMITS.most),
+  x: share,
+  y: share,
+})
+
+/** The down payment is a share of the price, so that the terms still hold when the price changes. */
+export const paymentTermsSchema = z.object({
+  down_pct: z.number().min(0).max(90),
+  term_months: z.int().min(FINANCING_LIMITS.shortestTerm).max(FINANCING_LIMITS.longestTerm),
+  monthly_rate_pct: z.number().min(0).max(FINANCING_LIMITS.highestRate),
+})
+export type PaymentTerms = z.output<typeof paymentTermsSchema>
+
+export const storyDesignSchema = z.object({
+  template: z.enum(STORY_TEMPLATES),
+  /** One of the car's photos; its first when null, or once that photo is gone. For Own picture, any upload. */
+  photo_key: storageKey.nullable(),
+  /** The Gallery's smaller photos. With fewer than two, the car's next photos are used. */
+  gallery_keys: z.array(storageKey).max(GALLERY_PHOTOS.most - 1),
+  /** With null, the design frames the photo itself. */
+  framing: framingSchema.nullable(),
+  headline: text(DESIGN_TEXT_LIMITS.headline),
+  call_to_action: text(DESIGN_TEXT_LIMITS.call_to_action),
+  /** With null it follows the car ("Just in", "Reserved"); an empty text turns it off. */
+  badge: text(DESIGN_TEXT_LIMITS.badge).nullable(),
+  /** Used by Monthly payment alone. */
+  payment: paymentTermsSchema,
+  show_price: z.boolean(),
+  show_qr: z.boolean(),
+  /** Used by Own picture alone: the logo, name and phone. */
+  show_logo: z.boolean(),
+})
+export type StoryDesign = z.output<typeof storyDesignSchema>
+
+export const DEFAULT_STORY_DESIGN: StoryDesign = {
+  template: 'showroom',
+  photo_key: null,
+  gallery_keys: [],
+  framing: null,
+  headline: '',
+  call_to_action: '',
+  badge: null,
+  payment: { down_pct: 20, term_months: 48, monthly_rate_pct: 1.5 },
+  show_price: true,
+  show_qr: false,
+  show_logo: true,
+}
+
+/** The parts of a design that a request sets. */
+export const designChange = storyDesignSchema.partial().optional()
+
+export const previewRequestSchema = z.object({
+  vehicle_id: id.nullish(),
+  design: designChange,
+  story_id: id.optional(),
+  channel_id: id.optional(),
+})
+
+export const previewSchema = z.object({ svg: z.string(), link: z.string().nullable() })
+export type StoryPreview = z.output<typeof previewSchema>
