@@ -18,7 +18,7 @@ import { useFormat } from './useFormat'
 import { useStoriesBetween } from './useStoriesBetween'
 
 interface Subject {
-  vehicleId: string
+  vehicleId: string | null
   channelId: string | undefined
   /** The Story that is being moved, if any. */
   story?: Story

@@ -7,6 +7,7 @@ import channels from './channels'
 import chatbot from './chatbot'
 import common from './common'
 import conversations from './conversations'
+import design from './design'
 import followUps from './followUps'
 import home from './home'
 import leadFiles from './leadFiles'
@@ -26,6 +27,7 @@ const catalogue = {
   chatbot,
   common,
   conversations,
+  design,
   followUps,
   home,
   leadFiles,

@@ -63,9 +63,6 @@ export default {
     es: 'La vista previa no cargó. Toca para reintentar.',
   },
   design: { en: 'Design', pt: 'Modelo', es: 'Diseño' },
-  showroom: { en: 'Showroom', pt: 'Showroom', es: 'Vitrina' },
-  full_photo: { en: 'Full photo', pt: 'Foto inteira', es: 'Foto entera' },
-  price_drop: { en: 'Price drop', pt: 'Baixou', es: 'Rebaja' },
   noPriceDrop: {
     en: 'Lower the price to get Price drop.',
     pt: 'Reduza o preço para usar o Baixou.',

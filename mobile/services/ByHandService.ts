@@ -14,10 +14,8 @@ const sharePicture = async (name: string, url: string, text: string | null, copi
 }
 
 /** Hands a Story's picture to the share sheet, with its link copied. */
-export const shareStory = async ({ vehicle, artwork_url, link }: Story): Promise<void> =>
-  artwork_url
-    ? sharePicture(vehicle.title, artwork_url, link, t('stories.linkCopied'))
-    : toastError(t('stories.needsPhoto'))
+export const shareStory = async ({ title, artwork_url, link }: Story): Promise<void> =>
+  artwork_url ? sharePicture(title, artwork_url, link, t('stories.linkCopied')) : toastError(t('stories.needsPhoto'))
 
 /** Hands an ad's picture to the share sheet with its text copied, or the text alone when the car has no photo. */
 export const shareAd = ({ vehicle, artwork_url, caption, link }: Publication): Promise<void> => {

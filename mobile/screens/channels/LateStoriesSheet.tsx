@@ -65,7 +65,7 @@ const LateStoriesSheet = ({
           <Picture uri={story.thumb_url} width={36} height={64} />
           <Stack flex gap="none">
             <Text variant="strong">{format.when(suggested_at)}</Text>
-            <Text>{story.vehicle.title}</Text>
+            <Text>{story.title}</Text>
             <Text variant="caption">{t('channels.wasFor', { when: format.when(story.scheduled_at) })}</Text>
           </Stack>
         </CheckRow>

@@ -1,6 +1,6 @@
 import { FINANCING_LIMITS, GALLERY_PHOTOS, STORY_TEMPLATES, ZOOM_LIMITS } from '@forecourt/rules'
 import { z } from 'zod'
-import { id, text } from './common'
+import { id, instant, text } from './common'
 import { storageKey } from './media'
 
 /** The longest of each text that a member can put on a picture. */
@@ -65,6 +65,8 @@ export const previewRequestSchema = z.object({
   design: designChange,
   story_id: id.optional(),
   channel_id: id.optional(),
+  /** When it is to go out, which decides "Just in". Left out, it is the saved Story's time, or else now. */
+  scheduled_at: instant.optional(),
 })
 
 export const previewSchema = z.object({ svg: z.string(), link: z.string().nullable() })

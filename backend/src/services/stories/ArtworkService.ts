@@ -24,7 +24,7 @@ const jpeg = (content: Buffer, forGood: boolean): Payload =>
 /** The artwork as SVG. With no channel named, it has a QR code if any social channel could carry one. */
 export const preview = async (
   { business }: Caller,
-  { vehicle_id, design, story_id, channel_id }: BodyOf<typeof storyApi.preview>,
+  { vehicle_id, design, story_id, channel_id, scheduled_at }: BodyOf<typeof storyApi.preview>,
 ): Promise<Preview> => {
   const [car, channels] = await Promise.all([
     vehicle_id ? VehicleService.find(business._id, vehicle_id) : null,
@@ -37,9 +37,13 @@ export const preview = async (
   if (!car || chosen.template === 'own_picture') {
     await requireOwnPicture(business._id, chosen)
   }
+  const saved = story_id
+    ? await Story.findOne({ _id: story_id, business_id: business._id }, 'scheduled_at').lean()
+    : null
   const { recipe, link } = contentOf(business, car, channel?.connection ?? null, {
     _id: story_id,
     design: chosen,
+    scheduled_at: scheduled_at ? new Date(scheduled_at) : saved?.scheduled_at,
   })
   if (!recipe) {
     throw invalid('vehicle_id', 'stories.needs_photo')

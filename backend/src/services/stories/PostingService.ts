@@ -3,7 +3,6 @@ import Business from '@/models/Business'
 import type { ChannelRow, Connection } from '@/models/Channel'
 import type { Failure } from '@/models/deliveryFields'
 import Story, { type StoryRow } from '@/models/Story'
-import Vehicle from '@/models/Vehicle'
 import { alertTogether, remind } from '@/services/channels/alerts'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { deliver, unchanged } from '@/services/channels/DeliveryService'
@@ -22,7 +21,7 @@ export const freezeContent = async (
   story: StoryRow,
   connection: Connection | null,
 ): Promise<{ sent: NonNullable<StoryRow['sent']> }> => {
-  const car = found(await Vehicle.findById(story.vehicle_id).lean())
+  const car = await StoryService.carOf(story)
   const { recipe, link, caption } = contentOf(
     found(await Business.findById(story.business_id).lean()),
     car,

@@ -38,7 +38,8 @@ export const restoreAhead = async (
 const findRestorable = async (channel: ChannelRow): Promise<StoryRow[]> => {
   const stopped = await findAll(ChannelService.stoppedStories(channel))
   const cars = await StoryService.carsOf(channel.business_id, stopped)
-  const hasPhoto = ({ vehicle_id }: StoryRow): boolean => found(cars.get(vehicle_id)).photo_keys.length > 0
+  const hasPhoto = (story: StoryRow): boolean =>
+    story.design.template === 'own_picture' || found(StoryService.carAmong(cars, story)).photo_keys.length > 0
   await failAll(
     stopped.filter((story) => !hasPhoto(story)),
     NO_PHOTO,

@@ -3,10 +3,10 @@ import Story from '@/models/Story'
 import { emit } from '@/realtime/events'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
-import * as VehicleService from '@/services/stock/VehicleService'
 import { conflict } from '@/utils/AppError'
 import { now } from '@/utils/clock'
-import { readyChannel, requireFree, requireShowable, requireState, requireTime } from './checks'
+import { readyChannel, requireFree, requireState, requireTime } from './checks'
+import { requireShowable } from './design'
 import * as RecheckService from './RecheckService'
 import * as PostingService from './PostingService'
 import * as ScheduleService from './ScheduleService'
@@ -42,7 +42,7 @@ export const retry = async (
 ): Promise<StoryView> => {
   const story = requireState(await StoryService.find(caller.business._id, id), 'failed')
   const channel = await readyChannel(story.business_id, story.channel_id)
-  requireShowable(await VehicleService.find(story.business_id, story.vehicle_id))
+  requireShowable(await StoryService.carOf(story), story.design)
   const at = scheduled_at
     ? requireTime(scheduled_at)
     : new Date(Math.max(story.scheduled_at.getTime(), now().getTime()))

@@ -1,5 +1,6 @@
 import type { StoryDesign } from '@forecourt/contract'
 import {
+  arrivedAt,
   drawnTemplate,
   formatDistance,
   formatMoney,
@@ -72,7 +73,12 @@ const galleryPhotos = (car: VehicleRow, design: StoryDesign, main: string): stri
   return enough ? chosen : [...new Set([...chosen, ...others])].slice(0, GALLERY_PHOTOS.most - 1)
 }
 
-const carFacts = (car: VehicleRow, shownAt: Date): ArtworkCar => ({
+const isJustIn = (car: VehicleRow, zone: string, shownAt: Date): boolean => {
+  const arrival = arrivedAt(car, zone)
+  return arrival !== null && isNewArrival(arrival, shownAt)
+}
+
+const carFacts = (car: VehicleRow, zone: string, shownAt: Date): ArtworkCar => ({
   make: car.make,
   model: car.model,
   version: car.version,
@@ -83,7 +89,7 @@ const carFacts = (car: VehicleRow, shownAt: Date): ArtworkCar => ({
   priceCents: car.price_cents,
   previousPriceCents: car.previous_price_cents,
   reserved: car.status === 'reserved',
-  newArrival: isNewArrival(car.created_at, shownAt),
+  newArrival: isJustIn(car, zone, shownAt),
 })
 
 const businessFacts = (business: BusinessRow): ArtworkBusiness => {
@@ -107,7 +113,7 @@ const recipeOf = (
   const photoIsGone = photo_key !== null && photo_key !== photo
   return {
     design: { ...choices, template, framing: photoIsGone ? null : design.framing },
-    car: car && template !== 'own_picture' ? carFacts(car, scheduled_at) : null,
+    car: car && template !== 'own_picture' ? carFacts(car, business.time_zone, scheduled_at) : null,
     business: businessFacts(business),
     photo_key: photo,
     gallery_keys: car && template === 'gallery' ? galleryPhotos(car, design, photo) : [],

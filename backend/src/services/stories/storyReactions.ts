@@ -19,7 +19,7 @@ const cancelFor = async (car: VehicleRow, key: Key): Promise<void> =>
   cancelAll(await findAll({ ...ofCar(car), ...OPEN }), { key })
 
 const stopForPhoto = async (car: VehicleRow): Promise<void> => {
-  const stories = await findAll({ ...ofCar(car), state: 'scheduled' })
+  const stories = await findAll({ ...ofCar(car), state: 'scheduled', 'design.template': { $ne: 'own_picture' } })
   if (stories.length > 0) {
     await failAll(stories, NO_PHOTO)
     const wording = {
@@ -43,6 +43,9 @@ const resumeWithPhoto = async (car: VehicleRow): Promise<void> => {
 /** Stories follow their car, their channel, the business's clock and whoever scheduled them. */
 const storyReactions: Reactions = {
   vehicleSold: (_caller, { vehicle }) => cancelFor(vehicle, 'stories.car_was_sold'),
+
+  saleUndone: async (_caller, car) =>
+    cancelAll(await findAll({ ...ofCar(car), ...OPEN, 'design.template': 'sold' }), { key: 'artwork.sale_undone' }),
 
   vehicleDeleted: (_caller, vehicle) => cancelFor(vehicle, 'stories.car_was_deleted'),
 

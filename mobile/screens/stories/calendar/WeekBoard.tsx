@@ -28,7 +28,7 @@ const Tile = ({ story }: { story: Story }): ReactElement => {
       <Stack gap="none" padding="xs">
         <Text variant="heading">{useFormat().instant(story.scheduled_at, 'time')}</Text>
         <Text variant="label" numberOfLines={1}>
-          {story.vehicle.title}
+          {story.title}
         </Text>
         <Text variant="caption" numberOfLines={2} style={styles.facts}>
           {factsOf(story)}

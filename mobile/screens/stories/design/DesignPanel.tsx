@@ -9,6 +9,7 @@ import { readAhead, useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
 import ArtworkPreview from './ArtworkPreview'
+import { isDesignReady } from './designOf'
 import PhotoStrip from './PhotoStrip'
 import PreviewSheet from './PreviewSheet'
 
@@ -22,7 +23,10 @@ const HEADLINE_LENGTH = storyDesignSchema.shape.headline.maxLength ?? undefined
 const STICKY = IS_WEB && { position: 'sticky' as 'relative', top: space.md }
 
 interface Props {
-  vehicle: Vehicle
+  /** Null for an Own picture. */
+  vehicle: Vehicle | null
+  /** When the Story is to go out, which decides "Just in". */
+  at?: Date
   channelId: string | undefined
   storyId: string | undefined
   design: StoryDesign
@@ -32,20 +36,26 @@ interface Props {
 }
 
 /** The artwork, with the controls that change it kept in the same view. */
-const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }: Props): ReactElement => {
+const DesignPanel = ({ vehicle, at, channelId, storyId, design, onChange, children }: Props): ReactElement => {
   const desk = useIsDesk()
   const { width, height } = useWindowDimensions()
   const phoneWidth = width < PHONE ? WIDTHS.smallPhone : WIDTHS.phone
   const deskWidth = Math.max(WIDTHS.phone, Math.min(WIDTHS.desk, 9 * Math.floor((height - DESK_FRAME) / 16)))
   const [enlarged, setEnlarged] = useState(false)
-  const hasPhoto = vehicle.photos.length > 0
-  const body = { vehicle_id: vehicle.id, channel_id: channelId, story_id: storyId, design }
+  const hasPhoto = isDesignReady(vehicle, design)
+  const body = {
+    vehicle_id: vehicle?.id,
+    scheduled_at: at?.toISOString(),
+    channel_id: channelId,
+    story_id: storyId,
+    design,
+  }
   const preview = useRead(storyApi.preview, { body }, { enabled: hasPhoto, keepPrevious: true })
   const failure = preview.error
     ? t(preview.error.isOffline ? 'stories.previewOffline' : 'stories.previewFailed')
     : undefined
   const artwork = { svg: preview.data?.svg, problem: hasPhoto ? failure : t('stories.noPhoto') }
-  const dropped = hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
+  const dropped = vehicle && hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
   const templates = (['showroom', 'full_photo', 'price_drop'] as const).filter(
     (name) => dropped || name !== 'price_drop',
   )
@@ -81,7 +91,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
           <Chip
             key={name}
             radio
-            label={t(`stories.${name}`)}
+            label={t(`design.${name}`)}
             selected={name === design.template}
             onPress={() => onChange({ template: name })}
           />
@@ -112,7 +122,7 @@ const DesignPanel = ({ vehicle, channelId, storyId, design, onChange, children }
       {design.show_qr && preview.data?.link === null && (
         <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />
       )}
-      {vehicle.photos.length > 1 && (
+      {vehicle && vehicle.photos.length > 1 && (
         <PhotoStrip
           photos={vehicle.photos}
           value={design.photo_key}

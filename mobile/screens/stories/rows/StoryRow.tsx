@@ -23,7 +23,7 @@ interface Props {
 const StoryRow = ({ story, timeOnly, ofCar, fixable }: Props): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
-  const { id, scheduled_at, vehicle, design, state } = story
+  const { id, scheduled_at, title, design, state } = story
 
   return (
     <Card flush testID="story" tone={story.awaiting_confirmation ? 'warning' : undefined}>
@@ -34,7 +34,7 @@ const StoryRow = ({ story, timeOnly, ofCar, fixable }: Props): ReactElement => {
             <Text variant="heading">{timeOnly ? format.instant(scheduled_at, 'time') : format.when(scheduled_at)}</Text>
             <Pill {...storyStatus(story)} />
           </Row>
-          <Text numberOfLines={2}>{ofCar ? design.headline || t(`stories.${design.template}`) : vehicle.title}</Text>
+          <Text numberOfLines={2}>{ofCar ? design.headline || t(`design.${design.template}`) : title}</Text>
           <Text variant="caption">{factsOf(story)}</Text>
           {state === 'failed' && (
             <Text variant="caption" color={story.dismissed ? 'muted' : 'error'} numberOfLines={3}>

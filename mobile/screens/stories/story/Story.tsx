@@ -60,7 +60,7 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
       )
     }
     return (
-      shown.vehicle.status !== 'sold' && (
+      shown.vehicle?.status !== 'sold' && (
         <Button
           variant="secondary"
           icon="repeat"
@@ -94,7 +94,10 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
     >
       <QueryView query={query}>
         {(shown) => (
-          <StoryDetails story={shown} onVehicle={() => navigation.navigate('Vehicle', { id: shown.vehicle_id })} />
+          <StoryDetails
+            story={shown}
+            onVehicle={() => shown.vehicle_id && navigation.navigate('Vehicle', { id: shown.vehicle_id })}
+          />
         )}
       </QueryView>
       <MenuSheet

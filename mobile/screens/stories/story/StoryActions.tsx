@@ -48,7 +48,7 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
     )
   }
 
-  const inStock = story.vehicle.status !== 'sold'
+  const inStock = story.vehicle?.status !== 'sold' || story.design.template === 'sold'
   const connected = story.channel.state === 'connected'
   return (
     <Row wrap>

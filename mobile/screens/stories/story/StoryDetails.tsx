@@ -56,7 +56,7 @@ const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => voi
           <Picture
             uri={story.artwork_url}
             smallUri={story.thumb_url}
-            label={t('stories.artworkOf', { car: story.vehicle.title })}
+            label={t('stories.artworkOf', { car: story.title })}
             width="56%"
             aspectRatio={STORY_SHAPE}
             style={{ maxWidth: 280, boxShadow: STORY_EDGE }}
@@ -81,9 +81,11 @@ const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => voi
           </Stack>
         </Row>
         <Stack>
-          <Card flush>
-            <VehicleRow vehicle={story.vehicle} onPress={onVehicle} />
-          </Card>
+          {story.vehicle && (
+            <Card flush>
+              <VehicleRow vehicle={story.vehicle} onPress={onVehicle} />
+            </Card>
+          )}
           {story.history.length > 0 && (
             <Section title={t('stories.history')} testID="story-history">
               <Card gap="md">

@@ -37,7 +37,7 @@ const NewTimeSheet = ({ story, onClose }: { story: Story; onClose: () => void })
         />
       }
     >
-      <Text color="muted">{`${story.vehicle.title} · ${format.zoneName}`}</Text>
+      <Text color="muted">{`${story.title} · ${format.zoneName}`}</Text>
       <OncePicker times={times} />
       <TimeNotes times={times} />
     </Sheet>

@@ -51,7 +51,7 @@ const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
           message={t('stories.nearby', {
             count: nearby.length,
             minutes: STORY_LIMITS.nearbyMinutes,
-            car: neighbour.vehicle.title,
+            car: neighbour.title,
             when: format.when(neighbour.scheduled_at),
           })}
         />
