@@ -63,6 +63,7 @@ export default {
     es: 'La vista previa no cargó. Toca para reintentar.',
   },
   design: { en: 'Design', pt: 'Modelo', es: 'Diseño' },
+  price_drop: { en: 'Price drop', pt: 'Baixou', es: 'Rebaja' },
   noPriceDrop: {
     en: 'Lower the price to get Price drop.',
     pt: 'Reduza o preço para usar o Baixou.',
