@@ -1,6 +1,7 @@
 import type { BusinessRow } from '@/models/Business'
 import type { LeadRow } from '@/models/Lead'
 import Member, { type MemberRow } from '@/models/Member'
+import Rotation from '@/models/Rotation'
 import { emit } from '@/realtime/events'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as NoticeService from '@/services/core/NoticeService'
@@ -9,20 +10,29 @@ import * as ActivityService from './ActivityService'
 import { followSeller } from './hangingRows'
 import * as LeadService from './LeadService'
 import { type LeadRef, saveLead } from './leadWrites'
-import * as TotalService from './TotalService'
 
-/** Who gets a lead that no member made, by the owner's rule. With no seller to take a turn, the owner does. */
+/** Counts one more lead given out in turn, and says how many went before it. */
+const advanceRotation = async (business_id: string): Promise<number> => {
+  const before = await Rotation.findByIdAndUpdate(
+    business_id,
+    { $inc: { leads_given: 1 }, business_id },
+    { upsert: true },
+  ).lean()
+  return before?.leads_given ?? 0
+}
+
+/** Who gets a lead that no member made, by the owner's rule. With no seller in the rotation, the owner does. */
 export const nextSeller = async ({ _id, lead_assignment, lead_assignee_id }: BusinessRow): Promise<string | null> => {
   if (lead_assignment === 'member' && lead_assignee_id) {
     return lead_assignee_id
   }
   const team = await MemberService.teamOf(_id)
   const sellers = lead_assignment === 'in_turn' ? team.filter(({ role }) => role === 'seller') : []
-  const chosen =
-    sellers.length > 0
-      ? sellers[(await TotalService.takeTurn(_id)) % sellers.length]
-      : team.find(({ role }) => role === 'owner')
-  return chosen?._id ?? null
+  if (sellers.length === 0) {
+    return team.find(({ role }) => role === 'owner')?._id ?? null
+  }
+  const leadsGiven = await advanceRotation(_id)
+  return sellers[leadsGiven % sellers.length]?._id ?? null
 }
 
 /** Tells a lead's seller that it is now theirs, unless they took it themselves. */

@@ -2,13 +2,10 @@ import type { BoardColumn, leadApi, LeadFilter, Lead as LeadView, Page, PageQuer
 import { STAGES } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import Lead, { type LeadRow } from '@/models/Lead'
-import type { Totals } from '@/models/Tally'
 import type { Caller } from '@/services/core/scope'
 import { pageOf } from '@/utils/paging'
-import { DUE_PERIODS, filterOf, whoseLeads } from './leadQueries'
+import { filterOf, whoseLeads } from './leadQueries'
 import * as LeadService from './LeadService'
-import * as TotalService from './TotalService'
-import type { Whose } from './totalSheets'
 
 const CARDS_A_COLUMN = 10
 const NO_PAGE: Page<LeadView> = { items: [], next_cursor: null }
@@ -31,23 +28,19 @@ export const list = async (
   return whose ? pageFor(caller, filterOf(caller.business, whose, filters), { limit, cursor }) : NO_PAGE
 }
 
-/** The running totals know sellers, sources and follow-ups; a search or a car has its matches counted. */
-const totalsFor = async ({ business }: Caller, whose: Whose, filters: LeadFilter): Promise<Totals> => {
-  const { q, vehicle_id, due, source } = filters
-  if (q || vehicle_id) {
-    return TotalService.ofMatches(filterOf(business, whose, filters))
-  }
-  const counted = { ...whose, ...(source && { source }) }
-  return due ? TotalService.ofDue(counted, DUE_PERIODS[due](business)) : TotalService.ofAll(counted)
-}
+const totalsOf = (filter: QueryFilter<LeadRow>): Promise<{ _id: string; count: number; value_cents: number }[]> =>
+  Lead.aggregate([
+    { $match: filter },
+    { $group: { _id: '$stage', count: { $sum: 1 }, value_cents: { $sum: '$value_cents' } } },
+  ]).exec()
 
 /** Every column with its true count and value, and its first cards. */
 export const board = async (caller: Caller, filters: LeadFilter): Promise<{ columns: BoardColumn[] }> => {
   const whose = whoseLeads(caller, filters.assigned_member_id)
-  const totals = whose ? await totalsFor(caller, whose, filters) : {}
+  const totals = whose ? await totalsOf(filterOf(caller.business, whose, filters)) : []
   const columns = await Promise.all(
     STAGES.map(async (stage) => {
-      const total = TotalService.inStage(totals, stage)
+      const { _id, ...total } = totals.find((each) => each._id === stage) ?? { _id: stage, count: 0, value_cents: 0 }
       return {
         stage,
         ...total,

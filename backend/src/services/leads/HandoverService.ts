@@ -8,8 +8,6 @@ import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
 import * as ActivityService from './ActivityService'
 import { modelsWith } from './hangingRows'
-import * as TotalService from './TotalService'
-import { COUNTED_FIELDS } from './totalSheets'
 
 /** The database cannot hold tens of thousands of changed leads in one transaction. */
 export const BATCH = 1000
@@ -21,19 +19,12 @@ const moveBatch = async (
 ): Promise<boolean> => {
   const { business_id } = successor
   const heir = { assigned_member_id: successor._id }
-  const leads = await Lead.find({ business_id, assigned_member_id: former_id }, `business_id ${COUNTED_FIELDS}`)
-    .limit(BATCH)
-    .lean()
+  const leads = await Lead.find({ business_id, assigned_member_id: former_id }, 'business_id stage').limit(BATCH).lean()
   const ids = leads.map(({ _id }) => _id)
   await Lead.updateMany({ _id: { $in: ids } }, heir)
   for (const model of modelsWith('lead_id', 'assigned_member_id')) {
     await model.updateMany({ business_id, lead_id: { $in: ids } }, heir)
   }
-  await TotalService.adjust(
-    business_id,
-    leads,
-    leads.map((lead) => ({ ...lead, ...heir })),
-  )
   const entry: ActivityService.Entry = {
     kind: 'assignment',
     body: { key: 'leads.inherited', values: { seller: successor.name, former: former_name } },

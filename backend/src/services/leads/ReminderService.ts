@@ -1,4 +1,4 @@
-import { type DateStyle, nextMorningMail, OPEN_STAGES } from '@forecourt/rules'
+import { type DateStyle, nextMorningMail } from '@forecourt/rules'
 import type { Key, Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Lead, { type LeadRow } from '@/models/Lead'
@@ -9,10 +9,8 @@ import * as NoticeService from '@/services/core/NoticeService'
 import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
-import { endOfToday } from './leadQueries'
+import { dueIn, type DuePeriod, endOfToday, type Whose } from './leadQueries'
 import * as LeadService from './LeadService'
-import * as TotalService from './TotalService'
-import type { Whose } from './totalSheets'
 
 const MOST_LINES = 25
 
@@ -42,11 +40,8 @@ export const planMorningMail = async (business: BusinessRow, member?: MemberRow)
   )
 }
 
-const soonest = (whose: Whose, due_at: TotalService.DuePeriod): Promise<LeadRow[]> =>
-  Lead.find({ ...whose, stage: { $in: [...OPEN_STAGES] }, due_at })
-    .sort({ due_at: 1, _id: 1 })
-    .limit(MOST_LINES)
-    .lean()
+const soonest = (whose: Whose, due_at: DuePeriod): Promise<LeadRow[]> =>
+  Lead.find(dueIn(whose, due_at)).sort({ due_at: 1, _id: 1 }).limit(MOST_LINES).lean()
 
 const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): Wording[] => {
   const lines = leads.map((lead) =>
@@ -68,13 +63,15 @@ const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): W
 
 const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> => {
   const whose = { business_id: business._id, assigned_member_id: member._id }
-  const [start, end] = [now(), endOfToday(business)]
-  const { due: count } = await TotalService.waiting(whose, end)
+  const start = now()
+  const end = endOfToday(business)
+  const count = await Lead.countDocuments(dueIn(whose, { $lt: end }))
   if (count === 0) {
     return
   }
-  const { due: overdue } = await TotalService.waiting(whose, start)
-  const [today, late] = [await soonest(whose, { $gte: start, $lt: end }), await soonest(whose, { $lt: start })]
+  const overdue = await Lead.countDocuments(dueIn(whose, { $lt: start }))
+  const today = await soonest(whose, { $gte: start, $lt: end })
+  const late = await soonest(whose, { $lt: start })
   await MailService.queue(business, member, {
     subject: { key: 'leads.morning_subject', values: { business: business.name, count } },
     text: [

@@ -1,13 +1,23 @@
 import type { DueFilter, LeadFilter } from '@forecourt/contract'
-import { dayRange, isOpenStage, type Stage, STAGES, wallClockOf } from '@forecourt/rules'
+import { dayRange, isOpenStage, OPEN_STAGES, type Stage, STAGES, wallClockOf } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { BusinessRow } from '@/models/Business'
 import { type LeadRow, NEVER } from '@/models/Lead'
 import { type Caller, inSight } from '@/services/core/scope'
 import { now } from '@/utils/clock'
 import { readSearch } from './leadSearch'
-import type { DuePeriod } from './TotalService'
-import type { Whose } from './totalSheets'
+
+/** A business's leads, or one seller's. */
+export interface Whose {
+  business_id: string
+  assigned_member_id?: string
+}
+
+/** A span of `due_at`. Without an end, it takes in the leads that have no follow-up. */
+export interface DuePeriod {
+  $gte?: Date
+  $lt?: Date
+}
 
 /** The caller's leads, or the seller's among them; null when the caller may see none of that seller's. */
 export const whoseLeads = (caller: Caller, sellerId: string | undefined): Whose | null => {
@@ -29,6 +39,13 @@ export const DUE_PERIODS: Record<DueFilter, (business: BusinessRow) => DuePeriod
   upcoming: (business) => ({ $gte: endOfToday(business), $lt: NEVER }),
   none: () => ({ $gte: NEVER }),
 }
+
+/** Matches the open leads whose follow-up is in a period. */
+export const dueIn = (whose: Whose, due_at: DuePeriod): QueryFilter<LeadRow> => ({
+  ...whose,
+  stage: { $in: [...OPEN_STAGES] },
+  due_at,
+})
 
 /** The database's filter for the filters that a member chose. */
 export const filterOf = (

@@ -4,7 +4,6 @@ import * as VehicleService from '@/services/stock/VehicleService'
 import { transact } from '@/utils/transaction'
 import { buildLead, type Cars, type LeadChange, type LeadFields, withDerivedFields } from './leadRows'
 import * as LeadService from './LeadService'
-import * as TotalService from './TotalService'
 
 /** What names a lead to the functions that read it afresh. */
 export type LeadRef = Pick<LeadRow, '_id' | 'business_id'>
@@ -21,7 +20,6 @@ export const insertLeads = async (businessId: string, fields: LeadFields[]): Pro
   const leads = fields.map((each) => buildLead(each, cars))
   if (leads.length > 0) {
     await Lead.insertMany(leads, { lean: true })
-    await TotalService.adjust(businessId, [], leads)
   }
   return leads
 }
@@ -38,11 +36,6 @@ export const updateLeads = async (
       leads.map(({ _id, lease, leased_until, ...fields }) => ({
         updateOne: { filter: { _id }, update: { $set: fields } },
       })),
-    )
-    await TotalService.adjust(
-      businessId,
-      changes.map(([before]) => before),
-      leads,
     )
   }
   return leads
@@ -74,5 +67,4 @@ export const saveLead = ({ _id, business_id }: LeadRef, change: LeadChange): Pro
 /** Deletes a lead that was read in this transaction, and takes it off the totals. The caller deals with what hangs off it. */
 export const deleteLead = async (lead: LeadRow): Promise<void> => {
   await Lead.deleteOne({ _id: lead._id })
-  await TotalService.adjust(lead.business_id, [lead], [])
 }

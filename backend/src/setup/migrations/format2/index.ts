@@ -1,10 +1,11 @@
 import type { mongo } from 'mongoose'
+import { keepRotation } from './rotation'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
 import { migrateDelivery } from './delivery'
 
 /** Each step works on the raw collections, so that later changes to the models do not change what it does. */
-const STEPS: ((database: mongo.Db) => Promise<void>)[] = [storyDesigns, addCarCosts, migrateDelivery]
+const STEPS: ((database: mongo.Db) => Promise<void>)[] = [keepRotation, storyDesigns, addCarCosts, migrateDelivery]
 
 /** Takes stored data from format 1 to format 2. */
 export const toFormat2 = async (database: mongo.Db): Promise<void> => {
