@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import * as BusinessService from '@/services/accounts/BusinessService'
-import * as IntakeService from '@/services/leads/IntakeService'
+import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import { addSeller } from './support/client'
 import {
   addLead,

@@ -1,6 +1,6 @@
 import { wordsOf } from '@forecourt/rules'
 import fc from 'fast-check'
-import { readSearch, searchFields } from '@/services/leads/leadSearch'
+import { readSearch, searchFields } from '@/services/leads/lists/leadSearch'
 
 /** What the database does with a search, which is the same whichever of its keys is looked up. */
 const finds = (search: string, name: string, phone: string): boolean => {

@@ -1,5 +1,5 @@
 import * as BusinessService from '@/services/accounts/BusinessService'
-import * as IntakeService from '@/services/leads/IntakeService'
+import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import type { TestMember } from './client'
 
 let phones = 0

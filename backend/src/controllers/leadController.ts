@@ -1,21 +1,21 @@
 import type { activityApi, leadApi, reportApi } from '@forecourt/contract'
-import * as ActivityService from '@/services/leads/ActivityService'
-import * as ErasureService from '@/services/leads/ErasureService'
-import * as FollowUpService from '@/services/leads/FollowUpService'
-import * as FunnelService from '@/services/leads/FunnelService'
-import * as HomeService from '@/services/leads/HomeService'
-import * as InterestService from '@/services/leads/InterestService'
-import * as LeadFormService from '@/services/leads/LeadFormService'
-import * as LeadService from '@/services/leads/LeadService'
-import * as MergeService from '@/services/leads/MergeService'
-import * as MoveService from '@/services/leads/MoveService'
-import * as NoteService from '@/services/leads/NoteService'
-import * as ReportService from '@/services/leads/ReportService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import * as ErasureService from '@/services/leads/customers/ErasureService'
+import * as FollowUpService from '@/services/leads/tasks/FollowUpService'
+import * as ListService from '@/services/leads/lists/ListService'
+import * as HomeService from '@/services/home/HomeService'
+import * as InterestService from '@/services/leads/funnel/InterestService'
+import * as LeadFormService from '@/services/leads/customers/LeadFormService'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import * as MergeService from '@/services/leads/customers/MergeService'
+import * as StageService from '@/services/leads/funnel/StageService'
+import * as NoteService from '@/services/leads/timeline/NoteService'
+import * as ReportService from '@/services/reports/ReportService'
 import type { Handler } from './handler'
 
-export const list: Handler<typeof leadApi.list> = ({ caller, query }) => FunnelService.list(caller, query)
+export const list: Handler<typeof leadApi.list> = ({ caller, query }) => ListService.list(caller, query)
 
-export const board: Handler<typeof leadApi.board> = ({ caller, query }) => FunnelService.board(caller, query)
+export const board: Handler<typeof leadApi.board> = ({ caller, query }) => ListService.board(caller, query)
 
 export const create: Handler<typeof leadApi.create> = ({ caller, body }) => LeadFormService.create(caller, body)
 
@@ -30,7 +30,7 @@ export const merge: Handler<typeof leadApi.merge> = ({ caller, params, body }) =
   MergeService.merge(caller, params.id, body.other_id)
 
 export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) =>
-  MoveService.setStage(caller, params.id, body)
+  StageService.setStage(caller, params.id, body)
 
 export const setFollowUp: Handler<typeof leadApi.setFollowUp> = ({ caller, params, body }) =>
   FollowUpService.set(caller, params.id, body)

@@ -1,10 +1,10 @@
 import { vehicleTitle } from '@forecourt/rules'
 import type { Reactions } from '@/services/core/reactions'
-import * as BuyerService from './BuyerService'
-import * as HandoverService from './HandoverService'
-import * as InterestService from './InterestService'
-import * as LeadService from './LeadService'
-import * as ReminderService from './ReminderService'
+import * as BuyerService from '@/services/leads/funnel/BuyerService'
+import * as HandoverService from '@/services/leads/sellers/HandoverService'
+import * as InterestService from '@/services/leads/funnel/InterestService'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import * as ReminderService from '@/services/leads/tasks/ReminderService'
 
 const leadReactions: Reactions = {
   memberJoined: ReminderService.planMorningMail,

@@ -9,7 +9,7 @@ import {
 import type { QueryFilter } from 'mongoose'
 import Message, { type MessageRow } from '@/models/Message'
 import type { Caller } from '@/services/core/scope'
-import * as LeadService from '@/services/leads/LeadService'
+import * as LeadService from '@/services/leads/customers/LeadService'
 import { findPartnership } from '@/services/partnerships/access'
 import { invalid } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'

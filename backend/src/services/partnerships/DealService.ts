@@ -4,9 +4,9 @@ import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import Vehicle from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { type Caller, requireOwner } from '@/services/core/scope'
-import * as IntakeService from '@/services/leads/IntakeService'
-import * as LeadService from '@/services/leads/LeadService'
-import * as StageService from '@/services/leads/StageService'
+import * as IntakeService from '@/services/leads/funnel/IntakeService'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import * as stageWrites from '@/services/leads/funnel/stageWrites'
 import * as SaleService from '@/services/stock/SaleService'
 import { AppError, conflict, found, invalid, notFound } from '@/utils/AppError'
 import { transact } from '@/utils/transaction'
@@ -82,7 +82,7 @@ export const lose = async ({ member: by }: Caller, deal: PartnershipRow, news: N
     lead.phones.length === 0 &&
     !(await Partnership.exists({ owner_business_id: lead.business_id, owner_lead_id: lead._id, state: 'accepted' }))
   ) {
-    await StageService.moveTo(lead, 'lost', { by, why: { key: 'partnerships.lead_lost' } })
+    await stageWrites.moveTo(lead, 'lost', { by, why: { key: 'partnerships.lead_lost' } })
   }
 }
 

@@ -8,7 +8,7 @@ import { emit } from '@/realtime/events'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as NoticeService from '@/services/core/NoticeService'
-import * as ActivityService from '@/services/leads/ActivityService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { found } from '@/utils/AppError'
 import { transact } from '@/utils/transaction'
 

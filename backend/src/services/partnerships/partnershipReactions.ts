@@ -3,8 +3,8 @@ import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Reactions, Sale } from '@/services/core/reactions'
 import type { Caller } from '@/services/core/scope'
-import * as BuyerService from '@/services/leads/BuyerService'
-import * as StageService from '@/services/leads/StageService'
+import * as BuyerService from '@/services/leads/funnel/BuyerService'
+import * as stageWrites from '@/services/leads/funnel/stageWrites'
 import { conflict, invalid } from '@/utils/AppError'
 import * as DealService from './DealService'
 import { leadOf, saveDeal } from './dealWrites'
@@ -74,7 +74,7 @@ const partnershipReactions: Reactions = {
     const lead = await leadOf(deal, 'owner')
     // One that holds the sale is taken back by the leads' own reaction.
     if (lead?.stage === 'won' && lead.sales.length === 0) {
-      await StageService.moveTo(lead, 'negotiating', {
+      await stageWrites.moveTo(lead, 'negotiating', {
         by,
         why: { key: 'leads.sale_undone', values: { car: vehicleTitle(sold) } },
       })

@@ -12,9 +12,9 @@ import type { Wording } from '@/lang/i18n'
 import type { LeadRow } from '@/models/Lead'
 import Proposal, { type ProposalRow } from '@/models/Proposal'
 import { type Caller, inBusiness } from '@/services/core/scope'
-import * as ActivityService from '@/services/leads/ActivityService'
-import * as LeadService from '@/services/leads/LeadService'
-import * as StageService from '@/services/leads/StageService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import * as stageWrites from '@/services/leads/funnel/stageWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { conflict, found, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
@@ -124,7 +124,7 @@ export const create = async (caller: Caller, leadId: string, input: NewProposal)
   if (revises_id) {
     await markReplaced(revises_id, row)
   }
-  await StageService.recordProposal(lead, row, caller.member)
+  await stageWrites.recordProposal(lead, row, caller.member)
   await record(caller, lead, row, revises_id ? 'revised' : 'made')
   return present(caller, row)
 }

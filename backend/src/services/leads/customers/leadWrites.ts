@@ -55,7 +55,7 @@ export const addLead = (fields: LeadFields): Promise<LeadRow> =>
 
 /**
  * The one way in which a single lead is changed; it starts from the stored row, so an old copy does no harm.
- * Its seller and its stage change through `AssignmentService` and `StageService`, which do what must go with them.
+ * Its seller and its stage change through `AssignmentService` and `stageWrites`, which do what must go with them.
  */
 export const saveLead = ({ _id, business_id }: LeadRef, change: LeadChange): Promise<LeadRow> =>
   transact(business_id, async () => {

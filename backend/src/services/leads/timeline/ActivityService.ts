@@ -8,8 +8,8 @@ import { type Caller, inBusiness, maySee, seesAll, visible } from '@/services/co
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
-import { briefsOf } from './leadContacts'
-import { emitChanged, type LeadRef } from './leadWrites'
+import { briefsOf } from '@/services/leads/customers/leadContacts'
+import { emitChanged, type LeadRef } from '@/services/leads/customers/leadWrites'
 
 /** The member behind a change; null for the customer or Forecourt itself. */
 export type Author = Pick<MemberRow, '_id' | 'name'> | null

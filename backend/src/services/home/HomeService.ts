@@ -4,7 +4,7 @@ import { countAppointmentsToday } from '@/services/agenda/countToday'
 import { type Caller, inSight } from '@/services/core/scope'
 import * as StoryService from '@/services/stories/StoryService'
 import { now } from '@/utils/clock'
-import { dueIn } from './leadQueries'
+import { dueIn } from '@/services/leads/lists/leadQueries'
 
 /** Home's four counts, each over what the caller may see. */
 export const counts = async (caller: Caller): Promise<Home> => {

@@ -7,12 +7,12 @@ import Vehicle from '@/models/Vehicle'
 import * as NoticeService from '@/services/core/NoticeService'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
-import * as ActivityService from './ActivityService'
-import * as AssignmentService from './AssignmentService'
-import { AWAITING_REPLY, displaced, firstReply, followUp, stepIs, withStep } from './followUps'
-import * as LeadService from './LeadService'
-import { addLead, type LeadRef, saveLead } from './leadWrites'
-import * as StageService from './StageService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
+import { AWAITING_REPLY, displaced, firstReply, followUp, stepIs, withStep } from '@/services/leads/tasks/followUps'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { addLead, type LeadRef, saveLead } from '@/services/leads/customers/leadWrites'
+import * as stageWrites from './stageWrites'
 
 /** What a customer did. */
 export interface Approach {
@@ -79,7 +79,7 @@ const resume = async (
     asked_at: before.asked_at ?? now(),
     ...(comesForward ? followUp(due, nextStep) : withStep(before, nextStep)),
   }
-  return StageService.moveTo(before, isOpen ? before.stage : 'new', {
+  return stageWrites.moveTo(before, isOpen ? before.stage : 'new', {
     by: null,
     why: { key: 'leads.came_back' },
     change,

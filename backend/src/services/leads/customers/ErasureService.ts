@@ -3,7 +3,7 @@ import * as MailService from '@/services/core/MailService'
 import { announce } from '@/services/core/reactions'
 import * as ReceiptService from '@/services/core/ReceiptService'
 import type { Caller } from '@/services/core/scope'
-import { modelsWith } from './hangingRows'
+import { modelsWith } from './childRows'
 import * as LeadService from './LeadService'
 import { deleteLead } from './leadWrites'
 

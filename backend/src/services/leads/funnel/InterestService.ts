@@ -8,11 +8,11 @@ import { type Caller, inBusiness } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import * as ShowroomService from '@/services/storefront/ShowroomService'
 import { now } from '@/utils/clock'
-import * as ActivityService from './ActivityService'
-import { displaced, followUp } from './followUps'
-import type { LeadChange } from './leadRows'
-import * as LeadService from './LeadService'
-import { emitChanged, updateLeads } from './leadWrites'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { displaced, followUp } from '@/services/leads/tasks/followUps'
+import type { LeadChange } from '@/services/leads/customers/leadRows'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { emitChanged, updateLeads } from '@/services/leads/customers/leadWrites'
 
 /** How many of the newest cars of a model, and of a price, are compared. */
 const CANDIDATES = 100

@@ -6,7 +6,7 @@ import Vehicle from '@/models/Vehicle'
 import * as MemberService from '@/services/accounts/MemberService'
 import { type Caller, inBusiness, maySee } from '@/services/core/scope'
 import { AppError, invalid } from '@/utils/AppError'
-import * as AssignmentService from './AssignmentService'
+import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
 import * as LeadService from './LeadService'
 import { addLead, saveLead } from './leadWrites'
 

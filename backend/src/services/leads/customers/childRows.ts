@@ -4,7 +4,7 @@ import * as MemberService from '@/services/accounts/MemberService'
 import * as MailService from '@/services/core/MailService'
 import { maySee } from '@/services/core/scope'
 
-interface HangingRow {
+interface ChildRow {
   _id: string
   business_id: string
   lead_id: string | null
@@ -12,7 +12,7 @@ interface HangingRow {
 }
 
 /** Every model of a business's rows that has all of some fields. */
-export const modelsWith = (...fields: (keyof HangingRow)[]): Model<HangingRow>[] =>
+export const modelsWith = (...fields: (keyof ChildRow)[]): Model<ChildRow>[] =>
   Object.values(mongoose.models).filter(({ schema }) => ['business_id', ...fields].every((field) => schema.path(field)))
 
 /** Gives the rows that are listed apart from a lead its present seller, and stops the waiting mail about it to whoever may not see it. */

@@ -4,9 +4,9 @@ import { type Caller, inBusiness } from '@/services/core/scope'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import * as ActivityService from './ActivityService'
-import { firstReply } from './followUps'
-import * as LeadService from './LeadService'
-import { saveLead } from './leadWrites'
+import { firstReply } from '@/services/leads/tasks/followUps'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { saveLead } from '@/services/leads/customers/leadWrites'
 
 /** Adds a note or logs a call. One that waited offline keeps its time, and follows its lead through a merge. */
 export const add = async (

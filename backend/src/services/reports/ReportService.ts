@@ -6,7 +6,7 @@ import Vehicle from '@/models/Vehicle'
 import * as MemberService from '@/services/accounts/MemberService'
 import { type Caller, inBusiness, seesAll } from '@/services/core/scope'
 import { invalid } from '@/utils/AppError'
-import { whoseLeads } from './leadQueries'
+import { whoseLeads } from '@/services/leads/lists/leadQueries'
 
 const MOST_REASONS = 20
 const GROUP = { seller: '$assigned_member_id', source: '$source' }

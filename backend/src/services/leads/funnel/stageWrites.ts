@@ -3,11 +3,11 @@ import type { Wording } from '@/lang/i18n'
 import type { LeadRow } from '@/models/Lead'
 import type { ProposalRow } from '@/models/Proposal'
 import { now } from '@/utils/clock'
-import * as ActivityService from './ActivityService'
-import { firstReply, membersPlan, NO_FOLLOW_UP } from './followUps'
-import { currentSale, type LeadChange } from './leadRows'
-import * as LeadService from './LeadService'
-import { type LeadRef, saveLead } from './leadWrites'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { firstReply, membersPlan, NO_FOLLOW_UP } from '@/services/leads/tasks/followUps'
+import { currentSale, type LeadChange } from '@/services/leads/customers/leadRows'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { type LeadRef, saveLead } from '@/services/leads/customers/leadWrites'
 
 interface Move {
   by: ActivityService.Author

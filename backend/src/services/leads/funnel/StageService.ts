@@ -4,12 +4,12 @@ import type { LeadRow } from '@/models/Lead'
 import type { Caller } from '@/services/core/scope'
 import * as SaleService from '@/services/stock/SaleService'
 import { now } from '@/utils/clock'
-import * as ActivityService from './ActivityService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { withoutBareSale, withSale } from './BuyerService'
-import { firstReply } from './followUps'
-import * as LeadService from './LeadService'
-import { saveLead } from './leadWrites'
-import * as StageService from './StageService'
+import { firstReply } from '@/services/leads/tasks/followUps'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { saveLead } from '@/services/leads/customers/leadWrites'
+import * as stageWrites from './stageWrites'
 
 type StageChange = BodyOf<typeof leadApi.setStage>
 
@@ -26,7 +26,7 @@ const win = async (
   // A card that was dragged out of Won and back returns to the sale that still stands, which is not counted twice.
   const hasCar = Boolean(lead.sales.at(-1)?.vehicle_id)
   const isSameSale = lead.stage === 'won' ? hasCar || !sale_price_cents : hasCar && !sale_price_cents
-  return StageService.moveTo(lead, 'won', {
+  return stageWrites.moveTo(lead, 'won', {
     by,
     change: isSameSale ? undefined : { sales: withSale(lead, null, sale_price_cents ?? lead.value_cents) },
   })
@@ -46,5 +46,5 @@ export const setStage = async (caller: Caller, id: string, input: StageChange): 
     return LeadService.present(caller, await saveLead(lead, { lost_reason: reason }))
   }
   const change = { sales: withoutBareSale(lead), ...(progressOf(stage) > progressOf('new') && firstReply(lead, now())) }
-  return LeadService.present(caller, await StageService.moveTo(lead, stage, { by: caller.member, why: reason, change }))
+  return LeadService.present(caller, await stageWrites.moveTo(lead, stage, { by: caller.member, why: reason, change }))
 }

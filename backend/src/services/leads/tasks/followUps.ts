@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util'
 import { MINUTE } from '@forecourt/rules'
 import type { Key, Wording } from '@/lang/i18n'
 import type { LeadRow } from '@/models/Lead'
-import type { Entry } from './ActivityService'
-import type { LeadChange } from './leadRows'
+import type { Entry } from '@/services/leads/timeline/ActivityService'
+import type { LeadChange } from '@/services/leads/customers/leadRows'
 
 /** Sets a follow-up, and its reminder. */
 export const followUp = (at: Date, note: Wording | string | null): LeadChange => ({

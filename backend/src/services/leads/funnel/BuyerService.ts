@@ -4,11 +4,11 @@ import Lead, { type LeadRow, type LeadSale } from '@/models/Lead'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Caller } from '@/services/core/scope'
 import { now } from '@/utils/clock'
-import * as ActivityService from './ActivityService'
-import { followUp } from './followUps'
-import { currentSale } from './leadRows'
-import { saveLead } from './leadWrites'
-import * as StageService from './StageService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { followUp } from '@/services/leads/tasks/followUps'
+import { currentSale } from '@/services/leads/customers/leadRows'
+import { saveLead } from '@/services/leads/customers/leadWrites'
+import * as stageWrites from './stageWrites'
 
 /** A deal that was won without naming a car is no more than its stage, and goes when a member changes that. */
 export const withoutBareSale = (lead: LeadRow): LeadSale[] =>
@@ -31,7 +31,7 @@ export const recordSale = async (lead: LeadRow, vehicle: VehicleRow, by: Activit
     sales: withSale(lead, vehicle._id, cents, vehicle.sold_at ?? now()),
     vehicle_ids: [...new Set([vehicle._id, ...lead.vehicle_ids])],
   }
-  await StageService.moveTo(lead, 'won', { by, why: { key: 'leads.bought', values }, change })
+  await stageWrites.moveTo(lead, 'won', { by, why: { key: 'leads.bought', values }, change })
   if (lead.stage === 'won') {
     await ActivityService.write([[lead, { kind: 'stock', body: { key: 'leads.sale_added', values }, author: by }]])
   }
@@ -39,7 +39,7 @@ export const recordSale = async (lead: LeadRow, vehicle: VehicleRow, by: Activit
 
 /** Wins a lead that stood for a buyer who has a lead of their own. The sale is the buyer's, so that it counts once. */
 export const shareSale = (lead: LeadRow, by: ActivityService.Author): Promise<LeadRow> =>
-  StageService.moveTo(lead, 'won', { by, change: { sales: withoutBareSale(lead) } })
+  stageWrites.moveTo(lead, 'won', { by, change: { sales: withoutBareSale(lead) } })
 
 /** The buyer's side of an undo. Only a lead that is still won by this very sale goes back; says who the buyer was. */
 export const undoSale = async ({ member: by }: Caller, vehicle: VehicleRow): Promise<string | undefined> => {
@@ -55,7 +55,7 @@ export const undoSale = async ({ member: by }: Caller, vehicle: VehicleRow): Pro
   const why: Wording = { key: 'leads.sale_undone', values: { car: vehicleTitle(vehicle) } }
   if (currentSale(lead) === undone && (undone.from_stage !== 'won' || sales.length === 0)) {
     const stage = isOpenStage(undone.from_stage) ? undone.from_stage : 'negotiating'
-    await StageService.moveTo(lead, stage, {
+    await stageWrites.moveTo(lead, stage, {
       by,
       why,
       change: { sales, ...(!lead.next_action_at && followUp(now(), why)) },

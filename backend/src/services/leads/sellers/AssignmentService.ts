@@ -6,10 +6,10 @@ import { emit } from '@/realtime/events'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as NoticeService from '@/services/core/NoticeService'
 import { maySee } from '@/services/core/scope'
-import * as ActivityService from './ActivityService'
-import { followSeller } from './hangingRows'
-import * as LeadService from './LeadService'
-import { type LeadRef, saveLead } from './leadWrites'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { followSeller } from '@/services/leads/customers/childRows'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { type LeadRef, saveLead } from '@/services/leads/customers/leadWrites'
 
 /** Counts one more lead given out in turn, and says how many went before it. */
 const advanceRotation = async (business_id: string): Promise<number> => {

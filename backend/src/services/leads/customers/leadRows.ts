@@ -3,7 +3,7 @@ import { progressOf } from '@forecourt/rules'
 import { newId } from '@/models/fields'
 import { type DerivedLeadFields, type LeadRow, type LeadSale, NEVER } from '@/models/Lead'
 import { now } from '@/utils/clock'
-import { searchFields } from './leadSearch'
+import { searchFields } from '@/services/leads/lists/leadSearch'
 
 /** The cars that some leads name, by id. */
 export type Cars = ReadonlyMap<string, Pick<VehicleSummary, 'title' | 'price_cents'>>

@@ -9,8 +9,8 @@ import * as NoticeService from '@/services/core/NoticeService'
 import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
-import { dueIn, type DuePeriod, endOfToday, type Whose } from './leadQueries'
-import * as LeadService from './LeadService'
+import { dueIn, type DuePeriod, endOfToday, type Whose } from '@/services/leads/lists/leadQueries'
+import * as LeadService from '@/services/leads/customers/LeadService'
 
 const MOST_LINES = 25
 

@@ -6,8 +6,8 @@ import { emit } from '@/realtime/events'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
-import * as ActivityService from './ActivityService'
-import { modelsWith } from './hangingRows'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { modelsWith } from '@/services/leads/customers/childRows'
 
 /** The database cannot hold tens of thousands of changed leads in one transaction. */
 export const BATCH = 1000

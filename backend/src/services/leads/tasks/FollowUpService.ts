@@ -1,10 +1,10 @@
 import type { BodyOf, leadApi, Lead as LeadView } from '@forecourt/contract'
 import type { Caller } from '@/services/core/scope'
 import { now } from '@/utils/clock'
-import * as ActivityService from './ActivityService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { firstReply, followUp, membersPlan, NO_FOLLOW_UP } from './followUps'
-import * as LeadService from './LeadService'
-import { saveLead } from './leadWrites'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { saveLead } from '@/services/leads/customers/leadWrites'
 
 /** Sets or snoozes the next step. A note that another replaces stays on the timeline. */
 export const set = async (

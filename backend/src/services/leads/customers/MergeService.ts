@@ -6,13 +6,13 @@ import * as MemberService from '@/services/accounts/MemberService'
 import { announce } from '@/services/core/reactions'
 import { type Caller, maySee } from '@/services/core/scope'
 import { invalid } from '@/utils/AppError'
-import * as ActivityService from './ActivityService'
-import { wasPlanned } from './followUps'
-import { followSeller, modelsWith } from './hangingRows'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { wasPlanned } from '@/services/leads/tasks/followUps'
+import { followSeller, modelsWith } from './childRows'
 import type { LeadChange } from './leadRows'
 import * as LeadService from './LeadService'
 import { deleteLead } from './leadWrites'
-import * as StageService from './StageService'
+import * as stageWrites from '@/services/leads/funnel/stageWrites'
 
 /** The two leads by a date of theirs; one that has none goes second. */
 const inOrderOf = (one: LeadRow, other: LeadRow, dateOf: (lead: LeadRow) => Date | null): [LeadRow, LeadRow] =>
@@ -61,7 +61,7 @@ export const merge = async (caller: Caller, id: string, otherId: string): Promis
     author: by,
   }
   await ActivityService.write([...wasPlanned(dueLater), merged].map((entry) => [kept, entry]))
-  const lead = await StageService.moveTo(kept, mergedStage(kept.stage, gone.stage), {
+  const lead = await stageWrites.moveTo(kept, mergedStage(kept.stage, gone.stage), {
     by,
     change: { ...combined(kept, gone), next_action_at, next_action_note, run_at },
   })

@@ -5,7 +5,7 @@ import Lead, { type LeadRow } from '@/models/Lead'
 import type { Caller } from '@/services/core/scope'
 import { pageOf } from '@/utils/paging'
 import { filterOf, whoseLeads } from './leadQueries'
-import * as LeadService from './LeadService'
+import * as LeadService from '@/services/leads/customers/LeadService'
 
 const CARDS_A_COLUMN = 10
 const NO_PAGE: Page<LeadView> = { items: [], next_cursor: null }
