@@ -12,7 +12,7 @@ interface Open {
 const current = new AsyncLocalStorage<Open>()
 const queue = new AsyncLock({ maxPending: Infinity })
 
-const takeTurn = async (open: Open, businessId: string): Promise<void> => {
+const lockBusiness = async (open: Open, businessId: string): Promise<void> => {
   if (!open.businesses.has(businessId)) {
     open.businesses.add(businessId)
     await Turn.updateOne({ _id: businessId }, { $inc: { taken: 1 } }, { upsert: true })
@@ -28,7 +28,7 @@ const takeTurn = async (open: Open, businessId: string): Promise<void> => {
 export const transact = async <Result>(businessId: string, work: () => Promise<Result>): Promise<Result> => {
   const outer = current.getStore()
   if (outer) {
-    await takeTurn(outer, businessId)
+    await lockBusiness(outer, businessId)
     return work()
   }
   const { result, afterwards } = await queue.acquire(businessId, () =>
@@ -38,7 +38,7 @@ export const transact = async <Result>(businessId: string, work: () => Promise<R
         requireDatabase()
         const open: Open = { businesses: new Set(), afterwards: [] }
         return current.run(open, async () => {
-          await takeTurn(open, businessId)
+          await lockBusiness(open, businessId)
           return { result: await work(), afterwards: open.afterwards }
         })
       },
