@@ -1,10 +1,12 @@
 import type { Figures } from '@forecourt/contract'
+import { smallestUnitOf } from '@forecourt/rules'
 import { type ReactElement, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Row, Stack, Text, Touchable } from '@/components/kit'
 import { colors, radius, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import { useBusiness } from '@/stores/session'
 
 /** The rough width of one digit, including its share of the column's margins. */
 const DIGIT_WIDTH = 7.8
@@ -20,8 +22,10 @@ const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
   const { locale, money, currencySymbol } = useFormat()
   const { fontScale } = useWindowDimensions()
   const [width, setWidth] = useState(Infinity)
-  const withCents = useMemo(() => new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }), [locale])
-  const amount = (cents: number): string => withCents.format(cents / 100)
+  const { currency } = useBusiness()
+  const digits = smallestUnitOf(currency) === 1 ? 2 : 0
+  const aligned = useMemo(() => new Intl.NumberFormat(locale, { minimumFractionDigits: digits }), [locale, digits])
+  const amount = (cents: number): string => aligned.format(cents / 100)
   const longest = Math.max(
     ...offers.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]),
   )

@@ -37,7 +37,7 @@ const FIELDS = {
 } as const
 
 /** Checks what is typed by the server's own schema, and works out each offer. An empty field is not yet a fault. */
-export const simulate = (typed: Typed, language: Language): Simulation => {
+export const simulate = (typed: Typed, language: Language, currency: string): Simulation => {
   const { kind, price, down, tradeIn, rate, terms, term } = typed
   const read = (term_months: number = FINANCING_LIMITS.longestTerm): ReturnType<typeof proposalTermsSchema.safeParse> =>
     proposalTermsSchema.safeParse(
@@ -62,7 +62,7 @@ export const simulate = (typed: Typed, language: Language): Simulation => {
     }
   }
   const results = kind === 'cash' ? [read()] : (rate === null ? [] : terms).map(read)
-  const offers = results.flatMap(({ data }) => (data ? figuresOf(data) : []))
+  const offers = results.flatMap(({ data }) => (data ? figuresOf(data, currency) : []))
   return {
     offers,
     chosen: offers.find(({ term_months }) => term_months === term) ?? offers[Math.floor((offers.length - 1) / 2)],

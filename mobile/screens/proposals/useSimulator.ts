@@ -12,7 +12,7 @@ import { useRead } from '@/hooks/useApi'
 import type { ScreenProps } from '@/navigation/types'
 import type { ApiError } from '@/services/ApiError'
 import * as LeadService from '@/services/LeadService'
-import { useLanguage } from '@/stores/session'
+import { useBusiness, useLanguage } from '@/stores/session'
 import { useUsualTerms } from '@/stores/simulator'
 import { summaryOf } from '@/utils/vehicleText'
 import { simulate, type Simulation, type Typed, typedFrom } from './simulation'
@@ -62,7 +62,7 @@ export const useSimulator = ({
     ...useUsualTerms(),
   }
   const typed = { ...start, ...(revised.data && typedFrom(revised.data)), ...own }
-  const simulation = simulate(typed, useLanguage())
+  const simulation = simulate(typed, useLanguage(), useBusiness().currency)
 
   const isSound = simulation.chosen?.kind === 'financed'
   useEffect(() => {

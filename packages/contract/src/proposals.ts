@@ -120,7 +120,7 @@ export type Figures = Omit<
 >
 
 /** What an offer comes to, on the server and in the simulator alike. */
-export const figuresOf = (terms: ProposalTerms): Figures => {
+export const figuresOf = (terms: ProposalTerms, currency: string): Figures => {
   const { price_cents, trade_in_cents } = terms
   if (terms.kind === 'cash') {
     const none = {
@@ -140,7 +140,7 @@ export const figuresOf = (terms: ProposalTerms): Figures => {
     down_cents,
     term_months,
     monthly_rate_pct,
-    ...repaymentOf(terms),
+    ...repaymentOf(terms, currency),
   }
 }
 

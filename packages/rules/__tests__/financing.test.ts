@@ -3,9 +3,9 @@ import { repaymentOf } from '../src'
 import { check } from './support/arbitraries'
 
 const repay = (price_cents: number, down_cents: number, term_months: number, monthly_rate_pct: number) =>
-  repaymentOf({ price_cents, down_cents, term_months, monthly_rate_pct })
+  repaymentOf({ price_cents, down_cents, term_months, monthly_rate_pct }, 'USD')
 
-test('check 2: 50,000 with 10,000 down over 48 months at 1.5%', () => {
+test('50,000 with 10,000 down over 48 months at 1.5%', () => {
   expect(repay(5_000_000, 1_000_000, 48, 1.5)).toEqual({
     installment_cents: 117_500,
     last_installment_cents: 117_500,
@@ -101,5 +101,23 @@ test('a longer term never raises the installment, and a higher rate never lowers
       },
     ),
     300,
+  )
+})
+
+test('a currency without cents has whole installments, which still add up', () => {
+  const pesos = (min: number, max: number) => fc.integer({ min, max }).map((amount) => amount * 100)
+  const loans = fc.record({
+    price_cents: pesos(1_000_000, 90_000_000),
+    down_cents: pesos(0, 999_999),
+    term_months: fc.integer({ min: 6, max: 72 }),
+    monthly_rate_pct: fc.constantFrom(0, 0.99, 1.5, 10),
+  })
+  check(
+    fc.property(loans, (loan) => {
+      const { installment_cents, last_installment_cents, total_cents } = repaymentOf(loan, 'CLP')
+      expect([installment_cents % 100, last_installment_cents % 100]).toEqual([0, 0])
+      expect(total_cents).toBe(loan.down_cents + installment_cents * (loan.term_months - 1) + last_installment_cents)
+      expect(Math.abs(installment_cents - repaymentOf(loan, 'USD').installment_cents)).toBeLessThanOrEqual(50)
+    }),
   )
 })

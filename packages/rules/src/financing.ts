@@ -1,3 +1,4 @@
+import currencies from 'currency-codes'
 import Decimal from 'decimal.js-light'
 import type { Phrase } from './language'
 
@@ -26,6 +27,9 @@ export interface Repayment {
   interest_cents: number
 }
 
+/** A currency's smallest unit, in cents: 100 for one that has no cents, such as the Chilean peso. */
+export const smallestUnitOf = (currency: string): number => (currencies.code(currency)?.digits === 0 ? 100 : 1)
+
 /** Enough digits that an amount which falls exactly on half a cent is computed exactly. */
 const Exact = Decimal.clone({ precision: 60 })
 
@@ -33,7 +37,7 @@ const Exact = Decimal.clone({ precision: 60 })
  * P·i / (1 − (1+i)^−n), written as P·(1+i)^n / (1 + (1+i) + … + (1+i)^(n−1)).
  * This form subtracts nothing, so it keeps its digits at the tiniest rate and is P/n at none.
  */
-const fixedInstallment = (financed: number, { term_months, monthly_rate_pct }: Loan): number => {
+const fixedInstallment = (financed: number, { term_months, monthly_rate_pct }: Loan, unit: number): number => {
   const growth = new Exact(monthly_rate_pct).dividedBy(100).plus(1)
   let power = new Exact(1)
   let sum = new Exact(0)
@@ -41,17 +45,20 @@ const fixedInstallment = (financed: number, { term_months, monthly_rate_pct }: L
     sum = sum.plus(power)
     power = power.times(growth)
   }
-  return power.times(financed).dividedBy(sum).toDecimalPlaces(0, Decimal.ROUND_HALF_UP).toNumber()
+  const units = power.times(financed).dividedBy(sum.times(unit))
+  return units.toDecimalPlaces(0, Decimal.ROUND_HALF_UP).toNumber() * unit
 }
 
 /** What a loan within `FINANCING_LIMITS` costs. The total is never below the price, and at 0% it is the price. */
-export const repaymentOf = (loan: Loan): Repayment => {
+export const repaymentOf = (loan: Loan, currency: string): Repayment => {
   const { price_cents, down_cents, term_months, monthly_rate_pct } = loan
   const financed = price_cents - down_cents
-  const rounded = fixedInstallment(financed, loan)
+  const unit = smallestUnitOf(currency)
+  const rounded = fixedInstallment(financed, loan, unit)
   const repaid = monthly_rate_pct === 0 ? financed : Math.max(financed, rounded * term_months)
   // On a loan of a few dollars, rounding up can pay it all off before the last month.
-  const installment_cents = rounded * (term_months - 1) < repaid ? rounded : Math.floor(repaid / term_months)
+  const installment_cents =
+    rounded * (term_months - 1) < repaid ? rounded : Math.floor(repaid / term_months / unit) * unit
   return {
     installment_cents,
     last_installment_cents: repaid - installment_cents * (term_months - 1),

@@ -110,7 +110,7 @@ export const create = async (caller: Caller, leadId: string, input: NewProposal)
   const row = (
     await Proposal.create({
       ...inBusiness(caller),
-      ...figuresOf(input),
+      ...figuresOf(input, caller.business.currency),
       lead_id: lead._id,
       vehicle_id: car._id,
       vehicle_title: vehicleTitle(car),
