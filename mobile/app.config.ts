@@ -61,8 +61,15 @@ const config: ExpoConfig = {
     ['expo-notifications', { color: ACCENT, icon: './assets/mark.png' }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
-    // A dealer's own server on the shop's network has no certificate.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // A dealer's own server on the shop's network has no certificate.
+        android: { usesCleartextTraffic: true },
+        // An app built with Xcode 27 does not launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
   // The base also enters native asset paths, so only the web export may have it.
   experiments: process.env.FORECOURT_WEB === '1' ? { baseUrl: '/app' } : {},
