@@ -50,3 +50,9 @@ test('clearing wins over a change still under way', async () => {
   await Promise.all([replaceReminders('stories', [inHours(1)]), clearReminders()])
   expect(await scheduled()).toEqual([])
 })
+
+test('reminders are set although their channel cannot be made', async () => {
+  jest.mocked(Notifications.setNotificationChannelAsync).mockRejectedValueOnce(new Error('Not in Expo Go'))
+  await replaceReminders('stories', [inHours(1)])
+  expect(await scheduled()).toEqual(['stories:1'])
+})

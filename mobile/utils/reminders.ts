@@ -35,14 +35,18 @@ const inTurn = (change: () => Promise<void>): Promise<void> => {
   return lastChange
 }
 
+/** Expo Go on Android refuses to make a channel. A reminder whose channel is missing rings on Expo's own. */
+const createChannel = (): Promise<unknown> =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t('common.reminders'),
+    importance: Notifications.AndroidImportance.HIGH,
+  }).catch(reportCrash)
+
 let asked = false
 
 /** Asks only when there is something to be reminded of, and once in a run. Android 13 says "denied" before it was ever asked, so the status is no guide. */
 const isAllowed = async (): Promise<boolean> => {
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: t('common.reminders'),
-    importance: Notifications.AndroidImportance.HIGH,
-  })
+  await createChannel()
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
   if (granted || !canAskAgain || asked) {
     return granted

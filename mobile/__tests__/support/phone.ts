@@ -45,7 +45,7 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
     getPermissionsAsync: async () => permission,
     requestPermissionsAsync: jest.fn(async () => Object.assign(permission, { status: 'granted', granted: true })),
     scheduleNotificationAsync: async (request: any) => scheduled.set(request.identifier, request),
