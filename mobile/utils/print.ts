@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system'
 import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
 import { fileToShare } from './sharing'
@@ -17,8 +16,10 @@ export const printHtml = (html: string): Promise<void> =>
 
 /** Makes a PDF of an HTML page and opens the share sheet with it. `name` has no extension. */
 export const sharePdf = async (html: string, name: string): Promise<void> => {
-  const { uri } = await Print.printToFileAsync({ html, ...PAGE })
+  // In Expo Go on Android, expo-print's own file lies outside the folders that the app may touch, so its bytes are copied.
+  const { base64 = '' } = await Print.printToFileAsync({ html, base64: true, ...PAGE })
   const file = fileToShare(`${name}.pdf`)
-  await new File(uri).move(file, { overwrite: true })
+  file.create({ overwrite: true })
+  file.write(base64, { encoding: 'base64' })
   await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name })
 }
