@@ -19,18 +19,25 @@ const PhotoSources = ({ draft }: { draft: DraftPhotos }): ReactElement => {
     setShooting(granted)
   }
 
-  const openLibrary = async (): Promise<void> => {
-    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync()
-    setDenied(granted ? null : 'stock.libraryDenied')
+  // The system's picker needs no permission, so a denial is only explained once the picker has failed.
+  const explainFailure = async (error: unknown): Promise<null> => {
+    const { granted } = await ImagePicker.getMediaLibraryPermissionsAsync()
     if (granted) {
-      const { assets } = await ImagePicker.launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit: draft.room,
-      })
-      await draft.add((assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'photo.jpg' })))
+      throw error
     }
+    setDenied('stock.libraryDenied')
+    return null
+  }
+
+  const openLibrary = async (): Promise<void> => {
+    setDenied(null)
+    const picked = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: draft.room,
+    }).catch(explainFailure)
+    await draft.add((picked?.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'photo.jpg' })))
   }
 
   return (
