@@ -142,6 +142,10 @@ export const upload = <R extends Route & { upload: true }>(
   }: CallOptions & { query?: QueryInput<R>; onProgress?: (share: number) => void } = {},
 ): Promise<Answer<R>> => {
   const body = new FormData()
+  if ('uri' in file) {
+    // React Native percent-encodes a file's name, and leaves a field as it is.
+    body.append('file_name', file.name)
+  }
   // React Native's FormData takes a file's address where a browser's takes its bytes.
   body.append('file', file as Blob)
   return send(route, { query, body } as AnyInput, key, {

@@ -49,7 +49,7 @@ const inputOf = async (request: Request, response: Response): Promise<Input> => 
     // A form sends a filter that is not set as an empty parameter.
     query: Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== '')),
     body: request.body ?? {},
-    file: file && { path: file.path, name: file.originalname.slice(0, 100) },
+    file: file && { path: file.path, name: String(request.body?.file_name ?? file.originalname).slice(0, 100) },
     fileDigest: key && file ? await digestOfFile(file.path) : undefined,
     bearer: bearerOf(request),
     language: languageOf(request),
