@@ -139,3 +139,10 @@ it('sweeps an upload that nothing shows, late, and keeps one that a second car s
   await server.setClock('2027-06-01T00:00:00Z')
   expect(await statuses()).toEqual([404, 200])
 })
+
+it('names a bad file as the phone named it, not as its header encodes it', async () => {
+  const owner = await server.signUp()
+  const upload = owner.post('/media').field('file_name', 'Meu carrão.jpg')
+  const { body } = await upload.attach('file', Buffer.from('text'), 'Meu%20carr%C3%A3o.jpg').expect(422)
+  expect(JSON.stringify(body.error)).toContain('Meu carrão.jpg')
+})
