@@ -1,6 +1,6 @@
 import { vehicleApi } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button, EmptyState, QueryView, Row, Screen, Text } from '@/components/kit'
 import WebPage from '@/components/WebPage'
@@ -13,6 +13,7 @@ import { useBusiness } from '@/stores/session'
 import { confirmLinkReach } from '@/utils/links'
 import { printHtml, sharePdf } from '@/utils/print'
 import { PAGE_HEIGHT } from '@/utils/printedPage'
+import QrPicture from './QrPicture'
 import { sheetHtml } from './sheetHtml'
 
 /** A car's PDF sheet: the page itself, to print or share. */
@@ -25,15 +26,16 @@ const VehicleSheet = ({
   const query = useRead(vehicleApi.read, { params: { id } })
   const business = useBusiness()
   const format = useFormat()
+  const [qrPicture, setQrPicture] = useState<string>()
 
   const output = (send: (html: string, name: string) => Promise<void>) => async (): Promise<void> => {
     // Read again, so that no sheet goes out with an old price, or without its photo for want of a connection.
     const { data: vehicle } = await query.refetch({ throwOnError: true })
     if (vehicle?.photos[0] && (await confirmLinkReach())) {
-      await send(sheetHtml(vehicle, business, format), vehicleTitle(vehicle))
+      await send(sheetHtml(vehicle, business, format, qrPicture), vehicleTitle(vehicle))
     }
   }
-  const footer = query.data?.photos[0] && (
+  const footer = query.data?.photos[0] && qrPicture && (
     <Row>
       <Button
         flex
@@ -56,7 +58,13 @@ const VehicleSheet = ({
                 {t('stock.sheetHint')}
               </Text>
               <View style={styles.paper}>
-                <WebPage source={{ html: sheetHtml(vehicle, business, format) }} title={t('stock.sheet')} />
+                <QrPicture link={vehicle.storefront_url} onDrawn={setQrPicture} />
+                <View style={styles.page}>
+                  <WebPage
+                    source={{ html: sheetHtml(vehicle, business, format, qrPicture) }}
+                    title={t('stock.sheet')}
+                  />
+                </View>
               </View>
             </>
           ) : (
@@ -80,8 +88,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    overflow: 'hidden',
   },
+  page: { flex: 1, backgroundColor: colors.card },
 })
 
 export default VehicleSheet

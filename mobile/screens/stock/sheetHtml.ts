@@ -1,8 +1,6 @@
 import type { Business, Vehicle } from '@forecourt/contract'
 import { hasPriceDrop, vehicleTitle } from '@forecourt/rules'
 import escape from 'escape-html'
-import genMatrix from 'react-native-qrcode-svg/src/genMatrix'
-import transformMatrixIntoPath from 'react-native-qrcode-svg/src/transformMatrixIntoPath'
 import { colors } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import type { Format } from '@/utils/format'
@@ -23,17 +21,10 @@ const style = (titleLength: number, priceLength: number): string => `
   footer div { flex: 1; display: grid; gap: 1.5vw }
   footer p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 5; overflow: hidden }
   footer b { font-size: 2.6vw }
-  footer svg { width: 21vw; height: 21vw; margin-top: .5vw }`
-
-/** Drawn as lines, so that it stays sharp on paper. The page's own white is its quiet zone. */
-const qrCode = (link: string): string => {
-  const matrix = genMatrix(link, 'M')
-  const { path } = transformMatrixIntoPath(matrix, matrix.length)
-  return `<svg viewBox="0 0 ${matrix.length} ${matrix.length}" shape-rendering="crispEdges"><path d="${path}" stroke="${colors.black}"/></svg>`
-}
+  footer img { width: 21vw; height: 21vw; margin-top: .5vw; image-rendering: pixelated }`
 
 /** A car's windscreen sheet. */
-export const sheetHtml = (vehicle: Vehicle, business: Business, format: Format): string => {
+export const sheetHtml = (vehicle: Vehicle, business: Business, format: Format, qrPicture?: string): string => {
   const { price_cents, previous_price_cents } = vehicle
   const title = vehicleTitle(vehicle)
   const price = format.money(price_cents)
@@ -52,6 +43,6 @@ export const sheetHtml = (vehicle: Vehicle, business: Business, format: Format):
   <dl>${factsOf(vehicle, format)
     .map(({ label, value }) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`)
     .join('')}</dl>
-  <footer><div><p>${escape(vehicle.description)}</p><b>${escape(t('stock.scan'))} →</b></div>${qrCode(vehicle.storefront_url)}</footer>`,
+  <footer><div><p>${escape(vehicle.description)}</p><b>${escape(t('stock.scan'))} →</b></div>${picture(qrPicture)}</footer>`,
   )
 }
