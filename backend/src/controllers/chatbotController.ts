@@ -9,3 +9,5 @@ export const save: Handler<typeof chatbotApi.save> = ({ caller, body }) => Chatb
 
 export const inbound: Handler<typeof chatbotApi.inbound> = ({ params, bearer, body }) =>
   TalkService.receive(params.id, bearer, body)
+
+export const change: Handler<typeof chatbotApi.change> = ({ caller, body }) => ChatbotService.change(caller, body)

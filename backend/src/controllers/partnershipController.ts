@@ -21,3 +21,6 @@ export const read: Handler<typeof partnershipApi.read> = ({ caller, params }) =>
 
 export const change: Handler<typeof partnershipApi.change> = ({ caller, params, body }) =>
   DealService.change(caller, params.id, body)
+
+export const changeTerms: Handler<typeof partnershipApi.changeTerms> = ({ caller, body }) =>
+  TermsService.change(caller, body)

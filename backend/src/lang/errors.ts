@@ -62,6 +62,11 @@ export default {
     pt: 'Envie um arquivo, em um campo multipart chamado "file".',
     es: 'Envía un archivo, en un campo multipart llamado "file".',
   },
+  stale: {
+    en: 'This has changed since you opened it. Check it, then try again.',
+    pt: 'Isto mudou desde que você abriu. Confira e tente de novo.',
+    es: 'Esto ha cambiado desde que lo abriste. Revísalo y vuelve a intentarlo.',
+  },
   key_reused: {
     en: 'This Idempotency-Key was already used for a different request.',
     pt: 'Esta Idempotency-Key já foi usada em outro pedido.',

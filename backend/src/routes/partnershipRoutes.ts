@@ -5,6 +5,7 @@ import { endpoint } from './endpoint'
 export default [
   endpoint(partnershipApi.terms, partnershipController.terms),
   endpoint(partnershipApi.saveTerms, partnershipController.saveTerms),
+  endpoint(partnershipApi.changeTerms, partnershipController.changeTerms),
   endpoint(partnershipApi.stock, partnershipController.stock),
   endpoint(partnershipApi.list, partnershipController.list),
   endpoint(partnershipApi.request, partnershipController.request),

@@ -46,3 +46,10 @@ export const found = <Row>(row: Row | null | undefined): Row => {
   }
   return row
 }
+
+/** Refuses, with 409 `stale`, an action whose caller saw another state than the present one. */
+export const requireAsSeen = <State>(expected: State | undefined, present: State): void => {
+  if (expected !== undefined && expected !== present) {
+    throw conflict('stale', 'errors.stale', {}, { details: { present } })
+  }
+}

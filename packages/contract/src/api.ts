@@ -11,6 +11,7 @@ import { leadApi } from './leads'
 import { mediaApi } from './media'
 import { messageApi } from './messages'
 import { notificationApi } from './notifications'
+import { opportunityApi } from './opportunities'
 import { partnershipApi } from './partnerships'
 import { proposalApi } from './proposals'
 import { publicationApi } from './publications'
@@ -18,6 +19,7 @@ import { reportApi } from './reports'
 import type { Route } from './route'
 import { storefrontApi } from './storefront'
 import { storyApi } from './stories'
+import { taskApi } from './tasks'
 import { teamApi } from './team'
 import { vehicleApi } from './vehicles'
 
@@ -33,6 +35,8 @@ export const API: Record<string, Record<string, Route>> = {
   stories: storyApi,
   publications: publicationApi,
   leads: leadApi,
+  opportunities: opportunityApi,
+  tasks: taskApi,
   activities: activityApi,
   leadFiles: leadFileApi,
   proposals: proposalApi,

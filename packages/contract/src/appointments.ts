@@ -89,7 +89,9 @@ export const appointmentApi = {
     path: '/appointments/{id}',
     summary: 'Confirm, reschedule, cancel or close',
     access: 'member',
-    body: z.object({ state: z.enum(APPOINTMENT_STATES), starts_at: instant }).partial(),
+    body: z
+      .object({ state: z.enum(APPOINTMENT_STATES), starts_at: instant, expected_state: z.enum(APPOINTMENT_STATES) })
+      .partial(),
     response: appointmentSchema,
   }),
   slots: route({

@@ -54,7 +54,13 @@ export const appraisalApi = {
     path: '/appraisals/{id}',
     summary: 'Set the offered value or the state',
     access: 'member',
-    body: z.object({ offered_cents: cents.nullable(), state: z.enum(APPRAISAL_STATES) }).partial(),
+    body: z
+      .object({
+        offered_cents: cents.nullable(),
+        state: z.enum(APPRAISAL_STATES),
+        expected_state: z.enum(APPRAISAL_STATES),
+      })
+      .partial(),
     response: appraisalSchema,
   }),
   submit: route({

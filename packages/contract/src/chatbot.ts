@@ -31,6 +31,14 @@ export const chatbotApi = {
     body: chatbotSettingsSchema,
     response: chatbotSchema,
   }),
+  change: route({
+    method: 'patch',
+    path: '/chatbot',
+    summary: "Change some of the chatbot's settings",
+    access: 'owner',
+    body: chatbotSettingsSchema.extend({ handoff_member_id: id.nullable() }).partial(),
+    response: chatbotSchema,
+  }),
   inbound: route({
     method: 'post',
     path: '/channels/{id}/inbound',

@@ -1,7 +1,8 @@
 import { type Phrase, STAGES } from '@forecourt/rules'
 import { z } from 'zod'
-import { cents, email, id, instant, items, page, pageQuery, personName, phone, searchText, text } from './common'
+import { cents, email, flag, id, instant, items, page, pageQuery, personName, searchText, text } from './common'
 import { route } from './route'
+import { newTaskSchema, taskOutcomeSchema } from './tasks'
 import { fault } from './validation'
 import { saleFields, vehicleSummarySchema } from './vehicles'
 
@@ -28,37 +29,71 @@ export const leadSchema = z.object({
   business_id: id,
   assigned_member_id: id.nullable(),
   name: z.string(),
-  /** E.164. Empty only for a partner's lead, whose customer stays with the partner. */
+  /** E.164. Empty for a lead that has only an e-mail, and for a partner's lead. */
   phone: z.string(),
-  /** The phones of leads merged into this one. */
+  /** Second phones, and those of leads merged into this one. */
   other_phones: z.array(z.string()),
   email: z.string().nullable(),
+  /** False for a past customer, whose stage reads `won` if they bought and `contacted` if not. */
+  in_funnel: z.boolean(),
+  /** The current opportunity, to which the source, stage, cars and value belong. */
+  opportunity_id: id.nullable(),
   source: z.enum(LEAD_SOURCES),
   stage: z.enum(STAGES),
+  /** When it was won or lost. */
+  closed_at: instant.nullable(),
   lost_reason: z.string().nullable(),
+  /** The earliest open task, which `next_action_at` and `next_action_note` describe. */
+  next_task_id: id.nullable(),
+  task_count: z.int(),
   next_action_at: instant.nullable(),
   /** In the reader's language when Forecourt set the follow-up. */
   next_action_note: z.string().nullable(),
   vehicle_ids: z.array(id),
   vehicles: z.array(vehicleSummarySchema),
-  /** The sale price if won, else the latest proposal's price, else the first vehicle's asking price. */
+  /** What it was won for, else the price that Won would start from. */
   value_cents: cents,
   /** The car bought, while the lead is won. */
   sold_vehicle_id: id.nullable(),
+  /** In every opportunity, and before Forecourt. */
+  purchase_count: z.int(),
   created_at: instant,
 })
 export type Lead = z.output<typeof leadSchema>
 
-export const newLeadSchema = z.object({
+export const leadFieldsSchema = z.object({
   name: personName,
-  phone,
+  /** As typed; the server reads it by the business's country. It may be empty when there is an e-mail. */
+  phone: text(40).optional(),
   email: email.nullable().optional(),
   vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES).optional(),
   assigned_member_id: id.optional(),
 })
 
+export const PHONE_OR_EMAIL: Phrase = {
+  en: 'Enter a phone or an e-mail',
+  pt: 'Digite um telefone ou um e-mail',
+  es: 'Escribe un teléfono o un correo',
+}
+
+export const newLeadSchema = leadFieldsSchema
+  .extend({
+    /** The new lead's id, so that writes which wait offline can name it. A known customer keeps their own. */
+    new_id: id.optional(),
+  })
+  .refine((lead) => Boolean(lead.phone || lead.email), fault(PHONE_OR_EMAIL, 'phone'))
+
 export const stageChangeSchema = z
-  .object({ stage: z.enum(STAGES), reason: text(500).optional(), vehicle_id: id.optional(), ...saleFields })
+  .object({
+    stage: z.enum(STAGES),
+    /** The stage that the caller saw; 409 `stale` when the lead has moved since. */
+    expected_stage: z.enum(STAGES).optional(),
+    /** Out of Lost: true takes the loss back, false starts a new opportunity. Absent: true for ten minutes. */
+    reopen: z.boolean().optional(),
+    reason: text(500).optional(),
+    vehicle_id: id.optional(),
+    ...saleFields,
+  })
   .refine(
     (change) => change.stage !== 'lost' || Boolean(change.reason),
     fault(
@@ -82,14 +117,14 @@ export const stageChangeSchema = z
     ),
   )
 
-export const followUpSchema = z.object({ at: instant, note: text(500).optional() })
-
 export const leadFilterSchema = z.object({
   q: searchText.optional(),
   source: z.enum(LEAD_SOURCES).optional(),
   assigned_member_id: id.optional(),
   due: z.enum(DUE_FILTERS).optional(),
   vehicle_id: id.optional(),
+  /** Leaves out the leads that were won or lost more than this many days ago. */
+  closed_days: z.coerce.number<number | string>().int().min(1).max(3660).optional(),
 })
 export type LeadFilter = z.output<typeof leadFilterSchema>
 
@@ -105,9 +140,16 @@ export const leadApi = {
   list: route({
     method: 'get',
     path: '/leads',
-    summary: 'Leads by next follow-up, none last',
+    summary: 'Leads by next follow-up, none last; those of stage won or lost, latest first',
     access: 'member',
-    query: pageQuery.extend({ ...leadFilterSchema.shape, stage: z.enum(STAGES).optional() }),
+    query: pageQuery.extend({
+      ...leadFilterSchema.shape,
+      stage: z.enum(STAGES).optional(),
+      /** False lists the past customers. Absent, only a search finds them. */
+      in_funnel: flag.optional(),
+      /** True lists the leads that have a task and no open opportunity. */
+      after_sale: flag.optional(),
+    }),
     response: page(leadSchema),
   }),
   board: route({
@@ -121,25 +163,39 @@ export const leadApi = {
   create: route({
     method: 'post',
     path: '/leads',
-    summary: 'Add a lead; 409 duplicate_phone has details.lead_id if the caller may open that lead',
+    summary:
+      'Add a lead, or a new opportunity for a closed one; 409 duplicate_phone or duplicate_email has details.lead_id if the caller may open that lead',
     access: 'member',
     body: newLeadSchema,
     response: leadSchema,
     creates: true,
   }),
-  read: route({ method: 'get', path: '/leads/{id}', summary: 'One lead', access: 'member', response: leadSchema }),
+  read: route({
+    method: 'get',
+    path: '/leads/{id}',
+    summary: 'One lead; the id of one that was merged gives the lead that stayed',
+    access: 'member',
+    response: leadSchema,
+  }),
   change: route({
     method: 'patch',
     path: '/leads/{id}',
-    summary: 'Edit or assign',
+    summary: 'Edit, assign, or take out of the funnel',
     access: 'member',
-    body: newLeadSchema.partial(),
+    body: leadFieldsSchema
+      .extend({
+        in_funnel: z.boolean(),
+        /** These two leave alone the cars that a colleague has added meanwhile. */
+        add_vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES),
+        remove_vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES),
+      })
+      .partial(),
     response: leadSchema,
   }),
   erase: route({
     method: 'delete',
     path: '/leads/{id}',
-    summary: 'Erase a customer and all that hangs off them',
+    summary: 'Erase a customer and their records; their sales and losses stay in the report, unnamed',
     access: 'owner',
   }),
   setStage: route({
@@ -153,20 +209,22 @@ export const leadApi = {
   setFollowUp: route({
     method: 'put',
     path: '/leads/{id}/follow-up',
-    summary: 'Set the next step; without a note, the present one stays',
+    summary: 'Move the earliest task, or add one; without a note, the present one stays',
     access: 'member',
-    body: followUpSchema,
+    body: newTaskSchema.extend({
+      /** The task that the caller saw. If it has ended meanwhile, a new one is added. */
+      task_id: id.optional(),
+    }),
     response: leadSchema,
   }),
   completeFollowUp: route({
     method: 'post',
     path: '/leads/{id}/follow-up/done',
-    summary: 'Record the outcome and the next step',
+    summary: 'Finish the earliest task, with its outcome and the next step',
     access: 'member',
-    body: z.object({
-      outcome: text(2000).optional(),
-      kind: z.enum(['follow_up', 'call']).default('follow_up'),
-      next: followUpSchema.optional(),
+    body: taskOutcomeSchema.extend({
+      /** The task that the caller saw, in place of the earliest; null finishes none. */
+      task_id: id.nullable().optional(),
     }),
     response: leadSchema,
   }),
@@ -176,6 +234,14 @@ export const leadApi = {
     summary: 'Merge another lead into this one',
     access: 'member',
     body: z.object({ other_id: id }),
+    response: leadSchema,
+  }),
+  finishTask: route({
+    method: 'post',
+    path: '/tasks/{id}/done',
+    summary: 'Finish a task. If it has ended meanwhile, the outcome and next step are still kept',
+    access: 'member',
+    body: taskOutcomeSchema,
     response: leadSchema,
   }),
   similarVehicles: route({

@@ -37,6 +37,8 @@ export const newMessageSchema = z.object({
   body: messageText,
   conversation_id: id.optional(),
   client_id: clientId.optional(),
+  /** Moves a lead from New to Contacted once the message has gone out. */
+  marks_contacted: z.boolean().optional(),
 })
 export type NewMessage = z.output<typeof newMessageSchema>
 

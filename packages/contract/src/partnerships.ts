@@ -62,6 +62,14 @@ export const partnershipApi = {
     body: partnerTermsSchema,
     response: partnerTermsSchema,
   }),
+  changeTerms: route({
+    method: 'patch',
+    path: '/partner-terms',
+    summary: 'Change some of the terms',
+    access: 'owner',
+    body: partnerTermsSchema.extend({ notes: text(2000) }).partial(),
+    response: partnerTermsSchema,
+  }),
   stock: route({
     method: 'get',
     path: '/partner-stock',
@@ -83,7 +91,12 @@ export const partnershipApi = {
     path: '/partnerships',
     summary: 'Request a partnership',
     access: 'member',
-    body: z.object({ vehicle_id: id, lead_id: id.optional() }),
+    body: z.object({
+      vehicle_id: id,
+      lead_id: id.optional(),
+      /** The rate that the caller saw; 409 `stale` when the terms have changed since. */
+      expected_commission_pct: z.number().min(0).max(100).optional(),
+    }),
     response: partnershipSchema,
     creates: true,
   }),
@@ -101,7 +114,12 @@ export const partnershipApi = {
     access: 'member',
     response: partnershipSchema,
     body: z
-      .object({ state: z.enum(PARTNERSHIP_STATES), sale_price_cents: price, commission_state: z.enum(['due', 'paid']) })
+      .object({
+        state: z.enum(PARTNERSHIP_STATES),
+        expected_state: z.enum(PARTNERSHIP_STATES),
+        sale_price_cents: price,
+        commission_state: z.enum(['due', 'paid']),
+      })
       .partial(),
   }),
 }

@@ -106,7 +106,7 @@ export const proposalSchema = z.object({
   total_cents: z.int(),
   state: z.enum(PROPOSAL_STATES),
   valid_until: localDate,
-  /** The proposal that revised this one. */
+  /** The proposal that revised this one, or was accepted for the same car. This one can then not be accepted. */
   replaced_by_id: id.nullable(),
   author_name: z.string(),
   created_at: instant,
@@ -174,7 +174,7 @@ export const proposalApi = {
     path: '/proposals/{id}',
     summary: "Record the customer's answer; the figures never change",
     access: 'member',
-    body: z.strictObject({ state: z.enum(PROPOSAL_STATES) }),
+    body: z.strictObject({ state: z.enum(PROPOSAL_STATES), expected_state: z.enum(PROPOSAL_STATES).optional() }),
     response: proposalSchema,
   }),
 }

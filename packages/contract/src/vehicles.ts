@@ -70,7 +70,13 @@ export const saleFields = {
   partnership_id: id.nullable().optional(),
 }
 
-export const statusChangeSchema = z.object({ status: z.enum(VEHICLE_STATUSES), lead_id: id.optional(), ...saleFields })
+export const statusChangeSchema = z.object({
+  status: z.enum(VEHICLE_STATUSES),
+  /** The status that the caller saw; 409 `stale` when it has changed since. */
+  expected_status: z.enum(VEHICLE_STATUSES).optional(),
+  lead_id: id.optional(),
+  ...saleFields,
+})
 
 export const vehicleApi = {
   list: route({

@@ -9,7 +9,7 @@ import { contactsOf } from '@/services/leads/customers/leadContacts'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { saveLead } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
-import { conflict, found, invalid } from '@/utils/AppError'
+import { conflict, found, invalid, requireAsSeen } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
 import { advanceFollowUp, describe } from './appointmentTrail'
@@ -99,6 +99,7 @@ export const change = async (
   input: BodyOf<typeof appointmentApi.change>,
 ): Promise<AppointmentView> => {
   const before = visible(caller, await Appointment.findOne({ _id: id, ...inBusiness(caller) }).lean())
+  requireAsSeen(input.expected_state, before.state)
   const state = input.state ?? before.state
   const shift = new Date(input.starts_at ?? before.starts_at).getTime() - before.starts_at.getTime()
   const [moved, turned, holds] = [shift !== 0, state !== before.state, HOLDING_STATES.includes(state)]

@@ -14,7 +14,7 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { saveLead } from '@/services/leads/customers/leadWrites'
 import { presentPhotos } from '@/services/media/mediaFiles'
 import * as MediaService from '@/services/media/MediaService'
-import { found, invalid } from '@/utils/AppError'
+import { found, invalid, requireAsSeen } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 import { transact } from '@/utils/transaction'
 
@@ -122,6 +122,7 @@ export const change = async (
   input: BodyOf<typeof appraisalApi.change>,
 ): Promise<AppraisalView> => {
   const before = await find(caller, id)
+  requireAsSeen(input.expected_state, before.state)
   const { offered_cents = before.offered_cents, state = stateAfter(before, input.offered_cents) } = input
   if (state === 'offered' && offered_cents === null) {
     throw invalid('offered_cents', 'appraisals.needs_value')

@@ -19,6 +19,12 @@ export const save = async ({ business }: Caller, settings: Omit<ChatbotView, 'bu
   return { business_id: business._id, ...settings }
 }
 
+/** Changes some of the settings, and leaves the others. */
+export const change = async (caller: Caller, edited: Partial<ChatbotView>): Promise<ChatbotView> => {
+  const { business_id, ...settings } = await read(caller.business._id)
+  return save(caller, { ...settings, ...edited })
+}
+
 export const reactions: Reactions = {
   memberRemoved: (_caller, member, successor) =>
     Chatbot.updateOne({ _id: member.business_id, handoff_member_id: member._id }, { handoff_member_id: successor._id }),

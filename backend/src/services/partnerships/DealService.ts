@@ -8,7 +8,7 @@ import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import * as stageWrites from '@/services/leads/funnel/stageWrites'
 import * as SaleService from '@/services/stock/SaleService'
-import { AppError, conflict, found, invalid, notFound } from '@/utils/AppError'
+import { AppError, conflict, found, invalid, notFound, requireAsSeen } from '@/utils/AppError'
 import { transact } from '@/utils/transaction'
 import { findPartnership } from './access'
 import { leadOf, type News, saveDeal, tell, wordingOf } from './dealWrites'
@@ -18,7 +18,7 @@ import * as TermsService from './TermsService'
 /** Asks another business for a partnership on one of the cars that it shares. */
 export const request = async (
   caller: Caller,
-  { vehicle_id, lead_id }: BodyOf<typeof partnershipApi.request>,
+  { vehicle_id, lead_id, expected_commission_pct }: BodyOf<typeof partnershipApi.request>,
 ): Promise<PartnershipView> => {
   const { business, member } = caller
   const car = found(await Vehicle.findById(vehicle_id).lean())
@@ -31,6 +31,7 @@ export const request = async (
     if (!enabled || !car.partner_eligible || !car.in_stock) {
       throw notFound()
     }
+    requireAsSeen(expected_commission_pct, commission_pct)
     const open = await Partnership.exists({
       business_ids: business._id,
       vehicle_id,
@@ -131,9 +132,10 @@ const settle = async (caller: Caller, deal: PartnershipRow, commission_state: 'd
 export const change = async (
   caller: Caller,
   id: string,
-  { state, sale_price_cents, commission_state }: BodyOf<typeof partnershipApi.change>,
+  { state, expected_state, sale_price_cents, commission_state }: BodyOf<typeof partnershipApi.change>,
 ): Promise<PartnershipView> => {
   const deal = await findPartnership(caller, id)
+  requireAsSeen(expected_state, deal.state)
   if (deal.owner_business_id !== caller.business._id) {
     throw new AppError(403, 'owner_only', { key: 'partnerships.not_your_car' })
   }

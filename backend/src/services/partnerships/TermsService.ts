@@ -22,6 +22,10 @@ export const save = async ({ business: { _id } }: Caller, terms: TermsView): Pro
   return terms
 }
 
+/** Changes some of the terms, and leaves the others. */
+export const change = async (caller: Caller, edited: Partial<TermsView>): Promise<TermsView> =>
+  save(caller, { ...(await termsOf(caller.business._id)), ...edited })
+
 const sharing = createCache<Map<string, TermsView>>({ outdatedBy: ['partnership.changed'], capacity: 1 })
 
 /** The terms that are on, by their business. */

@@ -2,7 +2,7 @@ import type { BodyOf, Vehicle as VehicleView, vehicleApi } from '@forecourt/cont
 import type { VehicleRow } from '@/models/Vehicle'
 import { announce } from '@/services/core/reactions'
 import { type Caller, requireOwner } from '@/services/core/scope'
-import { conflict } from '@/utils/AppError'
+import { conflict, requireAsSeen } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import * as VehicleService from './VehicleService'
 import { saveVehicle } from './vehicleWrites'
@@ -13,7 +13,7 @@ type StatusChange = BodyOf<typeof vehicleApi.setStatus>
 export const sell = async (
   caller: Caller,
   vehicleId: string,
-  terms: Omit<StatusChange, 'status'>,
+  terms: Omit<StatusChange, 'status' | 'expected_status'>,
 ): Promise<VehicleRow> => {
   const before = await VehicleService.find(caller.business._id, vehicleId)
   if (before.status === 'sold') {
@@ -40,11 +40,16 @@ export const undo = async (caller: Caller, sold: VehicleRow): Promise<VehicleRow
   return vehicle
 }
 
-const move = async (caller: Caller, id: string, { status, ...terms }: StatusChange): Promise<VehicleRow> => {
+const move = async (
+  caller: Caller,
+  id: string,
+  { status, expected_status, ...terms }: StatusChange,
+): Promise<VehicleRow> => {
+  const before = await VehicleService.find(caller.business._id, id)
+  requireAsSeen(expected_status, before.status)
   if (status === 'sold') {
     return sell(caller, id, terms)
   }
-  const before = await VehicleService.find(caller.business._id, id)
   if (before.status === 'sold') {
     if (status === 'reserved') {
       throw conflict('already_sold', 'stock.undo_first')

@@ -43,7 +43,7 @@ const ownCars = async (caller: Caller, ids: string[]): Promise<string[]> => {
 /** Adds a walk-in, who is the caller's unless they name a colleague. */
 export const create = async (
   caller: Caller,
-  { name, phone, email = null, vehicle_ids = [], assigned_member_id }: NewLead,
+  { name, phone = '', email = null, vehicle_ids = [], assigned_member_id }: NewLead,
 ): Promise<LeadView> => {
   const seller = assigned_member_id
     ? await MemberService.requireInTeam(caller.business._id, assigned_member_id, 'assigned_member_id')
