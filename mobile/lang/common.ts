@@ -118,6 +118,16 @@ export default {
     pt: 'Salvo neste aparelho. Será enviado assim que possível.',
     es: 'Guardado en este dispositivo. Se enviará en cuanto sea posible.',
   },
+  alreadySent: {
+    en: 'It had already reached the server, so it was not discarded.',
+    pt: 'Já tinha chegado ao servidor, então não foi descartado.',
+    es: 'Ya había llegado al servidor, así que no se descartó.',
+  },
+  unsentRemoved: {
+    en: 'Unsent work was dropped: its lead was erased or is no longer yours.',
+    pt: 'Um envio pendente foi descartado: o lead foi apagado ou não é mais seu.',
+    es: 'Se descartó un envío pendiente: su contacto se borró o ya no es tuyo.',
+  },
   loadFailed: { en: 'Could not load this', pt: 'Não foi possível carregar', es: 'No se pudo cargar' },
   notUpdated: {
     en: 'Could not update: %{reason}',

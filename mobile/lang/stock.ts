@@ -47,11 +47,6 @@ export default {
     es: 'Otros negocios pueden encontrarlo y traer un comprador, con tus condiciones de alianza.',
   },
   checkFields: { en: 'Check the marked fields.', pt: 'Confira os campos marcados.', es: 'Revisa los campos marcados.' },
-  savedOnDevice: {
-    en: 'Saved on this device. It will be sent when you are back online.',
-    pt: 'Salvo neste aparelho. Será enviado quando a conexão voltar.',
-    es: 'Guardado en este dispositivo. Se enviará cuando vuelva la conexión.',
-  },
   beingSent: {
     en: 'This vehicle is being sent now.',
     pt: 'Este veículo está sendo enviado.',

@@ -70,6 +70,8 @@ const update = (id: string, change: Partial<OutboxEntry>): void =>
 export const unsent = (): OutboxEntry[] =>
   useOutboxStore.getState().entries.filter(({ memberId }) => memberId === currentMemberId())
 
+const isQueued = (id: string): boolean => unsent().some((entry) => entry.id === id)
+
 /** An entry's name in the list of unsent work. */
 export const describe = ({ kind, payload }: OutboxEntry): string => handlers.get(kind)?.describe(payload) ?? ''
 
@@ -87,21 +89,47 @@ export const discard = (id: string): void => {
   }
 }
 
+/** The entry that is on its way now. `ended` says whether the server took it. */
+let attempt: { id: string; withdrawn: boolean; ended: Promise<boolean> } | undefined
+
+/** Discards an entry at the user's wish, and answers false if it was too late. One that is on its way stops at its next step. */
+export const withdraw = async (id: string): Promise<boolean> => {
+  if (attempt?.id === id) {
+    attempt.withdrawn = true
+    if (await attempt.ended) {
+      return false
+    }
+  }
+  const wasQueued = isQueued(id)
+  discard(id)
+  return wasQueued
+}
+
 const nextToSend = (): OutboxEntry | undefined => unsent().find(({ kind, refusal }) => !refusal && handlers.has(kind))
+
+const send = async ({ id, kind, payload, memberId }: OutboxEntry): Promise<unknown> => {
+  const save = (progress: unknown): void => {
+    update(id, { payload: progress })
+    // A write of several steps stops here once it is discarded, or its member has gone.
+    const stopped = !isQueued(id) || (attempt?.id === id && attempt.withdrawn)
+    requireMember(stopped ? undefined : memberId)
+  }
+  return handlers.get(kind)?.send(payload, { id, save })
+}
 
 const sendInOrder = async (): Promise<void> => {
   for (let entry = nextToSend(); entry; entry = nextToSend()) {
-    const { id, kind, payload, memberId } = entry
-    const handler = handlers.get(kind)
-    const save = (saved: unknown): void => {
-      update(id, { payload: saved })
-      // A write of several steps stops here once it is discarded, or its member has gone.
-      requireMember(unsent().some((held) => held.id === id) ? memberId : undefined)
-    }
+    const { id, kind } = entry
+    const answered = send(entry)
+    const ended = answered.then(
+      () => true,
+      () => false,
+    )
+    attempt = { id, withdrawn: false, ended }
     try {
-      const answer = await handler?.send(payload, { id, save })
+      const answer = await answered
       waitingForms.get(id)?.({ state: 'sent', answer })
-      await refresh(...(handler?.refreshes ?? []))
+      await refresh(...(handlers.get(kind)?.refreshes ?? []))
       discard(id)
     } catch (thrown) {
       const error = ApiError.from(thrown)

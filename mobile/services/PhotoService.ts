@@ -1,17 +1,38 @@
-import { mediaApi } from '@forecourt/contract'
+import { type Media, mediaApi } from '@forecourt/contract'
+import debounce from 'lodash.debounce'
 import { t } from '@/lang/i18n'
 import { type DraftPhoto, type Upload, useUploads } from '@/stores/uploads'
 import { keptFile } from '@/utils/keptPhotos'
-import { upload } from './api'
+import { upload, type UploadFile } from './api'
 import { ApiError } from './ApiError'
 
 export type UploadedPhoto = Required<DraftPhoto>
 
+/** An upload that has made no progress for this long is given up, so that it does not hold up the outbox. */
+const STALL_TIMEOUT = 30_000
+
 const started = new Map<string, Promise<UploadedPhoto>>()
 /** One at a time: on a weak signal, some photos arrive instead of all timing out. */
-let turn: Promise<unknown> = Promise.resolve()
+let lastUpload: Promise<unknown> = Promise.resolve()
 
 const report = (id: string, state: Upload | undefined): void => useUploads.setState({ [id]: state })
+
+const uploadUnlessStalled = async (id: string, file: UploadFile): Promise<Media> => {
+  const stall = new AbortController()
+  const abortIfStalled = debounce(() => stall.abort(), STALL_TIMEOUT)
+  const onProgress = (share: number): void => {
+    abortIfStalled()
+    report(id, { share })
+  }
+  abortIfStalled()
+  try {
+    return await upload(mediaApi.upload, file, { key: id, signal: stall.signal, onProgress })
+  } catch (error) {
+    throw stall.signal.aborted ? ApiError.timedOut() : error
+  } finally {
+    abortIfStalled.cancel()
+  }
+}
 
 const transfer = async ({ id, name }: DraftPhoto): Promise<UploadedPhoto> => {
   try {
@@ -19,10 +40,7 @@ const transfer = async ({ id, name }: DraftPhoto): Promise<UploadedPhoto> => {
     if (!file) {
       throw new ApiError({ code: 'photo_lost', message: t('stock.photoLost', { file: name }) })
     }
-    const { storage_key, thumb_url } = await upload(mediaApi.upload, file, {
-      key: id,
-      onProgress: (share) => report(id, { share }),
-    })
+    const { storage_key, thumb_url } = await uploadUnlessStalled(id, file)
     report(id, undefined)
     return { id, name, uploaded: { storage_key, thumb_url } }
   } catch (thrown) {
@@ -41,8 +59,8 @@ export const send = (photo: DraftPhoto): Promise<UploadedPhoto> => {
     return known
   }
   report(id, { share: 0 })
-  const sending = turn.then(() => transfer(photo))
+  const sending = lastUpload.then(() => transfer(photo))
   started.set(id, sending)
-  turn = sending.catch(() => undefined)
+  lastUpload = sending.catch(() => undefined)
   return sending
 }

@@ -1,4 +1,5 @@
-import { type NewVehicle, type Vehicle, vehicleApi } from '@forecourt/contract'
+import { type NewVehicle, type Vehicle, vehicleApi, type VehicleChange } from '@forecourt/contract'
+import { photoChangesBetween } from '@forecourt/rules'
 import { t } from '@/lang/i18n'
 import { useOutboxStore } from '@/stores/outbox'
 import type { DraftPhoto } from '@/stores/uploads'
@@ -10,18 +11,41 @@ import * as PhotoService from './PhotoService'
 
 export type VehicleFields = Omit<NewVehicle, 'photo_keys'>
 
+/** What an edit changed. Only that is sent, so that it undoes nothing of a colleague's. */
+export interface VehicleEdits {
+  id: string
+  changed: (keyof NewVehicle)[]
+  photos?: {
+    /** The car's photos when the edit began. */
+    before: string[]
+    /** Those taken out of the draft since, which an unanswered try may have added already. */
+    withdrawn: string[]
+  }
+}
+
 /** A new car, or an edit of one, on its way to the server. */
 export interface VehicleDraft {
-  /** The Idempotency-Key of its creation, whether the form or the outbox sends it. */
+  /** The Idempotency-Key of its creation. */
   key: string
   title: string
   fields: VehicleFields
   photos: DraftPhoto[]
-  /** An edit sends only what was changed, so that it undoes nothing of a colleague's. */
-  edits?: { id: string; changed: (keyof NewVehicle)[] }
+  edits?: VehicleEdits
   /** A creation that may have arrived. It is repeated as it was, and later changes follow as an edit. */
   firstSent?: NewVehicle
 }
+
+const changeOf = ({ changed, photos }: VehicleEdits, body: NewVehicle): VehicleChange => {
+  const fields: VehicleChange = Object.fromEntries(changed.map((field) => [field, body[field]]))
+  if (!photos) {
+    return fields
+  }
+  const { remove = [], ...others } = photoChangesBetween(photos.before, body.photo_keys ?? [])
+  return { ...fields, photo_changes: { ...others, remove: [...remove, ...photos.withdrawn] } }
+}
+
+const sendEdits = (edits: VehicleEdits, body: NewVehicle): Promise<Vehicle> =>
+  call(vehicleApi.change, { params: { id: edits.id }, body: changeOf(edits, body) })
 
 const create = async (draft: VehicleDraft, body: NewVehicle, save: (draft: VehicleDraft) => void): Promise<Vehicle> => {
   const firstSent = draft.firstSent ?? body
@@ -32,13 +56,16 @@ const create = async (draft: VehicleDraft, body: NewVehicle, save: (draft: Vehic
     }
     throw error
   })
-  return JSON.stringify(firstSent) === JSON.stringify(body)
-    ? vehicle
-    : call(vehicleApi.change, { params: { id: vehicle.id }, body })
+  if (JSON.stringify(firstSent) === JSON.stringify(body)) {
+    return vehicle
+  }
+  const fields = Object.keys(draft.fields) as (keyof VehicleFields)[]
+  const changed = fields.filter((field) => body[field] !== firstSent[field])
+  return sendEdits({ id: vehicle.id, changed, photos: { before: firstSent.photo_keys ?? [], withdrawn: [] } }, body)
 }
 
 /** Uploads a draft's photos and writes the car. `save` hears each step, so that another try goes on from there. */
-export const sendDraft = async (original: VehicleDraft, save: (draft: VehicleDraft) => void): Promise<Vehicle> => {
+const sendDraft = async (original: VehicleDraft, save: (draft: VehicleDraft) => void): Promise<Vehicle> => {
   let draft = original
   const photo_keys: string[] = []
   for (const [place, photo] of original.photos.entries()) {
@@ -48,14 +75,7 @@ export const sendDraft = async (original: VehicleDraft, save: (draft: VehicleDra
     save(draft)
   }
   const body = { ...draft.fields, photo_keys }
-  if (!draft.edits) {
-    return create(draft, body, save)
-  }
-  const { id, changed } = draft.edits
-  return call(vehicleApi.change, {
-    params: { id },
-    body: Object.fromEntries(changed.map((field) => [field, body[field]])),
-  })
+  return draft.edits ? sendEdits(draft.edits, body) : create(draft, body, save)
 }
 
 /** Whether any member's unsent work needs a kept photo. */
@@ -67,30 +87,32 @@ export const isPhotoQueued = (photoId: string): boolean =>
         kind === vehicleOutbox.name && (payload as VehicleDraft).photos.some(({ id }) => id === photoId),
     )
 
-/** The entries that the form or the outbox has in hand. Neither may take the other's. */
-const inHand = new Set<string>()
+/** The entries that are open in the form or being sent. An entry is never both, or the form's changes would be lost. */
+const locked = new Set<string>()
 
-/** Takes an entry in hand and answers how to let it go; null when it is taken. */
-export const takeDraft = (entryId: string): (() => void) | null => {
-  if (inHand.has(entryId)) {
+/** Locks an entry and answers how to unlock it; null when it is locked already. */
+export const lockDraft = (entryId: string): (() => void) | null => {
+  if (locked.has(entryId)) {
     return null
   }
-  inHand.add(entryId)
-  return () => inHand.delete(entryId)
+  locked.add(entryId)
+  return () => locked.delete(entryId)
 }
 
-export const vehicleOutbox = OutboxService.define<VehicleDraft>('vehicle', {
+export const vehicleOutbox = OutboxService.define<VehicleDraft, Vehicle>('vehicle', {
   describe: ({ title }) => title,
   send: async (draft, { id, save }) => {
-    const letGo = takeDraft(id)
-    if (!letGo) {
+    const unlock = lockDraft(id)
+    if (!unlock) {
       // It is open in the form, so it waits as it would for a connection.
       throw new ApiError({ code: 'offline', message: t('common.pending') })
     }
-    await sendDraft(draft, save).catch((error: unknown) => {
-      letGo()
+    try {
+      return await sendDraft(draft, save)
+    } catch (error) {
+      unlock()
       throw error
-    })
+    }
   },
   release: ({ photos }) => Promise.all(photos.map(({ id }) => dropPhoto(id))),
   refreshes: [vehicleApi],

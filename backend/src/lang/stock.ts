@@ -26,6 +26,11 @@ export default {
     pt: 'Uma foto não está mais no servidor. Adicione de novo.',
     es: 'Una foto ya no está en el servidor. Añádela de nuevo.',
   },
+  too_many_photos: {
+    en: 'With those that a colleague added, this car would have %{total} photos. It can have at most %{limit}.',
+    pt: 'Com as que um colega adicionou, este carro ficaria com %{total} fotos. O máximo é %{limit}.',
+    es: 'Con las que añadió un compañero, este coche tendría %{total} fotos. El máximo es %{limit}.',
+  },
   arrival_in_future: {
     en: 'Choose today or an earlier day.',
     pt: 'Escolha hoje ou um dia anterior.',

@@ -10,6 +10,7 @@ import publicationRoutes from './publicationRoutes'
 import leadFileRoutes from './leadFileRoutes'
 import leadRoutes from './leadRoutes'
 import proposalRoutes from './proposalRoutes'
+import removalRoutes from './removalRoutes'
 import stockRoutes from './stockRoutes'
 import storyRoutes from './storyRoutes'
 import storefrontRoutes from './storefrontRoutes'
@@ -18,6 +19,7 @@ const endpoints: Endpoint[] = [
   ...storefrontRoutes,
   ...leadRoutes,
   ...leadFileRoutes,
+  ...removalRoutes,
   ...proposalRoutes,
   ...accountRoutes,
   ...stockRoutes,

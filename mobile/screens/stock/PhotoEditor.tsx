@@ -4,7 +4,8 @@ import { Gesture } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import ReorderableList from 'react-native-reorderable-list'
 import { useShallow } from 'zustand/react/shallow'
-import { Banner, MenuSheet, Section, Text } from '@/components/kit'
+import { Banner, MenuSheet, Section, Stack, Text } from '@/components/kit'
+import { useSaving } from '@/hooks/useSaving'
 import { useScrollLock } from '@/hooks/useScrollLock'
 import { t } from '@/lang/i18n'
 import { useUploads } from '@/stores/uploads'
@@ -17,6 +18,8 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
   const { photos, move, remove, upload } = draft
   const failures = useUploads(useShallow((uploads) => photos.map(({ id }) => uploads[id]?.failure)))
   const waiting = photos.filter((_, place) => failures[place]?.passing)
+  const cause = failures.find((failure) => failure?.passing)?.message
+  const saving = useSaving()
   const [place, setPlace] = useState(-1)
   const chosen = photos[place]
   // It starts just after the hold, so that until then the strip and the page scroll.
@@ -30,38 +33,41 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
 
   return (
     <Section title={t('stock.photos', { count: photos.length, limit: PHOTO_LIMITS.vehicle.count })}>
-      {photos.length > 0 && (
-        <ReorderableList
-          horizontal
-          data={photos}
-          keyExtractor={({ id }) => id}
-          panGesture={pan}
-          onDragStart={markDragging(true)}
-          onDragEnd={markDragging(false)}
-          onReorder={({ from, to }) => move(from, to)}
-          renderItem={({ item, index }) => <PhotoTile photo={item} place={index} onPress={() => setPlace(index)} />}
-        />
-      )}
-      {photos.length > 1 && <Text variant="caption">{t('stock.reorderHint')}</Text>}
-      {photos.map(
-        ({ id }, at) =>
-          failures[at]?.passing === false && (
-            <Banner
-              key={id}
-              tone="danger"
-              message={failures[at].message}
-              action={{ label: t('common.remove'), onPress: () => remove(id) }}
-            />
-          ),
-      )}
-      {waiting.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t('stock.photosWaiting', { count: waiting.length })}
-          action={{ label: t('common.retry'), onPress: () => waiting.forEach(upload) }}
-        />
-      )}
-      <PhotoSources draft={draft} />
+      <Stack gap="sm" style={saving && { pointerEvents: 'none' }}>
+        {photos.length > 0 && (
+          <ReorderableList
+            horizontal
+            data={photos}
+            keyExtractor={({ id }) => id}
+            panGesture={pan}
+            onDragStart={markDragging(true)}
+            onDragEnd={markDragging(false)}
+            onReorder={({ from, to }) => move(from, to)}
+            renderItem={({ item, index }) => <PhotoTile photo={item} place={index} onPress={() => setPlace(index)} />}
+          />
+        )}
+        {photos.length > 1 && <Text variant="caption">{t('stock.reorderHint')}</Text>}
+        {photos.map(
+          ({ id }, at) =>
+            failures[at]?.passing === false && (
+              <Banner
+                key={id}
+                tone="danger"
+                message={failures[at].message}
+                action={{ label: t('common.remove'), onPress: () => remove(id) }}
+              />
+            ),
+        )}
+        {waiting.length > 0 && (
+          <Banner
+            tone="warning"
+            title={t('stock.photosWaiting', { count: waiting.length })}
+            message={cause}
+            action={{ label: t('common.retry'), onPress: () => waiting.forEach(upload) }}
+          />
+        )}
+        <PhotoSources draft={draft} />
+      </Stack>
       <MenuSheet
         visible={Boolean(chosen)}
         title={t('stock.photo', { place: place + 1 })}

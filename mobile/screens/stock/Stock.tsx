@@ -1,7 +1,7 @@
 import { type Vehicle, vehicleApi } from '@forecourt/contract'
 import { VEHICLE_STATUS_NAMES, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { Card, Choices, PagedList, Screen, SearchField } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import VehicleStatusPill from '@/components/VehicleStatusPill'
@@ -49,6 +49,11 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   const [status, setStatus] = useState<VehicleStatus>()
   const cars = usePages(vehicleApi.list, { query: { q: q || undefined, status } }, { keepPrevious: true })
   const drafts = useOutbox(vehicleOutbox)
+  // A car with an unsent edit is listed once, as that edit.
+  const items = useMemo(
+    () => cars.items.filter(({ id }) => !drafts.some(({ payload }) => payload.edits?.id === id)),
+    [cars.items, drafts],
+  )
   const add = { label: t('stock.add'), onPress: () => navigation.navigate('VehicleForm') }
 
   const header = (
@@ -77,7 +82,7 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   return (
     <Screen title={t('common.stock')} scroll={false} fab={add}>
       <PagedList
-        query={cars}
+        query={{ ...cars, items }}
         header={header}
         columnWidth={400}
         empty={

@@ -67,7 +67,12 @@ const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: 
           icon={reserved ? 'bookmark-off-outline' : 'bookmark-outline'}
           label={t(reserved ? 'stock.release' : 'stock.reserve')}
           loading={setStatus.isPending}
-          onPress={() => setStatus.mutate({ params: { id }, body: { status: reserved ? 'available' : 'reserved' } })}
+          onPress={() =>
+            setStatus.mutate({
+              params: { id },
+              body: { status: reserved ? 'available' : 'reserved', expected_status: status },
+            })
+          }
         />
         <Button {...plain} icon="handshake-outline" label={t('stock.markSold')} onPress={() => setSelling(true)} />
       </Row>

@@ -2,17 +2,15 @@ import { type NewVehicle, newVehicleSchema, type Vehicle, vehicleApi } from '@fo
 import { vehicleTitle } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { nanoid } from 'nanoid'
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { Banner, Button, Screen } from '@/components/kit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import type { Navigation } from '@/navigation/types'
-import { ApiError } from '@/services/ApiError'
-import { refresh, setCached } from '@/services/cache'
-import * as OutboxService from '@/services/OutboxService'
-import { sendDraft, type VehicleDraft, type VehicleFields, vehicleOutbox } from '@/services/vehicleOutbox'
+import { setCached } from '@/services/cache'
+import { type VehicleDraft, type VehicleEdits, type VehicleFields, vehicleOutbox } from '@/services/vehicleOutbox'
 import type { OutboxEntry } from '@/stores/outbox'
 import type { DraftPhoto } from '@/stores/uploads'
 import { toast } from '@/utils/toast'
@@ -40,53 +38,53 @@ const startFrom = (vehicle?: Vehicle): Start => ({
 
 const order = (photos: DraftPhoto[]): string => photos.map(({ id }) => id).join()
 
+const storageKeys = (photos: DraftPhoto[]): string[] => photos.flatMap(({ uploaded }) => uploaded?.storage_key ?? [])
+
+/** The photo part of an edit, added to what an unsent edit of the same car had changed. */
+const photoEdits = (start: Start, photos: DraftPhoto[]): VehicleEdits['photos'] => {
+  const { before = storageKeys(start.photos), withdrawn = [] } = start.edits?.photos ?? {}
+  const kept = storageKeys(photos)
+  const takenOut = storageKeys(start.photos).filter((key) => !kept.includes(key) && !before.includes(key))
+  return { before, withdrawn: [...withdrawn, ...takenOut] }
+}
+
 /** The form for a new car, a car's edit, or a draft that waits in the outbox. */
 const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEntry<VehicleDraft> }): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const [start] = useState<Start>(() => entry?.payload ?? startFrom(vehicle))
-  const firstSent = useRef(start.firstSent)
   const form = useZodForm(fieldsSchema, { defaultValues: start.fields })
-  const { isDirty, dirtyFields, errors } = form.formState
+  const { isDirty, errors } = form.formState
   const draftPhotos = useDraftPhotos(start.photos)
   const photosChanged = order(draftPhotos.photos) !== order(start.photos)
   const allowLeaving = useLeaveGuard(isDirty || photosChanged)
 
-  const arrived = (saved: Vehicle): void => {
-    if (entry) {
-      OutboxService.discard(entry.id)
-    }
-    setCached(vehicleApi.read, { params: { id: saved.id } }, () => saved)
-    void refresh(vehicleApi)
-    allowLeaving()
-    navigation.popTo('Vehicle', { id: saved.id })
-  }
-
-  const keep = (draft: VehicleDraft): void => {
-    if (entry) {
-      vehicleOutbox.replace(entry.id, draft)
-    } else {
-      vehicleOutbox.add(draft)
-    }
-    toast(t('stock.savedOnDevice'))
+  const showPending = (): void => {
+    toast(t('common.savedOnDevice'))
     allowLeaving()
     openTab('Stock')
   }
 
-  const save = form.submit(async (fields) => {
-    const touched = [...Object.keys(dirtyFields), ...(photosChanged ? ['photo_keys'] : [])] as (keyof NewVehicle)[]
-    const edits = start.edits && { id: start.edits.id, changed: [...start.edits.changed, ...touched] }
-    let draft: VehicleDraft = {
-      key: start.key,
-      title: vehicleTitle(fields),
-      fields,
-      photos: draftPhotos.photos,
-      edits,
-      firstSent: firstSent.current,
+  const showSaved = (saved: Vehicle): void => {
+    setCached(vehicleApi.read, { params: { id: saved.id } }, () => saved)
+    allowLeaving()
+    navigation.popTo('Vehicle', { id: saved.id })
+  }
+
+  const save = form.submit(async (fields, edited) => {
+    const { photos } = draftPhotos
+    const edits = start.edits && {
+      id: start.edits.id,
+      changed: [...start.edits.changed, ...(Object.keys(edited) as (keyof NewVehicle)[])],
+      photos: photosChanged ? photoEdits(start, photos) : start.edits.photos,
     }
-    await sendDraft(draft, (progress) => {
-      draft = progress
-      firstSent.current = progress.firstSent
-    }).then(arrived, (error: unknown) => (ApiError.from(error).isPassing ? keep(draft) : Promise.reject(error)))
+    const draft: VehicleDraft = { ...start, title: vehicleTitle(fields), fields, photos, edits }
+    if (entry) {
+      // The outbox sends it once this form has closed.
+      vehicleOutbox.replace(entry.id, draft)
+      return showPending()
+    }
+    const submitted = await vehicleOutbox.submit(draft)
+    return submitted.sent ? showSaved(submitted.answer) : showPending()
   })
 
   const fault = errors.root?.message ?? (Object.keys(errors).length > 0 ? t('stock.checkFields') : null)

@@ -6,22 +6,22 @@ import { useOutbox } from '@/hooks/useOutbox'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import * as OutboxService from '@/services/OutboxService'
-import { takeDraft, type VehicleDraft, vehicleOutbox } from '@/services/vehicleOutbox'
+import { lockDraft, type VehicleDraft, vehicleOutbox } from '@/services/vehicleOutbox'
 import type { OutboxEntry } from '@/stores/outbox'
 import VehicleEditor from './VehicleEditor'
 
 /** Holds a draft back from the outbox while it is edited. */
 const WaitingDraft = ({ entry }: { entry: OutboxEntry<VehicleDraft> }): ReactElement => {
-  const [taken, setTaken] = useState(false)
+  const [editable, setEditable] = useState(false)
   useLayoutEffect(() => {
-    const letGo = takeDraft(entry.id)
-    setTaken(Boolean(letGo))
+    const unlock = lockDraft(entry.id)
+    setEditable(Boolean(unlock))
     return () => {
-      letGo?.()
+      unlock?.()
       void OutboxService.flush()
     }
   }, [entry.id])
-  return taken ? (
+  return editable ? (
     <VehicleEditor entry={entry} />
   ) : (
     <Screen title={t('stock.edit')}>

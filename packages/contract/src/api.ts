@@ -15,6 +15,7 @@ import { opportunityApi } from './opportunities'
 import { partnershipApi } from './partnerships'
 import { proposalApi } from './proposals'
 import { publicationApi } from './publications'
+import { removalApi } from './removals'
 import { reportApi } from './reports'
 import type { Route } from './route'
 import { storefrontApi } from './storefront'
@@ -39,6 +40,7 @@ export const API: Record<string, Record<string, Route>> = {
   tasks: taskApi,
   activities: activityApi,
   leadFiles: leadFileApi,
+  removals: removalApi,
   proposals: proposalApi,
   reports: reportApi,
   messages: messageApi,

@@ -26,12 +26,23 @@ const optional = z.object({
   cost_cents: cents.nullable().optional(),
 })
 
+const photoKeys = z.array(storageKey).max(PHOTO_LIMITS.vehicle.count)
+
 export const newVehicleSchema = z.object({
   ...required,
   ...optional.partial().shape,
-  photo_keys: z.array(storageKey).max(PHOTO_LIMITS.vehicle.count).optional(),
+  photo_keys: photoKeys.optional(),
 })
 export type NewVehicle = z.output<typeof newVehicleSchema>
+
+export const vehicleChangeSchema = newVehicleSchema.partial().extend({
+  /** Unlike `photo_keys`, which replaces the whole list, this keeps what a colleague changed meanwhile. */
+  photo_changes: z
+    .object({ add: photoKeys, remove: z.array(storageKey), order: photoKeys })
+    .partial()
+    .optional(),
+})
+export type VehicleChange = z.output<typeof vehicleChangeSchema>
 
 export const vehicleSchema = z.object({
   id,
@@ -108,7 +119,7 @@ export const vehicleApi = {
     path: '/vehicles/{id}',
     summary: 'Change a vehicle',
     access: 'member',
-    body: newVehicleSchema.partial(),
+    body: vehicleChangeSchema,
     response: vehicleSchema,
   }),
   remove: route({

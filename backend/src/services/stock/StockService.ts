@@ -1,5 +1,5 @@
-import type { NewVehicle, Vehicle as VehicleView } from '@forecourt/contract'
-import { wallClockOf } from '@forecourt/rules'
+import type { NewVehicle, Vehicle as VehicleView, VehicleChange } from '@forecourt/contract'
+import { applyPhotoChanges, PHOTO_LIMITS, wallClockOf } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { announce } from '@/services/core/reactions'
@@ -52,11 +52,23 @@ export const create = async (caller: Caller, input: NewVehicle): Promise<Vehicle
   return VehicleService.present(caller, await write(blank, input))
 }
 
+const withPhotosMerged = (before: VehicleRow, { photo_changes, ...input }: VehicleChange): Partial<NewVehicle> => {
+  if (!photo_changes) {
+    return input
+  }
+  const photo_keys = applyPhotoChanges(input.photo_keys ?? before.photo_keys, photo_changes)
+  const limit = PHOTO_LIMITS.vehicle.count
+  if (photo_keys.length > limit) {
+    throw invalid('photo_changes', 'stock.too_many_photos', { total: photo_keys.length, limit })
+  }
+  return { ...input, photo_keys }
+}
+
 /** Changes a car's data or photos. */
-export const change = async (caller: Caller, id: string, input: Partial<NewVehicle>): Promise<VehicleView> => {
+export const change = async (caller: Caller, id: string, input: VehicleChange): Promise<VehicleView> => {
   const before = await VehicleService.find(caller.business._id, id)
   checkCostAndArrival(caller, input)
-  const vehicle = await write(before, input)
+  const vehicle = await write(before, withPhotosMerged(before, input))
   await announce('vehicleEdited', caller, before, vehicle)
   return VehicleService.present(caller, vehicle)
 }
