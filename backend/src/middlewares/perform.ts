@@ -45,7 +45,7 @@ export const perform = async (
   if (!slow) {
     return commit(async () => handler(call))
   }
-  // No header holds a line break, so a part's key is never another request's.
+  // A header cannot hold a line break, so no client can send a key that equals a part's key.
   const commitPart: ReceiptService.CommitPart = (part, work) =>
     ReceiptService.commitOnce(caller, keyed && { ...keyed, key: `${keyed.key}\n${part}` }, work)
   const earlier = keyed && (await ReceiptService.earlierReply(caller, keyed))

@@ -10,7 +10,7 @@ export const JSON_BYTES = 1024 * 1024
 /** Room for the multipart framing around a file. */
 const FRAMING_BYTES = 64 * 1024
 
-// Whatever the Content-Type says: a body that was passed over would look like a request to change nothing.
+// The Content-Type is ignored. Otherwise a body sent with the wrong one would be skipped, and the request would change nothing.
 const parseJson = express.json({ limit: JSON_BYTES, type: () => true })
 
 /** Deletes what `readFile` received. */

@@ -18,7 +18,7 @@ interface CacheOptions<Value> {
 export type Cache<Value> = (businessId: string, key: string, load: () => Promise<Value>) => Promise<Value>
 
 interface Kept<Value> {
-  state: number
+  revision: number
   value: Value
 }
 
@@ -28,24 +28,25 @@ signals.on('listening', (open) => {
 })
 
 /**
- * Gives a function that names the state of a business's data, or null when nothing may be kept or served.
- * An entry carries the state in which its load began, so a load that overlaps a write is never served after it.
+ * Gives a function that answers a business's revision, a number that rises with each event that outdates its entries.
+ * It answers null when the cache must not be used: in a transaction, or while events from other nodes may be missed.
+ * An entry keeps the revision at which its load began, so a load that overlaps a write is not served after that write.
  */
-const followStates = (outdatedBy: EventType[]): ((businessId: string) => number | null) => {
-  const states = new Map<string, number>()
+const followRevisions = (outdatedBy: EventType[]): ((businessId: string) => number | null) => {
+  const revisions = new Map<string, number>()
   let latest = 0
   let oldest = 0
 
   signals.on('committed', (businessId, type) => {
     if (outdatedBy.includes(type)) {
-      states.set(businessId, ++latest).set(EVERY_BUSINESS, latest)
+      revisions.set(businessId, ++latest).set(EVERY_BUSINESS, latest)
     }
   })
   signals.on('listening', () => {
     oldest = ++latest
-    states.clear()
+    revisions.clear()
   })
-  return (businessId) => (!listening || inTransaction() ? null : (states.get(businessId) ?? oldest))
+  return (businessId) => (!listening || inTransaction() ? null : (revisions.get(businessId) ?? oldest))
 }
 
 /** A cache that is never stale on the node that took a write, and follows the others' through the change stream. */
@@ -55,24 +56,24 @@ export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: Ca
     sizeCalculation: ({ value }) => Math.max(1, Math.ceil(weigh(value))),
   })
   const loading = new Map<string, Promise<Value>>()
-  const stateOf = followStates(outdatedBy)
+  const revisionOf = followRevisions(outdatedBy)
 
   return async (businessId, key, load) => {
-    const state = stateOf(businessId)
-    if (state === null) {
+    const revision = revisionOf(businessId)
+    if (revision === null) {
       return load()
     }
     const fullKey = `${businessId} ${key}`
     const entry = kept.get(fullKey)
-    if (entry?.state === state) {
+    if (entry?.revision === revision) {
       return entry.value
     }
-    const loadKey = `${state} ${fullKey}`
+    const loadKey = `${revision} ${fullKey}`
     const pending =
       loading.get(loadKey) ??
       load()
         .then((value) => {
-          kept.set(fullKey, { state, value })
+          kept.set(fullKey, { revision, value })
           return value
         })
         .finally(() => loading.delete(loadKey))

@@ -21,6 +21,7 @@ export const emit = async <Type extends EventType>(
   data: EventData[Type],
   audience: Audience = null,
 ): Promise<void> => {
+  // A caller may pass a whole lead, of which only the seller is stored.
   const narrowed =
     audience &&
     ('assigned_member_id' in audience

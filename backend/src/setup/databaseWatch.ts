@@ -2,11 +2,11 @@ import type { mongo } from 'mongoose'
 import { logFault, logger } from '@/utils/logger'
 import { markDatabase } from '@/utils/outage'
 
-// Beats are counted, and not time, so that a stall of this process is not taken for the database's.
-const BEAT_MS = 1000
+// Missed pings are counted in place of elapsed time, so that a stall of this process does not look like an outage.
+const PING_MS = 1000
 /** Outlasts a restart of the database, and ends before the app gives a request up. */
-const DOWN_AFTER_BEATS = 10
-const ABANDONED_AFTER_BEATS = 3
+const DOWN_AFTER_PINGS = 10
+const ABANDONED_AFTER_PINGS = 3
 
 interface IdleSession {
   lsid: { id: mongo.UUID }
@@ -19,7 +19,7 @@ interface IdleSession {
  */
 const abandonedSweeper = (client: mongo.MongoClient): (() => Promise<void>) => {
   const admin = client.db('admin')
-  let stillFor = new Map<string, number>()
+  let idleCounts = new Map<string, number>()
   return async () => {
     const idle = await admin
       .aggregate<IdleSession>([
@@ -27,16 +27,15 @@ const abandonedSweeper = (client: mongo.MongoClient): (() => Promise<void>) => {
         { $match: { type: 'idleSession', appName: client.options.appName, transaction: { $exists: true } } },
       ])
       .toArray()
-    const before = stillFor
-    stillFor = new Map()
-    for (const {
-      lsid: { id },
-      transaction,
-    } of idle) {
-      const step = `${id} ${transaction.parameters.txnNumber} ${transaction.timeActiveMicros}`
-      const beats = before.get(step) ?? 0
-      stillFor.set(step, beats + 1)
-      if (beats >= ABANDONED_AFTER_BEATS) {
+    const before = idleCounts
+    idleCounts = new Map()
+    for (const { lsid, transaction } of idle) {
+      const { id } = lsid
+      // A transaction that does any work gets a new key, and its count starts again.
+      const key = `${id} ${transaction.parameters.txnNumber} ${transaction.timeActiveMicros}`
+      const pings = before.get(key) ?? 0
+      idleCounts.set(key, pings + 1)
+      if (pings >= ABANDONED_AFTER_PINGS) {
         logger.warn('Ending a transaction that a node left open')
         await admin.command({ killSessions: [{ id }] })
       }
@@ -50,8 +49,8 @@ export const watchDatabase = (client: mongo.MongoClient): (() => void) => {
   let sweeping: Promise<void> | undefined
   let unanswered = 0
 
-  const heard = (): void => {
-    if (unanswered > DOWN_AFTER_BEATS) {
+  const onAnswer = (): void => {
+    if (unanswered > DOWN_AFTER_PINGS) {
       logger.warn('The database answers again')
       markDatabase('up')
     }
@@ -59,19 +58,19 @@ export const watchDatabase = (client: mongo.MongoClient): (() => void) => {
   }
 
   const timer = setInterval(() => {
-    if (unanswered++ === DOWN_AFTER_BEATS) {
+    if (unanswered++ === DOWN_AFTER_PINGS) {
       logger.error('The database does not answer; requests are refused until it does')
       markDatabase('down')
     }
     client
       .db()
       .command({ ping: 1 })
-      .then(heard, () => undefined)
+      .then(onAnswer, () => undefined)
     sweeping ??= sweep()
       .catch((error: unknown) => logFault('Looking for transactions left open', error))
       .finally(() => {
         sweeping = undefined
       })
-  }, BEAT_MS)
+  }, PING_MS)
   return () => clearInterval(timer)
 }

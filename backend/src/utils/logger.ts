@@ -13,7 +13,7 @@ export const logger = winston.createLogger({
   transports: [new winston.transports.Console({ stderrLevels: ['error', 'warn'] })],
 })
 
-const lately = new LRUCache<string, true>({ max: 1000, ttl: 60_000 })
+const recentlyLogged = new LRUCache<string, true>({ max: 1000, ttl: 60_000 })
 
 /**
  * Logs a fault by its stack alone, since an error's other properties can hold a request's secrets.
@@ -22,11 +22,11 @@ const lately = new LRUCache<string, true>({ max: 1000, ttl: 60_000 })
 export const logFault = (doing: string, error: unknown): void => {
   const { message, stack = String(error) } = (error ?? {}) as Partial<Error>
   // File names and ids differ between the repeats of one fault.
-  const [kind, line] = isOutage(error)
-    ? ['outage', `The database is out of reach: ${message}`]
-    : [`${doing} ${message?.replace(/\S*\d\S*/g, '')}`, `${doing}: ${stack}`]
-  if (!lately.has(kind)) {
-    lately.set(kind, true)
+  const withoutIds = message?.replace(/\S*\d\S*/g, '')
+  const kind = isOutage(error) ? 'outage' : `${doing} ${withoutIds}`
+  const line = isOutage(error) ? `The database is out of reach: ${message}` : `${doing}: ${stack}`
+  if (!recentlyLogged.has(kind)) {
+    recentlyLogged.set(kind, true)
     logger.error(line)
   }
 }

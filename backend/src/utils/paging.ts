@@ -20,8 +20,9 @@ const position = z.tuple([z.coerce.date(), z.uuid().optional()])
 
 /** A cursor names the last row's date, and its id only if the next row shares that date. */
 const cursorBetween = <Row extends { _id: string }>(last: Row, next: Row, by: keyof Row): string => {
-  const [date, nextDate] = [last, next].map((row) => (row[by] as Date).toISOString())
-  return Buffer.from(date === nextDate ? `${date} ${last._id}` : `${date}`).toString('base64url')
+  const date = (last[by] as Date).toISOString()
+  const sharesDate = date === (next[by] as Date).toISOString()
+  return Buffer.from(sharesDate ? `${date} ${last._id}` : date).toString('base64url')
 }
 
 const readCursor = (cursor: string): z.output<typeof position> => {
@@ -39,7 +40,8 @@ export const pageOf = async <Row extends { _id: string }>(
   { limit, cursor }: PageQuery,
 ): Promise<RowPage<Row>> => {
   const { filter, by, order, select } = listing
-  const [direction, beyond] = order === 'ascending' ? ([1, '$gt'] as const) : ([-1, '$lt'] as const)
+  const direction = order === 'ascending' ? 1 : -1
+  const beyond = order === 'ascending' ? '$gt' : '$lt'
   const find = (narrowed: object, count: number): Promise<Row[]> =>
     model
       .find(narrowed as QueryFilter<Row>, select)

@@ -1,29 +1,30 @@
 import { AsyncLocalStorage } from 'node:async_hooks'
 import AsyncLock from 'async-lock'
 import mongoose from 'mongoose'
-import Turn from '@/models/Turn'
+import BusinessLock from '@/models/BusinessLock'
 import { requireDatabase } from './outage'
 
-interface Open {
-  businesses: Set<string>
-  afterwards: (() => void)[]
+interface OpenTransaction {
+  lockedBusinesses: Set<string>
+  afterCommit: (() => void)[]
 }
 
-const current = new AsyncLocalStorage<Open>()
+const current = new AsyncLocalStorage<OpenTransaction>()
 const queue = new AsyncLock({ maxPending: Infinity })
 
-const lockBusiness = async (open: Open, businessId: string): Promise<void> => {
-  if (!open.businesses.has(businessId)) {
-    open.businesses.add(businessId)
-    await Turn.updateOne({ _id: businessId }, { $inc: { taken: 1 } }, { upsert: true })
+const lockBusiness = async (open: OpenTransaction, businessId: string): Promise<void> => {
+  if (!open.lockedBusinesses.has(businessId)) {
+    open.lockedBusinesses.add(businessId)
+    await BusinessLock.updateOne({ _id: businessId }, { $inc: { taken: 1 } }, { upsert: true })
   }
 }
 
 /**
  * Runs `work` as one transaction, which every query inside it joins; a nested call joins too.
  *
- * A business's transactions take turns, by a queue within a node and by a conflict on its `Turn` row between nodes,
- * so what `work` checks still holds when it writes. It may be run again after a conflict: it does no slow or outside work.
+ * It holds the business's lock, so what `work` checks still holds when it writes. On one node, transactions wait in a
+ * queue. Between nodes, two that write the same lock row conflict, and one is run again. So `work` must be safe to
+ * repeat, and do no slow or outside work.
  */
 export const transact = async <Result>(businessId: string, work: () => Promise<Result>): Promise<Result> => {
   const outer = current.getStore()
@@ -31,21 +32,21 @@ export const transact = async <Result>(businessId: string, work: () => Promise<R
     await lockBusiness(outer, businessId)
     return work()
   }
-  const { result, afterwards } = await queue.acquire(businessId, () =>
+  const { result, steps } = await queue.acquire(businessId, () =>
     mongoose.connection.transaction(
       () => {
-        // Empties the queue, so that a write which was refused long ago does not happen when the database returns.
+        // Fails the queued writes during an outage. Their callers got 503, so they must not happen when it ends.
         requireDatabase()
-        const open: Open = { businesses: new Set(), afterwards: [] }
+        const open: OpenTransaction = { lockedBusinesses: new Set(), afterCommit: [] }
         return current.run(open, async () => {
           await lockBusiness(open, businessId)
-          return { result: await work(), afterwards: open.afterwards }
+          return { result: await work(), steps: open.afterCommit }
         })
       },
       { readConcern: { level: 'local' }, writeConcern: { w: 'majority' } },
     ),
   )
-  afterwards.forEach((step) => step())
+  steps.forEach((step) => step())
   return result
 }
 
@@ -56,7 +57,7 @@ export const inTransaction = (): boolean => current.getStore() !== undefined
 export const afterCommit = (step: () => void): void => {
   const open = current.getStore()
   if (open) {
-    open.afterwards.push(step)
+    open.afterCommit.push(step)
   } else {
     step()
   }

@@ -25,8 +25,11 @@ const digestOf = ({ content }: Keyed): string => digest(JSON.stringify(content))
 const requireInSight = async (caller: Caller, about: string[]): Promise<void> => {
   if (!seesAll(caller.member) && about.length > 0) {
     const own = await Lead.find({ ...inBusiness(caller), _id: { $in: about } }, 'assigned_member_id').lean()
-    const heirs = await Lead.find({ ...inBusiness(caller), merged_ids: { $in: about } }, 'assigned_member_id').lean()
-    for (const lead of [...own, ...heirs]) {
+    const mergedInto = await Lead.find(
+      { ...inBusiness(caller), merged_ids: { $in: about } },
+      'assigned_member_id',
+    ).lean()
+    for (const lead of [...own, ...mergedInto]) {
       visible(caller, lead)
     }
   }
