@@ -12,6 +12,8 @@ services:
       PUBLIC_URL: ${PUBLIC_URL:?Set PUBLIC_URL to the address that customers will open}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
+      PRIVACY_URL: ${PRIVACY_URL:-}
+      BACKUP_DIR: /backups
       TRUST_PROXY: ${TRUST_PROXY:-1}
     # For a reverse proxy on this machine; see deploy/nginx.conf.
     ports:
@@ -19,10 +21,15 @@ services:
     networks: [default, storage]
     volumes:
       - data:/data
+      - backups:/backups
 
   database:
     image: mongo:8.0
     restart: unless-stopped
+    environment:
+      # The image turns on a memory cache with which MongoDB refuses to start on Linux 6.19 to 7.0.13. This turns it off.
+      # https://github.com/docker-library/mongo/issues/765
+      GLIBC_TUNABLES: glibc.pthread.rseq=1
     command: [--replSet, forecourt, --bind_ip_all]
     healthcheck:
       test:
@@ -44,4 +51,5 @@ networks:
 
 volumes:
   data:
+  backups:
   database:
