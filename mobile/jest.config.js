@@ -13,6 +13,7 @@ const TRANSFORMED = [
   '@sentry',
   'jose',
   'nanoid',
+  'uuid',
   'country-to-currency',
   '@formatjs',
 ]

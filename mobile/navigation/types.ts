@@ -16,11 +16,11 @@ export type ScreenParams = {
   StorefrontSettings: undefined
   StorefrontPreview: undefined
   Settings: undefined
-  Leads: { view?: 'board' | 'list' | 'report'; stage?: Stage; due?: DueFilter } | undefined
-  Lead: { id: string }
+  Leads: { view?: 'board' | 'list' | 'customers' | 'report'; stage?: Stage; due?: DueFilter } | undefined
+  Lead: { id: string; offer?: 'afterSale' }
   LeadForm: { id?: string; vehicleId?: string } | undefined
   LeadMerge: { id: string; otherId?: string }
-  FollowUps: { due?: DueFilter } | undefined
+  FollowUps: { due?: DueFilter | 'after_sale' } | undefined
   Simulator: { vehicleId?: string; leadId?: string; proposalId?: string } | undefined
   Proposal: { leadId: string; id: string }
   LeadImport: undefined

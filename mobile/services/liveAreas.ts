@@ -8,17 +8,19 @@ import {
   leadApi,
   messageApi,
   notificationApi,
+  opportunityApi,
   partnershipApi,
   proposalApi,
   publicationApi,
   reportApi,
   storyApi,
+  taskApi,
   teamApi,
   vehicleApi,
 } from '@forecourt/contract'
 import type { Area } from './cache'
 
-const leads = [leadApi, activityApi, proposalApi, reportApi]
+const leads = [leadApi, taskApi, opportunityApi, activityApi, proposalApi, reportApi]
 const agenda = [appointmentApi, reportApi]
 const stories = [storyApi, channelApi, reportApi]
 
@@ -38,7 +40,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'import.progress': [],
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
-  'vehicle.changed': [vehicleApi, leadApi, storyApi, publicationApi],
+  'vehicle.changed': [vehicleApi, leadApi, opportunityApi, storyApi, publicationApi],
   'business.changed': [channelApi, storyApi, vehicleApi],
   'member.changed': [teamApi],
   'notification.new': [notificationApi],

@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/navigation/types'
 import { useLanguage } from '@/stores/session'
 import { useVisibleSellers } from './useVisibleSellers'
 
-export type LeadView = 'board' | 'list' | 'report'
+export type LeadView = 'board' | 'list' | 'customers' | 'report'
 
 export interface Filters {
   stage?: Stage
@@ -34,6 +34,7 @@ export interface LeadFilters {
 const FILTERS_OF_VIEW: Record<LeadView, (keyof Filters)[]> = {
   board: ['due', 'assigned_member_id', 'source'],
   list: ['stage', 'due', 'assigned_member_id', 'source'],
+  customers: ['assigned_member_id', 'source'],
   report: ['assigned_member_id', 'source'],
 }
 
