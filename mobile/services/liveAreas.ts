@@ -40,7 +40,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'import.progress': [],
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
-  'vehicle.changed': [vehicleApi, leadApi, opportunityApi, storyApi, publicationApi],
+  'vehicle.changed': [vehicleApi, reportApi, leadApi, opportunityApi, storyApi, publicationApi],
   'business.changed': [channelApi, storyApi, vehicleApi],
   'member.changed': [teamApi],
   'notification.new': [notificationApi],

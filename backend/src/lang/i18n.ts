@@ -13,6 +13,7 @@ import messages from './messages'
 import partnerships from './partnerships'
 import proposals from './proposals'
 import publications from './publications'
+import sales from './sales'
 import stock from './stock'
 import stories from './stories'
 
@@ -30,6 +31,7 @@ const catalogue = {
   partnerships,
   proposals,
   publications,
+  sales,
   stock,
   stories,
 }

@@ -11,6 +11,7 @@ import leadFileRoutes from './leadFileRoutes'
 import leadRoutes from './leadRoutes'
 import proposalRoutes from './proposalRoutes'
 import removalRoutes from './removalRoutes'
+import saleRoutes from './saleRoutes'
 import stockRoutes from './stockRoutes'
 import storyRoutes from './storyRoutes'
 import storefrontRoutes from './storefrontRoutes'
@@ -19,6 +20,7 @@ const endpoints: Endpoint[] = [
   ...storefrontRoutes,
   ...leadRoutes,
   ...leadFileRoutes,
+  ...saleRoutes,
   ...removalRoutes,
   ...proposalRoutes,
   ...accountRoutes,

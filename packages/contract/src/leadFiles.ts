@@ -2,8 +2,6 @@ import { z } from 'zod'
 import { flag } from './common'
 import { route } from './route'
 
-export const IMPORT_LIMITS = { rows: 50_000, bytes: 25 * 1024 * 1024 }
-
 /** What a column of an imported file can hold. A `company` names a row that names nobody. */
 export const COLUMN_ROLES = [
   'name',

@@ -1,8 +1,10 @@
 import { STAGES } from '@forecourt/rules'
 import { z } from 'zod'
-import { id, localDate } from './common'
+import { id, items, localDate, page, pageQuery } from './common'
 import { LEAD_SOURCES } from './leads'
 import { route } from './route'
+import { creditFilterSchema, saleFilterSchema, saleSchema } from './sales'
+import { exportQueryFields } from './spreadsheets'
 
 export const homeSchema = z.object({
   appointments_today: z.int(),
@@ -13,12 +15,16 @@ export const homeSchema = z.object({
 export type Home = z.output<typeof homeSchema>
 
 const figures = z.object({
-  /** Leads that came in during the period. */
+  /** Opportunities that started during the period. */
   leads: z.int(),
-  /** Deals won during the period, and their value. The whole business's include cars sold to no lead, under no seller and no source. */
+  /** The period's sales, as `GET /sales` lists them. One with no buyer has no source, and so is in no source's row. */
   sales: z.int(),
   sales_cents: z.number(),
   median_first_reply_minutes: z.number().nullable(),
+  /** The rest is absent for anyone but an owner. Gross profit is price less cost, over the sales that have a cost. */
+  profit_cents: z.number().nullable().optional(),
+  sales_with_cost: z.int().optional(),
+  average_days_in_stock: z.int().nullable().optional(),
 })
 
 export const reportSchema = z.object({
@@ -31,6 +37,14 @@ export const reportSchema = z.object({
 })
 export type Report = z.output<typeof reportSchema>
 
+export const monthOfSalesSchema = z.object({
+  /** Its first day. */
+  month: localDate,
+  sales: z.int(),
+  sales_cents: z.number(),
+})
+export type MonthOfSales = z.output<typeof monthOfSalesSchema>
+
 export const reportApi = {
   home: route({ method: 'get', path: '/home', summary: "Home's four counts", access: 'member', response: homeSchema }),
   funnel: route({
@@ -38,12 +52,31 @@ export const reportApi = {
     path: '/reports/funnel',
     summary: 'The sales report for a period, both dates included',
     access: 'member',
-    query: z.object({
-      from: localDate,
-      to: localDate,
-      assigned_member_id: id.optional(),
-      source: z.enum(LEAD_SOURCES).optional(),
-    }),
+    query: creditFilterSchema.extend({ from: localDate, to: localDate }),
     response: reportSchema,
+  }),
+  months: route({
+    method: 'get',
+    path: '/reports/months',
+    summary: 'The sales of each of the last twelve months, this one last',
+    access: 'member',
+    query: creditFilterSchema,
+    response: items(monthOfSalesSchema),
+  }),
+  sales: route({
+    method: 'get',
+    path: '/sales',
+    summary: 'Sales, newest first',
+    access: 'member',
+    query: pageQuery.extend(saleFilterSchema.shape),
+    response: page(saleSchema),
+  }),
+  exportSales: route({
+    method: 'get',
+    path: '/sales/export',
+    summary: 'Sales as CSV, oldest first',
+    access: 'owner',
+    query: saleFilterSchema.extend(exportQueryFields),
+    produces: 'text/csv',
   }),
 }

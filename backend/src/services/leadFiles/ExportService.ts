@@ -10,7 +10,7 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
 import Payload from '@/utils/Payload'
-import { asText } from './cells'
+import { asText } from '@/services/spreadsheets/cells'
 
 const PAGE = 200
 

@@ -7,7 +7,7 @@ import iconv from 'iconv-lite'
 import Papa from 'papaparse'
 import type { Upload } from '@/services/media/decodePhoto'
 import { invalid, tooLarge } from '@/utils/AppError'
-import { textOf } from './cells'
+import { textOf } from '@/services/spreadsheets/cells'
 
 /** A row that is not empty, with the number that a spreadsheet shows beside it. */
 export interface SheetRow {

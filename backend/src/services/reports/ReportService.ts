@@ -1,91 +1,64 @@
-import { LEAD_SOURCES, type LeadSource, type QueryOf, type Report, type reportApi } from '@forecourt/contract'
-import { commonLostReason, dayRange, daysBetween, fold, FUNNEL_STAGES, progressOf } from '@forecourt/rules'
+import {
+  type CreditFilter,
+  LEAD_SOURCES,
+  type MonthOfSales,
+  type QueryOf,
+  type Report,
+  type reportApi,
+} from '@forecourt/contract'
+import {
+  commonLostReason,
+  dayRange,
+  fold,
+  FUNNEL_STAGES,
+  monthOf,
+  monthsUpTo,
+  progressOf,
+  wallClockOf,
+} from '@forecourt/rules'
 import { word } from '@/lang/i18n'
-import Lead, { type LeadRow } from '@/models/Lead'
-import Vehicle from '@/models/Vehicle'
+import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
+import Sale from '@/models/Sale'
 import * as MemberService from '@/services/accounts/MemberService'
-import { type Caller, inBusiness, seesAll } from '@/services/core/scope'
-import { invalid } from '@/utils/AppError'
-import { whoseLeads } from '@/services/leads/lists/leadQueries'
+import { seesCosts } from '@/services/core/ownerFigures'
+import type { Caller } from '@/services/core/scope'
+import { now } from '@/utils/clock'
+import { type CountedSale, countOf, daysInStockOf, figuresOf, type OpportunityGroup, profitOf } from './figures'
+import { credited, during, salesMatching } from './filters'
+
+type ReportQuery = QueryOf<typeof reportApi.funnel>
 
 const MOST_REASONS = 20
-const GROUP = { seller: '$assigned_member_id', source: '$source' }
+const MONTHS_CHARTED = 12
 
-/** Some of one seller's leads from one source. */
-interface Group {
-  _id: { seller: string | null; source?: LeadSource; reached?: number }
-  leads?: number
-  replies?: number[]
-  sales?: number
-  sales_cents?: number
-  /** The sales among them that name a car. */
-  cars?: number
-  cars_cents?: number
-}
-
-const median = (values: number[]): number | null => {
-  const sorted = Float64Array.from(values).sort()
-  const [low, high] = [sorted[Math.ceil(sorted.length / 2) - 1], sorted[Math.floor(sorted.length / 2)]]
-  return low === undefined || high === undefined ? null : Math.round((low + high) / 2)
-}
-
-const sum = (groups: Group[], field: Exclude<keyof Group, '_id' | 'replies'>): number =>
-  groups.reduce((total, group) => total + (group[field] ?? 0), 0)
-
-const figuresOf = (groups: Group[]): Report['total'] => ({
-  leads: sum(groups, 'leads'),
-  sales: sum(groups, 'sales'),
-  sales_cents: sum(groups, 'sales_cents'),
-  median_first_reply_minutes: median(groups.flatMap(({ replies = [] }) => replies)),
-})
-
-const arrivals = (match: object): Promise<Group[]> =>
-  Lead.aggregate<Group>([
-    { $match: match },
+/** The opportunities that started in the period. One that was taken out of the funnel was never a new lead. */
+const started = (caller: Caller, query: ReportQuery): Promise<OpportunityGroup[]> =>
+  Opportunity.aggregate<OpportunityGroup>([
+    { $match: { ...credited(caller, query), created_at: during(caller, query), outcome: { $ne: 'withdrawn' } } },
     {
       $group: {
-        _id: {
-          ...GROUP,
-          reached: {
-            $cond: [{ $or: [{ $eq: ['$stage', 'won'] }, { $size: '$sales' }] }, progressOf('won'), '$progress'],
-          },
-        },
-        leads: { $sum: 1 },
-        replies: { $push: { $ifNull: ['$first_reply_minutes', '$$REMOVE'] } },
+        _id: { member_id: '$member_id', source: '$source', progress: '$progress' },
+        count: { $sum: 1 },
+        reply_minutes: { $push: { $ifNull: ['$first_reply_minutes', '$$REMOVE'] } },
       },
     },
+    { $replaceWith: { $mergeObjects: ['$_id', { count: '$count', reply_minutes: '$reply_minutes' }] } },
   ]).exec()
 
-const sales = (match: object, period: object): Promise<Group[]> =>
-  Lead.aggregate<Group>([
-    { $match: { ...match, sales: { $elemMatch: { at: period } } } },
-    { $unwind: '$sales' },
-    { $match: { 'sales.at': period } },
-    {
-      $group: {
-        _id: GROUP,
-        sales: { $sum: 1 },
-        sales_cents: { $sum: '$sales.price_cents' },
-        cars: { $sum: { $cond: ['$sales.vehicle_id', 1, 0] } },
-        cars_cents: { $sum: { $cond: ['$sales.vehicle_id', '$sales.price_cents', 0] } },
-      },
-    },
-  ]).exec()
-
-/** The cars that no lead bought: marked sold with no buyer, or their buyer was erased. */
-const otherSales = async (caller: Caller, period: object, toLeads: Group[]): Promise<Group[]> => {
-  const [all] = await Vehicle.aggregate<{ cars: number; cents: number }>([
-    { $match: { ...inBusiness(caller), sold_at: period } },
-    { $group: { _id: null, cars: { $sum: 1 }, cents: { $sum: '$sale_price_cents' } } },
-  ])
-  const [cars, cents] = [(all?.cars ?? 0) - sum(toLeads, 'cars'), (all?.cents ?? 0) - sum(toLeads, 'cars_cents')]
-  return cars > 0 ? [{ _id: { seller: null }, sales: cars, sales_cents: cents }] : []
+const sold = async (caller: Caller, query: ReportQuery): Promise<CountedSale[]> => {
+  const fields = 'member_id member_name source price_cents cost_cents arrived_at sold_at -_id'
+  const sales = await Sale.find(salesMatching(caller, query), fields).lean()
+  return sales.map((sale) => ({
+    ...sale,
+    profit_cents: profitOf(sale),
+    days_in_stock: daysInStockOf(sale, caller.business.time_zone),
+  }))
 }
 
 /** A common reason counts as one in whatever language it was given, and a typed one whatever its case or accents. */
-const lostReasons = async (caller: Caller, match: object): Promise<Report['lost_reasons']> => {
-  const given = await Lead.aggregate<{ _id: LeadRow['lost_reason']; count: number }>([
-    { $match: match },
+const lostReasons = async (caller: Caller, query: ReportQuery): Promise<Report['lost_reasons']> => {
+  const given = await Opportunity.aggregate<{ _id: OpportunityRow['lost_reason']; count: number }>([
+    { $match: { ...credited(caller, query), outcome: 'lost', closed_at: during(caller, query) } },
     { $sortByCount: '$lost_reason' },
   ])
   const reasons = new Map<string, { reason: string; count: number }>()
@@ -100,49 +73,63 @@ const lostReasons = async (caller: Caller, match: object): Promise<Report['lost_
     .slice(0, MOST_REASONS)
 }
 
-/** The sales report for a period of the business's calendar, over the leads that the caller may see. */
-export const funnel = async (
-  caller: Caller,
-  { from, to, assigned_member_id, source }: QueryOf<typeof reportApi.funnel>,
-): Promise<Report> => {
-  if (to < from) {
-    throw invalid('to', 'leads.period_reversed')
-  }
-  const range = dayRange(from, caller.business.time_zone, daysBetween(from, to) + 1)
-  const period = { $gte: range.from, $lt: range.to }
-  const match = {
-    ...(whoseLeads(caller, assigned_member_id) ?? { ...inBusiness(caller), assigned_member_id: { $in: [] } }),
-    ...(source && { source }),
-  }
-  const [came, sold, lost_reasons, team] = await Promise.all([
-    arrivals({ ...match, created_at: period }),
-    sales(match, period),
-    lostReasons(caller, { ...match, lost_at: period }),
+const bestFirst = (one: Report['by_seller'][number], other: Report['by_seller'][number]): number =>
+  other.sales_cents - one.sales_cents || other.leads - one.leads || one.name.localeCompare(other.name)
+
+/** The report for a period of the business's calendar. It reads opportunities and sales, and never the leads. */
+export const funnel = async (caller: Caller, query: ReportQuery): Promise<Report> => {
+  const [groups, sales, lost_reasons, team] = await Promise.all([
+    started(caller, query),
+    sold(caller, query),
+    lostReasons(caller, query),
     MemberService.teamOf(caller.business._id),
   ])
-  const isWholeBusiness = seesAll(caller.member) && !assigned_member_id && !source
-  const groups = [...came, ...sold, ...(isWholeBusiness ? await otherSales(caller, period, sold) : [])]
-  const where = (test: (id: Group['_id']) => boolean): Report['total'] =>
-    figuresOf(groups.filter(({ _id }) => test(_id)))
+  const figuresWhere = (test: (row: OpportunityGroup | CountedSale) => boolean): Report['total'] =>
+    figuresOf(groups.filter(test), sales.filter(test), seesCosts(caller))
+  const nameOf = (memberId: string | null): string =>
+    team.find(({ _id }) => _id === memberId)?.name ??
+    sales.find(({ member_id }) => member_id === memberId)?.member_name ??
+    word(caller, { key: memberId ? 'sales.former_member' : 'leads.nobody' })
+
+  const sellerIds = new Set([...groups, ...sales].map(({ member_id }) => member_id))
+  const bySeller = [...sellerIds].map((member_id) => ({
+    member_id,
+    name: nameOf(member_id),
+    ...figuresWhere((row) => row.member_id === member_id),
+  }))
+  const bySource = LEAD_SOURCES.map((source) => ({ source, ...figuresWhere((row) => row.source === source) }))
   return {
-    total: figuresOf(groups),
+    total: figuresWhere(() => true),
     funnel: FUNNEL_STAGES.map((stage) => ({
       stage,
-      reached: where(({ reached = 0 }) => reached >= progressOf(stage)).leads,
+      reached: countOf(groups.filter(({ progress }) => progress >= progressOf(stage))),
     })),
-    by_seller: [...new Set(groups.map(({ _id }) => _id.seller))]
-      .map((member_id) => ({
-        member_id,
-        name: team.find(({ _id }) => _id === member_id)?.name ?? word(caller, { key: 'leads.nobody' }),
-        ...where(({ seller }) => seller === member_id),
-      }))
-      .sort(
-        (one, other) =>
-          other.sales_cents - one.sales_cents || other.leads - one.leads || one.name.localeCompare(other.name),
-      ),
-    by_source: LEAD_SOURCES.map((each) => ({ source: each, ...where((id) => id.source === each) })).filter(
-      (figures) => figures.leads + figures.sales > 0,
-    ),
+    by_seller: bySeller.sort(bestFirst),
+    by_source: bySource.filter((figures) => figures.leads + figures.sales > 0),
     lost_reasons,
   }
+}
+
+/** The sales of each of the last twelve months. */
+export const months = async (caller: Caller, filter: CreditFilter): Promise<{ items: MonthOfSales[] }> => {
+  const zone = caller.business.time_zone
+  const today = wallClockOf(now(), zone).date
+  const firstDays = monthsUpTo(today, MONTHS_CHARTED)
+  const period = { from: firstDays[0], to: monthOf(today).to }
+  const starts = firstDays.map((day) => dayRange(day, zone).from)
+  const totals = await Sale.aggregate<{ _id: Date; sales: number; sales_cents: number }>([
+    { $match: salesMatching(caller, { ...filter, ...period }) },
+    {
+      $bucket: {
+        groupBy: '$sold_at',
+        boundaries: [...starts, dayRange(period.to, zone).to],
+        output: { sales: { $sum: 1 }, sales_cents: { $sum: '$price_cents' } },
+      },
+    },
+  ])
+  const items = firstDays.map((month, place) => {
+    const { sales = 0, sales_cents = 0 } = totals.find(({ _id }) => _id.getTime() === starts[place]?.getTime()) ?? {}
+    return { month, sales, sales_cents }
+  })
+  return { items }
 }
