@@ -64,7 +64,7 @@ test('a series from Vehicle detail: one is posted, a disconnect fails the rest, 
 test.describe('on a phone set to Lisbon', () => {
   test.use({ timezoneId: 'Europe/Lisbon' })
 
-  test('S4 18:00 picked for a São Paulo store is stored as 21:00Z, and shown as 18:00 with the zone named', async ({
+  test('18:00 picked for a São Paulo store is stored as 21:00Z, and shown as 18:00 with the zone named', async ({
     page,
     standin,
   }) => {

@@ -55,7 +55,7 @@ for (const design of ['Showroom', 'Full photo', 'Price drop']) {
     ['Photo 1', 'landscape'],
     ['Photo 2', 'portrait'],
   ]) {
-    test(`S9 the preview is the posted JPEG: ${design}, ${shape} photo`, async ({ page, owner, standin }) => {
+    test(`the preview is the posted JPEG: ${design}, ${shape} photo`, async ({ page, owner, standin }) => {
       await standin.setClock(MONDAY)
       const logo = await owner
         .post('/media?use=logo')

@@ -148,7 +148,7 @@ describe('a connector without GET /messages/{id}', () => {
   it.each([400, 403, 404, 405, 501])('that answers it with %s gets a message again after an error', async (lookUp) => {
     const { id, replyAt } = await replyMeeting(lookUp, { status: 503 })
     expect(await replyAt('01')).toEqual({ state: 'sent', error: null, puts: 2 })
-    expect((await Message.findById(id).lean())?.sent_through).toBeNull()
+    expect((await Message.findById(id).lean())?.attempt).toBeNull()
   })
 
   it("gets a message that it never answered again only on a member's word", async () => {

@@ -153,7 +153,7 @@ it("sends an edit made while disconnected after the reconnect, and removes a sol
   await at(0)
   await owner.post(`/channels/${channel.id}/disconnect`).expect(200)
   await reprice(1_990_000)
-  expect(await adAt(0)).toMatchObject({ state: 'failed', error: 'Marketplace A was disconnected.' })
+  expect(await adAt(0)).toMatchObject({ state: 'published', failed_update: 'price', error: 'Marketplace A was disconnected.' })
   await provider.connect(owner, 'classified_a')
   expect([(await adAt(0)).state, provider.liveBody(id).vehicle.price_cents]).toEqual(['published', 1_990_000])
   await owner.post(`/channels/${channel.id}/disconnect`).expect(200)
@@ -161,7 +161,7 @@ it("sends an edit made while disconnected after the reconnect, and removes a sol
   expect([(await adAt(0)).state, provider.liveBody(id)]).toEqual(['removed', undefined])
 })
 
-it('finds an ad live that a disconnect left in doubt, so that edits reach it', async () => {
+it('finds an ad live that a disconnect left unconfirmed, so that edits reach it', async () => {
   const { owner, provider, channel, publish, adAt } = await newSeller()
   provider.script({ failures: [{ method: 'PUT', status: 503, takes_effect: true }] })
   const { id } = await publish()

@@ -78,7 +78,7 @@ it('serves a picture only at an address that the server made', async () => {
 it.each([
   [4000, 3000],
   [3000, 4000],
-])('S9 shows the whole of a %d × %d photo in a 1080 × 1920 JPEG that matches the preview', async (width, height) => {
+])('shows the whole of a %d × %d photo in a 1080 × 1920 JPEG that matches the preview', async (width, height) => {
   const { owner, schedule } = await newDealer()
   const car = await owner.addCar({ photo_keys: [await owner.addPhoto(await plainPhoto(width, height))] })
   const story = await schedule(30, { vehicle_id: car.id, design: { show_qr: true } })

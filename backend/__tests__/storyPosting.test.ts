@@ -43,7 +43,7 @@ it('posts a Story once, at its time, with its link and caption', async () => {
   socket.close()
 })
 
-it('S5 tries at 0, +1, +6 and +21 minutes, asking before each and after the last, and then fails with the reason', async () => {
+it('tries at 0, +1, +6 and +21 minutes, asking before each and after the last, and then fails with the reason', async () => {
   const { owner, provider, schedule, read, notices, failedOnHome } = await newDealer()
   provider.script({ failures: [PUT_503] })
   const story = await schedule(10)
@@ -79,7 +79,7 @@ it('S5 tries at 0, +1, +6 and +21 minutes, asking before each and after the last
 })
 
 it.each([503, 429, 'drop'] as const)(
-  'S6 stays connected after one %s, and posts at the first retry',
+  'stays connected after one %s, and posts at the first retry',
   async (status) => {
     const { owner, provider, schedule, read } = await newDealer()
     provider.script({ failures: [{ status, times: 1 }] })
@@ -158,7 +158,7 @@ describe('never twice', () => {
   })
 })
 
-describe('stopping a Story whose last try is in doubt', () => {
+describe('stopping a Story whose last try is unconfirmed', () => {
   const withLiveTry = async () => {
     const dealer = await newDealer()
     dealer.provider.script({ failures: [{ ...PUT_503, takes_effect: true, times: 1 }] })
@@ -241,7 +241,7 @@ it('leaves a channel in error when a check that began before the denial passes a
   expect((await channelOf(owner)).state).toBe('error')
 })
 
-describe.each(['sold', 'cancelled'])('S10 %s', (how) => {
+describe.each(['sold', 'cancelled'])('a Story that is %s', (how) => {
   const stop = (dealer: Awaited<ReturnType<typeof newDealer>>, story: any) =>
     how === 'sold' ? dealer.sell() : dealer.owner.post(`/stories/${story.id}/cancel`).expect(200)
 
@@ -277,7 +277,7 @@ describe.each(['sold', 'cancelled'])('S10 %s', (how) => {
   })
 })
 
-it('S7 posts what is 5 minutes overdue, and fails what is hours overdue as missed, in one notice', async () => {
+it('posts what is 5 minutes overdue, and fails what is hours overdue as missed, in one notice', async () => {
   const { owner, provider, schedule, all, notices } = await newDealer()
   for (const minutes of [10, 20, 30, 365]) {
     await schedule(minutes)
@@ -308,7 +308,7 @@ it('tells of Stories that are refused together in one notice, and dismisses one 
   expect([(await owner.post('/stories/dismiss').expect(200)).body, await failedOnHome()]).toEqual([{ dismissed: 2 }, 0])
 })
 
-it('S8 finds a revoked channel within the hour, fails its Stories in one notice, and restores them after a reconnect', async () => {
+it('finds a revoked channel within the hour, fails its Stories in one notice, and restores them after a reconnect', async () => {
   const { owner, channel, provider, schedule, trySchedule, all, notices, failedOnHome } = await newDealer()
   const [late] = [await schedule(DAY), await schedule(DAY + 120), await schedule(DAY + 240)]
   provider.script({ revoked: true })

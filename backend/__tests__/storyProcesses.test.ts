@@ -41,7 +41,7 @@ const newInstallation = async (count: number) => {
   }
 }
 
-it('S1 does not post again after the server is killed between the provider taking a Story and our saving that', async () => {
+it('does not post again after the server is killed between the provider taking a Story and our saving that', async () => {
   const {
     node,
     provider,
@@ -62,7 +62,7 @@ it('S1 does not post again after the server is killed between the provider takin
   expect(node.output()).not.toContain(provider.view().secret)
 }, 90_000)
 
-it('S2 makes one call for each Story that two nodes find due', async () => {
+it('makes one call for each Story that two nodes find due', async () => {
   const { provider, stories, startNode, makeDue, allPosted } = await newInstallation(80)
   await startNode()
   // One node holds at most 32 of a channel's Stories, so more in flight proves that both are at work.

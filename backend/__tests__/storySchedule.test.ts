@@ -16,7 +16,7 @@ const daily = (time: string, from: string, until: string) => ({
   repeat: { weekdays: EVERY_DAY, times: [time], from: `2027-${from}`, until: `2027-${until}` },
 })
 
-it('S3 keeps the wall clock across a clock change, and moves a skipped time on by the gap', async () => {
+it('keeps the wall clock across a clock change, and moves a skipped time on by the gap', async () => {
   const { trySchedule } = await newDealer()
   expect(timesOf((await trySchedule(daily('09:00', '03-13', '03-14')).expect(201)).body.items)).toEqual([
     '03-13T14:00',
@@ -25,7 +25,7 @@ it('S3 keeps the wall clock across a clock change, and moves a skipped time on b
   expect(timesOf((await trySchedule(daily('02:30', '03-14', '03-14')).expect(201)).body.items)).toEqual(['03-14T07:30'])
 })
 
-it("S4 reads a repeat in the store's zone, and an instant by its own offset", async () => {
+it("reads a repeat in the store's zone, and an instant by its own offset", async () => {
   const { trySchedule } = await newDealer({ time_zone: 'America/Sao_Paulo', country: 'BR', currency: 'BRL' })
   expect(timesOf((await trySchedule(daily('18:00', '03-02', '03-02')).expect(201)).body.items)).toEqual(['03-02T21:00'])
   expect(timesOf((await trySchedule({ scheduled_at: '2027-03-03T18:00:00-03:00' }).expect(201)).body.items)).toEqual([
@@ -34,7 +34,7 @@ it("S4 reads a repeat in the store's zone, and an instant by its own offset", as
   await trySchedule({ scheduled_at: '2027-03-04T18:00:00' }).expect(422)
 })
 
-it('S11 takes a time 10 minutes ahead and not a second less, and does not move a posted Story', async () => {
+it('takes a time 10 minutes ahead and not a second less, and does not move a posted Story', async () => {
   const { owner, trySchedule, schedule } = await newDealer()
   expect((await trySchedule({ scheduled_at: '2027-03-01T12:09:59Z' }).expect(422)).body.error.code).toBe('too_soon')
   await trySchedule({ scheduled_at: '2028-03-01T12:00:01Z' }).expect(422)

@@ -4,13 +4,13 @@ import type { Wording } from '@/lang/i18n'
 import type { Connector } from '@/models/Channel'
 import { unseal } from '@/utils/secrets'
 import { addressFault, agentsFor } from './addressGuard'
-import { ChannelFault, type Driver } from './driver'
+import { ChannelFault, type Driver, type Live } from './driver'
 
 const TIMEOUT_SECONDS = 15
 const LONGEST_ANSWER = 64 * 1024
 const LONGEST_TEXT = 300
 
-/** The errors of a call that never left. */
+/** These errors mean that the call never reached the provider. */
 const NEVER_SENT = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'ENETUNREACH']
 /** How servers and their gateways answer a route that they lack, 404 aside. A connector need not have `GET /messages/{id}`. */
 const NO_SUCH_ROUTE = [400, 403, 405, 501]
@@ -39,7 +39,7 @@ const open = (sealed: string): string => {
 
 /** Speaks the connector protocol to one address. */
 const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
-  /** A provider's words are shown to the whole team, and may repeat the secret. */
+  /** A provider's words are shown to the whole team, so the secret is cut out if they repeat it. */
   const quote = (text: string): string => text.replaceAll(open(sealed), '…').slice(0, LONGEST_TEXT)
 
   const faultOf = ({ status, data }: AxiosResponse<unknown>): ChannelFault => {
@@ -77,7 +77,7 @@ const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
     }
     const headers = { Authorization: `Bearer ${open(sealed)}` }
     const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000)
-    // axios's own error holds the secret, so it goes no further.
+    // axios's own error holds the secret, so it is replaced and never logged.
     return client
       .request({ method, url: url + path, data, headers, signal, ...agentsFor(url) })
       .catch((error: AxiosError) => {
@@ -102,23 +102,31 @@ const connectorDriver = ({ url, secret: sealed }: Connector): Driver => {
     return answer.data
   }
 
+  const readLive = (response: AxiosResponse<unknown>): Live => ({
+    kind: 'live',
+    external_id: read(response, receipt).external_id.slice(0, LONGEST_TEXT),
+  })
+
   return {
-    status: async () => quote(read(await call('GET', '/status'), account).account ?? '') || null,
-    send: async (resource, id, parcel) =>
-      read(await call('PUT', `/${resource}/${id}`, parcel), receipt).external_id.slice(0, LONGEST_TEXT),
+    capabilities: { callsProvider: true, byHand: false },
+    status: async () => {
+      const answer = read(await call('GET', '/status'), account)
+      return { kind: 'works', account: answer.account ? quote(answer.account) : null }
+    },
+    send: async (resource, id, body) => readLive(await call('PUT', `/${resource}/${id}`, body)),
     find: async (resource, id) => {
       const response = await call('GET', `/${resource}/${id}`)
       if (resource === 'messages' && NO_SUCH_ROUTE.includes(response.status)) {
         throw new ChannelFault('unsupported', { key: 'channels.cannot_say' })
       }
-      return response.status === 404 ? null : read(response, receipt).external_id.slice(0, LONGEST_TEXT)
+      return response.status === 404 ? { kind: 'not_live' } : readLive(response)
     },
     remove: async (id) => {
       const response = await call('DELETE', `/listings/${id}`)
       if (response.status >= 300 && response.status !== 404) {
         throw faultOf(response)
       }
-      return null
+      return { kind: 'not_live' }
     },
   }
 }

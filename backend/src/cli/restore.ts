@@ -5,6 +5,7 @@ import { createInterface } from 'node:readline'
 import mongoose, { type mongo } from 'mongoose'
 import * as tar from 'tar'
 import { dataPath, settings, SetupError } from '@/config/env.config'
+import { noteRestore } from '@/setup/restored'
 import { openStore, rawDatabase, UNPACKED } from '@/setup/store'
 
 const BATCH = 1000
@@ -50,6 +51,7 @@ const load = async (): Promise<void> => {
   for (const name of await readdir(dataPath(UNPACKED, 'database'))) {
     await loadCollection(dataPath(UNPACKED, 'database', name))
   }
+  await noteRestore(rawDatabase())
   for (const part of ['media', 'secret']) {
     await cp(dataPath(UNPACKED, part), dataPath(part), { recursive: true })
   }

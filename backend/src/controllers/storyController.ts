@@ -32,6 +32,8 @@ export const cancel: Handler<typeof storyApi.cancel> = ({ caller, params, body, 
 export const retry: Handler<typeof storyApi.retry> = ({ caller, params, body }) =>
   StoryActionService.retry(caller, params.id, body)
 
+export const share: Handler<typeof storyApi.share> = ({ caller, params }) => StoryActionService.share(caller, params.id)
+
 export const confirm: Handler<typeof storyApi.confirm> = ({ caller, params }) =>
   StoryActionService.confirm(caller, params.id)
 

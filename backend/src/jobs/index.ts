@@ -8,6 +8,7 @@ import Publication from '@/models/Publication'
 import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
 import Member from '@/models/Member'
+import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as MailService from '@/services/core/MailService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
@@ -17,6 +18,7 @@ import * as OutgoingService from '@/services/messages/OutgoingService'
 import * as adJob from '@/services/publications/adJob'
 import * as pictures from '@/services/stories/pictures'
 import * as PostingService from '@/services/stories/PostingService'
+import { untilTomorrow } from './faults'
 import { createWorker } from './runner'
 
 const workers = [
@@ -25,6 +27,7 @@ const workers = [
     concurrency: 256,
     lane: { field: 'channel_id', concurrency: 32 },
     run: PostingService.run,
+    giveUp: PostingService.giveUp,
   }),
   createWorker({ model: SentPicture, concurrency: 1, run: pictures.store }),
   createWorker({
@@ -32,11 +35,22 @@ const workers = [
     concurrency: 64,
     lane: { field: 'channel_id', concurrency: 8 },
     run: adJob.run,
+    giveUp: adJob.giveUp,
   }),
-  createWorker({ model: Channel, concurrency: 32, run: ConnectionService.checkOnTime }),
+  createWorker({
+    model: Channel,
+    concurrency: 32,
+    run: ConnectionService.checkOnTime,
+    giveUp: ConnectionService.giveUpCheck,
+  }),
   createWorker({ model: Lead, concurrency: 4, run: ReminderService.remind }),
-  createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume }),
-  createWorker({ model: Member, concurrency: 4, run: ReminderService.sendMorningMail }),
+  createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume, giveUp: untilTomorrow(Handover) }),
+  createWorker({
+    model: Member,
+    concurrency: 4,
+    run: ReminderService.sendMorningMail,
+    giveUp: async (member) => ReminderService.planMorningMail(await BusinessService.byId(member.business_id), member),
+  }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
   createWorker({
@@ -44,6 +58,7 @@ const workers = [
     concurrency: 64,
     lane: { field: 'business_id', concurrency: 8 },
     run: OutgoingService.deliver,
+    giveUp: OutgoingService.giveUp,
   }),
 ]
 

@@ -4,12 +4,12 @@ import type { Model, QueryFilter } from 'mongoose'
 import { HAS_JOB, type JobRow, stillLeased } from '@/models/fields'
 import { now } from '@/utils/clock'
 import { logFault } from '@/utils/logger'
+import { type GiveUp, recordFault } from './faults'
 
 const POLL_MS = 500
 /** Longer than any outside call, so that a dead node's last call is over before its row is taken again. */
 const LEASE_MS = 20_000
 const RENEW_MS = 4000
-const AFTER_FAULT_MS = 30_000
 
 export interface Job<Row extends JobRow> {
   model: Model<Row>
@@ -19,6 +19,8 @@ export interface Job<Row extends JobRow> {
   lane?: { field: keyof Row & string; concurrency: number }
   /** Must end by deleting the row or setting its next `run_at`. It runs again if it throws or its node dies. */
   run: (row: Row) => Promise<void>
+  /** Called when `run` has thrown too often. Without it, the job simply ends. */
+  giveUp?: GiveUp<Row>
 }
 
 export interface Worker {
@@ -29,7 +31,7 @@ export interface Worker {
 }
 
 /** Runs the rows of one model as they fall due, each on one node at a time. */
-export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run }: Job<Row>): Worker => {
+export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run, giveUp }: Job<Row>): Worker => {
   const rows = model as unknown as Model<JobRow>
   const running = new Map<Row, Promise<void>>()
   let filling: Promise<void> | null = null
@@ -38,19 +40,16 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
   let claimed = 0
 
   const report = (error: unknown): void => logFault(`Running a ${model.modelName} job`, error)
-  const holdFor = (row: Row, milliseconds: number): Promise<unknown> =>
-    rows.updateOne(stillLeased(row), { leased_until: after(new Date(), milliseconds) }).catch(report)
+  const renewLease = (row: Row): Promise<unknown> =>
+    rows.updateOne(stillLeased(row), { leased_until: after(new Date(), LEASE_MS) }).catch(report)
 
   const freeLanes = (): QueryFilter<JobRow> => {
     if (!lane) {
       return {}
     }
     const taken = [...running.keys()].map((row) => row[lane.field])
-    return {
-      [lane.field]: {
-        $nin: [...new Set(taken)].filter((name) => taken.filter((other) => other === name).length >= lane.concurrency),
-      },
-    }
+    const isFull = (name: unknown): boolean => taken.filter((other) => other === name).length >= lane.concurrency
+    return { [lane.field]: { $nin: [...new Set(taken)].filter(isFull) } }
   }
 
   const claim = (): Promise<Row | null> =>
@@ -64,13 +63,13 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
       .exec()
 
   const work = async (row: Row): Promise<void> => {
-    const renewal = setInterval(() => void holdFor(row, LEASE_MS), RENEW_MS)
+    const renewal = setInterval(() => void renewLease(row), RENEW_MS)
     try {
       await run(row)
-      await rows.updateOne(stillLeased(row), { lease: null, leased_until: null })
+      await rows.updateOne(stillLeased(row), { $set: { lease: null, leased_until: null }, $unset: { job_fault: true } })
     } catch (error) {
       report(error)
-      await holdFor(row, AFTER_FAULT_MS)
+      await recordFault(rows, row, error, giveUp).catch(report)
     } finally {
       clearInterval(renewal)
     }
@@ -117,12 +116,12 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
       return settle()
     },
     drain: async () => {
-      const before = claimed - running.size
+      const finishedBefore = claimed - running.size
       // A claim under way may have read the clock before it moved.
       await filling
       await fill()
       await settle()
-      return claimed > before
+      return claimed > finishedBefore
     },
   }
 }

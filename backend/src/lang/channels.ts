@@ -88,6 +88,16 @@ export default {
     pt: 'A resposta do provedor não é a de um conector.',
     es: 'La respuesta del proveedor no es la de un conector.',
   },
+  server_fault: {
+    en: 'A fault on the server stopped it. Try again, and tell whoever runs the server if it happens again.',
+    pt: 'Uma falha no servidor impediu o envio. Tente de novo e, se repetir, avise quem cuida do servidor.',
+    es: 'Un fallo del servidor impidió el envío. Reinténtalo y, si se repite, avisa a quien administra el servidor.',
+  },
+  check_failed: {
+    en: 'A fault on the server stopped the last check.',
+    pt: 'Uma falha no servidor impediu a última verificação.',
+    es: 'Un fallo del servidor impidió la última comprobación.',
+  },
   cannot_say: {
     en: 'The provider cannot say whether it arrived. Look in the messaging app before sending it again.',
     pt: 'O provedor não sabe dizer se chegou. Confira no app de mensagens antes de enviar de novo.',

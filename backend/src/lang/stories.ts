@@ -135,6 +135,35 @@ export default {
   },
 
   no_photo: { en: 'The car has no photo.', pt: 'O carro está sem foto.', es: 'El auto no tiene foto.' },
+  server_fault: {
+    en: 'The server could not prepare it. Check that its photo and your logo still open, then try again.',
+    pt: 'O servidor não conseguiu prepará-lo. Veja se a foto e o seu logo ainda abrem e tente de novo.',
+    es: 'El servidor no pudo prepararla. Revisa que la foto y tu logo aún se abran y vuelve a intentarlo.',
+  },
+  sale_undone: {
+    en: 'Stopped when the car was sold. That sale was undone, so it can be restored.',
+    pt: 'Parou quando o carro foi vendido. A venda foi desfeita, então pode ser restaurado.',
+    es: 'Se detuvo al venderse el auto. La venta se deshizo, así que puede restaurarse.',
+  },
+  passed_in_new_zone: {
+    en: "Its time has passed, or is too close, in the store's new time zone.",
+    pt: 'O horário já passou, ou está perto demais, no novo fuso da loja.',
+    es: 'Su hora ya pasó, o está demasiado cerca, en la nueva zona horaria del negocio.',
+  },
+  stopped_for_zone: {
+    en: {
+      one: '1 Story needs a new time, since the time zone changed.',
+      other: '%{count} Stories need a new time, since the time zone changed.',
+    },
+    pt: {
+      one: '1 Story precisa de novo horário, porque o fuso mudou.',
+      other: '%{count} Stories precisam de novo horário, porque o fuso mudou.',
+    },
+    es: {
+      one: '1 Story necesita una nueva hora, porque cambió la zona horaria.',
+      other: '%{count} Stories necesitan una nueva hora, porque cambió la zona horaria.',
+    },
+  },
   too_late: {
     en: 'Missed: it was more than an hour late, so it was not posted.',
     pt: 'Horário perdido: atrasou mais de uma hora e não foi publicado.',

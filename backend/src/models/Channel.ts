@@ -16,7 +16,7 @@ import {
   whole,
 } from './fields'
 
-/** Its secret is sealed, so it also tells one connecting from the next. */
+/** The secret is sealed anew each time that it is entered, so two equal connectors come from the same connect. */
 export interface Connector {
   mode: 'connector'
   url: string

@@ -1,5 +1,5 @@
 import type { Publication as PublicationView } from '@forecourt/contract'
-import { model, Schema } from 'mongoose'
+import { model, type QueryFilter, Schema } from 'mongoose'
 import { now } from '@/utils/clock'
 import { deliveryFields, type DeliveryRow } from './deliveryFields'
 import { businessFields, type BusinessOwned, falseFlag, indexJobs, OPTIONS, requiredString } from './fields'
@@ -12,9 +12,18 @@ export interface PublicationRow
     Pick<PublicationView, 'vehicle_id' | 'channel_id' | 'state' | 'removing' | 'awaiting_confirmation'> {
   /** The car has changed since the last attempt. */
   outdated: boolean
+  /** The car's price has changed since the provider last took the ad. */
+  price_outdated: boolean
+  /** It is still up, but its last update failed. */
+  update_failed: boolean
   /** Who published it, or their successor. */
   created_by_member_id: string
   updated_at: Date
+}
+
+/** Matches the ads that Home counts: those that failed, missed an update, or wait for a member to take them down. */
+export const NEEDS_ATTENTION: QueryFilter<PublicationRow> = {
+  $or: [{ state: 'failed' }, { update_failed: true }, { awaiting_confirmation: true, removing: true }],
 }
 
 const schema = new Schema<PublicationRow>(
@@ -27,6 +36,8 @@ const schema = new Schema<PublicationRow>(
     removing: falseFlag,
     awaiting_confirmation: falseFlag,
     outdated: falseFlag,
+    price_outdated: falseFlag,
+    update_failed: falseFlag,
     created_by_member_id: requiredString,
     updated_at: { type: Date, default: now },
   },
@@ -39,6 +50,8 @@ schema.index({ business_id: 1, ...NEWEST }, { name: 'all' })
 schema.index({ business_id: 1, state: 1, ...NEWEST }, { name: 'state' })
 schema.index({ business_id: 1, vehicle_id: 1, ...NEWEST }, { name: 'vehicle' })
 schema.index({ business_id: 1, channel_id: 1, state: 1, vehicle_id: 1 }, { name: 'channel' })
+schema.index({ business_id: 1, update_failed: 1, ...NEWEST }, { name: 'update_failed' })
+schema.index({ business_id: 1, awaiting_confirmation: 1, removing: 1, ...NEWEST }, { name: 'by_hand' })
 indexJobs(schema)
 
 export default model<PublicationRow>('Publication', schema)

@@ -1,5 +1,5 @@
 import type { Story as StoryView, StoryDesign } from '@forecourt/contract'
-import type { WallClock } from '@forecourt/rules'
+import type { ChannelMode, WallClock } from '@forecourt/rules'
 import { model, Schema } from 'mongoose'
 import type { Wording } from '@/lang/i18n'
 import { deliveryFields, type DeliveryRow } from './deliveryFields'
@@ -22,6 +22,13 @@ export interface StoryEvent {
   wording: Wording
 }
 
+/** A Story's picture and words as they were at one moment. */
+export interface FrozenContent {
+  picture_key: string
+  link: string | null
+  caption: string
+}
+
 /** Its job has its picture drawn and posts it, or finds out what became of an attempt. */
 export interface StoryRow extends BusinessOwned, DeliveryRow {
   /** Null for an Own picture with no car. */
@@ -37,7 +44,13 @@ export interface StoryRow extends BusinessOwned, DeliveryRow {
   reminded: boolean
   dismissed: boolean
   /** What its last attempt carried. */
-  sent: { picture_key: string; link: string | null; caption: string } | null
+  sent: FrozenContent | null
+  /** What a member was last handed to post: by the reminder, or by the share sheet. */
+  shared: FrozenContent | null
+  /** How it was posted, whatever its channel's mode is now. */
+  posted_mode: ChannelMode | null
+  /** Undoing its car's sale lets it be restored. */
+  cancelled_by_sale: boolean
   posted_at: Date | null
   history: StoryEvent[]
   /** Who scheduled it, or their successor. */
@@ -58,6 +71,9 @@ const schema = new Schema<StoryRow>(
     reminded: falseFlag,
     dismissed: falseFlag,
     sent: whole,
+    shared: whole,
+    posted_mode: nullString,
+    cancelled_by_sale: falseFlag,
     posted_at: nullDate,
     history: [{ _id: false, at: Date, kind: String, wording: whole }],
     created_by_member_id: requiredString,

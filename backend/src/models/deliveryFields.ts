@@ -1,7 +1,7 @@
 import type { Story } from '@forecourt/contract'
 import type { Wording } from '@/lang/i18n'
 import type { Connection } from './Channel'
-import { type BusinessOwned, falseFlag, jobFields, type JobRow, nullString, whole } from './fields'
+import { type BusinessOwned, jobFields, type JobRow, nullString, whole } from './fields'
 
 type FailureCode = NonNullable<Story['error_code']>
 
@@ -14,18 +14,30 @@ export interface Failure {
 /** The failures that reconnecting a channel mends. */
 export const OUTAGES = ['disconnected', 'access_lost', 'plan_locked'] as const satisfies FailureCode[]
 
+/** What is known of the last attempt to send a row, and where it went. docs/connector.md draws the states. */
+export type Attempt =
+  /** Recorded before the call. No answer has come, so the provider may still be working on it. */
+  | { state: 'unanswered'; through: Connection }
+  /** The provider answered without confirming it. Providers report errors for posts that did go live. */
+  | { state: 'unconfirmed'; through: Connection }
+  /** The row comes from a backup, and may have been sent after that backup was made. */
+  | { state: 'from_backup'; through: null }
+  /** A member was asked to post it. */
+  | { state: 'by_hand'; through: Connection }
+  /** It is up. Only an ad stays in this state, because its updates and its removal go to the same place. */
+  | { state: 'live'; through: Connection }
+
 /** A row whose job sends it out through a channel: a Story, an ad or a message. */
 export interface DeliveryRow extends JobRow, Pick<BusinessOwned, 'business_id'> {
-  /** Where its last attempt went, written before sending. Without an `external_id`, nobody knows yet whether it arrived. */
-  sent_through: Connection | null
-  /** No answer to its last attempt has come, so the provider may still be at work on it. */
-  unanswered: boolean
+  /** Null before the first attempt, and once nothing more will be asked of the provider. */
+  attempt: Attempt | null
+  /** The provider's id for it. */
   external_id: string | null
-  /** The tries that have failed since it was last set going. */
+  /** How many tries have failed since it was last enqueued. */
   tries: number
   error: Wording | null
   error_code: FailureCode | null
-  /** Raised by a change that its job must not send past or write over, such as a cancel. */
+  /** Raised by a cancel, a move or the like. A job that read an older revision neither sends nor writes. */
   revision: number
 }
 
@@ -33,8 +45,7 @@ const zero = { type: Number, default: 0 }
 
 export const deliveryFields = {
   ...jobFields,
-  sent_through: whole,
-  unanswered: falseFlag,
+  attempt: whole,
   external_id: nullString,
   tries: zero,
   error: whole,
@@ -42,5 +53,5 @@ export const deliveryFields = {
   revision: zero,
 }
 
-/** The fields of a row that starts its tries anew. */
+/** The fields of a row that has all its tries ahead of it. */
 export const FRESH_START = { tries: 0, error: null, error_code: null } as const

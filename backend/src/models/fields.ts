@@ -35,15 +35,24 @@ export interface BusinessOwned extends Row {
 
 export const businessFields = { ...rowFields, business_id: requiredString }
 
-/** A row that is its own job. Set `run_at` to have the runner take it then; the other two are the runner's. */
+/** What is kept of a job that has thrown, until it next runs to its end. */
+export interface JobFault {
+  attempts: number
+  error: string
+  /** It threw too often, and was given up. */
+  ended: boolean
+}
+
+/** A row that is its own job. Set `run_at` to have the runner take it then; the other fields are the runner's. */
 export interface JobRow {
   _id: string
   run_at: Date | null
   lease: string | null
   leased_until: Date | null
+  job_fault?: JobFault
 }
 
-export const jobFields = { run_at: nullDate, lease: nullString, leased_until: nullDate }
+export const jobFields = { run_at: nullDate, lease: nullString, leased_until: nullDate, job_fault: Schema.Types.Mixed }
 
 /** Matches every row that has a job waiting. */
 export const HAS_JOB = { $gte: new Date(0) }

@@ -13,6 +13,7 @@ export default [
   endpoint(storyApi.change, storyController.change),
   endpoint(storyApi.cancel, storyController.cancel, { slow: true }),
   endpoint(storyApi.retry, storyController.retry),
+  endpoint(storyApi.share, storyController.share),
   endpoint(storyApi.confirm, storyController.confirm),
   endpoint(storyApi.dismiss, storyController.dismiss),
   endpoint(storyApi.dismissAll, storyController.dismissAll),

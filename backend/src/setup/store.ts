@@ -9,6 +9,7 @@ import { watchDatabase } from './databaseWatch'
 import { migrate } from './migrations'
 import { startOwnDatabase } from './ownDatabase'
 import { connectAreas } from './reactions'
+import { finishRestore } from './restored'
 
 mongoose.set({ transactionAsyncLocalStorage: true, autoIndex: false, autoCreate: false })
 
@@ -65,6 +66,7 @@ export const prepareData = async (): Promise<void> => {
       await model.syncIndexes()
     }),
   )
+  await finishRestore(rawDatabase())
   connectAreas()
 }
 

@@ -24,8 +24,10 @@ export const channelSchema = z.object({
   checked_at: instant.nullable(),
   /** How many Stories a disconnect would stop. */
   scheduled_stories: z.int(),
-  /** How many Stories failed because this channel was down, and are neither restored nor dismissed. */
+  /** How many Stories were stopped, and are neither restored nor dismissed. */
   stopped_stories: z.int(),
+  /** What stopped them; null when there are none. */
+  stopped_by: z.enum(['outage', 'zone_changed', 'sale_undone', 'several']).nullable(),
 })
 export type Channel = z.output<typeof channelSchema>
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { channelSummarySchema } from './channels'
-import { id, instant, items, page, pageQuery } from './common'
+import { flag, id, instant, items, page, pageQuery } from './common'
 import { route } from './route'
 import { vehicleSummarySchema } from './vehicles'
 
@@ -17,6 +17,8 @@ export const publicationSchema = z.object({
   removing: z.boolean(),
   /** Posted by hand: it waits for someone to confirm that they put it up, or took it down. */
   awaiting_confirmation: z.boolean(),
+  /** The ad is still up, but without the car's new price, or without its other changes. `error` says why. */
+  failed_update: z.enum(['price', 'details']).nullable(),
   /** For an ad posted by hand, the picture to post. */
   artwork_url: z.string().nullable(),
   link: z.string().nullable(),
@@ -41,15 +43,20 @@ export const publicationApi = {
   list: route({
     method: 'get',
     path: '/publications',
-    summary: 'Ads, newest first',
+    summary:
+      'Ads, newest first; needs_attention=true gives those that failed, missed an update or must come down by hand',
     access: 'member',
-    query: pageQuery.extend({ vehicle_id: id.optional(), state: z.enum(PUBLICATION_STATES).optional() }),
+    query: pageQuery.extend({
+      vehicle_id: id.optional(),
+      state: z.enum(PUBLICATION_STATES).optional(),
+      needs_attention: flag.optional(),
+    }),
     response: page(publicationSchema),
   }),
   retry: route({
     method: 'post',
     path: '/publications/{id}/retry',
-    summary: 'Try a failed ad or removal again',
+    summary: 'Try a failed ad, update or removal again',
     access: 'member',
     response: publicationSchema,
   }),

@@ -57,6 +57,8 @@ export const storySchema = z.object({
   /** Its car's name, or else its headline. */
   title: z.string(),
   vehicle: vehicleSummarySchema.nullable(),
+  vehicle_deleted: z.boolean(),
+  /** Its `mode` is the one by which this Story goes out, or went out. */
   channel: channelSummarySchema,
   scheduled_at: instant,
   state: z.enum(STORY_STATES),
@@ -72,7 +74,18 @@ export const storySchema = z.object({
   caption: z.string(),
   error: z.string().nullable(),
   error_code: z
-    .enum(['disconnected', 'access_lost', 'plan_locked', 'missed', 'refused', 'unreachable', 'no_photo'])
+    .enum([
+      'disconnected',
+      'access_lost',
+      'plan_locked',
+      'missed',
+      'refused',
+      'unreachable',
+      'no_photo',
+      'zone_changed',
+      'sale_undone',
+      'server_fault',
+    ])
     .nullable(),
   dismissed: z.boolean(),
   next_attempt_at: instant.nullable(),
@@ -131,7 +144,8 @@ export const storyApi = {
   restore: route({
     method: 'post',
     path: '/stories/restore',
-    summary: "Reschedule the Stories that a channel's outage stopped; the too-late ones come back with a time to offer",
+    summary:
+      'Reschedule the Stories that an outage, a new time zone or an undone sale stopped; the too-late ones come back with a time to offer',
     access: 'member',
     body: z.object({
       channel_id: id,
@@ -195,10 +209,17 @@ export const storyApi = {
     body: z.object({ scheduled_at: instant.optional() }),
     response: storySchema,
   }),
+  share: route({
+    method: 'post',
+    path: '/stories/{id}/share',
+    summary: 'I am posting it by hand as it looks now; confirming it later keeps this picture',
+    access: 'member',
+    response: storySchema,
+  }),
   confirm: route({
     method: 'post',
     path: '/stories/{id}/confirm',
-    summary: 'I posted it',
+    summary: 'I posted it, also early or after it was missed',
     access: 'member',
     response: storySchema,
   }),

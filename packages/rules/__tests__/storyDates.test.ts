@@ -31,7 +31,7 @@ const daily = (times: string[], from: string, until: string): StoryRepeat => ({
 })
 
 describe('limits', () => {
-  test('S11 9:59 ahead is too soon, and 10:00 is accepted', () => {
+  test('9:59 ahead is too soon, and 10:00 is accepted', () => {
     expect(storyTimeFault(after(NOW, 10 * MINUTE - 1000), NOW)).toBe('too_soon')
     expect(storyTimeFault(after(NOW, 10 * MINUTE), NOW)).toBeNull()
   })
@@ -75,17 +75,17 @@ describe('limits', () => {
 describe('a repeat', () => {
   const expanded = (repeat: StoryRepeat, zone = NEW_YORK) => iso(expandRepeat(repeat, zone, NOW).instants)
 
-  test('S3 09:00 stays 09:00 across a clock change', () => {
+  test('09:00 stays 09:00 across a clock change', () => {
     expect(expanded(daily(['09:00'], '2027-03-13', '2027-03-14'))).toEqual(['2027-03-13T14:00Z', '2027-03-14T13:00Z'])
   })
 
-  test('S3 a skipped time moves on by the gap, and a repeated one is the first; each posts once', () => {
+  test('a skipped time moves on by the gap, and a repeated one is the first; each posts once', () => {
     expect(expanded(daily(['02:30'], '2027-03-14', '2027-03-14'))).toEqual(['2027-03-14T07:30Z'])
     expect(expanded(daily(['02:30', '03:30'], '2027-03-14', '2027-03-14'))).toEqual(['2027-03-14T07:30Z'])
     expect(expanded(daily(['01:30'], '2027-11-07', '2027-11-07'))).toEqual(['2027-11-07T05:30Z'])
   })
 
-  test('S4 18:00 in São Paulo is 21:00Z', () => {
+  test('18:00 in São Paulo is 21:00Z', () => {
     expect(expanded(daily(['18:00'], '2027-03-10', '2027-03-10'), 'America/Sao_Paulo')).toEqual(['2027-03-10T21:00Z'])
     expect(wallClockOf(new Date('2027-03-10T21:00Z'), 'America/Sao_Paulo').time).toBe('18:00')
   })

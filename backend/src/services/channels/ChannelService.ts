@@ -1,5 +1,6 @@
 import type { Channel as ChannelView, ChannelSummary, Page } from '@forecourt/contract'
 import { CHANNEL_KINDS, type ChannelKind, isSocial } from '@forecourt/rules'
+import { addressOf } from '@/channels'
 import { type Reader, word, type Wording } from '@/lang/i18n'
 import Channel, { type ChannelRow, type Connector } from '@/models/Channel'
 import { type Failure, OUTAGES } from '@/models/deliveryFields'
@@ -10,6 +11,13 @@ import { conflict, forbidden, found, unauthorized } from '@/utils/AppError'
 import { isoOrNull } from '@/utils/clock'
 import { publicUrl } from '@/utils/links'
 import { sameSecret, unseal } from '@/utils/secrets'
+
+const OUTAGE_OF_STATE = {
+  connected: 'disconnected',
+  disconnected: 'disconnected',
+  error: 'access_lost',
+  unavailable: 'plan_locked',
+} as const
 
 const cache = createCache<ChannelRow[]>({ outdatedBy: ['channel.state'], capacity: 2000 })
 
@@ -34,14 +42,7 @@ export const nameOf = ({ label, kind }: ChannelRow): Wording | string => label |
 
 /** Why nothing can go out on a channel that is not connected. */
 export const outageOf = (channel: ChannelRow): Failure => {
-  const error_code = (
-    {
-      connected: 'disconnected',
-      disconnected: 'disconnected',
-      error: 'access_lost',
-      unavailable: 'plan_locked',
-    } as const
-  )[channel.state]
+  const error_code = OUTAGE_OF_STATE[channel.state]
   return { error_code, error: { key: `channels.${error_code}`, values: { channel: nameOf(channel) } } }
 }
 
@@ -75,28 +76,40 @@ export const summarize = (reader: Reader, channel: ChannelRow): ChannelSummary =
   state: channel.state,
 })
 
-/** Matches the Stories that an outage of a channel stopped, and that are neither restored nor dismissed. */
+/** Matches the Stories of a channel that wait for Restore: after an outage, a change of time zone or an undone sale. */
 export const stoppedStories = ({ _id, business_id }: ChannelRow): object => ({
   business_id,
   channel_id: _id,
   state: 'failed',
   dismissed: false,
-  error_code: { $in: OUTAGES },
+  error_code: { $in: [...OUTAGES, 'zone_changed', 'sale_undone'] },
 })
 
 /** How many Stories an outage of a channel would stop. */
 export const countScheduled = async ({ _id, business_id, kind }: ChannelRow): Promise<number> =>
   isSocial(kind) ? Story.countDocuments({ business_id, channel_id: _id, state: 'scheduled' }) : 0
 
-type StoryCounts = Pick<ChannelView, 'scheduled_stories' | 'stopped_stories'>
+type StoryCounts = Pick<ChannelView, 'scheduled_stories' | 'stopped_stories' | 'stopped_by'>
 
 const storyCounts = createCache<StoryCounts>({ outdatedBy: ['story.state', 'stories.changed'], capacity: 5000 })
 
+const stopCause = async (channel: ChannelRow): Promise<ChannelView['stopped_by']> => {
+  const [code, ...others] = await Story.distinct('error_code', stoppedStories(channel))
+  if (others.length > 0) {
+    return 'several'
+  }
+  return code === 'zone_changed' || code === 'sale_undone' ? code : 'outage'
+}
+
 const countStories = (channel: ChannelRow): Promise<StoryCounts> =>
-  storyCounts(channel.business_id, channel._id, async () => ({
-    scheduled_stories: await countScheduled(channel),
-    stopped_stories: isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)) : 0,
-  }))
+  storyCounts(channel.business_id, channel._id, async () => {
+    const stopped_stories = isSocial(channel.kind) ? await Story.countDocuments(stoppedStories(channel)) : 0
+    return {
+      scheduled_stories: await countScheduled(channel),
+      stopped_stories,
+      stopped_by: stopped_stories > 0 ? await stopCause(channel) : null,
+    }
+  })
 
 /** A channel as its team sees it. */
 export const present = async (caller: Caller, channel: ChannelRow): Promise<ChannelView> => {
@@ -104,7 +117,7 @@ export const present = async (caller: Caller, channel: ChannelRow): Promise<Chan
   return {
     ...summarize(caller, channel),
     business_id: channel.business_id,
-    url: connection?.mode === 'connector' && caller.member.role === 'owner' ? connection.url : null,
+    url: caller.member.role === 'owner' ? addressOf(connection) : null,
     feed_url: connection?.mode === 'feed' ? publicUrl(`/feeds/${connection.token}.csv`) : null,
     inbound_url: kind === 'messaging' ? publicUrl(`/channels/${_id}/inbound`) : null,
     external_account: channel.external_account,

@@ -1,6 +1,6 @@
 import type { BodyOf, Channel as ChannelView, channelApi } from '@forecourt/contract'
 import { modesOf } from '@forecourt/rules'
-import { ChannelFault, driverOf, orFault } from '@/channels'
+import { driverOf, orFault } from '@/channels'
 import { addressFault } from '@/channels/addressGuard'
 import type { ChannelRow, Connection } from '@/models/Channel'
 import type { Caller } from '@/services/core/scope'
@@ -11,7 +11,7 @@ import { transact } from '@/utils/transaction'
 import * as ChannelService from './ChannelService'
 import { saveChannel, stillUses } from './channelWrites'
 
-type Wish = BodyOf<typeof channelApi.connect>
+type ConnectRequest = BodyOf<typeof channelApi.connect>
 type Commit = (work: () => Promise<ChannelView>) => Promise<ChannelView>
 
 const findUnlocked = async (caller: Caller, id: string): Promise<ChannelRow> => {
@@ -22,7 +22,7 @@ const findUnlocked = async (caller: Caller, id: string): Promise<ChannelRow> => 
   return channel
 }
 
-const connectionFor = ({ kind, connection }: ChannelRow, { mode, url, secret }: Wish): Connection => {
+const connectionFor = ({ kind, connection }: ChannelRow, { mode, url, secret }: ConnectRequest): Connection => {
   if (!modesOf(kind).includes(mode)) {
     throw invalid('mode', 'channels.wrong_mode')
   }
@@ -49,20 +49,25 @@ const connectionFor = ({ kind, connection }: ChannelRow, { mode, url, secret }: 
 }
 
 /** Connects a channel, once its provider has accepted the secret. A refusal leaves it as it was. */
-export const connect = async (caller: Caller, id: string, wish: Wish, commit: Commit): Promise<ChannelView> => {
-  const connection = connectionFor(await findUnlocked(caller, id), wish)
-  const external_account = await orFault(driverOf(connection).status())
-  if (external_account instanceof ChannelFault) {
-    const { kind, reason } = external_account
-    throw kind === 'denied' ? invalid('secret', 'channels.wrong_secret') : invalid('url', reason.key, reason.values)
+export const connect = async (
+  caller: Caller,
+  id: string,
+  request: ConnectRequest,
+  commit: Commit,
+): Promise<ChannelView> => {
+  const connection = connectionFor(await findUnlocked(caller, id), request)
+  const status = await orFault(driverOf(connection).status())
+  if (status.kind === 'fault') {
+    const { type, reason } = status
+    throw type === 'denied' ? invalid('secret', 'channels.wrong_secret') : invalid('url', reason.key, reason.values)
   }
   return commit(async () => {
     const before = await findUnlocked(caller, id)
     const change = {
       state: 'connected',
-      label: wish.label ?? before.label,
+      label: request.label ?? before.label,
       connection,
-      external_account,
+      external_account: status.account,
       last_error: null,
       checked_at: now(),
     } as const
@@ -83,31 +88,38 @@ export const disconnect = async (caller: Caller, id: string): Promise<ChannelVie
   return ChannelService.present(caller, channel)
 }
 
-/** Asks a channel's provider whether it works, and gives the write that records the answer. Only a denial puts it in error. */
-const examine = async ({ _id, business_id, connection, state }: ChannelRow): Promise<() => Promise<ChannelRow>> => {
-  const answer = connection && (await orFault(driverOf(connection).status()))
-  const found = (): Partial<ChannelRow> => {
-    if (!(answer instanceof ChannelFault)) {
-      return { state: 'connected', external_account: answer, last_error: null }
-    }
-    return { last_error: answer.reason, ...(answer.kind === 'denied' && { state: 'error' }) }
+/** Asks a channel's provider whether it works, and gives what to store. Only a denial puts the channel in error. */
+const examine = async ({ connection }: ChannelRow): Promise<Partial<ChannelRow>> => {
+  if (!connection) {
+    return {}
   }
-  return async () => {
-    const channel = await ChannelService.find(business_id, _id)
-    // A post that was denied while the answer was on its way is the later word.
-    return connection && stillUses(channel, connection) && channel.state === state
-      ? saveChannel(channel, { ...found(), checked_at: now() })
-      : channel
+  const status = await orFault(driverOf(connection).status())
+  if (status.kind === 'works') {
+    return { state: 'connected', external_account: status.account, last_error: null }
   }
+  return { last_error: status.reason, ...(status.type === 'denied' && { state: 'error' }) }
+}
+
+/** Drops a check's result if the channel changed while the answer was on its way, as when a post was denied meanwhile. */
+const recordCheck = async (checked: ChannelRow, result: Partial<ChannelRow>): Promise<ChannelRow> => {
+  const channel = await ChannelService.find(checked.business_id, checked._id)
+  const unchanged = checked.connection && stillUses(channel, checked.connection) && channel.state === checked.state
+  return unchanged ? saveChannel(channel, { ...result, checked_at: now() }) : channel
 }
 
 /** A member's check, which also brings a channel in error back once its provider accepts the secret again. */
 export const check = async (caller: Caller, id: string, commit: Commit): Promise<ChannelView> => {
-  const record = await examine(await findUnlocked(caller, id))
-  return commit(async () => ChannelService.present(caller, await record()))
+  const channel = await findUnlocked(caller, id)
+  const result = await examine(channel)
+  return commit(async () => ChannelService.present(caller, await recordCheck(channel, result)))
 }
 
 /** The channel's job: the hourly check. */
 export const checkOnTime = async (channel: ChannelRow): Promise<void> => {
-  await transact(channel.business_id, await examine(channel))
+  const result = await examine(channel)
+  await transact(channel.business_id, () => recordCheck(channel, result))
 }
+
+/** A check that keeps throwing shows on the channel's card. The next one is in an hour, as ever. */
+export const giveUpCheck = (channel: ChannelRow): Promise<unknown> =>
+  transact(channel.business_id, () => recordCheck(channel, { last_error: { key: 'channels.check_failed' } }))

@@ -30,7 +30,7 @@ export interface Alert extends Pick<NoticeService.Notice, 'kind' | 'wording'> {
   letter?: Partial<MailService.Letter>
 }
 
-export interface Gathered extends Alert {
+export interface CountedAlert extends Alert {
   count: number
   /** Words the notice of several, from `%{count}`. */
   many: Key
@@ -80,15 +80,15 @@ export const remind = async (businessId: string, memberId: string, news: Alert):
 export const alertTogether = async (
   businessId: string,
   makers: string[],
-  { count, many, list, ...news }: Gathered,
+  { count, many, list, ...news }: CountedAlert,
 ): Promise<void> => {
   const several = (total: number): Pick<Alert, 'wording' | 'target'> => ({
     wording: { key: many, values: { count: total } },
     target: { screen: list },
   })
-  for (const member of (await MemberService.teamOf(businessId)).filter(
-    ({ _id, role }) => role === 'owner' || makers.includes(_id),
-  )) {
+  const team = await MemberService.teamOf(businessId)
+  const readers = team.filter(({ _id, role }) => role === 'owner' || makers.includes(_id))
+  for (const member of readers) {
     const recent = await Notification.findOne({
       business_id: businessId,
       member_id: member._id,
@@ -99,10 +99,8 @@ export const alertTogether = async (
       await tell(businessId, [member], { ...news, ...(count > 1 && several(count)) })
       continue
     }
-    await Notification.updateOne(
-      { _id: recent._id },
-      { ...several(Number(recent.wording.values?.count ?? 1) + count), read: false },
-    )
+    const toldOf = Number(recent.wording.values?.count ?? 1)
+    await Notification.updateOne({ _id: recent._id }, { ...several(toldOf + count), read: false })
     if (recent.read) {
       await emit(businessId, 'notification.new', { id: recent._id }, { member_id: member._id })
     }

@@ -1,37 +1,66 @@
 import { after, MINUTE, nextRetryAt } from '@forecourt/rules'
-import { type ChannelFault, driverOf, orFault, samePlace, type Resource } from '@/channels'
+import {
+  capabilitiesOf,
+  type ChannelFault,
+  driverOf,
+  type Live,
+  type NotLive,
+  orFault,
+  type Resource,
+  samePlace,
+} from '@/channels'
 import type { ChannelRow, Connection } from '@/models/Channel'
-import type { DeliveryRow } from '@/models/deliveryFields'
+import type { Attempt, DeliveryRow } from '@/models/deliveryFields'
+import { stillLeased } from '@/models/fields'
 import { now } from '@/utils/clock'
 
-/** A provider that never answered may still be at work on the post, so its "not live" is put to it once more after this. */
-const SECOND_LOOK = MINUTE
+/** How long a provider gets to finish an unanswered attempt before its "not live" is believed. */
+const TIME_TO_FINISH = MINUTE
 
-/** When a row that is no longer being sent next asks about its last attempt. */
-export type Recheck = Partial<Pick<DeliveryRow, 'tries' | 'unanswered'>> & Pick<DeliveryRow, 'run_at'>
+const UNCONFIRMED_STATES: Attempt['state'][] = ['unanswered', 'unconfirmed', 'from_backup']
 
-/** Whether a row's last attempt may or may not have arrived. */
-export const isUnconfirmed = (row: DeliveryRow): boolean => row.sent_through?.mode === 'connector' && !row.external_id
+/** What a provider said of an attempt. `not_asked`: there is no unconfirmed attempt, or no provider to ask. */
+export type Answer = Live | NotLive | ChannelFault | { kind: 'not_asked' }
 
-/** Matches the rows that `isUnconfirmed` holds for. */
-export const UNCONFIRMED = { 'sent_through.mode': 'connector', external_id: null } as const
+/** When a stopped row next asks about its attempt; never, if `run_at` is null. */
+export type Recheck = Pick<DeliveryRow, 'run_at'> & Partial<Pick<DeliveryRow, 'tries' | 'attempt'>>
 
-/** The way to where a row was sent: by the channel's newer secret, if it still leads there. */
-export const connectionTo = (sent: Connection, { connection }: ChannelRow): Connection =>
-  connection && samePlace(sent, connection) ? connection : sent
+/** Whether a row may or may not have gone out. */
+export const isUnconfirmed = ({ attempt }: DeliveryRow): boolean =>
+  attempt !== null && UNCONFIRMED_STATES.includes(attempt.state)
 
-/** Asks the provider that an attempt went to, even if the channel has left it since. Gives its id if it is live, else null. */
-export const ask = async (
-  row: DeliveryRow,
-  channel: ChannelRow,
-  resource: Resource,
-): Promise<string | null | ChannelFault> =>
-  row.sent_through && isUnconfirmed(row)
-    ? orFault(driverOf(connectionTo(row.sent_through, channel)).find(resource, row._id))
-    : null
+/** Matches the rows for which `isUnconfirmed` holds. */
+export const UNCONFIRMED = { 'attempt.state': { $in: UNCONFIRMED_STATES } }
 
-/** The next look after an answer other than "live": by the rule of retries after a fault, and otherwise at most one more. */
-export const nextRecheck = (row: DeliveryRow, answer: null | ChannelFault): Recheck =>
-  answer
-    ? { tries: row.tries + 1, run_at: answer.kind === 'passing' ? nextRetryAt(row.tries + 1, now()) : null }
-    : { unanswered: false, run_at: isUnconfirmed(row) && row.unanswered ? after(now(), SECOND_LOOK) : null }
+/** Matches a row only if it has not changed since its job read it. */
+export const unchanged = (row: DeliveryRow): { _id: string; lease: string | null; revision: number } => ({
+  ...stillLeased(row),
+  revision: row.revision,
+})
+
+/** The connection to the provider that had an attempt. If the channel still leads there, its secret is the newer one. */
+export const connectionTo = ({ through }: Attempt, { connection }: ChannelRow): Connection | null =>
+  !through || (connection && samePlace(through, connection)) ? connection : through
+
+/** Asks whether an unconfirmed attempt went live. The question goes to the provider that had it, even if the channel has left it. */
+export const ask = async (row: DeliveryRow, channel: ChannelRow, resource: Resource): Promise<Answer> => {
+  const provider = row.attempt && connectionTo(row.attempt, channel)
+  if (!isUnconfirmed(row) || !provider || !capabilitiesOf(provider).callsProvider) {
+    return { kind: 'not_asked' }
+  }
+  return orFault(driverOf(provider).find(resource, row._id))
+}
+
+/** A question that met a passing fault is retried as a send is. "Not live" is checked once more if the attempt was never answered. */
+export const nextRecheck = (
+  { attempt, tries }: Pick<DeliveryRow, 'attempt' | 'tries'>,
+  answer: Exclude<Answer, Live>,
+): Recheck => {
+  if (answer.kind === 'fault') {
+    return { tries: tries + 1, run_at: answer.type === 'passing' ? nextRetryAt(tries + 1, now()) : null }
+  }
+  if (attempt?.state === 'unanswered') {
+    return { attempt: { ...attempt, state: 'unconfirmed' }, run_at: after(now(), TIME_TO_FINISH) }
+  }
+  return { run_at: null }
+}

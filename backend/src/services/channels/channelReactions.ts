@@ -17,7 +17,10 @@ const channelReactions: Reactions = {
     ),
 
   businessChanged: async (before, { _id, plan }) => {
-    for (const channel of before.plan === plan ? [] : await ChannelService.allOf(_id)) {
+    if (before.plan === plan) {
+      return
+    }
+    for (const channel of await ChannelService.allOf(_id)) {
       const locked = channel.state === 'unavailable'
       if (!locked && !planIncludes(plan, channel.kind)) {
         await saveChannel(channel, { state: 'unavailable', last_error: null })

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util'
 import { after, HOUR } from '@forecourt/rules'
+import { capabilitiesOf } from '@/channels'
 import type { Wording } from '@/lang/i18n'
 import Channel, { type ChannelRow, type Connection } from '@/models/Channel'
 import { emit } from '@/realtime/events'
@@ -27,10 +29,8 @@ const tellOfOutage = async (channel: ChannelRow, count: number): Promise<void> =
 /** The one way in which a channel is written. When it stops working, what waits on it fails at once and the owners get one notice. */
 export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow>): Promise<ChannelRow> => {
   const channel = { ...before, ...change }
-  const run_at =
-    channel.state === 'connected' && channel.connection?.mode === 'connector'
-      ? (change.run_at ?? after(now(), HOUR))
-      : null
+  const checkedHourly = channel.state === 'connected' && capabilitiesOf(channel.connection).callsProvider
+  const run_at = checkedHourly ? (change.run_at ?? after(now(), HOUR)) : null
   await Channel.updateOne({ _id: channel._id }, { ...change, run_at })
   if (before.state === 'connected' && channel.state !== 'connected') {
     await tellOfOutage(channel, await ChannelService.countScheduled(channel))
@@ -44,10 +44,7 @@ export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow
 
 /** Whether a channel still has the very connection that a call went through, and its plan allows it. */
 export const stillUses = ({ connection, state }: ChannelRow, used: Connection): boolean =>
-  state !== 'unavailable' &&
-  connection?.mode === 'connector' &&
-  used.mode === 'connector' &&
-  connection.secret === used.secret
+  state !== 'unavailable' && capabilitiesOf(used).callsProvider && isDeepStrictEqual(connection, used)
 
 /** Puts a channel in error because its provider denied a call. Gives null when it has been connected anew since, or disconnected. */
 export const loseAccess = (

@@ -3,8 +3,10 @@ import Conversation, { type ConversationRow } from '@/models/Conversation'
 import { FRESH_START } from '@/models/deliveryFields'
 import Message, { type MessageRow } from '@/models/Message'
 import { emit } from '@/realtime/events'
+import { connectionTo, unchanged } from '@/services/channels/attempts'
 import * as ChannelService from '@/services/channels/ChannelService'
 import * as DeliveryService from '@/services/channels/DeliveryService'
+import { failed, type Outcome, SERVER_FAULT } from '@/services/channels/outcomes'
 import * as NoticeService from '@/services/core/NoticeService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
@@ -16,7 +18,7 @@ import { present, queued, within } from './messageWrites'
 const STATE_AFTER = { done: 'sent', by_hand: 'sent', retry: 'sending', failed: 'failed' } as const
 
 const record = async (row: MessageRow, conversation: ConversationRow, change: Partial<MessageRow>): Promise<void> => {
-  const message = await Message.findOneAndUpdate(DeliveryService.unchanged(row), change, {
+  const message = await Message.findOneAndUpdate(unchanged(row), change, {
     returnDocument: 'after',
   }).lean()
   if (!message?.lead_id) {
@@ -41,6 +43,16 @@ const record = async (row: MessageRow, conversation: ConversationRow, change: Pa
   }
 }
 
+const recordOutcome = async (row: MessageRow, conversation: ConversationRow, outcome: Outcome): Promise<void> => {
+  if (outcome.kind === 'nothing') {
+    return
+  }
+  const state = STATE_AFTER[outcome.kind]
+  // An attempt holds a copy of the secret, for which a sent message has no more use.
+  const change = { ...outcome.change, state, ...(state === 'sent' && { attempt: null }) }
+  await transact(row.business_id, () => record(row, conversation, change))
+}
+
 /** The message job: one try at the messaging channel. Once a message is sent or has failed, the next of its conversation goes. */
 export const deliver = async (row: MessageRow): Promise<void> => {
   const conversation = await Conversation.findById(row.conversation_id).lean()
@@ -54,22 +66,24 @@ export const deliver = async (row: MessageRow): Promise<void> => {
     channel: await ChannelService.ofKind(row.business_id, 'messaging'),
     resource: 'messages',
   } as const
-  const parcel = { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined }
+  const body = { to: conversation.phone, body: row.body, image_url: row.image_url ?? undefined }
   const outcome = await (row.state === 'failed'
     ? DeliveryService.recheck(delivery)
-    : DeliveryService.deliver({ ...delivery, prepare: async () => ({ parcel }) }))
-  if (outcome.kind !== 'nothing') {
-    // A sent message has no more use for the secret.
-    const change = {
-      ...outcome.progress,
-      ...(outcome.kind === 'done' && { sent_through: null }),
-      state: STATE_AFTER[outcome.kind],
-    }
-    await transact(row.business_id, () => record(row, conversation, change))
+    : DeliveryService.deliver(delivery, async () => ({ body })))
+  await recordOutcome(row, conversation, outcome)
+}
+
+/** Fails a message whose job keeps throwing, which also lets the next of its conversation go. */
+export const giveUp = async (row: MessageRow): Promise<void> => {
+  const conversation = await Conversation.findById(row.conversation_id).lean()
+  if (conversation && row.state === 'sending') {
+    await recordOutcome(row, conversation, failed(SERVER_FAULT))
+  } else {
+    await Message.updateOne(unchanged(row), { run_at: null })
   }
 }
 
-/** Sets a failed message going again. Where the provider cannot say whether it arrived, the member's word is that it did not. */
+/** Sends a failed message again. The provider is asked first; if it cannot say, the member's word that it did not arrive is believed. */
 export const retry = async (caller: Caller, id: string): Promise<MessageView> => {
   const row = found(await Message.findOne({ _id: id, ...inBusiness(caller) }).lean())
   const lead = await LeadService.findVisible(caller, found(row.lead_id))
@@ -79,10 +93,11 @@ export const retry = async (caller: Caller, id: string): Promise<MessageView> =>
   if (!row.conversation_id) {
     throw conflict('no_conversation', 'messages.no_conversation')
   }
-  ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
+  const channel = ChannelService.requireConnected(await ChannelService.ofKind(row.business_id, 'messaging'))
+  const provider = row.attempt && connectionTo(row.attempt, channel)
   const change = {
     ...FRESH_START,
-    unanswered: false,
+    attempt: provider && ({ state: 'unconfirmed', through: provider } as const),
     revision: row.revision + 1,
     ...(await queued({ _id: row.conversation_id, business_id: row.business_id })),
   }

@@ -13,6 +13,9 @@ import Payload from '@/utils/Payload'
 
 const PHOTO_PLACES = [...Array(PHOTO_LIMITS.vehicle.count).keys()]
 
+/** Matches the ads that went out by a feed. */
+export const IN_FEED = { 'attempt.through.mode': 'feed' }
+
 const COLUMNS = [
   'vehicle_id',
   'title',
@@ -59,7 +62,7 @@ export const read = async (token: string): Promise<Payload> => {
     business_id,
     channel_id: _id,
     state: 'published',
-    'sent_through.mode': 'feed',
+    ...IN_FEED,
   })
   const cars = Vehicle.find({ _id: { $in: listed }, business_id })
     .lean()

@@ -1,12 +1,11 @@
 import type { BodyOf, Page, Publication as PublicationView, publicationApi, QueryOf } from '@forecourt/contract'
-import { samePlace } from '@/channels'
+import { capabilitiesOf, samePlace } from '@/channels'
 import { word } from '@/lang/i18n'
-import Publication, { type PublicationRow } from '@/models/Publication'
+import Publication, { NEEDS_ATTENTION, type PublicationRow } from '@/models/Publication'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { liveKey, pictureUrl } from '@/services/stories/pictures'
-import * as StoryService from '@/services/stories/StoryService'
 import { conflict, found, invalid } from '@/utils/AppError'
 import { isoOrNull, now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
@@ -21,15 +20,23 @@ export const find = async (businessId: string, id: string): Promise<PublicationR
 export const standingAds = (businessId: string, vehicleId: string): Promise<PublicationRow[]> =>
   Publication.find({ business_id: businessId, vehicle_id: vehicleId, removing: false }).lean()
 
+const failedUpdateOf = ({ update_failed, price_outdated }: PublicationRow): PublicationView['failed_update'] => {
+  if (!update_failed) {
+    return null
+  }
+  return price_outdated ? 'price' : 'details'
+}
+
+const canRetry = (ad: PublicationRow): boolean => ad.state === 'failed' || ad.update_failed
+
 const present = async (caller: Caller, rows: PublicationRow[]): Promise<PublicationView[]> => {
-  const [channels, cars] = [
-    await ChannelService.allOf(caller.business._id),
-    await StoryService.carsOf(caller.business._id, rows),
-  ]
+  const channels = await ChannelService.allOf(caller.business._id)
+  const carIds = rows.map(({ vehicle_id }) => vehicle_id)
+  const cars = await VehicleService.byIds(caller.business._id, carIds)
   return rows.map((row) => {
     const car = found(cars.get(row.vehicle_id))
     const channel = found(channels.find(({ _id }) => _id === row.channel_id))
-    const connection = row.sent_through ?? channel.connection
+    const connection = row.attempt?.through ?? channel.connection
     const { recipe, link, caption } = adContentOf(caller.business, car, connection)
     return {
       id: row._id,
@@ -40,7 +47,8 @@ const present = async (caller: Caller, rows: PublicationRow[]): Promise<Publicat
       state: row.state,
       removing: row.removing && row.state !== 'removed',
       awaiting_confirmation: row.awaiting_confirmation,
-      artwork_url: recipe && connection?.mode === 'manual' ? pictureUrl(liveKey('car', car._id, recipe)) : null,
+      failed_update: failedUpdateOf(row),
+      artwork_url: recipe && capabilitiesOf(connection).byHand ? pictureUrl(liveKey('car', car._id, recipe)) : null,
       link,
       caption,
       external_id: row.external_id,
@@ -57,10 +65,10 @@ const presentOne = async (caller: Caller, row: PublicationRow): Promise<Publicat
 /** A page of ads, newest first. */
 export const list = async (
   caller: Caller,
-  { limit, cursor, ...wanted }: QueryOf<typeof publicationApi.list>,
+  { limit, cursor, needs_attention, ...wanted }: QueryOf<typeof publicationApi.list>,
 ): Promise<Page<PublicationView>> => {
   const listing = {
-    filter: { ...inBusiness(caller), ...wanted },
+    filter: { ...inBusiness(caller), ...wanted, ...(needs_attention && NEEDS_ATTENTION) },
     by: 'created_at',
     order: 'descending',
   } as const
@@ -79,11 +87,11 @@ const publishOn = async (
     throw invalid('channel_ids', 'publications.not_for_ads')
   }
   const { connection } = ChannelService.requireConnected(channel)
-  if (standing?.external_id && standing.sent_through && connection && !samePlace(standing.sent_through, connection)) {
+  if (standing?.attempt?.state === 'live' && connection && !samePlace(standing.attempt.through, connection)) {
     // It is up at a provider that the channel has left, so it makes way for one at the present provider.
     await adWrites.takeDown(standing)
   } else if (standing) {
-    return standing.state === 'failed' ? adWrites.enqueue(standing) : standing
+    return canRetry(standing) ? adWrites.enqueue(standing) : standing
   }
   const ad = (
     await Publication.create({
@@ -109,14 +117,8 @@ export const create = async (
   const standing = await standingAds(caller.business._id, vehicle_id)
   const ads: PublicationRow[] = []
   for (const channelId of new Set(channel_ids)) {
-    ads.push(
-      await publishOn(
-        caller,
-        vehicle_id,
-        channelId,
-        standing.find(({ channel_id }) => channel_id === channelId),
-      ),
-    )
+    const earlier = standing.find(({ channel_id }) => channel_id === channelId)
+    ads.push(await publishOn(caller, vehicle_id, channelId, earlier))
   }
   return { items: await present(caller, ads) }
 }
@@ -124,7 +126,7 @@ export const create = async (
 /** Tries a failed ad, update or removal again. A removal goes to where the ad was sent, so it needs no connected channel. */
 export const retry = async (caller: Caller, id: string): Promise<PublicationView> => {
   const ad = await find(caller.business._id, id)
-  if (ad.state !== 'failed') {
+  if (!canRetry(ad)) {
     throw conflict('wrong_state', 'publications.not_failed')
   }
   if (!ad.removing) {
@@ -139,14 +141,16 @@ export const confirm = async (caller: Caller, id: string): Promise<PublicationVi
   if (!ad.awaiting_confirmation && !(ad.removing && ad.state === 'failed')) {
     throw conflict('wrong_state', 'publications.nothing_to_confirm')
   }
-  return presentOne(
-    caller,
-    await adWrites.overtake(ad, ad.removing ? adWrites.REMOVED : { state: 'published', awaiting_confirmation: false }),
-  )
+  const change = ad.removing ? adWrites.REMOVED : ({ state: 'published', awaiting_confirmation: false } as const)
+  return presentOne(caller, await adWrites.revise(ad, change))
 }
 
-/** Takes an ad down. */
+/** Takes an ad down. A member who drops an ad that still waits to be posted by hand needs no reminder to delete it. */
 export const takeDown = async (caller: Caller, id: string): Promise<PublicationView> => {
   const ad = await find(caller.business._id, id)
-  return presentOne(caller, ad.removing ? ad : await adWrites.takeDown(ad))
+  if (ad.removing) {
+    return presentOne(caller, ad)
+  }
+  const dropped = await (ad.awaiting_confirmation ? adWrites.revise(ad, adWrites.REMOVED) : adWrites.takeDown(ad))
+  return presentOne(caller, dropped)
 }

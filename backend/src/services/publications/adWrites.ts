@@ -1,15 +1,19 @@
+import { capabilitiesOf } from '@/channels'
 import { FRESH_START } from '@/models/deliveryFields'
 import Publication, { type PublicationRow } from '@/models/Publication'
 import { emit } from '@/realtime/events'
+import { isUnconfirmed } from '@/services/channels/attempts'
 import { now } from '@/utils/clock'
 
-/** An ad that is down, or was never up. */
+/** The fields of an ad that is down, or was never up. */
 export const REMOVED = {
   ...FRESH_START,
   state: 'removed',
   removing: true,
   awaiting_confirmation: false,
-  sent_through: null,
+  update_failed: false,
+  price_outdated: false,
+  attempt: null,
   run_at: null,
 } as const
 
@@ -25,24 +29,24 @@ export const saveAd = async (before: PublicationRow, change: Partial<Publication
   return ad
 }
 
-/** Writes a change that overtakes whatever the ad's job is doing. */
-export const overtake = (ad: PublicationRow, change: Partial<PublicationRow>): Promise<PublicationRow> =>
+/** Writes a change as a new revision, so that a job which is running now does not write over it. */
+export const revise = (ad: PublicationRow, change: Partial<PublicationRow>): Promise<PublicationRow> =>
   saveAd(ad, { ...change, revision: ad.revision + 1 })
 
-/** Has an ad's job run now, with all its tries before it. */
+/** Has an ad's job run now, with all its tries ahead of it. */
 export const enqueue = (ad: PublicationRow, change: Partial<PublicationRow> = {}): Promise<PublicationRow> =>
-  overtake(ad, {
+  revise(ad, {
     ...FRESH_START,
     state: ad.state === 'published' ? 'published' : 'queued',
     awaiting_confirmation: false,
+    update_failed: false,
     run_at: now(),
     ...change,
   })
 
-/** Takes an ad down. One that may be up somewhere, also one in flight, is called removed only once its job has seen to that. */
+/** Takes an ad down. One that may be up, at a provider or by a member's hand, is called removed only once its job has seen to that. */
 export const takeDown = (ad: PublicationRow): Promise<PublicationRow> => {
-  const mode = ad.sent_through?.mode
-  return mode === 'connector' || (mode === 'manual' && ad.state === 'published')
-    ? enqueue(ad, { removing: true })
-    : overtake(ad, REMOVED)
+  const { callsProvider, byHand } = capabilitiesOf(ad.attempt?.through)
+  const mayBeUp = callsProvider || byHand || isUnconfirmed(ad)
+  return mayBeUp ? enqueue(ad, { removing: true }) : revise(ad, REMOVED)
 }

@@ -1,14 +1,16 @@
 import { isDeepStrictEqual } from 'node:util'
+import { capabilitiesOf } from '@/channels'
 import type { ChannelRow } from '@/models/Channel'
 import { FRESH_START, OUTAGES } from '@/models/deliveryFields'
 import Publication, { type PublicationRow } from '@/models/Publication'
 import type { VehicleRow } from '@/models/Vehicle'
 import { naming, remind } from '@/services/channels/alerts'
-import * as ChannelService from '@/services/channels/ChannelService'
 import { UNCONFIRMED } from '@/services/channels/attempts'
+import * as ChannelService from '@/services/channels/ChannelService'
 import type { Reactions } from '@/services/core/reactions'
 import { now } from '@/utils/clock'
-import { announceAd, overtake, REMOVED, enqueue, takeDown } from './adWrites'
+import { announceAd, enqueue, REMOVED, revise, takeDown } from './adWrites'
+import { IN_FEED } from './FeedService'
 import { listingOf } from './listing'
 import * as PublicationService from './PublicationService'
 
@@ -18,23 +20,27 @@ const takeAllDown = async ({ _id, business_id }: VehicleRow): Promise<void> => {
   }
 }
 
-/** A feed is read afresh each time, and an ad put up by hand is worth a reminder only for its price. */
+const remindOfPrice = async (ad: PublicationRow, car: VehicleRow): Promise<void> => {
+  const channel = await ChannelService.find(ad.business_id, ad.channel_id)
+  const values = { ...naming(car, channel), price: { cents: car.price_cents } }
+  await remind(ad.business_id, ad.created_by_member_id, {
+    kind: 'ad_due',
+    wording: { key: 'publications.change_price', values },
+    target: { screen: 'publications' },
+  })
+}
+
+/** A provider is sent every change, and a member is reminded only of a new price. A feed is always up to date. */
 const bringUpToDate = async (ad: PublicationRow, before: VehicleRow, car: VehicleRow): Promise<void> => {
-  const mode = ad.sent_through?.mode
-  if (mode === 'connector' && ad.external_id) {
-    await enqueue(ad, { outdated: true })
-  } else if (mode === 'connector' || !mode) {
-    await overtake(ad, { outdated: true })
-  } else if (mode === 'manual' && ad.state === 'published' && before.price_cents !== car.price_cents) {
-    const values = {
-      ...naming(car, await ChannelService.find(ad.business_id, ad.channel_id)),
-      price: { cents: car.price_cents },
-    }
-    await remind(ad.business_id, ad.created_by_member_id, {
-      kind: 'ad_due',
-      wording: { key: 'publications.change_price', values },
-      target: { screen: 'publications' },
-    })
+  const newPrice = before.price_cents !== car.price_cents
+  const change = { outdated: true, price_outdated: ad.price_outdated || newPrice }
+  const { callsProvider, byHand } = capabilitiesOf(ad.attempt?.through)
+  if (ad.state !== 'published') {
+    await revise(ad, change)
+  } else if (callsProvider) {
+    await enqueue(ad, change)
+  } else if (byHand && newPrice) {
+    await remindOfPrice(ad, car)
   }
 }
 
@@ -52,6 +58,26 @@ const changeAll = async (
   }
 }
 
+/** Mends what is up and wrong without being asked. An ad that never went up waits for Retry. */
+const resume = async (channel: ChannelRow): Promise<void> => {
+  const runNow = { ...FRESH_START, run_at: now() }
+  await changeAll(channel, { state: 'failed', removing: true }, { ...runNow, state: 'queued' })
+  await changeAll(channel, { update_failed: true, error_code: { $in: OUTAGES } }, { ...runNow, update_failed: false })
+  if (channel.connection?.mode !== 'feed') {
+    // The feed has ended, so its ads go out again the new way.
+    await changeAll(channel, IN_FEED, { ...runNow, state: 'queued', attempt: null, external_id: null })
+  }
+}
+
+const stop = async (channel: ChannelRow): Promise<void> => {
+  await changeAll(channel, IN_FEED, REMOVED)
+  await changeAll(
+    channel,
+    { state: { $in: ['queued', 'publishing'] }, removing: false },
+    { ...ChannelService.outageOf(channel), state: 'failed', awaiting_confirmation: false, run_at: null },
+  )
+}
+
 /** Ads follow their car, their channel and whoever published them. */
 const publicationReactions: Reactions = {
   vehicleSold: (_caller, { vehicle }) => takeAllDown(vehicle),
@@ -59,34 +85,17 @@ const publicationReactions: Reactions = {
   vehicleDeleted: (_caller, vehicle) => takeAllDown(vehicle),
 
   vehicleEdited: async ({ business }, before, car) => {
-    for (const ad of isDeepStrictEqual(listingOf(business, before), listingOf(business, car))
-      ? []
-      : await PublicationService.standingAds(business._id, car._id)) {
+    if (isDeepStrictEqual(listingOf(business, before), listingOf(business, car))) {
+      return
+    }
+    for (const ad of await PublicationService.standingAds(business._id, car._id)) {
       await bringUpToDate(ad, before, car)
     }
   },
 
   channelChanged: async (_before, channel) => {
-    if (channel.state !== 'connected' || channel.connection?.mode !== 'feed') {
-      await changeAll(channel, { 'sent_through.mode': 'feed' }, REMOVED)
-    }
-    if (channel.state === 'connected') {
-      // What is up and wrong is mended unasked; what never went up waits for Retry.
-      const wrong = {
-        state: 'failed',
-        $or: [{ removing: true }, { external_id: { $ne: null }, error_code: { $in: OUTAGES } }],
-      }
-      await changeAll(channel, wrong, { ...FRESH_START, state: 'queued', run_at: now() })
-    } else {
-      const waiting = { state: { $in: ['queued', 'publishing'] }, removing: false }
-      await changeAll(channel, waiting, {
-        ...ChannelService.outageOf(channel),
-        state: 'failed',
-        awaiting_confirmation: false,
-        run_at: null,
-      })
-    }
-    // An attempt that the outage left in doubt may be live. Its provider is asked now, and again once the channel is back.
+    await (channel.state === 'connected' ? resume(channel) : stop(channel))
+    // A failed ad with an unconfirmed attempt may be live. Its provider is asked when the channel stops, and when it is back.
     await changeAll(channel, { state: 'failed', removing: false, ...UNCONFIRMED }, { tries: 0, run_at: now() })
   },
 

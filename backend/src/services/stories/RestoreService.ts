@@ -13,28 +13,24 @@ import { announceAll, failAll, findAll, type Move, NO_PHOTO, enqueue } from './s
 
 const isAhead = ({ scheduled_at }: StoryRow): boolean => storyTimeFault(scheduled_at, now()) === null
 
-/** Sets those of some failed Stories going again that are still far enough ahead. One that has been scheduled anew meanwhile is dismissed. */
+/** Schedules again those of some failed Stories that are still far enough ahead. One whose place a new Story has taken is dismissed. */
 export const restoreAhead = async (
   channel: ChannelRow,
   failed: StoryRow[],
   why: (at: Date) => Wording,
 ): Promise<number> => {
   const ahead = failed.filter(isAhead)
-  const replaced = new Set((await takenSlots(channel, ahead)).map(({ _id }) => _id))
-  await Story.updateMany({ _id: { $in: [...replaced] } }, { dismissed: true })
-  await announceAll(
-    ahead.filter(({ _id }) => replaced.has(_id)),
-    'failed',
-  )
-  await enqueue(
-    ahead.filter(({ _id }) => !replaced.has(_id)).map((story) => ({ story, at: story.scheduled_at })),
-    'restored',
-    why,
-  )
-  return ahead.length - replaced.size
+  const takenIds = new Set((await takenSlots(channel, ahead)).map(({ _id }) => _id))
+  const replaced = ahead.filter(({ _id }) => takenIds.has(_id))
+  const moves = ahead.filter(({ _id }) => !takenIds.has(_id)).map((story) => ({ story, at: story.scheduled_at }))
+
+  await Story.updateMany({ _id: { $in: [...takenIds] } }, { dismissed: true })
+  await announceAll(replaced, 'failed')
+  await enqueue(moves, 'restored', why)
+  return moves.length
 }
 
-/** The Stories that an outage stopped and that can go out again. Those whose car has lost its photos since now fail for that. */
+/** The stopped Stories that can go out again. One whose car has lost its photos meanwhile fails for that reason instead. */
 const findRestorable = async (channel: ChannelRow): Promise<StoryRow[]> => {
   const stopped = await findAll(ChannelService.stoppedStories(channel))
   const cars = await StoryService.carsOf(channel.business_id, stopped)
@@ -68,7 +64,7 @@ const offerTimes = async (
   }))
 }
 
-/** After a reconnect: restores the Stories that are still ahead or are given a new time, and offers a time for each of the rest. */
+/** Restores a channel's stopped Stories that are still ahead or are given a new time, and offers a time for each of the rest. */
 export const restore = async (
   caller: Caller,
   { channel_id, times = [] }: BodyOf<typeof storyApi.restore>,
@@ -82,9 +78,10 @@ export const restore = async (
 
   const moves = times.map(({ id, scheduled_at }, index): Move => {
     const story = left.get(id)
-    if (!story || !left.delete(id)) {
+    if (!story) {
       throw conflict('wrong_state', 'stories.not_stopped')
     }
+    left.delete(id)
     return { story, at: requireTime(scheduled_at, `times.${index}.scheduled_at`) }
   })
   const restored = await restoreAhead(channel, [...left.values()], why)

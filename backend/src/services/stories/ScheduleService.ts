@@ -29,7 +29,7 @@ import { now } from '@/utils/clock'
 import { dateRefusal, readyChannel, requireFree, requireState, requireTime } from './checks'
 import { redesign, requireShowable } from './design'
 import * as StoryService from './StoryService'
-import { announceAll, findAll, type Move, noting, OPEN, readyingTime, enqueue } from './storyWrites'
+import { announceAll, findAll, type Move, noting, OPEN, drawingTime, enqueue } from './storyWrites'
 
 type NewStory = BodyOf<typeof storyApi.create>
 type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'> & { wall_clock?: WallClock }
@@ -42,7 +42,7 @@ const add = async (caller: Caller, channel: ChannelRow, drafts: Draft[]): Promis
   ]
   const shared = { ...inBusiness(caller), channel_id: channel._id, history, created_by_member_id: caller.member._id }
   const stories = drafts.map((draft) =>
-    new Story({ ...draft, ...shared, run_at: readyingTime(draft.scheduled_at) }).toObject(),
+    new Story({ ...draft, ...shared, run_at: drawingTime(draft.scheduled_at) }).toObject(),
   )
   await requireFree(channel, stories)
   await Story.insertMany(stories, { lean: true })

@@ -1,5 +1,6 @@
 import type { BodyOf, Story as StoryView, storyApi } from '@forecourt/contract'
-import Story from '@/models/Story'
+import type { ChannelRow } from '@/models/Channel'
+import Story, { type StoryRow } from '@/models/Story'
 import { emit } from '@/realtime/events'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
@@ -15,7 +16,7 @@ import { announceState, cancelAll, markPosted, enqueue } from './storyWrites'
 
 type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
 
-/** Asks about an attempt in doubt, and then cancels. A Story that proves live comes back posted, and the rest of its scope is still cancelled. */
+/** Asks about an unconfirmed attempt, and then cancels. A Story that proves live comes back posted, and the rest of its scope is still cancelled. */
 export const cancel = async (
   caller: Caller,
   id: string,
@@ -27,6 +28,7 @@ export const cancel = async (
   await RecheckService.askBeforeStopping(businessId, { _id: id })
   return commit(async () => {
     const story = await StoryService.find(businessId, id)
+    // If the question has just found it live, the cancel is judged by the state that the member saw.
     requireState(story.state === 'posted' ? asked : story, 'scheduled', 'failed')
     const open = (await ScheduleService.inScope(story, scope)).filter(({ state }) => state !== 'posted')
     await cancelAll(open, { key: 'stories.cancelled_by', values: { name: caller.member.name } })
@@ -54,15 +56,35 @@ export const retry = async (
   return StoryService.read(caller, id)
 }
 
-/** "I posted it", which someone who posts early may also say. */
-export const confirm = async (caller: Caller, id: string): Promise<StoryView> => {
-  const story = requireState(await StoryService.find(caller.business._id, id), 'scheduled')
+/** A Story that a member can post by hand, also after it has failed for want of a confirmation. */
+const findByHand = async (caller: Caller, id: string): Promise<{ story: StoryRow; channel: ChannelRow }> => {
+  const story = requireState(await StoryService.find(caller.business._id, id), 'scheduled', 'failed')
   const channel = await ChannelService.find(story.business_id, story.channel_id)
   if (!StoryService.isByHand(story, channel)) {
-    throw conflict('wrong_state', 'stories.not_by_hand')
+    throw conflict('wrong_state', story.state === 'failed' ? 'stories.is_failed' : 'stories.not_by_hand')
   }
-  const { sent } = await PostingService.freezeContent(story, channel.connection)
-  await markPosted(story, { sent }, { key: 'stories.posted_by', values: { name: caller.member.name } })
+  return { story, channel }
+}
+
+/** Notes which picture a member has taken to post, since the car may change before they confirm. */
+export const share = async (caller: Caller, id: string): Promise<StoryView> => {
+  const { story, channel } = await findByHand(caller, id)
+  await Story.updateOne({ _id: id }, { shared: await PostingService.freezeContent(story, channel.connection) })
+  return StoryService.read(caller, id)
+}
+
+/** "I posted it". One confirmed early moves to now, and one confirmed after its day is taken to have gone out at its time. */
+export const confirm = async (caller: Caller, id: string): Promise<StoryView> => {
+  const { story, channel } = await findByHand(caller, id)
+  const sent = story.shared ?? (await PostingService.freezeContent(story, channel.connection))
+  const early = story.scheduled_at > now()
+  const late = story.error_code === 'missed'
+  const posted_at = late && !early ? story.scheduled_at : now()
+  await markPosted(
+    story,
+    { sent, posted_mode: 'manual', posted_at, ...(early && { scheduled_at: posted_at, wall_clock: null }) },
+    { key: 'stories.posted_by', values: { name: caller.member.name } },
+  )
   return StoryService.read(caller, id)
 }
 

@@ -1,8 +1,9 @@
 import type { Page, QueryOf, Story as StoryView, storyApi } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
+import { capabilitiesOf } from '@/channels'
 import { type Values, word, type Wording } from '@/lang/i18n'
 import type { ChannelRow } from '@/models/Channel'
-import Publication from '@/models/Publication'
+import Publication, { NEEDS_ATTENTION } from '@/models/Publication'
 import Story, { type StoryRow } from '@/models/Story'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
@@ -48,7 +49,11 @@ const titleOf = ({ design }: StoryRow, car: VehicleRow | null): string | Wording
 
 /** Whether a Story is for a member to post. */
 export const isByHand = (story: StoryRow, channel: ChannelRow): boolean =>
-  story.reminded || channel.connection?.mode === 'manual'
+  story.reminded || capabilitiesOf(channel.connection).byHand
+
+/** How a Story goes out, or went out. Its channel may have changed mode since. */
+const modeOf = (story: StoryRow, channel: ChannelRow): StoryView['channel']['mode'] =>
+  story.posted_mode ?? (story.reminded ? 'manual' : (channel.connection?.mode ?? null))
 
 const presentOne = (
   caller: Caller,
@@ -68,7 +73,8 @@ const presentOne = (
     series_id: row.series_id,
     title: typeof title === 'string' ? title : word(caller, title),
     vehicle: car && VehicleService.summarize(car),
-    channel: ChannelService.summarize(caller, channel),
+    vehicle_deleted: car?.deleted ?? false,
+    channel: { ...ChannelService.summarize(caller, channel), mode: modeOf(row, channel) },
     scheduled_at: row.scheduled_at.toISOString(),
     state: row.state,
     awaiting_confirmation: waiting && isByHand(row, channel) && row.scheduled_at <= now(),
@@ -139,7 +145,7 @@ export const list = async (
 export const countFailures = async (businessId: string): Promise<number> => {
   const [stories, ads] = await Promise.all([
     Story.countDocuments({ business_id: businessId, state: 'failed', dismissed: false }),
-    Publication.countDocuments({ business_id: businessId, state: 'failed' }),
+    Publication.countDocuments({ business_id: businessId, ...NEEDS_ATTENTION }),
   ])
   return stories + ads
 }

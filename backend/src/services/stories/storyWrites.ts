@@ -23,8 +23,8 @@ export const NO_PHOTO: Failure = { error: { key: 'stories.no_photo' }, error_cod
 /** Matches the Stories that can still go out: scheduled, or failed and not dismissed. */
 export const OPEN: QueryFilter<StoryRow> = { state: { $in: ['scheduled', 'failed'] }, dismissed: false }
 
-/** When a Story's job first runs, to have its picture drawn: a crowd of different ones takes longer than their minute. */
-export const readyingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
+/** When a Story's job first runs, to have its picture drawn. Drawing many pictures at the Stories' own time would make them late. */
+export const drawingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
 
 /** The part of an update that adds a line to a Story's history. */
 export const noting = (kind: StoryEvent['kind'], wording: Wording): object => ({
@@ -49,7 +49,7 @@ export const announceAll = async (stories: StoryRow[], state: StoryRow['state'])
 export const findAll = (filter: QueryFilter<StoryRow>): Promise<StoryRow[]> =>
   Story.find(filter, '-history').sort({ scheduled_at: 1, _id: 1 }).lean()
 
-/** Stops Stories, also those in flight. Any whose last attempt is in doubt keeps a job, which asks the provider at once. */
+/** Stops Stories, also those in flight. One with an unconfirmed attempt keeps a job, which asks the provider at once. */
 const stop = async (
   stories: StoryRow[],
   change: Partial<StoryRow> & { state: 'failed' | 'cancelled' },
@@ -58,7 +58,7 @@ const stop = async (
   if (stories.length > 0) {
     const these = { _id: { $in: stories.map(({ _id }) => _id) }, state: { $ne: 'posted' } } as const
     await Story.updateMany(these, {
-      $set: { ...FRESH_START, ...change, run_at: null },
+      $set: { ...FRESH_START, cancelled_by_sale: false, ...change, run_at: null },
       ...RAISE_REVISION,
       ...noting(change.state, wording),
     })
@@ -75,7 +75,11 @@ export const failAll = (stories: StoryRow[], { error, error_code }: Failure): Pr
 export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> =>
   stop(stories, { state: 'cancelled' }, why)
 
-/** Sets Stories going at their times. One in doubt is asked about at once, and not only when its time comes. */
+/** Cancels the Stories of a car that was sold, so that undoing the sale can find them. */
+export const cancelForSale = (stories: StoryRow[]): Promise<void> =>
+  stop(stories, { state: 'cancelled', cancelled_by_sale: true }, { key: 'stories.car_was_sold' })
+
+/** Schedules Stories at their times. One with an unconfirmed attempt is asked about at once, and not only when its time comes. */
 export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (at: Date) => Wording): Promise<void> => {
   if (moves.length > 0) {
     await Story.bulkWrite(
@@ -85,8 +89,9 @@ export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (a
           state: 'scheduled',
           scheduled_at: at,
           wall_clock,
-          run_at: isUnconfirmed(story) ? now() : readyingTime(at),
+          run_at: isUnconfirmed(story) ? now() : drawingTime(at),
           reminded: false,
+          shared: null,
           dismissed: false,
         } as const
         return {
@@ -101,7 +106,7 @@ export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (a
   }
 }
 
-/** Records that a Story is live, whatever has happened to it meanwhile, and gives the state that it had. One write, so that a crowd of them needs no transaction. */
+/** Records that a Story is live, whatever has happened to it meanwhile, and gives the state that it had. It is one write, and needs no transaction. */
 export const markPosted = async (
   story: StoryRow,
   change: Partial<StoryRow>,
@@ -109,10 +114,11 @@ export const markPosted = async (
 ): Promise<StoryRow['state']> => {
   const $set = {
     ...FRESH_START,
+    posted_at: now(),
     ...change,
     state: 'posted',
-    posted_at: now(),
-    sent_through: null,
+    attempt: null,
+    cancelled_by_sale: false,
     dismissed: false,
     run_at: null,
   }
