@@ -80,7 +80,7 @@ const visitsOf = ({
   Stock: [{}],
   Vehicle: [{ params: { id: car }, sheets: ['Mark sold'] }],
   VehicleForm: [{ params: { id: car }, sheets: ['Photo 2', /^Fuel/] }],
-  VehicleSheet: [{ params: { id: car } }],
+  VehiclePdf: [{ params: { id: car } }],
   Stories: [{}, { params: { filter: 'failed' }, sheets: ['New time'] }],
   Story: [{ params: { id: story }, sheets: ['Cancel Story'] }, { params: { id: failedStory } }],
   StoryForm: [{ params: { vehicleId: car }, sheets: ['Enlarge the preview', 'Choose a car'] }],

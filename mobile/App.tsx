@@ -12,8 +12,10 @@ import { navigationTheme, paperTheme } from '@/config/theme'
 import { linking } from '@/navigation/linking'
 import { navigationRef } from '@/navigation/navigate'
 import Navigator from '@/navigation/Navigator'
-import { persistOptions, queryClient } from '@/services/cache'
+import { queryClient } from '@/services/cache'
 import * as SessionService from '@/services/SessionService'
+import { persistOptions } from '@/services/storedCache'
+import { useMessageDrafts } from '@/stores/messageDrafts'
 import { useOutboxStore } from '@/stores/outbox'
 import { useSession } from '@/stores/session'
 import { startCrashReports } from '@/utils/crashReports'
@@ -26,7 +28,8 @@ const documentTitle = { formatter: () => 'Forecourt' }
 const Restored = (): ReactElement | null => {
   const session = useSyncExternalStore(useSession.persist.onFinishHydration, useSession.persist.hasHydrated)
   const outbox = useSyncExternalStore(useOutboxStore.persist.onFinishHydration, useOutboxStore.persist.hasHydrated)
-  const restored = !useIsRestoring() && session && outbox
+  const drafts = useSyncExternalStore(useMessageDrafts.persist.onFinishHydration, useMessageDrafts.persist.hasHydrated)
+  const restored = !useIsRestoring() && session && outbox && drafts
   // Taking in another tab's changes counts as restoring too, and must not unmount the app.
   const [started, setStarted] = useState(false)
   if (restored && !started) {

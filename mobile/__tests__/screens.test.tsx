@@ -33,7 +33,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Stock: [/Toyota Corolla/],
   Vehicle: [/38,400/, { id: ids.vehicle }],
   VehicleForm: [/Mileage/, { id: ids.vehicle }],
-  VehicleSheet: [/One page for the windscreen/, { id: ids.vehicle }],
+  VehiclePdf: [/One page for the windscreen/, { id: ids.vehicle }],
   Home: [/Send the figures/],
   Notifications: [/Ana Example/],
   Leads: [/Ana Example/],

@@ -11,14 +11,15 @@ interface Props {
   /** Currency and distance can no longer change. */
   locked?: boolean
   /** Answers whether the new region was taken, and so whether the sheet may close. */
-  onSave: (region: Region) => Promise<boolean>
+  onSave: (region: Region, edited: Partial<Region>) => Promise<boolean>
 }
 
 const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () => void }): ReactElement => {
-  const [draft, setDraft] = useState(region)
-  const change = (part: Partial<Region>): void => setDraft({ ...draft, ...part })
+  const [edited, setEdited] = useState<Partial<Region>>({})
+  const draft = { ...region, ...edited }
+  const change = (part: Partial<Region>): void => setEdited({ ...edited, ...part })
   const save = async (): Promise<void> => {
-    if (await onSave(draft)) {
+    if (await onSave(draft, edited)) {
       onClose()
     }
   }

@@ -20,41 +20,47 @@ const draw = ({
     action?.onPress()
   }
   return isVisible ? (
-    <Row role="alert" gap="md" style={[styles.toast, type === 'error' && styles.error, !action && styles.passive]}>
-      <Icon name={type === 'error' ? 'alert-circle' : 'check-circle'} color="onAccent" />
-      <Text flex color="onAccent" style={styles.text}>
-        {text1}
-      </Text>
-      {action && (
-        <Touchable onPress={act} style={styles.action}>
-          <Text variant="strong" color="tint">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+    <Row justify="center" style={styles.line}>
+      <Row role="alert" style={[styles.toast, type === 'error' && styles.error, !action && styles.passive]}>
+        <Icon name={type === 'error' ? 'alert-circle' : 'check-circle'} color="onAccent" />
+        <Text flex color="onAccent" style={styles.text}>
+          {text1}
+        </Text>
+        {action && (
+          <Touchable onPress={act} style={styles.action}>
+            <Text variant="strong" color="tint">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   ) : null
 }
 
-/** Shows toasts under the header, clear of the keyboard and of the buttons at the bottom. */
+/** Shows toasts over the header's title, so that they cover none of a screen's content or buttons, nor Back. */
 const ToastHost = (): ReactElement => (
   <TopLayer>
-    <Toast config={{ success: draw, error: draw }} topOffset={useSafeAreaInsets().top + sizes.header + space.sm} />
+    <Toast config={{ success: draw, error: draw }} topOffset={useSafeAreaInsets().top + space.xs} />
   </TopLayer>
 )
 
 const styles = StyleSheet.create({
+  line: { alignSelf: 'stretch', pointerEvents: 'box-none' },
   toast: {
-    width: '92%',
+    marginLeft: sizes.touch + space.sm,
+    marginRight: space.sm,
+    flex: 1,
+    minHeight: sizes.header - 2 * space.xs,
     maxWidth: 480,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radius.md,
     backgroundColor: colors.inverse,
     boxShadow: shadows.raised,
   },
   error: { backgroundColor: colors.error },
   passive: { pointerEvents: 'none' },
-  text: { paddingVertical: space.md },
+  text: { paddingVertical: space.xs },
   action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' },
 })
 

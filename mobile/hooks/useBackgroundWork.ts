@@ -5,6 +5,7 @@ import { openTarget } from '@/navigation/navigate'
 import * as LiveService from '@/services/LiveService'
 import '@/services/outboxKinds'
 import * as OutboxService from '@/services/OutboxService'
+import * as RemovalService from '@/services/RemovalService'
 import * as SessionService from '@/services/SessionService'
 import { isPhotoQueued } from '@/services/vehicleOutbox'
 import { tick } from '@/stores/clock'
@@ -18,11 +19,21 @@ const PULSE = 5000
 
 const pulse = (): void => {
   tick()
-  // While offline, one small read finds out when the server is back.
-  void (onlineManager.isOnline() ? OutboxService.flush() : SessionService.sync())
+  if (onlineManager.isOnline()) {
+    void RemovalService.catchUp()
+    void OutboxService.flush()
+  } else {
+    // One small read finds out when the server is back.
+    void SessionService.sync()
+  }
 }
 
-/** A tap that started the app is heard while the navigator is still mounting. */
+const onConnected = (): void => {
+  RemovalService.markMissed()
+  pulse()
+}
+
+/** The tap that started the app arrives before the navigator has mounted, so it waits one tick. */
 const openWhenReady = (target: NoticeTarget): unknown => setTimeout(() => openTarget(target))
 
 /** All that runs for as long as someone is signed in: live events, the outbox, the clock and reminders. */
@@ -38,9 +49,9 @@ export const useBackgroundWork = (): void => {
       LiveService.connect(),
       onReminderTap(openWhenReady),
       focusManager.subscribe(pulse),
-      onlineManager.subscribe((online) => online && pulse()),
+      onlineManager.subscribe((online) => online && onConnected()),
     ]
-    pulse()
+    onConnected()
     return () => {
       clearInterval(timer)
       stops.forEach((stop) => stop())

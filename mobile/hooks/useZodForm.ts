@@ -1,7 +1,16 @@
 import { inLanguage } from '@forecourt/contract'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { type FieldPath, type FieldValues, get, useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form'
+import { useEffect, useEffectEvent } from 'react'
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  get,
+  useForm,
+  type UseFormProps,
+  type UseFormReturn,
+} from 'react-hook-form'
 import type { z } from 'zod'
 import { ApiError } from '@/services/ApiError'
 import { whileSaving } from '@/stores/saves'
@@ -21,15 +30,27 @@ export type ZodForm<Values extends FieldValues, Parsed = Values> = UseFormReturn
 
 const isSame = (one: unknown, other: unknown): boolean => Object.is(replaceEqualDeep(one, other), one)
 
-/** A form checked by one of the contract's schemas, in the user's language. */
+/**
+ * A form checked by one of the contract's schemas, in the user's language. With `values` it follows a saved record,
+ * except while it holds unsaved typing; call `reset` with the server's answer after a save.
+ */
 export const useZodForm = <Values extends FieldValues, Parsed extends FieldValues>(
   schema: z.ZodType<Parsed, Values>,
-  options?: NoInfer<Omit<UseFormProps<Values, unknown, Parsed>, 'resolver'>>,
+  { values: saved, ...options }: NoInfer<Omit<UseFormProps<Values, unknown, Parsed>, 'resolver'>> = {},
 ): ZodForm<Values, Parsed> => {
   const form = useForm<Values, unknown, Parsed>({
     resolver: zodResolver(schema, inLanguage(currentLanguage())),
+    defaultValues: saved as DefaultValues<Values> | undefined,
     ...options,
   })
+
+  const showSaved = useEffectEvent(() => {
+    if (saved && isSame(form.getValues(), form.formState.defaultValues ?? {})) {
+      form.reset(saved)
+    }
+  })
+  const savedAsText = JSON.stringify(saved)
+  useEffect(() => showSaved(), [savedAsText])
 
   const screenKey = useScreenKey()
 

@@ -36,6 +36,11 @@ export default {
     es: 'Los coches aparecen aquí cuando otros concesionarios de este servidor los comparten.',
   },
   commission: { en: '%{percent}% commission', pt: '%{percent}% de comissão', es: '%{percent}% de comisión' },
+  rateChanged: {
+    en: 'This dealer has just changed the commission. Check it before you ask.',
+    pt: 'Esta loja acabou de mudar a comissão. Confira antes de pedir.',
+    es: 'Este negocio acaba de cambiar la comisión. Revísala antes de solicitar.',
+  },
   atAskingPrice: {
     en: 'You earn %{amount} at the asking price',
     pt: 'Você ganha %{amount} no preço anunciado',

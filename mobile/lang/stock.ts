@@ -128,7 +128,7 @@ export default {
   },
   openSettings: { en: 'Open settings', pt: 'Abrir configurações', es: 'Abrir ajustes' },
 
-  sheet: { en: 'PDF sheet', pt: 'Ficha em PDF', es: 'Ficha en PDF' },
+  pdf: { en: 'PDF sheet', pt: 'Ficha em PDF', es: 'Ficha en PDF' },
   simulate: { en: 'Simulate', pt: 'Simular', es: 'Simular' },
   shareLink: { en: 'Share link', pt: 'Compartilhar link', es: 'Compartir enlace' },
   reserve: { en: 'Reserve', pt: 'Reservar', es: 'Reservar' },
@@ -188,14 +188,14 @@ export default {
   },
   saleRecorded: { en: 'Sale recorded', pt: 'Venda registrada', es: 'Venta registrada' },
 
-  sheetNeedsPhoto: { en: 'A sheet needs a photo', pt: 'A ficha precisa de uma foto', es: 'La ficha necesita una foto' },
+  pdfNeedsPhoto: { en: 'A sheet needs a photo', pt: 'A ficha precisa de uma foto', es: 'La ficha necesita una foto' },
   noPhotos: {
     en: 'Stories and the PDF sheet need a photo.',
     pt: 'Stories e a ficha em PDF precisam de uma foto.',
     es: 'Las Stories y la ficha en PDF necesitan una foto.',
   },
   addPhoto: { en: 'Add a photo', pt: 'Adicionar foto', es: 'Añadir una foto' },
-  sheetHint: {
+  pdfHint: {
     en: 'One page for the windscreen. Its code opens this car on your storefront.',
     pt: 'Uma página para o para-brisa. O código abre este carro na sua vitrine.',
     es: 'Una página para el parabrisas. Su código abre este coche en tu escaparate.',

@@ -32,7 +32,7 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   Stock: { path: 'stock' },
   Vehicle: { path: 'stock/:id' },
   VehicleForm: { path: 'vehicle-form' },
-  VehicleSheet: { path: 'stock/:id/sheet' },
+  VehiclePdf: { path: 'stock/:id/sheet' },
   Stories: { path: 'stories' },
   Story: { path: 'stories/:id' },
   StoryForm: { path: 'story-form' },

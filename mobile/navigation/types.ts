@@ -28,7 +28,7 @@ export type ScreenParams = {
   Stock: undefined
   Vehicle: { id: string }
   VehicleForm: { id?: string; draftId?: string } | undefined
-  VehicleSheet: { id: string }
+  VehiclePdf: { id: string }
   Stories: { date?: string; filter?: 'failed' } | undefined
   Story: { id: string }
   StoryForm: { vehicleId?: string; storyId?: string; likeId?: string; date?: string } | undefined

@@ -4,8 +4,9 @@ import debounce from 'lodash.debounce'
 import ReconnectingWebSocket from 'partysocket/ws'
 import { IS_WEB } from '@/config/env.config'
 import { serverUrl } from '@/stores/session'
-import { type Area, forget, queryClient, refresh } from './cache'
+import { type Area, queryClient, refresh } from './cache'
 import { STALE_AFTER } from './liveAreas'
+import * as RemovalService from './RemovalService'
 import * as SessionService from './SessionService'
 import * as TokenService from './TokenService'
 
@@ -15,7 +16,10 @@ let socket: ReconnectingWebSocket | undefined
 
 let refreshing = false
 
-/** A burst of events costs one read of each area. The next waits for it, or on a slow network each would cancel the last and none would end. */
+/**
+ * Reads each stale area once for a burst of events. A refresh waits for the one before it: on a slow network, each
+ * would otherwise cancel the last and none would finish.
+ */
 const refreshStale = debounce(
   async () => {
     if (refreshing || stale.size === 0) {
@@ -39,7 +43,7 @@ const receive = (event: LiveEvent): void => {
   }
   listeners.forEach((listener) => listener(event))
   if (event.type === 'lead.removed') {
-    void forget(event.data.id)
+    RemovalService.removeLeads([event.data])
   }
   if (event.type === 'member.changed' || event.type === 'business.changed') {
     void SessionService.sync()
@@ -68,7 +72,9 @@ export const connect = (): (() => void) => {
     void SessionService.sync()
   }
   opened.onopen = () => {
-    // Whatever happened while no socket was open went unheard.
+    // The events that were sent while no socket was open are lost.
+    RemovalService.markMissed()
+    void RemovalService.catchUp()
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
     void SessionService.sync()
   }

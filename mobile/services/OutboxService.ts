@@ -18,6 +18,8 @@ interface Handler<Payload, Answer = unknown> {
   send(payload: Payload, entry: { id: string; save: (payload: Payload) => void }): Promise<Answer>
   /** The lead that an entry is about. The entry is dropped when that lead is erased or taken from the member. */
   leadOf?(payload: Payload): string | undefined
+  /** The id of the lead that an entry will create. */
+  newLeadOf?(payload: Payload): string | undefined
   /** Frees what an entry kept on the device, once it is sent or discarded. */
   release?(payload: Payload): unknown
   /** Read again before a sent entry goes, so that the record takes its place with no gap. */
@@ -77,6 +79,10 @@ export const describe = ({ kind, payload }: OutboxEntry): string => handlers.get
 
 /** The lead that an entry is about, if any. */
 export const leadOf = ({ kind, payload }: OutboxEntry): string | undefined => handlers.get(kind)?.leadOf?.(payload)
+
+/** The lead that an entry will create, if any. */
+export const newLeadOf = ({ kind, payload }: OutboxEntry): string | undefined =>
+  handlers.get(kind)?.newLeadOf?.(payload)
 
 const remove = (id: string): void => setEntries((entries) => entries.filter((held) => held.id !== id))
 

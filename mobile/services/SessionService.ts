@@ -5,8 +5,9 @@ import { confirm } from '@/utils/confirm'
 import { clearReminders } from '@/utils/reminders'
 import { readToken } from '@/utils/tokenVault'
 import { call } from './api'
-import { clearCache, queryClient } from './cache'
+import { queryClient } from './cache'
 import * as OutboxService from './OutboxService'
+import { clearCache } from './storedCache'
 import * as TokenService from './TokenService'
 
 /** Reads the member and the business again. Failing is harmless: the next reconnection repeats it. */

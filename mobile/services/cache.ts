@@ -1,10 +1,6 @@
 import { API, type Route } from '@forecourt/contract'
 import { DAY } from '@forecourt/rules'
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { type InfiniteData, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query'
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
-import Constants from 'expo-constants'
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query'
 import type { Answer, Input } from './api'
 import type { ApiError } from './ApiError'
 
@@ -17,10 +13,8 @@ declare module '@tanstack/react-query' {
 /** One of the contract's groups of routes, such as `leadApi`. */
 export type Area = Record<string, Route>
 
-const KEPT_FOR = 14 * DAY
-/** Android cannot read back a stored value of over 2 MB. */
-const MOST_STORED_CHARACTERS = 1_200_000
-const MOST_STORED_PAGES = 4
+/** How long an answer is kept for reading offline. */
+export const KEPT_FOR = 14 * DAY
 
 const areaNames = new Map<Area | Route, string>(
   Object.entries(API).flatMap(([name, area]) => [area, ...Object.values(area)].map((part) => [part, name] as const)),
@@ -64,48 +58,11 @@ export const setCached = <R extends Route>(
   queryClient.setQueryData<Answer<R> | undefined, QueryKey, Answer<R> | undefined>(keyOf(route, input), change)
 }
 
-/** Drops every cached answer that mentions an id. */
-export const forget = (id: string): Promise<void> =>
-  queryClient.resetQueries({ predicate: ({ queryKey, state }) => JSON.stringify([queryKey, state.data]).includes(id) })
-
-const firstPages = ({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> => ({
-  pages: pages.slice(0, MOST_STORED_PAGES),
-  pageParams: pageParams.slice(0, MOST_STORED_PAGES),
-})
-
-/** Keeps the newest answers that fit, each marked as old so that it is read again once shown. */
-const serialize = (client: PersistedClient): string => {
-  let room = MOST_STORED_CHARACTERS
-  const queries = [...client.clientState.queries]
-    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
-    .map(({ state, ...query }) => {
-      const data = query.queryKey[2] === 'pages' ? firstPages(state.data as InfiniteData<unknown>) : state.data
-      return JSON.stringify({
-        ...query,
-        state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
-      })
-    })
-    .filter(({ length }) => {
-      const fits = length < room
-      room -= fits ? length : 0
-      return fits
-    })
-  // Joined by hand, since turning a megabyte into text a second time would drop frames.
-  return `{"buster":${JSON.stringify(client.buster)},"timestamp":${client.timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`
-}
-
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'forecourt.cache', serialize }),
-  maxAge: KEPT_FOR,
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting,
-    shouldDehydrateMutation: () => false,
-  },
-}
-
-/** Empties the cache, in memory and on the device. */
-export const clearCache = async (): Promise<void> => {
-  queryClient.clear()
-  await persistOptions.persister.removeClient()
-}
+/** Drops every cached answer that mentions one of these ids. Those on a screen are read again. */
+export const forget = (...ids: string[]): Promise<void> =>
+  queryClient.resetQueries({
+    predicate: ({ queryKey, state }) => {
+      const text = JSON.stringify([queryKey, state.data])
+      return ids.some((id) => text.includes(id))
+    },
+  })

@@ -23,3 +23,14 @@ export const keepDraft = (key: string, draft: MessageDraft): void => {
     drafts: draft.text ? { ...others, [key]: draft } : others,
   }))
 }
+
+/** Drops a member's draft in a thread. */
+export const dropDraft = (memberId: string, threadId: string): void =>
+  keepDraft(draftKey(memberId, threadId), { text: '' })
+
+/** The threads in which a member has a draft. */
+export const draftedThreads = (memberId: string): string[] => {
+  const prefix = draftKey(memberId, '')
+  const keys = Object.keys(useMessageDrafts.getState().drafts)
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length))
+}

@@ -1,10 +1,11 @@
-import type { Business, Member } from '@forecourt/contract'
+import { type Business, businessSchema, type Member, memberSchema } from '@forecourt/contract'
 import { type Language, LANGUAGES } from '@forecourt/rules'
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { getLocales } from 'expo-localization'
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 import { DEFAULT_SERVER } from '@/config/env.config'
+import { addMissingFields } from '@/utils/olderShapes'
 import { deviceStorage } from './deviceStorage'
 
 interface SessionState {
@@ -16,6 +17,15 @@ interface SessionState {
   expired: boolean
   typedServer: string | null
   chosenLanguage: Language | null
+}
+
+/** An older version's sign-in stays valid. The server's next answer fills in what its member and business lack. */
+const upgraded = (stored: SessionState): SessionState => {
+  if (stored.member && stored.business) {
+    addMissingFields(memberSchema, stored.member)
+    addMissingFields(businessSchema, stored.business)
+  }
+  return stored
 }
 
 /** Who is signed in, and where. It is stored so that the app opens offline; tokens are not part of it. */
@@ -32,6 +42,8 @@ export const useSession = create<SessionState>()(
     {
       name: 'forecourt.session',
       storage: deviceStorage(),
+      version: 2,
+      migrate: (stored) => upgraded(stored as SessionState),
       partialize: (state) => (state.signedIn ? state : { ...state, member: null, business: null }),
     },
   ),

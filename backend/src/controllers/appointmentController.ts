@@ -11,6 +11,9 @@ export const availability: Handler<typeof appointmentApi.availability> = ({ call
 export const saveAvailability: Handler<typeof appointmentApi.saveAvailability> = ({ caller, body }) =>
   AvailabilityService.save(caller, body)
 
+export const changeAvailability: Handler<typeof appointmentApi.changeAvailability> = ({ caller, body }) =>
+  AvailabilityService.change(caller, body)
+
 export const list: Handler<typeof appointmentApi.list> = ({ caller, query }) => AppointmentService.list(caller, query)
 
 export const create: Handler<typeof appointmentApi.create> = ({ caller, body }) =>

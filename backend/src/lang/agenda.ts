@@ -1,6 +1,11 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
+  too_many_openings: {
+    en: 'A week can have at most %{limit} sets of hours. Remove one first.',
+    pt: 'Uma semana pode ter no máximo %{limit} faixas de horário. Remova uma antes.',
+    es: 'Una semana puede tener como máximo %{limit} franjas horarias. Quita una antes.',
+  },
   slot_taken: {
     en: 'Slot taken. Choose another time.',
     pt: 'Horário ocupado. Escolha outro.',

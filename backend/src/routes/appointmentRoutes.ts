@@ -5,6 +5,7 @@ import { endpoint } from './endpoint'
 export default [
   endpoint(appointmentApi.availability, appointmentController.availability),
   endpoint(appointmentApi.saveAvailability, appointmentController.saveAvailability),
+  endpoint(appointmentApi.changeAvailability, appointmentController.changeAvailability),
   endpoint(appointmentApi.list, appointmentController.list),
   endpoint(appointmentApi.create, appointmentController.create),
   endpoint(appointmentApi.change, appointmentController.change),

@@ -28,6 +28,7 @@ const Field = <Typed extends FieldValues, Valid>({
   const {
     field: { ref, ...field },
     fieldState: { error, invalid },
+    formState: { isSubmitting },
   } = useController({ control, name })
   const note = error?.message ?? hint
   return (
@@ -41,6 +42,7 @@ const Field = <Typed extends FieldValues, Valid>({
         id={id}
         inputRef={ref}
         fullWidth
+        readOnly={isSubmitting}
         error={invalid}
         aria-describedby={note && `${id}note`}
         slotProps={{ input: { inputMode: numeric ? 'numeric' : undefined } }}

@@ -11,7 +11,12 @@ import { randomId } from '@/utils/randomId'
 interface DraftForm<Typed extends FieldValues, Valid> extends UseFormReturn<Typed, unknown, Valid> {
   /** Why the last try failed, when no field shows it. */
   failure: string | undefined
-  /** A submit handler, which adds the id by which the server knows a repeat. The draft goes once `send` has worked; a refusal lands beside the field that it names. */
+  /** Forgets the stored text, once the server has it. */
+  dropDraft: () => void
+  /**
+   * Makes the submit handler. It adds the id by which the server recognises a repeat. When `send` fails, the reason
+   * shows beside the field that it names, or else in `failure`.
+   */
   submit: (
     send: (values: Valid & { client_id: string }) => Promise<unknown>,
   ) => (event: BaseSyntheticEvent) => Promise<void>
@@ -39,6 +44,11 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
     [watch, site, draft],
   )
 
+  const dropDraft = (): void => {
+    MemoryService.keep(site, `${draft} id`, null)
+    MemoryService.keep(site, draft, null)
+  }
+
   const submit: DraftForm<Typed, Valid>['submit'] = (send) =>
     form.handleSubmit(async (values) => {
       setFailure(undefined)
@@ -47,9 +57,8 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
       MemoryService.keep(site, `${draft} id`, client_id)
       try {
         await send({ ...values, client_id })
-        MemoryService.keep(site, `${draft} id`, null)
         MemoryService.keep(site, 'visitor', { name: values.name, phone: values.phone })
-        MemoryService.keep(site, draft, null)
+        dropDraft()
       } catch (error) {
         const { fields = {}, message } = error as ApiError
         const shown = Object.entries(fields).filter(([field]) => field in blank)
@@ -59,5 +68,5 @@ export const useDraftForm = <Typed extends FieldValues, Valid extends { name: st
         setFailure(shown.length > 0 ? undefined : message)
       }
     })
-  return { ...form, failure, submit }
+  return { ...form, failure, dropDraft, submit }
 }

@@ -52,15 +52,15 @@ export const usePhotos = (): Photos => {
   const next = photos.find(({ state }) => state === 'waiting')
   useEffect(() => {
     if (next?.file) {
-      const become = (...after: Photo[]): void =>
+      const replaceWith = (...after: Photo[]): void =>
         setPhotos((all) => all.flatMap((photo) => (photo === next ? after : photo)))
       AppraisalService.uploadPhoto(store, next.file).then(
-        (media) => become({ id: next.id, name: next.name, state: 'sent', media }),
+        (media) => replaceWith({ id: next.id, name: next.name, state: 'sent', media }),
         (error: ApiError) => {
           if (error.isPassing) {
-            become({ ...next, state: 'failed' })
+            replaceWith({ ...next, state: 'failed' })
           } else {
-            become()
+            replaceWith()
             setRefusals((earlier) => [...earlier, error.message])
           }
         },
@@ -75,12 +75,10 @@ export const usePhotos = (): Photos => {
 
   const add = (files: File[]): void => {
     const fitting = files.filter((file) => !faultOf(file))
-    const beyond = fitting.splice(count - photos.length).map(({ name }) => name)
-    setRefusals(
-      [...files.map(faultOf), beyond.length > 0 && t(forms.tooMany, { count, files: beyond.join(', ') })].filter(
-        (fault) => fault !== false,
-      ),
-    )
+    const room = count - photos.length
+    const tooMany = fitting.splice(room).map(({ name }) => name)
+    const overLimit = tooMany.length > 0 && t(forms.tooMany, { count, files: tooMany.join(', ') })
+    setRefusals([...files.map(faultOf), overLimit].filter((fault) => fault !== false))
     setPhotos((all) => [
       ...all,
       ...fitting.map((file): Photo => ({ id: randomId(), name: file.name, state: 'waiting', file })),

@@ -76,6 +76,11 @@ export default {
   },
   loading: { en: 'Loading', pt: 'Carregando', es: 'Cargando' },
   retry: { en: 'Try again', pt: 'Tentar de novo', es: 'Reintentar' },
+  unavailable: {
+    en: 'Our site is not answering right now. Try again in a moment.',
+    pt: 'Nosso site não está respondendo agora. Tente de novo em instantes.',
+    es: 'Nuestro sitio no responde ahora. Inténtalo en un momento.',
+  },
   unreachable: {
     en: 'We could not get through. Check your connection and try again.',
     pt: 'Não foi possível conectar. Confira sua conexão e tente de novo.',

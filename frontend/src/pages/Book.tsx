@@ -1,5 +1,5 @@
 import { APPOINTMENT_KIND_NAMES, APPOINTMENT_KINDS, formatInstant } from '@forecourt/rules'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { Controller } from 'react-hook-form'
 import { useParams } from 'react-router'
 import Announcement from '@/components/Announcement'
@@ -12,14 +12,14 @@ import Spinner from '@/components/Spinner'
 import Thanks from '@/components/Thanks'
 import VisitorFields from '@/components/VisitorFields'
 import { useSite } from '@/context/site'
+import { useBooking } from '@/hooks/useBooking'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { useSlots } from '@/hooks/useSlots'
 import { useVehicle } from '@/hooks/useVehicle'
 import forms from '@/lang/forms'
 import pages from '@/lang/pages'
-import { blankBooking, type Booking, bookingForm } from '@/models/BookingForm'
+import { blankBooking, bookingForm } from '@/models/BookingForm'
 import { ApiError } from '@/services/api'
-import * as BookingService from '@/services/BookingService'
 
 /** A request for a visit or a test drive, in one of the dealer's free slots. */
 const Book = (): ReactElement => {
@@ -27,11 +27,11 @@ const Book = (): ReactElement => {
   const { id } = useParams()
   const { car } = useVehicle(id)
   const { slots, error, load } = useSlots()
-  const [booked, setBooked] = useState<Booking>()
-  const { control, submit, failure, formState, getValues, setValue } = useDraftForm('booking', bookingForm, {
+  const { control, submit, dropDraft, failure, formState, getValues, setValue } = useDraftForm('booking', bookingForm, {
     ...blankBooking,
     kind: id ? 'test_drive' : 'visit',
   })
+  const { booked, checking, book } = useBooking(dropDraft)
 
   useEffect(() => {
     if (slots && !slots.includes(getValues('starts_at'))) {
@@ -40,7 +40,7 @@ const Book = (): ReactElement => {
   }, [slots, getValues, setValue])
 
   const send = submit(async (values) => {
-    await BookingService.book(store, { ...values, vehicle_id: car?.id }).catch(async (refusal: ApiError) => {
+    await book({ ...values, vehicle_id: car?.id }).catch(async (refusal: ApiError) => {
       const taken = refusal.code === 'slot_taken'
       if (taken || refusal.fields.starts_at) {
         await load()
@@ -49,13 +49,11 @@ const Book = (): ReactElement => {
         ? new ApiError(refusal.status, refusal.code, refusal.message, { starts_at: t(forms.slotTaken) })
         : refusal
     })
-    setBooked(values)
   })
 
   if (booked) {
-    const [day = '', time = ''] = (['longDay', 'time'] as const).map((style) =>
-      formatInstant(booked.starts_at, style, store.time_zone, locale),
-    )
+    const day = formatInstant(booked.starts_at, 'longDay', store.time_zone, locale)
+    const time = formatInstant(booked.starts_at, 'time', store.time_zone, locale)
     return (
       <Thanks
         title={t(forms.booked)}
@@ -68,12 +66,13 @@ const Book = (): ReactElement => {
   const contact = { to: id ? `/vehicles/${id}/contact` : '/contact', label: t(pages.contact) }
   return (
     <FormPage title={t(forms.bookTitle)} lead={t(forms.bookLead, { city: store.city })} car={car}>
+      {checking && slots && <Spinner />}
       {!slots && (error ? <Problem onRetry={load}>{error}</Problem> : <Spinner />)}
       {slots?.length === 0 && formState.errors.starts_at && <Problem>{formState.errors.starts_at.message}</Problem>}
-      {slots?.length === 0 && (
+      {!checking && slots?.length === 0 && (
         <Announcement icon="calendar" title={t(forms.noSlots)} note={t(forms.noSlotsNote)} action={contact} />
       )}
-      {slots && slots.length > 0 && (
+      {!checking && slots && slots.length > 0 && (
         <Form onSubmit={send} action={t(forms.book)} busy={formState.isSubmitting} failure={failure}>
           <Controller
             control={control}

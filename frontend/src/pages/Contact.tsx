@@ -25,7 +25,8 @@ const Contact = (): ReactElement => {
 
   const send = submit(async (values) => {
     // A link that was cut short must not cost the enquiry.
-    const [vehicle_id, story_id] = [id, MemoryService.recall(site, 'story')].map((value) => anId.safeParse(value).data)
+    const vehicle_id = anId.safeParse(id).data
+    const story_id = anId.safeParse(MemoryService.recall(site, 'story')).data
     await ConversationService.start(site, { ...values, vehicle_id, story_id }, car ? vehicleTitle(car) : '')
     await navigate('/conversation', { replace: true })
   })

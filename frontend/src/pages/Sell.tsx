@@ -20,7 +20,7 @@ import * as AppraisalService from '@/services/AppraisalService'
 /** A visitor's own car, offered for sale or as a trade-in. */
 const Sell = (): ReactElement => {
   const { t, store, locale } = useSite()
-  const album = usePhotos()
+  const picked = usePhotos()
   const [offered, setOffered] = useState<string>()
   const { control, submit, failure, formState } = useDraftForm(
     'offer',
@@ -29,14 +29,14 @@ const Sell = (): ReactElement => {
   )
 
   const send = submit(async (values) => {
-    if (album.photos.some(({ state }) => state !== 'sent')) {
+    if (picked.photos.some(({ state }) => state !== 'sent')) {
       throw new Error(t(forms.photosFailed))
     }
     await AppraisalService.submit(store, {
       ...values,
-      photo_keys: album.photos.flatMap(({ media }) => media?.storage_key ?? []),
+      photo_keys: picked.photos.flatMap(({ media }) => media?.storage_key ?? []),
     })
-    album.clear()
+    picked.clear()
     setOffered(vehicleTitle(values))
   })
 
@@ -48,7 +48,7 @@ const Sell = (): ReactElement => {
     { value: 'sell', label: t(forms.sellIt) },
     { value: 'trade_in', label: t(forms.tradeIn) },
   ]
-  const busy = formState.isSubmitting || album.photos.some(({ state }) => state === 'waiting')
+  const busy = formState.isSubmitting || picked.photos.some(({ state }) => state === 'waiting')
   return (
     <FormPage title={t(pages.sell)} lead={t(forms.sellLead)}>
       <Form onSubmit={send} action={t(forms.askOffer)} busy={busy} failure={failure}>
@@ -63,7 +63,7 @@ const Sell = (): ReactElement => {
           <Field control={control} name="year" label={t(pages.year)} numeric />
           <Field control={control} name="mileage" label={`${t(pages.mileage)} (${store.distance_unit})`} numeric />
         </Box>
-        <PhotoPicker {...album} />
+        <PhotoPicker {...picked} />
         <VisitorFields control={control} />
       </Form>
     </FormPage>

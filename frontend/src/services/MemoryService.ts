@@ -3,7 +3,7 @@ import type { Site } from '@/context/site'
 const MOST_CONVERSATIONS = 10
 
 /** For as long as the tab is open, or until the visitor clears the browser. */
-type Shelf = 'sessionStorage' | 'localStorage'
+type StorageName = 'sessionStorage' | 'localStorage'
 
 export interface KeptConversation {
   token: string
@@ -12,29 +12,29 @@ export interface KeptConversation {
   started_at: string
 }
 
-/** A browser that blocks site data throws at any touch of its storage; what it refused lasts until the page closes. */
-const refused = new Map<string, unknown>()
+/** A browser that blocks site data throws at any touch of its storage; those values are kept here, until the page closes. */
+const unstored = new Map<string, unknown>()
 
 const keyOf = ({ id }: Site, name: string): string => `forecourt ${id} ${name}`
 
 /** What this browser keeps for a site under a name. */
-export const recall = <Value>(site: Site, name: string, shelf: Shelf = 'sessionStorage'): Value | null => {
+export const recall = <Value>(site: Site, name: string, storage: StorageName = 'sessionStorage'): Value | null => {
   const key = keyOf(site, name)
   try {
-    return refused.has(key) ? (refused.get(key) as Value) : JSON.parse(window[shelf].getItem(key) ?? 'null')
+    return unstored.has(key) ? (unstored.get(key) as Value) : JSON.parse(window[storage].getItem(key) ?? 'null')
   } catch {
     return null
   }
 }
 
 /** Keeps a value for a site; null forgets it. */
-export const keep = (site: Site, name: string, value: unknown, shelf: Shelf = 'sessionStorage'): void => {
+export const keep = (site: Site, name: string, value: unknown, storage: StorageName = 'sessionStorage'): void => {
   const key = keyOf(site, name)
   try {
-    window[shelf].setItem(key, JSON.stringify(value))
-    refused.delete(key)
+    window[storage].setItem(key, JSON.stringify(value))
+    unstored.delete(key)
   } catch {
-    refused.set(key, value)
+    unstored.set(key, value)
   }
 }
 

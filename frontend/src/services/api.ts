@@ -36,11 +36,13 @@ export const call = async <R extends Route>(
   { id = '', query, body, token }: Input<R> = {},
 ): Promise<ResponseOf<R>> => {
   const path = route.path.replace('{slug}', store.slug).replace('{id}', encodeURIComponent(id))
-  const search = String(
-    new URLSearchParams(Object.entries(query ?? {}).flatMap(([name, value]) => (value ? [[name, String(value)]] : []))),
-  )
+  const given = Object.entries(query ?? {}).filter(([, value]) => value)
+  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString()
   const isUpload = body instanceof FormData
-  const { ok, status, answer } = await fetch(search ? `${path}?${search}` : path, {
+  const unreachable = (): never => {
+    throw new ApiError(0, 'unreachable', word(store.language, pages.unreachable))
+  }
+  const response = await fetch(search ? `${path}?${search}` : path, {
     method: route.method,
     headers: {
       'Accept-Language': store.language,
@@ -49,14 +51,14 @@ export const call = async <R extends Route>(
     },
     body: isUpload ? body : JSON.stringify(body),
     signal: AbortSignal.timeout(isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
-  })
-    .then(async (response) => ({ ok: response.ok, status: response.status, answer: await response.json() }))
-    .catch(() => {
-      throw new ApiError(0, 'unreachable', word(store.language, pages.unreachable))
-    })
-  if (!ok) {
-    const { code, message, fields } = (answer as ErrorBody).error
-    throw new ApiError(status, code, message, fields)
+  }).catch(unreachable)
+  const answer = await response.json().catch(response.ok ? unreachable : () => null)
+  if (response.ok) {
+    return answer
   }
-  return answer
+  // A proxy answers with a page of its own while the server is down.
+  const refusal = (answer as Partial<ErrorBody> | null)?.error
+  throw refusal
+    ? new ApiError(response.status, refusal.code, refusal.message, refusal.fields)
+    : new ApiError(response.status, 'unavailable', word(store.language, pages.unavailable))
 }

@@ -56,7 +56,8 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
       ),
   })
 
-  const moveTo = (next: AppointmentState) => () => change.mutate({ params: { id }, body: { state: next } })
+  const moveTo = (next: AppointmentState) => () =>
+    change.mutate({ params: { id }, body: { state: next, expected_state: state } })
   const can = (next: AppointmentState): boolean => APPOINTMENT_MOVES[state].includes(next)
   const holds = HOLDING_STATES.includes(state)
   const name = lead?.name ?? t('agenda.colleagues')

@@ -29,7 +29,7 @@ const Booking = ({ lead }: { lead: Lead }): ReactElement => {
     lead.vehicles.find(({ status }) => status !== 'sold'),
   )
   const [picking, setPicking] = useState(false)
-  const create = useWrite(appointmentApi.create, { refreshes: [reportApi], onError: () => true })
+  const create = useWrite(appointmentApi.create, { once: true, refreshes: [reportApi], onError: () => true })
   const save = form.submit(async ({ kind, ...when }) => {
     const booked = await create.mutateAsync({
       body: { lead_id: lead.id, kind, vehicle_id: car?.id, starts_at: instantAt(when, format.zone).toISOString() },

@@ -1,5 +1,5 @@
 import { appointmentApi } from '@forecourt/contract'
-import { BOOKING_WINDOW, weekdayOf } from '@forecourt/rules'
+import { BOOKING_WINDOW, type Opening, weekdayOf } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ListRow, QueryView, Screen, Section, SwitchField, Text } from '@/components/kit'
 import { sizes } from '@/config/theme'
@@ -17,7 +17,7 @@ const Availability = (): ReactElement => {
   const business = useBusiness()
   const isOwner = useIsOwner()
   const hours = useRead(appointmentApi.availability)
-  const [editing, setEditing] = useState<{ place?: number }>()
+  const [editing, setEditing] = useState<{ opening?: Opening }>()
   const change = useBusinessChange()
   const notices = { ...business, ...(change.isPending && change.variables.body) }
 
@@ -46,7 +46,7 @@ const Availability = (): ReactElement => {
                             }
                             title={`${format.time(start_time)}–${format.time(end_time)}`}
                             subtitle={t('agenda.slotsOf', { count: slot_minutes })}
-                            onPress={isOwner ? () => setEditing({ place }) : undefined}
+                            onPress={isOwner ? () => setEditing({ opening: items[place] }) : undefined}
                           />
                         ),
                     ),
@@ -61,7 +61,9 @@ const Availability = (): ReactElement => {
                   onPress={() => setEditing({})}
                 />
               )}
-              {editing && <OpeningSheet openings={items} place={editing.place} onClose={() => setEditing(undefined)} />}
+              {editing && (
+                <OpeningSheet openings={items} edited={editing.opening} onClose={() => setEditing(undefined)} />
+              )}
             </>
           )}
         </QueryView>

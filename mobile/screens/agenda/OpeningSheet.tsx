@@ -13,35 +13,34 @@ const USUAL: Opening = { weekday: 1, start_time: '09:00', end_time: '18:00', slo
 
 interface Props {
   openings: Opening[]
-  /** The index of the opening to change. Without it, the sheet adds hours. */
-  place?: number
+  /** The opening to change. Without it, the sheet adds hours. */
+  edited?: Opening
   onClose: () => void
 }
 
 /** Adds hours on some weekdays, or changes one opening. Mount it only while it is open. */
-const OpeningSheet = ({ openings, place, onClose }: Props): ReactElement => {
+const OpeningSheet = ({ openings, edited, onClose }: Props): ReactElement => {
   const format = useFormat()
-  const edited = place === undefined ? undefined : openings[place]
   const form = useZodForm(openingSchema, { defaultValues: edited ?? USUAL })
   const [days, setDays] = useState(
     edited ? [edited.weekday] : [1, 2, 3, 4, 5].filter((day) => !openings.some(({ weekday }) => weekday === day)),
   )
-  const write = useWrite(appointmentApi.saveAvailability, {
+  const write = useWrite(appointmentApi.changeAvailability, {
     success: t('common.saved'),
     onSuccess: onClose,
     onError: () => true,
   })
-  const others = openings.filter((opening) => opening !== edited)
+  const replaced = edited ? [edited] : []
   const save = form.submit((hours) =>
-    write.mutateAsync({ body: { items: [...others, ...days.map((weekday) => ({ ...hours, weekday }))] } }),
+    write.mutateAsync({ body: { remove: replaced, add: days.map((weekday) => ({ ...hours, weekday })) } }),
   )
-  const replace = useWrite(appointmentApi.saveAvailability)
+  const change = useWrite(appointmentApi.changeAvailability)
   const remove = async (): Promise<void> => {
-    await replace.mutateAsync({ body: { items: others } })
+    await change.mutateAsync({ body: { remove: replaced } })
     onClose()
     toast(t('agenda.hoursRemoved'), {
       label: t('common.undo'),
-      onPress: () => replace.mutate({ body: { items: openings } }),
+      onPress: () => change.mutate({ body: { add: replaced } }),
     })
   }
   const toggle = (day: number): void =>

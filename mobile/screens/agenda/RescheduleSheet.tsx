@@ -37,6 +37,7 @@ const RescheduleSheet = ({
     <Sheet
       visible
       onClose={onClose}
+      unsaved={form.formState.isDirty}
       title={t('agenda.reschedule')}
       footer={<Button label={t('common.save')} onPress={save} />}
     >

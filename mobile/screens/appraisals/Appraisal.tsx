@@ -36,7 +36,11 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
   const form = useZodForm(offerSchema, { values: { offered_cents } })
   const { isDirty, errors } = form.formState
   useLeaveGuard(isDirty)
-  const offer = useWrite(appraisalApi.change, { success: t('common.saved'), onError: () => true })
+  const offer = useWrite(appraisalApi.change, {
+    success: t('common.saved'),
+    onSuccess: (saved) => form.reset({ offered_cents: saved.offered_cents }),
+    onError: () => true,
+  })
   const move = useWrite(appraisalApi.change)
   const business = useBusiness()
   const [telling, setTelling] = useState(false)
@@ -114,7 +118,7 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
         label={t('appraisals.state')}
         options={states}
         value={state}
-        onChange={(next) => move.mutate({ params: { id }, body: { state: next } })}
+        onChange={(next) => move.mutate({ params: { id }, body: { state: next, expected_state: state } })}
       />
     </>
   )

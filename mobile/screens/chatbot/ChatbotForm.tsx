@@ -6,7 +6,7 @@ import {
   MOST_CHATBOT_QUESTIONS,
 } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import {
   Banner,
   Button,
@@ -33,17 +33,19 @@ const ChatbotForm = ({ saved }: { saved: Chatbot }): ReactElement => {
   const disabled = !useIsOwner()
   const members = useMembers()
   const messaging = useRead(channelApi.list).data?.items.find(({ kind }) => kind === 'messaging')
-  const untouched = !saved.enabled && !saved.greeting && saved.questions.length === 0
+  const [suggested] = useState(!saved.enabled && !saved.greeting && saved.questions.length === 0)
   const form = useZodForm(chatbotSettingsSchema, {
-    defaultValues: untouched ? { ...saved, questions: [t('chatbot.whichCar'), t('chatbot.whatBudget')] } : saved,
+    defaultValues: suggested ? { ...saved, questions: [t('chatbot.whichCar'), t('chatbot.whatBudget')] } : saved,
   })
   const { control } = form
   const allowLeaving = useLeaveGuard(form.formState.isDirty)
-  const write = useWrite(chatbotApi.save, { success: t('common.saved') })
+  const write = useWrite(chatbotApi.change, { success: t('common.saved') })
   const questions = form.watch('questions')
   const setQuestions = (next: string[]): void =>
     form.setValue('questions', next, { shouldDirty: true, shouldValidate: form.formState.isSubmitted })
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (all, edited) => {
+    // The suggested questions are not on the server yet, edited or not.
+    const body = suggested ? { questions: all.questions, ...edited } : edited
     await write.mutateAsync({ body })
     allowLeaving()
     navigation.popTo('Integrations')

@@ -14,7 +14,8 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
   const [winning, setWinning] = useState(false)
   const change = useWrite(partnershipApi.change)
   const partner = deal.partner_name
-  const send = (body: BodyInput<typeof partnershipApi.change>): void => change.mutate({ params: { id: deal.id }, body })
+  const send = (body: BodyInput<typeof partnershipApi.change>): void =>
+    change.mutate({ params: { id: deal.id }, body: { ...body, expected_state: deal.state } })
   const end = async (state: 'rejected' | 'closed_lost', step: 'reject' | 'lose'): Promise<void> => {
     if (
       await confirm({

@@ -29,7 +29,7 @@ const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
   const form = useZodForm(partnerTermsSchema, { values: terms.data })
   const { isDirty } = form.formState
   useLeaveGuard(isDirty)
-  const write = useWrite(partnershipApi.saveTerms, {
+  const write = useWrite(partnershipApi.changeTerms, {
     success: t('common.saved'),
     onSuccess: (saved) => form.reset(saved),
     onError: () => true,
@@ -64,7 +64,10 @@ const MyTerms = ({ visible }: { visible: boolean }): ReactElement | null => {
             <TextField {...field} name="notes" multiline optional label={t('partnerships.notes')} />
             <FormError control={form.control} />
             {isOwner && (
-              <Button label={t('common.save')} onPress={form.submit((body) => write.mutateAsync({ body }))} />
+              <Button
+                label={t('common.save')}
+                onPress={form.submit((_all, edited) => write.mutateAsync({ body: edited }))}
+              />
             )}
           </>
         )}

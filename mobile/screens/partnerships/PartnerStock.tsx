@@ -13,6 +13,7 @@ const PartnerStock = (): ReactElement => {
   const [q, setQ] = useState('')
   const [wanted, setWanted] = useState<PartnerVehicle>()
   const cars = usePages(partnershipApi.stock, { query: { q } }, { keepPrevious: true })
+  const reviewed = cars.items.find(({ id }) => id === wanted?.id) ?? wanted
   const open = (car: PartnerVehicle): void =>
     car.partnership_id ? navigation.navigate('Partnership', { id: car.partnership_id }) : setWanted(car)
 
@@ -33,7 +34,7 @@ const PartnerStock = (): ReactElement => {
             : { icon: 'car-multiple', title: t('partnerships.noStock'), message: t('partnerships.noStockHint') }
         }
       />
-      {wanted && <RequestSheet car={wanted} onClose={() => setWanted(undefined)} />}
+      {reviewed && <RequestSheet car={reviewed} onClose={() => setWanted(undefined)} />}
     </>
   )
 }

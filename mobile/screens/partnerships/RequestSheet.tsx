@@ -17,7 +17,9 @@ const RequestSheet = ({ car, onClose }: { car: PartnerVehicle; onClose: () => vo
   const { locale } = useFormat()
   const [lead, setLead] = useState<Lead>()
   const [picking, setPicking] = useState(false)
+  const [firstRate] = useState(car.commission_pct)
   const request = useWrite(partnershipApi.request, {
+    once: true,
     success: t('partnerships.sent'),
     onError: () => true,
     onSuccess: ({ id }) => {
@@ -37,11 +39,16 @@ const RequestSheet = ({ car, onClose }: { car: PartnerVehicle; onClose: () => vo
           <Button
             label={t('partnerships.request')}
             loading={request.isPending}
-            onPress={() => request.mutate({ body: { vehicle_id: car.id, lead_id: lead?.id } })}
+            onPress={() =>
+              request.mutate({
+                body: { vehicle_id: car.id, lead_id: lead?.id, expected_commission_pct: car.commission_pct },
+              })
+            }
           />
         }
       >
         <PartnerCar car={car} />
+        {car.commission_pct !== firstRate && <Banner tone="warning" message={t('partnerships.rateChanged')} />}
         <Banner tone="success" icon="cash" title={t('partnerships.atAskingPrice', { amount })} message={car.notes} />
         <Button
           small

@@ -16,7 +16,7 @@ const WinSheet = ({ deal, onClose }: { deal: Partnership; onClose: () => void })
   const form = useZodForm(schema, { defaultValues: { sale_price_cents: deal.vehicle.price_cents } })
   const close = useWrite(partnershipApi.change, { refreshes: [vehicleApi], onSuccess: onClose, onError: () => true })
   const sell = form.submit((sale) =>
-    close.mutateAsync({ params: { id: deal.id }, body: { state: 'closed_won', ...sale } }),
+    close.mutateAsync({ params: { id: deal.id }, body: { state: 'closed_won', expected_state: 'accepted', ...sale } }),
   )
   const typed = price.safeParse(form.watch('sale_price_cents')).data
   const owed =

@@ -16,10 +16,10 @@ const BusinessSettings = (): ReactElement => {
   const change = useBusinessChange()
   const [choosing, setChoosing] = useState(false)
 
-  const saveRegion = async (body: Region): Promise<boolean> => {
-    const city = cityOf(body.time_zone)
+  const saveRegion = async (region: Region, body: Partial<Region>): Promise<boolean> => {
+    const city = cityOf(region.time_zone)
     const agreed =
-      body.time_zone === time_zone ||
+      region.time_zone === time_zone ||
       (await confirm({
         title: t('settings.zoneTitle', { city }),
         message: t('settings.zoneMessage', { city }),

@@ -14,10 +14,10 @@ const InviteSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const { control, submit, watch, setValue, formState } = useZodForm(newInviteSchema, {
     defaultValues: { email: '', role: 'seller' },
   })
-  const invite = useWrite(teamApi.invite)
+  const invite = useWrite(teamApi.invite, { once: true })
   const send = submit(async (body) => {
-    await invite.mutateAsync({ body })
-    toast(mail_is_sent ? t('settings.invited', { email: body.email }) : t('settings.invitedNoMail'))
+    const { email } = await invite.mutateAsync({ body })
+    toast(mail_is_sent ? t('settings.invited', { email }) : t('settings.invitedNoMail'))
     onClose()
   })
   return (

@@ -46,8 +46,8 @@ const Removal = ({ member, onClose }: Props): ReactElement => {
 /** An owner's controls over one member: role, see all, remove. */
 const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   const isMe = useMember().id === member.id
-  const [role, setRole] = useState(member.role)
-  const [seeAll, setSeeAll] = useState(member.see_all)
+  const [edited, setEdited] = useState<Partial<Pick<Member, 'role' | 'see_all'>>>({})
+  const { role, see_all: seeAll } = { ...member, ...edited }
   const [removing, setRemoving] = useState(false)
   const change = useWrite(teamApi.change, {
     success: t('common.saved'),
@@ -67,7 +67,7 @@ const MemberSheet = ({ member, onClose }: Props): ReactElement => {
         danger: true,
       }))
     ) {
-      change.mutate({ params: { id: member.id }, body: { role, see_all: seeAll } })
+      change.mutate({ params: { id: member.id }, body: edited })
     }
   }
 
@@ -83,9 +83,14 @@ const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   )
   return (
     <Sheet visible title={member.name} unsaved={changed} onClose={onClose} footer={buttons}>
-      <RoleField value={role} onChange={setRole} />
+      <RoleField value={role} onChange={(chosen) => setEdited({ ...edited, role: chosen })} />
       {role === 'seller' && (
-        <SwitchField label={t('settings.seeAll')} hint={t('settings.seeAllHint')} value={seeAll} onChange={setSeeAll} />
+        <SwitchField
+          label={t('settings.seeAll')}
+          hint={t('settings.seeAllHint')}
+          value={seeAll}
+          onChange={(see_all) => setEdited({ ...edited, see_all })}
+        />
       )}
     </Sheet>
   )

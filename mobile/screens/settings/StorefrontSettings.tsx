@@ -20,13 +20,17 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
   const isOwner = useIsOwner()
   const { name, city, slug, phone, address, about, color, logo_key } = business
   const { control, submit, watch, setValue, reset, formState } = useZodForm(schema, {
-    defaultValues: { name, city, slug, phone, address, about, color, logo_key },
+    values: { name, city, slug, phone, address, about, color, logo_key },
   })
   useLeaveGuard(formState.isDirty)
   const [newLogo, setNewLogo] = useState<Media | null>()
   const change = useBusinessChange()
 
-  const save = submit(async (body) => reset(schema.parse(await change.mutateAsync({ body }))))
+  const save = submit(async (_all, edited) => {
+    const saved = await change.mutateAsync({ body: edited })
+    reset(schema.parse(saved))
+    setNewLogo(undefined)
+  })
   const setLogo = (logo: Media | null): void => {
     setNewLogo(logo)
     setValue('logo_key', logo?.storage_key ?? null, { shouldDirty: true })

@@ -57,8 +57,8 @@ const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: 
         <Button
           {...plain}
           icon="file-document-outline"
-          label={t('stock.sheet')}
-          onPress={() => navigation.navigate('VehicleSheet', { id })}
+          label={t('stock.pdf')}
+          onPress={() => navigation.navigate('VehiclePdf', { id })}
         />
       </Row>
       <Row align="stretch">

@@ -25,7 +25,11 @@ export const openingSchema = z
     ),
   )
 
-export const availabilitySchema = z.object({ items: z.array(openingSchema).max(50) })
+export const MOST_OPENINGS = 50
+
+const openings = z.array(openingSchema).max(MOST_OPENINGS)
+
+export const availabilitySchema = z.object({ items: openings })
 export type Availability = z.output<typeof availabilitySchema>
 
 export const appointmentSchema = z.object({
@@ -62,6 +66,14 @@ export const appointmentApi = {
     summary: 'Set the weekly hours',
     access: 'owner',
     body: availabilitySchema,
+    response: availabilitySchema,
+  }),
+  changeAvailability: route({
+    method: 'patch',
+    path: '/availability',
+    summary: 'Remove and add some weekly hours; the others stay',
+    access: 'owner',
+    body: z.object({ remove: openings.default([]), add: openings.default([]) }),
     response: availabilitySchema,
   }),
   list: route({

@@ -26,6 +26,8 @@ export const notificationSchema = z.object({
   body: z.string(),
   read: z.boolean(),
   target: noticeTargetSchema,
+  /** The lead that it names, so that a device can drop it with that lead. */
+  lead_id: id.nullable(),
   created_at: instant,
 })
 export type Notification = z.output<typeof notificationSchema>

@@ -1,4 +1,10 @@
-import type { Availability as AvailabilityView } from '@forecourt/contract'
+import { isDeepStrictEqual } from 'node:util'
+import {
+  type appointmentApi,
+  type Availability as AvailabilityView,
+  type BodyOf,
+  MOST_OPENINGS,
+} from '@forecourt/contract'
 import {
   after,
   BOOKING_WINDOW,
@@ -19,7 +25,7 @@ import type { BusinessRow } from '@/models/Business'
 import { createCache } from '@/realtime/cache'
 import { emit } from '@/realtime/events'
 import type { Caller } from '@/services/core/scope'
-import { conflict } from '@/utils/AppError'
+import { conflict, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 
 /** The window's last instant can fall a day later still, when the clocks go forward in between. */
@@ -42,6 +48,20 @@ export const save = async ({ business: { _id } }: Caller, { items }: Availabilit
   await Availability.updateOne({ _id }, { openings }, { upsert: true })
   await emit(_id, 'appointment.changed', { id: _id })
   return { items: openings }
+}
+
+/** Removes and adds some hours, so that those which a colleague set meanwhile stay. */
+export const change = async (
+  caller: Caller,
+  { remove, add }: BodyOf<typeof appointmentApi.changeAvailability>,
+): Promise<AvailabilityView> => {
+  const { items } = await read(caller)
+  const kept = items.filter((held) => !remove.some((opening) => isDeepStrictEqual(opening, held)))
+  const hours = [...kept, ...add]
+  if (hours.length > MOST_OPENINGS) {
+    throw invalid('add', 'agenda.too_many_openings', { limit: MOST_OPENINGS })
+  }
+  return save(caller, { items: hours })
 }
 
 const holding = (businessId: string, from: Date, to: Date): Promise<(Slot & { _id: string })[]> =>

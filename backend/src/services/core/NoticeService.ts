@@ -49,12 +49,13 @@ export const list = async (caller: Caller, query: PageQuery): Promise<ResponseOf
     pageOf(Notification, { filter: inboxOf(caller), by: 'created_at', order: 'descending' }, query),
     countUnread(caller),
   ])
-  const items = rows.map(({ _id, kind, wording, read, target, created_at }) => ({
+  const items = rows.map(({ _id, kind, wording, read, target, lead_id, created_at }) => ({
     id: _id,
     kind,
     body: word(caller, wording),
     read,
     target,
+    lead_id,
     created_at: created_at.toISOString(),
   }))
   return { items, next_cursor, unread }

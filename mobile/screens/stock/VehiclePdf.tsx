@@ -14,25 +14,25 @@ import { confirmLinkReach } from '@/utils/links'
 import { printHtml, sharePdf } from '@/utils/print'
 import { PAGE_HEIGHT } from '@/utils/printedPage'
 import QrPicture from './QrPicture'
-import { sheetHtml } from './sheetHtml'
+import { vehiclePdfHtml } from './vehiclePdfHtml'
 
 /** A car's PDF sheet: the page itself, to print or share. */
-const VehicleSheet = ({
+const VehiclePdf = ({
   navigation,
   route: {
     params: { id },
   },
-}: ScreenProps<'VehicleSheet'>): ReactElement => {
+}: ScreenProps<'VehiclePdf'>): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
   const business = useBusiness()
   const format = useFormat()
   const [qrPicture, setQrPicture] = useState<string>()
 
   const output = (send: (html: string, name: string) => Promise<void>) => async (): Promise<void> => {
-    // Read again, so that no sheet goes out with an old price, or without its photo for want of a connection.
+    // Read again, so that no PDF goes out with an old price, or without its photo for want of a connection.
     const { data: vehicle } = await query.refetch({ throwOnError: true })
     if (vehicle?.photos[0] && (await confirmLinkReach())) {
-      await send(sheetHtml(vehicle, business, format, qrPicture), vehicleTitle(vehicle))
+      await send(vehiclePdfHtml(vehicle, business, format, qrPicture), vehicleTitle(vehicle))
     }
   }
   const footer = query.data?.photos[0] && qrPicture && (
@@ -49,20 +49,20 @@ const VehicleSheet = ({
   )
 
   return (
-    <Screen title={t('stock.sheet')} width="form" footer={footer}>
+    <Screen title={t('stock.pdf')} width="form" footer={footer}>
       <QueryView query={query}>
         {(vehicle) =>
           vehicle.photos[0] ? (
             <>
               <Text variant="caption" center>
-                {t('stock.sheetHint')}
+                {t('stock.pdfHint')}
               </Text>
               <View style={styles.paper}>
                 <QrPicture link={vehicle.storefront_url} onDrawn={setQrPicture} />
                 <View style={styles.page}>
                   <WebPage
-                    source={{ html: sheetHtml(vehicle, business, format, qrPicture) }}
-                    title={t('stock.sheet')}
+                    source={{ html: vehiclePdfHtml(vehicle, business, format, qrPicture) }}
+                    title={t('stock.pdf')}
                   />
                 </View>
               </View>
@@ -70,7 +70,7 @@ const VehicleSheet = ({
           ) : (
             <EmptyState
               icon="camera-outline"
-              title={t('stock.sheetNeedsPhoto')}
+              title={t('stock.pdfNeedsPhoto')}
               action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id }) }}
             />
           )
@@ -93,4 +93,4 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.card },
 })
 
-export default VehicleSheet
+export default VehiclePdf

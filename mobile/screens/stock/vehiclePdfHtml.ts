@@ -23,8 +23,8 @@ const style = (titleLength: number, priceLength: number): string => `
   footer b { font-size: 2.6vw }
   footer img { width: 21vw; height: 21vw; margin-top: .5vw; image-rendering: pixelated }`
 
-/** A car's windscreen sheet. */
-export const sheetHtml = (vehicle: Vehicle, business: Business, format: Format, qrPicture?: string): string => {
+/** A car's one-page PDF, for its windscreen. */
+export const vehiclePdfHtml = (vehicle: Vehicle, business: Business, format: Format, qrPicture?: string): string => {
   const { price_cents, previous_price_cents } = vehicle
   const title = vehicleTitle(vehicle)
   const price = format.money(price_cents)
