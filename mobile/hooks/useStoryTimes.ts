@@ -60,7 +60,7 @@ export const useStoryTimes = ({ vehicleId, channelId, story, day }: Subject): St
   const from = day && day > today ? day : today
   const week = useStoriesBetween(from, 7, onChannel)
   const usual = useMemo(
-    () => freeStoryTimes({ from, times, zone, now }, week.items.map(timeOf)).slice(0, 3),
+    () => freeStoryTimes({ from, days: 7, times, quietDays: [], zone, now }, week.items.map(timeOf)).slice(0, 3),
     [from, times, zone, now, week.items],
   )
   const earliest = earliestStoryTime(now)
@@ -78,7 +78,7 @@ export const useStoryTimes = ({ vehicleId, channelId, story, day }: Subject): St
     }
     const at = instantAt({ date, time }, zone)
     const fault = unmoved ? null : storyTimeFault(at, now)
-    return { instants: fault ? [] : [at], wallClocks: fault ? [] : [{ date, time }], leftOut: 0, fault }
+    return { instants: fault ? [] : [at], wallClocks: fault ? [] : [{ date, time }], leftOut: 0, onQuietDays: 0, fault }
   }, [repeat, date, time, unmoved, zone, now])
 
   // A day's margin on each side catches a neighbour across midnight.

@@ -149,6 +149,11 @@ export default {
     pt: 'Escolha um horário e um dia da semana que caia entre estas datas.',
     es: 'Elige una hora y un día de la semana que caiga entre estas fechas.',
   },
+  all_quiet: {
+    en: 'Every one of those dates is a quiet day.',
+    pt: 'Todas essas datas são dias de pausa.',
+    es: 'Todas esas fechas son días de pausa.',
+  },
   useTime: { en: 'Use %{time}', pt: 'Usar %{time}', es: 'Usar %{time}' },
   twin: {
     en: 'This car already has a Story on this channel at that time: %{when}.',

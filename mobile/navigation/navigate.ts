@@ -56,11 +56,12 @@ export const openSection = (screen: ScreenName): void => {
   }
 }
 
-const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string) => [ScreenName, object?]> = {
+const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string, date?: string) => [ScreenName, object?]> = {
   lead: (id) => (id ? ['Lead', { id }] : ['Leads']),
   conversation: (id) => (id ? ['Conversation', { leadId: id }] : ['Leads']),
   story: (id) => (id ? ['Story', { id }] : ['Stories']),
   failed_stories: () => ['Stories', { filter: 'failed' }],
+  fill_week: (_id, date) => ['FillWeek', { date }],
   publications: () => ['Publications'],
   integrations: () => ['Integrations'],
   agenda: () => ['Agenda'],
@@ -70,7 +71,7 @@ const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string) => [ScreenName,
 }
 
 /** Opens what a notice or a reminder is about. */
-export const openTarget = ({ screen, id }: NoticeTarget): void => {
-  const [name, params] = DESTINATIONS[screen](id)
+export const openTarget = ({ screen, id, date }: NoticeTarget): void => {
+  const [name, params] = DESTINATIONS[screen](id, date)
   return isTab(name) ? openTab(name, params ?? {}) : navigationRef.dispatch(StackActions.push(name, params))
 }

@@ -29,10 +29,10 @@ export type ScreenParams = {
   Vehicle: { id: string }
   VehicleForm: { id?: string; draftId?: string } | undefined
   VehiclePdf: { id: string }
-  Stories: { date?: string; filter?: 'failed' } | undefined
+  Stories: { date?: string; filter?: 'failed'; view?: 'month' | 'results' } | undefined
   Story: { id: string }
-  StoryForm: { vehicleId?: string; storyId?: string; likeId?: string; date?: string } | undefined
-  FillWeek: undefined
+  StoryForm: { vehicleId?: string; storyId?: string; likeId?: string; date?: string; ownPicture?: boolean } | undefined
+  FillWeek: { date?: string; days?: number } | undefined
   Integrations: undefined
   Publications: { state?: Publication['state'] } | undefined
   Publish: { vehicleId: string }

@@ -1,8 +1,10 @@
 import type { storyApi } from '@forecourt/contract'
 import * as ArtworkService from '@/services/stories/ArtworkService'
 import * as StoryActionService from '@/services/stories/StoryActionService'
+import * as QuietDayService from '@/services/stories/QuietDayService'
 import * as RestoreService from '@/services/stories/RestoreService'
 import * as ScheduleService from '@/services/stories/ScheduleService'
+import * as StoryEditService from '@/services/stories/StoryEditService'
 import * as StoryService from '@/services/stories/StoryService'
 import * as WeekService from '@/services/stories/WeekService'
 import type { Handler } from './handler'
@@ -16,7 +18,16 @@ export const preview: Handler<typeof storyApi.preview> = ({ caller, body }) => A
 export const artwork: Handler<typeof storyApi.artwork> = ({ params, query }) =>
   ArtworkService.serve(params.key, query.size)
 
-export const suggest: Handler<typeof storyApi.suggest> = ({ caller, query }) => WeekService.suggest(caller, query)
+export const suggest: Handler<typeof storyApi.suggest> = ({ caller, query }) =>
+  WeekService.suggest(caller.business, query)
+
+export const quietDays: Handler<typeof storyApi.quietDays> = async ({ caller }) => ({
+  dates: await QuietDayService.datesOf(caller.business._id),
+})
+
+export const setQuietDay: Handler<typeof storyApi.setQuietDay> = async ({ caller, body }) => ({
+  dates: await QuietDayService.set(caller, body),
+})
 
 export const create: Handler<typeof storyApi.create> = ({ caller, body }) => ScheduleService.create(caller, body)
 
@@ -24,7 +35,7 @@ export const createMany: Handler<typeof storyApi.createMany> = ({ caller, body }
   ScheduleService.createMany(caller, body)
 
 export const change: Handler<typeof storyApi.change> = ({ caller, params, body }) =>
-  ScheduleService.change(caller, params.id, body)
+  StoryEditService.change(caller, params.id, body)
 
 export const cancel: Handler<typeof storyApi.cancel> = ({ caller, params, body, commit }) =>
   StoryActionService.cancel(caller, params.id, body, commit)

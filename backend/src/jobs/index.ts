@@ -7,6 +7,7 @@ import Message from '@/models/Message'
 import Publication from '@/models/Publication'
 import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
+import StoryCalendar from '@/models/StoryCalendar'
 import Member from '@/models/Member'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
@@ -16,6 +17,7 @@ import * as ReminderService from '@/services/leads/tasks/ReminderService'
 import * as MediaService from '@/services/media/MediaService'
 import * as OutgoingService from '@/services/messages/OutgoingService'
 import * as adJob from '@/services/publications/adJob'
+import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
 import * as pictures from '@/services/stories/pictures'
 import * as PostingService from '@/services/stories/PostingService'
 import { untilTomorrow } from './faults'
@@ -29,6 +31,7 @@ const workers = [
     run: PostingService.run,
     giveUp: PostingService.giveUp,
   }),
+  createWorker({ model: StoryCalendar, concurrency: 2, run: EmptyWeekService.check }),
   createWorker({ model: SentPicture, concurrency: 1, run: pictures.store }),
   createWorker({
     model: Publication,

@@ -21,6 +21,21 @@ export default {
     pt: 'O último dia vem antes do primeiro.',
     es: 'El último día es anterior al primero.',
   },
+  all_quiet: {
+    en: 'Every one of those dates is a quiet day.',
+    pt: 'Todas essas datas são dias de pausa.',
+    es: 'Todas esas fechas son días de pausa.',
+  },
+  quiet_out_of_range: {
+    en: 'A quiet day must be between today and a year from now.',
+    pt: 'Um dia de pausa deve ficar entre hoje e daqui a um ano.',
+    es: 'Un día de pausa debe estar entre hoy y dentro de un año.',
+  },
+  week_empty: {
+    en: 'The week from %{day} has no Stories yet. A plan is ready for you to accept.',
+    pt: 'A semana de %{day} ainda não tem Stories. Há um plano pronto para você aceitar.',
+    es: 'La semana del %{day} aún no tiene Stories. Hay un plan listo para que lo aceptes.',
+  },
   no_dates: {
     en: 'None of the chosen weekdays falls between those dates.',
     pt: 'Nenhum dos dias escolhidos cai entre essas datas.',

@@ -35,6 +35,8 @@ export interface StoryRow extends BusinessOwned, DeliveryRow {
   vehicle_id: string | null
   channel_id: string
   series_id: string | null
+  /** Shared with the same Story on other channels. Read it through `areOneGroup`. */
+  group_id: string | null
   scheduled_at: Date
   /** The time that its series asked for, which a clock change may have skipped. Read it through `askedWallClock`. */
   wall_clock: WallClock | null
@@ -52,6 +54,7 @@ export interface StoryRow extends BusinessOwned, DeliveryRow {
   /** Undoing its car's sale lets it be restored. */
   cancelled_by_sale: boolean
   posted_at: Date | null
+  visit_count: number
   history: StoryEvent[]
   /** Who scheduled it, or their successor. */
   created_by_member_id: string
@@ -64,6 +67,7 @@ const schema = new Schema<StoryRow>(
     vehicle_id: nullString,
     channel_id: requiredString,
     series_id: nullString,
+    group_id: nullString,
     scheduled_at: requiredDate,
     wall_clock: whole,
     state: { type: String, default: 'scheduled' },
@@ -75,6 +79,7 @@ const schema = new Schema<StoryRow>(
     posted_mode: nullString,
     cancelled_by_sale: falseFlag,
     posted_at: nullDate,
+    visit_count: { type: Number, default: 0 },
     history: [{ _id: false, at: Date, kind: String, wording: whole }],
     created_by_member_id: requiredString,
   },

@@ -72,6 +72,10 @@ const NEWEST = { created_at: -1, _id: -1 } as const
 schema.index({ business_id: 1, deleted: 1, ...NEWEST }, { name: 'all' })
 schema.index({ business_id: 1, in_stock: 1, ...NEWEST }, { name: 'in_stock' })
 schema.index({ business_id: 1, status: 1, ...NEWEST }, { name: 'status' })
+schema.index(
+  { business_id: 1, price_dropped_at: -1 },
+  { name: 'price_drops', partialFilterExpression: { price_dropped_at: { $gte: new Date(0) } } },
+)
 schema.index({ business_id: 1, team_terms: 1, ...NEWEST }, { name: 'team_search' })
 schema.index(
   { business_id: 1, public_terms: 1, ...NEWEST },

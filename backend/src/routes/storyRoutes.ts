@@ -8,6 +8,8 @@ export default [
   endpoint(storyApi.preview, storyController.preview, { slow: true }),
   endpoint(storyApi.artwork, storyController.artwork),
   endpoint(storyApi.suggest, storyController.suggest),
+  endpoint(storyApi.quietDays, storyController.quietDays),
+  endpoint(storyApi.setQuietDay, storyController.setQuietDay),
   endpoint(storyApi.create, storyController.create),
   endpoint(storyApi.createMany, storyController.createMany),
   endpoint(storyApi.change, storyController.change),

@@ -5,6 +5,7 @@ import * as ChatbotService from '@/services/chatbot/ChatbotService'
 import { type Reactions, setReactions } from '@/services/core/reactions'
 import partnershipReactions from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
+import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
 import storyReactions from '@/services/stories/storyReactions'
 import leadReactions from '@/services/leads/leadReactions'
 
@@ -13,6 +14,7 @@ const AREAS: Reactions[] = [
   partnershipReactions,
   channelReactions,
   storyReactions,
+  EmptyWeekService.reactions,
   publicationReactions,
   leadReactions,
   agendaReactions,

@@ -13,6 +13,7 @@ const ICONS: Record<NoticeTarget['screen'], IconName> = {
   conversation: 'message-text',
   story: 'image-multiple',
   failed_stories: 'alert-circle',
+  fill_week: 'auto-fix',
   publications: 'bullhorn',
   integrations: 'power-plug',
   agenda: 'calendar-month',

@@ -1,6 +1,6 @@
 import type { Message } from './messages'
 import type { Publication } from './publications'
-import type { Story } from './stories'
+import type { Story } from './storySchemas'
 
 interface Changed {
   id: string

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { id, instant, page, pageQuery } from './common'
+import { id, instant, localDate, page, pageQuery } from './common'
 import { route } from './route'
 
 /** What a notice opens; `id` is the record's, where there is one. */
@@ -9,6 +9,7 @@ export const noticeTargetSchema = z.object({
     'conversation',
     'story',
     'failed_stories',
+    'fill_week',
     'publications',
     'integrations',
     'agenda',
@@ -17,6 +18,8 @@ export const noticeTargetSchema = z.object({
     'vehicle',
   ]),
   id: id.optional(),
+  /** For `fill_week`, the week's first date. */
+  date: localDate.optional(),
 })
 export type NoticeTarget = z.output<typeof noticeTargetSchema>
 

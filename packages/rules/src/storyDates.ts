@@ -14,8 +14,10 @@ import {
 export const STORY_LIMITS = {
   /** How far ahead a Story must be scheduled. */
   leadMinutes: 10,
-  /** The most Stories that one repeat makes. */
+  /** The most Stories that one repeat or one plan makes on a channel. */
   series: 200,
+  /** The most days that one plan fills. */
+  planDays: 31,
   /** Stories this close to each other are pointed out. */
   nearbyMinutes: 30,
 } as const
@@ -30,7 +32,7 @@ const LEAD = STORY_LIMITS.leadMinutes * MINUTE
 const PICKER_STEP = 5 * MINUTE
 
 export type StoryTimeFault = 'too_soon' | 'too_far'
-export type RepeatFault = StoryTimeFault | 'too_many' | 'ends_before_start' | 'no_dates'
+export type RepeatFault = StoryTimeFault | 'too_many' | 'ends_before_start' | 'no_dates' | 'all_quiet'
 
 /** Wall-clock times on chosen weekdays (0 is Sunday), with both dates included. */
 export interface StoryRepeat {
@@ -40,12 +42,13 @@ export interface StoryRepeat {
   until: string
 }
 
-/** A repeat's instants in order, and how many more were too soon. With a fault there are none. */
+/** A repeat's instants in order, and how many more were too soon or on quiet days. With a fault there are none. */
 export interface StorySeries {
   instants: Date[]
   /** What each instant was asked for as; not what the clock shows then, if it skipped that time. */
   wallClocks: WallClock[]
   leftOut: number
+  onQuietDays: number
   fault: RepeatFault | null
 }
 
@@ -69,24 +72,39 @@ export const earliestStoryTime = (now: Date): Date =>
   new Date(Math.ceil((now.getTime() + LEAD + 2 * MINUTE) / PICKER_STEP) * PICKER_STEP)
 
 /** How many of the `days` dates from `from` on fall on the weekdays, without walking them. */
-const countDates = (from: string, days: number, weekdays: Set<number>): number =>
-  [...weekdays].reduce((count, weekday) => count + Math.ceil((days - ((weekday - weekdayOf(from) + 7) % 7)) / 7), 0)
+const countDates = (from: string, days: number, weekdays: Set<number>): number => {
+  let count = 0
+  for (const weekday of weekdays) {
+    const daysToFirst = (weekday - weekdayOf(from) + 7) % 7
+    count += Math.ceil((days - daysToFirst) / 7)
+  }
+  return count
+}
+
+const noSeries = (fault: RepeatFault, leftOut = 0): StorySeries => ({
+  instants: [],
+  wallClocks: [],
+  leftOut,
+  onQuietDays: 0,
+  fault,
+})
 
 /** The Stories that a repeat makes in `zone`. It walks only from yesterday to the first limit, however long the range. */
-export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): StorySeries => {
-  const refuse = (fault: RepeatFault, leftOut = 0): StorySeries => ({ instants: [], wallClocks: [], leftOut, fault })
+export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date, quietDays: string[] = []): StorySeries => {
   const weekdays = new Set(repeat.weekdays)
   const times = [...new Set(repeat.times)]
   const days = daysBetween(repeat.from, repeat.until) + 1
   if (days < 1) {
-    return refuse('ends_before_start')
+    return noSeries('ends_before_start')
   }
   if (times.length * countDates(repeat.from, days, weekdays) === 0) {
-    return refuse('no_dates')
+    return noSeries('no_dates')
   }
 
-  const pastDays = Math.min(days, Math.max(0, daysBetween(repeat.from, wallClockOf(now, zone).date) - 1))
+  const daysToYesterday = daysBetween(repeat.from, wallClockOf(now, zone).date) - 1
+  const pastDays = Math.min(days, Math.max(0, daysToYesterday))
   let leftOut = times.length * countDates(repeat.from, pastDays, weekdays)
+  let onQuietDays = 0
   // By instant, since a skipped 02:30 and a chosen 03:30 are one instant.
   const kept = new Map<number, WallClock>()
   for (let day = pastDays; day < days; day += 1) {
@@ -95,23 +113,29 @@ export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date): Stor
       const at = instantAt({ date, time }, zone)
       const fault = storyTimeFault(at, now)
       if (fault === 'too_far') {
-        return refuse(fault)
+        return noSeries(fault)
       }
       if (fault === 'too_soon') {
         leftOut += 1
-      } else if (kept.set(at.getTime(), { date, time }).size > STORY_LIMITS.series) {
-        return refuse('too_many')
+      } else if (quietDays.includes(date)) {
+        onQuietDays += 1
+      } else {
+        kept.set(at.getTime(), { date, time })
+      }
+      if (kept.size > STORY_LIMITS.series) {
+        return noSeries('too_many')
       }
     }
   }
   if (kept.size === 0) {
-    return refuse('too_soon', leftOut)
+    return noSeries(onQuietDays > 0 ? 'all_quiet' : 'too_soon', leftOut)
   }
   const inOrder = [...kept].sort(([a], [b]) => a - b)
   return {
     instants: inOrder.map(([at]) => new Date(at)),
     wallClocks: inOrder.map(([, wallClock]) => wallClock),
     leftOut,
+    onQuietDays,
     fault: null,
   }
 }
@@ -122,7 +146,10 @@ export const nearbyStoryTimes = (instants: Date[], others: Date[]): Date[] =>
     instants.some((at) => Math.abs(at.getTime() - other.getTime()) <= STORY_LIMITS.nearbyMinutes * MINUTE),
   )
 
-/** The wall-clock time that a Story at `at` stands for: the one `asked` for while that still gives `at`, as a skipped 02:30 gives 03:30. */
+/**
+ * The wall-clock time that a Story was asked for. It differs from the clock's when 02:30 was skipped and became 03:30.
+ * `asked` is ignored once the Story has been given another time.
+ */
 export const askedWallClock = (at: Date, asked: WallClock | null, zone: string): WallClock =>
   asked && instantAt(asked, zone).getTime() === at.getTime() ? asked : wallClockOf(at, zone)
 

@@ -1,5 +1,4 @@
 import type { VehicleStatus } from './vehicles'
-import { hasPriceDrop } from './weekPlan'
 
 export const STORY_TEMPLATES = [
   'showroom',
@@ -22,6 +21,10 @@ export interface DesignCar {
   previous_price_cents: number | null
   photo_count: number
 }
+
+/** Whether a car has a real earlier price, above its present one. */
+export const hasPriceDrop = (priceCents: number, previousPriceCents: number | null): boolean =>
+  previousPriceCents !== null && previousPriceCents > priceCents
 
 export type DesignFault = 'needs_car' | 'car_is_sold' | 'not_sold' | 'needs_photo' | 'too_few_photos' | 'no_price_drop'
 

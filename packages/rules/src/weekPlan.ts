@@ -1,132 +1,161 @@
-import { earliestStoryTime, nearbyStoryTimes, storyTimeFault } from './storyDates'
+import { weekStartOf } from './dates'
+import { earliestStoryTime, nearbyStoryTimes, STORY_LIMITS, storyTimeFault } from './storyDates'
+import type { StoryTemplate } from './storyDesigns'
 import { addDays, after, DAY, dayRange, instantAt, wallClockOf } from './zones'
 
-/** In the order in which a week takes turns among them. */
+/** In the order in which a plan takes turns among them. */
 export const STORY_REASONS = ['new_arrival', 'price_drop', 'longest_unshown'] as const
 export type StoryReason = (typeof STORY_REASONS)[number]
 
 export const NEW_ARRIVAL_DAYS = 14
+/** A price drop is news for this long. */
+export const PRICE_DROP_DAYS = 30
+/** A car's later photos are mostly of its dashboard and wheels, so a plan takes turns among the first few. */
+const LEADING_PHOTOS = 3
+/** The next week counts as coming this many days before it starts. */
+const COMING_DAYS = 3
 
 /** A car that can be shown: not sold, and with a photo. */
 export interface PlanCar {
   id: string
-  createdAt: Date
-  priceDropped: boolean
-  /** Its last Story before the week; null when it has had none. */
+  /** Null when nobody knows, which is never "just in". */
+  arrivedAt: Date | null
+  /** Null unless its price is below an earlier one. */
+  priceDroppedAt: Date | null
+  /** The designs that it can have. */
+  templates: StoryTemplate[]
+  photoCount: number
+  /** Its last Story before the plan's first day; null when it has had none. */
   lastShownAt: Date | null
+  timesShown: number
 }
 
-export interface WeekPlanInput {
-  /** The first of the seven dates. */
+/** The days that a plan fills, and the times of day at which it does. */
+export interface PlanPeriod {
   from: string
+  days: number
   /** The business's usual wall-clock times. */
   times: string[]
+  quietDays: string[]
   zone: string
   now: Date
+}
+
+export interface WeekPlanInput extends PlanPeriod {
   cars: PlanCar[]
-  /** The Stories that the week already has, scheduled or posted. */
-  existing: { vehicleId: string; at: Date }[]
+  /** The Stories that the period already has, scheduled or posted. */
+  existing: { vehicleId: string | null; at: Date }[]
 }
 
 export interface PlannedStory {
   vehicleId: string
   at: Date
   reason: StoryReason
-  template: 'showroom' | 'full_photo' | 'price_drop'
+  template: StoryTemplate
+  /** The place of its photo among the car's. */
+  photo: number
 }
 
+/** A car, with what the plan has given it so far. */
 interface Candidate {
   car: PlanCar
-  reason: StoryReason
-  /** The dates of the week on which it shows. */
-  dates: string[]
+  dates: Set<string>
   lastShown: number
 }
 
 /** Whether a car still counts as just in. */
-export const isNewArrival = (createdAt: Date, now: Date): boolean => now < after(createdAt, NEW_ARRIVAL_DAYS * DAY)
+export const isNewArrival = (arrival: Date, now: Date): boolean => now < after(arrival, NEW_ARRIVAL_DAYS * DAY)
 
-/** Whether a car has a real earlier price, above its present one. */
-export const hasPriceDrop = (priceCents: number, previousPriceCents: number | null): boolean =>
-  previousPriceCents !== null && previousPriceCents > priceCents
-
-const reasonFor = (car: PlanCar, now: Date): StoryReason => {
-  if (car.priceDropped) {
-    return 'price_drop'
-  }
-  return isNewArrival(car.createdAt, now) ? 'new_arrival' : 'longest_unshown'
+/** The first date of next week once that is near; null earlier in the week. */
+export const comingWeek = (today: string, country: string): string | null => {
+  const start = weekStartOf(addDays(today, COMING_DAYS), country)
+  return start > today ? start : null
 }
 
-/** The usual times of the seven dates that are far enough ahead and near none of `taken`. */
-export const freeStoryTimes = (
-  { from, times, zone, now }: Pick<WeekPlanInput, 'from' | 'times' | 'zone' | 'now'>,
-  taken: Date[],
-): Date[] => {
-  const usual = Array.from({ length: 7 }, (_, day) =>
-    times.map((time) => instantAt({ date: addDays(from, day), time }, zone).getTime()),
-  ).flat()
-  return [...new Set(usual)]
+/** The usual times of a period that are far enough ahead, on no quiet day, and near none of `taken`. */
+export const freeStoryTimes = ({ from, days, times, quietDays, zone, now }: PlanPeriod, taken: Date[]): Date[] => {
+  const dates = Array.from({ length: days }, (_, day) => addDays(from, day)).filter((date) => !quietDays.includes(date))
+  // A set, since a skipped 02:30 and a usual 03:30 are one instant.
+  const usual = new Set(dates.flatMap((date) => times.map((time) => instantAt({ date, time }, zone).getTime())))
+  const earliest = earliestStoryTime(now)
+  const isFree = (at: Date): boolean =>
+    at >= earliest && !storyTimeFault(at, now) && nearbyStoryTimes([at], taken).length === 0
+  return [...usual]
     .sort((a, b) => a - b)
     .map((at) => new Date(at))
-    .filter(
-      (at) => at >= earliestStoryTime(now) && !storyTimeFault(at, now) && nearbyStoryTimes([at], taken).length === 0,
-    )
+    .filter(isFree)
 }
 
-/** Orders cars for one time: fewest Stories this week, then the reason whose turn it is, then news, then the longest wait. */
-const precedence =
-  (turn: StoryReason | undefined) =>
-  (a: Candidate, b: Candidate): number =>
-    a.dates.length - b.dates.length ||
-    Number(b.reason === turn) - Number(a.reason === turn) ||
-    Number(a.reason === 'longest_unshown') - Number(b.reason === 'longest_unshown') ||
-    a.lastShown - b.lastShown ||
-    a.car.createdAt.getTime() - b.car.createdAt.getTime()
+const reasonFor = ({ arrivedAt, priceDroppedAt }: PlanCar, at: Date): StoryReason => {
+  if (priceDroppedAt && at < after(priceDroppedAt, PRICE_DROP_DAYS * DAY)) {
+    return 'price_drop'
+  }
+  return arrivedAt && isNewArrival(arrivedAt, at) ? 'new_arrival' : 'longest_unshown'
+}
+
+/** The items that share the lowest score. */
+const lowest = <Item>(items: Item[], score: (item: Item) => number): Item[] => {
+  const scores = items.map(score)
+  const least = Math.min(...scores)
+  return items.filter((_, place) => scores[place] === least)
+}
+
+/** Each step narrows the cars down, and the next settles its ties. */
+const chooseCar = (free: Candidate[], at: Date, turn: StoryReason | undefined): Candidate | undefined => {
+  let best = lowest(free, ({ dates }) => dates.size)
+  // The first round leads with news. Once cars repeat, the longest wait alone decides, which spaces them out.
+  if (best[0]?.dates.size === 0) {
+    best = lowest(best, ({ car }) => (reasonFor(car, at) === turn ? 0 : 1))
+    best = lowest(best, ({ car }) => (reasonFor(car, at) === 'longest_unshown' ? 1 : 0))
+  }
+  best = lowest(best, ({ lastShown }) => lastShown)
+  return lowest(best, ({ car }) => car.arrivedAt?.getTime() ?? 0)[0]
+}
+
+/** A design unlike the last Story's, that the car has had least, and that the plan has gone longest without. */
+const chooseTemplate = (car: PlanCar, reason: StoryReason, plan: PlannedStory[]): StoryTemplate => {
+  const used = plan.map(({ template }) => template)
+  const usedForCar = plan.filter(({ vehicleId }) => vehicleId === car.id).map(({ template }) => template)
+  // A car whose price has dropped says so every other time.
+  if (reason === 'price_drop' && usedForCar.at(-1) !== 'price_drop') {
+    return 'price_drop'
+  }
+  let best: StoryTemplate[] = car.templates.filter((template) => template !== 'price_drop')
+  best = lowest(best, (template) => (template === used.at(-1) ? 1 : 0))
+  best = lowest(best, (template) => usedForCar.filter((other) => other === template).length)
+  return lowest(best, (template) => used.lastIndexOf(template))[0] ?? 'showroom'
+}
 
 /** Fill my week: a Story for each free usual time, with no car twice in a day and none again before every other has had its turn. */
 export const planWeek = (input: WeekPlanInput): PlannedStory[] => {
-  const { zone, now } = input
-  const candidates = new Map(
-    input.cars.map((car): [string, Candidate] => [
-      car.id,
-      { car, reason: reasonFor(car, now), dates: [], lastShown: car.lastShownAt?.getTime() ?? 0 },
-    ]),
-  )
-  const week = dayRange(input.from, zone, 7)
-  const show = (candidate: Candidate, at: Date): void => {
+  const { cars, existing, zone } = input
+  const candidates = cars.map((car): Candidate => ({ car, dates: new Set(), lastShown: Number(car.lastShownAt) }))
+  const period = dayRange(input.from, zone, input.days)
+  const noteShown = (candidate: Candidate, at: Date): void => {
     candidate.lastShown = Math.max(candidate.lastShown, at.getTime())
-    if (at >= week.from && at < week.to) {
-      candidate.dates.push(wallClockOf(at, zone).date)
+    if (at >= period.from && at < period.to) {
+      candidate.dates.add(wallClockOf(at, zone).date)
     }
   }
-  for (const { vehicleId, at } of input.existing) {
-    const candidate = candidates.get(vehicleId)
+  for (const { vehicleId, at } of existing) {
+    const candidate = candidates.find(({ car }) => car.id === vehicleId)
     if (candidate) {
-      show(candidate, at)
+      noteShown(candidate, at)
     }
   }
 
+  const taken = existing.map(({ at }) => at)
   const plan: PlannedStory[] = []
-  for (const at of freeStoryTimes(
-    input,
-    input.existing.map((story) => story.at),
-  )) {
+  for (const at of freeStoryTimes(input, taken)) {
     const { date } = wallClockOf(at, zone)
-    const free = [...candidates.values()].filter(({ dates }) => !dates.includes(date))
-    if (free.length > 0) {
-      // The first round leads with news; once cars repeat, the longest wait alone decides, which spaces them out.
-      const order = free.some(({ dates }) => dates.length === 0)
-        ? precedence(STORY_REASONS[plan.length % STORY_REASONS.length])
-        : (a: Candidate, b: Candidate) => a.dates.length - b.dates.length || a.lastShown - b.lastShown
-      const chosen = free.reduce((best, other) => (order(other, best) < 0 ? other : best))
-      const plain = plan.at(-1)?.template === 'showroom' ? 'full_photo' : 'showroom'
-      plan.push({
-        vehicleId: chosen.car.id,
-        at,
-        reason: chosen.reason,
-        template: chosen.reason === 'price_drop' ? 'price_drop' : plain,
-      })
-      show(chosen, at)
+    const free = candidates.filter(({ dates }) => !dates.has(date))
+    const chosen = chooseCar(free, at, STORY_REASONS[plan.length % STORY_REASONS.length])
+    if (chosen && plan.length < STORY_LIMITS.series) {
+      const { car, dates } = chosen
+      const reason = reasonFor(car, at)
+      const photo = (car.timesShown + dates.size) % Math.min(car.photoCount, LEADING_PHOTOS)
+      plan.push({ vehicleId: car.id, at, reason, template: chooseTemplate(car, reason, plan), photo })
+      noteShown(chosen, at)
     }
   }
   return plan

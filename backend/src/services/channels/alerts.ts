@@ -20,6 +20,7 @@ const TOGETHER = 10 * MINUTE
 const PATHS = {
   story: 'stories/',
   failed_stories: 'stories?filter=failed',
+  fill_week: 'fill-week?date=',
   publications: 'publications',
   integrations: 'integrations',
 }
@@ -48,7 +49,7 @@ const tell = async (businessId: string, members: MemberRow[], { letter, ...notic
   const business = await BusinessService.byId(businessId)
   const link: Wording = {
     key: 'channels.open_app',
-    values: { url: appUrl(PATHS[notice.target.screen] + (notice.target.id ?? '')) },
+    values: { url: appUrl(PATHS[notice.target.screen] + (notice.target.id ?? notice.target.date ?? '')) },
   }
   await NoticeService.send(
     businessId,

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util'
 import {
   type BodyOf,
   DEFAULT_STORY_DESIGN,
@@ -8,178 +7,110 @@ import {
 } from '@forecourt/contract'
 import {
   after,
-  askedWallClock,
   expandRepeat,
-  instantAt,
   MINUTE,
-  moveWithSeries,
   nearbyStoryTimes,
   STORY_LIMITS,
   type StorySeries,
   type WallClock,
-  wallClockOf,
 } from '@forecourt/rules'
+import type { BusinessRow } from '@/models/Business'
 import type { ChannelRow } from '@/models/Channel'
 import { newId } from '@/models/fields'
 import Story, { type StoryRow } from '@/models/Story'
-import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
-import { dateRefusal, readyChannel, requireFree, requireState, requireTime } from './checks'
+import { dateRefusal, readyChannels, requireFree, requireTime } from './checks'
 import { redesign, requireShowable } from './design'
+import * as QuietDayService from './QuietDayService'
 import * as StoryService from './StoryService'
-import { announceAll, findAll, type Move, noting, OPEN, drawingTime, enqueue } from './storyWrites'
+import { announceAll, drawingTime } from './storyWrites'
 
 type NewStory = BodyOf<typeof storyApi.create>
 type Draft = Pick<StoryRow, 'vehicle_id' | 'scheduled_at' | 'design' | 'series_id'> & { wall_clock?: WallClock }
 
 const NEARBY = STORY_LIMITS.nearbyMinutes * MINUTE
 
-const add = async (caller: Caller, channel: ChannelRow, drafts: Draft[]): Promise<StoryView[]> => {
+/** Stores each draft once for each channel, so that each channel's Story posts, fails and recovers by itself. */
+const add = async (caller: Caller, channels: ChannelRow[], drafts: Draft[]): Promise<StoryView[]> => {
   const history = [
     { at: now(), kind: 'scheduled', wording: { key: 'stories.scheduled_by', values: { name: caller.member.name } } },
   ]
-  const shared = { ...inBusiness(caller), channel_id: channel._id, history, created_by_member_id: caller.member._id }
-  const stories = drafts.map((draft) =>
-    new Story({ ...draft, ...shared, run_at: drawingTime(draft.scheduled_at) }).toObject(),
-  )
-  await requireFree(channel, stories)
+  const shared = { ...inBusiness(caller), history, created_by_member_id: caller.member._id }
+  const stories = drafts.flatMap((draft) => {
+    const group_id = channels.length > 1 ? newId() : null
+    const fields = { ...shared, ...draft, group_id, run_at: drawingTime(draft.scheduled_at) }
+    return channels.map((channel) => new Story({ ...fields, channel_id: channel._id }).toObject())
+  })
+  for (const channel of channels) {
+    const onChannel = stories.filter(({ channel_id }) => channel_id === channel._id)
+    await requireFree(channel, onChannel)
+  }
   await Story.insertMany(stories, { lean: true })
   await announceAll(stories, 'scheduled')
   return StoryService.present(caller, stories)
 }
 
-const timesOf = ({ scheduled_at = '', repeat }: NewStory, zone: string): Omit<StorySeries, 'fault'> => {
+const timesOf = async (business: BusinessRow, { scheduled_at = '', repeat }: NewStory): Promise<StorySeries> => {
   if (!repeat) {
-    return { instants: [requireTime(scheduled_at)], wallClocks: [], leftOut: 0 }
+    return { instants: [requireTime(scheduled_at)], wallClocks: [], leftOut: 0, onQuietDays: 0, fault: null }
   }
-  const series = expandRepeat(repeat, zone, now())
+  const quietDays = await QuietDayService.datesOf(business._id)
+  const series = expandRepeat(repeat, business.time_zone, now(), quietDays)
   if (series.fault) {
     throw dateRefusal('repeat', series.fault)
   }
   return series
 }
 
-const findNearby = async ({ _id, business_id }: ChannelRow, instants: Date[]): Promise<Date[]> => {
-  const times = instants.map(Number)
-  const period = {
-    $gte: after(new Date(Math.min(...times)), -NEARBY),
-    $lte: after(new Date(Math.max(...times)), NEARBY),
-  }
-  const filter = {
-    business_id,
-    scheduled_at: period,
-    channel_id: _id,
+const findNearby = async (businessId: string, channels: ChannelRow[], instants: Date[]): Promise<Date[]> => {
+  const first = new Date(Math.min(...instants.map(Number)))
+  const last = new Date(Math.max(...instants.map(Number)))
+  const others = await Story.distinct('scheduled_at', {
+    business_id: businessId,
+    scheduled_at: { $gte: after(first, -NEARBY), $lte: after(last, NEARBY) },
+    channel_id: { $in: channels.map(({ _id }) => _id) },
     state: { $in: ['scheduled', 'posted'] },
-  } as const
-  return nearbyStoryTimes(instants, await Story.distinct('scheduled_at', filter))
+  })
+  return nearbyStoryTimes(instants, others)
 }
 
-/** Schedules one Story, or a series. */
+/** Schedules one Story, or a series, on one channel or several. */
 export const create = async (caller: Caller, input: NewStory): Promise<ResponseOf<typeof storyApi.create>> => {
-  const channel = await readyChannel(caller.business._id, input.channel_id)
   const businessId = caller.business._id
+  const channels = await readyChannels(businessId, input)
   const car = input.vehicle_id ? await VehicleService.find(businessId, input.vehicle_id) : null
   const design = await redesign({ businessId, car, before: DEFAULT_STORY_DESIGN, change: input.design })
   requireShowable(car, design)
-  const shared = {
-    vehicle_id: car?._id ?? null,
-    design,
-    series_id: input.repeat ? newId() : null,
+  const { instants, wallClocks, leftOut, onQuietDays } = await timesOf(caller.business, input)
+  const nearby = await findNearby(businessId, channels, instants)
+  const shared = { vehicle_id: car?._id ?? null, design, series_id: input.repeat ? newId() : null }
+  const drafts = instants.map((scheduled_at, index) => ({ ...shared, scheduled_at, wall_clock: wallClocks[index] }))
+  return {
+    items: await add(caller, channels, drafts),
+    left_out: leftOut,
+    on_quiet_days: onQuietDays,
+    nearby: nearby.map((at) => at.toISOString()),
   }
-  const { instants, wallClocks, leftOut } = timesOf(input, caller.business.time_zone)
-  const nearby = await findNearby(channel, instants)
-  const items = await add(
-    caller,
-    channel,
-    instants.map((scheduled_at, index) => ({ ...shared, scheduled_at, wall_clock: wallClocks[index] })),
-  )
-  return { items, left_out: leftOut, nearby: nearby.map((at) => at.toISOString()) }
 }
 
 /** Schedules several Stories, all or none. */
 export const createMany = async (
   caller: Caller,
-  { channel_id, items }: BodyOf<typeof storyApi.createMany>,
+  input: BodyOf<typeof storyApi.createMany>,
 ): Promise<{ items: StoryView[] }> => {
-  const channel = await readyChannel(caller.business._id, channel_id)
-  const cars = await StoryService.carsOf(caller.business._id, items)
+  const businessId = caller.business._id
+  const channels = await readyChannels(businessId, input)
+  const cars = await StoryService.carsOf(businessId, input.items)
   const drafts: Draft[] = []
-  for (const [index, item] of items.entries()) {
+  for (const [index, item] of input.items.entries()) {
     const at = `items.${index}.`
     const car = StoryService.carAmong(cars, item)
-    const design = await redesign({
-      businessId: caller.business._id,
-      car,
-      before: DEFAULT_STORY_DESIGN,
-      change: item.design,
-      at,
-    })
+    const design = await redesign({ businessId, car, before: DEFAULT_STORY_DESIGN, change: item.design, at })
     requireShowable(car, design, at)
     const scheduled_at = requireTime(item.scheduled_at, `${at}scheduled_at`)
     drafts.push({ vehicle_id: car?._id ?? null, design, scheduled_at, series_id: null })
   }
-  return { items: await add(caller, channel, drafts) }
-}
-
-/** A Story alone, or with the later ones of its series that can still go out. */
-export const inScope = async (story: StoryRow, scope: 'one' | 'following'): Promise<StoryRow[]> => {
-  const { business_id, vehicle_id, series_id, scheduled_at } = story
-  return [
-    story,
-    ...(scope === 'following' && series_id
-      ? await findAll({ business_id, vehicle_id, scheduled_at: { $gt: scheduled_at }, series_id, ...OPEN })
-      : []),
-  ]
-}
-
-const move = async (caller: Caller, story: StoryRow, to: Date, all: StoryRow[]): Promise<void> => {
-  const zone = caller.business.time_zone
-  const asked = (one: StoryRow): WallClock => askedWallClock(one.scheduled_at, one.wall_clock, zone)
-  const shift = { from: asked(story), to: wallClockOf(to, zone) }
-  const moves = all
-    .filter(({ state }) => state === 'scheduled')
-    .map((one): Move => {
-      const wall_clock = moveWithSeries(asked(one), shift)
-      return { story: one, at: requireTime(one === story ? to : instantAt(wall_clock, zone)), wall_clock }
-    })
-  await requireFree(
-    await ChannelService.find(story.business_id, story.channel_id),
-    moves.map(({ story: one, at }) => ({ ...one, scheduled_at: at })),
-  )
-  await enqueue(moves, 'moved', (at) => ({
-    key: 'stories.moved_by',
-    values: { name: caller.member.name, when: { instant: at } },
-  }))
-}
-
-/** Moves or redesigns a Story. A failed one can be redesigned before it is tried again. */
-export const change = async (
-  caller: Caller,
-  id: string,
-  { scheduled_at, design, scope }: BodyOf<typeof storyApi.change>,
-): Promise<StoryView> => {
-  const story = requireState(await StoryService.find(caller.business._id, id), 'scheduled', 'failed')
-  const all = await inScope(story, scope)
-  if (scheduled_at && Date.parse(scheduled_at) !== story.scheduled_at.getTime()) {
-    await move(caller, requireState(story, 'scheduled'), new Date(scheduled_at), all)
-  }
-  const changes = Object.entries(design ?? {})
-  const differing = all.filter((one) =>
-    changes.some(([name, value]) => !isDeepStrictEqual(one.design[name as keyof StoryRow['design']], value)),
-  )
-  if (differing.length > 0) {
-    const car = await StoryService.carOf(story)
-    await redesign({ businessId: story.business_id, car, before: story.design, change: design })
-    await Story.updateMany(
-      { _id: { $in: differing.map(({ _id }) => _id) } },
-      {
-        $set: Object.fromEntries(changes.map(([name, value]) => [`design.${name}`, value])),
-        ...noting('redesigned', { key: 'stories.redesigned_by', values: { name: caller.member.name } }),
-      },
-    )
-    await announceAll(all, story.state)
-  }
-  return StoryService.read(caller, id)
+  return { items: await add(caller, channels, drafts) }
 }

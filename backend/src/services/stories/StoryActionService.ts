@@ -10,7 +10,7 @@ import { readyChannel, requireFree, requireState, requireTime } from './checks'
 import { requireShowable } from './design'
 import * as RecheckService from './RecheckService'
 import * as PostingService from './PostingService'
-import * as ScheduleService from './ScheduleService'
+import * as StoryEditService from './StoryEditService'
 import * as StoryService from './StoryService'
 import { announceState, cancelAll, markPosted, enqueue } from './storyWrites'
 
@@ -20,7 +20,7 @@ type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
 export const cancel = async (
   caller: Caller,
   id: string,
-  { scope }: BodyOf<typeof storyApi.cancel>,
+  reach: BodyOf<typeof storyApi.cancel>,
   commit: Commit,
 ): Promise<StoryView> => {
   const businessId = caller.business._id
@@ -30,7 +30,7 @@ export const cancel = async (
     const story = await StoryService.find(businessId, id)
     // If the question has just found it live, the cancel is judged by the state that the member saw.
     requireState(story.state === 'posted' ? asked : story, 'scheduled', 'failed')
-    const open = (await ScheduleService.inScope(story, scope)).filter(({ state }) => state !== 'posted')
+    const open = (await StoryEditService.inReach(story, reach)).filter(({ state }) => state !== 'posted')
     await cancelAll(open, { key: 'stories.cancelled_by', values: { name: caller.member.name } })
     return StoryService.read(caller, id)
   })

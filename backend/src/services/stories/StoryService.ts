@@ -71,6 +71,7 @@ const presentOne = (
     vehicle_id: row.vehicle_id,
     channel_id: row.channel_id,
     series_id: row.series_id,
+    group_id: row.group_id,
     title: typeof title === 'string' ? title : word(caller, title),
     vehicle: car && VehicleService.summarize(car),
     vehicle_deleted: car?.deleted ?? false,
@@ -91,6 +92,7 @@ const presentOne = (
     posted_at: isoOrNull(row.posted_at),
     external_id: row.external_id,
     history: row.history.map(({ at, kind, wording }) => ({ at: at.toISOString(), kind, body: word(caller, wording) })),
+    visit_count: row.visit_count,
     lead_count,
     created_by_member_id: row.created_by_member_id,
   }
@@ -99,7 +101,8 @@ const presentOne = (
 /** Stories as their team sees them. */
 export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryView[]> => {
   const { _id } = caller.business
-  const [channels, cars] = [await ChannelService.allOf(_id), await carsOf(_id, rows)]
+  const channels = await ChannelService.allOf(_id)
+  const cars = await carsOf(_id, rows)
   const leads = await ActivityService.leadsByStory(
     caller,
     rows.map((row) => row._id),

@@ -1,69 +1,137 @@
-import type { QueryOf, storyApi, StorySuggestion } from '@forecourt/contract'
-import { after, DAY, dayRange, hasPriceDrop, HOUR, planWeek, wallClockOf } from '@forecourt/rules'
-import Story from '@/models/Story'
-import Vehicle from '@/models/Vehicle'
+import {
+  DEFAULT_STORY_DESIGN,
+  type PaymentTerms,
+  type QueryOf,
+  type storyApi,
+  type StorySuggestion,
+} from '@forecourt/contract'
+import {
+  after,
+  arrivedAt,
+  DAY,
+  dayRange,
+  designsFor,
+  hasPriceDrop,
+  HOUR,
+  type PlanCar,
+  planWeek,
+  wallClockOf,
+} from '@forecourt/rules'
+import type { BusinessRow } from '@/models/Business'
+import Story, { type StoryRow } from '@/models/Story'
+import type { VehicleRow } from '@/models/Vehicle'
 import * as ChannelService from '@/services/channels/ChannelService'
-import { type Caller, inBusiness } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
-import { requireSocial } from './checks'
+import { channelIdsOf, requireSocial } from './checks'
+import { designCar } from './design'
+import { findCandidates } from './planStock'
+import * as QuietDayService from './QuietDayService'
 
-/** A car not shown for this long counts as never shown, so that years of Stories cost nothing. */
-const REMEMBERED = 90 * DAY
-/** A price drop is news for this long. */
-const DROP_IS_NEWS = 30 * DAY
+/** A car whose last Story is further back than this counts as never shown, so that years of Stories cost nothing. */
+const REMEMBERED = { time: 90 * DAY, stories: 400 }
 
-/** Fill my week: a proposal for the free usual times of seven days on one channel. */
+type Shown = Pick<StoryRow, '_id' | 'vehicle_id' | 'scheduled_at' | 'design'>
+
+/** Some channels' scheduled and posted Stories, the latest first. A `limit` of 0 is none. */
+const findShown = (businessId: string, channelIds: string[], from: Date, to: Date, limit = 0): Promise<Shown[]> =>
+  Story.find(
+    {
+      business_id: businessId,
+      scheduled_at: { $gte: from, $lt: to },
+      channel_id: { $in: channelIds },
+      state: { $in: ['scheduled', 'posted'] },
+    },
+    'vehicle_id scheduled_at design.template design.payment',
+  )
+    .sort({ scheduled_at: -1 })
+    .limit(limit)
+    .lean()
+
+/** The instants at which each car was shown, the latest first. A Story on several channels counts once. */
+const instantsByCar = (stories: Shown[]): Map<string | null, Set<number>> => {
+  const instants = new Map<string | null, Set<number>>()
+  for (const { vehicle_id, scheduled_at } of stories) {
+    const ofCar = instants.get(vehicle_id) ?? new Set<number>()
+    instants.set(vehicle_id, ofCar.add(scheduled_at.getTime()))
+  }
+  return instants
+}
+
+const planCar = (car: VehicleRow, zone: string, shownAt = new Set<number>()): PlanCar => {
+  const [last] = shownAt
+  return {
+    id: car._id,
+    arrivedAt: arrivedAt(car, zone),
+    priceDroppedAt: hasPriceDrop(car.price_cents, car.previous_price_cents) ? car.price_dropped_at : null,
+    templates: designsFor(designCar(car)),
+    photoCount: car.photo_keys.length,
+    lastShownAt: last ? new Date(last) : null,
+    timesShown: shownAt.size,
+  }
+}
+
+/** Monthly payment prints a rate, so a plan repeats the terms of the latest Story that had them. */
+const usualTerms = (stories: Shown[]): PaymentTerms => {
+  const latest = stories.find(({ design }) => design.template === 'payment')
+  return (latest?.design ?? DEFAULT_STORY_DESIGN).payment
+}
+
+/** Fill my week: a Story for each usual time that is free on all of some channels. */
 export const suggest = async (
-  caller: Caller,
+  business: BusinessRow,
   query: QueryOf<typeof storyApi.suggest>,
 ): Promise<{ items: StorySuggestion[] }> => {
-  const { _id, time_zone: zone, story_times: times } = caller.business
-  const channel = requireSocial(await ChannelService.find(_id, query.channel_id))
-  const from = query.from ?? wallClockOf(now(), zone).date
-  const week = dayRange(from, zone, 7)
-  const period = { $gte: after(week.from, -REMEMBERED), $lt: after(week.to, HOUR) }
-  const [stock, stories] = await Promise.all([
-    Vehicle.find(
-      { ...inBusiness(caller), in_stock: true, 'photo_keys.0': { $exists: true } },
-      'created_at price_cents previous_price_cents price_dropped_at',
-    ).lean(),
-    Story.find(
-      { ...inBusiness(caller), scheduled_at: period, channel_id: channel._id, state: { $in: ['scheduled', 'posted'] } },
-      'vehicle_id scheduled_at',
-    )
-      .sort({ scheduled_at: 1 })
-      .lean(),
-  ])
-
-  const lastShown = new Map(
-    stories
-      .filter(({ scheduled_at }) => scheduled_at < week.from)
-      .map(({ vehicle_id, scheduled_at }) => [vehicle_id, scheduled_at]),
+  const { _id, time_zone: zone, story_times: times } = business
+  const channelIds = channelIdsOf(query)
+  for (const id of channelIds) {
+    requireSocial(await ChannelService.find(_id, id))
+  }
+  const { days, from = wallClockOf(now(), zone).date } = query
+  const period = dayRange(from, zone, days)
+  // An hour's margin catches a neighbour across midnight.
+  const existing = await findShown(_id, channelIds, after(period.from, -HOUR), after(period.to, HOUR))
+  const earlier = await findShown(
+    _id,
+    channelIds,
+    after(period.from, -REMEMBERED.time),
+    period.from,
+    REMEMBERED.stories,
   )
-  const cars = stock.map((car) => ({
-    id: car._id,
-    createdAt: car.created_at,
-    priceDropped:
-      hasPriceDrop(car.price_cents, car.previous_price_cents) &&
-      now() < after(car.price_dropped_at ?? car.created_at, DROP_IS_NEWS),
-    lastShownAt: lastShown.get(car._id) ?? null,
-  }))
-  const existing = stories
-    .filter(({ scheduled_at }) => scheduled_at >= after(week.from, -HOUR))
-    .map(({ vehicle_id, scheduled_at }) => ({ vehicleId: vehicle_id ?? '', at: scheduled_at }))
-  const plan = planWeek({ from, times, zone, now: now(), cars, existing })
-  const summaries = await VehicleService.summaries(
+  const recent = [...existing, ...earlier]
+  const shownIds = new Set(recent.flatMap(({ vehicle_id }) => vehicle_id ?? []))
+  const stock = await findCandidates(business, [...shownIds], days * times.length)
+  const shownAt = instantsByCar(earlier)
+
+  const plan = planWeek({
+    from,
+    days,
+    times,
+    zone,
+    now: now(),
+    quietDays: await QuietDayService.datesOf(_id),
+    cars: stock.map((car) => planCar(car, zone, shownAt.get(car._id))),
+    existing: existing.map(({ vehicle_id, scheduled_at }) => ({ vehicleId: vehicle_id, at: scheduled_at })),
+  })
+  const cars = await VehicleService.byIds(
     _id,
     plan.map(({ vehicleId }) => vehicleId),
   )
-  return {
-    items: plan.map(({ vehicleId, at, reason, template }) => ({
-      vehicle: found(summaries.get(vehicleId)),
+  const payment = usualTerms(recent)
+  const items = plan.map(({ vehicleId, at, reason, template, photo }): StorySuggestion => {
+    const car = found(cars.get(vehicleId))
+    const fromItsPhoto = VehicleService.summarize({ ...car, photo_keys: car.photo_keys.slice(photo) })
+    // The first photo is left unnamed, so that the Story follows a new cover.
+    const photo_key = photo === 0 ? null : (car.photo_keys[photo] ?? null)
+    return {
+      vehicle: VehicleService.summarize(car),
       scheduled_at: at.toISOString(),
       reason,
       template,
-    })),
-  }
+      design: { ...DEFAULT_STORY_DESIGN, template, photo_key, payment },
+      thumb_url: fromItsPhoto.thumb_url,
+    }
+  })
+  return { items }
 }

@@ -19,7 +19,7 @@ import ScheduleFooter from '../form/ScheduleFooter'
 import UsualTimes from './UsualTimes'
 
 const withCar = (proposal: Proposal, car: Vehicle): Proposal => ({
-  scheduled_at: proposal.scheduled_at,
+  ...proposal,
   vehicle: summaryOf(car),
   reason: 'your_pick',
   template: hasPriceDrop(car.price_cents, car.previous_price_cents) ? 'price_drop' : 'showroom',

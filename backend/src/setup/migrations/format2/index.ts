@@ -3,9 +3,16 @@ import { keepRotation } from './rotation'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
 import { migrateDelivery } from './delivery'
+import { addStoryPlanning } from './storyPlanning'
 
 /** Each step works on the raw collections, so that later changes to the models do not change what it does. */
-const STEPS: ((database: mongo.Db) => Promise<void>)[] = [keepRotation, storyDesigns, addCarCosts, migrateDelivery]
+const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
+  keepRotation,
+  storyDesigns,
+  addCarCosts,
+  migrateDelivery,
+  addStoryPlanning,
+]
 
 /** Takes stored data from format 1 to format 2. */
 export const toFormat2 = async (database: mongo.Db): Promise<void> => {
