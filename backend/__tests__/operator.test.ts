@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import mongoose from 'mongoose'
+import { loadSettings } from '@/config/env.config'
 import { migrate } from '@/setup/migrations'
 import { clientOf, eventually, memberOf, signUpAt } from './support/client'
 import { forecourt, spawnServer } from './support/process'
@@ -83,6 +84,7 @@ it('sets a plan and a password under a running server', async () => {
 
 it('runs the migrations that data lacks, in order and once, and refuses data of a newer format', async () => {
   const settings = freshSettings()
+  loadSettings(settings)
   const client = new mongoose.mongo.MongoClient(settings.MONGODB_URI!, { runtimeAdapters: { os } })
   try {
     const ran: number[] = []

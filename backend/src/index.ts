@@ -6,6 +6,7 @@ import { Argument, program } from 'commander'
 import { setPassword, setPlan } from '@/cli/accounts'
 import { runCommand, serveUntilSignal } from '@/cli/lifetime'
 import { loadSettings } from '@/config/env.config'
+import { backupName } from '@/setup/backups/automaticBackups'
 import { startServer } from '@/setup/server'
 
 program
@@ -21,7 +22,7 @@ program
 program
   .command('backup')
   .description('write the database, media and secret to one file, while the server runs or not')
-  .argument('[file]', 'a new file', `forecourt-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}.tgz`)
+  .argument('[file]', 'a new file', backupName('forecourt'))
   .action(async (file: string) => (await import('@/cli/backup')).backUp(file))
 
 program

@@ -9,13 +9,13 @@ import { runDueJobs, stopJobs } from '@/jobs'
 import { newId } from '@/models/fields'
 import Handover from '@/models/Handover'
 import * as PasswordService from '@/services/accounts/PasswordService'
+import { LATEST_FORMAT } from '@/setup/migrations'
 import { startServer } from '@/setup/server'
-import { rawDatabase } from '@/setup/store'
 import { playDemo } from '@/standin/demo'
 import { startProvider } from '@/standin/provider'
 import { createScratch } from '@/standin/scratch'
-import { freezeClock, now } from '@/utils/clock'
-import { clientOf, memberOf, PASSWORD } from './client'
+import { now } from '@/utils/clock'
+import { clientOf, memberOf, PASSWORD, signUpAt } from './client'
 import { freePort } from './installation'
 import { forecourt } from './process'
 import { playSecondEvents } from './sampleHistory'
@@ -63,8 +63,7 @@ const settings = {
 loadSettings(settings)
 const { stop } = await startServer()
 try {
-  const { version } = (await rawDatabase().collection('meta').findOne())!
-  const file = path.join(import.meta.dirname, `../samples/format-${version}`)
+  const file = path.join(import.meta.dirname, `../samples/format-${LATEST_FORMAT}`)
   if (existsSync(`${file}.tgz`)) {
     throw new Error(
       `${file}.tgz exists. A released format's sample is never made again; delete it first if this format is not released.`,
@@ -92,6 +91,8 @@ try {
     successor_id: owner.member.id,
     run_at: now(),
   })
+  const leaver = await signUpAt(url, { name: 'Gone Motors' })
+  await leaver.post('/me/deletion', { current_password: PASSWORD, delete_business: true }).expect(204)
   for (const model of Object.values(mongoose.models)) {
     if (!(await model.exists({}))) {
       throw new Error(`The sample has no ${model.modelName}; add one here or to the demo.`)

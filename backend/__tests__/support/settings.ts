@@ -11,6 +11,7 @@ export const freshSettings = (overrides: Record<string, string> = {}): Record<st
   PORT: '0',
   DATA_DIR: scratchFolder(),
   MONGODB_URI: process.env.TEST_DATABASE_URI!.replace('/forecourt?', `/test-${randomUUID()}?`),
+  NIGHTLY_BACKUP: 'off',
   RATE_LIMIT_FACTOR: '1000',
   CONNECTOR_ALLOW_HOSTS: '127.0.0.1',
   ...overrides,

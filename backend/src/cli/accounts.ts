@@ -3,15 +3,13 @@ import type { Plan } from '@forecourt/rules'
 import { SetupError } from '@/config/env.config'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as PasswordService from '@/services/accounts/PasswordService'
-import { prepareData } from '@/setup/store'
 import { AppError } from '@/utils/AppError'
 import { newToken } from '@/utils/secrets'
-import { withStore } from './withStore'
+import { withPreparedStore } from './withStore'
 
 /** `forecourt plan`. */
 export const setPlan = (slug: string, plan: Plan): Promise<void> =>
-  withStore(async () => {
-    await prepareData()
+  withPreparedStore(async () => {
     const business = await BusinessService.bySlug(slug).catch((error: unknown) => {
       throw error instanceof AppError ? new SetupError(`No business has the storefront address "${slug}".`) : error
     })
@@ -21,16 +19,14 @@ export const setPlan = (slug: string, plan: Plan): Promise<void> =>
 
 /** `forecourt password`. */
 export const setPassword = (address: string, chosen?: string): Promise<void> =>
-  withStore(async () => {
-    await prepareData()
+  withPreparedStore(async () => {
     const member = await PasswordService.memberByEmail(email.safeParse(address).data ?? '')
+    if (!member) {
+      throw new SetupError(`No user has the e-mail "${address}".`)
+    }
     const password = newPassword.safeParse(chosen ?? newToken().slice(0, 16))
-    if (!member || !password.success) {
-      throw new SetupError(
-        member
-          ? `A password has ${newPassword.minLength} to ${newPassword.maxLength} characters.`
-          : `No user has the e-mail "${address}".`,
-      )
+    if (!password.success) {
+      throw new SetupError(`A password has ${newPassword.minLength} to ${newPassword.maxLength} characters.`)
     }
     await PasswordService.replace(member, password.data)
     console.log(

@@ -14,7 +14,8 @@ const loadCollection = async (file: string): Promise<void> => {
   const collection = rawDatabase().collection(path.basename(file, '.jsonl'))
   const rows: mongo.Document[] = []
   for await (const line of createInterface({ input: createReadStream(file) })) {
-    if (rows.push(mongoose.mongo.BSON.EJSON.parse(line)) === BATCH) {
+    rows.push(mongoose.mongo.BSON.EJSON.parse(line))
+    if (rows.length === BATCH) {
       await collection.insertMany(rows.splice(0))
     }
   }
@@ -23,12 +24,15 @@ const loadCollection = async (file: string): Promise<void> => {
   }
 }
 
-/** Answers the backup's secret. It does not yield, so nothing is still being written when it fails. */
+/** Answers the backup's secret. It is synchronous, so that nothing is still being written when a failure is cleared up. */
 const extract = (file: string): string => {
   try {
     tar.extract({ file, cwd: dataPath(UNPACKED), sync: true, strict: true, preserveOwner: false })
     return readFileSync(dataPath(UNPACKED, 'secret'), 'utf8')
   } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOSPC') {
+      throw new SetupError(`There is too little room in ${settings.DATA_DIR} to restore ${file}.`)
+    }
     throw new SetupError(`${file} is not a whole Forecourt backup: ${(error as Error).message}`)
   }
 }

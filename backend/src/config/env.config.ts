@@ -19,6 +19,13 @@ const schema = z.object({
     .string()
     .default('data')
     .transform((folder) => path.resolve(folder)),
+  /** Where the nightly backups go, and the one before a migration. When absent, DATA_DIR/backups. */
+  BACKUP_DIR: z
+    .string()
+    .transform((folder) => path.resolve(folder))
+    .default(''),
+  /** Off for data that is thrown away, or that is backed up by other means. */
+  NIGHTLY_BACKUP: z.enum(['on', 'off']).default('on'),
   /** A replica set to use in place of the server's own database. */
   MONGODB_URI: z
     .string()
@@ -29,6 +36,8 @@ const schema = z.object({
   MAIL_FROM: z.string().default('Forecourt <forecourt@localhost>'),
   /** Signs tokens and encrypts stored secrets. When absent, made at first start and kept in DATA_DIR. */
   APP_SECRET: z.string().min(32).default(''),
+  /** The operator's own privacy policy. When absent, /privacy says what the server stores. */
+  PRIVACY_URL: z.url({ protocol: /^https?$/ }).default(''),
   DEFAULT_PLAN: z.enum(PLANS).default('pro'),
   /** How many proxies stand in front of the server. */
   TRUST_PROXY: z

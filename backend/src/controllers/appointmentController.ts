@@ -25,5 +25,5 @@ export const change: Handler<typeof appointmentApi.change> = ({ caller, params, 
 export const slots: Handler<typeof appointmentApi.slots> = async ({ params }) =>
   AvailabilityService.offered(await BusinessService.bySlug(params.slug))
 
-export const book: Handler<typeof appointmentApi.book> = async ({ params, body }) =>
-  BookingService.book(await BusinessService.bySlug(params.slug), body)
+export const book: Handler<typeof appointmentApi.book> = async ({ params, body, address }) =>
+  BookingService.book(await BusinessService.bySlug(params.slug), body, address)

@@ -6,7 +6,7 @@ import type { Handler } from './handler'
 
 export const signUp: Handler<typeof authApi.signUp> = ({ body }) => AuthService.signUp(body)
 
-export const signIn: Handler<typeof authApi.signIn> = ({ body }) => AuthService.signIn(body)
+export const signIn: Handler<typeof authApi.signIn> = ({ body, address }) => AuthService.signIn(body, address)
 
 export const acceptInvite: Handler<typeof authApi.acceptInvite> = ({ body }) => AuthService.acceptInvite(body)
 

@@ -15,6 +15,8 @@ export interface Call<R extends Route> {
   file: R extends { upload: true } ? Upload : undefined
   /** The Bearer token, or '', for public routes that check one of their own. */
   bearer: string
+  /** The network address that the request came from, for limits. */
+  address: string
   /** What Accept-Language asks for, if it is one of ours. */
   language: Language | undefined
   /** For a `slow` endpoint: runs its write in a transaction, once for its Idempotency-Key. */

@@ -1,7 +1,9 @@
 import Channel from '@/models/Channel'
+import Closure from '@/models/Closure'
 import Handover from '@/models/Handover'
 import Lead from '@/models/Lead'
 import Mail from '@/models/Mail'
+import MailFile from '@/models/MailFile'
 import Media from '@/models/Media'
 import Message from '@/models/Message'
 import Publication from '@/models/Publication'
@@ -11,6 +13,8 @@ import StoryCalendar from '@/models/StoryCalendar'
 import Member from '@/models/Member'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
+import * as ClosureService from '@/services/closure/ClosureService'
+import { deleteMailFile } from '@/services/core/mailFolder'
 import * as MailService from '@/services/core/MailService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
 import * as ReminderService from '@/services/leads/tasks/ReminderService'
@@ -55,6 +59,8 @@ const workers = [
     giveUp: async (member) => ReminderService.planMorningMail(await BusinessService.byId(member.business_id), member),
   }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
+  createWorker({ model: MailFile, concurrency: 2, run: deleteMailFile, giveUp: untilTomorrow(MailFile) }),
+  createWorker({ model: Closure, concurrency: 1, run: ClosureService.run, giveUp: untilTomorrow(Closure) }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
   createWorker({
     model: Message,

@@ -11,6 +11,36 @@ export default {
     pt: 'Este e-mail já tem uma conta.',
     es: 'Este correo ya tiene una cuenta.',
   },
+  email_taken_joining: {
+    en: 'This e-mail already has an account. If you made a business by mistake, sign in and delete the account in Settings. Then use this invite again.',
+    pt: 'Este e-mail já tem uma conta. Se você criou uma loja por engano, entre e exclua a conta nas Configurações. Depois use este convite de novo.',
+    es: 'Este correo ya tiene una cuenta. Si creaste un negocio por error, entra y elimina la cuenta en Ajustes. Luego vuelve a usar esta invitación.',
+  },
+  not_your_password: {
+    en: 'This is not your password.',
+    pt: 'Esta não é a sua senha.',
+    es: 'Esta no es tu contraseña.',
+  },
+  other_owner: {
+    en: '%{name} is an owner too, so the business stays. You can delete just your account.',
+    pt: '%{name} também é proprietário, então a loja continua. Você pode excluir só a sua conta.',
+    es: '%{name} también es propietario, así que el negocio sigue. Puedes eliminar solo tu cuenta.',
+  },
+  last_owner_leaving: {
+    en: 'You are the last owner, so deleting your account would delete the business. Confirm that, or make someone else an owner first.',
+    pt: 'Você é o último proprietário, então excluir sua conta excluiria a loja. Confirme isso ou torne outra pessoa proprietária antes.',
+    es: 'Eres el último propietario, así que eliminar tu cuenta eliminaría el negocio. Confírmalo o nombra antes a otra persona.',
+  },
+  email_changed_subject: {
+    en: 'Your Forecourt e-mail has changed',
+    pt: 'Seu e-mail do Forecourt mudou',
+    es: 'Tu correo de Forecourt cambió',
+  },
+  email_changed_text: {
+    en: 'Your account now signs in with %{email}.\n\nIf you did not change it, tell an owner of your business or whoever runs your server.',
+    pt: 'Sua conta agora entra com %{email}.\n\nSe não foi você, avise um proprietário da loja ou quem cuida do servidor.',
+    es: 'Tu cuenta ahora entra con %{email}.\n\nSi no lo cambiaste tú, avisa a un propietario del negocio o a quien administra el servidor.',
+  },
   slug_taken: {
     en: 'Another store has this address.',
     pt: 'Outra loja já usa este endereço.',

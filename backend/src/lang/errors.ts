@@ -87,6 +87,11 @@ export default {
     pt: 'O servidor não consegue guardar arquivos agora. Tente mais tarde.',
     es: 'El servidor no puede guardar archivos ahora. Inténtalo más tarde.',
   },
+  secret_changed: {
+    en: "This was already done, but its answer cannot be shown because the server's secret has changed.",
+    pt: 'Isto já foi feito, mas a resposta não pode ser mostrada porque o segredo do servidor mudou.',
+    es: 'Esto ya se hizo, pero su respuesta no se puede mostrar porque cambió el secreto del servidor.',
+  },
   internal: {
     en: 'Something went wrong on the server. Try again.',
     pt: 'Algo deu errado no servidor. Tente de novo.',

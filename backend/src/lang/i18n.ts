@@ -9,8 +9,10 @@ import chatbot from './chatbot'
 import errors from './errors'
 import leadFiles from './leadFiles'
 import leads from './leads'
+import limits from './limits'
 import messages from './messages'
 import partnerships from './partnerships'
+import privacy from './privacy'
 import proposals from './proposals'
 import publications from './publications'
 import sales from './sales'
@@ -27,8 +29,10 @@ const catalogue = {
   errors,
   leadFiles,
   leads,
+  limits,
   messages,
   partnerships,
+  privacy,
   proposals,
   publications,
   sales,

@@ -77,6 +77,16 @@ export default {
     pt: '%{dealer} vendeu o %{car} a outro comprador',
     es: '%{dealer} vendió el %{car} a otro comprador',
   },
+  dealer_left: {
+    en: '%{dealer} closed its account, which ends the partnership on the %{car}',
+    pt: '%{dealer} encerrou a conta, e com ela a parceria no %{car}',
+    es: '%{dealer} cerró su cuenta, y con ella la alianza por el %{car}',
+  },
+  requester_left: {
+    en: '%{requester} closed its account, which ends the partnership on the %{car}',
+    pt: '%{requester} encerrou a conta, e com ela a parceria no %{car}',
+    es: '%{requester} cerró su cuenta, y con ella la alianza por el %{car}',
+  },
   car_gone: {
     en: '%{dealer} took the %{car} out of stock',
     pt: '%{dealer} tirou o %{car} do estoque',

@@ -1,14 +1,18 @@
 import type { ErrorBody } from '@forecourt/contract'
 import type { ErrorRequestHandler } from 'express'
 import { type Reader, word } from '@/lang/i18n'
-import { AppError, invalid } from '@/utils/AppError'
+import { AppError, conflict, invalid } from '@/utils/AppError'
 import { logFault } from '@/utils/logger'
 import { isOutage } from '@/utils/outage'
+import { SecretChangedError } from '@/utils/secrets'
 import { languageOf } from './identify'
 
 const asRefusal = (error: unknown, doing: string): AppError => {
   if (error instanceof AppError) {
     return error
+  }
+  if (error instanceof SecretChangedError) {
+    return conflict('secret_changed', 'errors.secret_changed')
   }
   const { message = '', status = 500, syscall } = error as Partial<Error & { status: number; syscall: string }>
   if (status === 400) {

@@ -15,6 +15,7 @@ export interface Input {
   file?: Upload
   fileDigest?: string
   bearer?: string
+  address?: string
   language?: Language
   /** The Idempotency-Key. */
   key?: string

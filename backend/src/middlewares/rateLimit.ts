@@ -1,11 +1,13 @@
-import type { RequestHandler } from 'express'
-import { rateLimit } from 'express-rate-limit'
-import { settings } from '@/config/env.config'
+import type { Request, RequestHandler } from 'express'
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit'
+import { scaled } from '@/services/core/LimitService'
 import { AppError } from '@/utils/AppError'
 
 /** Requests a minute from one address, to all the routes of a kind together, on one node. */
 export const RATES = {
   credentials: 30,
+  /** A whole team may sign in from one address. Wrong passwords have limits of their own. */
+  signIn: 300,
   visitorWrite: 60,
   visitorRead: 3000,
   /** Token refreshes of a whole showroom, and what a connector delivers. */
@@ -17,7 +19,7 @@ export type Rate = keyof typeof RATES
 const create = (rate: Rate): RequestHandler =>
   rateLimit({
     windowMs: 60_000,
-    limit: () => Math.ceil(RATES[rate] * settings.RATE_LIMIT_FACTOR),
+    limit: () => scaled(RATES[rate]),
     legacyHeaders: false,
     validate: false,
     handler: (_request, response, next) => {
@@ -30,3 +32,6 @@ const limiters: Partial<Record<Rate, RequestHandler>> = {}
 
 /** Refuses an address that is past a rate. */
 export const limitRate = (rate: Rate): RequestHandler => (limiters[rate] ??= create(rate))
+
+/** Where a request came from. An IPv6 subscriber has a whole range of addresses, which counts as one. */
+export const addressOf = (request: Request): string => ipKeyGenerator(request.ip ?? '')

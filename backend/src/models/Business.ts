@@ -8,6 +8,8 @@ export interface BusinessRow
     Omit<BusinessView, 'id' | 'created_at' | 'logo_url' | 'storefront_url' | 'links_are_public' | 'mail_is_sent'> {
   /** Every slug that it has had: printed QR codes hold the old ones. */
   slugs: string[]
+  /** A deleted business stays on record for its slugs and its partners' deals. */
+  deleted: boolean
 }
 
 const schema = new Schema<BusinessRow>(
@@ -17,6 +19,7 @@ const schema = new Schema<BusinessRow>(
     city: requiredString,
     slug: requiredString,
     slugs: [String],
+    deleted: falseFlag,
     phone: emptyString,
     address: emptyString,
     about: emptyString,

@@ -16,6 +16,7 @@ export interface SentPictureRow extends BusinessOwned, JobRow {
 
 const schema = new Schema<SentPictureRow>({ ...businessFields, ...jobFields, recipe: whole }, OPTIONS)
 
+schema.index({ business_id: 1 })
 indexJobs(schema)
 
 export default model<SentPictureRow>('SentPicture', schema)

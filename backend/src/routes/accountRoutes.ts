@@ -1,4 +1,5 @@
-import { authApi, businessApi, notificationApi, teamApi } from '@forecourt/contract'
+import { accountApi, authApi, businessApi, notificationApi, teamApi } from '@forecourt/contract'
+import * as accountController from '@/controllers/accountController'
 import * as authController from '@/controllers/authController'
 import * as businessController from '@/controllers/businessController'
 import * as notificationController from '@/controllers/notificationController'
@@ -7,12 +8,15 @@ import { endpoint } from './endpoint'
 
 export default [
   endpoint(authApi.signUp, authController.signUp, { rate: 'credentials' }),
-  endpoint(authApi.signIn, authController.signIn, { rate: 'credentials' }),
+  endpoint(authApi.signIn, authController.signIn, { rate: 'signIn' }),
   endpoint(authApi.acceptInvite, authController.acceptInvite, { rate: 'credentials' }),
   endpoint(authApi.forgot, authController.forgot, { rate: 'credentials' }),
   endpoint(authApi.reset, authController.reset, { rate: 'credentials' }),
   endpoint(authApi.refresh, authController.refresh, { rate: 'program' }),
   endpoint(authApi.signOut, authController.signOut, { rate: 'program' }),
+  endpoint(accountApi.changePassword, accountController.changePassword, { slow: true }),
+  endpoint(accountApi.changeEmail, accountController.changeEmail, { slow: true }),
+  endpoint(accountApi.remove, accountController.remove, { slow: true }),
   endpoint(teamApi.list, teamController.list),
   endpoint(teamApi.me, teamController.me),
   endpoint(teamApi.changeMe, teamController.changeMe),

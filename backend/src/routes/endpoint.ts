@@ -6,7 +6,7 @@ import type { Express, Request, RequestHandler, Response } from 'express'
 import type { Call, Handler } from '@/controllers/handler'
 import { bearerOf, identify, languageOf } from '@/middlewares/identify'
 import { type Input, perform } from '@/middlewares/perform'
-import { limitRate, type Rate } from '@/middlewares/rateLimit'
+import { addressOf, limitRate, type Rate } from '@/middlewares/rateLimit'
 import { discardFile, readFile, readJson } from '@/middlewares/readBody'
 import { unlessDown } from '@/utils/outage'
 import Payload from '@/utils/Payload'
@@ -52,6 +52,7 @@ const inputOf = async (request: Request, response: Response): Promise<Input> => 
     file: file && { path: file.path, name: String(request.body?.file_name ?? file.originalname).slice(0, 100) },
     fileDigest: key && file ? await digestOfFile(file.path) : undefined,
     bearer: bearerOf(request),
+    address: addressOf(request),
     language: languageOf(request),
     key,
   }

@@ -1,5 +1,6 @@
 import type { Express } from 'express'
 import * as pageController from '@/controllers/pageController'
+import * as privacyController from '@/controllers/privacyController'
 import * as siteController from '@/controllers/siteController'
 import { countStoryVisit } from '@/middlewares/countStoryVisit'
 import { limitRate } from '@/middlewares/rateLimit'
@@ -14,6 +15,7 @@ const mountSite = (app: Express): void => {
   app.use('/app', limit, siteController.appFiles())
   app.get('/app{/*screen}', siteController.appPage)
   app.get('/', siteController.toApp)
+  app.get('/privacy', limit, privacyController.page)
   app.get('/health', limit, siteController.health)
   app.get('/openapi.json', limit, siteController.openApi)
 }

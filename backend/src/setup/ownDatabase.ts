@@ -1,15 +1,15 @@
 import { type ChildProcess, spawn } from 'node:child_process'
-import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { chmod, mkdir, readFile, rm, rmdir, writeFile } from 'node:fs/promises'
-import { connect } from 'node:net'
+import { readdir, rm } from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import mongoose from 'mongoose'
 import { SetupError } from '@/config/env.config'
 import { logFault, logger } from '@/utils/logger'
+import { newSocket, recordSocket, uriOf } from './databaseSocket'
+import { diskSpace, makePrivateFolder, MEGABYTE } from './disk'
 import { findMongod } from './mongodProgram'
 
 const REPLICA_SET = 'forecourt'
@@ -19,39 +19,33 @@ const FOLDER_BUSY = 100
 const BUSY_WAIT_MS = 10_000
 const RESTART_PAUSE_MS = 3000
 
-/** Becomes mongod, beside a shell that stops it when our end of its input closes, which even a kill does. */
-const WATCHED = 'exec 3<&0; (read -r _ <&3; kill $$) & exec "$@"'
+/** MongoDB builds no index with less, and its journal alone takes 200 MB. */
+const LEAST_FREE_MB = 500
+const NEEDS_ROOM = `It needs ${LEAST_FREE_MB} MB of free disk. Free some, or set DATA_DIR to another disk.`
+
+/**
+ * A shell script that runs mongod and stops it when the script's input closes.
+ * The system closes that input when this process ends, even by a kill, so no database is left running.
+ */
+const STOP_WITH_US = 'exec 3<&0; (read -r _ <&3; kill $$) & exec "$@"'
 
 export interface OwnDatabase {
   uri: string
   stop: () => Promise<void>
 }
 
-const uriOf = (socket: string): string => `mongodb://${encodeURIComponent(socket)}/forecourt?directConnection=true`
-const addressFile = (folder: string): string => path.join(folder, 'forecourt.address')
 const isRunning = (child: ChildProcess): boolean => child.exitCode === null && child.signalCode === null
 
-/** The socket on which a folder's database last ran, and whether it still does: a kill leaves the file behind. */
-const lastSocket = async (folder: string): Promise<{ socket: string; live: boolean } | null> => {
-  const socket = await readFile(addressFile(folder), 'utf8').catch(() => '')
-  if (!socket) {
-    return null
-  }
-  const probe = connect({ path: socket })
-  const live = await once(probe, 'connect').then(
-    () => true,
-    () => false,
-  )
-  probe.destroy()
-  return { socket, live }
-}
+/** Whether a folder's disk has the room that MongoDB needs to start. */
+export const hasRoomForDatabase = async (folder: string): Promise<boolean> =>
+  (await diskSpace(folder)).free >= LEAST_FREE_MB * MEGABYTE
 
 const launch = (program: string, folder: string, socket: string): ChildProcess =>
   spawn(
     'sh',
     [
       '-c',
-      WATCHED,
+      STOP_WITH_US,
       'sh',
       program,
       '--dbpath',
@@ -78,8 +72,8 @@ const launch = (program: string, folder: string, socket: string): ChildProcess =
       'shutdownTimeoutMillisForSignaledShutdown=0',
       '--setParameter',
       'diagnosticDataCollectionEnabled=false',
-      // Detached, so that Ctrl-C reaches the server first and it can finish its work.
     ],
+    // Detached, so that Ctrl-C reaches the server first and it can finish its work.
     { stdio: ['pipe', 'ignore', 'ignore'], detached: true },
   )
 
@@ -108,6 +102,15 @@ const elect = async (child: ChildProcess, socket: string): Promise<boolean> => {
   return isRunning(child)
 }
 
+const whyItExited = async (child: ChildProcess, folder: string): Promise<string> => {
+  if (!(await hasRoomForDatabase(folder))) {
+    return NEEDS_ROOM
+  }
+  return child.exitCode === FOLDER_BUSY
+    ? 'Is another Forecourt running on the same DATA_DIR?'
+    : `It exited with ${child.exitCode ?? child.signalCode}.`
+}
+
 const bringUp = async (
   program: string,
   folder: string,
@@ -122,22 +125,19 @@ const bringUp = async (
     await sleep(250)
     return bringUp(program, folder, socket, giveUpAt)
   }
-  const cause =
-    child.exitCode === FOLDER_BUSY
-      ? 'Is another Forecourt running on the same DATA_DIR?'
-      : `It exited with ${child.exitCode ?? child.signalCode}.`
+  const cause = await whyItExited(child, folder)
   throw new SetupError(`The database did not start. ${cause} See ${path.join(folder, 'mongod.log')}`)
 }
 
 /** Runs MongoDB on a folder, as a replica set of one that only this user can reach, and restarts it if it dies. */
 export const startOwnDatabase = async (folder: string): Promise<OwnDatabase> => {
+  await makePrivateFolder(folder)
+  const isFirstStart = (await readdir(folder)).length === 0
+  if (isFirstStart && !(await hasRoomForDatabase(folder))) {
+    throw new SetupError(`The database cannot be made in ${folder}. ${NEEDS_ROOM}`)
+  }
   const program = await findMongod()
-  // A socket's path is limited to about 100 characters, which DATA_DIR may exceed.
-  const socketFolder = path.join(os.tmpdir(), `forecourt-${randomBytes(6).toString('hex')}`)
-  const socket = path.join(socketFolder, 'db.sock')
-  await mkdir(socketFolder, { mode: 0o700 })
-  await mkdir(folder, { recursive: true })
-  await chmod(folder, 0o700)
+  const socket = await newSocket(folder)
 
   let stopping = false
   const restart = (): void => {
@@ -166,24 +166,12 @@ export const startOwnDatabase = async (folder: string): Promise<OwnDatabase> => 
       child.stdin?.end()
       await once(child, 'exit')
     }
-    await rm(socketFolder, { recursive: true, force: true })
+    await rm(path.dirname(socket), { recursive: true, force: true })
   }
   await current.catch(async (error: unknown) => {
     await stop()
     throw error
   })
-  const last = await lastSocket(folder)
-  if (last && !last.live) {
-    await rm(last.socket, { force: true })
-      .then(() => rmdir(path.dirname(last.socket)))
-      .catch(() => undefined)
-  }
-  await writeFile(addressFile(folder), socket)
+  await recordSocket(folder, socket)
   return { uri: uriOf(socket), stop }
-}
-
-/** The address of the database that a running server has on a folder, if one has. */
-export const runningDatabase = async (folder: string): Promise<string | null> => {
-  const last = await lastSocket(folder)
-  return last?.live ? uriOf(last.socket) : null
 }

@@ -9,7 +9,9 @@ import { startJobs, stopJobs } from '@/jobs'
 import { followEvents } from '@/realtime/changeStream'
 import mountSockets from '@/routes/socketRoutes'
 import { whileDatabaseIsUp } from '@/utils/outage'
-import { openStore, prepareData } from './store'
+import { recordSecret } from './appSecret'
+import { startHousekeeping } from './housekeeping'
+import { openStore, prepareData, rawDatabase } from './store'
 
 /** How long requests under way get to finish at shutdown. */
 const GRACE_MS = 10_000
@@ -32,7 +34,10 @@ const listen = async (): Promise<Server> => {
 
 /** Starts the whole backend on the settings in force. */
 export const startServer = async (controls?: RequestHandler): Promise<RunningServer> => {
-  const closeStore = await openStore(prepareData)
+  const closeStore = await openStore(async () => {
+    await prepareData()
+    await recordSecret(rawDatabase())
+  })
   const stopEvents = await followEvents()
   const release = async (): Promise<void> => {
     await whileDatabaseIsUp(stopEvents())
@@ -45,12 +50,17 @@ export const startServer = async (controls?: RequestHandler): Promise<RunningSer
   server.on('request', createApp(controls))
   const closeSockets = mountSockets(server)
   startJobs()
+  const stopHousekeeping = startHousekeeping()
 
   const stop = async (): Promise<void> => {
     closeSockets()
     const idle = setInterval(() => server.closeIdleConnections(), 50)
     const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
-    await Promise.all([once(server.close(), 'close'), whileDatabaseIsUp(stopJobs())])
+    await Promise.all([
+      once(server.close(), 'close'),
+      whileDatabaseIsUp(stopJobs()),
+      whileDatabaseIsUp(stopHousekeeping()),
+    ])
     clearInterval(idle)
     clearTimeout(deadline)
     await release()

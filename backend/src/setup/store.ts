@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs'
-import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises'
 import os from 'node:os'
 import mongoose from 'mongoose'
 import { dataPath, settings, SetupError } from '@/config/env.config'
 import { whileDatabaseIsUp } from '@/utils/outage'
-import { newToken, signature } from '@/utils/secrets'
+import { digest } from '@/utils/secrets'
+import { loadSecret } from './appSecret'
 import { watchDatabase } from './databaseWatch'
-import { migrate } from './migrations'
+import { makePrivateFolder } from './disk'
+import { migrate, storedFormat } from './migrations'
+import { withNodeLock } from './nodeLock'
 import { startOwnDatabase } from './ownDatabase'
 import { connectAreas } from './reactions'
 import { finishRestore } from './restored'
@@ -16,28 +18,19 @@ mongoose.set({ transactionAsyncLocalStorage: true, autoIndex: false, autoCreate:
 /** The folder of DATA_DIR that holds a backup while it is being restored. */
 export const UNPACKED = 'restoring'
 
-/** The secret kept in DATA_DIR. It is linked into place whole, so nodes that start together agree on one. */
-const keptSecret = async (): Promise<string> => {
-  const file = dataPath('secret')
-  const candidate = `${file}.${newToken()}`
-  await writeFile(candidate, newToken(), { mode: 0o600, flush: true })
-  await link(candidate, file).catch(() => undefined)
-  await rm(candidate)
-  return (await readFile(file, 'utf8')).trim()
-}
-
 /** The database that Mongoose is connected to, through the driver itself. */
 export const rawDatabase = (): mongoose.mongo.Db => mongoose.connection.getClient().db(mongoose.connection.name)
 
 const connect = async (uri: string): Promise<void> => {
+  const databaseName = /^[^/]+\/\/[^/]+\/([^?]*)/.exec(uri)?.[1] ?? ''
   await mongoose
     .connect(uri, {
       // Tells this installation's transactions from any other's on the same server.
-      appName: `forecourt-${signature('installation').slice(0, 8)}`,
+      appName: `forecourt-${digest(databaseName).slice(0, 8)}`,
       // Long enough for a replica set to elect a new primary. An answer has no time limit, since building an index can take minutes.
       serverSelectionTimeoutMS: 15_000,
       bufferCommands: false,
-      // All that is stored was written from JavaScript strings.
+      // Checking costs time on every read, and all stored text came from JavaScript strings, so it is valid.
       enableUtf8Validation: false,
       runtimeAdapters: { os },
     })
@@ -52,6 +45,14 @@ const connect = async (uri: string): Promise<void> => {
   }
 }
 
+const syncIndexes = (): Promise<unknown> =>
+  Promise.all(
+    Object.values(mongoose.models).map(async (model) => {
+      await model.createCollection()
+      await model.syncIndexes()
+    }),
+  )
+
 /** Brings the stored data and its indexes to what this release expects. */
 export const prepareData = async (): Promise<void> => {
   if (existsSync(dataPath(UNPACKED))) {
@@ -59,14 +60,18 @@ export const prepareData = async (): Promise<void> => {
       'A restore into this DATA_DIR did not finish. Empty it, and its database if that is elsewhere, then restore again.',
     )
   }
-  await migrate(rawDatabase())
-  await Promise.all(
-    Object.values(mongoose.models).map(async (model) => {
-      await model.createCollection()
-      await model.syncIndexes()
-    }),
-  )
-  await finishRestore(rawDatabase())
+  const database = rawDatabase()
+  // Refuses a newer release's data before anything is written.
+  await storedFormat(database)
+  await loadSecret(database)
+  for (const folder of [dataPath('mail'), dataPath('media')].filter(existsSync)) {
+    await makePrivateFolder(folder)
+  }
+  await withNodeLock({ database, name: 'preparing the data' }, async () => {
+    await migrate(database)
+    await syncIndexes()
+    await finishRestore(database)
+  })
   connectAreas()
 }
 
@@ -75,10 +80,7 @@ export const openStore = async (
   first: () => Promise<unknown>,
   uri = settings.MONGODB_URI,
 ): Promise<() => Promise<void>> => {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error: Error) => {
-    throw new SetupError(`DATA_DIR cannot be created: ${error.message}`)
-  })
-  settings.APP_SECRET ||= await keptSecret()
+  await makePrivateFolder(settings.DATA_DIR)
   const database = uri ? { uri, stop: async () => undefined } : await startOwnDatabase(dataPath('database'))
   let stopWatching: (() => void) | undefined
   const close = async (): Promise<void> => {

@@ -29,10 +29,30 @@ export const seal = (text: string): string => {
   return Buffer.concat([nonce, cipher.getAuthTag(), content]).toString('base64')
 }
 
-/** Reads what `seal` made. Throws when it was made with another APP_SECRET. */
+/** A text was sealed with an APP_SECRET that the server no longer has. */
+export class SecretChangedError extends Error {
+  constructor() {
+    super('It was encrypted with another APP_SECRET')
+  }
+}
+
+/** Reads what `seal` made. Throws a `SecretChangedError` when it was made with another APP_SECRET. */
 export const unseal = (sealed: string): string => {
   const bytes = Buffer.from(sealed, 'base64')
   const decipher = createDecipheriv('aes-256-gcm', keyFor('seal'), bytes.subarray(0, NONCE_BYTES))
   decipher.setAuthTag(bytes.subarray(NONCE_BYTES, NONCE_BYTES + TAG_BYTES))
-  return Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES + TAG_BYTES)), decipher.final()]).toString('utf8')
+  try {
+    return Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES + TAG_BYTES)), decipher.final()]).toString('utf8')
+  } catch {
+    throw new SecretChangedError()
+  }
+}
+
+/** Whether a text is the one that was sealed. Nothing matches what was sealed with another APP_SECRET. */
+export const matchesSealed = (text: string, sealed: string): boolean => {
+  try {
+    return sameSecret(text, unseal(sealed))
+  } catch {
+    return false
+  }
 }

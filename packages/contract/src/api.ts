@@ -1,3 +1,4 @@
+import { accountApi } from './account'
 import { activityApi } from './activities'
 import { appointmentApi } from './appointments'
 import { appraisalApi } from './appraisals'
@@ -27,6 +28,7 @@ import { vehicleApi } from './vehicles'
 /** Every route of the API, by area. */
 export const API: Record<string, Record<string, Route>> = {
   auth: authApi,
+  account: accountApi,
   team: teamApi,
   business: businessApi,
   notifications: notificationApi,

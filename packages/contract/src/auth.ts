@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@forecourt/rules'
 import { z } from 'zod'
 import { businessSchema, newBusinessSchema } from './business'
 import { email, personName, requiredText } from './common'
@@ -7,9 +8,17 @@ import { memberSchema } from './team'
 export const newPassword = z.string().min(8).max(200)
 const token = z.string().min(1).max(500)
 
-export const signUpSchema = z.object({ name: personName, email, password: newPassword, business: newBusinessSchema })
+const newMember = z.object({
+  name: personName,
+  email,
+  password: newPassword,
+  /** The member's own; the business's when absent. */
+  language: z.enum(LANGUAGES).optional(),
+})
+
+export const signUpSchema = newMember.extend({ business: newBusinessSchema })
 export const signInSchema = z.object({ email, password: z.string().min(1).max(200) })
-export const acceptInviteSchema = z.object({ code: requiredText(40), name: personName, email, password: newPassword })
+export const acceptInviteSchema = z.object({ code: requiredText(40), ...newMember.shape })
 export const forgotSchema = z.object({ email })
 export const resetSchema = z.object({ token, password: newPassword })
 

@@ -14,7 +14,7 @@ export const memberSchema = z.object({
   see_all: z.boolean(),
   name: z.string(),
   email: z.string(),
-  /** The language of this member's mail. */
+  /** The language of this member's mail, and of the app when they sign in on a device. */
   language: z.enum(LANGUAGES),
   morning_email: z.boolean(),
 })

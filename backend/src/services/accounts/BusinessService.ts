@@ -31,10 +31,12 @@ export const byIds = async (ids: string[]): Promise<ReadonlyMap<string, Business
 
 /** A business by its slug, or by one that it once had. */
 export const bySlug = (slug: string): Promise<BusinessRow> =>
-  cache(EVERY_BUSINESS, slug, async () => found(await Business.findOne({ slugs: slug.toLowerCase() }).lean()))
+  cache(EVERY_BUSINESS, slug, async () =>
+    found(await Business.findOne({ slugs: slug.toLowerCase(), deleted: false }).lean()),
+  )
 
 /** A business as its team sees it. */
-export const present = ({ _id, slugs, created_at, ...business }: BusinessRow): BusinessView => ({
+export const present = ({ _id, slugs, deleted, created_at, ...business }: BusinessRow): BusinessView => ({
   id: _id,
   ...business,
   logo_url: business.logo_key && mediaUrl(business.logo_key, 'logo', 'medium'),

@@ -3,6 +3,7 @@ import type { Invite as InviteView, Page, PageQuery, Role } from '@forecourt/con
 import { after, DAY } from '@forecourt/rules'
 import Invite, { type InviteRow } from '@/models/Invite'
 import Member from '@/models/Member'
+import * as LimitService from '@/services/core/LimitService'
 import * as MailService from '@/services/core/MailService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import { conflict, found, invalid } from '@/utils/AppError'
@@ -28,6 +29,7 @@ export const create = async (caller: Caller, { email, role }: { email: string; r
   if (await Member.exists({ ...inBusiness(caller), email })) {
     throw conflict('email_taken', 'accounts.email_taken', {}, { fields: { email: { key: 'accounts.email_taken' } } })
   }
+  await LimitService.spend([['mailToAnyAddress', caller.business._id]])
   const code = Array.from({ length: CODE_LENGTH }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('')
   await Invite.deleteMany({ ...inBusiness(caller), email })
   const invite = await Invite.create({

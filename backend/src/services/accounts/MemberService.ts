@@ -1,7 +1,9 @@
 import type { Member as MemberView, Page, PageQuery } from '@forecourt/contract'
+import type { Key } from '@/lang/i18n'
 import Member, { type MemberRow } from '@/models/Member'
+import User from '@/models/User'
 import { type Caller, inBusiness } from '@/services/core/scope'
-import { invalid } from '@/utils/AppError'
+import { conflict, invalid } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 
 /** A member as their team sees them. */
@@ -42,4 +44,11 @@ export const requireInTeam = async (businessId: string, id: string | null, field
     throw invalid(field, 'accounts.not_in_team')
   }
   return member
+}
+
+/** Refuses an e-mail that already has an account, in any business, with the text `why`. */
+export const requireFreeEmail = async (email: string, why: Key): Promise<void> => {
+  if (await User.exists({ email })) {
+    throw conflict('email_taken', why, {}, { fields: { email: { key: why } } })
+  }
 }

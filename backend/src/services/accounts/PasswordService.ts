@@ -5,6 +5,7 @@ import Member, { type MemberRow } from '@/models/Member'
 import RefreshToken from '@/models/RefreshToken'
 import User, { type UserRow } from '@/models/User'
 import { emit } from '@/realtime/events'
+import * as LimitService from '@/services/core/LimitService'
 import * as MailService from '@/services/core/MailService'
 import { found, invalid } from '@/utils/AppError'
 import { appUrl } from '@/utils/links'
@@ -23,9 +24,29 @@ const prepared = (password: string): string => digest(password.normalize())
 /** The form in which a password is stored. */
 export const hash = (password: string): Promise<string> => bcrypt.hash(prepared(password), COST)
 
-/** Whether a password is this user's. */
-export const matches = (password: string, user: UserRow | null): Promise<boolean> =>
-  bcrypt.compare(prepared(password), user?.password_hash ?? NOBODYS_HASH)
+/** The user with an e-mail, if one of the passwords is theirs. Wrong ones count against the account and the network address. */
+export const check = async (
+  { email, address }: { email: string; address: string },
+  ...passwords: string[]
+): Promise<UserRow | null> => {
+  const user = await User.findOne({ email }).lean()
+  const stored = user?.password_hash ?? NOBODYS_HASH
+  // The stored hash is part of what is counted, so a new password starts the account's counts again.
+  const counts: LimitService.Count[] = [
+    ['guessesAtAccountFromAddress', email, stored, address],
+    ['guessesAtAccount', email, stored],
+    ['guessesFromAddress', address],
+  ]
+  // Counted before it is checked, so that guesses sent all at once cannot pass the limit.
+  await LimitService.spend(counts)
+  for (const password of passwords) {
+    if (await bcrypt.compare(prepared(password), stored)) {
+      await LimitService.refund(counts)
+      return user
+    }
+  }
+  return null
+}
 
 /** The member who signs in with an e-mail. */
 export const memberByEmail = async (email: string): Promise<MemberRow | null> => {
@@ -36,7 +57,8 @@ export const memberByEmail = async (email: string): Promise<MemberRow | null> =>
 /** Mails a reset link if the e-mail has an account, and answers the same either way. */
 export const requestReset = async (email: string): Promise<void> => {
   const member = await memberByEmail(email)
-  if (!member) {
+  // A refusal would tell a stranger that the account exists. The last link that was sent still works.
+  if (!member || !(await LimitService.trySpend(['resetMail', member._id]))) {
     return
   }
   const token = newToken()
@@ -52,12 +74,17 @@ export const requestReset = async (email: string): Promise<void> => {
   })
 }
 
-/** Sets a member's password, and signs them out everywhere. */
-export const replace = async ({ _id, user_id, business_id }: MemberRow, password: string): Promise<MemberRow> => {
+/** Sets a member's password, and ends all their sign-ins but the one that `keptToken` refreshes. */
+export const replace = async (
+  { _id, user_id, business_id }: MemberRow,
+  password: string,
+  keptToken = '',
+): Promise<MemberRow> => {
   const password_hash = await hash(password)
   return transact(business_id, async () => {
     await User.updateOne({ _id: user_id }, { password_hash, reset_digest: null, reset_expires_at: null })
-    await RefreshToken.deleteMany({ member_id: _id })
+    const kept = await RefreshToken.findById(digest(keptToken)).lean()
+    await RefreshToken.deleteMany({ member_id: _id, family: { $ne: kept?.family ?? '' } })
     await emit(business_id, 'member.changed', { id: _id })
     return found(await Member.findByIdAndUpdate(_id, { $inc: { token_epoch: 1 } }, { returnDocument: 'after' }).lean())
   })

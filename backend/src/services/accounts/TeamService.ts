@@ -14,7 +14,7 @@ import * as MemberService from './MemberService'
 const find = async (caller: Caller, id: string): Promise<MemberRow> =>
   found(await Member.findOne({ _id: id, ...inBusiness(caller) }).lean())
 
-/** Someone stops being an owner: another must remain, and no invite of theirs may let them back in. */
+/** Ends someone's ownership. Another owner must remain, and their open invites go, since they could use one to come back. */
 const stepDown = async ({ _id, business_id }: MemberRow): Promise<void> => {
   if (!(await Member.exists({ business_id, role: 'owner', _id: { $ne: _id } }))) {
     throw conflict('last_owner', 'accounts.last_owner')

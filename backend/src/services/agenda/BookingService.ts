@@ -19,6 +19,7 @@ import { appUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
 import { describe } from './appointmentTrail'
 import * as AvailabilityService from './AvailabilityService'
+import { requireWithinLimits } from './bookingLimits'
 
 type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string; vehicle_id?: string }
 
@@ -84,6 +85,7 @@ const tellTeam = async (business: BusinessRow, lead: LeadRow, what: Wording): Pr
 export const book = async (
   business: BusinessRow,
   input: BodyOf<typeof appointmentApi.book>,
+  address: string,
 ): Promise<ResponseOf<typeof appointmentApi.book>> => {
   const { name, phone, kind, vehicle_id } = input
   const slot = slotStartingAt(
@@ -114,6 +116,7 @@ export const book = async (
           notify: false,
         }),
     )
+    await requireWithinLimits(row, address)
     await tellTeam(business, lead, await describe(row))
     return row
   })

@@ -10,7 +10,7 @@ import type { Caller } from '@/services/core/scope'
 import { conflict, forbidden, found, unauthorized } from '@/utils/AppError'
 import { isoOrNull } from '@/utils/clock'
 import { publicUrl } from '@/utils/links'
-import { sameSecret, unseal } from '@/utils/secrets'
+import { matchesSealed } from '@/utils/secrets'
 
 const OUTAGE_OF_STATE = {
   connected: 'disconnected',
@@ -61,7 +61,7 @@ export const requireConnected = (channel: ChannelRow): ChannelRow => {
 /** The channel whose connector presents this secret; 401 for any other, so that a stranger learns nothing. Its state is the caller's to check. */
 export const authenticate = async (id: string, secret: string): Promise<ChannelRow & { connection: Connector }> => {
   const channel = await Channel.findById(id).lean()
-  if (channel?.connection?.mode !== 'connector' || !sameSecret(secret, unseal(channel.connection.secret))) {
+  if (channel?.connection?.mode !== 'connector' || !matchesSealed(secret, channel.connection.secret)) {
     throw unauthorized('channels.wrong_secret')
   }
   return { ...channel, connection: channel.connection }

@@ -1,8 +1,7 @@
 import { EventEmitter } from 'node:events'
-import { mkdir, writeFile } from 'node:fs/promises'
 import { after, MINUTE } from '@forecourt/rules'
 import nodemailer, { type SendMailOptions } from 'nodemailer'
-import { dataPath, settings } from '@/config/env.config'
+import { settings } from '@/config/env.config'
 import { word, type Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Mail, { type MailRow } from '@/models/Mail'
@@ -10,6 +9,7 @@ import type { MemberRow } from '@/models/Member'
 import { now } from '@/utils/clock'
 import { logger } from '@/utils/logger'
 import { seal, unseal } from '@/utils/secrets'
+import { eraseMailFiles, writeMailFile } from './mailFolder'
 
 /** A mail server that is down gets about two days. */
 const RETRY_MINUTES = [1, 5, 15, 60, 240, 720, 1440]
@@ -51,37 +51,30 @@ export const queue = async (
   })
 }
 
-/** Drops the letters that still wait and name any of some leads: all of them, or those to some addresses. */
+/** Drops the letters that name any of some leads: those that wait for the addresses in `to`, or else all, in the mail folder too. */
 export const withdraw = async (businessId: string, leadIds: string[], to?: string[]): Promise<void> => {
   await Mail.deleteMany({ business_id: businessId, lead_ids: { $in: leadIds }, ...(to && { to: { $in: to } }) })
+  if (!to) {
+    await eraseMailFiles(businessId, leadIds)
+  }
 }
 
-const hand = async (id: string, message: SendMailOptions): Promise<void> => {
-  if (settings.SMTP_URL) {
-    await nodemailer
-      .createTransport({
-        url: settings.SMTP_URL,
-        connectionTimeout: TIMEOUT_MS,
-        greetingTimeout: TIMEOUT_MS,
-        socketTimeout: TIMEOUT_MS,
-      })
-      .sendMail(message)
-    return
-  }
-  const written = await nodemailer.createTransport({ streamTransport: true, buffer: true }).sendMail(message)
-  await mkdir(dataPath('mail'), { recursive: true })
-  await writeFile(dataPath('mail', `${id}.eml`), written.message)
+const sendBySmtp = async (url: string, message: SendMailOptions): Promise<void> => {
+  const timeouts = { connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS }
+  await nodemailer.createTransport({ url, ...timeouts }).sendMail(message)
 }
 
 /** The mail job. */
-export const deliver = async ({ _id, to, subject, tries, ...mail }: MailRow): Promise<void> => {
+export const deliver = async (mail: MailRow): Promise<void> => {
+  const { _id, to, subject, tries } = mail
   try {
     const text = unseal(mail.text)
     const attachments = mail.attachments.map(({ filename, base64 }) => ({
       filename,
       content: Buffer.from(base64, 'base64'),
     }))
-    await hand(_id, { from: settings.MAIL_FROM, to: { name: '', address: to }, subject, text, attachments })
+    const message = { from: settings.MAIL_FROM, to: { name: '', address: to }, subject, text, attachments }
+    await (settings.SMTP_URL ? sendBySmtp(settings.SMTP_URL, message) : writeMailFile(mail, message))
     outgoing.emit('sent', { to, subject, text, attachments: attachments.map(({ filename }) => filename) })
   } catch (error) {
     const minutes = RETRY_MINUTES[tries]

@@ -74,7 +74,11 @@ const accept = async ({ business }: Caller, deal: PartnershipRow): Promise<void>
 }
 
 /** Closes a request or deal as lost, and with it the lead that stood for nothing else. */
-export const lose = async ({ member: by }: Caller, deal: PartnershipRow, news: News): Promise<void> => {
+export const lose = async (
+  { member: by }: { member: Caller['member'] | null },
+  deal: PartnershipRow,
+  news: News,
+): Promise<void> => {
   await saveDeal(deal, { state: 'closed_lost' }, news)
   const lead = await leadOf(deal, 'owner')
   if (

@@ -15,7 +15,17 @@ import { transact } from '@/utils/transaction'
 /** What happened to a partnership. */
 export type News = keyof Pick<
   typeof phrases,
-  'requested' | 'accepted' | 'rejected' | 'lost' | 'sold_elsewhere' | 'car_gone' | 'due' | 'paid' | 'undone'
+  | 'requested'
+  | 'accepted'
+  | 'rejected'
+  | 'lost'
+  | 'sold_elsewhere'
+  | 'car_gone'
+  | 'dealer_left'
+  | 'requester_left'
+  | 'due'
+  | 'paid'
+  | 'undone'
 >
 
 /** The lead that one side has for a partnership, unless it has none or erased it. */
@@ -42,7 +52,9 @@ export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wordi
 /** Tells the side that did not act, writes on the timeline of the requester's customer, and refreshes both sides' apps. */
 export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
   const [businessId, sellerId] =
-    news === 'requested' ? [deal.owner_business_id, null] : [deal.requester_business_id, deal.requester_member_id]
+    news === 'requested' || news === 'requester_left'
+      ? [deal.owner_business_id, null]
+      : [deal.requester_business_id, deal.requester_member_id]
   const wording = await wordingOf(deal, news)
   const owners = await MemberService.ownersOf(businessId)
   await NoticeService.send(businessId, [sellerId, ...owners.map(({ _id }) => _id)], {

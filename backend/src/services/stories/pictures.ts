@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { after, MINUTE } from '@forecourt/rules'
 import { type ArtworkImage, type ArtworkInput, type ArtworkSize, fingerprint, renderJpeg } from '@/artwork'
@@ -7,7 +7,7 @@ import { dataPath } from '@/config/env.config'
 import Media from '@/models/Media'
 import SentPicture, { type Recipe, type SentPictureRow } from '@/models/SentPicture'
 import { mediaPath, mediaUrl } from '@/services/media/mediaFiles'
-import { found } from '@/utils/AppError'
+import { AppError, found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { publicUrl } from '@/utils/links'
 import { keyFor, newToken, signature } from '@/utils/secrets'
@@ -55,8 +55,11 @@ export const keep = async (businessId: string, recipe: Recipe): Promise<string> 
   return key
 }
 
+const pathOf = (key: string, size: ArtworkSize): string =>
+  dataPath('media', 'stories', key.slice(0, 2), `${key}-${size}.jpg`)
+
 const fileOf = async ({ _id, recipe }: SentPictureRow, size: ArtworkSize): Promise<string> => {
-  const file = dataPath('media', 'stories', _id.slice(0, 2), `${_id}-${size}.jpg`)
+  const file = pathOf(_id, size)
   if (!existsSync(file)) {
     // Moved into place whole, so that no node serves half of it.
     const part = `${file}.${newToken()}`
@@ -67,9 +70,22 @@ const fileOf = async ({ _id, recipe }: SentPictureRow, size: ArtworkSize): Promi
   return file
 }
 
-/** A picture that was kept, or 404. */
-export const readKept = async (key: string, size: ArtworkSize): Promise<Buffer> =>
-  readFile(await fileOf(found(await SentPicture.findById(key).lean()), size))
+/** A picture that was kept, or 404. An old one has only its thumbnail stored, which stands in once its photo is gone too. */
+export const readKept = async (key: string, size: ArtworkSize): Promise<Buffer> => {
+  const picture = found(await SentPicture.findById(key).lean())
+  const file = await fileOf(picture, size).catch((error: unknown) => {
+    const photoIsGone = error instanceof AppError && error.status === 404
+    return photoIsGone ? fileOf(picture, 'thumb') : Promise.reject(error)
+  })
+  return readFile(file)
+}
+
+/** Deletes a kept picture and its files. */
+export const discard = async (key: string): Promise<void> => {
+  await rm(pathOf(key, 'full'), { force: true })
+  await rm(pathOf(key, 'thumb'), { force: true })
+  await SentPicture.deleteOne({ _id: key })
+}
 
 /** A kept picture's job: stores its files, which then outlast the car's photos. */
 export const store = async (picture: SentPictureRow): Promise<void> => {

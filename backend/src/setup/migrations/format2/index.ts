@@ -4,9 +4,13 @@ import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
 import { migrateDelivery } from './delivery'
 import { addStoryPlanning } from './storyPlanning'
+import { markBusinessesLive } from './deletedBusinesses'
+import { noteMailFiles } from './mailFiles'
 
 /** Each step works on the raw collections, so that later changes to the models do not change what it does. */
 const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
+  noteMailFiles,
+  markBusinessesLive,
   keepRotation,
   storyDesigns,
   addCarCosts,
