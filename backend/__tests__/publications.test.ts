@@ -153,7 +153,11 @@ it("sends an edit made while disconnected after the reconnect, and removes a sol
   await at(0)
   await owner.post(`/channels/${channel.id}/disconnect`).expect(200)
   await reprice(1_990_000)
-  expect(await adAt(0)).toMatchObject({ state: 'published', failed_update: 'price', error: 'Marketplace A was disconnected.' })
+  expect(await adAt(0)).toMatchObject({
+    state: 'published',
+    failed_update: 'price',
+    error: 'Marketplace A was disconnected.',
+  })
   await provider.connect(owner, 'classified_a')
   expect([(await adAt(0)).state, provider.liveBody(id).vehicle.price_cents]).toEqual(['published', 1_990_000])
   await owner.post(`/channels/${channel.id}/disconnect`).expect(200)

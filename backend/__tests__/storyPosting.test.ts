@@ -78,18 +78,15 @@ it('tries at 0, +1, +6 and +21 minutes, asking before each and after the last, a
   ])
 })
 
-it.each([503, 429, 'drop'] as const)(
-  'stays connected after one %s, and posts at the first retry',
-  async (status) => {
-    const { owner, provider, schedule, read } = await newDealer()
-    provider.script({ failures: [{ status, times: 1 }] })
-    const story = await schedule(10)
-    await at(10)
-    expect((await channelOf(owner)).state).toBe('connected')
-    await at(11)
-    expect([(await read(story)).state, provider.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET', 'PUT']])
-  },
-)
+it.each([503, 429, 'drop'] as const)('stays connected after one %s, and posts at the first retry', async (status) => {
+  const { owner, provider, schedule, read } = await newDealer()
+  provider.script({ failures: [{ status, times: 1 }] })
+  const story = await schedule(10)
+  await at(10)
+  expect((await channelOf(owner)).state).toBe('connected')
+  await at(11)
+  expect([(await read(story)).state, provider.callsFor(story.id)]).toEqual(['posted', ['PUT', 'GET', 'PUT']])
+})
 
 describe('never twice', () => {
   it('sends nothing while the provider cannot say what became of a try', async () => {
