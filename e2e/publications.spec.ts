@@ -3,7 +3,7 @@ import { button } from './support/button'
 import { addSeller, expect, signIn, signUpAt, test } from './support/fixtures'
 import { connect, MONDAY, provider, schedule, shown } from './support/posting'
 
-test('check 7 marking a published vehicle sold removes its publication, and it leaves the storefront', async ({
+test('marking a published vehicle sold removes its publication, and it leaves the storefront', async ({
   page,
   owner,
 }) => {
@@ -27,10 +27,7 @@ test('check 7 marking a published vehicle sold removes its publication, and it l
   expect(await storefront()).not.toContain('Corolla')
 })
 
-test('check 8 publishing on a channel in the error state is blocked with a reconnect prompt', async ({
-  page,
-  owner,
-}) => {
+test('publishing on a channel in the error state is blocked with a reconnect prompt', async ({ page, owner }) => {
   const car = await owner.addCarWithPhoto()
   const channel = await connect(owner, 'connector', 'classified_a')
   await provider(owner, { revoked: true })

@@ -137,7 +137,7 @@ test('what a Story lacks is named with its fix, and scheduling says that it need
   await owner.patch(`/vehicles/${car.id}`, { photo_keys: [await owner.addPhoto()] }).expect(200)
   await expect(button(page, 'Schedule')).toBeEnabled()
   await expect(page.getByRole('radio', { name: 'Price drop' })).toHaveCount(0)
-  await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000 }).expect(200)
+  await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000, price_change: 'drop' }).expect(200)
   await expect(page.getByRole('radio', { name: 'Price drop' })).toBeChecked()
 
   await context.setOffline(true)
@@ -200,7 +200,7 @@ test('failed Stories say why, and are retried, given a new time or dismissed', a
 test('Fill my week proposes from the stock at the usual times, and takes swaps and drops', async ({ page, owner }) => {
   await owner.addCarWithPhoto()
   const civic = await owner.addCarWithPhoto({ make: 'Honda', model: 'Civic' })
-  await owner.patch(`/vehicles/${civic.id}`, { price_cents: 1_700_000 }).expect(200)
+  await owner.patch(`/vehicles/${civic.id}`, { price_cents: 1_700_000, price_change: 'drop' }).expect(200)
   await connect(owner)
   await signIn(page, owner, 'stories')
 

@@ -68,7 +68,7 @@ for (const design of ['Showroom', 'Full photo', 'Price drop']) {
           await owner.addPhoto(await drawCar({ body: 'suv', paint: '#1565C0', backdrop: 'city', portrait: true })),
         ],
       })
-      await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000 }).expect(200)
+      await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000, price_change: 'drop' }).expect(200)
       // The QR code holds the Story's id, so the Story has to exist before its preview can match.
       const [story] = await schedule(owner, car, await connect(owner), { scheduled_at: '2027-03-01T17:00:00Z' })
       await signIn(page, owner, `story-form?storyId=${story.id}`)

@@ -322,7 +322,7 @@ describe('news of a car', () => {
     const lead = await addLead(owner, { vehicle_ids: [car.id] })
     await owner.patch(`/vehicles/${car.id}`, { price_cents: 2_300_000 }).expect(200)
     expect(await leadOf(owner, lead)).toMatchObject({ value_cents: 2_300_000, next_action_at: null })
-    await owner.patch(`/vehicles/${car.id}`, { price_cents: 2_000_000 }).expect(200)
+    await owner.patch(`/vehicles/${car.id}`, { price_cents: 2_000_000, price_change: 'drop' }).expect(200)
     expect(await leadOf(owner, lead)).toMatchObject({
       next_action_at: NOW,
       next_action_note: 'The Toyota Corolla 2021 dropped in price from $23,000 to $20,000.',

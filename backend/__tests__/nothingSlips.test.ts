@@ -57,7 +57,7 @@ it('answering an enquiry does not put off a booking that came meanwhile', async 
 it('keeps on the timeline an unanswered enquiry that news of a car displaces, and no news twice', async () => {
   const { owner, car, onlyLead } = await openStore()
   await enquire(owner, { vehicle_id: car.id })
-  await owner.patch(`/vehicles/${car.id}`, { price_cents: 2_000_000 }).expect(200)
+  await owner.patch(`/vehicles/${car.id}`, { price_cents: 2_000_000, price_change: 'drop' }).expect(200)
   await owner.post(`/vehicles/${car.id}/status`, { status: 'sold' }).expect(200)
   expect(bodiesOf(await timelineOf(owner, await onlyLead())).filter((body) => body.startsWith('Was planned'))).toEqual([
     expect.stringContaining('Answer their enquiry'),

@@ -309,3 +309,51 @@ it('has a member put an ad up, reprice it and take it down by hand', async () =>
   ])
   expect((await owner.post(`/publications/${id}/confirm`).expect(200)).body.state).toBe('removed')
 })
+
+it('carries the ads of a feed over to the connector that replaces it', async () => {
+  const { owner, provider, publish, adAt } = await newSeller('feed')
+  const { id } = await publish()
+  await at(0)
+  await provider.connect(owner, 'classified_a')
+  expect(await adAt(0)).toMatchObject({ id, state: 'published', external_id: 'stand-in-1' })
+  expect(provider.callsFor(id)).toEqual(['PUT'])
+})
+
+it.each([
+  ['price', { price_cents: 1_990_000 }],
+  ['details', { color: 'Green' }],
+])('keeps a live ad published when the update of its %s fails, until Retry mends it', async (failed_update, edit) => {
+  const { owner, provider, car, publish, adAt } = await newSeller()
+  const { id } = await publish()
+  await at(0)
+  provider.script({ failures: [{ method: 'PUT', status: 400, message: 'Under review' }] })
+  await owner.patch(`/vehicles/${car.id}`, edit).expect(200)
+  expect(await adAt(0)).toMatchObject({
+    state: 'published',
+    failed_update,
+    error: 'The provider refused: Under review',
+  })
+  for (const query of ['state=published', 'needs_attention=true']) {
+    expect((await owner.get(`/publications?${query}`).expect(200)).body.items).toMatchObject([{ id }])
+  }
+  expect((await owner.get('/home')).body.failed_publications).toBe(1)
+
+  provider.script({ failures: [] })
+  await owner.post(`/publications/${id}/retry`).expect(200)
+  expect(await adAt(0)).toMatchObject({ state: 'published', failed_update: null, error: null })
+  expect(provider.liveBody(id).vehicle).toMatchObject(edit)
+  expect((await owner.get('/home')).body.failed_publications).toBe(0)
+})
+
+it("asks for a sold car's ad to be taken down by hand, though nobody confirmed posting it", async () => {
+  const { owner, publish, adAt, sell } = await newSeller('manual')
+  const { id } = await publish()
+  await at(0)
+  expect((await owner.get('/home')).body.failed_publications).toBe(0)
+  await sell()
+  expect(await adAt(0)).toMatchObject({ removing: true, awaiting_confirmation: true })
+  expect((await owner.get('/home')).body.failed_publications).toBe(1)
+  expect((await owner.get('/notifications')).body.items[0].body).toContain('Take the ad for Toyota Corolla 2021 down')
+  expect((await owner.post(`/publications/${id}/confirm`).expect(200)).body.state).toBe('removed')
+  expect((await owner.get('/home')).body.failed_publications).toBe(0)
+})

@@ -21,7 +21,7 @@ it('lets a change of price, photo, status or branding reach a Story, under a new
   const first = story.artwork_url
   const photo = await owner.addPhoto(await plainPhoto(640, 480, '#1976D2'))
   for (const change of [
-    () => owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000 }),
+    () => owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000, price_change: 'drop' }),
     () => owner.patch(`/vehicles/${car.id}`, { photo_keys: [photo] }),
     () => owner.post(`/vehicles/${car.id}/status`, { status: 'reserved' }),
     () => owner.patch('/business', { color: '#00695C' }),
@@ -61,7 +61,7 @@ it('posts the present price, though the picture was drawn ahead with an older on
   const story = await schedule(30)
   await server.setClock(minute(20))
   await server.setClock(minute(29))
-  await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000 }).expect(200)
+  await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000, price_change: 'drop' }).expect(200)
   const present = await download((await read(story)).artwork_url)
   await server.setClock(minute(30))
   expect((await download(provider.liveBody(story.id).image_url)).equals(present)).toBe(true)

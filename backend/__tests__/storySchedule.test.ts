@@ -138,7 +138,7 @@ it('keeps Stories at their wall-clock time when the store changes its zone', asy
 it('proposes a week that is accepted in one request, all or none', async () => {
   const { owner, channel, all } = await newDealer()
   const cheaper = await owner.addCarWithPhoto({ model: 'Yaris' })
-  await owner.patch(`/vehicles/${cheaper.id}`, { price_cents: 1_900_000 }).expect(200)
+  await owner.patch(`/vehicles/${cheaper.id}`, { price_cents: 1_900_000, price_change: 'drop' }).expect(200)
   await owner.addCar({ model: 'No photo' })
   const propose = async () => (await owner.get(`/stories/suggestions?channel_id=${channel.id}`).expect(200)).body.items
   const week = await propose()

@@ -82,7 +82,7 @@ it('remembers the price before a drop, and forgets it after a rise', async () =>
   const previous = async (change: object) =>
     (await owner.patch(`/vehicles/${id}`, change).expect(200)).body.previous_price_cents
   expect([
-    await previous({ price_cents: 900 }),
+    await previous({ price_cents: 900, price_change: 'drop' }),
     await previous({ color: 'Red' }),
     await previous({ price_cents: 950 }),
   ]).toEqual([1000, 1000, null])

@@ -159,6 +159,50 @@ export default {
     pt: { one: '1 Story restaurado', other: '%{count} Stories restaurados' },
     es: { one: '1 Story restaurada', other: '%{count} Stories restauradas' },
   },
+  zoneChangedTitle: {
+    en: '%{channel}: the time zone changed',
+    pt: '%{channel}: o fuso mudou',
+    es: '%{channel}: cambió la zona horaria',
+  },
+  saleUndoneTitle: {
+    en: '%{channel}: a sale was undone',
+    pt: '%{channel}: uma venda foi desfeita',
+    es: '%{channel}: se deshizo una venta',
+  },
+  stoppedTitle: {
+    en: '%{channel} has Stories to restore',
+    pt: '%{channel} tem Stories para restaurar',
+    es: '%{channel} tiene Stories por restaurar',
+  },
+  leavingFeed: {
+    en: 'The feed address stops working, and its ads are sent through the connector instead.',
+    pt: 'O endereço do feed deixa de funcionar, e seus anúncios passam a sair pelo conector.',
+    es: 'La dirección del feed deja de funcionar, y sus anuncios pasan a enviarse por el conector.',
+  },
+  editedMeanwhile: {
+    en: 'This channel changed while you had it open. Saving replaces that change.',
+    pt: 'Este canal mudou enquanto estava aberto. Salvar substitui essa mudança.',
+    es: 'Este canal cambió mientras lo tenías abierto. Al guardar se reemplaza ese cambio.',
+  },
+  changedMeanwhile: {
+    en: 'Just connected this way. Tick it to publish there.',
+    pt: 'Acabou de ser conectado assim. Marque para publicar nele.',
+    es: 'Se acaba de conectar así. Márcalo para publicar ahí.',
+  },
+  oldPrice: {
+    en: 'Still up, with the old price',
+    pt: 'No ar, com o preço antigo',
+    es: 'Publicado, con el precio anterior',
+  },
+  oldDetails: { en: 'Still up, not updated', pt: 'No ar, sem atualizar', es: 'Publicado, sin actualizar' },
+  needsAttention: { en: 'Needs attention', pt: 'Precisa de atenção', es: 'Necesita atención' },
+  seeFailed: { en: 'See what failed', pt: 'Ver o que falhou', es: 'Ver lo que falló' },
+  onlyFailures: {
+    en: 'Some posts did not go out',
+    pt: 'Algumas publicações não saíram',
+    es: 'Algunas publicaciones no salieron',
+  },
+  wasItPosted: { en: 'Did you post it?', pt: 'Você publicou?', es: '¿La publicaste?' },
   lateTitle: {
     en: { one: '1 Story needs a new time', other: '%{count} Stories need a new time' },
     pt: { one: '1 Story precisa de novo horário', other: '%{count} Stories precisam de novo horário' },

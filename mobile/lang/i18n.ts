@@ -4,6 +4,7 @@ import agenda from './agenda'
 import appraisals from './appraisals'
 import auth from './auth'
 import channels from './channels'
+import prices from './prices'
 import chatbot from './chatbot'
 import common from './common'
 import conversations from './conversations'
@@ -24,6 +25,7 @@ const catalogue = {
   appraisals,
   auth,
   channels,
+  prices,
   chatbot,
   common,
   conversations,

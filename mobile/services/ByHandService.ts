@@ -1,8 +1,9 @@
-import type { Publication, Story } from '@forecourt/contract'
+import { type Publication, type Story, storyApi } from '@forecourt/contract'
 import { setStringAsync } from 'expo-clipboard'
 import { t } from '@/lang/i18n'
 import { shareFile, shareText } from '@/utils/sharing'
 import { toast, toastError } from '@/utils/toast'
+import { call } from './api'
 
 /** The text goes by the clipboard, since the networks take only the picture from the share sheet. */
 const sharePicture = async (name: string, url: string, text: string | null, copied: string): Promise<void> => {
@@ -13,9 +14,21 @@ const sharePicture = async (name: string, url: string, text: string | null, copi
   await shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', source: { url } })
 }
 
+/** Whether a member may still post a Story and confirm it. */
+export const isForMemberToPost = ({ state, channel }: Story): boolean =>
+  channel.mode === 'manual' && (state === 'scheduled' || state === 'failed')
+
 /** Hands a Story's picture to the share sheet, with its link copied. */
-export const shareStory = async ({ title, artwork_url, link }: Story): Promise<void> =>
-  artwork_url ? sharePicture(title, artwork_url, link, t('stories.linkCopied')) : toastError(t('stories.needsPhoto'))
+export const shareStory = async (story: Story): Promise<void> => {
+  if (!story.artwork_url) {
+    return toastError(t('stories.needsPhoto'))
+  }
+  if (isForMemberToPost(story)) {
+    // Posting must not wait for this. If it is lost, the Story keeps the picture that its reminder carried.
+    void call(storyApi.share, { params: { id: story.id } }).catch(() => undefined)
+  }
+  return sharePicture(story.title, story.artwork_url, story.link, t('stories.linkCopied'))
+}
 
 /** Hands an ad's picture to the share sheet with its text copied, or the text alone when the car has no photo. */
 export const shareAd = ({ vehicle, artwork_url, caption, link }: Publication): Promise<void> => {

@@ -1,5 +1,5 @@
 import { type NewVehicle, type Vehicle, vehicleApi, type VehicleChange } from '@forecourt/contract'
-import { photoChangesBetween } from '@forecourt/rules'
+import { photoChangesBetween, type PriceChange } from '@forecourt/rules'
 import { t } from '@/lang/i18n'
 import { useOutboxStore } from '@/stores/outbox'
 import type { DraftPhoto } from '@/stores/uploads'
@@ -11,10 +11,19 @@ import * as PhotoService from './PhotoService'
 
 export type VehicleFields = Omit<NewVehicle, 'photo_keys'>
 
+/** The car's price when an edit began, and since when it had had it. */
+export interface PriceBefore {
+  cents: number
+  since: string
+}
+
 /** What an edit changed. Only that is sent, so that it undoes nothing of a colleague's. */
 export interface VehicleEdits {
   id: string
   changed: (keyof NewVehicle)[]
+  priceBefore?: PriceBefore
+  /** Decided when the edit is saved, since it may be sent hours later. */
+  priceChange?: PriceChange
   photos?: {
     /** The car's photos when the edit began. */
     before: string[]
@@ -35,8 +44,9 @@ export interface VehicleDraft {
   firstSent?: NewVehicle
 }
 
-const changeOf = ({ changed, photos }: VehicleEdits, body: NewVehicle): VehicleChange => {
-  const fields: VehicleChange = Object.fromEntries(changed.map((field) => [field, body[field]]))
+const changeOf = ({ changed, priceChange, photos }: VehicleEdits, body: NewVehicle): VehicleChange => {
+  const edited = Object.fromEntries(changed.map((field) => [field, body[field]]))
+  const fields: VehicleChange = { ...edited, price_change: priceChange }
   if (!photos) {
     return fields
   }
@@ -61,7 +71,8 @@ const create = async (draft: VehicleDraft, body: NewVehicle, save: (draft: Vehic
   }
   const fields = Object.keys(draft.fields) as (keyof VehicleFields)[]
   const changed = fields.filter((field) => body[field] !== firstSent[field])
-  return sendEdits({ id: vehicle.id, changed, photos: { before: firstSent.photo_keys ?? [], withdrawn: [] } }, body)
+  const photos = { before: firstSent.photo_keys ?? [], withdrawn: [] }
+  return sendEdits({ id: vehicle.id, changed, priceChange: 'correction', photos }, body)
 }
 
 /** Uploads a draft's photos and writes the car. `save` hears each step, so that another try goes on from there. */

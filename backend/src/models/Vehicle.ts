@@ -17,13 +17,14 @@ import {
 export interface VehicleRow
   extends
     BusinessOwned,
-    Omit<VehicleView, 'id' | 'photos' | 'storefront_url' | 'sold_at' | 'created_at' | 'updated_at'> {
+    Omit<VehicleView, 'id' | 'photos' | 'storefront_url' | 'priced_at' | 'sold_at' | 'created_at' | 'updated_at'> {
   photo_keys: string[]
   cost_cents: number | null
   /** Neither sold nor deleted: what the storefront shows. */
   in_stock: boolean
   /** A deleted car stays on record for the Stories, ads and proposals that name it. */
   deleted: boolean
+  priced_at: Date
   price_dropped_at: Date | null
   sold_at: Date | null
   updated_at: Date
@@ -57,6 +58,7 @@ const schema = new Schema<VehicleRow>(
     in_stock: { type: Boolean, default: true },
     deleted: falseFlag,
     previous_price_cents: nullNumber,
+    priced_at: { type: Date, default: now },
     price_dropped_at: nullDate,
     sale_price_cents: nullNumber,
     sold_at: nullDate,

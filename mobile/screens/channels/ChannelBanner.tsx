@@ -8,11 +8,18 @@ import { useIsOwner } from '@/stores/session'
 import { toast } from '@/utils/toast'
 import LateStoriesSheet, { type LateStory } from './LateStoriesSheet'
 
+const STOPPED_TITLES = {
+  outage: 'channels.backTitle',
+  zone_changed: 'channels.zoneChangedTitle',
+  sale_undone: 'channels.saleUndoneTitle',
+  several: 'channels.stoppedTitle',
+} as const
+
 /** Whether a channel has stopped working, as opposed to never having been set up. */
 export const isDown = ({ state, stopped_stories }: Channel): boolean =>
   state === 'error' || (state !== 'connected' && stopped_stories > 0)
 
-/** A channel's trouble and the next step: reconnect while it is down, then restore the Stories that it stopped. Nothing when all is well. */
+/** A channel's trouble and the next step: reconnect while it is down, then restore its stopped Stories. Nothing when all is well. */
 const ChannelBanner = ({ channel }: { channel: Channel }): ReactElement | null => {
   const navigation = useNavigation()
   const owner = useIsOwner()
@@ -26,7 +33,7 @@ const ChannelBanner = ({ channel }: { channel: Channel }): ReactElement | null =
       setLate(too_late)
     },
   })
-  const { id, state, label, stopped_stories: count } = channel
+  const { id, state, label, stopped_stories: count, stopped_by } = channel
 
   if (state !== 'connected') {
     const cause = count > 0 ? t('channels.willNotGoOut', { count }) : channel.last_error
@@ -46,7 +53,7 @@ const ChannelBanner = ({ channel }: { channel: Channel }): ReactElement | null =
       <Banner
         tone="warning"
         icon="restore"
-        title={t('channels.backTitle', { channel: label })}
+        title={t(STOPPED_TITLES[stopped_by ?? 'outage'], { channel: label })}
         message={t('channels.stopped', { count })}
         action={{
           label: t('channels.restore'),

@@ -1,8 +1,8 @@
 import { type Channel, channelApi, connectSchema, requiredText } from '@forecourt/contract'
 import { type ChannelMode, modesOf } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { z } from 'zod'
-import { Button, ChoiceField, FormError, Sheet, TextField } from '@/components/kit'
+import { Banner, Button, ChoiceField, FormError, Sheet, TextField } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
@@ -28,6 +28,7 @@ const ConnectSheet = ({
   startMode: ChannelMode
   onClose: () => void
 }): ReactElement => {
+  const [opened] = useState(channel)
   const connected = channel.state === 'connected'
   const keepsSecret = connected && channel.mode === 'connector'
   const form = useZodForm(formSchema(keepsSecret), {
@@ -41,13 +42,17 @@ const ConnectSheet = ({
   const mode = form.watch('mode')
   const modes = modesOf(channel.kind)
 
+  const changedMeanwhile = (['state', 'mode', 'label', 'url'] as const).some(
+    (field) => channel[field] !== opened[field],
+  )
+
   const save = form.submit(({ label, url, secret }) =>
     connect.mutateAsync({
       params: { id: channel.id },
       // An untouched name may be the kind's own, which must go on following each reader's language.
       body: {
         mode,
-        label: label === channel.label ? undefined : label,
+        label: label === opened.label ? undefined : label,
         ...(mode === 'connector' && { url, secret: secret || undefined }),
       },
     }),
@@ -62,6 +67,7 @@ const ConnectSheet = ({
       footer={<Button label={t(connected ? 'common.save' : 'channels.connect')} onPress={save} />}
     >
       <FormError control={control} />
+      {changedMeanwhile && !connect.isPending && <Banner tone="warning" message={t('channels.editedMeanwhile')} />}
       {modes.length > 1 && (
         <ChoiceField
           control={control}
@@ -72,6 +78,7 @@ const ConnectSheet = ({
           options={modes.map((value) => ({ value, label: t(`channels.${value}`) }))}
         />
       )}
+      {channel.mode === 'feed' && mode !== 'feed' && <Banner tone="info" message={t('channels.leavingFeed')} />}
       <TextField
         control={control}
         name="label"

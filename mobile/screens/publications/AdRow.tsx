@@ -3,42 +3,15 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, Card, Icon, IconButton, Picture, Pill, Row, Stack, Text, Touchable } from '@/components/kit'
-import { space, type Tone } from '@/config/theme'
+import { space } from '@/config/theme'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import * as ByHandService from '@/services/ByHandService'
-import { confirm } from '@/utils/confirm'
 import { channelIcon } from '@/screens/channels/channelLook'
 import ReconnectButton from '@/screens/channels/ReconnectButton'
-
-const TONES: Record<Publication['state'], Tone> = {
-  queued: 'info',
-  publishing: 'info',
-  published: 'success',
-  failed: 'danger',
-  removed: 'neutral',
-}
-
-const adStatus = ({
-  state,
-  removing,
-  awaiting_confirmation,
-  error,
-  next_attempt_at,
-}: Publication): { label: string; tone: Tone } => {
-  if (awaiting_confirmation) {
-    return { label: t('stories.yourTurn'), tone: 'warning' }
-  }
-  if (removing) {
-    return state === 'failed'
-      ? { label: t('channels.stillUp'), tone: 'danger' }
-      : { label: t('channels.comingDown'), tone: 'warning' }
-  }
-  return error && next_attempt_at
-    ? { label: t('stories.retrying'), tone: 'warning' }
-    : { label: t(`channels.${state}`), tone: TONES[state] }
-}
+import * as ByHandService from '@/services/ByHandService'
+import { confirm } from '@/utils/confirm'
+import { adStatus, hasFailed } from './adStatus'
 
 /** An ad on one channel, with what it waits for. With `ofCar`, the screen names the car already. */
 const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElement => {
@@ -113,7 +86,7 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
           />
         )}
       </Row>
-      {(byHand || state === 'failed') && (
+      {(byHand || hasFailed(ad)) && (
         <Row wrap padding="sm">
           {byHand && !removing && (
             <Button

@@ -1,8 +1,8 @@
 import { type Publication, publicationApi, type Story, storyApi } from '@forecourt/contract'
 import { addDays, dayRange } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { Button, Choices, PagedList, Screen, Section } from '@/components/kit'
-import { usePages } from '@/hooks/useApi'
+import { usePages, useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
@@ -12,54 +12,90 @@ import AdRow from './AdRow'
 
 type Filter = 'all' | 'published' | 'failed'
 
-/** A heading, a row or a button: the two lists scroll as one. */
+/** A heading, a row or a button: the lists scroll as one. */
 interface Line {
   id: string
   element: ReactElement
 }
 
-const section = <Item extends Publication | Story>(
-  title: string,
-  items: Item[],
-  draw: (item: Item) => ReactElement,
-): Line[] =>
-  items.length > 0
-    ? [
-        { id: title, element: <Section title={title} /> },
-        ...items.map((item) => ({ id: item.id, element: draw(item) })),
-      ]
-    : []
+const FAILED_ADS = { needs_attention: 'true' } as const
+const FAILED_STORIES = { state: 'failed', dismissed: 'false' } as const
+/** How many ads, and how many Stories, head the whole list for needing attention. The Failed tab has the rest. */
+const MOST_URGENT = 5
 
-/** Every ad and Story with its state, and Retry on those that failed. */
+const adLine = (ad: Publication): Line => ({ id: ad.id, element: <AdRow ad={ad} /> })
+
+const storyLine = (story: Story): Line => ({ id: story.id, element: <StoryRow story={story} fixable /> })
+
+const buttonLine = (label: string, onPress: () => unknown): Line => ({
+  id: label,
+  element: <Button small variant="text" label={label} onPress={onPress} />,
+})
+
+const section = (title: string, lines: Line[]): Line[] =>
+  lines.length > 0 ? [{ id: title, element: <Section title={title} /> }, ...lines] : []
+
+/** Every ad and Story with its state. What needs attention comes first, however old it is. */
 const Publications = ({ route, navigation }: ScreenProps<'Publications'>): ReactElement => {
   const { today, zone } = useFormat()
-  const state = (['published', 'failed'] as const).find((known) => known === route.params?.state)
-  const filter: Filter = state ?? 'all'
+  const filter: Filter = (['published', 'failed'] as const).find((known) => known === route.params?.state) ?? 'all'
+  const choose = (chosen: Filter): void => navigation.setParams({ state: chosen === 'all' ? undefined : chosen })
+
+  const adQuery = { all: {}, published: { state: 'published' }, failed: FAILED_ADS } as const
   const storyQuery = {
     all: { from: dayRange(addDays(today, -1), zone).from.toISOString() },
     published: { state: 'posted', order: 'latest' },
-    failed: { state: 'failed', dismissed: 'false' },
+    failed: FAILED_STORIES,
   } as const
-  const ads = usePages(publicationApi.list, { query: { state, limit: 10 } })
+  const ads = usePages(publicationApi.list, { query: { ...adQuery[filter], limit: 10 } })
   const stories = usePages(storyApi.list, { query: storyQuery[filter] })
+  const failedAds = useRead(publicationApi.list, { query: { ...FAILED_ADS, limit: MOST_URGENT } })
+  const failedStories = useRead(storyApi.list, { query: { ...FAILED_STORIES, limit: MOST_URGENT } })
+  const reads = [ads, stories, failedAds, failedStories]
 
-  const moreAds = {
-    id: 'more',
-    element: <Button small variant="text" label={t('channels.moreAds')} onPress={() => ads.fetchNextPage()} />,
-  }
+  const failures = [...(failedAds.data?.items ?? []).map(adLine), ...(failedStories.data?.items ?? []).map(storyLine)]
+  const moreFailures = Boolean(failedAds.data?.next_cursor ?? failedStories.data?.next_cursor)
+  const seeFailures = { label: t('channels.seeFailed'), onPress: () => choose('failed') }
+  const urgent = filter === 'all' ? failures : []
+  const isNotUrgent = ({ id }: { id: string }): boolean => !urgent.some((line) => line.id === id)
+
   const items = [
-    ...section(t('channels.ads'), ads.items, (ad) => <AdRow ad={ad} />),
-    ...(ads.hasNextPage ? [moreAds] : []),
-    ...section(t(state ? 'common.stories' : 'channels.recentStories'), stories.items, (story) => (
-      <StoryRow story={story} fixable />
-    )),
+    ...section(t('channels.needsAttention'), urgent),
+    ...(urgent.length > 0 && moreFailures ? [buttonLine(seeFailures.label, seeFailures.onPress)] : []),
+    ...section(t('channels.ads'), ads.items.filter(isNotUrgent).map(adLine)),
+    ...(ads.hasNextPage ? [buttonLine(t('channels.moreAds'), () => ads.fetchNextPage())] : []),
+    ...section(
+      t(filter === 'all' ? 'channels.recentStories' : 'common.stories'),
+      stories.items.filter(isNotUrgent).map(storyLine),
+    ),
   ]
-  const refetch: typeof stories.refetch = async () => (await Promise.all([stories.refetch(), ads.refetch()]))[0]
+
+  const refetch: typeof stories.refetch = async () => {
+    const [answer] = await Promise.all([stories.refetch(), ads.refetch(), failedAds.refetch(), failedStories.refetch()])
+    return answer
+  }
+  const data = reads.every((read) => read.data) ? stories.data : undefined
+  const error = reads.find((read) => read.error)?.error ?? null
+
+  const emptyState = (): ComponentProps<typeof PagedList>['empty'] => {
+    if (filter === 'failed') {
+      return { icon: 'check-circle-outline', title: t('channels.noneFailed') }
+    }
+    if (failures.length > 0) {
+      return { icon: 'alert-circle-outline', title: t('channels.onlyFailures'), action: seeFailures }
+    }
+    return {
+      icon: 'bullhorn-outline',
+      title: t('channels.noneYet'),
+      message: t('channels.noneYetAbout'),
+      action: { label: t('stories.seeStock'), onPress: () => openTab('Stock') },
+    }
+  }
 
   return (
     <Screen title={t('common.publications')} width="form" scroll={false}>
       <PagedList
-        query={{ ...stories, items, refetch, data: ads.data && stories.data, error: ads.error ?? stories.error }}
+        query={{ ...stories, items, refetch, data, error }}
         header={
           <Choices<Filter>
             label={t('common.publications')}
@@ -70,20 +106,11 @@ const Publications = ({ route, navigation }: ScreenProps<'Publications'>): React
               { value: 'failed', label: t('channels.failedTab') },
             ]}
             value={filter}
-            onChange={(chosen) => navigation.setParams({ state: chosen === 'all' ? undefined : chosen })}
+            onChange={choose}
           />
         }
         renderItem={({ element }) => element}
-        empty={
-          filter === 'failed'
-            ? { icon: 'check-circle-outline', title: t('channels.noneFailed') }
-            : {
-                icon: 'bullhorn-outline',
-                title: t('channels.noneYet'),
-                message: t('channels.noneYetAbout'),
-                action: { label: t('stories.seeStock'), onPress: () => openTab('Stock') },
-              }
-        }
+        empty={emptyState()}
       />
     </Screen>
   )

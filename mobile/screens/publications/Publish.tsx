@@ -1,5 +1,5 @@
 import { type Channel, channelApi, publicationApi, vehicleApi } from '@forecourt/contract'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import {
   Banner,
   Button,
@@ -23,6 +23,7 @@ import { useIsOwner } from '@/stores/session'
 import { summaryOf } from '@/utils/vehicleText'
 import { channelStatus } from '@/screens/channels/channelLook'
 import CheckRow from '@/screens/channels/CheckRow'
+import { useTickedChannels } from './useTickedChannels'
 import VehiclePublications from './VehiclePublications'
 
 /** Sends a car's ad to the chosen channels, and shows how each one stands as it goes. */
@@ -38,24 +39,29 @@ const Publish = ({
   const channels = useRead(channelApi.list)
   const adsQuery = useVehicleAds(vehicleId)
   const { ads } = adsQuery
-  const [skipped, setSkipped] = useState<Record<string, boolean>>({})
+  const { ticked, tick, changed } = useTickedChannels(channels)
   const publish = useWrite(publicationApi.create, { refreshes: [channelApi] })
 
   const sold = vehicle.data?.status === 'sold'
-  const open =
-    channels.data?.items.filter(
-      ({ id, kind }) => kind !== 'messaging' && !ads?.some((ad) => ad.channel_id === id && ad.state !== 'removed'),
-    ) ?? []
-  const chosen = !ads ? [] : open.filter(({ id, state }) => state === 'connected' && !skipped[id]).map(({ id }) => id)
+  const hasAd = ({ id }: Channel): boolean => Boolean(ads?.some((ad) => ad.channel_id === id && ad.state !== 'removed'))
+  const open = channels.data?.items.filter((channel) => channel.kind !== 'messaging' && !hasAd(channel)) ?? []
+  const chosen = ads ? open.filter((channel) => channel.state === 'connected' && ticked(channel)) : []
+  const channel_ids = chosen.map(({ id }) => id)
   const toIntegrations = (): void => navigation.navigate('Integrations')
 
-  const row = ({ id, state, mode, label, last_error }: Channel): ReactElement => {
+  const row = (channel: Channel): ReactElement => {
+    const { id, state, mode, label, last_error } = channel
     if (state === 'connected') {
       return (
-        <CheckRow key={id} checked={!skipped[id]} onChange={(checked) => setSkipped({ ...skipped, [id]: !checked })}>
+        <CheckRow key={id} checked={ticked(channel)} onChange={(checked) => tick(channel, checked)}>
           <Stack flex gap="none">
             <Text variant="strong">{label}</Text>
             {mode && <Text variant="caption">{t(`channels.${mode}Ad`)}</Text>}
+            {changed(channel) && (
+              <Text variant="caption" color="error">
+                {t('channels.changedMeanwhile')}
+              </Text>
+            )}
           </Stack>
         </CheckRow>
       )
@@ -102,7 +108,7 @@ const Publish = ({
           label={chosen.length > 0 ? t('channels.publishOn', { count: chosen.length }) : t('channels.publish')}
           disabled={!online || chosen.length === 0}
           loading={publish.isPending}
-          onPress={() => publish.mutate({ body: { vehicle_id: vehicleId, channel_ids: chosen } })}
+          onPress={() => publish.mutate({ body: { vehicle_id: vehicleId, channel_ids } })}
         />
       )}
     </>

@@ -11,13 +11,14 @@ import VehicleStories from '@/screens/stories/rows/VehicleStories'
 import { vehicleOutbox } from '@/services/vehicleOutbox'
 import Gallery from './Gallery'
 import InterestedLeads from './InterestedLeads'
+import OldPrice from './OldPrice'
 import VehicleActions from './VehicleActions'
 import VehicleFacts from './VehicleFacts'
 
 /** All about one car. */
 const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle; onEdit: () => void }): ReactElement => {
   const format = useFormat()
-  const { id, photos, version, previous_price_cents } = vehicle
+  const { id, photos, version } = vehicle
   const unsent = useOutbox(vehicleOutbox).some(({ payload }) => payload.edits?.id === id)
 
   return (
@@ -44,9 +45,7 @@ const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle; onEdit: () => v
           {Boolean(version) && <Text color="muted">{version}</Text>}
           <Row wrap>
             <Text variant="figure">{format.money(vehicle.price_cents)}</Text>
-            {previous_price_cents !== null && (
-              <Text variant="caption">{t('stock.was', { price: format.money(previous_price_cents) })}</Text>
-            )}
+            <OldPrice vehicle={vehicle} />
             <VehicleStatusPill status={vehicle.status} />
             {vehicle.partner_eligible && vehicle.status !== 'sold' && (
               <Pill tone="info" label={t('stock.partnerEligible')} />

@@ -15,6 +15,7 @@ import type { OutboxEntry } from '@/stores/outbox'
 import type { DraftPhoto } from '@/stores/uploads'
 import { toast } from '@/utils/toast'
 import PhotoEditor from './PhotoEditor'
+import PriceChangeField, { priceChangeOf } from './PriceChangeField'
 import { useDraftPhotos } from './useDraftPhotos'
 import VehicleInputs from './VehicleInputs'
 
@@ -33,7 +34,11 @@ const startFrom = (vehicle?: Vehicle): Start => ({
       name: '',
       uploaded: { storage_key, thumb_url },
     })) ?? [],
-  edits: vehicle && { id: vehicle.id, changed: [] },
+  edits: vehicle && {
+    id: vehicle.id,
+    changed: [],
+    priceBefore: { cents: vehicle.price_cents, since: vehicle.priced_at },
+  },
 })
 
 const order = (photos: DraftPhoto[]): string => photos.map(({ id }) => id).join()
@@ -54,6 +59,8 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEn
   const [start] = useState<Start>(() => entry?.payload ?? startFrom(vehicle))
   const form = useZodForm(fieldsSchema, { defaultValues: start.fields })
   const { isDirty, errors } = form.formState
+  const priceBefore = start.edits?.priceBefore
+  const [priceAnswer, setPriceAnswer] = useState(start.edits?.priceChange)
   const draftPhotos = useDraftPhotos(start.photos)
   const photosChanged = order(draftPhotos.photos) !== order(start.photos)
   const allowLeaving = useLeaveGuard(isDirty || photosChanged)
@@ -74,6 +81,8 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEn
     const { photos } = draftPhotos
     const edits = start.edits && {
       id: start.edits.id,
+      priceBefore,
+      priceChange: priceBefore && priceChangeOf(priceBefore, fields.price_cents, priceAnswer),
       changed: [...start.edits.changed, ...(Object.keys(edited) as (keyof NewVehicle)[])],
       photos: photosChanged ? photoEdits(start, photos) : start.edits.photos,
     }
@@ -98,7 +107,19 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEn
     <Screen title={t(start.edits ? 'stock.edit' : 'stock.add')} width="form" footer={footer}>
       {entry?.refusal && <Banner tone="danger" title={t('stock.notAccepted')} message={entry.refusal.message} />}
       <PhotoEditor draft={draftPhotos} />
-      <VehicleInputs control={form.control} />
+      <VehicleInputs
+        control={form.control}
+        underPrice={
+          priceBefore && (
+            <PriceChangeField
+              control={form.control}
+              before={priceBefore}
+              answer={priceAnswer}
+              onAnswer={setPriceAnswer}
+            />
+          )
+        }
+      />
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { FUEL_NAMES, FUELS, TRANSMISSION_NAMES, TRANSMISSIONS } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 import { MoneyField, NumberField, Row, Section, SelectField, Stack, SwitchField, TextField } from '@/components/kit'
 import { t } from '@/lang/i18n'
@@ -7,8 +7,13 @@ import type { VehicleFields } from '@/services/vehicleOutbox'
 import { useBusiness, useIsOwner, useLanguage } from '@/stores/session'
 import ArrivalField from './ArrivalField'
 
+interface Props {
+  control: Control<VehicleFields, unknown, VehicleFields>
+  underPrice?: ReactNode
+}
+
 /** The fields of the vehicle form. */
-const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, VehicleFields> }): ReactElement => {
+const VehicleInputs = ({ control, underPrice }: Props): ReactElement => {
   const language = useLanguage()
   const isOwner = useIsOwner()
   return (
@@ -43,6 +48,7 @@ const VehicleInputs = ({ control }: { control: Control<VehicleFields, unknown, V
             />
           )}
         </Row>
+        {underPrice}
         <Row gap="md">
           <SelectField
             flex

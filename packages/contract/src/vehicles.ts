@@ -1,4 +1,4 @@
-import { FUELS, PHOTO_LIMITS, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
+import { FUELS, PHOTO_LIMITS, PRICE_CHANGES, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, localDate, page, pageQuery, price, requiredText, searchText, text } from './common'
 import { photoSchema, storageKey } from './media'
@@ -36,6 +36,10 @@ export const newVehicleSchema = z.object({
 export type NewVehicle = z.output<typeof newVehicleSchema>
 
 export const vehicleChangeSchema = newVehicleSchema.partial().extend({
+  /** What a lower price is. When absent: a correction if the old price stood under an hour. */
+  price_change: z.enum(PRICE_CHANGES).optional(),
+  /** Clears the price before the last drop. */
+  previous_price_cents: z.null().optional(),
   /** Unlike `photo_keys`, which replaces the whole list, this keeps what a colleague changed meanwhile. */
   photo_changes: z
     .object({ add: photoKeys, remove: z.array(storageKey), order: photoKeys })
@@ -54,6 +58,8 @@ export const vehicleSchema = z.object({
   entered_late: z.boolean(),
   /** The price before it last dropped; null when it has not. */
   previous_price_cents: cents.nullable(),
+  /** Since when it has had its price. */
+  priced_at: instant,
   sale_price_cents: cents.nullable(),
   sold_at: instant.nullable(),
   photos: z.array(photoSchema),

@@ -1,5 +1,6 @@
 import { vehicleTitle } from '@forecourt/rules'
 import type { Reactions } from '@/services/core/reactions'
+import { wasPriceDrop } from '@/services/stock/priceHistory'
 import * as BuyerService from '@/services/leads/funnel/BuyerService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
 import * as InterestService from '@/services/leads/funnel/InterestService'
@@ -17,7 +18,7 @@ const leadReactions: Reactions = {
   },
 
   vehicleEdited: async (_caller, before, after) => {
-    if (after.in_stock && after.price_cents < before.price_cents) {
+    if (after.in_stock && wasPriceDrop(before, after)) {
       await InterestService.followCar(after, {
         key: 'leads.car_cheaper',
         values: { from: { cents: before.price_cents }, to: { cents: after.price_cents } },

@@ -7,18 +7,9 @@ import { type Caller, inBusiness, requireOwner } from '@/services/core/scope'
 import * as MediaService from '@/services/media/MediaService'
 import { conflict, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
+import { type PriceEdit, priceHistory } from './priceHistory'
 import * as VehicleService from './VehicleService'
 import { saveVehicle } from './vehicleWrites'
-
-/** A drop remembers the price that it came from; a rise forgets it, so that no Story claims a saving that is not real. */
-const priceHistory = (before: VehicleRow, price = before.price_cents): Partial<VehicleRow> => {
-  if (price === before.price_cents) {
-    return {}
-  }
-  return price < before.price_cents
-    ? { previous_price_cents: before.price_cents, price_dropped_at: now() }
-    : { previous_price_cents: null, price_dropped_at: null }
-}
 
 const checkCostAndArrival = (caller: Caller, { cost_cents, arrived_on }: Partial<NewVehicle>): void => {
   if (cost_cents !== undefined) {
@@ -29,14 +20,15 @@ const checkCostAndArrival = (caller: Caller, { cost_cents, arrived_on }: Partial
   }
 }
 
-const write = async (before: VehicleRow, { photo_keys, ...input }: Partial<NewVehicle>): Promise<VehicleRow> => {
+const write = async (before: VehicleRow, edit: Partial<NewVehicle> & PriceEdit): Promise<VehicleRow> => {
+  const { photo_keys, price_change, previous_price_cents, ...input } = edit
   if (photo_keys) {
     await MediaService.hold(before.business_id, before._id, 'vehicle', photo_keys)
   }
   const plate = (input.plate === undefined ? before.plate : input.plate) || null
   return saveVehicle(before, {
     ...input,
-    ...priceHistory(before, input.price_cents),
+    ...priceHistory(before, { price_cents: input.price_cents, price_change, previous_price_cents }),
     plate,
     photo_keys: [...new Set(photo_keys ?? before.photo_keys)],
   })
@@ -52,7 +44,10 @@ export const create = async (caller: Caller, input: NewVehicle): Promise<Vehicle
   return VehicleService.present(caller, await write(blank, input))
 }
 
-const withPhotosMerged = (before: VehicleRow, { photo_changes, ...input }: VehicleChange): Partial<NewVehicle> => {
+const withPhotosMerged = (
+  before: VehicleRow,
+  { photo_changes, ...input }: VehicleChange,
+): Partial<NewVehicle> & PriceEdit => {
   if (!photo_changes) {
     return input
   }

@@ -31,6 +31,7 @@ export const present = (caller: Caller, row: VehicleRow): VehicleView => ({
   ...(seesCosts(caller) && { cost_cents: row.cost_cents }),
   status: row.status,
   previous_price_cents: row.previous_price_cents,
+  priced_at: row.priced_at.toISOString(),
   sale_price_cents: row.sale_price_cents,
   sold_at: isoOrNull(row.sold_at),
   photos: presentPhotos(row.photo_keys, 'vehicle'),

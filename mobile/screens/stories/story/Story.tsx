@@ -1,4 +1,4 @@
-import { type Story as StoryRecord, storyApi } from '@forecourt/contract'
+import { reportApi, type Story as StoryRecord, storyApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { Button, MenuSheet, QueryView, Row, Screen, Stack } from '@/components/kit'
 import { useRead, useWrite } from '@/hooks/useApi'
@@ -10,6 +10,7 @@ import { confirm } from '@/utils/confirm'
 import { toastError } from '@/utils/toast'
 import StoryActions from './StoryActions'
 import StoryDetails from './StoryDetails'
+import { awaitsConfirmation, canGoOutAgain } from './storyStatus'
 
 /** One Story: its picture, what became of it, and what can still be done. */
 const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
@@ -20,9 +21,9 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const cancel = useWrite(storyApi.cancel, {
     onSuccess: ({ state }) => state === 'posted' && toastError(t('stories.alreadyLive')),
   })
-  const confirmEarly = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
+  const markPosted = useWrite(storyApi.confirm, { refreshes: [reportApi], success: t('stories.markedPosted') })
   const story = query.data
-  const early = story?.state === 'scheduled' && story.channel.mode === 'manual' && !story.awaiting_confirmation
+  const confirmInMenu = story && ByHandService.isForMemberToPost(story) && !awaitsConfirmation(story)
 
   const cancelling = (scope: 'one' | 'following') => (): void => cancel.mutate({ params, body: { scope } })
   const askToCancel = async (): Promise<void> => {
@@ -60,7 +61,7 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
       )
     }
     return (
-      shown.vehicle?.status !== 'sold' && (
+      canGoOutAgain(shown) && (
         <Button
           variant="secondary"
           icon="repeat"
@@ -86,7 +87,7 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
       menu={[
         story?.awaiting_confirmation && edit,
         story?.state === 'failed' && { ...edit, label: t('stories.redesign') },
-        early && { icon: 'check', label: t('stories.postedIt'), onPress: () => confirmEarly.mutate({ params }) },
+        confirmInMenu && { icon: 'check', label: t('stories.postedIt'), onPress: () => markPosted.mutate({ params }) },
         (story?.awaiting_confirmation || story?.state === 'failed') && drop,
       ]}
       footer={footer && <Stack style={desk && { width: 420, alignSelf: 'flex-end' }}>{footer}</Stack>}

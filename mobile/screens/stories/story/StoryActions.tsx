@@ -9,12 +9,13 @@ import * as ByHandService from '@/services/ByHandService'
 import { serverNow } from '@/stores/clock'
 import { toast } from '@/utils/toast'
 import NewTimeSheet from '../time/NewTimeSheet'
+import { awaitsConfirmation, canGoOutAgain } from './storyStatus'
 
 /** What a Story waits for someone to do: post it by hand, or deal with its failure. */
 const StoryActions = ({ story }: { story: Story }): ReactElement => {
   const format = useFormat()
   const [picking, setPicking] = useState(false)
-  const confirm = useWrite(storyApi.confirm, { success: t('stories.markedPosted') })
+  const confirm = useWrite(storyApi.confirm, { refreshes: [reportApi], success: t('stories.markedPosted') })
   const retry = useWrite(storyApi.retry, {
     refreshes: [reportApi],
     onSuccess: ({ scheduled_at, awaiting_confirmation }) => {
@@ -24,6 +25,18 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
   })
   const dismiss = useWrite(storyApi.dismiss, { refreshes: [reportApi] })
   const params = { id: story.id }
+
+  const postedIt = (
+    <Button
+      small
+      grow
+      variant="secondary"
+      icon="check"
+      label={t('stories.postedIt')}
+      loading={confirm.isPending}
+      onPress={() => confirm.mutate({ params })}
+    />
+  )
 
   if (story.awaiting_confirmation) {
     return (
@@ -35,37 +48,31 @@ const StoryActions = ({ story }: { story: Story }): ReactElement => {
           label={t('stories.postNow')}
           onPress={() => ByHandService.shareStory(story)}
         />
-        <Button
-          small
-          grow
-          variant="secondary"
-          icon="check"
-          label={t('stories.postedIt')}
-          loading={confirm.isPending}
-          onPress={() => confirm.mutate({ params })}
-        />
+        {postedIt}
       </Row>
     )
   }
 
-  const inStock = story.vehicle?.status !== 'sold' || story.design.template === 'sold'
+  const unconfirmed = awaitsConfirmation(story)
   const connected = story.channel.state === 'connected'
+  const canReschedule = canGoOutAgain(story) && connected
   return (
     <Row wrap>
-      {inStock && connected && (
-        <>
-          <Button
-            small
-            grow
-            variant="tonal"
-            label={t('stories.retry')}
-            loading={retry.isPending}
-            onPress={() => retry.mutate({ params, body: {} })}
-          />
-          <Button small grow variant="tonal" label={t('stories.newTime')} onPress={() => setPicking(true)} />
-        </>
+      {unconfirmed && postedIt}
+      {canReschedule && !unconfirmed && (
+        <Button
+          small
+          grow
+          variant="tonal"
+          label={t('stories.retry')}
+          loading={retry.isPending}
+          onPress={() => retry.mutate({ params, body: {} })}
+        />
       )}
-      {inStock && !connected && <ReconnectButton channel={story.channel} />}
+      {canReschedule && (
+        <Button small grow variant="tonal" label={t('stories.newTime')} onPress={() => setPicking(true)} />
+      )}
+      {canGoOutAgain(story) && !connected && <ReconnectButton channel={story.channel} />}
       {!story.dismissed && (
         <Button
           small

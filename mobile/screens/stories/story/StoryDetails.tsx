@@ -5,7 +5,7 @@ import VehicleRow from '@/components/VehicleRow'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { STORY_EDGE, STORY_SHAPE } from '../design/ArtworkPreview'
-import { failureOf, isRetrying, storyStatus } from './storyStatus'
+import { awaitsConfirmation, failureOf, isRetrying, storyStatus } from './storyStatus'
 
 const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {
   scheduled: 'calendar-plus',
@@ -36,7 +36,7 @@ const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => voi
       {state === 'failed' && (
         <Banner
           tone={story.dismissed ? 'neutral' : 'danger'}
-          title={t('stories.didNotGoOut')}
+          title={t(awaitsConfirmation(story) ? 'channels.wasItPosted' : 'stories.didNotGoOut')}
           message={failureOf(story)}
         />
       )}
@@ -83,7 +83,7 @@ const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => voi
         <Stack>
           {story.vehicle && (
             <Card flush>
-              <VehicleRow vehicle={story.vehicle} onPress={onVehicle} />
+              <VehicleRow vehicle={story.vehicle} onPress={story.vehicle_deleted ? undefined : onVehicle} />
             </Card>
           )}
           {story.history.length > 0 && (

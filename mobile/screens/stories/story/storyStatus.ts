@@ -12,6 +12,14 @@ const TONES: Record<Story['state'], Tone> = {
 /** Whether a Story failed and nobody has dealt with it yet. */
 export const needsFixing = ({ state, dismissed }: Story): boolean => state === 'failed' && !dismissed
 
+/** Whether a Story posted by hand waits for "I posted it", in time or after its day has passed. */
+export const awaitsConfirmation = ({ awaiting_confirmation, error_code, channel }: Story): boolean =>
+  awaiting_confirmation || (error_code === 'missed' && channel.mode === 'manual')
+
+/** Whether a Story's car, as it is now, allows its design. Only a sold car has the Sold design, and it has no other. */
+export const canGoOutAgain = ({ vehicle, vehicle_deleted, design }: Story): boolean =>
+  !vehicle_deleted && (vehicle?.status === 'sold') === (design.template === 'sold')
+
 /** Whether a try went wrong and another is coming by itself. */
 export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean =>
   state === 'scheduled' && error !== null && next_attempt_at !== null

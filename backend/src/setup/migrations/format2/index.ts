@@ -3,6 +3,7 @@ import { keepRotation } from './rotation'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
 import { migrateDelivery } from './delivery'
+import { addPriceDates } from './priceDates'
 import { addStoryPlanning } from './storyPlanning'
 import { markBusinessesLive } from './deletedBusinesses'
 import { noteMailFiles } from './mailFiles'
@@ -15,6 +16,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   storyDesigns,
   addCarCosts,
   migrateDelivery,
+  addPriceDates,
   addStoryPlanning,
 ]
 
