@@ -2,49 +2,52 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { DEFAULT_STORY_DESIGN } from '@forecourt/contract'
-import { STORY_TEMPLATES } from '@forecourt/rules'
-import { contrastRatio } from '@forecourt/rules'
+import { contrastRatio, STORY_TEMPLATES } from '@forecourt/rules'
 import fc from 'fast-check'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
-import { type ArtworkImage, type ArtworkInput, fingerprint, renderJpeg, renderSvg } from '@/artwork'
+import { type ArtworkImage, type ArtworkInput, fingerprint, renderJpeg, renderPreview, undrawable } from '@/artwork'
+import { logoGround } from '@/artwork/pixels'
+import { fit } from '@/artwork/text/fit'
+import { outlineOf } from '@/artwork/text/outlines'
 import { wordsFor } from '@/artwork/words'
 import { drawCar, drawLogo } from '@/standin/demo/carPictures'
 
 const LINK = `https://cars.example.com/s/${'a-long-name-'.repeat(5)}/cars/3f2b8c1e-7a54-4e0b-9c1d-2f6a8b9e0d13?story=9a1c2e3f-4b5d-4c6e-8f70-123456789abc`
 
 let folder: string
-let photos: Record<'landscape' | 'portrait', ArtworkImage>
+let photos: Record<'landscape' | 'portrait' | 'tall' | 'white', ArtworkImage>
 let logo: ArtworkImage
+let plain: ArtworkImage
 
 /** Stores a picture, with itself as its address so that sharp can draw the preview. */
 const store = async (name: string, bytes: Buffer): Promise<ArtworkImage> => {
   const file = path.join(folder, name)
   const { width, height, format } = await sharp(bytes).toFile(file)
-  return { path: file, url: `data:image/${format};base64,${bytes.toString('base64')}`, width, height }
+  return { path: file, smallPath: file, url: `data:image/${format};base64,${bytes.toString('base64')}`, width, height }
 }
 
 /** A grey photo with a magenta square near each corner. */
-const markedPhoto = (width: number, height: number) => {
+const markedPhoto = (width: number, height: number, ground = '#999') => {
   const marks = [20, width - 120].flatMap((x) =>
     [20, height - 120].map((y) => `<rect x="${x}" y="${y}" width="100" height="100" fill="#f0f"/>`),
   )
   return sharp(
     Buffer.from(
-      `<svg width="${width}" height="${height}"><rect width="100%" height="100%" fill="#999"/>${marks.join('')}</svg>`,
+      `<svg width="${width}" height="${height}"><rect width="100%" height="100%" fill="${ground}"/>${marks.join('')}</svg>`,
     ),
   )
     .jpeg()
     .toBuffer()
 }
 
-type Changes = { [Part in 'design' | 'car' | 'business']?: Partial<ArtworkInput[Part]> } & Partial<
+type Changes = { [Part in 'design' | 'car' | 'business']?: Partial<NonNullable<ArtworkInput[Part]>> } & Partial<
   Pick<ArtworkInput, 'photo' | 'logo' | 'link'>
 >
 
 const story = ({ design, car, business, ...rest }: Changes = {}): ArtworkInput => ({
   design: { ...DEFAULT_STORY_DESIGN, ...design },
-  gallery: [],
+  gallery: design?.template === 'gallery' ? [plain, plain, plain] : [],
   car: {
     make: 'Toyota',
     model: 'Corolla',
@@ -78,52 +81,137 @@ const story = ({ design, car, business, ...rest }: Changes = {}): ArtworkInput =
 
 const pixels = (picture: Buffer | string) => sharp(Buffer.from(picture)).ensureAlpha().raw().toBuffer()
 
+const renderSvg = async (input: ArtworkInput) => (await renderPreview(input)).svg
+
 /** An SVG with only what is to be read: its paths. */
 const textOf = (svg: string) => `<svg width="1080" height="1920">${svg.match(/<path [^>]+>/g)!.join('')}</svg>`
+
+const shows = (svg: string, words: string) =>
+  words
+    .split(' ')
+    .every((word) => ([500, 700, 900] as const).some((weight) => svg.includes(`d="${outlineOf(word, weight).path}"`)))
+
+/** Where the magenta squares of a marked photo show in a picture. */
+const marksIn = (picture: Buffer) => {
+  const marks: { x: number; y: number }[] = []
+  // Taken once, since Jest makes every read of a global slow.
+  const { floor, hypot } = Math
+  for (let at = 0; at < picture.length; at += 4) {
+    if (picture[at]! > 235 && picture[at + 1]! < 30 && picture[at + 2]! > 235) {
+      const x = (at / 4) % 1080
+      const y = floor(at / 4 / 1080)
+      if (!marks.some((mark) => hypot(mark.x - x, mark.y - y) < 160)) {
+        marks.push({ x, y })
+      }
+    }
+  }
+  return marks
+}
+
+const EVERY_TEXT = { headline: 'One owner', call_to_action: 'Call us today', badge: 'Low miles' }
 
 beforeAll(async () => {
   folder = await mkdtemp(path.join(tmpdir(), 'forecourt-artwork-'))
   photos = {
     landscape: await store('landscape.jpg', await markedPhoto(1920, 1440)),
     portrait: await store('portrait.jpg', await markedPhoto(1440, 1920)),
+    tall: await store('tall.jpg', await markedPhoto(1080, 1920)),
+    white: await store('white.jpg', await markedPhoto(1920, 1440, '#fff')),
   }
+  plain = await store(
+    'plain.jpg',
+    await sharp({ create: { width: 400, height: 300, channels: 3, background: '#468' } })
+      .jpeg()
+      .toBuffer(),
+  )
   logo = await store('logo.png', await drawLogo('Demo Motors', '#123A6B'))
 })
 
 afterAll(() => rm(folder, { recursive: true }))
 
-describe.each(STORY_TEMPLATES)('%s', (template) => {
-  test.each(['landscape', 'portrait'] as const)(
-    'S9 a %s photo shows whole in a 1080 × 1920 JPEG, the same as the preview',
-    async (shape) => {
-      const input = story({ design: { template, headline: 'One owner', show_qr: true }, photo: photos[shape] })
-      const [jpeg, svg] = [await renderJpeg(input, 'full'), await renderSvg(input)]
-      expect(await sharp(jpeg).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 })
+describe.each(['showroom', 'price_drop'] as const)('%s', (template) => {
+  test.each(['landscape', 'portrait'] as const)('shows a %s photo whole', async (shape) => {
+    const input = story({ design: { template, headline: 'One owner', show_qr: true }, photo: photos[shape] })
+    const marks = marksIn(await pixels(await renderJpeg(input, 'full')))
+    expect(marks).toHaveLength(4)
+    const extent = (axis: 'x' | 'y') =>
+      Math.max(...marks.map((mark) => mark[axis])) - Math.min(...marks.map((mark) => mark[axis]))
+    expect(extent('x') / extent('y')).toBeCloseTo((photos[shape].width - 140) / (photos[shape].height - 140), 1)
+  })
+})
 
-      const [posted, preview] = [await pixels(jpeg), await pixels(svg)]
-      const marks: { x: number; y: number }[] = []
-      // Taken once, since Jest makes every read of a global slow.
-      const { abs, floor, hypot } = Math
-      let differing = 0
-      for (let at = 0; at < posted.length; at += 4) {
-        differing += abs(posted[at + 1]! - preview[at + 1]!) > 32 ? 1 : 0
-        const [x, y] = [(at / 4) % 1080, floor(at / 4 / 1080)]
-        if (
-          posted[at]! > 235 &&
-          posted[at + 1]! < 30 &&
-          posted[at + 2]! > 235 &&
-          !marks.some((mark) => hypot(mark.x - x, mark.y - y) < 120)
-        ) {
-          marks.push({ x, y })
-        }
-      }
-      expect(differing / (1080 * 1920)).toBeLessThan(0.001)
-      expect(marks).toHaveLength(4)
-      const extent = (axis: 'x' | 'y') =>
-        Math.max(...marks.map((mark) => mark[axis])) - Math.min(...marks.map((mark) => mark[axis]))
-      expect(extent('x') / extent('y')).toBeCloseTo((photos[shape].width - 140) / (photos[shape].height - 140), 1)
-    },
-  )
+describe('Full photo', () => {
+  const fullPhoto = (photo: ArtworkImage) => story({ design: { template: 'full_photo' }, photo })
+
+  test('is filled by a 9:16 photo', async () => {
+    const marks = marksIn(await pixels(await renderJpeg(fullPhoto(photos.tall), 'full')))
+    expect(marks.map(({ x, y }) => [Math.round(x / 10), Math.round(y / 10)])).toEqual([
+      [2, 2],
+      [96, 2],
+      [2, 180],
+      [96, 180],
+    ])
+  })
+
+  test.each(['landscape', 'portrait'] as const)('shows a %s photo whole, from edge to edge', async (shape) => {
+    const svg = await renderSvg(fullPhoto({ ...photos[shape], url: 'photo' }))
+    const [, y, height] = /<image x="0" y="(\d+)" width="1080" height="(\d+)"[^>]+"photo"/.exec(svg)!.map(Number)
+    expect(y! + height!).toBeLessThanOrEqual(1920)
+  })
+
+  test('stays white around a white studio photo', async () => {
+    const picture = await pixels(await renderJpeg(fullPhoto(photos.white), 'full'))
+    const margin = Array.from({ length: 96 }, (_, step) => picture[4 * (20 * step * 1080 + 4)]!)
+    expect(Math.min(...margin)).toBeGreaterThan(248)
+  })
+})
+
+test('a framing decides which part of the photo shows', async () => {
+  const corner = story({ design: { framing: { zoom: 4, x: 0, y: 0 } } })
+  const { photo } = await renderPreview(corner)
+  const [first, ...rest] = marksIn(await pixels(await renderJpeg(corner, 'full')))
+  expect(first!.x - photo.frame.x).toBeCloseTo((20 * 4 * 1080) / 1920, -1)
+  expect(rest.every(({ x, y }) => x < 300 && y < photo.frame.y + 300)).toBe(true)
+  expect(photo.framing).toMatchObject({ zoom: 4, x: 0.125 })
+})
+
+describe.each(STORY_TEMPLATES)('%s', (template) => {
+  test.each([
+    ['landscape', null],
+    ['portrait', { zoom: 1.7, x: 0.2, y: 0.1 }],
+  ] as const)('a %s photo makes a 1080 × 1920 JPEG, the same as the preview', async (shape, framing) => {
+    const design = { template, ...EVERY_TEXT, headline: '🔥 特価 deal', show_qr: true, framing }
+    const input = story({ design, photo: photos[shape] })
+    const jpeg = await renderJpeg(input, 'full')
+    expect(await sharp(jpeg).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 })
+
+    const svg = await renderSvg(input)
+    const posted = await pixels(jpeg)
+    const preview = await pixels(svg)
+    const { abs } = Math
+    let differing = 0
+    for (let at = 1; at < posted.length; at += 4) {
+      differing += abs(posted[at]! - preview[at]!) > 32 ? 1 : 0
+    }
+    expect(differing / (1080 * 1920)).toBeLessThan(0.001)
+    const drawnByPhones = 'svg g defs rect polygon path circle ellipse image clipPath linearGradient stop'.split(' ')
+    expect(drawnByPhones).toEqual(expect.arrayContaining([...new Set(svg.match(/(?<=<)\w+/g))]))
+  })
+
+  test('shows the whole phone, every text and the year, beside long names and a wide logo', async () => {
+    const business = {
+      name: 'Irmãos Albuquerque Multimarcas Seminovos e Importados',
+      city: 'Santa Bárbara do Monte Verde de Minas Gerais',
+      phone: '+55 (11) 99999-1234',
+    }
+    const car = { model: 'Land Cruiser Prado '.repeat(4) }
+    const wide = { ...logo, height: 60 }
+    const svg = await renderSvg(
+      story({ design: { template, ...EVERY_TEXT, show_qr: true }, business, car, logo: wide }),
+    )
+    const texts = [business.phone, ...Object.values(EVERY_TEXT), ...(template === 'own_picture' ? [] : ['2021'])]
+    expect(texts.filter((words) => !shows(svg, words))).toEqual([])
+  })
 
   test('the QR code opens the link', async () => {
     const jpeg = await renderJpeg(story({ design: { template, show_qr: true } }), 'full')
@@ -133,7 +221,7 @@ describe.each(STORY_TEMPLATES)('%s', (template) => {
   test.each(['#FFD400', '#FFFFFF', '#000000', '#808080', '#F37022'])(
     'every word has a contrast of 4.5 with a %s brand',
     async (color) => {
-      const svg = await renderSvg(story({ design: { template, headline: 'One owner' }, business: { color } }))
+      const svg = await renderSvg(story({ design: { template, ...EVERY_TEXT }, business: { color } }))
       const behind = await pixels(svg.replace(/<path [^>]+>/g, ''))
       const contrasts = [...svg.matchAll(/<path fill="(#\w+)" transform="matrix\(\S+ 0 0 \S+ (\S+) (\S+)\)/g)].map(
         ([, fill, x, y]) => {
@@ -141,7 +229,7 @@ describe.each(STORY_TEMPLATES)('%s', (template) => {
           return contrastRatio(fill!, `#${behind.subarray(at, at + 3).toString('hex')}`)
         },
       )
-      expect(contrasts.length).toBeGreaterThan(10)
+      expect(contrasts.length).toBeGreaterThan(template === 'own_picture' ? 8 : 10)
       expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5)
     },
   )
@@ -156,6 +244,8 @@ describe.each(STORY_TEMPLATES)('%s', (template) => {
       design: fc.record({
         template: fc.constant(template),
         headline: fc.oneof(fc.constant(''), typed(40)),
+        call_to_action: fc.oneof(fc.constant(''), typed(28)),
+        badge: fc.option(typed(16)),
         show_price: fc.boolean(),
         show_qr: fc.boolean(),
       }),
@@ -204,18 +294,63 @@ describe('words', () => {
     ['Škoda Citroën Łódź İş', 'Škoda Citroën Łódź İş'],
     ['Citroe\u0308n', 'Citroën'],
     ['Лада Ωμέγα Việt', 'Лада Ωμέγα Việt'],
-    ['トヨタ Corolla 🚗\u200D\uFE0F', 'Corolla'],
+    ['トヨタ プリウス 🚗', 'トヨタ プリウス 🚗'],
+    ['ﾌﾟﾘｳｽ', 'プリウス'],
+    ['تويوتا Corolla', 'Corolla'],
     ['ＧＲ８６', 'GR86'],
     ['Two\nlines\u202E', 'Two lines'],
-    ['トヨタ - 🚗', 'For sale'],
+    ['تويوتا - 현대', 'For sale'],
   ])('%j is drawn as %j', (make, title) => {
-    expect(wordsFor(story({ car: { make, model: '' } })).title).toBe(title)
+    expect(wordsFor(story({ car: { make, model: '' } })).title).toBe(`${title} 2021`)
   })
 
-  test('a character with no glyph leaves no trace', async () => {
-    expect(await renderSvg(story({ design: { headline: '🔥 Hot 特価' } }))).toBe(
+  test.each(['🔥', '❤️', '🇧🇷', '👍🏽', '👨‍👩‍👧', '1️⃣', '🏳️‍🌈', '⭐', '特価'])('%s is drawn', async (typed) => {
+    expect(undrawable(typed)).toBe('')
+    const { path, emoji } = outlineOf(wordsFor(story({ design: { headline: typed } })).headline, 900)
+    expect(path + emoji).not.toBe('')
+    expect(await renderSvg(story({ design: { headline: `${typed} Hot` } }))).toContain(path + emoji)
+  })
+
+  test('characters that no font has are named, and leave no trace', async () => {
+    expect(undrawable('Hot 현대 현 © é')).toBe('현대')
+    expect(await renderSvg(story({ design: { headline: 'Hot 현대' } }))).toBe(
       await renderSvg(story({ design: { headline: 'Hot' } })),
     )
+  })
+
+  test('lines break only between words, and always fit', () => {
+    const word = fc.string({ unit: fc.constantFrom(...'Wiae-'), minLength: 1, maxLength: 40 })
+    fc.assert(
+      fc.property(fc.array(word, { minLength: 1, maxLength: 12 }), fc.integer({ min: 1, max: 3 }), (words, most) => {
+        const { lines } = fit(words.join(' '), { size: 80, least: 40, weight: 900, width: 600, lines: most })
+        const shown = lines.flat().map((one) => one.replace('…', ''))
+        expect(shown).toEqual(words.slice(0, shown.length))
+        expect(lines.length).toBeLessThanOrEqual(most)
+      }),
+      { seed: 2027, numRuns: 50 },
+    )
+  })
+
+  test.each([
+    [{}, {}, 'JUST IN'],
+    [{ template: 'price_drop' }, {}, ''],
+    [{ template: 'sold' }, {}, ''],
+    [{ template: 'price_drop' }, { reserved: true }, 'RESERVED'],
+    [{ badge: '' }, { reserved: true }, ''],
+    [{ badge: 'Low miles' }, {}, 'Low miles'],
+  ] as const)('the badge of %j on a new car %j is %j', (design, car, badge) => {
+    expect(wordsFor(story({ design, car })).badge).toBe(badge)
+  })
+
+  test('a monthly payment comes with its terms and the notice', async () => {
+    const input = story({
+      design: { template: 'payment', payment: { down_pct: 20, term_months: 48, monthly_rate_pct: 1.5 } },
+    })
+    const { amount, heading, terms, notice } = wordsFor(input).payment
+    expect([heading, amount]).toEqual(['48 monthly payments of', '$514.65'])
+    expect(terms.map(({ value }) => value)).toEqual(['$21,900', '$4,380', '1.5%', '$29,083.20'])
+    expect(notice).toMatch(/^Estimate only/)
+    expect(shows(await renderSvg(input), `${heading} ${amount} $4,380 1.5% $29,083.20 ${notice}`)).toBe(true)
   })
 
   test("are in the business's language, and a currency sign with no glyph becomes its code", () => {
@@ -247,18 +382,37 @@ describe('words', () => {
   })
 })
 
-test.each([null, 2_190_000, 1_000_000])('a price drop from %s is drawn as the showroom', async (previousPriceCents) => {
-  const car = { previousPriceCents }
-  expect(await renderSvg(story({ design: { template: 'price_drop' }, car }))).toBe(await renderSvg(story({ car })))
+test.each([
+  ['dark lettering', '#111', '#d00', '#ffffff'],
+  ['white lettering beside a larger red emblem', '#fff', '#d00', '#0c1017'],
+  ['white lettering beside a black emblem', '#fff', '#000', '#6b7280'],
+])('a logo with %s gets a ground on which all of it shows', async (name, letters, emblem, ground) => {
+  const bars = [300, 380, 460, 540].map((x) => `<rect x="${x}" y="80" width="30" height="100" fill="${letters}"/>`)
+  const svg = `<svg width="600" height="260"><circle cx="130" cy="130" r="120" fill="${emblem}"/>${bars.join('')}</svg>`
+  expect(await logoGround(await store(`${name}.png`, await sharp(Buffer.from(svg)).png().toBuffer()))).toBe(ground)
 })
 
-test.each(STORY_TEMPLATES)('%s tells nothing of a hidden price', async (template) => {
-  const at = (priceCents: number) =>
-    renderSvg(
-      story({ design: { template, show_price: false }, car: { priceCents, previousPriceCents: 2 * priceCents } }),
-    )
+test('Sold tells no price, even when asked to', async () => {
+  const at = (priceCents: number) => renderSvg(story({ design: { template: 'sold' }, car: { priceCents } }))
   expect(await at(100_000)).toBe(await at(7_777_700))
 })
+
+test('an Own picture with no logo or words is the picture alone', async () => {
+  const svg = await renderSvg({ ...story({ design: { template: 'own_picture', show_logo: false } }), car: null })
+  expect(svg.match(/<(image|path) /g)).toEqual(['<image '])
+})
+
+// A monthly payment cannot be shown without its total.
+test.each(STORY_TEMPLATES.filter((name) => name !== 'payment'))(
+  '%s tells nothing of a hidden price',
+  async (template) => {
+    const at = (priceCents: number) =>
+      renderSvg(
+        story({ design: { template, show_price: false }, car: { priceCents, previousPriceCents: 2 * priceCents } }),
+      )
+    expect(await at(100_000)).toBe(await at(7_777_700))
+  },
+)
 
 test('there is no QR code without a link', async () => {
   expect(await renderSvg(story({ design: { show_qr: true }, link: null }))).toBe(await renderSvg(story()))

@@ -1,86 +1,117 @@
 import { hash } from 'node:crypto'
+import { OVER_PHOTO_LAYER, PHOTO_LAYER, type StoryPreview } from '@forecourt/contract'
+import { limitFraming, type StoryTemplate } from '@forecourt/rules'
 import { LRUCache } from 'lru-cache'
 import pLimit from 'p-limit'
 import sharp from 'sharp'
 import fullPhoto from './designs/fullPhoto'
+import gallery from './designs/gallery'
+import ownPicture from './designs/ownPicture'
+import payment from './designs/payment'
 import priceDrop from './designs/priceDrop'
 import showroom from './designs/showroom'
+import sold from './designs/sold'
 import type { ArtworkImage, ArtworkInput, ArtworkSize } from './input'
-import { type Picture, qrTile } from './parts'
-import { hazeOf, inline, isPale } from './pictures'
-import { CANVAS, image, type Size } from './shapes'
+import { framedPhoto, ownFraming } from './photos'
+import { type Cutout, edgesOf, inline, logoGround } from './pixels'
+import { qrTile } from './qr'
+import type { Layers, Photo, Picture, Scene } from './scene'
+import { CANVAS, image } from './shapes'
 import { wordsFor } from './words'
 
 export type * from './input'
+export { undrawable } from './text'
 
 /** Raise it when a design changes, so that pictures cached under the old fingerprints are drawn again. */
-const EDITION = 1
+const REVISION = 2
 
-const DESIGNS = {
+const DESIGNS: Record<StoryTemplate, (scene: Scene) => Layers> = {
   showroom,
-  gallery: showroom,
-  payment: showroom,
-  sold: showroom,
-  own_picture: fullPhoto,
   full_photo: fullPhoto,
+  gallery,
+  payment,
   price_drop: priceDrop,
+  sold,
+  own_picture: ownPicture,
 }
 const SCALES: Record<ArtworkSize, number> = { full: 1, thumb: 0.25 }
 
-/** The one source of preview and JPEG, which differ only in how a picture of a given size is addressed. */
-const draw = async (
-  input: ArtworkInput,
-  scale: number,
-  addressOf: (picture: ArtworkImage, size: Size) => string,
-): Promise<string> => {
-  const { design, business, photo, logo, link } = input
-  const placed = (picture: ArtworkImage): Picture => ({
+/** Writes the SVG element for a photo or logo. It is all that differs between the preview and the JPEG. */
+type DrawCutout = (cutout: Cutout) => string
+
+type Drawing = Pick<StoryPreview, 'svg' | 'photo'>
+
+const sceneOf = async (input: ArtworkInput, drawCutout: DrawCutout): Promise<Scene> => {
+  const { design, business, link } = input
+  const pictureOf = (picture: ArtworkImage): Picture => ({
     width: picture.width,
     height: picture.height,
-    draw: (box) => image(addressOf(picture, box), box),
+    draw: (whole, shown = whole) => drawCutout({ picture, whole, shown }),
   })
-  const { template } = design
-  const content = await DESIGNS[template]({
+  const photoOf = async (picture: ArtworkImage): Promise<Photo> => ({
+    ...pictureOf(picture),
+    edges: await edgesOf(picture),
+  })
+  const logo = design.template === 'own_picture' && !design.show_logo ? null : input.logo
+  const [photo, gallery] = await Promise.all([photoOf(input.photo), Promise.all(input.gallery.map(photoOf))])
+  return {
     words: wordsFor(input),
     brand: business.color,
-    photo: placed(photo),
-    haze: () => hazeOf(photo),
-    logo: logo && { ...placed(logo), pale: await isPale(logo) },
+    photo,
+    gallery,
+    logo: logo && { ...pictureOf(logo), ground: await logoGround(logo) },
     qr: design.show_qr && link ? qrTile(link) : null,
-  })
-  const { width, height } = CANVAS
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width * scale}" height="${height * scale}" viewBox="0 0 ${width} ${height}">${content}</svg>`
+  }
+}
+
+const draw = async (input: ArtworkInput, scale: number, drawCutout: DrawCutout): Promise<Drawing> => {
+  const scene = await sceneOf(input, drawCutout)
+  const { under, frame, over } = DESIGNS[input.design.template](scene)
+  const framing = limitFraming(scene.photo, frame.box, input.design.framing ?? ownFraming(scene.photo, frame))
+  const size = `width="${CANVAS.width * scale}" height="${CANVAS.height * scale}"`
+  const svg = [
+    `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${CANVAS.width} ${CANVAS.height}">`,
+    ...under,
+    `<g id="${PHOTO_LAYER}">${framedPhoto(scene.photo, frame, framing)}</g>`,
+    `<g id="${OVER_PHOTO_LAYER}">${over.join('')}</g>`,
+    '</svg>',
+  ].join('')
+  const { url, width, height } = input.photo
+  return { svg, photo: { url, width, height, frame: frame.box, framing } }
 }
 
 const rasterize = async (input: ArtworkInput, scale: number): Promise<Buffer> => {
-  const wanted: [ArtworkImage, Size][] = []
-  const svg = await draw(input, scale, (picture, size) => `picture:${wanted.push([picture, size]) - 1}`)
-  const pictures = await Promise.all(
-    wanted.map(([picture, { width, height }]) =>
-      inline(picture, { width: width * scale, height: height * scale }, picture === input.logo ? 'png' : 'jpeg'),
-    ),
+  const cutouts: Cutout[] = []
+  const { svg } = await draw(input, scale, (cutout) => {
+    cutouts.push(cutout)
+    return image(`cutout:${cutouts.length - 1}`, cutout.shown)
+  })
+  const addresses = await Promise.all(
+    cutouts.map((cutout) => inline(cutout, scale, cutout.picture.path.endsWith('.png') ? 'png' : 'jpeg')),
   )
-  return sharp(Buffer.from(svg.replace(/picture:(\d+)/g, (_, index: string) => pictures[Number(index)] ?? '')))
+  const complete = svg.replace(/cutout:(\d+)/g, (_, index: string) => addresses[Number(index)] ?? '')
+  return sharp(Buffer.from(complete))
     .removeAlpha()
     .jpeg({ quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer()
 }
 
-/** Three at a time, which leaves one of Node's threads for passwords and files while a crowd of Stories is fetched. */
-const inTurn = pLimit(3)
+/** Three at a time, which leaves one of Node's threads for passwords and files while many Stories are fetched. */
+const threeAtOnce = pLimit(3)
 
 const jpegs = new LRUCache<string, Buffer, [ArtworkInput, ArtworkSize]>({
   maxSize: 6 * 1024 * 1024,
   sizeCalculation: ({ length }) => length,
   ignoreFetchAbort: true,
-  fetchMethod: (_key, _stale, { context: [input, size] }) => inTurn(rasterize, input, SCALES[size]),
+  fetchMethod: (_key, _stale, { context: [input, size] }) => threeAtOnce(rasterize, input, SCALES[size]),
 })
 
 /** A short text that changes whenever the picture would, given all that it is made from. */
-export const fingerprint = (facts: object): string => hash('sha256', JSON.stringify([EDITION, facts])).slice(0, 20)
+export const fingerprint = (facts: object): string => hash('sha256', JSON.stringify([REVISION, facts])).slice(0, 20)
 
-/** The preview: 1080 × 1920, with the photo and logo by address. */
-export const renderSvg = (input: ArtworkInput): Promise<string> => draw(input, 1, ({ url }) => url)
+/** The preview: 1080 × 1920, with the photos and logo by address, and where its main photo lies. */
+export const renderPreview = (input: ArtworkInput): Promise<Drawing> =>
+  draw(input, 1, ({ picture, whole }) => image(picture.url, whole))
 
 /** The picture that is posted (1080 × 1920), or its thumbnail (270 × 480). The latest are kept. */
 export const renderJpeg = (input: ArtworkInput, size: ArtworkSize): Promise<Buffer> =>

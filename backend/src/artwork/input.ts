@@ -4,6 +4,8 @@ import type { DistanceUnit, Fuel, Language, Transmission } from '@forecourt/rule
 /** A stored picture, which never changes under its path. The preview loads `url`; the JPEG reads `path`. */
 export interface ArtworkImage {
   path: string
+  /** A small copy, which is quick to read for its colours. */
+  smallPath: string
   url: string
   width: number
   height: number

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html'
 
-// Only what react-native-svg and sharp draw alike: rect, polygon, path, image, linear gradients and rounded clips.
-// Paths are kept for what must be read (text and QR codes). Ids come from what they define, since previews on one web page share them.
+// Only what react-native-svg and sharp draw alike: flat shapes, images, linear gradients and clips.
+// An id is made from what it defines, because all the previews on one web page share their ids.
 
 export const CANVAS = { x: 0, y: 0, width: 1080, height: 1920 } as const
 
@@ -51,21 +51,26 @@ export const slant = ({ x, y, width, height }: Box, paint: Paint): string =>
     paint,
   )
 
-/** A box filled from top to bottom through evenly spaced colours. */
-export const fade = (box: Box, stops: [color: string, opacity: number][]): string => {
-  const id = idOf(stops)
+export type Stop = [color: string, opacity: number]
+
+/** A box filled through evenly spaced colours. */
+export const fade = (box: Box, stops: Stop[], direction: 'down' | 'right' = 'down'): string => {
+  const id = idOf(stops, direction)
+  const end = direction === 'down' ? 'x2="0" y2="1"' : 'x2="1" y2="0"'
   const colors = stops.map(
     ([color, opacity], index) =>
       `<stop offset="${index / (stops.length - 1)}" stop-color="${color}" stop-opacity="${opacity}"/>`,
   )
-  return `<defs><linearGradient id="${id}" x1="0" y1="0" x2="0" y2="1">${colors.join('')}</linearGradient></defs>${rect(box, { fill: `url(#${id})` })}`
+  const gradient = `<linearGradient id="${id}" x1="0" y1="0" ${end}>${colors.join('')}</linearGradient>`
+  return `<defs>${gradient}</defs>${rect(box, { fill: `url(#${id})` })}`
 }
 
 /** A picture stretched over a box; `contain` gives the box that keeps its shape. */
 export const image = (href: string, box: Box): string =>
   `<image ${place(box)} preserveAspectRatio="none" href="${escapeHtml(href)}"/>`
 
-export const rounded = (box: Box, radius: number, content: string): string => {
+/** Shows only the part of `content` inside a box, whose corners may be round. */
+export const clip = (box: Box, radius: number, content: string): string => {
   const id = idOf(box.x, box.y, box.width, box.height, radius)
   return `<defs><clipPath id="${id}"><rect ${place(box)} rx="${radius}"/></clipPath></defs><g clip-path="url(#${id})">${content}</g>`
 }
@@ -90,3 +95,20 @@ export const grow = ({ x, y, width, height }: Box, margin: number): Box => ({
   width: width + 2 * margin,
   height: height + 2 * margin,
 })
+
+/** A box with its edges moved to the nearest pixels. */
+export const wholePixels = ({ x, y, width, height }: Box): Box => ({
+  x: Math.round(x),
+  y: Math.round(y),
+  width: Math.max(1, Math.round(x + width) - Math.round(x)),
+  height: Math.max(1, Math.round(y + height) - Math.round(y)),
+})
+
+/** The part that two overlapping boxes share. */
+export const overlap = (one: Box, other: Box): Box => {
+  const x = Math.max(one.x, other.x)
+  const y = Math.max(one.y, other.y)
+  const right = Math.min(one.x + one.width, other.x + other.width)
+  const bottom = Math.min(one.y + one.height, other.y + other.height)
+  return { x, y, width: Math.max(1, right - x), height: Math.max(1, bottom - y) }
+}

@@ -1,15 +1,17 @@
-import { createTranslator } from '@forecourt/contract'
+import { createTranslator, type PaymentTerms } from '@forecourt/contract'
 import {
+  FINANCING_DISCLAIMER,
   formatDistance,
   formatMoney,
   formatNumber,
   FUEL_NAMES,
   hasPriceDrop,
   localeOf,
+  repaymentOf,
   TRANSMISSION_NAMES,
 } from '@forecourt/rules'
-import { canDraw, drawable } from './fonts'
-import type { ArtworkCar, ArtworkInput } from './input'
+import type { ArtworkBusiness, ArtworkCar, ArtworkInput } from './input'
+import { drawable, undrawable } from './text'
 
 const translate = createTranslator({
   artwork: {
@@ -19,78 +21,149 @@ const translate = createTranslator({
     save: { en: 'Save %{amount}', pt: 'Economize %{amount}', es: 'Ahorra %{amount}' },
     askUs: { en: 'Ask us about it', pt: 'Fale com a gente', es: 'Consúltanos' },
     forSale: { en: 'For sale', pt: 'À venda', es: 'En venta' },
-    year: { en: 'YEAR', pt: 'ANO', es: 'AÑO' },
     mileage: { en: 'MILEAGE', pt: 'RODAGEM', es: 'RECORRIDO' },
     transmission: { en: 'TRANSMISSION', pt: 'CÂMBIO', es: 'TRANSMISIÓN' },
     fuel: { en: 'FUEL', pt: 'COMBUSTÍVEL', es: 'COMBUSTIBLE' },
+    sold: { en: 'SOLD', pt: 'VENDIDO', es: 'VENDIDO' },
+    thanks: { en: 'Thank you for choosing us!', pt: 'Obrigado pela confiança!', es: '¡Gracias por elegirnos!' },
+    payments: {
+      en: '%{months} monthly payments of',
+      pt: '%{months} parcelas mensais de',
+      es: '%{months} cuotas mensuales de',
+    },
+    price: { en: 'Price', pt: 'À vista', es: 'Precio' },
+    down: { en: 'Down', pt: 'Entrada', es: 'Inicial' },
+    rate: { en: 'Monthly rate', pt: 'Juros ao mês', es: 'Tasa mensual' },
+    total: { en: 'Total cost', pt: 'Total a prazo', es: 'Costo total' },
   },
 })
+
+export interface Fact {
+  label: string
+  value: string
+}
 
 /** Every text of a picture, in the business's language and drawable. One that is not shown is empty. */
 export interface Words {
   business: string
-  contact: string
+  city: string
+  phone: string
   badge: string
   headline: string
+  callToAction: string
+  /** Make, model and year. */
   title: string
   version: string
-  facts: { label: string; value: string }[]
+  facts: Fact[]
   price: string
   /** Stands where a hidden price would. */
   invitation: string
   drop: { heading: string; was: string; saving: string }
+  payment: { heading: string; amount: string; terms: Fact[]; notice: string }
+  sold: { heading: string; thanks: string }
 }
 
-const NO_CAR: ArtworkCar = {
-  make: '',
-  model: '',
-  version: '',
-  year: 0,
-  mileage: 0,
-  fuel: 'other',
-  transmission: 'manual',
-  priceCents: 0,
-  previousPriceCents: null,
-  reserved: false,
-  newArrival: false,
+const localeFor = ({ language, country }: ArtworkBusiness): string => localeOf(language, country)
+
+const money = (cents: number, business: ArtworkBusiness): string => {
+  const amount = formatMoney(cents, business.currency, localeFor(business))
+  // A price must never lose its currency to a sign that no font has.
+  return drawable(
+    undrawable(amount) ? `${business.currency} ${formatNumber(cents / 100, localeFor(business))}` : amount,
+  )
 }
 
-export const wordsFor = ({ design, business, ...input }: ArtworkInput): Words => {
-  const car = input.car ?? NO_CAR
-  const { language, currency } = business
-  const locale = localeOf(language, business.country)
-  const money = (cents: number): string => {
-    const amount = formatMoney(cents, currency, locale)
-    // A price must never lose its currency to a sign with no glyph.
-    return drawable(canDraw(amount) ? amount : `${currency} ${formatNumber(cents / 100, locale)}`)
+const badgeOf = ({ design, car, business: { language } }: ArtworkInput): string => {
+  if (design.badge !== null) {
+    return drawable(design.badge)
   }
-  const was = design.show_price && hasPriceDrop(car.priceCents, car.previousPriceCents) ? car.previousPriceCents : null
-  const arrival = car.newArrival ? translate(language, 'artwork.justIn') : ''
+  if (!car || design.template === 'sold') {
+    return ''
+  }
+  if (car.reserved) {
+    return translate(language, 'artwork.reserved')
+  }
+  return car.newArrival && design.template !== 'price_drop' ? translate(language, 'artwork.justIn') : ''
+}
 
+const titleOf = ({ design, car, business }: ArtworkInput): string => {
+  if (!car) {
+    return ''
+  }
+  const nameless = design.template === 'sold' ? '' : translate(business.language, 'artwork.forSale')
+  return `${drawable(`${car.make} ${car.model}`) || nameless} ${car.year}`.trim()
+}
+
+const factsOf = (car: ArtworkCar, business: ArtworkBusiness): Fact[] => {
+  const { language, distanceUnit } = business
+  const mileage = drawable(formatDistance(car.mileage, distanceUnit, localeFor(business)))
+  const facts = [
+    { label: translate(language, 'artwork.mileage'), value: mileage },
+    { label: translate(language, 'artwork.transmission'), value: TRANSMISSION_NAMES[car.transmission][language] },
+  ]
+  const fuel = { label: translate(language, 'artwork.fuel'), value: FUEL_NAMES[car.fuel][language] }
+  return car.fuel === 'other' ? facts : [...facts, fuel]
+}
+
+const dropOf = ({ design, car, business }: ArtworkInput): Words['drop'] => {
+  const heading = translate(business.language, 'artwork.priceDrop')
+  if (!design.show_price || !car?.previousPriceCents || !hasPriceDrop(car.priceCents, car.previousPriceCents)) {
+    return { heading, was: '', saving: '' }
+  }
+  const amount = money(car.previousPriceCents - car.priceCents, business)
+  const saving = translate(business.language, 'artwork.save', { amount })
+  return { heading, was: money(car.previousPriceCents, business), saving }
+}
+
+const NO_PAYMENT: Words['payment'] = { heading: '', amount: '', terms: [], notice: '' }
+
+const paymentOf = (
+  priceCents: number,
+  terms: PaymentTerms,
+  showPrice: boolean,
+  business: ArtworkBusiness,
+): Words['payment'] => {
+  const { language } = business
+  const { down_pct, term_months, monthly_rate_pct } = terms
+  // Rounded down to a whole amount of the currency, as a dealer would say it.
+  const down_cents = 100 * Math.floor((priceCents * down_pct) / 100 / 100)
+  const repayment = repaymentOf({ price_cents: priceCents, down_cents, term_months, monthly_rate_pct })
+  const price = { label: translate(language, 'artwork.price'), value: money(priceCents, business) }
   return {
-    business: drawable(business.name),
-    contact: [business.city, business.phone].map(drawable).filter(Boolean).join(' · '),
-    badge: car.reserved ? translate(language, 'artwork.reserved') : arrival,
-    headline: drawable(design.headline),
-    title: drawable(`${car.make} ${car.model}`) || translate(language, 'artwork.forSale'),
-    version: drawable(car.version),
-    facts: [
-      { label: translate(language, 'artwork.year'), value: String(car.year) },
-      {
-        label: translate(language, 'artwork.mileage'),
-        value: drawable(formatDistance(car.mileage, business.distanceUnit, locale)),
-      },
-      { label: translate(language, 'artwork.transmission'), value: TRANSMISSION_NAMES[car.transmission][language] },
-      ...(car.fuel === 'other'
-        ? []
-        : [{ label: translate(language, 'artwork.fuel'), value: FUEL_NAMES[car.fuel][language] }]),
+    heading: translate(language, 'artwork.payments', { months: term_months }),
+    amount: money(repayment.installment_cents, business),
+    terms: [
+      ...(showPrice ? [price] : []),
+      { label: translate(language, 'artwork.down'), value: money(down_cents, business) },
+      { label: translate(language, 'artwork.rate'), value: `${formatNumber(monthly_rate_pct, localeFor(business))}%` },
+      { label: translate(language, 'artwork.total'), value: money(repayment.total_cents, business) },
     ],
-    price: design.show_price ? money(car.priceCents) : '',
+    notice: FINANCING_DISCLAIMER[language],
+  }
+}
+
+/** The texts of a picture. */
+export const wordsFor = (input: ArtworkInput): Words => {
+  const { design, car, business } = input
+  const { language } = business
+  const signed = design.template !== 'own_picture' || design.show_logo
+  return {
+    business: signed ? drawable(business.name) : '',
+    city: signed ? drawable(business.city) : '',
+    phone: signed ? drawable(business.phone) : '',
+    badge: badgeOf(input),
+    headline: drawable(design.headline),
+    callToAction: drawable(design.call_to_action),
+    title: titleOf(input),
+    version: car ? drawable(car.version) : '',
+    facts: car ? factsOf(car, business) : [],
+    price: car && design.show_price ? money(car.priceCents, business) : '',
     invitation: translate(language, 'artwork.askUs'),
-    drop: {
-      heading: translate(language, 'artwork.priceDrop'),
-      was: was === null ? '' : money(was),
-      saving: was === null ? '' : translate(language, 'artwork.save', { amount: money(was - car.priceCents) }),
-    },
+    drop: dropOf(input),
+    payment:
+      car && design.template === 'payment'
+        ? paymentOf(car.priceCents, design.payment, design.show_price, business)
+        : NO_PAYMENT,
+    sold: { heading: translate(language, 'artwork.sold'), thanks: translate(language, 'artwork.thanks') },
   }
 }

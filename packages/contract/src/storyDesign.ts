@@ -69,5 +69,29 @@ export const previewRequestSchema = z.object({
   scheduled_at: instant.optional(),
 })
 
-export const previewSchema = z.object({ svg: z.string(), link: z.string().nullable() })
+/** The ids of two groups in a preview's SVG: its main photo, and then all that is drawn over that photo. */
+export const PHOTO_LAYER = 'photo'
+export const OVER_PHOTO_LAYER = 'over-photo'
+
+const size = { width: z.number(), height: z.number() }
+
+export const previewSchema = z.object({
+  svg: z.string(),
+  link: z.string().nullable(),
+  /** The main photo, where its frame lies in the picture, and how it is framed there now. */
+  photo: z.object({
+    url: z.string(),
+    ...size,
+    frame: z.object({ x: z.number(), y: z.number(), ...size }),
+    framing: framingSchema,
+  }),
+  /** The characters that the picture leaves out, by where they were typed; empty where there are none. */
+  undrawable: z.object({
+    headline: z.string(),
+    call_to_action: z.string(),
+    badge: z.string(),
+    vehicle: z.string(),
+    business: z.string(),
+  }),
+})
 export type StoryPreview = z.output<typeof previewSchema>

@@ -1,73 +1,49 @@
-import { mixColors, textColorOn } from '@forecourt/rules'
-import { column, padded } from '../blocks'
-import {
-  accentOn,
-  details,
-  factLine,
-  INK,
-  photoBox,
-  priceText,
-  type Scene,
-  signature,
-  WHITE,
-  widthBeside,
-} from '../parts'
-import { type Box, CANVAS, CONTENT, fade, image, rect } from '../shapes'
-import { text } from '../text'
+import { textColorOn } from '@forecourt/rules'
+import { column, rowOrColumn } from '../blocks'
+import { badge, callToAction, factLines, plate, priceText, widthBeside, withQr } from '../parts'
+import { carZoom, framingAround } from '../photos'
+import type { Layers, Scene } from '../scene'
+import { CANVAS, CONTENT } from '../shapes'
+import { brandSticker, signatureSticker, sticker, stickerColor } from '../stickers'
 
-const MUTED = '#eef0f4'
-
-/** The photo as large as it goes, over its own blur, with all the text below it. */
-const fullPhoto = async (scene: Scene): Promise<string> => {
+/** The photo is the whole picture, with the words on stickers above and below the car. */
+const fullPhoto = (scene: Scene): Layers => {
   const { words, brand, photo, qr } = scene
-  const accent = accentOn(brand, INK)
   const width = widthBeside(qr)
-  const plate = (radius: number) => (box: Box) => rect(box, { fill: accent, radius })
+  const plain = stickerColor(photo.edges.bottom)
+  const accent = brandSticker(brand, photo.edges.bottom)
 
-  const headline = words.headline
-    ? padded(
-        text(words.headline, {
-          size: 46,
-          weight: 900,
-          color: textColorOn(accent),
-          width: CONTENT.width - 48,
-          least: 20,
-        }),
-        24,
-        10,
-        plate(12),
-      )
-    : null
-  const price = padded(priceText(scene, 76, textColorOn(accent), width - 64), 32, 12, plate(24))
-  const offer = column(
-    [
-      headline,
-      details(scene, { size: 84, color: WHITE, muted: MUTED }, column([factLine(scene, MUTED, width), price], 20)),
-    ],
-    18,
+  const headlineStyle = { size: 56, weight: 900, width: CONTENT.width, lines: 2 } as const
+  const headline = sticker(words.headline, brandSticker(brand, photo.edges.top), headlineStyle)
+  const head = column([signatureSticker(scene), headline], 14)
+
+  const name = sticker(words.title, plain, {
+    size: 68,
+    weight: 900,
+    width,
+    lines: 2,
+    tallest: 1.6,
+    least: 42,
+    keepLast: true,
+  })
+  const values = words.facts.map(({ value }) => value)
+  const facts = factLines(words.version, values, width - 48).map((line) =>
+    sticker(line, plain, { size: 32, weight: 500, width, least: 22 }),
   )
-  const foot = column([offer, signature(scene, WHITE)], 36)
+  const price = plate(priceText(scene, 84, textColorOn(accent), width - 48), accent, 24, words.price ? 6 : 14)
+  const offer = rowOrColumn(price, callToAction(scene, plain, width), width)
+  const foot = withQr(scene, column([badge(scene, accent), name, ...facts, offer], 8))
 
-  const bottom = Math.round(CONTENT.bottom - foot.height - 44)
-  const box = photoBox(scene, CANVAS, 0, bottom)
+  const footTop = CONTENT.bottom - foot.height
+  const freeMiddle = (CONTENT.top + head.height + footTop) / 2
+  // A car stands a little below the middle of its photo.
+  const framing = framingAround(photo, CANVAS, carZoom(photo, CANVAS), freeMiddle - 30)
 
-  return [
-    image(await scene.haze(), CANVAS),
-    fade({ ...CANVAS, height: bottom }, [
-      [INK, 0],
-      [INK, 0.1],
-      [INK, 0.6],
-    ]),
-    // Dark enough for white text over a white photo.
-    fade({ ...CANVAS, y: bottom, height: CANVAS.height - bottom }, [
-      [INK, 0.72],
-      [INK, 0.86],
-      [mixColors(brand, INK, 0.72), 0.96],
-    ]),
-    photo.draw({ ...box, y: bottom - box.height }),
-    rect({ ...CANVAS, y: bottom, height: 8 }, { fill: accent }),
-    foot.draw(CONTENT.x, bottom + 44),
-  ].join('')
+  return {
+    under: [],
+    frame: { box: CANVAS, framing },
+    over: [head.draw(CONTENT.x, CONTENT.top), foot.draw(CONTENT.x, footTop)],
+  }
 }
 
 export default fullPhoto

@@ -1,7 +1,8 @@
-import { type BodyOf, DEFAULT_STORY_DESIGN, type ResponseOf, type storyApi } from '@forecourt/contract'
+import { type BodyOf, DEFAULT_STORY_DESIGN, type storyApi, type StoryPreview } from '@forecourt/contract'
 import { isSocial } from '@forecourt/rules'
-import { type ArtworkSize, fingerprint, renderSvg } from '@/artwork'
+import { type ArtworkSize, fingerprint, renderPreview, undrawable } from '@/artwork'
 import { carriesLinks } from '@/channels'
+import type { Connection } from '@/models/Channel'
 import type { Recipe } from '@/models/SentPicture'
 import Story from '@/models/Story'
 import Vehicle from '@/models/Vehicle'
@@ -16,39 +17,57 @@ import { contentOf } from './content'
 import { requireOwnPicture } from './design'
 import { draw, inputOf, readKept } from './pictures'
 
-type Preview = ResponseOf<typeof storyApi.preview>
+type PreviewRequest = BodyOf<typeof storyApi.preview>
 
-const jpeg = (content: Buffer, forGood: boolean): Payload =>
-  new Payload('image/jpeg', content, { 'Cache-Control': forGood ? 'private, max-age=31536000, immutable' : 'no-store' })
-
-/** The artwork as SVG. With no channel named, it has a QR code if any social channel could carry one. */
-export const preview = async (
-  { business }: Caller,
-  { vehicle_id, design, story_id, channel_id, scheduled_at }: BodyOf<typeof storyApi.preview>,
-): Promise<Preview> => {
-  const [car, channels] = await Promise.all([
-    vehicle_id ? VehicleService.find(business._id, vehicle_id) : null,
-    ChannelService.allOf(business._id),
-  ])
-  const channel = channels.find(({ _id, kind, connection }) =>
-    channel_id ? _id === channel_id : isSocial(kind) && carriesLinks(connection),
-  )
-  const chosen = { ...DEFAULT_STORY_DESIGN, ...design }
-  if (!car || chosen.template === 'own_picture') {
-    await requireOwnPicture(business._id, chosen)
-  }
-  const saved = story_id
-    ? await Story.findOne({ _id: story_id, business_id: business._id }, 'scheduled_at').lean()
-    : null
-  const { recipe, link } = contentOf(business, car, channel?.connection ?? null, {
-    _id: story_id,
-    design: chosen,
-    scheduled_at: scheduled_at ? new Date(scheduled_at) : saved?.scheduled_at,
+const jpeg = (content: Buffer, immutable: boolean): Payload =>
+  new Payload('image/jpeg', content, {
+    'Cache-Control': immutable ? 'private, max-age=31536000, immutable' : 'no-store',
   })
+
+/** With no channel named, a preview has a QR code if any social channel could carry one. */
+const connectionFor = async (businessId: string, channelId: string | undefined): Promise<Connection | null> => {
+  const channels = await ChannelService.allOf(businessId)
+  const channel = channels.find(({ _id, kind, connection }) =>
+    channelId ? _id === channelId : isSocial(kind) && carriesLinks(connection),
+  )
+  return channel?.connection ?? null
+}
+
+const timeFor = async (businessId: string, { scheduled_at, story_id }: PreviewRequest): Promise<Date | undefined> => {
+  if (scheduled_at) {
+    return new Date(scheduled_at)
+  }
+  const saved = story_id ? await Story.findOne({ _id: story_id, business_id: businessId }, 'scheduled_at').lean() : null
+  return saved?.scheduled_at
+}
+
+const undrawableIn = ({ design, car, business }: Recipe): StoryPreview['undrawable'] => ({
+  headline: undrawable(design.headline),
+  call_to_action: undrawable(design.call_to_action),
+  badge: undrawable(design.badge ?? ''),
+  vehicle: car ? undrawable(`${car.make} ${car.model} ${car.version}`) : '',
+  business: undrawable(`${business.name} ${business.city}`),
+})
+
+/** The artwork as SVG. A text that cannot be drawn in full is named rather than refused, since it may be half typed. */
+export const preview = async ({ business }: Caller, request: PreviewRequest): Promise<StoryPreview> => {
+  const [car, connection, scheduled_at] = await Promise.all([
+    request.vehicle_id ? VehicleService.find(business._id, request.vehicle_id) : null,
+    connectionFor(business._id, request.channel_id),
+    timeFor(business._id, request),
+  ])
+  const design = { ...DEFAULT_STORY_DESIGN, ...request.design }
+  if (design.template === 'own_picture') {
+    await requireOwnPicture(business._id, design)
+  } else if (!car) {
+    throw invalid('vehicle_id', 'artwork.needs_car')
+  }
+  const { recipe, link } = contentOf(business, car, connection, { _id: request.story_id, design, scheduled_at })
   if (!recipe) {
     throw invalid('vehicle_id', 'stories.needs_photo')
   }
-  return { svg: await renderSvg(await inputOf(recipe)), link }
+  const drawing = await renderPreview(await inputOf(recipe))
+  return { ...drawing, link, undrawable: undrawableIn(recipe) }
 }
 
 /** The key of the picture that went out, or else what it would be made from now. */
@@ -71,7 +90,7 @@ const pictureOf = async (of: string | undefined, id: string | undefined): Promis
   )
 }
 
-/** The picture behind a key from `keep` or `liveKey`. An older live key gives the present picture, uncached. */
+/** The picture behind a key from `keep` or `liveKey`. A live key of an earlier look gives the present picture, uncached. */
 export const serve = async (key: string, size: ArtworkSize): Promise<Payload> => {
   const [of, id, version, proof] = key.split('.')
   if (proof === undefined) {

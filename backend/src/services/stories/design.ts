@@ -1,5 +1,6 @@
 import type { StoryDesign } from '@forecourt/contract'
 import { type DesignCar, type DesignFault, designFault, drawnTemplate, vehicleTitle } from '@forecourt/rules'
+import { undrawable } from '@/artwork'
 import type { VehicleRow } from '@/models/Vehicle'
 import * as MediaService from '@/services/media/MediaService'
 import { type AppError, conflict, invalid, notFound } from '@/utils/AppError'
@@ -46,6 +47,16 @@ const requireItsPhotos = (before: StoryDesign, design: StoryDesign, car: Vehicle
   }
 }
 
+/** A text that is being changed must be one that can be drawn in full. */
+const requireDrawable = (before: StoryDesign, design: StoryDesign, at: string): void => {
+  for (const field of ['headline', 'call_to_action', 'badge'] as const) {
+    const characters = design[field] === before[field] ? '' : undrawable(design[field] ?? '')
+    if (characters) {
+      throw invalid(`${at}design.${field}`, 'artwork.cannot_draw', { characters })
+    }
+  }
+}
+
 /** The upload that an Own picture shows, or a refusal. */
 export const requireOwnPicture = async (businessId: string, { photo_key }: StoryDesign, at = ''): Promise<string> => {
   if (!photo_key) {
@@ -74,6 +85,7 @@ export const redesign = async ({ businessId, car, before, change, at = '' }: Red
   if (fault) {
     throw refusal(fault, car, at)
   }
+  requireDrawable(before, design, at)
   if (design.template === 'own_picture') {
     await MediaService.holdForStories(await requireOwnPicture(businessId, design, at))
   } else if (car) {

@@ -23,7 +23,13 @@ export const inputOf = async ({ photo_key, gallery_keys, logo_key, ...facts }: R
   ).lean()
   const imageOf = (key: string): ArtworkImage => {
     const { use, width, height } = found(uploads.find(({ _id }) => _id === key))
-    return { path: mediaPath(key, use, 'large'), url: mediaUrl(key, use, 'large'), width, height }
+    return {
+      path: mediaPath(key, use, 'large'),
+      smallPath: mediaPath(key, use, 'thumb'),
+      url: mediaUrl(key, use, 'large'),
+      width,
+      height,
+    }
   }
   return {
     ...facts,
