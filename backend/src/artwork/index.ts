@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto'
-import { OVER_PHOTO_LAYER, PHOTO_LAYER, type StoryPreview } from '@forecourt/contract'
+import { OVER_PHOTO_LAYER, type StoryPreview } from '@forecourt/contract'
 import { limitFraming, type StoryTemplate } from '@forecourt/rules'
 import { LRUCache } from 'lru-cache'
 import pLimit from 'p-limit'
@@ -72,7 +72,7 @@ const draw = async (input: ArtworkInput, scale: number, drawCutout: DrawCutout):
   const svg = [
     `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${CANVAS.width} ${CANVAS.height}">`,
     ...under,
-    `<g id="${PHOTO_LAYER}">${framedPhoto(scene.photo, frame, framing)}</g>`,
+    framedPhoto(scene.photo, frame, framing),
     `<g id="${OVER_PHOTO_LAYER}">${over.join('')}</g>`,
     '</svg>',
   ].join('')

@@ -127,7 +127,10 @@ const paymentOf = (
   const { down_pct, term_months, monthly_rate_pct } = terms
   // Rounded down to a whole amount of the currency, as a dealer would say it.
   const down_cents = 100 * Math.floor((priceCents * down_pct) / 100 / 100)
-  const repayment = repaymentOf({ price_cents: priceCents, down_cents, term_months, monthly_rate_pct })
+  const repayment = repaymentOf(
+    { price_cents: priceCents, down_cents, term_months, monthly_rate_pct },
+    business.currency,
+  )
   const price = { label: translate(language, 'artwork.price'), value: money(priceCents, business) }
   return {
     heading: translate(language, 'artwork.payments', { months: term_months }),

@@ -69,8 +69,7 @@ export const previewRequestSchema = z.object({
   scheduled_at: instant.optional(),
 })
 
-/** The ids of two groups in a preview's SVG: its main photo, and then all that is drawn over that photo. */
-export const PHOTO_LAYER = 'photo'
+/** The id of the last group in a preview's SVG, which holds all that is drawn over its main photo. */
 export const OVER_PHOTO_LAYER = 'over-photo'
 
 const size = { width: z.number(), height: z.number() }

@@ -60,3 +60,15 @@ export const drawnTemplate = (template: StoryTemplate, car: DesignCar | null): S
   const fault = designFault(template, car)
   return fault === 'no_price_drop' || fault === 'too_few_photos' ? 'showroom' : template
 }
+
+/** A design's main photo among a car's: the chosen one, or the first once that is gone. */
+export const mainPhotoOf = (photoKeys: string[], chosen: string | null): string | undefined =>
+  photoKeys.find((key) => key === chosen) ?? photoKeys[0]
+
+/** A Gallery's smaller photos: the chosen ones that the car still has, topped up with its others when too few are left. */
+export const galleryPhotosOf = (photoKeys: string[], main: string | undefined, chosen: string[]): string[] => {
+  const others = photoKeys.filter((key) => key !== main)
+  const kept = [...new Set(chosen)].filter((key) => others.includes(key))
+  const isEnough = kept.length >= GALLERY_PHOTOS.fewest - 1
+  return isEnough ? kept : [...new Set([...kept, ...others])].slice(0, GALLERY_PHOTOS.most - 1)
+}

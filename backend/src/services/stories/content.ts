@@ -4,9 +4,10 @@ import {
   drawnTemplate,
   formatDistance,
   formatMoney,
-  GALLERY_PHOTOS,
+  galleryPhotosOf,
   isNewArrival,
   localeOf,
+  mainPhotoOf,
   VEHICLE_STATUS_NAMES,
   vehicleTitle,
 } from '@forecourt/rules'
@@ -61,18 +62,6 @@ const linkOf = (business: BusinessRow, car: VehicleRow | null, { _id, design }: 
   return _id ? `${page}?story=${_id}` : page
 }
 
-const mainPhoto = (car: VehicleRow | null, design: StoryDesign): string | null | undefined =>
-  !car || design.template === 'own_picture'
-    ? design.photo_key
-    : (car.photo_keys.find((key) => key === design.photo_key) ?? car.photo_keys[0])
-
-const galleryPhotos = (car: VehicleRow, design: StoryDesign, main: string): string[] => {
-  const others = car.photo_keys.filter((key) => key !== main)
-  const chosen = [...new Set(design.gallery_keys)].filter((key) => others.includes(key))
-  const enough = chosen.length >= GALLERY_PHOTOS.fewest - 1
-  return enough ? chosen : [...new Set([...chosen, ...others])].slice(0, GALLERY_PHOTOS.most - 1)
-}
-
 const isJustIn = (car: VehicleRow, zone: string, shownAt: Date): boolean => {
   const arrival = arrivedAt(car, zone)
   return arrival !== null && isNewArrival(arrival, shownAt)
@@ -103,7 +92,8 @@ const recipeOf = (
   { design, scheduled_at = now() }: Subject,
   link: string | null,
 ): Recipe | null => {
-  const photo = mainPhoto(car, design)
+  const photo =
+    car && design.template !== 'own_picture' ? mainPhotoOf(car.photo_keys, design.photo_key) : design.photo_key
   if (!photo) {
     return null
   }
@@ -116,7 +106,7 @@ const recipeOf = (
     car: car && template !== 'own_picture' ? carFacts(car, business.time_zone, scheduled_at) : null,
     business: businessFacts(business),
     photo_key: photo,
-    gallery_keys: car && template === 'gallery' ? galleryPhotos(car, design, photo) : [],
+    gallery_keys: car && template === 'gallery' ? galleryPhotosOf(car.photo_keys, photo, gallery_keys) : [],
     logo_key: business.logo_key,
     link: design.show_qr ? link : null,
   }
