@@ -329,11 +329,11 @@ describe('who sees a lead', () => {
     const owner = await server.signUp()
     const [seller, heir, last] = [await addSeller(owner), await addSeller(owner), await addSeller(owner)]
     const fields = {
-      business_id: owner.business.id,
       assigned_member_id: seller.member.id,
       name: 'Casey',
       phones: [],
-      source: 'partner' as const,
+      first_source: 'partner' as const,
+      opportunity: {},
     }
     await insertLeads(owner.business.id, Array(2 * BATCH + 1).fill(fields))
     await owner.delete(`/members/${seller.member.id}?successor_id=${heir.member.id}`).expect(204)

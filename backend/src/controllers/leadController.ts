@@ -1,7 +1,6 @@
 import type { activityApi, leadApi, reportApi } from '@forecourt/contract'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as ErasureService from '@/services/leads/customers/ErasureService'
-import * as FollowUpService from '@/services/leads/tasks/FollowUpService'
 import * as ListService from '@/services/leads/lists/ListService'
 import * as HomeService from '@/services/home/HomeService'
 import * as InterestService from '@/services/leads/funnel/InterestService'
@@ -31,12 +30,6 @@ export const merge: Handler<typeof leadApi.merge> = ({ caller, params, body }) =
 
 export const setStage: Handler<typeof leadApi.setStage> = ({ caller, params, body }) =>
   StageService.setStage(caller, params.id, body)
-
-export const setFollowUp: Handler<typeof leadApi.setFollowUp> = ({ caller, params, body }) =>
-  FollowUpService.set(caller, params.id, body)
-
-export const completeFollowUp: Handler<typeof leadApi.completeFollowUp> = ({ caller, params, body }) =>
-  FollowUpService.complete(caller, params.id, body)
 
 export const similarVehicles: Handler<typeof leadApi.similarVehicles> = ({ caller, params }) =>
   InterestService.similarVehicles(caller, params.id)

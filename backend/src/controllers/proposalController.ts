@@ -11,4 +11,4 @@ export const create: Handler<typeof proposalApi.create> = ({ caller, params, bod
 export const read: Handler<typeof proposalApi.read> = ({ caller, params }) => ProposalService.read(caller, params.id)
 
 export const answer: Handler<typeof proposalApi.answer> = ({ caller, params, body }) =>
-  ProposalService.answer(caller, params.id, body.state)
+  ProposalService.answer(caller, params.id, body)

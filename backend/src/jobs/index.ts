@@ -1,7 +1,7 @@
+import CarChange from '@/models/CarChange'
 import Channel from '@/models/Channel'
 import Closure from '@/models/Closure'
 import Handover from '@/models/Handover'
-import Lead from '@/models/Lead'
 import Mail from '@/models/Mail'
 import MailFile from '@/models/MailFile'
 import Media from '@/models/Media'
@@ -11,11 +11,13 @@ import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
 import StoryCalendar from '@/models/StoryCalendar'
 import Member from '@/models/Member'
+import Task from '@/models/Task'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as ClosureService from '@/services/closure/ClosureService'
 import { deleteMailFile } from '@/services/core/mailFolder'
 import * as MailService from '@/services/core/MailService'
+import * as CarChangeService from '@/services/leads/funnel/CarChangeService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
 import * as ReminderService from '@/services/leads/tasks/ReminderService'
 import * as MediaService from '@/services/media/MediaService'
@@ -50,7 +52,8 @@ const workers = [
     run: ConnectionService.checkOnTime,
     giveUp: ConnectionService.giveUpCheck,
   }),
-  createWorker({ model: Lead, concurrency: 4, run: ReminderService.remind }),
+  createWorker({ model: CarChange, concurrency: 1, run: CarChangeService.resume, giveUp: untilTomorrow(CarChange) }),
+  createWorker({ model: Task, concurrency: 4, run: ReminderService.remind }),
   createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume, giveUp: untilTomorrow(Handover) }),
   createWorker({
     model: Member,

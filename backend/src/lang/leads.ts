@@ -1,4 +1,4 @@
-import type { Phrases } from '@forecourt/contract'
+import { PHONE_OR_EMAIL, type Phrases } from '@forecourt/contract'
 
 export default {
   bad_phone: {
@@ -16,6 +16,43 @@ export default {
     pt: 'Este telefone é de um cliente de %{seller}.',
     es: 'Este teléfono es de un cliente de %{seller}.',
   },
+  phone_or_email: PHONE_OR_EMAIL,
+  duplicate_email: {
+    en: '%{name} already has this e-mail.',
+    pt: '%{name} já tem este e-mail.',
+    es: '%{name} ya tiene este correo.',
+  },
+  colleagues_email: {
+    en: 'This e-mail belongs to a customer of %{seller}.',
+    pt: 'Este e-mail é de um cliente de %{seller}.',
+    es: 'Este correo es de un cliente de %{seller}.',
+  },
+  id_taken: {
+    en: 'Another record has this id.',
+    pt: 'Outro registro tem este identificador.',
+    es: 'Otro registro tiene este identificador.',
+  },
+  too_many_cars: {
+    en: 'A lead can want at most %{limit} cars.',
+    pt: 'Um lead pode ter no máximo %{limit} carros de interesse.',
+    es: 'Un contacto puede tener como máximo %{limit} coches de interés.',
+  },
+  partners_lead: {
+    en: "A partner's customer stays with the partner, so this lead cannot be merged or given a phone.",
+    pt: 'O cliente de um parceiro fica com o parceiro, então este lead não pode ser unido nem receber telefone.',
+    es: 'El cliente de un socio se queda con el socio, así que este contacto no se puede unir ni tener teléfono.',
+  },
+  already_open: {
+    en: 'This lead has an open opportunity already.',
+    pt: 'Este lead já tem uma oportunidade aberta.',
+    es: 'Este contacto ya tiene una oportunidad abierta.',
+  },
+  already_won: {
+    en: 'This lead is won already, at another price. An owner can correct the sale.',
+    pt: 'Este lead já foi ganho, por outro preço. Um proprietário pode corrigir a venda.',
+    es: 'Este contacto ya está ganado, por otro precio. Un propietario puede corregir la venta.',
+  },
+  task_ended: { en: 'This task has ended already.', pt: 'Esta tarefa já terminou.', es: 'Esta tarea ya terminó.' },
   unknown_vehicle: {
     en: 'One of these cars is not in your stock.',
     pt: 'Um destes carros não está no seu estoque.',
@@ -35,12 +72,33 @@ export default {
 
   moved: { en: 'Moved from %{from} to %{to}', pt: 'Movido de %{from} para %{to}', es: 'Movido de %{from} a %{to}' },
   because: { en: '%{what}: %{why}', pt: '%{what}: %{why}', es: '%{what}: %{why}' },
+  // `both` and `sale_stands` are no longer written, but stored timelines hold them.
   both: { en: '%{one} · %{other}', pt: '%{one} · %{other}', es: '%{one} · %{other}' },
   came_back: {
     en: 'the customer made contact again',
     pt: 'o cliente voltou a fazer contato',
     es: 'el cliente volvió a contactar',
   },
+  past_customers: { en: 'Past customers', pt: 'Clientes antigos', es: 'Clientes anteriores' },
+  new_opportunity: { en: 'a new opportunity', pt: 'uma nova oportunidade', es: 'una nueva oportunidad' },
+  added_again: {
+    en: 'added again, as a new opportunity',
+    pt: 'cadastrado de novo, como nova oportunidade',
+    es: 'añadido de nuevo, como nueva oportunidad',
+  },
+  purchase_stands: {
+    en: 'a new opportunity. The sale stands unless an owner undoes it.',
+    pt: 'uma nova oportunidade. A venda continua valendo, a menos que um proprietário a desfaça.',
+    es: 'una nueva oportunidad. La venta se mantiene, salvo que un propietario la deshaga.',
+  },
+  reason_erased: { en: 'Erased with the customer', pt: 'Apagado com o cliente', es: 'Borrado con el cliente' },
+  bought_other: { en: 'bought for %{price}', pt: 'comprou por %{price}', es: 'compró por %{price}' },
+  other_sale_added: {
+    en: 'Bought again for %{price}',
+    pt: 'Comprou de novo por %{price}',
+    es: 'Volvió a comprar por %{price}',
+  },
+  other_sale_undone: { en: 'The sale was undone', pt: 'A venda foi desfeita', es: 'Se deshizo la venta' },
   new_reason: {
     en: 'Reason for losing changed: %{why}',
     pt: 'Motivo da perda alterado: %{why}',

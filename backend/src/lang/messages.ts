@@ -20,6 +20,7 @@ export default {
     pt: 'O cliente não tinha escrito para você e não pôde ser contatado por um canal de mensagens. Ligue para ele.',
     es: 'El cliente no te había escrito y no se le pudo contactar por un canal de mensajería. Llámale.',
   },
+  not_sent_yet: { en: 'Not sent yet', pt: 'Ainda não enviada', es: 'Aún no enviado' },
   undelivered: { en: 'Not delivered', pt: 'Não entregue', es: 'No entregado' },
   other_conversation: {
     en: 'That conversation is not part of this thread.',

@@ -21,6 +21,11 @@ export default {
     pt: 'Escolha hoje ou uma data futura.',
     es: 'Elige hoy o una fecha posterior.',
   },
+  replaced: {
+    en: 'Another proposal has replaced this one.',
+    pt: 'Outra proposta substituiu esta.',
+    es: 'Otra propuesta ha sustituido a esta.',
+  },
   not_this_leads: {
     en: "The proposal to revise is not one of this lead's.",
     pt: 'A proposta a revisar não é deste lead.',

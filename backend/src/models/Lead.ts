@@ -6,9 +6,6 @@ import {
   businessFields,
   type BusinessOwned,
   emptyString,
-  indexJobs,
-  jobFields,
-  type JobRow,
   nullDate,
   nullNumber,
   nullString,
@@ -19,82 +16,91 @@ import {
   whole,
 } from './fields'
 
-/** The `due_at` of a lead with no follow-up, which sorts last. */
+/** The `due_at` of a lead with no task, which sorts last. */
 export const NEVER = new Date('9999-01-01T00:00:00Z')
 
-/** A deal that a lead closed. */
-export interface LeadSale {
-  /** Null when it was won without naming a car. */
-  vehicle_id: string | null
-  price_cents: number
-  at: Date
-  /** Where an undo takes the lead. */
-  from_stage: Stage
+/** A lead's stage as it is stored: `none` for a past customer, who is outside the funnel. */
+export type LeadStage = Stage | 'none'
+
+/** A purchase from before Forecourt. It is history, and no Sale. */
+export interface PastPurchase {
+  vehicle_title: string | null
+  price_cents: number | null
+  bought_at: Date | null
 }
 
-/** What follows from a lead's other fields, and from its cars. */
-export interface DerivedLeadFields {
-  due_at: Date
+/** The customer. */
+export interface LeadFacts extends BusinessOwned {
+  assigned_member_id: string | null
+  name: string
+  /** E.164, the main one first. None for a partner's lead, or one that has only an e-mail. */
+  phones: string[]
+  email: string | null
+  /** How they first came. */
+  first_source: LeadSource
+  /** The current opportunity: the open one, else the one that closed. Null for a past customer. */
+  opportunity_id: string | null
+  past_purchases: PastPurchase[]
+  /** The ids that lead here: those of merged leads, which a notice or a phone that is offline may still name. */
+  merged_ids: string[]
+  /** The words of its notes, for the search. Read only when selected. */
+  note_words?: string[]
+}
+
+/** What lists show, sort and filter by. `summaryOf` works it out from the lead's opportunity, tasks and sales. */
+export interface LeadSummary {
+  source: LeadSource
+  stage: LeadStage
+  closed_at: Date | null
+  lost_reason: Wording | string | null
+  vehicle_ids: string[]
   value_cents: number
+  sold_vehicle_id: string | null
+  purchase_count: number
+  task_count: number
+  next_task_id: string | null
+  next_action_at: Date | null
+  next_action_note: Wording | string | null
+  due_at: Date
   terms?: string[]
   words?: string
 }
 
-/** Its job is the follow-up's reminder. */
-export interface LeadRow extends BusinessOwned, JobRow, DerivedLeadFields {
-  assigned_member_id: string | null
-  name: string
-  /** E.164: its own, then those of leads merged into it. None for a partner's lead. */
-  phones: string[]
-  email: string | null
-  source: LeadSource
-  stage: Stage
-  /** The furthest open stage that it has reached, as its place in the funnel. */
-  progress: number
-  lost_reason: Wording | string | null
-  lost_at: Date | null
-  next_action_at: Date | null
-  next_action_note: Wording | string | null
-  vehicle_ids: string[]
-  /** Its latest proposal. */
-  proposal: { id: string; price_cents: number } | null
-  /** Oldest first. The last is the one that it is won by; a repeat buyer keeps the others. */
-  sales: LeadSale[]
-  /** When the customer first made contact, and how long the team took to answer. */
-  asked_at: Date | null
-  first_reply_minutes: number | null
-  /** The leads that were merged into it, which a phone that is offline may still write to. */
-  merged_ids: string[]
-}
+export interface LeadRow extends LeadFacts, LeadSummary {}
 
-const sale = new Schema<LeadSale>(
-  { vehicle_id: nullString, price_cents: requiredNumber, at: requiredDate, from_stage: requiredString },
+/** What names a lead to the functions that read it afresh. */
+export type LeadRef = Pick<LeadRow, '_id' | 'business_id'>
+
+const pastPurchase = new Schema<PastPurchase>(
+  { vehicle_title: nullString, price_cents: nullNumber, bought_at: nullDate },
   { _id: false },
 )
 
 const schema = new Schema<LeadRow>(
   {
     ...businessFields,
-    ...jobFields,
     assigned_member_id: nullString,
     name: requiredString,
     phones: [String],
     email: nullString,
+    first_source: requiredString,
+    opportunity_id: nullString,
+    past_purchases: [pastPurchase],
+    merged_ids: [String],
+    note_words: { type: [String], select: false },
     source: requiredString,
     stage: requiredString,
+    closed_at: nullDate,
     lost_reason: whole,
-    lost_at: nullDate,
+    vehicle_ids: [String],
+    value_cents: requiredNumber,
+    sold_vehicle_id: nullString,
+    purchase_count: requiredNumber,
+    task_count: requiredNumber,
+    next_task_id: nullString,
     next_action_at: nullDate,
     next_action_note: whole,
-    vehicle_ids: [String],
-    proposal: whole,
-    sales: [sale],
-    asked_at: nullDate,
-    first_reply_minutes: nullNumber,
-    merged_ids: [String],
     due_at: requiredDate,
-    value_cents: requiredNumber,
-    progress: requiredNumber,
     terms: { type: [String], select: false },
     words: { ...emptyString, select: false },
   },
@@ -103,31 +109,25 @@ const schema = new Schema<LeadRow>(
 
 const SOONEST = { due_at: 1, _id: 1 } as const
 const PRESENT = { $gt: '' }
-const DATED = { $gte: new Date(0) }
 
+// With the value in an index, the board's totals come from the index alone.
 for (const [whose, scope] of [
   ['team', { business_id: 1 }],
   ['seller', { business_id: 1, assigned_member_id: 1 }],
 ] as const) {
-  schema.index({ ...scope, ...SOONEST }, { name: whose })
-  schema.index({ ...scope, stage: 1, ...SOONEST }, { name: `${whose}_stage` })
+  schema.index({ ...scope, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_stage` })
+  schema.index({ ...scope, stage: 1, closed_at: -1, _id: -1, value_cents: 1 }, { name: `${whose}_closed` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
-  // With the value, the board's totals for a search of one word come from the index alone.
   schema.index({ ...scope, terms: 1, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_search` })
 }
 schema.index({ business_id: 1, vehicle_ids: 1, ...SOONEST }, { name: 'vehicle' })
+schema.index({ business_id: 1, vehicle_ids: 1, _id: 1 }, { name: 'vehicle_batches' })
 schema.index(
   { business_id: 1, phones: 1 },
   { name: 'phone', unique: true, partialFilterExpression: { phones: PRESENT } },
 )
+schema.index({ business_id: 1, email: 1 }, { name: 'email', partialFilterExpression: { email: PRESENT } })
 schema.index({ business_id: 1, created_at: 1, _id: 1 }, { name: 'created' })
-schema.index({ business_id: 1, lost_at: 1 }, { name: 'lost', partialFilterExpression: { lost_at: DATED } })
-schema.index({ business_id: 1, 'sales.at': 1 }, { name: 'sold', partialFilterExpression: { 'sales.at': DATED } })
-schema.index(
-  { business_id: 1, 'sales.vehicle_id': 1 },
-  { name: 'buyer', partialFilterExpression: { 'sales.vehicle_id': PRESENT } },
-)
 schema.index({ business_id: 1, merged_ids: 1 }, { name: 'merged', partialFilterExpression: { merged_ids: PRESENT } })
-indexJobs(schema)
 
 export default model<LeadRow>('Lead', schema)

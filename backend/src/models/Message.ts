@@ -21,6 +21,8 @@ export interface MessageRow extends BusinessOwned, DeliveryRow, Pick<MessageView
   image_url: string | null
   /** The provider's id for what a customer sent on the messaging channel. */
   inbound_id: string | null
+  /** Present when its going out moves the lead from New to Contacted. */
+  marks_contacted?: boolean
 }
 
 const schema = new Schema<MessageRow>(
@@ -38,6 +40,7 @@ const schema = new Schema<MessageRow>(
     image_url: nullString,
     client_id: nullString,
     inbound_id: nullString,
+    marks_contacted: Boolean,
     state: { type: String, default: 'sent' },
   },
   OPTIONS,

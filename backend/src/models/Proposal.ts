@@ -10,13 +10,19 @@ import {
   requiredString,
 } from './fields'
 
-/** An offer as it was made. Only its state, and what replaced it, change afterwards. */
-export interface ProposalRow extends BusinessOwned, Omit<ProposalView, 'id' | 'vehicle' | 'created_at'> {}
+/** An offer as it was made. Its figures never change. */
+export interface ProposalRow extends BusinessOwned, Omit<ProposalView, 'id' | 'vehicle' | 'created_at'> {
+  opportunity_id: string
+  /** The proposal that it revised. */
+  revises_id: string | null
+}
 
 const schema = new Schema<ProposalRow>(
   {
     ...businessFields,
     lead_id: requiredString,
+    opportunity_id: requiredString,
+    revises_id: nullString,
     vehicle_id: requiredString,
     vehicle_title: requiredString,
     vehicle_version: emptyString,

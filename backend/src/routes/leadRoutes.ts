@@ -1,5 +1,7 @@
-import { activityApi, leadApi, reportApi } from '@forecourt/contract'
+import { activityApi, leadApi, opportunityApi, taskApi, reportApi } from '@forecourt/contract'
 import * as leadController from '@/controllers/leadController'
+import * as opportunityController from '@/controllers/opportunityController'
+import * as taskController from '@/controllers/taskController'
 import { endpoint } from './endpoint'
 
 export default [
@@ -13,8 +15,17 @@ export default [
   endpoint(leadApi.erase, leadController.erase),
   endpoint(leadApi.merge, leadController.merge),
   endpoint(leadApi.setStage, leadController.setStage),
-  endpoint(leadApi.setFollowUp, leadController.setFollowUp),
-  endpoint(leadApi.completeFollowUp, leadController.completeFollowUp),
+  endpoint(leadApi.setFollowUp, taskController.setFollowUp),
+  endpoint(leadApi.completeFollowUp, taskController.completeFollowUp),
+  endpoint(leadApi.finishTask, taskController.finish),
+  endpoint(taskApi.list, taskController.list),
+  endpoint(taskApi.create, taskController.create),
+  endpoint(taskApi.change, taskController.change),
+  endpoint(opportunityApi.list, opportunityController.list),
+  endpoint(opportunityApi.create, opportunityController.create),
+  endpoint(opportunityApi.purchases, opportunityController.purchases),
+  endpoint(opportunityApi.winChoices, opportunityController.winChoices),
+  endpoint(opportunityApi.undoSale, opportunityController.undoSale),
   endpoint(leadApi.similarVehicles, leadController.similarVehicles),
   endpoint(activityApi.list, leadController.timeline),
   endpoint(activityApi.addNote, leadController.addNote),

@@ -3,6 +3,7 @@ import appraisalReactions from '@/services/appraisals/appraisalReactions'
 import channelReactions from '@/services/channels/channelReactions'
 import * as ChatbotService from '@/services/chatbot/ChatbotService'
 import { type Reactions, setReactions } from '@/services/core/reactions'
+import saleReactions from '@/services/leads/sales/saleReactions'
 import partnershipReactions from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
 import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
@@ -11,6 +12,7 @@ import leadReactions from '@/services/leads/leadReactions'
 
 /** The areas that follow one another's changes, in the order in which they react. */
 const AREAS: Reactions[] = [
+  saleReactions,
   partnershipReactions,
   channelReactions,
   storyReactions,

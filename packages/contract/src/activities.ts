@@ -26,6 +26,8 @@ export const activitySchema = z.object({
   body: z.string(),
   /** Where it came from, such as the Story that brought an enquiry. */
   origin: z.string().nullable(),
+  /** True for a member's message that has failed, or has not gone out yet. */
+  unsent: z.boolean(),
   story_id: id.nullable(),
   author_member_id: id.nullable(),
   author_name: z.string().nullable(),

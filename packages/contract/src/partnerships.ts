@@ -117,6 +117,7 @@ export const partnershipApi = {
       .object({
         state: z.enum(PARTNERSHIP_STATES),
         expected_state: z.enum(PARTNERSHIP_STATES),
+        expected_commission_pct: z.number().min(0).max(100),
         sale_price_cents: price,
         commission_state: z.enum(['due', 'paid']),
       })

@@ -18,9 +18,12 @@ export const COUNTRIES: string[] = getCountries()
 
 const isValid = (number: string): boolean => parsePhoneNumberFromString(number)?.isValid() ?? false
 
+/** A text without the characters that show nothing, which come along when a phone is copied from a page or a chat. */
+export const withoutInvisible = (text: string): string => text.replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+
 /** A phone as typed in `country`, in the E.164 form by which leads are matched; null when it is no valid number. */
 export const normalizePhone = (typed: string, country: string): string | null => {
-  const parsed = parsePhoneNumberFromString(typed, country as CountryCode)
+  const parsed = parsePhoneNumberFromString(withoutInvisible(typed), country as CountryCode)
   if (!parsed) {
     return null
   }

@@ -4,17 +4,19 @@ import type { Wording } from '@/lang/i18n'
 import Appointment, { type AppointmentRow } from '@/models/Appointment'
 import { emit } from '@/realtime/events'
 import { type Caller, inBusiness, inSight, maySee, visible } from '@/services/core/scope'
+import * as OpportunityService from '@/services/leads/funnel/OpportunityService'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { contactsOf } from '@/services/leads/customers/leadContacts'
 import * as LeadService from '@/services/leads/customers/LeadService'
-import { saveLead } from '@/services/leads/customers/leadWrites'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { conflict, found, invalid, requireAsSeen } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
-import { advanceFollowUp, describe } from './appointmentTrail'
+import { followAppointment } from './appointmentTasks'
 import * as AvailabilityService from './AvailabilityService'
 import * as BookingService from './BookingService'
+import { describe } from './describeAppointment'
 
 /** Everyone sees that a time is taken; only the lead's viewers see for whom, and for which car. */
 const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]): Promise<AppointmentView[]> => {
@@ -52,15 +54,13 @@ export const list = async (
   caller: Caller,
   { from, to, state, lead_id, in_sight, ...query }: QueryOf<typeof appointmentApi.list>,
 ): Promise<Page<AppointmentView>> => {
-  if (lead_id) {
-    await LeadService.findVisible(caller, lead_id)
-  }
+  const lead = lead_id && (await LeadService.findVisible(caller, lead_id))
   const starts_at = { $gte: new Date(from ?? 0), ...(to && { $lt: new Date(to) }) }
   const filter = {
     ...(in_sight ? inSight : inBusiness)(caller),
     starts_at,
     ...(state && { state }),
-    ...(lead_id && { lead_id }),
+    ...(lead && { lead_id: lead._id }),
   }
   const { rows, next_cursor } = await pageOf(Appointment, { filter, by: 'starts_at', order: 'ascending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
@@ -85,9 +85,10 @@ export const create = async (
   const { row } = await BookingService.reserve(_id, { ...slot, ...input }, async (entry) => {
     await ActivityService.write([[lead, { ...entry, author: caller.member }]])
     // A car that they come to see is one that they want, so they are told if it sells first.
-    return saveLead(lead, {
-      vehicle_ids: [...new Set([...lead.vehicle_ids, ...(input.vehicle_id ? [input.vehicle_id] : [])])],
-    })
+    if (input.vehicle_id) {
+      await OpportunityService.wantCar(lead, input.vehicle_id, caller.member)
+    }
+    return lead
   })
   return present(caller, row)
 }
@@ -102,11 +103,13 @@ export const change = async (
   requireAsSeen(input.expected_state, before.state)
   const state = input.state ?? before.state
   const shift = new Date(input.starts_at ?? before.starts_at).getTime() - before.starts_at.getTime()
-  const [moved, turned, holds] = [shift !== 0, state !== before.state, HOLDING_STATES.includes(state)]
-  if (!moved && !turned) {
+  const moved = shift !== 0
+  const changesState = state !== before.state
+  const holds = HOLDING_STATES.includes(state)
+  if (!moved && !changesState) {
     return present(caller, before)
   }
-  if ((turned && !APPOINTMENT_MOVES[before.state].includes(state)) || (moved && !holds)) {
+  if ((changesState && !APPOINTMENT_MOVES[before.state].includes(state)) || (moved && !holds)) {
     throw conflict('wrong_state', 'agenda.ended')
   }
   const slot = moved
@@ -122,13 +125,16 @@ export const change = async (
   const lead = await LeadService.find(row.business_id, row.lead_id)
   const values = { what: await describe(row), from: { instant: before.starts_at } }
   const record = (key: Wording['key']): Promise<unknown> =>
-    ActivityService.add(lead, { kind: 'appointment', body: { key, values }, author: caller.member, record_id: id })
+    ActivityService.write([
+      [lead, { kind: 'appointment', body: { key, values }, author: caller.member, record_id: id }],
+    ])
   if (moved) {
     await record('agenda.moved')
   }
-  if (turned) {
+  if (changesState) {
     await record(`agenda.${state}`)
   }
-  await advanceFollowUp(lead, row)
+  await followAppointment(caller.business, lead, row)
+  await refreshLead(lead)
   return present(caller, row)
 }

@@ -10,6 +10,7 @@ import { emit } from '@/realtime/events'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as MailService from '@/services/core/MailService'
 import * as NoticeService from '@/services/core/NoticeService'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
 import type { Entry } from '@/services/leads/timeline/ActivityService'
 import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
@@ -17,9 +18,10 @@ import { invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
-import { describe } from './appointmentTrail'
+import { cancelRebooking, confirmTask } from './appointmentTasks'
 import * as AvailabilityService from './AvailabilityService'
 import { requireWithinLimits } from './bookingLimits'
+import { describe } from './describeAppointment'
 
 type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string; vehicle_id?: string }
 
@@ -51,7 +53,8 @@ export const reserve = async (
     { id: row._id, starts_at: row.starts_at.toISOString(), state: row.state },
     row,
   )
-  return { row, lead }
+  await cancelRebooking(lead)
+  return { row, lead: await refreshLead(lead) }
 }
 
 const tellTeam = async (business: BusinessRow, lead: LeadRow, what: Wording): Promise<void> => {
@@ -102,19 +105,17 @@ export const book = async (
     if (earlier && earlier.state !== 'cancelled') {
       return earlier
     }
-    const { row, lead } = await reserve(
-      business._id,
-      { ...slot, _id: earlier ? newId() : id, kind, vehicle_id },
-      (entry) =>
-        IntakeService.receiveContact(business, {
-          name,
-          phone,
-          source: 'storefront',
-          vehicle_id,
-          entry,
-          next_step: { key: 'agenda.step_confirm' },
-          notify: false,
-        }),
+    const appointmentId = earlier ? newId() : id
+    const { row, lead } = await reserve(business._id, { ...slot, _id: appointmentId, kind, vehicle_id }, (entry) =>
+      IntakeService.receiveContact(business, {
+        name,
+        phone,
+        source: 'storefront',
+        vehicle_id,
+        entry,
+        task: confirmTask(appointmentId),
+        notify: false,
+      }),
     )
     await requireWithinLimits(row, address)
     await tellTeam(business, lead, await describe(row))

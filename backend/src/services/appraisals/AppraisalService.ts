@@ -4,14 +4,16 @@ import type { Wording } from '@/lang/i18n'
 import Appraisal, { type AppraisalRow } from '@/models/Appraisal'
 import type { BusinessRow } from '@/models/Business'
 import { idOfForm } from '@/models/fields'
+import type { LeadRow } from '@/models/Lead'
 import { emit } from '@/realtime/events'
 import * as NoticeService from '@/services/core/NoticeService'
 import { type Caller, inBusiness, inSight, visible } from '@/services/core/scope'
+import { cancelTasks, changeTask, findOpenTask } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import { contactsOf, type LeadContact } from '@/services/leads/customers/leadContacts'
 import * as LeadService from '@/services/leads/customers/LeadService'
-import { saveLead } from '@/services/leads/customers/leadWrites'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
 import { presentPhotos } from '@/services/media/mediaFiles'
 import * as MediaService from '@/services/media/MediaService'
 import { found, invalid, requireAsSeen } from '@/utils/AppError'
@@ -85,7 +87,7 @@ export const submit = (
       phone,
       source: 'appraisal',
       entry: { kind: 'appraisal', body: { key: `appraisals.${input.intent}`, values }, record_id: id },
-      next_step: { key: 'appraisals.step', values },
+      task: { cause: 'appraisal', record_id: id, note: { key: 'appraisals.step', values } },
       notify: false,
     })
     const { state } = await Appraisal.create({
@@ -113,6 +115,19 @@ const stateAfter = ({ state }: AppraisalRow, offer: number | null | undefined): 
     return 'offered'
   }
   return offer === null && state === 'offered' ? 'reviewing' : state
+}
+
+/** A closed request takes its task with it. After an offer the task stays due, since the customer has yet to hear it. */
+const followState = async (lead: LeadRow, row: AppraisalRow): Promise<void> => {
+  const subject = { cause: 'appraisal', record_id: row._id } as const
+  if (row.state === 'closed') {
+    return cancelTasks(lead, subject)
+  }
+  const task = await findOpenTask(lead, subject)
+  if (task) {
+    const key = row.state === 'offered' ? 'appraisals.step_after' : 'appraisals.step'
+    await changeTask(task, { note: { key, values: { car: vehicleTitle(row) } } })
+  }
 }
 
 /** Sets the offered value or the state, each on the lead's timeline. */
@@ -144,15 +159,7 @@ export const change = async (
       record_id: id,
     })
   }
-  const note = lead.next_action_note
-  // The follow-up that asked for this offer is met; it stays due, since the customer has yet to hear it.
-  if (
-    state === 'offered' &&
-    typeof note === 'object' &&
-    note?.key === 'appraisals.step' &&
-    note.values?.car === values.car
-  ) {
-    await saveLead(lead, { next_action_note: { key: 'appraisals.step_after', values } })
-  }
+  await followState(lead, { ...before, state })
+  await refreshLead(lead)
   return present(caller, { ...before, offered_cents, state })
 }

@@ -81,7 +81,7 @@ const handOff = async (
   say: Say,
 ): Promise<void> => {
   // A customer who came some other way first stays with the seller who knows them.
-  const wanted = (lead.source === 'chatbot' && settings.handoff_member_id) || lead.assigned_member_id
+  const wanted = (lead.first_source === 'chatbot' && settings.handoff_member_id) || lead.assigned_member_id
   const team = await MemberService.teamOf(lead.business_id)
   const seller = found(team.find(({ _id }) => _id === wanted) ?? team[0])
   const values = { seller: seller.name }

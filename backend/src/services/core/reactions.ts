@@ -21,6 +21,8 @@ export interface Happenings {
   /** Data or photos, or between available and reserved. */
   vehicleEdited: [caller: Caller, before: VehicleRow, after: VehicleRow]
   vehicleSold: [caller: Caller, sale: Sale]
+  /** A car that is sold already is sold to a lead. The leads refuse it unless it went to no buyer. */
+  buyerNamed: [caller: Caller, vehicle: VehicleRow, leadId: string]
   /** `sold` is the car as it was before the undo. */
   saleUndone: [caller: Caller, sold: VehicleRow]
   vehicleDeleted: [caller: Caller, vehicle: VehicleRow]

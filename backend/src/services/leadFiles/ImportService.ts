@@ -29,7 +29,23 @@ const settleBatch = async (
   stage?: ImportQuery['stage'],
 ): Promise<Outcome[]> => {
   const settle = async (contacts: Contact[]): Promise<Outcome[]> =>
-    contacts.length > 0 ? BulkLeadService.importBatch(caller, contacts, dryRun, stage) : []
+    contacts.length > 0
+      ? BulkLeadService.importBatch(
+          caller,
+          contacts.map(({ name, phone, email, note }) => ({
+            name,
+            phones: [phone],
+            email,
+            notes: note ? [note] : [],
+            seller_id: null,
+            stage: stage ?? 'new',
+            source: 'import',
+            next_step: null,
+            purchase: null,
+          })),
+          dryRun,
+        )
+      : []
   return [
     ...(await settle(firsts)),
     ...(await settle(repeats)).map((outcome) => (outcome === 'created' ? 'merged' : outcome)),

@@ -5,12 +5,12 @@ import type { MessageRow } from '@/models/Message'
 import type { Caller } from '@/services/core/scope'
 import * as ChannelService from '@/services/channels/ChannelService'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
-import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { invalid } from '@/utils/AppError'
 import { isoOrNull } from '@/utils/clock'
 import { addToConversation, addToThread, type Written } from './messageWrites'
+import { recordSent } from './replies'
 
 const MOST_LISTED = 100
 const LATEST_FIRST = { customer_wrote_at: -1, wrote_order: -1 } as const
@@ -99,11 +99,18 @@ export const reply = async (
   if (conversation.via === 'messaging') {
     ChannelService.requireConnected(await ChannelService.ofKind(business._id, 'messaging'))
   }
-  await IntakeService.recordReply(business, lead, {
+  const message = await addToConversation(lead, conversation, written)
+  const isSent = message.state === 'sent'
+  await ActivityService.add(lead, {
+    _id: message._id,
     kind: 'message',
     body: written.body,
+    origin: isSent ? null : { key: 'messages.not_sent_yet' },
     author: member,
     record_id: conversation._id,
   })
-  return addToConversation(lead, conversation, written)
+  if (isSent) {
+    await recordSent(lead, message)
+  }
+  return message
 }

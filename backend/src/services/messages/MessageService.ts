@@ -20,10 +20,14 @@ import { writeToPartner } from './partnerThread'
 type Filter = QueryFilter<MessageRow>
 
 /** Matches a thread that the caller may read. */
-const threadOf = async (caller: Caller, kind: MessageView['thread_kind'], id: string): Promise<Filter> =>
-  kind === 'lead'
-    ? { business_id: (await LeadService.findVisible(caller, id)).business_id, lead_id: id }
-    : { business_id: (await findPartnership(caller, id)).owner_business_id, partnership_id: id }
+const threadOf = async (caller: Caller, kind: MessageView['thread_kind'], id: string): Promise<Filter> => {
+  if (kind === 'lead') {
+    const lead = await LeadService.findVisible(caller, id)
+    return { business_id: lead.business_id, lead_id: lead._id }
+  }
+  const deal = await findPartnership(caller, id)
+  return { business_id: deal.owner_business_id, partnership_id: id }
+}
 
 /** Matches what follows a message of the thread, or an instant. */
 const following = async (thread: Filter, after: string): Promise<Filter> => {
@@ -62,9 +66,8 @@ export const send = async (caller: Caller, input: NewMessage): Promise<MessageVi
     sender_business_id: business._id,
     body: input.body,
     client_id: input.client_id,
+    marks_contacted: input.marks_contacted,
   }
-  return present(
-    await (input.thread_kind === 'lead' ? ConversationService.reply : writeToPartner)(caller, input, written),
-    caller,
-  )
+  const write = input.thread_kind === 'lead' ? ConversationService.reply : writeToPartner
+  return present(await write(caller, input, written), caller)
 }

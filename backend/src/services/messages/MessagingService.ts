@@ -37,7 +37,7 @@ export const receive = (
     const name = inbound.name || known?.name || formatPhone(phone)
     const entry = { kind: 'message', body, record_id: known?._id ?? newId() } as const
     const lead = await (known
-      ? IntakeService.receiveMessage(business, known.lead_id, { entry, notify })
+      ? IntakeService.receiveMessage(business, known.lead_id, { source: 'chatbot', entry, notify })
       : IntakeService.receiveContact(business, { name, phone, source: 'chatbot', entry, notify }))
     const conversation =
       known ??

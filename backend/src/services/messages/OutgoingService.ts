@@ -14,6 +14,7 @@ import { conflict, found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
 import { present, queued, within } from './messageWrites'
+import { recordFailed, recordSent } from './replies'
 
 const STATE_AFTER = { done: 'sent', by_hand: 'sent', retry: 'sending', failed: 'failed' } as const
 
@@ -33,7 +34,11 @@ const record = async (row: MessageRow, conversation: ConversationRow, change: Pa
   }
   const lead = await LeadService.find(message.business_id, message.lead_id)
   await emit(lead.business_id, 'message.state', { id: message._id }, lead)
+  if (message.state === 'sent') {
+    await recordSent(lead, message)
+  }
   if (message.state === 'failed') {
+    await recordFailed(lead, message)
     await NoticeService.send(lead.business_id, [message.sender_member_id, lead.assigned_member_id], {
       kind: 'message_failed',
       wording: { key: 'messages.not_delivered', values: { name: lead.name, reason: message.error ?? '' } },

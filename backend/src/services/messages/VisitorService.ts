@@ -51,7 +51,7 @@ export const write = async (
   { body, client_id }: BodyOf<typeof conversationApi.write>,
 ): Promise<VisitorMessage> => {
   const business = await BusinessService.bySlug(slug)
-  // Checked before the transaction too, so that a stranger's tries never take the business's turn.
+  // Checked before the transaction too, so that a stranger's tries never hold up the business's writes.
   await open(business, token)
   return present(
     await transact(business._id, async () => {
@@ -63,6 +63,7 @@ export const write = async (
         return earlier
       }
       const lead = await IntakeService.receiveMessage(business, conversation.lead_id, {
+        source: 'storefront',
         entry: { kind: 'message', body, record_id: conversation._id },
       })
       return addToConversation(lead, conversation, {

@@ -51,7 +51,7 @@ export const addToThread = async (lead: LeadRow, written: Written, reader?: Read
   return row
 }
 
-/** Adds a message to one of a lead's conversations, and sets it going if it is to leave by the messaging channel. */
+/** Adds a message to one of a lead's conversations, and enqueues it if it is to leave by the messaging channel. */
 export const addToConversation = async (
   lead: LeadRow,
   conversation: ConversationRow,

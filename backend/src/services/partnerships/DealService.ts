@@ -1,12 +1,15 @@
 import type { BodyOf, partnershipApi, Partnership as PartnershipView } from '@forecourt/contract'
-import { isOpenStage, OPEN_PARTNERSHIP_STATES, PARTNERSHIP_MOVES, type PartnershipState } from '@forecourt/rules'
+import { OPEN_PARTNERSHIP_STATES, PARTNERSHIP_MOVES, type PartnershipState } from '@forecourt/rules'
 import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import Vehicle from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { type Caller, requireOwner } from '@/services/core/scope'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
+import { isPartnersLead } from '@/services/leads/customers/matching'
 import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
-import * as stageWrites from '@/services/leads/funnel/stageWrites'
+import { openOpportunity } from '@/services/leads/funnel/opportunityWrites'
+import { close } from '@/services/leads/funnel/stageWrites'
 import * as SaleService from '@/services/stock/SaleService'
 import { AppError, conflict, found, invalid, notFound, requireAsSeen } from '@/utils/AppError'
 import { transact } from '@/utils/transaction'
@@ -25,7 +28,7 @@ export const request = async (
   if (car.business_id === business._id) {
     throw invalid('vehicle_id', 'partnerships.own_car')
   }
-  // Taking the dealer's turn runs all this again if the car was sold, or the terms changed, since the transaction began.
+  // Locking the car's business runs all this again if the car was sold, or the terms changed, since the transaction began.
   return transact(car.business_id, async () => {
     const { enabled, commission_pct } = await TermsService.termsOf(car.business_id)
     if (!enabled || !car.partner_eligible || !car.in_stock) {
@@ -68,7 +71,7 @@ const accept = async ({ business }: Caller, deal: PartnershipRow): Promise<void>
   const lead = await IntakeService.openPartnerLead(business, `${deal.requester_name} (${partner.name})`, {
     vehicle_id: deal.vehicle_id,
     entry: { kind: 'stock', body: await wordingOf(deal, 'requested'), record_id: deal._id },
-    next_step: { key: 'partnerships.step' },
+    task: { cause: 'partnership', record_id: deal._id, note: { key: 'partnerships.step' } },
   })
   await saveDeal(deal, { state: 'accepted', commission_pct, owner_lead_id: lead._id }, 'accepted')
 }
@@ -81,13 +84,10 @@ export const lose = async (
 ): Promise<void> => {
   await saveDeal(deal, { state: 'closed_lost' }, news)
   const lead = await leadOf(deal, 'owner')
-  if (
-    lead &&
-    isOpenStage(lead.stage) &&
-    lead.phones.length === 0 &&
-    !(await Partnership.exists({ owner_business_id: lead.business_id, owner_lead_id: lead._id, state: 'accepted' }))
-  ) {
-    await stageWrites.moveTo(lead, 'lost', { by, why: { key: 'partnerships.lead_lost' } })
+  const open = lead && isPartnersLead(lead) && (await openOpportunity(lead))
+  if (open) {
+    await close(lead, open, 'lost', { by, why: { key: 'partnerships.lead_lost' } })
+    await refreshLead(lead)
   }
 }
 
@@ -136,10 +136,17 @@ const settle = async (caller: Caller, deal: PartnershipRow, commission_state: 'd
 export const change = async (
   caller: Caller,
   id: string,
-  { state, expected_state, sale_price_cents, commission_state }: BodyOf<typeof partnershipApi.change>,
+  {
+    state,
+    expected_state,
+    expected_commission_pct,
+    sale_price_cents,
+    commission_state,
+  }: BodyOf<typeof partnershipApi.change>,
 ): Promise<PartnershipView> => {
   const deal = await findPartnership(caller, id)
   requireAsSeen(expected_state, deal.state)
+  requireAsSeen(expected_commission_pct, deal.commission_pct)
   if (deal.owner_business_id !== caller.business._id) {
     throw new AppError(403, 'owner_only', { key: 'partnerships.not_your_car' })
   }

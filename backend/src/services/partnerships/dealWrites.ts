@@ -71,7 +71,7 @@ export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
   }
 }
 
-/** The one way in which the car's business changes a partnership. It writes on the requester's side too, so it takes that side's turn. */
+/** The one way in which the car's business changes a partnership. It writes on the requester's side too, so it locks that business as well. */
 export const saveDeal = (
   before: PartnershipRow,
   change: Partial<PartnershipRow>,

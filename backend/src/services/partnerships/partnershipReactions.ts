@@ -3,8 +3,8 @@ import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Reactions, Sale } from '@/services/core/reactions'
 import type { Caller } from '@/services/core/scope'
-import * as BuyerService from '@/services/leads/funnel/BuyerService'
-import * as stageWrites from '@/services/leads/funnel/stageWrites'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
+import * as BuyerService from '@/services/leads/sales/BuyerService'
 import { conflict, invalid } from '@/utils/AppError'
 import * as DealService from './DealService'
 import { leadOf, saveDeal } from './dealWrites'
@@ -12,7 +12,7 @@ import { leadOf, saveDeal } from './dealWrites'
 const dealsOn = ({ _id, business_id }: VehicleRow, states: PartnershipState[]): Promise<PartnershipRow[]> =>
   Partnership.find({ business_ids: business_id, vehicle_id: _id, state: { $in: states } }).lean()
 
-const win = async ({ member: by }: Caller, deal: PartnershipRow, { vehicle, lead_id }: Sale): Promise<void> => {
+const win = async ({ member: by }: Caller, deal: PartnershipRow, { vehicle }: Sale): Promise<void> => {
   const sale_price_cents = vehicle.sale_price_cents ?? vehicle.price_cents
   await saveDeal(
     deal,
@@ -24,10 +24,7 @@ const win = async ({ member: by }: Caller, deal: PartnershipRow, { vehicle, lead
     },
     'due',
   )
-  const lead = await leadOf(deal, 'owner')
-  if (lead && lead._id !== lead_id) {
-    await (lead_id ? BuyerService.shareSale(lead, by) : BuyerService.recordSale(lead, vehicle, by))
-  }
+  await BuyerService.creditPartner(vehicle, deal._id, await leadOf(deal, 'owner'), by)
 }
 
 const repoint = async (businessId: string, fromId: string, toId: string | null): Promise<void> => {
@@ -72,12 +69,13 @@ const partnershipReactions: Reactions = {
       'undone',
     )
     const lead = await leadOf(deal, 'owner')
-    // One that holds the sale is taken back by the leads' own reaction.
-    if (lead?.stage === 'won' && lead.sales.length === 0) {
-      await stageWrites.moveTo(lead, 'negotiating', {
-        by,
-        why: { key: 'leads.sale_undone', values: { car: vehicleTitle(sold) } },
+    // A partner's lead that holds the sale itself is reopened with it, by the leads' own reaction.
+    if (lead) {
+      await BuyerService.reopenIfUnsold(lead, lead.opportunity_id, by, {
+        key: 'leads.sale_undone',
+        values: { car: vehicleTitle(sold) },
       })
+      await refreshLead(lead)
     }
   },
 

@@ -1,9 +1,11 @@
 import {
+  type BodyOf,
   figuresOf,
   type NewProposal,
   type Page,
   type PageQuery,
   PROPOSAL_DAYS,
+  type proposalApi,
   type ProposalState,
   type Proposal as ProposalView,
 } from '@forecourt/contract'
@@ -11,21 +13,31 @@ import { addDays, vehicleTitle, wallClockOf } from '@forecourt/rules'
 import type { Wording } from '@/lang/i18n'
 import type { LeadRow } from '@/models/Lead'
 import Proposal, { type ProposalRow } from '@/models/Proposal'
+import Sale from '@/models/Sale'
 import { type Caller, inBusiness } from '@/services/core/scope'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
+import * as OpportunityService from '@/services/leads/funnel/OpportunityService'
+import {
+  currentOpportunity,
+  recordFirstReply,
+  carsWith,
+  saveOpportunity,
+} from '@/services/leads/funnel/opportunityWrites'
+import { advanceTo } from '@/services/leads/funnel/stageWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as LeadService from '@/services/leads/customers/LeadService'
-import * as stageWrites from '@/services/leads/funnel/stageWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
-import { conflict, found, invalid } from '@/utils/AppError'
+import { conflict, found, invalid, requireAsSeen } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
+import { replaceRevised, replaceRivals, restoreRivals } from './replacing'
 
 const presentAll = async ({ business }: Caller, rows: ProposalRow[]): Promise<ProposalView[]> => {
   const cars = await VehicleService.summaries(
     business._id,
     rows.map(({ vehicle_id }) => vehicle_id),
   )
-  return rows.map(({ _id, business_id, created_at, ...fields }) => ({
+  return rows.map(({ _id, business_id, opportunity_id, revises_id, created_at, ...fields }) => ({
     id: _id,
     ...fields,
     vehicle: found(cars.get(fields.vehicle_id)),
@@ -57,40 +69,44 @@ const record = (
   row: ProposalRow,
   what: 'made' | 'revised' | ProposalState,
 ): Promise<unknown> =>
-  ActivityService.add(lead, {
-    kind: 'proposal',
-    body: { key: `proposals.${what}`, values: { offer: offerOf(row) } },
-    author: caller.member,
-    record_id: row._id,
-  })
+  ActivityService.write([
+    [
+      lead,
+      {
+        kind: 'proposal',
+        body: { key: `proposals.${what}`, values: { offer: offerOf(row) } },
+        author: caller.member,
+        record_id: row._id,
+      },
+    ],
+  ])
 
 /** A car that this very lead bought may still have its terms put in writing. */
 const carFor = async (lead: LeadRow, vehicleId: string): ReturnType<typeof VehicleService.find> => {
   const car = await VehicleService.find(lead.business_id, vehicleId)
-  if (car.status === 'sold' && !lead.sales.some(({ vehicle_id }) => vehicle_id === vehicleId)) {
+  if (
+    car.status === 'sold' &&
+    !(await Sale.exists({ business_id: lead.business_id, lead_id: lead._id, vehicle_id: vehicleId }))
+  ) {
     throw conflict('already_sold', 'stock.already_sold')
   }
   return car
 }
 
-const markReplaced = async (id: string, by: ProposalRow): Promise<void> => {
-  const revised = await Proposal.findOneAndUpdate(
-    { _id: id, business_id: by.business_id, lead_id: by.lead_id },
-    { replaced_by_id: by._id },
-  ).lean()
-  if (!revised) {
-    throw invalid('revises_id', 'proposals.not_this_leads')
-  }
+/** The id of the opportunity that a proposal for a car belongs to, which now wants that car. A past customer gets a new one. */
+const opportunityFor = async ({ member }: Caller, lead: LeadRow, vehicleId: string): Promise<string> => {
+  const current = await currentOpportunity(lead)
+  const opportunity = current
+    ? await saveOpportunity(current, { vehicle_ids: carsWith(current, [vehicleId]) })
+    : await OpportunityService.wantCar(lead, vehicleId, member)
+  return opportunity._id
 }
 
 /** A page of a lead's proposals. */
 export const list = async (caller: Caller, leadId: string, query: PageQuery): Promise<Page<ProposalView>> => {
-  await LeadService.findVisible(caller, leadId)
-  const { rows, next_cursor } = await pageOf(
-    Proposal,
-    { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending' },
-    query,
-  )
+  const lead = await LeadService.findVisible(caller, leadId)
+  const filter = { ...inBusiness(caller), lead_id: lead._id }
+  const { rows, next_cursor } = await pageOf(Proposal, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
 }
 
@@ -98,7 +114,7 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
 export const read = async (caller: Caller, id: string): Promise<ProposalView> =>
   present(caller, (await findWithLead(caller, id))[0])
 
-/** Saves an offer, which becomes the lead's value and moves an earlier stage to Proposal. */
+/** Saves an offer, which moves an earlier stage to Proposal. */
 export const create = async (caller: Caller, leadId: string, input: NewProposal): Promise<ProposalView> => {
   const lead = await LeadService.findVisible(caller, leadId)
   const car = await carFor(lead, input.vehicle_id)
@@ -112,6 +128,8 @@ export const create = async (caller: Caller, leadId: string, input: NewProposal)
       ...inBusiness(caller),
       ...figuresOf(input, caller.business.currency),
       lead_id: lead._id,
+      opportunity_id: await opportunityFor(caller, lead, car._id),
+      revises_id,
       vehicle_id: car._id,
       vehicle_title: vehicleTitle(car),
       vehicle_version: car.version,
@@ -122,22 +140,40 @@ export const create = async (caller: Caller, leadId: string, input: NewProposal)
     })
   ).toObject()
   if (revises_id) {
-    await markReplaced(revises_id, row)
+    await replaceRevised(revises_id, row)
   }
-  await stageWrites.recordProposal(lead, row, caller.member)
+  await recordFirstReply(lead, now())
+  await advanceTo(lead, 'proposal', caller.member)
   await record(caller, lead, row, revises_id ? 'revised' : 'made')
+  await refreshLead(lead)
   return present(caller, row)
 }
 
 /** Records the customer's answer, or takes it back. Accepting sells nothing: that is the lead's Won. */
-export const answer = async (caller: Caller, id: string, state: ProposalState): Promise<ProposalView> => {
-  const [row, lead] = await findWithLead(caller, id)
-  if (state !== row.state) {
-    if (state === 'accepted') {
-      await carFor(lead, row.vehicle_id)
-    }
-    await Proposal.updateOne({ _id: id }, { state })
-    await record(caller, lead, row, state)
+export const answer = async (
+  caller: Caller,
+  id: string,
+  { state, expected_state }: BodyOf<typeof proposalApi.answer>,
+): Promise<ProposalView> => {
+  const [before, lead] = await findWithLead(caller, id)
+  requireAsSeen(expected_state, before.state)
+  if (state === 'accepted' && before.replaced_by_id) {
+    throw conflict('replaced', 'proposals.replaced')
   }
-  return present(caller, { ...row, state })
+  if (state === before.state) {
+    return present(caller, before)
+  }
+  const row = { ...before, state }
+  if (state === 'accepted') {
+    await carFor(lead, row.vehicle_id)
+    // A customer who is back may take an offer that was made in an earlier opportunity.
+    row.opportunity_id = await opportunityFor(caller, lead, row.vehicle_id)
+    await replaceRivals(row)
+  } else if (before.state === 'accepted') {
+    await restoreRivals(row)
+  }
+  await Proposal.updateOne({ _id: id }, { state, opportunity_id: row.opportunity_id })
+  await record(caller, lead, row, state)
+  await refreshLead(lead)
+  return present(caller, row)
 }

@@ -17,7 +17,11 @@ export const sell = async (
 ): Promise<VehicleRow> => {
   const before = await VehicleService.find(caller.business._id, vehicleId)
   if (before.status === 'sold') {
-    throw conflict('already_sold', 'stock.already_sold')
+    if (!terms.lead_id || terms.partnership_id) {
+      throw conflict('already_sold', 'stock.already_sold')
+    }
+    await announce('buyerNamed', caller, before, terms.lead_id)
+    return before
   }
   const vehicle = await saveVehicle(before, {
     status: 'sold',

@@ -1,29 +1,37 @@
 import type { Lead as LeadView, VehicleSummary } from '@forecourt/contract'
-import { formatPhone, normalizePhone, sameLine } from '@forecourt/rules'
+import { formatPhone, isOpenStage, normalizePhone, type Stage } from '@forecourt/rules'
 import { word } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Lead, { type LeadRow } from '@/models/Lead'
-import { type Caller, visible } from '@/services/core/scope'
+import Vehicle from '@/models/Vehicle'
+import { type Caller, inBusiness, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found, invalid } from '@/utils/AppError'
 import { isoOrNull } from '@/utils/clock'
-import { currentSale } from './leadRows'
 
-/** All that a list reads. */
-export const SHOWN_FIELDS =
-  'business_id assigned_member_id name phones email source stage lost_reason next_action_at next_action_note vehicle_ids value_cents sales created_at due_at'
+/** Leaves out of a list's rows what it does not show. */
+export const SHOWN_FIELDS = '-past_purchases -merged_ids'
 
-/** One of a business's leads, whoever it is assigned to, or 404. */
-export const find = async (businessId: string, id: string): Promise<LeadRow> =>
-  found(await Lead.findOne({ _id: id, business_id: businessId }).lean())
+/** One of a business's leads, whoever it is assigned to, or 404. The id of a merged lead gives the one that stayed. */
+export const find = async (business_id: string, id: string): Promise<LeadRow> => {
+  const lead = await Lead.findOne({ _id: id, business_id }).lean()
+  return lead ?? found(await Lead.findOne({ business_id, merged_ids: id }).lean())
+}
 
 /** A lead that the caller may see: 404 when there is none, 403 when it is a colleague's. */
 export const findVisible = async (caller: Caller, id: string): Promise<LeadRow> =>
   visible(caller, await find(caller.business._id, id))
 
-/** The leads that have the line of any of some E.164 phones. */
-export const withPhones = (businessId: string, phones: string[]): Promise<LeadRow[]> =>
-  Lead.find({ business_id: businessId, phones: { $in: phones.flatMap(sameLine) } }).lean()
+/** Whether a lead has an open opportunity. */
+export const isOpen = ({ stage }: Pick<LeadRow, 'stage'>): boolean => stage !== 'none' && isOpenStage(stage)
+
+/** A lead's stage as the API gives it, where a past customer has one too. */
+export const shownStage = ({ stage, purchase_count }: LeadRow): Stage => {
+  if (stage !== 'none') {
+    return stage
+  }
+  return purchase_count > 0 ? 'won' : 'contacted'
+}
 
 /** A typed phone in E.164, or 422. */
 export const readPhone = ({ country }: BusinessRow, typed: string, field = 'phone'): string => {
@@ -34,13 +42,19 @@ export const readPhone = ({ country }: BusinessRow, typed: string, field = 'phon
   return phone
 }
 
+/** The cars that a member chose for a lead, each once, or 422 when one is not the business's. */
+export const readCarIds = async (caller: Caller, ids: string[] = []): Promise<string[]> => {
+  const distinct = [...new Set(ids)]
+  const filter = { _id: { $in: distinct }, ...inBusiness(caller), deleted: false }
+  if (distinct.length > 0 && (await Vehicle.countDocuments(filter)) < distinct.length) {
+    throw invalid('vehicle_ids', 'leads.unknown_vehicle')
+  }
+  return distinct
+}
+
 /** Who a lead is, on one line. */
-export const describe = ({
-  name,
-  phones,
-  email,
-}: Pick<LeadRow, 'name' | 'phones'> & { email?: string | null }): string =>
-  [name, ...phones.map(formatPhone), email].filter(Boolean).join(' · ')
+export const describe = (lead: Pick<LeadRow, 'name' | 'phones'> & { email?: string | null }): string =>
+  [lead.name, ...lead.phones.map(formatPhone), lead.email].filter(Boolean).join(' · ')
 
 const presentWith = (caller: Caller, cars: ReadonlyMap<string, VehicleSummary>, row: LeadRow): LeadView => ({
   id: row._id,
@@ -50,30 +64,28 @@ const presentWith = (caller: Caller, cars: ReadonlyMap<string, VehicleSummary>, 
   phone: row.phones[0] ?? '',
   other_phones: row.phones.slice(1),
   email: row.email,
+  in_funnel: row.stage !== 'none',
+  opportunity_id: row.opportunity_id,
   source: row.source,
-  stage: row.stage,
-  in_funnel: true,
-  opportunity_id: null,
-  closed_at: null,
-  next_task_id: null,
-  task_count: row.next_action_at ? 1 : 0,
-  purchase_count: row.sales.length,
+  stage: shownStage(row),
+  closed_at: isoOrNull(row.closed_at),
   lost_reason: row.lost_reason && word(caller, row.lost_reason),
+  next_task_id: row.next_task_id,
+  task_count: row.task_count,
   next_action_at: isoOrNull(row.next_action_at),
   next_action_note: row.next_action_note && word(caller, row.next_action_note),
   vehicle_ids: row.vehicle_ids,
   vehicles: row.vehicle_ids.flatMap((id) => cars.get(id) ?? []),
   value_cents: row.value_cents,
-  sold_vehicle_id: currentSale(row)?.vehicle_id ?? null,
+  sold_vehicle_id: row.sold_vehicle_id,
+  purchase_count: row.purchase_count,
   created_at: row.created_at.toISOString(),
 })
 
 /** Leads as the caller reads them. */
 export const presentAll = async (caller: Caller, rows: LeadRow[]): Promise<LeadView[]> => {
-  const cars = await VehicleService.summaries(
-    caller.business._id,
-    rows.flatMap(({ vehicle_ids }) => vehicle_ids),
-  )
+  const carIds = rows.flatMap(({ vehicle_ids }) => vehicle_ids)
+  const cars = await VehicleService.summaries(caller.business._id, carIds)
   return rows.map((row) => presentWith(caller, cars, row))
 }
 

@@ -1,79 +1,107 @@
 import type { Lead as LeadView } from '@forecourt/contract'
-import { mergedStage } from '@forecourt/rules'
-import type { LeadRow } from '@/models/Lead'
+import Lead, { type LeadFacts, type LeadRow } from '@/models/Lead'
+import Notification from '@/models/Notification'
+import type { OpportunityRow } from '@/models/Opportunity'
 import { emit } from '@/realtime/events'
 import * as MemberService from '@/services/accounts/MemberService'
 import { announce } from '@/services/core/reactions'
 import { type Caller, maySee } from '@/services/core/scope'
-import { invalid } from '@/utils/AppError'
+import {
+  currentOpportunity,
+  discardOpportunity,
+  isEmpty,
+  joinOpportunities,
+} from '@/services/leads/funnel/opportunityWrites'
+import { recordMove } from '@/services/leads/funnel/stageWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
-import { wasPlanned } from '@/services/leads/tasks/followUps'
+import { conflict, invalid } from '@/utils/AppError'
 import { followSeller, modelsWith } from './childRows'
-import type { LeadChange } from './leadRows'
 import * as LeadService from './LeadService'
-import { deleteLead } from './leadWrites'
-import * as stageWrites from '@/services/leads/funnel/stageWrites'
+import { type LeadChange, saveLead } from './leadWrites'
+import { isPartnersLead } from './matching'
 
-/** The two leads by a date of theirs; one that has none goes second. */
-const inOrderOf = (one: LeadRow, other: LeadRow, dateOf: (lead: LeadRow) => Date | null): [LeadRow, LeadRow] =>
-  (dateOf(other)?.getTime() ?? Infinity) < (dateOf(one)?.getTime() ?? Infinity) ? [other, one] : [one, other]
-
-const combined = (kept: LeadRow, gone: LeadRow): LeadChange => {
-  const [{ created_at }] = inOrderOf(kept, gone, (lead) => lead.created_at)
-  const [{ asked_at, first_reply_minutes }] = inOrderOf(kept, gone, (lead) => lead.asked_at)
-  // Ids grow with time, so they also order proposals that were made in the same instant.
-  const { proposal } = (gone.proposal?.id ?? '') > (kept.proposal?.id ?? '') ? gone : kept
-  const sales = [...kept.sales, ...gone.sales].sort((one, other) => one.at.getTime() - other.at.getTime())
-  // With both won, undoing the later sale leaves the lead won by the earlier.
-  const bothWon = kept.stage === 'won' && gone.stage === 'won'
+const combinedFacts = async (kept: LeadFacts, gone: LeadFacts): Promise<LeadChange> => {
+  const older = gone.created_at < kept.created_at ? gone : kept
   return {
-    created_at,
-    asked_at,
-    first_reply_minutes,
+    created_at: older.created_at,
+    first_source: older.first_source,
     phones: [...kept.phones, ...gone.phones],
     email: kept.email ?? gone.email,
-    vehicle_ids: [...new Set([...kept.vehicle_ids, ...gone.vehicle_ids])],
-    proposal,
-    progress: Math.max(kept.progress, gone.progress),
-    sales: sales.map((sale) => (bothWon && sale === sales.at(-1) ? { ...sale, from_stage: 'won' } : sale)),
+    past_purchases: [...kept.past_purchases, ...gone.past_purchases],
     merged_ids: [...kept.merged_ids, ...gone.merged_ids, gone._id],
+    note_words: await Lead.distinct('note_words', { _id: { $in: [kept._id, gone._id] } }),
   }
 }
 
-/** Merges another lead into this one, which keeps its name and seller. What has no place on the lead goes on its timeline. */
+const latestClosedFirst = (one: OpportunityRow, other: OpportunityRow): number =>
+  Number(other.closed_at) - Number(one.closed_at)
+
+/** The merged lead's current opportunity: the open one, else a win, else a loss. An empty one takes no buyer out of Won. */
+const combineOpportunities = async (leads: LeadRow[]): Promise<OpportunityRow | undefined> => {
+  const current: OpportunityRow[] = []
+  for (const lead of leads) {
+    const opportunity = await currentOpportunity(lead)
+    if (opportunity) {
+      current.push(opportunity)
+    }
+  }
+  const [open, otherOpen] = current.filter(({ outcome }) => outcome === null)
+  if (open && otherOpen) {
+    return joinOpportunities(open, otherOpen)
+  }
+  const hasBuyer = leads.some((lead) => LeadService.shownStage(lead) === 'won')
+  if (open && hasBuyer && (await isEmpty(open))) {
+    await discardOpportunity(open)
+  } else if (open) {
+    return open
+  }
+  const closed = current.filter(({ outcome }) => outcome !== null).sort(latestClosedFirst)
+  return closed.find(({ outcome }) => outcome === 'won') ?? closed[0]
+}
+
+const moveChildRows = async (gone: LeadRow, kept: LeadRow): Promise<void> => {
+  const ofGone = { business_id: gone.business_id, lead_id: gone._id }
+  await Notification.updateMany({ ...ofGone, 'target.id': gone._id }, { 'target.id': kept._id })
+  for (const model of modelsWith('lead_id')) {
+    await model.updateMany(ofGone, { lead_id: kept._id })
+  }
+}
+
+const tellOfRemoval = async (gone: LeadRow, kept: LeadRow): Promise<void> => {
+  const team = await MemberService.teamOf(gone.business_id)
+  for (const member of team.filter((each) => maySee(each, gone))) {
+    const data = { id: gone._id, ...(maySee(member, kept) && { merged_into: kept._id }) }
+    await emit(gone.business_id, 'lead.removed', data, { member_id: member._id })
+  }
+}
+
+/** Merges another lead into this one, which keeps its name and seller, and gains every opportunity, sale and task. */
 export const merge = async (caller: Caller, id: string, otherId: string): Promise<LeadView> => {
-  const { business, member: by } = caller
   const kept = await LeadService.findVisible(caller, id)
   if (otherId === id) {
     throw invalid('other_id', 'leads.merge_with_itself')
   }
   const gone = await LeadService.findVisible(caller, otherId)
-  await announce('leadsMerged', business, kept._id, gone._id)
-  for (const model of modelsWith('lead_id')) {
-    await model.updateMany({ business_id: business._id, lead_id: gone._id }, { lead_id: kept._id })
+  if (gone._id === kept._id) {
+    return LeadService.present(caller, kept)
   }
-  await deleteLead(gone)
-
-  const [{ next_action_at, next_action_note, run_at }, dueLater] = inOrderOf(kept, gone, (lead) => lead.next_action_at)
-  const merged: ActivityService.Entry = {
-    kind: 'assignment',
-    body: { key: 'leads.merged', values: { contact: LeadService.describe(gone) } },
-    author: by,
+  if (isPartnersLead(kept) || isPartnersLead(gone)) {
+    throw conflict('partners_lead', 'leads.partners_lead')
   }
-  await ActivityService.write([...wasPlanned(dueLater), merged].map((entry) => [kept, entry]))
-  const lead = await stageWrites.moveTo(kept, mergedStage(kept.stage, gone.stage), {
-    by,
-    change: { ...combined(kept, gone), next_action_at, next_action_note, run_at },
-  })
-
+  await announce('leadsMerged', caller.business, kept._id, gone._id)
+  const facts = await combinedFacts(kept, gone)
+  const opportunity = await combineOpportunities([kept, gone])
+  await moveChildRows(gone, kept)
+  await Lead.deleteOne({ _id: gone._id })
+  const lead = await saveLead(kept, { ...facts, opportunity_id: opportunity?._id ?? null })
   await followSeller(lead)
-  for (const member of (await MemberService.teamOf(business._id)).filter((each) => maySee(each, gone))) {
-    await emit(
-      business._id,
-      'lead.removed',
-      { id: gone._id, ...(maySee(member, lead) && { merged_into: lead._id }) },
-      { member_id: member._id },
-    )
-  }
+
+  const by = caller.member
+  const contact = LeadService.describe(gone)
+  await ActivityService.write([
+    [lead, { kind: 'assignment', body: { key: 'leads.merged', values: { contact } }, author: by }],
+  ])
+  await recordMove(lead, kept.stage, lead.stage, { by })
+  await tellOfRemoval(gone, lead)
   return LeadService.present(caller, lead)
 }

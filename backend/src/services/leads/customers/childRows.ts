@@ -1,9 +1,11 @@
 import mongoose, { type Model } from 'mongoose'
 import type { LeadRow } from '@/models/Lead'
+import Opportunity from '@/models/Opportunity'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as MailService from '@/services/core/MailService'
 import { maySee } from '@/services/core/scope'
 
+/** A row that belongs to a lead. Merging moves it and erasing deletes it, whatever its model. */
 interface ChildRow {
   _id: string
   business_id: string
@@ -15,12 +17,19 @@ interface ChildRow {
 export const modelsWith = (...fields: (keyof ChildRow)[]): Model<ChildRow>[] =>
   Object.values(mongoose.models).filter(({ schema }) => ['business_id', ...fields].every((field) => schema.path(field)))
 
-/** Gives the rows that are listed apart from a lead its present seller, and stops the waiting mail about it to whoever may not see it. */
-export const followSeller = async (lead: LeadRow): Promise<void> => {
-  const { _id, business_id, assigned_member_id } = lead
+/** Gives some leads' open opportunities, and the child rows that are listed apart from them, to a seller. */
+export const giveChildRows = async (business_id: string, leadIds: string[], sellerId: string | null): Promise<void> => {
+  const ofLeads = { business_id, lead_id: { $in: leadIds } }
+  await Opportunity.updateMany({ ...ofLeads, outcome: null }, { member_id: sellerId })
   for (const model of modelsWith('lead_id', 'assigned_member_id')) {
-    await model.updateMany({ business_id, lead_id: _id }, { assigned_member_id })
+    await model.updateMany(ofLeads, { assigned_member_id: sellerId })
   }
+}
+
+/** Gives a lead's child rows its present seller, and stops the waiting mail about it to whoever may not see it. */
+export const followSeller = async (lead: LeadRow): Promise<void> => {
+  const { _id, business_id } = lead
+  await giveChildRows(business_id, [_id], lead.assigned_member_id)
   const outsiders = (await MemberService.teamOf(business_id)).filter((member) => !maySee(member, lead))
   await MailService.withdraw(
     business_id,

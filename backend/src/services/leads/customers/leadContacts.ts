@@ -1,6 +1,6 @@
 import Lead, { type LeadRow } from '@/models/Lead'
 
-/** Who a lead is, as the rows that hang off it show. */
+/** Who a lead is, as its child rows show. */
 export interface LeadContact {
   name: string
   phone: string

@@ -1,70 +1,87 @@
-import Lead, { type LeadRow } from '@/models/Lead'
+import { newId } from '@/models/fields'
+import Lead, { type LeadFacts, type LeadRef, type LeadRow } from '@/models/Lead'
+import Opportunity from '@/models/Opportunity'
 import { emit } from '@/realtime/events'
-import * as VehicleService from '@/services/stock/VehicleService'
-import { transact } from '@/utils/transaction'
-import { buildLead, type Cars, type LeadChange, type LeadFields, withDerivedFields } from './leadRows'
-import * as LeadService from './LeadService'
+import { buildOpportunity, type OpportunityFields } from '@/services/leads/funnel/opportunityRows'
+import { found } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+import { readCars, readRecords } from './leadRecords'
+import { summaryOf } from './leadSummary'
 
-/** What names a lead to the functions that read it afresh. */
-export type LeadRef = Pick<LeadRow, '_id' | 'business_id'>
+/*
+ * Every change to a lead, or to its opportunities, tasks, proposals or sales, ends with `refreshLead` in the same
+ * transaction. That keeps the summary on the lead true, and tells the apps.
+ */
 
-const carsOf = (businessId: string, leads: LeadChange[]): Promise<Cars> =>
-  VehicleService.summaries(
-    businessId,
-    leads.flatMap(({ vehicle_ids = [] }) => vehicle_ids),
+export type LeadChange = Partial<Omit<LeadFacts, '_id' | 'business_id'>>
+
+/** A lead to add. Without an opportunity it is a past customer. */
+export interface NewLead extends Partial<LeadFacts> {
+  name: string
+  phones: string[]
+  first_source: LeadFacts['first_source']
+  assigned_member_id: string | null
+  opportunity: Omit<OpportunityFields, 'source'> | null
+}
+
+/** A new lead's facts, with the defaults for those not given. */
+export const buildFacts = (business_id: string, fields: Omit<NewLead, 'opportunity'>): LeadFacts => ({
+  _id: newId(),
+  business_id,
+  created_at: now(),
+  email: null,
+  opportunity_id: null,
+  past_purchases: [],
+  merged_ids: [],
+  note_words: [],
+  ...fields,
+})
+
+/** Adds leads, each with its first opportunity. The caller tells the apps. */
+export const insertLeads = async (businessId: string, newLeads: NewLead[]): Promise<LeadRow[]> => {
+  const carIds = newLeads.flatMap(({ opportunity }) => opportunity?.vehicle_ids ?? [])
+  const cars = await readCars(businessId, carIds)
+  const built = newLeads.map(({ opportunity: first, ...fields }) => {
+    const facts = buildFacts(businessId, fields)
+    const opportunity = first && buildOpportunity(facts, { ...first, source: facts.first_source })
+    const summary = summaryOf(facts, { opportunity, cars, tasks: [], proposals: [], sales: [] })
+    return { opportunity, lead: { ...facts, ...summary, opportunity_id: opportunity?._id ?? null } }
+  })
+  const leads = built.map(({ lead }) => lead)
+  const opportunities = built.flatMap(({ opportunity }) => opportunity ?? [])
+  await Lead.insertMany(leads, { lean: true })
+  await Opportunity.insertMany(opportunities, { lean: true })
+  return leads
+}
+
+/** Works out the summaries of up to some hundreds of leads afresh. The caller tells the apps. */
+export const refreshLeads = async (business_id: string, ids: string[]): Promise<LeadRow[]> => {
+  const leads = ids.length > 0 ? await Lead.find({ _id: { $in: ids }, business_id }, '+note_words').lean() : []
+  if (leads.length === 0) {
+    return []
+  }
+  const recordsOf = await readRecords(business_id, leads)
+  const refreshed = leads.map((lead) => ({ lead, summary: summaryOf(lead, recordsOf(lead)) }))
+  await Lead.bulkWrite(
+    refreshed.map(({ lead, summary }) => ({ updateOne: { filter: { _id: lead._id }, update: { $set: summary } } })),
   )
-
-/** Adds leads, with their totals. The caller tells the apps. */
-export const insertLeads = async (businessId: string, fields: LeadFields[]): Promise<LeadRow[]> => {
-  const cars = await carsOf(businessId, fields)
-  const leads = fields.map((each) => buildLead(each, cars))
-  if (leads.length > 0) {
-    await Lead.insertMany(leads, { lean: true })
-  }
-  return leads
+  return refreshed.map(({ lead, summary }) => ({ ...lead, ...summary }))
 }
 
-/** Changes leads that were read in this transaction, with their derived fields and totals. The caller tells the apps. */
-export const updateLeads = async (
-  businessId: string,
-  changes: [before: LeadRow, change: LeadChange][],
-): Promise<LeadRow[]> => {
-  const cars = await carsOf(businessId, changes.flat())
-  const leads = changes.map(([before, change]) => withDerivedFields({ ...before, ...change }, cars))
-  if (leads.length > 0) {
-    await Lead.bulkWrite(
-      leads.map(({ _id, lease, leased_until, ...fields }) => ({
-        updateOne: { filter: { _id }, update: { $set: fields } },
-      })),
-    )
-  }
-  return leads
-}
-
-/** Tells those who may see a lead that it, or what hangs off it, has changed. */
+/** Tells those who may see a lead that it, or one of its child rows, has changed. */
 export const emitChanged = (lead: LeadRef & Pick<LeadRow, 'assigned_member_id'>): Promise<void> =>
   emit(lead.business_id, 'lead.changed', { id: lead._id }, lead)
 
-/** Adds one lead. */
-export const addLead = (fields: LeadFields): Promise<LeadRow> =>
-  transact(fields.business_id, async () => {
-    const [lead] = (await insertLeads(fields.business_id, [fields])) as [LeadRow]
-    await emitChanged(lead)
-    return lead
-  })
+/** Works out one lead's summary afresh, and tells the apps. */
+export const refreshLead = async ({ _id, business_id }: LeadRef): Promise<LeadRow> => {
+  const [refreshed] = await refreshLeads(business_id, [_id])
+  const lead = found(refreshed)
+  await emitChanged(lead)
+  return lead
+}
 
-/**
- * The one way in which a single lead is changed; it starts from the stored row, so an old copy does no harm.
- * Its seller and its stage change through `AssignmentService` and `stageWrites`, which do what must go with them.
- */
-export const saveLead = ({ _id, business_id }: LeadRef, change: LeadChange): Promise<LeadRow> =>
-  transact(business_id, async () => {
-    const [lead] = (await updateLeads(business_id, [[await LeadService.find(business_id, _id), change]])) as [LeadRow]
-    await emitChanged(lead)
-    return lead
-  })
-
-/** Deletes a lead that was read in this transaction, and takes it off the totals. The caller deals with what hangs off it. */
-export const deleteLead = async (lead: LeadRow): Promise<void> => {
-  await Lead.deleteOne({ _id: lead._id })
+/** Changes a lead's own facts. Its seller changes through `AssignmentService`, which moves the child rows too. */
+export const saveLead = async (lead: LeadRef, change: LeadChange): Promise<LeadRow> => {
+  await Lead.updateOne({ _id: lead._id }, change)
+  return refreshLead(lead)
 }

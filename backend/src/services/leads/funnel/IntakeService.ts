@@ -1,131 +1,152 @@
-import { type LeadSource, MOST_LEAD_VEHICLES } from '@forecourt/contract'
-import { fold, isOpenStage, quickFollowUpTime } from '@forecourt/rules'
+import type { LeadSource } from '@forecourt/contract'
+import { fold, quickFollowUpTime } from '@forecourt/rules'
 import type { Key, Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
-import type { LeadRow } from '@/models/Lead'
-import Vehicle from '@/models/Vehicle'
+import Lead, { type LeadRow } from '@/models/Lead'
+import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import * as NoticeService from '@/services/core/NoticeService'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { insertLeads, refreshLead } from '@/services/leads/customers/leadWrites'
+import { filledIn, findMatch, type Reachable } from '@/services/leads/customers/matching'
+import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
+import { cancelTasks, findOpenTask, setTask, type TaskFields } from '@/services/leads/tasks/taskWrites'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
-import * as ActivityService from '@/services/leads/timeline/ActivityService'
-import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
-import { AWAITING_REPLY, displaced, firstReply, followUp, stepIs, withStep } from '@/services/leads/tasks/followUps'
-import * as LeadService from '@/services/leads/customers/LeadService'
-import { addLead, type LeadRef, saveLead } from '@/services/leads/customers/leadWrites'
-import * as stageWrites from './stageWrites'
+import type { OpportunityFields } from './opportunityRows'
+import { carsWith, openOpportunity, saveOpportunity } from './opportunityWrites'
+import { startOpportunity } from './stageWrites'
 
 /** What a customer did. */
 export interface Approach {
+  source: LeadSource
   /** Its line on the timeline. */
   entry: ActivityService.Entry
   /** A car that is not this business's is ignored. */
   vehicle_id?: string | null
-  /** What the follow-up says, in place of the usual words. */
-  next_step?: Wording
+  /** What the seller has to do, in place of answering. */
+  task?: Omit<TaskFields, 'at'>
   /** False when the caller sends a notice of its own. */
   notify?: boolean
 }
 
 export interface Contact extends Approach {
   name: string
-  /** As typed. */
+  /** As typed. It may be empty when there is an e-mail. */
   phone: string
-  source: LeadSource
+  email?: string | null
 }
 
-const knownCars = async ({ _id }: BusinessRow, id: string | null | undefined): Promise<string[]> =>
-  id && (await Vehicle.exists({ _id: id, business_id: _id, deleted: false })) ? [id] : []
+type AskedCar = Pick<VehicleRow, '_id' | 'in_stock'> | null
 
-const inAnHour = ({ time_zone }: BusinessRow): Date => quickFollowUpTime('in_an_hour', now(), time_zone)
+const askedCar = async ({ _id }: BusinessRow, { vehicle_id }: Approach): Promise<AskedCar> =>
+  vehicle_id ? Vehicle.findOne({ _id: vehicle_id, business_id: _id, deleted: false }, 'in_stock').lean() : null
 
-const report = async (lead: LeadRow, { entry, notify = true }: Approach, key: Key): Promise<LeadRow> => {
-  await ActivityService.write([[lead, entry]])
-  const [kind, screen] = key === 'leads.wrote' ? (['message', 'conversation'] as const) : (['lead', 'lead'] as const)
-  const notice = { kind, wording: { key, values: { name: lead.name } }, target: { screen, id: lead._id }, lead }
-  await NoticeService.send(lead.business_id, notify ? [lead.assigned_member_id] : [], notice)
+const opportunityOf = ({ source, entry }: Approach, car: AskedCar): OpportunityFields => ({
+  source,
+  story_id: entry.story_id ?? null,
+  vehicle_ids: car ? [car._id] : [],
+  asked_at: now(),
+})
+
+const addLead = async (
+  business: BusinessRow,
+  who: Reachable & { name: string },
+  approach: Approach,
+): Promise<LeadRow> => {
+  const opportunity = opportunityOf(approach, await askedCar(business, approach))
+  const assigned_member_id = await AssignmentService.nextSeller(business)
+  const [lead] = await insertLeads(business._id, [
+    { ...who, first_source: approach.source, assigned_member_id, opportunity },
+  ])
+  return found(lead)
+}
+
+/** A known customer is back. A buyer stays Won unless they ask about a car in stock or offer one; anyone else is in the funnel. */
+const welcomeBack = async (business: BusinessRow, lead: LeadRow, approach: Approach): Promise<void> => {
+  const car = await askedCar(business, approach)
+  const open = await openOpportunity(lead)
+  const offersCar = approach.source === 'appraisal'
+  if (open) {
+    await saveOpportunity(open, { vehicle_ids: carsWith(open, car ? [car._id] : []), asked_at: open.asked_at ?? now() })
+  } else if (lead.stage !== 'won' || car?.in_stock || offersCar) {
+    await startOpportunity(lead, opportunityOf(approach, car), { by: null, why: { key: 'leads.came_back' } })
+  }
+}
+
+/** Gives the seller an hour. A customer who writes again does not put off the answer that they are waiting for. */
+const giveTask = async ({ time_zone }: BusinessRow, lead: LeadRow, task: Omit<TaskFields, 'at'>): Promise<void> => {
+  const at = quickFollowUpTime('in_an_hour', now(), time_zone)
+  const earlier = await findOpenTask(lead, task)
+  await cancelTasks(lead, { cause: 'reply' })
+  if (!earlier || earlier.at > at) {
+    await setTask(lead, { ...task, at })
+  }
+}
+
+type NoticeKey = Extract<Key, 'leads.new_lead' | 'leads.contact_again' | 'leads.wrote'>
+
+/** Puts what the customer did on the timeline, gives the seller a task, and tells them. */
+const handToSeller = async (
+  business: BusinessRow,
+  before: LeadRow,
+  approach: Approach,
+  key: NoticeKey,
+): Promise<LeadRow> => {
+  const isMessage = key === 'leads.wrote'
+  const answer = {
+    cause: 'enquiry',
+    note: { key: isMessage ? 'leads.answer_message' : 'leads.answer_contact' },
+  } as const
+  await giveTask(business, before, approach.task ?? answer)
+  await ActivityService.write([[before, approach.entry]])
+  const lead = await refreshLead(before)
+  if (approach.notify !== false) {
+    await NoticeService.send(lead.business_id, [lead.assigned_member_id], {
+      kind: isMessage ? 'message' : 'lead',
+      wording: { key, values: { name: lead.name } },
+      target: { screen: isMessage ? 'conversation' : 'lead', id: lead._id },
+      lead,
+    })
+  }
   return lead
 }
 
-const open = async (
-  business: BusinessRow,
-  who: Pick<LeadRow, 'name' | 'phones' | 'source'>,
-  approach: Approach,
-): Promise<LeadRow> => {
-  const lead = await addLead({
-    ...who,
-    business_id: business._id,
-    assigned_member_id: await AssignmentService.nextSeller(business),
-    vehicle_ids: await knownCars(business, approach.vehicle_id),
-    asked_at: now(),
-    ...followUp(inAnHour(business), approach.next_step ?? { key: 'leads.answer_contact' }),
-  })
-  return report(lead, approach, 'leads.new_lead')
-}
-
-/** A known customer is back: a closed lead reopens with the new car first, and the follow-up comes forward. */
-const resume = async (
-  business: BusinessRow,
-  before: LeadRow,
-  vehicleId: string | null | undefined,
-  nextStep: Wording,
-): Promise<LeadRow> => {
-  const isOpen = isOpenStage(before.stage)
-  const cars = before.vehicle_ids.length < MOST_LEAD_VEHICLES ? await knownCars(business, vehicleId) : []
-  const due = inAnHour(business)
-  const comesForward = before.due_at > due
-  await ActivityService.write((comesForward ? displaced(before) : []).map((entry) => [before, entry]))
-  const change = {
-    vehicle_ids: [...new Set(isOpen ? [...before.vehicle_ids, ...cars] : [...cars, ...before.vehicle_ids])],
-    asked_at: before.asked_at ?? now(),
-    ...(comesForward ? followUp(due, nextStep) : withStep(before, nextStep)),
-  }
-  return stageWrites.moveTo(before, isOpen ? before.stage : 'new', {
-    by: null,
-    why: { key: 'leads.came_back' },
-    change,
-  })
-}
-
-/** The one way in for a customer who makes contact. A known phone joins its lead, which keeps its name and seller; an invalid one is a 422. */
+/** The one way in for a customer who makes contact. A known one keeps their name and seller; an invalid phone is a 422. */
 export const receiveContact = (business: BusinessRow, contact: Contact): Promise<LeadRow> =>
   transact(business._id, async () => {
-    const { name, source, entry } = contact
-    const phones = [LeadService.readPhone(business, contact.phone)]
-    const [known] = await LeadService.withPhones(business._id, phones)
+    const { name, phone, email = null } = contact
+    const phones = email && !phone ? [] : [LeadService.readPhone(business, phone)]
+    const known = await findMatch(business._id, { phones, email })
     if (!known) {
-      return open(business, { name, phones, source }, contact)
+      const lead = await addLead(business, { name, phones, email }, contact)
+      return handToSeller(business, lead, contact, 'leads.new_lead')
     }
-    const lead = await resume(business, known, contact.vehicle_id, contact.next_step ?? { key: 'leads.answer_contact' })
+    await Lead.updateOne({ _id: known._id }, filledIn(known, { phones, email }))
+    await welcomeBack(business, known, contact)
     const otherName: Wording | null =
       fold(name) === fold(known.name) ? null : { key: 'leads.gave_name', values: { name } }
-    return report(lead, { ...contact, entry: { ...entry, origin: entry.origin ?? otherName } }, 'leads.contact_again')
+    const entry = { ...contact.entry, origin: contact.entry.origin ?? otherName }
+    return handToSeller(business, known, { ...contact, entry }, 'leads.contact_again')
   })
 
 /** A customer wrote again in a conversation that has its lead. */
-export const receiveMessage = (
-  business: BusinessRow,
-  leadId: string,
-  approach: Pick<Approach, 'entry' | 'notify'>,
-): Promise<LeadRow> =>
+export const receiveMessage = (business: BusinessRow, leadId: string, approach: Approach): Promise<LeadRow> =>
   transact(business._id, async () => {
-    const lead = await resume(business, await LeadService.find(business._id, leadId), null, {
-      key: 'leads.answer_message',
-    })
-    return report(lead, approach, 'leads.wrote')
-  })
-
-/** A member answered the customer. A follow-up that only asked for that answer moves to the next morning. */
-export const recordReply = (business: BusinessRow, ref: LeadRef, entry: ActivityService.Entry): Promise<LeadRow> =>
-  transact(business._id, async () => {
-    const before = await LeadService.find(business._id, ref._id)
-    await ActivityService.write([[before, entry]])
-    return saveLead(before, {
-      ...firstReply(before, now()),
-      ...(stepIs(before, AWAITING_REPLY) &&
-        followUp(quickFollowUpTime('tomorrow_morning', now(), business.time_zone), { key: 'leads.after_reply' })),
-    })
+    const lead = await LeadService.find(business._id, leadId)
+    await welcomeBack(business, lead, approach)
+    return handToSeller(business, lead, approach, 'leads.wrote')
   })
 
 /** A lead for a partner's customer, whose phone stays with the partner. */
-export const openPartnerLead = (business: BusinessRow, name: string, approach: Approach): Promise<LeadRow> =>
-  transact(business._id, () => open(business, { name, phones: [], source: 'partner' }, approach))
+export const openPartnerLead = (
+  business: BusinessRow,
+  name: string,
+  request: Omit<Approach, 'source'>,
+): Promise<LeadRow> =>
+  transact(business._id, async () => {
+    const approach = { ...request, source: 'partner' } as const
+    const lead = await addLead(business, { name, phones: [], email: null }, approach)
+    return handToSeller(business, lead, approach, 'leads.new_lead')
+  })

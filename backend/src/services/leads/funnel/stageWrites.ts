@@ -1,62 +1,124 @@
-import { isOpenStage, progressOf, type Stage, STAGE_NAMES } from '@forecourt/rules'
+import { milestonesAfter, type OpenStage, type Phrase, progressOf, STAGE_NAMES } from '@forecourt/rules'
 import type { Wording } from '@/lang/i18n'
-import type { LeadRow } from '@/models/Lead'
-import type { ProposalRow } from '@/models/Proposal'
-import { now } from '@/utils/clock'
+import type { LeadRef, LeadRow, LeadStage } from '@/models/Lead'
+import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
+import { closeTasks, restoreTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
-import { firstReply, membersPlan, NO_FOLLOW_UP } from '@/services/leads/tasks/followUps'
-import { currentSale, type LeadChange } from '@/services/leads/customers/leadRows'
-import * as LeadService from '@/services/leads/customers/LeadService'
-import { type LeadRef, saveLead } from '@/services/leads/customers/leadWrites'
+import { now } from '@/utils/clock'
+import { buildOpportunity, type OpportunityFields, stageOf } from './opportunityRows'
+import {
+  currentOpportunity,
+  joinOpportunities,
+  makeCurrent,
+  openOpportunity,
+  saveOpportunity,
+} from './opportunityWrites'
 
-interface Move {
+/* The moves that a lead can make in the funnel. Each writes its entry on the timeline; the caller refreshes the lead. */
+
+export interface Move {
   by: ActivityService.Author
   /** For Lost, the reason. */
   why?: Wording | string
-  /** What else changes with it. */
-  change?: LeadChange
 }
 
-const movedWording = (from: Stage, to: Stage, why?: Wording | string): Wording => {
-  const what: Wording = { key: 'leads.moved', values: { from: STAGE_NAMES[from], to: STAGE_NAMES[to] } }
-  return why ? { key: 'leads.because', values: { what, why } } : what
-}
+const nameOf = (stage: LeadStage): Phrase | Wording =>
+  stage === 'none' ? { key: 'leads.past_customers' } : STAGE_NAMES[stage]
 
-/** Moves a lead and writes its Activity. A lead that closes loses its follow-up, whose text stays on the timeline. It sells no car: `SaleService.sell` does. */
-export const moveTo = async (ref: LeadRef, stage: Stage, { by, why, change }: Move): Promise<LeadRow> => {
-  const before = await LeadService.find(ref.business_id, ref._id)
-  if (before.stage === stage) {
-    return change ? saveLead(before, change) : before
+/** Puts a change of stage on the timeline. */
+export const recordMove = async (lead: LeadRef, from: LeadStage, to: LeadStage, { by, why }: Move): Promise<void> => {
+  if (from !== to) {
+    const what: Wording = { key: 'leads.moved', values: { from: nameOf(from), to: nameOf(to) } }
+    const body: Wording = why ? { key: 'leads.because', values: { what, why } } : what
+    await ActivityService.write([[lead, { kind: 'stage_change', body, author: by }]])
   }
-  const closes = !isOpenStage(stage)
-  const lost = stage === 'lost' ? { lost_reason: why ?? null, lost_at: now() } : { lost_reason: null, lost_at: null }
-  const lead = await saveLead(before, { stage, ...lost, ...(closes && NO_FOLLOW_UP), ...change })
-  const what = movedWording(before.stage, stage, why)
-  const sale = currentSale(before)
-  const body: Wording =
-    by && sale?.vehicle_id && lead.sales.some(({ vehicle_id }) => vehicle_id === sale.vehicle_id)
-      ? { key: 'leads.sale_stands', values: { what } }
-      : what
-  const entries = [...(closes ? membersPlan(before) : []), { kind: 'stage_change', body, author: by } as const]
-  await ActivityService.write(entries.map((entry) => [lead, entry]))
-  return lead
 }
 
-/** Makes a price the lead's latest proposal, adds its car to those wanted, and moves an earlier stage to Proposal. */
-export const recordProposal = async (
-  ref: LeadRef,
-  proposal: ProposalRow,
-  by: ActivityService.Author,
-): Promise<LeadRow> => {
-  const lead = await LeadService.find(ref.business_id, ref._id)
-  const stage = isOpenStage(lead.stage) && progressOf(lead.stage) < progressOf('proposal') ? 'proposal' : lead.stage
-  const vehicle_ids = [...new Set([...lead.vehicle_ids, proposal.vehicle_id])]
-  return moveTo(lead, stage, {
-    by,
-    change: {
-      proposal: { id: proposal._id, price_cents: proposal.price_cents },
-      vehicle_ids,
-      ...firstReply(lead, now()),
-    },
+/** Starts an opportunity for a lead that has none open. The earlier ones stay as they closed. */
+export const startOpportunity = async (
+  lead: LeadRow,
+  fields: OpportunityFields,
+  move: Move,
+): Promise<OpportunityRow> => {
+  const opportunity = buildOpportunity(lead, fields)
+  await Opportunity.insertMany([opportunity], { lean: true })
+  await makeCurrent(lead, opportunity)
+  await recordMove(lead, lead.stage, opportunity.stage, move)
+  return opportunity
+}
+
+const atStage = ({ milestones }: OpportunityRow, stage: OpenStage): Pick<OpportunityRow, 'stage' | 'milestones'> => ({
+  stage,
+  milestones: milestonesAfter(milestones, stage, now()),
+})
+
+/** Moves an open opportunity to another open stage. */
+export const moveOpen = async (lead: LeadRef, open: OpportunityRow, stage: OpenStage, move: Move): Promise<void> => {
+  if (stage !== open.stage) {
+    await saveOpportunity(open, atStage(open, stage))
+    await recordMove(lead, open.stage, stage, move)
+  }
+}
+
+/** Moves a lead on to a stage, unless it is closed or further already. */
+export const advanceTo = async (lead: LeadRef, stage: OpenStage, by: Move['by']): Promise<void> => {
+  const open = await openOpportunity(lead)
+  if (open && progressOf(open.stage) < progressOf(stage)) {
+    await moveOpen(lead, open, stage, { by })
+  }
+}
+
+/** Wins or loses an open opportunity, which ends its tasks. */
+export const close = async (
+  lead: LeadRow,
+  open: OpportunityRow,
+  outcome: 'won' | 'lost',
+  move: Move,
+): Promise<OpportunityRow> => {
+  const lost_reason = outcome === 'lost' ? (move.why ?? null) : null
+  const closed = await saveOpportunity(open, {
+    outcome,
+    closed_at: now(),
+    lost_reason,
+    member_id: lead.assigned_member_id,
   })
+  await ActivityService.keepPlans(lead, await closeTasks(lead, open._id))
+  await recordMove(lead, open.stage, outcome, move)
+  return closed
+}
+
+/** Takes back a win or a loss, with the tasks that it ended. It joins the opportunity that is open, if one is. */
+export const reopen = async (
+  lead: LeadRow,
+  closed: OpportunityRow,
+  stage: OpenStage,
+  move: Move,
+): Promise<OpportunityRow> => {
+  const alreadyOpen = await openOpportunity(lead)
+  const reopened = await saveOpportunity(closed, {
+    ...atStage(closed, stage),
+    outcome: null,
+    closed_at: null,
+    lost_reason: null,
+    member_id: lead.assigned_member_id,
+  })
+  await restoreTasks(lead, closed._id)
+  const opportunity = alreadyOpen ? await joinOpportunities(alreadyOpen, reopened) : reopened
+  await makeCurrent(lead, opportunity)
+  await recordMove(lead, stageOf(closed), opportunity.stage, move)
+  return opportunity
+}
+
+/** Makes a lead a past customer. An open opportunity is withdrawn, which is no loss. */
+export const leaveFunnel = async (lead: LeadRef, by: Move['by']): Promise<void> => {
+  const current = await currentOpportunity(lead)
+  if (!current) {
+    return
+  }
+  if (current.outcome === null) {
+    await saveOpportunity(current, { outcome: 'withdrawn', closed_at: now() })
+    await ActivityService.keepPlans(lead, await closeTasks(lead, current._id))
+  }
+  await makeCurrent(lead, null)
+  await recordMove(lead, stageOf(current), 'none', { by })
 }

@@ -1,52 +1,60 @@
 import type { BoardColumn, leadApi, LeadFilter, Lead as LeadView, Page, PageQuery, QueryOf } from '@forecourt/contract'
-import { STAGES } from '@forecourt/rules'
+import { isOpenStage, OPEN_STAGES, type Stage, STAGES } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import Lead, { type LeadRow } from '@/models/Lead'
 import type { Caller } from '@/services/core/scope'
-import { pageOf } from '@/utils/paging'
-import { filterOf, whoseLeads } from './leadQueries'
 import * as LeadService from '@/services/leads/customers/LeadService'
+import { pageOf, type RowPage } from '@/utils/paging'
+import { filterOf, type ListFilter, stagesOf } from './leadQueries'
 
 const CARDS_A_COLUMN = 10
-const NO_PAGE: Page<LeadView> = { items: [], next_cursor: null }
+const CLOSED_STAGES: Stage[] = ['won', 'lost']
 
-const pageFor = async (caller: Caller, filter: QueryFilter<LeadRow>, page: PageQuery): Promise<Page<LeadView>> => {
-  const { rows, next_cursor } = await pageOf(
-    Lead,
-    { filter, by: 'due_at', order: 'ascending', select: LeadService.SHOWN_FIELDS },
-    page,
-  )
-  return { items: await LeadService.presentAll(caller, rows), next_cursor }
+interface Total {
+  _id: Stage
+  count: number
+  value_cents: number
 }
 
-/** A page of leads by next follow-up, none last. */
+const rowsFor = (caller: Caller, filters: ListFilter, page: PageQuery): Promise<RowPage<LeadRow>> => {
+  const isClosedColumn = filters.stage && !isOpenStage(filters.stage)
+  const sorting = isClosedColumn
+    ? ({ by: 'closed_at', order: 'descending' } as const)
+    : ({ by: 'due_at', order: 'ascending' } as const)
+  const filter = filterOf(caller, filters, stagesOf(filters))
+  return pageOf(Lead, { filter, ...sorting, select: LeadService.SHOWN_FIELDS }, page)
+}
+
+/** A page of leads by next follow-up, none last; of won or lost ones, the latest first. */
 export const list = async (
   caller: Caller,
   { limit, cursor, ...filters }: QueryOf<typeof leadApi.list>,
 ): Promise<Page<LeadView>> => {
-  const whose = whoseLeads(caller, filters.assigned_member_id)
-  return whose ? pageFor(caller, filterOf(caller.business, whose, filters), { limit, cursor }) : NO_PAGE
+  const { rows, next_cursor } = await rowsFor(caller, filters, { limit, cursor })
+  return { items: await LeadService.presentAll(caller, rows), next_cursor }
 }
 
-const totalsOf = (filter: QueryFilter<LeadRow>): Promise<{ _id: string; count: number; value_cents: number }[]> =>
-  Lead.aggregate([
+const totalsOf = (filter: QueryFilter<LeadRow>): Promise<Total[]> =>
+  Lead.aggregate<Total>([
     { $match: filter },
     { $group: { _id: '$stage', count: { $sum: 1 }, value_cents: { $sum: '$value_cents' } } },
   ]).exec()
 
 /** Every column with its true count and value, and its first cards. */
 export const board = async (caller: Caller, filters: LeadFilter): Promise<{ columns: BoardColumn[] }> => {
-  const whose = whoseLeads(caller, filters.assigned_member_id)
-  const totals = whose ? await totalsOf(filterOf(caller.business, whose, filters)) : []
-  const columns = await Promise.all(
-    STAGES.map(async (stage) => {
-      const { _id, ...total } = totals.find((each) => each._id === stage) ?? { _id: stage, count: 0, value_cents: 0 }
-      return {
-        stage,
-        ...total,
-        ...(total.count > 0 ? await list(caller, { ...filters, stage, limit: CARDS_A_COLUMN }) : NO_PAGE),
-      }
-    }),
-  )
+  // Open and closed leads are counted apart, since each kind has its own index.
+  const [openTotals, closedTotals, pages] = await Promise.all([
+    totalsOf(filterOf(caller, filters, [...OPEN_STAGES])),
+    filters.due ? [] : totalsOf(filterOf(caller, filters, CLOSED_STAGES)),
+    Promise.all(STAGES.map((stage) => rowsFor(caller, { ...filters, stage }, { limit: CARDS_A_COLUMN }))),
+  ])
+  const totals = [...openTotals, ...closedTotals]
+  const rows = pages.flatMap((page) => page.rows)
+  const cards = await LeadService.presentAll(caller, rows)
+  const columns = STAGES.map((stage, place) => {
+    const { count = 0, value_cents = 0 } = totals.find(({ _id }) => _id === stage) ?? {}
+    const items = cards.filter((card) => card.stage === stage)
+    return { stage, count, value_cents, items, next_cursor: pages[place]?.next_cursor ?? null }
+  })
   return { columns }
 }

@@ -1,9 +1,10 @@
-import type { DueFilter, LeadFilter } from '@forecourt/contract'
-import { dayRange, isOpenStage, OPEN_STAGES, type Stage, STAGES, wallClockOf } from '@forecourt/rules'
+import type { DueFilter, leadApi, PageQuery, QueryOf } from '@forecourt/contract'
+import { after, dayRange, HOUR, OPEN_STAGES, STAGES, wallClockOf } from '@forecourt/rules'
 import type { QueryFilter } from 'mongoose'
 import type { BusinessRow } from '@/models/Business'
-import { type LeadRow, NEVER } from '@/models/Lead'
+import { type LeadRow, type LeadStage, NEVER } from '@/models/Lead'
 import { type Caller, inSight } from '@/services/core/scope'
+import * as LeadService from '@/services/leads/customers/LeadService'
 import { now } from '@/utils/clock'
 import { readSearch } from './leadSearch'
 
@@ -19,13 +20,16 @@ export interface DuePeriod {
   $lt?: Date
 }
 
-/** The caller's leads, or the seller's among them; null when the caller may see none of that seller's. */
-export const whoseLeads = (caller: Caller, sellerId: string | undefined): Whose | null => {
+export type ListFilter = Omit<QueryOf<typeof leadApi.list>, keyof PageQuery>
+
+/** Matches the caller's leads, or a seller's among them. */
+const whoseLeads = (caller: Caller, sellerId: string | undefined): QueryFilter<LeadRow> => {
   const sight = inSight(caller)
   if (!sellerId) {
     return sight
   }
-  return (sight.assigned_member_id ?? sellerId) === sellerId ? { ...sight, assigned_member_id: sellerId } : null
+  const maySeeThem = (sight.assigned_member_id ?? sellerId) === sellerId
+  return { ...sight, assigned_member_id: maySeeThem ? sellerId : { $in: [] } }
 }
 
 /** When the business's day ends. */
@@ -47,22 +51,39 @@ export const dueIn = (whose: Whose, due_at: DuePeriod): QueryFilter<LeadRow> => 
   due_at,
 })
 
-/** The database's filter for the filters that a member chose. */
-export const filterOf = (
-  business: BusinessRow,
-  whose: Whose,
-  filters: LeadFilter & { stage?: Stage },
-): QueryFilter<LeadRow> => {
-  const { q, source, due, vehicle_id, stage } = filters
-  const { keys, pattern } = q ? readSearch(q, business.country) : {}
-  const stages = (stage ? [stage] : [...STAGES]).filter((each) => !due || isOpenStage(each))
+/** The stages that a list takes in. Past customers are in it only when asked for, or found by a search or a task. */
+export const stagesOf = ({ q, stage, due, in_funnel, after_sale }: ListFilter): LeadStage[] => {
+  const inFunnel: LeadStage[] = in_funnel === false ? [] : [...STAGES]
+  const wantsPastCustomers = in_funnel === undefined ? Boolean(q || after_sale) : !in_funnel
+  const stages: LeadStage[] = wantsPastCustomers ? [...inFunnel, 'none'] : inFunnel
+  return stages
+    .filter((each) => !stage || each === stage)
+    .filter((each) => !due || LeadService.isOpen({ stage: each }))
+    .filter((each) => !after_sale || !LeadService.isOpen({ stage: each }))
+}
+
+/** Matches what closed in the last days, and whatever else is among some stages. */
+const closedWithin = (days: number, stages: LeadStage[]): QueryFilter<LeadRow> => {
+  const since = after(now(), -days * 24 * HOUR)
+  const closedStages = stages.filter((stage) => stage === 'won' || stage === 'lost')
+  if (closedStages.length === 0) {
+    return {}
+  }
+  return { closed_at: closedStages.length === stages.length ? { $gte: since } : { $not: { $lt: since } } }
+}
+
+/** The database's filter for what a member chose. It always names the stages, so that an index by stage gives the order. */
+export const filterOf = (caller: Caller, filters: ListFilter, stages: LeadStage[]): QueryFilter<LeadRow> => {
+  const { q, source, due, vehicle_id, after_sale, closed_days } = filters
+  const { keys, pattern } = q ? readSearch(q, caller.business.country) : {}
   return {
-    ...whose,
-    // Naming every stage lets an index by stage give its leads by next follow-up.
-    ...((keys ?? source ?? stage ?? due) && { stage: { $in: stages } }),
+    ...whoseLeads(caller, filters.assigned_member_id),
+    stage: { $in: stages },
     ...(source && { source }),
     ...(vehicle_id && { vehicle_ids: vehicle_id }),
-    ...(due && { due_at: DUE_PERIODS[due](business) }),
+    ...(due && { due_at: DUE_PERIODS[due](caller.business) }),
+    ...(after_sale && { due_at: { $lt: NEVER } }),
+    ...(closed_days && closedWithin(closed_days, stages)),
     ...(keys && { terms: { $in: keys } }),
     ...(pattern && { words: { $regex: pattern } }),
   }

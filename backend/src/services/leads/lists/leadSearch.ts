@@ -1,4 +1,4 @@
-import { callingCodeOf, normalizePhone, queryTerms, searchTerms, wordsOf } from '@forecourt/rules'
+import { callingCodeOf, normalizePhone, queryTerms, withoutInvisible, wordsOf } from '@forecourt/rules'
 import type { LeadRow } from '@/models/Lead'
 
 /*
@@ -10,6 +10,11 @@ import type { LeadRow } from '@/models/Lead'
 const RUN = 4
 const DIGITS = [...'0123456789']
 const SHORTEST_FULL_PHONE = 7
+const SHORTEST_NOTE_TERM = 3
+/** Every start of these is in two indexes, which each change of the lead's stage or next step rewrites. */
+const MOST_NOTE_WORDS = 2000
+const WITHOUT_SPACES =
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u
 
 const isNumber = (word: string): boolean => /^\d+$/.test(word)
 
@@ -22,13 +27,34 @@ const runsOf = (number: string): string[] =>
 const keysOfNumber = (number: string): string[] =>
   number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)]
 
-/** What a lead is found by: the start of any word of `texts`, and any part of a phone. */
-export const searchFields = (texts: string[], phones: string[]): Required<Pick<LeadRow, 'terms' | 'words'>> => {
-  const starts = searchTerms(...texts)
-  const words = starts.filter((start) => !starts.some((longer) => longer !== start && longer.startsWith(start)))
+/** The words of a text. In scripts that leave out spaces a word can start at any letter, so each of its ends is one too. */
+const searchWordsOf = (text: string): string[] => {
+  const words = [...wordsOf(text), ...wordsOf(text.replace(/[-.'’]/g, ''))]
+  const endsOf = (word: string): string[] => [...word].map((_, start, letters) => letters.slice(start).join(''))
+  const withEnds = words.flatMap((word) => (WITHOUT_SPACES.test(word) ? endsOf(word) : word))
+  return queryTerms(withEnds.join(' '))
+}
+
+const startsOf = (word: string): string[] => Array.from({ length: word.length }, (_, end) => word.slice(0, end + 1))
+
+/** One or two Latin letters would match nearly every note. */
+const isTelling = (term: string): boolean => term.length >= SHORTEST_NOTE_TERM || WITHOUT_SPACES.test(term)
+
+/** What a note adds to its lead's search. */
+export const noteWordsOf = (note: string): string[] => searchWordsOf(note).filter(isTelling)
+
+/** What a lead is found by: the start of any word of `texts` or of its notes, and any part of a phone. */
+export const searchFields = (
+  texts: string[],
+  phones: string[],
+  noteWords: string[] = [],
+): Required<Pick<LeadRow, 'terms' | 'words'>> => {
+  const ownWords = searchWordsOf(texts.join(' '))
+  const latestNoteWords = noteWords.slice(-MOST_NOTE_WORDS)
+  const starts = [...ownWords.flatMap(startsOf), ...latestNoteWords.flatMap(startsOf).filter(isTelling)]
   const numbers = [...starts.filter(isNumber), ...phones.map((phone) => phone.slice(1))]
   const terms = [...starts.filter((start) => !isNumber(start)), ...numbers.flatMap(runsOf)]
-  return { terms: [...new Set(terms)], words: ['', ...phones, ...words].join(' ') }
+  return { terms: [...new Set(terms)], words: ['', ...phones, ...ownWords, ...latestNoteWords].join(' ') }
 }
 
 /** A typed phone may be spelled otherwise than it is stored: with a dialling zero, without Brazil's ninth digit, or with Argentina's 15. */
@@ -54,7 +80,8 @@ export interface LeadSearch {
 }
 
 /** Reads a typed search. */
-export const readSearch = (search: string, country: string): LeadSearch => {
+export const readSearch = (typed: string, country: string): LeadSearch => {
+  const search = withoutInvisible(typed)
   const isPhone = /^[\d\s()+./-]+$/.test(search)
   const words = isPhone ? wordsOf(search.replace(/\D/g, '')) : queryTerms(search)
   if (words.length === 0) {

@@ -1,5 +1,5 @@
 import type { BusinessRow } from '@/models/Business'
-import type { LeadRow } from '@/models/Lead'
+import type { LeadRef, LeadRow } from '@/models/Lead'
 import Member, { type MemberRow } from '@/models/Member'
 import Rotation from '@/models/Rotation'
 import { emit } from '@/realtime/events'
@@ -9,7 +9,7 @@ import { maySee } from '@/services/core/scope'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { followSeller } from '@/services/leads/customers/childRows'
 import * as LeadService from '@/services/leads/customers/LeadService'
-import { type LeadRef, saveLead } from '@/services/leads/customers/leadWrites'
+import { saveLead } from '@/services/leads/customers/leadWrites'
 
 /** Counts one more lead given out in turn, and says how many went before it. */
 const advanceRotation = async (business_id: string): Promise<number> => {
@@ -44,7 +44,7 @@ export const tellSeller = (lead: LeadRow, by: ActivityService.Author): Promise<v
     lead,
   })
 
-/** Gives a lead, with all that hangs off it, to a member. `entry` replaces the usual line on the timeline, as a handoff does. */
+/** Gives a lead, with its child rows, to a member. `entry` replaces the usual line on the timeline, as a handoff does. */
 export const assign = async (
   ref: LeadRef,
   seller: MemberRow,
@@ -57,12 +57,12 @@ export const assign = async (
   }
   const lead = await saveLead(before, { assigned_member_id: seller._id })
   await followSeller(lead)
-  await ActivityService.write([
-    [
-      lead,
-      entry ?? { kind: 'assignment', body: { key: 'leads.assigned', values: { seller: seller.name } }, author: by },
-    ],
-  ])
+  const assigned: ActivityService.Entry = {
+    kind: 'assignment',
+    body: { key: 'leads.assigned', values: { seller: seller.name } },
+    author: by,
+  }
+  await ActivityService.write([[lead, entry ?? assigned]])
   await tellSeller(lead, by)
   const former = await Member.findById(before.assigned_member_id).lean()
   if (former && !maySee(former, lead)) {

@@ -1,18 +1,18 @@
-import { isOpenStage } from '@forecourt/rules'
 import Handover, { type HandoverRow } from '@/models/Handover'
 import Lead from '@/models/Lead'
 import Member, { type MemberRow } from '@/models/Member'
 import { emit } from '@/realtime/events'
+import * as LeadService from '@/services/leads/customers/LeadService'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
-import { modelsWith } from '@/services/leads/customers/childRows'
+import { giveChildRows } from '@/services/leads/customers/childRows'
 
-/** The database cannot hold tens of thousands of changed leads in one transaction. */
-export const BATCH = 1000
+/** Few enough leads for one transaction to hold up the business's other writes for well under a second. */
+export const BATCH = 200
 
-/** Moves the leads that are due soonest, and says whether those were the last. */
+/** Moves one batch of leads, and says whether those were the last. */
 const moveBatch = async (
   { former_id, former_name }: Pick<HandoverRow, 'former_id' | 'former_name'>,
   successor: MemberRow,
@@ -22,14 +22,12 @@ const moveBatch = async (
   const leads = await Lead.find({ business_id, assigned_member_id: former_id }, 'business_id stage').limit(BATCH).lean()
   const ids = leads.map(({ _id }) => _id)
   await Lead.updateMany({ _id: { $in: ids } }, heir)
-  for (const model of modelsWith('lead_id', 'assigned_member_id')) {
-    await model.updateMany({ business_id, lead_id: { $in: ids } }, heir)
-  }
+  await giveChildRows(business_id, ids, successor._id)
   const entry: ActivityService.Entry = {
     kind: 'assignment',
     body: { key: 'leads.inherited', values: { seller: successor.name, former: former_name } },
   }
-  await ActivityService.write(leads.filter(({ stage }) => isOpenStage(stage)).map((lead) => [lead, entry]))
+  await ActivityService.write(leads.filter(LeadService.isOpen).map((lead) => [lead, entry]))
   await emit(business_id, 'leads.changed', { id: business_id }, heir)
   return leads.length < BATCH
 }

@@ -3,6 +3,7 @@ import type { Key, Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Lead, { type LeadRow } from '@/models/Lead'
 import Member, { type MemberRow } from '@/models/Member'
+import Task, { type TaskRow } from '@/models/Task'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as MailService from '@/services/core/MailService'
 import * as NoticeService from '@/services/core/NoticeService'
@@ -14,22 +15,23 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 
 const MOST_LINES = 25
 
-const withNote = (what: Wording, { next_action_note: why }: LeadRow): Wording =>
+const withNote = (what: Wording, why: TaskRow['note']): Wording =>
   why ? { key: 'leads.because', values: { what, why } } : what
 
-/** A lead's job: the notice at its follow-up's time. It is read again, since the follow-up may have moved meanwhile. */
-export const remind = ({ _id, business_id }: LeadRow): Promise<void> =>
+/** A task's job: the notice at its time. It is read again, since it may have moved or ended meanwhile. */
+export const remind = ({ _id, business_id }: TaskRow): Promise<void> =>
   transact(business_id, async () => {
-    const lead = await Lead.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: null }).lean()
-    if (lead) {
-      const wording = withNote({ key: 'leads.reminder', values: { name: lead.name } }, lead)
-      await NoticeService.send(business_id, [lead.assigned_member_id], {
-        kind: 'follow_up',
-        wording,
-        target: { screen: 'lead', id: _id },
-        lead,
-      })
+    const task = await Task.findOneAndUpdate({ _id, run_at: { $lte: now() } }, { run_at: null }).lean()
+    if (!task) {
+      return
     }
+    const lead = await LeadService.find(business_id, task.lead_id)
+    await NoticeService.send(business_id, [lead.assigned_member_id], {
+      kind: 'follow_up',
+      wording: withNote({ key: 'leads.reminder', values: { name: lead.name } }, task.note),
+      target: { screen: 'lead', id: lead._id },
+      lead,
+    })
   })
 
 /** Sets the next morning e-mail of a team, or of one of its members. */
@@ -43,19 +45,14 @@ export const planMorningMail = async (business: BusinessRow, member?: MemberRow)
 const soonest = (whose: Whose, due_at: DuePeriod): Promise<LeadRow[]> =>
   Lead.find(dueIn(whose, due_at)).sort({ due_at: 1, _id: 1 }).limit(MOST_LINES).lean()
 
+const lineOf = (lead: LeadRow, style: DateStyle): Wording => {
+  const contact = LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) })
+  const values = { at: { instant: lead.due_at, style }, contact }
+  return withNote({ key: 'leads.morning_line', values }, lead.next_action_note)
+}
+
 const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): Wording[] => {
-  const lines = leads.map((lead) =>
-    withNote(
-      {
-        key: 'leads.morning_line',
-        values: {
-          at: { instant: lead.due_at, style },
-          contact: LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) }),
-        },
-      },
-      lead,
-    ),
-  )
+  const lines = leads.map((lead) => lineOf(lead, style))
   const more: Wording[] =
     count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } }] : []
   return count > 0 ? [{ key, values: { count } }, ...lines, ...more] : []

@@ -2,20 +2,23 @@ import type { Activity as ActivityView, ActivityKind, Page, PageQuery } from '@f
 import { word, type Wording } from '@/lang/i18n'
 import Activity, { type ActivityRow } from '@/models/Activity'
 import { newId } from '@/models/fields'
-import type { LeadRow } from '@/models/Lead'
+import type { LeadRef, LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
-import { type Caller, inBusiness, maySee, seesAll, visible } from '@/services/core/scope'
+import type { TaskRow } from '@/models/Task'
+import { type Caller, inBusiness, maySee, seesAll } from '@/services/core/scope'
+import { briefsOf } from '@/services/leads/customers/leadContacts'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { emitChanged } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
-import { briefsOf } from '@/services/leads/customers/leadContacts'
-import { emitChanged, type LeadRef } from '@/services/leads/customers/leadWrites'
 
 /** The member behind a change; null for the customer or Forecourt itself. */
 export type Author = Pick<MemberRow, '_id' | 'name'> | null
 
 /** A new entry of a timeline. */
 export interface Entry {
+  _id?: string
   kind: ActivityKind
   /** A text is what a person typed. */
   body: Wording | string
@@ -29,7 +32,7 @@ export interface Entry {
 
 /** A complete new row. */
 export const buildActivity = (lead: LeadRef, entry: Entry): ActivityRow => ({
-  _id: newId(),
+  _id: entry._id ?? newId(),
   business_id: lead.business_id,
   lead_id: lead._id,
   kind: entry.kind,
@@ -44,13 +47,20 @@ export const buildActivity = (lead: LeadRef, entry: Entry): ActivityRow => ({
 })
 
 /** Writes entries without telling the apps, for a change that does so itself. */
-export const write = async (entries: [LeadRef, Entry][]): Promise<void> => {
-  if (entries.length > 0) {
-    await Activity.insertMany(
-      entries.map(([lead, entry]) => buildActivity(lead, entry)),
-      { lean: true },
-    )
-  }
+export const write = async (entries: [LeadRef, Entry][]): Promise<ActivityRow[]> => {
+  const rows = entries.map(([lead, entry]) => buildActivity(lead, entry))
+  await Activity.insertMany(rows, { lean: true })
+  return rows
+}
+
+/** Keeps on the timeline what members had planned, when those tasks will not take place. */
+export const keepPlans = async (lead: LeadRef, tasks: TaskRow[]): Promise<void> => {
+  const entryOf = ({ at, note }: TaskRow): Entry => ({
+    kind: 'follow_up',
+    body: { key: 'leads.displaced', values: { at: { instant: at }, note: note ?? { key: 'leads.a_follow_up' } } },
+  })
+  const planned = tasks.filter(({ cause }) => cause === 'member')
+  await write(planned.map((task) => [lead, entryOf(task)]))
 }
 
 /** Adds an entry to a lead's timeline, and tells the apps. */
@@ -60,6 +70,9 @@ export const add = async (lead: LeadRef & Pick<LeadRow, 'assigned_member_id'>, e
   await emitChanged(lead)
   return row
 }
+
+const isUnsent = ({ origin }: ActivityRow): boolean =>
+  typeof origin === 'object' && (origin?.key === 'messages.undelivered' || origin?.key === 'messages.not_sent_yet')
 
 /** Entries as the caller reads them. */
 export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<ActivityView[]> => {
@@ -73,6 +86,7 @@ export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<A
     kind: row.kind,
     body: word(caller, row.body),
     origin: row.origin && word(caller, row.origin),
+    unsent: isUnsent(row),
     story_id: row.story_id,
     author_member_id: row.author_member_id,
     author_name: row.author_name,
@@ -84,15 +98,9 @@ export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<A
 
 /** A page of a lead's timeline. */
 export const list = async (caller: Caller, leadId: string, query: PageQuery): Promise<Page<ActivityView>> => {
-  const [[lead = null], { rows, next_cursor }] = await Promise.all([
-    briefsOf(caller.business._id, [leadId]),
-    pageOf(
-      Activity,
-      { filter: { ...inBusiness(caller), lead_id: leadId }, by: 'created_at', order: 'descending' },
-      query,
-    ),
-  ])
-  visible(caller, lead)
+  const lead = await LeadService.findVisible(caller, leadId)
+  const filter = { ...inBusiness(caller), lead_id: lead._id }
+  const { rows, next_cursor } = await pageOf(Activity, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
 }
 

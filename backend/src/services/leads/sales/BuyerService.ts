@@ -1,0 +1,148 @@
+import { arrivedAt, vehicleTitle } from '@forecourt/rules'
+import type { Wording } from '@/lang/i18n'
+import type { LeadRow } from '@/models/Lead'
+import Member from '@/models/Member'
+import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
+import Sale, { type SaleRow } from '@/models/Sale'
+import type { VehicleRow } from '@/models/Vehicle'
+import type { Caller } from '@/services/core/scope'
+import * as LeadService from '@/services/leads/customers/LeadService'
+import { refreshLead } from '@/services/leads/customers/leadWrites'
+import { currentOpportunity, openOpportunity, saveOpportunity } from '@/services/leads/funnel/opportunityWrites'
+import { close, reopen, startOpportunity } from '@/services/leads/funnel/stageWrites'
+import { setTask } from '@/services/leads/tasks/taskWrites'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { found } from '@/utils/AppError'
+import { now } from '@/utils/clock'
+
+type Author = ActivityService.Author
+
+/** A sold car's sale. */
+export const saleOf = async ({ _id, business_id }: VehicleRow): Promise<SaleRow> =>
+  found(await Sale.findOne({ business_id, vehicle_id: _id }).lean())
+
+/** The sales of some cars that were marked sold with no buyer. */
+export const salesWithoutBuyer = (business_id: string, vehicleIds: string[]): Promise<SaleRow[]> =>
+  Sale.find({ business_id, vehicle_id: { $in: vehicleIds }, opportunity_id: null }).lean()
+
+const purchaseWording = ({ vehicle_title, price_cents }: SaleRow, isSecond: boolean): Wording | undefined => {
+  const price = { cents: price_cents }
+  if (vehicle_title) {
+    return { key: isSecond ? 'leads.sale_added' : 'leads.bought', values: { car: vehicle_title, price } }
+  }
+  return price_cents > 0
+    ? { key: isSecond ? 'leads.other_sale_added' : 'leads.bought_other', values: { price } }
+    : undefined
+}
+
+/** The won opportunity that holds a lead's new sale: the open one, the one that it is won by already, or a new one. */
+const winBy = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<OpportunityRow> => {
+  const current = await currentOpportunity(lead)
+  if (current?.outcome === 'won') {
+    const body = purchaseWording(sale, true)
+    await ActivityService.write(body ? [[lead, { kind: 'stock', body, author: by }]] : [])
+    return current
+  }
+  const open = current?.outcome === null ? current : await startOpportunity(lead, { source: 'manual' }, { by })
+  return close(lead, open, 'won', { by, why: purchaseWording(sale, false) })
+}
+
+/** Makes a lead the buyer of a sale that has none, and credits it to the lead's seller and source of today. */
+export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<void> => {
+  const opportunity = await winBy(sale, lead, by)
+  if (sale.vehicle_id) {
+    await saveOpportunity(opportunity, { vehicle_ids: [...new Set([sale.vehicle_id, ...opportunity.vehicle_ids])] })
+  }
+  const seller = await Member.findById(lead.assigned_member_id).lean()
+  await Sale.updateOne(
+    { _id: sale._id },
+    {
+      lead_id: lead._id,
+      opportunity_id: opportunity._id,
+      member_id: lead.assigned_member_id,
+      member_name: seller?.name ?? null,
+      source: opportunity.source,
+      story_id: opportunity.story_id,
+    },
+  )
+  await refreshLead(lead)
+}
+
+/** Books the sale of a car that has just been marked sold. */
+export const recordCarSale = async (caller: Caller, car: VehicleRow, leadId: string | null): Promise<void> => {
+  const sale = await Sale.create({
+    business_id: car.business_id,
+    sold_at: car.sold_at ?? now(),
+    price_cents: car.sale_price_cents ?? car.price_cents,
+    cost_cents: car.cost_cents,
+    arrived_at: arrivedAt(car, caller.business.time_zone),
+    vehicle_id: car._id,
+    vehicle_title: vehicleTitle(car),
+  })
+  if (leadId) {
+    await nameBuyer(sale.toObject(), await LeadService.findVisible(caller, leadId), caller.member)
+  }
+}
+
+/** Books a win without a car from stock. With no price, no amount is booked. */
+export const recordSaleWithoutCar = async (caller: Caller, lead: LeadRow, price_cents = 0): Promise<void> => {
+  const sale = await Sale.create({ business_id: lead.business_id, sold_at: now(), price_cents })
+  await nameBuyer(sale.toObject(), lead, caller.member)
+}
+
+/** Credits a car's sale to a partner's deal. The partner's lead is won, and is the buyer unless another was named. */
+export const creditPartner = async (
+  car: VehicleRow,
+  partnership_id: string,
+  partnersLead: LeadRow | null,
+  by: Author,
+): Promise<void> => {
+  const sale = await saleOf(car)
+  const open = partnersLead && (await openOpportunity(partnersLead))
+  if (partnersLead && !sale.lead_id) {
+    await nameBuyer(sale, partnersLead, by)
+  } else if (partnersLead && open) {
+    await close(partnersLead, open, 'won', { by })
+    await refreshLead(partnersLead)
+  }
+  await Sale.updateOne({ _id: sale._id }, { source: 'partner', partnership_id })
+}
+
+/** Reopens a won opportunity that no longer holds a sale. Says whether it did. */
+export const reopenIfUnsold = async (
+  lead: LeadRow,
+  opportunityId: string | null,
+  by: Author,
+  why: Wording,
+): Promise<boolean> => {
+  const won = await Opportunity.findOne({ _id: opportunityId, outcome: 'won' }).lean()
+  const ofOpportunity = { business_id: lead.business_id, lead_id: lead._id, opportunity_id: opportunityId }
+  if (!won || (await Sale.exists(ofOpportunity))) {
+    return false
+  }
+  await reopen(lead, won, won.stage, { by, why })
+  return true
+}
+
+/** Takes a sale off the books. Its buyer goes back to where they were, with a task, unless they bought another. */
+export const undoSale = async (sale: SaleRow, by: Author): Promise<void> => {
+  const { business_id, lead_id, opportunity_id, vehicle_id, vehicle_title } = sale
+  await Sale.deleteOne({ _id: sale._id })
+  if (!lead_id) {
+    // The buyer was erased or never named, so nobody is left to reopen it for.
+    if (opportunity_id && !(await Sale.exists({ business_id, lead_id: null, opportunity_id }))) {
+      await Opportunity.deleteOne({ _id: opportunity_id })
+    }
+    return
+  }
+  const lead = await LeadService.find(business_id, lead_id)
+  const why: Wording = vehicle_title
+    ? { key: 'leads.sale_undone', values: { car: vehicle_title } }
+    : { key: 'leads.other_sale_undone' }
+  if (await reopenIfUnsold(lead, opportunity_id, by, why)) {
+    await setTask(lead, { cause: 'car', record_id: vehicle_id, at: now(), note: why })
+  } else {
+    await ActivityService.write([[lead, { kind: 'stock', body: why, author: by }]])
+  }
+  await refreshLead(lead)
+}
