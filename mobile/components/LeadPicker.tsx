@@ -1,9 +1,9 @@
 import { type Lead, leadApi } from '@forecourt/contract'
-import { formatPhone } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { useRead } from '@/hooks/useApi'
 import { useLeadPages } from '@/hooks/useLeadPages'
 import { t } from '@/lang/i18n'
+import { contactOf } from '@/utils/leadText'
 import { Card, ListRow, PagedList, SearchField, Sheet, Spinner } from './kit'
 import StagePill from './StagePill'
 
@@ -50,9 +50,9 @@ const Candidates = ({ onClose, onPick, exceptId, vehicleId, autoFocus }: Props):
         <Card flush>
           <ListRow
             title={lead.name}
-            subtitle={[formatPhone(lead.phone), lead.vehicles[0]?.title].filter(Boolean).join(' · ')}
+            subtitle={[contactOf(lead), lead.vehicles[0]?.title].filter(Boolean).join(' · ')}
             onPress={() => pick(lead)}
-            right={<StagePill stage={lead.stage} />}
+            right={<StagePill lead={lead} />}
           />
         </Card>
       )}

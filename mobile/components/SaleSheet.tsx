@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react'
-import { NO_PARTNER, type SaleStart, useSale } from '@/hooks/useSale'
+import { NO_PARTNER, type Sale, type SaleStart, useSale } from '@/hooks/useSale'
 import { t } from '@/lang/i18n'
 import { summaryOf } from '@/utils/vehicleText'
-import { Button, Card, ChoiceField, Field, MoneyField, PickerBox, Sheet, Text } from './kit'
+import { Button, Card, Chip, ChoiceField, Field, MoneyField, PickerBox, QueryView, Row, Sheet, Text } from './kit'
 import LeadPicker from './LeadPicker'
 import OptionalPick from './OptionalPick'
 import VehiclePicker from './VehiclePicker'
@@ -14,40 +14,66 @@ interface Props extends SaleStart {
   onSold?: () => void
 }
 
+const CarSold = ({ sale, onPick }: { sale: Sale; onPick?: () => void }): ReactElement => {
+  const { car, choices, faults } = sale
+  const others = choices.filter(({ vehicle }) => vehicle.id !== car?.id)
+
+  return (
+    <Field label={t('stock.carSold')} error={faults.car}>
+      {car ? (
+        <Card flush>
+          <VehicleRow vehicle={car} onPress={onPick} />
+        </Card>
+      ) : (
+        <PickerBox label={t('stock.carSold')} invalid={Boolean(faults.car)} onPress={() => onPick?.()} />
+      )}
+      {others.length > 0 && (
+        <Row wrap>
+          {others.map(({ vehicle }) => (
+            <Chip key={vehicle.id} icon="swap-horizontal" label={vehicle.title} onPress={() => sale.pickCar(vehicle)} />
+          ))}
+        </Row>
+      )}
+    </Field>
+  )
+}
+
 const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
-  const sale = useSale(start, () => {
-    onClose()
-    onSold?.()
-  })
-  const { car, buyer, faults, partners } = sale
+  const sale = useSale(start, { close: onClose, sold: onSold })
+  const { car, buyer, faults, partners, withoutCar, namesBuyer } = sale
   const { lead } = start
   const [picking, setPicking] = useState<'car' | 'buyer'>()
-  const pickCar = (): void => setPicking('car')
+  const title = lead ? t('stock.wonTitle', { name: lead.name }) : t('stock.markSold')
+
+  if (!sale.start.data) {
+    return (
+      <Sheet visible onClose={onClose} title={title}>
+        <QueryView query={sale.start} />
+      </Sheet>
+    )
+  }
+
   const footer = (
     <>
       <Button label={t('stock.confirmSale')} onPress={sale.confirm} />
       {lead && !start.vehicleId && (
-        <Button small variant="text" label={t('stock.wonWithoutCar')} onPress={sale.winWithoutCar} />
+        <Button
+          small
+          variant="text"
+          label={t(withoutCar ? 'leads.wonWithCar' : 'stock.wonWithoutCar')}
+          onPress={() => sale.setWithoutCar(!withoutCar)}
+        />
       )}
     </>
   )
 
   return (
-    <Sheet
-      visible
-      onClose={onClose}
-      title={lead ? t('stock.wonTitle', { name: lead.name }) : t('stock.markSold')}
-      footer={footer}
-    >
-      <Field label={t('stock.carSold')} error={faults.car}>
-        {car ? (
-          <Card flush>
-            <VehicleRow vehicle={car} onPress={lead && pickCar} />
-          </Card>
-        ) : (
-          <PickerBox label={t('stock.carSold')} invalid={Boolean(faults.car)} onPress={pickCar} />
-        )}
-      </Field>
+    <Sheet visible onClose={onClose} title={title} footer={footer}>
+      {withoutCar ? (
+        <Text>{t('leads.withoutCarHint')}</Text>
+      ) : (
+        <CarSold sale={sale} onPick={lead && (() => setPicking('car'))} />
+      )}
       {!lead && (
         <OptionalPick
           label={t('stock.buyer')}
@@ -56,15 +82,16 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
           onClear={() => sale.setBuyer(undefined)}
         />
       )}
-      {car && (
-        <MoneyField
-          key={car.id}
-          label={t('stock.salePrice')}
-          value={sale.cents}
-          onChange={sale.setCents}
-          error={faults.price}
-        />
-      )}
+      <MoneyField
+        key={car?.id}
+        label={t('stock.salePrice')}
+        optional={withoutCar}
+        hint={withoutCar ? t('leads.noPriceHint') : undefined}
+        disabled={namesBuyer}
+        value={sale.cents}
+        onChange={sale.setCents}
+        error={faults.price}
+      />
       {partners.length > 0 && (
         <ChoiceField
           label={t('stock.partnerQuestion')}
@@ -77,7 +104,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
           error={faults.partner}
         />
       )}
-      {car && <Text variant="caption">{t('stock.saleEffects')}</Text>}
+      {car && <Text variant="caption">{t(namesBuyer ? 'leads.namesBuyer' : 'stock.saleEffects')}</Text>}
       <VehiclePicker
         visible={picking === 'car'}
         onClose={() => setPicking(undefined)}

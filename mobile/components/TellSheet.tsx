@@ -5,13 +5,13 @@ import { useRead } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
 import { useMember } from '@/stores/session'
-import { composeSms } from '@/utils/links'
+import { composeEmail, composeSms } from '@/utils/links'
 import { shareText } from '@/utils/sharing'
 import { type Actions, MenuSheet } from './kit'
 
 interface Props {
   title: string
-  lead: Pick<Lead, 'id' | 'phone'>
+  lead: Pick<Lead, 'id' | 'phone'> & Partial<Pick<Lead, 'email'>>
   text: string
   /** Other forms that it can take, such as a PDF. */
   extras?: Actions
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The ways to get a ready text to a customer; none sends it before the member has read it. Mount it only while it is open. */
-const TellSheet = ({ lead: { id, phone }, text, extras = [], ...sheet }: Props): ReactElement => {
+const TellSheet = ({ lead: { id, phone, email }, text, extras = [], ...sheet }: Props): ReactElement => {
   const navigation = useNavigation()
   const key = draftKey(useMember().id, id)
   const hasChat = useRead(messageApi.conversations, { params: { id } }).data?.reachable
@@ -39,6 +39,7 @@ const TellSheet = ({ lead: { id, phone }, text, extras = [], ...sheet }: Props):
       label: t('conversations.sendSms'),
       onPress: () => composeSms(phone, text),
     },
+    !!email && { icon: 'email-outline', label: t('conversations.sendEmail'), onPress: () => composeEmail(email, text) },
     { icon: 'share-variant-outline', label: t('conversations.shareText'), onPress: () => shareText(text) },
     ...extras,
   ]

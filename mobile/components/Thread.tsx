@@ -12,7 +12,7 @@ import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { messageOutbox } from '@/services/messageOutbox'
-import { composeSms } from '@/utils/links'
+import { composeEmail, composeSms } from '@/utils/links'
 import Composer from './thread/Composer'
 import { detailOf, nameOf } from './thread/conversationText'
 import SentMessage from './thread/SentMessage'
@@ -109,11 +109,12 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
 }
 
 const LeadChat = ({ id }: { id: string }): ReactElement => {
-  const phone = useLead(id).data?.phone
+  const { phone, email } = useLead(id).data ?? {}
   const query = useRead(messageApi.conversations, { params: { id } })
   // An enquiry without a message, or a merge, brings a conversation and no new message.
   useLiveEvent('lead.changed', (lead) => lead.id === id && refresh(messageApi))
   const sms = !!phone && { label: t('conversations.sendSms'), onPress: () => composeSms(phone) }
+  const mail = !!email && { label: t('conversations.sendEmail'), onPress: () => composeEmail(email) }
   return (
     <QueryView query={query}>
       {({ items, reachable }) =>
@@ -124,7 +125,7 @@ const LeadChat = ({ id }: { id: string }): ReactElement => {
             icon="message-text-outline"
             title={t('conversations.none')}
             message={t('conversations.noneWhy')}
-            action={sms}
+            action={sms || mail}
           />
         )
       }

@@ -15,14 +15,16 @@ export const useFollowUpReminders = (): void => {
   const today = useRead(leadApi.list, { query: { ...mine, due: 'today' } }, { enabled: !IS_WEB }).data
   const upcoming = useRead(leadApi.list, { query: { ...mine, due: 'upcoming' } }, { enabled: !IS_WEB }).data
 
+  const afterSale = useRead(leadApi.list, { query: { ...mine, after_sale: 'true' } }, { enabled: !IS_WEB }).data
+
   useEffect(() => {
-    if (today && upcoming) {
+    if (today && upcoming && afterSale) {
       void replaceReminders(
         'followUps',
-        [...today.items, ...upcoming.items].flatMap(({ id, next_action_at: at }) =>
+        [...today.items, ...upcoming.items, ...afterSale.items].flatMap(({ id, next_action_at: at }) =>
           at ? [{ id, at, title: t('followUps.reminder'), target: { screen: 'lead' as const, id } }] : [],
         ),
       )
     }
-  }, [today, upcoming, language])
+  }, [today, upcoming, afterSale, language])
 }

@@ -30,7 +30,9 @@ export const useLead = (id: string): LeadQuery => {
   }, [gone, id])
 
   const lead = gone ? undefined : (data ?? LeadService.listed().find((listed) => listed.id === id))
-  return { data: lead && movingTo && isOpenStage(movingTo) ? { ...lead, stage: movingTo } : lead, error, refetch }
+  // Moves into and out of Won and Lost ask questions first, so they show only once they are made.
+  const isMoving = lead && movingTo && isOpenStage(movingTo) && isOpenStage(lead.stage)
+  return { data: isMoving ? { ...lead, stage: movingTo } : lead, error, refetch }
 }
 
 /** `useWrite` for a route that answers with the lead, which then shows without waiting for a read. */

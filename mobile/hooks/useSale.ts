@@ -5,103 +5,129 @@ import {
   type Partnership,
   partnershipApi,
   price,
+  proposalApi,
   publicationApi,
-  reportApi,
   storyApi,
   vehicleApi,
-  type VehicleSummary,
 } from '@forecourt/contract'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { t } from '@/lang/i18n'
+import type { ApiError } from '@/services/ApiError'
+import * as LeadService from '@/services/LeadService'
 import { currentLanguage } from '@/stores/session'
-import { summaryOf } from '@/utils/vehicleText'
+import { toast } from '@/utils/toast'
 import { useRead, useWrite } from './useApi'
+import { type SaleTerms, useSaleTerms } from './useSaleTerms'
 
 export interface SaleStart {
   vehicleId?: string
   /** The lead that is being won; without one, the sale starts from the car and the buyer is optional. */
   lead?: Lead
   priceCents?: number
+  /** For a lost lead: true takes the loss back, and false wins a new opportunity. */
+  reopen?: boolean
 }
 
 /** What a sale, or its undo, changes. */
-export const SALE_AREAS = [vehicleApi, leadApi, storyApi, publicationApi, partnershipApi, reportApi]
+export const SALE_AREAS = [
+  vehicleApi,
+  leadApi,
+  storyApi,
+  publicationApi,
+  partnershipApi,
+  proposalApi,
+
+  ...LeadService.LEAD_AREAS,
+]
 
 export const NO_PARTNER = 'none'
 
-export interface Sale {
-  car?: VehicleSummary
-  pickCar: (car: VehicleSummary) => void
+export interface Sale extends SaleTerms {
   buyer?: Lead
   setBuyer: (lead?: Lead) => void
-  cents: number | null
-  setCents: (cents: number | null) => void
   partners: Partnership[]
   partnerId?: string
   setPartnerId: (id: string) => void
   faults: { car?: string; price?: string; partner?: string }
   confirm: () => Promise<unknown>
-  winWithoutCar: () => Promise<unknown>
 }
 
 /** The answers that a sale asks for, and the write that makes it. */
-export const useSale = ({ vehicleId, lead, priceCents }: SaleStart, onDone: () => void): Sale => {
-  const given = useRead(vehicleApi.read, { params: { id: vehicleId ?? '' } }, { enabled: Boolean(vehicleId) }).data
-  const [picked, setPicked] = useState<Sale['car']>()
-  const car = picked ?? (vehicleId ? given && summaryOf(given) : lead?.vehicles.find(({ status }) => status !== 'sold'))
+export const useSale = (
+  { vehicleId, lead, priceCents, reopen }: SaleStart,
+  on: { close: () => void; sold?: () => void },
+): Sale => {
+  const navigation = useNavigation()
+  const terms = useSaleTerms({ vehicleId, leadId: lead?.id, priceCents })
+  const { car, cents, withoutCar, namesBuyer } = terms
+  const [seenStage] = useState(lead?.stage)
   const [buyer, setBuyer] = useState(lead)
-  const [typed, setCents] = useState<number | null | undefined>(priceCents)
-  const cents = typed === undefined ? (car?.price_cents ?? null) : typed
-  const [partnerId, setPartnerId] = useState<string>()
+  const [answeredPartner, setPartnerId] = useState<string>()
+  const [tried, setTried] = useState(false)
   const deals = useRead(
     partnershipApi.list,
     { query: { vehicle_id: car?.id, state: 'accepted', limit: 100 } },
     { enabled: Boolean(car), fleeting: true },
   )
-  const [tried, setTried] = useState(false)
+  const partners = car ? (deals.data?.items ?? []) : []
+  // An answer that was given for another car does not count.
+  const partnerId = [NO_PARTNER, ...partners.map(({ id }) => id)].find((id) => id === answeredPartner)
 
-  const options = { refreshes: SALE_AREAS, success: t('stock.saleRecorded'), onSuccess: onDone }
-  const sell = useWrite(vehicleApi.setStatus, options)
-  const win = useWrite(leadApi.setStage, options)
-  const winWith = (terms: object): Promise<unknown> =>
-    win.mutateAsync({ params: { id: buyer?.id ?? '' }, body: { stage: 'won', ...terms } })
+  const finish = (won?: Lead): void => {
+    const afterSale = won && {
+      label: t('followUps.afterSaleSteps'),
+      onPress: () => navigation.navigate('Lead', { id: won.id, offer: 'afterSale' }, { pop: true }),
+    }
+    toast(t('stock.saleRecorded'), afterSale)
+    on.close()
+    on.sold?.()
+  }
+  // Once a colleague has moved the lead or sold the car, these answers are about something that is gone.
+  const closeIfStale = ({ code }: ApiError): unknown => code === 'stale' && on.close()
+  const options = { once: true, refreshes: SALE_AREAS, onError: closeIfStale }
+  const sell = useWrite(vehicleApi.setStatus, { ...options, onSuccess: () => finish() })
+  const win = useWrite(leadApi.setStage, { ...options, onSuccess: finish })
 
-  const faultsWith = (partners: Partnership[]): Sale['faults'] => ({
-    car: car ? undefined : t('stock.chooseCar'),
-    price: car && price.safeParse(cents, inLanguage(currentLanguage())).error?.issues[0]?.message,
-    partner: partners.length > 0 && !partnerId ? t('stock.answerPartner') : undefined,
-  })
+  const faultsWith = (accepted: Partnership[]): Sale['faults'] => {
+    const needsNoPrice = namesBuyer || (!car && cents === null)
+    const priceFault = price.safeParse(cents, inLanguage(currentLanguage())).error?.issues[0]?.message
+    return {
+      car: car || withoutCar ? undefined : t('stock.chooseCar'),
+      price: needsNoPrice ? undefined : priceFault,
+      partner: accepted.length > 0 && !partnerId ? t('stock.answerPartner') : undefined,
+    }
+  }
 
   const confirm = async (): Promise<unknown> => {
     setTried(true)
     // Read again, since a partner may have been accepted while the sheet was open.
-    const partners = car ? ((await deals.refetch({ throwOnError: true })).data?.items ?? []) : []
-    if (!car || !cents || Object.values(faultsWith(partners)).some(Boolean)) {
+    const fresh = car && (await deals.refetch({ throwOnError: true }))
+    if (Object.values(faultsWith(fresh?.data?.items ?? [])).some(Boolean)) {
       return
     }
-    const terms = { sale_price_cents: cents, partnership_id: partnerId === NO_PARTNER ? null : partnerId }
-    return buyer
-      ? winWith({ vehicle_id: car.id, ...terms })
-      : sell.mutateAsync({ params: { id: car.id }, body: { status: 'sold', ...terms } })
+    const sale = {
+      sale_price_cents: namesBuyer ? undefined : (cents ?? undefined),
+      partnership_id: partnerId === NO_PARTNER ? null : partnerId,
+    }
+    if (buyer) {
+      const body = { stage: 'won', expected_stage: seenStage, reopen, vehicle_id: car?.id, ...sale } as const
+      return win.mutateAsync({ params: { id: buyer.id }, body })
+    }
+    return (
+      car &&
+      sell.mutateAsync({ params: { id: car.id }, body: { status: 'sold', expected_status: car.status, ...sale } })
+    )
   }
 
-  const partners = deals.data?.items ?? []
   return {
-    car,
-    pickCar: (other) => {
-      setPicked(other)
-      setCents(undefined)
-      setPartnerId(undefined)
-    },
+    ...terms,
     buyer,
     setBuyer,
-    cents,
-    setCents,
     partners,
     partnerId,
     setPartnerId,
     faults: tried ? faultsWith(partners) : {},
     confirm,
-    winWithoutCar: () => winWith({}),
   }
 }

@@ -110,9 +110,9 @@ export default {
     es: 'Marcar como ganado por %{amount}',
   },
   replacedNote: {
-    en: 'A newer proposal replaces this one.',
-    pt: 'Uma proposta mais nova substitui esta.',
-    es: 'Una propuesta más reciente sustituye a esta.',
+    en: 'Another proposal replaces this one, so it can no longer be shared or accepted.',
+    pt: 'Outra proposta substitui esta, que não pode mais ser compartilhada nem aceita.',
+    es: 'Otra propuesta sustituye a esta, que ya no se puede compartir ni aceptar.',
   },
   open: { en: 'Open', pt: 'Abrir', es: 'Abrir' },
   soldNote: {

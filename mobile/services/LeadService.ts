@@ -1,4 +1,13 @@
-import { activityApi, type BoardColumn, type Lead, leadApi, type Page, reportApi } from '@forecourt/contract'
+import {
+  activityApi,
+  type BoardColumn,
+  type Lead,
+  leadApi,
+  opportunityApi,
+  type Page,
+  reportApi,
+  taskApi,
+} from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
 import type { InfiniteData } from '@tanstack/react-query'
 import { endMove, type Move, showMove, useBoard } from '@/stores/board'
@@ -6,15 +15,19 @@ import { call } from './api'
 import { keyOf, queryClient, refresh, setCached } from './cache'
 
 /** What a change to a lead makes stale, besides leads. */
-export const LEAD_AREAS = [activityApi, reportApi]
+export const LEAD_AREAS = [activityApi, reportApi, taskApi, opportunityApi]
 
 /** Puts the server's answer to a write on the lead's screen, without waiting for a read. */
 export const remember = (lead: Lead): void => setCached(leadApi.read, { params: { id: lead.id } }, () => lead)
 
 type Listing = Page<Lead> | InfiniteData<Page<Lead>> | { columns: BoardColumn[] }
 
-const pagesOf = (listing: Listing): Page<Lead>[] =>
-  'columns' in listing ? listing.columns : 'pages' in listing ? listing.pages : [listing]
+const pagesOf = (listing: Listing): Page<Lead>[] => {
+  if ('columns' in listing) {
+    return listing.columns
+  }
+  return 'pages' in listing ? listing.pages : [listing]
+}
 
 /** Every lead in any cached list, each as it was last read. It is what can be opened and searched offline. */
 export const listed = (): Lead[] => {
@@ -33,12 +46,20 @@ export const showUntilRead = (taken: Move): void => {
   void refresh(leadApi, ...LEAD_AREAS).finally(() => endMove(accepted))
 }
 
-/** Moves a lead, which shows at once. If the server refuses, the lead is back where it was when this fails. */
-export const move = async (lead: Lead, to: Stage, reason?: string): Promise<void> => {
+/** What a move into or out of Lost must say. */
+interface MoveAnswers {
+  reason?: string
+  /** Out of Lost: true takes the loss back, and false starts a new opportunity. */
+  reopen?: boolean
+}
+
+/** Moves a lead, which shows at once. The server refuses if a colleague has moved it first, and the card then returns. */
+export const move = async (lead: Lead, to: Stage, answers: MoveAnswers = {}): Promise<void> => {
   const asked = { lead, to }
+  const body = { stage: to, expected_stage: lead.stage, ...answers }
   showMove(asked)
   try {
-    remember(await call(leadApi.setStage, { params: { id: lead.id }, body: { stage: to, reason } }))
+    remember(await call(leadApi.setStage, { params: { id: lead.id }, body }))
   } catch (error) {
     endMove(asked)
     void refresh(leadApi)
@@ -48,18 +69,4 @@ export const move = async (lead: Lead, to: Stage, reason?: string): Promise<void
   if (useBoard.getState().moves.includes(asked)) {
     showUntilRead(asked)
   }
-}
-
-/** Gives a known customer's lead the car and the e-mail that were typed for a new one; it overwrites nothing. */
-export const complete = async (
-  id: string,
-  { email, vehicleId }: { email: string | null; vehicleId?: string },
-): Promise<void> => {
-  const params = { id }
-  const lead = await call(leadApi.read, { params })
-  const body = {
-    ...(email && !lead.email && { email }),
-    ...(vehicleId && !lead.vehicle_ids.includes(vehicleId) && { vehicle_ids: [...lead.vehicle_ids, vehicleId] }),
-  }
-  remember(Object.keys(body).length > 0 ? await call(leadApi.change, { params, body }) : lead)
 }

@@ -34,5 +34,6 @@ export const messageOutbox = OutboxService.define<NewMessage>('message', {
     const body = { ...payload, client_id: id }
     return (await sendLive(body)) || call(messageApi.send, { body }, { key: id })
   },
+  leadOf: ({ thread_kind, thread_id }) => (thread_kind === 'lead' ? thread_id : undefined),
   refreshes: [messageApi],
 })

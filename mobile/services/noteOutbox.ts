@@ -15,6 +15,7 @@ export interface UnsentNote {
 export const noteOutbox = OutboxService.define<UnsentNote>('note', {
   describe: ({ body }) => t('leads.unsentNote', { body }),
   send: ({ leadId, ...body }, { id }) => call(activityApi.addNote, { params: { id: leadId }, body }, { key: id }),
+  leadOf: ({ leadId }) => leadId,
   refreshes: [activityApi],
 })
 

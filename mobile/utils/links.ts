@@ -25,5 +25,11 @@ export const openLink = (url: string): Promise<void> =>
 export const composeSms = (phone: string, text = ''): Promise<void> =>
   openLink(`sms:${phone}${text && `${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`}`)
 
+/** Opens the phone's own mail app with a text ready. */
+export const composeEmail = (email: string, text = ''): Promise<void> => {
+  const address = encodeURIComponent(email).replace('%40', '@')
+  return openLink(`mailto:${address}${text && `?body=${encodeURIComponent(text)}`}`)
+}
+
 /** Opens the dialler with an E.164 number. */
 export const dial = (phone: string): Promise<void> => openLink(`tel:${phone}`)

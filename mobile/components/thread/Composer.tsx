@@ -32,7 +32,8 @@ const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => 
   }
 
   const send = (): void => {
-    messageOutbox.add({ ...thread, body: text.trim(), conversation_id: target?.id })
+    const marks_contacted = thread.thread_kind === 'lead'
+    messageOutbox.add({ ...thread, body: text.trim(), conversation_id: target?.id, marks_contacted })
     keepDraft(key, { text: '' })
     onSent()
   }

@@ -2,38 +2,30 @@ import type { ReactElement } from 'react'
 import { type Actions, Screen } from '@/components/kit'
 import Thread from '@/components/Thread'
 import { useLead } from '@/hooks/useLead'
-import { useLiveEvent } from '@/hooks/useLiveEvent'
+import { useMergedLead } from '@/hooks/useMergedLead'
 import { useNoticesSeen } from '@/hooks/useNoticesSeen'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
-import { useMember } from '@/stores/session'
 import { useFollowUpActions } from '../leads/followUps/useFollowUpActions'
-import { markContacted } from '../leads/stages/markContacted'
+import { nextTaskOf } from '../leads/followUps/useTasks'
 
-/** A lead's messages. */
-const Conversation = ({
-  navigation,
-  route: {
-    params: { leadId },
-  },
-}: ScreenProps<'Conversation'>): ReactElement => {
+/** A lead's messages. When the lead is merged away, the screen follows it. */
+const Conversation = ({ navigation, route }: ScreenProps<'Conversation'>): ReactElement => {
+  const { leadId } = route.params
   const lead = useLead(leadId).data
   const followUps = useFollowUpActions()
   useNoticesSeen('conversation', leadId)
-  const me = useMember()
-  useLiveEvent(
-    'message.new',
-    ({ thread_id, sender_member_id, state }) =>
-      thread_id === lead?.id && sender_member_id === me.id && state !== 'failed' && markContacted(lead),
-  )
+  useMergedLead(leadId, lead?.id, (keptId) => navigation.setParams({ leadId: keptId }))
+
   const actions: Actions = [
-    !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => followUps.call(lead) },
+    !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => followUps.call(lead, nextTaskOf(lead)) },
     lead && {
       icon: 'account-outline',
       label: t('conversations.openLead'),
       onPress: () => navigation.popTo('Lead', { id: leadId }),
     },
   ]
+
   return (
     <Screen title={lead?.name ?? t('conversations.title')} width="form" scroll={false} actions={actions}>
       <Thread kind="lead" id={leadId} />

@@ -13,6 +13,7 @@ import { useChecklist } from '@/stores/checklist'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import ChannelBanner from '../channels/ChannelBanner'
 import NextStory from '@/screens/stories/rows/NextStory'
+import AfterSale from './AfterSale'
 import Checklist from './Checklist'
 import ComingVisits from './ComingVisits'
 import DueFollowUps from './DueFollowUps'
@@ -78,6 +79,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         <DueFollowUps {...due} overdueCount={counts?.overdue_follow_ups} onRetry={readAgain} />
         <Stack>
           <ComingVisits />
+          <AfterSale />
           <NextStory />
         </Stack>
       </Grid>

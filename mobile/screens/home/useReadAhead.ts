@@ -1,5 +1,5 @@
 import { activityApi, leadApi, vehicleApi } from '@forecourt/contract'
-import { MINUTE } from '@forecourt/rules'
+import { BOARD_CLOSED_DAYS, MINUTE } from '@forecourt/rules'
 import { useEffect } from 'react'
 import { readAhead, readFirstPage } from '@/hooks/useApi'
 import { useOnline } from '@/hooks/useOnline'
@@ -22,7 +22,7 @@ const useWhenIdle = (read: (subject: string) => unknown, subject: string): void 
 
 const readLists = (memberId: string): Promise<unknown> =>
   Promise.all([
-    readAhead(leadApi.board, { query: {} }, EVERY),
+    readAhead(leadApi.board, { query: { closed_days: BOARD_CLOSED_DAYS } }, EVERY),
     readAhead(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }, EVERY),
     readFirstPage(vehicleApi.list, { query: {} }, EVERY),
   ])

@@ -19,6 +19,7 @@ export const useSetUpSteps = (): SetUpStep[] | undefined => {
   const channels = useRead(channelApi.list).data?.items
   const stories = useRead(storyApi.list, JUST_ONE).data?.items
   const leads = useRead(leadApi.list, JUST_ONE).data?.items
+  const customers = useRead(leadApi.list, { query: { limit: 1, in_funnel: 'false' } }).data?.items
   const hours = useRead(appointmentApi.availability).data?.items
   const invites = useRead(teamApi.invites, JUST_ONE).data?.items
 
@@ -27,13 +28,14 @@ export const useSetUpSteps = (): SetUpStep[] | undefined => {
     channels &&
     stories &&
     leads &&
+    customers &&
     hours &&
     invites && [
       { name: 'car', screen: 'VehicleForm', done: cars.length > 0 },
       { name: 'storefront', screen: 'StorefrontSettings', done: Boolean(logo_key || about) },
       { name: 'channel', screen: 'Integrations', done: channels.some(({ mode }) => mode !== null) },
       { name: 'story', screen: 'StoryForm', done: stories.length > 0 },
-      { name: 'customers', screen: 'LeadForm', done: leads.length > 0 },
+      { name: 'customers', screen: 'LeadForm', done: leads.length + customers.length > 0 },
       { name: 'hours', screen: 'Availability', done: hours.length > 0 },
       { name: 'team', screen: 'Team', done: members.length > 1 || invites.length > 0 },
     ]

@@ -10,15 +10,18 @@ import FollowUpRow from './followUps/FollowUpRow'
 import { useFollowUpActions } from './followUps/useFollowUpActions'
 import { useVisibleSellers } from './useVisibleSellers'
 
-/** The open leads by when their next step is due. */
+const LISTS = [...DUE_FILTERS, 'after_sale'] as const
+
+/** The open leads by when their next step is due, and the closed ones that have a task. */
 const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElement => {
   const overdueCount = useRead(reportApi.home).data?.overdue_follow_ups
   // Chosen once: the list should not turn to another as its last row is ticked off.
   const [first] = useState<DueFilter>(overdueCount === 0 ? 'today' : 'overdue')
-  const due = DUE_FILTERS.find((known) => known === route.params?.due) ?? first
+  const due = LISTS.find((known) => known === route.params?.due) ?? first
   const me = useMember()
   const [onlyMine, setOnlyMine] = useState(false)
-  const leads = usePages(leadApi.list, { query: { due, assigned_member_id: onlyMine ? me.id : undefined } })
+  const which = due === 'after_sale' ? ({ after_sale: 'true' } as const) : { due }
+  const leads = usePages(leadApi.list, { query: { ...which, assigned_member_id: onlyMine ? me.id : undefined } })
   const actions = useFollowUpActions()
   const whose = [
     { value: false, label: t('followUps.everyone') },
@@ -27,7 +30,7 @@ const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElemen
 
   const tabs = (
     <Tabs
-      options={DUE_FILTERS.map((value) => ({ value, label: t(`followUps.${value}`) }))}
+      options={LISTS.map((value) => ({ value, label: t(`followUps.${value}`) }))}
       value={due}
       onChange={(value) => navigation.setParams({ due: value })}
     />
@@ -47,7 +50,10 @@ const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElemen
         empty={{
           icon: 'alarm-check',
           title: t(`followUps.empty_${due}`),
-          message: due === 'none' ? undefined : t('followUps.emptyHint'),
+          message:
+            due === 'none'
+              ? undefined
+              : t(due === 'after_sale' ? 'followUps.emptyAfterSaleHint' : 'followUps.emptyHint'),
         }}
         renderItem={(lead) => (
           <Card flush>

@@ -1,29 +1,42 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useRef } from 'react'
 import { EmptyState, QueryView, Screen } from '@/components/kit'
 import { useLead } from '@/hooks/useLead'
-import { useLiveEvent } from '@/hooks/useLiveEvent'
+import { useMergedLead } from '@/hooks/useMergedLead'
 import { useNoticesSeen } from '@/hooks/useNoticesSeen'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import LeadPage from './detail/LeadPage'
+import { TypedNote } from './detail/NoteBox'
+import AfterSaleSheet from './followUps/AfterSaleSheet'
+import { type FollowUpActions, useFollowUpActions } from './followUps/useFollowUpActions'
+import UnsentLeadPage from './unsent/UnsentLeadPage'
+import { useUnsentLead } from './unsent/useUnsentLead'
 
-/** One lead, or why it cannot be shown. When it is merged away, the screen follows it. */
-const Lead = ({
+/** A lead that the server has, or why it cannot be shown. When it is merged away, the screen follows it. */
+const SavedLead = ({
   navigation,
-  route: {
-    params: { id },
-  },
-}: ScreenProps<'Lead'>): ReactElement => {
+  route,
+  followUps,
+}: ScreenProps<'Lead'> & { followUps: FollowUpActions }): ReactElement => {
+  const { id, offer } = route.params
   const lead = useLead(id)
   useNoticesSeen('lead', id)
-  useLiveEvent(
-    'lead.removed',
-    (removed) => removed.id === id && removed.merged_into && navigation.setParams({ id: removed.merged_into }),
-  )
+  useMergedLead(id, lead.data?.id, (keptId) => navigation.setParams({ id: keptId }))
 
   if (lead.data) {
-    return <LeadPage lead={lead.data} />
+    return (
+      <>
+        <LeadPage
+          lead={lead.data}
+          followUps={followUps}
+          onAfterSale={() => navigation.setParams({ offer: 'afterSale' })}
+        />
+        {offer === 'afterSale' && (
+          <AfterSaleSheet lead={lead.data} onClose={() => navigation.setParams({ offer: undefined })} />
+        )}
+      </>
+    )
   }
   const { error } = lead
   return (
@@ -39,6 +52,25 @@ const Lead = ({
         <QueryView query={lead} />
       )}
     </Screen>
+  )
+}
+
+/** One lead, whether or not it has reached the server. */
+const Lead = (props: ScreenProps<'Lead'>): ReactElement => {
+  const unsent = useUnsentLead(props.route.params.id)
+  // The page is replaced when the lead reaches the server or is merged, so what is being typed is held above it.
+  const followUps = useFollowUpActions()
+  const typedNote = useRef('')
+
+  return (
+    <TypedNote value={typedNote}>
+      {unsent ? (
+        <UnsentLeadPage entry={unsent} followUps={followUps} />
+      ) : (
+        <SavedLead {...props} followUps={followUps} />
+      )}
+      {followUps.sheets}
+    </TypedNote>
   )
 }
 

@@ -1,5 +1,5 @@
 import { type Lead, LEAD_SOURCE_NAMES } from '@forecourt/contract'
-import { formatPhone, isOpenStage, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
+import { isBeingWorked, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, IconButton, Picture, Row, Stack, Text, Touchable } from '@/components/kit'
@@ -8,7 +8,9 @@ import { sizes, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
+import { contactOf } from '@/utils/leadText'
 import DuePill from './followUps/DuePill'
+import { useNextTask } from './followUps/useTasks'
 import { useColleagueName } from './useColleagueName'
 
 interface Props {
@@ -25,10 +27,12 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
   const format = useFormat()
   const language = useLanguage()
   const colleague = useColleagueName(lead)
-  const open = isOpenStage(lead.stage)
-  const car = lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id) ?? lead.vehicles[0]
+  const open = isBeingWorked(lead)
+  const task = useNextTask(lead)
+  // A sale without a car from stock must not look like the sale of a car that the lead once wanted.
+  const car = lead.stage === 'won' ? lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id) : lead.vehicles[0]
   const others = lead.vehicles.length - 1
-  const remark = open ? lead.next_action_note : lead.lost_reason
+  const remark = open ? task?.note : lead.lost_reason
 
   return (
     <Card flush testID="lead-card">
@@ -38,7 +42,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
             <Text variant="heading" numberOfLines={1}>
               {lead.name}
             </Text>
-            {showStage && <StagePill stage={lead.stage} />}
+            {showStage && <StagePill lead={lead} />}
           </Row>
           {car && (
             <Row>
@@ -60,9 +64,10 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
           )}
           {!car && (
             <Text variant="caption" numberOfLines={1}>
-              {[formatPhone(lead.phone), LEAD_SOURCE_NAMES[lead.source][language]].filter(Boolean).join(' · ')}
+              {[contactOf(lead), LEAD_SOURCE_NAMES[lead.source][language]].filter(Boolean).join(' · ')}
             </Text>
           )}
+          {!car && lead.value_cents > 0 && <Text variant="strong">{format.money(lead.value_cents)}</Text>}
           {Boolean(remark) && (
             <Text numberOfLines={2} style={styles.remark}>
               {remark}
@@ -70,14 +75,14 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
           )}
           {(open || colleague !== undefined) && (
             <Row>
-              {open && <DuePill lead={lead} />}
+              {open && <DuePill lead={lead} task={task} />}
               <Text variant="caption" numberOfLines={1} flex style={open && styles.seller}>
                 {colleague}
               </Text>
             </Row>
           )}
         </Touchable>
-        {onChoose && (
+        {onChoose && lead.in_funnel && (
           <View style={styles.move}>
             <IconButton
               variant="plain"

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { QueryView, Screen } from '@/components/kit'
 import { useLead } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import EditLead from './form/EditLead'
 import NewLead from './form/NewLead'
+import { useUnsentLead } from './unsent/useUnsentLead'
 
 const KnownLead = ({ id }: { id: string }): ReactElement => {
   const lead = useLead(id)
@@ -18,7 +19,14 @@ const KnownLead = ({ id }: { id: string }): ReactElement => {
 }
 
 /** Adds a lead, or edits the one with `id`. */
-const LeadForm = ({ route: { params } }: ScreenProps<'LeadForm'>): ReactElement =>
-  params?.id ? <KnownLead id={params.id} /> : <NewLead vehicleId={params?.vehicleId} />
+const LeadForm = ({ route: { params } }: ScreenProps<'LeadForm'>): ReactElement => {
+  // Held as it was on opening, since a successful save takes it out of the outbox while the form is still shown.
+  const [refused] = useState(useUnsentLead(params?.id))
+  return params?.id && !refused ? (
+    <KnownLead id={params.id} />
+  ) : (
+    <NewLead vehicleId={params?.vehicleId} refused={refused} />
+  )
+}
 
 export default LeadForm

@@ -1,5 +1,4 @@
 import { appointmentApi, appraisalApi, type Lead, leadApi, messageApi, proposalApi } from '@forecourt/contract'
-import { formatPhone } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Button, Card, ListRow, QueryView, Screen, Section } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
@@ -9,11 +8,12 @@ import { useLead } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import * as LeadService from '@/services/LeadService'
+import { contactOf } from '@/utils/leadText'
 import MergePreview from './MergePreview'
 
 const Person = ({ lead }: { lead: Lead }): ReactElement => (
   <Card flush>
-    <ListRow title={lead.name} subtitle={formatPhone(lead.phone)} right={<StagePill stage={lead.stage} />} />
+    <ListRow title={lead.name} subtitle={contactOf(lead)} right={<StagePill lead={lead} />} />
   </Card>
 )
 
@@ -32,6 +32,7 @@ const LeadMerge = ({
   const joins = swapped ? lead.data : other
 
   const merge = useWrite(leadApi.merge, {
+    once: true,
     success: t('leads.merged'),
     refreshes: [...LeadService.LEAD_AREAS, proposalApi, messageApi, appointmentApi, appraisalApi],
     onSuccess: (merged) => {

@@ -11,13 +11,14 @@ import { useIsOwner } from '@/stores/session'
 import Board from './board/Board'
 import FilterSheet from './FilterSheet'
 import LeadList from './LeadList'
+import PastMatches from './PastMatches'
 import Report from './report/Report'
 import { useStageMoves } from './stages/useStageMoves'
 import { type LeadView, useLeadFilters } from './useLeadFilters'
 
-const VIEWS: LeadView[] = ['board', 'list', 'report']
+const VIEWS: LeadView[] = ['board', 'list', 'customers', 'report']
 
-/** The funnel as a board, as a list and as a report, under one search and one set of filters. */
+/** The funnel as a board and as a list, the past customers, and the report, under one search and one set of filters. */
 const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
   const {
     navigation,
@@ -50,8 +51,8 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
         }
       : {
           icon: 'account-multiple-plus-outline',
-          title: t('leads.emptyTitle'),
-          message: t('leads.emptyMessage'),
+          title: t(view === 'customers' ? 'leads.noCustomers' : 'leads.emptyTitle'),
+          message: t(view === 'customers' ? 'leads.noCustomersHint' : 'leads.emptyMessage'),
           action: { label: t('leads.import'), onPress: () => navigation.navigate('LeadImport') },
         }
 
@@ -90,6 +91,9 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
       {(searching || chosen.length > 0) && (
         <Stack gap="sm" style={styles.narrowing}>
           {searching && <SearchField autoFocus label={t('leads.search')} initial={search} onSearch={setSearch} />}
+          {shown === 'board' && Boolean(search) && (
+            <PastMatches filter={filter} onSee={() => navigation.setParams({ view: 'customers' })} />
+          )}
           {chosen.length > 0 && (
             <Row wrap>
               {chosen.map(({ name, label }) => (
@@ -105,8 +109,18 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
           )}
         </Stack>
       )}
-      {shown === 'board' && <Board filter={filter} stages={stages} empty={empty} />}
+      {shown === 'board' && (
+        <Board
+          filter={filter}
+          stages={stages}
+          empty={empty}
+          onSeeAll={(stage) => navigation.setParams({ view: 'list', stage })}
+        />
+      )}
       {shown === 'list' && <LeadList filter={filter} onChoose={stages.choose} empty={empty} />}
+      {shown === 'customers' && (
+        <LeadList filter={{ ...filter, in_funnel: 'false' }} onChoose={stages.choose} empty={empty} />
+      )}
       {shown === 'report' && <Report filter={filters.values} />}
       <FilterSheet visible={filtering} filters={filters} onClose={() => setFiltering(false)} />
       {stages.sheets}

@@ -1,4 +1,5 @@
 import { type Lead, proposalApi } from '@forecourt/contract'
+import { isBeingWorked } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ListRow, Picture, Section } from '@/components/kit'
@@ -12,7 +13,7 @@ import ProposalPill from './ProposalPill'
 const SHOWN_AT_FIRST = 2
 
 /** A lead's proposals, newest first, for its screen. */
-const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
+const LeadProposals = ({ lead }: { lead: Lead }): ReactElement | null => {
   const navigation = useNavigation()
   const format = useFormat()
   const query = usePages(proposalApi.list, { params: { id: lead.id } })
@@ -20,6 +21,9 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement => {
   const shown = expanded ? query.items : query.items.slice(0, SHOWN_AT_FIRST)
   const add = (): void => navigation.navigate('Simulator', { leadId: lead.id })
 
+  if (shown.length === 0 && !isBeingWorked(lead)) {
+    return null
+  }
   return (
     <Section title={t('proposals.proposals')} action={shown.length > 0 && { label: t('proposals.add'), onPress: add }}>
       {query.error && !query.error.isOffline && (

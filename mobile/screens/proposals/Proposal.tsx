@@ -1,4 +1,4 @@
-import { activityApi, proposalApi, type ProposalState, vehicleApi } from '@forecourt/contract'
+import { leadApi, proposalApi, type ProposalState, vehicleApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Card, ListRow, Picture, QueryView, Row, Screen, Section, Text } from '@/components/kit'
 import SaleSheet from '@/components/SaleSheet'
@@ -9,6 +9,7 @@ import { useLead } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { setCached } from '@/services/cache'
+import { LEAD_AREAS } from '@/services/LeadService'
 import { useBusiness } from '@/stores/session'
 import { sharePdf } from '@/utils/print'
 import Disclaimer from './Disclaimer'
@@ -39,20 +40,20 @@ const Proposal = ({
 
   const forSale = proposal?.vehicle.status !== 'sold'
   const { mutate, isPending, variables } = useWrite(proposalApi.answer, {
-    refreshes: [activityApi],
+    refreshes: [leadApi, ...LEAD_AREAS],
     onSuccess: (answered) => {
       setCached(proposalApi.read, { params: { id } }, () => answered)
       setSheet(answered.state === 'accepted' && forSale ? 'sale' : undefined)
     },
   })
   const answer = (state: ProposalState): { onPress: () => void; loading: boolean } => ({
-    onPress: () => mutate({ params: { id }, body: { state } }),
+    onPress: () => mutate({ params: { id }, body: { state, expected_state: proposal?.state } }),
     loading: isPending && variables.body.state === state,
   })
 
   const shared = proposal && lead && { proposal, customer: lead.name, business, format }
   const title = lead ? t('proposals.proposalFor', { name: lead.name }) : t('proposals.proposal')
-  const footer = shared && (
+  const footer = shared && !proposal.replaced_by_id && (
     <>
       <Disclaimer />
       <Row>
@@ -106,42 +107,44 @@ const Proposal = ({
               <FigureLines figures={shown} />
             </Card>
             <Text variant="caption">{`${validityOf(shown, format)} · ${shown.author_name}, ${format.when(shown.created_at)}`}</Text>
-            <Section title={t('proposals.answer')}>
-              {shown.state === 'sent' && (
-                <Row>
+            {!shown.replaced_by_id && (
+              <Section title={t('proposals.answer')}>
+                {shown.state === 'sent' && (
+                  <Row>
+                    <Button
+                      flex
+                      small
+                      variant="secondary"
+                      icon="close"
+                      label={t('proposals.declined')}
+                      {...answer('declined')}
+                    />
+                    <Button
+                      flex
+                      small
+                      variant="secondary"
+                      icon="check"
+                      label={t('proposals.accepted')}
+                      {...answer('accepted')}
+                    />
+                  </Row>
+                )}
+                {shown.state === 'accepted' && forSale && (
                   <Button
-                    flex
-                    small
-                    variant="secondary"
-                    icon="close"
-                    label={t('proposals.declined')}
-                    {...answer('declined')}
+                    icon="trophy-outline"
+                    label={t('proposals.markWon', { amount: format.money(shown.price_cents) })}
+                    onPress={() => setSheet('sale')}
                   />
-                  <Button
-                    flex
-                    small
-                    variant="secondary"
-                    icon="check"
-                    label={t('proposals.accepted')}
-                    {...answer('accepted')}
-                  />
-                </Row>
-              )}
-              {shown.state === 'accepted' && forSale && (
-                <Button
-                  icon="trophy-outline"
-                  label={t('proposals.markWon', { amount: format.money(shown.price_cents) })}
-                  onPress={() => setSheet('sale')}
-                />
-              )}
-              {shown.state !== 'sent' && (
-                <Button small variant="secondary" icon="undo" label={t('proposals.reopen')} {...answer('sent')} />
-              )}
-            </Section>
+                )}
+                {shown.state !== 'sent' && (
+                  <Button small variant="secondary" icon="undo" label={t('proposals.reopen')} {...answer('sent')} />
+                )}
+              </Section>
+            )}
           </>
         )}
       </QueryView>
-      {shared && (
+      {shared && !proposal.replaced_by_id && (
         <>
           {sheet === 'share' && (
             <TellSheet

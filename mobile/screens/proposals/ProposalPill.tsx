@@ -13,11 +13,11 @@ const TONES = {
 } as const
 
 const standingOf = ({ state, replaced_by_id, valid_until }: Proposal, today: string): keyof typeof TONES => {
+  if (replaced_by_id && state !== 'declined') {
+    return 'replaced'
+  }
   if (state !== 'sent') {
     return state
-  }
-  if (replaced_by_id) {
-    return 'replaced'
   }
   return valid_until < today ? 'expired' : 'sent'
 }

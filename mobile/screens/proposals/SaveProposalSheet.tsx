@@ -1,20 +1,14 @@
-import {
-  activityApi,
-  type BodyInput,
-  type Figures,
-  leadApi,
-  type Proposal,
-  PROPOSAL_DAYS,
-  proposalApi,
-} from '@forecourt/contract'
+import { type BodyInput, type Figures, leadApi, type Proposal, PROPOSAL_DAYS, proposalApi } from '@forecourt/contract'
 import { addDays } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, DateField, Field, NeedsConnection, PickerBox, Sheet, Text, TextField } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { setCached } from '@/services/cache'
+import { LEAD_AREAS } from '@/services/LeadService'
 import CarChoice from './CarChoice'
 import Disclaimer from './Disclaimer'
 import { summaryOfOffer } from './offerText'
@@ -34,11 +28,13 @@ interface Props {
 const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSaved }: Props): ReactElement => {
   const { lead, car, typed } = state
   const format = useFormat()
+  const online = useOnline()
   const [validUntil, setValidUntil] = useState(() => addDays(format.today, PROPOSAL_DAYS))
   const [pickingLead, setPickingLead] = useState(false)
   const [tried, setTried] = useState(false)
   const create = useWrite(proposalApi.create, {
-    refreshes: [leadApi, activityApi],
+    once: true,
+    refreshes: [leadApi, ...LEAD_AREAS],
     success: t('proposals.saved'),
     onError: () => true,
     onSuccess: (proposal) => {
@@ -47,7 +43,8 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
     },
   })
   const dateFault = create.error?.fields?.valid_until
-  const refusal = create.error?.isOffline || dateFault ? undefined : create.error?.message
+  // While offline, NeedsConnection already says why.
+  const refusal = !online || dateFault ? undefined : create.error?.message
 
   const save = (): void => {
     setTried(true)

@@ -17,11 +17,11 @@ const InterestedLeads = ({ vehicleId }: { vehicleId: string }): ReactElement => 
     >
       {leads.items.length > 0 ? (
         <Card flush>
-          {leads.items.map(({ id, name, stage }) => (
+          {leads.items.map(({ id, name, stage, in_funnel }) => (
             <ListRow
               key={id}
               title={name}
-              right={<StagePill stage={stage} />}
+              right={<StagePill lead={{ stage, in_funnel }} />}
               onPress={() => navigation.navigate('Lead', { id })}
             />
           ))}

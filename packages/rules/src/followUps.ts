@@ -14,6 +14,9 @@ export const QUICK_FOLLOW_UP_NAMES: Record<QuickFollowUp, Phrase> = {
 const START_OF_WORK = '09:00'
 const MORNING_MAIL_TIME = '07:00'
 
+/** When a task that was given only a day is due. */
+export const startOfWork = (date: string, zone: string): Date => instantAt({ date, time: START_OF_WORK }, zone)
+
 /** The instant of a quick choice in the business's zone. Next week is the coming Monday. */
 export const quickFollowUpTime = (choice: QuickFollowUp, now: Date, zone: string): Date => {
   if (choice === 'in_an_hour') {
@@ -21,7 +24,7 @@ export const quickFollowUpTime = (choice: QuickFollowUp, now: Date, zone: string
   }
   const { date } = wallClockOf(now, zone)
   const days = choice === 'tomorrow_morning' ? 1 : (8 - weekdayOf(date)) % 7 || 7
-  return instantAt({ date: addDays(date, days), time: START_OF_WORK }, zone)
+  return startOfWork(addDays(date, days), zone)
 }
 
 /** When the day's list is next mailed. */

@@ -4,6 +4,7 @@ import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max'
+import type { Phrase } from './language'
 
 /** Other spellings of a number, each with the one that it is stored in, where that is valid. */
 const SPELLINGS: [RegExp, string][] = [
@@ -15,6 +16,12 @@ const SPELLINGS: [RegExp, string][] = [
 
 /** The countries whose phone numbers can be read. */
 export const COUNTRIES: string[] = getCountries()
+
+export const BAD_PHONE: Phrase = {
+  en: 'This is not a valid phone number. Include the area code.',
+  pt: 'Este telefone não é válido. Inclua o DDD.',
+  es: 'Este teléfono no es válido. Incluye el prefijo.',
+}
 
 const isValid = (number: string): boolean => parsePhoneNumberFromString(number)?.isValid() ?? false
 

@@ -1,5 +1,5 @@
 import { type BoardColumn, type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
-import type { Stage } from '@forecourt/rules'
+import { BOARD_CLOSED_DAYS, type Stage } from '@forecourt/rules'
 import { type ComponentProps, type ReactElement, useCallback, useDeferredValue, useState } from 'react'
 import { type LayoutChangeEvent, StyleSheet } from 'react-native'
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated'
@@ -7,6 +7,8 @@ import { EmptyState, QueryView } from '@/components/kit'
 import { IS_WEB } from '@/config/env.config'
 import { useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
+import { useOutbox } from '@/hooks/useOutbox'
+import { leadOutbox } from '@/services/leadOutbox'
 import { useBoard } from '@/stores/board'
 import type { StageMoves } from '../stages/useStageMoves'
 import Column from './Column'
@@ -19,6 +21,8 @@ import { totalsWithMoves } from './withMoves'
 interface Props {
   filter: LeadFilter
   stages: StageMoves
+  /** Opens the list of all the leads in Won or Lost. */
+  onSeeAll: (stage: Stage) => void
   empty: ComponentProps<typeof EmptyState>
 }
 
@@ -26,6 +30,7 @@ const Columns = ({
   columns,
   filter,
   stages: { move, choose },
+  onSeeAll,
 }: Omit<Props, 'empty'> & { columns: BoardColumn[] }): ReactElement => {
   const desk = useIsDesk()
   const [size, setSize] = useState<BoardSize>({ width: 0, height: 0, columnWidth: 0 })
@@ -70,7 +75,15 @@ const Columns = ({
           contentContainerStyle={styles.columns}
         >
           {shown.map((column) => (
-            <Column key={column.stage} column={column} filter={filter} drag={drag} onDrop={onDrop} onChoose={choose} />
+            <Column
+              key={column.stage}
+              column={column}
+              filter={filter}
+              drag={drag}
+              onDrop={onDrop}
+              onChoose={choose}
+              onSeeAll={onSeeAll}
+            />
           ))}
         </Animated.ScrollView>
         <DragLayer drag={drag} />
@@ -80,14 +93,17 @@ const Columns = ({
 }
 
 /** The funnel, a column for each stage. */
-const Board = ({ empty, ...props }: Props): ReactElement => {
-  const board = useRead(leadApi.board, { query: props.filter }, { keepPrevious: true })
+const Board = ({ empty, filter: chosen, ...props }: Props): ReactElement => {
+  // A search must find a customer however long ago they bought.
+  const filter = { ...chosen, closed_days: chosen.q ? undefined : BOARD_CLOSED_DAYS }
+  const board = useRead(leadApi.board, { query: filter }, { keepPrevious: true })
+  const hasUnsent = useOutbox(leadOutbox).length > 0
   const moves = useBoard((state) => state.moves)
   return (
     <QueryView query={board}>
       {({ columns }) =>
-        columns.some(({ count }) => count > 0) ? (
-          <Columns columns={totalsWithMoves(columns, board.dataUpdatedAt, moves)} {...props} />
+        hasUnsent || columns.some(({ count }) => count > 0) ? (
+          <Columns columns={totalsWithMoves(columns, board.dataUpdatedAt, moves)} filter={filter} {...props} />
         ) : (
           <EmptyState {...empty} />
         )

@@ -1,5 +1,5 @@
 import { type Lead, leadApi } from '@forecourt/contract'
-import { isOpenStage } from '@forecourt/rules'
+import { isBeingWorked } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { Card, IconButton, ListRow, Section } from '@/components/kit'
@@ -13,32 +13,33 @@ import { toast } from '@/utils/toast'
 const SIMILAR_SHOWN = 3
 
 /** The cars that a lead wants and, once all of them have sold, those in stock that are like it. */
-const Cars = ({ lead }: { lead: Lead }): ReactElement => {
+const Cars = ({ lead }: { lead: Lead }): ReactElement | null => {
   const navigation = useNavigation()
   const [picking, setPicking] = useState(false)
   const write = useLeadWrite(leadApi.change)
   const params = { id: lead.id }
-  const missedOut =
-    isOpenStage(lead.stage) && lead.vehicles.length > 0 && lead.vehicles.every(({ status }) => status === 'sold')
+  const worked = isBeingWorked(lead)
+  const missedOut = worked && lead.vehicles.length > 0 && lead.vehicles.every(({ status }) => status === 'sold')
   const similar =
     useRead(leadApi.similarVehicles, { params }, { enabled: missedOut }).data?.items.filter(
       ({ id }) => !lead.vehicle_ids.includes(id),
     ) ?? []
 
-  const want = (vehicle_ids: string[], onSuccess?: () => void): void =>
-    write.mutate({ params, body: { vehicle_ids } }, { onSuccess })
-  const add = (id: string): void => want([...new Set([...lead.vehicle_ids, id])])
-  const remove = (id: string, car: string): void =>
-    want(
-      lead.vehicle_ids.filter((kept) => kept !== id),
-      () => toast(t('leads.carRemoved', { car }), { label: t('common.undo'), onPress: () => want(lead.vehicle_ids) }),
-    )
+  const add = (id: string): void => write.mutate({ params, body: { add_vehicle_ids: [id] } })
+  const remove = (id: string, car: string): void => {
+    const offerUndo = (): void =>
+      toast(t('leads.carRemoved', { car }), { label: t('common.undo'), onPress: () => add(id) })
+    write.mutate({ params, body: { remove_vehicle_ids: [id] } }, { onSuccess: offerUndo })
+  }
 
+  if (!worked && lead.vehicles.length === 0) {
+    return null
+  }
   return (
     <>
       <Section
         title={t('leads.cars')}
-        action={lead.vehicles.length > 0 && { label: t('common.add'), onPress: () => setPicking(true) }}
+        action={worked && lead.vehicles.length > 0 && { label: t('common.add'), onPress: () => setPicking(true) }}
         testID="cars"
       >
         <Card flush>
@@ -48,7 +49,7 @@ const Cars = ({ lead }: { lead: Lead }): ReactElement => {
               vehicle={car}
               onPress={() => navigation.navigate('Vehicle', { id: car.id })}
               right={
-                car.id !== lead.sold_vehicle_id && (
+                worked && (
                   <IconButton
                     variant="plain"
                     icon="close"

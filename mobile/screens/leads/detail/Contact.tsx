@@ -1,5 +1,5 @@
 import { type Lead, LEAD_SOURCE_NAMES } from '@forecourt/contract'
-import { formatPhone, isOpenStage, type Stage, STAGE_NAMES } from '@forecourt/rules'
+import { formatPhone, isBeingWorked, type Stage, STAGE_NAMES } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -9,7 +9,7 @@ import { useIsDesk } from '@/hooks/useIsDesk'
 import { useMembers } from '@/hooks/useMembers'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
-import { openLink } from '@/utils/links'
+import { composeEmail } from '@/utils/links'
 import StageBar from './StageBar'
 
 /** About how many letters of a name a phone's header shows. */
@@ -28,18 +28,13 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   const language = useLanguage()
   const seller = useMembers().find(({ id }) => id === lead.assigned_member_id)?.name ?? t('leads.noSeller')
   const desk = useIsDesk()
-  const open = isOpenStage(lead.stage)
+  const open = isBeingWorked(lead)
   const { email, phone } = lead
+  const noPhone = t(lead.source === 'partner' ? 'leads.partnersPhone' : 'leads.noPhone')
   const reach = (
     <>
       {phone !== '' && <IconButton icon="phone" label={t('common.call')} onPress={() => onCall(phone)} />}
-      {email !== null && (
-        <IconButton
-          icon="email"
-          label={t('leads.email')}
-          onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
-        />
-      )}
+      {email !== null && <IconButton icon="email" label={t('leads.email')} onPress={() => composeEmail(email)} />}
       <IconButton
         icon="message-text"
         label={t('leads.messages')}
@@ -51,7 +46,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   return (
     <Card flush testID="contact">
       {!desk && lead.name.length > FITS_THE_HEADER && <ListRow title={lead.name} />}
-      <ListRow title={phone ? formatPhone(phone) : t('leads.noPhone')} right={reach}>
+      <ListRow title={phone ? formatPhone(phone) : noPhone} right={reach}>
         {email !== null && (
           <Text variant="caption" numberOfLines={1} selectable>
             {email}

@@ -1,33 +1,32 @@
-import type { Lead } from '@forecourt/contract'
+import { type Lead, leadApi, opportunityApi } from '@forecourt/contract'
 import { STAGE_NAMES } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { Banner } from '@/components/kit'
+import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
-import { useUndoSale } from '@/hooks/useUndoSale'
 import { t } from '@/lang/i18n'
-import { useIsOwner, useLanguage } from '@/stores/session'
+import { LEAD_AREAS } from '@/services/LeadService'
+import { currentLanguage } from '@/stores/session'
+import type { Format } from '@/utils/format'
 
-/** How a won or lost lead ended, and the way back. */
-const Ending = ({ lead, onReopen }: { lead: Lead; onReopen: () => void }): ReactElement => {
-  const format = useFormat()
-  const name = STAGE_NAMES[lead.stage][useLanguage()]
-  const undoSale = useUndoSale()
-  const isOwner = useIsOwner()
-  const reopen = { label: t('leads.reopen'), onPress: onReopen }
-  const car = lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id)
-
-  if (lead.stage === 'lost') {
-    return <Banner tone="neutral" icon="close-circle-outline" title={name} message={lead.lost_reason} action={reopen} />
+const wordsFor = (lead: Lead, format: Format): ComponentProps<typeof Banner> => {
+  const stage = STAGE_NAMES[lead.stage][currentLanguage()]
+  if (!lead.in_funnel) {
+    return { tone: 'neutral', icon: 'account-outline', title: t('leads.pastCustomer') }
   }
-  return (
-    <Banner
-      tone="success"
-      icon="trophy-outline"
-      title={car ? t('leads.wonFor', { price: format.money(lead.value_cents) }) : name}
-      message={car?.title}
-      action={car && isOwner ? { label: t('stock.undoSale'), onPress: () => undoSale(car.id) } : reopen}
-    />
-  )
+  if (lead.stage === 'lost') {
+    return { tone: 'neutral', icon: 'close-circle-outline', title: stage, message: lead.lost_reason }
+  }
+  const title = lead.value_cents > 0 ? t('leads.wonFor', { price: format.money(lead.value_cents) }) : stage
+  return { tone: 'success', icon: 'trophy-outline', title }
+}
+
+/** Where a lead with no open opportunity stands, and the way to start one. */
+const Ending = ({ lead }: { lead: Lead }): ReactElement => {
+  const start = useWrite(opportunityApi.create, { once: true, refreshes: [leadApi, ...LEAD_AREAS] })
+  const onPress = (): unknown => start.isPending || start.mutate({ params: { id: lead.id }, body: {} })
+
+  return <Banner {...wordsFor(lead, useFormat())} action={{ label: t('leads.newOpportunity'), onPress }} />
 }
 
 export default Ending

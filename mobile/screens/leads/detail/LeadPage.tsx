@@ -1,66 +1,61 @@
-import { appointmentApi, appraisalApi, type Lead, leadApi, reportApi } from '@forecourt/contract'
-import { isOpenStage } from '@forecourt/rules'
+import type { Lead } from '@forecourt/contract'
+import { DAY, isBeingWorked } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { type Actions, Row, Screen, Stack } from '@/components/kit'
-import { useWrite } from '@/hooks/useApi'
+import { type Actions, Card, ListRow, Row, Screen, Stack } from '@/components/kit'
+import SaleSheet from '@/components/SaleSheet'
 import { useIsDesk } from '@/hooks/useIsDesk'
+import { useServerNow } from '@/hooks/useServerNow'
 import { t } from '@/lang/i18n'
-import { useIsOwner } from '@/stores/session'
-import { confirm } from '@/utils/confirm'
 import LeadAppointments from '../../agenda/LeadAppointments'
 import LeadAppraisals from '../../appraisals/LeadAppraisals'
 import LeadProposals from '../../proposals/LeadProposals'
-import { useFollowUpActions } from '../followUps/useFollowUpActions'
+import type { FollowUpActions } from '../followUps/useFollowUpActions'
+import { useTasks } from '../followUps/useTasks'
 import { useStageMoves } from '../stages/useStageMoves'
 import AssignSheet from './AssignSheet'
 import Cars from './Cars'
 import Contact from './Contact'
+import EarlierOpportunities from './EarlierOpportunities'
 import Ending from './Ending'
 import LastWord from './LastWord'
 import NextStep from './NextStep'
 import NoteBox from './NoteBox'
+import Purchases from './Purchases'
 import Timeline from './Timeline'
+import { useLeadMenu } from './useLeadMenu'
+
+/** How long after a win the after-sale steps are offered at the top. They stay behind the plus for good. */
+const AFTER_SALE_OFFERED_FOR = 2 * DAY
+
+interface Props {
+  lead: Lead
+  followUps: FollowUpActions
+  onAfterSale: () => void
+}
 
 /** All about one lead: the next step first, the timeline last, and the note box always at hand. */
-const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
-  const { id, name } = lead
+const LeadPage = ({ lead, followUps, onAfterSale }: Props): ReactElement => {
+  const { id, name, closed_at } = lead
   const navigation = useNavigation()
-  const followUps = useFollowUpActions()
-  const stages = useStageMoves()
-  const [assigning, setAssigning] = useState(false)
-  const open = isOpenStage(lead.stage)
   const desk = useIsDesk()
+  const now = useServerNow().getTime()
 
-  const erasure = useWrite(leadApi.erase, {
-    success: t('leads.erased'),
-    refreshes: [reportApi, appointmentApi, appraisalApi],
-    onSuccess: () => navigation.goBack(),
-  })
-  const erase = async (): Promise<void> => {
-    if (
-      await confirm({
-        title: t('leads.eraseTitle', { name }),
-        message: t('leads.eraseMessage'),
-        action: t('leads.erase'),
-        danger: true,
-      })
-    ) {
-      erasure.mutate({ params: { id } })
-    }
-  }
+  const stages = useStageMoves()
+  const tasks = useTasks(lead)
+  const [sheet, setSheet] = useState<'assign' | 'sale'>()
+  const assign = (): void => setSheet('assign')
+  const closeSheet = (): void => setSheet(undefined)
+  const menu = useLeadMenu(lead, { move: () => stages.choose(lead), assign })
 
-  const menu: Actions = [
-    { icon: 'pencil', label: t('leads.edit'), onPress: () => navigation.navigate('LeadForm', { id }) },
-    { icon: 'swap-horizontal', label: t('leads.moveName', { name }), onPress: () => stages.choose(lead) },
-    { icon: 'account-switch', label: t('leads.assign'), onPress: () => setAssigning(true) },
-    { icon: 'call-merge', label: t('leads.merge'), onPress: () => navigation.navigate('LeadMerge', { id }) },
-    useIsOwner() && { icon: 'trash-can-outline', label: t('leads.erase'), danger: true, onPress: erase },
-  ]
+  const worked = isBeingWorked(lead)
+  const won = lead.in_funnel && lead.stage === 'won'
+  const justWon = won && closed_at !== null && now - Date.parse(closed_at) < AFTER_SALE_OFFERED_FOR
+
   const extras: Actions = [
-    open && { icon: 'alarm-plus', label: t('followUps.schedule'), onPress: () => followUps.schedule(lead) },
-    { icon: 'phone-log', label: t('followUps.logCall'), onPress: () => followUps.logCall(lead) },
+    { icon: 'alarm-plus', label: t('followUps.schedule'), onPress: () => followUps.schedule(lead) },
+    { icon: 'phone-log', label: t('followUps.logCall'), onPress: () => followUps.logCall(lead, tasks[0]) },
     {
       icon: 'file-document-plus',
       label: t('leads.addProposal'),
@@ -71,27 +66,41 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
       label: t('leads.book'),
       onPress: () => navigation.navigate('AppointmentForm', { leadId: id }),
     },
+    won && { icon: 'clipboard-check-outline', label: t('followUps.afterSaleSteps'), onPress: onAfterSale },
+    won &&
+      lead.source !== 'partner' && { icon: 'car-key', label: t('leads.anotherSale'), onPress: () => setSheet('sale') },
   ]
 
   const facts = (
     <>
-      {open ? (
-        <NextStep lead={lead} actions={followUps}>
+      {!worked && <Ending lead={lead} />}
+      {justWon && tasks.length === 0 && (
+        <Card flush>
+          <ListRow
+            icon="clipboard-check-outline"
+            title={t('followUps.planAfterSale')}
+            subtitle={t('followUps.planAfterSaleHint')}
+            onPress={onAfterSale}
+          />
+        </Card>
+      )}
+      {(worked || tasks.length > 0) && (
+        <NextStep lead={lead} tasks={tasks} actions={followUps}>
           <LastWord leadId={id} />
         </NextStep>
-      ) : (
-        <Ending lead={lead} onReopen={() => stages.choose(lead)} />
       )}
       <Contact
         lead={lead}
-        onCall={(phone) => followUps.call(lead, phone)}
+        onCall={(phone) => followUps.call(lead, tasks[0], phone)}
         onMove={(stage) => stages.move(lead, stage, { quiet: true })}
-        onAssign={() => setAssigning(true)}
+        onAssign={assign}
       />
-      <Cars lead={lead} />
+      {lead.in_funnel && !won && <Cars lead={lead} />}
+      {lead.purchase_count > 0 && <Purchases leadId={id} />}
       <LeadProposals lead={lead} />
       <LeadAppointments leadId={id} />
       <LeadAppraisals leadId={id} />
+      <EarlierOpportunities lead={lead} />
     </>
   )
 
@@ -109,8 +118,9 @@ const LeadPage = ({ lead }: { lead: Lead }): ReactElement => {
       ) : (
         <Timeline lead={lead}>{facts}</Timeline>
       )}
-      <AssignSheet lead={lead} visible={assigning} onClose={() => setAssigning(false)} />
-      {followUps.sheets}
+      <AssignSheet lead={lead} visible={sheet === 'assign'} onClose={closeSheet} />
+      <SaleSheet lead={lead} visible={sheet === 'sale'} onClose={closeSheet} />
+
       {stages.sheets}
     </Screen>
   )

@@ -1,48 +1,58 @@
 import type { Lead } from '@forecourt/contract'
-import { isOverdue } from '@forecourt/rules'
+import { isBeingWorked, isOverdue } from '@forecourt/rules'
 import type { ReactElement, ReactNode } from 'react'
 import { Card, IconButton, Row, Stack, Text } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { FollowUpActions } from '../followUps/useFollowUpActions'
+import type { ShownTask } from '../followUps/useTasks'
+import LaterTasks from './LaterTasks'
 
 /** About two lines of letters; a longer step takes the card's whole width. */
 const FITS_BESIDE_BUTTONS = 50
 
-/** What is to be done next about an open lead, or the question of what. */
-const NextStep = ({
-  lead,
-  actions,
-  children,
-}: {
+interface Props {
   lead: Lead
+  /** Earliest first. */
+  tasks: ShownTask[]
   actions: FollowUpActions
   children?: ReactNode
-}): ReactElement => {
+}
+
+/** A lead's earliest task, or the question of what comes next, with its other tasks a tap away. */
+const NextStep = ({ lead, tasks: [next, ...later], actions, children }: Props): ReactElement => {
   const format = useFormat()
-  const at = lead.next_action_at
-  const late = isOverdue(lead, format.now)
-  const when = at && (late ? format.late(at) : format.when(at))
-  const what = at ? lead.next_action_note || t('followUps.unnamed') : t('followUps.whenNext')
+  const late = isOverdue({ ...lead, next_action_at: next?.at ?? null }, format.now)
+  const what = next ? next.note || t('followUps.unnamed') : t('followUps.whenNext')
   const long = what.length > FITS_BESIDE_BUTTONS
+
+  const headingOf = ({ at, pending }: ShownTask): string => {
+    const kind = t(isBeingWorked(lead) ? 'followUps.nextStep' : 'followUps.after_sale')
+    const when = late ? format.late(at) : format.when(at)
+    return `${pending ? t('common.pending') : kind} · ${when}`
+  }
 
   return (
     <Card tone={late ? 'danger' : undefined} testID="next-step">
       <Row>
         <Stack flex gap="none">
           <Text variant="label" color={late ? 'error' : 'accentText'}>
-            {when ? `${t('followUps.nextStep')} · ${when}` : t('followUps.none')}
+            {next ? headingOf(next) : t('followUps.none')}
           </Text>
           {!long && <Text variant="strong">{what}</Text>}
         </Stack>
-        {at ? (
+        {next ? (
           <>
-            <IconButton icon="alarm-snooze" label={t('followUps.snooze')} onPress={() => actions.schedule(lead)} />
+            <IconButton
+              icon="alarm-snooze"
+              label={t('followUps.snooze')}
+              onPress={() => actions.schedule(lead, next)}
+            />
             <IconButton
               variant="primary"
               icon="check"
               label={t('followUps.done')}
-              onPress={() => actions.finish(lead)}
+              onPress={() => actions.finish(lead, next)}
             />
           </>
         ) : (
@@ -55,6 +65,7 @@ const NextStep = ({
         )}
       </Row>
       {long && <Text variant="strong">{what}</Text>}
+      {later.length > 0 && <LaterTasks lead={lead} tasks={later} actions={actions} />}
       {children}
     </Card>
   )

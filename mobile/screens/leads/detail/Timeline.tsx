@@ -5,15 +5,15 @@ import { QueryView, Section, Spinner, Stack } from '@/components/kit'
 import { colors, space } from '@/config/theme'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
-import { useOutbox } from '@/hooks/useOutbox'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
 import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
-import { noteOutbox } from '@/services/noteOutbox'
+import { LEAD_AREAS } from '@/services/LeadService'
 import ActivityEntry from './ActivityEntry'
 import Entry from './Entry'
 import UnsentEntry from './UnsentEntry'
+import { useUnsentEntries } from './useUnsentEntries'
 
 /** How much of the timeline is brought into view after a note is written. */
 const NEWEST_HEIGHT = 220
@@ -29,17 +29,11 @@ const Timeline = ({
   const format = useFormat()
   const activities = usePages(activityApi.list, { params: { id: leadId } })
   const paging = useScrollPaging(activities)
-  const pull = usePullToRefresh(() => refresh(leadApi, activityApi, proposalApi))
-  // The list is read again before a sent note leaves the outbox, so for a moment both have it.
-  const unsent = useOutbox(noteOutbox).filter(
-    ({ payload }) =>
-      payload.leadId === leadId &&
-      !activities.items.some(({ body, created_at }) => body === payload.body && created_at === payload.written_at),
-  )
-
+  const pull = usePullToRefresh(() => refresh(leadApi, proposalApi, ...LEAD_AREAS))
+  const unsent = useUnsentEntries(leadId, activities.items)
   const list = useRef<FlatList<Activity>>(null)
   const heights = useRef({ above: 0, list: 0 })
-  const newest = unsent.at(-1)?.id
+  const newest = unsent.find(({ payload }) => payload.kind === 'note')?.id
   const shown = useRef(newest)
   useEffect(() => {
     if (newest && newest !== shown.current) {
@@ -66,7 +60,7 @@ const Timeline = ({
             {children}
             <Section title={t('leads.timeline')} />
           </Stack>
-          {[...unsent].reverse().map((entry) => (
+          {unsent.map((entry) => (
             <UnsentEntry key={entry.id} entry={entry} />
           ))}
         </View>

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react'
 import { Pill, Text, UnsentActions } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import type { UnsentNote } from '@/services/noteOutbox'
-import type { OutboxEntry } from '@/stores/outbox'
 import Entry from './Entry'
+import type { UnsentActivity } from './useUnsentEntries'
 
-/** A note that the server does not have yet, or would not take. */
-const UnsentEntry = ({ entry: { id, payload, refusal } }: { entry: OutboxEntry<UnsentNote> }): ReactElement => (
+/** A note, call or outcome that the server does not have yet, or would not take. */
+const UnsentEntry = ({ entry: { id, payload, refusal } }: { entry: UnsentActivity }): ReactElement => (
   <Entry
     kind={payload.kind}
     body={payload.body}

@@ -4,18 +4,22 @@ import type { ReactElement } from 'react'
 import { Pill } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import type { ShownTask } from './useTasks'
 
-/** When an open lead's next step is, or how late. */
-const DuePill = ({ lead }: { lead: Lead }): ReactElement => {
+/** When a task is due, or how late it is. An after-sale task is never late. */
+const DuePill = ({ lead, task }: { lead: Lead; task?: ShownTask }): ReactElement => {
   const format = useFormat()
-  const at = lead.next_action_at
-  if (!at) {
+  if (!task) {
     return <Pill label={t('followUps.none')} />
   }
-  return isOverdue(lead, format.now) ? (
-    <Pill tone="danger" label={format.late(at)} />
-  ) : (
-    <Pill tone={format.wallClock(at).date === format.today ? 'warning' : 'info'} label={format.when(at)} />
+  if (task.pending) {
+    return <Pill icon="clock-outline" label={`${t('common.pending')} · ${format.when(task.at)}`} />
+  }
+  if (isOverdue({ ...lead, next_action_at: task.at }, format.now)) {
+    return <Pill tone="danger" label={format.late(task.at)} />
+  }
+  return (
+    <Pill tone={format.wallClock(task.at).date <= format.today ? 'warning' : 'info'} label={format.when(task.at)} />
   )
 }
 

@@ -2,24 +2,27 @@ import type { Lead } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { IconButton, ListRow, Row, Text } from '@/components/kit'
+import { IconButton, ListRow, Pill, Row, Text } from '@/components/kit'
 import { space } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { useColleagueName } from '../useColleagueName'
 import DuePill from './DuePill'
 import type { FollowUpActions } from './useFollowUpActions'
+import { useNextTask } from './useTasks'
 
 /** A lead's next step, with Call and Done on the row. It goes in a flush Card. */
 const FollowUpRow = ({ lead, actions }: { lead: Lead; actions: FollowUpActions }): ReactElement => {
   const navigation = useNavigation()
   const { name } = lead
+  const task = useNextTask(lead)
+  const doneOnDevice = lead.next_task_id !== null && task === undefined
   const buttons = (
     <>
       {lead.phone !== '' && (
-        <IconButton icon="phone" label={t('followUps.callName', { name })} onPress={() => actions.call(lead)} />
+        <IconButton icon="phone" label={t('followUps.callName', { name })} onPress={() => actions.call(lead, task)} />
       )}
-      {lead.next_action_at ? (
-        <IconButton icon="check" label={t('followUps.doneName', { name })} onPress={() => actions.finish(lead)} />
+      {task ? (
+        <IconButton icon="check" label={t('followUps.doneName', { name })} onPress={() => actions.finish(lead, task)} />
       ) : (
         <IconButton
           icon="alarm-plus"
@@ -29,7 +32,7 @@ const FollowUpRow = ({ lead, actions }: { lead: Lead; actions: FollowUpActions }
       )}
     </>
   )
-  const detail = lead.next_action_note || lead.vehicles[0]?.title
+  const detail = task?.note || lead.vehicles[0]?.title
   return (
     <ListRow
       testID="follow-up"
@@ -43,7 +46,11 @@ const FollowUpRow = ({ lead, actions }: { lead: Lead; actions: FollowUpActions }
         </Text>
       )}
       <Row style={styles.due}>
-        <DuePill lead={lead} />
+        {doneOnDevice ? (
+          <Pill icon="clock-outline" label={`${t('common.pending')} · ${t('followUps.done')}`} />
+        ) : (
+          <DuePill lead={lead} task={task} />
+        )}
         <Text variant="caption" numberOfLines={1} flex>
           {useColleagueName(lead)}
         </Text>

@@ -1,83 +1,86 @@
-import { type Lead, leadApi } from '@forecourt/contract'
-import { isOpenStage } from '@forecourt/rules'
+import type { Lead } from '@forecourt/contract'
+import { isBeingWorked } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Button, Choices, NeedsConnection, Row, Sheet, Text, TextField } from '@/components/kit'
+import { Button, Choices, Row, Sheet, Text, TextField } from '@/components/kit'
 import { useFormat } from '@/hooks/useFormat'
-import { useLeadWrite } from '@/hooks/useLead'
-import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
+import { type NewTask, newTask, type TaskChange } from '@/services/followUpOutbox'
 import { addNote } from '@/services/noteOutbox'
-import { toast } from '@/utils/toast'
-import { markContacted } from '../stages/markContacted'
+import { serverNow } from '@/stores/clock'
+import { useTaskChange } from './useTaskChange'
+import type { ShownTask } from './useTasks'
 import WhenChoices from './WhenChoices'
 
 const CALL_RESULTS = ['talked', 'noAnswer', 'leftMessage'] as const
 
 interface Props {
   lead: Lead
+  /** The task that is being finished, or that the call was for. */
+  task?: ShownTask
   kind: 'follow_up' | 'call'
   onClose: () => void
-  /** Asks why, once this sheet has closed. */
+  /** Asks why the lead was lost, once this sheet has closed. */
   onLost: () => void
 }
 
-/** Records how a call or a follow-up went, and asks for the next step in the same breath. */
-const OutcomeSheet = ({ lead, kind, onClose, onLost }: Props): ReactElement => {
+/** Records how a call or a task went, and asks for the next step. */
+const OutcomeSheet = ({ lead, task, kind, onClose, onLost }: Props): ReactElement => {
   const format = useFormat()
-  const online = useOnline()
-  const write = useLeadWrite(leadApi.completeFollowUp)
+  const { saving, save } = useTaskChange(lead, onClose)
   const [result, setResult] = useState<(typeof CALL_RESULTS)[number]>()
   const [typed, setTyped] = useState('')
-  const [next, setNext] = useState('')
-
+  const [typedNext, setTypedNext] = useState('')
   const isCall = kind === 'call'
+  const worked = isBeingWorked(lead)
   const outcome = [result && t(`followUps.${result}`), typed.trim()].filter(Boolean).join(': ')
-  // What the customer was not there to hear is still to be done.
-  const carriedOver = result && result !== 'talked' ? (lead.next_action_note ?? undefined) : undefined
-  const plans = online && isOpenStage(lead.stage)
+  const nextNote = typedNext.trim() || undefined
+  const unanswered = result === 'noAnswer' || result === 'leftMessage'
+  const canKeep = isCall && task !== undefined && new Date(task.at) > format.now
 
-  const leaveNew = (current: Lead): unknown => result === 'talked' && online && markContacted(current)
-  const finish = (at?: string): void =>
-    write.mutate(
-      {
-        params: { id: lead.id },
-        body: { kind, outcome: outcome || undefined, next: at ? { at, note: next.trim() || carriedOver } : undefined },
-      },
-      {
-        onSuccess: (saved) => {
-          leaveNew(saved)
-          onClose()
-          toast(at ? t('followUps.scheduled', { when: format.when(at) }) : t('common.saved'))
-        },
-      },
-    )
-  const log = (): unknown =>
-    addNote(
-      lead.id,
-      [outcome || t(isCall ? 'followUps.called' : 'followUps.done'), next.trim()].filter(Boolean).join('\n'),
-      isCall ? 'call' : 'note',
-    )
-  const onlyLog = (): void => {
-    log()
-    leaveNew(lead)
-    onClose()
+  const record = (finished?: ShownTask, next?: NewTask): TaskChange => ({
+    action: 'finish',
+    body: {
+      kind,
+      task_id: finished?.id ?? null,
+      outcome: outcome || undefined,
+      reached: result === 'talked',
+      written_at: serverNow().toISOString(),
+      next,
+    },
+  })
+
+  const planNext = (at: string): Promise<void> => {
+    const next = newTask(at, nextNote)
+    // Nobody answered, so the task is still to be done: it moves, and keeps its cause.
+    if (task && unanswered) {
+      return save([record(), { action: 'snooze', body: { ...next, task_id: task.id } }], at)
+    }
+    return save([record(task, next)], at)
   }
+
   const lose = (): void => {
-    if (isCall || outcome || next.trim()) {
-      log()
+    const said = [outcome, nextNote].filter(Boolean).join('\n')
+    if (isCall) {
+      addNote(lead.id, said || t('followUps.called'), 'call')
+    } else if (said) {
+      addNote(lead.id, said)
     }
     onClose()
     onLost()
   }
 
+  const withoutNextStep = canKeep
+    ? { label: t('followUps.keepStep', { when: format.when(task.at) }), onPress: () => save([record()]) }
+    : { label: t(worked ? 'followUps.none' : 'followUps.nothingMore'), onPress: () => save([record(task)]) }
+
   return (
     <Sheet
       visible
       title={t(isCall ? 'followUps.howWasCall' : 'followUps.doneName', { name: lead.name })}
-      unsaved={Boolean(typed || next)}
+      unsaved={Boolean(typed || typedNext)}
       onClose={onClose}
     >
-      {isCall ? (
+      {isCall && (
         <Choices
           layout="fill"
           label={t('followUps.outcome')}
@@ -85,56 +88,29 @@ const OutcomeSheet = ({ lead, kind, onClose, onLost }: Props): ReactElement => {
           value={result}
           onChange={setResult}
         />
-      ) : (
-        Boolean(lead.next_action_note) && (
-          <Text color="muted" numberOfLines={2}>
-            {lead.next_action_note}
-          </Text>
-        )
+      )}
+      {!isCall && Boolean(task?.note) && (
+        <Text color="muted" numberOfLines={2}>
+          {task?.note}
+        </Text>
       )}
       <TextField optional label={t('followUps.outcome')} maxLength={1900} value={typed} onChange={setTyped} />
-      {plans ? (
-        <>
-          <TextField
-            optional
-            label={t('followUps.nextStep')}
-            placeholder={carriedOver ?? t('followUps.whatExample')}
-            maxLength={500}
-            value={next}
-            onChange={setNext}
-          />
-          <WhenChoices busy={write.isPending} onChoose={finish} />
-          <Row wrap justify="center">
-            {isCall && lead.next_action_at !== null && new Date(lead.next_action_at) > format.now ? (
-              <Button
-                small
-                variant="text"
-                label={t('followUps.keepStep', { when: format.when(lead.next_action_at) })}
-                onPress={onlyLog}
-              />
-            ) : (
-              <Button
-                small
-                variant="text"
-                label={t('followUps.none')}
-                disabled={write.isPending}
-                onPress={() => finish()}
-              />
-            )}
-            <Button
-              small
-              variant="dangerText"
-              label={t('followUps.notBuying')}
-              disabled={write.isPending}
-              onPress={lose}
-            />
-          </Row>
-        </>
+      <TextField
+        optional
+        label={t('followUps.nextStep')}
+        placeholder={(unanswered && task?.note) || t('followUps.whatExample')}
+        maxLength={500}
+        value={typedNext}
+        onChange={setTypedNext}
+      />
+      <WhenChoices busy={saving} onChoose={planNext} />
+      {worked ? (
+        <Row wrap justify="center">
+          <Button small variant="text" disabled={saving} {...withoutNextStep} />
+          <Button small variant="dangerText" label={t('followUps.notBuying')} disabled={saving} onPress={lose} />
+        </Row>
       ) : (
-        <>
-          <NeedsConnection message={t('followUps.offline')} />
-          <Button label={t(isCall ? 'followUps.logCall' : 'followUps.keepAsNote')} onPress={onlyLog} />
-        </>
+        <Button disabled={saving} {...withoutNextStep} />
       )}
     </Sheet>
   )

@@ -1,30 +1,30 @@
-import { type Lead, leadApi } from '@forecourt/contract'
+import type { Lead } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { NeedsConnection, Sheet, TextField } from '@/components/kit'
-import { useFormat } from '@/hooks/useFormat'
-import { useLeadWrite } from '@/hooks/useLead'
+import { Sheet, TextField } from '@/components/kit'
 import { t } from '@/lang/i18n'
-import { toast } from '@/utils/toast'
+import { newTask } from '@/services/followUpOutbox'
+import { useTaskChange } from './useTaskChange'
+import type { ShownTask } from './useTasks'
 import WhenChoices from './WhenChoices'
 
-/** Sets a lead's next step, or snoozes the one that it has. */
-const ScheduleSheet = ({ lead, onClose }: { lead: Lead; onClose: () => void }): ReactElement => {
-  const format = useFormat()
-  const write = useLeadWrite(leadApi.setFollowUp)
-  const [note, setNote] = useState(lead.next_action_note ?? '')
-  const reworded = note !== (lead.next_action_note ?? '')
+interface Props {
+  lead: Lead
+  /** The task to snooze. Without it, one is added. */
+  task?: ShownTask
+  onClose: () => void
+}
 
-  // Sent back unchanged, Forecourt's own words would be fixed in this reader's language.
-  const save = (at: string): void =>
-    write.mutate(
-      { params: { id: lead.id }, body: { at, note: reworded ? note : undefined } },
-      {
-        onSuccess: () => {
-          onClose()
-          toast(t('followUps.scheduled', { when: format.when(at) }))
-        },
-      },
-    )
+/** Gives a lead a task, or snoozes one. */
+const ScheduleSheet = ({ lead, task, onClose }: Props): ReactElement => {
+  const { saving, save } = useTaskChange(lead, onClose)
+  const [note, setNote] = useState(task?.note ?? '')
+  const reworded = note !== (task?.note ?? '')
+
+  const schedule = (at: string): Promise<void> => {
+    // Sending Forecourt's own words back would fix them in this reader's language.
+    const body = newTask(at, reworded ? note : undefined)
+    return save([task ? { action: 'snooze', body: { ...body, task_id: task.id } } : { action: 'add', body }], at)
+  }
 
   return (
     <Sheet visible title={t('followUps.scheduleName', { name: lead.name })} unsaved={reworded} onClose={onClose}>
@@ -36,8 +36,7 @@ const ScheduleSheet = ({ lead, onClose }: { lead: Lead; onClose: () => void }): 
         value={note}
         onChange={setNote}
       />
-      <NeedsConnection message={t('followUps.scheduleOffline')} />
-      <WhenChoices current={lead.next_action_at} busy={write.isPending} onChoose={save} />
+      <WhenChoices current={task?.at} busy={saving} onChoose={schedule} />
     </Sheet>
   )
 }

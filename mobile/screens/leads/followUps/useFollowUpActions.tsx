@@ -1,43 +1,57 @@
 import type { Lead } from '@forecourt/contract'
+import { isBeingWorked } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
+import { useFormat } from '@/hooks/useFormat'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
 import { dial } from '@/utils/links'
 import { useStageMoves } from '../stages/useStageMoves'
 import OutcomeSheet from './OutcomeSheet'
 import ScheduleSheet from './ScheduleSheet'
+import type { ShownTask } from './useTasks'
 
 export interface FollowUpActions {
-  /** Opens the dialler, with the question of how it went waiting behind it. */
-  call: (lead: Lead, phone?: string) => void
+  /** Opens the dialler. The question of how the call went is waiting on the seller's return. */
+  call: (lead: Lead, nextTask?: ShownTask, phone?: string) => void
   /** For a call that was made some other way. */
-  logCall: (lead: Lead) => void
-  finish: (lead: Lead) => void
-  schedule: (lead: Lead) => void
+  logCall: (lead: Lead, nextTask?: ShownTask) => void
+  finish: (lead: Lead, task: ShownTask) => void
+  /** Snoozes the task, or adds one when none is given. */
+  schedule: (lead: Lead, task?: ShownTask) => void
   /** To be drawn once by the screen, since the row that opened one may leave its list. */
   sheets: ReactElement
 }
 
-/** All that can be done about a lead's next step. */
+/** All that can be done about a lead's tasks. */
 export const useFollowUpActions = (): FollowUpActions => {
-  const [open, setOpen] = useState<{ lead: Lead; kind: 'call' | 'follow_up' | 'schedule' }>()
+  const format = useFormat()
+  const [open, setOpen] = useState<{ lead: Lead; task?: ShownTask; kind: 'call' | 'follow_up' | 'schedule' }>()
   const stages = useStageMoves()
   const close = (): void => setOpen(undefined)
-  useLiveEvent('lead.removed', ({ id }) => id === open?.lead.id && close())
+
+  // After a merge the sheet stays as typed, since the server takes the old id to mean the merged lead.
+  useLiveEvent('lead.removed', ({ id, merged_into }) => id === open?.lead.id && !merged_into && close())
+
+  const logCall: FollowUpActions['logCall'] = (lead, nextTask) => {
+    // A call to a buyer today must not tick off next year's anniversary.
+    const isDue = nextTask !== undefined && format.wallClock(nextTask.at).date <= format.today
+    setOpen({ lead, task: isBeingWorked(lead) || isDue ? nextTask : undefined, kind: 'call' })
+  }
 
   return {
-    call: (lead, phone = lead.phone) => {
-      setOpen({ lead, kind: 'call' })
+    call: (lead, nextTask, phone = lead.phone) => {
+      logCall(lead, nextTask)
       void dial(phone)
     },
-    logCall: (lead) => setOpen({ lead, kind: 'call' }),
-    finish: (lead) => setOpen({ lead, kind: 'follow_up' }),
-    schedule: (lead) => setOpen({ lead, kind: 'schedule' }),
+    logCall,
+    finish: (lead, task) => setOpen({ lead, task, kind: 'follow_up' }),
+    schedule: (lead, task) => setOpen({ lead, task, kind: 'schedule' }),
     sheets: (
       <>
-        {open?.kind === 'schedule' && <ScheduleSheet lead={open.lead} onClose={close} />}
+        {open?.kind === 'schedule' && <ScheduleSheet lead={open.lead} task={open.task} onClose={close} />}
         {open && open.kind !== 'schedule' && (
           <OutcomeSheet
             lead={open.lead}
+            task={open.task}
             kind={open.kind}
             onClose={close}
             onLost={() => stages.move(open.lead, 'lost')}

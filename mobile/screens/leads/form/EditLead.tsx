@@ -1,4 +1,4 @@
-import { type Lead, leadApi, text } from '@forecourt/contract'
+import { type Lead, leadApi } from '@forecourt/contract'
 import { formatPhone } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
@@ -8,29 +8,25 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/navigation/types'
+import { duplicateOf } from '@/services/leadOutbox'
 import * as LeadService from '@/services/LeadService'
-import { duplicateOf, leadFormSchema } from './typedLead'
-
-/** A partner's lead has no phone. */
-const phoneless = leadFormSchema.extend({ phone: text(40) })
+import { reachableLeadSchema, typedLeadSchema } from './typedLead'
 
 /** Changes a lead's name, phone or e-mail. A phone that another lead has leads to merging the two. */
 const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
   const navigation = useNavigation<Navigation>()
-  const form = useZodForm(lead.phone ? leadFormSchema : phoneless, {
+  // A partner's customer stays with the partner, so that lead has no phone and needs no e-mail.
+  const isPartners = lead.source === 'partner'
+  const form = useZodForm(isPartners ? typedLeadSchema : reachableLeadSchema, {
     defaultValues: { name: lead.name, phone: formatPhone(lead.phone), email: lead.email ?? '' },
   })
-  const { isDirty, dirtyFields, isSubmitting } = form.formState
+  const { isDirty, isSubmitting } = form.formState
   const allowLeaving = useLeaveGuard(isDirty)
   const change = useWrite(leadApi.change, { onSuccess: LeadService.remember, onError: () => true })
   const otherId = duplicateOf(change.error)?.leadId
 
-  // Only what was changed is sent, so that a colleague's edit to another field stands.
-  const save = form.submit(async (fields) => {
-    await change.mutateAsync({
-      params: { id: lead.id },
-      body: Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields)),
-    })
+  const save = form.submit(async (_fields, edited) => {
+    await change.mutateAsync({ params: { id: lead.id }, body: edited })
     allowLeaving()
     navigation.goBack()
   })
@@ -51,14 +47,16 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
       }
     >
       <TextField control={form.control} name="name" label={t('leads.name')} kind="name" onSubmitEditing={save} />
-      <TextField
-        control={form.control}
-        name="phone"
-        label={t('leads.phone')}
-        kind="phone"
-        optional={!lead.phone}
-        onSubmitEditing={save}
-      />
+      {!isPartners && (
+        <TextField
+          control={form.control}
+          name="phone"
+          label={t('leads.phone')}
+          kind="phone"
+          optional={Boolean(lead.email)}
+          onSubmitEditing={save}
+        />
+      )}
       {otherId !== undefined && (
         <Banner title={t('leads.samePerson')} action={{ label: t('leads.mergeAction'), onPress: merge }} />
       )}

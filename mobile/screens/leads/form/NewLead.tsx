@@ -1,59 +1,87 @@
-import { leadApi, vehicleApi } from '@forecourt/contract'
-import { vehicleTitle } from '@forecourt/rules'
+import { vehicleApi, type VehicleSummary } from '@forecourt/contract'
+import { formatPhone, normalizePhone } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
+import { v4 as uuid } from 'uuid'
 import { Button, FormError, Screen, SelectField, TextField } from '@/components/kit'
 import OptionalPick from '@/components/OptionalPick'
 import VehiclePicker from '@/components/VehiclePicker'
-import { useRead, useWrite } from '@/hooks/useApi'
+import { useRead } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/navigation/types'
-import { setCached } from '@/services/cache'
-import * as LeadService from '@/services/LeadService'
-import { useMember } from '@/stores/session'
+import { duplicateOf, leadOutbox, type UnsentLead } from '@/services/leadOutbox'
+import type { OutboxEntry } from '@/stores/outbox'
+import { useBusiness, useMember } from '@/stores/session'
 import { toast } from '@/utils/toast'
+import { summaryOf } from '@/utils/vehicleText'
 import { useVisibleSellers } from '../useVisibleSellers'
-import { duplicateOf, leadFormSchema } from './typedLead'
+import { reachableLeadSchema } from './typedLead'
 
-/** A walk-in: a name and a phone are enough. A known phone opens the lead that has it. */
-const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
+interface Props {
+  vehicleId?: string
+  /** A queued lead that the server refused, to be corrected. */
+  refused?: OutboxEntry<UnsentLead>
+}
+
+/** A walk-in: a name with a phone or an e-mail is enough. A known customer's opens their lead. */
+const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const sellers = useVisibleSellers()
-  const form = useZodForm(leadFormSchema, {
-    defaultValues: { name: '', phone: '', email: '', assigned_member_id: useMember().id },
+  const me = useMember()
+  const { country } = useBusiness()
+  const earlier = refused?.payload
+  const form = useZodForm(reachableLeadSchema, {
+    defaultValues: {
+      name: earlier?.name ?? '',
+      phone: formatPhone(earlier?.phone ?? ''),
+      email: earlier?.email ?? '',
+      assigned_member_id: earlier?.sellerId ?? me.id,
+    },
   })
   const allowLeaving = useLeaveGuard(form.formState.isDirty)
-  const create = useWrite(leadApi.create, {
-    refreshes: LeadService.LEAD_AREAS,
-    onSuccess: LeadService.remember,
-    onError: () => true,
-  })
-
-  const [carId, setCarId] = useState(vehicleId)
   const [picking, setPicking] = useState(false)
-  const car = useRead(vehicleApi.read, { params: { id: carId ?? '' } }, { enabled: carId !== undefined }).data
+  /** Null once the car has been cleared. */
+  const [picked, setPicked] = useState<VehicleSummary | null | undefined>(earlier?.car)
+  const given = useRead(vehicleApi.read, { params: { id: vehicleId ?? '' } }, { enabled: Boolean(vehicleId) }).data
+  const car = picked === undefined ? given && summaryOf(given) : (picked ?? undefined)
+  const carId = picked === undefined ? vehicleId : picked?.id
 
   const open = (id: string): void => {
     allowLeaving()
-    navigation.replace('Lead', { id })
+    if (refused) {
+      navigation.popTo('Lead', { id })
+    } else {
+      navigation.replace('Lead', { id })
+    }
   }
-  const save = form.submit(async (fields) => {
+
+  const add = async (lead: UnsentLead): Promise<void> => {
+    const submitted = await leadOutbox.submit(lead, refused?.id)
+    if (submitted.sent && submitted.answer.known) {
+      toast(t('leads.knownCustomer'))
+    }
+    open(submitted.sent ? submitted.answer.lead.id : lead.id)
+  }
+
+  const save = form.submit(async ({ name, phone, email, assigned_member_id: sellerId = me.id }) => {
     try {
-      open((await create.mutateAsync({ body: { ...fields, vehicle_ids: carId ? [carId] : [] } })).id)
+      await add({
+        id: earlier?.id ?? uuid(),
+        name,
+        phone: normalizePhone(phone, country) ?? '',
+        email,
+        sellerId,
+        carId,
+        car,
+      })
     } catch (error) {
-      const duplicate = duplicateOf(error)
-      if (!duplicate) {
+      const colleagues = duplicateOf(error)
+      if (!colleagues) {
         throw error
       }
-      if (duplicate.leadId) {
-        await LeadService.complete(duplicate.leadId, { email: fields.email, vehicleId: carId })
-        toast(t('leads.knownPhone'))
-        open(duplicate.leadId)
-      } else {
-        form.setError('phone', { message: duplicate.message })
-      }
+      form.setError(colleagues.field, { message: colleagues.message })
     }
   })
 
@@ -79,9 +107,9 @@ const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
       <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" onSubmitEditing={save} />
       <OptionalPick
         label={t('leads.car')}
-        text={car && vehicleTitle(car)}
+        text={car?.title}
         onPick={() => setPicking(true)}
-        onClear={() => setCarId(undefined)}
+        onClear={() => setPicked(null)}
       />
       <TextField
         optional
@@ -102,10 +130,7 @@ const NewLead = ({ vehicleId }: { vehicleId?: string }): ReactElement => {
       <VehiclePicker
         visible={picking}
         onClose={() => setPicking(false)}
-        onPick={(picked) => {
-          setCached(vehicleApi.read, { params: { id: picked.id } }, () => picked)
-          setCarId(picked.id)
-        }}
+        onPick={(vehicle) => setPicked(summaryOf(vehicle))}
       />
     </Screen>
   )

@@ -1,17 +1,20 @@
-import { email, newLeadSchema } from '@forecourt/contract'
+import { email, fault, leadFieldsSchema, PHONE_OR_EMAIL, text } from '@forecourt/contract'
+import { BAD_PHONE, normalizePhone } from '@forecourt/rules'
 import { z } from 'zod'
-import { ApiError } from '@/services/ApiError'
+import { currentBusiness } from '@/stores/session'
+
+const isPhone = (typed: string): boolean => typed === '' || normalizePhone(typed, currentBusiness().country) !== null
 
 /** A lead as it is typed: an empty e-mail box means none. */
-export const leadFormSchema = newLeadSchema.extend({
+export const typedLeadSchema = leadFieldsSchema.extend({
+  phone: text(40),
   email: z
     .string()
     .transform((typed) => typed.trim() || null)
     .pipe(email.nullable()),
 })
 
-/** Whether a save failed because another lead has the phone, and which one if the member may open it. */
-export const duplicateOf = (error: unknown): { message: string; leadId?: string } | undefined =>
-  error instanceof ApiError && error.code === 'duplicate_phone'
-    ? { message: error.message, leadId: z.string().safeParse(error.details?.lead_id).data }
-    : undefined
+/** The phone is checked here too, since offline the server would refuse it only after the customer has left. */
+export const reachableLeadSchema = typedLeadSchema
+  .refine((lead) => Boolean(lead.phone || lead.email), fault(PHONE_OR_EMAIL, 'phone'))
+  .refine((lead) => isPhone(lead.phone), fault(BAD_PHONE, 'phone'))
