@@ -68,7 +68,12 @@ const visitsOf = ({
   StorefrontSettings: [{}],
   StorefrontPreview: [{}],
   Settings: [{ sheets: [/New leads go to/] }],
-  Leads: [{ sheets: ['Filter'] }, { params: { view: 'list' } }, { params: { view: 'report' } }],
+  Leads: [
+    { sheets: ['Filter'] },
+    { params: { view: 'list' } },
+    { params: { view: 'customers' } },
+    { params: { view: 'report' } },
+  ],
   Lead: [{ params: { id: lead }, sheets: ['More actions'] }],
   LeadForm: [{}],
   LeadMerge: [{ params: { id: lead, otherId: talker } }],

@@ -27,3 +27,18 @@ export const column = (page: Page, stage: string) => page.getByTestId(`column-${
 
 export const cardIn = (page: Page, stage: string, name: string) =>
   column(page, stage).getByTestId('lead-card').filter({ hasText: name })
+
+export const moveLead = (member: TestMember, { id }: { id: string }, stage: string, fields: object = {}) =>
+  member.post(`/leads/${id}/stage`, { stage, ...fields }).expect(200)
+
+/** One of a lead's lists: its tasks, opportunities or purchases. */
+export const listOf = async (member: TestMember, { id }: { id: string }, list: string): Promise<any[]> =>
+  (await member.get(`/leads/${id}/${list}`).expect(200)).body.items
+
+/** Adds a lead who has bought a car for $19,000. */
+export const addBuyer = async (owner: TestMember, name: string, fields: Record<string, unknown> = {}) => {
+  const car = await owner.addCar()
+  const lead = await addLead(owner, name, { vehicle_ids: [car.id], ...fields })
+  await moveLead(owner, lead, 'won', { vehicle_id: car.id, sale_price_cents: 1_900_000 })
+  return { lead, car }
+}

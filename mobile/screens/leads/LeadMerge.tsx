@@ -1,5 +1,5 @@
 import { appointmentApi, appraisalApi, type Lead, leadApi, messageApi, proposalApi } from '@forecourt/contract'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { Button, Card, ListRow, QueryView, Screen, Section } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
 import StagePill from '@/components/StagePill'
@@ -40,6 +40,14 @@ const LeadMerge = ({
       navigation.popTo('Lead', { id: merged.id })
     },
   })
+  // Both ids now give the same lead: a colleague has merged them, or this merge did and its answer was lost.
+  const mergedId = !merge.isPending && !merge.isSuccess && other?.id === lead.data?.id ? other?.id : undefined
+  useEffect(() => {
+    if (mergedId) {
+      navigation.popTo('Lead', { id: mergedId })
+    }
+  }, [mergedId, navigation])
+
   const pick = (picked: Lead): void => {
     LeadService.remember(picked)
     setSwapped(false)

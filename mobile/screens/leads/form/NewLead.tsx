@@ -12,6 +12,7 @@ import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/navigation/types'
 import { duplicateOf, leadOutbox, type UnsentLead } from '@/services/leadOutbox'
+import * as OutboxService from '@/services/OutboxService'
 import type { OutboxEntry } from '@/stores/outbox'
 import { useBusiness, useMember } from '@/stores/session'
 import { toast } from '@/utils/toast'
@@ -24,6 +25,12 @@ interface Props {
   /** A queued lead that the server refused, to be corrected. */
   refused?: OutboxEntry<UnsentLead>
 }
+
+/** The notes and tasks of a refused lead were refused with it, so they are tried again after it. */
+const retryWorkFor = (leadId: string): void =>
+  OutboxService.unsent()
+    .filter((entry) => OutboxService.leadOf(entry) === leadId)
+    .forEach(({ id }) => OutboxService.retry(id))
 
 /** A walk-in: a name with a phone or an e-mail is enough. A known customer's opens their lead. */
 const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
@@ -59,6 +66,9 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
 
   const add = async (lead: UnsentLead): Promise<void> => {
     const submitted = await leadOutbox.submit(lead, refused?.id)
+    if (refused) {
+      retryWorkFor(lead.id)
+    }
     if (submitted.sent && submitted.answer.known) {
       toast(t('leads.knownCustomer'))
     }
