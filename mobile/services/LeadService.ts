@@ -20,6 +20,10 @@ export const LEAD_AREAS = [activityApi, reportApi, taskApi, opportunityApi]
 /** Puts the server's answer to a write on the lead's screen, without waiting for a read. */
 export const remember = (lead: Lead): void => setCached(leadApi.read, { params: { id: lead.id } }, () => lead)
 
+/** The id by which the server knows a lead. It differs for a queued lead that turned out to be a known customer. */
+export const serverIdOf = (id: string): string =>
+  queryClient.getQueryData<Lead>(keyOf(leadApi.read, { params: { id } }))?.id ?? id
+
 type Listing = Page<Lead> | InfiniteData<Page<Lead>> | { columns: BoardColumn[] }
 
 const pagesOf = (listing: Listing): Page<Lead>[] => {

@@ -27,7 +27,7 @@ export const newTask = (at: string, note?: string): NewTask => ({ new_id: uuid()
 /** The outbox's entry for a change to one of a lead's tasks. */
 export const changeTo = (lead: Pick<Lead, 'id' | 'name'>, change: TaskChange): UnsentFollowUp => ({
   ...change,
-  leadId: lead.id,
+  leadId: LeadService.serverIdOf(lead.id),
   leadName: lead.name,
 })
 

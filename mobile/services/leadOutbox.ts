@@ -3,7 +3,10 @@ import { z } from 'zod'
 import { t } from '@/lang/i18n'
 import { call } from './api'
 import { ApiError } from './ApiError'
+import { setCached } from './cache'
+import { followUpOutbox } from './followUpOutbox'
 import * as LeadService from './LeadService'
+import { noteOutbox } from './noteOutbox'
 import * as OutboxService from './OutboxService'
 
 /** A lead that was added on this device. Its id is made here, so that notes and tasks can be queued for it too. */
@@ -63,12 +66,33 @@ const addOrComplete = async (typed: UnsentLead, key: string): Promise<Lead> => {
   }
 }
 
+const readdressQueued = <Payload extends { leadId: string }>(
+  kind: OutboxService.OutboxKind<Payload>,
+  localId: string,
+  leadId: string,
+): void => {
+  const entries = OutboxService.unsent().filter(
+    (entry) => entry.kind === kind.name && OutboxService.leadOf(entry) === localId,
+  )
+  entries.forEach(({ id, payload }) => kind.replace(id, { ...(payload as Payload), leadId }))
+}
+
+/** Points all that names the id made on this device at the customer whom the server already had. */
+const readdress = (localId: string, known: Lead): void => {
+  setCached(leadApi.read, { params: { id: localId } }, () => known)
+  readdressQueued(noteOutbox, localId, known.id)
+  readdressQueued(followUpOutbox, localId, known.id)
+}
+
 /** Every new lead goes through the outbox, so a walk-in is never lost to a weak signal. */
 export const leadOutbox = OutboxService.define<UnsentLead, Added>('lead', {
   describe: ({ name }) => t('leads.unsentLead', { name }),
   send: async (typed, { id: key }) => {
     const lead = await addOrComplete(typed, key)
     LeadService.remember(lead)
+    if (lead.id !== typed.id) {
+      readdress(typed.id, lead)
+    }
     return { lead, known: lead.id !== typed.id }
   },
   newLeadOf: ({ id }) => id,

@@ -27,7 +27,7 @@ const stories = [storyApi, channelApi, reportApi]
 /** The cached areas that each live event makes stale. */
 export const STALE_AFTER: Record<EventType, Area[]> = {
   'message.new': [messageApi, activityApi, partnershipApi],
-  'message.state': [messageApi],
+  'message.state': [messageApi, activityApi],
   'publication.state': [publicationApi, reportApi],
   'appointment.new': agenda,
   'appointment.changed': agenda,

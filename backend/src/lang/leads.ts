@@ -1,11 +1,8 @@
 import { PHONE_OR_EMAIL, type Phrases } from '@forecourt/contract'
+import { BAD_PHONE } from '@forecourt/rules'
 
 export default {
-  bad_phone: {
-    en: 'This is not a valid phone number. Include the area code.',
-    pt: 'Este telefone não é válido. Inclua o DDD.',
-    es: 'Este teléfono no es válido. Incluye el prefijo.',
-  },
+  bad_phone: BAD_PHONE,
   duplicate_phone: {
     en: '%{name} already has this phone.',
     pt: '%{name} já tem este telefone.',

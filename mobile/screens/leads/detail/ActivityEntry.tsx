@@ -2,7 +2,7 @@ import { type Activity, type ActivityKind, appointmentApi } from '@forecourt/con
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Card, Text } from '@/components/kit'
+import { Button, Card, Pill, Text } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -15,7 +15,7 @@ import Entry from './Entry'
 const ActivityEntry = ({ activity }: { activity: Activity }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
-  const { kind, lead_id: leadId, record_id: id, story_id, origin, vehicles } = activity
+  const { kind, lead_id: leadId, record_id: id, story_id, origin, unsent, vehicles } = activity
   const author = authorOf(activity, useMember())
   const appointments = useRead(
     appointmentApi.list,
@@ -40,7 +40,8 @@ const ActivityEntry = ({ activity }: { activity: Activity }): ReactElement => {
     <Entry
       kind={kind}
       body={activity.body}
-      byline={[author, !story_id && origin, format.ago(activity.created_at)].filter(Boolean).join(' · ')}
+      byline={[author, !story_id && !unsent && origin, format.ago(activity.created_at)].filter(Boolean).join(' · ')}
+      badge={unsent && origin !== null && <Pill tone="warning" label={origin} />}
       onPress={openers[kind]}
     >
       {story_id !== null && origin !== null && (

@@ -10,13 +10,16 @@ import { authorOf, isSpoken } from './activityText'
 
 const isOutcome = ({ kind, author_member_id }: Activity): boolean => kind === 'follow_up' && author_member_id !== null
 
-/** The last thing that anyone said, so that a seller can call or answer without scrolling to the timeline. */
+/**
+ * The last thing that anyone said, so that a seller can call or answer without scrolling to the timeline.
+ * A reply that has not gone out does not count: the customer is still waiting.
+ */
 const LastWord = ({ leadId }: { leadId: string }): ReactElement | null => {
   const navigation = useNavigation()
   const format = useFormat()
   const me = useMember()
   const last = usePages(activityApi.list, { params: { id: leadId } }).items.find(
-    (activity) => isSpoken(activity.kind) || isOutcome(activity),
+    (activity) => !activity.unsent && (isSpoken(activity.kind) || isOutcome(activity)),
   )
   return last ? (
     <>
