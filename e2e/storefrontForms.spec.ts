@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { clientOf, expect, plainPhoto, test, type TestMember } from './support/fixtures'
 import { fillVisitor, storefrontOf } from './support/storefront'
+import { hang, loseAnswer } from './support/weakSignal'
 
 const TUESDAY_AT_TEN = '2027-03-02T15:00:00.000Z'
 
@@ -50,6 +51,37 @@ test.describe('booking, from a browser in another zone', () => {
 
     await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible()
     expect(await itemsAt(owner, '/appointments')).toMatchObject([{ starts_at: TUESDAY_AT_TEN }])
+  })
+
+  for (const next of ['reloads', 'picks another time'] as const) {
+    test(`a visitor whose answer was lost and who ${next} is shown their one booking`, async ({ page, owner }) => {
+      await page.goto(storefrontOf(owner, '/book'))
+      await pickTen(page)
+      const answer = await loseAnswer(page, /\/appointments$/)
+      await page.getByRole('button', { name: 'Request this time' }).click()
+      await answer.lost()
+      if (next === 'reloads') {
+        await page.reload()
+      } else {
+        await page.getByRole('radio', { name: '11:00 AM' }).check()
+        await page.getByRole('button', { name: 'Request this time' }).click()
+      }
+      await expect(page.getByRole('status')).toContainText('Visit: Tuesday, March 2, 10:00 AM')
+      expect(await itemsAt(owner, '/appointments')).toMatchObject([{ starts_at: TUESDAY_AT_TEN }])
+    })
+  }
+
+  test('a request that never arrived books nothing by itself after a reload', async ({ page, owner }) => {
+    await page.goto(storefrontOf(owner, '/book'))
+    await pickTen(page)
+    const signal = await hang(page, /\/appointments$/)
+    await page.getByRole('button', { name: 'Request this time' }).click()
+    await signal.reached()
+    await expect(page.getByLabel('Your name')).not.toBeEditable()
+    await signal.drop()
+    await page.reload()
+    await expect(page.getByLabel('Your name')).toHaveValue('Vera Visitor')
+    expect(await itemsAt(owner, '/appointments')).toEqual([])
   })
 
   test('"slot taken" keeps the form and shows fresh slots', async ({ page, owner }) => {

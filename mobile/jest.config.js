@@ -38,8 +38,6 @@ const on = (platform) => {
 
 module.exports = {
   testTimeout: 60_000,
-  // React Native's mocks and the query cache leave timers running.
-  forceExit: true,
   globalSetup: '<rootDir>/__tests__/support/startStandin.js',
   globalTeardown: '<rootDir>/__tests__/support/stopStandin.js',
   projects: [on('ios'), on('android')],

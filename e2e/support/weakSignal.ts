@@ -63,3 +63,15 @@ export const answerWith = async (page: Page, path: RegExp, status: number) => {
     },
   }
 }
+
+/** Cuts every call and the live socket, also across reloads, until the answer is called. Use it before the page opens. */
+export const unplug = async (page: Page) => {
+  let plugged = false
+  await page.route('**', (route, request) =>
+    plugged || !isApiCall(request) ? route.fallback() : route.abort('internetdisconnected'),
+  )
+  await page.routeWebSocket(/\/ws/, (socket) => (plugged ? void socket.connectToServer() : socket.close()))
+  return () => {
+    plugged = true
+  }
+}

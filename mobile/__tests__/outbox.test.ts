@@ -7,7 +7,7 @@ import * as SessionService from '@/services/SessionService'
 import { useOutboxStore } from '@/stores/outbox'
 import { useQuestion } from '@/stores/question'
 import { useSession } from '@/stores/session'
-import { CAR, fail, mend, signUp } from './support/network'
+import { CAR, delay, fail, mend, signUp } from './support/network'
 
 const release = jest.fn()
 const cars = OutboxService.define<BodyInput<typeof vehicleApi.create>>('car', {
@@ -58,6 +58,26 @@ test('a refused write keeps its reason, holds up no other, and goes once mended'
   cars.replace(id!, { ...CAR, model: 'Mended' })
   await OutboxService.flush()
   expect(await inStock()).toEqual(['Good', 'Mended'])
+})
+
+test('a form hears a quick answer or refusal, and otherwise leaves its write queued', async () => {
+  expect(await cars.submit({ ...CAR, model: 'Quick' })).toMatchObject({ sent: true, answer: { model: 'Quick' } })
+  await expect(cars.submit({ ...CAR, model: '' })).rejects.toMatchObject({ fields: { model: 'Required' } })
+  await OutboxService.flush()
+  fail('/vehicles', 503)
+  expect(await cars.submit({ ...CAR, model: 'Later' })).toMatchObject({ sent: false })
+  expect(waiting()).toEqual(['Later'])
+})
+
+test('discarding a write that is on its way says when it was too late', async () => {
+  const slow = delay('/vehicles')
+  const id = cars.add(CAR)
+  await slow.arrived
+  const withdrawn = OutboxService.withdraw(id)
+  slow.release()
+  expect(await withdrawn).toBe(false)
+  await OutboxService.flush()
+  expect(await inStock()).toEqual(['Civic'])
 })
 
 test('the queue outlives an expired sign-in, and never goes out as someone else', async () => {

@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store'
 import * as AccountService from '@/services/AccountService'
 import { call } from '@/services/api'
 import { forget, keyOf, queryClient } from '@/services/cache'
+import { fulfil, newIntention } from '@/services/intention'
 import { persistOptions } from '@/services/storedCache'
 import * as SessionService from '@/services/SessionService'
 import { useOutboxStore } from '@/stores/outbox'
@@ -25,6 +26,37 @@ test('requests refused at the same moment share one refresh', async () => {
   const answers = await Promise.all([call(teamApi.me), call(teamApi.me), call(teamApi.me)])
   expect(answers.map(({ name }) => name)).toEqual(Array(3).fill('Olive Owner'))
   expect(refreshes()).toBe(1)
+})
+
+test('an answer to a request that began before the network went does not count as a connection', async () => {
+  const slow = delay('/me')
+  const reading = call(teamApi.me)
+  await slow.arrived
+  onlineManager.setOnline(false)
+  slow.release()
+  await reading
+  expect(onlineManager.isOnline()).toBe(false)
+  await call(teamApi.me)
+  expect(onlineManager.isOnline()).toBe(true)
+})
+
+test('a time-out is called one, and not a missing connection', async () => {
+  fail('/vehicles', 'time-out')
+  await expect(call(vehicleApi.create, { body: CAR })).rejects.toMatchObject({
+    message: expect.stringContaining('took too long'),
+    isPassing: true,
+  })
+})
+
+test('an intention takes effect once, though its values change after a lost answer', async () => {
+  const intention = newIntention<typeof vehicleApi.create>()
+  const attempt = (model: string) => fulfil(intention, vehicleApi.create, { body: { ...CAR, model } })
+  fail('/vehicles', 'offline', 1)
+  await expect(attempt('Never sent')).rejects.toMatchObject({ isOffline: true })
+  fail('/vehicles', 'lost answer', 1)
+  await expect(attempt('Arrived')).rejects.toMatchObject({ isOffline: true })
+  expect(await attempt('Changed')).toMatchObject({ answer: { model: 'Arrived' }, byEarlierTry: true })
+  expect((await call(vehicleApi.list)).items).toHaveLength(1)
 })
 
 test('a second 401 returns to Sign in, and empties the cache', async () => {
@@ -82,7 +114,7 @@ test('a record that the server now refuses leaves the cache, and one that is onl
   expect(queryClient.getQueryData(queryKey)).toBeUndefined()
 })
 
-test('C11 a lead that is taken away leaves every cached answer that mentions it', async () => {
+test('a lead that is taken away leaves every cached answer that mentions it', async () => {
   queryClient.setQueryData(['board'], { columns: [{ items: [{ id: 'taken' }] }] })
   queryClient.setQueryData(['timeline', { id: 'taken' }], { items: [] })
   queryClient.setQueryData(['other'], { id: 'kept' })

@@ -2,26 +2,33 @@ import type { z } from 'zod'
 
 type Fields = Record<PropertyKey, unknown>
 
-/** What a field holds when it has nothing to say, by its type. Any other type gets null, if its schema allows that. */
-const emptyValueOf = (issue: z.core.$ZodIssue): unknown => {
-  const type = issue.code === 'invalid_type' && issue.expected
-  if (type === 'array') {
-    return []
-  }
-  return type === 'boolean' ? false : null
+/** What a field that cannot be null holds when it has nothing to say, by its type. */
+const EMPTY: Fields = { array: [], boolean: false, number: 0 }
+
+/** The new fields for which an empty value would be wrong. */
+const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
+  in_funnel: () => true,
+  task_count: (lead) => (lead.next_action_at ? 1 : 0),
 }
 
+/** Each field that does not fit a schema, with the record that holds it. */
+const misfits = (schema: z.ZodType, stored: object) =>
+  (schema.safeParse(stored).error?.issues ?? []).map((issue) => ({
+    record: issue.path.slice(0, -1).reduce((outer, name) => outer[name] as Fields, stored as Fields),
+    field: issue.path.at(-1) ?? '',
+    type: issue.code === 'invalid_type' ? issue.expected : '',
+  }))
+
 /**
- * Gives an answer that an older version stored the fields that its schema has gained since, as empty values.
- * It changes `stored`, and says whether it now fits the schema.
+ * Gives an answer that an older version stored the fields that its schema has gained since: null where that is
+ * allowed, else an empty value. It changes `stored`, and says whether it now fits the schema.
  */
 export const addMissingFields = (schema: z.ZodType, stored: object): boolean => {
-  for (const issue of schema.safeParse(stored).error?.issues ?? []) {
-    const field = issue.path.at(-1)
-    const record = issue.path.slice(0, -1).reduce((outer, name) => outer[name] as Fields, stored as Fields)
-    if (field !== undefined && record[field] === undefined) {
-      record[field] = emptyValueOf(issue)
-    }
+  for (const { record, field } of misfits(schema, stored)) {
+    record[field] ??= DERIVED[field]?.(record) ?? null
   }
-  return schema.safeParse(stored).success
+  for (const { record, field, type } of misfits(schema, stored)) {
+    record[field] ??= EMPTY[type]
+  }
+  return misfits(schema, stored).length === 0
 }

@@ -8,8 +8,8 @@ export const standin: { url: string; email: string; password: string; ids: any; 
   process.env.STANDIN!,
 )
 
-/** The request never leaves, it arrives but its answer is lost, or something on the way answers with a status. */
-type Fault = 'offline' | 'lost answer' | number
+/** The request never leaves, it arrives but its answer is lost, it times out, or something on the way answers with a status. */
+type Fault = 'offline' | 'lost answer' | 'time-out' | number
 
 const faults: { path: string; fault: Fault; times: number }[] = []
 const overHttp = axios.getAdapter('http')
@@ -50,6 +50,9 @@ http.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
     typeof waiting.fault === 'number'
       ? ({ status: waiting.fault, headers: {}, data: '', config } as AxiosResponse)
       : undefined
+  if (waiting.fault === 'time-out') {
+    throw new AxiosError('Timed out', AxiosError.ETIMEDOUT, config)
+  }
   throw new AxiosError(
     'Failed',
     response ? AxiosError.ERR_BAD_RESPONSE : AxiosError.ERR_NETWORK,

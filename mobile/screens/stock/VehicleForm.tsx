@@ -1,9 +1,11 @@
 import { vehicleApi } from '@forecourt/contract'
-import { type ReactElement, useLayoutEffect, useState } from 'react'
-import { EmptyState, QueryView, Screen } from '@/components/kit'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react'
+import { EmptyState, QueryView, Screen, UnsentActions } from '@/components/kit'
 import { useRead } from '@/hooks/useApi'
 import { useOutbox } from '@/hooks/useOutbox'
 import { t } from '@/lang/i18n'
+import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 import * as OutboxService from '@/services/OutboxService'
 import { lockDraft, type VehicleDraft, vehicleOutbox } from '@/services/vehicleOutbox'
@@ -13,6 +15,14 @@ import VehicleEditor from './VehicleEditor'
 /** Holds a draft back from the outbox while it is edited. */
 const WaitingDraft = ({ entry }: { entry: OutboxEntry<VehicleDraft> }): ReactElement => {
   const [editable, setEditable] = useState(false)
+  const navigation = useNavigation()
+  const queued = useOutbox(vehicleOutbox).some(({ id }) => id === entry.id)
+  useEffect(() => {
+    // It has been sent or discarded while this screen was open.
+    if (!queued && navigation.isFocused()) {
+      openTab('Stock')
+    }
+  }, [queued, navigation])
   useLayoutEffect(() => {
     const unlock = lockDraft(entry.id)
     setEditable(Boolean(unlock))
@@ -26,6 +36,7 @@ const WaitingDraft = ({ entry }: { entry: OutboxEntry<VehicleDraft> }): ReactEle
   ) : (
     <Screen title={t('stock.edit')}>
       <EmptyState icon="cloud-upload-outline" title={t('stock.beingSent')} />
+      <UnsentActions entry={entry} />
     </Screen>
   )
 }
