@@ -44,8 +44,10 @@ export const useZodForm = <Values extends FieldValues, Parsed extends FieldValue
     ...options,
   })
 
+  // Reading `isDirty` redraws the form when it changes, so only a form that follows a record does.
+  const followsSaved = saved !== undefined && !form.formState.isDirty
   const showSaved = useEffectEvent(() => {
-    if (saved && isSame(form.getValues(), form.formState.defaultValues ?? {})) {
+    if (followsSaved) {
       form.reset(saved)
     }
   })
