@@ -1,4 +1,5 @@
 import type { mongo } from 'mongoose'
+import { splitLeads } from './crm'
 import { keepRotation } from './rotation'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
@@ -13,6 +14,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   noteMailFiles,
   markBusinessesLive,
   keepRotation,
+  splitLeads,
   storyDesigns,
   addCarCosts,
   migrateDelivery,
