@@ -197,7 +197,7 @@ test('when the car that a lead wants is sold, a similar one can take its place; 
 
   await button(page, 'More actions').click()
   await button(page, 'Erase customer').click()
-  await expect(page.getByRole('dialog', { name: 'Erase Ana Example?' })).toBeVisible()
+  await expect(page.getByRole('dialog', { name: 'Erase Ana Example?' })).toContainText('up to 7 days')
   await button(page, 'Erase customer').click()
   await expect(button(page, 'New leads: 0')).toBeVisible()
   await owner.get(`/leads/${lead.id}`).expect(404)

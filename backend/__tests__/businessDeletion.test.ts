@@ -75,7 +75,7 @@ it("removes every row and file of a business, keeps its slugs from others, and t
   await deleteBusiness(owner)
   await seller.get('/me').expect(401)
   await visitor.get(`${store}/vehicles`).expect(404)
-  await visitor.get(`/s/${slugs[1]}`).expect(404)
+  await visitor.get(`/public/${slugs[1]}/vehicles`).expect(404)
   await at(25)
   expect(await collectionsHolding('Zebulon', '2025550100', owner.member.email, seller.member.id)).toEqual([])
   expect(await storedFiles()).toEqual(filesBefore)
@@ -126,7 +126,7 @@ describe.each(['dealer', 'requester'] as const)('when the %s of some deals is de
     const deal = async (...states: string[]) => {
       const car = await dealer.addCarWithPhoto({
         partner_eligible: true,
-        plate: `PLT${leaver}`.slice(0, 8),
+        plate: leaver === 'dealer' ? 'SECRET1' : null,
         cost_cents: 1_234_567,
       })
       const { id } = (await requester.post('/partnerships', { vehicle_id: car.id }).expect(201)).body
@@ -151,14 +151,14 @@ describe.each(['dealer', 'requester'] as const)('when the %s of some deals is de
         state: 'closed_won',
         commission_cents: 65_700,
         partner_name: goes.business.name,
-        vehicle: { model: 'Corolla' },
+        vehicle: { title: 'Toyota Corolla 2021' },
       },
     ])
     expect((await read(`/messages?thread_kind=partnership&thread_id=${won}`)).items[0].body).toBe('Paying Friday')
     expect(JSON.stringify(await read('/notifications'))).toContain(`${goes.business.name} closed its account`)
     expect((await read('/leads')).items.filter(({ stage }: any) => !['won', 'lost'].includes(stage))).toEqual([])
     if (leaver === 'dealer') {
-      expect(await collectionsHolding('PLTDEALE', 'PLTdeale', '1234567')).toEqual([])
+      expect(await collectionsHolding('SECRET1', 'secret1', ':1234567')).toEqual([])
       expect((await read('/partner-stock')).items).toEqual([])
     }
 

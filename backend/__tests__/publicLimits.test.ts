@@ -47,7 +47,7 @@ it("limits a visitor's pending bookings by phone, and by address for one who cha
         phone,
         kind: 'visit',
         starts_at: minute(26 * 60 + slot * 30),
-        client_id: `form-${slot}`,
+        client_id: `00000000-0000-4000-8000-${String(slot).padStart(12, '0')}`,
       })
       .set(from(address))
   expect(await statusesOf(4, (n) => book(n, '2025550143', n))).toEqual({ 201: 3, 429: 1 })

@@ -30,6 +30,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   StorefrontSettings: [/\/s\/test-/],
   StorefrontPreview: [/Preview/],
   Settings: [/Morning e-mail/],
+  Account: [/Change password/],
   Stock: [/Toyota Corolla/],
   Vehicle: [/38,400/, { id: ids.vehicle }],
   VehicleForm: [/Mileage/, { id: ids.vehicle }],

@@ -3,7 +3,15 @@ import { type ReactElement, useState } from 'react'
 import { t } from '@/lang/i18n'
 import { cityOf } from '@/utils/format'
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/utils/languages'
-import { countryName, countryOptions, CURRENCY_OPTIONS, type Region, unitsOf, zoneOptions } from '@/utils/region'
+import {
+  countryName,
+  countryOptions,
+  CURRENCY_OPTIONS,
+  type Region,
+  unitsOf,
+  zoneIn,
+  zoneOptions,
+} from '@/utils/region'
 import { Button, ChoiceField, ListRow, Row, SelectField, Sheet, Text } from './kit'
 
 interface Props {
@@ -35,7 +43,9 @@ const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () 
         label={t('settings.country')}
         options={countryOptions()}
         value={draft.country}
-        onChange={(country) => change({ country, ...(locked ? {} : unitsOf(country)) })}
+        onChange={(country) =>
+          change({ country, time_zone: zoneIn(country, draft.time_zone), ...(locked ? {} : unitsOf(country)) })
+        }
       />
       <SelectField
         label={t('settings.zone')}

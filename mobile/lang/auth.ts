@@ -56,6 +56,32 @@ export default {
     es: 'Está en la invitación que te envió el propietario.',
   },
   join: { en: 'Join the team', pt: 'Entrar na equipe', es: 'Unirme al equipo' },
+  alreadyIn: {
+    en: 'You are signed in to %{business}',
+    pt: 'Você está conectado em %{business}',
+    es: 'Tienes la sesión abierta en %{business}',
+  },
+  oneTeam: {
+    en: 'An e-mail can be in only one team, so %{email} cannot accept an invite.',
+    pt: 'Um e-mail só pode estar em uma equipe, então %{email} não pode aceitar um convite.',
+    es: 'Un correo solo puede estar en un equipo, así que %{email} no puede aceptar una invitación.',
+  },
+  inviteForOther: {
+    en: 'If you have already joined, there is nothing more to do. If the invite was sent to another e-mail, sign out to accept it.',
+    pt: 'Se você já entrou na equipe, não há mais nada a fazer. Se o convite foi para outro e-mail, saia para aceitá-lo.',
+    es: 'Si ya te uniste, no hay nada más que hacer. Si la invitación se envió a otro correo, cierra la sesión para aceptarla.',
+  },
+  signOutToJoin: { en: 'Sign out and accept', pt: 'Sair e aceitar', es: 'Cerrar sesión y aceptar' },
+  madeByMistake: {
+    en: 'If it was sent to this e-mail and you made %{business} by mistake, delete this account. The invite opens again afterwards.',
+    pt: 'Se ele foi para este e-mail e você criou %{business} por engano, exclua esta conta. O convite abre de novo em seguida.',
+    es: 'Si se envió a este correo y creaste %{business} por error, elimina esta cuenta. La invitación se abre de nuevo después.',
+  },
+  movingTeams: {
+    en: 'If it was sent to this e-mail and you are leaving %{business}, delete this account. The invite opens again afterwards.',
+    pt: 'Se ele foi para este e-mail e você está saindo de %{business}, exclua esta conta. O convite abre de novo em seguida.',
+    es: 'Si se envió a este correo y dejas %{business}, elimina esta cuenta. La invitación se abre de nuevo después.',
+  },
 
   forgotTitle: { en: 'Reset your password', pt: 'Redefinir a senha', es: 'Restablecer la contraseña' },
   forgotIntro: {

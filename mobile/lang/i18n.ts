@@ -1,5 +1,6 @@
 import { createTranslator, type PhraseKey, type PhraseValues } from '@forecourt/contract'
 import { currentLanguage } from '@/stores/session'
+import account from './account'
 import agenda from './agenda'
 import appraisals from './appraisals'
 import auth from './auth'
@@ -21,6 +22,7 @@ import stock from './stock'
 import stories from './stories'
 
 const catalogue = {
+  account,
   agenda,
   appraisals,
   auth,

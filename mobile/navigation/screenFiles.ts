@@ -15,6 +15,7 @@ export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> 
   StorefrontSettings: () => require('@/screens/settings/StorefrontSettings'),
   StorefrontPreview: () => require('@/screens/settings/StorefrontPreview'),
   Settings: () => require('@/screens/settings/Settings'),
+  Account: () => require('@/screens/account/Account'),
   Leads: () => require('@/screens/leads/Leads'),
   Lead: () => require('@/screens/leads/Lead'),
   LeadForm: () => require('@/screens/leads/LeadForm'),

@@ -16,6 +16,7 @@ export type ScreenParams = {
   StorefrontSettings: undefined
   StorefrontPreview: undefined
   Settings: undefined
+  Account: undefined
   Leads: { view?: 'board' | 'list' | 'customers' | 'report'; stage?: Stage; due?: DueFilter } | undefined
   Lead: { id: string; offer?: 'afterSale' }
   LeadForm: { id?: string; vehicleId?: string } | undefined

@@ -39,6 +39,31 @@ export const countryOptions = (): Named[] =>
 
 const zonesOf = (country: string): string[] => getCountry(country)?.timezones ?? []
 
+/** Where most people live, in the countries whose zones do not begin with that one in the alphabet. */
+const MAIN_ZONES: Record<string, string> = {
+  AU: 'Australia/Sydney',
+  BR: 'America/Sao_Paulo',
+  CA: 'America/Toronto',
+  CL: 'America/Santiago',
+  CY: 'Asia/Nicosia',
+  ES: 'Europe/Madrid',
+  GL: 'America/Nuuk',
+  KI: 'Pacific/Tarawa',
+  MN: 'Asia/Ulaanbaatar',
+  MX: 'America/Mexico_City',
+  PF: 'Pacific/Tahiti',
+  PG: 'Pacific/Port_Moresby',
+  PT: 'Europe/Lisbon',
+  RU: 'Europe/Moscow',
+  US: 'America/New_York',
+  UZ: 'Asia/Tashkent',
+  VN: 'Asia/Ho_Chi_Minh',
+}
+
+/** The zone for a newly chosen country: the present one if it lies there, else the country's main one. */
+export const zoneIn = (country: string, present: string): string =>
+  getCountryForTimezone(present)?.id === country ? present : (MAIN_ZONES[country] ?? zonesOf(country)[0] ?? present)
+
 /** Every zone: the chosen one first, then its country's. */
 export const zoneOptions = ({ country, time_zone }: Region): Named[] =>
   [

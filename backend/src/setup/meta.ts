@@ -2,7 +2,7 @@ import type { mongo } from 'mongoose'
 
 /** What is stored about the installation itself, a row for each subject. */
 interface MetaRow {
-  _id: 'format' | 'secret' | 'nightly backup' | `lock: ${string}`
+  _id: 'format' | 'secret' | 'nightly backup' | 'restored' | `lock: ${string}`
   /** Format: the one that the data is in. */
   version: number
   /** Format: the last one that was backed up before a migration. */

@@ -12,13 +12,14 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly fields: Record<string, string> = {},
+    readonly details?: Record<string, unknown>,
   ) {
     super(message)
   }
 
-  /** Whether the same request may work later. */
+  /** Whether the same request may work in a moment. A lasting limit, such as a day's, is a refusal to show. */
   get isPassing(): boolean {
-    return this.status === 0 || this.status === 429 || this.status >= 500
+    return this.status === 0 || (this.status === 429 && !this.details?.lasting) || this.status >= 500
   }
 }
 
@@ -59,6 +60,6 @@ export const call = async <R extends Route>(
   // A proxy answers with a page of its own while the server is down.
   const refusal = (answer as Partial<ErrorBody> | null)?.error
   throw refusal
-    ? new ApiError(response.status, refusal.code, refusal.message, refusal.fields)
+    ? new ApiError(response.status, refusal.code, refusal.message, refusal.fields, refusal.details)
     : new ApiError(response.status, 'unavailable', word(store.language, pages.unavailable))
 }

@@ -1,19 +1,21 @@
 import { acceptInviteSchema } from '@forecourt/contract'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { Button, FormError, Screen, TextField } from '@/components/kit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import * as AccountService from '@/services/AccountService'
+import { currentLanguage, currentMemberId } from '@/stores/session'
+import InviteWhileSignedIn from './InviteWhileSignedIn'
+import PrivacyLink from './PrivacyLink'
 
-/** Makes an account with an invite code. */
-const JoinTeam = ({ route }: ScreenProps<'JoinTeam'>): ReactElement => {
+const JoinForm = ({ code }: { code: string }): ReactElement => {
   const { control, submit, formState } = useZodForm(acceptInviteSchema, {
-    defaultValues: { code: route.params?.code ?? '', name: '', email: '', password: '' },
+    defaultValues: { code, name: '', email: '', password: '' },
   })
   useLeaveGuard(formState.isDirty)
-  const join = submit((body) => AccountService.enter('acceptInvite', body))
+  const join = submit((body) => AccountService.enter('acceptInvite', { ...body, language: currentLanguage() }))
   return (
     <Screen
       title={t('auth.joinTitle')}
@@ -36,8 +38,17 @@ const JoinTeam = ({ route }: ScreenProps<'JoinTeam'>): ReactElement => {
         hint={t('auth.passwordHint')}
         onSubmitEditing={join}
       />
+      <PrivacyLink />
     </Screen>
   )
+}
+
+/** Makes an account with an invite code. */
+const JoinTeam = ({ route }: ScreenProps<'JoinTeam'>): ReactElement => {
+  const code = route.params?.code ?? ''
+  // Read once: signing in or out closes this screen, which must not change on its way out.
+  const [signedInAs] = useState(currentMemberId)
+  return signedInAs ? <InviteWhileSignedIn code={code} /> : <JoinForm code={code} />
 }
 
 export default JoinTeam

@@ -1,5 +1,5 @@
 import { signInSchema } from '@forecourt/contract'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import {
@@ -21,6 +21,7 @@ import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import * as AccountService from '@/services/AccountService'
+import { usePendingInvite } from '@/stores/pendingInvite'
 import { serverUrl, useLanguage, useSession } from '@/stores/session'
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/utils/languages'
 import ServerSheet from './ServerSheet'
@@ -39,6 +40,14 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
   })
   const signIn = submit((body) => AccountService.enter('signIn', body))
   const withServer = (go: () => unknown) => (): unknown => (server ? go() : setSheet('server'))
+
+  const inviteCode = usePendingInvite((state) => state.code)
+  useEffect(() => {
+    if (inviteCode !== undefined) {
+      usePendingInvite.setState({ code: undefined })
+      navigation.navigate('JoinTeam', { code: inviteCode })
+    }
+  }, [inviteCode, navigation])
 
   return (
     <>
@@ -132,7 +141,7 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
         title={t('settings.appLanguage')}
         options={LANGUAGE_OPTIONS}
         value={language}
-        onChange={(chosenLanguage) => useSession.setState({ chosenLanguage })}
+        onChange={AccountService.pickLanguage}
         onClose={() => setSheet(null)}
       />
     </>

@@ -7,8 +7,9 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import * as AccountService from '@/services/AccountService'
-import { serverUrl } from '@/stores/session'
+import { currentLanguage, serverUrl } from '@/stores/session'
 import { proposeRegion, type Region } from '@/utils/region'
+import PrivacyLink from './PrivacyLink'
 
 const slugOf = (name: string): string =>
   wordsOf(name.replace(/['’]/g, ''))
@@ -37,7 +38,7 @@ const SignUp = (): ReactElement => {
   }, [name, getValues, setValue, clearErrors])
 
   const create = submit((body) =>
-    AccountService.enter('signUp', { ...body, business: { ...body.business, ...region } }),
+    AccountService.enter('signUp', { ...body, language: currentLanguage(), business: { ...body.business, ...region } }),
   )
   const takeRegion = async (chosen: Region): Promise<boolean> => {
     setRegion(chosen)
@@ -87,6 +88,7 @@ const SignUp = (): ReactElement => {
         </Card>
         <Text variant="caption">{t('auth.regionHint')}</Text>
       </Section>
+      <PrivacyLink />
     </Screen>
   )
 }

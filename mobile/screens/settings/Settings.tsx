@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { Button, Card, ChoiceField, ListRow, Screen, Section, Stack, SwitchField } from '@/components/kit'
 import { useProfileChange } from '@/hooks/useSettings'
 import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/types'
 import * as SessionService from '@/services/SessionService'
 import { useIsOwner, useLanguage, useMember, useSession } from '@/stores/session'
 import { LANGUAGE_OPTIONS } from '@/utils/languages'
@@ -10,13 +11,13 @@ import BusinessSettings from './BusinessSettings'
 import NameSheet from './NameSheet'
 
 /** One's own settings and, for an owner, the business's. Each is saved as it is changed. */
-const Settings = (): ReactElement => {
+const Settings = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
   const member = useMember()
   const change = useProfileChange()
   const [renaming, setRenaming] = useState(false)
   const speak = (language: Language): void => {
     useSession.setState({ chosenLanguage: language })
-    // E-mail follows the app's language.
+    // E-mail, and the next device that they sign in on, follow the app's language.
     change.mutate({ body: { language } })
   }
 
@@ -29,6 +30,11 @@ const Settings = (): ReactElement => {
             title={member.name}
             subtitle={member.email}
             onPress={() => setRenaming(true)}
+          />
+          <ListRow
+            icon="shield-account-outline"
+            title={t('account.title')}
+            onPress={() => navigation.navigate('Account')}
           />
           <Stack padding="md">
             <ChoiceField

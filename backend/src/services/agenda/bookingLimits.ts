@@ -16,7 +16,7 @@ export const requireWithinLimits = async ({ business_id, lead_id }: AppointmentR
     starts_at: { $gt: now() },
   })
   if (pending > most) {
-    throw new AppError(429, 'rate_limited', { key: 'limits.pending_bookings' })
+    throw new AppError(429, 'rate_limited', { key: 'limits.pending_bookings' }, { details: { lasting: true } })
   }
   await LimitService.spend([['bookingsFromAddress', business_id, address]])
 }

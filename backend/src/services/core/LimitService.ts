@@ -59,7 +59,12 @@ const add = async (count: Count, amount: number): Promise<AppError | null> => {
   }
   const wait = period_ends_at.getTime() - now().getTime()
   const values = { most: scaled(most), minutes: Math.ceil(wait / MINUTE) }
-  return new AppError(429, 'rate_limited', { key: refusal, values }, { details: { retry_at: period_ends_at } })
+  return new AppError(
+    429,
+    'rate_limited',
+    { key: refusal, values },
+    { details: { lasting: true, retry_at: period_ends_at } },
+  )
 }
 
 /** Takes back what was spent on something that turned out not to count. */

@@ -1,5 +1,5 @@
 import { appointmentApi, appraisalApi, type Lead, leadApi, reportApi } from '@forecourt/contract'
-import { isBeingWorked } from '@forecourt/rules'
+import { BACKUP_DAYS, isBeingWorked } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { Actions } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
@@ -35,7 +35,7 @@ export const useLeadMenu = (lead: Lead, open: { move: () => void; assign: () => 
   const erase = async (): Promise<void> => {
     const question = {
       title: t('leads.eraseTitle', { name }),
-      message: t('leads.eraseMessage'),
+      message: `${t('leads.eraseMessage')} ${t('account.backupsKeep', { days: BACKUP_DAYS })}`,
       action: t('leads.erase'),
       danger: true,
     }
