@@ -25,7 +25,7 @@ test('a cached screen draws before the network answers', async ({ page, owner })
 })
 
 test.describe('the screens that are not in the first script', () => {
-  const LATER = /\/screenFiles-\w+\.js$/
+  const LATER = /\/screenFiles-[\w-]+\.js$/
   const openStock = (page: Page) => page.getByRole('tab', { name: 'Stock' }).click()
 
   test('are not waited for by Sign in or Home, and draw when they arrive', async ({ page, owner }) => {

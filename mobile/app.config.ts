@@ -51,7 +51,7 @@ const config: ExpoConfig = {
     // The stored customers stay out of the user's cloud backup.
     allowBackup: false,
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: ACCENT },
+  platforms: ['android', 'ios'],
   plugins: [
     'expo-font',
     'expo-image',
@@ -71,8 +71,6 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  // The base also enters native asset paths, so only the web export may have it.
-  experiments: process.env.FORECOURT_WEB === '1' ? { baseUrl: '/app' } : {},
   extra: { sentryDsn: process.env.SENTRY_DSN },
 }
 

@@ -4,7 +4,7 @@ import { once } from 'node:events'
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { promisify } from 'node:util'
-import { brotliCompress, gzipSync } from 'node:zlib'
+import { brotliCompress, constants, gzipSync } from 'node:zlib'
 import esbuild from 'esbuild'
 
 interface Target {
@@ -17,11 +17,8 @@ interface Target {
 const SHARED = ['package-lock.json', 'scripts/build.ts', 'packages/rules/src', 'packages/contract/src']
 const NOT_SOURCE = /^(node_modules|dist|android|ios|__tests__|\..*|.*\.tsbuildinfo)$/
 
-const run = async (folder: string, command: string, env: Record<string, string> = {}): Promise<void> => {
-  const [code] = await once(
-    spawn(command, { cwd: folder, shell: true, stdio: ['ignore', 2, 2], env: { ...process.env, ...env } }),
-    'exit',
-  )
+const run = async (folder: string, command: string): Promise<void> => {
+  const [code] = await once(spawn(command, { cwd: folder, shell: true, stdio: ['ignore', 2, 2] }), 'exit')
   if (code !== 0) {
     throw new Error(`"${command}" failed in ${folder}`)
   }
@@ -56,12 +53,7 @@ const TARGETS: Record<string, Target> = {
   app: {
     sources: ['mobile'],
     served: 'dist/app',
-    build: () =>
-      run('mobile', 'npx expo export --platform web --output-dir ../dist/app', {
-        FORECOURT_WEB: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-      }),
+    build: () => run('mobile', 'npx vite build --configLoader native'),
   },
 }
 
@@ -73,11 +65,14 @@ const filesUnder = (source: string): string[] =>
         .flatMap((name) => filesUnder(path.join(source, name)))
     : [source]
 
+/** The highest level saves little more, and would take most of the build's time. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
+
 /** Once here, and far smaller than the server could afford to make it for each request. Browsers ask for Brotli only over https. */
 const compress = async (file: string): Promise<void> => {
   const content = readFileSync(file)
   writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }))
-  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content))
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, BROTLI))
 }
 
 const buildIfStale = async (name: string, { sources, build, served }: Target): Promise<void> => {

@@ -1,9 +1,11 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<html lang="en">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
-    <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#c2500a" />
+    <link rel="icon" href="./assets/favicon.png" />
+    <title>Forecourt</title>
     <style>
       /* The app fills the window and scrolls by itself. */
       html,
@@ -58,5 +60,6 @@
   <body>
     <div id="root"></div>
     <div id="launch" role="status">Forecourt<noscript>JavaScript is turned off.</noscript></div>
+    <script type="module" src="./index.ts"></script>
   </body>
 </html>
