@@ -2,7 +2,6 @@ import { button } from './support/button'
 import { expect, signIn, test } from './support/fixtures'
 import { connect, MONDAY, provider, schedule, shown, storiesOf } from './support/posting'
 
-
 test('a mistyped price is corrected with no saving, a real drop is kept, and its old price can be cleared', async ({
   page,
   owner,

@@ -185,9 +185,9 @@ export default {
     es: 'Este canal cambió mientras lo tenías abierto. Al guardar se reemplaza ese cambio.',
   },
   changedMeanwhile: {
-    en: 'Just connected this way. Tick it to publish there.',
-    pt: 'Acabou de ser conectado assim. Marque para publicar nele.',
-    es: 'Se acaba de conectar así. Márcalo para publicar ahí.',
+    en: 'It was just connected or changed. Tick it to publish there.',
+    pt: 'Acabou de ser conectado ou alterado. Marque para publicar nele.',
+    es: 'Se acaba de conectar o cambiar. Márcalo para publicar ahí.',
   },
   oldPrice: {
     en: 'Still up, with the old price',

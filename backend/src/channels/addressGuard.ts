@@ -10,7 +10,7 @@ interface Agents {
   httpsAgent: https.Agent
 }
 
-// No connection is kept: one that the provider closes just as it is reused would leave a post in doubt.
+// Connections are not reused: if the provider closed one just then, nobody would know whether the post arrived.
 const OPEN: Agents = { httpAgent: new http.Agent(), httpsAgent: new https.Agent() }
 const PUBLIC_ONLY: Agents = { httpAgent: new RequestFilteringHttpAgent(), httpsAgent: new RequestFilteringHttpsAgent() }
 
@@ -21,7 +21,7 @@ export const isAllowed = (url: string): boolean => {
   return settings.CONNECTOR_ALLOW_HOSTS.some((allowed) => names.includes(allowed))
 }
 
-/** Why a connector cannot be at an address, as far as its spelling shows; null when it can. */
+/** Why an address is refused, judged by its text alone; null when it is not. */
 export const addressFault = (url: string): Key | null => {
   if (!URL.canParse(url) || !/^https?:\/\/[^/@?#]+(\/[^?#]*)?$/i.test(url)) {
     return 'channels.bad_address'
@@ -35,5 +35,5 @@ export const addressFault = (url: string): Key | null => {
   return linksArePublic() ? null : 'channels.server_is_private'
 }
 
-/** The agents for an address. Unless it is allowed, they refuse a private host on the very look-up that they connect by. */
+/** The HTTP agents for an address. Unless the operator allows it, they refuse a host that resolves to a private address as they connect. */
 export const agentsFor = (url: string): Agents => (isAllowed(url) ? OPEN : PUBLIC_ONLY)

@@ -37,7 +37,12 @@ const workers = [
     run: PostingService.run,
     giveUp: PostingService.giveUp,
   }),
-  createWorker({ model: StoryCalendar, concurrency: 2, run: EmptyWeekService.check }),
+  createWorker({
+    model: StoryCalendar,
+    concurrency: 2,
+    run: EmptyWeekService.check,
+    giveUp: untilTomorrow(StoryCalendar),
+  }),
   createWorker({ model: SentPicture, concurrency: 1, run: pictures.store }),
   createWorker({
     model: Publication,

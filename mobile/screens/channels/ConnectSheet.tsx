@@ -49,7 +49,7 @@ const ConnectSheet = ({
   const save = form.submit(({ label, url, secret }) =>
     connect.mutateAsync({
       params: { id: channel.id },
-      // An untouched name may be the kind's own, which must go on following each reader's language.
+      // An untouched name is not sent: it may be the default one, which each member reads in their own language.
       body: {
         mode,
         label: label === opened.label ? undefined : label,

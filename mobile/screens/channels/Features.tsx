@@ -9,7 +9,7 @@ import { FAMILIES } from './channelLook'
 interface Feature {
   title: string
   available: boolean
-  /** Through what it works, or what it lacks. */
+  /** Which channels provide it, or why it is not available. */
   why: string
 }
 

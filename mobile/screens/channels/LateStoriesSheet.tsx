@@ -14,7 +14,7 @@ export interface LateStory {
 
 const MOST_AT_ONCE = 200
 
-/** Offers new times to the Stories whose own passed while they were stopped. `onLate` with none closes it. */
+/** Offers new times to the Stories whose time passed while they were stopped. `onLate([])` closes it. */
 const LateStoriesSheet = ({
   channelId,
   late,

@@ -5,7 +5,7 @@ import { Button } from '@/components/kit'
 import { t } from '@/lang/i18n'
 import { useIsOwner } from '@/stores/session'
 
-/** Leads from a failure to its channel, and promises a reconnect only to someone who can make one. */
+/** Opens Integrations from a failure. It says Reconnect only to someone who can reconnect. */
 const ReconnectButton = ({ channel }: { channel: ChannelSummary }): ReactElement => {
   const navigation = useNavigation()
   const fixable = useIsOwner() && channel.state !== 'unavailable'

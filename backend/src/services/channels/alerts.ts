@@ -33,7 +33,7 @@ export interface Alert extends Pick<NoticeService.Notice, 'kind' | 'wording'> {
 
 export interface CountedAlert extends Alert {
   count: number
-  /** Words the notice of several, from `%{count}`. */
+  /** The text when the notice is about several; it takes `%{count}`. */
   many: Key
   /** The screen that lists several. */
   list: keyof typeof PATHS
@@ -77,7 +77,7 @@ export const remind = async (businessId: string, memberId: string, news: Alert):
     news,
   )
 
-/** Tells the owners and the `makers` of what became of some posts. Whoever has just been told of the same kind sees that notice's count grow instead. */
+/** Tells the owners, and the members in `makers`, what became of some posts. A recent notice of the same kind is counted up instead of sending another. */
 export const alertTogether = async (
   businessId: string,
   makers: string[],

@@ -42,7 +42,7 @@ export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow
   return channel
 }
 
-/** Whether a channel still has the very connection that a call went through, and its plan allows it. */
+/** Whether a channel still uses the connection that a call went through: not reconnected, disconnected or locked since. */
 export const stillUses = ({ connection, state }: ChannelRow, used: Connection): boolean =>
   state !== 'unavailable' && capabilitiesOf(used).callsProvider && isDeepStrictEqual(connection, used)
 

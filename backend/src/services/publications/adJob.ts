@@ -77,20 +77,23 @@ const askMember = async (ad: PublicationRow, channel: ChannelRow, letter?: Parti
   })
 }
 
-/** A success is written even if the ad changed during the call, because no change undoes it. */
-const recordSuccess = (
+/** A success is written even if the car changed during the call, because the ad is up all the same. */
+const recordSuccess = async (
   ad: PublicationRow,
   tried: PublicationRow,
   change: Partial<PublicationRow>,
-): Promise<unknown> => {
+): Promise<void> => {
   if (tried.removing) {
-    return recordRemoval(ad)
+    await recordRemoval(ad)
+  } else if (!ad.attempt) {
+    // Its feed ended during the call, and the ad was removed or enqueued for the channel's new mode.
+    return
+  } else if (ad.removing) {
+    // Its removal was asked for during the call, and that job is waiting.
+    await saveAd(ad, { external_id: change.external_id, attempt: change.attempt })
+  } else {
+    await recordPublished(ad, change)
   }
-  // Its removal was asked for during the call, and that job is waiting.
-  if (ad.removing) {
-    return saveAd(ad, ad.attempt ? { external_id: change.external_id, attempt: change.attempt } : {})
-  }
-  return recordPublished(ad, change)
 }
 
 /** Writes what came of a try. */

@@ -61,6 +61,8 @@ const changeAll = async (
 /** Mends what is up and wrong without being asked. An ad that never went up waits for Retry. */
 const resume = async (channel: ChannelRow): Promise<void> => {
   const runNow = { ...FRESH_START, run_at: now() }
+  // A job that read the channel before this change must not send by its former connection.
+  await changeAll(channel, { state: { $in: ['queued', 'publishing'] }, attempt: null }, runNow)
   await changeAll(channel, { state: 'failed', removing: true }, { ...runNow, state: 'queued' })
   await changeAll(channel, { update_failed: true, error_code: { $in: OUTAGES } }, { ...runNow, update_failed: false })
   if (channel.connection?.mode !== 'feed') {
