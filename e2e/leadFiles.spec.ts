@@ -25,7 +25,7 @@ test('an owner previews a file, re-maps a column, imports it and exports the lea
 
   await button('Import 1 row').click()
   await expect(page.getByText('The import is finished')).toBeVisible()
-  await button('See the leads').click()
+  await button('See the customers').click()
   await expect(page.getByText('Conceição Example')).toBeVisible()
 
   await page.goto('/app/import')

@@ -29,7 +29,7 @@ describe.each([
   ['utf16be', true],
   ['utf16le', false],
   ['win1252', false],
-])('C4 in %s (byte order mark: %s)', (encoding, addBOM) => {
+])('a name in %s (byte order mark: %s)', (encoding, addBOM) => {
   it.each(['Conceição', 'CONCEIÇÃO', 'Iñigo Muñoz', 'D’Ávila', 'Inês', 'Zoë'])('%s stays itself', async (name) => {
     expect((await preview(iconv.encode(`name,phone\r\n${name},2025550143\r\n`, encoding, { addBOM }))).read).toEqual([
       `2 | ${name} | +12025550143`,
@@ -37,7 +37,7 @@ describe.each([
   })
 })
 
-it.each(['utf8', 'win1252'])('C4 in %s, when the first accent is far down the file', async (encoding) => {
+it.each(['utf8', 'win1252'])('keeps accents in %s, when the first accent is far down the file', async (encoding) => {
   const { skipped } = await preview(
     iconv.encode(`Name,Phone\n${`Ana,2025550143,${'x'.repeat(1000)}\n`.repeat(400)}Ana,não tem\n`, encoding),
   )
@@ -49,7 +49,7 @@ const GOOGLE =
 const OUTLOOK =
   "Title,First Name,Middle Name,Last Name,Company,Assistant's Name,Assistant's Phone,Business Fax,Home Phone,Mobile Phone,E-mail Address,E-mail Display Name"
 
-it('C6 reads Google Contacts: names joined, the mobile by its label, rows counted as a spreadsheet does', async () => {
+it('reads Google Contacts: names joined, the mobile by its label, rows counted as a spreadsheet does', async () => {
   expect(
     await preview(
       [
@@ -65,7 +65,7 @@ it('C6 reads Google Contacts: names joined, the mobile by its label, rows counte
   })
 })
 
-it("C6 reads Outlook: the mobile before the home phone, and never the fax or the assistant's", async () => {
+it("reads Outlook: the mobile before the home phone, and never the fax or the assistant's", async () => {
   expect(
     await preview(
       [
@@ -77,8 +77,12 @@ it("C6 reads Outlook: the mobile before the home phone, and never the fax or the
       ].join('\r\n'),
     ),
   ).toEqual({
-    read: ['2 | Ida Example | +12025550112 | ida@example.test', '3 | Joe Sample | +12025550113'],
-    skipped: ['4: No phone number', '5: "+47 41 555 0109" is not a valid phone number'],
+    read: [
+      '2 | Ida Example | +12025550112 | ida@example.test',
+      '3 | Joe Sample | +12025550113',
+      '4 | Kim Sample | kim@example.test',
+    ],
+    skipped: ['5: "+47 41 555 0109" is not a valid phone number'],
   })
 })
 
@@ -114,6 +118,17 @@ it.each([
   ['numbered phones out of order', 'Name,Phone 2,Phone 1\nAna Silva,2025550111,2025550143', 2],
   ['vague headers', 'Cidade;Cliente;Contato\nExampleton;Ana Silva;2025550143', 2],
   ['headers in another language', 'Kunde;Handy\nAna Silva;2025550143', 2],
+  ['prefixed headers', 'Person - Labels,Person - Name,Person - Phone - Mobile\nHot lead,Ana Silva,2025550143', 2],
+  [
+    'a prefix that we do not know',
+    'Prospect: Tag,Prospect: First name,Prospect: Last name,Prospect: Phone\nHot,Ana,Silva,2025550143',
+    2,
+  ],
+  ["another record's name", 'Deal - Name,Person - Name,Person - Phone\nCorolla deal,Ana Silva,2025550143', 2],
+  ['an area code apart', 'Name,Area code,Phone\nAna Silva,202,555-0143', 2],
+  ['a country code apart', 'Name;DDI;DDD Celular;Celular\nAna Silva;+1;(202);5550143', 2],
+  ['whole phones under DDD', 'Nome;DDD + Telefone\nAna Silva;202 555 0143', 2],
+  ['a note with commas over several lines', 'Name,Phone,Notes\nAna Silva,2025550143,"Call\nJoe, 2025550199, late"', 2],
   ['no headers', 'Ana Silva;(202) 555-0143\n', 1],
   ["Excel's text cells", 'Name,Phone\nAna  Silva,="2025550143"', 2],
 ])('reads a file with %s', async (_kind, content, row) => {
@@ -141,6 +156,17 @@ it('says why each row is skipped, and keeps the others', async () => {
       '4: The name is too long',
       expect.stringMatching(/^6: A quotation mark/),
     ],
+  })
+})
+
+it.each([
+  ['a later quoted cell', 'Ana,2025550143,"red\nBob,2025550144,\nCid,2025550145,"blue"'],
+  ['an inch mark', 'Ana,2025550143,"red\nBob,2025550144,\nCid,2025550145,wheels 17"'],
+  ['the quoted name of a later row', '"Ana","2025550143","red\nBob,2025550144,\n"Cid","2025550145","blue"'],
+])('reports the rows that an open quote swallows up to %s', async (_closer, rows) => {
+  expect(await preview(`Name,Phone,Notes\n${rows}\nDee,2025550146,\n`)).toEqual({
+    read: ['3 | Dee | +12025550146'],
+    skipped: [expect.stringMatching(/^2: A quotation mark .* the next 2 lines/)],
   })
 })
 

@@ -13,7 +13,7 @@ const timelineOf = async (member: TestMember, { id }: { id: string }) =>
 const addLead = async (member: TestMember, name: string, phone: string, fields = {}) =>
   (await member.post('/leads', { name, phone, ...fields }).expect(201)).body
 
-it('C5 a name that holds the separator, imported twice, is one lead with its whole name', async () => {
+it('a name that holds the separator, imported twice, is one lead with its whole name', async () => {
   const owner = await server.signUp()
   const content = 'name;phone\n"Silva; Ana";2025550143\n'
   expect((await importFile(owner, content).expect(200)).body).toEqual({ created: 1, merged: 0, skipped: [] })
@@ -61,10 +61,8 @@ it('keeps on the timeline what a lead has no field for', async () => {
     'Name,Home Phone,Mobile Phone,Email,Notes\nAna,2025550111,2025550112,ana at example,"Wants a pickup\nin red"',
   ).expect(200)
   const [lead] = await leadsOf(owner)
-  expect(lead).toMatchObject({ phone: '+12025550112', email: null })
-  expect(await timelineOf(owner, lead)).toEqual([
-    'Other phones: +1 202 555 0111\nEmail: ana at example\nWants a pickup\nin red',
-  ])
+  expect(lead).toMatchObject({ phone: '+12025550112', other_phones: ['+12025550111'], email: null })
+  expect(await timelineOf(owner, lead)).toEqual(['Email: ana at example\nWants a pickup\nin red'])
 })
 
 it("tells a seller only whose a colleague's customer is, and changes nothing of theirs", async () => {
@@ -121,7 +119,7 @@ it.each([
   ['en', 'comma', ','],
   ['pt', 'semicolon', ';'],
   ['es', 'comma', ','],
-])('C14 an export in %s opens as text, and comes back unchanged', async (language, separator, delimiter) => {
+])('an export in %s opens as text, and comes back unchanged', async (language, separator, delimiter) => {
   const [owner, successor] = [await server.signUp({ language }), await server.signUp()]
   const names = ['=1+1', "'=1+1", '@SUM(A1)', '-Ana', '007', 'Silva; "Ana", =2', "'t Hooft", 'Conceição']
   const leads = []

@@ -18,6 +18,7 @@ import partnerships from './partnerships'
 import proposals from './proposals'
 import report from './report'
 import settings from './settings'
+import spreadsheets from './spreadsheets'
 import stock from './stock'
 import stories from './stories'
 
@@ -40,6 +41,7 @@ const catalogue = {
   proposals,
   report,
   settings,
+  spreadsheets,
   stock,
   stories,
 }

@@ -16,6 +16,7 @@ import privacy from './privacy'
 import proposals from './proposals'
 import publications from './publications'
 import sales from './sales'
+import spreadsheets from './spreadsheets'
 import stock from './stock'
 import stories from './stories'
 
@@ -36,6 +37,7 @@ const catalogue = {
   proposals,
   publications,
   sales,
+  spreadsheets,
   stock,
   stories,
 }

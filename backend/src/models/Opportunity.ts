@@ -41,6 +41,8 @@ export interface OpportunityRow extends BusinessOwned, OpportunityFigures {
   outcome: OpportunityOutcome | null
   closed_at: Date | null
   lost_reason: Wording | string | null
+  /** It was won or lost before Forecourt and came by import, so no report counts it. Absent on all others. */
+  is_history?: boolean
 }
 
 const milestone = new Schema<Milestone>({ stage: requiredString, at: requiredDate }, { _id: false })
@@ -60,6 +62,7 @@ const schema = new Schema<OpportunityRow>(
     outcome: nullString,
     closed_at: nullDate,
     lost_reason: whole,
+    is_history: Boolean,
     progress: requiredNumber,
     first_reply_minutes: nullNumber,
   },

@@ -1,27 +1,15 @@
 import { leadFileApi } from '@forecourt/contract'
-import { separatorsOf } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { Button, Card, ListRow, Section, Text } from '@/components/kit'
+import { useCsvExport } from '@/hooks/useCsvExport'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
-import { useBusiness, useIsOwner } from '@/stores/session'
-import { shareFile } from '@/utils/sharing'
+import { useIsOwner } from '@/stores/session'
 
 const Export = (): ReactElement => {
-  const { locale, today } = useFormat()
-  const { slug } = useBusiness()
-  const save = async (): Promise<void> => {
-    const csv = await call(leadFileApi.export, {
-      query: { separator: separatorsOf(locale).decimal === ',' ? 'semicolon' : 'comma' },
-    })
-    // Reading the answer as text may drop the byte order mark, by which Excel knows UTF-8.
-    await shareFile({
-      name: `${slug}-leads-${today}.csv`,
-      mimeType: 'text/csv',
-      source: { text: csv.replace(/^\uFEFF?/, '\uFEFF') },
-    })
-  }
+  const { today } = useFormat()
+  const save = useCsvExport(`leads-${today}`, (separator) => call(leadFileApi.export, { query: { separator } }))
   return (
     <Section title={t('leadFiles.export')}>
       <Card>

@@ -1,143 +1,76 @@
-import { IMPORT_STAGES, type ImportStage, missingRole } from '@forecourt/contract'
+import {
+  CUSTOMER_ROLES,
+  type CustomerRole,
+  type CustomerSample,
+  IMPORT_STAGES,
+  type ImportStage,
+  leadApi,
+  leadFileApi,
+  missingCustomerRole,
+} from '@forecourt/contract'
 import { formatPhone, STAGE_NAMES } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Card, ChoiceField, ListRow, Pill, Screen, Section, Text } from '@/components/kit'
-import { useFormat } from '@/hooks/useFormat'
+import { ChoiceField } from '@/components/kit'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
+import type { ImportKind } from '@/screens/import/importKind'
+import ImportScreen from '@/screens/import/ImportScreen'
+import { upload } from '@/services/api'
+import { LEAD_AREAS } from '@/services/LeadService'
 import { useLanguage } from '@/stores/session'
-import ColumnRoles from './ColumnRoles'
-import ImportCounts from './ImportCounts'
-import ImportProgress from './ImportProgress'
 import ImportStart from './ImportStart'
-import SkippedRows from './SkippedRows'
-import { type Import, useImport } from './useImport'
 
-const NextStep = ({
-  attempt,
-  progress,
-  failure,
-  result,
-  choose,
-  run,
-  retry,
-  stage,
-  onFinished,
-}: Import & { stage: ImportStage; onFinished: () => void }): ReactElement => {
-  const format = useFormat()
-  const missing = attempt?.roles && missingRole(attempt.roles)
-  if (progress) {
-    return <ImportProgress progress={progress} dryRun={Boolean(attempt?.dryRun)} />
-  }
-  if (missing) {
-    return <Banner tone="warning" message={t(`leadFiles.needs_${missing}`)} />
-  }
-  if (failure?.isPassing) {
-    return (
-      <>
-        <Banner
-          tone="danger"
-          message={attempt?.dryRun ? failure.message : `${failure.message} ${t('leadFiles.interrupted')}`}
-        />
-        <Button label={t('common.retry')} onPress={retry} />
-      </>
-    )
-  }
-  if (!result || failure) {
-    return (
-      <Button
-        icon="file-upload-outline"
-        label={t(attempt ? 'leadFiles.chooseAnother' : 'leadFiles.choose')}
-        onPress={() => void choose()}
-      />
-    )
-  }
-  const count = result.created + result.merged
-  return result.preview ? (
-    <Button
-      label={count > 0 ? t('leadFiles.import', { count, total: format.number(count) }) : t('leadFiles.nothingToImport')}
-      disabled={count === 0}
-      onPress={() => run(stage)}
-    />
-  ) : (
-    <Button label={t('leadFiles.seeLeads')} onPress={onFinished} />
-  )
+const CUSTOMERS: ImportKind<CustomerRole, CustomerSample, ImportStage> = {
+  send: (file, options, stage) => upload(leadFileApi.import, file, { ...options, query: { ...options.query, stage } }),
+  refreshes: [leadApi, ...LEAD_AREAS],
+  roles: () =>
+    CUSTOMER_ROLES.map((value) => ({
+      value,
+      label: t(`leadFiles.${value}`),
+      detail: value === 'company' ? t('leadFiles.companyUse') : undefined,
+    })),
+  singleRoles: ['name', 'seller', 'stage', 'source', 'next_step_date', 'car_bought', 'purchase_date', 'purchase_price'],
+  missing: (roles) => {
+    const role = missingCustomerRole(roles)
+    return role && t(`leadFiles.needs_${role}`)
+  },
 }
 
-/** Imports customers from a CSV file, after a preview; an owner also exports from here. */
+const describe = ({ name, phone, email, details }: CustomerSample): { title: string; lines: string[] } => ({
+  title: name,
+  lines: [[formatPhone(phone), email].filter(Boolean).join(' · '), ...details],
+})
+
+/** Imports customers from a CSV file; an owner also exports from here. */
 const LeadImport = (): ReactElement => {
-  const state = useImport()
-  const { attempt, progress, failure, result } = state
   const language = useLanguage()
   // Most files hold past customers, who would bury the real new leads.
-  const [stage, setStage] = useState<ImportStage>('contacted')
-  const importing = Boolean(progress) && !attempt?.dryRun
-  const preview = result?.preview
+  const [stage, setStage] = useState<ImportStage>('none')
+  const options = IMPORT_STAGES.map((value) => ({
+    value,
+    label: value === 'none' ? t('leadFiles.pastCustomers') : STAGE_NAMES[value][language],
+  }))
+  const seeThem = (): void => openTab('Leads', { view: stage === 'none' ? 'customers' : 'list' })
 
   return (
-    <Screen
+    <ImportScreen
+      kind={CUSTOMERS}
       title={t('leadFiles.title')}
-      width="form"
-      footer={<NextStep {...state} stage={stage} onFinished={() => openTab('Leads', { view: 'list' })} />}
-    >
-      {attempt && (
-        <Card flush>
-          <ListRow
-            icon="file-delimited-outline"
-            title={attempt.name}
-            right={
-              <Button
-                small
-                variant="text"
-                label={t('leadFiles.change')}
-                accessibilityLabel={t('leadFiles.chooseAnother')}
-                disabled={importing}
-                onPress={() => void state.choose()}
-              />
-            }
-          />
-        </Card>
-      )}
-      {failure && !failure.isPassing && <Banner tone="danger" message={failure.message} />}
-      {!result && !progress && <ImportStart intro={!attempt} />}
-      {result && !preview && <Banner tone="success" title={t('leadFiles.finished')} />}
-      {result && <ImportCounts result={result} />}
-      {preview && (
-        <>
-          {attempt?.dryRun && <Text variant="caption">{t('leadFiles.effects')}</Text>}
-          {attempt?.dryRun && result.created > 0 && (
-            <ChoiceField
-              layout="fill"
-              label={t('leadFiles.stage')}
-              hint={t(`leadFiles.stage_${stage}`)}
-              options={IMPORT_STAGES.map((value) => ({ value, label: STAGE_NAMES[value][language] }))}
-              value={stage}
-              onChange={setStage}
-            />
-          )}
-          {preview.sample.length > 0 && (
-            <Section title={t('leadFiles.sample')}>
-              <Card flush>
-                {preview.sample.map(({ row, name, phone, email, outcome }) => (
-                  <ListRow
-                    key={row}
-                    title={name}
-                    subtitle={[formatPhone(phone), email].filter(Boolean).join(' · ')}
-                    right={
-                      <Pill label={t(`leadFiles.${outcome}One`)} tone={outcome === 'created' ? 'success' : 'info'} />
-                    }
-                  />
-                ))}
-              </Card>
-            </Section>
-          )}
-          <ColumnRoles columns={preview.columns} roles={attempt?.roles} disabled={importing} onChange={state.remap} />
-        </>
-      )}
-      {attempt && result && result.skipped.length > 0 && (
-        <SkippedRows skipped={result.skipped} fileName={attempt.name} />
-      )}
-    </Screen>
+      renderStart={(hasFile) => <ImportStart intro={!hasFile} />}
+      effects={t('leadFiles.effects')}
+      choice={stage}
+      choiceField={
+        <ChoiceField
+          label={t('leadFiles.startIn')}
+          hint={t(`leadFiles.stage_${stage}`)}
+          options={options}
+          value={stage}
+          onChange={setStage}
+        />
+      }
+      describe={describe}
+      done={{ label: t('leadFiles.seeLeads'), onPress: seeThem }}
+    />
   )
 }
 

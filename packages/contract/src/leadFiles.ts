@@ -1,9 +1,17 @@
 import { z } from 'zod'
-import { flag } from './common'
 import { route } from './route'
+import {
+  columnFields,
+  exportQueryFields,
+  importCountsSchema,
+  importQueryFields,
+  roleList,
+  sampleRowFields,
+  warningsSchema,
+} from './spreadsheets'
 
-/** What a column of an imported file can hold. A `company` names a row that names nobody. */
-export const COLUMN_ROLES = [
+/** What a column of a file of customers can hold. A `company` names a row that names nobody. */
+export const CUSTOMER_ROLES = [
   'name',
   'first_name',
   'middle_name',
@@ -11,69 +19,68 @@ export const COLUMN_ROLES = [
   'company',
   'mobile',
   'phone',
+  'area_code',
+  'country_code',
   'email',
   'note',
+  'seller',
+  'stage',
+  'lost_reason',
+  'source',
+  'interest',
+  'next_step',
+  'next_step_date',
+  'car_bought',
+  'purchase_date',
+  'purchase_price',
   'ignore',
 ] as const
-export type ColumnRole = (typeof COLUMN_ROLES)[number]
+export type CustomerRole = (typeof CUSTOMER_ROLES)[number]
 
-/** What a file's columns must hold and do not. */
-export const missingRole = (roles: ColumnRole[]): 'phone' | 'name' | undefined => {
-  const has = (...wanted: ColumnRole[]): boolean => wanted.some((role) => roles.includes(role))
-  if (!has('mobile', 'phone')) {
+/** What the columns of a file of customers must hold and do not. An e-mail address can stand in for the phone. */
+export const missingCustomerRole = (roles: CustomerRole[]): 'phone' | 'name' | undefined => {
+  const has = (...wanted: CustomerRole[]): boolean => wanted.some((role) => roles.includes(role))
+  if (!has('mobile', 'phone', 'email')) {
     return 'phone'
   }
   return has('name', 'first_name', 'last_name', 'company') ? undefined : 'name'
 }
 
-/** A row's number is the one that a spreadsheet shows. */
-const row = z.int()
-
-export const importPreviewSchema = z.object({
-  /** `header` is empty when the file has none; `examples` is empty when the first rows leave the column blank. */
-  columns: z.array(z.object({ header: z.string(), role: z.enum(COLUMN_ROLES), examples: z.array(z.string()) })),
-  /** The first rows that would be created or merged, as the file has them. */
-  sample: z.array(
-    z.object({
-      row,
-      name: z.string(),
-      phone: z.string(),
-      email: z.string().nullable(),
-      outcome: z.enum(['created', 'merged']),
-    }),
-  ),
+const customerSampleSchema = z.object({
+  ...sampleRowFields,
+  name: z.string(),
+  /** Empty when the row has only an e-mail address. */
+  phone: z.string(),
+  email: z.string().nullable(),
+  /** What else was read from the row, in words: its stage, seller, next step and purchases. */
+  details: z.array(z.string()),
 })
-export type ImportPreview = z.output<typeof importPreviewSchema>
+export type CustomerSample = z.output<typeof customerSampleSchema>
 
-export const importResultSchema = z.object({
-  created: z.int(),
-  /** Rows whose phone a lead, or an earlier row, already has. */
-  merged: z.int(),
-  skipped: z.array(z.object({ row, reason: z.string() })),
+export const customerImportSchema = importCountsSchema.extend({
   /** Only from a dry run. */
-  preview: importPreviewSchema.optional(),
+  preview: z
+    .object({
+      columns: z.array(z.object({ ...columnFields, role: z.enum(CUSTOMER_ROLES) })),
+      /** The first rows that would be created or merged. */
+      sample: z.array(customerSampleSchema),
+      warnings: warningsSchema,
+    })
+    .optional(),
 })
-export type ImportResult = z.output<typeof importResultSchema>
+export type CustomerImport = z.output<typeof customerImportSchema>
 
-/** Where an import can put the leads that it creates. */
-export const IMPORT_STAGES = ['new', 'contacted'] as const
+/** Where an import can put a new lead whose row names no stage; `none` is outside the funnel. */
+export const IMPORT_STAGES = ['none', 'contacted', 'new'] as const
 export type ImportStage = (typeof IMPORT_STAGES)[number]
 
-export const importQuerySchema = z.object({
-  dry_run: flag.optional(),
-  /** Each column's role, from the left and with commas between, in place of what the headers say. */
-  columns: z
-    .string()
-    .max(6000)
-    .transform((roles) => roles.split(','))
-    .pipe(z.array(z.enum(COLUMN_ROLES)))
-    .optional(),
-  /** For the leads that it creates; new when absent. */
+export const customerImportQuerySchema = z.object({
+  ...importQueryFields,
+  columns: roleList.pipe(z.array(z.enum(CUSTOMER_ROLES))).optional(),
+  /** When absent, a row with a purchase is a past customer and any other is new. */
   stage: z.enum(IMPORT_STAGES).optional(),
-  /** Asks for `import.progress` events, which carry it as their `id`. */
-  progress_id: z.string().max(64).optional(),
 })
-export type ImportQuery = z.output<typeof importQuerySchema>
+export type CustomerImportQuery = z.output<typeof customerImportQuerySchema>
 
 export const leadFileApi = {
   import: route({
@@ -82,16 +89,15 @@ export const leadFileApi = {
     summary: 'Import customers from a CSV file, or preview that with dry_run',
     access: 'member',
     upload: true,
-    query: importQuerySchema,
-    response: importResultSchema,
+    query: customerImportQuerySchema,
+    response: customerImportSchema,
   }),
   export: route({
     method: 'get',
     path: '/leads/export',
     summary: 'Every lead, as CSV',
     access: 'owner',
-    // Where decimals take a comma, Excel splits columns only at semicolons.
-    query: z.object({ separator: z.enum(['comma', 'semicolon']).default('comma') }),
+    query: z.object(exportQueryFields),
     produces: 'text/csv',
   }),
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { readPhoneCells } from '../src'
+import { holdsOnlyPhones, readPhoneCells } from '../src'
 import { check } from './support/arbitraries'
 
 const read = (text: string, country = 'US') => readPhoneCells([{ text, label: '' }], country)
@@ -58,3 +58,17 @@ test('a number that a spreadsheet shortened never becomes another number', () =>
     500,
   )
 })
+
+test('an area code from a column of its own goes before each phone that lacks one', () => {
+  const cell = { text: '98888-7777 / (11) 97777-6666 / 4004-1234', label: '', prefix: '31' }
+  expect(readPhoneCells([cell], 'BR').phones).toEqual(['+5531988887777', '+5511977776666', '+553140041234'])
+})
+
+test.each([
+  ['(202) 555-0143 / 2025550144.0', true],
+  ['202-555-0143 x12', false],
+  ['202-555-0143 #12', false],
+  ['2025550143, 12', false],
+  ['2025550143 (ask for Ana)', false],
+  ['2025550143 / 555', false],
+])('%s holds only phones: %s', (text, expected) => expect(holdsOnlyPhones({ text, label: '' }, 'US')).toBe(expected))

@@ -1,4 +1,5 @@
 export * from './arrival'
+export * from './cellValues'
 export * from './chatbot'
 export * from './colors'
 export * from './commission'

@@ -7,6 +7,8 @@ export interface PhoneCell {
   text: string
   /** What the file says that it is: "Mobile", "Home Fax". */
   label: string
+  /** What the file keeps in columns of its own, to be dialled first: "31", "+55 31". */
+  prefix?: string
 }
 
 export interface PhonesRead {
@@ -19,7 +21,7 @@ export interface PhonesRead {
 const FAX = /\b(tele)?fax|\bpager\b/
 const MOBILE = /\b(mobile|cell?|cellphone|celular|movil|movel|whats|whatsapp|zap|iphone|telemovel)\b/
 
-/** Google's ":::", the marks and words that people type, and a space before what can only start a number. */
+/** What stands between two phones: Google's ":::", a mark or word that people type, or a space before a new number. */
 const BETWEEN_PHONES = /:::|[/;|,\n]|\s(?:or|ou|and|[eoy])\s|(?<=\d{4})\s+(?:-\s+)?(?=[+(]|\d{10})/i
 
 /** A longer cell is prose, and not worth searching. */
@@ -46,17 +48,36 @@ const unmangled = (text: string): string | null => {
   return ROUNDED.test(whole) ? null : whole
 }
 
-const phonesIn = ({ text, label }: PhoneCell, country: string): { phone: string; label: string }[] => {
-  const read = (parts: string[]): { phone: string; label: string }[] =>
-    parts.flatMap((part) => {
-      const typed = saysFax(part) ? null : unmangled(part.trim())
-      const phone = typed && normalizePhone(typed, country)
-      return phone ? [{ phone, label: `${label} ${part}` }] : []
-    })
-  // Whole first, since one number may hold a separator too: 202/555-0143.
-  const whole = read([text])
-  return whole.length > 0 || unmangled(text) === null ? whole : read(text.split(BETWEEN_PHONES))
+/** A piece of a cell, and the phone that it is, if it is one. */
+interface Part {
+  text: string
+  phone: string | null
 }
+
+const readPart = (text: string, prefix: string | undefined, country: string): Part => {
+  const typed = saysFax(text) ? null : unmangled(text.trim())
+  if (!typed) {
+    return { text, phone: null }
+  }
+  // The prefix goes first, since a few numbers are also valid without their area code.
+  const withPrefix = prefix ? normalizePhone(`${prefix} ${typed}`, country) : null
+  return { text: typed, phone: withPrefix ?? normalizePhone(typed, country) }
+}
+
+const partsOf = ({ text, label, prefix }: PhoneCell, country: string): Part[] => {
+  if (text.length > LONGEST_CELL || saysFax(label) || unmangled(text) === null) {
+    return [{ text, phone: null }]
+  }
+  // Whole first, since one number may hold a separator too: 202/555-0143.
+  const whole = readPart(text, prefix, country)
+  return whole.phone ? [whole] : text.split(BETWEEN_PHONES).map((part) => readPart(part, prefix, country))
+}
+
+/** Whether a cell holds nothing but valid phones: no extension, remark, fax or faulty number. */
+export const holdsOnlyPhones = (cell: PhoneCell, country: string): boolean =>
+  partsOf(cell, country)
+    .filter(({ text }) => text.trim() !== '')
+    .every(({ text, phone }) => phone && !/\p{L}/u.test(text) && text.replace(/\D/g, '').endsWith(phone.slice(-6)))
 
 const faultOf = (filled: PhoneCell[]): PhonesRead['fault'] => {
   const callable = filled.filter(({ text, label }) => !saysFax(`${label} ${text}`))
@@ -71,18 +92,16 @@ const faultOf = (filled: PhoneCell[]): PhonesRead['fault'] => {
 /** The valid phones in a row's cells: those called mobiles, then those that are, then the rest. Never a fax. */
 export const readPhoneCells = (cells: PhoneCell[], country: string): PhonesRead => {
   const filled = cells.filter(({ text }) => text !== '')
-  const found = filled
-    .filter(({ text, label }) => text.length <= LONGEST_CELL && !saysFax(label))
-    .flatMap((cell) => phonesIn(cell, country))
+  const found = filled.flatMap((cell) =>
+    partsOf(cell, country).flatMap(({ text, phone }) => (phone ? [{ phone, label: `${cell.label} ${text}` }] : [])),
+  )
   if (found.length === 0) {
     return { phones: [], fault: faultOf(filled) }
   }
-  const mobiles =
-    found.length === 1
-      ? []
-      : [
-          ...found.filter(({ label }) => saysMobile(label)),
-          ...found.filter(({ phone }) => parsePhoneNumberFromString(phone)?.getType() === 'MOBILE'),
-        ]
-  return { phones: [...new Set([...mobiles, ...found].map(({ phone }) => phone))] }
+  if (found.length === 1) {
+    return { phones: found.map(({ phone }) => phone) }
+  }
+  const calledMobiles = found.filter(({ label }) => saysMobile(label))
+  const mobiles = found.filter(({ phone }) => parsePhoneNumberFromString(phone)?.getType() === 'MOBILE')
+  return { phones: [...new Set([...calledMobiles, ...mobiles, ...found].map(({ phone }) => phone))] }
 }

@@ -1,97 +1,74 @@
-import { Readable } from 'node:stream'
-import { LEAD_SOURCE_NAMES, type leadFileApi, type Lead as LeadView, type QueryOf } from '@forecourt/contract'
-import { STAGE_NAMES, wallClockOf } from '@forecourt/rules'
-import { stringify } from 'csv-stringify/sync'
+import { LEAD_SOURCE_NAMES, type leadFileApi, type PageQuery, type QueryOf } from '@forecourt/contract'
+import { STAGE_NAMES } from '@forecourt/rules'
 import { word } from '@/lang/i18n'
-import Lead from '@/models/Lead'
+import type phrases from '@/lang/leadFiles'
+import Lead, { type LeadRow, type PastPurchase } from '@/models/Lead'
+import type { MemberRow } from '@/models/Member'
 import * as MemberService from '@/services/accounts/MemberService'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
-import { now } from '@/utils/clock'
-import { pageOf } from '@/utils/paging'
-import Payload from '@/utils/Payload'
-import { asText } from '@/services/spreadsheets/cells'
+import { amountOf, csvFile, type ExportColumn } from '@/services/spreadsheets/writeCsv'
+import * as VehicleService from '@/services/stock/VehicleService'
+import { pageOf, type RowPage } from '@/utils/paging'
+import type Payload from '@/utils/Payload'
+import { readPurchases } from './storedRecords'
 
-const PAGE = 200
-
-const COLUMNS = [
-  'name',
-  'phone',
-  'other_phones',
-  'email',
-  'stage',
-  'source',
-  'seller',
-  'vehicles',
-  'value',
-  'next_action_at',
-  'next_action_note',
-  'lost_reason',
-  'created_at',
-] as const
-
-const SEPARATORS = { comma: { delimiter: ',', decimal: '.' }, semicolon: { delimiter: ';', decimal: ',' } }
-type Marks = (typeof SEPARATORS)['comma']
-
-const rowWriter = (
-  { business, language }: Caller,
-  sellers: Map<string | null, string>,
-  { decimal }: Marks,
-): ((lead: LeadView) => Record<(typeof COLUMNS)[number], string>) => {
-  // Swedish writes 2027-03-01 18:00, which a spreadsheet reads as a date in any language.
-  const clock = new Intl.DateTimeFormat('sv-SE', {
-    dateStyle: 'short',
-    timeStyle: 'short',
-    timeZone: business.time_zone,
-  })
-  const local = (instant: string | null): string => (instant ? clock.format(new Date(instant)) : '')
-  return (lead) => ({
-    name: asText(lead.name),
-    phone: asText(lead.phone),
-    other_phones: asText(lead.other_phones.join(' / ')),
-    email: asText(lead.email ?? ''),
-    stage: STAGE_NAMES[lead.stage][language],
-    source: LEAD_SOURCE_NAMES[lead.source][language],
-    seller: asText(sellers.get(lead.assigned_member_id) ?? ''),
-    vehicles: asText(lead.vehicles.map(({ title }) => title).join(' / ')),
-    value: (lead.value_cents / 100).toFixed(2).replace('.', decimal),
-    next_action_at: local(lead.next_action_at),
-    next_action_note: asText(lead.next_action_note ?? ''),
-    lost_reason: asText(lead.lost_reason ?? ''),
-    created_at: local(lead.created_at),
-  })
+interface Exported extends LeadRow {
+  wanted: string[]
+  purchases: PastPurchase[]
 }
 
-const lines = async function* (
-  caller: Caller,
-  sellers: Map<string | null, string>,
-  marks: Marks,
-): AsyncGenerator<string> {
-  // A cell with either separator is quoted, whichever of them the spreadsheet splits at.
-  const options = { delimiter: marks.delimiter, record_delimiter: 'windows', quoted_match: /[,;\t\r\n]/ }
-  const rowOf = rowWriter(caller, sellers, marks)
-  // Without the byte order mark, Excel reads UTF-8 as Windows-1252.
-  yield stringify([COLUMNS.map((column) => word(caller, { key: `leadFiles.${column}` }))], { ...options, bom: true })
-  let cursor: string | undefined
-  do {
-    const listing = {
-      filter: inBusiness(caller),
-      by: 'created_at',
-      order: 'ascending',
-      select: LeadService.SHOWN_FIELDS,
-    } as const
-    const { rows, next_cursor } = await pageOf(Lead, listing, { limit: PAGE, cursor })
-    yield stringify((await LeadService.presentAll(caller, rows)).map(rowOf), { ...options, columns: [...COLUMNS] })
-    cursor = next_cursor ?? undefined
-  } while (cursor)
+/** The import knows each of these headers in every language, except those of the value and the day of adding. */
+const columnsFor = (caller: Caller, team: MemberRow[]): ExportColumn<Exported>[] => {
+  const { language } = caller
+  const phrase = (name: keyof typeof phrases): string => word(caller, { key: `leadFiles.${name}` })
+  const stageOf = (lead: LeadRow): string =>
+    lead.stage === 'none' && lead.purchase_count === 0
+      ? phrase('past_customer')
+      : STAGE_NAMES[LeadService.shownStage(lead)][language]
+  return [
+    { header: phrase('name'), value: (lead) => lead.name },
+    { header: phrase('phone'), value: (lead) => lead.phones[0] ?? null },
+    { header: phrase('other_phones'), value: (lead) => lead.phones.slice(1).join(' / ') },
+    { header: phrase('email'), value: (lead) => lead.email },
+    { header: phrase('stage'), value: stageOf },
+    { header: phrase('source'), value: (lead) => LEAD_SOURCE_NAMES[lead.source][language] },
+    {
+      header: phrase('seller'),
+      value: (lead) => team.find(({ _id }) => _id === lead.assigned_member_id)?.name ?? null,
+    },
+    { header: phrase('vehicles'), value: (lead) => lead.wanted.join(' / ') },
+    { header: phrase('value'), value: (lead) => amountOf(lead.value_cents) },
+    { header: phrase('next_action_at'), value: (lead) => lead.next_action_at },
+    { header: phrase('next_action_note'), value: (lead) => word(caller, lead.next_action_note ?? '') },
+    { header: phrase('lost_reason'), value: (lead) => word(caller, lead.lost_reason ?? '') },
+    { header: phrase('created_at'), value: (lead) => lead.created_at },
+    { header: phrase('car_bought'), value: (lead) => lead.purchases.map((each) => each.vehicle_title) },
+    { header: phrase('purchase_date'), value: (lead) => lead.purchases.map((each) => each.bought_at) },
+    { header: phrase('purchase_price'), value: (lead) => lead.purchases.map((each) => amountOf(each.price_cents)) },
+  ]
 }
 
-/** Every lead of a business as CSV, oldest first, read only as fast as the client takes it. */
-export const csv = async (caller: Caller, { separator }: QueryOf<typeof leadFileApi.export>): Promise<Payload> => {
-  const sellers = new Map<string | null, string>(
-    (await MemberService.teamOf(caller.business._id)).map(({ _id, name }) => [_id, name]),
+const readPage = async (caller: Caller, page: PageQuery): Promise<RowPage<Exported>> => {
+  const businessId = caller.business._id
+  const { rows, next_cursor } = await pageOf(
+    Lead,
+    { filter: inBusiness(caller), by: 'created_at', order: 'ascending' },
+    page,
   )
-  const name = `${caller.business.slug}-leads-${wallClockOf(now(), caller.business.time_zone).date}.csv`
-  const content = Readable.from(lines(caller, sellers, SEPARATORS[separator]), { objectMode: false })
-  return new Payload('text/csv; charset=utf-8', content, { 'Content-Disposition': `attachment; filename="${name}"` })
+  const carIds = rows.flatMap(({ vehicle_ids }) => vehicle_ids)
+  const cars = await VehicleService.summaries(businessId, carIds)
+  const purchasesOf = await readPurchases(businessId, rows)
+  const exported = rows.map((lead) => ({
+    ...lead,
+    wanted: lead.vehicle_ids.flatMap((id) => cars.get(id)?.title ?? []),
+    purchases: purchasesOf(lead),
+  }))
+  return { rows: exported, next_cursor }
+}
+
+/** Every lead of a business as CSV, oldest first. */
+export const csv = async (caller: Caller, { separator }: QueryOf<typeof leadFileApi.export>): Promise<Payload> => {
+  const columns = columnsFor(caller, await MemberService.teamOf(caller.business._id))
+  return csvFile(caller, { subject: 'leads', separator, columns, readPage: (page) => readPage(caller, page) })
 }

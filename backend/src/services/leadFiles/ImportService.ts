@@ -1,138 +1,96 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
-import type { ImportPreview, ImportQuery, ImportResult } from '@forecourt/contract'
-import { lineOf } from '@forecourt/rules'
-import { word } from '@/lang/i18n'
+import type { CustomerImport, CustomerImportQuery, CustomerRole, CustomerSample } from '@forecourt/contract'
+import { dateOrderOf } from '@forecourt/rules'
+import type { MemberRow } from '@/models/Member'
 import { emit } from '@/realtime/events'
+import * as MemberService from '@/services/accounts/MemberService'
 import type { CommitPart } from '@/services/core/ReceiptService'
-import { type Caller } from '@/services/core/scope'
-import * as BulkLeadService from '@/services/leads/customers/BulkLeadService'
+import { type Caller, maySee, seesAll } from '@/services/core/scope'
+import { possibleMatches } from '@/services/leads/customers/matching'
 import type { Upload } from '@/services/media/decodePhoto'
-import { type Contact, contactOf, type Skip } from './contacts'
-import { type Entry, readEntries } from './entries'
+import { type Accepted, type Importer, previewRows, saveRows } from '@/services/spreadsheets/importRows'
+import { readTable, type Skip, type Table } from '@/services/spreadsheets/readTable'
+import { cellsOf, customerFile, type Entry } from './customerFile'
+import { type Customer, customerOf, sampleOf } from './customerOf'
+import { Directory, type Person } from './Directory'
+import { saveCustomers } from './saveCustomers'
 
-/** Small enough that other requests, and the team's own writes, wait only a moment for their turn. */
-const BATCH = 250
-const SAMPLE_ROWS = 5
-const PROGRESS_EVERY = 250
+type CustomerImporter = Importer<Entry, Customer, Omit<CustomerSample, 'row' | 'outcome'>>
 
-type Outcome = BulkLeadService.ImportOutcome
-
-/** Stores one batch, or only says what that would do. */
-type Settle = (part: number, firsts: Contact[], repeats: Contact[]) => Promise<Outcome[]>
-
-/** Rows that repeat a phone go second, to be merged into the lead that its first row made, or would make. */
-const settleBatch = async (
-  caller: Caller,
-  firsts: Contact[],
-  repeats: Contact[],
-  dryRun: boolean,
-  stage?: ImportQuery['stage'],
-): Promise<Outcome[]> => {
-  const settle = async (contacts: Contact[]): Promise<Outcome[]> =>
-    contacts.length > 0
-      ? BulkLeadService.importBatch(
-          caller,
-          contacts.map(({ name, phone, email, note }) => ({
-            name,
-            phones: [phone],
-            email,
-            notes: note ? [note] : [],
-            seller_id: null,
-            stage: stage ?? 'new',
-            source: 'import',
-            next_step: null,
-            purchase: null,
-          })),
-          dryRun,
-        )
-      : []
-  return [
-    ...(await settle(firsts)),
-    ...(await settle(repeats)).map((outcome) => (outcome === 'created' ? 'merged' : outcome)),
-  ]
+interface Matched {
+  results: (Accepted<Customer> | Skip)[]
+  rowsAbout: Map<Person, Customer[]>
 }
 
-const byRow = (one: { row: number }, other: { row: number }): number => one.row - other.row
-
-/** Tells the importer how far it has got, a few times a second. */
-const progressReporter = (
-  { business, member }: Caller,
-  total: number,
-  id?: string,
-): ((done: number) => Promise<void>) => {
-  let toldAt = -Infinity
-  return async (done) => {
-    if (id && performance.now() - toldAt > PROGRESS_EVERY) {
-      toldAt = performance.now()
-      await emit(business._id, 'import.progress', { id, done, total }, { member_id: member._id })
+/** Finds whom each row is about. A colleague's customer is left untouched, and the importer learns only whose it is. */
+const match = async (caller: Caller, team: MemberRow[], directory: Directory, rows: Customer[]): Promise<Matched> => {
+  directory.enter(await possibleMatches(caller.business._id, rows))
+  const rowsAbout: Matched['rowsAbout'] = new Map()
+  const results = rows.map((row): Accepted<Customer> | Skip => {
+    const known = directory.find(row)
+    const stored = known?.lead
+    if (stored && !maySee(caller.member, stored)) {
+      const name = team.find(({ _id }) => _id === stored.assigned_member_id)?.name ?? ''
+      return { row: row.row, reason: { key: 'leadFiles.colleagues', values: { name } } }
     }
-  }
+    const person = known ?? { name: row.name, phones: [], email: null, lead: null }
+    directory.extend(person, row)
+    rowsAbout.set(person, [...(rowsAbout.get(person) ?? []), row])
+    return { outcome: known ? 'merged' : 'created', checked: row }
+  })
+  return { results, rowsAbout }
 }
 
-/** Checks the rows a batch at a time, and counts what `settle` makes of those that pass. */
-const tally = async (
+const datesIn = ({ rows }: Table<CustomerRole, Entry>): string[] =>
+  rows.flatMap((row) => ('cells' in row ? cellsOf(row, 'purchase_date', 'next_step_date') : [])).map(({ text }) => text)
+
+const open = async (
   caller: Caller,
-  entries: Entry[],
-  settle: Settle,
-  progressId?: string,
-): Promise<ImportResult & Pick<ImportPreview, 'sample'>> => {
-  const report = progressReporter(caller, entries.length, progressId)
-  const seen = new Set<string>()
-  const counts = { created: 0, merged: 0 }
-  const skipped: ImportResult['skipped'] = []
-  const sample: ImportPreview['sample'] = []
-  const skip = ({ row, reason }: Skip): void => void skipped.push({ row, reason: word(caller, reason) })
-
-  for (let start = 0; start < entries.length; start += BATCH) {
-    await report(start)
-    const firsts: Contact[] = []
-    const repeats: Contact[] = []
-    for (const checked of entries.slice(start, start + BATCH).map((entry) => contactOf(caller, entry))) {
-      if ('reason' in checked) {
-        skip(checked)
-      } else {
-        ;(seen.has(lineOf(checked.phone)) ? repeats : firsts).push(checked)
-        seen.add(lineOf(checked.phone))
-      }
-    }
-    await nextTurn()
-
-    const contacts = [...firsts, ...repeats]
-    const outcomes = await settle(start / BATCH, firsts, repeats)
-    outcomes.forEach((outcome, at) => {
-      const { note, ...contact } = contacts[at] as Contact
-      if (typeof outcome !== 'string') {
-        skip({ row: contact.row, reason: { key: 'leadFiles.colleagues', values: { name: outcome.colleague } } })
-        return
-      }
-      counts[outcome] += 1
-      if (sample.length < SAMPLE_ROWS) {
-        sample.push({ ...contact, outcome })
-      }
-    })
+  file: Upload,
+  query: CustomerImportQuery,
+): Promise<{ table: Table<CustomerRole, Entry>; importer: CustomerImporter }> => {
+  const { business, member } = caller
+  const table = await readTable(file, customerFile(business.country), query.columns)
+  const team = await MemberService.teamOf(business._id)
+  const setting = {
+    business,
+    sellers: seesAll(member) ? team : [member],
+    dateOrder: dateOrderOf(datesIn(table), business.country),
   }
-  return { ...counts, skipped: skipped.sort(byRow), sample: sample.sort(byRow) }
+  // A dry run stores nothing, so it remembers here whom its earlier batches would have added.
+  const foreseen = new Directory()
+
+  const importer: CustomerImporter = {
+    check: (entry) => customerOf(entry, setting),
+    show: (customer) => sampleOf(caller, customer),
+    foresee: async (rows) => (await match(caller, team, foreseen, rows)).results,
+    save: async (rows) => {
+      // Read again in the batch's own transaction, so that no lead goes to a seller who has just been removed.
+      const present = await MemberService.teamOf(business._id)
+      const hasSeller = ({ seller }: Customer): boolean => present.some(({ _id }) => _id === seller?.value._id)
+      const current = rows.map((row) => (hasSeller(row) ? row : { ...row, seller: undefined }))
+      const { results, rowsAbout } = await match(caller, present, new Directory(), current)
+      await saveCustomers(caller, [...rowsAbout], query.stage)
+      return results
+    },
+  }
+  return { table, importer }
 }
 
 /** What importing a file would do. */
-export const preview = async (caller: Caller, file: Upload, query: ImportQuery): Promise<ImportResult> => {
-  const { entries, columns } = await readEntries(file, caller.business.country, query.columns)
-  const settle: Settle = (_part, firsts, repeats) => settleBatch(caller, firsts, repeats, true)
-  const { sample, ...result } = await tally(caller, entries, settle, query.progress_id)
-  return { ...result, preview: { columns: columns.map(({ labelAt, ...column }) => column), sample } }
+export const preview = async (caller: Caller, file: Upload, query: CustomerImportQuery): Promise<CustomerImport> => {
+  const { table, importer } = await open(caller, file, query)
+  return previewRows(caller, table, importer, query.progress_id)
 }
 
-/** Imports a file, each batch in a transaction of its own. */
+/** Imports a file of customers. */
 export const run = async (
   caller: Caller,
   file: Upload,
-  query: ImportQuery,
+  query: CustomerImportQuery,
   commitPart: CommitPart,
-): Promise<ImportResult> => {
-  const { entries } = await readEntries(file, caller.business.country, query.columns)
-  const settle: Settle = (part, firsts, repeats) =>
-    commitPart(part, () => settleBatch(caller, firsts, repeats, false, query.stage))
-  const { sample, ...result } = await tally(caller, entries, settle, query.progress_id)
+): Promise<CustomerImport> => {
+  const { table, importer } = await open(caller, file, query)
+  const counts = await saveRows(caller, table, importer, { commitPart, progressId: query.progress_id })
   await emit(caller.business._id, 'leads.changed', { id: caller.business._id })
-  return result
+  return counts
 }

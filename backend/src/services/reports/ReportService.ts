@@ -24,7 +24,7 @@ import { seesCosts } from '@/services/core/ownerFigures'
 import type { Caller } from '@/services/core/scope'
 import { now } from '@/utils/clock'
 import { type CountedSale, countOf, daysInStockOf, figuresOf, type OpportunityGroup, profitOf } from './figures'
-import { credited, during, salesMatching } from './filters'
+import { during, opportunitiesMatching, salesMatching } from './filters'
 
 type ReportQuery = QueryOf<typeof reportApi.funnel>
 
@@ -34,7 +34,13 @@ const MONTHS_CHARTED = 12
 /** The opportunities that started in the period. One that was taken out of the funnel was never a new lead. */
 const started = (caller: Caller, query: ReportQuery): Promise<OpportunityGroup[]> =>
   Opportunity.aggregate<OpportunityGroup>([
-    { $match: { ...credited(caller, query), created_at: during(caller, query), outcome: { $ne: 'withdrawn' } } },
+    {
+      $match: {
+        ...opportunitiesMatching(caller, query),
+        created_at: during(caller, query),
+        outcome: { $ne: 'withdrawn' },
+      },
+    },
     {
       $group: {
         _id: { member_id: '$member_id', source: '$source', progress: '$progress' },
@@ -58,7 +64,7 @@ const sold = async (caller: Caller, query: ReportQuery): Promise<CountedSale[]> 
 /** A common reason counts as one in whatever language it was given, and a typed one whatever its case or accents. */
 const lostReasons = async (caller: Caller, query: ReportQuery): Promise<Report['lost_reasons']> => {
   const given = await Opportunity.aggregate<{ _id: OpportunityRow['lost_reason']; count: number }>([
-    { $match: { ...credited(caller, query), outcome: 'lost', closed_at: during(caller, query) } },
+    { $match: { ...opportunitiesMatching(caller, query), outcome: 'lost', closed_at: during(caller, query) } },
     { $sortByCount: '$lost_reason' },
   ])
   const reasons = new Map<string, { reason: string; count: number }>()

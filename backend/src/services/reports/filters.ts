@@ -4,7 +4,7 @@ import { type Caller, inBusiness, seesAll } from '@/services/core/scope'
 import { invalid } from '@/utils/AppError'
 
 /** Narrows sales or opportunities to those asked for, among those that the caller may count. */
-export const credited = (caller: Caller, { assigned_member_id: asked, source }: CreditFilter): object => {
+const credited = (caller: Caller, { assigned_member_id: asked, source }: CreditFilter): object => {
   const own = seesAll(caller.member) ? undefined : caller.member._id
   const asksForColleague = own && asked && asked !== own
   const member_id = asksForColleague ? { $in: [] } : (own ?? asked)
@@ -19,6 +19,12 @@ export const during = ({ business }: Caller, { from, to }: SaleFilter): { $gte: 
   const start = from ? dayRange(from, business.time_zone).from : new Date(0)
   return to ? { $gte: start, $lt: dayRange(to, business.time_zone).to } : { $gte: start }
 }
+
+/** The opportunities that a filter names, of any date. Those closed in the old CRM are not this business's figures. */
+export const opportunitiesMatching = (caller: Caller, filter: CreditFilter): object => ({
+  ...credited(caller, filter),
+  is_history: { $ne: true },
+})
 
 /** The sales that a filter names. The report, the list and the export all take theirs from here. */
 export const salesMatching = (caller: Caller, filter: SaleFilter): object => ({

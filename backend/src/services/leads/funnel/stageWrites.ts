@@ -100,6 +100,7 @@ export const reopen = async (
     outcome: null,
     closed_at: null,
     lost_reason: null,
+    is_history: undefined,
     member_id: lead.assigned_member_id,
   })
   await restoreTasks(lead, closed._id)

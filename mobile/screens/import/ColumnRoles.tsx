@@ -1,39 +1,55 @@
-import { COLUMN_ROLES, type ColumnRole, type ImportPreview } from '@forecourt/contract'
+import type { FileColumn } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { Button, Card, Icon, ListRow, OptionSheet, Section, Text, Touchable } from '@/components/kit'
 import { sizes } from '@/config/theme'
 import { t } from '@/lang/i18n'
+import type { ImportKind } from './importKind'
 
 /** In a file with more filled columns than this, those that are left out wait behind a button. */
 const FEW_COLUMNS = 8
 
-interface Props {
-  columns: ImportPreview['columns']
+interface Props<Role> {
+  kind: Pick<ImportKind<Role, unknown, unknown>, 'roles' | 'singleRoles'>
+  columns: FileColumn<Role>[]
   /** As re-mapped, ahead of the next preview. */
-  roles?: ColumnRole[]
+  roles?: (Role | 'ignore')[]
   disabled: boolean
-  onChange: (roles: ColumnRole[]) => void
+  onChange: (roles: (Role | 'ignore')[]) => void
 }
 
 /** Each column of the file with examples of its cells, and what it is taken for. */
-const ColumnRoles = ({ columns, roles = columns.map(({ role }) => role), disabled, onChange }: Props): ReactElement => {
+const ColumnRoles = <Role extends string>({
+  kind,
+  columns,
+  disabled,
+  onChange,
+  ...props
+}: Props<Role>): ReactElement => {
+  const roles = props.roles ?? columns.map(({ role }) => role)
+  const options = kind.roles()
   const [expanded, setExpanded] = useState(false)
   const [editing, setEditing] = useState<number>()
   const all = columns.map((column, place) => ({
     ...column,
     place,
-    title: column.header || t('leadFiles.column', { number: place + 1 }),
+    title: column.header || t('spreadsheets.column', { number: place + 1 }),
   }))
   const filled = all.filter(({ examples }) => examples.length > 0)
   const shown = expanded ? all : filled.filter(({ role }) => filled.length <= FEW_COLUMNS || role !== 'ignore')
   const edited = all.find(({ place }) => place === editing)
 
+  const giveRole = (chosen: Role | 'ignore'): void => {
+    const isSingle = kind.singleRoles.some((role) => role === chosen)
+    const others = roles.map((role) => (isSingle && role === chosen ? 'ignore' : role))
+    onChange(others.map((role, place) => (place === editing ? chosen : role)))
+  }
+
   return (
-    <Section title={t('leadFiles.columns')}>
+    <Section title={t('spreadsheets.columns')}>
       <Card flush>
         {shown.map(({ place, title, examples }) => {
           const role = roles[place] ?? 'ignore'
-          const name = t(`leadFiles.${role}`)
+          const name = options.find(({ value }) => value === role)?.label
           const choice = (
             <Touchable
               label={`${title}: ${name}`}
@@ -59,7 +75,7 @@ const ColumnRoles = ({ columns, roles = columns.map(({ role }) => role), disable
           <Button
             small
             variant="text"
-            label={t('leadFiles.moreColumns', { count: all.length - shown.length })}
+            label={t('spreadsheets.moreColumns', { count: all.length - shown.length })}
             onPress={() => setExpanded(true)}
           />
         )}
@@ -67,21 +83,10 @@ const ColumnRoles = ({ columns, roles = columns.map(({ role }) => role), disable
       <OptionSheet
         visible={Boolean(edited)}
         title={edited?.title ?? ''}
-        options={COLUMN_ROLES.map((value) => ({
-          value,
-          label: t(`leadFiles.${value}`),
-          detail: value === 'company' ? t('leadFiles.companyUse') : undefined,
-        }))}
+        options={options}
         value={edited && roles[edited.place]}
         onClose={() => setEditing(undefined)}
-        // Only one column can be the whole name.
-        onChange={(chosen) =>
-          onChange(
-            roles.map((role, place) =>
-              place === editing ? chosen : chosen === 'name' && role === 'name' ? 'ignore' : role,
-            ),
-          )
-        }
+        onChange={giveRole}
       />
     </Section>
   )

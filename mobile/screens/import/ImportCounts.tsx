@@ -1,4 +1,4 @@
-import type { ImportResult } from '@forecourt/contract'
+import type { ImportCounts as Counts } from '@forecourt/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Card, Row, Text } from '@/components/kit'
@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
 /** How many rows are new, already known and skipped. */
-const ImportCounts = ({ result }: { result: ImportResult }): ReactElement => {
+const ImportCounts = ({ result }: { result: Counts }): ReactElement => {
   const format = useFormat()
   const counts = [
     ['created', result.created, 'success'],
@@ -22,7 +22,7 @@ const ImportCounts = ({ result }: { result: ImportResult }): ReactElement => {
             {format.number(count)}
           </Text>
           <Text variant="caption" center>
-            {t(`leadFiles.${name}`)}
+            {t(`spreadsheets.${name}`)}
           </Text>
         </Card>
       ))}

@@ -17,8 +17,11 @@ const ImportProgress = ({
 }): ReactElement => {
   const { number } = useFormat()
   const label = rows
-    ? t(dryRun ? 'leadFiles.checking' : 'leadFiles.importing', { done: number(rows.done), total: number(rows.total) })
-    : t(sent < 1 ? 'leadFiles.sending' : 'leadFiles.reading')
+    ? t(dryRun ? 'spreadsheets.checking' : 'spreadsheets.importing', {
+        done: number(rows.done),
+        total: number(rows.total),
+      })
+    : t(sent < 1 ? 'spreadsheets.sending' : 'spreadsheets.reading')
   return (
     <Stack gap="sm" justify="center" style={styles.box}>
       <Text variant="strong">{label}</Text>
