@@ -34,7 +34,7 @@ export default {
   fuel: { en: 'Fuel', pt: 'Combustível', es: 'Combustible' },
   transmission: { en: 'Transmission', pt: 'Câmbio', es: 'Cambio' },
   cost: { en: 'Cost', pt: 'Custo', es: 'Coste' },
-  costHint: { en: 'Only owners see it', pt: 'Só os donos veem', es: 'Solo lo ven los dueños' },
+  costHint: { en: 'Only owners see it', pt: 'Só proprietários veem', es: 'Solo lo ven propietarios' },
   arrivedOn: { en: 'Arrived on', pt: 'Chegou em', es: 'Llegó el' },
   addArrival: { en: 'Add the arrival date', pt: 'Informar a data de chegada', es: 'Añadir la fecha de llegada' },
   clearArrival: { en: 'Remove the arrival date', pt: 'Tirar a data de chegada', es: 'Quitar la fecha de llegada' },

@@ -46,6 +46,11 @@ export default {
     pt: 'Só um negócio ganho tem comissão.',
     es: 'Solo un trato ganado tiene comisión.',
   },
+  paid_on_price: {
+    en: "The partner's commission on this price is already paid. Mark it as due again to change the price.",
+    pt: 'A comissão do parceiro sobre este preço já foi paga. Marque-a como devida de novo para mudar o preço.',
+    es: 'La comisión del aliado sobre este precio ya está pagada. Márcala de nuevo como pendiente para cambiar el precio.',
+  },
   commission_paid: {
     en: "The partner's commission on this sale is already paid, so the sale cannot be undone.",
     pt: 'A comissão do parceiro nesta venda já foi paga, então a venda não pode ser desfeita.',
@@ -101,6 +106,11 @@ export default {
     en: '%{dealer} marked the commission of %{amount} for the %{car} as paid',
     pt: '%{dealer} marcou como paga a comissão de %{amount} pelo %{car}',
     es: '%{dealer} marcó como pagada la comisión de %{amount} por el %{car}',
+  },
+  repriced: {
+    en: '%{dealer} corrected the sale price of the %{car}. The commission is now %{amount}',
+    pt: '%{dealer} corrigiu o preço de venda do %{car}. A comissão agora é de %{amount}',
+    es: '%{dealer} corrigió el precio de venta del %{car}. La comisión es ahora de %{amount}',
   },
   undone: {
     en: '%{dealer} undid the sale of the %{car}. The commission is withdrawn and the deal is open again',

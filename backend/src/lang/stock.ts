@@ -31,7 +31,7 @@ export default {
     pt: 'Com as que um colega adicionou, este carro ficaria com %{total} fotos. O máximo é %{limit}.',
     es: 'Con las que añadió un compañero, este coche tendría %{total} fotos. El máximo es %{limit}.',
   },
-  arrival_in_future: {
+  date_in_future: {
     en: 'Choose today or an earlier day.',
     pt: 'Escolha hoje ou um dia anterior.',
     es: 'Elige hoy o un día anterior.',

@@ -5,5 +5,6 @@ import { endpoint } from './endpoint'
 export default [
   endpoint(reportApi.months, saleController.months),
   endpoint(reportApi.sales, saleController.list),
+  endpoint(reportApi.correctSale, saleController.correct),
   endpoint(reportApi.exportSales, saleController.exportFile),
 ]

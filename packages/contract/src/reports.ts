@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { id, items, localDate, page, pageQuery } from './common'
 import { LEAD_SOURCES } from './leads'
 import { route } from './route'
-import { creditFilterSchema, saleFilterSchema, saleSchema } from './sales'
+import { creditFilterSchema, saleCorrectionSchema, saleFilterSchema, saleSchema } from './sales'
 import { exportQueryFields } from './spreadsheets'
 
 export const homeSchema = z.object({
@@ -70,6 +70,14 @@ export const reportApi = {
     access: 'member',
     query: pageQuery.extend(saleFilterSchema.shape),
     response: page(saleSchema),
+  }),
+  correctSale: route({
+    method: 'patch',
+    path: '/sales/{id}',
+    summary: "Correct a sale; 409 commission_paid for the price of one whose partner's commission is paid",
+    access: 'owner',
+    body: saleCorrectionSchema,
+    response: saleSchema,
   }),
   exportSales: route({
     method: 'get',

@@ -25,6 +25,7 @@ const DATE_STYLES = {
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthInitial: { month: 'narrow' },
   dayTime: { weekday: 'short', day: 'numeric', month: 'short', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 

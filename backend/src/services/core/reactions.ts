@@ -1,6 +1,7 @@
 import type { BusinessRow } from '@/models/Business'
 import type { ChannelRow } from '@/models/Channel'
 import type { MemberRow } from '@/models/Member'
+import type { SaleRow } from '@/models/Sale'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Caller } from './scope'
 
@@ -25,6 +26,8 @@ export interface Happenings {
   buyerNamed: [caller: Caller, vehicle: VehicleRow, leadId: string]
   /** `sold` is the car as it was before the undo. */
   saleUndone: [caller: Caller, sold: VehicleRow]
+  /** An owner has corrected a sale's price. */
+  saleRepriced: [caller: Caller, sale: SaleRow]
   vehicleDeleted: [caller: Caller, vehicle: VehicleRow]
   /** Its state or its connection. */
   channelChanged: [before: ChannelRow, after: ChannelRow]

@@ -25,6 +25,7 @@ export type News = keyof Pick<
   | 'requester_left'
   | 'due'
   | 'paid'
+  | 'repriced'
   | 'undone'
 >
 

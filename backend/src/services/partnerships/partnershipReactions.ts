@@ -79,6 +79,18 @@ const partnershipReactions: Reactions = {
     }
   },
 
+  saleRepriced: async (_caller, { partnership_id, price_cents }) => {
+    const deal = partnership_id && (await Partnership.findById(partnership_id).lean())
+    if (!deal) {
+      return
+    }
+    if (deal.commission_state === 'paid') {
+      throw conflict('commission_paid', 'partnerships.paid_on_price')
+    }
+    const commission_cents = commissionOf(price_cents, deal.commission_pct)
+    await saveDeal(deal, { sale_price_cents: price_cents, commission_cents }, 'repriced')
+  },
+
   vehicleDeleted: async (caller, vehicle) => {
     for (const deal of await dealsOn(vehicle, OPEN_PARTNERSHIP_STATES)) {
       await DealService.lose(caller, deal, 'car_gone')

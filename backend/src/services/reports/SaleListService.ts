@@ -13,13 +13,14 @@ import { seesCosts } from '@/services/core/ownerFigures'
 import { type Caller, maySee } from '@/services/core/scope'
 import { briefsOf } from '@/services/leads/customers/leadContacts'
 import { amountOf, csvFile, type ExportColumn } from '@/services/spreadsheets/writeCsv'
+import { found } from '@/utils/AppError'
 import { pageOf, type RowPage } from '@/utils/paging'
 import type Payload from '@/utils/Payload'
 import { daysInStockOf, profitOf } from './figures'
 import { salesMatching } from './filters'
 
 /** Sales as the caller sees them: with the buyer only while that lead is in their sight. */
-export const presentAll = async (caller: Caller, rows: SaleRow[]): Promise<SaleView[]> => {
+const presentAll = async (caller: Caller, rows: SaleRow[]): Promise<SaleView[]> => {
   const leadIds = rows.flatMap(({ lead_id }) => lead_id ?? [])
   const leads = await briefsOf(caller.business._id, leadIds)
   const buyers = leads.filter((lead) => maySee(caller.member, lead))
@@ -45,6 +46,12 @@ export const presentAll = async (caller: Caller, rows: SaleRow[]): Promise<SaleV
       }),
     }
   })
+}
+
+/** One sale as the caller sees it. */
+export const present = async (caller: Caller, row: SaleRow): Promise<SaleView> => {
+  const [sale] = await presentAll(caller, [row])
+  return found(sale)
 }
 
 /** A page of sales, newest first. */

@@ -16,7 +16,7 @@ const checkCostAndArrival = (caller: Caller, { cost_cents, arrived_on }: Partial
     requireOwner(caller)
   }
   if (arrived_on && arrived_on > wallClockOf(now(), caller.business.time_zone).date) {
-    throw invalid('arrived_on', 'stock.arrival_in_future')
+    throw invalid('arrived_on', 'stock.date_in_future')
   }
 }
 

@@ -20,7 +20,8 @@ const Report = ({ filter: { assigned_member_id, source } }: { filter: Filters })
   const period = choice === 'custom' ? custom : PERIODS[choice](today)
   const backwards = period.to < period.from
   const complete = Boolean(period.from && period.to) && !backwards
-  const report = useRead(reportApi.funnel, { query: { ...period, assigned_member_id, source } }, { enabled: complete })
+  const query = { ...period, assigned_member_id, source }
+  const report = useRead(reportApi.funnel, { query }, { enabled: complete })
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
@@ -49,7 +50,7 @@ const Report = ({ filter: { assigned_member_id, source } }: { filter: Filters })
           />
         </Row>
       )}
-      {complete && <QueryView query={report}>{(figures) => <Charts report={figures} />}</QueryView>}
+      {complete && <QueryView query={report}>{(figures) => <Charts report={figures} filter={query} />}</QueryView>}
     </ScrollView>
   )
 }

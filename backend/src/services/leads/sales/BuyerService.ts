@@ -47,7 +47,7 @@ const winBy = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<Opportun
   return close(lead, open, 'won', { by, why: purchaseWording(sale, false) })
 }
 
-/** Makes a lead the buyer of a sale that has none, and credits it to the lead's seller and source of today. */
+/** Makes a lead the buyer of a sale that has none, and credits their source, and their seller unless it has one. */
 export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<void> => {
   const opportunity = await winBy(sale, lead, by)
   if (sale.vehicle_id) {
@@ -59,8 +59,8 @@ export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promi
     {
       lead_id: lead._id,
       opportunity_id: opportunity._id,
-      member_id: lead.assigned_member_id,
-      member_name: seller?.name ?? null,
+      member_id: sale.member_id ?? lead.assigned_member_id,
+      member_name: sale.member_name ?? seller?.name ?? null,
       source: opportunity.source,
       story_id: opportunity.story_id,
     },
