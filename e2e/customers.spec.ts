@@ -128,7 +128,7 @@ test('a reply that the provider refuses leaves the customer waiting', async ({ p
   await button(page, 'Send').click()
   await expect(button(page, 'Try again')).toBeVisible()
   await button(page, 'Back').click()
-  await expect(page.getByTestId('entry').first()).toContainText(/not sent/i)
+  await expect(page.getByTestId('entry').first()).toContainText('Not delivered')
   await expect(page.getByTestId('last-word')).toContainText('Is it still available?')
   await expect(button(page, 'Reply')).toBeVisible()
   expect(await readLead(owner, lead)).toMatchObject({ stage: 'new', next_action_at: lead.next_action_at })

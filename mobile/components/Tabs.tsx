@@ -20,9 +20,15 @@ const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>):
           role="tab"
           aria-selected={current}
           onPress={() => onChange(option.value)}
-          style={[styles.tab, current && styles.current]}
+          style={[styles.tab, option.label.includes(' ') && styles.wraps, current && styles.current]}
         >
-          <Text variant="strong" color={current ? 'accentText' : 'muted'} center style={styles.label}>
+          <Text
+            variant="strong"
+            color={current ? 'accentText' : 'muted'}
+            center
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
             {option.label}
           </Text>
         </Touchable>
@@ -35,7 +41,7 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: sizes.touch,
     maxWidth: 200,
     minHeight: sizes.touch,
     justifyContent: 'center',
@@ -43,6 +49,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.clear,
   },
+  // Only a label of several words gives way, since a single word would break in the middle.
+  wraps: { flexShrink: 1 },
   current: { borderBottomColor: colors.accent },
   label: { fontSize: 14, lineHeight: 18 },
 })

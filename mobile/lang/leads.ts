@@ -232,7 +232,7 @@ export default {
     es: 'Elegir un auto del inventario',
   },
   withoutCarHint: {
-    en: 'No car leaves your stock. What was the sale for?',
+    en: 'No car leaves your stock. How much was the sale?',
     pt: 'Nenhum carro sai do estoque. Qual foi o valor da venda?',
     es: 'No sale ningún auto del inventario. ¿De cuánto fue la venta?',
   },
@@ -263,4 +263,5 @@ export default {
     pt: 'Ganho, a menos que tenha feito contato ou tenha proposta',
     es: 'Ganado, salvo que haya contactado o tenga una propuesta',
   },
+  outsideFunnel: { en: 'Outside the funnel', pt: 'Fora do funil', es: 'Fuera del embudo' },
 } satisfies Phrases

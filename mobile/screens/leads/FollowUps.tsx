@@ -30,7 +30,10 @@ const FollowUps = ({ navigation, route }: ScreenProps<'FollowUps'>): ReactElemen
 
   const tabs = (
     <Tabs
-      options={LISTS.map((value) => ({ value, label: t(`followUps.${value}`) }))}
+      options={LISTS.map((value) => ({
+        value,
+        label: t(value === 'none' ? 'followUps.noneTab' : `followUps.${value}`),
+      }))}
       value={due}
       onChange={(value) => navigation.setParams({ due: value })}
     />

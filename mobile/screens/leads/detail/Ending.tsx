@@ -12,13 +12,23 @@ import type { Format } from '@/utils/format'
 const wordsFor = (lead: Lead, format: Format): ComponentProps<typeof Banner> => {
   const stage = STAGE_NAMES[lead.stage][currentLanguage()]
   if (!lead.in_funnel) {
-    return { tone: 'neutral', icon: 'account-outline', title: t('leads.pastCustomer') }
+    return {
+      tone: 'neutral',
+      icon: 'account-outline',
+      title: t('leads.pastCustomer'),
+      message: t('leads.outsideFunnel'),
+    }
   }
   if (lead.stage === 'lost') {
     return { tone: 'neutral', icon: 'close-circle-outline', title: stage, message: lead.lost_reason }
   }
   const title = lead.value_cents > 0 ? t('leads.wonFor', { price: format.money(lead.value_cents) }) : stage
-  return { tone: 'success', icon: 'trophy-outline', title }
+  return {
+    tone: 'success',
+    icon: 'trophy-outline',
+    title,
+    message: lead.closed_at && format.instant(lead.closed_at, 'date'),
+  }
 }
 
 /** Where a lead with no open opportunity stands, and the way to start one. */

@@ -1,7 +1,7 @@
 import { opportunityApi, type Purchase } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Card, IconButton, ListRow, Section, Text } from '@/components/kit'
+import { Button, Card, ListRow, Section, Text } from '@/components/kit'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { useUndoPurchase } from '@/hooks/useUndoSale'
@@ -24,10 +24,11 @@ const PurchaseRow = ({ purchase }: { purchase: Purchase }): ReactElement => {
       onPress={vehicle_id ? () => navigation.navigate('Vehicle', { id: vehicle_id }) : undefined}
       right={
         isOwner && sale_id ? (
-          <IconButton
-            variant="plain"
-            icon="undo"
-            label={t('stock.undoSale')}
+          <Button
+            small
+            variant="text"
+            label={t('common.undo')}
+            accessibilityLabel={t('stock.undoSale')}
             onPress={() => undo(sale_id, vehicle_id !== null)}
           />
         ) : undefined
