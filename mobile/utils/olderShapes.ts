@@ -1,14 +1,22 @@
+import { DEFAULT_STORY_DESIGN } from '@forecourt/contract'
 import type { z } from 'zod'
 
 type Fields = Record<PropertyKey, unknown>
 
 /** What a field that cannot be null holds when it has nothing to say, by its type. */
-const EMPTY: Fields = { array: [], boolean: false, number: 0 }
+const EMPTY: Fields = { array: [], boolean: false, number: 0, string: '' }
 
 /** The new fields for which an empty value would be wrong. */
 const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
   in_funnel: () => true,
   task_count: (lead) => (lead.next_action_at ? 1 : 0),
+  priced_at: (car) => car.updated_at,
+  title: (story) => (story.vehicle as Fields | null)?.title,
+}
+
+const valueFor = (record: Fields, field: PropertyKey): unknown => {
+  const isDesign = 'template' in record
+  return isDesign ? (DEFAULT_STORY_DESIGN as Fields)[field] : DERIVED[field]?.(record)
 }
 
 /** Each field that does not fit a schema, with the record that holds it. */
@@ -25,7 +33,7 @@ const misfits = (schema: z.ZodType, stored: object) =>
  */
 export const addMissingFields = (schema: z.ZodType, stored: object): boolean => {
   for (const { record, field } of misfits(schema, stored)) {
-    record[field] ??= DERIVED[field]?.(record) ?? null
+    record[field] ??= valueFor(record, field) ?? null
   }
   for (const { record, field, type } of misfits(schema, stored)) {
     record[field] ??= EMPTY[type]
