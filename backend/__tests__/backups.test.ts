@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { chmodSync, cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
+import { text } from 'node:stream/consumers'
 import { clientOf, eventually, memberOf, PASSWORD, signUpAt } from './support/client'
 import { useProcesses } from './support/installation'
 import { backdate, isPrivate, namesIn, skipTwoNights } from './support/operator'
@@ -42,6 +43,7 @@ it('finishes a backup although photos are deleted meanwhile', async () => {
 it('leaves nothing of a backup that is interrupted', async () => {
   const { target, backup, exitCode } = await withManyPhotos()
   backup.kill('SIGINT')
+  expect(await text(backup.stderr)).toBe('The backup was stopped, and nothing of it was kept.\n')
   expect(await exitCode).toBe(1)
   expect(namesIn(target)).toEqual([])
 })

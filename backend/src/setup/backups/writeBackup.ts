@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
 import mongoose, { type mongo } from 'mongoose'
-import { type Pack, pack } from 'tar-stream'
+import { type Header, type Pack, pack } from 'tar-stream'
 import { dataPath, settings, SetupError } from '@/config/env.config'
 import Event from '@/models/Event'
 import { diskSpace, filesUnder, ifMissing, MEGABYTE } from '../disk'
@@ -86,26 +86,28 @@ const dumpDatabase = async (options: BackupOptions, dumps: Map<string, FileHandl
   })
 }
 
-const addFile = (archive: Pack, name: string, content: Buffer | string): Promise<void> =>
+const addEntry = (archive: Pack, header: Pick<Header, 'name' | 'type'>, content: Buffer | string = ''): Promise<void> =>
   new Promise((resolve, reject) => {
-    archive.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+    const mode = header.type === 'directory' ? 0o700 : 0o600
+    // An entry is a stream of its own, whose fault would end the process if nothing listened for it.
+    archive.entry({ ...header, mode }, content, (error) => (error ? reject(error) : resolve())).on('error', reject)
   })
 
 /** Media is read after the database, and a file is stored before any row shows it, so none that is needed is missing. */
 const fillArchive = async (archive: Pack, dumps: Map<string, FileHandle>): Promise<void> => {
-  await addFile(archive, 'secret', settings.APP_SECRET)
-  archive.entry({ name: 'database', type: 'directory', mode: 0o700 })
+  await addEntry(archive, { name: 'secret', type: 'file' }, settings.APP_SECRET)
+  await addEntry(archive, { name: 'database', type: 'directory' })
   for (const [collection, dump] of dumps) {
     const { size } = await dump.stat()
     const entry = archive.entry({ name: `database/${collection}.jsonl`, size, mode: 0o600 })
     await pipeline(dump.createReadStream({ start: 0 }), entry as unknown as NodeJS.WritableStream)
   }
-  archive.entry({ name: 'media', type: 'directory', mode: 0o700 })
+  await addEntry(archive, { name: 'media', type: 'directory' })
   for await (const file of filesUnder(dataPath('media'))) {
     // A running server may delete a photo after it was listed.
     const content = await readFile(file).catch(ifMissing(null))
     if (content) {
-      await addFile(archive, path.relative(settings.DATA_DIR, file), content)
+      await addEntry(archive, { name: path.relative(settings.DATA_DIR, file), type: 'file' }, content)
     }
   }
   archive.finalize()
