@@ -171,7 +171,10 @@ describe('the agenda', () => {
     await owner.patch(path, { state: 'done' }).expect(200)
     await owner.patch(path, { state: 'cancelled' }).expect(409)
     await owner.patch(path, { starts_at: tuesday('12:00') }).expect(409)
-    expect((await owner.get(`/leads/${lead_id}`)).body.next_action_note).toBe('Send photos')
+    expect(await itemsOf(owner, `/leads/${lead_id}/tasks`)).toMatchObject([
+      { note: 'Follow up after the visit' },
+      { note: 'Send photos', at: tuesday('16:00') },
+    ])
     expect(await timeline(owner, lead_id)).toEqual([
       'Booked: Visit on Tue, Mar 2, 10:00 AM',
       'Confirmed: Visit on Tue, Mar 2, 10:00 AM',

@@ -93,13 +93,13 @@ it('writes offers and states on the timeline', async () => {
   await owner.patch(path, { state: 'offered' }).expect(422)
   expect(await change({ offered_cents: 950_000 })).toMatchObject({ state: 'offered' })
   expect(await change({ offered_cents: null })).toMatchObject({ state: 'reviewing' })
-  await change({ offered_cents: 900_050 })
-  const { lead_id, offered_cents } = await change({ state: 'closed' })
-
-  expect(offered_cents).toBe(900_050)
+  const { lead_id } = await change({ offered_cents: 900_050 })
   expect((await owner.get(`/leads/${lead_id}`)).body.next_action_note).toBe(
     'Discuss your offer for their Honda Civic 2017',
   )
+  const { offered_cents } = await change({ state: 'closed' })
+
+  expect(offered_cents).toBe(900_050)
   expect((await owner.get('/appraisals?state=new')).body.items).toEqual([])
   expect(
     (await owner.get(`/leads/${lead_id}/activities`)).body.items.map((entry: any) => entry.body).reverse(),

@@ -33,7 +33,7 @@ test('an enquiry makes a lead with its car, a timeline entry, a follow-up and a 
   expect(await visitor.bodies()).toEqual(['Is it $& still %{car} available?'])
 })
 
-test('C1 two spellings of a known phone write in at the same moment: one lead, both contacts, its name unchanged', async () => {
+test('two spellings of a known phone write in at the same moment: one lead, both contacts, its name unchanged', async () => {
   const owner = await server.signUp()
   const known = (await owner.post('/leads', { name: 'Ana Lima', phone: '2025550143' }).expect(201)).body
   await Promise.all([

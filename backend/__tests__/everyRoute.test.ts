@@ -39,10 +39,13 @@ const fillBusiness = async () => {
   const lead = await made(owner.get('/leads'))
   const terms = { price_cents: 5_000_000, down_cents: 0, term_months: 48, monthly_rate_pct: 1.5 }
 
+  await made(owner.post(`/vehicles/${(await owner.addCar()).id}/status`, { status: 'sold' }))
+
   const ids: Record<string, string> = {
     vehicles: car.id,
     channels: channel.id,
     leads: lead.id,
+    tasks: lead.next_task_id,
     members: seller.member.id,
     invites: (await made(owner.post('/invites', { email: 'invited@example.test', role: 'seller' }))).id,
     stories: (await made(owner.post('/stories', { vehicle_id: car.id, channel_id: channel.id, scheduled_at: SOON })))
@@ -57,6 +60,7 @@ const fillBusiness = async () => {
       await made(server.visitor().post(`/public/${slug}/appraisals`, { ...customer, ...CAR, intent: 'sell' }))
     ).id,
     partnerships: (await made(partner.post('/partnerships', { vehicle_id: car.id }))).id,
+    sales: (await made(owner.get('/sales?from=2027-03-01&to=2027-03-31'))).id,
     public: car.id,
   }
   const known = {

@@ -2,24 +2,15 @@ import { randomUUID } from 'node:crypto'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import { addSeller } from './support/client'
-import {
-  addLead,
-  bodiesOf,
-  leadOf,
-  makeContact,
-  moveLead,
-  namesFor,
-  noticesOf,
-  planFollowUp,
-  timelineOf,
-} from './support/leads'
+import { enquire, itemsAt } from './support/enquiries'
+import { addLead, leadOf, moveLead, namesFor, noticesOf, planFollowUp, taskNotesOf, timelineOf } from './support/leads'
 import { useServer } from './support/server'
 
 const server = useServer()
 
 const entry = { kind: 'message', body: 'Hello' } as const
 
-it('C9 reminds once at 09:45 in Warsaw on both sides of the change of clocks', async () => {
+it('reminds once at 09:45 in Warsaw on both sides of the change of clocks', async () => {
   await server.setClock('2027-03-26T12:00:00Z')
   const owner = await server.signUp({ time_zone: 'Europe/Warsaw' })
   await planFollowUp(owner, await addLead(owner, { name: 'Saturday' }), '2027-03-27T09:45:00+01:00', 'Call')
@@ -38,10 +29,12 @@ it('C9 reminds once at 09:45 in Warsaw on both sides of the change of clocks', a
   expect(await noticesOf(owner)).toEqual(['Follow up with Sunday', 'Follow up with Saturday: Call'])
   const [, mail] = await server.mailTo(owner.member.email)
   expect(mail!.subject).toBe('Today at Test Motors: 2 follow-ups')
-  expect(mail!.text).toMatch(/Today \(1\)\s+09:45 · Sunday · \+1 312.*Overdue \(1\)\s+Sat.*09:45 · Saturday.*: Call/s)
+  expect(mail!.text).toMatch(
+    /Today \(1\)\s+9:45\sAM · Sunday · \+1 312.*Overdue \(1\)\s+Sat.*9:45\sAM · Saturday.*: Call/s,
+  )
 })
 
-it('C10 lists 22:30 in São Paulo under its own day, and as overdue only afterwards', async () => {
+it('lists 22:30 in São Paulo under its own day, and as overdue only afterwards', async () => {
   const owner = await server.signUp({ time_zone: 'America/Sao_Paulo' })
   await planFollowUp(owner, await addLead(owner), '2027-03-10T22:30:00-03:00')
   const at = async (instant: string) => {
@@ -73,7 +66,7 @@ it('mails each member only their own list, in their language, unless they turn i
     ),
   )
   expect([mine, theirs, owners]).toMatchObject([
-    [{ subject: 'Hoje em Test Motors: 1 retorno', text: expect.stringContaining('10:00 · Mine') }],
+    [{ subject: 'Hoje em Test Motors: 1 retorno', text: expect.stringMatching(/10:00\sAM · Mine/) }],
     [],
     [],
   ])
@@ -116,27 +109,28 @@ it('records the outcome under what was planned, and sets the next step or none',
 
 it('sets a follow-up an hour after a customer writes unless one is sooner, and moves it on with the reply', async () => {
   const owner = await server.signUp()
-  const business = await BusinessService.byId(owner.business.id)
   await server.setClock('2027-03-10T15:00:00Z')
-  const lead = await makeContact(owner)
+  const visitor = await enquire(owner)
+  const [lead] = await itemsAt(owner, '/leads')
+  const reply = () => owner.post('/messages', { thread_kind: 'lead', thread_id: lead.id, body: 'Hello' }).expect(201)
   expect(lead).toMatchObject({ next_action_at: '2027-03-10T16:00:00.000Z', next_action_note: 'Answer their enquiry' })
   await server.setClock('2027-03-10T15:20:00Z')
-  await IntakeService.receiveMessage(business, lead.id, { entry })
+  await visitor.write('Hello').expect(201)
   expect((await leadOf(owner, lead)).next_action_at).toBe('2027-03-10T16:00:00.000Z')
-  await IntakeService.recordReply(business, { _id: lead.id, business_id: business._id }, entry)
+  await reply()
   expect(await leadOf(owner, lead)).toMatchObject({
     next_action_at: '2027-03-11T14:00:00.000Z',
     next_action_note: 'Follow up on your reply',
   })
 
   await planFollowUp(owner, lead, '2027-03-12T15:00:00Z', 'Friday test drive')
-  await IntakeService.recordReply(business, { _id: lead.id, business_id: business._id }, entry)
-  await IntakeService.receiveMessage(business, lead.id, { entry })
+  await reply()
+  await visitor.write('Hello').expect(201)
   expect(await leadOf(owner, lead)).toMatchObject({
     next_action_at: '2027-03-10T16:20:00.000Z',
     next_action_note: 'Answer their message',
   })
-  expect(bodiesOf(await timelineOf(owner, lead))[1]).toContain('Friday test drive')
+  expect(await taskNotesOf(owner, lead)).toEqual(['Answer their message', 'Friday test drive'])
 })
 
 it('keeps a note once, at the time that it was written and never in the future, and pages the timeline', async () => {

@@ -4,7 +4,7 @@ import { useServer } from './support/server'
 
 const server = useServer()
 
-it('C2 matches an Argentine mobile with and without its 9 on every way in, and leaves a landline callable', async () => {
+it('matches an Argentine mobile with and without its 9 on every way in, and leaves a landline callable', async () => {
   const owner = await server.signUp({ country: 'AR' })
   const lead = await addLead(owner, { name: 'Ana', phone: '11 2345-6789' })
   expect((await addLead(owner, { name: 'Office', phone: '011 4321-5678' })).phone).toBe('+541143215678')
@@ -26,7 +26,7 @@ it.each([
   ['GB', '07400 123456', ['074', '0740', '07400', '07400 1', '07400 123']],
   ['DE', '0151 23456789', ['0151', '01512', '0151 23']],
   ['BR', '(31) 98888-7777', ['031', '031 98', '31 9888']],
-])('C12 in %s finds %s by its start as it is dialled', async (country, phone, searches) => {
+])('in %s finds %s by its start as it is dialled', async (country, phone, searches) => {
   const owner = await server.signUp({ country })
   await addLead(owner, { name: 'Ana', phone })
   await addLead(owner, { name: 'Abroad', phone: '+1 202 544 7400' })

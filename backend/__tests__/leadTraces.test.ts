@@ -106,7 +106,7 @@ it.each<[string, (scene: Scene) => Promise<unknown>]>([
       await owner.patch(`/members/${seller.member.id}`, { see_all: false }).expect(200)
     },
   ],
-])('C11 a lead that has everything leaves its seller no trace when it is %s', async (_how, takeAway) => {
+])('a lead that has everything leaves its seller no trace when it is %s', async (_how, takeAway) => {
   const scene = await withEverything()
   const { owner, seller, visitor, story, repeat } = scene
   expect((await seller.get(`/stories/${story.id}`)).body.lead_count).toBe(1)
@@ -164,7 +164,7 @@ it("erases a merged lead that has everything from every collection, and keeps it
   await visitor.read().expect(401)
   expect(await itemsAt(rival, '/partnerships')).toHaveLength(1)
   expect((await owner.get('/reports/funnel?from=2027-01-01&to=2027-12-31')).body.total).toMatchObject({
-    leads: 0,
+    leads: 1,
     sales: 1,
     sales_cents: 500,
   })

@@ -1,11 +1,4 @@
-import { randomUUID } from 'node:crypto'
-import mongoose from 'mongoose'
-import Appraisal from '@/models/Appraisal'
-import Media from '@/models/Media'
-import { BATCH } from '@/services/leads/sellers/HandoverService'
-import { insertLeads } from '@/services/leads/customers/leadWrites'
-import * as MediaService from '@/services/media/MediaService'
-import { addSeller, eventually } from './support/client'
+import { addSeller } from './support/client'
 import { importFile } from './support/leadFiles'
 import {
   addLead,
@@ -93,7 +86,7 @@ describe('adding and editing', () => {
 })
 
 describe("a customer's contact", () => {
-  it('C1 joins two spellings of a phone that write at once to the one lead', async () => {
+  it('joins two spellings of a phone that write at once to the one lead', async () => {
     const owner = await server.signUp()
     const lead = await addLead(owner, { phone: '2025550143' })
     await Promise.all(
@@ -107,7 +100,7 @@ describe("a customer's contact", () => {
     expect(timeline[0].origin).toBe('Gave the name Vera Visitor')
   })
 
-  it('C2 matches a Brazilian mobile without its ninth digit, and keeps the landline apart', async () => {
+  it('matches a Brazilian mobile without its ninth digit, and keeps the landline apart', async () => {
     const owner = await server.signUp({ country: 'BR' })
     const lead = await addLead(owner, { phone: '(31) 98888-7777' })
     expect((await makeContact(owner, { phone: '+55 31 8888-7777' })).id).toBe(lead.id)
@@ -133,7 +126,7 @@ describe("a customer's contact", () => {
     expect(await noticesOf(two)).toEqual(['New lead: Vera Visitor', 'New lead: Vera Visitor'])
   })
 
-  it('reopens a lost lead as New, with its seller and history', async () => {
+  it('gives a lost lead a new opportunity, with its seller and history', async () => {
     const owner = await server.signUp()
     const [seller, car] = [await addSeller(owner), await owner.addCar()]
     const lead = await moveLead(seller, await addLead(seller), 'lost', { reason: 'Price too high' })
@@ -141,7 +134,7 @@ describe("a customer's contact", () => {
       id: lead.id,
       stage: 'new',
       lost_reason: null,
-      source: 'manual',
+      source: 'storefront',
       assigned_member_id: seller.member.id,
       vehicle_ids: [car.id],
     })
@@ -154,7 +147,7 @@ describe("a customer's contact", () => {
 })
 
 describe('search', () => {
-  it('C12 finds by the start of any word, any part of a phone, or a car', async () => {
+  it('finds by the start of any word, any part of a phone, or a car', async () => {
     const owner = await server.signUp()
     const car = await owner.addCar({ make: 'Citroën', model: 'C4', year: 2019 })
     await addLead(owner, { name: 'Álvaro Conceição', phone: '+1 202 555 0143', vehicle_ids: [car.id] })
@@ -235,222 +228,5 @@ describe('search', () => {
     expect(await totalsOf(owner, 'q=corolla')).toEqual({ new: [1, 100], contacted: [1, 100] })
     expect(await totalsOf(owner, 'source=manual')).toEqual({ new: [1, 0], contacted: [1, 100] })
     expect(await totalsOf(owner, `assigned_member_id=${seller.member.id}`)).toEqual({ contacted: [1, 100] })
-  })
-})
-
-describe('who sees a lead', () => {
-  it('C11 leaves its former seller no trace of a lead that is reassigned', async () => {
-    const owner = await server.signUp()
-    const [seller, other] = [await addSeller(owner), await addSeller(owner, 'Tess Other')]
-    await server.setClock('2027-03-10T15:00:00Z')
-    const lead = await addLead(owner, {
-      assigned_member_id: seller.member.id,
-      vehicle_ids: [(await owner.addCar()).id],
-    })
-    await planFollowUp(seller, lead, '2027-03-10T14:00:00Z')
-    await server.setClock('2027-03-10T15:00:00Z')
-    expect(await noticesOf(seller)).toHaveLength(2)
-    expect((await seller.get('/home')).body).toMatchObject({ new_leads: 1, overdue_follow_ups: 1 })
-
-    const { socket, events } = await seller.listen()
-    await owner.patch(`/leads/${lead.id}`, { assigned_member_id: other.member.id }).expect(200)
-    await other.post(`/leads/${lead.id}/activities`, { body: 'Mine now' }).expect(201)
-    const car = await owner.addCar()
-    await eventually(() => expect(events.at(-1)).toEqual({ type: 'vehicle.changed', data: { id: car.id } }))
-    socket.close()
-    expect(
-      events.slice(
-        events.findIndex(({ type }) => type === 'lead.removed'),
-        -1,
-      ),
-    ).toEqual([{ type: 'lead.removed', data: { id: lead.id } }])
-
-    const path = `/leads/${lead.id}`
-    const own = await addLead(seller, { name: 'Own' })
-    const refused = [
-      seller.get(path),
-      seller.get(`${path}/activities`),
-      seller.get(`${path}/similar-vehicles`),
-      seller.patch(path, { name: 'X' }),
-      seller.post(`${path}/activities`, { body: 'X' }),
-      seller.post(`${path}/stage`, { stage: 'won' }),
-      seller.put(`${path}/follow-up`, { at: '2027-04-01T10:00:00Z' }),
-      seller.post(`${path}/follow-up/done`, {}),
-      seller.post(`${path}/merge`, { other_id: own.id }),
-      seller.post(`/leads/${own.id}/merge`, { other_id: lead.id }),
-      seller.post(`/vehicles/${car.id}/status`, { status: 'sold', lead_id: lead.id }),
-    ]
-    for (const request of refused) {
-      expect((await request.expect(403)).body.error.code).toBe('not_assigned')
-    }
-    for (const query of [
-      'q=casey',
-      `q=${lead.phone.slice(2)}`,
-      'due=overdue',
-      `assigned_member_id=${other.member.id}`,
-      `vehicle_id=${lead.vehicle_ids[0]}`,
-    ]) {
-      expect([await namesFor(seller, query), await totalsOf(seller, query)]).toEqual([[], {}])
-    }
-    expect(await totalsOf(seller)).toEqual({ new: [1, 0] })
-    expect((await seller.get('/home')).body).toMatchObject({ new_leads: 1, overdue_follow_ups: 0 })
-    expect(await noticesOf(seller)).toEqual([])
-    const report = async (query = '') =>
-      (await seller.get(`/reports/funnel?from=2027-03-01&to=2027-03-31&${query}`).expect(200)).body
-    expect((await report()).by_seller).toMatchObject([{ member_id: seller.member.id, leads: 1 }])
-    expect((await report(`assigned_member_id=${other.member.id}`)).total.leads).toBe(0)
-
-    expect(await noticesOf(other)).toEqual(['Casey Customer was assigned to you'])
-    expect((await timelineOf(other, lead))[1]).toMatchObject({
-      kind: 'assignment',
-      body: 'Assigned to Tess Other',
-      author_name: 'Olive Owner',
-    })
-    await owner.patch(`/members/${seller.member.id}`, { see_all: true }).expect(200)
-    expect(await namesFor(seller, 'q=casey')).toEqual(['Casey Customer'])
-  })
-
-  it("gives a removed member's leads and totals to the successor, and keeps their name on notes", async () => {
-    const owner = await server.signUp()
-    const [seller, heir] = [await addSeller(owner), await addSeller(owner, 'Tess Heir')]
-    const lead = await planFollowUp(seller, await addLead(seller), '2020-01-01T10:00:00Z')
-    await seller.post(`/leads/${lead.id}/activities`, { body: 'Wants blue' }).expect(201)
-    await owner.delete(`/members/${seller.member.id}?successor_id=${heir.member.id}`).expect(204)
-    expect(await timelineOf(heir, lead)).toMatchObject([
-      { body: 'Assigned to Tess Heir when Sam Seller left the team' },
-      { body: 'Wants blue', author_name: 'Sam Seller' },
-    ])
-    for (const member of [heir, owner]) {
-      expect((await member.get('/home')).body).toMatchObject({ new_leads: 1, overdue_follow_ups: 1 })
-    }
-  })
-
-  it('hands over more leads than one transaction takes, also when the successor leaves too', async () => {
-    const owner = await server.signUp()
-    const [seller, heir, last] = [await addSeller(owner), await addSeller(owner), await addSeller(owner)]
-    const fields = {
-      assigned_member_id: seller.member.id,
-      name: 'Casey',
-      phones: [],
-      first_source: 'partner' as const,
-      opportunity: {},
-    }
-    await insertLeads(owner.business.id, Array(2 * BATCH + 1).fill(fields))
-    await owner.delete(`/members/${seller.member.id}?successor_id=${heir.member.id}`).expect(204)
-    await owner.delete(`/members/${heir.member.id}?successor_id=${last.member.id}`).expect(204)
-    await server.setClock(new Date())
-    expect([await totalsOf(last), await totalsOf(last, 'q=casey')]).toEqual(Array(2).fill({ new: [2 * BATCH + 1, 0] }))
-  }, 120_000)
-})
-
-describe('merging and erasing', () => {
-  it("C3 keeps every note with its author and date, the proposal, the conversation, the sooner follow-up, and the other's text", async () => {
-    const owner = await server.signUp()
-    const seller = await addSeller(owner)
-    await server.setClock('2027-03-08T15:00:00Z')
-    const [kept, gone] = [
-      await addLead(owner, { name: 'Kept' }),
-      await addLead(seller, { name: 'Gone', email: 'gone@example.test' }),
-    ]
-    const notes = []
-    for (const [member, lead, day] of [
-      [owner, kept, 1],
-      [owner, kept, 3],
-      [owner, kept, 5],
-      [seller, gone, 2],
-      [seller, gone, 4],
-    ] as const) {
-      notes[5 - day] = (
-        await member
-          .post(`/leads/${lead.id}/activities`, { body: `Note ${day}`, written_at: `2027-03-0${day}T12:00:00Z` })
-          .expect(201)
-      ).body
-    }
-    const terms = {
-      vehicle_id: (await owner.addCar()).id,
-      price_cents: 2_000_000,
-      down_cents: 0,
-      term_months: 12,
-      monthly_rate_pct: 1,
-    }
-    const proposal = (await seller.post(`/leads/${gone.id}/proposals`, terms).expect(201)).body
-    await server
-      .visitor()
-      .post(`/public/${owner.business.slug}/contacts`, { name: 'Gone', phone: gone.phone, message: 'Any news?' })
-      .expect(201)
-    await moveLead(seller, gone, 'negotiating')
-    await planFollowUp(owner, kept, '2027-03-12T15:00:00Z', 'Friday call')
-    await planFollowUp(seller, gone, '2027-03-09T15:00:00Z', 'Tuesday call')
-    const { socket, events } = await seller.listen()
-
-    const { body } = await owner.post(`/leads/${kept.id}/merge`, { other_id: gone.id }).expect(200)
-    expect(body).toMatchObject({
-      name: 'Kept',
-      other_phones: [gone.phone],
-      email: gone.email,
-      stage: 'negotiating',
-      next_action_at: '2027-03-09T15:00:00.000Z',
-      next_action_note: 'Tuesday call',
-    })
-    const timeline = await timelineOf(owner, kept)
-    expect(timeline.filter(({ kind }) => kind === 'note')).toEqual(notes.map((note) => ({ ...note, lead_id: kept.id })))
-    expect(bodiesOf(timeline)).toEqual(
-      expect.arrayContaining([
-        expect.stringMatching(/Fri.*10:00: Friday call/),
-        expect.stringMatching(/^Merged with Gone · \+1 312/),
-      ]),
-    )
-    expect([await totalsOf(owner), await totalsOf(seller)]).toEqual([{ negotiating: [1, 2_000_000] }, {}])
-    expect((await owner.get(`/leads/${kept.id}/proposals`).expect(200)).body.items).toEqual([
-      { ...proposal, lead_id: kept.id },
-    ])
-    expect(
-      bodiesOf((await owner.get(`/messages?thread_kind=lead&thread_id=${kept.id}`).expect(200)).body.items),
-    ).toEqual(['Any news?'])
-    await eventually(() => expect(events).toContainEqual({ type: 'lead.removed', data: { id: gone.id } }))
-    socket.close()
-
-    await owner.get(`/leads/${gone.id}`).expect(404)
-    expect(await namesFor(owner, { q: gone.phone })).toEqual(['Kept'])
-    expect((await makeContact(owner, { phone: gone.phone })).id).toBe(kept.id)
-    expect(
-      (await owner.post(`/leads/${gone.id}/activities`, { body: 'Written offline' }).expect(201)).body.lead_id,
-    ).toBe(kept.id)
-    await owner.post(`/leads/${kept.id}/merge`, { other_id: kept.id }).expect(422)
-  })
-
-  it('lets only an owner erase a customer, and leaves nothing of them', async () => {
-    const owner = await server.signUp()
-    const seller = await addSeller(owner)
-    const key = randomUUID()
-    const create = () =>
-      seller.post('/leads', { name: 'Erasmus Erased', phone: '2025550143' }).set('Idempotency-Key', key)
-    const first = (await create().expect(201)).body
-    const lead = await addLead(seller)
-    await seller.post(`/leads/${lead.id}/merge`, { other_id: first.id }).expect(200)
-    await server
-      .visitor()
-      .post(`/public/${owner.business.slug}/contacts`, { name: 'Erasmus', phone: first.phone, message: 'Erasmus here' })
-      .expect(201)
-    const photo = await owner.addPhoto()
-    const { _id } = await new Appraisal({ business_id: lead.business_id, lead_id: lead.id }).save({
-      validateBeforeSave: false,
-    })
-    await MediaService.hold(lead.business_id, _id, 'vehicle', [photo])
-
-    expect((await seller.delete(`/leads/${lead.id}`).expect(403)).body.error.code).toBe('owner_only')
-    await owner.delete(`/leads/${lead.id}`).expect(204)
-    await server.setClock(new Date())
-    for (const model of Object.values(mongoose.models).filter(
-      ({ modelName }) => !['Event', 'Receipt'].includes(modelName),
-    )) {
-      expect(JSON.stringify(await model.collection.find({ business_id: lead.business_id }).toArray())).not.toMatch(
-        new RegExp(`Erasmus|2025550143|${lead.id}`),
-      )
-    }
-    expect(await Media.exists({ _id: photo })).toBeNull()
-    expect(await totalsOf(owner)).toEqual({})
-    await create().expect(404)
-    await addLead(owner, { phone: first.phone })
   })
 })

@@ -141,7 +141,7 @@ describe("a lead's thread", () => {
     expect(await visitor.bodies()).toEqual(['Hello', 'Once'])
   })
 
-  test('C3 a conversation follows its lead through a merge', async () => {
+  test('a conversation follows its lead through a merge', async () => {
     const { owner, visitor, lead } = await withEnquiry()
     const kept = (await owner.post('/leads', { name: 'Tom Reed', phone: '2025550177' }).expect(201)).body
     await owner.post(`/leads/${kept.id}/merge`, { other_id: lead.id }).expect(200)
@@ -227,6 +227,28 @@ describe('the messaging channel', () => {
     await server.setClock('2027-03-01T15:00:02Z')
     expect((await thread.read())[1]).toMatchObject({ state: 'sent', error: null })
     await owner.post(`/messages/${id}/retry`).expect(409)
+  })
+
+  test('a refused reply is no answer: the timeline says so, and the customer waits until one goes out', async () => {
+    const { owner, provider, lead, thread } = await withArrival()
+    const path = `/leads/${lead._id}`
+    const before = (await owner.get(path)).body
+    const entry = async () => (await itemsAt(owner, `${path}/activities`)).find(({ body }) => body === 'Come by')
+    provider.script({ failures: [{ status: 400, method: 'PUT', times: 1 }] })
+    const { id } = (await thread.send('Come by', { marks_contacted: true }).expect(201)).body
+    await server.setClock('2027-03-01T15:30:00Z')
+    expect((await owner.get(path)).body).toEqual(before)
+    expect(await entry()).toMatchObject({ unsent: true, origin: expect.stringMatching(/not delivered/i) })
+
+    await owner.post(`/messages/${id}/retry`).expect(200)
+    await server.setClock('2027-03-01T15:30:00Z')
+    expect((await owner.get(path)).body).toMatchObject({
+      stage: 'contacted',
+      next_action_note: 'Follow up on your reply',
+    })
+    expect(await entry()).toMatchObject({ unsent: false, origin: null })
+    const report = (await owner.get('/reports/funnel?from=2027-03-01&to=2027-03-01')).body
+    expect(report.total.median_first_reply_minutes).toBe(30)
   })
 
   test('a reply is refused while the channel is disconnected', async () => {

@@ -55,3 +55,31 @@ export const makeContact = async (owner: TestMember, fields: Partial<IntakeServi
     id: (await IntakeService.receiveContact(await BusinessService.byId(owner.business.id), contact))._id,
   })
 }
+
+/** One of the lists under a lead, such as `tasks` or `opportunities`. */
+export const listOf = async (member: TestMember, { id }: { id: string }, list: string): Promise<any[]> =>
+  (await member.get(`/leads/${id}/${list}`).expect(200)).body.items
+
+/** What a lead's open tasks say, earliest first. */
+export const taskNotesOf = async (member: TestMember, lead: { id: string }): Promise<string[]> =>
+  (await listOf(member, lead, 'tasks')).map(({ note }) => note)
+
+export const addTask = async (member: TestMember, { id }: { id: string }, at: string, note?: string) =>
+  (await member.post(`/leads/${id}/tasks`, { at, note }).expect(201)).body
+
+export const propose = async (
+  member: TestMember,
+  lead: { id: string },
+  car: { id: string },
+  price_cents: number,
+  more = {},
+) =>
+  (
+    await member
+      .post(`/leads/${lead.id}/proposals`, { kind: 'cash', vehicle_id: car.id, price_cents, ...more })
+      .expect(201)
+  ).body
+
+/** The report of a month of 2027, such as '03'. */
+export const monthReport = async (member: TestMember, month: string) =>
+  (await member.get(`/reports/funnel?from=2027-${month}-01&to=2027-${month}-28`).expect(200)).body

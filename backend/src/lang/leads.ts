@@ -39,6 +39,11 @@ export default {
     pt: 'O cliente de um parceiro fica com o parceiro, então este lead não pode ser unido nem receber telefone.',
     es: 'El cliente de un socio se queda con el socio, así que este contacto no se puede unir ni tener teléfono.',
   },
+  partners_sale: {
+    en: "A partner's lead is won by selling the car of its deal.",
+    pt: 'O lead de um parceiro é ganho com a venda do carro da parceria.',
+    es: 'El contacto de un socio se gana al vender el coche del acuerdo.',
+  },
   already_open: {
     en: 'This lead has an open opportunity already.',
     pt: 'Este lead já tem uma oportunidade aberta.',

@@ -6,10 +6,11 @@ import Sale from '@/models/Sale'
 import type { Caller } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
+import { isPartnersLead } from '@/services/leads/customers/matching'
 import * as BuyerService from '@/services/leads/sales/BuyerService'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as SaleService from '@/services/stock/SaleService'
-import { conflict, requireAsSeen } from '@/utils/AppError'
+import { conflict, invalid, requireAsSeen } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { currentOpportunity, discardOpportunity, isEmpty, makeCurrent, saveOpportunity } from './opportunityWrites'
 import { close, moveOpen, recordMove, reopen, startOpportunity } from './stageWrites'
@@ -92,8 +93,26 @@ const winAgain = async (
   }
 }
 
+/** A partner's deal books its one sale when its car is sold, so until then only the card moves. */
+const winPartnersLead = async (
+  { member: by }: Caller,
+  lead: LeadRow,
+  { sale_price_cents }: StageChange,
+): Promise<void> => {
+  const current = await currentOpportunity(lead)
+  if (sale_price_cents || (current?.outcome !== null && current?.outcome !== 'won')) {
+    throw invalid('vehicle_id', 'leads.partners_sale')
+  }
+  if (current.outcome === null) {
+    await close(lead, current, 'won', { by })
+  }
+}
+
 const winWithoutCar = async (caller: Caller, lead: LeadRow, input: StageChange): Promise<void> => {
   const price = input.sale_price_cents
+  if (isPartnersLead(lead)) {
+    return winPartnersLead(caller, lead, input)
+  }
   if (lead.stage === 'won') {
     return winAgain(caller, lead, input)
   }
