@@ -92,6 +92,7 @@ test("a dealer's week, on the real server and through the screens alone", async 
     await open(owner, 'Integrations')
     await connect(owner, 'Use a connector')
     await open(owner, 'Stories')
+    await button(owner, 'Next week').click()
     await button(owner, 'Fill my week').click()
     await button(owner, /^Schedule \d+ Stories$/).click()
     await open(owner, 'Integrations')

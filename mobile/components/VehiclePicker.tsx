@@ -1,6 +1,6 @@
 import { type Vehicle, vehicleApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
@@ -13,9 +13,11 @@ interface Props {
   onClose: () => void
   onPick: (vehicle: Vehicle) => void
   title?: string
+  /** Another choice, over the cars. */
+  other?: ReactNode
 }
 
-const Cars = ({ onPick }: Pick<Props, 'onPick'>): ReactElement => {
+const Cars = ({ onPick, other }: Pick<Props, 'onPick' | 'other'>): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const add = (): void => navigation.navigate('VehicleForm')
@@ -24,7 +26,12 @@ const Cars = ({ onPick }: Pick<Props, 'onPick'>): ReactElement => {
   return (
     <PagedList
       query={cars}
-      header={<SearchField label={t('stock.search')} onSearch={setQ} />}
+      header={
+        <>
+          <SearchField label={t('stock.search')} onSearch={setQ} />
+          {!q && other}
+        </>
+      }
       empty={{
         icon: 'car-search-outline',
         title: t(q ? 'common.noMatches' : 'stock.noneInStock'),
@@ -45,9 +52,10 @@ const Cars = ({ onPick }: Pick<Props, 'onPick'>): ReactElement => {
 }
 
 /** Searches the cars in stock, and closes once one is picked. */
-const VehiclePicker = ({ visible, onClose, onPick, title = t('stock.chooseCar') }: Props): ReactElement => (
+const VehiclePicker = ({ visible, onClose, onPick, other, title = t('stock.chooseCar') }: Props): ReactElement => (
   <Sheet visible={visible} onClose={onClose} title={title} scroll={false}>
     <Cars
+      other={other}
       onPick={(vehicle) => {
         onClose()
         onPick(vehicle)

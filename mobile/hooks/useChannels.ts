@@ -8,17 +8,28 @@ export const useSocialChannels = (): Channel[] | undefined =>
   useRead(channelApi.list).data?.items.filter(({ kind }) => isSocial(kind))
 
 export interface ChannelChoice {
-  connected: Channel[]
-  /** The one that was chosen, else the preferred or the first that is connected. */
-  channel: Channel | undefined
-  choose: (id: string) => void
+  /** Those that are connected, and any that was when it was ticked. */
+  offered: Channel[]
+  ticked: Channel[]
+  /** Ticked, and no longer connected. */
+  lost: Channel[]
+  toggle: (id: string) => void
 }
 
-/** Where new Stories go. */
+/** Where new Stories go. It starts on the preferred or the first connected channel, and then changes only by a tap. */
 export const useChannelChoice = (preferredId?: string): ChannelChoice => {
-  const social = useSocialChannels()
-  const [chosen, choose] = useState<string>()
-  const connected = social?.filter(({ state }) => state === 'connected') ?? []
-  const channel = connected.find(({ id }) => id === (chosen ?? preferredId))
-  return { connected, channel: chosen ? channel : (channel ?? connected[0]), choose }
+  const social = useSocialChannels() ?? []
+  const [tickedIds, setTickedIds] = useState<string[]>()
+  const connected = social.filter(({ state }) => state === 'connected')
+  const first = connected.find(({ id }) => id === preferredId) ?? connected[0]
+  if (!tickedIds && first) {
+    setTickedIds([first.id])
+  }
+  const ticked = social.filter(({ id }) => tickedIds?.includes(id))
+  return {
+    offered: social.filter((channel) => connected.includes(channel) || ticked.includes(channel)),
+    ticked,
+    lost: ticked.filter((channel) => !connected.includes(channel)),
+    toggle: (id) => setTickedIds((ids = []) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+  }
 }

@@ -4,18 +4,16 @@ import { useEffect } from 'react'
 import { useBusiness } from '@/stores/session'
 import { type Pages, usePages } from './useApi'
 
-/** Every Story of some days in the business's zone, however many pages that takes. With null for a filter, it reads nothing. */
+/** Every Story of some days in the business's zone, however many pages that takes. */
 export const useStoriesBetween = (
   firstDate: string,
   days: number,
-  filter: Partial<Pick<Story, 'channel_id' | 'state'>> | null = {},
+  filter: Partial<Pick<Story, 'state'>> = {},
 ): Pages<Story> => {
   const { from, to } = dayRange(firstDate, useBusiness().time_zone, days)
-  const stories = usePages(
-    storyApi.list,
-    { query: { ...filter, from: from.toISOString(), to: to.toISOString(), limit: 100 } },
-    { enabled: filter !== null },
-  )
+  const stories = usePages(storyApi.list, {
+    query: { ...filter, from: from.toISOString(), to: to.toISOString(), limit: 100 },
+  })
   const { hasNextPage, isFetching, isError, fetchNextPage } = stories
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) {

@@ -65,6 +65,7 @@ export default {
   days: { en: 'Days', pt: 'Dias', es: 'Días' },
   until: { en: 'Until', pt: 'Até', es: 'Hasta' },
   from: { en: 'From', pt: 'De', es: 'Desde' },
+  universalTime: { en: 'Universal time (UTC)', pt: 'Horário universal (UTC)', es: 'Hora universal (UTC)' },
   zoneTime: { en: '%{city} time', pt: 'Horário de %{city}', es: 'Hora de %{city}' },
   showMore: { en: 'Show more', pt: 'Mostrar mais', es: 'Mostrar más' },
   call: { en: 'Call', pt: 'Ligar', es: 'Llamar' },

@@ -15,6 +15,7 @@ import home from './home'
 import leadFiles from './leadFiles'
 import leads from './leads'
 import partnerships from './partnerships'
+import planning from './planning'
 import proposals from './proposals'
 import report from './report'
 import settings from './settings'
@@ -38,6 +39,7 @@ const catalogue = {
   leadFiles,
   leads,
   partnerships,
+  planning,
   proposals,
   report,
   settings,

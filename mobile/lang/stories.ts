@@ -275,32 +275,4 @@ export default {
     pt: 'Link copiado. Cole na figurinha de link.',
     es: 'Enlace copiado. Pégalo en el sticker de enlace.',
   },
-
-  fillWeek: { en: 'Fill my week', pt: 'Planejar semana', es: 'Llenar mi semana' },
-  fillWeekAbout: {
-    en: 'Get a week proposed from your stock: new arrivals, price drops and cars not shown lately.',
-    pt: 'Receba uma semana montada com o seu estoque: novidades, preços reduzidos e os carros há mais tempo sem aparecer.',
-    es: 'Recibe una semana armada con tu inventario: novedades, rebajas y los coches que llevan más tiempo sin salir.',
-  },
-  usualTimes: { en: 'Usual times', pt: 'Horários habituais', es: 'Horas habituales' },
-  keepOneTime: { en: 'Keep at least one time.', pt: 'Mantenha ao menos um horário.', es: 'Deja al menos una hora.' },
-  seeArtwork: { en: 'See how they look', pt: 'Ver como ficam', es: 'Ver cómo quedan' },
-  new_arrival: { en: 'New arrival', pt: 'Novidade', es: 'Recién llegado' },
-  longest_unshown: { en: 'Not shown lately', pt: 'Há dias sem sair', es: 'Hace días sin salir' },
-  your_pick: { en: 'Your pick', pt: 'Sua escolha', es: 'Tu elección' },
-  swap: { en: 'Swap %{car}, %{when}', pt: 'Trocar %{car}, %{when}', es: 'Cambiar %{car}, %{when}' },
-  swapCar: { en: 'Swap car', pt: 'Trocar', es: 'Cambiar' },
-  drop: { en: 'Drop %{car}, %{when}', pt: 'Tirar %{car}, %{when}', es: 'Quitar %{car}, %{when}' },
-  dropped: { en: 'No Story at this time', pt: 'Sem Story neste horário', es: 'Sin Story a esta hora' },
-  twice: { en: 'Twice on this day', pt: 'Duas vezes neste dia', es: 'Dos veces este día' },
-  nothingToPropose: {
-    en: 'Nothing to add this week',
-    pt: 'Nada a acrescentar nesta semana',
-    es: 'Nada que añadir esta semana',
-  },
-  nothingToProposeWhy: {
-    en: 'Your usual times are taken, or no car with a photo is free for them. Add a time, or a car.',
-    pt: 'Seus horários habituais estão ocupados, ou não há carro com foto livre para eles. Adicione um horário ou um carro.',
-    es: 'Tus horas habituales están ocupadas, o no hay un coche con foto libre para ellas. Añade una hora o un coche.',
-  },
 } satisfies Phrases

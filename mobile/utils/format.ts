@@ -107,7 +107,7 @@ export const createFormat = (
     locale,
     zone,
     zoneCity: cityOf(zone),
-    zoneName: t('common.zoneTime', { city: cityOf(zone) }),
+    zoneName: cityOf(zone) === 'UTC' ? t('common.universalTime') : t('common.zoneTime', { city: cityOf(zone) }),
     currencySymbol: currencySymbol(currency, locale),
     now,
     today,

@@ -3,6 +3,7 @@ import * as ArtworkService from '@/services/stories/ArtworkService'
 import * as StoryActionService from '@/services/stories/StoryActionService'
 import * as QuietDayService from '@/services/stories/QuietDayService'
 import * as RestoreService from '@/services/stories/RestoreService'
+import * as ResultService from '@/services/stories/ResultService'
 import * as ScheduleService from '@/services/stories/ScheduleService'
 import * as StoryEditService from '@/services/stories/StoryEditService'
 import * as StoryService from '@/services/stories/StoryService'
@@ -20,6 +21,8 @@ export const artwork: Handler<typeof storyApi.artwork> = ({ params, query }) =>
 
 export const suggest: Handler<typeof storyApi.suggest> = ({ caller, query }) =>
   WeekService.suggest(caller.business, query)
+
+export const results: Handler<typeof storyApi.results> = ({ caller, query }) => ResultService.read(caller, query)
 
 export const quietDays: Handler<typeof storyApi.quietDays> = async ({ caller }) => ({
   dates: await QuietDayService.datesOf(caller.business._id),

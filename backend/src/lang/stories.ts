@@ -31,6 +31,11 @@ export default {
     pt: 'Um dia de pausa deve ficar entre hoje e daqui a um ano.',
     es: 'Un día de pausa debe estar entre hoy y dentro de un año.',
   },
+  period_too_long: {
+    en: 'Choose a period of at most a year.',
+    pt: 'Escolha um período de até um ano.',
+    es: 'Elige un periodo de un año como máximo.',
+  },
   week_empty: {
     en: 'The week from %{day} has no Stories yet. A plan is ready for you to accept.',
     pt: 'A semana de %{day} ainda não tem Stories. Há um plano pronto para você aceitar.',

@@ -59,6 +59,7 @@ const NEWEST = { sold_at: -1, _id: -1 } as const
 schema.index({ business_id: 1, ...NEWEST }, { name: 'team' })
 schema.index({ business_id: 1, member_id: 1, ...NEWEST }, { name: 'seller' })
 schema.index({ business_id: 1, lead_id: 1 }, { name: 'lead' })
+schema.index({ business_id: 1, story_id: 1 }, { name: 'story', partialFilterExpression: { story_id: { $gt: '' } } })
 schema.index(
   { business_id: 1, vehicle_id: 1 },
   { name: 'vehicle', unique: true, partialFilterExpression: { vehicle_id: { $gt: '' } } },

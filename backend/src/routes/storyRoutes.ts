@@ -8,6 +8,7 @@ export default [
   endpoint(storyApi.preview, storyController.preview, { slow: true }),
   endpoint(storyApi.artwork, storyController.artwork),
   endpoint(storyApi.suggest, storyController.suggest),
+  endpoint(storyApi.results, storyController.results),
   endpoint(storyApi.quietDays, storyController.quietDays),
   endpoint(storyApi.setQuietDay, storyController.setQuietDay),
   endpoint(storyApi.create, storyController.create),

@@ -28,6 +28,8 @@ interface Props {
   scroll?: boolean
   /** No padding at the sides, for ListRows. */
   flush?: boolean
+  /** At a desk, room for two columns. */
+  wide?: boolean
   testID?: string
 }
 
@@ -39,6 +41,7 @@ const OpenSheet = ({
   unsaved,
   scroll = true,
   flush,
+  wide,
   testID,
 }: Props): ReactElement => {
   const desk = useIsDesk()
@@ -62,7 +65,13 @@ const OpenSheet = ({
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <Animated.View
           testID={testID}
-          style={[styles.panel, desk ? styles.dialog : { paddingBottom: insets.bottom }, !scroll && styles.tall, rise]}
+          style={[
+            styles.panel,
+            desk ? styles.dialog : { paddingBottom: insets.bottom },
+            !scroll && styles.tall,
+            wide && desk && styles.wide,
+            rise,
+          ]}
         >
           <Row style={styles.head}>
             <Text variant="title" role="heading" aria-level={2} flex style={styles.title}>
@@ -111,6 +120,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   dialog: { borderRadius: radius.lg },
+  wide: { maxWidth: 900 },
   tall: { height: 720 },
   head: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   title: { fontSize: 18, lineHeight: 24 },

@@ -8,6 +8,7 @@ import {
   planQuerySchema,
   STORY_STATES,
   storyReachSchema,
+  storyResultsSchema,
   storySchema,
   storySuggestionSchema,
 } from './storySchemas'
@@ -30,6 +31,14 @@ export const storyApi = {
     access: 'member',
     query: planQuerySchema,
     response: items(storySuggestionSchema),
+  }),
+  results: route({
+    method: 'get',
+    path: '/stories/results',
+    summary: "Visits, leads and sales from the Stories posted between two dates, both included, in the business's zone",
+    access: 'member',
+    query: z.object({ from: localDate, to: localDate }),
+    response: storyResultsSchema,
   }),
   quietDays: route({
     method: 'get',

@@ -130,6 +130,7 @@ export const storySchema = z.object({
   /** Openings of its link or QR code. */
   visit_count: z.int(),
   lead_count: z.int(),
+  sale_count: z.int(),
   created_by_member_id: id,
 })
 export type Story = z.output<typeof storySchema>
@@ -165,3 +166,16 @@ export const storySuggestionSchema = z.object({
   thumb_url: z.string().nullable(),
 })
 export type StorySuggestion = z.output<typeof storySuggestionSchema>
+
+/** What some posted Stories brought. A Story on two channels counts as two. */
+const totals = z.object({ stories: z.int(), visits: z.int(), leads: z.int(), sales: z.int() })
+export type StoryTotals = z.output<typeof totals>
+
+export const storyResultsSchema = z.object({
+  totals,
+  by_design: z.array(totals.extend({ template: z.enum(STORY_TEMPLATES) })),
+  by_weekday: z.array(totals.extend({ weekday })),
+  by_hour: z.array(totals.extend({ hour: z.int() })),
+  /** The ten that brought most: by sales, then leads, then visits. */
+  best: z.array(storySchema),
+})

@@ -162,9 +162,15 @@ export const moveWithSeries = (at: WallClock, { from, to }: { from: WallClock; t
 
 /**
  * New times for Stories that missed theirs, in the same order: each at its own time of day,
- * on the first date that is far enough ahead and clear of `taken` and of the other offers.
+ * on the first date that is far enough ahead, not quiet, and clear of `taken` and of the other offers.
  */
-export const offerStoryTimes = (missed: Date[], taken: Date[], zone: string, now: Date): Date[] => {
+export const offerStoryTimes = (
+  missed: Date[],
+  taken: Date[],
+  zone: string,
+  now: Date,
+  quietDays: string[] = [],
+): Date[] => {
   const earliest = earliestStoryTime(now)
   const today = wallClockOf(now, zone).date
   const busy = [...taken]
@@ -172,12 +178,13 @@ export const offerStoryTimes = (missed: Date[], taken: Date[], zone: string, now
   return missed.map((was) => {
     const { time } = wallClockOf(was, zone)
     for (let day = nextDay.get(time) ?? 0; ; day += 1) {
-      const at = instantAt({ date: addDays(today, day), time }, zone)
+      const date = addDays(today, day)
+      const at = instantAt({ date, time }, zone)
       if (storyTimeFault(at, now) === 'too_far') {
         return earliest
       }
       nextDay.set(time, day + 1)
-      if (at >= earliest && nearbyStoryTimes([at], busy).length === 0) {
+      if (at >= earliest && !quietDays.includes(date) && nearbyStoryTimes([at], busy).length === 0) {
         busy.push(at)
         return at
       }

@@ -8,6 +8,7 @@ import type { Caller } from '@/services/core/scope'
 import { conflict, found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { readyChannel, requireFree, requireTime, takenSlots } from './checks'
+import * as QuietDayService from './QuietDayService'
 import * as StoryService from './StoryService'
 import { announceAll, failAll, findAll, type Move, NO_PHOTO, enqueue } from './storyWrites'
 
@@ -54,6 +55,7 @@ const offerTimes = async (
     taken,
     caller.business.time_zone,
     now(),
+    await QuietDayService.datesOf(business_id),
   )
   const rows = await Story.find({ _id: { $in: late.map((story) => story._id) } })
     .sort({ scheduled_at: 1, _id: 1 })

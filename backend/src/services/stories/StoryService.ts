@@ -9,11 +9,11 @@ import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
 import * as ChannelService from '@/services/channels/ChannelService'
 import { type Caller, inBusiness } from '@/services/core/scope'
-import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found } from '@/utils/AppError'
 import { isoOrNull, now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
+import { type Brought, countBrought } from './brought'
 import { contentOf } from './content'
 import { liveKey, pictureUrl } from './pictures'
 
@@ -60,7 +60,7 @@ const presentOne = (
   row: StoryRow,
   car: VehicleRow | null,
   channel: ChannelRow,
-  lead_count: number,
+  brought: Brought,
 ): StoryView => {
   const shown = (row.state === 'posted' && row.sent) || contentOf(caller.business, car, channel.connection, row)
   const artwork_key = 'recipe' in shown ? shown.recipe && liveKey('story', row._id, shown.recipe) : shown.picture_key
@@ -93,7 +93,8 @@ const presentOne = (
     external_id: row.external_id,
     history: row.history.map(({ at, kind, wording }) => ({ at: at.toISOString(), kind, body: word(caller, wording) })),
     visit_count: row.visit_count,
-    lead_count,
+    lead_count: brought.leads,
+    sale_count: brought.sales,
     created_by_member_id: row.created_by_member_id,
   }
 }
@@ -103,7 +104,7 @@ export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryVi
   const { _id } = caller.business
   const channels = await ChannelService.allOf(_id)
   const cars = await carsOf(_id, rows)
-  const leads = await ActivityService.leadsByStory(
+  const broughtBy = await countBrought(
     caller,
     rows.map((row) => row._id),
   )
@@ -113,7 +114,7 @@ export const present = async (caller: Caller, rows: StoryRow[]): Promise<StoryVi
       row,
       carAmong(cars, row),
       found(channels.find((channel) => channel._id === row.channel_id)),
-      leads.get(row._id) ?? 0,
+      broughtBy(row._id),
     ),
   )
 }

@@ -10,15 +10,20 @@ import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import ChannelBanner from '@/screens/channels/ChannelBanner'
 import { confirm } from '@/utils/confirm'
+import StoryResults from '../results/StoryResults'
 import StoryRow from '../rows/StoryRow'
+import StoryMonth from './StoryMonth'
 import StoryWeek from './StoryWeek'
 
-/** The Stories tab: the week, or the failures that wait for someone, under any trouble with a channel. */
+type View = 'week' | 'month' | 'results' | 'failed'
+
+/** The Stories tab: the week, the month, their results, and the failures that wait for someone. */
 const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement => {
   const { today } = useFormat()
   const desk = useIsDesk()
   const date = localDate.safeParse(route.params?.date).data ?? today
   const showsFailed = route.params?.filter === 'failed'
+  const view: View = showsFailed ? 'failed' : (route.params?.view ?? 'week')
   const social = useSocialChannels()
   const failed = usePages(storyApi.list, { query: { state: 'failed', dismissed: 'false', limit: 50 } })
   const dismissAll = useWrite(storyApi.dismissAll, { refreshes: [reportApi] })
@@ -37,24 +42,39 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
   }
 
   const header = social?.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)
-  const tabs = (showsFailed || failed.items.length > 0) && (
-    <Tabs
+  const setDate = (day: string): void => navigation.setParams({ date: day })
+  const show = (next: View): void =>
+    navigation.setParams({
+      filter: next === 'failed' ? next : undefined,
+      view: next === 'month' || next === 'results' ? next : undefined,
+    })
+  const failedCount = `${failed.items.length}${failed.hasNextPage ? '+' : ''}`
+  const failedTab = { value: 'failed', label: t('stories.failedTab', { number: failedCount }) } as const
+  const tabs = (
+    <Tabs<View>
       options={[
         { value: 'week', label: t('stories.week') },
-        {
-          value: 'failed',
-          label: t('stories.failedTab', { number: `${failed.items.length}${failed.hasNextPage ? '+' : ''}` }),
-        },
+        { value: 'month', label: t('planning.month') },
+        { value: 'results', label: t('planning.results') },
+        ...(showsFailed || failed.items.length > 0 ? [failedTab] : []),
       ]}
-      value={showsFailed ? 'failed' : 'week'}
-      onChange={(tab) => navigation.setParams({ filter: tab === 'failed' ? tab : undefined })}
+      value={view}
+      onChange={show}
     />
   )
   const schedule = { label: t('stories.schedule'), onPress: () => navigation.navigate('StoryForm', { date }) }
 
   return (
-    <Screen title={t('common.stories')} scroll={false} tabs={tabs} fab={!desk && !showsFailed && schedule}>
-      {showsFailed ? (
+    <Screen title={t('common.stories')} scroll={false} tabs={tabs} fab={!desk && view === 'week' && schedule}>
+      {view === 'month' && (
+        <StoryMonth
+          date={date}
+          onDate={setDate}
+          onOpenDay={(day) => navigation.setParams({ date: day, view: undefined })}
+        />
+      )}
+      {view === 'results' && <StoryResults />}
+      {showsFailed && (
         <PagedList
           query={failed}
           columnWidth={400}
@@ -63,7 +83,7 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
           empty={{
             icon: 'check-circle-outline',
             title: t('stories.noneFailed'),
-            action: { label: t('stories.seeWeek'), onPress: () => navigation.setParams({ filter: undefined }) },
+            action: { label: t('stories.seeWeek'), onPress: () => show('week') },
           }}
           footer={
             failed.items.length > 1 && (
@@ -77,9 +97,8 @@ const Stories = ({ route, navigation }: ScreenProps<'Stories'>): ReactElement =>
             )
           }
         />
-      ) : (
-        <StoryWeek date={date} onDate={(day) => navigation.setParams({ date: day })} header={header} />
       )}
+      {view === 'week' && <StoryWeek date={date} onDate={setDate} header={header} />}
     </Screen>
   )
 }

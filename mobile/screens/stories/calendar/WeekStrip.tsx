@@ -1,68 +1,50 @@
-import type { Story } from '@forecourt/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, Row, Touchable } from '@/components/kit'
-import { colors, radius, space, type Tone } from '@/config/theme'
+import { colors, radius, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import CalendarHeading from './CalendarHeading'
+import DayDots, { describeDay } from './DayDots'
 import DayMark from './DayMark'
-import { storyStatus } from '../story/storyStatus'
-import WeekHeading from './WeekHeading'
+import type { CalendarDays } from './useCalendarDays'
+import type { DayDrag } from './useDayDrag'
 
-const MOST_MARKS = 4
-/** Brighter than the pills' text, which is too dark to tell apart in a dot. */
-const MARK_COLORS: Record<Tone, string> = {
-  info: colors.link,
-  success: colors.success,
-  warning: colors.brand,
-  danger: colors.error,
-  neutral: colors.inputBorder,
-}
-
-export interface WeekProps {
+interface Props {
   date: string
+  days: CalendarDays
+  drag: DayDrag
   onChange: (date: string) => void
-  storiesOn: (date: string) => Story[]
 }
 
-/** A day's marks, in the colours of its Stories' states. Those that need someone are never the ones left off. */
-const marksOf = (stories: Story[]): { id: string; color: string }[] =>
-  stories
-    .map((story) => ({ id: story.id, tone: storyStatus(story).tone }))
-    .sort(
-      (one, other) =>
-        Number(['danger', 'warning'].includes(other.tone)) - Number(['danger', 'warning'].includes(one.tone)),
-    )
-    .slice(0, MOST_MARKS)
-    .map(({ id, tone }) => ({ id, color: MARK_COLORS[tone] }))
-
-/** The week around the chosen date, with a mark for each Story. */
-const WeekStrip = ({ date, onChange, storiesOn }: WeekProps): ReactElement => {
+/** The week around the chosen date, with a dot for each Story. A dragged Story is dropped on one of its days. */
+const WeekStrip = ({ date, days, drag, onChange }: Props): ReactElement => {
   const format = useFormat()
-
   return (
     <Card gap="none" style={styles.card}>
-      <WeekHeading date={date} onChange={onChange} />
+      <CalendarHeading unit="week" date={date} onChange={onChange} />
       <Row gap="none" role="radiogroup" aria-label={t('common.days')}>
         {format.week(date).map((day) => {
-          const stories = storiesOn(day).filter(({ state }) => state !== 'cancelled')
-          const chosen = day === date
+          const takesDrop = day >= format.today
+          const invites = drag.lifted && takesDrop
           return (
-            <Touchable
+            <View
               key={day}
-              role="radio"
-              aria-checked={chosen}
-              label={`${format.date(day, 'longDay')}, ${t('stories.count', { count: stories.length })}`}
-              onPress={() => onChange(day)}
-              style={styles.day}
+              ref={takesDrop ? drag.target(day) : undefined}
+              collapsable={false}
+              style={[styles.place, invites && styles.inviting, invites && drag.over === day && styles.over]}
             >
-              <DayMark date={day} chosen={chosen} />
-              <View style={styles.marks}>
-                {marksOf(stories).map(({ id, color }) => (
-                  <View key={id} style={[styles.mark, { backgroundColor: color }]} />
-                ))}
-              </View>
-            </Touchable>
+              <Touchable
+                role="radio"
+                aria-checked={day === date}
+                label={describeDay(day, days, format)}
+                onPress={() => onChange(day)}
+                style={styles.day}
+              >
+                <DayMark date={day} chosen={day === date} />
+                <DayDots date={day} days={days} />
+              </Touchable>
+            </View>
           )
         })}
       </Row>
@@ -71,10 +53,11 @@ const WeekStrip = ({ date, onChange, storiesOn }: WeekProps): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xs },
-  day: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.xs },
-  marks: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  mark: { width: 6, height: 6, borderRadius: radius.pill },
+  card: { padding: space.xs, margin: space.md, marginBottom: 0 },
+  place: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.clear, borderRadius: radius.md },
+  inviting: { borderColor: colors.inputBorder },
+  over: { borderColor: colors.accent, backgroundColor: colors.tint },
+  day: { alignItems: 'center', paddingVertical: space.xs },
 })
 
 export default WeekStrip

@@ -1,23 +1,37 @@
 import type { ReactElement } from 'react'
-import { Choices, Section, Text } from '@/components/kit'
+import { Chip, Row, Section, Text } from '@/components/kit'
 import type { ChannelChoice } from '@/hooks/useChannels'
 import { t } from '@/lang/i18n'
 
-/** Chooses the channel of new Stories, when there is a choice. */
-const ChannelChips = ({ choice: { connected, channel, choose } }: { choice: ChannelChoice }): ReactElement | null => {
-  // With one left after the chosen one went down, the dealer still has to agree to it.
-  if (connected.length === (channel ? 1 : 0)) {
+/** Ticks the channels of new Stories, when there is a choice. */
+const ChannelChips = ({ choice: { offered, ticked, toggle } }: { choice: ChannelChoice }): ReactElement | null => {
+  // A lone channel that is not ticked shows, since the dealer has yet to agree to it.
+  if (offered.length <= 1 && ticked.length === offered.length) {
     return null
   }
+  const byHand = ticked.some(({ mode }) => mode === 'manual')
   return (
     <Section title={t('stories.postOn')}>
-      <Choices
-        label={t('stories.postOn')}
-        options={connected.map(({ id, label }) => ({ value: id, label }))}
-        value={channel?.id}
-        onChange={choose}
-      />
-      {channel?.mode && <Text variant="caption">{t(`channels.${channel.mode}About`)}</Text>}
+      <Row wrap role="group" aria-label={t('stories.postOn')}>
+        {offered.map((channel) => {
+          const selected = ticked.includes(channel)
+          return (
+            <Chip
+              key={channel.id}
+              icon={selected ? 'check' : 'plus'}
+              label={channel.label}
+              selected={selected}
+              onPress={() => toggle(channel.id)}
+            />
+          )
+        })}
+      </Row>
+      {ticked.length === 0 && (
+        <Text variant="caption" color="error">
+          {t('planning.pickChannel')}
+        </Text>
+      )}
+      {byHand && <Text variant="caption">{t('channels.manualAbout')}</Text>}
     </Section>
   )
 }

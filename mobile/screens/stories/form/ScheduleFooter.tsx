@@ -8,7 +8,7 @@ import { t } from '@/lang/i18n'
 
 interface Props {
   instants: Date[]
-  channel: ChannelSummary | undefined
+  channels: ChannelSummary[]
   /** In place of "Schedule 3 Stories". */
   label?: string
   blocked?: boolean
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Says how many Stories will go out, when the first does and where, over the button that schedules them. */
-const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: Props): ReactElement => {
+const ScheduleFooter = ({ instants, channels, label, blocked, saving, onSave }: Props): ReactElement => {
   const format = useFormat()
   const online = useOnline()
   const desk = useIsDesk()
@@ -25,11 +25,12 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
   const [first] = instants
   const last = instants.at(-1)
   const count = instants.length
+  const connected = channels.length > 0 && channels.every(({ state }) => state === 'connected')
   const details = [
     last && count > 1 && t('stories.last', { date: format.day(format.wallClock(last).date) }),
     format.zoneName,
-    channel?.label,
-    channel?.mode === 'manual' && t('channels.manual'),
+    channels.map((channel) => channel.label).join(' + '),
+    channels.length > 0 && channels.every(({ mode }) => mode === 'manual') && t('channels.manual'),
   ]
     .filter(Boolean)
     .join(' · ')
@@ -46,7 +47,7 @@ const ScheduleFooter = ({ instants, channel, label, blocked, saving, onSave }: P
         )}
         <Button
           label={label ?? t('stories.scheduleCount', { count: Math.max(1, count) })}
-          disabled={blocked || !online || !first || channel?.state !== 'connected'}
+          disabled={blocked || !online || !first || !connected}
           loading={saving}
           onPress={onSave}
           style={desk && { minWidth: 280 }}

@@ -1,8 +1,8 @@
-import { DEFAULT_STORY_DESIGN, type Story, storyApi, type StoryDesign, type Vehicle } from '@forecourt/contract'
-import { hasPriceDrop } from '@forecourt/rules'
+import { type Story, storyApi, type StoryDesign, type Vehicle } from '@forecourt/contract'
+import { groupStories, subjectOf } from '@forecourt/rules'
 import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { type Actions, Banner, Button, Choices, Screen, Section, useKeyboardShown } from '@/components/kit'
+import { type Actions, Banner, Button, Screen, useKeyboardShown } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
@@ -12,15 +12,20 @@ import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import type { Navigation } from '@/navigation/types'
 import { toast } from '@/utils/toast'
-import ChannelChips from './ChannelChips'
+import { designOf, isDesignReady } from '../design/designOf'
 import DesignPanel from '../design/DesignPanel'
-import NeedsChannel from './NeedsChannel'
-import ScheduleFooter from './ScheduleFooter'
 import TimeNotes from '../time/TimeNotes'
 import WhenSection from '../time/WhenSection'
+import ChannelChips from './ChannelChips'
+import LostChannels from './LostChannels'
+import NeedsChannel from './NeedsChannel'
+import ReachChoices from './ReachChoices'
+import ScheduleFooter from './ScheduleFooter'
+import { useStoryReach } from './useStoryReach'
 
 interface Props {
-  vehicle: Vehicle
+  /** Null for an Own picture. */
+  vehicle: Vehicle | null
   /** Given, the editor moves or redesigns it. */
   story?: Story
   /** A Story whose design and channel a new one starts with. */
@@ -30,34 +35,26 @@ interface Props {
   actions?: Actions
 }
 
-const firstDesign = ({ price_cents, previous_price_cents }: Vehicle): StoryDesign => ({
-  ...DEFAULT_STORY_DESIGN,
-  template: hasPriceDrop(price_cents, previous_price_cents) ? 'price_drop' : 'showroom',
-})
-
-/** Designs and times a car's Story. It opens ready to save: on a connected channel, at the next free usual time. */
+/** Designs and times a Story. It opens ready to save: on a connected channel, at the next free usual time. */
 const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const format = useFormat()
   // While the headline is typed, the preview needs the room that the footer would take over the keyboard.
   const typing = useKeyboardShown()
   const choice = useChannelChoice(like?.channel_id)
-  const channel = story?.channel ?? choice.channel
-  const times = useStoryTimes({ vehicleId: vehicle.id, channelId: channel?.id, story, day })
+  const { reach, setReach, others } = useStoryReach(story)
+  const reached = story && [story, ...(reach.all_channels ? others : [])]
+  const channels = reached?.map(({ channel }) => channel) ?? choice.ticked
+  const channelIds = channels.map(({ id }) => id)
   // Only what was touched is sent for a change, so that the rest of a series keeps its own.
   const [edits, setEdits] = useState<Partial<StoryDesign>>({})
-  const [scope, setScope] = useState<'one' | 'following'>('one')
-  const fallback = firstDesign(vehicle)
-  const wanted = { ...((story ?? like)?.design ?? fallback), ...edits }
-  // The car can change under the form: its price can go back up, and a photo can go.
-  const design: StoryDesign = {
-    ...wanted,
-    template: wanted.template === 'price_drop' ? fallback.template : wanted.template,
-    photo_key: vehicle.photos.some(({ storage_key }) => storage_key === wanted.photo_key) ? wanted.photo_key : null,
-  }
+  const design = designOf(vehicle, (story ?? like)?.design, edits)
+  const vehicle_id = vehicle?.id ?? null
+  const times = useStoryTimes({ subject: subjectOf({ vehicle_id, design }), channelIds, story, reach, day })
   const redesigned = Object.keys(edits).length > 0
   const moved = story?.state === 'scheduled' && !times.unmoved
-  const allowLeaving = useLeaveGuard(story ? redesigned || moved : Boolean(edits.headline) || times.repeat !== null)
+  const hasOwnWork = Boolean(edits.headline || edits.call_to_action || (!vehicle && edits.photo_key))
+  const allowLeaving = useLeaveGuard(story ? redesigned || moved : hasOwnWork || times.repeat !== null)
 
   const leave = (message: string, saved: Story | undefined): void => {
     toast(message)
@@ -70,41 +67,45 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
     }
   }
   const create = useWrite(storyApi.create, {
-    onSuccess: ({ items }) => leave(t('stories.scheduledCount', { count: items.length }), items[0]),
+    once: true,
+    onSuccess: ({ items }) => leave(t('stories.scheduledCount', { count: groupStories(items).length }), items[0]),
   })
   const change = useWrite(storyApi.change, { onSuccess: (saved) => leave(t('common.saved'), saved) })
+  // The Story may have been stored though no answer came. It then looks like a clash, and a second tap must be possible.
+  const unanswered = create.isPending || Boolean(create.error?.isPassing)
 
   // A failed Story is only redesigned here; Retry or New time then sends it.
   const failed = story?.state === 'failed'
   const save = (): void => {
     const scheduled_at = times.unmoved || failed ? undefined : times.instants[0]?.toISOString()
     if (story) {
-      change.mutate({ params: { id: story.id }, body: { scheduled_at, design: redesigned ? edits : undefined, scope } })
-    } else if (channel) {
-      create.mutate({
-        body: {
-          vehicle_id: vehicle.id,
-          channel_id: channel.id,
-          design,
-          ...(times.repeat ? { repeat: times.repeat } : { scheduled_at }),
-        },
-      })
+      const body = { scheduled_at, design: redesigned ? edits : undefined, ...reach }
+      change.mutate({ params: { id: story.id }, body })
+    } else {
+      const when = times.repeat ? { repeat: times.repeat } : { scheduled_at }
+      // The time stays as it was sent, even if the week had not arrived yet.
+      times.setOnce(times.once)
+      create.mutate({ body: { vehicle_id, channel_ids: channelIds, design, ...when } })
     }
   }
 
-  const sold = vehicle.status === 'sold'
-  const noPhoto = vehicle.photos.length === 0
+  const sold = vehicle?.status === 'sold'
+  const [openedSold] = useState(sold)
+  const soldMeanwhile = sold && (story ? story.design.template !== 'sold' : !openedSold)
   const over = story?.state === 'posted' || story?.state === 'cancelled'
+  const clashes = Boolean(times.twin) && !unanswered
   const footer = failed ? (
     <Button label={t('common.save')} loading={change.isPending} onPress={save} />
   ) : (
     <>
-      <TimeNotes times={times} />
+      {!story && <LostChannels choice={choice} />}
+      <TimeNotes times={unanswered ? { ...times, twin: undefined, nearby: [] } : times} />
       <ScheduleFooter
         instants={times.instants}
-        channel={channel}
-        label={story && t(scope === 'one' ? 'common.save' : 'stories.saveFollowing')}
-        blocked={sold || noPhoto || over || times.settling || Boolean(times.twin)}
+        // Another channel that is down does not stand in the way of a change.
+        channels={channels.filter(({ id, state }) => !story || id === story.channel_id || state === 'connected')}
+        label={story && t(reach.scope === 'one' ? 'common.save' : 'stories.saveFollowing')}
+        blocked={!isDesignReady(vehicle, design) || soldMeanwhile || over || times.settling || clashes}
         saving={create.isPending || change.isPending}
         onSave={save}
       />
@@ -113,9 +114,9 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
 
   return (
     <Screen title={t(story ? 'stories.edit' : 'stories.schedule')} actions={actions} footer={!typing && footer}>
-      {sold && <Banner tone="danger" message={t('stories.sold')} />}
-      {over && !sold && <Banner tone="warning" message={t('stories.over')} />}
-      {noPhoto && !sold && (
+      {soldMeanwhile && <Banner tone="danger" message={t('stories.sold')} />}
+      {over && !soldMeanwhile && <Banner tone="warning" message={t('stories.over')} />}
+      {vehicle?.photos.length === 0 && !soldMeanwhile && (
         <Banner
           tone="warning"
           icon="camera-outline"
@@ -123,31 +124,20 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
           action={{ label: t('stock.addPhoto'), onPress: () => navigation.navigate('VehicleForm', { id: vehicle.id }) }}
         />
       )}
-      {!story && !sold && <NeedsChannel />}
+      {!story && <NeedsChannel />}
       <DesignPanel
         vehicle={vehicle}
-        channelId={channel?.id}
+        at={times.instants[0]}
+        channelId={channelIds[0]}
         storyId={story?.id}
         design={design}
-        onChange={(part) => setEdits({ ...edits, ...part })}
+        onChange={(part) => setEdits((before) => ({ ...before, ...part }))}
       >
         {!failed && <WhenSection times={times} canRepeat={!story} />}
-        {!story && <ChannelChips choice={choice} />}
-        {story?.series_id && (
-          <Section title={t('stories.applyTo')}>
-            <Choices
-              label={t('stories.applyTo')}
-              layout="fill"
-              options={
-                [
-                  { value: 'one', label: t('stories.onlyThis') },
-                  { value: 'following', label: t('stories.thisAndLater') },
-                ] as const
-              }
-              value={scope}
-              onChange={setScope}
-            />
-          </Section>
+        {story ? (
+          <ReachChoices story={story} hasOtherChannels={others.length > 0} value={reach} onChange={setReach} />
+        ) : (
+          <ChannelChips choice={choice} />
         )}
       </DesignPanel>
     </Screen>

@@ -1,157 +1,106 @@
-import { storyApi, type Vehicle } from '@forecourt/contract'
-import { hasPriceDrop, storyTimeFault } from '@forecourt/rules'
+import { localDate, planQuerySchema, storyApi } from '@forecourt/contract'
+import { addDays, groupStories } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Button, Card, EmptyState, Grid, QueryView, Screen, Section } from '@/components/kit'
-import VehiclePicker from '@/components/VehiclePicker'
-import { useRead, useWrite } from '@/hooks/useApi'
+import { Banner, Choices, EmptyState, QueryView, Screen, Section } from '@/components/kit'
+import { useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
-import { toast, toastError } from '@/utils/toast'
-import { summaryOf } from '@/utils/vehicleText'
+import type { ScreenProps } from '@/navigation/types'
+import { toast } from '@/utils/toast'
 import ChannelChips from '../form/ChannelChips'
+import LostChannels from '../form/LostChannels'
 import NeedsChannel from '../form/NeedsChannel'
-import SuggestionRow, { type Proposal } from './SuggestionRow'
-import SuggestionSheet from './SuggestionSheet'
 import ScheduleFooter from '../form/ScheduleFooter'
+import SuggestionList from './SuggestionList'
+import { usePlan } from './usePlan'
 import UsualTimes from './UsualTimes'
 
-const withCar = (proposal: Proposal, car: Vehicle): Proposal => ({
-  ...proposal,
-  vehicle: summaryOf(car),
-  reason: 'your_pick',
-  template: hasPriceDrop(car.price_cents, car.previous_price_cents) ? 'price_drop' : 'showroom',
-})
+const USUAL_LENGTHS = [7, 14, 28]
 
-/** Fill my week: seven days of Stories proposed from the stock, to swap, drop and accept. */
-const FillWeek = (): ReactElement => {
+const nameOfLength = (days: number): string =>
+  days % 7 === 0 ? t('planning.weeks', { count: days / 7 }) : t('planning.days', { count: days })
+
+/** Fill my week: a week or more of Stories suggested from the stock, to edit, swap, drop and accept. */
+const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement => {
   const format = useFormat()
+  const [openedOn] = useState(format.today)
+  const from = localDate.safeParse(route.params?.date).data ?? openedOn
+  const askedDays = planQuerySchema.shape.days.safeParse(route.params?.days).data ?? 7
+  const [days, setDays] = useState(askedDays)
+  const lengths = [...new Set([...USUAL_LENGTHS, askedDays])].sort((a, b) => a - b)
   const choice = useChannelChoice()
-  const { channel } = choice
-  const suggestions = useRead(
-    storyApi.suggest,
-    { query: { channel_id: channel?.id ?? '' } },
-    { enabled: Boolean(channel), fleeting: true },
-  )
-  // Kept by time, so that the dealer's choices outlast a fresh proposal.
-  const [edits, setEdits] = useState<Record<string, Proposal>>({})
-  const [swapping, setSwapping] = useState<Proposal>()
-  const [shownAt, setShownAt] = useState<string>()
-  const allowLeaving = useLeaveGuard(Object.keys(edits).length > 0)
-  const dateOf = ({ scheduled_at }: { scheduled_at: string }): string => format.wallClock(scheduled_at).date
+  const channelIds = choice.ticked.map(({ id }) => id)
+  const plan = usePlan(channelIds, from, days)
+  const allowLeaving = useLeaveGuard(plan.edited)
+
+  const suggestions = plan.query.data ?? []
+  const kept = suggestions
+    .filter(({ dropped, fault }) => !dropped && !fault)
+    .sort((a, b) => a.scheduled_at.localeCompare(b.scheduled_at))
   const accept = useWrite(storyApi.createMany, {
+    once: true,
     onSuccess: ({ items }) => {
-      toast(t('stories.scheduledCount', { count: items.length }))
+      toast(t('stories.scheduledCount', { count: groupStories(items).length }))
       allowLeaving()
-      openTab('Stories', { date: items.map(dateOf)[0] })
+      openTab('Stories', { date: items[0] && format.wallClock(items[0].scheduled_at).date })
     },
   })
-
-  const proposals = (suggestions.data?.items ?? [])
-    .filter(({ scheduled_at }) => !storyTimeFault(new Date(scheduled_at), format.now))
-    .map((suggestion): Proposal => edits[suggestion.scheduled_at] ?? suggestion)
-  const kept = proposals.filter(({ dropped }) => !dropped)
-  const shown = kept.find(({ scheduled_at }) => scheduled_at === shownAt)
-  const show = (proposal?: Proposal): void => setShownAt(proposal?.scheduled_at)
-  const edit = (proposal: Proposal): void => setEdits({ ...edits, [proposal.scheduled_at]: proposal })
-  const swap = (car: Vehicle): void => {
-    if (car.photos.length === 0) {
-      toastError(t('stories.needsPhoto'))
-    } else if (swapping) {
-      edit(withCar(swapping, car))
-    }
+  const save = (): void => {
+    const items = kept.map(({ vehicle, scheduled_at, design }) => ({ vehicle_id: vehicle.id, scheduled_at, design }))
+    accept.mutate({ body: { channel_ids: channelIds, items } })
   }
+  // The plan's own Stories change the calendar too, also when the answer to its acceptance was lost.
+  const showsOutdated = plan.outdated && !accept.isPending && !accept.error?.isPassing
 
-  const footer = channel && proposals.length > 0 && (
-    <ScheduleFooter
-      instants={kept.map(({ scheduled_at }) => new Date(scheduled_at))}
-      channel={channel}
-      saving={accept.isPending}
-      onSave={() =>
-        accept.mutate({
-          body: {
-            channel_id: channel.id,
-            items: kept.map(({ vehicle, scheduled_at, template }) => ({
-              vehicle_id: vehicle.id,
-              scheduled_at,
-              design: { template },
-            })),
-          },
-        })
-      }
-    />
+  const footer = (suggestions.length > 0 || showsOutdated) && (
+    <>
+      <LostChannels choice={choice} />
+      {showsOutdated && (
+        <Banner message={t('planning.outdated')} action={{ label: t('planning.planAgain'), onPress: plan.planAgain }} />
+      )}
+      <ScheduleFooter
+        instants={kept.map(({ scheduled_at }) => new Date(scheduled_at))}
+        channels={choice.ticked}
+        saving={accept.isPending}
+        onSave={save}
+      />
+    </>
   )
-  const day = (date: string): ReactElement => {
-    const ofDay = proposals.filter((proposal) => dateOf(proposal) === date)
-    return (
-      <Section key={date} title={format.day(date)}>
-        <Card flush>
-          {ofDay.map((proposal) => (
-            <SuggestionRow
-              key={proposal.scheduled_at}
-              proposal={proposal}
-              twice={ofDay.some(
-                (other) => other !== proposal && !other.dropped && other.vehicle.id === proposal.vehicle.id,
-              )}
-              onShow={() => show(proposal)}
-              onSwap={() => setSwapping(proposal)}
-              onDrop={(dropped) => edit({ ...proposal, dropped })}
-            />
-          ))}
-        </Card>
-      </Section>
-    )
-  }
+  const fillNext = { label: t('planning.fillNext'), onPress: () => navigation.setParams({ date: addDays(from, days) }) }
 
   return (
-    <Screen title={t('stories.fillWeek')} footer={footer}>
+    <Screen title={t('planning.fillWeek')} footer={footer}>
       <NeedsChannel />
-      <UsualTimes />
+      <Section title={t('planning.length', { day: format.date(from) })}>
+        <Choices
+          label={t('planning.period')}
+          layout="fill"
+          options={lengths.map((value) => ({ value, label: nameOfLength(value) }))}
+          value={days}
+          onChange={setDays}
+        />
+      </Section>
+      <UsualTimes onChanged={plan.planAgain} />
       <ChannelChips choice={choice} />
-      {channel && (
-        <QueryView query={suggestions}>
+      {channelIds.length > 0 && (
+        <QueryView query={plan.query}>
           {() =>
-            proposals.length > 0 ? (
-              <>
-                <Button
-                  small
-                  variant="tonal"
-                  icon="play-circle-outline"
-                  label={t('stories.seeArtwork')}
-                  disabled={kept.length === 0}
-                  onPress={() => show(kept[0])}
-                />
-                <Grid minWidth={400}>{[...new Set(proposals.map(dateOf))].map(day)}</Grid>
-              </>
+            suggestions.length > 0 ? (
+              <SuggestionList plan={plan} suggestions={suggestions} channelId={channelIds[0]} />
             ) : (
               <EmptyState
                 icon="calendar-check-outline"
-                title={t('stories.nothingToPropose')}
-                message={t('stories.nothingToProposeWhy')}
-                action={{ label: t('stories.seeStock'), onPress: () => openTab('Stock') }}
+                title={t('planning.nothingToAdd')}
+                message={t('planning.nothingToAddWhy')}
+                action={fillNext}
               />
             )
           }
         </QueryView>
       )}
-      {shown && channel && !swapping && (
-        <SuggestionSheet
-          proposal={shown}
-          week={kept}
-          channelId={channel.id}
-          onShow={show}
-          onSwap={() => setSwapping(shown)}
-          onDrop={() => edit({ ...shown, dropped: true })}
-        />
-      )}
-      <VehiclePicker
-        visible={swapping !== undefined}
-        title={t('stories.whichCar')}
-        onClose={() => setSwapping(undefined)}
-        onPick={swap}
-      />
     </Screen>
   )
 }

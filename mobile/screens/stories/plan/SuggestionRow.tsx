@@ -1,18 +1,13 @@
-import type { StorySuggestion } from '@forecourt/contract'
+import { STORY_LIMITS } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, IconButton, ListRow, Picture, Pill, Row, Stack, Text, Touchable } from '@/components/kit'
 import { space, type Tone } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
+import type { Suggestion } from './usePlan'
 
-/** One time of the week, with the car that was proposed for it or put in its place. */
-export interface Proposal extends Omit<StorySuggestion, 'reason'> {
-  reason: StorySuggestion['reason'] | 'your_pick'
-  dropped?: boolean
-}
-
-const REASON_TONES: Record<Proposal['reason'], Tone> = {
+const REASON_TONES: Record<Suggestion['reason'], Tone> = {
   new_arrival: 'success',
   price_drop: 'warning',
   longest_unshown: 'info',
@@ -20,54 +15,58 @@ const REASON_TONES: Record<Proposal['reason'], Tone> = {
 }
 
 interface Props {
-  proposal: Proposal
+  suggestion: Suggestion
   /** The car shows again on the same day. */
   twice: boolean
-  onShow: () => void
+  onEdit: () => void
   onSwap: () => void
   onDrop: (dropped: boolean) => void
 }
 
-/** A proposed Story and the reason for it. A tap shows its artwork. */
-const SuggestionRow = ({
-  proposal: { vehicle, scheduled_at, reason, dropped },
-  twice,
-  onShow,
-  onSwap,
-  onDrop,
-}: Props): ReactElement => {
+/** Why a suggestion's time cannot be scheduled. */
+export const faultOf = ({ fault }: Suggestion): string | undefined =>
+  fault ? t(`stories.${fault}`, { minutes: STORY_LIMITS.leadMinutes }) : undefined
+
+/** A suggested Story and the reason for it. A tap opens it for editing. */
+const SuggestionRow = ({ suggestion, twice, onEdit, onSwap, onDrop }: Props): ReactElement => {
   const format = useFormat()
+  const { vehicle, scheduled_at, reason, design, thumb_url, dropped } = suggestion
   const time = format.instant(scheduled_at, 'time')
   const names = { car: vehicle.title, when: format.when(scheduled_at) }
+  const warning = faultOf(suggestion) ?? (twice ? t('planning.twice') : undefined)
+  const { down_pct, term_months, monthly_rate_pct } = design.payment
+  const terms = { down: format.number(down_pct), months: term_months, rate: format.number(monthly_rate_pct) }
 
   if (dropped) {
     return (
       <ListRow
         title={time}
-        subtitle={t('stories.dropped')}
+        subtitle={t('planning.dropped')}
         right={<Button small variant="text" label={t('common.undo')} onPress={() => onDrop(false)} />}
       />
     )
   }
   return (
-    <Row gap="none" testID="proposal">
-      <Touchable onPress={onShow} style={styles.main}>
-        <Picture uri={vehicle.thumb_url} width={76} />
+    <Row gap="none" testID="suggestion">
+      <Touchable onPress={onEdit} style={styles.main}>
+        <Picture uri={thumb_url} width={76} />
         <Stack flex gap="xs">
           <Stack gap="none">
             <Text variant="heading">{time}</Text>
             <Text numberOfLines={2}>{vehicle.title}</Text>
+            <Text variant="caption">{t(`design.${design.template}`)}</Text>
+            {design.template === 'payment' && <Text variant="caption">{t('planning.terms', terms)}</Text>}
           </Stack>
-          <Pill label={t(`stories.${reason}`)} tone={REASON_TONES[reason]} />
-          {twice && (
+          <Pill label={t(`planning.${reason}`)} tone={REASON_TONES[reason]} />
+          {warning !== undefined && (
             <Text variant="caption" color="error">
-              {t('stories.twice')}
+              {warning}
             </Text>
           )}
         </Stack>
       </Touchable>
-      <IconButton variant="plain" icon="swap-horizontal" label={t('stories.swap', names)} onPress={onSwap} />
-      <IconButton variant="plain" icon="close" label={t('stories.drop', names)} onPress={() => onDrop(true)} />
+      <IconButton variant="plain" icon="swap-horizontal" label={t('planning.swap', names)} onPress={onSwap} />
+      <IconButton variant="plain" icon="close" label={t('planning.drop', names)} onPress={() => onDrop(true)} />
     </Row>
   )
 }

@@ -1,35 +1,50 @@
-import { storyApi } from '@forecourt/contract'
+import { type StoryDesign, type Vehicle, vehicleApi } from '@forecourt/contract'
+import { instantAt, latestStoryTime, type WallClock } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Button, IconButton, Row } from '@/components/kit'
+import { Button, DateField, IconButton, QueryView, Row, Sheet, Text, TimeField } from '@/components/kit'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
-import PreviewSheet from '../design/PreviewSheet'
-import type { Proposal } from './SuggestionRow'
+import { designOf } from '../design/designOf'
+import DesignPanel from '../design/DesignPanel'
+import { faultOf } from './SuggestionRow'
+import type { Plan, Suggestion } from './usePlan'
 
 interface Props {
-  proposal: Proposal
-  /** Every proposal that is kept, in order. */
-  week: Proposal[]
-  channelId: string
+  suggestion: Suggestion
+  /** Every suggestion that is not dropped, in order. */
+  all: Suggestion[]
+  plan: Plan
+  channelId: string | undefined
   /** With none, the sheet closes. */
-  onShow: (proposal?: Proposal) => void
+  onShow: (suggestion?: Suggestion) => void
   onSwap: () => void
-  onDrop: () => void
 }
 
-/** Leafs through the proposed week as its audience will see it. */
-const SuggestionSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: Props): ReactElement => {
-  const { vehicle, template, scheduled_at } = proposal
-  const preview = useRead(storyApi.preview, {
-    body: { vehicle_id: vehicle.id, channel_id: channelId, design: { template } },
-  })
-  const place = week.indexOf(proposal)
-  const [previous, next] = [week[place - 1], week[place + 1]]
+/** Leafs through a plan as its audience will see it, and edits each Story's design and time in place. */
+const SuggestionSheet = ({ suggestion, all, plan, channelId, onShow, onSwap }: Props): ReactElement => {
+  const format = useFormat()
+  const vehicle = useRead(vehicleApi.read, { params: { id: suggestion.vehicle.id } })
+  const place = all.indexOf(suggestion)
+  const previous = all[place - 1]
+  const next = all[place + 1]
+  const when = format.wallClock(suggestion.scheduled_at)
+
+  const redesign = (car: Vehicle, part: Partial<StoryDesign>): void => {
+    const design = designOf(car, suggestion.design, part)
+    const photo = car.photos.find(({ storage_key }) => storage_key === design.photo_key) ?? car.photos[0]
+    plan.edit({ ...suggestion, design, thumb_url: photo?.thumb_url ?? null })
+    if (part.payment) {
+      plan.setTerms(part.payment)
+    }
+  }
+  const move = (part: Partial<WallClock>): void =>
+    plan.edit({ ...suggestion, scheduled_at: instantAt({ ...when, ...part }, format.zone).toISOString() })
   const drop = (): void => {
-    onDrop()
+    plan.edit({ ...suggestion, dropped: true })
     onShow(next ?? previous)
   }
+
   const footer = (
     <Row>
       <IconButton
@@ -38,20 +53,47 @@ const SuggestionSheet = ({ proposal, week, channelId, onShow, onSwap, onDrop }: 
         disabled={!previous}
         onPress={() => onShow(previous)}
       />
-      <Button small flex variant="secondary" label={t('stories.swapCar')} onPress={onSwap} />
+      <Button small flex variant="secondary" label={t('planning.swapCar')} onPress={onSwap} />
       <Button small flex variant="secondary" label={t('common.remove')} onPress={drop} />
       <IconButton icon="chevron-right" label={t('stories.next')} disabled={!next} onPress={() => onShow(next)} />
     </Row>
   )
-  const title = `${useFormat().when(scheduled_at)} · ${place + 1}/${week.length}`
+  const title = `${format.when(suggestion.scheduled_at)} · ${place + 1}/${all.length}`
   return (
-    <PreviewSheet
-      title={title}
-      svg={preview.data?.svg}
-      problem={preview.error?.message}
-      footer={footer}
-      onClose={() => onShow()}
-    />
+    <Sheet visible wide title={title} footer={footer} onClose={() => onShow()}>
+      <QueryView query={vehicle}>
+        {(car) => (
+          <DesignPanel
+            key={suggestion.slot}
+            vehicle={car}
+            at={new Date(suggestion.scheduled_at)}
+            channelId={channelId}
+            storyId={undefined}
+            design={designOf(car, suggestion.design, {})}
+            onChange={(part) => redesign(car, part)}
+          >
+            {suggestion.design.template === 'payment' && <Text variant="caption">{t('planning.termsShared')}</Text>}
+            <Row gap="md" align="flex-start">
+              <DateField
+                flex
+                label={t('common.date')}
+                min={format.today}
+                max={format.wallClock(latestStoryTime(format.now)).date}
+                value={when.date}
+                onChange={(date) => move({ date })}
+              />
+              <TimeField
+                flex
+                label={t('common.time')}
+                value={when.time}
+                error={faultOf(suggestion)}
+                onChange={(time) => move({ time })}
+              />
+            </Row>
+          </DesignPanel>
+        )}
+      </QueryView>
+    </Sheet>
   )
 }
 

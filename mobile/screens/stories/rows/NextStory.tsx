@@ -1,4 +1,5 @@
 import { storyApi } from '@forecourt/contract'
+import { groupStories } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Card, ListRow, Section } from '@/components/kit'
@@ -9,19 +10,21 @@ import StoryRow from './StoryRow'
 /** For Home: the Story that goes out next, or the way to plan some. */
 const NextStory = (): ReactElement | null => {
   const navigation = useNavigation()
-  const stories = useRead(storyApi.list, { query: { state: 'scheduled', limit: 1 } }).data?.items
+  // Two, since the next Story may be on both social networks.
+  const stories = useRead(storyApi.list, { query: { state: 'scheduled', limit: 2 } }).data?.items
   if (!stories) {
     return null
   }
+  const [story, ...others] = groupStories(stories)[0] ?? []
   return (
     <Section title={t('stories.next')}>
-      {stories[0] ? (
-        <StoryRow story={stories[0]} />
+      {story ? (
+        <StoryRow story={story} others={others} />
       ) : (
         <Card flush>
           <ListRow
             icon="auto-fix"
-            title={t('stories.fillWeek')}
+            title={t('planning.fillWeek')}
             subtitle={t('stories.noneScheduled')}
             onPress={() => navigation.navigate('FillWeek')}
           />

@@ -1,5 +1,5 @@
 import { storyApi } from '@forecourt/contract'
-import { dayRange } from '@forecourt/rules'
+import { dayRange, groupStories } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { Section, ShowMore } from '@/components/kit'
 import { usePages } from '@/hooks/useApi'
@@ -11,8 +11,8 @@ import StoryRow from './StoryRow'
 const VehicleStories = ({ vehicleId }: { vehicleId: string }): ReactElement => {
   const { today, zone } = useFormat()
   const midnight = dayRange(today, zone).from.toISOString()
-  const coming = usePages(storyApi.list, { query: { vehicle_id: vehicleId, from: midnight, limit: 3 } })
-  const earlier = usePages(storyApi.list, { query: { vehicle_id: vehicleId, to: midnight, order: 'latest', limit: 3 } })
+  const coming = usePages(storyApi.list, { query: { vehicle_id: vehicleId, from: midnight, limit: 4 } })
+  const earlier = usePages(storyApi.list, { query: { vehicle_id: vehicleId, to: midnight, order: 'latest', limit: 4 } })
 
   return (
     <>
@@ -25,8 +25,8 @@ const VehicleStories = ({ vehicleId }: { vehicleId: string }): ReactElement => {
         ([title, stories]) =>
           stories.items.length > 0 && (
             <Section key={title} title={t(title)}>
-              {stories.items.map((story) => (
-                <StoryRow key={story.id} story={story} ofCar />
+              {groupStories(stories.items).map(([story, ...others]) => (
+                <StoryRow key={story.id} story={story} others={others} ofCar />
               ))}
               <ShowMore query={stories} />
             </Section>

@@ -1,23 +1,25 @@
 import { reportApi, type Story as StoryRecord, storyApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Button, MenuSheet, QueryView, Row, Screen, Stack } from '@/components/kit'
+import { Button, QueryView, Row, Screen, Stack } from '@/components/kit'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
+import { useOtherChannels } from '@/hooks/useOtherChannels'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import * as ByHandService from '@/services/ByHandService'
 import { confirm } from '@/utils/confirm'
 import { toastError } from '@/utils/toast'
+import CancelMenu from './CancelMenu'
 import StoryActions from './StoryActions'
 import StoryDetails from './StoryDetails'
-import { awaitsConfirmation, canGoOutAgain } from './storyStatus'
+import { awaitsConfirmation, canGoOutAgain, canStillGoOut } from './storyStatus'
 
 /** One Story: its picture, what became of it, and what can still be done. */
 const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const params = { id: route.params.id }
   const desk = useIsDesk()
   const query = useRead(storyApi.read, { params })
-  const [choosingScope, setChoosingScope] = useState(false)
+  const [choosingReach, setChoosingReach] = useState(false)
   const cancel = useWrite(storyApi.cancel, {
     onSuccess: ({ state }) => state === 'posted' && toastError(t('stories.alreadyLive')),
   })
@@ -25,10 +27,12 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
   const story = query.data
   const confirmInMenu = story && ByHandService.isForMemberToPost(story) && !awaitsConfirmation(story)
 
-  const cancelling = (scope: 'one' | 'following') => (): void => cancel.mutate({ params, body: { scope } })
+  const others = useOtherChannels(story)
+  const shared = others.some(canStillGoOut)
+
   const askToCancel = async (): Promise<void> => {
-    if (story?.series_id) {
-      setChoosingScope(true)
+    if (story?.series_id || shared) {
+      setChoosingReach(true)
     } else if (
       await confirm({
         title: t('stories.cancelTitle'),
@@ -38,7 +42,7 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
         danger: true,
       })
     ) {
-      cancelling('one')()
+      cancel.mutate({ params, body: { all_channels: false } })
     }
   }
   const edit = {
@@ -97,19 +101,20 @@ const Story = ({ route, navigation }: ScreenProps<'Story'>): ReactElement => {
         {(shown) => (
           <StoryDetails
             story={shown}
+            others={others}
+            onOther={({ id }) => navigation.setParams({ id })}
             onVehicle={() => shown.vehicle_id && navigation.navigate('Vehicle', { id: shown.vehicle_id })}
           />
         )}
       </QueryView>
-      <MenuSheet
-        visible={choosingScope}
-        title={t('stories.cancelWhich')}
-        onClose={() => setChoosingScope(false)}
-        items={[
-          { ...drop, label: t('stories.onlyThis'), onPress: cancelling('one') },
-          { ...drop, icon: 'repeat-off', label: t('stories.thisAndLater'), onPress: cancelling('following') },
-        ]}
-      />
+      {story && choosingReach && (
+        <CancelMenu
+          story={story}
+          shared={shared}
+          onCancel={(body) => cancel.mutate({ params, body })}
+          onClose={() => setChoosingReach(false)}
+        />
+      )}
     </Screen>
   )
 }

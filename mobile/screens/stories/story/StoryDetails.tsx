@@ -1,10 +1,24 @@
 import type { Story } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Banner, Card, Grid, Icon, type IconName, Picture, Pill, Row, Section, Stack, Text } from '@/components/kit'
+import {
+  Banner,
+  Card,
+  Grid,
+  Icon,
+  type IconName,
+  ListRow,
+  Picture,
+  Pill,
+  Row,
+  Section,
+  Stack,
+  Text,
+} from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { STORY_EDGE, STORY_SHAPE } from '../design/ArtworkPreview'
+import { broughtBy } from '../rows/storyGroup'
 import { awaitsConfirmation, failureOf, isRetrying, storyStatus } from './storyStatus'
 
 const EVENT_ICONS: Record<Story['history'][number]['kind'], IconName> = {
@@ -27,10 +41,19 @@ const Fact = ({ label, value, detail }: { label: string; value: string; detail?:
   </Stack>
 )
 
+interface Props {
+  story: Story
+  /** The same Story on its other channels. */
+  others: Story[]
+  onOther: (story: Story) => void
+  onVehicle: () => void
+}
+
 /** A Story's picture and facts, over its history. */
-const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => void }): ReactElement => {
+const StoryDetails = ({ story, others, onOther, onVehicle }: Props): ReactElement => {
   const format = useFormat()
   const { state, error, channel, next_attempt_at } = story
+  const brought = broughtBy([story])
   return (
     <>
       {state === 'failed' && (
@@ -73,8 +96,8 @@ const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => voi
               value={channel.label}
               detail={channel.mode === 'manual' && t('channels.manual')}
             />
-            {(state === 'posted' || story.lead_count > 0) && (
-              <Fact label={t('stories.brought')} value={t('stories.leads', { count: story.lead_count })} />
+            {(state === 'posted' || brought.length > 0) && (
+              <Fact label={t('stories.brought')} value={brought.join('\n') || t('planning.visits', { count: 0 })} />
             )}
             {story.series_id !== null && <Pill icon="repeat" label={t('stories.inSeries')} />}
             {state === 'scheduled' && <Text variant="caption">{t('stories.staysFresh')}</Text>}
@@ -85,6 +108,20 @@ const StoryDetails = ({ story, onVehicle }: { story: Story; onVehicle: () => voi
             <Card flush>
               <VehicleRow vehicle={story.vehicle} onPress={story.vehicle_deleted ? undefined : onVehicle} />
             </Card>
+          )}
+          {others.length > 0 && (
+            <Section title={t('planning.alsoOn')}>
+              <Card flush>
+                {others.map((other) => (
+                  <ListRow
+                    key={other.id}
+                    title={other.channel.label}
+                    right={<Pill {...storyStatus(other)} />}
+                    onPress={() => onOther(other)}
+                  />
+                ))}
+              </Card>
+            </Section>
           )}
           {story.history.length > 0 && (
             <Section title={t('stories.history')} testID="story-history">

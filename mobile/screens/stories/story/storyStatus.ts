@@ -20,6 +20,9 @@ export const awaitsConfirmation = ({ awaiting_confirmation, error_code, channel 
 export const canGoOutAgain = ({ vehicle, vehicle_deleted, design }: Story): boolean =>
   !vehicle_deleted && (vehicle?.status === 'sold') === (design.template === 'sold')
 
+/** Whether a Story is scheduled, or waits to be tried again. */
+export const canStillGoOut = (story: Story): boolean => story.state === 'scheduled' || needsFixing(story)
+
 /** Whether a try went wrong and another is coming by itself. */
 export const isRetrying = ({ state, error, next_attempt_at }: Story): boolean =>
   state === 'scheduled' && error !== null && next_attempt_at !== null
@@ -29,16 +32,6 @@ export const failureOf = ({ error, error_code, channel }: Story): string | null 
   channel.state === 'connected' && ['disconnected', 'access_lost', 'plan_locked'].includes(error_code ?? '')
     ? t('stories.wasStopped')
     : error
-
-/** Where a Story goes, how, and what it brought. */
-export const factsOf = ({ channel, lead_count }: Story): string =>
-  [
-    channel.label,
-    channel.mode === 'manual' && t('channels.manual'),
-    lead_count > 0 && t('stories.leads', { count: lead_count }),
-  ]
-    .filter(Boolean)
-    .join(' · ')
 
 /** A Story's state as its pill shows it. */
 export const storyStatus = (story: Story): { label: string; tone: Tone } => {

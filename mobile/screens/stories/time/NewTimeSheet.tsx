@@ -1,4 +1,5 @@
 import { reportApi, type Story, storyApi } from '@forecourt/contract'
+import { subjectOf } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { Button, Sheet, Text } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
@@ -12,7 +13,7 @@ import TimeNotes from './TimeNotes'
 /** Gives a failed Story another time. */
 const NewTimeSheet = ({ story, onClose }: { story: Story; onClose: () => void }): ReactElement => {
   const format = useFormat()
-  const times = useStoryTimes({ vehicleId: story.vehicle_id, channelId: story.channel_id, story })
+  const times = useStoryTimes({ subject: subjectOf(story), channelIds: [story.channel_id], story })
   const retry = useWrite(storyApi.retry, {
     refreshes: [reportApi],
     onSuccess: ({ scheduled_at }) => {

@@ -6,7 +6,8 @@ import type { StoryTimes } from '@/hooks/useStoryTimes'
 import { t } from '@/lang/i18n'
 
 /** One date and time: the earliest and the next free usual ones in a tap, or any other. */
-const OncePicker = ({ times: { once, setOnce, earliest, usual, instants } }: { times: StoryTimes }): ReactElement => {
+const OncePicker = ({ times }: { times: StoryTimes }): ReactElement => {
+  const { once, setOnce, typeTime, earliest, usual, instants } = times
   const format = useFormat()
   const offers = [...new Set([earliest, ...usual].map((at) => at.toISOString()))]
 
@@ -32,7 +33,7 @@ const OncePicker = ({ times: { once, setOnce, earliest, usual, instants } }: { t
           value={once.date}
           onChange={(date) => setOnce({ ...once, date })}
         />
-        <TimeField flex label={t('common.time')} value={once.time} onChange={(time) => setOnce({ ...once, time })} />
+        <TimeField flex label={t('common.time')} value={once.time} onChange={typeTime} />
       </Row>
     </>
   )

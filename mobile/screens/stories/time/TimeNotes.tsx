@@ -45,6 +45,10 @@ const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
       {leftOut > 0 && (
         <Banner icon="clock-alert-outline" message={t('stories.leftOut', { count: leftOut, ...limits })} />
       )}
+      {times.onQuietDays > 0 && (
+        <Banner icon="sleep" message={t('planning.onQuietDays', { count: times.onQuietDays })} />
+      )}
+      {times.onQuietDay && <Banner icon="sleep" message={t('planning.quietKeeps')} />}
       {neighbour && (
         <Banner
           tone="warning"

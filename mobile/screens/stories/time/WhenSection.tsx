@@ -10,9 +10,9 @@ import RepeatPicker from './RepeatPicker'
 /** The time or times of a Story, under the name of the zone that they are in. */
 const WhenSection = ({ times, canRepeat }: { times: StoryTimes; canRepeat: boolean }): ReactElement => {
   const { zoneName, today } = useFormat()
-  const { once, repeat, setRepeat } = times
+  const { once, repeat, setRepeat, repeatTime } = times
   const from = once.date > today ? once.date : today
-  const fortnight = { weekdays: [1, 3, 5], times: [once.time], from, until: addDays(from, 13) }
+  const fortnight = { weekdays: [1, 3, 5], times: [repeatTime], from, until: addDays(from, 13) }
 
   return (
     <Section title={`${t('stories.when')} · ${zoneName}`}>
