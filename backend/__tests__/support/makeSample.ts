@@ -6,8 +6,10 @@ import mongoose from 'mongoose'
 import sharp from 'sharp'
 import { dataPath, loadSettings } from '@/config/env.config'
 import { runDueJobs, stopJobs } from '@/jobs'
+import CarChange from '@/models/CarChange'
 import { newId } from '@/models/fields'
 import Handover from '@/models/Handover'
+import Rotation from '@/models/Rotation'
 import * as PasswordService from '@/services/accounts/PasswordService'
 import { LATEST_FORMAT } from '@/setup/migrations'
 import { startServer } from '@/setup/server'
@@ -84,6 +86,8 @@ try {
     .post('/invites', { email: 'invited@demo.example', role: 'seller' })
     .set('Idempotency-Key', 'sample')
     .expect(201)
+  await CarChange.create({ business_id: owner.business.id, vehicle_id: newId(), run_at: now() })
+  await Rotation.create({ _id: owner.business.id, business_id: owner.business.id, leads_given: 1 })
   await Handover.create({
     business_id: owner.business.id,
     former_id: newId(),
@@ -103,6 +107,9 @@ try {
   const ofLeads = (await read('/leads?limit=100')).items.flatMap(({ id }: any) => [
     `/leads/${id}/activities`,
     `/leads/${id}/proposals`,
+    `/leads/${id}/opportunities`,
+    `/leads/${id}/tasks`,
+    `/leads/${id}/purchases`,
     `/messages?thread_kind=lead&thread_id=${id}`,
   ])
   const lines: string[] = []
