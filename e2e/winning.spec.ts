@@ -91,6 +91,24 @@ test('winning with a car that was sold to no buyer names the buyer of that one s
   expect((await owner.get('/sales')).body.items).toMatchObject([{ lead_id: lead.id, price_cents: 2_000_000 }])
 })
 
+test('a second car is sold to a buyer, and one of the two sales is undone', async ({ page, owner }) => {
+  const { lead, car } = await addBuyer(owner, 'Ana Example')
+  await owner.addCar({ model: 'Camry' })
+  await signIn(page, owner, `leads/${lead.id}`)
+
+  await button(page, 'Add to this lead').click()
+  await button(page, 'Record another sale').click()
+  await button(page, /^Car sold/).click()
+  await button(page, /Toyota Camry/).click()
+  await button(page, 'Confirm sale').click()
+  await expect(page.getByText('Won for $40,900', { exact: true })).toBeVisible()
+
+  await button(page, 'Undo sale').last().click()
+  await button(page.getByRole('dialog'), 'Undo sale').click()
+  await expect(page.getByText('Won for $21,900', { exact: true })).toBeVisible()
+  expect((await owner.get(`/vehicles/${car.id}`)).body.status).toBe('available')
+})
+
 test('a replaced proposal cannot be accepted, shared or won by', async ({ page, owner }) => {
   const car = await owner.addCar()
   const lead = await addLead(owner, 'Ana Example', { vehicle_ids: [car.id] })

@@ -34,15 +34,17 @@ const OutcomeSheet = ({ lead, task, kind, onClose, onLost }: Props): ReactElemen
   const worked = isBeingWorked(lead)
   const outcome = [result && t(`followUps.${result}`), typed.trim()].filter(Boolean).join(': ')
   const nextNote = typedNext.trim() || undefined
+  // A next step that was typed but given no time is kept with the outcome.
+  const allTyped = [outcome, nextNote].filter(Boolean).join('\n')
   const unanswered = result === 'noAnswer' || result === 'leftMessage'
   const canKeep = isCall && task !== undefined && new Date(task.at) > format.now
 
-  const record = (finished?: ShownTask, next?: NewTask): TaskChange => ({
+  const record = (said: string, finished?: ShownTask, next?: NewTask): TaskChange => ({
     action: 'finish',
     body: {
       kind,
       task_id: finished?.id ?? null,
-      outcome: outcome || undefined,
+      outcome: said || undefined,
       reached: result === 'talked',
       written_at: serverNow().toISOString(),
       next,
@@ -53,25 +55,24 @@ const OutcomeSheet = ({ lead, task, kind, onClose, onLost }: Props): ReactElemen
     const next = newTask(at, nextNote)
     // Nobody answered, so the task is still to be done: it moves, and keeps its cause.
     if (task && unanswered) {
-      return save([record(), { action: 'snooze', body: { ...next, task_id: task.id } }], at)
+      return save([record(outcome), { action: 'snooze', body: { ...next, task_id: task.id } }], at)
     }
-    return save([record(task, next)], at)
+    return save([record(outcome, task, next)], at)
   }
 
   const lose = (): void => {
-    const said = [outcome, nextNote].filter(Boolean).join('\n')
     if (isCall) {
-      addNote(lead.id, said || t('followUps.called'), 'call')
-    } else if (said) {
-      addNote(lead.id, said)
+      addNote(lead.id, allTyped || t('followUps.called'), 'call')
+    } else if (allTyped) {
+      addNote(lead.id, allTyped)
     }
     onClose()
     onLost()
   }
 
   const withoutNextStep = canKeep
-    ? { label: t('followUps.keepStep', { when: format.when(task.at) }), onPress: () => save([record()]) }
-    : { label: t(worked ? 'followUps.none' : 'followUps.nothingMore'), onPress: () => save([record(task)]) }
+    ? { label: t('followUps.keepStep', { when: format.when(task.at) }), onPress: () => save([record(allTyped)]) }
+    : { label: t(worked ? 'followUps.none' : 'followUps.nothingMore'), onPress: () => save([record(allTyped, task)]) }
 
   return (
     <Sheet
@@ -94,7 +95,7 @@ const OutcomeSheet = ({ lead, task, kind, onClose, onLost }: Props): ReactElemen
           {task?.note}
         </Text>
       )}
-      <TextField optional label={t('followUps.outcome')} maxLength={1900} value={typed} onChange={setTyped} />
+      <TextField optional label={t('followUps.outcome')} maxLength={1400} value={typed} onChange={setTyped} />
       <TextField
         optional
         label={t('followUps.nextStep')}
