@@ -2,7 +2,20 @@ import { type ReactElement, useState } from 'react'
 import { NO_PARTNER, type Sale, type SaleStart, useSale } from '@/hooks/useSale'
 import { t } from '@/lang/i18n'
 import { summaryOf } from '@/utils/vehicleText'
-import { Button, Card, Chip, ChoiceField, Field, MoneyField, PickerBox, QueryView, Row, Sheet, Text } from './kit'
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  ChoiceField,
+  Field,
+  MoneyField,
+  PickerBox,
+  QueryView,
+  Row,
+  Sheet,
+  Text,
+} from './kit'
 import LeadPicker from './LeadPicker'
 import OptionalPick from './OptionalPick'
 import VehiclePicker from './VehiclePicker'
@@ -48,7 +61,16 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
   if (!sale.start.data) {
     return (
       <Sheet visible onClose={onClose} title={title}>
-        <QueryView query={sale.start} />
+        {sale.start.error?.isOffline ? (
+          <Banner
+            tone="warning"
+            icon="cloud-off-outline"
+            message={t('leads.saleOffline')}
+            action={{ label: t('common.retry'), onPress: () => sale.start.refetch() }}
+          />
+        ) : (
+          <QueryView query={sale.start} />
+        )}
       </Sheet>
     )
   }

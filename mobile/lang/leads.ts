@@ -264,4 +264,9 @@ export default {
     es: 'Ganado, salvo que haya contactado o tenga una propuesta',
   },
   outsideFunnel: { en: 'Outside the funnel', pt: 'Fora do funil', es: 'Fuera del embudo' },
+  saleOffline: {
+    en: 'Recording a sale needs a connection.',
+    pt: 'Registrar uma venda precisa de conexão.',
+    es: 'Registrar una venta necesita conexión.',
+  },
 } satisfies Phrases
