@@ -15,6 +15,7 @@ test("the public stock shows a car without its plate or anything of the team's",
 
   const { body } = await get(`/vehicles/${car.id}`).expect(200)
   expect(Object.keys(body).sort()).toEqual([
+    'body_style',
     'color',
     'description',
     'fuel',

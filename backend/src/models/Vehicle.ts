@@ -24,11 +24,14 @@ export interface VehicleRow
   in_stock: boolean
   /** A deleted car stays on record for the Stories, ads and proposals that name it. */
   deleted: boolean
+  has_photos: boolean
+  /** What orders cars by their days in stock: the arrival date, else when the car was entered. */
+  stocked_at: Date
   priced_at: Date
   price_dropped_at: Date | null
   sold_at: Date | null
   updated_at: Date
-  /** What visitors and partners search, which leaves out the plate. */
+  /** What visitors and partners search, which leaves out the plate, the VIN and the stock number. */
   public_terms?: string[]
   team_terms?: string[]
 }
@@ -48,6 +51,9 @@ const schema = new Schema<VehicleRow>(
     fuel: requiredString,
     transmission: requiredString,
     plate: nullString,
+    vin: nullString,
+    stock_number: nullString,
+    body_style: nullString,
     description: emptyString,
     partner_eligible: falseFlag,
     photo_keys: [String],
@@ -57,6 +63,8 @@ const schema = new Schema<VehicleRow>(
     status: { type: String, default: 'available' },
     in_stock: { type: Boolean, default: true },
     deleted: falseFlag,
+    has_photos: falseFlag,
+    stocked_at: { type: Date, default: now },
     previous_price_cents: nullNumber,
     priced_at: { type: Date, default: now },
     price_dropped_at: nullDate,

@@ -1,8 +1,8 @@
-import { queryTerms } from '@forecourt/rules'
+import { carQueryKeys } from '@forecourt/rules'
 
-/** The filter for the rows whose `field` holds every word of a search; none for an empty search. */
-export const matching = (field: string, search = ''): object => {
-  // The database reads its index by the first word, and the longest is likely to be the rarest.
-  const terms = queryTerms(search).sort((one, other) => other.length - one.length)
-  return search ? { [field]: { $all: terms } } : {}
+/** The filter for the cars that a search finds; none for an empty search. Only the team's keys hold the plate and the VIN. */
+export const matching = (field: 'public_terms' | 'team_terms', search = ''): object => {
+  // The database reads its index by the first key, and the longest is likely to be the rarest.
+  const keys = carQueryKeys(search).sort((one, other) => other.length - one.length)
+  return search ? { [field]: { $all: keys } } : {}
 }

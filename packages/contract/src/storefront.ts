@@ -34,6 +34,7 @@ export const publicVehicleSchema = vehicleSchema.pick({
   color: true,
   fuel: true,
   transmission: true,
+  body_style: true,
   description: true,
   status: true,
   photos: true,

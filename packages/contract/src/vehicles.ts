@@ -1,8 +1,9 @@
-import { FUELS, PHOTO_LIMITS, PRICE_CHANGES, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
+import { BODY_STYLES, FUELS, PHOTO_LIMITS, PRICE_CHANGES, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, localDate, page, pageQuery, price, requiredText, searchText, text } from './common'
 import { photoSchema, storageKey } from './media'
 import { route } from './route'
+import { fault } from './validation'
 
 /** What names any car, in stock or offered by a visitor. */
 export const carFields = {
@@ -14,10 +15,26 @@ export const carFields = {
 
 const required = { ...carFields, price_cents: price, fuel: z.enum(FUELS), transmission: z.enum(TRANSMISSIONS) }
 
+/** Shorter than 17 characters on classics and on some imports. Empty clears it. */
+const vin = text(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+  .refine(
+    (code) => /^([A-Z\d]{5,17})?$/.test(code),
+    fault({
+      en: 'A VIN has 17 letters and digits, or fewer on an old car',
+      pt: 'O chassi tem 17 letras e números, ou menos em carros antigos',
+      es: 'El VIN tiene 17 letras y números, o menos en un auto antiguo',
+    }),
+  )
+
 const optional = z.object({
   version: text(120),
   color: text(40),
   plate: text(20).nullable(),
+  vin: vin.nullable(),
+  /** The dealer's own number for the car. */
+  stock_number: text(30).nullable(),
+  body_style: z.enum(BODY_STYLES).nullable(),
   description: text(5000),
   partner_eligible: z.boolean(),
   /** The day on which the car came in, when that is not the day on which it was entered. */

@@ -1,4 +1,6 @@
 export * from './arrival'
+export * from './carSearch'
+export * from './carWords'
 export * from './cellValues'
 export * from './chatbot'
 export * from './colors'

@@ -6,6 +6,20 @@ export type Fuel = (typeof FUELS)[number]
 export const TRANSMISSIONS = ['manual', 'automatic', 'semi_automatic', 'cvt'] as const
 export type Transmission = (typeof TRANSMISSIONS)[number]
 
+export const BODY_STYLES = [
+  'hatchback',
+  'sedan',
+  'suv',
+  'wagon',
+  'pickup',
+  'coupe',
+  'convertible',
+  'minivan',
+  'van',
+  'other',
+] as const
+export type BodyStyle = (typeof BODY_STYLES)[number]
+
 export const VEHICLE_STATUSES = ['available', 'reserved', 'sold'] as const
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number]
 
@@ -25,6 +39,19 @@ export const TRANSMISSION_NAMES: Record<Transmission, Phrase> = {
   automatic: { en: 'Automatic', pt: 'Automático', es: 'Automático' },
   semi_automatic: { en: 'Semi-automatic', pt: 'Automatizado', es: 'Semiautomático' },
   cvt: { en: 'CVT', pt: 'CVT', es: 'CVT' },
+}
+
+export const BODY_STYLE_NAMES: Record<BodyStyle, Phrase> = {
+  hatchback: { en: 'Hatchback', pt: 'Hatch', es: 'Hatchback' },
+  sedan: { en: 'Sedan', pt: 'Sedã', es: 'Sedán' },
+  suv: { en: 'SUV', pt: 'SUV', es: 'SUV' },
+  wagon: { en: 'Wagon', pt: 'Perua', es: 'Familiar' },
+  pickup: { en: 'Pickup', pt: 'Picape', es: 'Pick-up' },
+  coupe: { en: 'Coupe', pt: 'Cupê', es: 'Cupé' },
+  convertible: { en: 'Convertible', pt: 'Conversível', es: 'Descapotable' },
+  minivan: { en: 'Minivan', pt: 'Minivan', es: 'Monovolumen' },
+  van: { en: 'Van', pt: 'Furgão', es: 'Furgoneta' },
+  other: { en: 'Other', pt: 'Outra', es: 'Otra' },
 }
 
 export const VEHICLE_STATUS_NAMES: Record<VehicleStatus, Phrase> = {

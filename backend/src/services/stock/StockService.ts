@@ -25,11 +25,13 @@ const write = async (before: VehicleRow, edit: Partial<NewVehicle> & PriceEdit):
   if (photo_keys) {
     await MediaService.hold(before.business_id, before._id, 'vehicle', photo_keys)
   }
-  const plate = (input.plate === undefined ? before.plate : input.plate) || null
+  const { plate, vin, stock_number } = { ...before, ...input }
   return saveVehicle(before, {
     ...input,
     ...priceHistory(before, { price_cents: input.price_cents, price_change, previous_price_cents }),
-    plate,
+    plate: plate || null,
+    vin: vin || null,
+    stock_number: stock_number || null,
     photo_keys: [...new Set(photo_keys ?? before.photo_keys)],
   })
 }

@@ -1,17 +1,21 @@
-import { queryTerms, searchTerms, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
+import { carCodeKeys, carKeys, VEHICLE_STATUS_NAMES, wordsOf } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
 import { now } from '@/utils/clock'
 
+type Derived = Pick<VehicleRow, 'in_stock' | 'has_photos' | 'stocked_at' | 'public_terms' | 'team_terms'>
+
 /** The fields that follow from a car's others. */
-export const derivedFields = (row: VehicleRow): Pick<VehicleRow, 'in_stock' | 'public_terms' | 'team_terms'> => {
-  const public_terms = searchTerms(row.make, row.model, row.version, String(row.year), row.color)
+export const derivedFields = (row: VehicleRow): Derived => {
+  const public_terms = carKeys(row)
   // A status is found by its whole name only: "dis" looks for a Discovery, and not for all that is "disponível".
-  const status = queryTerms(Object.values(VEHICLE_STATUS_NAMES[row.status]).join(' '))
+  const status = Object.values(VEHICLE_STATUS_NAMES[row.status]).flatMap(wordsOf)
   return {
     in_stock: row.status !== 'sold' && !row.deleted,
+    has_photos: row.photo_keys.length > 0,
+    stocked_at: row.arrived_on ? new Date(row.arrived_on) : row.created_at,
     public_terms,
-    team_terms: [...new Set([...public_terms, ...searchTerms(row.plate), ...status])],
+    team_terms: [...new Set([...public_terms, ...carCodeKeys(row), ...status])],
   }
 }
 

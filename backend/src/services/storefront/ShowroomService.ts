@@ -29,7 +29,7 @@ export const presentStore = (business: BusinessRow): Store => ({
 
 /** All that a list reads. */
 export const SHOWN_FIELDS =
-  'business_id make model version year mileage price_cents color fuel transmission description status photo_keys created_at'
+  'business_id make model version year mileage price_cents color fuel transmission body_style description status photo_keys created_at'
 
 /** A car as visitors and partners see it: no plate, no sale price, nothing of the team's. */
 export const presentVehicle = ({ slug }: Pick<BusinessRow, 'slug'>, row: VehicleRow): PublicVehicle => ({
@@ -43,6 +43,7 @@ export const presentVehicle = ({ slug }: Pick<BusinessRow, 'slug'>, row: Vehicle
   color: row.color,
   fuel: row.fuel,
   transmission: row.transmission,
+  body_style: row.body_style,
   description: row.description,
   status: row.status,
   photos: presentPhotos(row.photo_keys, 'vehicle'),

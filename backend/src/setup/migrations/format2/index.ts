@@ -3,6 +3,7 @@ import { splitLeads } from './crm'
 import { keepRotation } from './rotation'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
+import { addCarKeys } from './carKeys'
 import { migrateDelivery } from './delivery'
 import { addPriceDates } from './priceDates'
 import { addStoryPlanning } from './storyPlanning'
@@ -17,6 +18,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   splitLeads,
   storyDesigns,
   addCarCosts,
+  addCarKeys,
   migrateDelivery,
   addPriceDates,
   addStoryPlanning,
