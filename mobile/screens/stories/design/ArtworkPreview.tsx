@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
 import { SvgXml } from 'react-native-svg'
 import { Text } from '@/components/kit'
@@ -6,7 +6,9 @@ import { colors, radius, space } from '@/config/theme'
 import { t } from '@/lang/i18n'
 
 export const STORY_SHAPE = 9 / 16
-/** Parts a pale design from the page. */
+/** In the picture's own pixels. */
+export const STORY_WIDTH = 1080
+/** Separates a pale design from the page. */
 export const STORY_EDGE = `0 0 0 1px ${colors.border}`
 
 interface Props {
@@ -14,6 +16,8 @@ interface Props {
   width: number
   /** Why there is no picture, or why the one that shows is out of date. */
   problem?: string
+  /** Drawn over the artwork. */
+  children?: ReactNode
 }
 
 /** Holds the last drawing until the photos of the next have arrived, so that no change shows an empty frame. */
@@ -33,14 +37,14 @@ const useOnceLoaded = (svg: string | undefined): string | undefined => {
 }
 
 /** A Story's artwork, drawn from the same source as the picture that is posted. */
-const ArtworkPreview = ({ svg, width, problem }: Props): ReactElement => {
+const ArtworkPreview = ({ svg, width, problem, children }: Props): ReactElement => {
   const shown = useOnceLoaded(svg)
   const height = width / STORY_SHAPE
 
   return (
     <View
       role="img"
-      aria-label={problem ?? t('stories.preview')}
+      aria-label={problem ?? t('design.preview')}
       aria-busy={!problem && (!shown || shown !== svg)}
       testID="story-preview"
       style={[styles.frame, { width, height }]}
@@ -50,6 +54,7 @@ const ArtworkPreview = ({ svg, width, problem }: Props): ReactElement => {
       ) : (
         !problem && <ActivityIndicator aria-hidden color={colors.accent} />
       )}
+      {children}
       {Boolean(problem) && (
         <View style={styles.veil}>
           <Text center color="onAccent">

@@ -1,147 +1,131 @@
-import { storyApi, type StoryDesign, storyDesignSchema, type Vehicle } from '@forecourt/contract'
-import { hasPriceDrop, MINUTE } from '@forecourt/rules'
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
-import { Banner, Chip, Row, Stack, Text, TextField, Touchable } from '@/components/kit'
+import type { StoryDesign } from '@forecourt/contract'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Banner, Button, IconButton, Row, Stack, Touchable } from '@/components/kit'
 import { IS_WEB } from '@/config/env.config'
 import { space } from '@/config/theme'
-import { readAhead, useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
+import { useSaving } from '@/hooks/useSaving'
 import { t } from '@/lang/i18n'
 import ArtworkPreview from './ArtworkPreview'
-import { isDesignReady } from './designOf'
-import PhotoStrip from './PhotoStrip'
+import CarPhotos from './CarPhotos'
+import DesignChips from './DesignChips'
+import DesignTexts from './DesignTexts'
+import FramingSheet from './FramingSheet'
+import PaymentFields from './PaymentFields'
 import PreviewSheet from './PreviewSheet'
+import { useOwnPicture } from './useOwnPicture'
+import { type PreviewSubject, usePreview } from './usePreview'
 
 /** Each is a multiple of 9, so that the picture ends on a whole pixel. */
 const WIDTHS = { desk: 342, phone: 216, smallPhone: 189 }
 const PHONE = 390
 /** The header, the footer and the margins around the picture at a desk. */
-const DESK_FRAME = 170
-const HEADLINE_LENGTH = storyDesignSchema.shape.headline.maxLength ?? undefined
+const AROUND_DESK_PICTURE = 170
 /** Only a browser has it. */
 const STICKY = IS_WEB && { position: 'sticky' as 'relative', top: space.md }
 
-interface Props {
-  /** Null for an Own picture. */
-  vehicle: Vehicle | null
-  /** When the Story is to go out, which decides "Just in". */
-  at?: Date
-  channelId: string | undefined
-  storyId: string | undefined
-  design: StoryDesign
+const usePictureWidth = (desk: boolean): number => {
+  const { width, height } = useWindowDimensions()
+  if (!desk) {
+    return width < PHONE ? WIDTHS.smallPhone : WIDTHS.phone
+  }
+  const fitting = 9 * Math.floor((height - AROUND_DESK_PICTURE) / 16)
+  return Math.max(WIDTHS.phone, Math.min(WIDTHS.desk, fitting))
+}
+
+interface Props extends PreviewSubject {
   onChange: (part: Partial<StoryDesign>) => void
   /** The rest of the form, which a desk has room for beside the picture. */
-  children: ReactNode
+  children?: ReactNode
 }
 
 /** The artwork, with the controls that change it kept in the same view. */
-const DesignPanel = ({ vehicle, at, channelId, storyId, design, onChange, children }: Props): ReactElement => {
+const DesignPanel = ({ onChange, children, ...subject }: Props): ReactElement => {
+  const { vehicle, design } = subject
   const desk = useIsDesk()
-  const { width, height } = useWindowDimensions()
-  const phoneWidth = width < PHONE ? WIDTHS.smallPhone : WIDTHS.phone
-  const deskWidth = Math.max(WIDTHS.phone, Math.min(WIDTHS.desk, 9 * Math.floor((height - DESK_FRAME) / 16)))
-  const [enlarged, setEnlarged] = useState(false)
-  const hasPhoto = isDesignReady(vehicle, design)
-  const body = {
-    vehicle_id: vehicle?.id,
-    scheduled_at: at?.toISOString(),
-    channel_id: channelId,
-    story_id: storyId,
-    design,
-  }
-  const preview = useRead(storyApi.preview, { body }, { enabled: hasPhoto, keepPrevious: true })
-  const failure = preview.error
-    ? t(preview.error.isOffline ? 'stories.previewOffline' : 'stories.previewFailed')
-    : undefined
-  const artwork = { svg: preview.data?.svg, problem: hasPhoto ? failure : t('stories.noPhoto') }
-  const dropped = vehicle && hasPriceDrop(vehicle.price_cents, vehicle.previous_price_cents)
-  const templates = (['showroom', 'full_photo', 'price_drop'] as const).filter(
-    (name) => dropped || name !== 'price_drop',
-  )
-  const Group = desk ? Row : Stack
+  const saving = useSaving()
+  const width = usePictureWidth(desk)
+  const [sheet, setSheet] = useState<'enlarged' | 'framing'>()
+  const closeSheet = (): void => setSheet(undefined)
+  const { data, problem, retry } = usePreview(subject)
+  const ownPicture = useOwnPicture((photo_key) => onChange({ photo_key, framing: null }))
+  const isOwn = design.template === 'own_picture'
 
-  // Trying the other designs is what comes first, so they are read as soon as one has arrived.
-  const readDesigns = useEffectEvent(() =>
-    templates.forEach(
-      (template) => void readAhead(storyApi.preview, { body: { ...body, design: { ...design, template } } }, MINUTE),
-    ),
-  )
-  const arrived = preview.data !== undefined
-  useEffect(() => {
-    if (arrived) {
-      readDesigns()
+  const pictureAction = (): { label: string; onPress: () => unknown } => {
+    if (isOwn && !design.photo_key) {
+      return { label: t('design.addPicture'), onPress: () => !ownPicture.uploading && ownPicture.choose() }
     }
-  }, [arrived, channelId])
-
+    return retry
+      ? { label: t('common.retry'), onPress: retry }
+      : { label: t('design.enlarge'), onPress: () => setSheet('enlarged') }
+  }
   const picture = (
-    <Touchable
-      label={t(preview.isError ? 'common.retry' : 'stories.enlarge')}
-      onPress={() => (preview.isError ? preview.refetch() : setEnlarged(true))}
-      style={desk && STICKY}
-    >
-      <ArtworkPreview {...artwork} width={desk ? deskWidth : phoneWidth} />
-    </Touchable>
-  )
-  const switches = (
-    <Stack gap="sm" flex={!desk}>
-      <Text variant="overline">{t('stories.design')}</Text>
-      <Group gap="sm" role="radiogroup" aria-label={t('stories.design')}>
-        {templates.map((name) => (
-          <Chip
-            key={name}
-            radio
-            label={t(`design.${name}`)}
-            selected={name === design.template}
-            onPress={() => onChange({ template: name })}
+    <View style={desk && STICKY}>
+      <Touchable {...pictureAction()}>
+        <ArtworkPreview svg={data?.svg} problem={problem} width={width} />
+      </Touchable>
+      {data && !problem && (
+        <View testID="frame-photo" style={styles.corner}>
+          <IconButton
+            variant="onPicture"
+            icon="crop"
+            label={t('design.framePhoto')}
+            disabled={saving}
+            onPress={() => setSheet('framing')}
           />
-        ))}
-      </Group>
-      {!dropped && <Text variant="caption">{t('stories.noPriceDrop')}</Text>}
-      <Text variant="overline" style={{ marginTop: space.xs }}>
-        {t('stories.show')}
-      </Text>
-      <Group gap="sm">
-        <Chip
-          icon={design.show_price ? 'check' : 'tag-outline'}
-          label={t('stock.price')}
-          selected={design.show_price}
-          onPress={() => onChange({ show_price: !design.show_price })}
-        />
-        <Chip
-          icon={design.show_qr ? 'check' : 'qrcode'}
-          label={t('stories.qr')}
-          selected={design.show_qr}
-          onPress={() => onChange({ show_qr: !design.show_qr })}
-        />
-      </Group>
-    </Stack>
+        </View>
+      )}
+    </View>
   )
+  const chips = <DesignChips vehicle={vehicle} design={design} onChange={onChange} />
+  const { vehicle: inVehicle, business: inBusiness } = data?.undrawable ?? {}
+
   const rest = (
     <>
-      {design.show_qr && preview.data?.link === null && (
-        <Banner tone="warning" title={t('stories.noQr')} message={t('common.privateLink')} />
+      {design.show_qr && data?.link === null && (
+        <Banner tone="warning" title={t('design.noQr')} message={t('common.privateLink')} />
       )}
-      {vehicle && vehicle.photos.length > 1 && (
-        <PhotoStrip
-          photos={vehicle.photos}
-          value={design.photo_key}
-          onChange={(photo_key) => onChange({ photo_key })}
+      {inVehicle ? <Banner tone="warning" message={t('design.cannotDrawCar', { characters: inVehicle })} /> : null}
+      {inBusiness ? (
+        <Banner tone="warning" message={t('design.cannotDrawBusiness', { characters: inBusiness })} />
+      ) : null}
+      {ownPicture.failure ? (
+        <Banner
+          tone="danger"
+          message={ownPicture.failure}
+          action={ownPicture.retry && { label: t('common.retry'), onPress: ownPicture.retry }}
+        />
+      ) : null}
+      {design.template === 'payment' && (
+        <PaymentFields terms={design.payment} onChange={(payment) => onChange({ payment })} />
+      )}
+      {isOwn ? (
+        <Button
+          small
+          variant="secondary"
+          icon="image-outline"
+          label={t(design.photo_key ? 'design.changePicture' : 'design.choosePicture')}
+          loading={ownPicture.uploading}
+          disabled={saving}
+          onPress={ownPicture.choose}
+        />
+      ) : (
+        <CarPhotos photos={vehicle?.photos ?? []} design={design} onChange={onChange} />
+      )}
+      <DesignTexts design={design} undrawable={data?.undrawable} onChange={onChange} />
+      {children}
+      {sheet === 'enlarged' && (
+        <PreviewSheet svg={data?.svg} problem={problem} title={t('design.preview')} onClose={closeSheet} />
+      )}
+      {sheet === 'framing' && data && (
+        <FramingSheet
+          preview={data}
+          framing={design.framing}
+          onChange={(framing) => onChange({ framing })}
+          onClose={closeSheet}
         />
       )}
-      <TextField
-        optional
-        label={t('stories.headline')}
-        placeholder={t('stories.headlineExample')}
-        maxLength={HEADLINE_LENGTH}
-        suffix={
-          design.headline !== '' && <Text variant="caption">{`${design.headline.length}/${HEADLINE_LENGTH}`}</Text>
-        }
-        value={design.headline}
-        onChange={(headline) => onChange({ headline })}
-      />
-      {children}
-      {enlarged && <PreviewSheet {...artwork} title={t('stories.preview')} onClose={() => setEnlarged(false)} />}
     </>
   )
 
@@ -149,7 +133,7 @@ const DesignPanel = ({ vehicle, at, channelId, storyId, design, onChange, childr
     <Row align="flex-start" gap="xl">
       {picture}
       <Stack flex>
-        {switches}
+        {chips}
         {rest}
       </Stack>
     </Row>
@@ -157,11 +141,13 @@ const DesignPanel = ({ vehicle, at, channelId, storyId, design, onChange, childr
     <>
       <Row align="flex-start" gap="md">
         {picture}
-        {switches}
+        {chips}
       </Row>
       {rest}
     </>
   )
 }
+
+const styles = StyleSheet.create({ corner: { position: 'absolute', right: space.sm, bottom: space.sm } })
 
 export default DesignPanel

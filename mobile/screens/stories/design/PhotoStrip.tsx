@@ -1,34 +1,36 @@
-import type { Vehicle } from '@forecourt/contract'
+import type { Photo } from '@forecourt/contract'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Picture, Row, Touchable } from '@/components/kit'
 import { colors, radius } from '@/config/theme'
+import { useSaving } from '@/hooks/useSaving'
 import { t } from '@/lang/i18n'
 
 interface Props {
-  photos: Vehicle['photos']
-  /** With null, or a photo that is gone, the first one is used. */
-  value: string | null
-  onChange: (key: string) => void
+  label: string
+  photos: Photo[]
+  /** The keys of the chosen photos. */
+  chosen: string[]
+  /** Several can be chosen. */
+  multiple?: boolean
+  onPress: (key: string) => void
 }
 
-/** The car's photos, of which a Story shows one. */
-const PhotoStrip = ({ photos, value, onChange }: Props): ReactElement => {
-  const chosen = Math.max(
-    0,
-    photos.findIndex(({ storage_key }) => storage_key === value),
-  )
+/** A car's photos to choose from. */
+const PhotoStrip = ({ label, photos, chosen, multiple, onPress }: Props): ReactElement => {
+  const saving = useSaving()
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
-      <Row gap="xs" role="radiogroup" aria-label={t('stories.photo')}>
-        {photos.map(({ storage_key, thumb_url }, place) => (
+      <Row gap="xs" role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+        {photos.map(({ storage_key, thumb_url, position }) => (
           <Touchable
             key={storage_key}
-            role="radio"
-            aria-checked={place === chosen}
-            label={t('stories.photoNumber', { number: place + 1 })}
-            onPress={() => onChange(storage_key)}
-            style={[styles.photo, place === chosen && styles.chosen]}
+            role={multiple ? 'checkbox' : 'radio'}
+            aria-checked={chosen.includes(storage_key)}
+            label={t('design.photoNumber', { number: position + 1 })}
+            disabled={saving}
+            onPress={() => onPress(storage_key)}
+            style={[styles.photo, chosen.includes(storage_key) && styles.chosen]}
           >
             <Picture uri={thumb_url} width={72} />
           </Touchable>

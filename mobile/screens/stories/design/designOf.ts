@@ -1,9 +1,11 @@
-import { DEFAULT_STORY_DESIGN, type StoryDesign, type Vehicle } from '@forecourt/contract'
-import { designFault, designsFor, type StoryTemplate } from '@forecourt/rules'
+import { DEFAULT_STORY_DESIGN, paymentTermsSchema, type StoryDesign, type Vehicle } from '@forecourt/contract'
+import { type DesignCar, designFault, designsFor, type StoryTemplate } from '@forecourt/rules'
+
+const designCar = (vehicle: Vehicle | null): DesignCar | null =>
+  vehicle && { ...vehicle, photo_count: vehicle.photos.length }
 
 /** The designs to offer for a car, or for a Story with none. */
-export const templatesFor = (vehicle: Vehicle | null): StoryTemplate[] =>
-  designsFor(vehicle && { ...vehicle, photo_count: vehicle.photos.length })
+export const templatesFor = (vehicle: Vehicle | null): StoryTemplate[] => designsFor(designCar(vehicle))
 
 const firstTemplate = (offered: StoryTemplate[]): StoryTemplate =>
   offered.includes('price_drop') ? 'price_drop' : (offered[0] ?? 'showroom')
@@ -32,8 +34,19 @@ export const designOf = (
   }
 }
 
-/** Whether a design has the picture that it needs, and so can be previewed and saved. */
-export const isDesignReady = (vehicle: Vehicle | null, { template, photo_key }: StoryDesign): boolean =>
-  template === 'own_picture'
-    ? photo_key !== null
-    : !designFault(template, vehicle && { ...vehicle, photo_count: vehicle.photos.length })
+/** Whether a design has the picture that it needs. */
+export const hasPicture = (vehicle: Vehicle | null, { template, photo_key }: StoryDesign): boolean =>
+  template === 'own_picture' ? photo_key !== null : !designFault(template, designCar(vehicle))
+
+const hasValidTerms = ({ payment }: StoryDesign): boolean => paymentTermsSchema.safeParse(payment).success
+
+/** Whether a design can be previewed and saved. */
+export const isDesignReady = (vehicle: Vehicle | null, design: StoryDesign): boolean =>
+  hasPicture(vehicle, design) && hasValidTerms(design)
+
+/** The edit that changes a design's template. Each has its own frame, and half-typed terms would go out of sight. */
+export const withTemplate = (design: StoryDesign, template: StoryTemplate): Partial<StoryDesign> => ({
+  template,
+  framing: null,
+  ...(!hasValidTerms(design) && { payment: DEFAULT_STORY_DESIGN.payment }),
+})
