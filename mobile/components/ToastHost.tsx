@@ -13,26 +13,29 @@ const draw = ({
   isVisible,
   hide,
   props,
-}: ToastConfigParams<{ action?: ToastAction } | undefined>): ReactElement | null => {
-  const action = props?.action
-  const act = (): void => {
+}: ToastConfigParams<{ actions?: ToastAction[] } | undefined>): ReactElement | null => {
+  const actions = props?.actions ?? []
+  const act = (action: ToastAction): void => {
     hide()
-    action?.onPress()
+    action.onPress()
   }
   return isVisible ? (
     <Row justify="center" style={styles.line}>
-      <Row role="alert" style={[styles.toast, type === 'error' && styles.error, !action && styles.passive]}>
-        <Icon name={type === 'error' ? 'alert-circle' : 'check-circle'} color="onAccent" />
+      <Row
+        role="alert"
+        style={[styles.toast, type === 'error' && styles.error, actions.length === 0 && styles.passive]}
+      >
+        {actions.length < 2 && <Icon name={type === 'error' ? 'alert-circle' : 'check-circle'} color="onAccent" />}
         <Text flex color="onAccent" style={styles.text}>
           {text1}
         </Text>
-        {action && (
-          <Touchable onPress={act} style={styles.action}>
+        {actions.map((action) => (
+          <Touchable key={action.label} onPress={() => act(action)} style={styles.action}>
             <Text variant="strong" color="tint">
               {action.label}
             </Text>
           </Touchable>
-        )}
+        ))}
       </Row>
     </Row>
   ) : null

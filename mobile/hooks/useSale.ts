@@ -79,7 +79,10 @@ export const useSale = (
       label: t('followUps.afterSaleSteps'),
       onPress: () => navigation.navigate('Lead', { id: won.id, offer: 'afterSale' }, { pop: true }),
     }
-    toast(t('stock.saleRecorded'), afterSale)
+    const soldStory = car?.thumb_url
+      ? { label: t('design.soldStory'), onPress: () => navigation.navigate('StoryForm', { vehicleId: car.id }) }
+      : undefined
+    toast(t('stock.saleRecorded'), soldStory, afterSale)
     on.close()
     on.sold?.()
   }

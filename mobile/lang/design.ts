@@ -109,5 +109,6 @@ export default {
   showWhole: { en: 'Whole', pt: 'Inteira', es: 'Entera' },
   resetFraming: { en: 'Reset', pt: 'Redefinir', es: 'Reiniciar' },
   done: { en: 'Done', pt: 'Pronto', es: 'Listo' },
-  soldStory: { en: 'Sold Story', pt: 'Story de vendido', es: 'Story de vendido' },
+  soldStory: { en: 'Sold Story', pt: 'Criar Story', es: 'Crear Story' },
+  scheduleSold: { en: 'Schedule a Sold Story', pt: 'Agendar Story de vendido', es: 'Programar Story de vendido' },
 } satisfies Phrases

@@ -13,9 +13,11 @@ const show = (text1: string, params: ToastShowParams): void => {
   AccessibilityInfo.announceForAccessibility(text1)
 }
 
-/** Says that something worked, with an optional way on, such as Undo. */
-export const toast = (message: string, action?: ToastAction): void =>
-  show(message, { type: 'success', props: { action }, visibilityTime: action ? 8000 : 3000 })
+/** Says that something worked, with up to two ways on, such as Undo. */
+export const toast = (message: string, ...offers: (ToastAction | undefined)[]): void => {
+  const actions = offers.filter((offer) => offer !== undefined)
+  show(message, { type: 'success', props: { actions }, visibilityTime: actions.length > 0 ? 8000 : 3000 })
+}
 
 /** Says what went wrong, from a text or from whatever was thrown. */
 export const toastError = (error: unknown): void =>

@@ -10,7 +10,8 @@ import { t } from '@/lang/i18n'
 import { useIsOwner } from '@/stores/session'
 
 /** What can be done with a car; once it is sold, its sale. */
-const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: { vehicle: Vehicle }): ReactElement => {
+const VehicleActions = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
+  const { id, status, photos, sale_price_cents, sold_at } = vehicle
   const navigation = useNavigation()
   const format = useFormat()
   const isOwner = useIsOwner()
@@ -21,11 +22,22 @@ const VehicleActions = ({ vehicle: { id, status, sale_price_cents, sold_at } }: 
   if (sold_at && sale_price_cents) {
     const message = t('stock.soldFor', { price: format.money(sale_price_cents), date: format.instant(sold_at, 'date') })
     return (
-      <Banner
-        tone="success"
-        message={message}
-        action={isOwner && { label: t('stock.undoSale'), onPress: () => undoSale(id) }}
-      />
+      <Stack gap="sm">
+        <Banner
+          tone="success"
+          message={message}
+          action={isOwner && { label: t('stock.undoSale'), onPress: () => undoSale(id) }}
+        />
+        {photos.length > 0 && (
+          <Button
+            small
+            variant="secondary"
+            icon="party-popper"
+            label={t('design.scheduleSold')}
+            onPress={() => navigation.navigate('StoryForm', { vehicleId: id })}
+          />
+        )}
+      </Stack>
     )
   }
   const reserved = status === 'reserved'

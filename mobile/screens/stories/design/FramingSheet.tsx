@@ -61,11 +61,11 @@ const FramingSheet = ({ preview, framing, onChange, onClose }: Props): ReactElem
     .minDistance(1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => follow((from) => moved(from, changeX / scale, changeY / scale)))
-    .onEnd(settle)
+    // A pinch is also a drag, which is over when the last finger lifts.
+    .onFinalize(settle)
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => follow((from) => zoomed(from, scaleChange)))
-    .onEnd(settle)
 
   const step = (icon: IconName, label: string, wanted: Framing): ReactElement => {
     const next = limitFraming(photo, photo.frame, wanted)
