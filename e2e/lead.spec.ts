@@ -120,7 +120,7 @@ test.describe('with the phone in another zone than the store', () => {
     await expect(page.getByText('Choose a time that is still to come')).toBeVisible()
     await page.getByLabel('Time', { exact: true }).fill('22:30')
     await button(page, 'Save').click()
-    await expect(page.getByTestId('next-step')).toContainText('Today 10:30 PMSend the figures')
+    await expect(page.getByTestId('next-step')).toContainText('Next step · Today 10:30 PMSend the figures')
     expect((await readLead(owner, lead)).next_action_at).toBe('2027-03-11T03:30:00.000Z')
 
     await button(page, 'Back').click()

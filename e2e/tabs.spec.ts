@@ -36,7 +36,7 @@ test("Home's count opens the leads that it counted, whatever the tab was narrowe
   await expect(page.getByRole('searchbox')).toHaveCount(0)
 })
 
-test('C11 a lead that is reassigned leaves the search of a tab that was left long ago', async ({ page, owner }) => {
+test('a lead that is reassigned leaves the search of a tab that was left long ago', async ({ page, owner }) => {
   const seller = await addSeller(owner)
   const lead = await addLead(seller, 'Ana Example')
   await addLead(seller, 'Tom Sample')
