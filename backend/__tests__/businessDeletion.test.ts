@@ -155,6 +155,7 @@ describe.each(['dealer', 'requester'] as const)('when the %s of some deals is de
       },
     ])
     expect((await read(`/messages?thread_kind=partnership&thread_id=${won}`)).items[0].body).toBe('Paying Friday')
+    await stays.post('/messages', { thread_kind: 'partnership', thread_id: won, body: 'Hello?' }).expect(409)
     expect(JSON.stringify(await read('/notifications'))).toContain(`${goes.business.name} closed its account`)
     expect((await read('/leads')).items.filter(({ stage }: any) => !['won', 'lost'].includes(stage))).toEqual([])
     if (leaver === 'dealer') {

@@ -1,12 +1,16 @@
 import { chmodSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { dataPath } from '@/config/env.config'
+import sharp from 'sharp'
+import { dataPath, settings } from '@/config/env.config'
 import { runDueJobs } from '@/jobs'
+import { filesUnder } from '@/setup/disk'
 import { doChores } from '@/setup/housekeeping'
 import { officialBuildFor } from '@/setup/mongodProgram'
 import { backdate, isPrivate, namesIn } from './support/operator'
+import { useProviders } from './support/provider'
 import { useServer } from './support/server'
 import { scratchFolder } from './support/settings'
+import { dealerOf, download, minute, START } from './support/stories'
 
 const folder = scratchFolder()
 mkdirSync(path.join(folder, 'mail'))
@@ -14,6 +18,7 @@ chmodSync(path.join(folder, 'mail'), 0o755)
 chmodSync(folder, 0o755)
 
 const server = useServer({ DATA_DIR: folder })
+const newProvider = useProviders()
 
 const mailText = async () => {
   await runDueJobs()
@@ -62,6 +67,46 @@ it('sweeps old mail and old artwork, but no thumbnail', async () => {
   await doChores(new AbortController().signal)
   expect(namesIn(folder, 'mail').filter((name) => /^(old|recent)/.test(name))).toEqual(['recent.eml'])
   expect(namesIn(folder, 'media/stories/ab')).toEqual(['old-thumb.jpg', 'recent-full.jpg'])
+})
+
+it("draws an old Story's swept artwork again, and shows its thumbnail once the photo is gone too", async () => {
+  await server.setClock(START)
+  const { owner, car, schedule, read } = await dealerOf(await server.signUp(), await newProvider())
+  const story = await schedule(20)
+  await server.setClock(minute(20))
+  await server.setClock(minute(25))
+  const widthAfterSweep = async () => {
+    for await (const file of filesUnder(dataPath('media/stories'))) {
+      backdate(file, 91)
+    }
+    await doChores(new AbortController().signal)
+    return (await sharp(await download((await read(story)).artwork_url)).metadata()).width
+  }
+  expect(await widthAfterSweep()).toBe(1080)
+
+  await owner.patch(`/vehicles/${car.id}`, { photo_keys: [] }).expect(200)
+  await server.setClock(minute(100 * 24 * 60))
+  expect(await widthAfterSweep()).toBeLessThan(1080)
+})
+
+it("refuses a connector's delivery with 401 after APP_SECRET has changed", async () => {
+  const provider = await newProvider()
+  const channel = await provider.connect(await server.signUp(), 'messaging')
+  const former = settings.APP_SECRET
+  settings.APP_SECRET = 'b'.repeat(32)
+  try {
+    await server
+      .visitor(provider.view().secret)
+      .post(`/channels/${channel.id}/inbound`, {
+        id: 'one',
+        from: '+12025550143',
+        name: 'Ana',
+        body: 'Hi',
+      })
+      .expect(401)
+  } finally {
+    settings.APP_SECRET = former
+  }
 })
 
 it("downloads Ubuntu's MongoDB for Debian on Arm, which has no build of its own", () => {

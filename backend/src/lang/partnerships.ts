@@ -82,6 +82,11 @@ export default {
     pt: '%{dealer} vendeu o %{car} a outro comprador',
     es: '%{dealer} vendió el %{car} a otro comprador',
   },
+  partner_gone: {
+    en: '%{name} closed its account, so nobody would read this.',
+    pt: '%{name} encerrou a conta, então ninguém leria isto.',
+    es: '%{name} cerró su cuenta, así que nadie leería esto.',
+  },
   dealer_left: {
     en: '%{dealer} closed its account, which ends the partnership on the %{car}',
     pt: '%{dealer} encerrou a conta, e com ela a parceria no %{car}',

@@ -3,11 +3,12 @@ import Lead from '@/models/Lead'
 import Message, { type MessageRow } from '@/models/Message'
 import type { PartnershipRow } from '@/models/Partnership'
 import { emit } from '@/realtime/events'
+import * as BusinessService from '@/services/accounts/BusinessService'
 import * as MemberService from '@/services/accounts/MemberService'
 import * as NoticeService from '@/services/core/NoticeService'
 import type { Caller } from '@/services/core/scope'
 import { findPartnership } from '@/services/partnerships/access'
-import { invalid } from '@/utils/AppError'
+import { conflict, invalid } from '@/utils/AppError'
 import { present, type Written } from './messageWrites'
 
 /** Who looks after a deal on one side: whoever asked, or has its lead; else the owners. */
@@ -30,6 +31,11 @@ export const writeToPartner = async (
   const deal = await findPartnership(caller, thread_id)
   if (conversation_id) {
     throw invalid('conversation_id', 'messages.other_conversation')
+  }
+  for (const side of (await BusinessService.byIds(deal.business_ids)).values()) {
+    if (side.deleted) {
+      throw conflict('partner_gone', 'partnerships.partner_gone', { name: side.name })
+    }
   }
   const row = (
     await Message.create({ ...written, business_id: deal.owner_business_id, partnership_id: deal._id })
