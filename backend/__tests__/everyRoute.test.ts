@@ -161,7 +161,7 @@ it('shows no customer to a seller who is not theirs, nor a customer or plate to 
   const { owner, seller, partner, send } = await fillBusiness()
   expect(await failing(SIGNED_IN, (route) => send(partner, route), keepsQuiet)).toEqual([])
   expect(await failing(ROUTES, (route) => send(server.visitor(), route), keepsQuiet)).toEqual([])
-  const { id } = (await owner.get('/vehicles')).body.items[0]
+  const { id } = (await owner.get(`/vehicles?q=${PRIVATE}`)).body.items[0]
   await owner.patch(`/vehicles/${id}`, { plate: null }).expect(200)
   expect(await failing(SIGNED_IN, (route) => send(seller, route), keepsQuiet)).toEqual([])
 })

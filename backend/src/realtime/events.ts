@@ -14,7 +14,7 @@ interface Signals {
 
 export const signals = new EventEmitter<Signals>().setMaxListeners(0)
 
-/** Tells caches and sockets on every node of a change, once it commits. Pass the lead as `audience` for whatever hangs off one. */
+/** Tells caches and sockets on every node of a change, once it commits. Pass the lead as `audience` for whatever belongs to one. */
 export const emit = async <Type extends EventType>(
   businessId: string,
   type: Type,

@@ -10,7 +10,7 @@ export interface Caller {
   language: Language
 }
 
-/** A lead, or a row that hangs off one and carries its seller. */
+/** A lead, or a child row that carries its seller. */
 export interface Assigned {
   assigned_member_id: string | null
 }
@@ -23,11 +23,11 @@ export const inBusiness = ({ business }: Pick<Caller, 'business'>): { business_i
 /** Whether a member sees every lead of their business. */
 export const seesAll = (member: MemberRow): boolean => member.role === 'owner' || member.see_all
 
-/** Narrows a query of leads, or of rows that hang off them, to those that the caller may see. */
+/** Narrows a query of leads, or of their child rows, to those that the caller may see. */
 export const inSight = (caller: Caller): { business_id: string; assigned_member_id?: string } =>
   seesAll(caller.member) ? inBusiness(caller) : { ...inBusiness(caller), assigned_member_id: caller.member._id }
 
-/** Whether a member may see a lead of their business, or what hangs off it. */
+/** Whether a member may see a lead of their business, or its child rows. */
 export const maySee = (member: MemberRow, { assigned_member_id }: Assigned): boolean =>
   seesAll(member) || assigned_member_id === member._id
 

@@ -41,7 +41,8 @@ export const search = async (
   ])
 
   const items = rows.map((row) => {
-    const [dealer, offer] = [found(dealers.get(row.business_id)), found(terms.get(row.business_id))]
+    const dealer = found(dealers.get(row.business_id))
+    const offer = found(terms.get(row.business_id))
     return Object.assign(ShowroomService.presentVehicle(dealer, row), {
       business: {
         name: dealer.name,
