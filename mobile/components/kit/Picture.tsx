@@ -45,6 +45,8 @@ const Picture = ({
           accessibilityLabel={label ?? ''}
           accessible={Boolean(label)}
           contentFit={fit}
+          // A browser's own dragging of the picture would break off the drag of its card.
+          draggable={false}
           style={StyleSheet.absoluteFill}
           onError={() => setFailed(attempt)}
         />

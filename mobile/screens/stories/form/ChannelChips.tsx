@@ -9,7 +9,7 @@ const ChannelChips = ({ choice: { offered, ticked, toggle } }: { choice: Channel
   if (offered.length <= 1 && ticked.length === offered.length) {
     return null
   }
-  const byHand = ticked.some(({ mode }) => mode === 'manual')
+  const byHand = ticked.filter(({ mode }) => mode === 'manual').map(({ label }) => label)
   return (
     <Section title={t('stories.postOn')}>
       <Row wrap role="group" aria-label={t('stories.postOn')}>
@@ -31,7 +31,7 @@ const ChannelChips = ({ choice: { offered, ticked, toggle } }: { choice: Channel
           {t('planning.pickChannel')}
         </Text>
       )}
-      {byHand && <Text variant="caption">{t('channels.manualAbout')}</Text>}
+      {byHand.length > 0 && <Text variant="caption">{`${byHand.join(' + ')} · ${t('channels.manualAbout')}`}</Text>}
     </Section>
   )
 }

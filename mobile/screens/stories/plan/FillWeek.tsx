@@ -26,8 +26,8 @@ const nameOfLength = (days: number): string =>
 /** Fill my week: a week or more of Stories suggested from the stock, to edit, swap, drop and accept. */
 const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement => {
   const format = useFormat()
-  const [openedOn] = useState(format.today)
-  const from = localDate.safeParse(route.params?.date).data ?? openedOn
+  // Left out, the server starts from its today, and the plan stays when midnight passes.
+  const from = localDate.safeParse(route.params?.date).data
   const askedDays = planQuerySchema.shape.days.safeParse(route.params?.days).data ?? 7
   const [days, setDays] = useState(askedDays)
   const lengths = [...new Set([...USUAL_LENGTHS, askedDays])].sort((a, b) => a - b)
@@ -69,12 +69,12 @@ const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement 
       />
     </>
   )
-  const fillNext = { label: t('planning.fillNext'), onPress: () => navigation.setParams({ date: addDays(from, days) }) }
+  const fillNext = { label: t('planning.fillNext'), onPress: () => navigation.setParams({ date: addDays(from ?? format.today, days) }) }
 
   return (
     <Screen title={t('planning.fillWeek')} footer={footer}>
       <NeedsChannel />
-      <Section title={t('planning.length', { day: format.date(from) })}>
+      <Section title={t('planning.length', { day: format.date(from ?? format.today) })}>
         <Choices
           label={t('planning.period')}
           layout="fill"

@@ -31,7 +31,7 @@ const outline = (items: StorySuggestion[]): string =>
   items.map(({ vehicle, scheduled_at }) => `${vehicle.id} ${scheduled_at}`).join()
 
 /** A plan under review. It stays as it first arrived, whatever colleagues do, until the dealer asks for another. */
-export const usePlan = (channelIds: string[], from: string, days: number): Plan => {
+export const usePlan = (channelIds: string[], from: string | undefined, days: number): Plan => {
   const { now } = useFormat()
   const query = { channel_ids: channelIds.join(), from, days }
   const latest = useRead(storyApi.suggest, { query }, { enabled: channelIds.length > 0, fleeting: true })
