@@ -9,7 +9,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
-import { toast } from '@/utils/toast'
+import { toast, toastError } from '@/utils/toast'
 import ChannelChips from '../form/ChannelChips'
 import LostChannels from '../form/LostChannels'
 import NeedsChannel from '../form/NeedsChannel'
@@ -42,6 +42,15 @@ const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement 
     .sort((a, b) => a.scheduled_at.localeCompare(b.scheduled_at))
   const accept = useWrite(storyApi.createMany, {
     once: true,
+    onError: ({ fields = {} }) => {
+      // A refused field is named "items.3.design.headline". Among dozens of Stories, the dealer needs to know which.
+      const [field = '', reason] = Object.entries(fields)[0] ?? []
+      const refused = kept[Number(field.split('.')[1])]
+      if (refused) {
+        toastError(`${format.when(refused.scheduled_at)}: ${reason}`)
+      }
+      return refused !== undefined
+    },
     onSuccess: ({ items }) => {
       toast(t('stories.scheduledCount', { count: groupStories(items).length }))
       allowLeaving()
@@ -69,7 +78,10 @@ const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement 
       />
     </>
   )
-  const fillNext = { label: t('planning.fillNext'), onPress: () => navigation.setParams({ date: addDays(from ?? format.today, days) }) }
+  const fillNext = {
+    label: t('planning.fillNext'),
+    onPress: () => navigation.setParams({ date: addDays(from ?? format.today, days) }),
+  }
 
   return (
     <Screen title={t('planning.fillWeek')} footer={footer}>
