@@ -56,7 +56,7 @@ test('a car whose creation arrived without an answer is not doubled', async ({ p
   expect(await stockOf(owner)).toHaveLength(1)
 })
 
-test('P2 a file that is no photo is named, and the draft keeps everything else', async ({ page, owner }) => {
+test('a file that is no photo is named, and the draft keeps everything else', async ({ page, owner }) => {
   await signIn(page, owner, 'vehicle-form')
   await fillVehicle(page)
   await pickPhotos(page, { 'good.jpg': await plainPhoto(), 'car.jpg': Buffer.from('Not a picture') })
@@ -110,7 +110,7 @@ test('a car is reserved, sold at an agreed price, and put back by the owner', as
   await expect(page.getByText('Available', { exact: true })).toBeVisible()
 })
 
-test("check 10 the PDF sheet is one page with the car's data and a QR code that opens its storefront page", async ({
+test("the PDF sheet is one page with the car's data and a QR code that opens its storefront page", async ({
   page,
   owner,
 }, info) => {

@@ -10,6 +10,7 @@ import { navigationRef, openTab } from '@/navigation/navigate'
 import { columnWidthFor, pushAt, stageAt } from '@/screens/leads/board/geometry'
 import { call } from '@/services/api'
 import { signUp } from './support/network'
+import './support/wholeApp'
 
 const patiently = { timeout: 30_000 }
 const PHONE = { width: 390, height: 600, columnWidth: columnWidthFor(390) }

@@ -16,6 +16,7 @@ import { useSession } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
 import * as crashReports from '@/utils/crashReports'
 import { standin } from './support/network'
+import './support/wholeApp'
 
 const { email, password, ids, days } = standin
 
@@ -55,7 +56,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Publish: [/Our page/, { vehicleId: ids.vehicle }],
   ChatbotSettings: [/Greeting/],
   Agenda: [/Ana Example/, { date: days.appointment }],
-  Availability: [/09:00/],
+  Availability: [/9:00\sAM/],
   AppointmentForm: [/Test drive/, { leadId: ids.lead }],
   Appraisals: [/Ranger/],
   Appraisal: [/Ranger/, { id: ids.appraisal }],

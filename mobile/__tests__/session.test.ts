@@ -130,7 +130,7 @@ test('the stored cache keeps the newest answers that fit, past one that never co
   }))
   await persistOptions.persister.persistClient({
     timestamp: 0,
-    buster: '',
+    buster: persistOptions.buster!,
     clientState: { mutations: [], queries: queries.reverse() as any },
   })
   expect(

@@ -1,5 +1,6 @@
 // Stand-ins for what only a phone has. The network and the server are real.
 import 'react-native-gesture-handler/jestSetup'
+import { timeoutManager } from '@tanstack/react-query'
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
@@ -57,6 +58,14 @@ jest.mock('expo-notifications', () => {
     clearLastNotificationResponse: jest.fn(),
     addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   }
+})
+
+// The query cache sets a timer for each answer's expiry, weeks away. Those must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => (setTimeout(callback, delay) as any).unref(),
+  clearTimeout: (timer) => clearTimeout(timer as any),
+  setInterval: (callback, delay) => (setInterval(callback, delay) as any).unref(),
+  clearInterval: (timer) => clearInterval(timer as any),
 })
 
 require('react-native-reanimated').setUpTests()
