@@ -26,7 +26,7 @@ interface ReadOptions {
   enabled?: boolean
   /** Shows the last answer while the next loads, for searches and filters. */
   keepPrevious?: boolean
-  /** Not worth keeping for offline use. Searches and POSTs never are. */
+  /** The answer is not stored for offline use. That is always so for searches and POSTs. */
   fleeting?: boolean
 }
 
@@ -39,7 +39,7 @@ const lifetimeOf = (route: Route, input: unknown, fleeting?: boolean) =>
     : {}
 
 const useQueryOptions = (route: Route, input: unknown, { enabled = true, keepPrevious, fleeting }: ReadOptions) => ({
-  // Not `subscribed`: a read must still hear that its answer was dropped, or it would show a lead that is no longer the seller's.
+  // `subscribed: false` would also stop the requests, but the screen would then keep showing a lead dropped from the cache.
   enabled: use(Watching) && enabled,
   placeholderData: keepPrevious ? keepPreviousData : undefined,
   ...lifetimeOf(route, input, fleeting),

@@ -12,7 +12,7 @@ export const useBusy = (onPress?: () => unknown): { busy: boolean; press: () => 
       void work.catch(toastError).finally(() => setBusy(false))
     }
   }
-  // Work that waits for the user's answer is not slow.
+  // No spinner while a question is open: the app is waiting for the user, not the server.
   const asking = useQuestion(({ open }) => busy && open !== undefined)
   return { busy: busy && !asking, press }
 }

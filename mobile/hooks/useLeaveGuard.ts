@@ -4,7 +4,7 @@ import { IS_WEB } from '@/config/env.config'
 import { mayDiscard } from '@/utils/confirm'
 import { useSaving } from './useSaving'
 
-/** Asks before leaving a screen with unsaved typing. Call the answer just before leaving on purpose, as after a save. */
+/** Asks before leaving a screen with unsaved typing. Call the returned function to leave without asking. */
 export const useLeaveGuard = (unsaved: boolean): (() => void) => {
   const navigation = useNavigation()
   const allowed = useRef(false)

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react'
 import CrashBoundary from '@/components/CrashBoundary'
 import { useLanguage } from '@/stores/session'
 
-/** A screen is drawn from when it first comes to the front, so Home under a link costs nothing until Back reaches it. */
+/** Draws a screen only once it has been in front. A link opens its screen over Home, which then need not load. */
 const ScreenScope = ({ children }: { children: ReactNode }): ReactElement => {
   const focused = useIsFocused()
   const [reached, setReached] = useState(focused)

@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<TabParams>()
 /** In a browser the other tabs only lie behind the chosen one, within reach of the Tab key. Unlike `display: none`, this keeps their layout. */
 const OUT_OF_SIGHT = IS_WEB && ({ contentVisibility: 'hidden' } as ViewStyle)
 
-/** A tab that was left reads nothing until it is chosen again. Home goes on, since it keeps what is needed offline. */
+/** A hidden tab makes no requests until it is chosen again. Home is the exception: it reads ahead for offline use. */
 const TabScope = ({ name, children }: { name: TabName; children: ReactNode }): ReactElement => {
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === name)
   const watching = useDeferredValue(chosen || name === 'Home')
@@ -29,7 +29,7 @@ const TabScope = ({ name, children }: { name: TabName; children: ReactNode }): R
   )
 }
 
-/** The screens of the bottom bar, which each `Screen` draws itself. Once opened they stay mounted, so going back to one draws next to nothing. */
+/** The four tabs. Each `Screen` draws the bar itself. A tab stays mounted once opened, so returning to it is quick. */
 const TabNavigator = (): ReactElement => (
   <Tab.Navigator
     tabBar={() => null}

@@ -31,7 +31,7 @@ const fetchTheRest = (): void => {
   )
 }
 
-/** A new release removes the file that this page asks for. Without a server, though, a reload would lose the app. */
+/** After a release the old script is gone, and a reload gets the new one. Offline, a reload would show no app at all. */
 const reload = (): Promise<void> => http.head(window.location.href).then(() => window.location.reload(), toastError)
 
 const Missing = (): ReactElement =>

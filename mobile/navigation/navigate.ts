@@ -39,7 +39,7 @@ export const openTab = <Name extends TabName>(screen: Name, params?: TabParams[N
     }
     navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params, merge: !params }))
   }
-  // In one step, a browser would put the tab in the place of Home's page, and its Back would leave the app.
+  // Two steps, because in one a browser would replace Home in its history, and its Back would then leave the app.
   return IS_WEB && screen !== 'Home' && isOverHome() ? byWayOfHome(show) : show()
 }
 

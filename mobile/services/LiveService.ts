@@ -52,7 +52,7 @@ const receive = (event: LiveEvent): void => {
   void refreshStale()
 }
 
-/** Keeps a socket open, with backoff, until the answer is called. */
+/** Keeps a socket open, with backoff, until the returned function is called. */
 export const connect = (): (() => void) => {
   let token: string | undefined
   let refused: string | undefined
@@ -89,7 +89,7 @@ export const connect = (): (() => void) => {
   }
 }
 
-/** Calls `listener` with every event, until the answer is called. */
+/** Calls `listener` with every event, until the returned function is called. */
 export const subscribe = (listener: (event: LiveEvent) => void): (() => void) => {
   listeners.add(listener)
   return () => listeners.delete(listener)

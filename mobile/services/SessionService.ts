@@ -18,7 +18,7 @@ export const sync = async (): Promise<void> => {
   }
 }
 
-/** Keeps the device from holding what its user may no longer see, until the answer is called. */
+/** Keeps the device from holding what its user may no longer see, until the returned function is called. */
 export const guardCache = (): (() => void) =>
   useSession.subscribe((now, before) => {
     if (!before.signedIn) {

@@ -28,7 +28,7 @@ export const requireMember = (memberId: string | undefined): void => {
   }
 }
 
-const adopt = ({ access_token, member, business }: Session): void => {
+const takeSession = ({ access_token, member, business }: Session): void => {
   // Its lifetime, not its end, since the device's clock may differ from the server's.
   const { exp = Infinity, iat = 0 } = decodeJwt(access_token)
   setSignedIn(member, business)
@@ -38,7 +38,7 @@ const adopt = ({ access_token, member, business }: Session): void => {
 /** Signs the app in with the server's answer. */
 export const begin = async (session: Session): Promise<void> => {
   await writeToken(session.refresh_token)
-  adopt(session)
+  takeSession(session)
 }
 
 /** Forgets the tokens and returns to Sign in. */
@@ -49,7 +49,7 @@ export const end = async ({ expired }: { expired: boolean }): Promise<void> => {
   }
 }
 
-const trade = async (): Promise<string> => {
+const refreshTokens = async (): Promise<string> => {
   const memberId = currentMemberId()
   const held = await readToken()
   try {
@@ -60,7 +60,7 @@ const trade = async (): Promise<string> => {
     requireMember(memberId)
     await writeToken(data.refresh_token)
     requireMember(memberId)
-    adopt(data)
+    takeSession(data)
     return data.access_token
   } catch (thrown) {
     const error = ApiError.from(thrown)
@@ -72,13 +72,13 @@ const trade = async (): Promise<string> => {
   }
 }
 
-/** A token to call with, other than the one that the server has just `refused`. Callers at the same moment share one refresh. */
+/** A valid access token, refreshed if the server has just `refused` this one. Concurrent callers share one refresh. */
 export const accessToken = async (refused?: string): Promise<string> => {
   requireMember(currentMemberId())
   if (access && access.token !== refused && Date.now() < access.renewAt) {
     return access.token
   }
-  renewal ??= trade().finally(() => {
+  renewal ??= refreshTokens().finally(() => {
     renewal = undefined
   })
   return renewal

@@ -47,7 +47,7 @@ export type UploadFile = { uri: string; name: string; type: string } | Blob
 
 const KEY_LIFETIME = 10 * MINUTE
 
-/** The keys of writes that may or may not have arrived, by request: the next tap repeats the key, and so cannot double the write. */
+/** The Idempotency-Keys of writes that got no answer, by request. The same request reuses its key, so it happens once. */
 const unsettled = new Map<string, { key: string; until: number }>()
 
 const timeoutOf = (route: Route): number => {

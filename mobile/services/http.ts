@@ -23,7 +23,7 @@ axiosRetry(http, {
 })
 
 let lastStarted = 0
-/** Requests up to this one began before the latest news of the network, so their outcome says nothing about it now. */
+/** Requests up to this serial began before the app last learned whether it is online, so their outcome is ignored. */
 let lastOutdated = 0
 
 onlineManager.subscribe(() => {

@@ -12,7 +12,7 @@ type StoredQuery = PersistedClient['clientState']['queries'][number]
 /** Android cannot read back a stored value of over 2 MB. */
 const MOST_STORED_CHARACTERS = 1_200_000
 const MOST_STORED_PAGES = 4
-/** Answers that were stored under another name are checked against the contract before any screen sees them. */
+/** Stamped on the stored cache. A cache with another stamp is upgraded before any screen sees it. */
 const WRITTEN_BY = `${Constants.expoConfig?.version}, format 2`
 
 const firstPages = ({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> => ({

@@ -7,7 +7,7 @@ let offset = 0
 /** The server's time, on which every "late", "today" and "too soon" depends: a phone's own clock may be wrong. */
 export const serverNow = (): Date => new Date(Date.now() + offset)
 
-/** The server's time, renewed once a minute. */
+/** The server's time, updated once a minute. */
 export const useClock = create<Date>(serverNow)
 
 /** Lets what shows the time draw again, if the minute has changed. */

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { PersistStorage } from 'zustand/middleware'
 import { reportCrash } from '@/utils/crashReports'
 
-/** Where a store outlives a restart. What cannot be read back counts as absent: zustand would wait for it for ever, and the app with it. */
+/** Keeps a store across restarts. Unreadable data counts as none, since zustand would otherwise never finish loading. */
 export const deviceStorage = <State>(): PersistStorage<State> => ({
   getItem: (name) =>
     AsyncStorage.getItem(name)

@@ -49,7 +49,7 @@ export const useSession = create<SessionState>()(
   ),
 )
 
-/** Notes who is signed in. What has not changed stays the same object, since nearly every part of every screen draws from it. */
+/** Notes who is signed in. An unchanged member or business keeps its object, so that no screen redraws for nothing. */
 export const setSignedIn = (member: Member, business: Business): void => {
   useSession.setState((held) => replaceEqualDeep(held, { ...held, signedIn: true, expired: false, member, business }))
 }

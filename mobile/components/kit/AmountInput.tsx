@@ -38,7 +38,7 @@ const AmountInput = ({
   const read = (typed: string): number | null => (typed.trim() === '' ? null : (parse(typed) ?? NaN))
   const written = value === null || Number.isNaN(value) ? '' : write(value)
   const [draft, setDraft] = useState({ text: '', left: false })
-  // What was typed stays on screen for as long as it means the value held; a value set from outside replaces it.
+  // The typed text stays while it still parses to `value`. When `value` is changed from outside, it is formatted anew.
   const text = Object.is(read(draft.text), value) ? draft.text : written
   const { inputMode, keyboardType } = decimals ? decimalKeypad(locale) : ({ inputMode: 'numeric' } as TextInputProps)
 

@@ -1,4 +1,4 @@
-// A browser moves the page for its keyboard by itself. The library hears nothing there, yet would bring Reanimated into every screen.
+// A browser makes room for its keyboard by itself. The keyboard library would do nothing there but enlarge the script.
 export {
   View as KeyboardAvoidingView,
   ScrollView as KeyboardAwareScrollView,
