@@ -195,7 +195,7 @@ for (const [name, write] of Object.entries(WRITES)) {
     await save.click()
     await signal.reached()
     await signal.drop()
-    await expect(page.getByText('This needs a connection').first()).toBeVisible()
+    await expect(page.getByText('The server took too long to answer').first()).toBeVisible()
 
     const answer = await loseAnswer(page, write.path)
     await save.click()

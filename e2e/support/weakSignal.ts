@@ -24,7 +24,7 @@ export const hang = async (page: Page, path?: RegExp) => {
     reached: () => expect.poll(() => held.length).toBeGreaterThan(0),
     /** The signal is back, and what hung arrives after all. */
     release: () => end((route) => route.fallback()),
-    /** The signal is back, and what hung has failed without arriving. */
+    /** The signal is back, and what hung has timed out without arriving. */
     drop: () => end((route) => route.abort('timedout')),
   }
 }
