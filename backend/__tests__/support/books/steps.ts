@@ -102,6 +102,7 @@ export const STEPS = {
     const sale_price_cents = sale ? undefined : pick(PRICES)
     const { status } = await shop.owner.post(`/leads/${lead.id}/stage`, {
       stage: 'won',
+      reopen: false,
       vehicle_id: car.id,
       sale_price_cents,
     })
@@ -119,9 +120,9 @@ export const STEPS = {
   }),
 
   winWithoutCar: withLead(isBeingWorked, async (shop, pick, lead) => {
-    // With no price, a win may mean a car that the lead wanted or has just bought.
+    // With no price, or that of a sold car, a win may mean a car that the lead wanted or has just bought.
     const mayOmitPrice = lead.vehicle_ids.length + lead.purchase_count === 0
-    const sale_price_cents = pick(mayOmitPrice ? [undefined, ...PRICES] : PRICES)
+    const sale_price_cents = pick(mayOmitPrice ? [undefined, 640_000] : [640_000])
     await shop.owner.post(`/leads/${lead.id}/stage`, { stage: 'won', sale_price_cents }).expect(200)
     book(shop, null, lead, sale_price_cents ?? 0)
   }),
