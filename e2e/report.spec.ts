@@ -10,7 +10,7 @@ test('an owner gives a car its cost, corrects its sale from the report and expor
   await owner.post('/leads', { name: 'Casey Customer', phone: '2025550143' }).expect(201)
   const car = await owner.addCar()
 
-  await signIn(page, owner, `vehicles/${car.id}`)
+  await signIn(page, owner, `stock/${car.id}`)
   await button('Edit').click()
   await page.getByRole('textbox', { name: 'Cost' }).fill('15,000')
   await button('Add the arrival date').click()
