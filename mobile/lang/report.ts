@@ -38,6 +38,7 @@ export default {
   repliesIn: { en: 'first reply in %{time}', pt: 'primeira resposta em %{time}', es: 'primera respuesta en %{time}' },
   grossProfit: { en: 'Gross profit', pt: 'Lucro bruto', es: 'Beneficio bruto' },
   profitOf: { en: '%{amount} profit', pt: '%{amount} de lucro', es: '%{amount} de beneficio' },
+  lossOf: { en: '%{amount} loss', pt: '%{amount} de prejuízo', es: '%{amount} de pérdida' },
   averageDays: { en: 'Average days in stock', pt: 'Média de dias em estoque', es: 'Días medios en inventario' },
   daysInStock: {
     en: { one: '1 day in stock', other: '%{count} days in stock' },

@@ -53,6 +53,6 @@ export default {
   nothingToImport: { en: 'Nothing to import', pt: 'Nada para importar', es: 'Nada que importar' },
   finished: { en: 'The import is finished', pt: 'Importação concluída', es: 'Importación terminada' },
   sample: { en: 'First rows', pt: 'Primeiras linhas', es: 'Primeras filas' },
-  warnings: { en: 'Imported, but check these', pt: 'Importadas, mas confira', es: 'Se importan, pero revísalas' },
+  warnings: { en: 'Rows to check', pt: 'Linhas para conferir', es: 'Filas para revisar' },
   rowAndMore: { en: 'Row %{row} and %{more} more', pt: 'Linha %{row} e mais %{more}', es: 'Fila %{row} y %{more} más' },
 } satisfies Phrases

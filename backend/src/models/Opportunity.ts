@@ -70,7 +70,13 @@ const schema = new Schema<OpportunityRow>(
 )
 
 schema.index({ business_id: 1, lead_id: 1, created_at: -1, _id: -1 }, { name: 'lead' })
-schema.index({ business_id: 1, created_at: 1 }, { name: 'created' })
-schema.index({ business_id: 1, outcome: 1, closed_at: 1 }, { name: 'closed' })
+
+// For the speed target of a month's report, these two hold all that it reads.
+const REPORTED = { member_id: 1, source: 1, is_history: 1 } as const
+schema.index(
+  { business_id: 1, created_at: 1, ...REPORTED, outcome: 1, progress: 1, first_reply_minutes: 1 },
+  { name: 'created' },
+)
+schema.index({ business_id: 1, outcome: 1, closed_at: 1, ...REPORTED, lost_reason: 1 }, { name: 'closed' })
 
 export default model<OpportunityRow>('Opportunity', schema)

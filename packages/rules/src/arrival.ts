@@ -1,4 +1,4 @@
-import { daysBetween, instantAt, wallClockOf } from './zones'
+import { dayNumberOf, instantAt } from './zones'
 
 /** What is known of a car's arrival. */
 export interface Arrival {
@@ -18,8 +18,5 @@ export const arrivedAt = (car: Arrival, zone: string): Date | null => {
 }
 
 /** The calendar days from a car's arrival to its sale, or to now. */
-export const daysInStock = (arrival: Date, until: Date, zone: string): number => {
-  const firstDay = wallClockOf(arrival, zone).date
-  const lastDay = wallClockOf(until, zone).date
-  return Math.max(0, daysBetween(firstDay, lastDay))
-}
+export const daysInStock = (arrival: Date, until: Date, zone: string): number =>
+  Math.max(0, dayNumberOf(until, zone) - dayNumberOf(arrival, zone))

@@ -111,7 +111,7 @@ const AMOUNT = /^(\d{1,10}|[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3}){0,2})(?:[.,]
 
 /** The cents of a spreadsheet cell, in whichever way its country writes them; null when it is no clear amount. */
 export const readMoneyCell = (cell: string, currency: string): number | null => {
-  const bare = cell.toUpperCase().replace(CURRENCY_SIGN, '').replace(currency, '').trim()
+  const bare = cell.normalize('NFKC').toUpperCase().replace(CURRENCY_SIGN, '').replace(currency, '').trim()
   const [, whole, , fraction = ''] = AMOUNT.exec(bare) ?? []
   return whole ? Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0')) : null
 }

@@ -25,6 +25,12 @@ export const wallClockOf = (instant: Date, zone: string): WallClock => {
   return { date: zoned.format(DATE), time: zoned.format('HH:mm') }
 }
 
+/** Numbers the dates that `zone` shows, one after another. Far quicker than `wallClockOf`, for a month's report. */
+export const dayNumberOf = (instant: Date, zone: string): number => {
+  const minutesBehindUtc = moment.tz.zone(zone)?.utcOffset(instant.getTime()) ?? 0
+  return Math.floor((instant.getTime() - minutesBehindUtc * MINUTE) / DAY)
+}
+
 /** The calendar date some days after another. */
 export const addDays = (date: string, days: number): string => moment.utc(date).add(days, 'days').format(DATE)
 

@@ -8,6 +8,7 @@ import { useLanguage } from '@/stores/session'
 import BarChart, { type Bar } from './BarChart'
 import { duration } from './duration'
 import MonthsChart from './MonthsChart'
+import { profitText } from './profitText'
 import SaleList from './SaleList'
 import Totals from './Totals'
 
@@ -50,7 +51,7 @@ const Charts = ({ report, filter }: { report: Report; filter: SaleFilter }): Rea
     detail: [
       t('report.leadCount', { count: leads }),
       t('report.saleCount', { count: sales }),
-      typeof profit_cents === 'number' && t('report.profitOf', { amount: format.money(profit_cents) }),
+      typeof profit_cents === 'number' && profitText(profit_cents, format),
       reply !== null && t('report.repliesIn', { time: duration(reply) }),
     ]
       .filter(Boolean)
