@@ -28,7 +28,9 @@ const settledPreview = async (page: Page) => {
   const preview = page.getByTestId('story-preview')
   await expect(preview).toHaveAttribute('aria-busy', 'false')
   await page.mouse.move(0, 0)
-  return preview.screenshot({ style: '[data-testid=story-preview] { border-radius: 0 !important }' })
+  return preview.screenshot({
+    style: '[data-testid=story-preview] { border-radius: 0 !important } [data-testid=frame-photo] { display: none }',
+  })
 }
 
 test('the preview keeps its picture until the next one and its photo have arrived', async ({ page, owner }) => {
@@ -50,11 +52,14 @@ test('the preview keeps its picture until the next one and its photo have arrive
   await expect(photo).toHaveAttribute('href', car.photos[1].url)
 })
 
-for (const design of ['Showroom', 'Full photo', 'Price drop']) {
-  for (const [photo, shape] of [
-    ['Photo 1', 'landscape'],
-    ['Photo 2', 'portrait'],
-  ]) {
+for (const [design, shapes] of [
+  ['Showroom', ['landscape', 'portrait']],
+  ['Full photo', ['landscape', 'portrait']],
+  ['Price drop', ['landscape', 'portrait']],
+  ['Gallery', ['portrait']],
+  ['Monthly payment', ['portrait']],
+] as const) {
+  for (const shape of shapes) {
     test(`the preview is the posted JPEG: ${design}, ${shape} photo`, async ({ page, owner, standin }) => {
       await standin.setClock(MONDAY)
       const logo = await owner
@@ -66,6 +71,7 @@ for (const design of ['Showroom', 'Full photo', 'Price drop']) {
         photo_keys: [
           await owner.addPhoto(await drawCar({ body: 'sedan', paint: '#B3261E', backdrop: 'hills' })),
           await owner.addPhoto(await drawCar({ body: 'suv', paint: '#1565C0', backdrop: 'city', portrait: true })),
+          await owner.addPhoto(),
         ],
       })
       await owner.patch(`/vehicles/${car.id}`, { price_cents: 1_990_000, price_change: 'drop' }).expect(200)
@@ -74,8 +80,8 @@ for (const design of ['Showroom', 'Full photo', 'Price drop']) {
       await signIn(page, owner, `story-form?storyId=${story.id}`)
       const untouched = await settledPreview(page)
 
-      await page.getByRole('radio', { name: photo }).click()
-      await page.getByLabel('Headline').fill('Única dona & <revisões> em dia')
+      await page.getByRole('radio', { name: shape === 'landscape' ? 'Photo 1' : 'Photo 2' }).click()
+      await page.getByLabel('Headline').fill('🔥 Única dona & <revisões> em dia')
       await page.getByRole('checkbox', { name: 'QR code' }).click()
       await page.getByRole('radio', { name: design }).click()
       const preview = await settledPreview(page)

@@ -15,6 +15,7 @@ import { useState } from 'react'
 import { t } from '@/lang/i18n'
 import type { ApiError } from '@/services/ApiError'
 import * as LeadService from '@/services/LeadService'
+import { setCached } from '@/services/cache'
 import { currentLanguage } from '@/stores/session'
 import { toast } from '@/utils/toast'
 import { useRead, useWrite } from './useApi'
@@ -74,13 +75,18 @@ export const useSale = (
   // An answer that was given for another car does not count.
   const partnerId = [NO_PARTNER, ...partners.map(({ id }) => id)].find((id) => id === answeredPartner)
 
+  const openSoldStory = (id: string): void => {
+    // The editor opens on the car that this device holds, which may not have been read again since the sale.
+    setCached(vehicleApi.read, { params: { id } }, (held) => held && { ...held, status: 'sold' as const })
+    navigation.navigate('StoryForm', { vehicleId: id })
+  }
   const finish = (won?: Lead): void => {
     const afterSale = won && {
       label: t('followUps.afterSaleSteps'),
       onPress: () => navigation.navigate('Lead', { id: won.id, offer: 'afterSale' }, { pop: true }),
     }
     const soldStory = car?.thumb_url
-      ? { label: t('design.soldStory'), onPress: () => navigation.navigate('StoryForm', { vehicleId: car.id }) }
+      ? { label: t('design.soldStory'), onPress: () => openSoldStory(car.id) }
       : undefined
     toast(t('stock.saleRecorded'), soldStory, afterSale)
     on.close()

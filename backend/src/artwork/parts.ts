@@ -62,20 +62,26 @@ const logoTile = (logo: NonNullable<Scene['logo']>): Block => {
 }
 
 /** The phone is never cut, so a city that leaves it no room gets a line of its own. */
-const contact = ({ words: { city, phone } }: Scene, color: string, width: number): Block => {
+const contact = ({ words: { city, phone } }: Scene, color: string, width: number, align: Align): Block => {
   const style = { size: 30, weight: 500, color, width } as const
   const together = [city, phone].filter(Boolean).join(' · ')
   return fitsOneLine(together, { ...style, size: 27 })
     ? text(together, style)
-    : column([text(city, { ...style, size: 27, least: 22 }), text(phone, style)], 0)
+    : column([text(city, { ...style, size: 27, least: 22 }), text(phone, style)], 0, align)
 }
 
 /** Whose Story it is: logo, name, city and phone. */
-export const signature = (scene: Scene, color: string, room: number = CONTENT.width): Block => {
+export const signature = (
+  scene: Scene,
+  color: string,
+  room: number = CONTENT.width,
+  wanted: Align = 'start',
+): Block => {
   const tile = scene.logo && logoTile(scene.logo)
   const width = room - (tile ? tile.width + 24 : 0)
-  const name = text(scene.words.business, { size: 44, weight: 700, color, width, lines: 2, least: 26 })
-  return row([tile, column([name, contact(scene, color, width)], 4)], 24)
+  const align = tile ? 'start' : wanted
+  const name = text(scene.words.business, { size: 44, weight: 700, color, width, lines: 2, least: 26, align })
+  return row([tile, column([name, contact(scene, color, width, align)], 4, align)], 24)
 }
 
 /** The price, or the invitation that stands for a hidden one. */

@@ -68,7 +68,14 @@ const priceDrop = (scene: Scene): Layers => {
   const upright = isUpright(photo)
   const align = qr || upright ? 'start' : 'middle'
 
-  const head = column([signature(scene, onBrand), upright ? null : heading(scene, CONTENT.width, false)], 14, 'middle')
+  const head = column(
+    [
+      signature(scene, onBrand, CONTENT.width, upright ? 'start' : 'middle'),
+      upright ? null : heading(scene, CONTENT.width, false),
+    ],
+    14,
+    'middle',
+  )
   const foot = details(scene, { ...palette, size: 64, align }, prices(scene, palette, align))
 
   const top = Math.round(CONTENT.top + head.height + (upright ? 44 : 24))

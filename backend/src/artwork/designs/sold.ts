@@ -49,7 +49,7 @@ const sold = (scene: Scene): Layers => {
   const about = column([carName(scene, 68, color, width, align), message], 4, align)
   const foot = withQr(
     scene,
-    column([about, callToAction(scene, color, width), signature(scene, color, width)], 26, align),
+    column([about, callToAction(scene, color, width), signature(scene, color, width, align)], 26, align),
   )
 
   // Capitals leave the top and the bottom of their line empty.

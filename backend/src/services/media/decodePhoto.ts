@@ -29,7 +29,7 @@ const oneAtOnce = pLimit(1)
 
 // Each file is read once, so libvips's cache would only hold memory.
 sharp.cache(false)
-// Pictures are worked on side by side; each further thread within one holds rows of its own.
+// Several pictures are already worked on at once, so more threads for each would only use more memory.
 sharp.concurrency(1)
 
 const check = async ({ path, name: file }: Upload, use: MediaUse): Promise<{ isProgressive: boolean }> => {
@@ -69,7 +69,7 @@ const decode = (upload: Upload, use: MediaUse): Promise<Decoded> =>
       .catch(() => {
         throw invalid('file', 'stock.damaged', { file: upload.name })
       })
-    // From the large file and not from its pixels, whose 8 MB would lie about until the next collection of garbage.
+    // The smaller sizes are made from the large file, because its 8 MB of raw pixels would stay in memory until garbage collection.
     return {
       width,
       height,
@@ -81,6 +81,8 @@ const decode = (upload: Upload, use: MediaUse): Promise<Decoded> =>
     }
   })
 
-/** Proves that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
-export const decodePhoto = async (upload: Upload, use: MediaUse): Promise<Decoded> =>
-  (await check(upload, use)).isProgressive ? oneAtOnce(decode, upload, use) : decode(upload, use)
+/** Checks that an upload is a whole picture, and makes its sizes: upright, and without metadata. */
+export const decodePhoto = async (upload: Upload, use: MediaUse): Promise<Decoded> => {
+  const { isProgressive } = await check(upload, use)
+  return isProgressive ? oneAtOnce(decode, upload, use) : decode(upload, use)
+}

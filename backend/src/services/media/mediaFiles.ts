@@ -13,7 +13,7 @@ export type Size = keyof typeof SIZES
 const PRIVATE_PATH = /^\/\w{2}\/([\w-]{36})-\w+\.jpg$/
 
 /** The folder that anyone may read, or the one that needs a signed address. */
-export const mediaFolder = (shelf: 'public' | 'private'): string => dataPath('media', shelf)
+export const mediaFolder = (access: 'public' | 'private'): string => dataPath('media', access)
 
 /** The part of a file's name that is the same for all sizes of an upload, and the part that is not. */
 const stemOf = (key: string): string => `${key.slice(0, 2)}/${key}`
@@ -29,7 +29,7 @@ export const mediaPath = (key: string, use: MediaUse, size: Size): string =>
 /** Where one size of an upload is served. An appraisal's needs a proof after it. */
 export const mediaUrl = (key: string, use: MediaUse, size: Size): string => stemUrl(key, use) + endingOf(use, size)
 
-/** It lasts one to two days, and stays the same for a day so that the picture caches. */
+/** The signature that opens a private photo. It lasts one to two days, and stays the same for a day so that browsers can cache the photo. */
 const proofOf = (key: string): string => {
   const until = (Math.floor(Date.now() / DAY) + 2) * DAY
   return `?until=${until}&proof=${signature(`photo ${key} ${until}`)}`
@@ -41,17 +41,17 @@ export const isProven = (path: string, until: string, proof: string): boolean =>
   return key !== undefined && Number(until) > Date.now() && sameSecret(proof, signature(`photo ${key} ${until}`))
 }
 
-/** A record's photos as the API shows them. A page of cars has hundreds, so what they share is put together once. */
+/** A record's photos as the API shows them. */
 export const presentPhotos = (keys: string[], use: MediaUse): Photo[] => {
-  const [large, medium, thumb] = [endingOf(use, 'large'), endingOf(use, 'medium'), endingOf(use, 'thumb')]
   return keys.map((storage_key, position) => {
-    const [stem, proof] = [stemUrl(storage_key, use), use === 'appraisal' ? proofOf(storage_key) : '']
+    const stem = stemUrl(storage_key, use)
+    const proof = use === 'appraisal' ? proofOf(storage_key) : ''
     return {
       storage_key,
       position,
-      url: stem + large + proof,
-      medium_url: stem + medium + proof,
-      thumb_url: stem + thumb + proof,
+      url: stem + endingOf(use, 'large') + proof,
+      medium_url: stem + endingOf(use, 'medium') + proof,
+      thumb_url: stem + endingOf(use, 'thumb') + proof,
     }
   })
 }

@@ -6,27 +6,27 @@ import { type ArtworkImage, type ArtworkInput, type ArtworkSize, fingerprint, re
 import { dataPath } from '@/config/env.config'
 import Media from '@/models/Media'
 import SentPicture, { type Recipe, type SentPictureRow } from '@/models/SentPicture'
-import { mediaPath, mediaUrl } from '@/services/media/mediaFiles'
+import { mediaPath, mediaUrl, type Size } from '@/services/media/mediaFiles'
 import { AppError, found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { publicUrl } from '@/utils/links'
 import { keyFor, newToken, signature } from '@/utils/secrets'
 
-/** Drawing waits until the Stories of this minute are out. A provider that fetches a picture sooner has it drawn then. */
+/** Files are drawn a minute later, so that drawing does not slow the posting of this minute's Stories. One that is fetched sooner is drawn at once. */
 const DRAW_AFTER = MINUTE
 
-/** What the renderer takes. */
+/** A recipe with its storage keys turned into files and addresses, which is what the renderer takes. */
 export const inputOf = async ({ photo_key, gallery_keys, logo_key, ...facts }: Recipe): Promise<ArtworkInput> => {
   const uploads = await Media.find(
     { _id: { $in: [photo_key, ...gallery_keys, logo_key ?? ''] } },
     'use width height',
   ).lean()
-  const imageOf = (key: string): ArtworkImage => {
+  const imageOf = (key: string, size: Size = 'large'): ArtworkImage => {
     const { use, width, height } = found(uploads.find(({ _id }) => _id === key))
     return {
-      path: mediaPath(key, use, 'large'),
+      path: mediaPath(key, use, size),
       smallPath: mediaPath(key, use, 'thumb'),
-      url: mediaUrl(key, use, 'large'),
+      url: mediaUrl(key, use, size),
       width,
       height,
     }
@@ -34,7 +34,7 @@ export const inputOf = async ({ photo_key, gallery_keys, logo_key, ...facts }: R
   return {
     ...facts,
     photo: imageOf(photo_key),
-    gallery: gallery_keys.map(imageOf),
+    gallery: gallery_keys.map((key) => imageOf(key, 'medium')),
     logo: logo_key ? imageOf(logo_key) : null,
   }
 }
@@ -50,7 +50,7 @@ export const pictureUrl = (key: string): string => publicUrl(`/artwork/${key}.jp
 export const liveKey = (of: 'story' | 'car', id: string, recipe: Recipe): string =>
   [of, id, fingerprint(recipe), signature(`artwork ${of} ${id}`)].join('.')
 
-/** Fixes a picture for good and gives its unguessable key. */
+/** Records what a picture is made from, so that it never changes again, and gives its unguessable key. */
 export const keep = async (businessId: string, recipe: Recipe): Promise<string> => {
   const key = keyFor(`picture ${businessId} ${fingerprint(recipe)}`).toString('hex')
   await SentPicture.updateOne(
