@@ -83,8 +83,9 @@ test("a dealer's week, on the real server and through the screens alone", async 
       mimeType: 'text/csv',
       buffer: Buffer.from('Name,Phone\nIda Imported,2025550101\nIvo Imported,2025550102\n'),
     })
+    await owner.getByRole('radio', { name: 'Contacted' }).click()
     await button(owner, 'Import 2 rows').click()
-    await button(owner, 'See the leads').click()
+    await button(owner, 'See the customers').click()
     await expect(shown(owner, 'lead-card')).toHaveText([/Contacted/, /Contacted/])
   })
 
