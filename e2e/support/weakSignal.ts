@@ -2,7 +2,7 @@ import { expect, type Page, type Request, type Route } from '@playwright/test'
 
 /** The app's and the storefront's own files still load under every fault, as they would from a phone's storage. */
 const isApiCall = (request: Request) =>
-  ['xhr', 'fetch'].includes(request.resourceType()) && !new URL(request.url()).pathname.startsWith('/app')
+  ['xhr', 'fetch'].includes(request.resourceType()) && !new URL(request.url()).pathname.startsWith('/app/')
 
 const isWriteTo = (request: Request, path: RegExp) =>
   isApiCall(request) && request.method() !== 'GET' && path.test(new URL(request.url()).pathname)

@@ -1,11 +1,12 @@
-import { API } from '@forecourt/contract'
+import { API, leadApi } from '@forecourt/contract'
+import { BOARD_CLOSED_DAYS } from '@forecourt/rules'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import type { InfiniteData } from '@tanstack/react-query'
+import { hashKey, type InfiniteData } from '@tanstack/react-query'
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
 import { addMissingFields } from '@/utils/olderShapes'
-import { KEPT_FOR, queryClient } from './cache'
+import { KEPT_FOR, keyOf, queryClient } from './cache'
 
 type StoredQuery = PersistedClient['clientState']['queries'][number]
 
@@ -60,6 +61,15 @@ const upgrade = (query: StoredQuery): boolean => {
   return schema !== undefined && answersOf(query).every((answer) => addMissingFields(schema, answer))
 }
 
+/** The first release asked for the board without `closed_days`, so its stored board lies under another key. */
+const withTodaysKey = (query: StoredQuery): StoredQuery => {
+  if (query.queryHash !== hashKey(keyOf(leadApi.board, { query: {} }))) {
+    return query
+  }
+  const queryKey = keyOf(leadApi.board, { query: { closed_days: BOARD_CLOSED_DAYS } })
+  return { ...query, queryKey, queryHash: hashKey(queryKey) }
+}
+
 const deserialize = (text: string): PersistedClient => {
   const stored: PersistedClient = JSON.parse(text)
   if (stored.buster === WRITTEN_BY) {
@@ -67,7 +77,7 @@ const deserialize = (text: string): PersistedClient => {
   }
   // An older version's notices do not say which lead they name, so they could not be removed with it.
   const queries = stored.clientState.queries.filter((query) => query.queryKey[0] !== 'notifications' && upgrade(query))
-  return { ...stored, buster: WRITTEN_BY, clientState: { mutations: [], queries } }
+  return { ...stored, buster: WRITTEN_BY, clientState: { mutations: [], queries: queries.map(withTodaysKey) } }
 }
 
 /** How the cache outlives a restart, and an upgrade of the app. */
