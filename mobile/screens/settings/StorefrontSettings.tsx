@@ -70,7 +70,7 @@ const StorefrontSettings = ({ navigation }: ScreenProps<'StorefrontSettings'>): 
       {isOwner ? (
         <Grid minWidth={400} gap="lg">
           <Section title={t('settings.brand')}>
-            <Stack>
+            <Stack style={formState.isSubmitting && { pointerEvents: 'none' }}>
               <BrandEditor
                 name={watch('name')}
                 color={schema.shape.color.safeParse(watch('color')).data ?? color}
