@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   error: { backgroundColor: colors.error },
   passive: { pointerEvents: 'none' },
   text: { paddingVertical: space.xs },
-  action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' },
+  action: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', marginLeft: space.sm },
 })
 
 export default ToastHost
