@@ -88,7 +88,7 @@ const visitsOf = ({
   VehiclePdf: [{ params: { id: car } }],
   Stories: [{}, { params: { filter: 'failed' }, sheets: ['New time'] }],
   Story: [{ params: { id: story }, sheets: ['Cancel Story'] }, { params: { id: failedStory } }],
-  StoryForm: [{ params: { vehicleId: car }, sheets: ['Enlarge the preview', 'Choose a car'] }],
+  StoryForm: [{ params: { vehicleId: car }, sheets: ['Enlarge the preview', 'Frame the photo', 'Choose a car'] }],
   FillWeek: [{ sheets: ['Add a time', 'See how they look'] }],
   Integrations: [{ sheets: ['Use a connector', 'Disconnect'] }],
   Publications: [{}],

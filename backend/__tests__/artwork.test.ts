@@ -91,7 +91,7 @@ const shows = (svg: string, words: string) =>
     .split(' ')
     .every((word) => ([500, 700, 900] as const).some((weight) => svg.includes(`d="${outlineOf(word, weight).path}"`)))
 
-/** Where the magenta squares of a marked photo show in a picture. */
+/** The top left corners of a marked photo's magenta squares in a picture. */
 const marksIn = (picture: Buffer) => {
   const marks: { x: number; y: number }[] = []
   // Taken once, since Jest makes every read of a global slow.
@@ -100,8 +100,12 @@ const marksIn = (picture: Buffer) => {
     if (picture[at]! > 235 && picture[at + 1]! < 30 && picture[at + 2]! > 235) {
       const x = (at / 4) % 1080
       const y = floor(at / 4 / 1080)
-      if (!marks.some((mark) => hypot(mark.x - x, mark.y - y) < 160)) {
+      const mark = marks.find((known) => hypot(known.x - x, known.y - y) < 160)
+      if (!mark) {
         marks.push({ x, y })
+      } else if (x < mark.x) {
+        // A JPEG blurs a square's first row, so its left edge may show only further down.
+        mark.x = x
       }
     }
   }
@@ -145,7 +149,8 @@ describe('Full photo', () => {
 
   test('is filled by a 9:16 photo', async () => {
     const marks = marksIn(await pixels(await renderJpeg(fullPhoto(photos.tall), 'full')))
-    expect(marks.map(({ x, y }) => [Math.round(x / 10), Math.round(y / 10)])).toEqual([
+    const corners = marks.map(({ x, y }) => [Math.round(x / 10), Math.round(y / 10)])
+    expect(corners.sort((one, other) => one[1]! - other[1]! || one[0]! - other[0]!)).toEqual([
       [2, 2],
       [96, 2],
       [2, 180],

@@ -87,7 +87,7 @@ export default {
     pt: { one: 'Adicionar 1 tarefa', other: 'Adicionar %{count} tarefas' },
     es: { one: 'Añadir 1 tarea', other: 'Añadir %{count} tareas' },
   },
-  afterSaleSteps: { en: 'After-sale steps', pt: 'Passos de pós-venda', es: 'Pasos de posventa' },
+  afterSaleSteps: { en: 'After-sale steps', pt: 'Pós-venda', es: 'Posventa' },
   planAfterSale: { en: 'Plan the after-sale steps', pt: 'Planejar o pós-venda', es: 'Planificar la posventa' },
   planAfterSaleHint: {
     en: 'Delivery, plates, a call and the anniversary',

@@ -107,10 +107,11 @@ const continueEdge = (side: keyof Edges, color: string, shown: Box, { box, sharp
       side === 'top' || side === 'left' ? stops : [...stops].reverse(),
       side === 'top' || side === 'bottom' ? 'down' : 'right',
     )
-  const isPale = contrastRatio(color, WHITE) < 1.5
+  // Darkening a white or light grey studio would look like a smear.
+  const isPale = contrastRatio(color, WHITE) < 2.2
   const darkens = !sharpEdges && !isPale && depth >= DEEP_GAP
-  // The gap laps over the photo by a pixel, or a hairline shows between them in a small preview.
-  const lapping = grow(gap, 1)
+  // The gap laps over the photo by one of a thumbnail's pixels, or a hairline shows between them.
+  const lapping = grow(gap, 4)
   const fill = darkens
     ? inwards(
         lapping,
