@@ -9,6 +9,8 @@ export interface Listing<Row> {
   by: keyof Row & string
   order: 'ascending' | 'descending'
   select?: string | Record<string, unknown>
+  /** The name of the index to use, where the database's own choice misses a speed target. */
+  hint?: string
 }
 
 export interface RowPage<Row> {
@@ -39,12 +41,12 @@ export const pageOf = async <Row extends { _id: string }>(
   listing: Listing<Row>,
   { limit, cursor }: PageQuery,
 ): Promise<RowPage<Row>> => {
-  const { filter, by, order, select } = listing
+  const { filter, by, order, select, hint } = listing
   const direction = order === 'ascending' ? 1 : -1
   const beyond = order === 'ascending' ? '$gt' : '$lt'
   const find = (narrowed: object, count: number): Promise<Row[]> =>
     model
-      .find(narrowed as QueryFilter<Row>, select)
+      .find(narrowed as QueryFilter<Row>, select, hint ? { hint } : {})
       .sort({ [by]: direction, _id: direction })
       .limit(count)
       .lean<Row[]>()
