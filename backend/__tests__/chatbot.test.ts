@@ -185,3 +185,11 @@ it('hands off to the successor of a removed seller', async () => {
   await owner.delete(`/members/${seller.member.id}?successor_id=${owner.member.id}`).expect(204)
   expect((await owner.get('/chatbot')).body.handoff_member_id).toBe(owner.member.id)
 })
+
+it('changes only the settings that are sent', async () => {
+  const owner = await server.signUp()
+  const settings = { enabled: true, greeting: 'Hello', questions: ['Which car?'], handoff_member_id: owner.member.id }
+  await owner.put('/chatbot', settings).expect(200)
+  await owner.patch('/chatbot', { greeting: 'Welcome' }).expect(200)
+  expect((await owner.get('/chatbot')).body).toMatchObject({ ...settings, greeting: 'Welcome' })
+})
