@@ -28,12 +28,11 @@ const writeDocument = (language: string, head: ReactElement, body: ReactElement)
 /** A page of a storefront, with the content from which the browser takes it over. */
 export const renderPage: PageRenderer['renderPage'] = (path, content) => {
   const site = siteOf(content)
-  const { q, cursor } = content.stock
   const basename = `/s/${site.store.slug}`
   const page = renderToString(
     <StaticRouter
       basename={basename}
-      location={{ pathname: basename + path, search: `?${new URLSearchParams({ q, cursor })}` }}
+      location={{ pathname: basename + path, search: `?${new URLSearchParams(content.search)}` }}
     >
       <App site={site} />
     </StaticRouter>,

@@ -11,11 +11,13 @@ interface Props {
   onPress?: () => void
   /** In place of the status, which otherwise shows only when the car is not available. */
   badge?: ReactNode
+  /** A last line, under the price. */
+  footnote?: string
   pictureWidth?: number
 }
 
 /** A car in a list: a ListRow, so it goes in a flush Card or a Sheet. */
-const VehicleRow = ({ vehicle, detail, right, onPress, badge, pictureWidth = 72 }: Props): ReactElement => (
+const VehicleRow = ({ vehicle, detail, right, onPress, badge, footnote, pictureWidth = 72 }: Props): ReactElement => (
   <ListRow
     title={vehicle.title}
     left={<Picture uri={vehicle.thumb_url} width={pictureWidth} />}
@@ -31,6 +33,7 @@ const VehicleRow = ({ vehicle, detail, right, onPress, badge, pictureWidth = 72 
       <Text variant="heading">{useFormat().money(vehicle.price_cents)}</Text>
       {badge ?? (vehicle.status !== 'available' && <VehicleStatusPill status={vehicle.status} />)}
     </Row>
+    {Boolean(footnote) && <Text variant="caption">{footnote}</Text>}
   </ListRow>
 )
 

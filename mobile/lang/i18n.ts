@@ -21,6 +21,7 @@ import report from './report'
 import settings from './settings'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
+import stockList from './stockList'
 import stories from './stories'
 
 const catalogue = {
@@ -45,12 +46,14 @@ const catalogue = {
   settings,
   spreadsheets,
   stock,
+  stockList,
   stories,
 }
 
 export type TextKey = PhraseKey<typeof catalogue>
 
-const translate = createTranslator(catalogue)
+/** A phrase in a given language, for what customers read. */
+export const translate = createTranslator(catalogue)
 
 /** A phrase in the user's language. Call it while drawing, not at import, since the language can change. */
 export const t = (key: TextKey, values?: PhraseValues): string => translate(currentLanguage(), key, values)

@@ -39,6 +39,10 @@ export default {
   addArrival: { en: 'Add the arrival date', pt: 'Informar a data de chegada', es: 'Añadir la fecha de llegada' },
   clearArrival: { en: 'Remove the arrival date', pt: 'Tirar a data de chegada', es: 'Quitar la fecha de llegada' },
   plate: { en: 'Plate', pt: 'Placa', es: 'Matrícula' },
+  vin: { en: 'VIN', pt: 'Chassi', es: 'VIN' },
+  stockNumber: { en: 'Stock number', pt: 'Nº de estoque', es: 'N.º de stock' },
+  bodyStyle: { en: 'Body style', pt: 'Carroceria', es: 'Carrocería' },
+  noBodyStyle: { en: 'Not given', pt: 'Não informada', es: 'Sin indicar' },
   description: { en: 'Description', pt: 'Descrição', es: 'Descripción' },
   partnerEligible: { en: 'Open to partners', pt: 'Aberto a parceiros', es: 'Abierto a socios' },
   partnerHint: {

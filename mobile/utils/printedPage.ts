@@ -2,7 +2,6 @@ import type { Business } from '@forecourt/contract'
 import { textColorOn } from '@forecourt/rules'
 import escape from 'escape-html'
 import { colors } from '@/config/theme'
-import { currentLanguage } from '@/stores/session'
 
 /** A page's height in hundredths of its width. That is no taller than US Letter, so it is one page on A4 too. */
 export const PAGE_HEIGHT = 128
@@ -30,7 +29,7 @@ const whereToFind = ({ address, city, phone }: Business): string =>
 
 /** One page under the dealer's letterhead. `style` is in vw, so that the page scales to any paper; `body` is HTML, escaped already. */
 export const printedPage = (business: Business, title: string, style: string, body: string): string => `<!doctype html>
-<html lang="${currentLanguage()}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${escape(title)}</title>
+<html lang="${business.language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${escape(title)}</title>
 <style>${frameStyle(business.color)}${style}</style></head>
 <body>
   <header>${picture(business.logo_url)}<p><b>${escape(business.name)}</b>${whereToFind(business)}</p></header>

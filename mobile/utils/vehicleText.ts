@@ -1,6 +1,6 @@
 import type { PublicVehicle, VehicleSummary } from '@forecourt/contract'
-import { FUEL_NAMES, TRANSMISSION_NAMES, vehicleTitle } from '@forecourt/rules'
-import { t } from '@/lang/i18n'
+import { BODY_STYLE_NAMES, FUEL_NAMES, TRANSMISSION_NAMES, vehicleTitle } from '@forecourt/rules'
+import { translate } from '@/lang/i18n'
 import { currentLanguage } from '@/stores/session'
 import type { Format } from './format'
 
@@ -18,11 +18,16 @@ export const detailOf = ({ version, mileage, color }: PublicVehicle, format: For
   [format.distance(mileage), version, color].filter(Boolean).join(' · ')
 
 /** The facts that a buyer may read, each with its label. */
-export const factsOf = (vehicle: PublicVehicle, format: Format): { label: string; value: string }[] =>
+export const factsOf = (
+  { year, mileage, fuel, transmission, body_style, color }: PublicVehicle,
+  format: Format,
+  language = currentLanguage(),
+): { label: string; value: string }[] =>
   [
-    { label: t('stock.year'), value: String(vehicle.year) },
-    { label: t('stock.mileage'), value: format.distance(vehicle.mileage) },
-    { label: t('stock.fuel'), value: FUEL_NAMES[vehicle.fuel][currentLanguage()] },
-    { label: t('stock.transmission'), value: TRANSMISSION_NAMES[vehicle.transmission][currentLanguage()] },
-    { label: t('stock.color'), value: vehicle.color },
+    { label: translate(language, 'stock.year'), value: String(year) },
+    { label: translate(language, 'stock.mileage'), value: format.distance(mileage) },
+    { label: translate(language, 'stock.fuel'), value: FUEL_NAMES[fuel][language] },
+    { label: translate(language, 'stock.transmission'), value: TRANSMISSION_NAMES[transmission][language] },
+    { label: translate(language, 'stock.bodyStyle'), value: body_style ? BODY_STYLE_NAMES[body_style][language] : '' },
+    { label: translate(language, 'stock.color'), value: color },
   ].filter(({ value }) => value)

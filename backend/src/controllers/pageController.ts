@@ -1,4 +1,5 @@
 import path from 'node:path'
+import { stockSearchOf } from '@forecourt/rules'
 import type { Request, RequestHandler, Response } from 'express'
 import { builtFiles } from '@/middlewares/builtFiles'
 import { languageOf } from '@/middlewares/identify'
@@ -28,11 +29,9 @@ const sendPage = async (request: Request<{ slug: string }>, response: Response):
     return
   }
 
-  const parameters = new URLSearchParams(search)
   const address = {
     path: rest.replace(/\/$/, '') || '/',
-    q: parameters.get('q') ?? '',
-    cursor: parameters.get('cursor') ?? '',
+    search: stockSearchOf(new URLSearchParams(search)),
   }
   const html = await PageService.page(business._id, address).catch(nullIfRefused)
   if (!html) {

@@ -1,4 +1,5 @@
 import type { Phrases } from '@forecourt/contract'
+import { YEAR_AHEAD } from '@forecourt/rules'
 
 export default {
   not_a_picture: {
@@ -36,6 +37,7 @@ export default {
     pt: 'Escolha hoje ou um dia anterior.',
     es: 'Elige hoy o un día anterior.',
   },
+  year_ahead: YEAR_AHEAD,
   already_sold: {
     en: 'This car is already sold.',
     pt: 'Este carro já foi vendido.',

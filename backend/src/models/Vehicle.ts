@@ -34,6 +34,8 @@ export interface VehicleRow
   /** What visitors and partners search, which leaves out the plate, the VIN and the stock number. */
   public_terms?: string[]
   team_terms?: string[]
+  /** What an import recognises it by. */
+  identity_keys?: string[]
 }
 
 const terms = { type: [String], select: false }
@@ -73,6 +75,7 @@ const schema = new Schema<VehicleRow>(
     updated_at: { type: Date, default: now },
     public_terms: terms,
     team_terms: terms,
+    identity_keys: terms,
   },
   OPTIONS,
 )
@@ -95,6 +98,16 @@ schema.index(
   { business_id: 1, sold_at: 1, sale_price_cents: 1 },
   { name: 'sold', partialFilterExpression: { sold_at: { $gte: new Date(0) } } },
 )
+
+schema.index({ business_id: 1, identity_keys: 1 }, { name: 'identity' })
+
+// One index for each order serves the team and the storefront: the database merges the runs of the statuses asked for.
+for (const field of ['created_at', 'stocked_at', 'price_cents', 'year', 'mileage']) {
+  schema.index(
+    { business_id: 1, status: 1, has_photos: 1, [field]: 1, _id: 1 },
+    { name: `sorted_by_${field}`, partialFilterExpression: { deleted: false } },
+  )
+}
 
 // Partners search every business at once. The business comes last, so that cars of those that do not share are passed over unread.
 const SHARED = { partialFilterExpression: { in_stock: true, partner_eligible: true } }

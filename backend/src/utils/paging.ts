@@ -5,7 +5,7 @@ import { invalid } from './AppError'
 
 export interface Listing<Row> {
   filter: QueryFilter<Row>
-  /** A field that always holds a date; equal dates go by id. */
+  /** A field that always holds a date, or always a whole number; equal values go by id. */
   by: keyof Row & string
   order: 'ascending' | 'descending'
   select?: string | Record<string, unknown>
@@ -18,13 +18,19 @@ export interface RowPage<Row> {
   next_cursor: string | null
 }
 
-const position = z.tuple([z.coerce.date(), z.uuid().optional()])
+const wholeNumber = z
+  .string()
+  .regex(/^\d{1,13}$/)
+  .transform(Number)
+const position = z.tuple([z.union([wholeNumber, z.coerce.date()]), z.uuid().optional()])
 
-/** A cursor names the last row's date, and its id only if the next row shares that date. */
+const textOf = (value: unknown): string => (value instanceof Date ? value.toISOString() : String(value))
+
+/** A cursor names the last row's value, and its id only if the next row shares that value. */
 const cursorBetween = <Row extends { _id: string }>(last: Row, next: Row, by: keyof Row): string => {
-  const date = (last[by] as Date).toISOString()
-  const sharesDate = date === (next[by] as Date).toISOString()
-  return Buffer.from(sharesDate ? `${date} ${last._id}` : date).toString('base64url')
+  const value = textOf(last[by])
+  const isShared = value === textOf(next[by])
+  return Buffer.from(isShared ? `${value} ${last._id}` : value).toString('base64url')
 }
 
 const readCursor = (cursor: string): z.output<typeof position> => {
@@ -54,11 +60,11 @@ export const pageOf = async <Row extends { _id: string }>(
 
   let rows: Row[]
   if (cursor) {
-    // Two plain ranges: with one $or, the planner reads every row that shares the cursor's date.
-    const [date, id] = readCursor(cursor)
-    rows = id ? await find({ $and: [filter, { [by]: date, _id: { [beyond]: id } }] }, limit + 1) : []
+    // Two plain ranges: with one $or, the planner reads every row that shares the cursor's value.
+    const [value, id] = readCursor(cursor)
+    rows = id ? await find({ $and: [filter, { [by]: value, _id: { [beyond]: id } }] }, limit + 1) : []
     if (rows.length <= limit) {
-      rows.push(...(await find({ $and: [filter, { [by]: { [beyond]: date } }] }, limit + 1 - rows.length)))
+      rows.push(...(await find({ $and: [filter, { [by]: { [beyond]: value } }] }, limit + 1 - rows.length)))
     }
   } else {
     rows = await find(filter, limit + 1)

@@ -10,7 +10,7 @@ const LONGEST_DESCRIPTION = 300
 /** What search engines and link previews read. Only the stock and the cars in it are for them to list. */
 const Head = ({ path, content }: { path: string; content: PageContent }): ReactElement => {
   const site = siteOf(content)
-  const { store, stock, vehicle } = content
+  const { store, stock, search, vehicle } = content
   const car = vehicle?.car
   const title = tabTitle(site, car ? headlineOf(site, car) : vehicle ? site.t(pages.gone) : taglineOf(site))
   const description = car
@@ -20,7 +20,8 @@ const Head = ({ path, content }: { path: string; content: PageContent }): ReactE
   const url = car?.storefront_url ?? store.storefront_url
   const image =
     (vehicle ? car?.photos[0] : stock.items.flatMap(({ photos }) => photos)[0])?.medium_url ?? store.logo_url
-  const listed = car ? path === `/vehicles/${car.id}` : path === '/' && !stock.q
+  const isWholeStock = !search.q && !search.max_price_cents && !search.sort
+  const listed = car ? path === `/vehicles/${car.id}` : path === '/' && isWholeStock
 
   return (
     <>
@@ -29,7 +30,7 @@ const Head = ({ path, content }: { path: string; content: PageContent }): ReactE
       <meta name="theme-color" content={store.color} />
       <link rel="icon" href={store.logo_url ?? 'data:,'} />
       {listed ? (
-        <link rel="canonical" href={stock.cursor ? `${url}?cursor=${stock.cursor}` : url} />
+        <link rel="canonical" href={search.cursor ? `${url}?cursor=${search.cursor}` : url} />
       ) : (
         <meta name="robots" content="noindex" />
       )}

@@ -10,7 +10,7 @@ import VehicleGrid from './VehicleGrid'
 const OtherCars = ({ count, exceptId }: { count: number; exceptId?: string }): ReactElement | null => {
   const { t } = useSite()
   const cars = useStock()
-    .cars?.filter(({ id }) => id !== exceptId)
+    .list?.items.filter(({ id }) => id !== exceptId)
     .slice(0, count)
   if (!cars?.length) {
     return null

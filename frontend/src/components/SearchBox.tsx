@@ -5,6 +5,8 @@ import { useSite } from '@/context/site'
 import pages from '@/lang/pages'
 import Icon from './Icon'
 
+export const SEARCH_FORM = 'search'
+
 const PAUSE_MS = 300
 const LONGEST_SEARCH = 100
 
@@ -52,6 +54,7 @@ const SearchBox = ({ q, onSearch }: { q: string; onSearch: (q: string) => void }
 
   return (
     <Form
+      id={SEARCH_FORM}
       role="search"
       onSubmit={(event) => {
         event.preventDefault()

@@ -7,6 +7,7 @@ import { colors, LIFT } from '@/config/theme'
 import { useSite } from '@/context/site'
 import { factsOf } from '@/utils/words'
 import Picture from './Picture'
+import Price from './Price'
 import Reserved from './Reserved'
 
 // One styled part for the whole card: the server draws two dozen of them for a page.
@@ -38,7 +39,9 @@ const VehicleCard = ({ car, eager }: { car: PublicVehicle; eager: boolean }): Re
       <h3>{vehicleTitle(car)}</h3>
       {car.version && <p>{car.version}</p>}
       <p suppressHydrationWarning>{factsOf(site, car)}</p>
-      <strong suppressHydrationWarning>{site.money(car.price_cents)}</strong>
+      <strong>
+        <Price car={car} />
+      </strong>
       {car.status === 'reserved' && (
         <span className="mark">
           <Reserved />

@@ -1,5 +1,5 @@
 import type { PublicVehicle } from '@forecourt/contract'
-import { FUEL_NAMES, type Phrase, TRANSMISSION_NAMES } from '@forecourt/rules'
+import { BODY_STYLE_NAMES, FUEL_NAMES, type Phrase, TRANSMISSION_NAMES } from '@forecourt/rules'
 import Box from '@mui/material/Box'
 import Typography from '@mui/material/Typography'
 import type { ReactElement } from 'react'
@@ -15,6 +15,7 @@ const VehicleDetails = ({ car }: { car: PublicVehicle }): ReactElement => {
     [pages.mileage, distance(car.mileage)],
     [pages.transmission, t(TRANSMISSION_NAMES[car.transmission])],
     [pages.fuel, t(FUEL_NAMES[car.fuel])],
+    [pages.bodyStyle, car.body_style ? t(BODY_STYLE_NAMES[car.body_style]) : ''],
     [pages.color, car.color],
   ]
   return (

@@ -1,7 +1,8 @@
 import type { PublicVehicle } from '@forecourt/contract'
-import { useCallback, useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { type Site, useSite } from '@/context/site'
 import * as StockService from '@/services/StockService'
+import { useRecheck } from './useRecheck'
 
 interface Found {
   /** Null when it is not for sale; undefined while that is unknown, or with no id. */
@@ -10,26 +11,38 @@ interface Found {
   load: () => void
 }
 
-const alreadySeen = ({ vehicle, lists }: Site, id?: string): Found['car'] =>
-  vehicle && vehicle.id === id
-    ? vehicle.car
-    : [...lists.values()].flatMap(({ items }) => items).find((car) => car.id === id)
+const alreadySeen = ({ cars, lists }: Site, id: string): Found['car'] =>
+  cars.has(id) ? cars.get(id) : [...lists.values()].flatMap(({ items }) => items).find((car) => car.id === id)
 
-/** One car: as the page or a list showed it, and then as the server has it. */
-export const useVehicle = (id?: string): Found => {
+/** One car: as the page or a list showed it, and then as the server has it. It is read again now and then, in case it is sold. */
+export const useVehicle = (id = ''): Found => {
   const site = useSite()
-  const [answer, setAnswer] = useState<{ id: string; car?: PublicVehicle | null; error?: string }>()
+  const { store, cars, justServed } = site
+  const [outcome, setOutcome] = useState<{ id: string; error?: string }>()
 
-  const load = useCallback(() => {
-    if (id && id !== site.vehicle?.id) {
-      StockService.read(site.store, id).then(
-        (car) => setAnswer({ id, car }),
-        (error: Error) => setAnswer({ id, error: error.message }),
+  const load = (): void => {
+    if (id) {
+      StockService.read(store, id).then(
+        (car) => {
+          cars.set(id, car)
+          setOutcome({ id })
+        },
+        // A visitor who has the whole car before them need not hear that reading it again failed.
+        (error: Error) => setOutcome({ id, error: cars.has(id) ? undefined : error.message }),
       )
     }
-  }, [site, id])
-  useEffect(load, [load])
+  }
+  useRecheck(load)
 
-  const { car = alreadySeen(site, id), error } = answer && answer.id === id ? answer : {}
-  return { car, error, load }
+  const open = useEffectEvent(() => {
+    if (!justServed.has(id)) {
+      load()
+    }
+  })
+  useEffect(() => {
+    open()
+    return () => justServed.clear()
+  }, [id, justServed])
+
+  return { car: alreadySeen(site, id), error: outcome?.id === id ? outcome.error : undefined, load }
 }

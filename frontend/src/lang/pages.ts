@@ -14,6 +14,12 @@ export default {
   search: { en: 'Search by make, model or year', pt: 'Buscar marca, modelo ou ano', es: 'Buscar marca, modelo o año' },
   inStock: { en: 'In stock', pt: 'Em estoque', es: 'En stock' },
   resultsFor: { en: 'Results for “%{q}”', pt: 'Resultados para “%{q}”', es: 'Resultados de «%{q}»' },
+  count: { en: '%{total} cars', pt: '%{total} carros', es: '%{total} coches' },
+  countOne: { en: '1 car', pt: '1 carro', es: '1 coche' },
+  topPrice: { en: 'Top price', pt: 'Preço máximo', es: 'Precio máximo' },
+  anyPrice: { en: 'Any price', pt: 'Qualquer preço', es: 'Cualquier precio' },
+  sortBy: { en: 'Sort by', pt: 'Ordenar por', es: 'Ordenar por' },
+  was: { en: 'Was', pt: 'Era', es: 'Antes' },
   more: { en: 'Show more cars', pt: 'Ver mais carros', es: 'Ver más coches' },
   noStock: {
     en: 'No cars are listed right now',
@@ -41,6 +47,7 @@ export default {
   mileage: { en: 'Mileage', pt: 'Quilometragem', es: 'Kilometraje' },
   fuel: { en: 'Fuel', pt: 'Combustível', es: 'Combustible' },
   transmission: { en: 'Transmission', pt: 'Câmbio', es: 'Cambio' },
+  bodyStyle: { en: 'Body style', pt: 'Carroceria', es: 'Carrocería' },
   color: { en: 'Colour', pt: 'Cor', es: 'Color' },
   photos: { en: 'Photos', pt: 'Fotos', es: 'Fotos' },
   photoOf: {

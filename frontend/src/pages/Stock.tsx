@@ -1,3 +1,4 @@
+import { formatNumber, parametersOf, type StockSearch, stockSearchOf } from '@forecourt/rules'
 import Box from '@mui/material/Box'
 import Button from '@mui/material/Button'
 import Container from '@mui/material/Container'
@@ -9,6 +10,7 @@ import Layout from '@/components/Layout'
 import Problem from '@/components/Problem'
 import SearchBox from '@/components/SearchBox'
 import Spinner from '@/components/Spinner'
+import StockControls from '@/components/StockControls'
 import VehicleGrid from '@/components/VehicleGrid'
 import { twoLines } from '@/config/theme'
 import { useSite } from '@/context/site'
@@ -22,9 +24,19 @@ const FIRST_ROW = 3
 const Stock = (): ReactElement => {
   const site = useSite()
   const { store, t } = site
-  const [search, setSearch] = useSearchParams()
-  const q = search.get('q') ?? ''
-  const { cars, next, busy, error, load } = useStock(q, search.get('cursor') ?? '')
+  const [parameters, setParameters] = useSearchParams()
+  const search = stockSearchOf(parameters)
+  const { q } = search
+  const { list, busy, error, load } = useStock(search)
+  const cars = list?.items
+  const next = list?.next_cursor
+  const isNarrowed = Boolean(q || search.max_price_cents)
+
+  const change = (chosen: Partial<StockSearch>): void => {
+    // The address is read afresh, since a search arrives after a pause in which the order may have been chosen.
+    const current = stockSearchOf(new URLSearchParams(window.location.search))
+    setParameters(parametersOf({ ...current, ...chosen, cursor: '' }), { replace: true, preventScrollReset: true })
+  }
 
   // The button is a link, for search engines and for a browser that has no script yet.
   const showMore = (event: MouseEvent): void => {
@@ -53,21 +65,29 @@ const Stock = (): ReactElement => {
               </Typography>
             )}
           </div>
-          <SearchBox q={q} onSearch={(typed) => setSearch(typed ? { q: typed } : {}, { replace: true })} />
+          <SearchBox q={q} onSearch={(typed) => change({ q: typed })} />
         </Container>
       </Box>
       <Container
         sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 2, md: 3 }, pt: { xs: 3, md: 5 } }}
       >
-        <Typography variant="h2" aria-live="polite">
-          {q ? t(pages.resultsFor, { q }) : t(pages.inStock)}
-        </Typography>
+        <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-between', alignItems: 'end', gap: 1.5 }}>
+          <Box aria-live="polite" sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 1.5 }}>
+            <Typography variant="h2">{q ? t(pages.resultsFor, { q }) : t(pages.inStock)}</Typography>
+            {list && list.total > 0 && (
+              <Typography color="textSecondary" suppressHydrationWarning>
+                {t(list.total === 1 ? pages.countOne : pages.count, { total: formatNumber(list.total, site.locale) })}
+              </Typography>
+            )}
+          </Box>
+          {(isNarrowed || list?.total !== 0) && <StockControls search={search} onChange={change} />}
+        </Box>
         {cars && cars.length > 0 && <VehicleGrid cars={cars} eager={FIRST_ROW} />}
         {cars?.length === 0 && (
           <Announcement
-            icon={q ? 'search' : 'car'}
+            icon={isNarrowed ? 'search' : 'car'}
             level={3}
-            title={t(q ? pages.noMatch : pages.noStock)}
+            title={t(isNarrowed ? pages.noMatch : pages.noStock)}
             note={t(pages.tellUs)}
             action={{ to: '/contact', label: t(pages.contact) }}
           />
@@ -76,7 +96,7 @@ const Stock = (): ReactElement => {
         {error && <Problem onRetry={load}>{error}</Problem>}
         {next && !error && (
           <Button
-            href={`?${new URLSearchParams({ ...(q && { q }), cursor: next })}`}
+            href={`?${new URLSearchParams(parametersOf({ ...search, cursor: next }))}`}
             onClick={showMore}
             loading={busy}
             loadingPosition="start"

@@ -9,6 +9,7 @@ import BackLink from '@/components/BackLink'
 import Gallery from '@/components/Gallery'
 import Layout from '@/components/Layout'
 import OtherCars from '@/components/OtherCars'
+import Price from '@/components/Price'
 import Problem from '@/components/Problem'
 import Reserved from '@/components/Reserved'
 import Spinner from '@/components/Spinner'
@@ -65,8 +66,8 @@ const Vehicle = (): ReactElement => {
               <Typography variant="body2" color="textSecondary" sx={{ mt: 0.5 }} suppressHydrationWarning>
                 {factsOf(site, car)}
               </Typography>
-              <Typography variant="h1" component="p" sx={{ mt: 1.5, color: 'primary.dark' }} suppressHydrationWarning>
-                {site.money(car.price_cents)}
+              <Typography variant="h1" component="p" sx={{ mt: 1.5, color: 'primary.dark' }}>
+                <Price car={car} />
               </Typography>
               {car.status === 'reserved' && (
                 <Typography variant="body2" color="textSecondary" sx={{ mt: 1 }}>

@@ -1,53 +1,39 @@
-import { type Vehicle, vehicleApi } from '@forecourt/contract'
-import { VEHICLE_STATUS_NAMES, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
-import { useNavigation } from '@react-navigation/native'
+import { type QueryInput, type Vehicle, vehicleApi, type VehiclePage } from '@forecourt/contract'
+import { type CarSort, VEHICLE_STATUS_NAMES, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
 import { type ReactElement, useMemo, useState } from 'react'
-import { Card, Choices, PagedList, Screen, SearchField } from '@/components/kit'
-import VehicleRow from '@/components/VehicleRow'
-import VehicleStatusPill from '@/components/VehicleStatusPill'
+import { Choices, PagedList, Screen, SearchField } from '@/components/kit'
 import { usePages } from '@/hooks/useApi'
-import { useFormat } from '@/hooks/useFormat'
 import { useOutbox } from '@/hooks/useOutbox'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
-import { setCached } from '@/services/cache'
 import { vehicleOutbox } from '@/services/vehicleOutbox'
 import { useLanguage } from '@/stores/session'
-import { detailOf, summaryOf } from '@/utils/vehicleText'
 import DraftRow from './DraftRow'
+import StockCard from './StockCard'
+import StockOrder from './StockOrder'
 
-const CarCard = ({ car }: { car: Vehicle }): ReactElement => {
-  const navigation = useNavigation()
-  const format = useFormat()
-  const open = (): void => {
-    // The row holds all that the next screen shows, so that it draws at once, and offline.
-    setCached(vehicleApi.read, { params: { id: car.id } }, (held) =>
-      held && held.updated_at > car.updated_at ? held : car,
-    )
-    navigation.navigate('Vehicle', { id: car.id })
+/** The cars of one status, or the unsold ones that lack a photo. */
+type Shown = VehicleStatus | 'without_photos'
+
+const queryOf = (q: string, shown: Shown | undefined, sort: CarSort): QueryInput<typeof vehicleApi.list> => {
+  const search = { q: q || undefined, sort: sort === 'newest' ? undefined : sort }
+  if (shown === 'without_photos') {
+    return { ...search, status: 'in_stock', has_photos: 'false' }
   }
-  return (
-    <Card flush>
-      <VehicleRow
-        vehicle={summaryOf(car)}
-        detail={detailOf(car, format)}
-        badge={<VehicleStatusPill status={car.status} />}
-        pictureWidth={104}
-        right={null}
-        onPress={open}
-      />
-    </Card>
-  )
+  // The cars that were sold long ago would otherwise come first.
+  return { ...search, status: shown ?? (sort === 'longest_in_stock' ? 'in_stock' : undefined) }
 }
 
-const renderCar = (car: Vehicle): ReactElement => <CarCard car={car} />
+const renderCar = (car: Vehicle): ReactElement => <StockCard car={car} />
 
 /** The inventory. */
 const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   const language = useLanguage()
   const [q, setQ] = useState('')
-  const [status, setStatus] = useState<VehicleStatus>()
-  const cars = usePages(vehicleApi.list, { query: { q: q || undefined, status } }, { keepPrevious: true })
+  const [shown, setShown] = useState<Shown>()
+  const [sort, setSort] = useState<CarSort>('newest')
+  const cars = usePages(vehicleApi.list, { query: queryOf(q, shown, sort) }, { keepPrevious: true })
+  const count = (cars.data?.pages[0] as VehiclePage | undefined)?.total
   const drafts = useOutbox(vehicleOutbox)
   // A car with an unsent edit is listed once, as that edit.
   const items = useMemo(
@@ -59,16 +45,18 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   const header = (
     <>
       <SearchField label={t('stock.search')} onSearch={setQ} />
-      <Choices
+      <Choices<Shown | undefined>
         layout="scroll"
         label={t('stock.status')}
         options={[
           { value: undefined, label: t('common.all') },
           ...VEHICLE_STATUSES.map((value) => ({ value, label: VEHICLE_STATUS_NAMES[value][language] })),
+          { value: 'without_photos', label: t('stockList.withoutPhotos') },
         ]}
-        value={status}
-        onChange={setStatus}
+        value={shown}
+        onChange={setShown}
       />
+      {(count !== 0 || sort !== 'newest') && <StockOrder count={count} sort={sort} onSort={setSort} />}
       {drafts.map((entry) => (
         <DraftRow key={entry.id} entry={entry} />
       ))}
@@ -79,17 +67,18 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
       ? null
       : ({ icon: 'car-outline', title: t('stock.emptyTitle'), message: t('stock.emptyMessage'), action: add } as const)
 
+  const noMatch =
+    shown === 'without_photos' && !q
+      ? ({ icon: 'camera-outline', title: t('stockList.allHavePhotos') } as const)
+      : ({ icon: 'car-search-outline', title: t('common.noMatches'), message: t('stock.noMatchesHint') } as const)
+
   return (
     <Screen title={t('common.stock')} scroll={false} fab={add}>
       <PagedList
         query={{ ...cars, items }}
         header={header}
         columnWidth={400}
-        empty={
-          q || status
-            ? { icon: 'car-search-outline', title: t('common.noMatches'), message: t('stock.noMatchesHint') }
-            : firstCar
-        }
+        empty={q || shown ? noMatch : firstCar}
         renderItem={renderCar}
       />
     </Screen>

@@ -1,5 +1,5 @@
-import { type NewVehicle, newVehicleSchema, type Vehicle, vehicleApi } from '@forecourt/contract'
-import { vehicleTitle } from '@forecourt/rules'
+import { fault, type NewVehicle, newVehicleSchema, type Vehicle, vehicleApi } from '@forecourt/contract'
+import { latestModelYear, vehicleTitle, YEAR_AHEAD } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { nanoid } from 'nanoid'
 import { type ReactElement, useState } from 'react'
@@ -21,13 +21,38 @@ import VehicleInputs from './VehicleInputs'
 
 const fieldsSchema = newVehicleSchema.omit({ photo_keys: true })
 
-const BLANK = { make: '', model: '', version: '', color: '', plate: '', description: '', partner_eligible: false }
+/** A car that is stored with a year far ahead can still be edited. */
+const schemaFor = (storedYear?: number): typeof fieldsSchema =>
+  fieldsSchema.refine(
+    ({ year }) => year === storedYear || year <= latestModelYear(new Date()),
+    fault(YEAR_AHEAD, 'year'),
+  )
+
+const BLANK = {
+  make: '',
+  model: '',
+  version: '',
+  color: '',
+  plate: '',
+  vin: '',
+  stock_number: '',
+  body_style: null,
+  description: '',
+  partner_eligible: false,
+}
 
 type Start = Omit<VehicleDraft, 'title' | 'fields'> & { fields: Partial<VehicleFields> }
 
+const fieldsOf = (vehicle: Vehicle): VehicleFields => ({
+  ...fieldsSchema.parse(vehicle),
+  plate: vehicle.plate ?? '',
+  vin: vehicle.vin ?? '',
+  stock_number: vehicle.stock_number ?? '',
+})
+
 const startFrom = (vehicle?: Vehicle): Start => ({
   key: nanoid(),
-  fields: vehicle ? { ...fieldsSchema.parse(vehicle), plate: vehicle.plate ?? '' } : BLANK,
+  fields: vehicle ? fieldsOf(vehicle) : BLANK,
   photos:
     vehicle?.photos.map(({ storage_key, thumb_url }) => ({
       id: storage_key,
@@ -57,7 +82,7 @@ const photoEdits = (start: Start, photos: DraftPhoto[]): VehicleEdits['photos'] 
 const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEntry<VehicleDraft> }): ReactElement => {
   const navigation = useNavigation<Navigation>()
   const [start] = useState<Start>(() => entry?.payload ?? startFrom(vehicle))
-  const form = useZodForm(fieldsSchema, { defaultValues: start.fields })
+  const form = useZodForm(schemaFor(start.edits && start.fields.year), { defaultValues: start.fields })
   const { isDirty, errors } = form.formState
   const priceBefore = start.edits?.priceBefore
   const [priceAnswer, setPriceAnswer] = useState(start.edits?.priceChange)
@@ -96,10 +121,10 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEn
     return submitted.sent ? showSaved(submitted.answer) : showPending()
   })
 
-  const fault = errors.root?.message ?? (Object.keys(errors).length > 0 ? t('stock.checkFields') : null)
+  const problem = errors.root?.message ?? (Object.keys(errors).length > 0 ? t('stock.checkFields') : null)
   const footer = (
     <>
-      {fault && <Banner tone="danger" message={fault} />}
+      {problem && <Banner tone="danger" message={problem} />}
       <Button label={t('common.save')} disabled={draftPhotos.adding} onPress={save} />
     </>
   )

@@ -17,6 +17,7 @@ const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
   const facts = [
     ...factsOf(vehicle, format),
     { label: t('stock.plate'), value: plate },
+    { label: t('stock.stockNumber'), value: vehicle.stock_number },
     { label: t('stock.arrivedOn'), value: arrived_on && format.date(arrived_on, 'date') },
   ].filter(({ value }) => value)
   return (
@@ -30,6 +31,14 @@ const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
             </Stack>
           ))}
         </Grid>
+        {Boolean(vehicle.vin) && (
+          <Stack gap="none">
+            <Text variant="caption">{t('stock.vin')}</Text>
+            <Text variant="strong" selectable>
+              {vehicle.vin}
+            </Text>
+          </Stack>
+        )}
         {Boolean(description) && (
           <>
             <Divider />

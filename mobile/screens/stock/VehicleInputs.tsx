@@ -1,4 +1,4 @@
-import { FUEL_NAMES, FUELS, TRANSMISSION_NAMES, TRANSMISSIONS } from '@forecourt/rules'
+import { BODY_STYLE_NAMES, BODY_STYLES, FUEL_NAMES, FUELS, TRANSMISSION_NAMES, TRANSMISSIONS } from '@forecourt/rules'
 import type { ReactElement, ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 import { MoneyField, NumberField, Row, Section, SelectField, Stack, SwitchField, TextField } from '@/components/kit'
@@ -69,6 +69,21 @@ const VehicleInputs = ({ control, underPrice }: Props): ReactElement => {
           <TextField flex control={control} name="color" label={t('stock.color')} optional />
           <TextField flex control={control} name="plate" label={t('stock.plate')} kind="code" optional />
         </Row>
+        <Row gap="md">
+          <SelectField
+            flex
+            control={control}
+            name="body_style"
+            label={t('stock.bodyStyle')}
+            optional
+            options={[
+              { value: null, label: t('stock.noBodyStyle') },
+              ...BODY_STYLES.map((value) => ({ value, label: BODY_STYLE_NAMES[value][language] })),
+            ]}
+          />
+          <TextField flex control={control} name="stock_number" label={t('stock.stockNumber')} kind="code" optional />
+        </Row>
+        <TextField control={control} name="vin" label={t('stock.vin')} kind="code" optional />
         <TextField control={control} name="description" label={t('stock.description')} multiline optional />
         <ArrivalField control={control} />
         <SwitchField

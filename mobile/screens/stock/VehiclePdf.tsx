@@ -6,7 +6,6 @@ import { Button, EmptyState, QueryView, Row, Screen, Text } from '@/components/k
 import WebPage from '@/components/WebPage'
 import { colors } from '@/config/theme'
 import { useRead } from '@/hooks/useApi'
-import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { useBusiness } from '@/stores/session'
@@ -25,14 +24,13 @@ const VehiclePdf = ({
 }: ScreenProps<'VehiclePdf'>): ReactElement => {
   const query = useRead(vehicleApi.read, { params: { id } })
   const business = useBusiness()
-  const format = useFormat()
   const [qrPicture, setQrPicture] = useState<string>()
 
   const output = (send: (html: string, name: string) => Promise<void>) => async (): Promise<void> => {
     // Read again, so that no PDF goes out with an old price, or without its photo for want of a connection.
     const { data: vehicle } = await query.refetch({ throwOnError: true })
     if (vehicle?.photos[0] && (await confirmLinkReach())) {
-      await send(vehiclePdfHtml(vehicle, business, format, qrPicture), vehicleTitle(vehicle))
+      await send(vehiclePdfHtml(vehicle, business, qrPicture), vehicleTitle(vehicle))
     }
   }
   const footer = query.data?.photos[0] && qrPicture && (
@@ -60,10 +58,7 @@ const VehiclePdf = ({
               <View style={styles.paper}>
                 <QrPicture link={vehicle.storefront_url} onDrawn={setQrPicture} />
                 <View style={styles.page}>
-                  <WebPage
-                    source={{ html: vehiclePdfHtml(vehicle, business, format, qrPicture) }}
-                    title={t('stock.pdf')}
-                  />
+                  <WebPage source={{ html: vehiclePdfHtml(vehicle, business, qrPicture) }} title={t('stock.pdf')} />
                 </View>
               </View>
             </>

@@ -2,8 +2,8 @@ import type { Business, Vehicle } from '@forecourt/contract'
 import { hasPriceDrop, vehicleTitle } from '@forecourt/rules'
 import escape from 'escape-html'
 import { colors } from '@/config/theme'
-import { t } from '@/lang/i18n'
-import type { Format } from '@/utils/format'
+import { translate } from '@/lang/i18n'
+import { createFormat } from '@/utils/format'
 import { picture, printedPage } from '@/utils/printedPage'
 import { factsOf } from '@/utils/vehicleText'
 
@@ -19,12 +19,14 @@ const style = (titleLength: number, priceLength: number): string => `
   dd { max-width: 26vw; font-size: 2.7vw; font-weight: 700; line-height: 1.15 }
   footer { display: flex; gap: 3vw; align-items: center }
   footer div { flex: 1; display: grid; gap: 1.5vw }
-  footer p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 5; overflow: hidden }
+  footer p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 10; overflow: hidden; white-space: pre-line }
   footer b { font-size: 2.6vw }
   footer img { width: 21vw; height: 21vw; margin-top: .5vw; image-rendering: pixelated }`
 
-/** A car's one-page PDF, for its windscreen. */
-export const vehiclePdfHtml = (vehicle: Vehicle, business: Business, format: Format, qrPicture?: string): string => {
+/** A car's one-page PDF, for its windscreen. Customers read it, so it is in the business's language. */
+export const vehiclePdfHtml = (vehicle: Vehicle, business: Business, qrPicture?: string): string => {
+  const { language } = business
+  const format = createFormat(business, language, new Date())
   const { price_cents, previous_price_cents } = vehicle
   const title = vehicleTitle(vehicle)
   const price = format.money(price_cents)
@@ -40,9 +42,9 @@ export const vehiclePdfHtml = (vehicle: Vehicle, business: Business, format: For
   <h1>${escape(title)}<small>${escape(vehicle.version)}</small></h1>
   ${picture(vehicle.photos[0]?.url)}
   <p class="price">${before}${escape(price)}</p>
-  <dl>${factsOf(vehicle, format)
+  <dl>${factsOf(vehicle, format, language)
     .map(({ label, value }) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`)
     .join('')}</dl>
-  <footer><div><p>${escape(vehicle.description)}</p><b>${escape(t('stock.scan'))} →</b></div>${picture(qrPicture)}</footer>`,
+  <footer><div><p>${escape(vehicle.description)}</p><b>${escape(translate(language, 'stock.scan'))} →</b></div>${picture(qrPicture)}</footer>`,
   )
 }

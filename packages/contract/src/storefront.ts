@@ -1,7 +1,7 @@
-import type { Language } from '@forecourt/rules'
-import type { z } from 'zod'
+import { type Language, PUBLIC_CAR_SORTS, type StockSearch } from '@forecourt/rules'
+import { z } from 'zod'
 import { businessSchema } from './business'
-import { page, type Page, pageQuery, searchText } from './common'
+import { page, pageQuery, price, searchText } from './common'
 import { route } from './route'
 import { vehicleSchema } from './vehicles'
 
@@ -31,6 +31,7 @@ export const publicVehicleSchema = vehicleSchema.pick({
   year: true,
   mileage: true,
   price_cents: true,
+  previous_price_cents: true,
   color: true,
   fuel: true,
   transmission: true,
@@ -42,13 +43,20 @@ export const publicVehicleSchema = vehicleSchema.pick({
 })
 export type PublicVehicle = z.output<typeof publicVehicleSchema>
 
+/** `total` counts the cars on all the pages. */
+const publicStockSchema = page(publicVehicleSchema).extend({ total: z.int() })
+export type PublicStock = z.output<typeof publicStockSchema>
+
 /** What a storefront page is drawn from: on the server, and again when the browser takes over. */
 export interface PageContent {
   /** What the browser files drafts and conversations under, since a slug can change. */
   store_id: string
   store: Store
   /** Each car with its first photo only, and no description. */
-  stock: Page<PublicVehicle> & { q: string; cursor: string }
+  stock: PublicStock
+  search: StockSearch
+  /** The top prices that a visitor can choose from. */
+  price_steps: number[]
   /** The car that the address names; `car` is null when it is not for sale. */
   vehicle: { id: string; car: PublicVehicle | null } | null
 }
@@ -70,10 +78,14 @@ export const storefrontApi = {
   vehicles: route({
     method: 'get',
     path: '/public/{slug}/vehicles',
-    summary: 'The cars for sale, newest first',
+    summary: 'The cars for sale, newest first unless sorted; those without photos come last',
     access: 'public',
-    query: pageQuery.extend({ q: searchText.optional() }),
-    response: page(publicVehicleSchema),
+    query: pageQuery.extend({
+      q: searchText.optional(),
+      max_price_cents: z.coerce.number<number | string>().pipe(price).optional(),
+      sort: z.enum(PUBLIC_CAR_SORTS).default('newest'),
+    }),
+    response: publicStockSchema,
   }),
   vehicle: route({
     method: 'get',

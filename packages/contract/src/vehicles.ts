@@ -1,6 +1,14 @@
-import { BODY_STYLES, FUELS, PHOTO_LIMITS, PRICE_CHANGES, TRANSMISSIONS, VEHICLE_STATUSES } from '@forecourt/rules'
+import {
+  BODY_STYLES,
+  CAR_SORTS,
+  FUELS,
+  PHOTO_LIMITS,
+  PRICE_CHANGES,
+  TRANSMISSIONS,
+  VEHICLE_STATUSES,
+} from '@forecourt/rules'
 import { z } from 'zod'
-import { cents, id, instant, localDate, page, pageQuery, price, requiredText, searchText, text } from './common'
+import { cents, flag, id, instant, localDate, page, pageQuery, price, requiredText, searchText, text } from './common'
 import { photoSchema, storageKey } from './media'
 import { route } from './route'
 import { fault } from './validation'
@@ -86,6 +94,10 @@ export const vehicleSchema = z.object({
 })
 export type Vehicle = z.output<typeof vehicleSchema>
 
+/** `total` counts the cars on all the pages. */
+const vehiclePageSchema = page(vehicleSchema).extend({ total: z.int() })
+export type VehiclePage = z.output<typeof vehiclePageSchema>
+
 /** A car as other records show it. */
 export const vehicleSummarySchema = z.object({
   id,
@@ -116,10 +128,15 @@ export const vehicleApi = {
   list: route({
     method: 'get',
     path: '/vehicles',
-    summary: 'Stock, newest first; status=in_stock is all that is not sold',
+    summary: 'Stock, newest first unless sorted; status=in_stock is all that is not sold',
     access: 'member',
-    query: pageQuery.extend({ q: searchText.optional(), status: z.enum([...VEHICLE_STATUSES, 'in_stock']).optional() }),
-    response: page(vehicleSchema),
+    query: pageQuery.extend({
+      q: searchText.optional(),
+      status: z.enum([...VEHICLE_STATUSES, 'in_stock']).optional(),
+      has_photos: flag.optional(),
+      sort: z.enum(CAR_SORTS).default('newest'),
+    }),
+    response: vehiclePageSchema,
   }),
   create: route({
     method: 'post',

@@ -60,6 +60,15 @@ export const VEHICLE_STATUS_NAMES: Record<VehicleStatus, Phrase> = {
   sold: { en: 'Sold', pt: 'Vendido', es: 'Vendido' },
 }
 
+/** Makers sell a model up to two years before the year that it is named for. */
+export const latestModelYear = (now: Date): number => now.getUTCFullYear() + 2
+
+export const YEAR_AHEAD: Phrase = {
+  en: 'No car is of that year yet',
+  pt: 'Ainda não há carros desse ano',
+  es: 'Aún no hay coches de ese año',
+}
+
 /** How a car is named everywhere: "Toyota Corolla 2021". */
 export const vehicleTitle = ({ make, model, year }: { make: string; model: string; year: number }): string =>
   `${make} ${model} ${year}`

@@ -1,5 +1,5 @@
 import type { Business as BusinessView, BusinessChange, newBusinessSchema } from '@forecourt/contract'
-import { distanceUnitOf } from '@forecourt/rules'
+import { distanceUnitOf, normalizePhone } from '@forecourt/rules'
 import type { z } from 'zod'
 import { settings } from '@/config/env.config'
 import Business, { type BusinessRow } from '@/models/Business'
@@ -9,7 +9,7 @@ import { announce } from '@/services/core/reactions'
 import type { Caller } from '@/services/core/scope'
 import { mediaUrl } from '@/services/media/mediaFiles'
 import * as MediaService from '@/services/media/MediaService'
-import { conflict, found } from '@/utils/AppError'
+import { conflict, found, invalid } from '@/utils/AppError'
 import { linksArePublic, storefrontUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
 import * as MemberService from './MemberService'
@@ -85,6 +85,9 @@ export const change = async (caller: Caller, input: BusinessChange): Promise<Bus
       {},
       { fields: { [unit]: { key: 'accounts.units_locked' } } },
     )
+  }
+  if (input.phone && input.phone !== before.phone && !normalizePhone(input.phone, wanted.country)) {
+    throw invalid('phone', 'leads.bad_phone')
   }
   if (wanted.lead_assignment === 'member' || input.lead_assignee_id) {
     await MemberService.requireInTeam(before._id, wanted.lead_assignee_id, 'lead_assignee_id')

@@ -17,6 +17,7 @@ import { refreshLead } from '@/services/leads/customers/leadWrites'
 import { presentPhotos } from '@/services/media/mediaFiles'
 import * as MediaService from '@/services/media/MediaService'
 import { found, invalid, requireAsSeen } from '@/utils/AppError'
+import { requireRealYear } from '@/services/stock/modelYear'
 import { pageOf } from '@/utils/paging'
 import { transact } from '@/utils/transaction'
 
@@ -79,6 +80,7 @@ export const submit = (
     if (await Appraisal.exists({ _id: id })) {
       return { id, state: 'new' }
     }
+    requireRealYear(input.year)
     const photo_keys = [...new Set(input.photo_keys)]
     const values = { car: vehicleTitle(input) }
     await MediaService.hold(business._id, id, 'appraisal', photo_keys)

@@ -7,6 +7,7 @@ import { type Caller, inBusiness, requireOwner } from '@/services/core/scope'
 import * as MediaService from '@/services/media/MediaService'
 import { conflict, invalid } from '@/utils/AppError'
 import { now } from '@/utils/clock'
+import { requireRealYear } from './modelYear'
 import { type PriceEdit, priceHistory } from './priceHistory'
 import * as VehicleService from './VehicleService'
 import { saveVehicle } from './vehicleWrites'
@@ -39,6 +40,7 @@ const write = async (before: VehicleRow, edit: Partial<NewVehicle> & PriceEdit):
 /** Adds a car. */
 export const create = async (caller: Caller, input: NewVehicle): Promise<VehicleView> => {
   checkCostAndArrival(caller, input)
+  requireRealYear(input.year)
   if (!caller.business.units_locked) {
     await BusinessService.update(caller.business._id, { units_locked: true })
   }
@@ -65,6 +67,9 @@ const withPhotosMerged = (
 export const change = async (caller: Caller, id: string, input: VehicleChange): Promise<VehicleView> => {
   const before = await VehicleService.find(caller.business._id, id)
   checkCostAndArrival(caller, input)
+  if (input.year && input.year !== before.year) {
+    requireRealYear(input.year)
+  }
   const vehicle = await write(before, withPhotosMerged(before, input))
   await announce('vehicleEdited', caller, before, vehicle)
   return VehicleService.present(caller, vehicle)

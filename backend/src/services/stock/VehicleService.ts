@@ -1,4 +1,4 @@
-import type { Page, QueryOf, Vehicle as VehicleView, vehicleApi, VehicleSummary } from '@forecourt/contract'
+import type { QueryOf, Vehicle as VehicleView, vehicleApi, VehiclePage, VehicleSummary } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { seesCosts } from '@/services/core/ownerFigures'
@@ -9,6 +9,7 @@ import { isoOrNull } from '@/utils/clock'
 import { vehicleUrl } from '@/utils/links'
 import { pageOf } from '@/utils/paging'
 import { matching } from '@/utils/search'
+import { countCars, ORDERS, sortable, UNSOLD } from './stockLists'
 
 /** A car as a member of its team sees it. */
 export const present = (caller: Caller, row: VehicleRow): VehicleView => ({
@@ -77,13 +78,19 @@ export const find = async (businessId: string, id: string): Promise<VehicleRow> 
 export const read = async (caller: Caller, id: string): Promise<VehicleView> =>
   present(caller, await find(caller.business._id, id))
 
+type StockQuery = QueryOf<typeof vehicleApi.list>
+
+const narrowing = ({ status, has_photos, sort }: StockQuery): object => {
+  if (sort === 'newest' && has_photos === undefined) {
+    return { deleted: false, ...(status === 'in_stock' ? { in_stock: true } : status && { status }) }
+  }
+  return sortable(status === 'in_stock' ? UNSOLD : status && [status], has_photos)
+}
+
 /** A page of stock. */
-export const list = async (
-  caller: Caller,
-  { q, status, ...query }: QueryOf<typeof vehicleApi.list>,
-): Promise<Page<VehicleView>> => {
-  const byStatus = status === 'in_stock' ? { in_stock: true } : status && { status }
-  const filter = { ...inBusiness(caller), deleted: false, ...byStatus, ...matching('team_terms', q) }
-  const { rows, next_cursor } = await pageOf(Vehicle, { filter, by: 'created_at', order: 'descending' }, query)
-  return { items: rows.map((row) => present(caller, row)), next_cursor }
+export const list = async (caller: Caller, query: StockQuery): Promise<VehiclePage> => {
+  const filter = { ...inBusiness(caller), ...narrowing(query), ...matching('team_terms', query.q) }
+  const { rows, next_cursor } = await pageOf(Vehicle, { filter, ...ORDERS[query.sort] }, query)
+  const total = await countCars(caller.business._id, filter)
+  return { items: rows.map((row) => present(caller, row)), next_cursor, total }
 }

@@ -1,9 +1,12 @@
-import { carCodeKeys, carKeys, VEHICLE_STATUS_NAMES, wordsOf } from '@forecourt/rules'
+import { carCodeKeys, carKeys, identityKeys, VEHICLE_STATUS_NAMES, wordsOf } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { emit } from '@/realtime/events'
 import { now } from '@/utils/clock'
 
-type Derived = Pick<VehicleRow, 'in_stock' | 'has_photos' | 'stocked_at' | 'public_terms' | 'team_terms'>
+type Derived = Pick<
+  VehicleRow,
+  'in_stock' | 'has_photos' | 'stocked_at' | 'public_terms' | 'team_terms' | 'identity_keys'
+>
 
 /** The fields that follow from a car's others. */
 export const derivedFields = (row: VehicleRow): Derived => {
@@ -14,6 +17,7 @@ export const derivedFields = (row: VehicleRow): Derived => {
     in_stock: row.status !== 'sold' && !row.deleted,
     has_photos: row.photo_keys.length > 0,
     stocked_at: row.arrived_on ? new Date(row.arrived_on) : row.created_at,
+    identity_keys: identityKeys(row),
     public_terms,
     team_terms: [...new Set([...public_terms, ...carCodeKeys(row), ...status])],
   }

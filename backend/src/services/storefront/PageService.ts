@@ -1,7 +1,7 @@
 import path from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { type PageContent, type PageRenderer, type PublicVehicle, storefrontApi } from '@forecourt/contract'
-import type { Language } from '@forecourt/rules'
+import { type Language, parametersOf, type StockSearch, WHOLE_STOCK } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
 import { DIST_DIR } from '@/paths'
 import { found } from '@/utils/AppError'
@@ -18,8 +18,7 @@ const NO_PAGE = '/missing'
 /** A page's address: what follows the slug, and the stock page's parameters as they were typed. */
 export interface Address {
   path: string
-  q: string
-  cursor: string
+  search: StockSearch
 }
 
 // Loaded on first use, so that a node which serves no page never holds React.
@@ -29,18 +28,21 @@ const asCard = (car: PublicVehicle): PublicVehicle => ({ ...car, description: ''
 
 const write = async (
   business: BusinessRow,
-  { path: page, q, cursor }: Address,
+  { path: page, search }: Address,
 ): Promise<{ status: number; text: string }> => {
   const [, id, form] = CAR_PAGE.exec(page) ?? []
-  const [stock, row] = await Promise.all([
-    ShowroomService.list(business, found(storefrontApi.vehicles.query.safeParse({ q, cursor }).data)),
+  const [stock, price_steps, row] = await Promise.all([
+    ShowroomService.list(business, found(storefrontApi.vehicles.query.safeParse(parametersOf(search)).data)),
+    ShowroomService.topPrices(business._id),
     id ? ShowroomService.findEver(business._id, id) : null,
   ])
   const car = row?.in_stock ? ShowroomService.presentVehicle(business, row) : null
   const content: PageContent = {
     store_id: business._id,
     store: ShowroomService.presentStore(business),
-    stock: { ...stock, items: stock.items.map(asCard), q, cursor },
+    stock: { ...stock, items: stock.items.map(asCard) },
+    search,
+    price_steps,
     vehicle: id ? { id, car } : null,
   }
   const missing = page === NO_PAGE || (id && !car && !form)
@@ -50,7 +52,7 @@ const write = async (
 /** A page of a storefront as HTML. A car that was sold or deleted answers 410, and one that never was 404. */
 export const page = (businessId: string, asked: Address): Promise<CachedResponse> => {
   const known = OTHER_PAGES.includes(asked.path) || CAR_PAGE.test(asked.path)
-  const address = asked.path === '/' ? asked : { path: known ? asked.path : NO_PAGE, q: '', cursor: '' }
+  const address = asked.path === '/' ? asked : { path: known ? asked.path : NO_PAGE, search: WHOLE_STOCK }
   return cachedResponse(businessId, `page ${JSON.stringify(address)}`, (business) => write(business, address))
 }
 

@@ -1,10 +1,11 @@
-import type { Page, PublicVehicle, QueryOf, Store, storefrontApi } from '@forecourt/contract'
+import type { PublicStock, PublicVehicle, QueryOf, Store, storefrontApi } from '@forecourt/contract'
+import { hasPriceDrop, priceSteps } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
+import { countCars, ORDERS, pageWithPhotosFirst, sortable, UNSOLD } from '@/services/stock/stockLists'
 import { found } from '@/utils/AppError'
 import { storefrontUrl, vehicleUrl } from '@/utils/links'
-import { pageOf } from '@/utils/paging'
 import { matching } from '@/utils/search'
 
 export type StockQuery = QueryOf<typeof storefrontApi.vehicles>
@@ -29,7 +30,7 @@ export const presentStore = (business: BusinessRow): Store => ({
 
 /** All that a list reads. */
 export const SHOWN_FIELDS =
-  'business_id make model version year mileage price_cents color fuel transmission body_style description status photo_keys created_at'
+  'business_id make model version year mileage price_cents previous_price_cents color fuel transmission body_style description status photo_keys created_at'
 
 /** A car as visitors and partners see it: no plate, no sale price, nothing of the team's. */
 export const presentVehicle = ({ slug }: Pick<BusinessRow, 'slug'>, row: VehicleRow): PublicVehicle => ({
@@ -40,6 +41,7 @@ export const presentVehicle = ({ slug }: Pick<BusinessRow, 'slug'>, row: Vehicle
   year: row.year,
   mileage: row.mileage,
   price_cents: row.price_cents,
+  previous_price_cents: hasPriceDrop(row.price_cents, row.previous_price_cents) ? row.previous_price_cents : null,
   color: row.color,
   fuel: row.fuel,
   transmission: row.transmission,
@@ -60,20 +62,32 @@ export const read = async (business: BusinessRow, id: string): Promise<PublicVeh
   return presentVehicle(business, found(row?.in_stock ? row : null))
 }
 
-/** The filter for a business's cars for sale that hold every word of a search. */
+/** The filter for a business's cars for sale that a search finds. */
 export const forSale = (business_id: string, search?: string): object => ({
   business_id,
   in_stock: true,
   ...matching('public_terms', search),
 })
 
-/** A page of the cars for sale, newest first. */
-export const list = async (business: BusinessRow, { q, ...query }: StockQuery): Promise<Page<PublicVehicle>> => {
-  const filter = forSale(business._id, q)
-  const { rows, next_cursor } = await pageOf(
-    Vehicle,
-    { filter, by: 'created_at', order: 'descending', select: SHOWN_FIELDS },
-    query,
-  )
-  return { items: rows.map((row) => presentVehicle(business, row)), next_cursor }
+/** A page of the cars for sale; those without photos come last. */
+export const list = async (business: BusinessRow, query: StockQuery): Promise<PublicStock> => {
+  const { q, max_price_cents, sort } = query
+  const filter = {
+    ...forSale(business._id, q),
+    ...sortable(UNSOLD),
+    ...(max_price_cents && { price_cents: { $lte: max_price_cents } }),
+  }
+  const { rows, next_cursor } = await pageWithPhotosFirst({ filter, ...ORDERS[sort], select: SHOWN_FIELDS }, query)
+  const total = await countCars(business._id, filter)
+  return { items: rows.map((row) => presentVehicle(business, row)), next_cursor, total }
+}
+
+/** The top prices that a visitor can choose from. */
+export const topPrices = async (business_id: string): Promise<number[]> => {
+  const firstPrice = async (direction: 1 | -1): Promise<number> => {
+    const cars = Vehicle.findOne({ business_id, ...sortable(UNSOLD) }, 'price_cents')
+    const car = await cars.sort({ price_cents: direction }).lean()
+    return car?.price_cents ?? 0
+  }
+  return priceSteps(await firstPrice(1), await firstPrice(-1))
 }

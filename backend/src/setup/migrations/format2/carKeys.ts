@@ -2,6 +2,7 @@ import {
   carCodeKeys,
   carKeys,
   type FindableCar,
+  identityKeys,
   VEHICLE_STATUS_NAMES,
   type VehicleStatus,
   wordsOf,
@@ -10,6 +11,7 @@ import type { mongo } from 'mongoose'
 
 interface OldCar extends Omit<FindableCar, 'body_style'> {
   _id: string
+  mileage: number
   plate: string | null
   status: VehicleStatus
   photo_keys: string[]
@@ -27,12 +29,13 @@ const newFields = (old: OldCar): object => {
     ...UNKNOWN,
     has_photos: car.photo_keys.length > 0,
     stocked_at: car.created_at,
+    identity_keys: identityKeys(car),
     public_terms,
     team_terms: [...new Set([...public_terms, ...carCodeKeys(car), ...statusWords])],
   }
 }
 
-/** Cars gain a VIN, a stock number and a body style, all unknown, and the keys by which lists find and sort them. */
+/** Cars gain a VIN, a stock number and a body style, all unknown, and the keys by which they are found and sorted. */
 export const addCarKeys = async (database: mongo.Db): Promise<void> => {
   const cars = database.collection<OldCar>('vehicles')
   let batch: mongo.AnyBulkWriteOperation<OldCar>[] = []

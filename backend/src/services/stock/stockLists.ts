@@ -1,0 +1,54 @@
+import type { PageQuery } from '@forecourt/contract'
+import { type CarSort, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
+import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import { createCache } from '@/realtime/cache'
+import { type Listing, pageOf, type RowPage } from '@/utils/paging'
+
+export const UNSOLD: VehicleStatus[] = ['available', 'reserved']
+
+export const ORDERS: Record<CarSort, Pick<Listing<VehicleRow>, 'by' | 'order'>> = {
+  newest: { by: 'created_at', order: 'descending' },
+  longest_in_stock: { by: 'stocked_at', order: 'ascending' },
+  price_asc: { by: 'price_cents', order: 'ascending' },
+  price_desc: { by: 'price_cents', order: 'descending' },
+  year_desc: { by: 'year', order: 'descending' },
+  year_asc: { by: 'year', order: 'ascending' },
+  mileage_asc: { by: 'mileage', order: 'ascending' },
+}
+
+/** The filter that lets a sorted list use its index, which needs every status and photo state spelled out. */
+export const sortable = (statuses: readonly VehicleStatus[] = VEHICLE_STATUSES, hasPhotos?: boolean): object => ({
+  deleted: false,
+  status: { $in: statuses },
+  has_photos: hasPhotos ?? { $in: [true, false] },
+})
+
+// Speed target: the stock list is at most twice as slow at 100 times the data, which counting for each page is not.
+const counts = createCache<number>({ outdatedBy: ['vehicle.changed'], capacity: 5000 })
+
+/** How many of a business's cars pass a filter. */
+export const countCars = (businessId: string, filter: object): Promise<number> =>
+  counts(businessId, JSON.stringify(filter), () => Vehicle.countDocuments(filter).exec())
+
+/** Starts a cursor that has passed the last car with photos. */
+const PAST_PHOTOS = '~'
+
+/** A page of a list that runs through the cars with photos, and then through those without. */
+export const pageWithPhotosFirst = async (
+  listing: Listing<VehicleRow>,
+  { limit, cursor }: PageQuery,
+): Promise<RowPage<VehicleRow>> => {
+  const only = (has_photos: boolean): Listing<VehicleRow> => ({ ...listing, filter: { ...listing.filter, has_photos } })
+  const isPastPhotos = cursor?.startsWith(PAST_PHOTOS)
+  const pictured = isPastPhotos ? { rows: [], next_cursor: null } : await pageOf(Vehicle, only(true), { limit, cursor })
+  if (pictured.next_cursor) {
+    return pictured
+  }
+  const room = limit - pictured.rows.length
+  if (room === 0) {
+    const hasMore = await Vehicle.exists(only(false).filter)
+    return { rows: pictured.rows, next_cursor: hasMore ? PAST_PHOTOS : null }
+  }
+  const rest = await pageOf(Vehicle, only(false), { limit: room, cursor: isPastPhotos ? cursor?.slice(1) : undefined })
+  return { rows: [...pictured.rows, ...rest.rows], next_cursor: rest.next_cursor && PAST_PHOTOS + rest.next_cursor }
+}
