@@ -25,7 +25,6 @@ test('the stock list counts, shows days in stock, sorts, and finds the cars with
   await expect(cars).toHaveText([/Camry/, /Yaris/])
   await expect(page.getByText('2 cars')).toBeVisible()
   await expect(page.getByText('10 days in stock')).toBeVisible()
-  await page.screenshot({ path: '/tmp/wt/shots/stock/list.png' })
   await button(page, 'Sort by: Latest added').click()
   await page.getByRole('radio', { name: 'Lowest price' }).click()
   await expect(cars).toHaveText([/Yaris/, /Camry/])
@@ -44,13 +43,9 @@ test('the form takes a VIN, a stock number and a body style, and refuses a year 
   await page.getByRole('radio', { name: 'Sedan' }).click()
   await button(page, 'Save').click()
   await expect(page.getByText('No car is of that year yet')).toBeVisible()
-  await page.getByLabel('VIN').scrollIntoViewIfNeeded()
-  await page.screenshot({ path: '/tmp/wt/shots/stock/form.png' })
   await page.getByLabel('Year').fill('2019')
   await button(page, 'Save').click()
   await expect(page.getByText('JTMBFREV0FJ012345', { exact: true })).toBeVisible()
-  await page.getByText('JTMBFREV0FJ012345', { exact: true }).scrollIntoViewIfNeeded()
-  await page.screenshot({ path: '/tmp/wt/shots/stock/car.png' })
   expect((await owner.get(`/vehicles/${car.id}`)).body).toMatchObject({ stock_number: 'S-77', body_style: 'sedan' })
 })
 
@@ -66,7 +61,6 @@ test("the PDF sheet is in the business's language, and keeps the description's l
   await button(page, 'Continue anyway').click()
 
   const { text } = await printedPdf(page)
-  await page.screenshot({ path: '/tmp/wt/shots/stock/pdf.png' })
   for (const words of [/Câmbio/, /Automático/, /Escaneie/, /Único dono *\n+ *Pneus novos/]) {
     expect(text).toMatch(words)
   }
@@ -122,7 +116,6 @@ test('the storefront keeps its top price and order in its address, and loses a c
   await page.reload()
   await expect(cars).toHaveText([/Yaris.*Was \$10,000/, /Camry/])
   await expectAccessible(page)
-  await page.screenshot({ path: '/tmp/wt/shots/stock/store.png' })
 
   await sell(owner, yaris)
   await comeBackTo(page)

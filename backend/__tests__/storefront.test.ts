@@ -33,7 +33,7 @@ test("the public stock shows a car without its plate or anything of the team's",
     'year',
   ])
   expect(body.photos).toEqual(car.photos)
-  expect((await get('/vehicles').expect(200)).body).toEqual({ items: [body], next_cursor: null })
+  expect((await get('/vehicles').expect(200)).body).toEqual({ items: [body], next_cursor: null, total: 1 })
   expect((await get('/vehicles?q=ABC1D23').expect(200)).body.items).toEqual([])
   expect((await get().expect(200)).text).not.toMatch(/plan|lead_|booking_|example\.test/)
 })

@@ -1,5 +1,6 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
-import { type ReactElement, useMemo, useState } from 'react'
+import { type ReactElement, useMemo, useRef, useState } from 'react'
+import type { FlatList } from 'react-native'
 import { Gesture } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import ReorderableList from 'react-native-reorderable-list'
@@ -8,10 +9,11 @@ import { Banner, MenuSheet, Section, Stack, Text } from '@/components/kit'
 import { useSaving } from '@/hooks/useSaving'
 import { useScrollLock } from '@/hooks/useScrollLock'
 import { t } from '@/lang/i18n'
-import { useUploads } from '@/stores/uploads'
+import { type DraftPhoto, useUploads } from '@/stores/uploads'
 import PhotoSources from './PhotoSources'
 import PhotoTile, { HOLD_MS } from './PhotoTile'
 import type { DraftPhotos } from './useDraftPhotos'
+import { useEdgeScroll } from './useEdgeScroll'
 
 /** The form's photos: add, reorder, retry and remove. */
 const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
@@ -26,6 +28,8 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
   const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), [])
   const dragging = useSharedValue(false)
   useScrollLock(() => dragging.get())
+  const strip = useRef<FlatList<DraftPhoto>>(null)
+  useEdgeScroll(strip, () => dragging.get())
   const markDragging = (under: boolean) => (): void => {
     'worklet'
     dragging.set(under)
@@ -36,6 +40,7 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
       <Stack gap="sm" style={saving && { pointerEvents: 'none' }}>
         {photos.length > 0 && (
           <ReorderableList
+            ref={strip}
             horizontal
             data={photos}
             keyExtractor={({ id }) => id}
