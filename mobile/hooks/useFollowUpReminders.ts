@@ -2,15 +2,15 @@ import { leadApi } from '@forecourt/contract'
 import { useEffect } from 'react'
 import { IS_WEB } from '@/config/env.config'
 import { t } from '@/lang/i18n'
-import { useLanguage, useMember } from '@/stores/session'
+import { useLanguage } from '@/stores/session'
 import { replaceReminders } from '@/utils/reminders'
 import { useRead } from './useApi'
 
 const MOST_REMINDERS = 30
 
-/** Keeps the phone's notifications set for the member's own next follow-ups. */
+/** Keeps the phone's notifications set for the next follow-ups in the member's care. */
 export const useFollowUpReminders = (): void => {
-  const mine = { assigned_member_id: useMember().id, limit: MOST_REMINDERS }
+  const mine = { mine: 'true', limit: MOST_REMINDERS } as const
   const language = useLanguage()
   const today = useRead(leadApi.list, { query: { ...mine, due: 'today' } }, { enabled: !IS_WEB }).data
   const upcoming = useRead(leadApi.list, { query: { ...mine, due: 'upcoming' } }, { enabled: !IS_WEB }).data

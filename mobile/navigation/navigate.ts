@@ -58,6 +58,8 @@ export const openSection = (screen: ScreenName): void => {
 
 const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string, date?: string) => [ScreenName, object?]> = {
   lead: (id) => (id ? ['Lead', { id }] : ['Leads']),
+  leads: () => ['Leads', { view: 'list' }],
+  follow_ups: () => ['FollowUps'],
   conversation: (id) => (id ? ['Conversation', { leadId: id }] : ['Leads']),
   story: (id) => (id ? ['Story', { id }] : ['Stories']),
   failed_stories: () => ['Stories', { filter: 'failed' }],

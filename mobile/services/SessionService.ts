@@ -1,4 +1,4 @@
-import { authApi, businessApi, teamApi } from '@forecourt/contract'
+import { authApi, businessApi, type Member, teamApi } from '@forecourt/contract'
 import { t } from '@/lang/i18n'
 import { currentMemberId, setSignedIn, useSession } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
@@ -7,6 +7,7 @@ import { readToken } from '@/utils/tokenVault'
 import { call } from './api'
 import { queryClient } from './cache'
 import * as OutboxService from './OutboxService'
+import * as RemovalService from './RemovalService'
 import { clearCache } from './storedCache'
 import * as TokenService from './TokenService'
 
@@ -18,6 +19,9 @@ export const sync = async (): Promise<void> => {
   }
 }
 
+/** All that decides which leads a member sees. */
+const sightOf = (member: Member | null): string => JSON.stringify([member?.role, member?.see_all, member?.covering_ids])
+
 /** Keeps the device from holding what its user may no longer see, until the returned function is called. */
 export const guardCache = (): (() => void) =>
   useSession.subscribe((now, before) => {
@@ -27,8 +31,10 @@ export const guardCache = (): (() => void) =>
     if (!now.signedIn || now.member?.id !== before.member?.id) {
       void clearCache()
       void clearReminders()
-    } else if (now.member?.role !== before.member?.role || now.member?.see_all !== before.member?.see_all) {
+    } else if (sightOf(now.member) !== sightOf(before.member)) {
       void queryClient.resetQueries()
+      RemovalService.markMissed()
+      void RemovalService.catchUp()
     } else if (now.chosenLanguage !== before.chosenLanguage || now.business?.time_zone !== before.business?.time_zone) {
       void queryClient.invalidateQueries()
     }

@@ -9,6 +9,8 @@ const EMPTY: Fields = { array: [], boolean: false, number: 0, string: '' }
 /** The new fields for which an empty value would be wrong. */
 const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
   in_funnel: () => true,
+  in_rotation: () => true,
+  quiet_since: (lead) => lead.created_at,
   task_count: (lead) => (lead.next_action_at ? 1 : 0),
   priced_at: (car) => car.updated_at,
   title: (story) => (story.vehicle as Fields | null)?.title,

@@ -1,3 +1,4 @@
+import Absence from '@/models/Absence'
 import CarChange from '@/models/CarChange'
 import Channel from '@/models/Channel'
 import Closure from '@/models/Closure'
@@ -12,6 +13,7 @@ import Story from '@/models/Story'
 import StoryCalendar from '@/models/StoryCalendar'
 import Member from '@/models/Member'
 import Task from '@/models/Task'
+import * as AwayService from '@/services/accounts/AwayService'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as ClosureService from '@/services/closure/ClosureService'
@@ -59,6 +61,7 @@ const workers = [
   }),
   createWorker({ model: CarChange, concurrency: 1, run: CarChangeService.resume, giveUp: untilTomorrow(CarChange) }),
   createWorker({ model: Task, concurrency: 4, run: ReminderService.remind }),
+  createWorker({ model: Absence, concurrency: 1, run: AwayService.endOnTime, giveUp: untilTomorrow(Absence) }),
   createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume, giveUp: untilTomorrow(Handover) }),
   createWorker({
     model: Member,

@@ -19,6 +19,7 @@ import sales from './sales'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
 import stories from './stories'
+import team from './team'
 
 const catalogue = {
   accounts,
@@ -40,6 +41,7 @@ const catalogue = {
   spreadsheets,
   stock,
   stories,
+  team,
 }
 
 const translate = createTranslator(catalogue)

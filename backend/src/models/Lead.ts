@@ -6,6 +6,7 @@ import {
   businessFields,
   type BusinessOwned,
   emptyString,
+  falseFlag,
   nullDate,
   nullNumber,
   nullString,
@@ -29,6 +30,13 @@ export interface PastPurchase {
   bought_at: Date | null
 }
 
+/** The start of the last thing that anyone said. */
+export interface LastWord {
+  body: Wording | string
+  at: Date
+  from_customer: boolean
+}
+
 /** The customer. */
 export interface LeadFacts extends BusinessOwned {
   assigned_member_id: string | null
@@ -43,6 +51,10 @@ export interface LeadFacts extends BusinessOwned {
   past_purchases: PastPurchase[]
   /** The ids that lead here: those of merged leads, which a notice or a phone that is offline may still name. */
   merged_ids: string[]
+  do_not_contact: boolean
+  /** These two follow the timeline. */
+  last_word: LastWord | null
+  quiet_since: Date
   /** The words of its notes, for the search. Read only when selected. */
   note_words?: string[]
 }
@@ -87,6 +99,9 @@ const schema = new Schema<LeadRow>(
     opportunity_id: nullString,
     past_purchases: [pastPurchase],
     merged_ids: [String],
+    do_not_contact: falseFlag,
+    last_word: whole,
+    quiet_since: requiredDate,
     note_words: { type: [String], select: false },
     source: requiredString,
     stage: requiredString,

@@ -9,6 +9,7 @@ import {
   type JobRow,
   OPTIONS,
   requiredString,
+  whole,
 } from './fields'
 
 /** Its job is the morning e-mail. */
@@ -28,6 +29,9 @@ const schema = new Schema<MemberRow>(
     email: requiredString,
     language: requiredString,
     morning_email: { type: Boolean, default: true },
+    in_rotation: { type: Boolean, default: true },
+    away: whole,
+    covering_ids: [String],
     token_epoch: { type: Number, default: 0 },
   },
   OPTIONS,

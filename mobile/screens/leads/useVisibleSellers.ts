@@ -6,5 +6,5 @@ import { useMember } from '@/stores/session'
 export const useVisibleSellers = (): Member[] => {
   const me = useMember()
   const members = useMembers()
-  return me.role === 'owner' || me.see_all ? members : [me]
+  return me.role === 'owner' || me.see_all ? members : [me, ...members.filter(({ id }) => me.covering_ids.includes(id))]
 }

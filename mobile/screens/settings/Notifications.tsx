@@ -10,6 +10,8 @@ import { openTarget } from '@/navigation/navigate'
 
 const ICONS: Record<NoticeTarget['screen'], IconName> = {
   lead: 'account',
+  leads: 'account-multiple',
+  follow_ups: 'alarm-check',
   conversation: 'message-text',
   story: 'image-multiple',
   failed_stories: 'alert-circle',

@@ -57,6 +57,12 @@ export const leadSchema = z.object({
   sold_vehicle_id: id.nullable(),
   /** In every opportunity, and before Forecourt. */
   purchase_count: z.int(),
+  /** They asked not to be contacted, so Forecourt sets no task that they did not ask for. */
+  do_not_contact: z.boolean(),
+  /** The start of the latest message, note or call. A reply that has not gone out does not count. */
+  last_word: z.object({ body: z.string(), at: instant, from_customer: z.boolean() }).nullable(),
+  /** When something was last said, booked or offered. */
+  quiet_since: instant,
   created_at: instant,
 })
 export type Lead = z.output<typeof leadSchema>
@@ -149,6 +155,8 @@ export const leadApi = {
       in_funnel: flag.optional(),
       /** True lists the leads that have a task and no open opportunity. */
       after_sale: flag.optional(),
+      /** True narrows to the caller's own leads, and those of the colleagues whom they cover. */
+      mine: flag.optional(),
     }),
     response: page(leadSchema),
   }),
@@ -185,6 +193,7 @@ export const leadApi = {
     body: leadFieldsSchema
       .extend({
         in_funnel: z.boolean(),
+        do_not_contact: z.boolean(),
         /** These two leave alone the cars that a colleague has added meanwhile. */
         add_vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES),
         remove_vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES),

@@ -6,6 +6,8 @@ import { route } from './route'
 export const noticeTargetSchema = z.object({
   screen: z.enum([
     'lead',
+    'follow_ups',
+    'leads',
     'conversation',
     'story',
     'failed_stories',

@@ -1,10 +1,14 @@
 import { LANGUAGES } from '@forecourt/rules'
 import { z } from 'zod'
-import { email, id, instant, page, pageQuery, personName } from './common'
+import { email, id, instant, localDate, page, pageQuery, personName } from './common'
 import { route } from './route'
 
 export const ROLES = ['owner', 'seller'] as const
 export type Role = (typeof ROLES)[number]
+
+/** `until` is the last day away. */
+export const awaySchema = z.object({ until: localDate, covered_by_id: id })
+export type Away = z.output<typeof awaySchema>
 
 export const memberSchema = z.object({
   id,
@@ -17,6 +21,11 @@ export const memberSchema = z.object({
   /** The language of this member's mail, and of the app when they sign in on a device. */
   language: z.enum(LANGUAGES),
   morning_email: z.boolean(),
+  /** False for a seller whom new leads given in turn pass by. */
+  in_rotation: z.boolean(),
+  away: awaySchema.nullable(),
+  /** The absent colleagues whose leads this member sees and is reminded of meanwhile. */
+  covering_ids: z.array(id),
 })
 export type Member = z.output<typeof memberSchema>
 
@@ -49,9 +58,9 @@ export const teamApi = {
   change: route({
     method: 'patch',
     path: '/members/{id}',
-    summary: "Set a member's role or see-all",
+    summary: "Set a member's role, see-all, place in the rotation or absence",
     access: 'owner',
-    body: z.object({ role: z.enum(ROLES), see_all: z.boolean() }).partial(),
+    body: memberSchema.pick({ role: true, see_all: true, in_rotation: true, away: true }).partial(),
     response: memberSchema,
   }),
   remove: route({

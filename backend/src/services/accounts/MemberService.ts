@@ -7,17 +7,20 @@ import { conflict, invalid } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
 
 /** A member as their team sees them. */
-export const present = ({
-  _id,
-  business_id,
-  user_id,
-  role,
-  see_all,
-  name,
-  email,
-  language,
-  morning_email,
-}: MemberRow): MemberView => ({ id: _id, business_id, user_id, role, see_all, name, email, language, morning_email })
+export const present = (row: MemberRow): MemberView => ({
+  id: row._id,
+  business_id: row.business_id,
+  user_id: row.user_id,
+  role: row.role,
+  see_all: row.see_all,
+  name: row.name,
+  email: row.email,
+  language: row.language,
+  morning_email: row.morning_email,
+  in_rotation: row.in_rotation,
+  away: row.away,
+  covering_ids: row.covering_ids,
+})
 
 /** A page of the team. */
 export const list = async (caller: Caller, query: PageQuery): Promise<Page<MemberView>> => {

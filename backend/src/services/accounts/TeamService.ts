@@ -8,6 +8,7 @@ import { emit } from '@/realtime/events'
 import { announce } from '@/services/core/reactions'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import { conflict, found, invalid } from '@/utils/AppError'
+import * as AwayService from './AwayService'
 import * as BusinessService from './BusinessService'
 import * as MemberService from './MemberService'
 
@@ -26,15 +27,18 @@ const stepDown = async ({ _id, business_id }: MemberRow): Promise<void> => {
 export const change = async (
   caller: Caller,
   id: string,
-  input: Partial<Omit<MemberView, 'id'>>,
+  { away, ...input }: Partial<Omit<MemberView, 'id'>>,
 ): Promise<MemberView> => {
   const member = await find(caller, id)
   if (member.role === 'owner' && input.role === 'seller') {
     await stepDown(member)
   }
+  if (away !== undefined) {
+    await AwayService.set(caller, member, away)
+  }
   await Member.updateOne({ _id: id }, input)
   await emit(member.business_id, 'member.changed', { id })
-  return MemberService.present({ ...member, ...input })
+  return MemberService.present(await find(caller, id))
 }
 
 /** Removes a member and their account; all that was theirs goes to the successor. */
@@ -48,6 +52,7 @@ export const remove = async (caller: Caller, id: string, successorId: string | u
     throw invalid('successor_id', 'accounts.choose_successor')
   }
   const successor = await MemberService.requireInTeam(business_id, successorId, 'successor_id')
+  await AwayService.handOn(caller, member, successor)
   await announce('memberRemoved', caller, member, successor)
   if ((await BusinessService.byId(business_id)).lead_assignee_id === id) {
     await BusinessService.update(business_id, { lead_assignee_id: successor._id })

@@ -4,6 +4,7 @@ import { word, type Wording } from '@/lang/i18n'
 import Notification, { type NotificationRow } from '@/models/Notification'
 import { emit } from '@/realtime/events'
 import { pageOf } from '@/utils/paging'
+import { coversOf } from './cover'
 import { type Assigned, type Caller, inBusiness, inSight, seesAll } from './scope'
 
 const MOST_COUNTED = 100
@@ -14,17 +15,25 @@ export interface Notice {
   target: NoticeTarget
   /** The lead that it names; it then shows only while its reader may see that lead. */
   lead?: Assigned & { _id: string }
+  /** True when it would make no sense to whoever covers for its reader. */
+  personal?: boolean
+}
+
+/** What a lead's seller is told, whoever covers for them is told too. */
+const readersOf = async (businessId: string, memberIds: (string | null)[], notice: Notice): Promise<Set<string>> => {
+  const sellerId = notice.lead?.assigned_member_id ?? null
+  const covers = !notice.personal && memberIds.includes(sellerId) ? await coversOf(businessId, sellerId) : []
+  return new Set([...memberIds.filter((id) => id !== null), ...covers.map(({ _id }) => _id)])
 }
 
 /** Puts a notice in some members' inboxes, and tells their apps. */
-export const send = async (
-  businessId: string,
-  memberIds: (string | null)[],
-  { lead, ...notice }: Notice,
-): Promise<void> => {
-  for (const member_id of new Set(memberIds.filter((id) => id !== null))) {
+export const send = async (businessId: string, memberIds: (string | null)[], notice: Notice): Promise<void> => {
+  const { kind, wording, target, lead } = notice
+  for (const member_id of await readersOf(businessId, memberIds, notice)) {
     const row = await Notification.create({
-      ...notice,
+      kind,
+      wording,
+      target,
       business_id: businessId,
       member_id,
       lead_id: lead?._id,

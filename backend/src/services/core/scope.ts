@@ -23,13 +23,25 @@ export const inBusiness = ({ business }: Pick<Caller, 'business'>): { business_i
 /** Whether a member sees every lead of their business. */
 export const seesAll = (member: MemberRow): boolean => member.role === 'owner' || member.see_all
 
+/** A business's leads, or those of some of its sellers. */
+export interface Whose {
+  business_id: string
+  assigned_member_id?: string | { $in: string[] }
+}
+
+/** Narrows a query to the leads that a member has to work: their own, and those of the colleagues whom they cover. */
+export const inCareOf = ({ _id, business_id, covering_ids }: MemberRow): Whose => ({
+  business_id,
+  assigned_member_id: covering_ids.length > 0 ? { $in: [_id, ...covering_ids] } : _id,
+})
+
 /** Narrows a query of leads, or of their child rows, to those that the caller may see. */
-export const inSight = (caller: Caller): { business_id: string; assigned_member_id?: string } =>
-  seesAll(caller.member) ? inBusiness(caller) : { ...inBusiness(caller), assigned_member_id: caller.member._id }
+export const inSight = (caller: Caller): Whose =>
+  seesAll(caller.member) ? inBusiness(caller) : inCareOf(caller.member)
 
 /** Whether a member may see a lead of their business, or its child rows. */
 export const maySee = (member: MemberRow, { assigned_member_id }: Assigned): boolean =>
-  seesAll(member) || assigned_member_id === member._id
+  seesAll(member) || [member._id, ...member.covering_ids].some((id) => id === assigned_member_id)
 
 /** A row read with `inBusiness`: 404 when there is none, 403 when its lead is a colleague's. */
 export const visible = <Row extends Assigned>(caller: Caller, row: Row | null): Row => {

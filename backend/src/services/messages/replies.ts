@@ -9,6 +9,7 @@ import { emitChanged, refreshLead } from '@/services/leads/customers/leadWrites'
 import { recordFirstReply } from '@/services/leads/funnel/opportunityWrites'
 import { advanceTo } from '@/services/leads/funnel/stageWrites'
 import { cancelTasks, findOpenTask, openTasks, setTask } from '@/services/leads/tasks/taskWrites'
+import { followTimeline } from '@/services/leads/timeline/lastWord'
 import { now } from '@/utils/clock'
 
 /* Only a member's message that went out answers the customer. Its entry on the timeline has the message's id. */
@@ -31,6 +32,7 @@ export const recordSent = async (lead: LeadRow, message: MessageRow): Promise<vo
     return
   }
   await Activity.updateOne({ _id }, { origin: null })
+  await followTimeline(await Activity.find({ _id }).lean())
   await recordFirstReply(lead, now())
   const wroteSince = { business_id: lead.business_id, lead_id: lead._id, customer_wrote_at: { $gt: created_at } }
   if (!(await Conversation.exists(wroteSince))) {

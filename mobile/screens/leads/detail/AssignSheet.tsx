@@ -5,20 +5,20 @@ import { OptionSheet } from '@/components/kit'
 import { useLeadWrite } from '@/hooks/useLead'
 import { useMembers } from '@/hooks/useMembers'
 import { t } from '@/lang/i18n'
-import { useMember } from '@/stores/session'
+import { useVisibleSellers } from '@/screens/leads/useVisibleSellers'
 import { confirm } from '@/utils/confirm'
 import { toast } from '@/utils/toast'
 
 /** Gives a lead to another seller, after a warning to one who would then lose sight of it. */
 const AssignSheet = ({ lead, ...sheet }: { lead: Lead; visible: boolean; onClose: () => void }): ReactElement => {
   const navigation = useNavigation()
-  const me = useMember()
+  const visibleSellers = useVisibleSellers()
   const members = useMembers()
   const write = useLeadWrite(leadApi.change)
 
   const assign = async (id: string): Promise<void> => {
     const name = members.find((member) => member.id === id)?.name ?? ''
-    const losesSight = me.role !== 'owner' && !me.see_all
+    const losesSight = !visibleSellers.some((seller) => seller.id === id)
     const question = {
       title: t('leads.handOverTitle', { name }),
       message: t('leads.handOverMessage'),

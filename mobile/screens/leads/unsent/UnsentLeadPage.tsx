@@ -39,6 +39,9 @@ const asLead = ({ payload: { id, name, phone, email, sellerId }, createdAt }: Ou
   value_cents: 0,
   sold_vehicle_id: null,
   purchase_count: 0,
+  do_not_contact: false,
+  last_word: null,
+  quiet_since: createdAt,
   created_at: createdAt,
 })
 

@@ -8,11 +8,12 @@ import { type Caller, inBusiness, maySee } from '@/services/core/scope'
 import { currentOpportunity, saveOpportunity } from '@/services/leads/funnel/opportunityWrites'
 import { leaveFunnel, startOpportunity } from '@/services/leads/funnel/stageWrites'
 import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
-import { cancelTasks } from '@/services/leads/tasks/taskWrites'
+import { cancelTasks, cancelUnaskedTasks } from '@/services/leads/tasks/taskWrites'
 import { AppError, conflict, found, invalid } from '@/utils/AppError'
 import * as LeadService from './LeadService'
 import { emitChanged, insertLeads, refreshLead, saveLead } from './leadWrites'
 import { filledIn, findMatch, hasPhone, isPartnersLead, type Reachable, withPhones } from './matching'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
 
 type LeadForm = BodyOf<typeof leadApi.create>
 type LeadEdit = BodyOf<typeof leadApi.change>
@@ -140,11 +141,23 @@ const editCars = async (caller: Caller, lead: LeadRow, edit: LeadEdit): Promise<
   }
 }
 
+const setDoNotContact = async (caller: Caller, lead: LeadRow, do_not_contact: boolean): Promise<void> => {
+  await Lead.updateOne({ _id: lead._id }, { do_not_contact })
+  if (do_not_contact) {
+    await cancelUnaskedTasks(lead.business_id, [lead._id])
+  }
+  const key = do_not_contact ? 'team.no_contact_on' : 'team.no_contact_off'
+  await ActivityService.write([[lead, { kind: 'assignment', body: { key }, author: caller.member }]])
+}
+
 /** Edits a lead, assigns it, or takes it out of the funnel or back in. */
 export const change = async (caller: Caller, id: string, edit: LeadEdit): Promise<LeadView> => {
   const before = await LeadService.findVisible(caller, id)
   const seller = await chosenSeller(caller, edit.assigned_member_id)
   await editContact(caller, before, edit)
+  if (edit.do_not_contact !== undefined && edit.do_not_contact !== before.do_not_contact) {
+    await setDoNotContact(caller, before, edit.do_not_contact)
+  }
   if (edit.in_funnel && before.stage === 'none') {
     await startOpportunity(before, { source: 'manual' }, { by: caller.member })
   }

@@ -79,6 +79,13 @@ const presentWith = (caller: Caller, cars: ReadonlyMap<string, VehicleSummary>, 
   value_cents: row.value_cents,
   sold_vehicle_id: row.sold_vehicle_id,
   purchase_count: row.purchase_count,
+  do_not_contact: row.do_not_contact,
+  last_word: row.last_word && {
+    body: word(caller, row.last_word.body),
+    at: row.last_word.at.toISOString(),
+    from_customer: row.last_word.from_customer,
+  },
+  quiet_since: row.quiet_since.toISOString(),
   created_at: row.created_at.toISOString(),
 })
 

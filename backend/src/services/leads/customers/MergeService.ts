@@ -13,6 +13,7 @@ import {
   joinOpportunities,
 } from '@/services/leads/funnel/opportunityWrites'
 import { recordMove } from '@/services/leads/funnel/stageWrites'
+import { cancelUnaskedTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { conflict, invalid } from '@/utils/AppError'
 import { followSeller, modelsWith } from './childRows'
@@ -22,7 +23,11 @@ import { isPartnersLead } from './matching'
 
 const combinedFacts = async (kept: LeadFacts, gone: LeadFacts): Promise<LeadChange> => {
   const older = gone.created_at < kept.created_at ? gone : kept
+  const lastToSpeak = Number(gone.last_word?.at ?? 0) > Number(kept.last_word?.at ?? 0) ? gone : kept
   return {
+    do_not_contact: kept.do_not_contact || gone.do_not_contact,
+    last_word: lastToSpeak.last_word,
+    quiet_since: gone.quiet_since > kept.quiet_since ? gone.quiet_since : kept.quiet_since,
     created_at: older.created_at,
     first_source: older.first_source,
     phones: [...kept.phones, ...gone.phones],
@@ -93,6 +98,9 @@ export const merge = async (caller: Caller, id: string, otherId: string): Promis
   const opportunity = await combineOpportunities([kept, gone])
   await moveChildRows(gone, kept)
   await Lead.deleteOne({ _id: gone._id })
+  if (facts.do_not_contact) {
+    await cancelUnaskedTasks(kept.business_id, [kept._id])
+  }
   const lead = await saveLead(kept, { ...facts, opportunity_id: opportunity?._id ?? null })
   await followSeller(lead)
 

@@ -34,6 +34,9 @@ export const buildFacts = (business_id: string, fields: Omit<NewLead, 'opportuni
   past_purchases: [],
   merged_ids: [],
   note_words: [],
+  do_not_contact: false,
+  last_word: null,
+  quiet_since: fields.created_at ?? now(),
   ...fields,
 })
 

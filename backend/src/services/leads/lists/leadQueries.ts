@@ -3,16 +3,10 @@ import { after, dayRange, HOUR, OPEN_STAGES, STAGES, wallClockOf } from '@foreco
 import type { QueryFilter } from 'mongoose'
 import type { BusinessRow } from '@/models/Business'
 import { type LeadRow, type LeadStage, NEVER } from '@/models/Lead'
-import { type Caller, inSight } from '@/services/core/scope'
+import { type Caller, inCareOf, inSight, maySee, type Whose } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { now } from '@/utils/clock'
 import { readSearch } from './leadSearch'
-
-/** A business's leads, or one seller's. */
-export interface Whose {
-  business_id: string
-  assigned_member_id?: string
-}
 
 /** A span of `due_at`. Without an end, it takes in the leads that have no follow-up. */
 export interface DuePeriod {
@@ -23,12 +17,12 @@ export interface DuePeriod {
 export type ListFilter = Omit<QueryOf<typeof leadApi.list>, keyof PageQuery>
 
 /** Matches the caller's leads, or a seller's among them. */
-const whoseLeads = (caller: Caller, sellerId: string | undefined): QueryFilter<LeadRow> => {
-  const sight = inSight(caller)
+const whoseLeads = (caller: Caller, { assigned_member_id: sellerId, mine }: ListFilter): Whose => {
+  const sight = mine ? inCareOf(caller.member) : inSight(caller)
   if (!sellerId) {
     return sight
   }
-  const maySeeThem = (sight.assigned_member_id ?? sellerId) === sellerId
+  const maySeeThem = maySee(caller.member, { assigned_member_id: sellerId })
   return { ...sight, assigned_member_id: maySeeThem ? sellerId : { $in: [] } }
 }
 
@@ -77,7 +71,7 @@ export const filterOf = (caller: Caller, filters: ListFilter, stages: LeadStage[
   const { q, source, due, vehicle_id, after_sale, closed_days } = filters
   const { keys, pattern } = q ? readSearch(q, caller.business.country) : {}
   return {
-    ...whoseLeads(caller, filters.assigned_member_id),
+    ...whoseLeads(caller, filters),
     stage: { $in: stages },
     ...(source && { source }),
     ...(vehicle_id && { vehicle_ids: vehicle_id }),

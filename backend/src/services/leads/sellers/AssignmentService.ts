@@ -1,6 +1,6 @@
 import type { BusinessRow } from '@/models/Business'
 import type { LeadRef, LeadRow } from '@/models/Lead'
-import Member, { type MemberRow } from '@/models/Member'
+import type { MemberRow } from '@/models/Member'
 import Rotation from '@/models/Rotation'
 import { emit } from '@/realtime/events'
 import * as MemberService from '@/services/accounts/MemberService'
@@ -21,15 +21,18 @@ const advanceRotation = async (business_id: string): Promise<number> => {
   return before?.leads_given ?? 0
 }
 
+const takesATurn = ({ role, in_rotation, away }: MemberRow): boolean => role === 'seller' && in_rotation && !away
+
 /** Who gets a lead that no member made, by the owner's rule. With no seller in the rotation, the owner does. */
 export const nextSeller = async ({ _id, lead_assignment, lead_assignee_id }: BusinessRow): Promise<string | null> => {
   if (lead_assignment === 'member' && lead_assignee_id) {
     return lead_assignee_id
   }
   const team = await MemberService.teamOf(_id)
-  const sellers = lead_assignment === 'in_turn' ? team.filter(({ role }) => role === 'seller') : []
+  const sellers = lead_assignment === 'in_turn' ? team.filter(takesATurn) : []
   if (sellers.length === 0) {
-    return team.find(({ role }) => role === 'owner')?._id ?? null
+    const owners = team.filter(({ role }) => role === 'owner')
+    return (owners.find(({ away }) => !away) ?? owners[0])?._id ?? null
   }
   const leadsGiven = await advanceRotation(_id)
   return sellers[leadsGiven % sellers.length]?._id ?? null
@@ -42,6 +45,7 @@ export const tellSeller = (lead: LeadRow, by: ActivityService.Author): Promise<v
     wording: { key: 'leads.given_to_you', values: { name: lead.name } },
     target: { screen: 'lead', id: lead._id },
     lead,
+    personal: true,
   })
 
 /** Gives a lead, with its child rows, to a member. `entry` replaces the usual line on the timeline, as a handoff does. */
@@ -64,9 +68,9 @@ export const assign = async (
   }
   await ActivityService.write([[lead, entry ?? assigned]])
   await tellSeller(lead, by)
-  const former = await Member.findById(before.assigned_member_id).lean()
-  if (former && !maySee(former, lead)) {
-    await emit(lead.business_id, 'lead.removed', { id: lead._id }, { member_id: former._id })
+  const team = await MemberService.teamOf(lead.business_id)
+  for (const { _id } of team.filter((member) => maySee(member, before) && !maySee(member, lead))) {
+    await emit(lead.business_id, 'lead.removed', { id: lead._id }, { member_id: _id })
   }
   return lead
 }

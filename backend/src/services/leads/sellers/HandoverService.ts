@@ -2,6 +2,7 @@ import Handover, { type HandoverRow } from '@/models/Handover'
 import Lead from '@/models/Lead'
 import Member, { type MemberRow } from '@/models/Member'
 import { emit } from '@/realtime/events'
+import * as NoticeService from '@/services/core/NoticeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
@@ -35,6 +36,12 @@ const moveBatch = async (
 /** Gives a successor the leads of a member who leaves: one batch at once, and any others by a job. */
 export const start = async ({ _id, business_id, name }: MemberRow, successor: MemberRow): Promise<void> => {
   const former = { former_id: _id, former_name: name }
+  const count = await Lead.countDocuments({ business_id, assigned_member_id: _id })
+  await NoticeService.send(business_id, count > 0 ? [successor._id] : [], {
+    kind: 'leads_assigned',
+    wording: { key: 'team.inherited', values: { former: name, count } },
+    target: { screen: 'leads' },
+  })
   await Handover.updateMany({ business_id, successor_id: _id }, { successor_id: successor._id })
   if (!(await moveBatch(former, successor))) {
     await Handover.create({ ...former, business_id, successor_id: successor._id, run_at: now() })

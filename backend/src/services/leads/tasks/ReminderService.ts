@@ -7,10 +7,11 @@ import Task, { type TaskRow } from '@/models/Task'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as MailService from '@/services/core/MailService'
 import * as NoticeService from '@/services/core/NoticeService'
+import { inCareOf, type Whose } from '@/services/core/scope'
 import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
-import { dueIn, type DuePeriod, endOfToday, type Whose } from '@/services/leads/lists/leadQueries'
+import { dueIn, type DuePeriod, endOfToday } from '@/services/leads/lists/leadQueries'
 import * as LeadService from '@/services/leads/customers/LeadService'
 
 const MOST_LINES = 25
@@ -59,7 +60,7 @@ const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): W
 }
 
 const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> => {
-  const whose = { business_id: business._id, assigned_member_id: member._id }
+  const whose = inCareOf(member)
   const start = now()
   const end = endOfToday(business)
   const count = await Lead.countDocuments(dueIn(whose, { $lt: end }))
@@ -81,7 +82,7 @@ const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> 
   })
 }
 
-/** A member's job: the morning e-mail of their own follow-ups, on a day that has some. */
+/** A member's job: the morning e-mail of the follow-ups in their care, on a day that has some. */
 export const sendMorningMail = ({ _id, business_id }: MemberRow): Promise<void> =>
   transact(business_id, async () => {
     const business = await BusinessService.byId(business_id)

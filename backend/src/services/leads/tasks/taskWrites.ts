@@ -1,5 +1,6 @@
+import type { TaskCause } from '@forecourt/contract'
 import type { QueryFilter } from 'mongoose'
-import type { LeadRef, LeadRow } from '@/models/Lead'
+import Lead, { type LeadRef, type LeadRow } from '@/models/Lead'
 import Task, { type TaskRow } from '@/models/Task'
 import { openOpportunity } from '@/services/leads/funnel/opportunityWrites'
 import { now } from '@/utils/clock'
@@ -11,6 +12,9 @@ export type TaskSubject = Pick<TaskRow, 'cause'> & Partial<Pick<TaskRow, 'record
 export type TaskFields = TaskSubject & Pick<TaskRow, 'at' | 'note'> & Partial<Pick<TaskRow, '_id' | 'outlasts_close'>>
 
 export const EARLIEST_FIRST = { at: 1, created_at: 1, _id: 1 } as const
+
+/** The tasks that a member or the customer asked for. Do not contact stops every other kind. */
+const ASKED_FOR: TaskCause[] = ['member', 'enquiry', 'appointment', 'appraisal', 'partnership']
 
 const ofLead = ({ _id, business_id }: LeadRef): { business_id: string; lead_id: string } => ({
   business_id,
@@ -49,6 +53,9 @@ export const changeTask = async (task: TaskRow, change: Partial<TaskRow>): Promi
 
 /** Sets what Forecourt asks for about something, in place of what it asked for about it before. */
 export const setTask = async (lead: LeadRef, fields: TaskFields): Promise<void> => {
+  if (!ASKED_FOR.includes(fields.cause) && (await Lead.exists({ _id: lead._id, do_not_contact: true }))) {
+    return
+  }
   const earlier = await findOpenTask(lead, fields)
   if (!earlier) {
     await addTask(lead, fields)
@@ -67,11 +74,16 @@ const cancel = async (filter: QueryFilter<TaskRow>): Promise<void> => {
 export const cancelTasks = (lead: LeadRef, which: QueryFilter<TaskRow>): Promise<void> =>
   cancel({ ...which, ...ofLead(lead) })
 
+/** Ends what Forecourt had set by itself for some leads that must not be contacted. */
+export const cancelUnaskedTasks = (business_id: string, leadIds: string[]): Promise<void> =>
+  cancel({ business_id, lead_id: { $in: leadIds }, cause: { $nin: ASKED_FOR } })
+
 /** `setTask` for a batch of open leads. */
 export const replaceTasks = async (business_id: string, leads: LeadRow[], fields: TaskFields): Promise<void> => {
   const { cause, record_id = null } = fields
   await cancel({ business_id, lead_id: { $in: leads.map(({ _id }) => _id) }, cause, record_id })
-  const tasks = leads.map((lead) => buildTask(lead, lead.opportunity_id, fields))
+  const reachable = leads.filter((lead) => !lead.do_not_contact || ASKED_FOR.includes(cause))
+  const tasks = reachable.map((lead) => buildTask(lead, lead.opportunity_id, fields))
   await Task.insertMany(tasks, { lean: true })
 }
 

@@ -12,6 +12,7 @@ import { emitChanged } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
+import { followTimeline, isUnsent } from './lastWord'
 
 /** The member behind a change; null for the customer or Forecourt itself. */
 export type Author = Pick<MemberRow, '_id' | 'name'> | null
@@ -50,6 +51,7 @@ export const buildActivity = (lead: LeadRef, entry: Entry): ActivityRow => ({
 export const write = async (entries: [LeadRef, Entry][]): Promise<ActivityRow[]> => {
   const rows = entries.map(([lead, entry]) => buildActivity(lead, entry))
   await Activity.insertMany(rows, { lean: true })
+  await followTimeline(rows)
   return rows
 }
 
@@ -67,12 +69,10 @@ export const keepPlans = async (lead: LeadRef, tasks: TaskRow[]): Promise<void> 
 export const add = async (lead: LeadRef & Pick<LeadRow, 'assigned_member_id'>, entry: Entry): Promise<ActivityRow> => {
   const row = buildActivity(lead, entry)
   await Activity.insertMany([row], { lean: true })
+  await followTimeline([row])
   await emitChanged(lead)
   return row
 }
-
-const isUnsent = ({ origin }: ActivityRow): boolean =>
-  typeof origin === 'object' && (origin?.key === 'messages.undelivered' || origin?.key === 'messages.not_sent_yet')
 
 /** Entries as the caller reads them. */
 export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<ActivityView[]> => {

@@ -9,6 +9,7 @@ import { addPriceDates } from './priceDates'
 import { addStoryPlanning } from './storyPlanning'
 import { markBusinessesLive } from './deletedBusinesses'
 import { noteMailFiles } from './mailFiles'
+import { addTeamwork } from './teamwork'
 
 /** Each step works on the raw collections, so that later changes to the models do not change what it does. */
 const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
@@ -22,6 +23,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   migrateDelivery,
   addPriceDates,
   addStoryPlanning,
+  addTeamwork,
 ]
 
 /** Takes stored data from format 1 to format 2. */
