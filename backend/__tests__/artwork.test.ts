@@ -1,137 +1,27 @@
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
-import { DEFAULT_STORY_DESIGN } from '@forecourt/contract'
 import { contrastRatio, STORY_TEMPLATES } from '@forecourt/rules'
 import fc from 'fast-check'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
-import { type ArtworkImage, type ArtworkInput, fingerprint, renderJpeg, renderPreview, undrawable } from '@/artwork'
+import { type ArtworkImage, fingerprint, renderJpeg, renderPreview } from '@/artwork'
 import { logoGround } from '@/artwork/pixels'
-import { fit } from '@/artwork/text/fit'
-import { outlineOf } from '@/artwork/text/outlines'
-import { wordsFor } from '@/artwork/words'
-import { drawCar, drawLogo } from '@/standin/demo/carPictures'
-
-const LINK = `https://cars.example.com/s/${'a-long-name-'.repeat(5)}/cars/3f2b8c1e-7a54-4e0b-9c1d-2f6a8b9e0d13?story=9a1c2e3f-4b5d-4c6e-8f70-123456789abc`
-
-let folder: string
-let photos: Record<'landscape' | 'portrait' | 'tall' | 'white', ArtworkImage>
-let logo: ArtworkImage
-let plain: ArtworkImage
-
-/** Stores a picture, with itself as its address so that sharp can draw the preview. */
-const store = async (name: string, bytes: Buffer): Promise<ArtworkImage> => {
-  const file = path.join(folder, name)
-  const { width, height, format } = await sharp(bytes).toFile(file)
-  return { path: file, smallPath: file, url: `data:image/${format};base64,${bytes.toString('base64')}`, width, height }
-}
-
-/** A grey photo with a magenta square near each corner. */
-const markedPhoto = (width: number, height: number, ground = '#999') => {
-  const marks = [20, width - 120].flatMap((x) =>
-    [20, height - 120].map((y) => `<rect x="${x}" y="${y}" width="100" height="100" fill="#f0f"/>`),
-  )
-  return sharp(
-    Buffer.from(
-      `<svg width="${width}" height="${height}"><rect width="100%" height="100%" fill="${ground}"/>${marks.join('')}</svg>`,
-    ),
-  )
-    .jpeg()
-    .toBuffer()
-}
-
-type Changes = { [Part in 'design' | 'car' | 'business']?: Partial<NonNullable<ArtworkInput[Part]>> } & Partial<
-  Pick<ArtworkInput, 'photo' | 'logo' | 'link'>
->
-
-const story = ({ design, car, business, ...rest }: Changes = {}): ArtworkInput => ({
-  design: { ...DEFAULT_STORY_DESIGN, ...design },
-  gallery: design?.template === 'gallery' ? [plain, plain, plain] : [],
-  car: {
-    make: 'Toyota',
-    model: 'Corolla',
-    version: '2.0',
-    year: 2021,
-    mileage: 38_400,
-    fuel: 'hybrid',
-    transmission: 'automatic',
-    priceCents: 2_190_000,
-    previousPriceCents: 2_390_000,
-    reserved: false,
-    newArrival: true,
-    ...car,
-  },
-  business: {
-    name: 'Demo Motors',
-    color: '#123A6B',
-    city: 'Springfield',
-    phone: '',
-    language: 'en',
-    country: 'US',
-    currency: 'USD',
-    distanceUnit: 'mi',
-    ...business,
-  },
-  photo: photos.landscape,
+import { drawCar } from '@/standin/demo/carPictures'
+import {
+  type Changes,
+  EVERY_TEXT,
+  LINK,
   logo,
-  link: LINK,
-  ...rest,
-})
+  marksIn,
+  photos,
+  pixels,
+  renderSvg,
+  shows,
+  store,
+  story,
+  textOf,
+  usePictures,
+} from './support/artwork'
 
-const pixels = (picture: Buffer | string) => sharp(Buffer.from(picture)).ensureAlpha().raw().toBuffer()
-
-const renderSvg = async (input: ArtworkInput) => (await renderPreview(input)).svg
-
-/** An SVG with only what is to be read: its paths. */
-const textOf = (svg: string) => `<svg width="1080" height="1920">${svg.match(/<path [^>]+>/g)!.join('')}</svg>`
-
-const shows = (svg: string, words: string) =>
-  words
-    .split(' ')
-    .every((word) => ([500, 700, 900] as const).some((weight) => svg.includes(`d="${outlineOf(word, weight).path}"`)))
-
-/** The top left corners of a marked photo's magenta squares in a picture. */
-const marksIn = (picture: Buffer) => {
-  const marks: { x: number; y: number }[] = []
-  // Taken once, since Jest makes every read of a global slow.
-  const { floor, hypot } = Math
-  for (let at = 0; at < picture.length; at += 4) {
-    if (picture[at]! > 235 && picture[at + 1]! < 30 && picture[at + 2]! > 235) {
-      const x = (at / 4) % 1080
-      const y = floor(at / 4 / 1080)
-      const mark = marks.find((known) => hypot(known.x - x, known.y - y) < 160)
-      if (!mark) {
-        marks.push({ x, y })
-      } else if (x < mark.x) {
-        // A JPEG blurs a square's first row, so its left edge may show only further down.
-        mark.x = x
-      }
-    }
-  }
-  return marks
-}
-
-const EVERY_TEXT = { headline: 'One owner', call_to_action: 'Call us today', badge: 'Low miles' }
-
-beforeAll(async () => {
-  folder = await mkdtemp(path.join(tmpdir(), 'forecourt-artwork-'))
-  photos = {
-    landscape: await store('landscape.jpg', await markedPhoto(1920, 1440)),
-    portrait: await store('portrait.jpg', await markedPhoto(1440, 1920)),
-    tall: await store('tall.jpg', await markedPhoto(1080, 1920)),
-    white: await store('white.jpg', await markedPhoto(1920, 1440, '#fff')),
-  }
-  plain = await store(
-    'plain.jpg',
-    await sharp({ create: { width: 400, height: 300, channels: 3, background: '#468' } })
-      .jpeg()
-      .toBuffer(),
-  )
-  logo = await store('logo.png', await drawLogo('Demo Motors', '#123A6B'))
-})
-
-afterAll(() => rm(folder, { recursive: true }))
+usePictures()
 
 describe.each(['showroom', 'price_drop'] as const)('%s', (template) => {
   test.each(['landscape', 'portrait'] as const)('shows a %s photo whole', async (shape) => {
@@ -290,99 +180,6 @@ describe.each(STORY_TEMPLATES)('%s', (template) => {
         expect(top + info.height).toBeLessThanOrEqual(1536)
       }),
       { seed: 2027, numRuns: 10, endOnFailure: true },
-    )
-  })
-})
-
-describe('words', () => {
-  test.each([
-    ['Škoda Citroën Łódź İş', 'Škoda Citroën Łódź İş'],
-    ['Citroe\u0308n', 'Citroën'],
-    ['Лада Ωμέγα Việt', 'Лада Ωμέγα Việt'],
-    ['トヨタ プリウス 🚗', 'トヨタ プリウス 🚗'],
-    ['ﾌﾟﾘｳｽ', 'プリウス'],
-    ['تويوتا Corolla', 'Corolla'],
-    ['ＧＲ８６', 'GR86'],
-    ['Two\nlines\u202E', 'Two lines'],
-    ['تويوتا - 현대', 'For sale'],
-  ])('%j is drawn as %j', (make, title) => {
-    expect(wordsFor(story({ car: { make, model: '' } })).title).toBe(`${title} 2021`)
-  })
-
-  test.each(['🔥', '❤️', '🇧🇷', '👍🏽', '👨‍👩‍👧', '1️⃣', '🏳️‍🌈', '⭐', '特価'])('%s is drawn', async (typed) => {
-    expect(undrawable(typed)).toBe('')
-    const { path, emoji } = outlineOf(wordsFor(story({ design: { headline: typed } })).headline, 900)
-    expect(path + emoji).not.toBe('')
-    expect(await renderSvg(story({ design: { headline: `${typed} Hot` } }))).toContain(path + emoji)
-  })
-
-  test('characters that no font has are named, and leave no trace', async () => {
-    expect(undrawable('Hot 현대 현 © é')).toBe('현대')
-    expect(await renderSvg(story({ design: { headline: 'Hot 현대' } }))).toBe(
-      await renderSvg(story({ design: { headline: 'Hot' } })),
-    )
-  })
-
-  test('lines break only between words, and always fit', () => {
-    const word = fc.string({ unit: fc.constantFrom(...'Wiae-'), minLength: 1, maxLength: 40 })
-    fc.assert(
-      fc.property(fc.array(word, { minLength: 1, maxLength: 12 }), fc.integer({ min: 1, max: 3 }), (words, most) => {
-        const { lines } = fit(words.join(' '), { size: 80, least: 40, weight: 900, width: 600, lines: most })
-        const shown = lines.flat().map((one) => one.replace('…', ''))
-        expect(shown).toEqual(words.slice(0, shown.length))
-        expect(lines.length).toBeLessThanOrEqual(most)
-      }),
-      { seed: 2027, numRuns: 50 },
-    )
-  })
-
-  test.each([
-    [{}, {}, 'JUST IN'],
-    [{ template: 'price_drop' }, {}, ''],
-    [{ template: 'sold' }, {}, ''],
-    [{ template: 'price_drop' }, { reserved: true }, 'RESERVED'],
-    [{ badge: '' }, { reserved: true }, ''],
-    [{ badge: 'Low miles' }, {}, 'Low miles'],
-  ] as const)('the badge of %j on a new car %j is %j', (design, car, badge) => {
-    expect(wordsFor(story({ design, car })).badge).toBe(badge)
-  })
-
-  test('a monthly payment comes with its terms and the notice', async () => {
-    const input = story({
-      design: { template: 'payment', payment: { down_pct: 20, term_months: 48, monthly_rate_pct: 1.5 } },
-    })
-    const { amount, heading, terms, notice } = wordsFor(input).payment
-    expect([heading, amount]).toEqual(['48 monthly payments of', '$514.65'])
-    expect(terms.map(({ value }) => value)).toEqual(['$21,900', '$4,380', '1.5%', '$29,083.20'])
-    expect(notice).toMatch(/^Estimate only/)
-    expect(shows(await renderSvg(input), `${heading} ${amount} $4,380 1.5% $29,083.20 ${notice}`)).toBe(true)
-  })
-
-  test("are in the business's language, and a currency sign with no glyph becomes its code", () => {
-    expect(
-      wordsFor(
-        story({
-          car: { reserved: true },
-          business: { language: 'pt', country: 'BR', currency: 'BRL', distanceUnit: 'km' },
-        }),
-      ),
-    ).toMatchObject({
-      badge: 'RESERVADO',
-      price: 'R$ 21.900',
-      drop: { was: 'R$ 23.900', saving: 'Economize R$ 2.000' },
-    })
-    expect(wordsFor(story({ business: { language: 'pt', country: 'BR', currency: 'THB' } })).price).toBe('THB 21.900')
-  })
-
-  test('never become markup', async () => {
-    const svg = await renderSvg(
-      story({
-        design: { template: 'price_drop', headline: '"/><script>a</script>' },
-        business: { name: '<b> & picture:0' },
-      }),
-    )
-    expect(new Set(svg.match(/(?<=<)\w+/g))).toEqual(
-      new Set(['svg', 'rect', 'polygon', 'defs', 'clipPath', 'g', 'image', 'path']),
     )
   })
 })
