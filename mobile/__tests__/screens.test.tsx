@@ -33,6 +33,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Settings: [/Morning e-mail/],
   Account: [/Change password/],
   Stock: [/Toyota Corolla/],
+  StockImport: [/CSV/],
   Vehicle: [/38,400/, { id: ids.vehicle }],
   VehicleForm: [/Mileage/, { id: ids.vehicle }],
   VehiclePdf: [/One page for the windscreen/, { id: ids.vehicle }],

@@ -21,6 +21,7 @@ import report from './report'
 import settings from './settings'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
+import stockFiles from './stockFiles'
 import stockList from './stockList'
 import stories from './stories'
 
@@ -46,6 +47,7 @@ const catalogue = {
   settings,
   spreadsheets,
   stock,
+  stockFiles,
   stockList,
   stories,
 }

@@ -26,6 +26,7 @@ export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> 
   LeadImport: () => require('@/screens/leadFiles/LeadImport'),
   Conversation: () => require('@/screens/conversations/Conversation'),
   Stock: () => require('@/screens/stock/Stock'),
+  StockImport: () => require('@/screens/stockFiles/StockImport'),
   Vehicle: () => require('@/screens/stock/Vehicle'),
   VehicleForm: () => require('@/screens/stock/VehicleForm'),
   VehiclePdf: () => require('@/screens/stock/VehiclePdf'),

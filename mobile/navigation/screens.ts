@@ -31,6 +31,7 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   LeadImport: { path: 'import' },
   Conversation: { path: 'leads/:leadId/messages' },
   Stock: { path: 'stock' },
+  StockImport: { path: 'stock-import' },
   Vehicle: { path: 'stock/:id' },
   VehicleForm: { path: 'vehicle-form' },
   VehiclePdf: { path: 'stock/:id/sheet' },

@@ -27,6 +27,7 @@ export type ScreenParams = {
   LeadImport: undefined
   Conversation: { leadId: string }
   Stock: undefined
+  StockImport: undefined
   Vehicle: { id: string }
   VehicleForm: { id?: string; draftId?: string } | undefined
   VehiclePdf: { id: string }

@@ -18,6 +18,7 @@ import publications from './publications'
 import sales from './sales'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
+import stockFiles from './stockFiles'
 import stories from './stories'
 import team from './team'
 
@@ -40,6 +41,7 @@ const catalogue = {
   sales,
   spreadsheets,
   stock,
+  stockFiles,
   stories,
   team,
 }

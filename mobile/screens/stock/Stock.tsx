@@ -7,7 +7,7 @@ import { useOutbox } from '@/hooks/useOutbox'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { vehicleOutbox } from '@/services/vehicleOutbox'
-import { useLanguage } from '@/stores/session'
+import { useIsOwner, useLanguage } from '@/stores/session'
 import DraftRow from './DraftRow'
 import StockCard from './StockCard'
 import StockOrder from './StockOrder'
@@ -42,6 +42,9 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   )
   const add = { label: t('stock.add'), onPress: () => navigation.navigate('VehicleForm') }
 
+  const openImport = (): void => navigation.navigate('StockImport')
+  const importLabel = t(useIsOwner() ? 'stockFiles.importExport' : 'stockFiles.title')
+
   const header = (
     <>
       <SearchField label={t('stock.search')} onSearch={setQ} />
@@ -65,7 +68,12 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   const firstCar =
     drafts.length > 0
       ? null
-      : ({ icon: 'car-outline', title: t('stock.emptyTitle'), message: t('stock.emptyMessage'), action: add } as const)
+      : ({
+          icon: 'car-outline',
+          title: t('stock.emptyTitle'),
+          message: t('stock.emptyMessage'),
+          action: { label: t('stockFiles.fromFile'), onPress: openImport },
+        } as const)
 
   const noMatch =
     shown === 'without_photos' && !q
@@ -73,7 +81,12 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
       : ({ icon: 'car-search-outline', title: t('common.noMatches'), message: t('stock.noMatchesHint') } as const)
 
   return (
-    <Screen title={t('common.stock')} scroll={false} fab={add}>
+    <Screen
+      title={t('common.stock')}
+      scroll={false}
+      fab={add}
+      menu={[{ icon: 'file-swap-outline', label: importLabel, onPress: openImport }]}
+    >
       <PagedList
         query={{ ...cars, items }}
         header={header}

@@ -19,6 +19,7 @@ import { publicationApi } from './publications'
 import { removalApi } from './removals'
 import { reportApi } from './reports'
 import type { Route } from './route'
+import { stockFileApi } from './stockFiles'
 import { storefrontApi } from './storefront'
 import { storyApi } from './stories'
 import { taskApi } from './tasks'
@@ -42,6 +43,7 @@ export const API: Record<string, Record<string, Route>> = {
   tasks: taskApi,
   activities: activityApi,
   leadFiles: leadFileApi,
+  stockFiles: stockFileApi,
   removals: removalApi,
   proposals: proposalApi,
   reports: reportApi,

@@ -1,4 +1,5 @@
 export * from './arrival'
+export * from './carCells'
 export * from './carIdentity'
 export * from './carSearch'
 export * from './carSorts'

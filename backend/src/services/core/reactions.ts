@@ -28,6 +28,8 @@ export interface Happenings {
   saleUndone: [caller: Caller, sold: VehicleRow]
   /** An owner has corrected a sale's price. */
   saleRepriced: [caller: Caller, sale: SaleRow]
+  /** Once for a whole file, with the cars that it added. */
+  vehiclesImported: [caller: Caller, vehicles: VehicleRow[]]
   vehicleDeleted: [caller: Caller, vehicle: VehicleRow]
   /** Its state or its connection. */
   channelChanged: [before: ChannelRow, after: ChannelRow]

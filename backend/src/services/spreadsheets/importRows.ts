@@ -23,16 +23,18 @@ export interface CheckedRow {
   warnings: Wording[]
 }
 
-/** What is particular to one kind of import, once its file is read. */
-export interface Importer<Entry, Checked extends CheckedRow, Shown> {
+/** What is particular to one kind of import, once its file is read. A `Matched` row also knows the record that it is about. */
+export interface Importer<Entry, Checked extends CheckedRow, Shown, Matched extends CheckedRow = Checked> {
+  /** For rows that take longer to save than the usual batch allows. */
+  batchSize?: number
   /** Checks a row by itself. */
   check: (entry: Entry) => Checked | Skip
   /** Says what saving a batch would do. It is given the batches in order, and remembers the earlier ones. */
-  foresee: (batch: Checked[]) => Promise<(Accepted<Checked> | Skip)[]>
+  foresee: (batch: Checked[]) => Promise<(Accepted<Matched> | Skip)[]>
   /** Saves a batch, inside a transaction. */
-  save: (batch: Checked[]) => Promise<(Accepted<Checked> | Skip)[]>
+  save: (batch: Checked[]) => Promise<(Accepted<Matched> | Skip)[]>
   /** What the preview shows of a row. */
-  show: (checked: Checked) => Shown
+  show: (checked: Matched) => Shown
 }
 
 const isSkip = (row: object): row is Skip => 'reason' in row
@@ -56,17 +58,17 @@ const sumOf = (parts: ImportCounts[]): ImportCounts => ({
 const checkedBatches = async function* <Entry extends object, Checked extends object>(
   { business, member }: Caller,
   rows: (Entry | Skip)[],
-  check: (entry: Entry) => Checked | Skip,
+  { check, batchSize = BATCH }: { check: (entry: Entry) => Checked | Skip; batchSize?: number },
   progressId?: string,
 ): AsyncGenerator<(Checked | Skip)[]> {
   let reportedAt = -Infinity
-  for (let done = 0; done < rows.length; done += BATCH) {
+  for (let done = 0; done < rows.length; done += batchSize) {
     if (progressId && performance.now() - reportedAt > MILLISECONDS_BETWEEN_REPORTS) {
       reportedAt = performance.now()
       const progress = { id: progressId, done, total: rows.length }
       await emit(business._id, 'import.progress', progress, { member_id: member._id })
     }
-    const batch = rows.slice(done, done + BATCH).map((row) => (isSkip(row) ? row : check(row)))
+    const batch = rows.slice(done, done + batchSize).map((row) => (isSkip(row) ? row : check(row)))
     // Checking is all computation, so other requests get a turn after each batch.
     await nextTurn()
     yield batch
@@ -74,15 +76,21 @@ const checkedBatches = async function* <Entry extends object, Checked extends ob
 }
 
 /** What importing a table would do. */
-export const previewRows = async <Role, Entry extends object, Checked extends CheckedRow, Shown>(
+export const previewRows = async <
+  Role,
+  Entry extends object,
+  Checked extends CheckedRow,
+  Shown,
+  Matched extends CheckedRow,
+>(
   caller: Caller,
   { columns, rows }: Table<Role, Entry>,
-  importer: Importer<Entry, Checked, Shown>,
+  importer: Importer<Entry, Checked, Shown, Matched>,
   progressId?: string,
 ): Promise<ImportCounts & { preview: FilePreview<Role, Shown> }> => {
   const parts: ImportCounts[] = []
   const preview: FilePreview<Role, Shown> = { columns, sample: [], warnings: [] }
-  for await (const batch of checkedBatches(caller, rows, importer.check, progressId)) {
+  for await (const batch of checkedBatches(caller, rows, importer, progressId)) {
     const results = await importer.foresee(passed(batch))
     parts.push(countsOf(caller, [...batch.filter(isSkip), ...results]))
     for (const { outcome, checked } of passed(results)) {
@@ -97,14 +105,14 @@ export const previewRows = async <Role, Entry extends object, Checked extends Ch
 }
 
 /** Imports a table, each batch in a transaction of its own. A repeat of the request goes on after the last one saved. */
-export const saveRows = async <Role, Entry extends object, Checked extends CheckedRow>(
+export const saveRows = async <Role, Entry extends object, Checked extends CheckedRow, Matched extends CheckedRow>(
   caller: Caller,
   { rows }: Table<Role, Entry>,
-  importer: Importer<Entry, Checked, unknown>,
+  importer: Importer<Entry, Checked, unknown, Matched>,
   { commitPart, progressId }: { commitPart: CommitPart; progressId?: string },
 ): Promise<ImportCounts> => {
   const parts: ImportCounts[] = []
-  for await (const batch of checkedBatches(caller, rows, importer.check, progressId)) {
+  for await (const batch of checkedBatches(caller, rows, importer, progressId)) {
     const save = async (): Promise<ImportCounts> => {
       const results = await importer.save(passed(batch))
       return countsOf(caller, [...batch.filter(isSkip), ...results])

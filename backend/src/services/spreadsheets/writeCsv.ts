@@ -15,8 +15,8 @@ const MARKS = { comma: { delimiter: ',', decimal: '.' }, semicolon: { delimiter:
 /** What stands between several values in one cell. */
 export const BETWEEN_VALUES = ' | '
 
-/** A text, a whole number, an amount or an instant; null leaves the cell empty. */
-type Value = string | number | { cents: number } | Date | null
+/** A text, a whole number, an amount, a calendar day or an instant; null leaves the cell empty. */
+type Value = string | number | { cents: number } | { day: string } | Date | null
 
 /** An amount of money as a cell's value. */
 export const amountOf = (cents: number | null | undefined): Value => (typeof cents === 'number' ? { cents } : null)
@@ -41,8 +41,10 @@ const cellWriter = (zone: string, decimalMark: string): ((value: Value | Value[]
       const { date, time } = wallClockOf(value, zone)
       return `${date} ${time}`
     }
-    const isAmount = typeof value === 'object' && value !== null
-    return isAmount ? (value.cents / 100).toFixed(2).replace('.', decimalMark) : String(value ?? '')
+    if (typeof value !== 'object' || value === null) {
+      return String(value ?? '')
+    }
+    return 'day' in value ? value.day : (value.cents / 100).toFixed(2).replace('.', decimalMark)
   }
   return (given) => {
     const values = [given].flat()

@@ -37,13 +37,19 @@ const write = async (before: VehicleRow, edit: Partial<NewVehicle> & PriceEdit):
   })
 }
 
+/** Fixes the currency and the unit of distance, once a car is entered in them. */
+export const lockUnits = async ({ business }: Caller): Promise<void> => {
+  // Read again, since an import's caller dates from before its first batch.
+  if (!business.units_locked && !(await BusinessService.byId(business._id)).units_locked) {
+    await BusinessService.update(business._id, { units_locked: true })
+  }
+}
+
 /** Adds a car. */
 export const create = async (caller: Caller, input: NewVehicle): Promise<VehicleView> => {
   checkCostAndArrival(caller, input)
   requireRealYear(input.year)
-  if (!caller.business.units_locked) {
-    await BusinessService.update(caller.business._id, { units_locked: true })
-  }
+  await lockUnits(caller)
   const blank = new Vehicle({ ...input, ...inBusiness(caller) }).toObject()
   return VehicleService.present(caller, await write(blank, input))
 }

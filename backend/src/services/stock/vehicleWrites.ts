@@ -23,11 +23,23 @@ export const derivedFields = (row: VehicleRow): Derived => {
   }
 }
 
-/** The one way in which a car is written, new or changed. */
+const asStored = (row: VehicleRow): VehicleRow => ({ ...row, ...derivedFields(row), updated_at: now() })
+
+/** Writes a car, new or changed. */
 export const saveVehicle = async (before: VehicleRow, change: Partial<VehicleRow>): Promise<VehicleRow> => {
-  const changed = { ...before, ...change, updated_at: now() }
-  const vehicle = { ...changed, ...derivedFields(changed) }
+  const vehicle = asStored({ ...before, ...change })
   await Vehicle.replaceOne({ _id: vehicle._id }, vehicle, { upsert: true })
   await emit(vehicle.business_id, 'vehicle.changed', { id: vehicle._id })
   return vehicle
+}
+
+/** Writes many of a business's cars at once. One event is enough for caches and apps to read them all again. */
+export const saveVehicles = async (rows: VehicleRow[]): Promise<void> => {
+  const [first] = rows
+  if (first) {
+    await Vehicle.bulkWrite(
+      rows.map((row) => ({ replaceOne: { filter: { _id: row._id }, replacement: asStored(row), upsert: true } })),
+    )
+    await emit(first.business_id, 'vehicle.changed', { id: first._id })
+  }
 }
