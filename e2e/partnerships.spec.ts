@@ -52,3 +52,18 @@ test("a partner's deal on a car of 40,000 at 3% closes with 1,200 due", async ({
   await expect(theirs.getByText('$1,200 paid').last()).toBeVisible()
   await theirs.close()
 })
+
+test('a request is not accepted at a commission that its owner has not seen', async ({ page, owner, standin }) => {
+  const car = await owner.addCar({ partner_eligible: true })
+  await owner.put('/partner-terms', { enabled: true, commission_pct: 3 }).expect(200)
+  const partner = await signUpAt(standin.url)
+  const { body: request } = await partner.post('/partnerships', { vehicle_id: car.id }).expect(201)
+  await page.routeWebSocket(/\/ws/, (socket) => socket.close())
+  await signIn(page, owner, `partnerships/${request.id}`)
+  await expect(page.getByText(/3%/)).toBeVisible()
+
+  await owner.put('/partner-terms', { enabled: true, commission_pct: 5 }).expect(200)
+  await press(page, 'Accept')
+  await expect(page.getByText('The commission has just changed. Check it before you accept.')).toBeVisible()
+  expect((await owner.get(`/partnerships/${request.id}`)).body.state).toBe('requested')
+})

@@ -125,4 +125,9 @@ export default {
     es: 'Marcar comisión como no pagada',
   },
   openCar: { en: 'Open car', pt: 'Abrir carro', es: 'Abrir coche' },
+  rateChangedBeforeAccept: {
+    en: 'The commission has just changed. Check it before you accept.',
+    pt: 'A comissão acabou de mudar. Confira antes de aceitar.',
+    es: 'La comisión acaba de cambiar. Revísala antes de aceptar.',
+  },
 } satisfies Phrases

@@ -1,6 +1,6 @@
 import { type BodyInput, type Partnership, partnershipApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Button, Row, Text } from '@/components/kit'
+import { Banner, Button, Row, Text } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import { useBusiness, useIsOwner } from '@/stores/session'
@@ -14,6 +14,7 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
   const [winning, setWinning] = useState(false)
   const change = useWrite(partnershipApi.change)
   const partner = deal.partner_name
+  const [firstSeenRate] = useState(deal.commission_pct)
   const send = (body: BodyInput<typeof partnershipApi.change>): void =>
     change.mutate({ params: { id: deal.id }, body: { ...body, expected_state: deal.state } })
   const end = async (state: 'rejected' | 'closed_lost', step: 'reject' | 'lose'): Promise<void> => {
@@ -32,15 +33,24 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
 
   if (deal.state === 'requested') {
     return decides ? (
-      <Row align="stretch">
-        <Button
-          {...button}
-          variant="secondary"
-          label={t('partnerships.reject')}
-          onPress={() => end('rejected', 'reject')}
-        />
-        <Button {...button} label={t('partnerships.accept')} onPress={() => send({ state: 'accepted' })} />
-      </Row>
+      <>
+        {deal.commission_pct !== firstSeenRate && (
+          <Banner tone="warning" message={t('partnerships.rateChangedBeforeAccept')} />
+        )}
+        <Row align="stretch">
+          <Button
+            {...button}
+            variant="secondary"
+            label={t('partnerships.reject')}
+            onPress={() => end('rejected', 'reject')}
+          />
+          <Button
+            {...button}
+            label={t('partnerships.accept')}
+            onPress={() => send({ state: 'accepted', expected_commission_pct: deal.commission_pct })}
+          />
+        </Row>
+      </>
     ) : (
       <Text variant="caption">
         {t(ours ? 'partnerships.waitsForOwner' : 'partnerships.waitsForPartner', { partner })}
