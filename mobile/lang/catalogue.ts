@@ -1,0 +1,52 @@
+import account from './account'
+import agenda from './agenda'
+import appraisals from './appraisals'
+import auth from './auth'
+import channels from './channels'
+import chatbot from './chatbot'
+import common from './common'
+import conversations from './conversations'
+import design from './design'
+import followUps from './followUps'
+import home from './home'
+import leadFiles from './leadFiles'
+import leads from './leads'
+import partnerships from './partnerships'
+import planning from './planning'
+import prices from './prices'
+import proposals from './proposals'
+import report from './report'
+import settings from './settings'
+import spreadsheets from './spreadsheets'
+import stock from './stock'
+import stockFiles from './stockFiles'
+import stockList from './stockList'
+import stories from './stories'
+
+/** Every area's texts. */
+export const catalogue = {
+  account,
+  agenda,
+  appraisals,
+  auth,
+  channels,
+  chatbot,
+  common,
+  conversations,
+  design,
+  followUps,
+  home,
+  leadFiles,
+  leads,
+  partnerships,
+  planning,
+  prices,
+  proposals,
+  report,
+  settings,
+  spreadsheets,
+  stock,
+  stockFiles,
+  stockList,
+  stories,
+}
