@@ -38,6 +38,14 @@ test('from an empty calendar, four weeks on two channels with five designs take 
   await tap(page.getByRole('radio', { name: '4 weeks' }))
   await tap(page.getByRole('checkbox', { name: 'Social network B' }))
   await expect(summaryOf(page)).toContainText(/Last: Sat, Apr 3.*Social network A \+ Social network B/)
+  await tap(
+    page
+      .getByTestId('suggestion')
+      .last()
+      .getByText(/Toyota Corolla|Honda Civic/),
+  )
+  await tap(page.getByRole('radio', { name: 'Monthly payment' }))
+  await tap(button(page, 'Close'))
   await tap(button(page, 'Schedule 56 Stories'))
 
   await expect(shown(page, 'story')).toHaveCount(2)

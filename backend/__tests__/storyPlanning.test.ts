@@ -141,6 +141,12 @@ describe('quiet days', () => {
 })
 
 describe('a plan', () => {
+  it('advertises no monthly payment before the dealer has chosen its terms', async () => {
+    const { suggest } = await newDealer()
+    const templates = (await suggest('from=2027-03-08&days=28')).map(({ design }: any) => design.template)
+    expect(new Set(templates)).toEqual(new Set(['showroom', 'full_photo']))
+  })
+
   it('fills four weeks on two channels with varied designs and photos, and keeps the last payment terms', async () => {
     const { owner, car, onBoth, schedule, suggest } = await newDealer()
     const photo_keys = [await owner.addPhoto(), await owner.addPhoto(), await owner.addPhoto()]

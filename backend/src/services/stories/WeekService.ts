@@ -15,6 +15,7 @@ import {
   HOUR,
   type PlanCar,
   planWeek,
+  type StoryTemplate,
   wallClockOf,
 } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
@@ -59,24 +60,31 @@ const instantsByCar = (stories: Shown[]): Map<string | null, Set<number>> => {
   return instants
 }
 
-const planCar = (car: VehicleRow, zone: string, shownAt = new Set<number>()): PlanCar => {
+/** A plan never advertises a rate that the dealer has not chosen, so Monthly payment waits until they have used it. */
+const plannedDesigns = (car: VehicleRow, terms: PaymentTerms | undefined): StoryTemplate[] =>
+  designsFor(designCar(car)).filter((template) => template !== 'payment' || terms)
+
+const planCar = (
+  car: VehicleRow,
+  zone: string,
+  terms: PaymentTerms | undefined,
+  shownAt = new Set<number>(),
+): PlanCar => {
   const [last] = shownAt
   return {
     id: car._id,
     arrivedAt: arrivedAt(car, zone),
     priceDroppedAt: hasPriceDrop(car.price_cents, car.previous_price_cents) ? car.price_dropped_at : null,
-    templates: designsFor(designCar(car)),
+    templates: plannedDesigns(car, terms),
     photoCount: car.photo_keys.length,
     lastShownAt: last ? new Date(last) : null,
     timesShown: shownAt.size,
   }
 }
 
-/** Monthly payment prints a rate, so a plan repeats the terms of the latest Story that had them. */
-const usualTerms = (stories: Shown[]): PaymentTerms => {
-  const latest = stories.find(({ design }) => design.template === 'payment')
-  return (latest?.design ?? DEFAULT_STORY_DESIGN).payment
-}
+/** The terms of the latest Story that showed a monthly payment. */
+const lastTerms = (stories: Shown[]): PaymentTerms | undefined =>
+  stories.find(({ design }) => design.template === 'payment')?.design.payment
 
 /** Fill my week: a Story for each usual time that is free on all of some channels. */
 export const suggest = async (
@@ -103,6 +111,7 @@ export const suggest = async (
   const shownIds = new Set(recent.flatMap(({ vehicle_id }) => vehicle_id ?? []))
   const stock = await findCandidates(business, [...shownIds], days * times.length)
   const shownAt = instantsByCar(earlier)
+  const terms = lastTerms(recent)
 
   const plan = planWeek({
     from,
@@ -111,14 +120,14 @@ export const suggest = async (
     zone,
     now: now(),
     quietDays: await QuietDayService.datesOf(_id),
-    cars: stock.map((car) => planCar(car, zone, shownAt.get(car._id))),
+    cars: stock.map((car) => planCar(car, zone, terms, shownAt.get(car._id))),
     existing: existing.map(({ vehicle_id, scheduled_at }) => ({ vehicleId: vehicle_id, at: scheduled_at })),
   })
   const cars = await VehicleService.byIds(
     _id,
     plan.map(({ vehicleId }) => vehicleId),
   )
-  const payment = usualTerms(recent)
+  const payment = terms ?? DEFAULT_STORY_DESIGN.payment
   const items = plan.map(({ vehicleId, at, reason, template, photo }): StorySuggestion => {
     const car = found(cars.get(vehicleId))
     const fromItsPhoto = VehicleService.summarize({ ...car, photo_keys: car.photo_keys.slice(photo) })
