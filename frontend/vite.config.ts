@@ -27,6 +27,8 @@ const forBrowser = (): UserConfig => ({
     emptyOutDir: true,
     manifest: true,
     assetsInlineLimit: 0,
+    // The zone rules are 750 kB that gzip to 35, and only the pages that show times load them.
+    chunkSizeWarningLimit: 1000,
     rolldownOptions: { input: ENTRY },
   },
 })
