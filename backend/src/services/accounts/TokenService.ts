@@ -1,11 +1,13 @@
 import type { Session } from '@forecourt/contract'
 import { after, DAY, type Language } from '@forecourt/rules'
 import { jwtVerify, SignJWT } from 'jose'
+import { LRUCache } from 'lru-cache'
 import { newId } from '@/models/fields'
 import Member, { type MemberRow } from '@/models/Member'
 import RefreshToken, { type RefreshTokenRow } from '@/models/RefreshToken'
 import type { Caller } from '@/services/core/scope'
 import { unauthorized } from '@/utils/AppError'
+import { createBatchedRead } from '@/utils/batchedRead'
 import { digest, keyFor, newToken } from '@/utils/secrets'
 import { transact } from '@/utils/transaction'
 import * as BusinessService from './BusinessService'
@@ -20,19 +22,30 @@ interface Claims {
   epoch: number
 }
 
+const verify = async (token: string): Promise<Claims | undefined> => {
+  const verified = await jwtVerify<Claims>(token, keyFor('access'), { algorithms: ['HS256'] }).catch(() => null)
+  return verified?.payload
+}
+
+// Speed target: signed-in lists. Checking a token's signature on each request costs a fifth of what a list may.
+const verifiedTokens = new LRUCache<string, Claims>({ max: 5000 })
+
 /** An access token's claims; 401 when it is forged or has expired. */
 export const claimsOf = async (token: string): Promise<Claims> => {
-  const verified = await jwtVerify<Claims>(token, keyFor('access'), { algorithms: ['HS256'] }).catch(() => null)
-  if (!verified) {
+  const claims = verifiedTokens.get(token) ?? (await verify(token))
+  if (!claims || claims.exp * 1000 <= Date.now()) {
     throw unauthorized()
   }
-  return verified.payload
+  verifiedTokens.set(token, claims)
+  return claims
 }
+
+const readMembers = createBatchedRead(Member)
 
 /** Who holds an access token. The member is read each time, so a change of rights holds from the next request on every node. */
 export const identify = async (token: string, language?: Language): Promise<Caller> => {
   const { sub, epoch } = await claimsOf(token)
-  const member = await Member.findById(sub).lean()
+  const [member] = await readMembers([sub])
   if (!member || member.token_epoch !== epoch) {
     throw unauthorized()
   }

@@ -1,4 +1,5 @@
 import Lead, { type LeadRow } from '@/models/Lead'
+import { createBatchedRead } from '@/utils/batchedRead'
 
 /** Who a lead is, as its child rows show. */
 export interface LeadContact {
@@ -6,14 +7,14 @@ export interface LeadContact {
   phone: string
 }
 
+const readBriefs = createBatchedRead(Lead, 'business_id assigned_member_id name phones')
+
 /** Who some of a business's leads are, and whose. */
 export const briefsOf = async (
   businessId: string,
   ids: string[],
 ): Promise<Pick<LeadRow, '_id' | 'assigned_member_id' | 'name' | 'phones'>[]> =>
-  ids.length > 0
-    ? Lead.find({ _id: { $in: ids }, business_id: businessId }, 'assigned_member_id name phones').lean()
-    : []
+  (await readBriefs(ids)).filter((lead) => lead.business_id === businessId)
 
 /** The names and phones of some of a business's leads, by id. */
 export const contactsOf = async (businessId: string, ids: string[]): Promise<Map<string, LeadContact>> =>
