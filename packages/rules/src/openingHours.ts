@@ -1,0 +1,33 @@
+import { startOfWork } from './followUps'
+import type { Opening } from './slots'
+import { addDays, instantAt, wallClockOf, weekdayOf } from './zones'
+
+/** The hours taken for a business that has set none: 09:00 to 18:00, Monday to Saturday. */
+const USUAL_HOURS = [1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start_time: '09:00', end_time: '18:00' }))
+
+/** The first instant from `from` on at which a business is open: `from` itself within opening hours. */
+export const nextOpenInstant = (from: Date, openings: Opening[], zone: string): Date => {
+  const hours = openings.length > 0 ? openings : USUAL_HOURS
+  const today = wallClockOf(from, zone).date
+  const dates = Array.from({ length: 15 }, (_, days) => addDays(today, days))
+  for (const date of dates) {
+    const starts = hours
+      .filter(({ weekday }) => weekday === weekdayOf(date))
+      .map(({ start_time, end_time }) => ({
+        opens: Math.max(from.getTime(), instantAt({ date, time: start_time }, zone).getTime()),
+        closes: instantAt({ date, time: end_time }, zone).getTime(),
+      }))
+      .filter(({ opens, closes }) => opens < closes)
+      .map(({ opens }) => opens)
+    if (starts.length > 0) {
+      return new Date(Math.min(...starts))
+    }
+  }
+  return from
+}
+
+/** When a plan's step is due, some days after its start: in the morning, or as soon after as the business is open. */
+export const planStepTime = (start: Date, days: number, openings: Opening[], zone: string): Date => {
+  const morning = startOfWork(addDays(wallClockOf(start, zone).date, days), zone)
+  return nextOpenInstant(morning > start ? morning : start, openings, zone)
+}
