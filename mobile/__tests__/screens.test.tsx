@@ -53,6 +53,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   StoryForm: [/Showroom/, { vehicleId: ids.vehicle }],
   FillWeek: [/Corolla/],
   Integrations: [/Our page/],
+  MetaFeed: [/No published car lacks anything/],
   Publications: [/Corolla/],
   Publish: [/Our page/, { vehicleId: ids.vehicle }],
   ChatbotSettings: [/Greeting/],

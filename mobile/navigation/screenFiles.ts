@@ -35,6 +35,7 @@ export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> 
   StoryForm: () => require('@/screens/stories/form/StoryForm'),
   FillWeek: () => require('@/screens/stories/plan/FillWeek'),
   Integrations: () => require('@/screens/channels/Integrations'),
+  MetaFeed: () => require('@/screens/channels/MetaFeed'),
   Publications: () => require('@/screens/publications/Publications'),
   Publish: () => require('@/screens/publications/Publish'),
   ChatbotSettings: () => require('@/screens/chatbot/ChatbotSettings'),

@@ -40,6 +40,7 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   StoryForm: { path: 'story-form' },
   FillWeek: { path: 'fill-week' },
   Integrations: { path: 'integrations' },
+  MetaFeed: { path: 'integrations/meta-feed' },
   Publications: { path: 'publications' },
   Publish: { path: 'stock/:vehicleId/publish' },
   ChatbotSettings: { path: 'integrations/chatbot' },

@@ -36,6 +36,7 @@ export type ScreenParams = {
   StoryForm: { vehicleId?: string; storyId?: string; likeId?: string; date?: string; ownPicture?: boolean } | undefined
   FillWeek: { date?: string; days?: number } | undefined
   Integrations: undefined
+  MetaFeed: undefined
   Publications: { state?: Publication['state'] } | undefined
   Publish: { vehicleId: string }
   ChatbotSettings: undefined

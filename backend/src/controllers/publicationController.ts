@@ -1,5 +1,7 @@
-import type { channelApi, publicationApi } from '@forecourt/contract'
+import type { channelApi, metaFeedApi, publicationApi } from '@forecourt/contract'
 import * as FeedService from '@/services/publications/FeedService'
+import { META_FEED } from '@/services/publications/metaFeed'
+import { PLAIN_FEED } from '@/services/publications/plainFeed'
 import * as PublicationService from '@/services/publications/PublicationService'
 import type { Handler } from './handler'
 
@@ -17,4 +19,8 @@ export const confirm: Handler<typeof publicationApi.confirm> = ({ caller, params
 export const takeDown: Handler<typeof publicationApi.takeDown> = ({ caller, params }) =>
   PublicationService.takeDown(caller, params.id)
 
-export const feed: Handler<typeof channelApi.feed> = ({ params }) => FeedService.read(params.token)
+export const feed: Handler<typeof channelApi.feed> = ({ params }) => FeedService.read(params.token, PLAIN_FEED)
+
+export const metaFeed: Handler<typeof metaFeedApi.read> = ({ params }) => FeedService.read(params.token, META_FEED)
+
+export const feedGaps: Handler<typeof metaFeedApi.gaps> = ({ caller, query }) => FeedService.gaps(caller, query)

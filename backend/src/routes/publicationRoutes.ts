@@ -1,4 +1,4 @@
-import { channelApi, publicationApi } from '@forecourt/contract'
+import { channelApi, metaFeedApi, publicationApi } from '@forecourt/contract'
 import * as publicationController from '@/controllers/publicationController'
 import { endpoint } from './endpoint'
 
@@ -9,4 +9,6 @@ export default [
   endpoint(publicationApi.confirm, publicationController.confirm),
   endpoint(publicationApi.takeDown, publicationController.takeDown),
   endpoint(channelApi.feed, publicationController.feed, { rate: 'program' }),
+  endpoint(metaFeedApi.read, publicationController.metaFeed, { rate: 'program' }),
+  endpoint(metaFeedApi.gaps, publicationController.feedGaps),
 ]

@@ -62,6 +62,15 @@ const ChannelCard = ({ channel }: { channel: Channel }): ReactElement => {
         <Banner tone="danger" message={[state === 'error' && last_error, stopped].filter(Boolean).join('\n')} />
       )}
       {connected && feed_url !== null && <AddressToCopy label={t('channels.feedAddress')} url={feed_url} />}
+      {connected && feed_url !== null && (
+        <Button
+          small
+          variant="secondary"
+          icon="playlist-check"
+          label={t('metaFeed.title')}
+          onPress={() => navigation.navigate('MetaFeed')}
+        />
+      )}
       {connected && inbound_url !== null && <AddressToCopy label={t('channels.inboundAddress')} url={inbound_url} />}
       {state !== 'unavailable' && <ChannelActions channel={channel} />}
       {kind === 'messaging' && state !== 'unavailable' && (

@@ -11,6 +11,7 @@ import { leadFileApi } from './leadFiles'
 import { leadApi } from './leads'
 import { mediaApi } from './media'
 import { messageApi } from './messages'
+import { metaFeedApi } from './metaFeed'
 import { notificationApi } from './notifications'
 import { opportunityApi } from './opportunities'
 import { partnershipApi } from './partnerships'
@@ -43,6 +44,7 @@ export const API: Record<string, Record<string, Route>> = {
   tasks: taskApi,
   activities: activityApi,
   leadFiles: leadFileApi,
+  metaFeed: metaFeedApi,
   stockFiles: stockFileApi,
   removals: removalApi,
   proposals: proposalApi,

@@ -59,12 +59,35 @@ export const newBusinessSchema = z.object({
   ...z.object(region).partial().shape,
 })
 
+/** Two decimal figures as a map app copies them, in brackets or not, with points or commas. */
+const TWO_FIGURES = /^\(?(-?\d{1,2})[.,](\d+)[,;\s]\s*(-?\d{1,3})[.,](\d+)\)?$/
+
+const isOnEarth = (figures: string): boolean => {
+  const [latitude = NaN, longitude = NaN] = figures.split(', ').map(Number)
+  return TWO_FIGURES.test(figures) && Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180
+}
+
+/** Latitude and longitude, stored as "41.8781, -87.6298". */
+const coordinates = text(60)
+  .overwrite((typed) => typed.replace(TWO_FIGURES, '$1.$2, $3.$4'))
+  .refine(
+    (figures) => figures === '' || isOnEarth(figures),
+    fault({
+      en: 'Enter latitude and longitude, as in 41.8781, -87.6298',
+      pt: 'Digite latitude e longitude, como em -23.5505, -46.6333',
+      es: 'Escribe latitud y longitud, como en 40.4168, -3.7038',
+    }),
+  )
+
 const settings = z.object({
   name: requiredText(80),
   city: requiredText(80),
   slug,
   phone: text(40),
   address: text(200),
+  province: text(80),
+  postal_code: text(20),
+  coordinates,
   about: text(2000),
   color: z
     .string()

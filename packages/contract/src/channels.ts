@@ -16,6 +16,8 @@ export const channelSchema = z.object({
   url: z.string().nullable(),
   /** Where a marketplace pulls the listings from, in `feed` mode. */
   feed_url: z.string().nullable(),
+  /** The same listings in the format of Meta's vehicle catalogue. */
+  meta_feed_url: z.string().nullable(),
   /** Where a messaging connector delivers what customers write. */
   inbound_url: z.string().nullable(),
   external_account: z.string().nullable(),

@@ -119,6 +119,7 @@ export const present = async (caller: Caller, channel: ChannelRow): Promise<Chan
     business_id: channel.business_id,
     url: caller.member.role === 'owner' ? addressOf(connection) : null,
     feed_url: connection?.mode === 'feed' ? publicUrl(`/feeds/${connection.token}.csv`) : null,
+    meta_feed_url: connection?.mode === 'feed' ? publicUrl(`/feeds/${connection.token}/meta.csv`) : null,
     inbound_url: kind === 'messaging' ? publicUrl(`/channels/${_id}/inbound`) : null,
     external_account: channel.external_account,
     last_error: channel.last_error && word(caller, channel.last_error),

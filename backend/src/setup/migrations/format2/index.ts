@@ -3,6 +3,7 @@ import { splitLeads } from './crm'
 import { keepRotation } from './rotation'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
+import { addLotAddress } from './lotAddress'
 import { addCarKeys } from './carKeys'
 import { migrateDelivery } from './delivery'
 import { addPriceDates } from './priceDates'
@@ -20,6 +21,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   storyDesigns,
   addCarCosts,
   addCarKeys,
+  addLotAddress,
   migrateDelivery,
   addPriceDates,
   addStoryPlanning,
