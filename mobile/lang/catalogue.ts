@@ -11,6 +11,7 @@ import followUps from './followUps'
 import home from './home'
 import leadFiles from './leadFiles'
 import leads from './leads'
+import metaFeed from './metaFeed'
 import partnerships from './partnerships'
 import planning from './planning'
 import prices from './prices'
@@ -38,6 +39,7 @@ export const catalogue = {
   home,
   leadFiles,
   leads,
+  metaFeed,
   partnerships,
   planning,
   prices,
