@@ -54,6 +54,7 @@ export default {
   car_bought: { en: 'Car bought', pt: 'Carro comprado', es: 'Coche comprado' },
   purchase_date: { en: 'Purchase date', pt: 'Data da compra', es: 'Fecha de compra' },
   purchase_price: { en: 'Purchase price', pt: 'Preço da compra', es: 'Precio de compra' },
+  do_not_contact: { en: 'Do not contact', pt: 'Não contatar', es: 'No contactar' },
   ignore: { en: 'Leave out', pt: 'Não importar', es: 'No importar' },
   companyUse: {
     en: 'Used when a row has no name',

@@ -45,6 +45,11 @@ const receive = (event: LiveEvent): void => {
   if (event.type === 'lead.removed') {
     RemovalService.removeLeads([event.data])
   }
+  // It does not say which leads, and some may have gone to a colleague.
+  if (event.type === 'leads.changed') {
+    RemovalService.markMissed()
+    void RemovalService.catchUp()
+  }
   if (event.type === 'member.changed' || event.type === 'business.changed') {
     void SessionService.sync()
   }

@@ -5,6 +5,7 @@ import {
   channelApi,
   chatbotApi,
   type EventType,
+  followUpPlanApi,
   leadApi,
   messageApi,
   metaFeedApi,
@@ -42,7 +43,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
   'vehicle.changed': [metaFeedApi, vehicleApi, reportApi, leadApi, opportunityApi, storyApi, publicationApi],
-  'business.changed': [channelApi, storyApi, vehicleApi],
+  'business.changed': [followUpPlanApi, channelApi, storyApi, vehicleApi],
   'member.changed': [teamApi],
   'notification.new': [notificationApi],
 }

@@ -1,4 +1,5 @@
 import Absence from '@/models/Absence'
+import BulkChange from '@/models/BulkChange'
 import CarChange from '@/models/CarChange'
 import Channel from '@/models/Channel'
 import Closure from '@/models/Closure'
@@ -19,6 +20,7 @@ import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as ClosureService from '@/services/closure/ClosureService'
 import { deleteMailFile } from '@/services/core/mailFolder'
 import * as MailService from '@/services/core/MailService'
+import * as BulkService from '@/services/leads/bulk/BulkService'
 import * as CarChangeService from '@/services/leads/funnel/CarChangeService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
 import * as ReminderService from '@/services/leads/tasks/ReminderService'
@@ -62,6 +64,7 @@ const workers = [
   createWorker({ model: CarChange, concurrency: 1, run: CarChangeService.resume, giveUp: untilTomorrow(CarChange) }),
   createWorker({ model: Task, concurrency: 4, run: ReminderService.remind }),
   createWorker({ model: Absence, concurrency: 1, run: AwayService.endOnTime, giveUp: untilTomorrow(Absence) }),
+  createWorker({ model: BulkChange, concurrency: 2, run: BulkService.resume, giveUp: untilTomorrow(BulkChange) }),
   createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume, giveUp: untilTomorrow(Handover) }),
   createWorker({
     model: Member,

@@ -73,4 +73,6 @@ export default {
   purchase_date: { en: 'Purchase date', pt: 'Data da compra', es: 'Fecha de compra' },
   purchase_price: { en: 'Purchase price', pt: 'Preço da compra', es: 'Precio de compra' },
   created_at: { en: 'Added', pt: 'Cadastrado em', es: 'Añadido' },
+  do_not_contact: { en: 'Do not contact', pt: 'Não contatar', es: 'No contactar' },
+  yes: { en: 'Yes', pt: 'Sim', es: 'Sí' },
 } satisfies Phrases

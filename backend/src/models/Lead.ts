@@ -70,6 +70,9 @@ export interface LeadSummary {
   sold_vehicle_id: string | null
   purchase_count: number
   task_count: number
+  plan_id: string | null
+  /** The start of the name without case or accents, which is what sorts. */
+  sort_name: string
   next_task_id: string | null
   next_action_at: Date | null
   next_action_note: Wording | string | null
@@ -112,6 +115,8 @@ const schema = new Schema<LeadRow>(
     sold_vehicle_id: nullString,
     purchase_count: requiredNumber,
     task_count: requiredNumber,
+    plan_id: nullString,
+    sort_name: emptyString,
     next_task_id: nullString,
     next_action_at: nullDate,
     next_action_note: whole,
@@ -134,6 +139,9 @@ for (const [whose, scope] of [
   schema.index({ ...scope, stage: 1, closed_at: -1, _id: -1, value_cents: 1 }, { name: `${whose}_closed` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
   schema.index({ ...scope, terms: 1, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_search` })
+}
+for (const column of ['sort_name', 'value_cents', 'quiet_since']) {
+  schema.index({ business_id: 1, [column]: 1, _id: 1, stage: 1, assigned_member_id: 1 }, { name: `by_${column}` })
 }
 schema.index({ business_id: 1, vehicle_ids: 1, ...SOONEST }, { name: 'vehicle' })
 schema.index({ business_id: 1, vehicle_ids: 1, _id: 1 }, { name: 'vehicle_batches' })

@@ -5,7 +5,7 @@ import { invalid } from './AppError'
 
 export interface Listing<Row> {
   filter: QueryFilter<Row>
-  /** A field that always holds a date, or always a whole number; equal values go by id. */
+  /** A field that always holds a date, always a whole number or always a short text; equal values go by id. */
   by: keyof Row & string
   order: 'ascending' | 'descending'
   select?: string | Record<string, unknown>
@@ -24,7 +24,15 @@ const wholeNumber = z
   .transform(Number)
 const position = z.tuple([z.union([wholeNumber, z.coerce.date()]), z.uuid().optional()])
 
-const textOf = (value: unknown): string => (value instanceof Date ? value.toISOString() : String(value))
+const encodedText = z.string().transform((text) => Buffer.from(text, 'base64url').toString())
+const positionInTexts = z.tuple([encodedText, z.uuid().optional()])
+
+const textOf = (value: unknown): string => {
+  if (typeof value === 'string') {
+    return Buffer.from(value).toString('base64url')
+  }
+  return value instanceof Date ? value.toISOString() : String(value)
+}
 
 /** A cursor names the last row's value, and its id only if the next row shares that value. */
 const cursorBetween = <Row extends { _id: string }>(last: Row, next: Row, by: keyof Row): string => {
@@ -33,8 +41,8 @@ const cursorBetween = <Row extends { _id: string }>(last: Row, next: Row, by: ke
   return Buffer.from(isShared ? `${value} ${last._id}` : value).toString('base64url')
 }
 
-const readCursor = (cursor: string): z.output<typeof position> => {
-  const read = position.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '))
+const readCursor = (cursor: string, isText: boolean): z.output<typeof position | typeof positionInTexts> => {
+  const read = (isText ? positionInTexts : position).safeParse(Buffer.from(cursor, 'base64url').toString().split(' '))
   if (!read.success) {
     throw invalid('cursor', 'errors.bad_cursor')
   }
@@ -61,7 +69,7 @@ export const pageOf = async <Row extends { _id: string }>(
   let rows: Row[]
   if (cursor) {
     // Two plain ranges: with one $or, the planner reads every row that shares the cursor's value.
-    const [value, id] = readCursor(cursor)
+    const [value, id] = readCursor(cursor, model.schema.path(by)?.instance === 'String')
     rows = id ? await find({ $and: [filter, { [by]: value, _id: { [beyond]: id } }] }, limit + 1) : []
     if (rows.length <= limit) {
       rows.push(...(await find({ $and: [filter, { [by]: { [beyond]: value } }] }, limit + 1 - rows.length)))

@@ -7,6 +7,8 @@ import { businessApi } from './business'
 import { channelApi } from './channels'
 import { chatbotApi } from './chatbot'
 import { conversationApi } from './conversations'
+import { followUpPlanApi } from './followUpPlans'
+import { leadBulkApi } from './leadBulk'
 import { leadFileApi } from './leadFiles'
 import { leadApi } from './leads'
 import { mediaApi } from './media'
@@ -43,6 +45,8 @@ export const API: Record<string, Record<string, Route>> = {
   opportunities: opportunityApi,
   tasks: taskApi,
   activities: activityApi,
+  leadBulk: leadBulkApi,
+  followUpPlans: followUpPlanApi,
   leadFiles: leadFileApi,
   metaFeed: metaFeedApi,
   stockFiles: stockFileApi,

@@ -35,6 +35,8 @@ export type Availability = z.output<typeof availabilitySchema>
 export const appointmentSchema = z.object({
   id,
   business_id: id,
+  /** The lead's seller, whom everyone sees. */
+  seller_id: id.nullable(),
   /** Null, as are `lead` and `vehicle`, for a member who may not see the lead. */
   lead_id: id.nullable(),
   lead: z.object({ name: z.string(), phone: z.string() }).nullable(),

@@ -33,6 +33,7 @@ export const CUSTOMER_ROLES = [
   'car_bought',
   'purchase_date',
   'purchase_price',
+  'do_not_contact',
   'ignore',
 ] as const
 export type CustomerRole = (typeof CUSTOMER_ROLES)[number]

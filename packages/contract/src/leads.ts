@@ -1,6 +1,7 @@
 import { type Phrase, STAGES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, email, flag, id, instant, items, page, pageQuery, personName, searchText, text } from './common'
+import { MOST_PLAN_STEPS } from './followUpPlans'
 import { route } from './route'
 import { newTaskSchema, taskOutcomeSchema } from './tasks'
 import { fault } from './validation'
@@ -46,6 +47,8 @@ export const leadSchema = z.object({
   /** The earliest open task, which `next_action_at` and `next_action_note` describe. */
   next_task_id: id.nullable(),
   task_count: z.int(),
+  /** The follow-up plan that has steps left. */
+  plan_id: id.nullable(),
   next_action_at: instant.nullable(),
   /** In the reader's language when Forecourt set the follow-up. */
   next_action_note: z.string().nullable(),
@@ -134,6 +137,19 @@ export const leadFilterSchema = z.object({
 })
 export type LeadFilter = z.output<typeof leadFilterSchema>
 
+export const leadListFilterSchema = leadFilterSchema.extend({
+  stage: z.enum(STAGES).optional(),
+  /** False lists the past customers. Absent, only a search finds them. */
+  in_funnel: flag.optional(),
+  /** True lists the leads that have a task and no open opportunity. */
+  after_sale: flag.optional(),
+  /** True narrows to the caller's own leads, and those of the colleagues whom they cover. */
+  mine: flag.optional(),
+})
+
+export const LEAD_SORTS = ['name', 'value', 'due', 'quiet', 'added'] as const
+export type LeadSort = (typeof LEAD_SORTS)[number]
+
 /** A column's `next_cursor` continues at `GET /leads?stage=` with the same filters. */
 export const boardColumnSchema = page(leadSchema).extend({
   stage: z.enum(STAGES),
@@ -149,14 +165,10 @@ export const leadApi = {
     summary: 'Leads by next follow-up, none last; those of stage won or lost, latest first',
     access: 'member',
     query: pageQuery.extend({
-      ...leadFilterSchema.shape,
-      stage: z.enum(STAGES).optional(),
-      /** False lists the past customers. Absent, only a search finds them. */
-      in_funnel: flag.optional(),
-      /** True lists the leads that have a task and no open opportunity. */
-      after_sale: flag.optional(),
-      /** True narrows to the caller's own leads, and those of the colleagues whom they cover. */
-      mine: flag.optional(),
+      ...leadListFilterSchema.shape,
+      sort: z.enum(LEAD_SORTS).optional(),
+      /** It holds only with a `sort`. */
+      descending: flag.optional(),
     }),
     response: page(leadSchema),
   }),
@@ -167,6 +179,21 @@ export const leadApi = {
     access: 'member',
     query: leadFilterSchema,
     response: z.object({ columns: z.array(boardColumnSchema) }),
+  }),
+  dueCounts: route({
+    method: 'get',
+    path: '/leads/due-counts',
+    summary: 'How many leads each list of follow-ups holds',
+    access: 'member',
+    query: leadListFilterSchema.pick({ assigned_member_id: true, mine: true }),
+    response: z.object({ overdue: z.int(), today: z.int(), upcoming: z.int(), none: z.int(), after_sale: z.int() }),
+  }),
+  colleaguesInterest: route({
+    method: 'get',
+    path: '/vehicles/{id}/colleagues-interest',
+    summary: 'Whether a customer whom the caller may not see has asked about a car',
+    access: 'member',
+    response: z.object({ asked: z.boolean() }),
   }),
   create: route({
     method: 'post',
@@ -251,6 +278,25 @@ export const leadApi = {
     summary: 'Finish a task. If it has ended meanwhile, the outcome and next step are still kept',
     access: 'member',
     body: taskOutcomeSchema,
+    response: leadSchema,
+  }),
+  startPlan: route({
+    method: 'post',
+    path: '/leads/{id}/plan',
+    summary: "Make a follow-up plan's tasks, in place of those left of another",
+    access: 'member',
+    body: z.object({
+      plan_id: id,
+      /** The places of the steps to leave out, from 0. */
+      skipped_steps: z.array(z.int().min(0).max(MOST_PLAN_STEPS)).max(MOST_PLAN_STEPS).optional(),
+    }),
+    response: leadSchema,
+  }),
+  stopPlan: route({
+    method: 'post',
+    path: '/leads/{id}/plan/stop',
+    summary: 'End the steps that are left of a follow-up plan',
+    access: 'member',
     response: leadSchema,
   }),
   similarVehicles: route({

@@ -3,7 +3,16 @@ import { id, instant, items, text } from './common'
 import { route } from './route'
 
 /** Why a task exists. `enquiry` waits for the team's answer, and `reply` follows that answer up. */
-export const TASK_CAUSES = ['member', 'enquiry', 'reply', 'appointment', 'appraisal', 'car', 'partnership'] as const
+export const TASK_CAUSES = [
+  'member',
+  'enquiry',
+  'reply',
+  'appointment',
+  'appraisal',
+  'car',
+  'partnership',
+  'plan',
+] as const
 export type TaskCause = (typeof TASK_CAUSES)[number]
 
 export const taskSchema = z.object({
@@ -15,7 +24,7 @@ export const taskSchema = z.object({
   /** In the reader's language when Forecourt set the task. */
   note: z.string().nullable(),
   cause: z.enum(TASK_CAUSES),
-  /** The appointment, appraisal, car or partnership that caused it. */
+  /** The appointment, appraisal, car, partnership or follow-up plan that caused it. */
   record_id: id.nullable(),
 })
 export type Task = z.output<typeof taskSchema>

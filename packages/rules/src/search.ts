@@ -36,3 +36,6 @@ export const searchTerms = (...texts: (string | null | undefined)[]): string[] =
   const words = [...queryTerms(text), ...queryTerms(text.replace(/[-.'’]/g, ''))]
   return [...new Set(words.flatMap((word) => Array.from({ length: word.length }, (_, end) => word.slice(0, end + 1))))]
 }
+
+/** What a name sorts by. It is short enough to travel in a list's cursor. */
+export const sortNameOf = (name: string): string => [...fold(name)].slice(0, 24).join('') || ' '

@@ -34,6 +34,7 @@ const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]):
     return {
       id: row._id,
       business_id: row.business_id,
+      seller_id: row.assigned_member_id,
       lead_id,
       lead: leads.get(lead_id ?? '') ?? null,
       vehicle_id,

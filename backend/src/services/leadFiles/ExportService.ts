@@ -46,6 +46,7 @@ const columnsFor = (caller: Caller, team: MemberRow[]): ExportColumn<Exported>[]
     { header: phrase('car_bought'), value: (lead) => lead.purchases.map((each) => each.vehicle_title) },
     { header: phrase('purchase_date'), value: (lead) => lead.purchases.map((each) => each.bought_at) },
     { header: phrase('purchase_price'), value: (lead) => lead.purchases.map((each) => amountOf(each.price_cents)) },
+    { header: phrase('do_not_contact'), value: (lead) => (lead.do_not_contact ? phrase('yes') : null) },
   ]
 }
 

@@ -32,6 +32,10 @@ const settled = (column: Column, hasPurchases: boolean): CustomerRole => {
   if (role === 'phone' && saysMobile(header.replace(/(?<=\p{Ll})(?=Phone)|_/gu, ' '))) {
     return 'mobile'
   }
+  // Headers are read without a "No", which mostly means number, but "Contactar" alone says the opposite.
+  if (role === 'do_not_contact' && /^\W*(contactar|llamar)/i.test(header)) {
+    return 'ignore'
+  }
   if ((role === 'next_step' || role === 'next_step_date') && cells.length > 0) {
     return mostly(column, isDate) ? 'next_step_date' : 'next_step'
   }

@@ -43,7 +43,7 @@ export const sampleOf = (caller: Caller, customer: Customer): Omit<CustomerSampl
     listed(vehicle_title, date(bought_at), price_cents !== null && formatMoney(price_cents, currency, locale)),
   )
   const details = [
-    listed(stageName, seller?.value.name),
+    listed(stageName, seller?.value.name, customer.doNotContact && word(caller, { key: 'leadFiles.do_not_contact' })),
     step ? word(caller, { key: 'leadFiles.shown_next_step', values: { what: step } }) : '',
     ...purchases.map((what) => word(caller, { key: 'leadFiles.shown_purchase', values: { what } })),
   ]

@@ -7,7 +7,7 @@ import type { MemberRow } from '@/models/Member'
 import { excerptOf } from '@/services/spreadsheets/cells'
 import { BETWEEN_VALUES } from '@/services/spreadsheets/writeCsv'
 import { asLine, type Cell, cellsOf, type Entry } from './customerFile'
-import { type RowStage, sourceNamed, stageNamed } from './vocabulary'
+import { marksNoContact, type RowStage, sourceNamed, stageNamed } from './vocabulary'
 
 /** A value read from a row, with the line that keeps it in a note where it cannot be applied. */
 export interface Fact<Value> {
@@ -23,6 +23,7 @@ export interface History {
   source?: Fact<LeadSource>
   nextStep?: Fact<{ at: Date | null; note: string | null }>
   purchases: PastPurchase[]
+  doNotContact: boolean
   /** The row's own notes, and the cells that could not be read, as lines for a note. */
   notes: string[]
   warnings: Wording[]
@@ -131,6 +132,7 @@ export const historyOf = (entry: Entry, setting: Setting): History => {
     source: reader.read('source', sourceNamed),
     nextStep: nextStepOf(reader, setting),
     purchases: purchasesOf(reader, setting),
+    doNotContact: cellsOf(entry, 'do_not_contact').some(({ text }) => marksNoContact(text)),
   }
   const interests = cellsOf(entry, 'interest').map(asLine)
   const ownNotes = cellsOf(entry, 'note').map(({ text }) => text)

@@ -6,7 +6,7 @@ import type { Caller } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { insertLeads, type NewLead, refreshLeads } from '@/services/leads/customers/leadWrites'
 import { noteWordsOf } from '@/services/leads/lists/leadSearch'
-import { buildTask } from '@/services/leads/tasks/taskWrites'
+import { buildTask, cancelUnaskedTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
@@ -72,6 +72,7 @@ const addPeople = async (caller: Caller, people: RowsAbout[], chosen?: ImportSta
       assigned_member_id,
       first_source: source,
       past_purchases: added.purchases,
+      do_not_contact: rows.some(({ doNotContact }) => doNotContact),
       note_words: searchWordsOf(added),
       opportunity,
     }
@@ -95,6 +96,8 @@ const extendLeads = async (caller: Caller, people: RowsAbout[]): Promise<Saved[]
         phones: person.phones,
         email: person.email,
         past_purchases: [...lead.past_purchases, ...added.purchases],
+        // A file can set the mark, and never lifts it.
+        do_not_contact: lead.do_not_contact || rows.some(({ doNotContact }) => doNotContact),
       },
       $addToSet: { note_words: { $each: searchWordsOf(added) } },
     }
@@ -103,6 +106,8 @@ const extendLeads = async (caller: Caller, people: RowsAbout[]): Promise<Saved[]
   if (changes.length > 0) {
     await Lead.bulkWrite(changes.map(({ lead, update }) => ({ updateOne: { filter: { _id: lead._id }, update } })))
   }
+  const markedIds = changes.filter(({ update }) => update.$set.do_not_contact).map(({ lead }) => lead._id)
+  await cancelUnaskedTasks(caller.business._id, markedIds)
   return changes
 }
 

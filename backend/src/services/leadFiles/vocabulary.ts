@@ -49,6 +49,9 @@ export const customerHeaders = headerReader<CustomerRole>({
     interest: `${CAR}( (interest|interesse|interes|wanted))?|interested in|interest|interesse|interes`,
     next_step_date: `${FOLLOW_UP}|(${NEXT_STEP}|${FOLLOW_UP}) (${DATE}|at|on)( date)?|(${DATE}) (${NEXT_STEP}|${FOLLOW_UP})|due date`,
     next_step: `(${NEXT_STEP})|(${NEXT_STEP}|${FOLLOW_UP}) note`,
+    // The filler takes "do" and "contact" out of "Do not contact".
+    do_not_contact:
+      'not( (call|phone|e ?mail))?|don ?t( call)?|dnc|opt(ed)? ?out|unsubscribed?|nao (contac?tar|ligar|perturbe)|(no )?(contactar|llamar)|descadastrado',
     car_bought: `${CAR} (${PURCHASE})|(${PURCHASE}) ${CAR}|bought|purchased?`,
     purchase_date: `(${PURCHASE}) (${DATE}|on|at|em|el)|(${DATE}) (${PURCHASE})`,
     purchase_price: `(${PURCHASE}) (${PRICE}|for)|(${PRICE}) (${PURCHASE}|paid|pago|pagado)|compra|venda|venta|pago`,
@@ -70,6 +73,10 @@ export const purchaseRoleOf = (header: string): CustomerRole | undefined =>
 
 /** Whether a header has a word for "name" in it, whatever else it says. */
 export const mentionsName = (header: string): boolean => /\b(name|nome|nombre)\b/.test(plain(header))
+
+/** Whether a cell under "Do not contact" marks the customer. Anything but a plain no does, such as a date or a reason. */
+export const marksNoContact = (cell: string): boolean =>
+  !/^(no?|nao|false|falso|f|0|)$/.test(plain(cell)) || /[✓✔]/.test(cell)
 
 /** A row's place in the funnel; `none` is outside it. */
 export type RowStage = Stage | 'none'

@@ -8,17 +8,21 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { emitChanged, refreshLead } from '@/services/leads/customers/leadWrites'
 import { recordFirstReply } from '@/services/leads/funnel/opportunityWrites'
 import { advanceTo } from '@/services/leads/funnel/stageWrites'
+import { startAutomaticPlan } from '@/services/leads/plans/planWrites'
 import { cancelTasks, findOpenTask, openTasks, setTask } from '@/services/leads/tasks/taskWrites'
 import { followTimeline } from '@/services/leads/timeline/lastWord'
 import { now } from '@/utils/clock'
 
 /* Only a member's message that went out answers the customer. Its entry on the timeline has the message's id. */
 
-/** Ends the task to answer. An open lead that is left with no task gets one for the next morning. */
+/** Ends the task to answer. An open lead that is left with no task gets the automatic plan, or one for the next morning. */
 const endWait = async (lead: LeadRow): Promise<void> => {
   const waiting = await findOpenTask(lead, { cause: 'enquiry' })
   await cancelTasks(lead, { cause: 'enquiry' })
   if (waiting && LeadService.isOpen(lead) && (await openTasks(lead)).length === 0) {
+    if (await startAutomaticPlan(lead, 'open')) {
+      return
+    }
     const { time_zone } = await BusinessService.byId(lead.business_id)
     const at = quickFollowUpTime('tomorrow_morning', now(), time_zone)
     await setTask(lead, { cause: 'reply', at, note: { key: 'leads.after_reply' } })

@@ -32,6 +32,7 @@ const asLead = ({ payload: { id, name, phone, email, sellerId }, createdAt }: Ou
   lost_reason: null,
   next_task_id: null,
   task_count: 0,
+  plan_id: null,
   next_action_at: null,
   next_action_note: null,
   vehicle_ids: [],

@@ -26,14 +26,23 @@ export const giveChildRows = async (business_id: string, leadIds: string[], sell
   }
 }
 
-/** Gives a lead's child rows its present seller, and stops the waiting mail about it to whoever may not see it. */
-export const followSeller = async (lead: LeadRow): Promise<void> => {
-  const { _id, business_id } = lead
-  await giveChildRows(business_id, [_id], lead.assigned_member_id)
-  const outsiders = (await MemberService.teamOf(business_id)).filter((member) => !maySee(member, lead))
+/** Gives some leads' child rows their new seller, and stops the waiting mail about them to whoever may not see them. */
+export const followSellerOfAll = async (
+  businessId: string,
+  leads: LeadRow[],
+  sellerId: string | null,
+): Promise<void> => {
+  const ids = leads.map(({ _id }) => _id)
+  await giveChildRows(businessId, ids, sellerId)
+  const team = await MemberService.teamOf(businessId)
+  const outsiders = team.filter((member) => !maySee(member, { assigned_member_id: sellerId }))
   await MailService.withdraw(
-    business_id,
-    [_id, ...lead.merged_ids],
+    businessId,
+    [...ids, ...leads.flatMap(({ merged_ids }) => merged_ids)],
     outsiders.map(({ email }) => email),
   )
 }
+
+/** The same for one lead, which has its new seller already. */
+export const followSeller = (lead: LeadRow): Promise<void> =>
+  followSellerOfAll(lead.business_id, [lead], lead.assigned_member_id)

@@ -1,4 +1,4 @@
-import { type PricedCar, vehicleTitle, waysToWin } from '@forecourt/rules'
+import { type PricedCar, sortNameOf, vehicleTitle, waysToWin } from '@forecourt/rules'
 import { type LeadFacts, type LeadSummary, NEVER } from '@/models/Lead'
 import type { OpportunityRow } from '@/models/Opportunity'
 import type { ProposalRow } from '@/models/Proposal'
@@ -57,6 +57,8 @@ export const summaryOf = (lead: LeadFacts, records: LeadRecords): LeadSummary =>
     sold_vehicle_id: wonBy.find((sale) => sale.vehicle_id)?.vehicle_id ?? null,
     purchase_count: sales.length + lead.past_purchases.length,
     task_count: tasks.length,
+    plan_id: tasks.find(({ cause }) => cause === 'plan')?.record_id ?? null,
+    sort_name: sortNameOf(lead.name),
     next_task_id: nextTask?._id ?? null,
     next_action_at: nextTask?.at ?? null,
     next_action_note: nextTask?.note ?? null,

@@ -8,6 +8,7 @@ import * as NoticeService from '@/services/core/NoticeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { insertLeads, refreshLead } from '@/services/leads/customers/leadWrites'
 import { filledIn, findMatch, type Reachable } from '@/services/leads/customers/matching'
+import { stopChasing } from '@/services/leads/plans/planWrites'
 import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
 import { cancelTasks, findOpenTask, setTask, type TaskFields } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
@@ -80,6 +81,7 @@ const giveTask = async ({ time_zone }: BusinessRow, lead: LeadRow, task: Omit<Ta
   const at = quickFollowUpTime('in_an_hour', now(), time_zone)
   const earlier = await findOpenTask(lead, task)
   await cancelTasks(lead, { cause: 'reply' })
+  await stopChasing(lead)
   if (!earlier || earlier.at > at) {
     await setTask(lead, { ...task, at })
   }

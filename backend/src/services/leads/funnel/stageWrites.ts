@@ -2,7 +2,8 @@ import { milestonesAfter, type OpenStage, type Phrase, progressOf, STAGE_NAMES }
 import type { Wording } from '@/lang/i18n'
 import type { LeadRef, LeadRow, LeadStage } from '@/models/Lead'
 import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
-import { closeTasks, restoreTasks } from '@/services/leads/tasks/taskWrites'
+import { startAutomaticPlan } from '@/services/leads/plans/planWrites'
+import { cancelTasks, closeTasks, restoreTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { now } from '@/utils/clock'
 import { buildOpportunity, type OpportunityFields, stageOf } from './opportunityRows'
@@ -84,6 +85,9 @@ export const close = async (
   })
   await ActivityService.keepPlans(lead, await closeTasks(lead, open._id))
   await recordMove(lead, open.stage, outcome, move)
+  if (outcome === 'won') {
+    await startAutomaticPlan(lead, 'after_sale')
+  }
   return closed
 }
 
@@ -103,10 +107,13 @@ export const reopen = async (
     is_history: undefined,
     member_id: lead.assigned_member_id,
   })
+  if (closed.outcome === 'won') {
+    await cancelTasks(lead, { cause: 'plan', opportunity_id: null, created_at: { $gte: closed.created_at } })
+  }
   await restoreTasks(lead, closed._id)
   const opportunity = alreadyOpen ? await joinOpportunities(alreadyOpen, reopened) : reopened
   await makeCurrent(lead, opportunity)
-  await recordMove(lead, stageOf(closed), opportunity.stage, move)
+  await recordMove(lead, closed.outcome === 'withdrawn' ? 'none' : stageOf(closed), opportunity.stage, move)
   return opportunity
 }
 

@@ -10,6 +10,14 @@ import { filterOf, type ListFilter, stagesOf } from './leadQueries'
 const CARDS_A_COLUMN = 10
 const CLOSED_STAGES: Stage[] = ['won', 'lost']
 
+const SORTED_BY = {
+  name: 'sort_name',
+  value: 'value_cents',
+  due: 'due_at',
+  quiet: 'quiet_since',
+  added: 'created_at',
+} as const
+
 interface Total {
   _id: Stage
   count: number
@@ -27,9 +35,11 @@ const searchIndexFor = (filter: QueryFilter<LeadRow>): { hint?: string } => {
 
 const rowsFor = (caller: Caller, filters: ListFilter, page: PageQuery): Promise<RowPage<LeadRow>> => {
   const isClosedColumn = filters.stage && !isOpenStage(filters.stage)
-  const sorting = isClosedColumn
+  const usual = isClosedColumn
     ? ({ by: 'closed_at', order: 'descending' } as const)
     : ({ by: 'due_at', order: 'ascending' } as const)
+  const order = filters.descending ? ('descending' as const) : ('ascending' as const)
+  const sorting = filters.sort ? { by: SORTED_BY[filters.sort], order } : usual
   const filter = filterOf(caller, filters, stagesOf(filters))
   return pageOf(Lead, { filter, ...sorting, ...searchIndexFor(filter), select: LeadService.SHOWN_FIELDS }, page)
 }

@@ -7,6 +7,7 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
 import { recordFirstReply } from '@/services/leads/funnel/opportunityWrites'
 import { advanceTo } from '@/services/leads/funnel/stageWrites'
+import { startAutomaticPlan, stopChasing } from '@/services/leads/plans/planWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as NoteService from '@/services/leads/timeline/NoteService'
 import { conflict, found } from '@/utils/AppError'
@@ -72,6 +73,9 @@ const finish = async (caller: Caller, lead: LeadRow, task: TaskRow | null, input
   }
   if (input.reached) {
     await advanceTo(lead, 'contacted', caller.member)
+    await stopChasing(lead)
+  } else if (task?.state === 'open' && task.cause === 'enquiry' && !next && LeadService.isOpen(lead)) {
+    await startAutomaticPlan(lead, 'open')
   }
   if (next) {
     await add(lead, next)

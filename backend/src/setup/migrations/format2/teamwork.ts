@@ -1,3 +1,4 @@
+import { sortNameOf } from '@forecourt/rules'
 import type { mongo } from 'mongoose'
 
 const UNSENT = ['messages.undelivered', 'messages.not_sent_yet']
@@ -22,6 +23,17 @@ const copyFromTimelines = async (database: mongo.Db): Promise<void> => {
   await activities.aggregate([{ $match: { $or: [SAID, DEALT] } }, { $group: lastSigns }, INTO_LEADS]).toArray()
 }
 
+const addSortNames = async (database: mongo.Db): Promise<void> => {
+  const leads = database.collection<{ _id: string; name: string; sort_name?: string }>('leads')
+  const unsorted = leads.find({ sort_name: { $exists: false } }, { projection: { name: 1 } })
+  while (await unsorted.hasNext()) {
+    const changes = unsorted.readBufferedDocuments().map(({ _id, name }) => ({
+      updateOne: { filter: { _id }, update: { $set: { sort_name: sortNameOf(name), plan_id: null } } },
+    }))
+    await leads.bulkWrite(changes)
+  }
+}
+
 /** Nobody is away or out of the rotation, and every lead may be contacted. Leads gain the last thing said on them. */
 export const addTeamwork = async (database: mongo.Db): Promise<void> => {
   await database
@@ -33,4 +45,5 @@ export const addTeamwork = async (database: mongo.Db): Promise<void> => {
       { $set: { do_not_contact: false, last_word: null, quiet_since: '$created_at' } },
     ])
   await copyFromTimelines(database)
+  await addSortNames(database)
 }
