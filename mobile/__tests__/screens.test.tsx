@@ -43,6 +43,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Lead: [/Prefers the longer term/, { id: ids.lead }],
   LeadForm: [/Corolla/, { vehicleId: ids.vehicle }],
   LeadMerge: [/Choose the duplicate/, { id: ids.lead }],
+  FollowUpPlans: [/Silent enquiry/],
   FollowUps: [/Send the figures/, { due: 'overdue' }],
   Simulator: [/Corolla/, { vehicleId: ids.vehicle }],
   Proposal: [/1,175/, { leadId: ids.lead, id: ids.proposal }],

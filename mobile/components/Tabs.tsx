@@ -9,7 +9,7 @@ interface Props<Value> {
   onChange: (value: Value) => void
 }
 
-/** A screen's views, for its `tabs`. */
+/** A screen's views, for its `tabs`. An option's `detail`, such as a count, goes under its label. */
 const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>): ReactElement => (
   <Row role="tablist" gap="none" align="stretch" style={styles.bar}>
     {options.map((option) => {
@@ -31,6 +31,11 @@ const Tabs = <Value extends string>({ options, value, onChange }: Props<Value>):
           >
             {option.label}
           </Text>
+          {option.detail !== undefined && (
+            <Text variant="caption" center maxFontSizeMultiplier={1.2}>
+              {option.detail}
+            </Text>
+          )}
         </Touchable>
       )
     })}

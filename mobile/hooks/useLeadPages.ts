@@ -1,9 +1,9 @@
-import { type Lead, leadApi, type LeadFilter } from '@forecourt/contract'
+import { type Lead, leadApi, type LeadFilter, type LeadSort } from '@forecourt/contract'
 import { queryTerms, searchTerms, type Stage } from '@forecourt/rules'
 import * as LeadService from '@/services/LeadService'
 import { type Pages, usePages } from './useApi'
 
-export type LeadListFilter = LeadFilter & { stage?: Stage; in_funnel?: 'false' }
+export type LeadListFilter = LeadFilter & { stage?: Stage; in_funnel?: 'false'; sort?: LeadSort; descending?: 'true' }
 
 const SAME = ['stage', 'source', 'assigned_member_id'] as const
 

@@ -23,6 +23,7 @@ import stock from './stock'
 import stockFiles from './stockFiles'
 import stockList from './stockList'
 import stories from './stories'
+import teamwork from './teamwork'
 
 /** Every area's texts. */
 export const catalogue = {
@@ -51,4 +52,5 @@ export const catalogue = {
   stockFiles,
   stockList,
   stories,
+  teamwork,
 }

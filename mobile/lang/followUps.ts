@@ -99,9 +99,5 @@ export default {
     pt: 'Cada passo avisa no dia e pode ser adiado pelo lead.',
     es: 'Cada paso te avisa en su día y se puede mover desde el contacto.',
   },
-  delivery: { en: 'Deliver the car', pt: 'Entregar o carro', es: 'Entregar el auto' },
-  plates: { en: 'Plates and paperwork', pt: 'Placas e documentação', es: 'Placas y documentación' },
-  checkIn: { en: 'Ask how the car is going', pt: 'Perguntar como vai o carro', es: 'Preguntar qué tal va el auto' },
-  anniversary: { en: 'One year since the purchase', pt: 'Um ano da compra', es: 'Un año desde la compra' },
   noneTab: { en: 'No next step', pt: 'Sem passo', es: 'Sin paso' },
 } satisfies Phrases

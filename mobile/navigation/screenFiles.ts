@@ -20,6 +20,7 @@ export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> 
   Lead: () => require('@/screens/leads/Lead'),
   LeadForm: () => require('@/screens/leads/LeadForm'),
   LeadMerge: () => require('@/screens/leads/LeadMerge'),
+  FollowUpPlans: () => require('@/screens/leads/plans/FollowUpPlans'),
   FollowUps: () => require('@/screens/leads/FollowUps'),
   Simulator: () => require('@/screens/proposals/Simulator'),
   Proposal: () => require('@/screens/proposals/Proposal'),

@@ -25,6 +25,7 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   Lead: { path: 'leads/:id' },
   LeadForm: { path: 'lead-form' },
   LeadMerge: { path: 'leads/:id/merge' },
+  FollowUpPlans: { path: 'settings/follow-up-plans' },
   FollowUps: { path: 'follow-ups' },
   Simulator: { path: 'simulator' },
   Proposal: { path: 'leads/:leadId/proposals/:id' },

@@ -18,7 +18,8 @@ export type ScreenParams = {
   Settings: undefined
   Account: undefined
   Leads: { view?: 'board' | 'list' | 'customers' | 'report'; stage?: Stage; due?: DueFilter } | undefined
-  Lead: { id: string; offer?: 'afterSale' }
+  /** `place` is the lead's in the list that is being worked, from 1. */
+  Lead: { id: string; place?: string; offer?: 'afterSale' }
   LeadForm: { id?: string; vehicleId?: string } | undefined
   LeadMerge: { id: string; otherId?: string }
   FollowUps: { due?: DueFilter | 'after_sale' } | undefined
@@ -39,6 +40,7 @@ export type ScreenParams = {
   MetaFeed: undefined
   Publications: { state?: Publication['state'] } | undefined
   Publish: { vehicleId: string }
+  FollowUpPlans: undefined
   ChatbotSettings: undefined
   Agenda: { date?: string; view?: 'day' | 'week' | 'toConfirm' } | undefined
   Availability: undefined

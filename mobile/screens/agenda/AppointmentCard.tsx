@@ -14,6 +14,7 @@ import TellSheet from '@/components/TellSheet'
 import { space, type Tone } from '@/config/theme'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useMembers } from '@/hooks/useMembers'
 import { t } from '@/lang/i18n'
 import { currentLanguage } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
@@ -97,6 +98,8 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
   const day = format.day(format.wallClock(starts_at).date)
   const language = currentLanguage()
   const gone = holds && vehicle?.status === 'sold' && VEHICLE_STATUS_NAMES.sold[language]
+  const team = useMembers()
+  const seller = team.length > 1 && !onLead && team.find((member) => member.id === appointment.seller_id)?.name
   const waits = Boolean(lead) && state === 'pending'
   const pill = <Pill label={t(`agenda.${state}`)} tone={TONES[state]} />
 
@@ -106,7 +109,7 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
         <Stack gap="none">
           <ListRow
             title={onLead ? day : name}
-            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone]
+            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone, seller]
               .filter(Boolean)
               .join(' · ')}
             left={

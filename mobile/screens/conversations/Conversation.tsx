@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { type Actions, Screen } from '@/components/kit'
+import NoContactBanner from '@/components/NoContactBanner'
 import Thread from '@/components/Thread'
 import { useLead } from '@/hooks/useLead'
 import { useMergedLead } from '@/hooks/useMergedLead'
@@ -28,6 +29,7 @@ const Conversation = ({ navigation, route }: ScreenProps<'Conversation'>): React
 
   return (
     <Screen title={lead?.name ?? t('conversations.title')} width="form" scroll={false} actions={actions}>
+      {lead?.do_not_contact && <NoContactBanner />}
       <Thread kind="lead" id={leadId} />
       {followUps.sheets}
     </Screen>

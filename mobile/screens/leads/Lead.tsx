@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react'
+import { type ReactElement, type ReactNode, useRef } from 'react'
 import { EmptyState, QueryView, Screen } from '@/components/kit'
 import { useLead } from '@/hooks/useLead'
 import { useMergedLead } from '@/hooks/useMergedLead'
@@ -10,6 +10,8 @@ import LeadPage from './detail/LeadPage'
 import { TypedNote } from './detail/NoteBox'
 import AfterSaleSheet from './followUps/AfterSaleSheet'
 import { type FollowUpActions, useFollowUpActions } from './followUps/useFollowUpActions'
+import { useWorkStep } from './followUps/useWorkStep'
+import WorkBar from './followUps/WorkBar'
 import UnsentLeadPage from './unsent/UnsentLeadPage'
 import { useUnsentLead } from './unsent/useUnsentLead'
 
@@ -18,7 +20,8 @@ const SavedLead = ({
   navigation,
   route,
   followUps,
-}: ScreenProps<'Lead'> & { followUps: FollowUpActions }): ReactElement => {
+  workBar,
+}: ScreenProps<'Lead'> & { followUps: FollowUpActions; workBar: ReactNode }): ReactElement => {
   const { id, offer } = route.params
   const lead = useLead(id)
   useNoticesSeen('lead', id)
@@ -30,6 +33,7 @@ const SavedLead = ({
         <LeadPage
           lead={lead.data}
           followUps={followUps}
+          workBar={workBar}
           onAfterSale={() => navigation.setParams({ offer: 'afterSale' })}
         />
         {offer === 'afterSale' && (
@@ -40,7 +44,7 @@ const SavedLead = ({
   }
   const { error } = lead
   return (
-    <Screen title={t('leads.lead')}>
+    <Screen tabs={workBar} title={t('leads.lead')}>
       {error?.isGone ? (
         <EmptyState
           icon={error.status === 403 ? 'lock-outline' : 'account-off-outline'}
@@ -58,8 +62,9 @@ const SavedLead = ({
 /** One lead, whether or not it has reached the server. */
 const Lead = (props: ScreenProps<'Lead'>): ReactElement => {
   const unsent = useUnsentLead(props.route.params.id)
+  const step = useWorkStep(props)
   // The page is replaced when the lead reaches the server or is merged, so what is being typed is held above it.
-  const followUps = useFollowUpActions()
+  const followUps = useFollowUpActions(step?.goOn)
   const typedNote = useRef('')
 
   return (
@@ -67,7 +72,7 @@ const Lead = (props: ScreenProps<'Lead'>): ReactElement => {
       {unsent ? (
         <UnsentLeadPage entry={unsent} followUps={followUps} />
       ) : (
-        <SavedLead {...props} followUps={followUps} />
+        <SavedLead {...props} workBar={step && <WorkBar step={step} />} followUps={followUps} />
       )}
       {followUps.sheets}
     </TypedNote>

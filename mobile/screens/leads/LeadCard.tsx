@@ -9,8 +9,10 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
 import { contactOf } from '@/utils/leadText'
+import Tick from './bulk/Tick'
 import DuePill from './followUps/DuePill'
 import { useNextTask } from './followUps/useTasks'
+import LeadMarks from './LeadMarks'
 import { useColleagueName } from './useColleagueName'
 
 interface Props {
@@ -20,10 +22,12 @@ interface Props {
   onChoose?: (lead: Lead) => void
   /** For lists, which have no column to show the stage. */
   showStage?: boolean
+  /** Given while leads are being selected, when a tap ticks the card. */
+  selected?: boolean
 }
 
 /** A lead at a glance: who, which car and for how much, what comes next and how late it is. */
-const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement => {
+const LeadCard = ({ lead, onPress, onChoose, showStage, selected }: Props): ReactElement => {
   const format = useFormat()
   const language = useLanguage()
   const colleague = useColleagueName(lead)
@@ -31,14 +35,20 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
   const task = useNextTask(lead)
   // A sale without a car from stock must not look like the sale of a car that the lead once wanted.
   const car = lead.stage === 'won' ? lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id) : lead.vehicles[0]
+  const selecting = selected !== undefined
   const others = lead.vehicles.length - 1
   const remark = open ? task?.note : lead.lost_reason
 
   return (
     <Card flush testID="lead-card">
       <View>
-        <Touchable onPress={onPress} style={styles.body}>
-          <Row style={styles.title}>
+        <Touchable
+          onPress={onPress}
+          {...(selecting && { role: 'checkbox', 'aria-checked': selected })}
+          style={styles.body}
+        >
+          <Row style={!selecting && styles.title}>
+            {selecting && <Tick checked={selected} />}
             <Text variant="heading" numberOfLines={1}>
               {lead.name}
             </Text>
@@ -73,6 +83,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
               {remark}
             </Text>
           )}
+          <LeadMarks lead={lead} />
           {(open || colleague !== undefined) && (
             <Row>
               {open && <DuePill lead={lead} task={task} />}
@@ -82,7 +93,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage }: Props): ReactElement =
             </Row>
           )}
         </Touchable>
-        {onChoose && lead.in_funnel && (
+        {onChoose && !selecting && lead.in_funnel && (
           <View style={styles.move}>
             <IconButton
               variant="plain"

@@ -9,6 +9,8 @@ import type { ScreenProps } from '@/navigation/types'
 import { useBoard } from '@/stores/board'
 import { useIsOwner } from '@/stores/session'
 import Board from './board/Board'
+import SelectionBar from './bulk/SelectionBar'
+import { useSelection } from './bulk/useSelection'
 import FilterSheet from './FilterSheet'
 import LeadList from './LeadList'
 import PastMatches from './PastMatches'
@@ -37,6 +39,9 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
   // Only the server can count a search's columns; offline, its results are a list.
   const shown = !useOnline() && search && view === 'board' ? 'list' : view
   const filter = { ...filters.values, q: search || undefined }
+  const listed = shown === 'customers' ? { ...filter, in_funnel: 'false' as const } : filter
+  const isList = shown === 'list' || shown === 'customers'
+  const selection = useSelection(isList ? listed : null)
   const chosen = filters.facets.flatMap(({ name, options }) =>
     options.filter(({ value }) => value === filters.values[name]).map(({ label }) => ({ name, label })),
   )
@@ -70,7 +75,12 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
       scroll={false}
       tabs={tabs}
       width="full"
-      fab={view !== 'report' && !dragging && add}
+      fab={view !== 'report' && !dragging && !selection.ids && add}
+      footer={
+        selection.ids && (
+          <SelectionBar selection={selection} ids={selection.ids} outsideFunnel={shown === 'customers'} />
+        )
+      }
       actions={[
         view !== 'report' && {
           icon: searching ? 'magnify-close' : 'magnify',
@@ -117,10 +127,7 @@ const Leads = (props: ScreenProps<'Leads'>): ReactElement => {
           onSeeAll={(stage) => navigation.setParams({ view: 'list', stage })}
         />
       )}
-      {shown === 'list' && <LeadList filter={filter} onChoose={stages.choose} empty={empty} />}
-      {shown === 'customers' && (
-        <LeadList filter={{ ...filter, in_funnel: 'false' }} onChoose={stages.choose} empty={empty} />
-      )}
+      {isList && <LeadList key={shown} filter={listed} selection={selection} onChoose={stages.choose} empty={empty} />}
       {shown === 'report' && <Report filter={filters.values} />}
       <FilterSheet visible={filtering} filters={filters} onClose={() => setFiltering(false)} />
       {stages.sheets}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { Banner, Card, ListRow, OptionSheet, Section } from '@/components/kit'
 import RegionRow from '@/components/RegionRow'
@@ -11,6 +12,7 @@ import type { Region } from '@/utils/region'
 
 /** The part of Settings that only an owner sees. */
 const BusinessSettings = (): ReactElement => {
+  const navigation = useNavigation()
   const business = useBusiness()
   const { country, time_zone, currency, distance_unit, language, lead_assignment, lead_assignee_id } = business
   const change = useBusinessChange()
@@ -61,6 +63,11 @@ const BusinessSettings = (): ReactElement => {
           title={t('settings.newLeads')}
           subtitle={receivers.find(({ value }) => value === receiver)?.label}
           onPress={() => setChoosing(true)}
+        />
+        <ListRow
+          icon="playlist-play"
+          title={t('teamwork.plans')}
+          onPress={() => navigation.navigate('FollowUpPlans')}
         />
         <ListRow icon="star-outline" title={t('settings.plan')} subtitle={t(`settings.${business.plan}`)} />
       </Card>

@@ -7,6 +7,7 @@ import { t } from '@/lang/i18n'
 import * as SessionService from '@/services/SessionService'
 import { useMember } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
+import AwayFields from './AwayFields'
 import RoleField from './RoleField'
 
 interface Props {
@@ -43,11 +44,11 @@ const Removal = ({ member, onClose }: Props): ReactElement => {
   )
 }
 
-/** An owner's controls over one member: role, see all, remove. */
+/** An owner's controls over one member: role, see all, rotation, absence, remove. */
 const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   const isMe = useMember().id === member.id
-  const [edited, setEdited] = useState<Partial<Pick<Member, 'role' | 'see_all'>>>({})
-  const { role, see_all: seeAll } = { ...member, ...edited }
+  const [edited, setEdited] = useState<Partial<Pick<Member, 'role' | 'see_all' | 'in_rotation' | 'away'>>>({})
+  const { role, see_all: seeAll, in_rotation: inRotation, away } = { ...member, ...edited }
   const [removing, setRemoving] = useState(false)
   const change = useWrite(teamApi.change, {
     success: t('common.saved'),
@@ -74,7 +75,8 @@ const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   if (removing) {
     return <Removal member={member} onClose={onClose} />
   }
-  const changed = role !== member.role || seeAll !== member.see_all
+  const changed =
+    role !== member.role || seeAll !== member.see_all || inRotation !== member.in_rotation || away !== member.away
   const buttons = (
     <>
       <Button label={t('common.save')} disabled={!changed} loading={change.isPending} onPress={save} />
@@ -92,6 +94,14 @@ const MemberSheet = ({ member, onClose }: Props): ReactElement => {
           onChange={(see_all) => setEdited({ ...edited, see_all })}
         />
       )}
+      {role === 'seller' && (
+        <SwitchField
+          label={t('teamwork.inRotation')}
+          value={inRotation}
+          onChange={(in_rotation) => setEdited({ ...edited, in_rotation })}
+        />
+      )}
+      <AwayFields member={member} value={away} onChange={(chosen) => setEdited({ ...edited, away: chosen })} />
     </Sheet>
   )
 }

@@ -4,6 +4,7 @@ import { Avatar } from 'react-native-paper'
 import { Button, Card, ListRow, PagedList, Pill, Row, Screen, Text } from '@/components/kit'
 import { colors, space } from '@/config/theme'
 import { usePages } from '@/hooks/useApi'
+import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useIsOwner, useMember } from '@/stores/session'
 import Invites from './Invites'
@@ -24,6 +25,8 @@ const Team = (): ReactElement => {
   const members = usePages(teamApi.list, { query: { limit: 100 } })
   const [inviting, setInviting] = useState(false)
   const [chosen, setChosen] = useState<Member>()
+  const format = useFormat()
+  const nameOf = (memberId: string): string => members.items.find(({ id }) => id === memberId)?.name ?? ''
   const alone = members.items.length === 1
 
   const row = (member: Member): ReactElement => (
@@ -46,6 +49,9 @@ const Team = (): ReactElement => {
         <Row wrap gap="xs" style={{ marginTop: space.xs }}>
           <Pill tone={member.role === 'owner' ? 'warning' : 'neutral'} label={t(`settings.${member.role}`)} />
           {member.role === 'seller' && member.see_all && <Pill tone="info" label={t('settings.seeAll')} />}
+          {member.role === 'seller' && !member.in_rotation && <Pill label={t('teamwork.notInRotation')} />}
+          {member.away && <Pill tone="info" label={t('teamwork.awayUntil', { day: format.day(member.away.until) })} />}
+          {member.away && <Pill label={t('teamwork.covers', { name: nameOf(member.away.covered_by_id) })} />}
         </Row>
       </ListRow>
     </Card>

@@ -147,7 +147,7 @@ export const leadListFilterSchema = leadFilterSchema.extend({
   mine: flag.optional(),
 })
 
-export const LEAD_SORTS = ['name', 'value', 'due', 'quiet', 'added'] as const
+export const LEAD_SORTS = ['name', 'value', 'due', 'quiet'] as const
 export type LeadSort = (typeof LEAD_SORTS)[number]
 
 /** A column's `next_cursor` continues at `GET /leads?stage=` with the same filters. */

@@ -1,6 +1,6 @@
 import type { Phrase } from './language'
 import { fold, wordsOf } from './search'
-import { addDays, after, HOUR, instantAt, wallClockOf, weekdayOf } from './zones'
+import { addDays, after, DAY, HOUR, instantAt, wallClockOf, weekdayOf } from './zones'
 
 export const QUICK_FOLLOW_UPS = ['in_an_hour', 'tomorrow_morning', 'next_week'] as const
 export type QuickFollowUp = (typeof QUICK_FOLLOW_UPS)[number]
@@ -74,3 +74,11 @@ export const similarCars = <Car extends ComparableCar>(wanted: ComparableCar, st
     .sort((one, other) => one.distance - other.distance)
     .slice(0, most)
     .map(({ car }) => car)
+
+const QUIET_AFTER_DAYS = 3
+
+/** For how many whole days nothing has been said on a lead, once that is worth saying; null before. */
+export const quietDays = (since: Date, now: Date): number | null => {
+  const days = Math.floor((now.getTime() - since.getTime()) / DAY)
+  return days >= QUIET_AFTER_DAYS ? days : null
+}

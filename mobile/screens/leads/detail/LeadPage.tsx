@@ -1,9 +1,10 @@
 import type { Lead } from '@forecourt/contract'
 import { DAY, isBeingWorked } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { type Actions, Card, ListRow, Row, Screen, Stack } from '@/components/kit'
+import NoContactBanner from '@/components/NoContactBanner'
 import SaleSheet from '@/components/SaleSheet'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { useServerNow } from '@/hooks/useServerNow'
@@ -13,6 +14,7 @@ import LeadAppraisals from '../../appraisals/LeadAppraisals'
 import LeadProposals from '../../proposals/LeadProposals'
 import type { FollowUpActions } from '../followUps/useFollowUpActions'
 import { useTasks } from '../followUps/useTasks'
+import { usePlanActions } from '../plans/usePlanActions'
 import { useStageMoves } from '../stages/useStageMoves'
 import AssignSheet from './AssignSheet'
 import Cars from './Cars'
@@ -32,11 +34,13 @@ const AFTER_SALE_OFFERED_FOR = 2 * DAY
 interface Props {
   lead: Lead
   followUps: FollowUpActions
+  /** Shown under the header while a list is being worked. */
+  workBar: ReactNode
   onAfterSale: () => void
 }
 
 /** All about one lead: the next step first, the timeline last, and the note box always at hand. */
-const LeadPage = ({ lead, followUps, onAfterSale }: Props): ReactElement => {
+const LeadPage = ({ lead, followUps, workBar, onAfterSale }: Props): ReactElement => {
   const { id, name, closed_at } = lead
   const navigation = useNavigation()
   const desk = useIsDesk()
@@ -48,6 +52,8 @@ const LeadPage = ({ lead, followUps, onAfterSale }: Props): ReactElement => {
   const assign = (): void => setSheet('assign')
   const closeSheet = (): void => setSheet(undefined)
   const menu = useLeadMenu(lead, { move: () => stages.choose(lead), assign })
+
+  const planActions = usePlanActions(lead)
 
   const worked = isBeingWorked(lead)
   const won = lead.in_funnel && lead.stage === 'won'
@@ -66,15 +72,22 @@ const LeadPage = ({ lead, followUps, onAfterSale }: Props): ReactElement => {
       label: t('leads.book'),
       onPress: () => navigation.navigate('AppointmentForm', { leadId: id }),
     },
-    won && { icon: 'clipboard-check-outline', label: t('followUps.afterSaleSteps'), onPress: onAfterSale },
+    ...planActions,
+    won &&
+      !lead.do_not_contact && {
+        icon: 'clipboard-check-outline',
+        label: t('followUps.afterSaleSteps'),
+        onPress: onAfterSale,
+      },
     won &&
       lead.source !== 'partner' && { icon: 'car-key', label: t('leads.anotherSale'), onPress: () => setSheet('sale') },
   ]
 
   const facts = (
     <>
+      {lead.do_not_contact && <NoContactBanner />}
       {!worked && <Ending lead={lead} />}
-      {justWon && tasks.length === 0 && (
+      {justWon && !lead.do_not_contact && tasks.length === 0 && (
         <Card flush>
           <ListRow
             icon="clipboard-check-outline"
@@ -105,7 +118,7 @@ const LeadPage = ({ lead, followUps, onAfterSale }: Props): ReactElement => {
   )
 
   return (
-    <Screen title={name} menu={menu} scroll={false} footer={<NoteBox leadId={id} extras={extras} />}>
+    <Screen title={name} menu={menu} tabs={workBar} scroll={false} footer={<NoteBox leadId={id} extras={extras} />}>
       {desk ? (
         <Row flex gap="none" align="stretch">
           <ScrollView style={styles.half}>

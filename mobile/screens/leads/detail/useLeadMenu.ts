@@ -54,6 +54,11 @@ export const useLeadMenu = (lead: Lead, open: { move: () => void; assign: () => 
       onPress: () => navigation.navigate('LeadMerge', { id }),
     },
     isBeingWorked(lead) && !isPartners && { icon: 'filter-off-outline', label: t('leads.takeOut'), onPress: takeOut },
+    {
+      icon: lead.do_not_contact ? 'phone-check' : 'phone-off',
+      label: t(lead.do_not_contact ? 'teamwork.allowContact' : 'teamwork.noContact'),
+      onPress: () => change.mutate({ params: { id }, body: { do_not_contact: !lead.do_not_contact } }),
+    },
     isOwner && { icon: 'trash-can-outline', label: t('leads.erase'), danger: true, onPress: erase },
   ]
 }

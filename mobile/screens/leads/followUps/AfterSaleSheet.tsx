@@ -1,62 +1,66 @@
-import type { Lead } from '@forecourt/contract'
-import { addDays, startOfWork } from '@forecourt/rules'
+import { followUpPlanApi, type Lead, leadApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Button, Sheet, SwitchField, Text } from '@/components/kit'
+import { Button, Choices, QueryView, Sheet, SwitchField, Text } from '@/components/kit'
+import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useLeadWrite } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
-import { newTask } from '@/services/followUpOutbox'
-import { useTaskChange } from './useTaskChange'
+import { toast } from '@/utils/toast'
 
-const USUAL_STEPS = [
-  { name: 'delivery', inDays: 1 },
-  { name: 'plates', inDays: 7 },
-  { name: 'checkIn', inDays: 30 },
-  { name: 'anniversary', inDays: 365 },
-] as const
-
-/** Offers the usual tasks that follow a sale. Mount it only while it is open. */
+/** Starts an after-sale plan, with the steps that the seller keeps. Mount it only while it is open. */
 const AfterSaleSheet = ({ lead, onClose }: { lead: Lead; onClose: () => void }): ReactElement => {
   const format = useFormat()
-  const { saving, save } = useTaskChange(lead, onClose)
-  const [skipped, setSkipped] = useState<string[]>([])
-  const steps = USUAL_STEPS.map(({ name, inDays }) => ({
-    note: t(`followUps.${name}`),
-    at: startOfWork(addDays(format.today, inDays), format.zone).toISOString(),
-  }))
-  const chosen = steps.filter(({ note }) => !skipped.includes(note))
+  const allPlans = useRead(followUpPlanApi.list)
+  const start = useLeadWrite(leadApi.startPlan)
+  const [chosenId, setChosenId] = useState(lead.plan_id)
+  const [skipped, setSkipped] = useState<number[]>([])
+  const plans = allPlans.data?.items.filter(({ kind }) => kind === 'after_sale') ?? []
+  const plan = plans.find(({ id }) => id === chosenId) ?? plans[0]
+  const count = (plan?.steps.length ?? 0) - skipped.length
 
-  const choose = (note: string, wanted: boolean): void =>
-    setSkipped(wanted ? skipped.filter((other) => other !== note) : [...skipped, note])
-  const add = (): Promise<void> =>
-    save(
-      chosen.map(({ at, note }) => ({ action: 'add', body: newTask(at, note) })),
-      chosen[0]?.at,
-    )
+  const choosePlan = (id: string): void => {
+    setChosenId(id)
+    setSkipped([])
+  }
+  const chooseStep = (place: number, wanted: boolean): void =>
+    setSkipped(wanted ? skipped.filter((other) => other !== place) : [...skipped, place])
+  const onSuccess = (): void => {
+    onClose()
+    toast(t('common.saved'))
+  }
+  const add = (plan_id: string): void =>
+    start.mutate({ params: { id: lead.id }, body: { plan_id, skipped_steps: skipped } }, { onSuccess })
 
+  const footer = plan && (
+    <Button
+      label={t('followUps.addTasks', { count })}
+      disabled={count === 0}
+      loading={start.isPending}
+      onPress={() => add(plan.id)}
+    />
+  )
   return (
-    <Sheet
-      visible
-      title={t('followUps.afterSaleSteps')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('followUps.addTasks', { count: chosen.length })}
-          disabled={chosen.length === 0}
-          loading={saving}
-          onPress={add}
+    <Sheet visible title={t('followUps.afterSaleSteps')} onClose={onClose} footer={footer}>
+      {plans.length > 1 && (
+        <Choices
+          label={t('teamwork.plan')}
+          options={plans.map(({ id, name }) => ({ value: id, label: name }))}
+          value={plan?.id}
+          onChange={choosePlan}
         />
-      }
-    >
-      {steps.map(({ note, at }) => (
+      )}
+      {plan?.steps.map(({ note, at }, place) => (
         <SwitchField
-          key={note}
+          key={place}
           label={note}
           hint={format.instant(at, 'date')}
-          value={!skipped.includes(note)}
-          onChange={(wanted) => choose(note, wanted)}
+          value={!skipped.includes(place)}
+          onChange={(wanted) => chooseStep(place, wanted)}
         />
       ))}
-      <Text variant="caption">{t('followUps.afterSaleHint')}</Text>
+      <QueryView query={allPlans}>
+        {() => <Text variant="caption">{t(plan ? 'followUps.afterSaleHint' : 'teamwork.noAfterSalePlan')}</Text>}
+      </QueryView>
     </Sheet>
   )
 }

@@ -19,14 +19,16 @@ interface Props {
   task?: ShownTask
   kind: 'follow_up' | 'call'
   onClose: () => void
+  /** Called after a save, once the sheet has closed. */
+  onSaved?: () => void
   /** Asks why the lead was lost, once this sheet has closed. */
   onLost: () => void
 }
 
 /** Records how a call or a task went, and asks for the next step. */
-const OutcomeSheet = ({ lead, task, kind, onClose, onLost }: Props): ReactElement => {
+const OutcomeSheet = ({ lead, task, kind, onClose, onLost, onSaved }: Props): ReactElement => {
   const format = useFormat()
-  const { saving, save } = useTaskChange(lead, onClose)
+  const { saving, save } = useTaskChange(lead, onClose, onSaved)
   const [result, setResult] = useState<(typeof CALL_RESULTS)[number]>()
   const [typed, setTyped] = useState('')
   const [typedNext, setTypedNext] = useState('')

@@ -12,11 +12,13 @@ interface Props {
   /** The task to snooze. Without it, one is added. */
   task?: ShownTask
   onClose: () => void
+  /** Called after a save, once the sheet has closed. */
+  onSaved?: () => void
 }
 
 /** Gives a lead a task, or snoozes one. */
-const ScheduleSheet = ({ lead, task, onClose }: Props): ReactElement => {
-  const { saving, save } = useTaskChange(lead, onClose)
+const ScheduleSheet = ({ lead, task, onClose, onSaved }: Props): ReactElement => {
+  const { saving, save } = useTaskChange(lead, onClose, onSaved)
   const [note, setNote] = useState(task?.note ?? '')
   const reworded = note !== (task?.note ?? '')
 

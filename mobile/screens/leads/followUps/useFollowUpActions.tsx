@@ -3,6 +3,8 @@ import { isBeingWorked } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { useFormat } from '@/hooks/useFormat'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
+import { t } from '@/lang/i18n'
+import { confirm } from '@/utils/confirm'
 import { dial } from '@/utils/links'
 import { useStageMoves } from '../stages/useStageMoves'
 import OutcomeSheet from './OutcomeSheet'
@@ -21,8 +23,15 @@ export interface FollowUpActions {
   sheets: ReactElement
 }
 
-/** All that can be done about a lead's tasks. */
-export const useFollowUpActions = (): FollowUpActions => {
+const confirmCall = ({ name }: Lead): Promise<boolean> =>
+  confirm({
+    title: t('teamwork.noContactQuestion', { name }),
+    message: t('teamwork.noContactHint'),
+    action: t('teamwork.callAnyway'),
+  })
+
+/** All that can be done about a lead's tasks. `onSaved` follows each task that is finished or given a time. */
+export const useFollowUpActions = (onSaved?: () => void): FollowUpActions => {
   const format = useFormat()
   const [open, setOpen] = useState<{ lead: Lead; task?: ShownTask; kind: 'call' | 'follow_up' | 'schedule' }>()
   const stages = useStageMoves()
@@ -38,22 +47,27 @@ export const useFollowUpActions = (): FollowUpActions => {
   }
 
   return {
-    call: (lead, nextTask, phone = lead.phone) => {
-      logCall(lead, nextTask)
-      void dial(phone)
+    call: async (lead, nextTask, phone = lead.phone) => {
+      if (!lead.do_not_contact || (await confirmCall(lead))) {
+        logCall(lead, nextTask)
+        void dial(phone)
+      }
     },
     logCall,
     finish: (lead, task) => setOpen({ lead, task, kind: 'follow_up' }),
     schedule: (lead, task) => setOpen({ lead, task, kind: 'schedule' }),
     sheets: (
       <>
-        {open?.kind === 'schedule' && <ScheduleSheet lead={open.lead} task={open.task} onClose={close} />}
+        {open?.kind === 'schedule' && (
+          <ScheduleSheet lead={open.lead} task={open.task} onClose={close} onSaved={onSaved} />
+        )}
         {open && open.kind !== 'schedule' && (
           <OutcomeSheet
             lead={open.lead}
             task={open.task}
             kind={open.kind}
             onClose={close}
+            onSaved={onSaved}
             onLost={() => stages.move(open.lead, 'lost')}
           />
         )}

@@ -14,7 +14,11 @@ interface TaskChanger {
 }
 
 /** Queues what a sheet decided about a lead's tasks, and closes it. A quick refusal leaves the sheet as typed. */
-export const useTaskChange = (lead: Pick<Lead, 'id' | 'name'>, onSaved: () => void): TaskChanger => {
+export const useTaskChange = (
+  lead: Pick<Lead, 'id' | 'name'>,
+  onClose: () => void,
+  onSaved?: () => void,
+): TaskChanger => {
   const format = useFormat()
   const screenKey = useScreenKey()
   const [saving, setSaving] = useState(false)
@@ -25,8 +29,9 @@ export const useTaskChange = (lead: Pick<Lead, 'id' | 'name'>, onSaved: () => vo
     setSaving(true)
     try {
       const submitted = await whileSaving(screenKey, submitAll)
-      onSaved()
+      onClose()
       toast(submitted.every(({ sent }) => sent) ? saved : t('common.savedOnDevice'))
+      onSaved?.()
     } catch (error) {
       toastError(error)
     } finally {

@@ -7,13 +7,13 @@ import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
 
 interface Props {
-  name: string
+  title: string
   onLose: (reason: string) => Promise<void>
   onClose: () => void
 }
 
 /** Asks why a lead was lost. One tap on a common reason answers it, with whatever was typed after it. */
-const LostSheet = ({ name, onLose, onClose }: Props): ReactElement => {
+const LostSheet = ({ title, onLose, onClose }: Props): ReactElement => {
   const language = useLanguage()
   const form = useZodForm(stageChangeSchema, { defaultValues: { stage: 'lost', reason: '' } })
   const { isSubmitting, isDirty } = form.formState
@@ -27,7 +27,7 @@ const LostSheet = ({ name, onLose, onClose }: Props): ReactElement => {
   return (
     <Sheet
       visible
-      title={t('leads.whyLost', { name })}
+      title={title}
       unsaved={isDirty}
       onClose={onClose}
       footer={<Button variant="danger" label={t('leads.markLost')} loading={isSubmitting} onPress={save} />}

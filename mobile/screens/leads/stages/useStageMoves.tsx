@@ -103,7 +103,11 @@ export const useStageMoves = (): StageMoves => {
         />
       )}
       {asking?.about === 'loss' && (
-        <LostSheet name={asking.lead.name} onLose={(reason) => lose(asking.lead, reason)} onClose={close} />
+        <LostSheet
+          title={t('leads.whyLost', { name: asking.lead.name })}
+          onLose={(reason) => lose(asking.lead, reason)}
+          onClose={close}
+        />
       )}
       {asking?.about === 'sale' && (
         <SaleSheet

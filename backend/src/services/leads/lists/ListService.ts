@@ -15,7 +15,6 @@ const SORTED_BY = {
   value: 'value_cents',
   due: 'due_at',
   quiet: 'quiet_since',
-  added: 'created_at',
 } as const
 
 interface Total {

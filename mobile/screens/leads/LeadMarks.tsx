@@ -1,0 +1,18 @@
+import type { Lead } from '@forecourt/contract'
+import { isBeingWorked, quietDays } from '@forecourt/rules'
+import type { ReactElement } from 'react'
+import { Pill, Text } from '@/components/kit'
+import { useFormat } from '@/hooks/useFormat'
+import { t } from '@/lang/i18n'
+
+/** Do not contact, or else for how long an open lead has been quiet. Most leads show neither. */
+const LeadMarks = ({ lead }: { lead: Lead }): ReactElement | null => {
+  const format = useFormat()
+  if (lead.do_not_contact) {
+    return <Pill tone="danger" icon="phone-off" label={t('teamwork.noContact')} />
+  }
+  const count = isBeingWorked(lead) ? quietDays(new Date(lead.quiet_since), format.now) : null
+  return count === null ? null : <Text variant="caption">{t('teamwork.quietFor', { count })}</Text>
+}
+
+export default LeadMarks
