@@ -1,26 +1,35 @@
-import { type Lead, messageApi } from '@forecourt/contract'
+import { messageApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useRead } from '@/hooks/useApi'
+import { type Addressee, useWaysByHand, type Way } from '@/hooks/useWaysByHand'
 import { t } from '@/lang/i18n'
 import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
 import { useMember } from '@/stores/session'
-import { composeEmail, composeSms } from '@/utils/links'
 import { shareText } from '@/utils/sharing'
 import { type Actions, MenuSheet } from './kit'
 
 interface Props {
   title: string
-  lead: Pick<Lead, 'id' | 'phone'> & Partial<Pick<Lead, 'email'>>
+  lead: Addressee
   text: string
   /** Other forms that it can take, such as a PDF. */
   extras?: Actions
   onClose: () => void
 }
 
+const labelOf = ({ via, name }: Way): string =>
+  ({
+    messaging: t('answers.sendBy', { way: name }),
+    sms: t('conversations.sendSms'),
+    email: t('conversations.sendEmail'),
+  })[via]
+
 /** The ways to get a ready text to a customer; none sends it before the member has read it. Mount it only while it is open. */
-const TellSheet = ({ lead: { id, phone, email }, text, extras = [], ...sheet }: Props): ReactElement => {
+const TellSheet = ({ lead, text, extras = [], ...sheet }: Props): ReactElement => {
+  const { id } = lead
   const navigation = useNavigation()
+  const ways = useWaysByHand(lead)
   const key = draftKey(useMember().id, id)
   const hasChat = useRead(messageApi.conversations, { params: { id } }).data?.reachable
 
@@ -34,12 +43,7 @@ const TellSheet = ({ lead: { id, phone, email }, text, extras = [], ...sheet }: 
   }
   const items: Actions = [
     hasChat && { icon: 'message-text-outline', label: t('conversations.sendInChat'), onPress: writeInChat },
-    phone !== '' && {
-      icon: 'cellphone-message',
-      label: t('conversations.sendSms'),
-      onPress: () => composeSms(phone, text),
-    },
-    !!email && { icon: 'email-outline', label: t('conversations.sendEmail'), onPress: () => composeEmail(email, text) },
+    ...ways.map((way) => ({ icon: way.icon, label: labelOf(way), onPress: () => way.send(text) })),
     { icon: 'share-variant-outline', label: t('conversations.shareText'), onPress: () => shareText(text) },
     ...extras,
   ]

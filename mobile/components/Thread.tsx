@@ -1,4 +1,4 @@
-import { type Conversation, type Message, messageApi } from '@forecourt/contract'
+import { type Conversation, type Lead, type Message, messageApi } from '@forecourt/contract'
 import { type ReactElement, useRef } from 'react'
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native'
 import { EmptyState, QueryView, Spinner, Text } from '@/components/kit'
@@ -12,7 +12,7 @@ import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { messageOutbox } from '@/services/messageOutbox'
-import { composeEmail, composeSms } from '@/utils/links'
+import ByHandThread from './thread/ByHandThread'
 import Composer from './thread/Composer'
 import { detailOf, nameOf } from './thread/conversationText'
 import SentMessage from './thread/SentMessage'
@@ -29,7 +29,12 @@ type Placed = Partial<Pick<Message, 'conversation_id'>>
  * The messages, newest at the bottom, and the box to write in. They are read again on each live event and after a
  * reconnection, so none is missed.
  */
-const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation[] }): ReactElement => {
+const Chat = ({
+  kind,
+  id,
+  lead,
+  conversations,
+}: Props & { lead?: Lead; conversations: Conversation[] }): ReactElement => {
   const format = useFormat()
   const list = useRef<FlatList<Message>>(null)
   const query = usePages(messageApi.list, { query: { thread_kind: kind, thread_id: id, order: 'newest', limit: 40 } })
@@ -100,6 +105,7 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
         <Composer
           thread_kind={kind}
           thread_id={id}
+          lead={lead}
           conversations={conversations}
           onSent={() => list.current?.scrollToOffset({ offset: 0 })}
         />
@@ -109,24 +115,17 @@ const Chat = ({ kind, id, conversations }: Props & { conversations: Conversation
 }
 
 const LeadChat = ({ id }: { id: string }): ReactElement => {
-  const { phone, email } = useLead(id).data ?? {}
+  const lead = useLead(id).data
   const query = useRead(messageApi.conversations, { params: { id } })
   // An enquiry without a message, or a merge, brings a conversation and no new message.
   useLiveEvent('lead.changed', (lead) => lead.id === id && refresh(messageApi))
-  const sms = !!phone && { label: t('conversations.sendSms'), onPress: () => composeSms(phone) }
-  const mail = !!email && { label: t('conversations.sendEmail'), onPress: () => composeEmail(email) }
   return (
     <QueryView query={query}>
       {({ items, reachable }) =>
         reachable ? (
-          <Chat kind="lead" id={id} conversations={items} />
+          <Chat kind="lead" id={id} lead={lead} conversations={items} />
         ) : (
-          <EmptyState
-            icon="message-text-outline"
-            title={t('conversations.none')}
-            message={t('conversations.noneWhy')}
-            action={sms || mail}
-          />
+          <ByHandThread leadId={id} lead={lead} />
         )
       }
     </QueryView>

@@ -1,5 +1,6 @@
 import account from './account'
 import agenda from './agenda'
+import answers from './answers'
 import appraisals from './appraisals'
 import auth from './auth'
 import channels from './channels'
@@ -29,6 +30,7 @@ import teamwork from './teamwork'
 export const catalogue = {
   account,
   agenda,
+  answers,
   appraisals,
   auth,
   channels,

@@ -59,6 +59,7 @@ export const openSection = (screen: ScreenName): void => {
 const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string, date?: string) => [ScreenName, object?]> = {
   lead: (id) => (id ? ['Lead', { id }] : ['Leads']),
   leads: () => ['Leads', { view: 'list' }],
+  waiting: () => ['Waiting'],
   follow_ups: () => ['FollowUps'],
   conversation: (id) => (id ? ['Conversation', { leadId: id }] : ['Leads']),
   story: (id) => (id ? ['Story', { id }] : ['Stories']),

@@ -26,6 +26,8 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   LeadForm: { path: 'lead-form' },
   LeadMerge: { path: 'leads/:id/merge' },
   FollowUpPlans: { path: 'settings/follow-up-plans' },
+  Waiting: { path: 'waiting' },
+  SavedReplies: { path: 'saved-replies' },
   FollowUps: { path: 'follow-ups' },
   Simulator: { path: 'simulator' },
   Proposal: { path: 'leads/:leadId/proposals/:id' },

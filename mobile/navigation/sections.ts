@@ -20,6 +20,7 @@ export const TABS: (Section & { screen: TabName })[] = [
 export const SECTIONS: Section[][] = [
   TABS,
   [
+    { screen: 'Waiting', icon: 'timer-sand', label: 'answers.waiting' },
     { screen: 'FollowUps', icon: 'alarm-check', label: 'common.followUps' },
     { screen: 'Agenda', icon: 'calendar-month', label: 'common.agenda' },
     { screen: 'Simulator', icon: 'calculator-variant', label: 'common.simulator' },

@@ -22,6 +22,8 @@ export type ScreenParams = {
   Lead: { id: string; place?: string; offer?: 'afterSale' }
   LeadForm: { id?: string; vehicleId?: string } | undefined
   LeadMerge: { id: string; otherId?: string }
+  Waiting: undefined
+  SavedReplies: undefined
   FollowUps: { due?: DueFilter | 'after_sale' } | undefined
   Simulator: { vehicleId?: string; leadId?: string; proposalId?: string } | undefined
   Proposal: { leadId: string; id: string }

@@ -1,5 +1,6 @@
 import {
   activityApi,
+  inboxApi,
   type BoardColumn,
   type Lead,
   leadApi,
@@ -15,7 +16,7 @@ import { call } from './api'
 import { keyOf, queryClient, refresh, setCached } from './cache'
 
 /** What a change to a lead makes stale, besides leads. */
-export const LEAD_AREAS = [activityApi, reportApi, taskApi, opportunityApi]
+export const LEAD_AREAS = [activityApi, inboxApi, reportApi, taskApi, opportunityApi]
 
 /** Puts the server's answer to a write on the lead's screen, without waiting for a read. */
 export const remember = (lead: Lead): void => setCached(leadApi.read, { params: { id: lead.id } }, () => lead)

@@ -6,6 +6,7 @@ import {
   chatbotApi,
   type EventType,
   followUpPlanApi,
+  inboxApi,
   leadApi,
   messageApi,
   metaFeedApi,
@@ -15,6 +16,7 @@ import {
   proposalApi,
   publicationApi,
   reportApi,
+  savedReplyApi,
   storyApi,
   taskApi,
   teamApi,
@@ -22,7 +24,7 @@ import {
 } from '@forecourt/contract'
 import type { Area } from './cache'
 
-const leads = [leadApi, taskApi, opportunityApi, activityApi, proposalApi, reportApi]
+const leads = [leadApi, inboxApi, taskApi, opportunityApi, activityApi, proposalApi, reportApi]
 const agenda = [appointmentApi, reportApi]
 const stories = [storyApi, channelApi, reportApi]
 
@@ -43,7 +45,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
   'vehicle.changed': [metaFeedApi, vehicleApi, reportApi, leadApi, opportunityApi, storyApi, publicationApi],
-  'business.changed': [followUpPlanApi, channelApi, storyApi, vehicleApi],
+  'business.changed': [savedReplyApi, followUpPlanApi, channelApi, storyApi, vehicleApi],
   'member.changed': [teamApi],
   'notification.new': [notificationApi],
 }

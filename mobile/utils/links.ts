@@ -17,18 +17,30 @@ export const shareLink = async (url: string, message?: string): Promise<void> =>
   }
 }
 
+/** Opens an address in the app that handles it, and answers whether the device has one. */
+export const tryLink = async (url: string): Promise<boolean> => {
+  try {
+    await Linking.openURL(url)
+    return true
+  } catch {
+    toastError(t('common.cannotOpen'))
+    return false
+  }
+}
+
 /** Opens an address in the app that handles it. */
-export const openLink = (url: string): Promise<void> =>
-  Linking.openURL(url).catch(() => toastError(t('common.cannotOpen')))
+export const openLink = async (url: string): Promise<void> => {
+  await tryLink(url)
+}
 
-/** Opens the phone's own messages with a text ready for an E.164 number. iOS takes the text after an ampersand. */
-export const composeSms = (phone: string, text = ''): Promise<void> =>
-  openLink(`sms:${phone}${text && `${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`}`)
+/** The link to the phone's own messages, with a text ready for an E.164 number. iOS takes the text after an ampersand. */
+export const smsLink = (phone: string, text: string): string =>
+  `sms:${phone}${text && `${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`}`
 
-/** Opens the phone's own mail app with a text ready. */
-export const composeEmail = (email: string, text = ''): Promise<void> => {
+/** The link to the phone's own mail app, with a text ready. */
+export const emailLink = (email: string, text: string): string => {
   const address = encodeURIComponent(email).replace('%40', '@')
-  return openLink(`mailto:${address}${text && `?body=${encodeURIComponent(text)}`}`)
+  return `mailto:${address}${text && `?body=${encodeURIComponent(text)}`}`
 }
 
 /** Opens the dialler with an E.164 number. */

@@ -8,6 +8,7 @@ const EMPTY: Fields = { array: [], boolean: false, number: 0, string: '' }
 
 /** The new fields for which an empty value would be wrong. */
 const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
+  enquiry_email: () => true,
   in_funnel: () => true,
   in_rotation: () => true,
   quiet_since: (lead) => lead.created_at,

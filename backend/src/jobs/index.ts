@@ -14,12 +14,14 @@ import Story from '@/models/Story'
 import StoryCalendar from '@/models/StoryCalendar'
 import Member from '@/models/Member'
 import Task from '@/models/Task'
+import WaitWatch from '@/models/WaitWatch'
 import * as AwayService from '@/services/accounts/AwayService'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as ClosureService from '@/services/closure/ClosureService'
 import { deleteMailFile } from '@/services/core/mailFolder'
 import * as MailService from '@/services/core/MailService'
+import * as LongWaitService from '@/services/inbox/LongWaitService'
 import * as BulkService from '@/services/leads/bulk/BulkService'
 import * as CarChangeService from '@/services/leads/funnel/CarChangeService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
@@ -72,6 +74,7 @@ const workers = [
     run: ReminderService.sendMorningMail,
     giveUp: async (member) => ReminderService.planMorningMail(await BusinessService.byId(member.business_id), member),
   }),
+  createWorker({ model: WaitWatch, concurrency: 2, run: LongWaitService.check, giveUp: untilTomorrow(WaitWatch) }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: MailFile, concurrency: 2, run: deleteMailFile, giveUp: untilTomorrow(MailFile) }),
   createWorker({ model: Closure, concurrency: 1, run: ClosureService.run, giveUp: untilTomorrow(Closure) }),

@@ -7,6 +7,7 @@ import artwork from './artwork'
 import channels from './channels'
 import chatbot from './chatbot'
 import errors from './errors'
+import inbox from './inbox'
 import leadFiles from './leadFiles'
 import leads from './leads'
 import limits from './limits'
@@ -15,6 +16,7 @@ import partnerships from './partnerships'
 import privacy from './privacy'
 import proposals from './proposals'
 import publications from './publications'
+import replies from './replies'
 import sales from './sales'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
@@ -30,6 +32,7 @@ const catalogue = {
   channels,
   chatbot,
   errors,
+  inbox,
   leadFiles,
   leads,
   limits,
@@ -38,6 +41,7 @@ const catalogue = {
   privacy,
   proposals,
   publications,
+  replies,
   sales,
   spreadsheets,
   stock,

@@ -1,6 +1,6 @@
 import type { Business as BusinessView } from '@forecourt/contract'
 import { model, Schema } from 'mongoose'
-import { emptyString, falseFlag, nullString, OPTIONS, requiredString, type Row, rowFields } from './fields'
+import { emptyString, falseFlag, nullNumber, nullString, OPTIONS, requiredString, type Row, rowFields } from './fields'
 
 export interface BusinessRow
   extends
@@ -37,6 +37,8 @@ const schema = new Schema<BusinessRow>(
     units_locked: falseFlag,
     booking_notice_email: { type: Boolean, default: true },
     booking_notice_app: { type: Boolean, default: true },
+    chat_link: nullString,
+    waiting_alert_minutes: nullNumber,
     lead_assignment: { type: String, default: 'owner' },
     lead_assignee_id: nullString,
     story_times: { type: [String], default: () => ['12:00', '18:00'] },

@@ -37,6 +37,19 @@ export interface LastWord {
   from_customer: boolean
 }
 
+/** What a customer has written since their last answer. */
+export interface Unanswered {
+  since: Date
+  /** The start of their latest words, and when they came. */
+  body: Wording | string
+  at: Date
+  /** They wrote during an open opportunity, so they stop waiting when it closes. */
+  ends_with_close: boolean
+}
+
+/** Matches a `waiting_since` that is set. */
+export const IS_WAITING = { $gte: new Date(0) }
+
 /** The customer. */
 export interface LeadFacts extends BusinessOwned {
   assigned_member_id: string | null
@@ -55,6 +68,9 @@ export interface LeadFacts extends BusinessOwned {
   /** These two follow the timeline. */
   last_word: LastWord | null
   quiet_since: Date
+  unanswered: Unanswered | null
+  /** The last time that an enquiry of theirs was mailed, and whose lead they were then. */
+  mailed: { seller_id: string; at: Date } | null
   /** The words of its notes, for the search. Read only when selected. */
   note_words?: string[]
 }
@@ -77,6 +93,7 @@ export interface LeadSummary {
   next_action_at: Date | null
   next_action_note: Wording | string | null
   due_at: Date
+  waiting_since: Date | null
   terms?: string[]
   words?: string
 }
@@ -105,6 +122,8 @@ const schema = new Schema<LeadRow>(
     do_not_contact: falseFlag,
     last_word: whole,
     quiet_since: requiredDate,
+    unanswered: whole,
+    mailed: whole,
     note_words: { type: [String], select: false },
     source: requiredString,
     stage: requiredString,
@@ -121,6 +140,7 @@ const schema = new Schema<LeadRow>(
     next_action_at: nullDate,
     next_action_note: whole,
     due_at: requiredDate,
+    waiting_since: nullDate,
     terms: { type: [String], select: false },
     words: { ...emptyString, select: false },
   },
@@ -139,6 +159,10 @@ for (const [whose, scope] of [
   schema.index({ ...scope, stage: 1, closed_at: -1, _id: -1, value_cents: 1 }, { name: `${whose}_closed` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
   schema.index({ ...scope, terms: 1, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_search` })
+  schema.index(
+    { ...scope, waiting_since: 1, _id: 1 },
+    { name: `${whose}_waiting`, partialFilterExpression: { waiting_since: IS_WAITING } },
+  )
 }
 for (const column of ['sort_name', 'value_cents', 'quiet_since']) {
   schema.index({ business_id: 1, [column]: 1, _id: 1, stage: 1, assigned_member_id: 1 }, { name: `by_${column}` })

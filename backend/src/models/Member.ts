@@ -7,6 +7,7 @@ import {
   indexJobs,
   jobFields,
   type JobRow,
+  nullString,
   OPTIONS,
   requiredString,
   whole,
@@ -16,6 +17,8 @@ import {
 export interface MemberRow extends BusinessOwned, JobRow, Omit<MemberView, 'id'> {
   /** Access tokens carry it, so raising it ends them all. */
   token_epoch: number
+  /** What their calendar address is made from. Null while they have none. */
+  calendar_key: string | null
 }
 
 const schema = new Schema<MemberRow>(
@@ -29,6 +32,8 @@ const schema = new Schema<MemberRow>(
     email: requiredString,
     language: requiredString,
     morning_email: { type: Boolean, default: true },
+    enquiry_email: { type: Boolean, default: true },
+    calendar_key: nullString,
     in_rotation: { type: Boolean, default: true },
     away: whole,
     covering_ids: [String],

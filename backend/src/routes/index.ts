@@ -1,9 +1,11 @@
 import accountRoutes from './accountRoutes'
 import appointmentRoutes from './appointmentRoutes'
 import appraisalRoutes from './appraisalRoutes'
+import calendarRoutes from './calendarRoutes'
 import channelRoutes from './channelRoutes'
 import chatbotRoutes from './chatbotRoutes'
 import type { Endpoint } from './endpoint'
+import inboxRoutes from './inboxRoutes'
 import messageRoutes from './messageRoutes'
 import partnershipRoutes from './partnershipRoutes'
 import publicationRoutes from './publicationRoutes'
@@ -24,6 +26,8 @@ const endpoints: Endpoint[] = [
   ...removalRoutes,
   ...proposalRoutes,
   ...accountRoutes,
+  ...inboxRoutes,
+  ...calendarRoutes,
   ...stockRoutes,
   ...channelRoutes,
   ...chatbotRoutes,

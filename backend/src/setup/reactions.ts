@@ -3,6 +3,7 @@ import appraisalReactions from '@/services/appraisals/appraisalReactions'
 import channelReactions from '@/services/channels/channelReactions'
 import * as ChatbotService from '@/services/chatbot/ChatbotService'
 import { type Reactions, setReactions } from '@/services/core/reactions'
+import * as LongWaitService from '@/services/inbox/LongWaitService'
 import saleReactions from '@/services/leads/sales/saleReactions'
 import partnershipReactions from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
@@ -22,6 +23,7 @@ const AREAS: Reactions[] = [
   agendaReactions,
   appraisalReactions,
   ChatbotService.reactions,
+  LongWaitService.reactions,
 ]
 
 /** Connects the areas; needed before any write. */

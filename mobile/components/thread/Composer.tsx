@@ -1,27 +1,35 @@
-import { type Conversation, LONGEST_MESSAGE, type Message } from '@forecourt/contract'
+import { type Conversation, type Lead, LONGEST_MESSAGE, type Message } from '@forecourt/contract'
 import { type ReactElement, use, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { BottomRoom, MessageBox, Row, Stack, useKeyboardShown } from '@/components/kit'
+import { BottomRoom, MessageBox, Row, Stack, Text, useKeyboardShown } from '@/components/kit'
 import { colors, space } from '@/config/theme'
+import { useWaysByHand, type Way } from '@/hooks/useWaysByHand'
 import { t } from '@/lang/i18n'
 import { messageOutbox } from '@/services/messageOutbox'
 import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
 import { useMember } from '@/stores/session'
+import ReplyChips from './ReplyChips'
 import ReplyTarget from './ReplyTarget'
 
 interface Props extends Pick<Message, 'thread_kind' | 'thread_id'> {
+  /** Absent for a partnership. */
+  lead?: Lead
   /** A lead's, the customer's latest first; none for a partnership. */
   conversations: Conversation[]
-  onSent: () => void
+  /** The customer has no chat, so Send opens another app. */
+  byHand?: boolean
+  onSent?: () => void
 }
 
 /** Where a message is written, and to whom it goes. */
-const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => {
+const Composer = ({ lead, conversations, byHand, onSent, ...thread }: Props): ReactElement | null => {
   const key = draftKey(useMember().id, thread.thread_id)
   const draft = useMessageDrafts(({ drafts }) => drafts[key])
   const [chosenId, setChosenId] = useState<string>()
   const keyboardOpen = useKeyboardShown()
   const homeBar = use(BottomRoom)
+  const ways = useWaysByHand(lead)
+  const mainWay = byHand ? ways[0] : undefined
 
   const text = draft?.text ?? ''
   const target = conversations.find(({ id }) => id === (draft?.conversationId ?? chosenId)) ?? conversations[0]
@@ -31,24 +39,50 @@ const Composer = ({ conversations, onSent, ...thread }: Props): ReactElement => 
     keepDraft(key, { text, conversationId })
   }
 
-  const send = (): void => {
-    const marks_contacted = thread.thread_kind === 'lead'
-    messageOutbox.add({ ...thread, body: text.trim(), conversation_id: target?.id, marks_contacted })
-    keepDraft(key, { text: '' })
-    onSent()
+  const write = (typed: string): void => keepDraft(key, { text: typed, conversationId: target?.id })
+
+  const sendInChat = (): void => {
+    messageOutbox.add({
+      ...thread,
+      body: text.trim(),
+      conversation_id: target?.id,
+      marks_contacted: thread.thread_kind === 'lead',
+    })
+    write('')
+    onSent?.()
   }
 
+  const sendBy = async (way: Way): Promise<void> => {
+    if (await way.send(text.trim())) {
+      write('')
+    }
+  }
+
+  if (byHand && !mainWay) {
+    return null
+  }
   return (
     <Stack gap="sm" style={[styles.composer, { paddingBottom: space.md + (keyboardOpen ? 0 : homeBar) }]}>
       {target && <ReplyTarget conversations={conversations} target={target} onChange={choose} />}
+      {mainWay && <Text variant="caption">{t('answers.byHandOnly', { way: mainWay.name })}</Text>}
+      {lead && (
+        <ReplyChips
+          name={lead.name}
+          car={(target?.vehicle ?? lead.vehicles[0])?.title}
+          text={text}
+          onChange={write}
+          ways={ways.filter((way) => way !== mainWay)}
+          onSendBy={sendBy}
+        />
+      )}
       <Row>
         <MessageBox
           label={t('conversations.write')}
-          sendLabel={t('conversations.send')}
+          sendLabel={mainWay ? t('answers.sendBy', { way: mainWay.name }) : t('conversations.send')}
           maxLength={LONGEST_MESSAGE}
           value={text}
-          onChange={(typed) => keepDraft(key, { text: typed, conversationId: target?.id })}
-          onSend={send}
+          onChange={write}
+          onSend={mainWay ? () => void sendBy(mainWay) : sendInChat}
         />
       </Row>
     </Stack>

@@ -13,13 +13,15 @@ const SHOWN = 3
 const DAYS_AHEAD = 7
 
 /** The after-sale tasks that are due within a week; nothing when there are none. */
-const AfterSale = (): ReactElement => {
+const AfterSale = ({ exceptIds }: { exceptIds: string[] }): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()
   const actions = useFollowUpActions()
   const earliest = useRead(leadApi.list, { query: { after_sale: 'true', limit: SHOWN } }).data?.items ?? []
   const lastDay = addDays(format.today, DAYS_AHEAD)
-  const soon = earliest.filter(({ next_action_at: at }) => at !== null && format.wallClock(at).date <= lastDay)
+  const soon = earliest
+    .filter(({ id }) => !exceptIds.includes(id))
+    .filter(({ next_action_at: at }) => at !== null && format.wallClock(at).date <= lastDay)
   const seeAll = { label: t('home.seeAll'), onPress: () => navigation.navigate('FollowUps', { due: 'after_sale' }) }
 
   return (

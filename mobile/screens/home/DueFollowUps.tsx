@@ -24,16 +24,32 @@ const CaughtUp = (): ReactElement => {
 
 interface Props extends DueLeads {
   overdueCount?: number
+  anyoneWaiting: boolean
   onRetry: () => unknown
 }
 
 /** Whom to call now: the overdue follow-ups, then the rest of today's. */
-const DueFollowUps = ({ overdue, today, late, coming, error, overdueCount = 0, onRetry }: Props): ReactElement => {
+const DueFollowUps = ({
+  overdue,
+  today,
+  late,
+  coming,
+  error,
+  overdueCount = 0,
+  anyoneWaiting,
+  onRetry,
+}: Props): ReactElement => {
   const navigation = useNavigation()
   const actions = useFollowUpActions()
-  const hidden = overdue?.next_cursor ? overdueCount - late.length : 0
+  const hidden = overdue?.next_cursor ? overdueCount - overdue.items.length : 0
   // "All caught up" would be a guess until both lists have loaded.
   const known = late.length + coming.length > 0 || (overdue && today)
+  const isEmpty = late.length + coming.length === 0 && hidden <= 0 && !today?.next_cursor
+
+  // Nobody is "all caught up" while a customer waits.
+  if (known && isEmpty && anyoneWaiting) {
+    return actions.sheets
+  }
 
   return (
     <Section
@@ -59,7 +75,7 @@ const DueFollowUps = ({ overdue, today, late, coming, error, overdueCount = 0, o
             {Boolean(today?.next_cursor) && (
               <ListRow title={t('home.moreToday')} onPress={() => navigation.navigate('FollowUps', { due: 'today' })} />
             )}
-            {late.length + coming.length === 0 && <CaughtUp />}
+            {isEmpty && <CaughtUp />}
           </Card>
         )}
       </QueryView>

@@ -1,4 +1,4 @@
-import { appointmentApi, channelApi, leadApi, reportApi, storyApi } from '@forecourt/contract'
+import { appointmentApi, channelApi, inboxApi, leadApi, reportApi, storyApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import Figure from '@/components/Figure'
 import { Grid, Screen, Stack } from '@/components/kit'
@@ -19,8 +19,11 @@ import ComingVisits from './ComingVisits'
 import DueFollowUps from './DueFollowUps'
 import { useDueLeads } from './useDueLeads'
 import { useReadAhead } from './useReadAhead'
+import WaitingFirst from './WaitingFirst'
 
-const readAgain = (): Promise<void> => refresh(reportApi, leadApi, appointmentApi, storyApi, channelApi)
+const WAITING_SHOWN = 3
+
+const readAgain = (): Promise<void> => refresh(reportApi, inboxApi, leadApi, appointmentApi, storyApi, channelApi)
 
 /** What needs the member now. */
 const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
@@ -28,8 +31,10 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const format = useFormat()
   const counts = useRead(reportApi.home).data
   const channels = useRead(channelApi.list).data?.items ?? []
-  const due = useDueLeads()
-  const dueIds = [...due.late, ...due.coming].map(({ id }) => id)
+  const waiting = useRead(inboxApi.list, { query: { limit: WAITING_SHOWN } }).data
+  const waitingIds = waiting?.items.map(({ id }) => id) ?? []
+  const due = useDueLeads(waitingIds)
+  const dueIds = [...waitingIds, ...[...due.late, ...due.coming].map(({ id }) => id)]
   const isOwner = useIsOwner()
   const settingUp = useChecklist(({ closed }) => isOwner && !closed.includes(business.id))
   const [searching, setSearching] = useState(false)
@@ -51,6 +56,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
       ]}
       onRefresh={readAgain}
     >
+      {waiting && waitingIds.length > 0 && <WaitingFirst {...waiting} />}
       <Grid minWidth={140} gap="sm">
         <Figure
           {...figure(counts?.appointments_today)}
@@ -76,10 +82,15 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
       {isOwner && channels.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}
       {settingUp && !busy && <Checklist />}
       <Grid minWidth={420}>
-        <DueFollowUps {...due} overdueCount={counts?.overdue_follow_ups} onRetry={readAgain} />
+        <DueFollowUps
+          {...due}
+          anyoneWaiting={waitingIds.length > 0}
+          overdueCount={counts?.overdue_follow_ups}
+          onRetry={readAgain}
+        />
         <Stack>
           <ComingVisits />
-          <AfterSale />
+          <AfterSale exceptIds={waitingIds} />
           <NextStory />
         </Stack>
       </Grid>

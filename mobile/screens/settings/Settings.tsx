@@ -9,12 +9,16 @@ import { useIsOwner, useLanguage, useMember, useSession } from '@/stores/session
 import { LANGUAGE_OPTIONS } from '@/utils/languages'
 import BusinessSettings from './BusinessSettings'
 import NameSheet from './NameSheet'
+import AnswerSettings from '../answers/AnswerSettings'
+import CalendarSheet from '../answers/CalendarSheet'
 
 /** One's own settings and, for an owner, the business's. Each is saved as it is changed. */
 const Settings = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
   const member = useMember()
   const change = useProfileChange()
   const [renaming, setRenaming] = useState(false)
+  const [calendarOpen, setCalendarOpen] = useState(false)
+  const isOwner = useIsOwner()
   const speak = (language: Language): void => {
     useSession.setState({ chosenLanguage: language })
     // E-mail, and the next device that they sign in on, follow the app's language.
@@ -53,10 +57,21 @@ const Settings = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
               onChange={(morning_email) => change.mutate({ body: { morning_email } })}
             />
           </Stack>
+          <Stack padding="md">
+            <SwitchField
+              label={t('answers.enquiryEmail')}
+              hint={t('answers.enquiryEmailHint')}
+              value={(change.isPending ? change.variables.body?.enquiry_email : undefined) ?? member.enquiry_email}
+              onChange={(enquiry_email) => change.mutate({ body: { enquiry_email } })}
+            />
+          </Stack>
+          <ListRow icon="calendar-sync-outline" title={t('answers.calendar')} onPress={() => setCalendarOpen(true)} />
         </Card>
       </Section>
-      {useIsOwner() && <BusinessSettings />}
+      {isOwner && <BusinessSettings />}
+      {isOwner && <AnswerSettings />}
       <Button variant="secondary" icon="logout" label={t('settings.signOut')} onPress={SessionService.signOut} />
+      {calendarOpen && <CalendarSheet onClose={() => setCalendarOpen(false)} />}
       {renaming && <NameSheet onClose={() => setRenaming(false)} />}
     </Screen>
   )

@@ -4,10 +4,12 @@ import { appointmentApi } from './appointments'
 import { appraisalApi } from './appraisals'
 import { authApi } from './auth'
 import { businessApi } from './business'
+import { calendarApi } from './calendars'
 import { channelApi } from './channels'
 import { chatbotApi } from './chatbot'
 import { conversationApi } from './conversations'
 import { followUpPlanApi } from './followUpPlans'
+import { inboxApi } from './inbox'
 import { leadBulkApi } from './leadBulk'
 import { leadFileApi } from './leadFiles'
 import { leadApi } from './leads'
@@ -22,6 +24,7 @@ import { publicationApi } from './publications'
 import { removalApi } from './removals'
 import { reportApi } from './reports'
 import type { Route } from './route'
+import { savedReplyApi } from './savedReplies'
 import { stockFileApi } from './stockFiles'
 import { storefrontApi } from './storefront'
 import { storyApi } from './stories'
@@ -54,6 +57,9 @@ export const API: Record<string, Record<string, Route>> = {
   proposals: proposalApi,
   reports: reportApi,
   messages: messageApi,
+  inbox: inboxApi,
+  savedReplies: savedReplyApi,
+  calendars: calendarApi,
   chatbot: chatbotApi,
   appointments: appointmentApi,
   appraisals: appraisalApi,

@@ -1,4 +1,4 @@
-import { COUNTRIES, DISTANCE_UNITS, isTimeZone, LANGUAGES, PLANS } from '@forecourt/rules'
+import { CHAT_SCHEMES, COUNTRIES, DISTANCE_UNITS, isChatPattern, isTimeZone, LANGUAGES, PLANS } from '@forecourt/rules'
 import { z } from 'zod'
 import { id, instant, requiredText, text, wallTime } from './common'
 import { storageKey } from './media'
@@ -79,6 +79,16 @@ const coordinates = text(60)
     }),
   )
 
+const schemes = CHAT_SCHEMES.map((scheme) => `${scheme}://`).join(', ')
+const chatPattern = text(300).refine(
+  isChatPattern,
+  fault({
+    en: `Enter a link with {phone} and {text} after its host. It must start with one of ${schemes}`,
+    pt: `Digite um link com {phone} e {text} depois do domínio. Ele deve começar com um destes: ${schemes}`,
+    es: `Escribe un enlace con {phone} y {text} después del dominio. Debe empezar por uno de estos: ${schemes}`,
+  }),
+)
+
 const settings = z.object({
   name: requiredText(80),
   city: requiredText(80),
@@ -105,6 +115,10 @@ const settings = z.object({
   ...region,
   booking_notice_email: z.boolean(),
   booking_notice_app: z.boolean(),
+  /** The click-to-chat link of the messaging app in which sellers write by hand. */
+  chat_link: chatPattern.nullable(),
+  /** Owners are told of a customer who has waited this long within opening hours. Null for never. */
+  waiting_alert_minutes: z.int().min(5).max(1440).nullable(),
   /** Who gets a lead that no member made: the owner, sellers in turn, or `lead_assignee_id`. */
   lead_assignment: z.enum(['owner', 'in_turn', 'member']),
   lead_assignee_id: id.nullable(),

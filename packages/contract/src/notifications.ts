@@ -9,6 +9,7 @@ export const noticeTargetSchema = z.object({
     'follow_ups',
     'leads',
     'conversation',
+    'waiting',
     'story',
     'failed_stories',
     'fill_week',

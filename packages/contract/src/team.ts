@@ -21,6 +21,8 @@ export const memberSchema = z.object({
   /** The language of this member's mail, and of the app when they sign in on a device. */
   language: z.enum(LANGUAGES),
   morning_email: z.boolean(),
+  /** Whether a new enquiry is mailed to them at once. */
+  enquiry_email: z.boolean(),
   /** False for a seller whom new leads given in turn pass by. */
   in_rotation: z.boolean(),
   away: awaySchema.nullable(),
@@ -30,7 +32,7 @@ export const memberSchema = z.object({
 export type Member = z.output<typeof memberSchema>
 
 export const profileChangeSchema = z
-  .object({ name: personName, language: z.enum(LANGUAGES), morning_email: z.boolean() })
+  .object({ name: personName, language: z.enum(LANGUAGES), morning_email: z.boolean(), enquiry_email: z.boolean() })
   .partial()
 
 export const newInviteSchema = z.object({ email, role: z.enum(ROLES) })

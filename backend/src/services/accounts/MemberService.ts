@@ -17,6 +17,7 @@ export const present = (row: MemberRow): MemberView => ({
   email: row.email,
   language: row.language,
   morning_email: row.morning_email,
+  enquiry_email: row.enquiry_email,
   in_rotation: row.in_rotation,
   away: row.away,
   covering_ids: row.covering_ids,

@@ -74,7 +74,7 @@ export const requestReset = async (email: string): Promise<void> => {
   })
 }
 
-/** Sets a member's password, and ends all their sign-ins but the one that `keptToken` refreshes. */
+/** Sets a member's password, and ends their calendar address and all their sign-ins but the one that `keptToken` refreshes. */
 export const replace = async (
   { _id, user_id, business_id }: MemberRow,
   password: string,
@@ -86,7 +86,8 @@ export const replace = async (
     const kept = await RefreshToken.findById(digest(keptToken)).lean()
     await RefreshToken.deleteMany({ member_id: _id, family: { $ne: kept?.family ?? '' } })
     await emit(business_id, 'member.changed', { id: _id })
-    return found(await Member.findByIdAndUpdate(_id, { $inc: { token_epoch: 1 } }, { returnDocument: 'after' }).lean())
+    const ended = { $inc: { token_epoch: 1 }, $set: { calendar_key: null } }
+    return found(await Member.findByIdAndUpdate(_id, ended, { returnDocument: 'after' }).lean())
   })
 }
 

@@ -14,6 +14,7 @@ import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import { contactsOf, type LeadContact } from '@/services/leads/customers/leadContacts'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
+import { mailEnquiry } from '@/services/leads/waiting/enquiryMail'
 import { presentPhotos } from '@/services/media/mediaFiles'
 import * as MediaService from '@/services/media/MediaService'
 import { found, invalid, requireAsSeen } from '@/utils/AppError'
@@ -107,6 +108,7 @@ export const submit = (
       target: { screen: 'appraisal', id },
       lead,
     })
+    await mailEnquiry(business, lead, wording)
     await emit(business._id, 'appraisal.changed', { id }, lead)
     return { id, state }
   })

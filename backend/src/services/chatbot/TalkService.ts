@@ -11,6 +11,7 @@ import * as MemberService from '@/services/accounts/MemberService'
 import * as ChannelService from '@/services/channels/ChannelService'
 import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
 import * as LeadService from '@/services/leads/customers/LeadService'
+import { mailEnquiry } from '@/services/leads/waiting/enquiryMail'
 import { mediaUrl } from '@/services/media/mediaFiles'
 import { within } from '@/services/messages/messageWrites'
 import * as MessagingService from '@/services/messages/MessagingService'
@@ -87,7 +88,11 @@ const handOff = async (
   const values = { seller: seller.name }
   await say({ key: 'chatbot.farewell', values })
   const entry = { kind: 'handoff', body: { key: 'chatbot.handed_off', values }, record_id: conversation._id } as const
-  await AssignmentService.assign(lead, seller, null, { ...entry, vehicle_ids: cars.map(({ _id }) => _id) })
+  const assigned = await AssignmentService.assign(lead, seller, null, {
+    ...entry,
+    vehicle_ids: cars.map(({ _id }) => _id),
+  })
+  await mailEnquiry(await BusinessService.byId(lead.business_id), assigned)
 }
 
 /** The bot's turn: greeting, the next question, or the cars and the handoff. Says whether it handed off. */

@@ -1,6 +1,5 @@
 import { quickFollowUpTime } from '@forecourt/rules'
 import Activity from '@/models/Activity'
-import Conversation from '@/models/Conversation'
 import type { LeadRow } from '@/models/Lead'
 import type { MessageRow } from '@/models/Message'
 import * as BusinessService from '@/services/accounts/BusinessService'
@@ -11,12 +10,13 @@ import { advanceTo } from '@/services/leads/funnel/stageWrites'
 import { startAutomaticPlan } from '@/services/leads/plans/planWrites'
 import { cancelTasks, findOpenTask, openTasks, setTask } from '@/services/leads/tasks/taskWrites'
 import { followTimeline } from '@/services/leads/timeline/lastWord'
+import { recordAnswer } from '@/services/leads/waiting/waitWrites'
 import { now } from '@/utils/clock'
 
 /* Only a member's message that went out answers the customer. Its entry on the timeline has the message's id. */
 
 /** Ends the task to answer. An open lead that is left with no task gets the automatic plan, or one for the next morning. */
-const endWait = async (lead: LeadRow): Promise<void> => {
+export const endWait = async (lead: LeadRow): Promise<void> => {
   const waiting = await findOpenTask(lead, { cause: 'enquiry' })
   await cancelTasks(lead, { cause: 'enquiry' })
   if (waiting && LeadService.isOpen(lead) && (await openTasks(lead)).length === 0) {
@@ -38,8 +38,7 @@ export const recordSent = async (lead: LeadRow, message: MessageRow): Promise<vo
   await Activity.updateOne({ _id }, { origin: null })
   await followTimeline(await Activity.find({ _id }).lean())
   await recordFirstReply(lead, now())
-  const wroteSince = { business_id: lead.business_id, lead_id: lead._id, customer_wrote_at: { $gt: created_at } }
-  if (!(await Conversation.exists(wroteSince))) {
+  if (await recordAnswer(lead, created_at)) {
     await endWait(lead)
   }
   if (message.marks_contacted) {

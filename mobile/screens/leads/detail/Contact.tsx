@@ -7,9 +7,9 @@ import { Button, Card, Icon, IconButton, ListRow, Row, Stack, Text, Touchable } 
 import { sizes, space } from '@/config/theme'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { useMembers } from '@/hooks/useMembers'
+import { useWaysByHand } from '@/hooks/useWaysByHand'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
-import { composeEmail } from '@/utils/links'
 import StageBar from './StageBar'
 
 /** About how many letters of a name a phone's header shows. */
@@ -31,10 +31,11 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
   const open = isBeingWorked(lead)
   const { email, phone } = lead
   const noPhone = t(lead.source === 'partner' ? 'leads.partnersPhone' : 'leads.noPhone')
+  const byEmail = useWaysByHand(lead).find(({ via }) => via === 'email')
   const reach = (
     <>
       {phone !== '' && <IconButton icon="phone" label={t('common.call')} onPress={() => onCall(phone)} />}
-      {email !== null && <IconButton icon="email" label={t('leads.email')} onPress={() => composeEmail(email)} />}
+      {byEmail && <IconButton icon="email" label={t('leads.email')} onPress={() => byEmail.send('')} />}
       <IconButton
         icon="message-text"
         label={t('leads.messages')}

@@ -1,5 +1,5 @@
 import type { Lead as LeadView } from '@forecourt/contract'
-import Lead, { type LeadFacts, type LeadRow } from '@/models/Lead'
+import Lead, { type LeadRow } from '@/models/Lead'
 import Notification from '@/models/Notification'
 import type { OpportunityRow } from '@/models/Opportunity'
 import { emit } from '@/realtime/events'
@@ -15,18 +15,20 @@ import {
 import { recordMove } from '@/services/leads/funnel/stageWrites'
 import { cancelUnaskedTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { joinWaits } from '@/services/leads/waiting/waitWrites'
 import { conflict, invalid } from '@/utils/AppError'
 import { followSeller, modelsWith } from './childRows'
 import * as LeadService from './LeadService'
 import { type LeadChange, saveLead } from './leadWrites'
 import { isPartnersLead } from './matching'
 
-const combinedFacts = async (kept: LeadFacts, gone: LeadFacts): Promise<LeadChange> => {
+const combinedFacts = async (kept: LeadRow, gone: LeadRow): Promise<LeadChange> => {
   const older = gone.created_at < kept.created_at ? gone : kept
   const lastToSpeak = Number(gone.last_word?.at ?? 0) > Number(kept.last_word?.at ?? 0) ? gone : kept
   return {
     do_not_contact: kept.do_not_contact || gone.do_not_contact,
     last_word: lastToSpeak.last_word,
+    unanswered: joinWaits([kept, gone]),
     quiet_since: gone.quiet_since > kept.quiet_since ? gone.quiet_since : kept.quiet_since,
     created_at: older.created_at,
     first_source: older.first_source,

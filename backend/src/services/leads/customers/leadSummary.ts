@@ -40,6 +40,11 @@ const expectedPrice = (records: LeadRecords): number => {
   return (inStock ?? ways[0])?.price_cents ?? 0
 }
 
+const waitingSince = ({ unanswered }: LeadFacts, opportunity: OpportunityRow | null): Date | null => {
+  const isClosed = opportunity === null || opportunity.outcome !== null
+  return !unanswered || (unanswered.ends_with_close && isClosed) ? null : unanswered.since
+}
+
 /** The one place where a lead's summary is worked out. */
 export const summaryOf = (lead: LeadFacts, records: LeadRecords): LeadSummary => {
   const { opportunity, tasks, sales } = records
@@ -63,6 +68,7 @@ export const summaryOf = (lead: LeadFacts, records: LeadRecords): LeadSummary =>
     next_action_at: nextTask?.at ?? null,
     next_action_note: nextTask?.note ?? null,
     due_at: nextTask?.at ?? NEVER,
+    waiting_since: waitingSince(lead, opportunity),
     ...searchFields([lead.name, lead.email ?? '', ...wanted.map(vehicleTitle)], lead.phones, lead.note_words),
   }
 }

@@ -36,6 +36,8 @@ export const buildFacts = (business_id: string, fields: Omit<NewLead, 'opportuni
   note_words: [],
   do_not_contact: false,
   last_word: null,
+  unanswered: null,
+  mailed: null,
   quiet_since: fields.created_at ?? now(),
   ...fields,
 })

@@ -12,6 +12,8 @@ import { stopChasing } from '@/services/leads/plans/planWrites'
 import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
 import { cancelTasks, findOpenTask, setTask, type TaskFields } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { mailEnquiry } from '@/services/leads/waiting/enquiryMail'
+import { recordQuestion } from '@/services/leads/waiting/waitWrites'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
@@ -103,6 +105,9 @@ const handToSeller = async (
   } as const
   await giveTask(business, before, approach.task ?? answer)
   await ActivityService.write([[before, approach.entry]])
+  if (!approach.task) {
+    await recordQuestion(before, approach.entry.body)
+  }
   const lead = await refreshLead(before)
   if (approach.notify !== false) {
     await NoticeService.send(lead.business_id, [lead.assigned_member_id], {
@@ -111,6 +116,7 @@ const handToSeller = async (
       target: { screen: isMessage ? 'conversation' : 'lead', id: lead._id },
       lead,
     })
+    await mailEnquiry(business, lead, approach.entry.body)
   }
   return lead
 }

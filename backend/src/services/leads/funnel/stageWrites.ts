@@ -5,6 +5,7 @@ import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
 import { startAutomaticPlan } from '@/services/leads/plans/planWrites'
 import { cancelTasks, closeTasks, restoreTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { carryWait } from '@/services/leads/waiting/waitWrites'
 import { now } from '@/utils/clock'
 import { buildOpportunity, type OpportunityFields, stageOf } from './opportunityRows'
 import {
@@ -44,6 +45,7 @@ export const startOpportunity = async (
   const opportunity = buildOpportunity(lead, fields)
   await Opportunity.insertMany([opportunity], { lean: true })
   await makeCurrent(lead, opportunity)
+  await carryWait(lead)
   await recordMove(lead, lead.stage, opportunity.stage, move)
   return opportunity
 }

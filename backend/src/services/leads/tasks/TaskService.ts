@@ -10,6 +10,7 @@ import { advanceTo } from '@/services/leads/funnel/stageWrites'
 import { startAutomaticPlan, stopChasing } from '@/services/leads/plans/planWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as NoteService from '@/services/leads/timeline/NoteService'
+import { recordAnswer } from '@/services/leads/waiting/waitWrites'
 import { conflict, found } from '@/utils/AppError'
 import { addTask, changeTask, openTasks } from './taskWrites'
 
@@ -72,6 +73,7 @@ const finish = async (caller: Caller, lead: LeadRow, task: TaskRow | null, input
     await recordFirstReply(lead, created_at)
   }
   if (input.reached) {
+    await recordAnswer(lead, NoteService.timeWritten(input.written_at))
     await advanceTo(lead, 'contacted', caller.member)
     await stopChasing(lead)
   } else if (task?.state === 'open' && task.cause === 'enquiry' && !next && LeadService.isOpen(lead)) {

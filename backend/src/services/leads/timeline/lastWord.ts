@@ -15,8 +15,12 @@ const isSaid = (row: ActivityRow): boolean => {
   return !isUnsent(row) && (SPOKEN.includes(row.kind) || isOutcome)
 }
 
+/** As much of some words as a list shows. */
+export const startOf = (body: ActivityRow['body']): ActivityRow['body'] =>
+  typeof body === 'string' ? [...body].slice(0, MOST_CHARACTERS).join('') : body
+
 const lastWordOf = ({ body, created_at, kind, author_member_id }: ActivityRow): LastWord => ({
-  body: typeof body === 'string' ? [...body].slice(0, MOST_CHARACTERS).join('') : body,
+  body: startOf(body),
   at: created_at,
   from_customer: kind === 'message' && author_member_id === null,
 })

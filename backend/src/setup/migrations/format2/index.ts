@@ -11,6 +11,7 @@ import { addStoryPlanning } from './storyPlanning'
 import { markBusinessesLive } from './deletedBusinesses'
 import { noteMailFiles } from './mailFiles'
 import { addTeamwork } from './teamwork'
+import { addWaiting } from './waiting'
 
 /** Each step works on the raw collections, so that later changes to the models do not change what it does. */
 const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
@@ -26,6 +27,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   addPriceDates,
   addStoryPlanning,
   addTeamwork,
+  addWaiting,
 ]
 
 /** Takes stored data from format 1 to format 2. */
