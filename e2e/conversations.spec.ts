@@ -92,12 +92,12 @@ test('a half-written reply outlives a restart, and keeps its conversation when a
   await expect.poll(second.bodies).toEqual(['Same phone, another browser', 'Who is this?'])
 })
 
-test('a lead who never wrote has no box to write in, and the screen says why', async ({ page, owner }) => {
+test('a lead who never wrote is written to by hand, until they have a chat', async ({ page, owner }) => {
   await owner.post('/leads', { name: 'Tom Reed', phone: '2025550177' }).expect(201)
   await openThread(page, owner)
   await expect(page.getByText('They have not written yet')).toBeVisible()
-  await expect(box(page)).toHaveCount(0)
+  await expect(page.getByRole('button', { name: 'Send by SMS' })).toBeVisible()
 
   await enquire(owner, { name: 'Tom Reed', phone: '2025550177' })
-  await expect(box(page)).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeVisible()
 })

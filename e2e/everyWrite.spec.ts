@@ -69,6 +69,18 @@ const WRITES: Record<string, Write> = {
       { items: expect.arrayContaining([expect.objectContaining({ role: 'seller', see_all: true })]) },
     ],
   },
+  'a saved reply': {
+    prepare: async (page, owner) => {
+      await signIn(page, owner, 'saved-replies')
+      await button(page, 'Add a reply').click()
+      await type(page, 'Short name', 'Thanks')
+      await type(page, 'Text', 'Thank you')
+    },
+    button: 'Save',
+    path: /^\/saved-replies$/,
+    change: (page) => type(page, 'Text', 'Many thanks'),
+    outcome: ['/saved-replies', { items: [...Array(6).fill({}), { title: 'Thanks' }] }],
+  },
   'the chatbot': {
     prepare: (page, owner) => signIn(page, owner, 'integrations/chatbot').then(() => type(page, 'Greeting', 'Hello')),
     button: 'Save',

@@ -61,6 +61,7 @@ const fillBusiness = async () => {
     ).id,
     partnerships: (await made(partner.post('/partnerships', { vehicle_id: car.id }))).id,
     sales: (await made(owner.get('/sales?from=2027-03-01&to=2027-03-31'))).id,
+    'saved-replies': (await made(owner.get('/saved-replies'))).id,
     public: car.id,
   }
   const known = {

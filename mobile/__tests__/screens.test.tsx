@@ -44,6 +44,8 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   LeadForm: [/Corolla/, { vehicleId: ids.vehicle }],
   LeadMerge: [/Choose the duplicate/, { id: ids.lead }],
   FollowUpPlans: [/Silent enquiry/],
+  Waiting: [/Is it still available|Nobody is waiting/],
+  SavedReplies: [/Still available/],
   FollowUps: [/Send the figures/, { due: 'overdue' }],
   Simulator: [/Corolla/, { vehicleId: ids.vehicle }],
   Proposal: [/1,175/, { leadId: ids.lead, id: ids.proposal }],

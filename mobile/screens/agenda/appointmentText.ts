@@ -1,9 +1,10 @@
 import type { Appointment } from '@forecourt/contract'
 import { APPOINTMENT_KIND_NAMES } from '@forecourt/rules'
+import { sendByHand } from '@/hooks/useWaysByHand'
 import { t } from '@/lang/i18n'
 import { currentBusiness, currentLanguage } from '@/stores/session'
 import type { Format } from '@/utils/format'
-import { composeSms } from '@/utils/links'
+import { smsLink } from '@/utils/links'
 import type { ToastAction } from '@/utils/toast'
 
 /** An appointment as a message to its customer. Its day is a date, since "Tomorrow" may be read a day late. */
@@ -26,7 +27,10 @@ export const appointmentText = ({ kind, state, vehicle, starts_at }: Appointment
 /** A toast's button to text the customer, since Forecourt does not tell them of a change by itself. */
 export const textThem = (appointment: Appointment, format: Format): ToastAction | undefined => {
   const phone = appointment.lead?.phone
-  return phone
-    ? { label: t('agenda.textThem'), onPress: () => composeSms(phone, appointmentText(appointment, format)) }
-    : undefined
+  if (!phone) {
+    return undefined
+  }
+  const text = appointmentText(appointment, format)
+  const lead = { id: appointment.lead_id, phone }
+  return { label: t('agenda.textThem'), onPress: () => sendByHand(lead, 'sms', smsLink(phone, text), text) }
 }

@@ -11,6 +11,7 @@ import { openTarget } from '@/navigation/navigate'
 const ICONS: Record<NoticeTarget['screen'], IconName> = {
   lead: 'account',
   leads: 'account-multiple',
+  waiting: 'timer-sand',
   follow_ups: 'alarm-check',
   conversation: 'message-text',
   story: 'image-multiple',
