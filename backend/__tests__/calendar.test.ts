@@ -5,12 +5,18 @@ import { dealerOf, minute, START } from './support/stories'
 
 const server = useServer()
 
-const addressOf = async (member: TestMember, query = '') => (await member.get(`/me/calendar${query}`).expect(200)).body.url
+const addressOf = async (member: TestMember, query = '') =>
+  (await member.get(`/me/calendar${query}`).expect(200)).body.url
 const open = (url: string) => server.visitor().get(new URL(url).pathname)
 /** With its long lines unfolded. */
 const textOf = async (member: TestMember) =>
-  (await open(await addressOf(member)).expect('Content-Type', /text\/calendar/).expect(200)).text.replace(/\r\n /g, '')
-const titlesOf = async (member: TestMember) => [...(await textOf(member)).matchAll(/^SUMMARY:(.*)/gm)].map(([, title]) => title)
+  (
+    await open(await addressOf(member))
+      .expect('Content-Type', /text\/calendar/)
+      .expect(200)
+  ).text.replace(/\r\n /g, '')
+const titlesOf = async (member: TestMember) =>
+  [...(await textOf(member)).matchAll(/^SUMMARY:(.*)/gm)].map(([, title]) => title)
 
 it('carries follow-ups, visits and by-hand Stories with alarms and links, and no names or notes', async () => {
   await server.setClock(START)
@@ -39,7 +45,9 @@ it("holds a member's own leads, and those of a colleague whom they cover", async
   expect(await titlesOf(seller)).toEqual(['Follow-up'])
   expect(await titlesOf(owner)).toEqual([])
   expect(await titlesOf(cover)).toEqual([])
-  await owner.patch(`/members/${seller.member.id}`, { away: { until: '2027-03-05', covered_by_id: cover.member.id } }).expect(200)
+  await owner
+    .patch(`/members/${seller.member.id}`, { away: { until: '2027-03-05', covered_by_id: cover.member.id } })
+    .expect(200)
   expect(await titlesOf(cover)).toEqual(['Follow-up'])
 })
 

@@ -124,12 +124,17 @@ it('can undo an old sale, and no longer win by a proposal that was revised', asy
 })
 
 it('lists the leads that were waiting for an answer, with their words', async () => {
-  const tasks = await rawDatabase().collection('tasks').find({ cause: 'enquiry', state: 'open', business_id: owner.business.id }).toArray()
+  const tasks = await rawDatabase()
+    .collection('tasks')
+    .find({ cause: 'enquiry', state: 'open', business_id: owner.business.id })
+    .toArray()
   const waiting = await itemsAt(owner, '/inbox')
   expect(waiting.length).toBeGreaterThan(0)
   expect(waiting.map(({ lead_id }) => lead_id).sort()).toEqual(tasks.map(({ lead_id }) => lead_id).sort())
   for (const { lead_id, body } of waiting) {
     const timeline = await itemsAt(owner, `/leads/${lead_id}/activities`)
-    expect(timeline).toContainEqual(expect.objectContaining({ body, author_member_id: null, origin: expect.not.stringMatching('Chatbot') }))
+    expect(timeline).toContainEqual(
+      expect.objectContaining({ body, author_member_id: null, origin: expect.not.stringMatching('Chatbot') }),
+    )
   }
 })

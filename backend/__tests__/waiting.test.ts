@@ -77,7 +77,8 @@ describe('Waiting', () => {
 
   it('lets words go unanswered, unless newer ones have come', async () => {
     const { owner, visitor, lead } = await withEnquiry()
-    const dismiss = (expected_wrote_at: string) => owner.post(`/leads/${lead.id}/no-answer-needed`, { expected_wrote_at })
+    const dismiss = (expected_wrote_at: string) =>
+      owner.post(`/leads/${lead.id}/no-answer-needed`, { expected_wrote_at })
     await server.setClock(at('10:01'))
     await visitor.write('Never mind').expect(201)
     await dismiss(at('10:00')).expect(409)
@@ -94,7 +95,9 @@ describe('Waiting', () => {
     const cover = await addSeller(owner, 'Cora Cover')
     const other = await addSeller(owner, 'Otto Other')
     await owner.patch('/business', { lead_assignment: 'member', lead_assignee_id: seller.member.id }).expect(200)
-    await owner.patch(`/members/${seller.member.id}`, { away: { until: '2027-03-05', covered_by_id: cover.member.id } }).expect(200)
+    await owner
+      .patch(`/members/${seller.member.id}`, { away: { until: '2027-03-05', covered_by_id: cover.member.id } })
+      .expect(200)
     const { id } = await makeContact(owner)
 
     for (const member of [owner, seller, cover]) {
@@ -128,11 +131,16 @@ describe('a message sent by hand', () => {
   it('is an answer on the timeline, once, and leaves the channels as they were', async () => {
     const { owner, visitor, lead } = await withEnquiry()
     const channels = await itemsAt(owner, '/channels')
-    for (const _try of [1, 2]) {
-      await owner.post(`/leads/${lead.id}/sent-by-hand`, { via: 'messaging', body: 'It is!' }).set('Idempotency-Key', 'one').expect(201)
+    for (let tries = 0; tries < 2; tries++) {
+      await owner
+        .post(`/leads/${lead.id}/sent-by-hand`, { via: 'messaging', body: 'It is!' })
+        .set('Idempotency-Key', 'one')
+        .expect(201)
     }
     expect(await waitingFor(owner)).toEqual([])
-    expect((await timelineOf(owner, lead)).filter(({ body }) => body === 'It is!')).toMatchObject([{ origin: 'Messaging app' }])
+    expect((await timelineOf(owner, lead)).filter(({ body }) => body === 'It is!')).toMatchObject([
+      { origin: 'Messaging app' },
+    ])
     expect((await leadOf(owner, lead)).stage).toBe('contacted')
     expect(await taskNotesOf(owner, lead)).toEqual(['Follow up on your reply'])
     expect(await visitor.bodies()).toEqual(['Is it available?'])
@@ -174,8 +182,12 @@ describe('the mail of an enquiry', () => {
     await server.setClock(at('10:00'))
     const owner = await server.signUp()
     const site = `/public/${owner.business.slug}`
-    await owner.put('/availability', { items: [{ weekday: 2, start_time: '09:00', end_time: '18:00', slot_minutes: 60 }] }).expect(200)
-    await owner.post(`${site}/appointments`, { name: 'Bo', phone: '2025550101', kind: 'visit', starts_at: at('10:00', 2) }).expect(201)
+    await owner
+      .put('/availability', { items: [{ weekday: 2, start_time: '09:00', end_time: '18:00', slot_minutes: 60 }] })
+      .expect(200)
+    await owner
+      .post(`${site}/appointments`, { name: 'Bo', phone: '2025550101', kind: 'visit', starts_at: at('10:00', 2) })
+      .expect(201)
     expect(await mailOf(owner, at('10:00'))).toHaveLength(1)
     await owner.post(`${site}/appraisals`, { name: 'Al', phone: '2025550102', ...CAR, intent: 'sell' }).expect(201)
     expect(await mailOf(owner, at('10:00'))).toHaveLength(2)
@@ -204,7 +216,9 @@ it('tells an owner once of waits that are too long, counting only opening hours'
   expect(await alerts(at('09:15', 2))).toEqual(['Vera Visitor is still waiting for an answer'])
   expect((await alerts(at('09:30', 2)))[0]).toBe('2 customers are still waiting for an answer')
   expect(await alerts(at('12:00', 2))).toHaveLength(2)
-  expect((await mailOf(owner, at('12:00', 2))).filter(({ subject }) => subject.includes('still waiting'))).toHaveLength(2)
+  expect((await mailOf(owner, at('12:00', 2))).filter(({ subject }) => subject.includes('still waiting'))).toHaveLength(
+    2,
+  )
 })
 
 it("starts with saved replies in the business's language, which only its owners change", async () => {

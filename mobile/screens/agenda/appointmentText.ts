@@ -27,7 +27,7 @@ export const appointmentText = ({ kind, state, vehicle, starts_at }: Appointment
 /** A toast's button to text the customer, since Forecourt does not tell them of a change by itself. */
 export const textThem = (appointment: Appointment, format: Format): ToastAction | undefined => {
   const phone = appointment.lead?.phone
-  if (!phone) {
+  if (!phone || !appointment.lead_id) {
     return undefined
   }
   const text = appointmentText(appointment, format)

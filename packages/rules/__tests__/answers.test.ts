@@ -5,8 +5,12 @@ const RUNS = { seed: 1, numRuns: 100 }
 const facts = { name: 'Ana Maria Example', car: '2021 Corolla', seller: 'Sam Seller', business: 'Test Motors' }
 
 it('fills in first names and the car, and does without those that are unknown', () => {
-  expect(fillReply('Hi {name}, {seller} at {business}: the {car} {other}', facts, 'en')).toBe('Hi Ana, Sam at Test Motors: the 2021 Corolla {other}')
-  expect(fillReply('Olá, {name}! O {car}', { ...facts, name: '+1 202 555 0143', car: undefined }, 'pt')).toBe('Olá! O carro')
+  expect(fillReply('Hi {name}, {seller} at {business}: the {car} {other}', facts, 'en')).toBe(
+    'Hi Ana, Sam at Test Motors: the 2021 Corolla {other}',
+  )
+  expect(fillReply('Olá, {name}! O {car}', { ...facts, name: '+1 202 555 0143', car: undefined }, 'pt')).toBe(
+    'Olá! O carro',
+  )
 })
 
 it('never reads what people typed as a blank or a pattern', () => {
@@ -49,7 +53,10 @@ it('counts back through opening hours alone, also where they overlap or the cloc
     { weekday, start_time: '11:00', end_time: '14:00', slot_minutes: 60 },
   ])
   const hour = (count: number) => after(new Date('2027-03-11T00:00:00Z'), count * 60 * MINUTE)
-  const isOpen = Array.from({ length: 170 }, (_, count) => +nextOpenInstant(hour(count), openings, zone) === +hour(count))
+  const isOpen = Array.from(
+    { length: 170 },
+    (_, count) => +nextOpenInstant(hour(count), openings, zone) === +hour(count),
+  )
   fc.assert(
     fc.property(fc.integer({ min: 100, max: 170 }), fc.integer({ min: 1, max: 10 }), (now, hours) => {
       const openHours = isOpen.flatMap((open, count) => (open && count < now ? [count] : []))

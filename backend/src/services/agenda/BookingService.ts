@@ -59,7 +59,8 @@ export const reserve = async (
 
 const tellTeam = async (business: BusinessRow, lead: LeadRow, what: Wording): Promise<void> => {
   const team = (await MemberService.teamOf(business._id)).filter(
-    ({ _id, role, covering_ids }) => role === 'owner' || [_id, ...covering_ids].some((id) => id === lead.assigned_member_id),
+    ({ _id, role, covering_ids }) =>
+      role === 'owner' || [_id, ...covering_ids].some((id) => id === lead.assigned_member_id),
   )
   const wording: Wording = { key: 'agenda.notice', values: { name: lead.name, what } }
   if (business.booking_notice_app) {
