@@ -81,3 +81,37 @@ export const createCache = <Value>({ outdatedBy, capacity, weigh = () => 1 }: Ca
     return pending
   }
 }
+
+/** Gives the values of some of a business's ids. An id that has none is left out. */
+export type RowCache<Value> = (businessId: string, ids: string[]) => Promise<Map<string, Value>>
+
+/** The same cache for values that are asked for many at a time, by id. `load` gets the ids that are not kept. */
+export const createRowCache = <Value>(
+  { outdatedBy, capacity }: Omit<CacheOptions<Value>, 'weigh'>,
+  load: RowCache<Value>,
+): RowCache<Value> => {
+  const kept = new LRUCache<string, Kept<Value> & { businessId: string }>({ max: capacity })
+  const revisionOf = followRevisions(outdatedBy)
+
+  return async (businessId, ids) => {
+    const revision = revisionOf(businessId)
+    const values = new Map<string, Value>()
+    const missing = new Set<string>()
+    for (const id of ids) {
+      const entry = kept.get(id)
+      if (entry?.revision === revision && entry.businessId === businessId) {
+        values.set(id, entry.value)
+      } else {
+        missing.add(id)
+      }
+    }
+    const loaded = missing.size > 0 ? await load(businessId, [...missing]) : []
+    for (const [id, value] of loaded) {
+      values.set(id, value)
+      if (revision !== null) {
+        kept.set(id, { revision, businessId, value })
+      }
+    }
+    return values
+  }
+}

@@ -1,6 +1,7 @@
 import type { QueryOf, Vehicle as VehicleView, vehicleApi, VehiclePage, VehicleSummary } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
+import { createRowCache } from '@/realtime/cache'
 import { seesCosts } from '@/services/core/ownerFigures'
 import { type Caller, inBusiness } from '@/services/core/scope'
 import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
@@ -9,7 +10,7 @@ import { isoOrNull } from '@/utils/clock'
 import { vehicleUrl } from '@/utils/links'
 import { pageOf } from '@/utils/paging'
 import { matching } from '@/utils/search'
-import { countCars, ORDERS, sortable, UNSOLD } from './stockLists'
+import { countCars, ORDERS, searchIndex, sortable, UNSOLD } from './stockLists'
 
 /** A car as a member of its team sees it. */
 export const present = (caller: Caller, row: VehicleRow): VehicleView => ({
@@ -58,17 +59,25 @@ export const summarize = (
   thumb_url: row.photo_keys[0] ? mediaUrl(row.photo_keys[0], 'vehicle', 'thumb') : null,
 })
 
-/** The summaries of some of a business's cars, deleted ones too, by id. */
-export const summaries = async (business_id: string, ids: string[]): Promise<Map<string, VehicleSummary>> => {
-  const rows = ids.length > 0 ? await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).lean() : []
-  return new Map(rows.map((row) => [row._id, summarize(row)]))
-}
+// Speed target: signed-in lists, for both caches below. Most lists name a car in each row, and reading those cars costs as much as the list.
 
-/** Some of a business's cars, sold and deleted ones too, by id. */
-export const byIds = async (business_id: string, ids: string[]): Promise<Map<string, VehicleRow>> => {
-  const rows = await Vehicle.find({ _id: { $in: ids }, business_id }).lean()
-  return new Map(rows.map((row) => [row._id, row]))
-}
+/** The summaries of some of a business's cars, deleted ones too, by id. */
+export const summaries = createRowCache<VehicleSummary>(
+  { outdatedBy: ['vehicle.changed'], capacity: 15_000 },
+  async (business_id, ids) => {
+    const rows = await Vehicle.find({ _id: { $in: ids }, business_id }, SUMMARY_FIELDS).lean()
+    return new Map(rows.map((row) => [row._id, summarize(row)]))
+  },
+)
+
+/** Some of a business's cars, sold and deleted ones too, by id. Requests share these rows, so none may change one. */
+export const byIds = createRowCache<VehicleRow>(
+  { outdatedBy: ['vehicle.changed'], capacity: 1000 },
+  async (business_id, ids) => {
+    const rows = await Vehicle.find({ _id: { $in: ids }, business_id }).lean()
+    return new Map(rows.map((row) => [row._id, row]))
+  },
+)
 
 /** One of a business's cars, or 404. */
 export const find = async (businessId: string, id: string): Promise<VehicleRow> =>
@@ -90,7 +99,8 @@ const narrowing = ({ status, has_photos, sort }: StockQuery): object => {
 /** A page of stock. */
 export const list = async (caller: Caller, query: StockQuery): Promise<VehiclePage> => {
   const filter = { ...inBusiness(caller), ...narrowing(query), ...matching('team_terms', query.q) }
-  const { rows, next_cursor } = await pageOf(Vehicle, { filter, ...ORDERS[query.sort] }, query)
-  const total = await countCars(caller.business._id, filter)
+  const hint = searchIndex('team_search', query)
+  const { rows, next_cursor } = await pageOf(Vehicle, { filter, ...ORDERS[query.sort], hint }, query)
+  const total = await countCars(caller.business._id, filter, hint)
   return { items: rows.map((row) => present(caller, row)), next_cursor, total }
 }

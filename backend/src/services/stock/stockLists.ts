@@ -23,12 +23,19 @@ export const sortable = (statuses: readonly VehicleStatus[] = VEHICLE_STATUSES, 
   has_photos: hasPhotos ?? { $in: [true, false] },
 })
 
+/**
+ * Speed target: a search is at most twice as slow at 100 times the data. Left alone, the database tries each of the
+ * cars' many indexes for a search, and may keep one that reads the whole stock.
+ */
+export const searchIndex = (name: 'team_search' | 'public_search', { q }: { q?: string }): string | undefined =>
+  q ? name : undefined
+
 // Speed target: the stock list is at most twice as slow at 100 times the data, which counting for each page is not.
 const counts = createCache<number>({ outdatedBy: ['vehicle.changed'], capacity: 5000 })
 
 /** How many of a business's cars pass a filter. */
-export const countCars = (businessId: string, filter: object): Promise<number> =>
-  counts(businessId, JSON.stringify(filter), () => Vehicle.countDocuments(filter).exec())
+export const countCars = (businessId: string, filter: object, hint?: string): Promise<number> =>
+  counts(businessId, JSON.stringify(filter), () => Vehicle.countDocuments(filter, hint ? { hint } : {}).exec())
 
 /** Starts a cursor that has passed the last car with photos. */
 const PAST_PHOTOS = '~'

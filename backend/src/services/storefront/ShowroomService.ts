@@ -3,7 +3,7 @@ import { hasPriceDrop, priceSteps } from '@forecourt/rules'
 import type { BusinessRow } from '@/models/Business'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { mediaUrl, presentPhotos } from '@/services/media/mediaFiles'
-import { countCars, ORDERS, pageWithPhotosFirst, sortable, UNSOLD } from '@/services/stock/stockLists'
+import { countCars, ORDERS, pageWithPhotosFirst, searchIndex, sortable, UNSOLD } from '@/services/stock/stockLists'
 import { found } from '@/utils/AppError'
 import { storefrontUrl, vehicleUrl } from '@/utils/links'
 import { matching } from '@/utils/search'
@@ -77,8 +77,12 @@ export const list = async (business: BusinessRow, query: StockQuery): Promise<Pu
     ...sortable(UNSOLD),
     ...(max_price_cents && { price_cents: { $lte: max_price_cents } }),
   }
-  const { rows, next_cursor } = await pageWithPhotosFirst({ filter, ...ORDERS[sort], select: SHOWN_FIELDS }, query)
-  const total = await countCars(business._id, filter)
+  const hint = searchIndex('public_search', query)
+  const { rows, next_cursor } = await pageWithPhotosFirst(
+    { filter, hint, ...ORDERS[sort], select: SHOWN_FIELDS },
+    query,
+  )
+  const total = await countCars(business._id, filter, hint)
   return { items: rows.map((row) => presentVehicle(business, row)), next_cursor, total }
 }
 

@@ -5,8 +5,7 @@ import { newId } from '@/models/fields'
 import type { LeadRef, LeadRow } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
 import type { TaskRow } from '@/models/Task'
-import { type Caller, inBusiness, maySee, seesAll } from '@/services/core/scope'
-import { briefsOf } from '@/services/leads/customers/leadContacts'
+import { type Caller, inBusiness } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { emitChanged } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
@@ -102,23 +101,4 @@ export const list = async (caller: Caller, leadId: string, query: PageQuery): Pr
   const filter = { ...inBusiness(caller), lead_id: lead._id }
   const { rows, next_cursor } = await pageOf(Activity, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
-}
-
-/** The ids of the leads that came through each of some Stories. */
-const broughtBy = async (business_id: string, storyIds: string[]): Promise<Map<string, string[]>> => {
-  const entries = await Activity.find({ business_id, story_id: { $in: storyIds } }, 'story_id lead_id -_id').lean()
-  const leadsOf = (storyId: string): string[] =>
-    entries.filter((entry) => entry.story_id === storyId).map((entry) => entry.lead_id)
-  return new Map(storyIds.map((id) => [id, [...new Set(leadsOf(id))]]))
-}
-
-/** How many of the caller's leads each of some Stories brought. */
-export const leadsByStory = async (caller: Caller, storyIds: string[]): Promise<Map<string, number>> => {
-  const stories = await broughtBy(caller.business._id, storyIds)
-  if (seesAll(caller.member)) {
-    return new Map([...stories].map(([id, brought]) => [id, brought.length]))
-  }
-  const leads = await briefsOf(caller.business._id, [...stories.values()].flat())
-  const own = new Set(leads.filter((lead) => maySee(caller.member, lead)).map(({ _id }) => _id))
-  return new Map([...stories].map(([id, brought]) => [id, brought.filter((leadId) => own.has(leadId)).length]))
 }
