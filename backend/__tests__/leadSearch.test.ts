@@ -39,3 +39,17 @@ it('finds a lead by words exactly when each starts a word of its name', () => {
     { seed: 12, numRuns: 1000 },
   )
 })
+
+it('finds a lead by two words, whether each is in its name or in a note', () => {
+  const long = fc.stringMatching(/^[abc]{3,5}$/)
+  const some = fc.array(long, { minLength: 1, maxLength: 3 })
+  fc.assert(
+    fc.property(some, some, fc.nat(), fc.nat(), (name, note, one, other) => {
+      const all = [...name, ...note]
+      const { terms } = searchFields([name.join(' ')], [], note)
+      const { keys = [] } = readSearch(`${all[one % all.length]} ${all[other % all.length]}`, 'US')
+      expect(keys.some((key) => terms.includes(key))).toBe(true)
+    }),
+    { seed: 12 },
+  )
+})

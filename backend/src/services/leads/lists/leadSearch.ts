@@ -3,12 +3,13 @@ import type { LeadRow } from '@/models/Lead'
 
 /*
  * A search looks up one telling key among the leads' `terms`, and checks each lead that has it against its `words`.
- * The keys are every start of a word, and a phone's runs of digits.
+ * The keys are every start of a word, a phone's runs of digits, and pairs of words.
  */
 
 /** A number is looked up by its last run of digits, where phones differ most. One digit fewer is looked up by each run that it starts. */
 const RUN = 4
 const DIGITS = [...'0123456789']
+const PAIRED_LETTERS = 3
 const SHORTEST_FULL_PHONE = 7
 const SHORTEST_NOTE_TERM = 3
 /** Every start of these is in two indexes, which each change of the lead's stage or next step rewrites. */
@@ -37,6 +38,19 @@ const searchWordsOf = (text: string): string[] => {
 
 const startsOf = (word: string): string[] => Array.from({ length: word.length }, (_, end) => word.slice(0, end + 1))
 
+/**
+ * A key for every two words, from their first letters. Speed target: a search by name among 100,000 customers, where
+ * a first name and a surname are each common, but rare together.
+ */
+const pairsOf = (words: string[]): string[] => {
+  const starts = words.map((word) => word.slice(0, PAIRED_LETTERS))
+  const paired = [...new Set(starts)].filter((start) => start.length === PAIRED_LETTERS && !isNumber(start))
+  return paired.flatMap((one, at) => paired.slice(at + 1).map((other) => [one, other].sort().join(' ')))
+}
+
+/** Notes have too many words to pair, so theirs are keys of their own kind. */
+const noteKey = (start: string): string => `note:${start}`
+
 /** One or two Latin letters would match nearly every note. */
 const isTelling = (term: string): boolean => term.length >= SHORTEST_NOTE_TERM || WITHOUT_SPACES.test(term)
 
@@ -51,9 +65,15 @@ export const searchFields = (
 ): Required<Pick<LeadRow, 'terms' | 'words'>> => {
   const ownWords = searchWordsOf(texts.join(' '))
   const latestNoteWords = noteWords.slice(-MOST_NOTE_WORDS)
-  const starts = [...ownWords.flatMap(startsOf), ...latestNoteWords.flatMap(startsOf).filter(isTelling)]
-  const numbers = [...starts.filter(isNumber), ...phones.map((phone) => phone.slice(1))]
-  const terms = [...starts.filter((start) => !isNumber(start)), ...numbers.flatMap(runsOf)]
+  const ownStarts = ownWords.flatMap(startsOf)
+  const noteStarts = latestNoteWords.flatMap(startsOf).filter(isTelling)
+  const numbers = [...ownStarts, ...noteStarts, ...phones.map((phone) => phone.slice(1))].filter(isNumber)
+  const terms = [
+    ...ownStarts.filter((start) => !isNumber(start)),
+    ...pairsOf(ownWords),
+    ...noteStarts.filter((start) => !isNumber(start)).map(noteKey),
+    ...numbers.flatMap(runsOf),
+  ]
   return { terms: [...new Set(terms)], words: ['', ...phones, ...ownWords, ...latestNoteWords].join(' ') }
 }
 
@@ -70,6 +90,17 @@ const spellingsOf = (number: string, typed: string, country: string): string[] =
 /** Digits start a word or are anywhere in a phone; with a plus, they start a phone. */
 const patternOf = (spelling: string): string =>
   spelling.startsWith('+') ? `\\${spelling}` : `(?: |\\+\\d*)${spelling}`
+
+/** A match has the search's two longest words among its own words, or else one of them in a note. */
+const keysOfWords = (longestFirstWords: string[]): string[] | undefined => {
+  const [longest] = longestFirstWords
+  const two = longestFirstWords.slice(0, 2)
+  const [pair] = pairsOf(two)
+  if (pair) {
+    return [pair, ...two.map(noteKey)]
+  }
+  return longest ? [longest, noteKey(longest)] : undefined
+}
 
 /** How to find a search's leads. */
 export interface LeadSearch {
@@ -97,6 +128,6 @@ export const readSearch = (typed: string, country: string): LeadSearch => {
     .filter((word) => isNumber(word) && word.length >= RUN - 1)
     .sort(longestFirst)
     .map((number) => [...new Set(spelled(number).flatMap((spelling) => keysOfNumber(spelling.replace('+', ''))))])
-  const keys = numbers[0] ?? (letters[0] ? [letters[0]] : undefined)
+  const keys = numbers[0] ?? keysOfWords(letters)
   return words.length === 1 && !isNumber(words.join('')) ? { keys } : { keys, pattern: `^${checks.join('')}` }
 }
