@@ -50,7 +50,8 @@ it('keeps the seller, stage, source, next step and purchase that the old CRM kne
     { vehicle_title: '2019 Ford Focus', price_cents: 1_250_050, bought_at: '2027-03-02T17:00:00.000Z' },
   ])
   expect(sample[1].details).toContain('Bought: 2019 Ford Focus · Mar 2, 2027 · $12,500.50')
-  expect(await notesOf(owner, 'Bob')).toEqual(['Lead Source: Facebook'])
+  expect(await found(owner, 'Bob')).toMatchObject({ source: 'import', source_label: 'Facebook' })
+  expect(await notesOf(owner, 'Bob')).toEqual([])
   expect(await notesOf(owner, 'Dee')).toEqual([
     'Owner: Gone Away\nStatus: Lukewarm\nPurchase date: last spring\nSale price: 9k',
   ])

@@ -60,6 +60,8 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Publications: [/Corolla/],
   Publish: [/Our page/, { vehicleId: ids.vehicle }],
   ChatbotSettings: [/Greeting/],
+  LeadSources: [/Walk-in/],
+  OtherMail: [/Nothing to sort/],
   Agenda: [/Ana Example/, { date: days.appointment }],
   Availability: [/9:00\sAM/],
   AppointmentForm: [/Test drive/, { leadId: ids.lead }],

@@ -5,7 +5,7 @@ import { type Pages, usePages } from './useApi'
 
 export type LeadListFilter = LeadFilter & { stage?: Stage; in_funnel?: 'false'; sort?: LeadSort; descending?: 'true' }
 
-const SAME = ['stage', 'source', 'assigned_member_id'] as const
+const SAME = ['stage', 'source', 'source_label', 'assigned_member_id'] as const
 
 /** A past customer is only in the Customers list, and in a search of every stage. */
 const fitsFunnel = (lead: Lead, { in_funnel, q, stage }: LeadListFilter): boolean => {

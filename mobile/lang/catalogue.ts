@@ -10,6 +10,7 @@ import conversations from './conversations'
 import design from './design'
 import followUps from './followUps'
 import home from './home'
+import intake from './intake'
 import leadFiles from './leadFiles'
 import leads from './leads'
 import metaFeed from './metaFeed'
@@ -40,6 +41,7 @@ export const catalogue = {
   design,
   followUps,
   home,
+  intake,
   leadFiles,
   leads,
   metaFeed,

@@ -67,6 +67,7 @@ const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string, date?: string) 
   fill_week: (_id, date) => ['FillWeek', { date }],
   publications: () => ['Publications'],
   integrations: () => ['Integrations'],
+  lead_sources: () => ['LeadSources'],
   agenda: () => ['Agenda'],
   appraisal: (id) => (id ? ['Appraisal', { id }] : ['Appraisals']),
   partnership: (id) => (id ? ['Partnership', { id }] : ['Partnerships']),

@@ -47,6 +47,8 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   Publications: { path: 'publications' },
   Publish: { path: 'stock/:vehicleId/publish' },
   ChatbotSettings: { path: 'integrations/chatbot' },
+  LeadSources: { path: 'lead-sources' },
+  OtherMail: { path: 'other-mail' },
   Agenda: { path: 'agenda' },
   Availability: { path: 'availability' },
   AppointmentForm: { path: 'leads/:leadId/book' },

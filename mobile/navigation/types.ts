@@ -44,6 +44,8 @@ export type ScreenParams = {
   Publish: { vehicleId: string }
   FollowUpPlans: undefined
   ChatbotSettings: undefined
+  LeadSources: undefined
+  OtherMail: undefined
   Agenda: { date?: string; view?: 'day' | 'week' | 'toConfirm' } | undefined
   Availability: undefined
   AppointmentForm: { leadId: string }

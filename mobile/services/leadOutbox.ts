@@ -17,6 +17,7 @@ export interface UnsentLead {
   phone: string
   email: string | null
   sellerId: string
+  sourceLabel?: string | null
   carId?: string
   /** Only for showing it; the car may not be on the device. */
   car?: VehicleSummary
@@ -53,8 +54,16 @@ const complete = async (id: string, { phone, email, carId }: UnsentLead): Promis
 }
 
 const addOrComplete = async (typed: UnsentLead, key: string): Promise<Lead> => {
-  const { id, name, phone, email, sellerId, carId } = typed
-  const body = { new_id: id, name, phone, email, assigned_member_id: sellerId, vehicle_ids: carId ? [carId] : [] }
+  const { id, name, phone, email, sellerId, sourceLabel, carId } = typed
+  const body = {
+    new_id: id,
+    name,
+    phone,
+    email,
+    assigned_member_id: sellerId,
+    source_label: sourceLabel,
+    vehicle_ids: carId ? [carId] : [],
+  }
   try {
     return await call(leadApi.create, { body }, { key })
   } catch (error) {

@@ -9,6 +9,7 @@ import { runDueJobs, stopJobs } from '@/jobs'
 import CarChange from '@/models/CarChange'
 import { newId } from '@/models/fields'
 import Handover from '@/models/Handover'
+import Mailbox from '@/models/Mailbox'
 import Rotation from '@/models/Rotation'
 import * as PasswordService from '@/services/accounts/PasswordService'
 import { LATEST_FORMAT } from '@/setup/migrations'
@@ -17,6 +18,7 @@ import { playDemo } from '@/standin/demo'
 import { startProvider } from '@/standin/provider'
 import { createScratch } from '@/standin/scratch'
 import { now } from '@/utils/clock'
+import { seal } from '@/utils/secrets'
 import { clientOf, memberOf, PASSWORD, signUpAt } from './client'
 import { freePort } from './installation'
 import { forecourt } from './process'
@@ -88,6 +90,11 @@ try {
     .expect(201)
   await CarChange.create({ business_id: owner.business.id, vehicle_id: newId(), run_at: now() })
   await Rotation.create({ _id: owner.business.id, business_id: owner.business.id, leads_given: 1 })
+  await Mailbox.create({
+    ...{ _id: owner.business.id, business_id: owner.business.id, state: 'connected', failures: 0, checked_at: now() },
+    ...{ host: '127.0.0.1', port: 993, user: 'leads@demo.example', password: seal(PASSWORD), folder: 'INBOX' },
+    ...{ uid_validity: '1', last_uid: 0, started_at: now(), caught_up_at: now() },
+  })
   await Handover.create({
     business_id: owner.business.id,
     former_id: newId(),

@@ -1,3 +1,4 @@
+import { lookup } from 'node:dns/promises'
 import http from 'node:http'
 import https from 'node:https'
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent'
@@ -33,6 +34,25 @@ export const addressFault = (url: string): Key | null => {
     return 'channels.not_public'
   }
   return linksArePublic() ? null : 'channels.server_is_private'
+}
+
+/**
+ * Where to connect for a host that is not reached by HTTP; null when it is private and the operator has not listed it.
+ * A public host is reached at the address that was checked, so that its name cannot lead elsewhere a moment later.
+ */
+export const guardedHost = async (host: string, port: number): Promise<string | null> => {
+  const url = `https://${host}:${port}`
+  if (!URL.canParse(url)) {
+    return null
+  }
+  if (isAllowed(url)) {
+    return host
+  }
+  if (isPrivateUrl(url)) {
+    return null
+  }
+  const { address, family } = await lookup(host, { verbatim: false })
+  return isPrivateUrl(family === 6 ? `https://[${address}]` : `https://${address}`) ? null : address
 }
 
 /** The HTTP agents for an address. Unless the operator allows it, they refuse a host that resolves to a private address as they connect. */

@@ -1,13 +1,16 @@
 import Absence from '@/models/Absence'
 import BulkChange from '@/models/BulkChange'
+import Arrival from '@/models/Arrival'
 import CarChange from '@/models/CarChange'
 import Channel from '@/models/Channel'
 import Closure from '@/models/Closure'
 import Handover from '@/models/Handover'
 import Mail from '@/models/Mail'
+import Mailbox from '@/models/Mailbox'
 import MailFile from '@/models/MailFile'
 import Media from '@/models/Media'
 import Message from '@/models/Message'
+import OtherMail from '@/models/OtherMail'
 import Publication from '@/models/Publication'
 import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
@@ -23,6 +26,9 @@ import { deleteMailFile } from '@/services/core/mailFolder'
 import * as MailService from '@/services/core/MailService'
 import * as LongWaitService from '@/services/inbox/LongWaitService'
 import * as BulkService from '@/services/leads/bulk/BulkService'
+import * as ArrivalService from '@/services/intake/ArrivalService'
+import * as OtherMailService from '@/services/intake/OtherMailService'
+import * as ReadingService from '@/services/intake/ReadingService'
 import * as CarChangeService from '@/services/leads/funnel/CarChangeService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
 import * as ReminderService from '@/services/leads/tasks/ReminderService'
@@ -78,6 +84,9 @@ const workers = [
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),
   createWorker({ model: MailFile, concurrency: 2, run: deleteMailFile, giveUp: untilTomorrow(MailFile) }),
   createWorker({ model: Closure, concurrency: 1, run: ClosureService.run, giveUp: untilTomorrow(Closure) }),
+  createWorker({ model: Mailbox, concurrency: 8, run: ReadingService.run, giveUp: ReadingService.giveUp }),
+  createWorker({ model: OtherMail, concurrency: 1, run: OtherMailService.expire, giveUp: untilTomorrow(OtherMail) }),
+  createWorker({ model: Arrival, concurrency: 1, run: ArrivalService.forget }),
   createWorker({ model: Media, concurrency: 2, run: MediaService.sweep }),
   createWorker({
     model: Message,

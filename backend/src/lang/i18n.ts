@@ -8,6 +8,7 @@ import channels from './channels'
 import chatbot from './chatbot'
 import errors from './errors'
 import inbox from './inbox'
+import intake from './intake'
 import leadFiles from './leadFiles'
 import leads from './leads'
 import limits from './limits'
@@ -33,6 +34,7 @@ const catalogue = {
   chatbot,
   errors,
   inbox,
+  intake,
   leadFiles,
   leads,
   limits,

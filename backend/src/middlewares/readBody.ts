@@ -18,7 +18,7 @@ export const discardFile = (file: Express.Multer.File | undefined): Promise<void
   file && rm(file.path, { force: true })
 
 /** Refuses a body as soon as it is known to be over `bytes`. The readers themselves would first wait for all of it. */
-const capped =
+export const capped =
   (bytes: number, overLimit: () => Error, read: RequestHandler): RequestHandler =>
   (request, response, next) => {
     if (Number(request.headers['content-length']) > bytes) {

@@ -59,6 +59,7 @@ export interface LeadFacts extends BusinessOwned {
   email: string | null
   /** How they first came. */
   first_source: LeadSource
+  first_source_label: string | null
   /** The current opportunity: the open one, else the one that closed. Null for a past customer. */
   opportunity_id: string | null
   past_purchases: PastPurchase[]
@@ -78,6 +79,7 @@ export interface LeadFacts extends BusinessOwned {
 /** What lists show, sort and filter by. `summaryOf` works it out from the lead's opportunity, tasks and sales. */
 export interface LeadSummary {
   source: LeadSource
+  source_label: string | null
   stage: LeadStage
   closed_at: Date | null
   lost_reason: Wording | string | null
@@ -116,6 +118,7 @@ const schema = new Schema<LeadRow>(
     phones: [String],
     email: nullString,
     first_source: requiredString,
+    first_source_label: nullString,
     opportunity_id: nullString,
     past_purchases: [pastPurchase],
     merged_ids: [String],
@@ -126,6 +129,7 @@ const schema = new Schema<LeadRow>(
     mailed: whole,
     note_words: { type: [String], select: false },
     source: requiredString,
+    source_label: nullString,
     stage: requiredString,
     closed_at: nullDate,
     lost_reason: whole,
@@ -158,6 +162,7 @@ for (const [whose, scope] of [
   schema.index({ ...scope, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_stage` })
   schema.index({ ...scope, stage: 1, closed_at: -1, _id: -1, value_cents: 1 }, { name: `${whose}_closed` })
   schema.index({ ...scope, source: 1, stage: 1, ...SOONEST }, { name: `${whose}_source` })
+  schema.index({ ...scope, source_label: 1, stage: 1, ...SOONEST }, { name: `${whose}_source_label` })
   schema.index({ ...scope, terms: 1, stage: 1, ...SOONEST, value_cents: 1 }, { name: `${whose}_search` })
   schema.index(
     { ...scope, waiting_since: 1, _id: 1 },

@@ -29,6 +29,7 @@ export interface OpportunityRow extends BusinessOwned, OpportunityFigures {
   /** The lead's seller while it is open. It stays as it is from the close on. */
   member_id: string | null
   source: LeadSource
+  source_label: string | null
   story_id: string | null
   /** Once it is closed, the stage to which it would reopen. */
   stage: OpenStage
@@ -53,6 +54,7 @@ const schema = new Schema<OpportunityRow>(
     lead_id: nullString,
     member_id: nullString,
     source: requiredString,
+    source_label: nullString,
     story_id: nullString,
     stage: requiredString,
     milestones: [milestone],
@@ -72,7 +74,7 @@ const schema = new Schema<OpportunityRow>(
 schema.index({ business_id: 1, lead_id: 1, created_at: -1, _id: -1 }, { name: 'lead' })
 
 // For the speed target of a month's report, these two hold all that it reads.
-const REPORTED = { member_id: 1, source: 1, is_history: 1 } as const
+const REPORTED = { member_id: 1, source: 1, source_label: 1, story_id: 1, is_history: 1 } as const
 schema.index(
   { business_id: 1, created_at: 1, ...REPORTED, outcome: 1, progress: 1, first_reply_minutes: 1 },
   { name: 'created' },

@@ -26,6 +26,7 @@ export interface SaleRow extends BusinessOwned {
   member_id: string | null
   member_name: string | null
   source: LeadSource | null
+  source_label: string | null
   story_id: string | null
   partnership_id: string | null
   /** Null when no buyer was named, and once the buyer is erased. */
@@ -46,6 +47,7 @@ const schema = new Schema<SaleRow>(
     member_id: nullString,
     member_name: nullString,
     source: nullString,
+    source_label: nullString,
     story_id: nullString,
     partnership_id: nullString,
     lead_id: nullString,

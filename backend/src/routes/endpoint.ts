@@ -16,6 +16,8 @@ interface Options {
   rate?: Rate
   /** The largest file that an upload route takes. */
   fileBytes?: number
+  /** Reads the body of a route that takes more than JSON. */
+  read?: RequestHandler
   /** A signed-in write that has slow or outside work, or nothing to store, runs outside a transaction and calls `commit` itself. */
   slow?: true
   /** Serves only the requests that pass; the others go on to the next endpoint of the same path. */
@@ -74,14 +76,14 @@ const answer =
     }
   }
 
-const guardsOf = ({ route, rate, fileBytes = 0, when }: Endpoint): RequestHandler[] => {
+const guardsOf = ({ route, rate, fileBytes = 0, read = readJson, when }: Endpoint): RequestHandler[] => {
   const choose: RequestHandler = (request, _response, next) => next(when?.(request) ? undefined : 'route')
   return [
     when && choose,
     route.access === 'public'
       ? limitRate(rate ?? (route.method === 'get' ? 'visitorRead' : 'visitorWrite'))
       : identify(route.access),
-    route.upload ? readFile(fileBytes) : route.body && readJson,
+    route.upload ? readFile(fileBytes) : route.body && read,
   ].filter((guard) => guard !== undefined)
 }
 

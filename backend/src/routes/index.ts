@@ -6,6 +6,7 @@ import channelRoutes from './channelRoutes'
 import chatbotRoutes from './chatbotRoutes'
 import type { Endpoint } from './endpoint'
 import inboxRoutes from './inboxRoutes'
+import intakeRoutes from './intakeRoutes'
 import messageRoutes from './messageRoutes'
 import partnershipRoutes from './partnershipRoutes'
 import publicationRoutes from './publicationRoutes'
@@ -22,6 +23,7 @@ const endpoints: Endpoint[] = [
   ...storefrontRoutes,
   ...leadRoutes,
   ...leadFileRoutes,
+  ...intakeRoutes,
   ...saleRoutes,
   ...removalRoutes,
   ...proposalRoutes,

@@ -4,6 +4,7 @@ import channelReactions from '@/services/channels/channelReactions'
 import * as ChatbotService from '@/services/chatbot/ChatbotService'
 import { type Reactions, setReactions } from '@/services/core/reactions'
 import * as LongWaitService from '@/services/inbox/LongWaitService'
+import * as OtherMailService from '@/services/intake/OtherMailService'
 import saleReactions from '@/services/leads/sales/saleReactions'
 import partnershipReactions from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
@@ -24,6 +25,7 @@ const AREAS: Reactions[] = [
   appraisalReactions,
   ChatbotService.reactions,
   LongWaitService.reactions,
+  OtherMailService.reactions,
 ]
 
 /** Connects the areas; needed before any write. */

@@ -12,6 +12,7 @@ import { refresh } from '@/services/cache'
 import { useChecklist } from '@/stores/checklist'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import ChannelBanner from '../channels/ChannelBanner'
+import MailboxNews from '../intake/MailboxNews'
 import NextStory from '@/screens/stories/rows/NextStory'
 import AfterSale from './AfterSale'
 import Checklist from './Checklist'
@@ -80,6 +81,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         />
       </Grid>
       {isOwner && channels.map((channel) => <ChannelBanner key={channel.id} channel={channel} />)}
+      {isOwner && <MailboxNews />}
       {settingUp && !busy && <Checklist />}
       <Grid minWidth={420}>
         <DueFollowUps

@@ -1,4 +1,4 @@
-import { activityApi, leadApi, savedReplyApi, vehicleApi } from '@forecourt/contract'
+import { activityApi, leadApi, leadSourceApi, savedReplyApi, vehicleApi } from '@forecourt/contract'
 import { BOARD_CLOSED_DAYS, MINUTE } from '@forecourt/rules'
 import { useEffect } from 'react'
 import { readAhead, readFirstPage } from '@/hooks/useApi'
@@ -25,6 +25,7 @@ const readLists = (memberId: string): Promise<unknown> =>
     readAhead(leadApi.board, { query: { closed_days: BOARD_CLOSED_DAYS } }, EVERY),
     readAhead(leadApi.list, { query: { assigned_member_id: memberId, limit: OWN_LEADS } }, EVERY),
     readAhead(savedReplyApi.list, {}, EVERY),
+    readAhead(leadSourceApi.list, {}, EVERY),
     readFirstPage(vehicleApi.list, { query: {} }, EVERY),
   ])
 

@@ -1,4 +1,4 @@
-import { type Lead, LEAD_SOURCE_NAMES } from '@forecourt/contract'
+import { type Lead, sourceNameOf } from '@forecourt/contract'
 import { isBeingWorked, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -74,7 +74,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage, selected }: Props): Reac
           )}
           {!car && (
             <Text variant="caption" numberOfLines={1}>
-              {[contactOf(lead), LEAD_SOURCE_NAMES[lead.source][language]].filter(Boolean).join(' · ')}
+              {[contactOf(lead), sourceNameOf(lead, language)].filter(Boolean).join(' · ')}
             </Text>
           )}
           {!car && lead.value_cents > 0 && <Text variant="strong">{format.money(lead.value_cents)}</Text>}

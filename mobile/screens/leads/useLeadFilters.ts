@@ -1,7 +1,15 @@
-import { DUE_FILTERS, type DueFilter, LEAD_SOURCE_NAMES, LEAD_SOURCES, type LeadSource } from '@forecourt/contract'
+import {
+  DUE_FILTERS,
+  type DueFilter,
+  LEAD_SOURCE_NAMES,
+  LEAD_SOURCES,
+  type LeadSource,
+  leadSourceApi,
+} from '@forecourt/contract'
 import { type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { useState } from 'react'
 import type { Option } from '@/components/kit'
+import { useRead } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { useLanguage } from '@/stores/session'
@@ -14,6 +22,7 @@ export interface Filters {
   due?: DueFilter
   assigned_member_id?: string
   source?: LeadSource
+  source_label?: string
 }
 
 /** One thing that the leads can be narrowed by. */
@@ -32,16 +41,17 @@ export interface LeadFilters {
 }
 
 const FILTERS_OF_VIEW: Record<LeadView, (keyof Filters)[]> = {
-  board: ['due', 'assigned_member_id', 'source'],
-  list: ['stage', 'due', 'assigned_member_id', 'source'],
-  customers: ['assigned_member_id', 'source'],
-  report: ['assigned_member_id', 'source'],
+  board: ['due', 'assigned_member_id', 'source_label', 'source'],
+  list: ['stage', 'due', 'assigned_member_id', 'source_label', 'source'],
+  customers: ['assigned_member_id', 'source_label', 'source'],
+  report: ['assigned_member_id', 'source_label', 'source'],
 }
 
 /** The filters of the Leads screen. Stage and due date are in its address, so that other screens can open a filtered list. */
 export const useLeadFilters = ({ navigation, route }: ScreenProps<'Leads'>, view: LeadView): LeadFilters => {
   const language = useLanguage()
   const sellers = useVisibleSellers()
+  const labels = useRead(leadSourceApi.list).data?.known ?? []
   const [own, setOwn] = useState<Filters>({})
   const held: Filters = { ...own, stage: route.params?.stage, due: route.params?.due }
 
@@ -62,8 +72,13 @@ export const useLeadFilters = ({ navigation, route }: ScreenProps<'Leads'>, view
       options: sellers.map(({ id, name }) => ({ value: id, label: name })),
     },
     {
-      name: 'source',
+      name: 'source_label',
       label: t('leads.source'),
+      options: labels.map((label) => ({ value: label, label })),
+    },
+    {
+      name: 'source',
+      label: t('intake.cameInBy'),
       options: LEAD_SOURCES.map((value) => ({ value, label: LEAD_SOURCE_NAMES[value][language] })),
     },
   ]

@@ -69,6 +69,12 @@ const BusinessSettings = (): ReactElement => {
           title={t('teamwork.plans')}
           onPress={() => navigation.navigate('FollowUpPlans')}
         />
+        <ListRow
+          icon="tray-arrow-down"
+          title={t('intake.title')}
+          subtitle={t('intake.about')}
+          onPress={() => navigation.navigate('LeadSources')}
+        />
         <ListRow icon="star-outline" title={t('settings.plan')} subtitle={t(`settings.${business.plan}`)} />
       </Card>
       {!business.mail_is_sent && (

@@ -19,6 +19,7 @@ const ICONS: Record<NoticeTarget['screen'], IconName> = {
   fill_week: 'auto-fix',
   publications: 'bullhorn',
   integrations: 'power-plug',
+  lead_sources: 'email-alert-outline',
   agenda: 'calendar-month',
   appraisal: 'car-search',
   partnership: 'handshake',

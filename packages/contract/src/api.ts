@@ -11,8 +11,10 @@ import { conversationApi } from './conversations'
 import { followUpPlanApi } from './followUpPlans'
 import { inboxApi } from './inbox'
 import { leadBulkApi } from './leadBulk'
+import { intakeApi, mailboxApi } from './intake'
 import { leadFileApi } from './leadFiles'
 import { leadApi } from './leads'
+import { leadSourceApi } from './leadSources'
 import { mediaApi } from './media'
 import { messageApi } from './messages'
 import { metaFeedApi } from './metaFeed'
@@ -52,6 +54,9 @@ export const API: Record<string, Record<string, Route>> = {
   followUpPlans: followUpPlanApi,
   leadFiles: leadFileApi,
   metaFeed: metaFeedApi,
+  leadSources: leadSourceApi,
+  intake: intakeApi,
+  mailbox: mailboxApi,
   stockFiles: stockFileApi,
   removals: removalApi,
   proposals: proposalApi,

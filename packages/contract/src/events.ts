@@ -26,6 +26,8 @@ export interface EventData {
   'leads.changed': Changed
   /** To the member who is importing; `id` is the request's `progress_id`. */
   'import.progress': Changed & { done: number; total: number }
+  /** The named sources, the intake address, the mailbox or its other mail; `id` is the business's. */
+  'intake.changed': Changed
   'appraisal.changed': Changed
   'partnership.changed': Changed
   'vehicle.changed': Changed

@@ -1,7 +1,8 @@
-import { type Phrase, STAGES } from '@forecourt/rules'
+import { type Language, type Phrase, STAGES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, email, flag, id, instant, items, page, pageQuery, personName, searchText, text } from './common'
 import { MOST_PLAN_STEPS } from './followUpPlans'
+import { sourceLabel } from './leadSources'
 import { route } from './route'
 import { newTaskSchema, taskOutcomeSchema } from './tasks'
 import { fault } from './validation'
@@ -18,6 +19,12 @@ export const LEAD_SOURCE_NAMES: Record<LeadSource, Phrase> = {
   partner: { en: 'Partner', pt: 'Parceiro', es: 'Socio' },
   import: { en: 'Imported', pt: 'Importado', es: 'Importado' },
 }
+
+/** A source as it is shown: by the dealer's own name for it, if there is one. */
+export const sourceNameOf = (
+  { source, source_label }: { source: LeadSource; source_label: string | null },
+  language: Language,
+): string => source_label ?? LEAD_SOURCE_NAMES[source][language]
 
 /** `today` is what is left of the business's day, and `upcoming` what comes after it. Only open leads are ever due. */
 export const DUE_FILTERS = ['overdue', 'today', 'upcoming', 'none'] as const
@@ -40,6 +47,8 @@ export const leadSchema = z.object({
   /** The current opportunity, to which the source, stage, cars and value belong. */
   opportunity_id: id.nullable(),
   source: z.enum(LEAD_SOURCES),
+  /** The dealer's own name for where it came from, such as a marketplace. */
+  source_label: z.string().nullable(),
   stage: z.enum(STAGES),
   /** When it was won or lost. */
   closed_at: instant.nullable(),
@@ -77,6 +86,8 @@ export const leadFieldsSchema = z.object({
   email: email.nullable().optional(),
   vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES).optional(),
   assigned_member_id: id.optional(),
+  /** A name that the business already uses keeps its spelling. */
+  source_label: sourceLabel.nullable().optional(),
 })
 
 export const PHONE_OR_EMAIL: Phrase = {
@@ -129,6 +140,7 @@ export const stageChangeSchema = z
 export const leadFilterSchema = z.object({
   q: searchText.optional(),
   source: z.enum(LEAD_SOURCES).optional(),
+  source_label: sourceLabel.optional(),
   assigned_member_id: id.optional(),
   due: z.enum(DUE_FILTERS).optional(),
   vehicle_id: id.optional(),

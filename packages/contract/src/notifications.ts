@@ -15,6 +15,7 @@ export const noticeTargetSchema = z.object({
     'fill_week',
     'publications',
     'integrations',
+    'lead_sources',
     'agenda',
     'appraisal',
     'partnership',

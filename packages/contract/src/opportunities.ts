@@ -15,6 +15,7 @@ export const opportunitySchema = z.object({
   /** Its seller; once it is closed, the seller at that time. */
   member_id: id.nullable(),
   source: z.enum(LEAD_SOURCES),
+  source_label: z.string().nullable(),
   story_id: id.nullable(),
   stage: z.enum(STAGES),
   /** Null while it is open. */

@@ -33,6 +33,8 @@ export const reportSchema = z.object({
   funnel: z.array(z.object({ stage: z.enum(STAGES), reached: z.int() })),
   by_seller: z.array(figures.extend({ member_id: id.nullable(), name: z.string() })),
   by_source: z.array(figures.extend({ source: z.enum(LEAD_SOURCES) })),
+  /** The same leads and sales, largest first: Stories, each `source_label`, and the rest by their `source`. */
+  by_source_label: z.array(figures.extend({ name: z.string() })),
   lost_reasons: z.array(z.object({ reason: z.string(), count: z.int() })),
 })
 export type Report = z.output<typeof reportSchema>

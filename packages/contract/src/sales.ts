@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { cents, id, instant, localDate, price } from './common'
 import { LEAD_SOURCES } from './leads'
+import { sourceLabel } from './leadSources'
 
 export const saleSchema = z.object({
   id,
@@ -18,6 +19,7 @@ export const saleSchema = z.object({
   member_id: id.nullable(),
   member_name: z.string().nullable(),
   source: z.enum(LEAD_SOURCES).nullable(),
+  source_label: z.string().nullable(),
   partnership_id: id.nullable(),
   /** These three are absent for anyone but an owner, and null when the car's cost or arrival is unknown. */
   cost_cents: cents.nullable().optional(),
@@ -30,6 +32,7 @@ export type Sale = z.output<typeof saleSchema>
 export const creditFilterSchema = z.object({
   assigned_member_id: id.optional(),
   source: z.enum(LEAD_SOURCES).optional(),
+  source_label: sourceLabel.optional(),
 })
 export type CreditFilter = z.output<typeof creditFilterSchema>
 

@@ -1,5 +1,6 @@
 import {
   type CountryCode,
+  findPhoneNumbersInText,
   getCountries,
   getCountryCallingCode,
   parsePhoneNumberFromString,
@@ -42,6 +43,12 @@ export const normalizePhone = (typed: string, country: string): string | null =>
   const respelled = (number: string): string =>
     SPELLINGS.reduce((text, [spelling, stored]) => text.replace(spelling, stored), number)
   return readings.flatMap((number) => [respelled(number), number]).find(isValid) ?? null
+}
+
+/** The valid phones in a running text, in its order. */
+export const phonesIn = (text: string, country: string): string[] => {
+  const found = findPhoneNumbersInText(withoutInvisible(text), country as CountryCode)
+  return [...new Set(found.flatMap(({ number }) => normalizePhone(number.number, country) ?? []))]
 }
 
 /** What two stored numbers share when they are one line. People type an Argentine mobile without its 9, and the digits do not tell it from a landline. */

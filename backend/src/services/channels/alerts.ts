@@ -23,6 +23,7 @@ const PATHS = {
   fill_week: 'fill-week?date=',
   publications: 'publications',
   integrations: 'integrations',
+  lead_sources: 'lead-sources',
 }
 
 export interface Alert extends Pick<NoticeService.Notice, 'kind' | 'wording'> {

@@ -22,6 +22,8 @@ const LIMITS = {
   mailToAnyAddress: { most: 50, period: DAY, refusal: 'limits.invites' },
   resetMail: { most: 10, period: HOUR, refusal: 'errors.rate_limited' },
   bookingsFromAddress: { most: 10, period: DAY, refusal: 'limits.bookings' },
+  leadsToIntakeAddress: { most: 300, period: HOUR, refusal: 'intake.too_many_leads' },
+  mailboxSignIns: { most: 20, period: HOUR, refusal: 'intake.too_many_sign_ins' },
   uploadsFromAddress: { most: 300 * MEGABYTE, period: DAY, refusal: 'limits.uploads' },
   uploadsToBusiness: { most: 2048 * MEGABYTE, period: DAY, refusal: 'limits.uploads' },
   // The first is the lowest, so that one address can lock neither an account's owner nor its own other users out.

@@ -1,4 +1,4 @@
-import { LEAD_SOURCE_NAMES, type leadFileApi, type PageQuery, type QueryOf } from '@forecourt/contract'
+import { type leadFileApi, type PageQuery, type QueryOf, sourceNameOf } from '@forecourt/contract'
 import { STAGE_NAMES } from '@forecourt/rules'
 import { word } from '@/lang/i18n'
 import type phrases from '@/lang/leadFiles'
@@ -32,7 +32,7 @@ const columnsFor = (caller: Caller, team: MemberRow[]): ExportColumn<Exported>[]
     { header: phrase('other_phones'), value: (lead) => lead.phones.slice(1).join(' / ') },
     { header: phrase('email'), value: (lead) => lead.email },
     { header: phrase('stage'), value: stageOf },
-    { header: phrase('source'), value: (lead) => LEAD_SOURCE_NAMES[lead.source][language] },
+    { header: phrase('source'), value: (lead) => sourceNameOf(lead, language) },
     {
       header: phrase('seller'),
       value: (lead) => team.find(({ _id }) => _id === lead.assigned_member_id)?.name ?? null,

@@ -1,5 +1,5 @@
 import { text as typedText } from '@forecourt/contract'
-import { formatPhone, MINUTE, quickFollowUpTime } from '@forecourt/rules'
+import { fold, formatPhone, MINUTE, quickFollowUpTime } from '@forecourt/rules'
 import { word, type Wording } from '@/lang/i18n'
 import type { LeadRow, PastPurchase } from '@/models/Lead'
 import type { TaskRow } from '@/models/Task'
@@ -9,6 +9,7 @@ import { hasPhone } from '@/services/leads/customers/matching'
 import { now } from '@/utils/clock'
 import type { Customer } from './customerOf'
 import { isSameName, type Person } from './Directory'
+import { IMPORTED, type RowSource } from './historyOf'
 
 /** A lead's notes, tasks and purchases: those that it has, or those that an import adds. */
 export interface Records {
@@ -18,7 +19,7 @@ export interface Records {
 }
 
 /** What a row cannot change of a lead. Where the row says otherwise, that is kept as a note. */
-export type Standing = Pick<LeadRow, 'assigned_member_id' | 'stage' | 'source' | 'lost_reason'>
+export type Standing = Pick<LeadRow, 'assigned_member_id' | 'stage' | 'source' | 'source_label' | 'lost_reason'>
 
 const UNKNOWN_PURCHASE: PastPurchase = { vehicle_title: null, price_cents: null, bought_at: null }
 const NOTE_TEXT = typedText(Infinity)
@@ -30,6 +31,10 @@ const isSamePurchase = (one: PastPurchase, other: PastPurchase): boolean =>
   one.vehicle_title === other.vehicle_title &&
   one.price_cents === other.price_cents &&
   minuteOf(one.bought_at) === minuteOf(other.bought_at)
+
+/** A named source is known by its name alone, since that is all that an export writes of it. */
+const isSameSource = (row: RowSource, lead: RowSource): boolean =>
+  row.source_label ? fold(row.source_label) === fold(lead.source_label ?? '') : row.source === lead.source
 
 /** Works out what some rows add to one lead, leaving out what it has, so that a file can be imported twice. */
 export class Additions {
@@ -57,7 +62,8 @@ export class Additions {
   /** Says on the timeline that a file had the customer, unless they came from one under this very name. */
   private addSighting(row: Customer): void {
     const { lead } = this.person
-    const cameByFile = !lead || lead.first_source === (row.source?.value ?? 'import')
+    const firstCame = lead && { source: lead.first_source, source_label: lead.first_source_label }
+    const cameByFile = !firstCame || isSameSource(row.source?.value ?? IMPORTED, firstCame)
     const contact = LeadService.describe({ ...row, phones: [] })
     const body: Wording = { key: 'leads.imported_again', values: { contact } }
     const isSaid = this.all('notes').some((note) => JSON.stringify(note) === JSON.stringify(body))
@@ -110,7 +116,7 @@ export class Additions {
     const differing = [
       seller?.value._id !== standing.assigned_member_id && seller,
       stage?.value !== standing.stage && !(stage?.value === 'won' && isPastBuyer) && stage,
-      source?.value !== standing.source && source,
+      source && !isSameSource(source.value, standing) && source,
       lostReason?.value !== word(this.caller, standing.lost_reason ?? '') && lostReason,
     ]
     return differing.flatMap((fact) => (fact ? fact.line : []))

@@ -1,8 +1,8 @@
-import { type CustomerRole, type LeadSource, text as typedText } from '@forecourt/contract'
+import { type CustomerRole, sourceLabel, text as typedText } from '@forecourt/contract'
 import { type DateOrder, fold, readDateCell, readMoneyCell, wordsOf } from '@forecourt/rules'
 import type { Key, Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
-import type { PastPurchase } from '@/models/Lead'
+import type { LeadRow, PastPurchase } from '@/models/Lead'
 import type { MemberRow } from '@/models/Member'
 import { excerptOf } from '@/services/spreadsheets/cells'
 import { BETWEEN_VALUES } from '@/services/spreadsheets/writeCsv'
@@ -15,12 +15,17 @@ export interface Fact<Value> {
   line: string
 }
 
+export type RowSource = Pick<LeadRow, 'source' | 'source_label'>
+
+/** The source of a row that names none. */
+export const IMPORTED: RowSource = { source: 'import', source_label: null }
+
 /** What the old CRM knew of a customer. */
 export interface History {
   seller?: Fact<MemberRow>
   stage?: Fact<RowStage>
   lostReason?: Fact<string>
-  source?: Fact<LeadSource>
+  source?: Fact<RowSource>
   nextStep?: Fact<{ at: Date | null; note: string | null }>
   purchases: PastPurchase[]
   doNotContact: boolean
@@ -52,6 +57,16 @@ const sellerNamed = (cell: string, sellers: MemberRow[]): MemberRow | undefined 
 }
 
 const shortText = (cell: string): string | undefined => SHORT_TEXT.safeParse(cell).data
+
+/** A source that is not one of Forecourt's own is the dealer's name for it. */
+const sourceIn = (cell: string): RowSource | undefined => {
+  const source = sourceNamed(cell)
+  if (source) {
+    return { source, source_label: null }
+  }
+  const source_label = sourceLabel.safeParse(cell).data
+  return source_label ? { source: 'import', source_label } : undefined
+}
 
 /** Reads a row's cells by role. A cell that cannot be used is never dropped: it is set aside for the note. */
 class RowReader {
@@ -129,7 +144,7 @@ export const historyOf = (entry: Entry, setting: Setting): History => {
     seller: reader.read('seller', (text) => sellerNamed(text, setting.sellers), 'leadFiles.no_seller'),
     stage: reader.read('stage', stageNamed, 'leadFiles.no_stage'),
     lostReason: reader.read('lost_reason', shortText),
-    source: reader.read('source', sourceNamed),
+    source: reader.read('source', sourceIn),
     nextStep: nextStepOf(reader, setting),
     purchases: purchasesOf(reader, setting),
     doNotContact: cellsOf(entry, 'do_not_contact').some(({ text }) => marksNoContact(text)),

@@ -5,6 +5,7 @@ import Task, { type TaskRow } from '@/models/Task'
 import type { Caller } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { insertLeads, type NewLead, refreshLeads } from '@/services/leads/customers/leadWrites'
+import * as SourceService from '@/services/leads/customers/SourceService'
 import { noteWordsOf } from '@/services/leads/lists/leadSearch'
 import { buildTask, cancelUnaskedTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
@@ -13,6 +14,7 @@ import { now } from '@/utils/clock'
 import { Additions, type Records, type Standing } from './additions'
 import type { Customer } from './customerOf'
 import type { Person } from './Directory'
+import { IMPORTED } from './historyOf'
 import { readRecords } from './storedRecords'
 import type { RowStage } from './vocabulary'
 
@@ -57,20 +59,22 @@ const searchWordsOf = ({ notes }: Records): string[] => [
 ]
 
 const addPeople = async (caller: Caller, people: RowsAbout[], chosen?: ImportStage): Promise<Saved[]> => {
+  const spell = await SourceService.spellerOf(caller.business)
   const drafts = people.map(([person, rows]) => {
     const first = found(rows[0])
     const stage = startingStage(first, chosen)
     const opportunity = firstOpportunity(first, stage)
     const lost_reason = opportunity?.lost_reason ?? null
-    const source = first.source?.value ?? 'import'
+    const origin = first.source?.value ?? IMPORTED
     const assigned_member_id = first.seller?.value._id ?? caller.member._id
-    const added = addedBy(caller, [person, rows], { assigned_member_id, stage, source, lost_reason }, NO_RECORDS)
+    const added = addedBy(caller, [person, rows], { assigned_member_id, stage, ...origin, lost_reason }, NO_RECORDS)
     const lead = {
       name: person.name,
       phones: person.phones,
       email: person.email,
       assigned_member_id,
-      first_source: source,
+      first_source: origin.source,
+      first_source_label: spell(origin.source_label),
       past_purchases: added.purchases,
       do_not_contact: rows.some(({ doNotContact }) => doNotContact),
       note_words: searchWordsOf(added),

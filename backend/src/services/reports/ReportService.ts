@@ -25,8 +25,11 @@ import type { Caller } from '@/services/core/scope'
 import { now } from '@/utils/clock'
 import { type CountedSale, countOf, daysInStockOf, figuresOf, type OpportunityGroup, profitOf } from './figures'
 import { during, opportunitiesMatching, salesMatching } from './filters'
+import { byLine } from './sourceLines'
 
 type ReportQuery = QueryOf<typeof reportApi.funnel>
+
+type NamedFigures = Report['by_source_label'][number]
 
 const MOST_REASONS = 20
 const MONTHS_CHARTED = 12
@@ -43,7 +46,13 @@ const started = (caller: Caller, query: ReportQuery): Promise<OpportunityGroup[]
     },
     {
       $group: {
-        _id: { member_id: '$member_id', source: '$source', progress: '$progress' },
+        _id: {
+          member_id: '$member_id',
+          source: '$source',
+          source_label: '$source_label',
+          story_id: '$story_id',
+          progress: '$progress',
+        },
         count: { $sum: 1 },
         reply_minutes: { $push: { $ifNull: ['$first_reply_minutes', '$$REMOVE'] } },
       },
@@ -52,7 +61,7 @@ const started = (caller: Caller, query: ReportQuery): Promise<OpportunityGroup[]
   ]).exec()
 
 const sold = async (caller: Caller, query: ReportQuery): Promise<CountedSale[]> => {
-  const fields = 'member_id member_name source price_cents cost_cents arrived_at sold_at -_id'
+  const fields = 'member_id member_name source source_label story_id price_cents cost_cents arrived_at sold_at -_id'
   const sales = await Sale.find(salesMatching(caller, query), fields).lean()
   return sales.map((sale) => ({
     ...sale,
@@ -79,8 +88,17 @@ const lostReasons = async (caller: Caller, query: ReportQuery): Promise<Report['
     .slice(0, MOST_REASONS)
 }
 
-const bestFirst = (one: Report['by_seller'][number], other: Report['by_seller'][number]): number =>
+const bestFirst = (one: NamedFigures, other: NamedFigures): number =>
   other.sales_cents - one.sales_cents || other.leads - one.leads || one.name.localeCompare(other.name)
+
+const bySourceLabel = (caller: Caller, groups: OpportunityGroup[], sales: CountedSale[]): Report['by_source_label'] => {
+  const groupsOf = byLine(caller, groups)
+  const salesOf = byLine(caller, sales)
+  const names = new Set([...groupsOf.keys(), ...salesOf.keys()])
+  return [...names]
+    .map((name) => ({ name, ...figuresOf(groupsOf.get(name) ?? [], salesOf.get(name) ?? [], seesCosts(caller)) }))
+    .sort(bestFirst)
+}
 
 /** The report for a period of the business's calendar. It reads opportunities and sales, and never the leads. */
 export const funnel = async (caller: Caller, query: ReportQuery): Promise<Report> => {
@@ -112,6 +130,7 @@ export const funnel = async (caller: Caller, query: ReportQuery): Promise<Report
     })),
     by_seller: bySeller.sort(bestFirst),
     by_source: bySource.filter((figures) => figures.leads + figures.sales > 0),
+    by_source_label: bySourceLabel(caller, groups, sales),
     lost_reasons,
   }
 }

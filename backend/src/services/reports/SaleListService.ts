@@ -1,10 +1,10 @@
 import {
-  LEAD_SOURCE_NAMES,
   type Page,
   type PageQuery,
   type QueryOf,
   type reportApi,
   type Sale as SaleView,
+  sourceNameOf,
 } from '@forecourt/contract'
 import { word } from '@/lang/i18n'
 import type phrases from '@/lang/sales'
@@ -38,6 +38,7 @@ const presentAll = async (caller: Caller, rows: SaleRow[]): Promise<SaleView[]> 
       member_id: row.member_id,
       member_name: row.member_name,
       source: row.source,
+      source_label: row.source_label,
       partnership_id: row.partnership_id,
       ...(seesCosts(caller) && {
         cost_cents: row.cost_cents,
@@ -68,7 +69,10 @@ const exportColumns = (caller: Caller): ExportColumn<SaleView>[] => {
     { header: header('car'), value: (sale) => sale.vehicle_title },
     { header: header('buyer'), value: (sale) => sale.buyer_name },
     { header: header('seller'), value: (sale) => sale.member_name },
-    { header: header('source'), value: (sale) => sale.source && LEAD_SOURCE_NAMES[sale.source][caller.language] },
+    {
+      header: header('source'),
+      value: ({ source, source_label }) => source && sourceNameOf({ source, source_label }, caller.language),
+    },
     { header: header('price'), value: (sale) => amountOf(sale.price_cents) },
     { header: header('cost'), value: (sale) => amountOf(sale.cost_cents) },
     { header: header('profit'), value: (sale) => amountOf(sale.profit_cents) },

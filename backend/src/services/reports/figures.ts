@@ -1,18 +1,18 @@
-import type { LeadSource, Report } from '@forecourt/contract'
+import type { Report } from '@forecourt/contract'
 import { daysInStock } from '@forecourt/rules'
 import type { SaleRow } from '@/models/Sale'
+import type { Origin } from './sourceLines'
 
 /** Opportunities of one seller and source that got equally far. */
-export interface OpportunityGroup {
+export interface OpportunityGroup extends Origin {
   member_id: string | null
-  source: LeadSource
   progress: number
   count: number
   reply_minutes: number[]
 }
 
 /** What the report counts of a sale. */
-export interface CountedSale extends Pick<SaleRow, 'member_id' | 'member_name' | 'source' | 'price_cents'> {
+export interface CountedSale extends Origin, Pick<SaleRow, 'member_id' | 'member_name' | 'price_cents'> {
   profit_cents: number | null
   days_in_stock: number | null
 }

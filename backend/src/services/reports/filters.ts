@@ -4,11 +4,16 @@ import { type Caller, inBusiness, seesAll } from '@/services/core/scope'
 import { invalid } from '@/utils/AppError'
 
 /** Narrows sales or opportunities to those asked for, among those that the caller may count. */
-const credited = (caller: Caller, { assigned_member_id: asked, source }: CreditFilter): object => {
+const credited = (caller: Caller, { assigned_member_id: asked, source, source_label }: CreditFilter): object => {
   const own = seesAll(caller.member) ? undefined : caller.member._id
   const asksForColleague = own && asked && asked !== own
   const member_id = asksForColleague ? { $in: [] } : (own ?? asked)
-  return { ...inBusiness(caller), ...(member_id && { member_id }), ...(source && { source }) }
+  return {
+    ...inBusiness(caller),
+    ...(member_id && { member_id }),
+    ...(source && { source }),
+    ...(source_label && { source_label }),
+  }
 }
 
 /** The instants of some of the business's dates, both included, as a query. An absent end is open. */

@@ -1,4 +1,4 @@
-import { type Lead, LEAD_SOURCE_NAMES } from '@forecourt/contract'
+import { type Lead, sourceNameOf } from '@forecourt/contract'
 import { formatPhone, isBeingWorked, type Stage, STAGE_NAMES } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
@@ -53,7 +53,7 @@ const Contact = ({ lead, onCall, onMove, onAssign }: Props): ReactElement => {
             {email}
           </Text>
         )}
-        <Text variant="caption">{LEAD_SOURCE_NAMES[lead.source][language]}</Text>
+        <Text variant="caption">{sourceNameOf(lead, language)}</Text>
       </ListRow>
       {lead.other_phones.map((other) => (
         <ListRow

@@ -10,6 +10,7 @@ import { t } from '@/lang/i18n'
 import type { Navigation } from '@/navigation/types'
 import { duplicateOf } from '@/services/leadOutbox'
 import * as LeadService from '@/services/LeadService'
+import SourceField from './SourceField'
 import { reachableLeadSchema, typedLeadSchema } from './typedLead'
 
 /** Changes a lead's name, phone or e-mail. A phone that another lead has leads to merging the two. */
@@ -18,7 +19,12 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
   // A partner's customer stays with the partner, so that lead has no phone and needs no e-mail.
   const isPartners = lead.source === 'partner'
   const form = useZodForm(isPartners ? typedLeadSchema : reachableLeadSchema, {
-    defaultValues: { name: lead.name, phone: formatPhone(lead.phone), email: lead.email ?? '' },
+    defaultValues: {
+      name: lead.name,
+      phone: formatPhone(lead.phone),
+      email: lead.email ?? '',
+      source_label: lead.source_label,
+    },
   })
   const { isDirty, isSubmitting } = form.formState
   const allowLeaving = useLeaveGuard(isDirty)
@@ -68,6 +74,12 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
         kind="email"
         onSubmitEditing={save}
       />
+      {!isPartners && (
+        <SourceField
+          value={form.watch('source_label')}
+          onChange={(label) => form.setValue('source_label', label, { shouldDirty: true })}
+        />
+      )}
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { vehicleApi, type VehicleSummary } from '@forecourt/contract'
-import { formatPhone, normalizePhone } from '@forecourt/rules'
+import { formatPhone, normalizePhone, quickFollowUpTime } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { v4 as uuid } from 'uuid'
@@ -11,14 +11,20 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/navigation/types'
+import { changeTo, followUpOutbox, newTask } from '@/services/followUpOutbox'
 import { duplicateOf, leadOutbox, type UnsentLead } from '@/services/leadOutbox'
+import * as LeadService from '@/services/LeadService'
+import { addNote } from '@/services/noteOutbox'
 import * as OutboxService from '@/services/OutboxService'
+import { serverNow } from '@/stores/clock'
 import type { OutboxEntry } from '@/stores/outbox'
-import { useBusiness, useMember } from '@/stores/session'
+import { currentBusiness, useBusiness, useMember } from '@/stores/session'
 import { toast } from '@/utils/toast'
 import { summaryOf } from '@/utils/vehicleText'
 import { useVisibleSellers } from '../useVisibleSellers'
-import { reachableLeadSchema } from './typedLead'
+import FirstStepField from './FirstStepField'
+import SourceField from './SourceField'
+import { type WalkIn, walkInSchema } from './typedLead'
 
 interface Props {
   vehicleId?: string
@@ -32,6 +38,17 @@ const retryWorkFor = (leadId: string): void =>
     .filter((entry) => OutboxService.leadOf(entry) === leadId)
     .forEach(({ id }) => OutboxService.retry(id))
 
+/** Queues the form's note and first follow-up for the lead, which may be a known customer's or still be unsent. */
+const queueFirstWork = (lead: UnsentLead, { note, first_step }: WalkIn): void => {
+  if (note) {
+    addNote(LeadService.serverIdOf(lead.id), note)
+  }
+  if (first_step) {
+    const at = quickFollowUpTime(first_step, serverNow(), currentBusiness().time_zone)
+    followUpOutbox.add(changeTo(lead, { action: 'add', body: newTask(at.toISOString()) }))
+  }
+}
+
 /** A walk-in: a name with a phone or an e-mail is enough. A known customer's opens their lead. */
 const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
   const navigation = useNavigation<Navigation>()
@@ -39,12 +56,15 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
   const me = useMember()
   const { country } = useBusiness()
   const earlier = refused?.payload
-  const form = useZodForm(reachableLeadSchema, {
+  const form = useZodForm(walkInSchema, {
     defaultValues: {
       name: earlier?.name ?? '',
       phone: formatPhone(earlier?.phone ?? ''),
       email: earlier?.email ?? '',
       assigned_member_id: earlier?.sellerId ?? me.id,
+      source_label: earlier?.sourceLabel ?? null,
+      note: '',
+      first_step: null,
     },
   })
   const allowLeaving = useLeaveGuard(form.formState.isDirty)
@@ -64,28 +84,34 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
     }
   }
 
-  const add = async (lead: UnsentLead): Promise<void> => {
+  const add = async (lead: UnsentLead, typed: WalkIn): Promise<void> => {
     const submitted = await leadOutbox.submit(lead, refused?.id)
     if (refused) {
       retryWorkFor(lead.id)
     }
+    queueFirstWork(lead, typed)
     if (submitted.sent && submitted.answer.known) {
       toast(t('leads.knownCustomer'))
     }
     open(submitted.sent ? submitted.answer.lead.id : lead.id)
   }
 
-  const save = form.submit(async ({ name, phone, email, assigned_member_id: sellerId = me.id }) => {
+  const save = form.submit(async (typed) => {
+    const { name, phone, email, assigned_member_id: sellerId = me.id } = typed
     try {
-      await add({
-        id: earlier?.id ?? uuid(),
-        name,
-        phone: normalizePhone(phone, country) ?? '',
-        email,
-        sellerId,
-        carId,
-        car,
-      })
+      await add(
+        {
+          id: earlier?.id ?? uuid(),
+          name,
+          phone: normalizePhone(phone, country) ?? '',
+          email,
+          sellerId,
+          sourceLabel: typed.source_label,
+          carId,
+          car,
+        },
+        typed,
+      )
     } catch (error) {
       const colleagues = duplicateOf(error)
       if (!colleagues) {
@@ -115,11 +141,20 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" onSubmitEditing={save} />
+      <SourceField
+        value={form.watch('source_label')}
+        onChange={(label) => form.setValue('source_label', label, { shouldDirty: true })}
+      />
       <OptionalPick
         label={t('leads.car')}
         text={car?.title}
         onPick={() => setPicking(true)}
         onClear={() => setPicked(null)}
+      />
+      <TextField optional control={form.control} name="note" label={t('intake.note')} onSubmitEditing={save} />
+      <FirstStepField
+        value={form.watch('first_step')}
+        onChange={(step) => form.setValue('first_step', step, { shouldDirty: true })}
       />
       <TextField
         optional

@@ -1,4 +1,4 @@
-import { LEAD_SOURCE_NAMES, type Report, type SaleFilter } from '@forecourt/contract'
+import type { Report, SaleFilter } from '@forecourt/contract'
 import { STAGE_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { EmptyState, Grid, Stack } from '@/components/kit'
@@ -14,10 +14,11 @@ import Totals from './Totals'
 
 /** A period's figures: its totals and sales, who and what brought them, how far leads got, and why others were lost. */
 const Charts = ({ report, filter }: { report: Report; filter: SaleFilter }): ReactElement => {
-  const { total, funnel, by_seller, by_source, lost_reasons } = report
+  const { total, funnel, by_seller, by_source_label, lost_reasons } = report
   const format = useFormat()
   const language = useLanguage()
-  const months = <MonthsChart filter={{ assigned_member_id: filter.assigned_member_id, source: filter.source }} />
+  const { assigned_member_id, source, source_label } = filter
+  const months = <MonthsChart filter={{ assigned_member_id, source, source_label }} />
   if (total.leads + total.sales + lost_reasons.length === 0) {
     return (
       <>
@@ -68,10 +69,7 @@ const Charts = ({ report, filter }: { report: Report; filter: SaleFilter }): Rea
             title={t('report.bySeller')}
             bars={by_seller.map((row) => barOf(row.member_id ?? '', row.name, row))}
           />
-          <BarChart
-            title={t('report.bySource')}
-            bars={by_source.map((row) => barOf(row.source, LEAD_SOURCE_NAMES[row.source][language], row))}
-          />
+          <BarChart title={t('report.bySource')} bars={by_source_label.map((row) => barOf(row.name, row.name, row))} />
         </Stack>
         <Stack>
           {months}

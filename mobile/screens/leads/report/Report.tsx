@@ -13,14 +13,14 @@ import { PERIODS } from './periods'
 const CHOICES = ['last7', 'last30', 'thisMonth', 'lastMonth', 'custom'] as const
 
 /** The sales report for a period. */
-const Report = ({ filter: { assigned_member_id, source } }: { filter: Filters }): ReactElement => {
+const Report = ({ filter: { assigned_member_id, source, source_label } }: { filter: Filters }): ReactElement => {
   const { today } = useFormat()
   const [choice, setChoice] = useState<(typeof CHOICES)[number]>('last30')
   const [custom, setCustom] = useState(() => PERIODS.last30(today))
   const period = choice === 'custom' ? custom : PERIODS[choice](today)
   const backwards = period.to < period.from
   const complete = Boolean(period.from && period.to) && !backwards
-  const query = { ...period, assigned_member_id, source }
+  const query = { ...period, assigned_member_id, source, source_label }
   const report = useRead(reportApi.funnel, { query }, { enabled: complete })
 
   return (

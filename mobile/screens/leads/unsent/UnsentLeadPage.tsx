@@ -16,7 +16,10 @@ import type { FollowUpActions } from '../followUps/useFollowUpActions'
 import { useWithQueued } from '../followUps/useTasks'
 
 /** The lead that the server will make, for the parts of a screen that need a whole one. */
-const asLead = ({ payload: { id, name, phone, email, sellerId }, createdAt }: OutboxEntry<UnsentLead>): Lead => ({
+const asLead = ({
+  payload: { id, name, phone, email, sellerId, sourceLabel },
+  createdAt,
+}: OutboxEntry<UnsentLead>): Lead => ({
   id,
   name,
   phone,
@@ -27,6 +30,7 @@ const asLead = ({ payload: { id, name, phone, email, sellerId }, createdAt }: Ou
   in_funnel: true,
   opportunity_id: null,
   source: 'manual',
+  source_label: sourceLabel ?? null,
   stage: 'new',
   closed_at: null,
   lost_reason: null,

@@ -13,6 +13,7 @@ import { AppError, conflict, found, invalid } from '@/utils/AppError'
 import * as LeadService from './LeadService'
 import { emitChanged, insertLeads, refreshLead, saveLead } from './leadWrites'
 import { filledIn, findMatch, hasPhone, isPartnersLead, type Reachable, withPhones } from './matching'
+import * as SourceService from './SourceService'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 
 type LeadForm = BodyOf<typeof leadApi.create>
@@ -56,9 +57,10 @@ const addAgain = async (caller: Caller, known: LeadRow, person: Reachable, form:
     const samePhone = person.phones.some((phone) => hasPhone(known, phone))
     throw await duplicate(caller, known, samePhone ? 'phone' : 'email')
   }
+  const source_label = await SourceService.spell(caller.business, form.source_label)
   await startOpportunity(
     known,
-    { source: 'manual', vehicle_ids },
+    { source: 'manual', source_label, vehicle_ids },
     { by: caller.member, why: { key: 'leads.added_again' } },
   )
   const merged_ids = form.new_id ? [...known.merged_ids, form.new_id] : known.merged_ids
@@ -75,6 +77,7 @@ const addNew = async (caller: Caller, person: Reachable, form: LeadForm): Promis
       ...(form.new_id && { _id: form.new_id }),
       name: form.name,
       first_source: 'manual',
+      first_source_label: await SourceService.spell(caller.business, form.source_label),
       assigned_member_id: seller._id,
       opportunity: { vehicle_ids },
     },
@@ -163,6 +166,9 @@ export const change = async (caller: Caller, id: string, edit: LeadEdit): Promis
   }
   if (edit.vehicle_ids || edit.add_vehicle_ids || edit.remove_vehicle_ids) {
     await editCars(caller, before, edit)
+  }
+  if (edit.source_label !== undefined) {
+    await SourceService.relabel(caller, before, edit.source_label)
   }
   if (edit.in_funnel === false) {
     await leaveFunnel(before, caller.member)

@@ -32,6 +32,7 @@ const combinedFacts = async (kept: LeadRow, gone: LeadRow): Promise<LeadChange> 
     quiet_since: gone.quiet_since > kept.quiet_since ? gone.quiet_since : kept.quiet_since,
     created_at: older.created_at,
     first_source: older.first_source,
+    first_source_label: older.first_source_label,
     phones: [...kept.phones, ...gone.phones],
     email: kept.email ?? gone.email,
     past_purchases: [...kept.past_purchases, ...gone.past_purchases],

@@ -54,6 +54,7 @@ export const summaryOf = (lead: LeadFacts, records: LeadRecords): LeadSummary =>
   const [nextTask] = tasks
   return {
     source: opportunity?.source ?? lead.first_source,
+    source_label: opportunity ? opportunity.source_label : lead.first_source_label,
     stage: opportunity ? stageOf(opportunity) : 'none',
     closed_at: opportunity?.closed_at ?? null,
     lost_reason: opportunity?.lost_reason ?? null,

@@ -21,7 +21,7 @@ export interface NewLead extends Partial<LeadFacts> {
   phones: string[]
   first_source: LeadFacts['first_source']
   assigned_member_id: string | null
-  opportunity: Omit<OpportunityFields, 'source'> | null
+  opportunity: Omit<OpportunityFields, 'source' | 'source_label'> | null
 }
 
 /** A new lead's facts, with the defaults for those not given. */
@@ -30,6 +30,7 @@ export const buildFacts = (business_id: string, fields: Omit<NewLead, 'opportuni
   business_id,
   created_at: now(),
   email: null,
+  first_source_label: null,
   opportunity_id: null,
   past_purchases: [],
   merged_ids: [],
@@ -48,7 +49,8 @@ export const insertLeads = async (businessId: string, newLeads: NewLead[]): Prom
   const cars = await readCars(businessId, carIds)
   const built = newLeads.map(({ opportunity: first, ...fields }) => {
     const facts = buildFacts(businessId, fields)
-    const opportunity = first && buildOpportunity(facts, { ...first, source: facts.first_source })
+    const origin = { source: facts.first_source, source_label: facts.first_source_label }
+    const opportunity = first && buildOpportunity(facts, { ...first, ...origin })
     const summary = summaryOf(facts, { opportunity, cars, tasks: [], proposals: [], sales: [] })
     return { opportunity, lead: { ...facts, ...summary, opportunity_id: opportunity?._id ?? null } }
   })

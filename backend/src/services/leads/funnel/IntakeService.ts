@@ -24,6 +24,8 @@ import { startOpportunity } from './stageWrites'
 /** What a customer did. */
 export interface Approach {
   source: LeadSource
+  /** As the business spells it. */
+  source_label?: string | null
   /** Its line on the timeline. */
   entry: ActivityService.Entry
   /** A car that is not this business's is ignored. */
@@ -46,8 +48,9 @@ type AskedCar = Pick<VehicleRow, '_id' | 'in_stock'> | null
 const askedCar = async ({ _id }: BusinessRow, { vehicle_id }: Approach): Promise<AskedCar> =>
   vehicle_id ? Vehicle.findOne({ _id: vehicle_id, business_id: _id, deleted: false }, 'in_stock').lean() : null
 
-const opportunityOf = ({ source, entry }: Approach, car: AskedCar): OpportunityFields => ({
+const opportunityOf = ({ source, source_label = null, entry }: Approach, car: AskedCar): OpportunityFields => ({
   source,
+  source_label,
   story_id: entry.story_id ?? null,
   vehicle_ids: car ? [car._id] : [],
   asked_at: now(),
@@ -60,9 +63,8 @@ const addLead = async (
 ): Promise<LeadRow> => {
   const opportunity = opportunityOf(approach, await askedCar(business, approach))
   const assigned_member_id = await AssignmentService.nextSeller(business)
-  const [lead] = await insertLeads(business._id, [
-    { ...who, first_source: approach.source, assigned_member_id, opportunity },
-  ])
+  const origin = { first_source: approach.source, first_source_label: approach.source_label ?? null }
+  const [lead] = await insertLeads(business._id, [{ ...who, ...origin, assigned_member_id, opportunity }])
   return found(lead)
 }
 

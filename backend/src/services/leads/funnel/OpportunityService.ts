@@ -22,6 +22,7 @@ const presentAll = async (caller: Caller, lead: LeadRow, rows: OpportunityRow[])
     lead_id: lead._id,
     member_id: row.member_id,
     source: row.source,
+    source_label: row.source_label,
     story_id: row.story_id,
     stage: stageOf(row),
     outcome: row.outcome,

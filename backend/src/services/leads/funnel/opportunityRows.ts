@@ -37,6 +37,7 @@ export const buildOpportunity = (lead: LeadFacts, fields: OpportunityFields): Op
     created_at,
     lead_id: lead._id,
     member_id: lead.assigned_member_id,
+    source_label: null,
     story_id: null,
     stage,
     milestones: milestonesAfter([], stage, created_at),

@@ -72,6 +72,7 @@ export const joinOpportunities = async (one: OpportunityRow, other: OpportunityR
     stage: progressOf(newer.stage) > progressOf(older.stage) ? newer.stage : older.stage,
     milestones: [...older.milestones, ...newer.milestones].sort((a, b) => progressOf(a.stage) - progressOf(b.stage)),
     vehicle_ids: [...new Set([...one.vehicle_ids, ...other.vehicle_ids])],
+    source_label: older.source_label ?? newer.source_label,
     story_id: older.story_id ?? newer.story_id,
     asked_at,
     replied_at,

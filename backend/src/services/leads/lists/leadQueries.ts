@@ -68,12 +68,13 @@ const closedWithin = (days: number, stages: LeadStage[]): QueryFilter<LeadRow> =
 
 /** The database's filter for what a member chose. It always names the stages, so that an index by stage gives the order. */
 export const filterOf = (caller: Caller, filters: ListFilter, stages: LeadStage[]): QueryFilter<LeadRow> => {
-  const { q, source, due, vehicle_id, after_sale, closed_days } = filters
+  const { q, source, source_label, due, vehicle_id, after_sale, closed_days } = filters
   const { keys, pattern } = q ? readSearch(q, caller.business.country) : {}
   return {
     ...whoseLeads(caller, filters),
     stage: { $in: stages },
     ...(source && { source }),
+    ...(source_label && { source_label }),
     ...(vehicle_id && { vehicle_ids: vehicle_id }),
     ...(due && { due_at: DUE_PERIODS[due](caller.business) }),
     ...(after_sale && { due_at: { $lt: NEVER } }),

@@ -62,6 +62,7 @@ export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promi
       member_id: sale.member_id ?? lead.assigned_member_id,
       member_name: sale.member_name ?? seller?.name ?? null,
       source: opportunity.source,
+      source_label: opportunity.source_label,
       story_id: opportunity.story_id,
     },
   )
@@ -105,7 +106,7 @@ export const creditPartner = async (
     await close(partnersLead, open, 'won', { by })
     await refreshLead(partnersLead)
   }
-  await Sale.updateOne({ _id: sale._id }, { source: 'partner', partnership_id })
+  await Sale.updateOne({ _id: sale._id }, { source: 'partner', source_label: null, partnership_id })
 }
 
 /** Reopens a won opportunity that no longer holds a sale. Says whether it did. */

@@ -1,6 +1,7 @@
 import type { mongo } from 'mongoose'
 import { splitLeads } from './crm'
 import { keepRotation } from './rotation'
+import { addSourceLabels } from './sourceLabels'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
 import { addLotAddress } from './lotAddress'
@@ -19,6 +20,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   markBusinessesLive,
   keepRotation,
   splitLeads,
+  addSourceLabels,
   storyDesigns,
   addCarCosts,
   addCarKeys,
