@@ -1,5 +1,8 @@
 import { text } from '@forecourt/contract'
 
+/** What is left of an emoji that was cut in two. */
+const HALF_A_CHARACTER = /\p{Surrogate}/gu
+
 /** A car as an outside source names it. A part that it does not give is empty. */
 export interface NamedCar {
   vin: string
@@ -27,7 +30,7 @@ export interface Enquiry {
 
 /** Outside text, cleaned like typed text, and shortened where typed text would be refused. */
 export const clipped = (raw: string, longest: number): string =>
-  text(Infinity).parse(raw).slice(0, longest).toWellFormed().trim()
+  text(Infinity).parse(raw).slice(0, longest).replace(HALF_A_CHARACTER, '').trim()
 
 /** As `clipped`, on one line. */
 export const clippedLine = (raw: string, longest: number): string => clipped(raw.replace(/\s+/g, ' '), longest)
