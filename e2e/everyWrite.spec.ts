@@ -37,6 +37,30 @@ const shareCar = async (dealer: TestMember, model: string) => {
 
 /** The writes that need an answer. Those that queue, and those of Stories and proposals, are tested with their areas. */
 const WRITES: Record<string, Write> = {
+  'a new follow-up plan': {
+    prepare: async (page, owner) => {
+      await signIn(page, owner, 'settings/follow-up-plans')
+      await button(page, 'New plan').click()
+      await type(page, 'Name', 'Winter')
+      await type(page, 'Step 1', 'Ring')
+    },
+    button: 'Save',
+    path: /^\/follow-up-plans$/,
+    outcome: ['/follow-up-plans', { items: [{}, {}, {}, { name: 'Winter' }] }],
+  },
+  'losing many leads': {
+    prepare: async (page, owner) => {
+      await addLead(owner, 'Ana Example')
+      await addLead(owner, 'Ben Example')
+      await signIn(page, owner, 'leads?view=list')
+      await button(page, 'Select all').click()
+      await button(page, /^\W*Lost$/).click()
+      await page.getByRole('dialog').getByRole('textbox').fill('Old')
+    },
+    button: 'Mark as lost',
+    path: /^\/leads\/bulk$/,
+    outcome: ['/leads?stage=lost', { items: [{ lost_reason: 'Old' }, { lost_reason: 'Old' }] }],
+  },
   'storefront settings': {
     prepare: (page, owner) => signIn(page, owner, 'storefront').then(() => type(page, 'About', 'Family run.')),
     button: 'Save',

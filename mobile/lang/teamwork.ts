@@ -36,6 +36,16 @@ export default {
     pt: 'Por que marcar %{leads} como perda?',
     es: '¿Por qué marcas %{leads} como pérdida?',
   },
+  takeOutTitle: {
+    en: 'Take %{leads} out of the funnel?',
+    pt: 'Tirar %{leads} do funil?',
+    es: '¿Sacar %{leads} del embudo?',
+  },
+  takeOutMessage: {
+    en: 'They move to Customers and their tasks end. It is not a loss.',
+    pt: 'Eles vão para Clientes e as tarefas terminam. Não conta como perda.',
+    es: 'Pasan a Clientes y sus tareas terminan. No cuenta como pérdida.',
+  },
   assigned: {
     en: 'Given to %{name}: %{leads}.',
     pt: 'Passados para %{name}: %{leads}.',

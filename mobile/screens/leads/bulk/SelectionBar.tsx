@@ -16,6 +16,7 @@ import { sizes } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { useMembers } from '@/hooks/useMembers'
 import { t } from '@/lang/i18n'
+import { confirm } from '@/utils/confirm'
 import WhenChoices from '../followUps/WhenChoices'
 import LostSheet from '../stages/LostSheet'
 import { useBulkChange } from './useBulkChange'
@@ -37,7 +38,7 @@ const BarButton = ({ icon, label, onPress, disabled }: Action): ReactElement => 
   </Touchable>
 )
 
-/** What can be done to the selected leads. Nothing asks twice, since each change has Undo. */
+/** What can be done to the selected leads. Each change offers Undo. */
 const SelectionBar = ({ selection, ids, outsideFunnel }: Props): ReactElement => {
   const format = useFormat()
   const members = useMembers()
@@ -53,7 +54,16 @@ const SelectionBar = ({ selection, ids, outsideFunnel }: Props): ReactElement =>
   const reschedule = (at: string): Promise<void> =>
     change({ follow_up: { at } }, (leads) => t('teamwork.rescheduled', { leads }))
   const lose = (lost_reason: string): Promise<void> => change({ lost_reason }, (leads) => t('teamwork.lost', { leads }))
-  const takeOut = (): Promise<void> => change({ in_funnel: false }, (leads) => t('teamwork.takenOut', { leads }))
+  const takeOut = async (): Promise<void> => {
+    const question = {
+      title: t('teamwork.takeOutTitle', { leads: chosen }),
+      message: t('teamwork.takeOutMessage'),
+      action: t('teamwork.takeOut'),
+    }
+    if (await confirm(question)) {
+      await change({ in_funnel: false }, (leads) => t('teamwork.takenOut', { leads }))
+    }
+  }
   const bringBack = (): Promise<void> => change({ in_funnel: true }, (leads) => t('teamwork.broughtBack', { leads }))
 
   const moves: Action[] = outsideFunnel

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: space.md, paddingVertical: space.sm },
   seller: { maxWidth: '40%' },
   // The buttons lie over the end of this line, since a button cannot hold others.
-  due: { minHeight: sizes.touch, paddingRight: 3 * (sizes.touch + space.sm) },
+  due: { marginTop: space.xs, minHeight: sizes.touch, paddingRight: 3 * (sizes.touch + space.sm) },
   buttons: { position: 'absolute', right: space.md, bottom: space.sm },
 })
 

@@ -17,6 +17,6 @@ export const columns = StyleSheet.create({
   car: { flex: 3 },
   value: { flex: 2 },
   due: { flex: 3 },
-  quiet: { flex: 2 },
+  quiet: { flex: 2.5 },
   seller: { flex: 2 },
 })
