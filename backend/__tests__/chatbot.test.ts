@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import Message from '@/models/Message'
-import { addSeller } from './support/client'
+import { addSeller, type TestMember } from './support/client'
 import { useProviders } from './support/provider'
 import { useServer } from './support/server'
 
@@ -76,11 +76,62 @@ it('greets, asks in turn, shows matching cars with their links, and hands off', 
   expect(await received()).toEqual(['Hello Ana'])
 })
 
-it('hands off at once when asked for a person, to the seller who already knows the customer', async () => {
+it('hands off at once when asked for a person', async () => {
+  const { write } = await setUp()
+  expect(await write('Can I talk to someone?')).toEqual(['Sam Seller from our team will continue with you here.'])
+})
+
+it('leaves a known customer to their seller, who is told', async () => {
   const { owner, write, lead } = await setUp()
   await owner.post('/leads', { name: 'Ana Known', phone: '(202) 555-0143' }).expect(201)
-  expect(await write('Can I talk to someone?')).toEqual(['Olive Owner from our team will continue with you here.'])
+  expect([await write('Hi'), await write('Can I talk to someone?')]).toEqual([[], []])
   expect(await lead()).toMatchObject({ name: 'Ana Known', assigned_member_id: owner.member.id })
+  expect((await owner.get('/notifications')).body.items[0].body).toContain('Ana Known')
+})
+
+it.each<[string, (owner: TestMember, path: string) => PromiseLike<{ ok: boolean }>]>([
+  ['writes a note', (owner, path) => owner.post(`${path}/activities`, { kind: 'note', body: 'Called her' })],
+  ['moves the lead', (owner, path) => owner.post(`${path}/stage`, { stage: 'contacted' })],
+  ['plans a step', (owner, path) => owner.patch(path, { next_action_at: '2040-01-01T12:00:00Z' })],
+  ['marks Do not contact', (owner, path) => owner.patch(path, { do_not_contact: true })],
+])('stops, and takes no lead away, once a member %s', async (_, act) => {
+  const { owner, write, lead } = await setUp()
+  await write('Hi')
+  const { id, assigned_member_id } = await lead()
+  expect((await act(owner, `/leads/${id}`)).ok).toBe(true)
+  expect(await write('A person, please')).toEqual([])
+  expect(await lead()).toMatchObject({ assigned_member_id })
+})
+
+it('spends no question on a greeting or a photo, and never says that nothing fits', async () => {
+  const { owner, write, lead } = await setUp()
+  await owner.addCar()
+  await write('Hi')
+  expect([await write('Good morning'), await write('')]).toEqual([['Which car?'], ['Which car?']])
+  await write('Anything')
+  expect((await write('1200'))[0]).toMatch(/^You can see all our cars at http/)
+  expect(await lead()).toMatchObject({ last_word: { body: '1200', from_customer: true } })
+})
+
+it('takes no budget from a model, or from the answer about a down payment', async () => {
+  const { owner, write } = await setUp()
+  await owner.patch('/chatbot', { questions: ['Which car?', 'How much can you put down?'] }).expect(200)
+  await owner.addCar({ make: 'Ram', model: '1500' })
+  await write('Hi')
+  await write('Ram 1500')
+  expect((await write('$5,000'))[0]).toContain('Ram 1500 2021')
+})
+
+it('keeps a message without text, from a foreign number without its plus', async () => {
+  const { owner, provider, channel, lead } = await setUp(false)
+  const photo = { id: 'photo', from: '5531998765432' }
+  await server.visitor(provider.view().secret).post(`/channels/${channel.id}/inbound`, photo).expect(200)
+  const { id, phone } = await lead()
+  expect(phone).toBe('+5531998765432')
+  expect((await owner.get(`/leads/${id}/activities`)).body.items[0]).toMatchObject({
+    body: expect.stringContaining('without text'),
+    from_customer: true,
+  })
 })
 
 it('stays silent once a member answers', async () => {

@@ -45,4 +45,5 @@ export default {
     pt: 'Quem recebe os novos leads',
     es: 'Quien recibe los contactos nuevos',
   },
+  fromCustomer: { en: 'Customer', pt: 'Cliente', es: 'Cliente' },
 } satisfies Phrases

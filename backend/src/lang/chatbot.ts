@@ -8,9 +8,9 @@ export default {
   },
   car: { en: '%{title}, %{price}\n%{link}', pt: '%{title}, %{price}\n%{link}', es: '%{title}, %{price}\n%{link}' },
   no_car: {
-    en: 'Nothing in stock fits that right now. All our cars are at %{link}',
-    pt: 'No momento não temos nada assim em estoque. Todos os nossos carros estão em %{link}',
-    es: 'Ahora mismo no tenemos nada así. Todos nuestros coches están en %{link}',
+    en: 'You can see all our cars at %{link}',
+    pt: 'Você pode ver todos os nossos carros em %{link}',
+    es: 'Puedes ver todos nuestros coches en %{link}',
   },
   farewell: {
     en: '%{seller} from our team will continue with you here.',

@@ -47,4 +47,9 @@ export default {
     pt: '%{name}, de %{business}, enviou uma mensagem',
     es: '%{name}, de %{business}, envió un mensaje',
   },
+  no_text: {
+    en: '(A photo or other message without text)',
+    pt: '(Uma foto ou outra mensagem sem texto)',
+    es: '(Una foto u otro mensaje sin texto)',
+  },
 } satisfies Phrases

@@ -28,6 +28,8 @@ export const activitySchema = z.object({
   origin: z.string().nullable(),
   /** True for a member's message that has failed, or has not gone out yet. */
   unsent: z.boolean(),
+  /** A message that the customer wrote, and neither a member nor the chatbot. */
+  from_customer: z.boolean(),
   story_id: id.nullable(),
   author_member_id: id.nullable(),
   author_name: z.string().nullable(),

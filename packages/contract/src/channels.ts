@@ -44,12 +44,12 @@ export const connectSchema = z.object({
   secret: text(500).optional(),
 })
 
-/** Messaging apps give an empty or null name for a customer who has none, and texts of up to 4,096 characters. */
+/** Messaging apps give an empty or null name for a customer who has none, no text for a photo, and texts of up to 4,096 characters. */
 export const inboundSchema = z.object({
   id: requiredText(200),
   from: phone,
   name: text(120).nullish(),
-  body: requiredText(4096),
+  body: text(4096).nullish(),
 })
 
 export const channelApi = {

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { asksForPerson, budgetOf, carsFor } from '../src'
+import { asksForPerson, asksOtherFigure, budgetOf, carsFor, onlyGreets } from '../src'
 
 const car = (make: string, model: string, price: number, transmission: 'manual' | 'automatic' = 'manual') => ({
   make,
@@ -7,6 +7,10 @@ const car = (make: string, model: string, price: number, transmission: 'manual' 
   price_cents: price * 100,
   fuel: 'gasoline' as const,
   transmission,
+  version: '',
+  year: 2020,
+  color: '',
+  body_style: null,
 })
 
 it.each([
@@ -29,6 +33,34 @@ it.each([
   ['2020 or newer, under 60,000 miles', null],
   ['até 50 mil km', null],
   ['a Peugeot 208', null],
+  ['Ram 1500', null],
+  ['a Peugeot 3008', null],
+  ['5008', null],
+  ['una Silverado 2500', null],
+  ['uma Ram 2500 até 300 mil', 300000],
+  ['Ram 1500 under $45,000', 45000],
+  ['5000 down', null],
+  ['I have a down payment of $5,000', null],
+  ['5k down and up to 30k', 30000],
+  ['tenho 20 mil de entrada', null],
+  ['entrada de R$ 15.000, carro até 80 mil', 80000],
+  ['un enganche de 50,000', null],
+  ['3.000 euros de entrada', null],
+  ['1500 a month', null],
+  ['parcela de 1.500', null],
+  ['5000 pesos al mes', null],
+  ['mileage under 60,000', null],
+  ['quilometragem até 80.000', null],
+  ['menos de 90.000 kilómetros', null],
+  ['low mileage under 20k', 20000],
+  ['call me on 202 555 0143', null],
+  ['2025550143', null],
+  ['meu zap (31) 99876-5432', null],
+  ['612 345 678', null],
+  ['20k, +1 202-555-0143', 20000],
+  ['8000', 8000],
+  ['entre 5000 y 8000', 8000],
+  ['hasta 60 millones', 60000000],
 ])('reads the budget in "%s" as %s', (answer, amount) => {
   expect(budgetOf([answer])).toBe(amount && amount * 100)
 })
@@ -56,4 +88,51 @@ it('never offers a car over the budget, however the budget is written', () => {
     ),
     { seed: 1 },
   )
+})
+
+it.each([
+  ['up to 30k', 'Camry'],
+  ['a VW up to 30k', 'Golf'],
+  ['something to fit my family', 'Camry'],
+  ['a Honda to fit my family', 'Civic'],
+  ['a smart car for the city', 'Camry'],
+  ['uno que sea barato', 'Camry'],
+  ['moro no Rio, quero algo econômico', 'Camry'],
+  ['a 4 door car', 'Camry'],
+  ['a vw up', 'Up'],
+  ['um Up até 30 mil', 'Up'],
+  ['I want a Fit', 'Fit'],
+  ['rav 4', 'RAV4'],
+  ['una clase c', 'C Class'],
+  ['Ram 1500', '1500'],
+  ['1500', '1500'],
+  ['is the 3008 still there?', '3008'],
+])('for "%s", offers the %s first', (answer, model) => {
+  const names =
+    'Toyota:Camry Volkswagen:Golf Honda:Civic Volkswagen:Up Honda:Fit Honda:City Smart:Fortwo Fiat:Uno Kia:Rio Audi:A4 Toyota:RAV4 Mercedes:A_Class Mercedes:C_Class Ram:1500 Peugeot:3008'
+  const stock = names.split(' ').map((name, place) => {
+    const [make = '', model = ''] = name.replace('_', ' ').split(':')
+    return car(make, model, 29_000 - place * 100)
+  })
+  expect(carsFor([answer], stock)[0]?.model).toBe(model)
+})
+
+it('tells a greeting from an answer', () => {
+  const greetings = [
+    'Hiii',
+    'Good morning!',
+    'Oi, tudo bem?',
+    'boa tarde',
+    '¡Buenos días!',
+    'Hola, ¿qué tal?',
+    '👋',
+    '',
+  ]
+  expect(greetings.filter((message) => !onlyGreets(message))).toEqual([])
+  expect(['Hi, a Corolla', 'bom dia, 30 mil', 'no', 'sí'].filter(onlyGreets)).toEqual([])
+})
+
+it('knows the questions whose answers are no budget', () => {
+  const others = ['How much can you put down?', 'Tem carro na troca?', '¿Cuál es tu teléfono?']
+  expect([...others, 'Which car?', 'What budget, or monthly payment?'].filter(asksOtherFigure)).toEqual(others)
 })

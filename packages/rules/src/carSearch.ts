@@ -86,6 +86,13 @@ const nameKeys = ({ make, model, version }: FindableCar): string[] => {
   ]
 }
 
+/** The keys of a name or a sentence without the starts of words, for finding names in running text: "for" is no Ford. */
+export const wholeKeys = (text: string): string[] => {
+  const pieces = tidy(text).match(LETTERS_OR_NUMBER) ?? []
+  const keys = [...withFamiliesJoined(typedWords(text)), ...runsOf(pieces)]
+  return [...new Set(keys)].filter((key) => !FAMILIES.has(key) && !/^(.|\d\.?\d)$/.test(key))
+}
+
 const traitKeys = ({ fuel, transmission, body_style }: FindableCar): string[] => {
   const fuelNames = fuel === 'other' ? [] : FUEL_WORDS[fuel]
   // To a buyer, any car without a clutch pedal is an automatic.

@@ -1,5 +1,4 @@
-import { fold, wordsOf } from './search'
-import { FUEL_NAMES, type Fuel, type Transmission, TRANSMISSION_NAMES } from './vehicles'
+import { wordsOf } from './search'
 
 const PERSON_WORDS = new Set([
   'human',
@@ -35,56 +34,16 @@ const PERSON_WORDS = new Set([
 export const asksForPerson = (message: string): boolean =>
   wordsOf(message).some((word, place, words) => PERSON_WORDS.has(word) && !/^\d+$/.test(words[place - 1] ?? ''))
 
-/** Whole thousands with any separator, or plain digits; then decimals; then the word that follows. */
-const AMOUNT = /(?<![\p{L}\d])(\d{1,3}(?:[., ]\d{3})+(?!\d)|\d+)(?:[.,](\d{1,2}))?\s*(\p{L}*)\s*(\p{L}*)/gu
-const THOUSANDS = ['k', 'mil', 'thousand', 'grand']
-const DISTANCES = /^(km|kms|mi|miles|milhas|millas|(quilo|kilo)met\w+)$/
+const GREETING_WORDS = wordsOf(`
+    hi hello hey heya hiya yo there good morning afternoon evening day how are you is it going guys all
+    oi ola opa alo ei bom boa dia tarde noite tudo td bem e ai como vai voce vc pessoal
+    hola buen buenos buenas dias tardes noches que tal estas esta estan saludos`)
 
-/** The most that a customer says they would pay, in cents; null when they name no amount. Years and mileages are not amounts. */
-export const budgetOf = (answers: string[]): number | null => {
-  const amounts = answers
-    .flatMap((answer) => [...fold(answer).matchAll(AMOUNT)])
-    .flatMap(([, whole = '', decimals = '0', next = '', nextButOne = '']) => {
-      const inThousands = THOUSANDS.includes(next)
-      const amount = Number(`${whole.replace(/\D/g, '')}.${decimals}`) * (inThousands ? 1000 : 1)
-      return amount < 1000 ||
-        /^(19|20)\d[1-9]$|^(19\d|20[1-9])0$/.test(whole) ||
-        DISTANCES.test(inThousands ? nextButOne : next)
-        ? []
-        : [amount]
-    })
-  return amounts.length > 0 ? Math.round(Math.max(...amounts) * 100) : null
-}
+/** A word without the letters that were typed twice, so that "Hiii" is "hi". */
+const unstretched = (word: string): string => word.replace(/(.)\1+/g, '$1')
 
-interface Car {
-  make: string
-  model: string
-  fuel: Fuel
-  transmission: Transmission
-  price_cents: number
-}
+const GREETINGS = new Set(GREETING_WORDS.map(unstretched))
 
-/** The cars within a customer's budget that best fit their answers: model, then make, then fuel and gearbox; of equals, the dearer. */
-export const carsFor = <Stock extends Car>(answers: string[], stock: Stock[], most = 3): Stock[] => {
-  const said = new Set(answers.flatMap((answer) => [...wordsOf(answer), ...wordsOf(answer.replaceAll('-', ''))]))
-  const named = (...names: string[]): number =>
-    Number(names.some((name) => said.has(wordsOf(name.replaceAll('-', ''))[0] ?? '')))
-  const budget = budgetOf(answers) ?? Infinity
-  return (
-    stock
-      .filter(({ price_cents }) => price_cents <= budget)
-      .map((car) => ({
-        car,
-        fit:
-          8 * named(car.model) +
-          4 * named(car.make) +
-          named(...Object.values(FUEL_NAMES[car.fuel])) +
-          named(...Object.values(TRANSMISSION_NAMES[car.transmission])),
-      }))
-      .sort((one, other) => other.fit - one.fit || other.car.price_cents - one.car.price_cents)
-      // Once a make or model was named and is in stock, other cars would only be noise.
-      .filter(({ fit }, _, [best]) => fit >= 4 || (best?.fit ?? 0) < 4)
-      .slice(0, most)
-      .map(({ car }) => car)
-  )
-}
+/** Whether a message answers no question: it only greets, or has no words, like a photo or a wave. */
+export const onlyGreets = (message: string): boolean =>
+  wordsOf(message).every((word) => GREETINGS.has(unstretched(word)))

@@ -1,6 +1,7 @@
 import type { inboundSchema } from '@forecourt/contract'
-import { formatPhone } from '@forecourt/rules'
+import { formatPhone, normalizePhone } from '@forecourt/rules'
 import type { z } from 'zod'
+import { word } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Conversation, { type ConversationRow } from '@/models/Conversation'
 import { newId } from '@/models/fields'
@@ -20,6 +21,10 @@ export interface Arrival {
   message: MessageRow
 }
 
+/** The phone that a message came from. Messaging apps leave out the plus, of foreign numbers too. */
+export const senderOf = (business: BusinessRow, from: string): string =>
+  normalizePhone(from, business.country) ?? LeadService.readPhone(business, `+${from.replace(/^00/, '')}`, 'from')
+
 /** A customer's message arrived on the messaging channel; null when its id was seen before. With `notify` false, the seller gets no notice. */
 export const receive = (
   business: BusinessRow,
@@ -27,12 +32,13 @@ export const receive = (
   { notify = true } = {},
 ): Promise<Arrival | null> =>
   transact(business._id, async () => {
-    const { id: inbound_id, body } = inbound
+    const inbound_id = inbound.id
+    const body = inbound.body || word({ language: business.language, business }, { key: 'messages.no_text' })
     const business_id = business._id
     if (await Message.exists({ business_id, inbound_id })) {
       return null
     }
-    const phone = LeadService.readPhone(business, inbound.from, 'from')
+    const phone = senderOf(business, inbound.from)
     const known = await Conversation.findOne({ business_id, handle: phone }).lean()
     const name = inbound.name || known?.name || formatPhone(phone)
     const entry = { kind: 'message', body, record_id: known?._id ?? newId() } as const

@@ -11,7 +11,7 @@ import { emitChanged } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
-import { followTimeline, isUnsent } from './lastWord'
+import { followTimeline, isFromCustomer, isUnsent } from './lastWord'
 
 /** The member behind a change; null for the customer or Forecourt itself. */
 export type Author = Pick<MemberRow, '_id' | 'name'> | null
@@ -86,6 +86,7 @@ export const presentAll = async (caller: Caller, rows: ActivityRow[]): Promise<A
     body: word(caller, row.body),
     origin: row.origin && word(caller, row.origin),
     unsent: isUnsent(row),
+    from_customer: isFromCustomer(row),
     story_id: row.story_id,
     author_member_id: row.author_member_id,
     author_name: row.author_name,

@@ -10,19 +10,27 @@ const DEALINGS: ActivityKind[] = ['appointment', 'appraisal', 'proposal', 'hando
 export const isUnsent = ({ origin }: ActivityRow): boolean =>
   typeof origin === 'object' && (origin?.key === 'messages.undelivered' || origin?.key === 'messages.not_sent_yet')
 
+const isChatbots = ({ origin }: ActivityRow): boolean =>
+  typeof origin === 'object' && origin?.key === 'messages.from_bot'
+
+/** Whether an entry is a message that the customer wrote. */
+export const isFromCustomer = (row: ActivityRow): boolean =>
+  row.kind === 'message' && row.author_member_id === null && !isChatbots(row)
+
+/** The chatbot's lines do not count: after them the customer still waits for a person. */
 const isSaid = (row: ActivityRow): boolean => {
   const isOutcome = row.kind === 'follow_up' && row.author_member_id !== null
-  return !isUnsent(row) && (SPOKEN.includes(row.kind) || isOutcome)
+  return !isUnsent(row) && !isChatbots(row) && (SPOKEN.includes(row.kind) || isOutcome)
 }
 
 /** As much of some words as a list shows. */
 export const startOf = (body: ActivityRow['body']): ActivityRow['body'] =>
   typeof body === 'string' ? [...body].slice(0, MOST_CHARACTERS).join('') : body
 
-const lastWordOf = ({ body, created_at, kind, author_member_id }: ActivityRow): LastWord => ({
-  body: startOf(body),
-  at: created_at,
-  from_customer: kind === 'message' && author_member_id === null,
+const lastWordOf = (row: ActivityRow): LastWord => ({
+  body: startOf(row.body),
+  at: row.created_at,
+  from_customer: isFromCustomer(row),
 })
 
 /** Copies what lists show of some new entries to their leads. An entry that waited offline may be older than theirs. */
