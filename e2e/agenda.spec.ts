@@ -106,6 +106,8 @@ test('the agenda confirms, reschedules, cancels, restores, closes and books', as
   await button(page, 'Save').click()
   await expect(card('Ana')).toContainText(/3:00 PM.*4:00 PM.*Confirmed/)
   await act('Ana', 'Mark done')
+  await expect(page.getByText('This has not happened yet')).toBeVisible()
+  await button(page, 'Mark done').click()
   await expect(card('Ana')).toContainText('Done')
 
   await act('Ben', 'Cancel appointment')
@@ -115,6 +117,8 @@ test('the agenda confirms, reschedules, cancels, restores, closes and books', as
   await act('Ben', 'Put back on the agenda')
   await expect(card('Ben')).toContainText('Pending')
   await act('Ben', 'Did not come')
+  await expect(page.getByText('This has not happened yet')).toBeVisible()
+  await button(page, 'Did not come').click()
   await expect(card('Ben')).toContainText('No-show')
 
   await button(page, 'Book a visit').click()

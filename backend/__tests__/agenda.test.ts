@@ -32,6 +32,26 @@ const timeline = async (member: TestMember, leadId: string) =>
     .reverse()
 
 describe('booking', () => {
+  it.each(['24:00', '00:00'])('offers two slots in hours from 22:00 to %s', async (end_time) => {
+    const { owner, slots, book } = await open()
+    await owner.put('/availability', { items: [{ ...TUESDAYS, start_time: '22:00', end_time }] }).expect(200)
+    expect((await slots()).filter((slot) => slot < '2027-03-04')).toEqual([tuesday('22:00'), tuesday('23:00')])
+    await book(tuesday('23:00')).expect(201)
+  })
+
+  it('keeps the name that was given, and marks a deleted car and a lost lead, for those who may see the lead', async () => {
+    const { owner, book } = await open()
+    const car = await owner.addCar()
+    const lead = (await owner.post('/leads', ANA).expect(201)).body
+    await book(tuesday('10:00'), { name: 'Her Brother', vehicle_id: car.id }).expect(201)
+    const unmarked = { vehicle_deleted: false, lead_lost: false }
+    expect(await itemsOf(owner, '/appointments')).toMatchObject([{ given_name: 'Her Brother', ...unmarked }])
+    await owner.delete(`/vehicles/${car.id}`).expect(204)
+    await owner.post(`/leads/${lead.id}/stage`, { stage: 'lost', reason: 'Price' }).expect(200)
+    expect(await itemsOf(owner, '/appointments')).toMatchObject([{ vehicle_deleted: true, lead_lost: true }])
+    expect(await itemsOf(await addSeller(owner), '/appointments')).toMatchObject([{ given_name: null, ...unmarked }])
+  })
+
   it("offers slots from 2 hours to 30 days ahead, by the business's clocks", async () => {
     const { slots, book } = await open()
     expect(await slots()).toHaveLength(15)

@@ -7,6 +7,7 @@ import { useServer } from './support/server'
 const server = useServer()
 const newProvider = useProviders()
 const PHONE = '+12025550143'
+const LATER = new Date(Date.now() + 86_400_000).toISOString()
 
 const setUp = async (enabled = true) => {
   const owner = await server.signUp()
@@ -92,7 +93,14 @@ it('leaves a known customer to their seller, who is told', async () => {
 it.each<[string, (owner: TestMember, path: string) => PromiseLike<{ ok: boolean }>]>([
   ['writes a note', (owner, path) => owner.post(`${path}/activities`, { kind: 'note', body: 'Called her' })],
   ['moves the lead', (owner, path) => owner.post(`${path}/stage`, { stage: 'contacted' })],
-  ['plans a step', (owner, path) => owner.patch(path, { next_action_at: '2040-01-01T12:00:00Z' })],
+  ['plans a step', (owner, path) => owner.post(`${path}/tasks`, { at: LATER })],
+  [
+    'puts the answer off',
+    async (owner, path) => {
+      const [task] = (await owner.get(`${path}/tasks`)).body.items
+      return owner.patch(`/tasks/${task.id}`, { at: LATER })
+    },
+  ],
   ['marks Do not contact', (owner, path) => owner.patch(path, { do_not_contact: true })],
 ])('stops, and takes no lead away, once a member %s', async (_, act) => {
   const { owner, write, lead } = await setUp()

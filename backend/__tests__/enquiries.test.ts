@@ -122,6 +122,21 @@ test('an enquiry or a message that is sent again after a lost answer has one eff
   expect((await enquire(owner, { ...fields, name: 'Another' })).token).not.toBe(first.token)
 })
 
+test('an amendable enquiry that was edited between two tries stays one, and loses no edit', async () => {
+  const owner = await server.signUp()
+  const fields = { message: 'Hello', client_id: randomUUID(), amendable: true }
+  const edited = { ...fields, message: 'Hello, is it there?', phone: '2025550199' }
+  const first = await enquire(owner, fields)
+  await enquire(owner, edited)
+  expect((await enquire(owner, edited)).token).toBe(first.token)
+
+  expect(await first.bodies()).toEqual(['Hello', 'Hello, is it there?'])
+  const leads = (await owner.get('/leads')).body.items
+  expect(leads).toHaveLength(1)
+  const timeline = (await owner.get(`/leads/${leads[0].id}/activities`)).body.items
+  expect(timeline.filter(({ body }: any) => body.includes('+1 202 555 0199'))).toHaveLength(1)
+})
+
 test('a phone that cannot be called is refused by its field, and leaves no lead', async () => {
   const owner = await server.signUp()
   const { body } = await server

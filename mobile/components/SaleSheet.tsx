@@ -114,7 +114,8 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
         onChange={sale.setCents}
         error={faults.price}
       />
-      {partners.length > 0 && (
+      {sale.buyersDeal && <Banner message={t('partnerships.winsDeal', { partner: sale.buyersDeal.partner_name })} />}
+      {partners.length > 0 && !sale.buyersDeal && (
         <ChoiceField
           label={t('stock.partnerQuestion')}
           options={[

@@ -48,6 +48,8 @@ export interface Sale extends SaleTerms {
   buyer?: Lead
   setBuyer: (lead?: Lead) => void
   partners: Partnership[]
+  /** The deal whose own lead is the buyer, which leaves no question about partners. */
+  buyersDeal?: Partnership
   partnerId?: string
   setPartnerId: (id: string) => void
   faults: { car?: string; price?: string; partner?: string }
@@ -73,7 +75,9 @@ export const useSale = (
   )
   const partners = car ? (deals.data?.items ?? []) : []
   // An answer that was given for another car does not count.
-  const partnerId = [NO_PARTNER, ...partners.map(({ id }) => id)].find((id) => id === answeredPartner)
+  const answer = [NO_PARTNER, ...partners.map(({ id }) => id)].find((id) => id === answeredPartner)
+  const buyersDeal = partners.find(({ lead_id }) => lead_id === buyer?.id)
+  const partnerId = buyersDeal?.id ?? answer
 
   const openSoldStory = (id: string): void => {
     // The editor opens on the car that this device holds, which may not have been read again since the sale.
@@ -134,6 +138,7 @@ export const useSale = (
     buyer,
     setBuyer,
     partners,
+    buyersDeal,
     partnerId,
     setPartnerId,
     faults: tried ? faultsWith(partners) : {},

@@ -108,4 +108,13 @@ export default {
     es: 'Horas libres en tu horario de visitas',
   },
   hoursRemoved: { en: 'Hours removed', pt: 'Horário removido', es: 'Horario quitado' },
+  carDeleted: { en: 'Car deleted', pt: 'Carro excluído', es: 'Coche eliminado' },
+  leadLost: { en: 'Lead lost', pt: 'Lead perdido', es: 'Lead perdido' },
+  bookedAs: { en: 'Booked as %{name}', pt: 'Agendou como %{name}', es: 'Reservó como %{name}' },
+  aheadTitle: { en: 'This has not happened yet', pt: 'Isto ainda não aconteceu', es: 'Esto aún no ha ocurrido' },
+  aheadMessage: {
+    en: 'It is booked for %{when}. Closing it now frees that time.',
+    pt: 'Está agendado para %{when}. Encerrar agora libera esse horário.',
+    es: 'La cita es para %{when}. Cerrarla ahora libera esa hora.',
+  },
 } satisfies Phrases

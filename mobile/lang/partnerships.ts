@@ -130,4 +130,41 @@ export default {
     pt: 'A comissão acabou de mudar. Confira antes de aceitar.',
     es: 'La comisión acaba de cambiar. Revísala antes de aceptar.',
   },
+  fixedAtAcceptance: {
+    en: 'The commission is fixed when they accept, at their rate on that day.',
+    pt: 'A comissão é fixada no aceite, pela porcentagem daquele dia.',
+    es: 'La comisión se fija cuando aceptan, con el porcentaje de ese día.',
+  },
+  rateDiffers: {
+    en: 'You asked at %{asked}%. The commission is now %{percent}%.',
+    pt: 'Você pediu com %{asked}%. A comissão agora é de %{percent}%.',
+    es: 'La solicitaste al %{asked}%. La comisión es ahora del %{percent}%.',
+  },
+  withdraw: { en: 'Withdraw', pt: 'Desistir', es: 'Retirarse' },
+  withdrawTitle: {
+    en: 'Withdraw from this partnership?',
+    pt: 'Desistir desta parceria?',
+    es: '¿Retirarte de esta alianza?',
+  },
+  withdrawMessage: {
+    en: '%{partner} will be told, and you will earn no commission.',
+    pt: '%{partner} será avisado, e você não ganhará comissão.',
+    es: 'Se avisará a %{partner}, y no ganarás comisión.',
+  },
+  noDealToWin: {
+    en: "This partner's deal is closed, so it can book no sale. The partner would have to ask again.",
+    pt: 'O negócio deste parceiro foi encerrado e não pode registrar uma venda. O parceiro teria de pedir de novo.',
+    es: 'El trato de este aliado está cerrado y no puede registrar una venta. El aliado tendría que solicitarlo de nuevo.',
+  },
+  dealStaysOpen: {
+    en: 'The deal with %{partner} stays open, and they are not told. Closing the deal as lost ends both.',
+    pt: 'O negócio com %{partner} continua aberto, sem aviso ao parceiro. Fechá-lo como perdido encerra os dois.',
+    es: 'El trato con %{partner} sigue abierto, y no se le avisa. Cerrarlo como perdido termina ambos.',
+  },
+  openDeal: { en: 'Open the deal', pt: 'Abrir o negócio', es: 'Abrir el trato' },
+  winsDeal: {
+    en: 'This wins the deal with %{partner}, and their commission becomes due.',
+    pt: 'Isto fecha o negócio com %{partner} como ganho, e a comissão passa a ser devida.',
+    es: 'Esto cierra el trato con %{partner} como ganado, y su comisión queda pendiente.',
+  },
 } satisfies Phrases

@@ -24,3 +24,6 @@ export const change: Handler<typeof partnershipApi.change> = ({ caller, params, 
 
 export const changeTerms: Handler<typeof partnershipApi.changeTerms> = ({ caller, body }) =>
   TermsService.change(caller, body)
+
+export const withdraw: Handler<typeof partnershipApi.withdraw> = ({ caller, params }) =>
+  DealService.withdraw(caller, params.id)

@@ -50,4 +50,9 @@ export default {
     pt: '%{name} enviou um %{car} para avaliação',
     es: '%{name} envió un %{car} para tasar',
   },
+  amended: {
+    en: 'Changed the details of their %{car}',
+    pt: 'Alterou os dados do seu %{car}',
+    es: 'Cambió los datos de su %{car}',
+  },
 } satisfies Phrases

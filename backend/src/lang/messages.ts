@@ -52,4 +52,9 @@ export default {
     pt: '(Uma foto ou outra mensagem sem texto)',
     es: '(Una foto u otro mensaje sin texto)',
   },
+  other_phone: {
+    en: '%{name} sent the form again with another phone: %{phone}',
+    pt: '%{name} reenviou o formulário com outro telefone: %{phone}',
+    es: '%{name} volvió a enviar el formulario con otro teléfono: %{phone}',
+  },
 } satisfies Phrases

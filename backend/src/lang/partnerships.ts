@@ -133,4 +133,24 @@ export default {
     pt: 'A parceria terminou sem venda',
     es: 'La alianza terminó sin venta',
   },
+  car_sold: {
+    en: 'This car has just been sold.',
+    pt: 'Este carro acabou de ser vendido.',
+    es: 'Este coche se acaba de vender.',
+  },
+  not_your_request: {
+    en: 'Only the business that asked can withdraw.',
+    pt: 'Só a loja que pediu pode desistir.',
+    es: 'Solo el negocio que la solicitó puede retirarse.',
+  },
+  accepted_otherwise: {
+    en: '%{dealer} accepted the partnership on the %{car} at %{percent}%, not the %{asked}% that you saw. You can withdraw',
+    pt: '%{dealer} aceitou a parceria no %{car} com %{percent}%, e não com os %{asked}% que você viu. Você pode desistir',
+    es: '%{dealer} aceptó la alianza por el %{car} al %{percent}%, y no al %{asked}% que viste. Puedes retirarte',
+  },
+  withdrawn: {
+    en: '%{requester} withdrew from the partnership on the %{car}',
+    pt: '%{requester} desistiu da parceria no %{car}',
+    es: '%{requester} se retiró de la alianza por el %{car}',
+  },
 } satisfies Phrases

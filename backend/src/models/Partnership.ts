@@ -27,6 +27,7 @@ const schema = new Schema<PartnershipRow>(
     requester_name: requiredString,
     state: { type: String, default: 'requested' },
     commission_pct: requiredNumber,
+    requested_pct: requiredNumber,
     sale_price_cents: nullNumber,
     commission_cents: nullNumber,
     commission_state: { type: String, default: 'none' },

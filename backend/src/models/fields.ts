@@ -6,8 +6,17 @@ import { now } from '@/utils/clock'
 export const newId = (): string => timeOrderedUuid()
 
 /** The id of what a visitor's form makes. With a `client_id`, a repeat of the form gets the same one. */
-export const idOfForm = (businessId: string, form: { client_id?: string }): string =>
-  form.client_id ? namedUuid(Buffer.from(JSON.stringify(form)), businessId) : newId()
+export const idOfForm = (businessId: string, form: VisitorForm): string => {
+  // An amendable form stays the same one through its edits, as long as it is about the same car.
+  const identity = form.amendable ? [form.client_id, form.vehicle_id] : form
+  return form.client_id ? namedUuid(Buffer.from(JSON.stringify(identity)), businessId) : newId()
+}
+
+interface VisitorForm {
+  client_id?: string
+  amendable?: boolean
+  vehicle_id?: string | null
+}
 
 export const OPTIONS = { versionKey: false, minimize: false, id: false } as const
 

@@ -10,5 +10,6 @@ export default [
   endpoint(partnershipApi.list, partnershipController.list),
   endpoint(partnershipApi.request, partnershipController.request),
   endpoint(partnershipApi.read, partnershipController.read),
+  endpoint(partnershipApi.withdraw, partnershipController.withdraw),
   endpoint(partnershipApi.change, partnershipController.change),
 ]

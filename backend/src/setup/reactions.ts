@@ -6,7 +6,7 @@ import { type Reactions, setReactions } from '@/services/core/reactions'
 import * as LongWaitService from '@/services/inbox/LongWaitService'
 import * as OtherMailService from '@/services/intake/OtherMailService'
 import saleReactions from '@/services/leads/sales/saleReactions'
-import partnershipReactions from '@/services/partnerships/partnershipReactions'
+import partnershipReactions, { afterLeads } from '@/services/partnerships/partnershipReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
 import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
 import storyReactions from '@/services/stories/storyReactions'
@@ -21,6 +21,7 @@ const AREAS: Reactions[] = [
   EmptyWeekService.reactions,
   publicationReactions,
   leadReactions,
+  afterLeads,
   agendaReactions,
   appraisalReactions,
   ChatbotService.reactions,

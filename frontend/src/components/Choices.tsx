@@ -2,7 +2,7 @@ import Box from '@mui/material/Box'
 import FormHelperText from '@mui/material/FormHelperText'
 import { styled } from '@mui/material/styles'
 import Typography from '@mui/material/Typography'
-import { type ReactElement, type Ref, useId } from 'react'
+import { type ReactElement, type Ref, useEffect, useId, useRef } from 'react'
 import { colors, RADIUS, unseen } from '@/config/theme'
 
 const LAYOUTS = {
@@ -67,8 +67,21 @@ interface Props {
 /** One of a few, as radio buttons that look like tiles. */
 const Choices = ({ label, hideLabel, options, value, onChange, layout, error, ref }: Props): ReactElement => {
   const group = useId()
+  const fieldset = useRef<HTMLFieldSetElement>(null)
+  const isEmpty = options.length === 0
+  useEffect(() => {
+    // With no option to focus, nothing else would bring the error into view.
+    if (isEmpty) {
+      fieldset.current?.scrollIntoView({ block: 'center' })
+    }
+  }, [isEmpty])
+  useEffect(() => {
+    if (layout === 'scroll') {
+      fieldset.current?.querySelector(':checked')?.scrollIntoView({ block: 'nearest', inline: 'nearest' })
+    }
+  }, [layout, value, options.length])
   return (
-    <Box component="fieldset" sx={{ minWidth: 0, m: 0, p: 0, border: 0 }}>
+    <Box component="fieldset" ref={fieldset} sx={{ minWidth: 0, m: 0, p: 0, border: 0 }}>
       <Typography component="legend" variant="subtitle2" sx={hideLabel ? unseen : { mb: 0.75, p: 0 }}>
         {label}
       </Typography>

@@ -16,12 +16,14 @@ interface Props {
 const SlotPicker = ({ slots, value, onChange, error, ref }: Props): ReactElement => {
   const { t, store, locale } = useSite()
   const write = (slot: string, style: DateStyle): string => formatInstant(slot, style, store.time_zone, locale)
-  const days = [...new Set(slots.map((slot) => write(slot, 'day')))]
-  const [picked, setPicked] = useState(value && write(value, 'day'))
-  const day = days.includes(picked) ? picked : days[0]
+  // A slot of the day in view. That day stays listed when its last slot is taken, so that no tap books another unawares.
+  const [inView, setInView] = useState(slots.includes(value) ? value : (slots[0] ?? ''))
+  const day = write(inView, 'day')
+  const days = [...new Set([...slots, inView].sort().map((slot) => write(slot, 'day')))]
+  const times = slots.filter((slot) => write(slot, 'day') === day)
 
   const pickDay = (next: string): void => {
-    setPicked(next)
+    setInView(slots.find((slot) => write(slot, 'day') === next) ?? inView)
     onChange('')
   }
 
@@ -38,12 +40,10 @@ const SlotPicker = ({ slots, value, onChange, error, ref }: Props): ReactElement
         ref={ref}
         label={t(forms.time)}
         layout="wrap"
-        options={slots
-          .filter((slot) => write(slot, 'day') === day)
-          .map((slot) => ({ value: slot, label: write(slot, 'time') }))}
+        options={times.map((slot) => ({ value: slot, label: write(slot, 'time') }))}
         value={value}
         onChange={onChange}
-        error={error}
+        error={times.length > 0 ? error : t(forms.dayFull, { day })}
       />
     </>
   )

@@ -61,7 +61,7 @@ export const usePhotos = (): Photos => {
             replaceWith({ ...next, state: 'failed' })
           } else {
             replaceWith()
-            setRefusals((earlier) => [...earlier, error.message])
+            setRefusals((earlier) => [...new Set([...earlier, error.message])])
           }
         },
       )

@@ -125,4 +125,9 @@ export default {
     pt: 'Vamos avaliar o seu %{car} e ligar com uma oferta.',
     es: 'Valoraremos tu %{car} y te llamaremos con una oferta.',
   },
+  dayFull: {
+    en: 'The last time on %{day} was just taken. Choose another day.',
+    pt: 'O último horário de %{day} acabou de ser reservado. Escolha outro dia.',
+    es: 'Acaban de reservar la última hora del %{day}. Elige otro día.',
+  },
 } satisfies Record<string, Phrase>

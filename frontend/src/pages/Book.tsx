@@ -20,18 +20,30 @@ import forms from '@/lang/forms'
 import pages from '@/lang/pages'
 import { blankBooking, bookingForm } from '@/models/BookingForm'
 import { ApiError } from '@/services/api'
+import * as MemoryService from '@/services/MemoryService'
+import Missing from './Missing'
 
 /** A request for a visit or a test drive, in one of the dealer's free slots. */
 const Book = (): ReactElement => {
-  const { t, store, locale } = useSite()
+  const site = useSite()
+  const { t, store, locale } = site
   const { id } = useParams()
-  const { car } = useVehicle(id)
+  const { car, load: loadCar } = useVehicle(id)
+  const kindOfLink = id ? 'test_drive' : 'visit'
   const { slots, error, load } = useSlots()
   const { control, submit, dropDraft, failure, formState, getValues, setValue } = useDraftForm('booking', bookingForm, {
     ...blankBooking,
-    kind: id ? 'test_drive' : 'visit',
+    kind: kindOfLink,
   })
   const { booked, checking, book } = useBooking(dropDraft)
+
+  // A draft keeps its name, phone and time under another link, but that link says what is being booked.
+  useEffect(() => {
+    if (MemoryService.recall(site, 'booking link') !== (id ?? '')) {
+      MemoryService.keep(site, 'booking link', id ?? '')
+      setValue('kind', kindOfLink)
+    }
+  }, [site, id, kindOfLink, setValue])
 
   useEffect(() => {
     if (slots && !slots.includes(getValues('starts_at'))) {
@@ -40,7 +52,10 @@ const Book = (): ReactElement => {
   }, [slots, getValues, setValue])
 
   const send = submit(async (values) => {
-    await book({ ...values, vehicle_id: car?.id }).catch(async (refusal: ApiError) => {
+    await book({ ...values, vehicle_id: id }).catch(async (refusal: ApiError) => {
+      if (refusal.fields.vehicle_id) {
+        loadCar()
+      }
       const taken = refusal.code === 'slot_taken'
       if (taken || refusal.fields.starts_at) {
         await load()
@@ -60,6 +75,10 @@ const Book = (): ReactElement => {
         note={t(forms.bookedNote, { kind: t(APPOINTMENT_KIND_NAMES[booked.kind]), day, time })}
       />
     )
+  }
+
+  if (car === null) {
+    return <Missing vehicleId={id} />
   }
 
   const kinds = APPOINTMENT_KINDS.map((value) => ({ value, label: t(APPOINTMENT_KIND_NAMES[value]) }))

@@ -27,7 +27,11 @@ const Contact = (): ReactElement => {
     // A link that was cut short must not cost the enquiry.
     const vehicle_id = anId.safeParse(id).data
     const story_id = anId.safeParse(MemoryService.recall(site, 'story')).data
-    await ConversationService.start(site, { ...values, vehicle_id, story_id }, car ? vehicleTitle(car) : '')
+    await ConversationService.start(
+      site,
+      { ...values, vehicle_id, story_id, amendable: true },
+      car ? vehicleTitle(car) : '',
+    )
     await navigate('/conversation', { replace: true })
   })
 

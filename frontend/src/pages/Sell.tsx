@@ -34,6 +34,7 @@ const Sell = (): ReactElement => {
     }
     await AppraisalService.submit(store, {
       ...values,
+      amendable: true,
       photo_keys: picked.photos.flatMap(({ media }) => media?.storage_key ?? []),
     })
     picked.clear()

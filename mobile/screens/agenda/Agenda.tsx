@@ -24,9 +24,13 @@ const Agenda = ({ navigation, route }: ScreenProps<'Agenda'>): ReactElement => {
   const first = view === 'week' ? format.weekStart(date) : date
   const days = view === 'week' ? 7 : 1
   const last = addDays(first, days - 1)
-  const { from, to } = dayRange(view === 'toConfirm' ? format.today : first, format.zone, days)
-  const narrowed = view === 'toConfirm' ? ({ state: 'pending', in_sight: 'true' } as const) : { to: to.toISOString() }
-  const appointments = usePages(appointmentApi.list, { query: { from: from.toISOString(), ...narrowed } })
+  const { from, to } = dayRange(first, format.zone, days)
+  // A booking that nobody answered waits until somebody does, even once its day has passed.
+  const query =
+    view === 'toConfirm'
+      ? ({ state: 'pending', in_sight: 'true' } as const)
+      : { from: from.toISOString(), to: to.toISOString() }
+  const appointments = usePages(appointmentApi.list, { query })
   const hasNoHours = useRead(appointmentApi.availability).data?.items.length === 0
 
   const goTo = (next?: string) => () => navigation.setParams({ date: next })

@@ -1,11 +1,5 @@
 import { type Appointment, appointmentApi, reportApi } from '@forecourt/contract'
-import {
-  APPOINTMENT_KIND_NAMES,
-  APPOINTMENT_MOVES,
-  type AppointmentState,
-  HOLDING_STATES,
-  VEHICLE_STATUS_NAMES,
-} from '@forecourt/rules'
+import { APPOINTMENT_KIND_NAMES, APPOINTMENT_MOVES, type AppointmentState, HOLDING_STATES } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -20,6 +14,7 @@ import { currentLanguage } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
 import { dial } from '@/utils/links'
 import { toast } from '@/utils/toast'
+import AppointmentMarks from './AppointmentMarks'
 import { appointmentText, textThem } from './appointmentText'
 import RescheduleSheet from './RescheduleSheet'
 
@@ -75,11 +70,22 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
       moveTo('cancelled')()
     }
   }
+  const endAs = (outcome: 'done' | 'no_show', action: string) => async (): Promise<void> => {
+    const isAhead = new Date(starts_at) > format.now
+    const message = t('agenda.aheadMessage', { when: format.when(starts_at) })
+    if (!isAhead || (await confirm({ title: t('agenda.aheadTitle'), message, action }))) {
+      moveTo(outcome)()
+    }
+  }
   const actions: Actions = [
     state === 'pending' && { icon: 'check', label: t('agenda.confirm'), onPress: moveTo('confirmed') },
     holds && { icon: 'calendar-edit', label: t('agenda.reschedule'), onPress: () => setOpen('reschedule') },
-    can('done') && { icon: 'check-all', label: t('agenda.markDone'), onPress: moveTo('done') },
-    can('no_show') && { icon: 'account-off-outline', label: t('agenda.markNoShow'), onPress: moveTo('no_show') },
+    can('done') && { icon: 'check-all', label: t('agenda.markDone'), onPress: endAs('done', t('agenda.markDone')) },
+    can('no_show') && {
+      icon: 'account-off-outline',
+      label: t('agenda.markNoShow'),
+      onPress: endAs('no_show', t('agenda.markNoShow')),
+    },
     !holds && { icon: 'undo', label: t('agenda.restore'), onPress: moveTo(can('pending') ? 'pending' : 'confirmed') },
     NEWS.includes(state) && {
       icon: 'message-text-outline',
@@ -97,7 +103,6 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
   ]
   const day = format.day(format.wallClock(starts_at).date)
   const language = currentLanguage()
-  const gone = holds && vehicle?.status === 'sold' && VEHICLE_STATUS_NAMES.sold[language]
   const team = useMembers()
   const seller = team.length > 1 && !onLead && team.find((member) => member.id === appointment.seller_id)?.name
   const waits = Boolean(lead) && state === 'pending'
@@ -109,7 +114,7 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
         <Stack gap="none">
           <ListRow
             title={onLead ? day : name}
-            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, gone, seller]
+            subtitle={[dated && day, APPOINTMENT_KIND_NAMES[kind][language], vehicle?.title, seller]
               .filter(Boolean)
               .join(' · ')}
             left={
@@ -120,6 +125,7 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
             }
             onPress={lead ? () => setOpen('menu') : undefined}
           >
+            <AppointmentMarks appointment={appointment} />
             {!waits && <Row style={styles.state}>{pill}</Row>}
           </ListRow>
           {waits && (

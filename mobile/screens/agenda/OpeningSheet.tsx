@@ -1,5 +1,5 @@
 import { appointmentApi, openingSchema } from '@forecourt/contract'
-import { type Opening, SLOT_MINUTES, weekdayOf } from '@forecourt/rules'
+import { type Opening, openingsReplaced, SLOT_MINUTES, weekdayOf } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Chip, Field, NumberField, Row, Sheet, TimeField } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
@@ -21,7 +21,10 @@ interface Props {
 /** Adds hours on some weekdays, or changes one opening. Mount it only while it is open. */
 const OpeningSheet = ({ openings, edited, onClose }: Props): ReactElement => {
   const format = useFormat()
-  const form = useZodForm(openingSchema, { defaultValues: edited ?? USUAL })
+  const shown = edited ?? USUAL
+  // A time picker calls midnight 00:00.
+  const end_time = shown.end_time.replace('24:', '00:')
+  const form = useZodForm(openingSchema, { defaultValues: { ...shown, end_time } })
   const [days, setDays] = useState(
     edited ? [edited.weekday] : [1, 2, 3, 4, 5].filter((day) => !openings.some(({ weekday }) => weekday === day)),
   )
@@ -31,9 +34,10 @@ const OpeningSheet = ({ openings, edited, onClose }: Props): ReactElement => {
     onError: () => true,
   })
   const replaced = edited ? [edited] : []
-  const save = form.submit((hours) =>
-    write.mutateAsync({ body: { remove: replaced, add: days.map((weekday) => ({ ...hours, weekday })) } }),
-  )
+  const save = form.submit((hours) => {
+    const add = days.map((weekday) => ({ ...hours, weekday }))
+    return write.mutateAsync({ body: { remove: edited ? openingsReplaced(openings, edited, add) : [], add } })
+  })
   const change = useWrite(appointmentApi.changeAvailability)
   const remove = async (): Promise<void> => {
     await change.mutateAsync({ body: { remove: replaced } })

@@ -1,10 +1,12 @@
 import { type BodyInput, type Partnership, partnershipApi } from '@forecourt/contract'
+import { OPEN_PARTNERSHIP_STATES } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Row, Text } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import { useBusiness, useIsOwner } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
+import RequesterActions from './RequesterActions'
 import WinSheet from './WinSheet'
 
 /** The next step of a request or deal, for whoever may take it. */
@@ -31,6 +33,9 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
   }
   const button = { small: true, flex: true, disabled: change.isPending }
 
+  if (!ours) {
+    return OPEN_PARTNERSHIP_STATES.includes(deal.state) ? <RequesterActions deal={deal} /> : null
+  }
   if (deal.state === 'requested') {
     return decides ? (
       <>
@@ -52,12 +57,10 @@ const DealActions = ({ deal }: { deal: Partnership }): ReactElement | null => {
         </Row>
       </>
     ) : (
-      <Text variant="caption">
-        {t(ours ? 'partnerships.waitsForOwner' : 'partnerships.waitsForPartner', { partner })}
-      </Text>
+      <Text variant="caption">{t('partnerships.waitsForOwner')}</Text>
     )
   }
-  if (deal.state === 'accepted' && ours) {
+  if (deal.state === 'accepted') {
     return (
       <Row align="stretch">
         <Button

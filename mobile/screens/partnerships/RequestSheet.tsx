@@ -2,7 +2,7 @@ import { type Lead, partnershipApi, type PartnerVehicle } from '@forecourt/contr
 import { commissionOf, formatMoney } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, Sheet } from '@/components/kit'
+import { Banner, Button, Sheet, Text } from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
 import OptionalPick from '@/components/OptionalPick'
 import { useWrite } from '@/hooks/useApi'
@@ -50,6 +50,7 @@ const RequestSheet = ({ car, onClose }: { car: PartnerVehicle; onClose: () => vo
         <PartnerCar car={car} />
         {car.commission_pct !== firstRate && <Banner tone="warning" message={t('partnerships.rateChanged')} />}
         <Banner tone="success" icon="cash" title={t('partnerships.atAskingPrice', { amount })} message={car.notes} />
+        <Text variant="caption">{t('partnerships.fixedAtAcceptance')}</Text>
         <Button
           small
           variant="secondary"

@@ -1,10 +1,11 @@
-import { type Partnership, partnershipApi, price, vehicleApi } from '@forecourt/contract'
+import { type Partnership, partnershipApi, price } from '@forecourt/contract'
 import { commissionOf } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { Banner, Button, MoneyField, Sheet, Text } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { SALE_AREAS } from '@/hooks/useSale'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 
@@ -14,7 +15,7 @@ const schema = z.object({ sale_price_cents: price })
 const WinSheet = ({ deal, onClose }: { deal: Partnership; onClose: () => void }): ReactElement => {
   const { money } = useFormat()
   const form = useZodForm(schema, { defaultValues: { sale_price_cents: deal.vehicle.price_cents } })
-  const close = useWrite(partnershipApi.change, { refreshes: [vehicleApi], onSuccess: onClose, onError: () => true })
+  const close = useWrite(partnershipApi.change, { refreshes: SALE_AREAS, onSuccess: onClose, onError: () => true })
   const sell = form.submit((sale) =>
     close.mutateAsync({ params: { id: deal.id }, body: { state: 'closed_won', expected_state: 'accepted', ...sale } }),
   )
@@ -31,6 +32,7 @@ const WinSheet = ({ deal, onClose }: { deal: Partnership; onClose: () => void })
       title={t('partnerships.win')}
       footer={<Button label={t('partnerships.sell')} onPress={sell} />}
     >
+      <Text variant="strong">{deal.vehicle.title}</Text>
       <Text>{t('partnerships.winHint')}</Text>
       <MoneyField control={form.control} name="sale_price_cents" label={t('stock.salePrice')} hint={owed} />
       {close.error && <Banner tone="danger" message={close.error.message} />}

@@ -10,7 +10,8 @@ export const openingSchema = z
   .object({
     weekday,
     start_time: wallTime,
-    end_time: wallTime,
+    /** Midnight is 24:00 or 00:00. */
+    end_time: z.literal('24:00').or(wallTime),
     slot_minutes: z.int().min(SLOT_MINUTES.least).max(SLOT_MINUTES.most),
   })
   .refine(
@@ -42,6 +43,10 @@ export const appointmentSchema = z.object({
   lead: z.object({ name: z.string(), phone: z.string() }).nullable(),
   vehicle_id: id.nullable(),
   vehicle: vehicleSummarySchema.nullable(),
+  /** The name that the visitor typed, which may not be their lead's. */
+  given_name: z.string().nullable(),
+  vehicle_deleted: z.boolean(),
+  lead_lost: z.boolean(),
   kind: z.enum(APPOINTMENT_KINDS),
   starts_at: instant,
   ends_at: instant,

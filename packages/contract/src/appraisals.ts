@@ -1,7 +1,7 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, page, pageQuery, personName, phone } from './common'
-import { formId } from './conversations'
+import { amendable, formId } from './conversations'
 import { photoSchema, storageKey } from './media'
 import { route } from './route'
 import { carFields } from './vehicles'
@@ -17,6 +17,7 @@ export const newAppraisalSchema = z.object({
   ...offer,
   photo_keys: z.array(storageKey).max(PHOTO_LIMITS.appraisal.count).default([]),
   client_id: formId,
+  amendable,
 })
 
 export const appraisalSchema = z.object({

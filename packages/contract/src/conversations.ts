@@ -6,6 +6,9 @@ import { route } from './route'
 /** A random text of a visitor's. The same form, sent again with the same one, has no second effect and gets the same answer. */
 export const formId = clientId.min(20).optional()
 
+/** With it, a form that was edited between two tries with one `client_id` amends the first, and makes no second. */
+export const amendable = z.boolean().optional()
+
 export const contactSchema = z.object({
   name: personName,
   phone,
@@ -13,6 +16,7 @@ export const contactSchema = z.object({
   vehicle_id: id.optional(),
   story_id: id.optional(),
   client_id: formId,
+  amendable,
 })
 export type Contact = z.output<typeof contactSchema>
 

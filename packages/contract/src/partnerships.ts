@@ -38,6 +38,8 @@ export const partnershipSchema = z.object({
   state: z.enum(PARTNERSHIP_STATES),
   /** The car's business's present terms while requested; fixed at acceptance. */
   commission_pct: z.number(),
+  /** The rate when the request was made. */
+  requested_pct: z.number(),
   /** Only of a deal that was won. */
   sale_price_cents: cents.nullable(),
   commission_cents: cents.nullable(),
@@ -83,7 +85,12 @@ export const partnershipApi = {
     path: '/partnerships',
     summary: 'Requests and deals, newest first',
     access: 'member',
-    query: pageQuery.extend({ vehicle_id: id.optional(), state: z.enum(PARTNERSHIP_STATES).optional() }),
+    query: pageQuery.extend({
+      vehicle_id: id.optional(),
+      /** The lead that a deal gave the car's business. */
+      lead_id: id.optional(),
+      state: z.enum(PARTNERSHIP_STATES).optional(),
+    }),
     response: page(partnershipSchema),
   }),
   request: route({
@@ -104,6 +111,13 @@ export const partnershipApi = {
     method: 'get',
     path: '/partnerships/{id}',
     summary: 'One request or deal',
+    access: 'member',
+    response: partnershipSchema,
+  }),
+  withdraw: route({
+    method: 'post',
+    path: '/partnerships/{id}/withdraw',
+    summary: 'Close an open request or deal as lost; only for the business that asked',
     access: 'member',
     response: partnershipSchema,
   }),

@@ -44,9 +44,25 @@ export interface Slot {
 
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 
+/** When an opening ends. No time picker offers 24:00, so an end at 00:00 is the end of the day too. */
+const endOf = ({ end_time }: Opening): string => (end_time === '00:00' ? '24:00' : end_time)
+
+const shareHours = (one: Opening, other: Opening): boolean =>
+  one.start_time < endOf(other) && other.start_time < endOf(one)
+
+/** What an edited opening replaces: itself and, on each other weekday that gets its hours, the opening in its place. */
+export const openingsReplaced = (openings: Opening[], before: Opening, edited: Opening[]): Opening[] => {
+  const counterparts = (hours: Opening): Opening[] => {
+    const thatDay = openings.filter(({ weekday }) => weekday === hours.weekday)
+    const likeBefore = thatDay.filter((held) => shareHours(held, before))
+    return likeBefore.length > 0 ? likeBefore : thatDay.filter((held) => shareHours(held, hours))
+  }
+  return [before, ...edited.filter(({ weekday }) => weekday !== before.weekday).flatMap(counterparts)]
+}
+
 /** Whether an opening is long enough for one of its slots. */
-export const holdsASlot = ({ start_time, end_time, slot_minutes }: Opening): boolean =>
-  minutesOf(end_time) - minutesOf(start_time) >= slot_minutes
+export const holdsASlot = (opening: Opening): boolean =>
+  minutesOf(endOf(opening)) - minutesOf(opening.start_time) >= opening.slot_minutes
 
 /** Whether two slots share any time; back to back, they do not. */
 export const overlap = (one: Slot, other: Slot): boolean =>
@@ -55,7 +71,7 @@ export const overlap = (one: Slot, other: Slot): boolean =>
 // Stepping in real time keeps each slot at its full length on the day that the clocks change.
 const cut = (opening: Opening, date: string, zone: string): Slot[] => {
   const opens = instantAt({ date, time: opening.start_time }, zone)
-  const closes = instantAt({ date, time: opening.end_time }, zone)
+  const closes = instantAt({ date, time: endOf(opening) }, zone)
   const length = opening.slot_minutes * MINUTE
   return Array.from({ length: Math.floor((closes.getTime() - opens.getTime()) / length) }, (_, place) => ({
     starts_at: after(opens, place * length),
@@ -96,7 +112,7 @@ export const slotAround = (openings: Opening[], zone: string, startsAt: Date): S
   const { date, time } = wallClockOf(startsAt, zone)
   const thatDay = openings.filter(({ weekday }) => weekday === weekdayOf(date))
   const nearest =
-    thatDay.find(({ start_time, end_time }) => start_time <= time && time < end_time) ?? thatDay[0] ?? openings[0]
+    thatDay.find((opening) => opening.start_time <= time && time < endOf(opening)) ?? thatDay[0] ?? openings[0]
   return (
     slotStartingAt(openings, zone, startsAt) ?? {
       starts_at: startsAt,

@@ -17,6 +17,7 @@ import { followAppointment } from './appointmentTasks'
 import * as AvailabilityService from './AvailabilityService'
 import * as BookingService from './BookingService'
 import { describe } from './describeAppointment'
+import { marksOf } from './marksOf'
 
 /** Everyone sees that a time is taken; only the lead's viewers see for whom, and for which car. */
 const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]): Promise<AppointmentView[]> => {
@@ -29,6 +30,7 @@ const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]):
     business._id,
     seen.flatMap(({ vehicle_id }) => vehicle_id ?? []),
   )
+  const { deletedCars, lostLeads } = await marksOf(business._id, seen)
   return rows.map((row) => {
     const { lead_id, vehicle_id } = maySee(member, row) ? row : { lead_id: null, vehicle_id: null }
     return {
@@ -39,6 +41,9 @@ const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]):
       lead: leads.get(lead_id ?? '') ?? null,
       vehicle_id,
       vehicle: cars.get(vehicle_id ?? '') ?? null,
+      given_name: lead_id && row.given_name,
+      vehicle_deleted: deletedCars.includes(vehicle_id ?? ''),
+      lead_lost: lostLeads.includes(lead_id ?? ''),
       kind: row.kind,
       starts_at: row.starts_at.toISOString(),
       ends_at: row.ends_at.toISOString(),

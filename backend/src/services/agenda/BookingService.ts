@@ -23,7 +23,7 @@ import * as AvailabilityService from './AvailabilityService'
 import { requireWithinLimits } from './bookingLimits'
 import { describe } from './describeAppointment'
 
-type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string; vehicle_id?: string }
+type Wanted = Slot & Pick<AppointmentRow, 'kind'> & { _id?: string; vehicle_id?: string; given_name?: string }
 
 /** Takes a free time, inside `transact`. `leadWith` writes the timeline entry, and gives the lead that it is for. */
 export const reserve = async (
@@ -107,7 +107,8 @@ export const book = async (
       return earlier
     }
     const appointmentId = earlier ? newId() : id
-    const { row, lead } = await reserve(business._id, { ...slot, _id: appointmentId, kind, vehicle_id }, (entry) =>
+    const wanted = { ...slot, _id: appointmentId, kind, vehicle_id, given_name: name }
+    const { row, lead } = await reserve(business._id, wanted, (entry) =>
       IntakeService.receiveContact(business, {
         name,
         phone,

@@ -21,6 +21,7 @@ import { found, invalid, requireAsSeen } from '@/utils/AppError'
 import { requireRealYear } from '@/services/stock/modelYear'
 import { pageOf } from '@/utils/paging'
 import { transact } from '@/utils/transaction'
+import { amendAppraisal } from './amendAppraisal'
 
 const presentWith = (lead: LeadContact, row: AppraisalRow): AppraisalView => ({
   id: row._id,
@@ -76,12 +77,14 @@ export const submit = (
   form: BodyOf<typeof appraisalApi.submit>,
 ): Promise<ResponseOf<typeof appraisalApi.submit>> =>
   transact(business._id, async () => {
-    const { name, phone, client_id, ...input } = form
+    const { name, phone, client_id, amendable, ...input } = form
     const id = idOfForm(business._id, form)
-    if (await Appraisal.exists({ _id: id })) {
+    requireRealYear(input.year)
+    const earlier = await Appraisal.findById(id).lean()
+    if (earlier) {
+      await amendAppraisal(business, earlier, form)
       return { id, state: 'new' }
     }
-    requireRealYear(input.year)
     const photo_keys = [...new Set(input.photo_keys)]
     const values = { car: vehicleTitle(input) }
     await MediaService.hold(business._id, id, 'appraisal', photo_keys)

@@ -2,17 +2,19 @@ import type { Contact } from '@forecourt/contract'
 import { vehicleTitle } from '@forecourt/rules'
 import type { Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
-import Conversation from '@/models/Conversation'
+import Conversation, { type ConversationRow } from '@/models/Conversation'
 import { idOfForm } from '@/models/fields'
+import Message from '@/models/Message'
 import type { VehicleRow } from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import type { Entry } from '@/services/leads/timeline/ActivityService'
 import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
+import { noteOtherPhone } from '@/services/leads/timeline/corrections'
 import * as ShowroomService from '@/services/storefront/ShowroomService'
 import * as StoryService from '@/services/stories/StoryService'
 import { transact } from '@/utils/transaction'
-import { addToConversation } from './messageWrites'
+import { addToConversation, within } from './messageWrites'
 import * as VisitorService from './VisitorService'
 
 const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording | string => {
@@ -61,10 +63,25 @@ const start = async (business: BusinessRow, contact: Contact, _id: string): Prom
   }
 }
 
+/** A visitor sent their form again. What they edited in between joins the same enquiry. */
+const amend = async (business: BusinessRow, conversation: ConversationRow, contact: Contact): Promise<void> => {
+  const { name, message: body } = contact
+  const lead = await LeadService.find(business._id, conversation.lead_id)
+  await noteOtherPhone(business, lead, contact)
+  if (body && !(await Message.exists({ ...within(conversation), body }))) {
+    const entry = { kind: 'message', body, record_id: conversation._id } as const
+    await IntakeService.receiveMessage(business, lead._id, { source: 'storefront', entry })
+    await addToConversation(lead, conversation, { sender: name, sender_kind: 'customer', body })
+  }
+}
+
 /** A visitor's enquiry. It always starts a conversation of its own, so the answer is the same whether or not the phone was known. */
 export const contact = async (slug: string, input: Contact): Promise<{ conversation_token: string }> => {
   const business = await BusinessService.bySlug(slug)
   const id = idOfForm(business._id, input)
-  await transact(business._id, async () => (await Conversation.exists({ _id: id })) ?? start(business, input, id))
+  await transact(business._id, async () => {
+    const earlier = await Conversation.findById(id).lean()
+    await (earlier ? amend(business, earlier, input) : start(business, input, id))
+  })
   return { conversation_token: VisitorService.tokenOf(id) }
 }

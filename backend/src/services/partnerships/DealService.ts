@@ -31,8 +31,11 @@ export const request = async (
   // Locking the car's business runs all this again if the car was sold, or the terms changed, since the transaction began.
   return transact(car.business_id, async () => {
     const { enabled, commission_pct } = await TermsService.termsOf(car.business_id)
-    if (!enabled || !car.partner_eligible || !car.in_stock) {
+    if (!enabled || !car.partner_eligible || car.deleted) {
       throw notFound()
+    }
+    if (!car.in_stock) {
+      throw new AppError(404, 'not_found', { key: 'partnerships.car_sold' })
     }
     requireAsSeen(expected_commission_pct, commission_pct)
     const open = await Partnership.exists({
@@ -58,6 +61,7 @@ export const request = async (
         requester_member_id: member._id,
         requester_name: member.name,
         commission_pct,
+        requested_pct: commission_pct,
       })
     ).toObject()
     await tell(deal, 'requested')
@@ -73,7 +77,8 @@ const accept = async ({ business }: Caller, deal: PartnershipRow): Promise<void>
     entry: { kind: 'stock', body: await wordingOf(deal, 'requested'), record_id: deal._id },
     task: { cause: 'partnership', record_id: deal._id, note: { key: 'partnerships.step' } },
   })
-  await saveDeal(deal, { state: 'accepted', commission_pct, owner_lead_id: lead._id }, 'accepted')
+  const news = commission_pct === deal.requested_pct ? 'accepted' : 'accepted_otherwise'
+  await saveDeal(deal, { state: 'accepted', commission_pct, owner_lead_id: lead._id }, news)
 }
 
 /** Closes a request or deal as lost, and with it the lead that stood for nothing else. */
@@ -89,6 +94,21 @@ export const lose = async (
     await close(lead, open, 'lost', { by, why: { key: 'partnerships.lead_lost' } })
     await refreshLead(lead)
   }
+}
+
+/** The business that asked takes back its request, or leaves its deal. A repeat changes nothing. */
+export const withdraw = async (caller: Caller, id: string): Promise<PartnershipView> => {
+  const deal = await findPartnership(caller, id)
+  if (deal.requester_business_id !== caller.business._id) {
+    throw new AppError(403, 'owner_only', { key: 'partnerships.not_your_request' })
+  }
+  if (deal.state === 'closed_won') {
+    throw conflict('wrong_state', 'partnerships.over')
+  }
+  if (OPEN_PARTNERSHIP_STATES.includes(deal.state)) {
+    await transact(deal.owner_business_id, () => lose({ member: null }, deal, 'withdrawn'))
+  }
+  return PartnershipService.read(caller, id)
 }
 
 const whyNot = (from: PartnershipState): AppError => {

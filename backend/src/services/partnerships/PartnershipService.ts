@@ -4,6 +4,7 @@ import Vehicle from '@/models/Vehicle'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import { type Caller, maySee } from '@/services/core/scope'
 import { briefsOf } from '@/services/leads/customers/leadContacts'
+import * as LeadService from '@/services/leads/customers/LeadService'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found } from '@/utils/AppError'
 import { pageOf } from '@/utils/paging'
@@ -44,6 +45,7 @@ const presentAll = async (caller: Caller, rows: PartnershipRow[]): Promise<Partn
       lead_id: seen.find(({ _id }) => _id === ourLead(row))?._id ?? null,
       state: row.state,
       commission_pct: row.commission_pct,
+      requested_pct: row.requested_pct,
       sale_price_cents: row.sale_price_cents,
       commission_cents: row.commission_cents,
       commission_state: row.commission_state,
@@ -63,9 +65,15 @@ export const read = async (caller: Caller, id: string): Promise<PartnershipView>
 /** A page of the requests and deals of the caller's business, on either side. */
 export const list = async (
   caller: Caller,
-  { vehicle_id, state, ...query }: QueryOf<typeof partnershipApi.list>,
+  { vehicle_id, lead_id, state, ...query }: QueryOf<typeof partnershipApi.list>,
 ): Promise<Page<PartnershipView>> => {
-  const filter = { business_ids: caller.business._id, ...(vehicle_id && { vehicle_id }), ...(state && { state }) }
+  const lead = lead_id && (await LeadService.findVisible(caller, lead_id))
+  const filter = {
+    business_ids: caller.business._id,
+    ...(lead && { owner_business_id: lead.business_id, owner_lead_id: lead._id }),
+    ...(vehicle_id && { vehicle_id }),
+    ...(state && { state }),
+  }
   const { rows, next_cursor } = await pageOf(Partnership, { filter, by: 'created_at', order: 'descending' }, query)
   return { items: await presentAll(caller, rows), next_cursor }
 }

@@ -17,6 +17,8 @@ export type News = keyof Pick<
   typeof phrases,
   | 'requested'
   | 'accepted'
+  | 'accepted_otherwise'
+  | 'withdrawn'
   | 'rejected'
   | 'lost'
   | 'sold_elsewhere'
@@ -29,6 +31,8 @@ export type News = keyof Pick<
   | 'undone'
 >
 
+const FROM_REQUESTER: News[] = ['requested', 'withdrawn', 'requester_left']
+
 /** The lead that one side has for a partnership, unless it has none or erased it. */
 export const leadOf = async (deal: PartnershipRow, side: 'owner' | 'requester'): Promise<LeadRow | null> =>
   Lead.findOne({ _id: deal[`${side}_lead_id`], business_id: deal[`${side}_business_id`] }).lean()
@@ -37,14 +41,17 @@ export const leadOf = async (deal: PartnershipRow, side: 'owner' | 'requester'):
 export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wording> => {
   const dealer = await BusinessService.byId(deal.owner_business_id)
   const requester = await BusinessService.byId(deal.requester_business_id)
+  const inEachLanguage = (rate: number): Phrase =>
+    Object.fromEntries(
+      LANGUAGES.map((language) => [language, formatNumber(rate, localeOf(language, requester.country))]),
+    ) as Phrase
   const values = {
     dealer: dealer.name,
     requester: requester.name,
     seller: deal.requester_name,
     car: vehicleTitle(found(await Vehicle.findById(deal.vehicle_id, 'make model year').lean())),
-    percent: Object.fromEntries(
-      LANGUAGES.map((language) => [language, formatNumber(deal.commission_pct, localeOf(language, requester.country))]),
-    ) as Phrase,
+    percent: inEachLanguage(deal.commission_pct),
+    asked: inEachLanguage(deal.requested_pct),
     amount: { cents: deal.commission_cents ?? 0, currency: dealer.currency },
   }
   return { key: `partnerships.${news}`, values }
@@ -52,10 +59,9 @@ export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wordi
 
 /** Tells the side that did not act, writes on the timeline of the requester's customer, and refreshes both sides' apps. */
 export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
-  const [businessId, sellerId] =
-    news === 'requested' || news === 'requester_left'
-      ? [deal.owner_business_id, null]
-      : [deal.requester_business_id, deal.requester_member_id]
+  const [businessId, sellerId] = FROM_REQUESTER.includes(news)
+    ? [deal.owner_business_id, null]
+    : [deal.requester_business_id, deal.requester_member_id]
   const wording = await wordingOf(deal, news)
   const owners = await MemberService.ownersOf(businessId)
   await NoticeService.send(businessId, [sellerId, ...owners.map(({ _id }) => _id)], {
@@ -72,7 +78,7 @@ export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
   }
 }
 
-/** The one way in which the car's business changes a partnership. It writes on the requester's side too, so it locks that business as well. */
+/** The one way in which a partnership changes, under the lock of the car's business. It writes on the requester's side too, so it locks that business as well. */
 export const saveDeal = (
   before: PartnershipRow,
   change: Partial<PartnershipRow>,

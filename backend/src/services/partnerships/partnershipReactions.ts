@@ -1,4 +1,5 @@
 import { commissionOf, OPEN_PARTNERSHIP_STATES, type PartnershipState, vehicleTitle } from '@forecourt/rules'
+import Business from '@/models/Business'
 import Partnership, { type PartnershipRow } from '@/models/Partnership'
 import type { VehicleRow } from '@/models/Vehicle'
 import type { Reactions, Sale } from '@/services/core/reactions'
@@ -104,6 +105,17 @@ const partnershipReactions: Reactions = {
       { requester_business_id: business_id, requester_member_id: _id },
       { requester_member_id: successor._id },
     ),
+}
+
+/** Listed after the leads' reactions, which reopen the partner's lead that this closes with its deal. */
+export const afterLeads: Reactions = {
+  saleUndone: async (caller, sold) => {
+    for (const deal of await dealsOn(sold, ['accepted'])) {
+      if (await Business.exists({ _id: deal.requester_business_id, deleted: true })) {
+        await DealService.lose(caller, deal, 'requester_left')
+      }
+    }
+  },
 }
 
 export default partnershipReactions

@@ -1,6 +1,6 @@
 import { stageChangeSchema } from '@forecourt/contract'
 import { LOST_REASONS } from '@forecourt/rules'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Button, Chip, FormError, Row, Sheet, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
@@ -10,10 +10,12 @@ interface Props {
   title: string
   onLose: (reason: string) => Promise<void>
   onClose: () => void
+  /** What else the loss means. */
+  children?: ReactNode
 }
 
 /** Asks why a lead was lost. One tap on a common reason answers it, with whatever was typed after it. */
-const LostSheet = ({ title, onLose, onClose }: Props): ReactElement => {
+const LostSheet = ({ title, onLose, onClose, children }: Props): ReactElement => {
   const language = useLanguage()
   const form = useZodForm(stageChangeSchema, { defaultValues: { stage: 'lost', reason: '' } })
   const { isSubmitting, isDirty } = form.formState
@@ -32,6 +34,7 @@ const LostSheet = ({ title, onLose, onClose }: Props): ReactElement => {
       onClose={onClose}
       footer={<Button variant="danger" label={t('leads.markLost')} loading={isSubmitting} onPress={save} />}
     >
+      {children}
       <Row wrap>
         {LOST_REASONS.map((reason) => (
           <Chip

@@ -12,6 +12,7 @@ import { currentLanguage, useLanguage } from '@/stores/session'
 import { toast, type ToastAction, toastError } from '@/utils/toast'
 import LeaveClosedSheet from './LeaveClosedSheet'
 import LostSheet from './LostSheet'
+import { PartnerLoss, PartnerWin } from './PartnerDeal'
 
 export interface StageMoves {
   /** Moves into and out of Won and Lost ask first. `quiet` is for a move whose result is in plain view. */
@@ -82,6 +83,7 @@ export const useStageMoves = (): StageMoves => {
     sayMoved(lead, 'lost', { label: t('common.undo'), onPress: undo })
   }
 
+  const isPartners = asking?.lead.source === 'partner' && !asking.lead.phone
   const sheets = (
     <>
       {choosing && (
@@ -103,13 +105,12 @@ export const useStageMoves = (): StageMoves => {
         />
       )}
       {asking?.about === 'loss' && (
-        <LostSheet
-          title={t('leads.whyLost', { name: asking.lead.name })}
-          onLose={(reason) => lose(asking.lead, reason)}
-          onClose={close}
-        />
+        <LostSheet title={t('leads.whyLost', { name: asking.lead.name })} onLose={(reason) => lose(asking.lead, reason)} onClose={close}>
+          {isPartners && <PartnerLoss lead={asking.lead} onClose={close} />}
+        </LostSheet>
       )}
-      {asking?.about === 'sale' && (
+      {asking?.about === 'sale' && isPartners && <PartnerWin lead={asking.lead} onClose={close} />}
+      {asking?.about === 'sale' && !isPartners && (
         <SaleSheet
           visible
           lead={asking.lead}

@@ -9,6 +9,7 @@ import { addCarKeys } from './carKeys'
 import { migrateDelivery } from './delivery'
 import { addPriceDates } from './priceDates'
 import { addStoryPlanning } from './storyPlanning'
+import { addFirstAsked } from './firstAsked'
 import { markBusinessesLive } from './deletedBusinesses'
 import { noteMailFiles } from './mailFiles'
 import { addTeamwork } from './teamwork'
@@ -23,6 +24,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   addSourceLabels,
   storyDesigns,
   addCarCosts,
+  addFirstAsked,
   addCarKeys,
   addLotAddress,
   migrateDelivery,
