@@ -1,24 +1,9 @@
 import type { Page } from '@playwright/test'
-import { addSeller, CAR, expect, signIn, signUpAt, test, type TestMember } from './support/fixtures'
+import { addSeller, CAR, expect, signIn, signUpAt, type TestMember } from './support/fixtures'
 import { addLead } from './support/leads'
-import { connect, MONDAY } from './support/posting'
-import { hang, loseAnswer } from './support/weakSignal'
+import { connect } from './support/posting'
+import { button, testWrites, type, type Write } from './support/everyWrite'
 
-interface Write {
-  /** Opens the screen and fills it in. */
-  prepare: (page: Page, owner: TestMember) => Promise<unknown>
-  button: string | RegExp
-  path: RegExp
-  /** What the user changes after the lost answer. Without it they tap again as it is. */
-  change?: (page: Page) => Promise<unknown>
-  /** The live event of the write takes its button away, so there is no second tap. */
-  showsByItself?: true
-  /** What an address answers once the write has had exactly one effect. */
-  outcome: [address: string, answer: object]
-}
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last()
-const type = (page: Page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text)
 const visitor = { name: 'Ana Example', phone: '2025550143' }
 const hours = { weekday: 2, start_time: '10:00', end_time: '13:00', slot_minutes: 60 }
 
@@ -33,6 +18,14 @@ const openVisit = async (page: Page, owner: TestMember) => {
 const shareCar = async (dealer: TestMember, model: string) => {
   await dealer.put('/partner-terms', { enabled: true, commission_pct: 3 }).expect(200)
   return dealer.addCar({ model, partner_eligible: true })
+}
+
+const openDeal = async (page: Page, owner: TestMember) => {
+  const car = await shareCar(owner, 'Corolla')
+  const partner = await signUpAt(owner.url)
+  const { body: request } = await partner.post('/partnerships', { vehicle_id: car.id }).expect(201)
+  await owner.patch(`/partnerships/${request.id}`, { state: 'accepted' }).expect(200)
+  await signIn(page, owner, `partnerships/${request.id}`)
 }
 
 /** The writes that need an answer. Those that queue, and those of Stories and proposals, are tested with their areas. */
@@ -144,6 +137,21 @@ const WRITES: Record<string, Write> = {
     showsByItself: true,
     outcome: ['/partnerships', { items: [{ state: 'accepted' }] }],
   },
+  'closing a partnership as won': {
+    prepare: (page, owner) => openDeal(page, owner).then(() => button(page, 'Close as won').click()),
+    button: 'Sell the car',
+    path: /^\/partnerships\//,
+    showsByItself: true,
+    outcome: ['/sales', { items: [{}] }],
+  },
+  'closing a partnership as lost': {
+    prepare: openDeal,
+    button: 'Close as lost',
+    confirms: 'Close as lost',
+    path: /^\/partnerships\//,
+    showsByItself: true,
+    outcome: ['/partnerships', { items: [{ state: 'closed_lost' }] }],
+  },
   'booking hours': {
     prepare: (page, owner) => signIn(page, owner, 'availability').then(() => button(page, 'Add hours').click()),
     button: 'Save',
@@ -217,36 +225,4 @@ const WRITES: Record<string, Write> = {
   },
 }
 
-for (const [name, write] of Object.entries(WRITES)) {
-  test(`${name}: a hanging request and a lost answer lose nothing and double nothing`, async ({
-    page,
-    owner,
-    standin,
-  }) => {
-    await standin.setClock(MONDAY)
-    await write.prepare(page, owner)
-    const save = button(page, write.button)
-
-    const signal = await hang(page, write.path)
-    await save.click()
-    await signal.reached()
-    await signal.drop()
-    await expect(page.getByText('The server took too long to answer').first()).toBeVisible()
-
-    const answer = await loseAnswer(page, write.path)
-    await save.click()
-    await answer.lost()
-    if (!write.showsByItself) {
-      await expect(save).toHaveAttribute('aria-busy', 'false')
-      await write.change?.(page)
-      const accepted = page.waitForResponse(
-        (response) =>
-          response.ok() && response.request().method() !== 'GET' && write.path.test(new URL(response.url()).pathname),
-      )
-      await save.click()
-      await accepted
-    }
-    const [address, expected] = write.outcome
-    expect((await owner.get(address).expect(200)).body).toMatchObject(expected)
-  })
-}
+testWrites(WRITES)

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { expect, signIn, signUpAt, test } from './support/fixtures'
+import { expect, signIn, signUpAt, test, type TestMember } from './support/fixtures'
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click()
 
@@ -66,4 +66,40 @@ test('a request is not accepted at a commission that its owner has not seen', as
   await press(page, 'Accept')
   await expect(page.getByText('The commission has just changed. Check it before you accept.')).toBeVisible()
   expect((await owner.get(`/partnerships/${request.id}`)).body.state).toBe('requested')
+})
+
+const requestFrom = async (owner: TestMember) => {
+  const car = await owner.addCar({ partner_eligible: true })
+  await owner.put('/partner-terms', { enabled: true, commission_pct: 3 }).expect(200)
+  const partner = await signUpAt(owner.url, { name: 'Beta Autos' })
+  const { id } = (await partner.post('/partnerships', { vehicle_id: car.id }).expect(201)).body
+  return { partner, path: `/partnerships/${id}` }
+}
+
+test('a requester sees that the rate has changed, and withdraws', async ({ page, owner }) => {
+  const { partner, path } = await requestFrom(owner)
+  await signIn(page, partner, path.slice(1))
+  await expect(page.getByText('The commission is fixed when they accept')).toBeVisible()
+  await owner.patch('/partner-terms', { commission_pct: 1 }).expect(200)
+  await expect(page.getByText('You asked at 3%. The commission is now 1%.')).toBeVisible()
+  await press(page, 'Withdraw')
+  await page.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click()
+  await expect(page.getByText('Lost', { exact: true })).toBeVisible()
+})
+
+test("losing or winning a partner's lead says what becomes of the deal", async ({ page, owner }) => {
+  const { path } = await requestFrom(owner)
+  const { lead_id } = (await owner.patch(path, { state: 'accepted' }).expect(200)).body
+  const moveTo = async (stage: string) => {
+    await page.goto(`/app/leads/${lead_id}`)
+    await press(page, `Mark as ${stage}`)
+  }
+  await signIn(page, owner)
+  await moveTo('lost')
+  await expect(page.getByText('The deal with Beta Autos stays open')).toBeVisible()
+  await moveTo('won')
+  await expect(page.getByText('You will owe Beta Autos $657.')).toBeVisible()
+  await press(page, 'Sell the car')
+  await expect.poll(async () => (await owner.get(`/leads/${lead_id}`)).body.stage).toBe('won')
+  expect((await owner.get(path)).body.commission_state).toBe('due')
 })

@@ -105,7 +105,11 @@ export const useStageMoves = (): StageMoves => {
         />
       )}
       {asking?.about === 'loss' && (
-        <LostSheet title={t('leads.whyLost', { name: asking.lead.name })} onLose={(reason) => lose(asking.lead, reason)} onClose={close}>
+        <LostSheet
+          title={t('leads.whyLost', { name: asking.lead.name })}
+          onLose={(reason) => lose(asking.lead, reason)}
+          onClose={close}
+        >
           {isPartners && <PartnerLoss lead={asking.lead} onClose={close} />}
         </LostSheet>
       )}
