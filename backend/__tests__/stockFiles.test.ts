@@ -78,7 +78,7 @@ test('a second import updates by VIN, stock number or plate, and an empty cell c
   const file = [
     'VIN,Stock no,Reg,Mileage,Colour',
     `${VIN.toLowerCase()},,TBC,100,`,
-    ',42,TBC,200,Blue',
+    ',42.0,TBC,200,Blue',
     ',,ab12cde,300,',
   ]
 

@@ -1,7 +1,5 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
-import { type ReactElement, useMemo, useRef, useState } from 'react'
-import type { FlatList } from 'react-native'
-import { Gesture } from 'react-native-gesture-handler'
+import { type ReactElement, useMemo, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import ReorderableList from 'react-native-reorderable-list'
 import { useShallow } from 'zustand/react/shallow'
@@ -9,11 +7,16 @@ import { Banner, MenuSheet, Section, Stack, Text } from '@/components/kit'
 import { useSaving } from '@/hooks/useSaving'
 import { useScrollLock } from '@/hooks/useScrollLock'
 import { t } from '@/lang/i18n'
-import { type DraftPhoto, useUploads } from '@/stores/uploads'
+import { useUploads } from '@/stores/uploads'
 import PhotoSources from './PhotoSources'
 import PhotoTile, { HOLD_MS } from './PhotoTile'
+import { stripPan } from './stripPan'
 import type { DraftPhotos } from './useDraftPhotos'
-import { useEdgeScroll } from './useEdgeScroll'
+
+/** The share of the strip, at each end, in which a dragged photo scrolls it. The usual tenth is narrower than a thumb. */
+const SCROLLING_EDGE = 0.25
+/** In a browser, a photo that is dragged past the end would lengthen the strip for ever. */
+const ENDS_AT_LAST_PHOTO = { overflow: 'hidden' } as const
 
 /** The form's photos: add, reorder, retry and remove. */
 const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
@@ -25,11 +28,9 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
   const [place, setPlace] = useState(-1)
   const chosen = photos[place]
   // It starts just after the hold, so that until then the strip and the page scroll.
-  const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), [])
+  const pan = useMemo(() => stripPan().activateAfterLongPress(HOLD_MS + 20), [])
   const dragging = useSharedValue(false)
   useScrollLock(() => dragging.get())
-  const strip = useRef<FlatList<DraftPhoto>>(null)
-  useEdgeScroll(strip, () => dragging.get())
   const markDragging = (under: boolean) => (): void => {
     'worklet'
     dragging.set(under)
@@ -40,10 +41,12 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
       <Stack gap="sm" style={saving && { pointerEvents: 'none' }}>
         {photos.length > 0 && (
           <ReorderableList
-            ref={strip}
+            contentContainerStyle={ENDS_AT_LAST_PHOTO}
             horizontal
             data={photos}
             keyExtractor={({ id }) => id}
+            autoscrollThreshold={SCROLLING_EDGE}
+            autoscrollActivationDelta={0}
             panGesture={pan}
             onDragStart={markDragging(true)}
             onDragEnd={markDragging(false)}

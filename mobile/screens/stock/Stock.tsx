@@ -1,7 +1,7 @@
 import { type QueryInput, type Vehicle, vehicleApi, type VehiclePage } from '@forecourt/contract'
 import { type CarSort, VEHICLE_STATUS_NAMES, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
 import { type ReactElement, useMemo, useState } from 'react'
-import { Choices, PagedList, Screen, SearchField } from '@/components/kit'
+import { Button, Choices, PagedList, Screen, SearchField } from '@/components/kit'
 import { usePages } from '@/hooks/useApi'
 import { useOutbox } from '@/hooks/useOutbox'
 import { t } from '@/lang/i18n'
@@ -72,7 +72,7 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
           icon: 'car-outline',
           title: t('stock.emptyTitle'),
           message: t('stock.emptyMessage'),
-          action: { label: t('stockFiles.fromFile'), onPress: openImport },
+          action: add,
         } as const)
 
   const noMatch =
@@ -90,6 +90,9 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
       <PagedList
         query={{ ...cars, items }}
         header={header}
+        footer={
+          count === 0 && !q && !shown && <Button variant="text" label={t('stockFiles.fromFile')} onPress={openImport} />
+        }
         columnWidth={400}
         empty={q || shown ? noMatch : firstCar}
         renderItem={renderCar}

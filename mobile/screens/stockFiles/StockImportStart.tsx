@@ -20,7 +20,7 @@ const StockImportStart = (): ReactElement => {
   const { today } = useFormat()
   const save = useCsvExport(`stock-${today}`, (separator) => call(stockFileApi.export, { query: { separator } }))
   const needed: readonly StockRole[] = NEW_CAR_ROLES
-  const optional = useStockRoles().filter((role) => role !== 'ignore' && !needed.includes(role))
+  const optional = useStockRoles().filter((role) => role !== 'ignore' && role !== 'id' && !needed.includes(role))
   const namesOf = (roles: readonly StockRole[]): string =>
     roles.map((role) => STOCK_ROLE_NAMES[role][language]).join(', ')
   return (

@@ -43,6 +43,8 @@ type Reader = (text: string, setting: Setting) => unknown
 const KILOMETRES_A_MILE = 1.609344
 
 const oneLine: Reader = (text) => text.replace(/\s+/g, ' ')
+/** A spreadsheet can take a stock number, or a model such as the 3008, for a figure and give it decimals. */
+const withoutDecimals: Reader = (text, setting) => oneLine(text.replace(/^(\d+)[.,]0+$/, '$1'), setting)
 const money: Reader = (text, { business }) => readMoneyCell(text, business.currency)
 
 const year: Reader = (text) => {
@@ -66,7 +68,7 @@ const pastDay: Reader = (text, { business, dateOrder }) => {
 
 const READERS: Record<FieldRole, Reader> = {
   make: oneLine,
-  model: oneLine,
+  model: withoutDecimals,
   version: oneLine,
   year,
   mileage,
@@ -76,7 +78,7 @@ const READERS: Record<FieldRole, Reader> = {
   body_style: readBodyStyleCell,
   color: oneLine,
   vin: oneLine,
-  stock_number: oneLine,
+  stock_number: withoutDecimals,
   plate: oneLine,
   arrived_on: pastDay,
   cost: money,
