@@ -74,6 +74,7 @@ const fillBusiness = async () => {
     channel_ids: [channel.id],
     lead_id: lead.id,
     other_id: lead.id,
+    plan_id: (await made(owner.get('/follow-up-plans'))).id,
     thread_kind: 'lead',
     thread_id: lead.id,
     successor_id: owner.member.id,

@@ -113,6 +113,13 @@ it('refuses no action, two actions, or a seller of another business', async () =
   expect((await stranger.post('/leads/bulk', { ids, in_funnel: false })).body).toMatchObject({ count: 0, skipped: 1 })
 })
 
+it('takes 5,000 ids and no more', async () => {
+  const { owner } = await twoSellers()
+  const ids = Array.from({ length: 5000 }, () => crypto.randomUUID())
+  expect((await owner.post('/leads/bulk', { ids, in_funnel: false }).expect(200)).body.skipped).toBe(5000)
+  await owner.post('/leads/bulk', { ids: [...ids, ids[0]], in_funnel: false }).expect(422)
+})
+
 it('sorts by name across pages, whatever the case or accents', async () => {
   const { owner } = await twoSellers()
   for (const name of ['Zoe', 'Élan B', 'ana', '王伟', 'Ana']) {

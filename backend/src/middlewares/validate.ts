@@ -1,17 +1,19 @@
-import { inLanguage } from '@forecourt/contract'
+import { inLanguage, MOST_BULK_LEADS } from '@forecourt/contract'
 import type { Language } from '@forecourt/rules'
 import type { z } from 'zod'
 import { AppError, invalid } from '@/utils/AppError'
 
 const MOST_FAULTS = 20
-/** Beyond what any route takes. */
+/** Beyond what any route takes, except as its `ids`. */
 const LONGEST_LIST = 1000
 const DEEPEST_FIELD = 4
 
 /** A schema checks every item before it counts them, and a megabyte of faulty ones would take seconds and all of the memory. */
 const refuseLongLists = (value: unknown, path: string[] = []): void => {
-  if (Array.isArray(value) && value.length > LONGEST_LIST) {
-    throw invalid(path.join('.') || 'body', 'errors.list_too_long')
+  const field = path.join('.')
+  const longest = field === 'ids' ? MOST_BULK_LEADS : LONGEST_LIST
+  if (Array.isArray(value) && value.length > longest) {
+    throw invalid(field || 'body', 'errors.list_too_long')
   }
   if (value && typeof value === 'object' && path.length < DEEPEST_FIELD) {
     Object.entries(value).forEach(([key, inner]) => refuseLongLists(inner, [...path, key]))

@@ -133,7 +133,7 @@ export const saveCustomers = async (caller: Caller, people: RowsAbout[], chosen?
   const entries = saved.flatMap(({ lead, added }) =>
     added.notes.map((body): [LeadRow, ActivityService.Entry] => [lead, { kind: 'note', body, author: caller.member }]),
   )
-  await ActivityService.write(entries)
+  await ActivityService.writeImported(entries)
   await Task.insertMany(saved.flatMap(tasksOf), { lean: true })
 
   const outdated = [...created.filter(({ added }) => added.tasks.length > 0), ...extended]

@@ -54,6 +54,12 @@ export const write = async (entries: [LeadRef, Entry][]): Promise<ActivityRow[]>
   return rows
 }
 
+/** Writes what a file says of the past, which is neither the last thing said nor a sign of life. */
+export const writeImported = async (entries: [LeadRef, Entry][]): Promise<void> => {
+  const rows = entries.map(([lead, entry]) => buildActivity(lead, entry))
+  await Activity.insertMany(rows, { lean: true })
+}
+
 /** Keeps on the timeline what members had planned, when those tasks will not take place. */
 export const keepPlans = async (lead: LeadRef, tasks: TaskRow[]): Promise<void> => {
   const entryOf = ({ at, note }: TaskRow): Entry => ({
