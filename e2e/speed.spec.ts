@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib'
 import type { Page } from '@playwright/test'
 import { importFile, manyCustomers } from '../backend/__tests__/support/leadFiles'
 import { button } from './support/button'
@@ -25,7 +26,7 @@ test('a cached screen draws before the network answers', async ({ page, owner })
 })
 
 test.describe('the screens that are not in the first script', () => {
-  const LATER = /\/screenFiles-[\w-]+\.js$/
+  const LATER = /\/Stock-[\w-]+\.js$/
   const openStock = (page: Page) => page.getByRole('tab', { name: 'Stock' }).click()
 
   test('are not waited for by Sign in or Home, and draw when they arrive', async ({ page, owner }) => {
@@ -44,9 +45,8 @@ test.describe('the screens that are not in the first script', () => {
   })
 
   test('are fetched unasked, and open offline', async ({ page, owner, context }) => {
-    const fetched = page.waitForEvent('requestfinished', (request) => LATER.test(request.url()))
     await signIn(page, owner)
-    await fetched
+    await page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => /Stock-/.test(name)))
     await context.setOffline(true)
     await openStock(page)
     await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
@@ -77,6 +77,27 @@ test.describe('the screens that are not in the first script', () => {
     await button(page, 'Try again').click()
     await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()
   })
+})
+
+test('Sign in draws, in each language, from 350 kB of script', async ({ page }) => {
+  const html = await (await page.request.get('/app/')).text()
+  const first = html.match(/\/app\/assets\/[\w.-]+\.js/g)!
+  await page.route(
+    ({ pathname }) => pathname.endsWith('.js') && !first.includes(pathname),
+    () => {},
+  )
+  await page.goto('/app/', { waitUntil: 'commit' })
+  await button(page, 'English').click()
+  await expect(page.getByRole('dialog')).toContainText('Your language')
+  await page.getByRole('dialog').getByText('Español').click()
+  await button(page, 'Entrar').click()
+  await expect(page.getByRole('alert').first()).toBeVisible()
+  await expect(page.locator('body')).not.toContainText('missing')
+
+  const sizes = await Promise.all(
+    first.map(async (file) => gzipSync(await (await page.request.get(file)).body()).length),
+  )
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(350_000)
 })
 
 test('the page is not blank while the first script arrives', async ({ page }) => {

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
     <meta name="theme-color" content="#c2500a" />
     <link rel="icon" href="./assets/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon-maskable.png" />
     <title>Forecourt</title>
     <style>
       /* The app fills the window and scrolls by itself. */

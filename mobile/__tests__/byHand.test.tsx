@@ -1,5 +1,5 @@
 import '@/config/polyfills'
-import { channelApi, storyApi } from '@forecourt/contract'
+import { authApi, channelApi, storyApi } from '@forecourt/contract'
 import { after, DAY } from '@forecourt/rules'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
@@ -8,7 +8,7 @@ import { File } from 'expo-file-system'
 import * as Notifications from 'expo-notifications'
 import { shareAsync } from 'expo-sharing'
 import { useStoryReminders } from '@/hooks/useStoryReminders'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { call } from '@/services/api'
 import * as ByHandService from '@/services/ByHandService'
 import { queryClient, refresh } from '@/services/cache'
@@ -28,7 +28,7 @@ const scheduleByHand = async (days: number) => {
     .items[0]!
 }
 
-beforeAll(() => AccountService.enter('signIn', { email: standin.email, password: standin.password }))
+beforeAll(() => EntryService.enter(authApi.signIn, { email: standin.email, password: standin.password }))
 
 test('a Story to post by hand has a reminder that names no car, until it is cancelled', async () => {
   const { id } = await scheduleByHand(20)

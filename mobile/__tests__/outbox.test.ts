@@ -1,6 +1,6 @@
-import { type BodyInput, vehicleApi } from '@forecourt/contract'
+import { authApi, type BodyInput, vehicleApi } from '@forecourt/contract'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { call } from '@/services/api'
 import * as OutboxService from '@/services/OutboxService'
 import * as SessionService from '@/services/SessionService'
@@ -90,7 +90,7 @@ test('the queue outlives an expired sign-in, and never goes out as someone else'
   await OutboxService.flush()
   expect([waiting(), await inStock()]).toEqual([[], []])
 
-  await AccountService.enter('signIn', credentials)
+  await EntryService.enter(authApi.signIn, credentials)
   await OutboxService.flush()
   expect(await inStock()).toEqual(['Mine'])
 })
@@ -114,7 +114,7 @@ test('a write of several steps resumes from its saved progress, and stops when i
   expect(done).toEqual([0])
 
   between = async () => {}
-  await AccountService.enter('signIn', credentials)
+  await EntryService.enter(authApi.signIn, credentials)
   await OutboxService.flush()
   expect(done).toEqual([0, 1, 2])
 })

@@ -9,7 +9,7 @@ import { navigationRef, openTab } from '@/navigation/navigate'
 import { SCREENS } from '@/navigation/screens'
 import { isTab } from '@/navigation/sections'
 import type { ScreenName, ScreenParams } from '@/navigation/types'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/cache'
 import { useSession } from '@/stores/session'
@@ -119,7 +119,7 @@ describe('signed out', () => {
 })
 
 describe('signed in', () => {
-  beforeAll(() => useSession.getState().signedIn || AccountService.enter('signIn', { email, password }))
+  beforeAll(() => useSession.getState().signedIn || EntryService.enter(authApi.signIn, { email, password }))
 
   test.each(names.filter((name) => !SCREENS[name].audience))('%s draws', visit)
 

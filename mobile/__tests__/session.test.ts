@@ -2,7 +2,7 @@ import { teamApi, vehicleApi } from '@forecourt/contract'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
 import * as SecureStore from 'expo-secure-store'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { call } from '@/services/api'
 import { forget, keyOf, queryClient } from '@/services/cache'
 import { fulfil, newIntention } from '@/services/intention'
@@ -141,8 +141,8 @@ test('the stored cache keeps the newest answers that fit, past one that never co
 test('a typed server address is taken only if a server answers there', async () => {
   useSession.setState({ typedServer: null })
   fail(standin.url, 'offline', 1)
-  expect(await AccountService.chooseServer(standin.url)).toBe(false)
-  expect(await AccountService.chooseServer(`${standin.url.replace('http://', '')}/app/`)).toBe(true)
+  expect(await EntryService.chooseServer(standin.url)).toBe(false)
+  expect(await EntryService.chooseServer(`${standin.url.replace('http://', '')}/app/`)).toBe(true)
   expect(useSession.getState().typedServer).toBe(standin.url)
 })
 

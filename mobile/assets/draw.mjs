@@ -39,5 +39,9 @@ await Promise.all([
   // Android may crop all but the middle of an adaptive icon.
   draw('adaptive-icon.png', 1024, 0.52),
   draw('favicon.png', 96, 0.9, ground(20)),
+  draw('web/icon-192.png', 192, 0.82, ground(20)),
+  draw('web/icon-512.png', 512, 0.82, ground(20)),
+  // A home screen may crop this one to a circle.
+  draw('web/icon-maskable.png', 512, 0.68, ground(0)),
   draw('mark.png', 288, 1),
 ])

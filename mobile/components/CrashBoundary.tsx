@@ -1,7 +1,8 @@
 import { Component, type ReactNode } from 'react'
 import { t } from '@/lang/i18n'
+import AnyScreen from '@/navigation/AnyScreen'
 import { reportCrash } from '@/utils/crashReports'
-import { EmptyState, Screen } from './kit'
+import { EmptyState } from './kit'
 
 /** Keeps one screen's crash from taking the app down with it. React has no hook for this. */
 class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
@@ -14,9 +15,9 @@ class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolea
   override render(): ReactNode {
     const retry = { label: t('common.retry'), onPress: () => this.setState({ crashed: false }) }
     return this.state.crashed ? (
-      <Screen title={t('common.loadFailed')}>
+      <AnyScreen title={t('common.loadFailed')}>
         <EmptyState icon="alert-circle-outline" title={t('common.unexpected')} action={retry} />
-      </Screen>
+      </AnyScreen>
     ) : (
       this.props.children
     )

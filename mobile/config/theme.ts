@@ -1,7 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native'
 import type { TextStyle } from 'react-native'
 // Under the name MD3LightTheme, the same theme would pull all of Paper into the bundle.
-import { DefaultTheme as PaperDefaults } from 'react-native-paper'
 
 export const colors = {
   /** For marks that carry no text: it is too light to read. */
@@ -87,21 +86,6 @@ export const typography = {
     color: colors.muted,
   },
 } satisfies Record<string, TextStyle>
-
-export const paperTheme: typeof PaperDefaults = {
-  ...PaperDefaults,
-  colors: {
-    ...PaperDefaults.colors,
-    primary: colors.accent,
-    primaryContainer: colors.tint,
-    background: colors.page,
-    surface: colors.card,
-    surfaceVariant: colors.divider,
-    onSurface: colors.text,
-    outline: colors.border,
-    error: colors.error,
-  },
-}
 
 export const navigationTheme: Theme = {
   ...DefaultTheme,

@@ -11,6 +11,7 @@ export default {
   password: { en: 'Password', pt: 'Senha', es: 'Contraseña' },
   passwordHint: { en: 'At least 8 characters', pt: 'No mínimo 8 caracteres', es: 'Al menos 8 caracteres' },
   forgot: { en: 'Forgot your password?', pt: 'Esqueceu a senha?', es: '¿Olvidaste tu contraseña?' },
+  appLanguage: { en: 'Your language', pt: 'Seu idioma', es: 'Tu idioma' },
   newHere: { en: 'New to Forecourt?', pt: 'Novo no Forecourt?', es: '¿Nuevo en Forecourt?' },
   createBusiness: { en: 'Create a business', pt: 'Criar uma loja', es: 'Crear un negocio' },
   haveInvite: { en: 'I have an invite code', pt: 'Tenho um código de convite', es: 'Tengo un código de invitación' },

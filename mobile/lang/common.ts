@@ -129,6 +129,12 @@ export default {
     pt: 'Um envio pendente foi descartado: o lead foi apagado ou não é mais seu.',
     es: 'Se descartó un envío pendiente: su contacto se borró o ya no es tuyo.',
   },
+  newRelease: {
+    en: 'A new version of Forecourt is ready.',
+    pt: 'Uma nova versão do Forecourt está pronta.',
+    es: 'Hay una nueva versión de Forecourt.',
+  },
+  reload: { en: 'Reload', pt: 'Recarregar', es: 'Recargar' },
   loadFailed: { en: 'Could not load this', pt: 'Não foi possível carregar', es: 'No se pudo cargar' },
   notUpdated: {
     en: 'Could not update: %{reason}',

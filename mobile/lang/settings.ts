@@ -124,7 +124,6 @@ export default {
     es: 'Si la cambias, los enlaces antiguos y los códigos QR impresos siguen funcionando.',
   },
 
-  appLanguage: { en: 'Your language', pt: 'Seu idioma', es: 'Tu idioma' },
   morningEmail: { en: 'Morning e-mail', pt: 'E-mail da manhã', es: 'Correo de la mañana' },
   morningEmailHint: {
     en: "The day's follow-ups, before you open.",

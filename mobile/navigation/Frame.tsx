@@ -1,28 +1,39 @@
-import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useIsRestoring } from '@tanstack/react-query'
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { StyleSheet } from 'react-native'
 import { Drawer } from 'react-native-drawer-layout'
+import { ThemeProvider } from 'react-native-paper'
+import { paperTheme } from '@/config/paperTheme'
 import { colors, sizes } from '@/config/theme'
 import { useBackButton } from '@/hooks/useBackButton'
 import { useBackgroundWork } from '@/hooks/useBackgroundWork'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { t } from '@/lang/i18n'
+import { queryClient } from '@/services/cache'
+import * as SessionService from '@/services/SessionService'
+import { persistOptions } from '@/services/storedCache'
 import { setDrawerOpen, useDrawerOpen } from '@/stores/drawer'
-import { useOverlays } from '@/stores/overlays'
 import { currentMemberId, useLanguage, useSession } from '@/stores/session'
 import DrawerMenu from './DrawerMenu'
+import type { ScreenName } from './types'
+
+export interface FrameProps {
+  /** The drawer's entry for the screen in front. */
+  section?: ScreenName
+  children: ReactNode
+}
 
 const BackgroundWork = (): null => {
   useBackgroundWork()
   return null
 }
 
-/** What surrounds the screens: the drawer, and the work that runs while someone is signed in. */
-const Frame = ({ section, children }: { section?: string; children: ReactNode }): ReactElement => {
+const WithDrawer = ({ section, children }: FrameProps): ReactElement => {
   const memberId = useSession(currentMemberId)
   const language = useLanguage()
-  const fixed = useIsDesk() && Boolean(memberId)
-  const open = useDrawerOpen() && Boolean(memberId) && !fixed
-  const covered = useOverlays((overlays) => overlays.open.length > 0)
+  const fixed = useIsDesk()
+  const open = useDrawerOpen() && !fixed
   useBackButton(open, () => setDrawerOpen(false))
 
   return (
@@ -37,16 +48,30 @@ const Frame = ({ section, children }: { section?: string; children: ReactNode })
       overlayAccessibilityLabel={t('common.close')}
       renderDrawerContent={() => (open || fixed) && <DrawerMenu key={language} current={section} />}
     >
-      <View aria-hidden={covered || undefined} collapsable={false} style={styles.screens}>
-        {children}
-      </View>
-      {memberId && <BackgroundWork key={memberId} />}
+      {children}
+      <BackgroundWork key={memberId} />
     </Drawer>
   )
 }
 
+/** Screens wait for the stored cache, so that they first draw with their data. */
+const WhenRestored = ({ children }: { children: ReactNode }): ReactNode => (useIsRestoring() ? null : children)
+
+/** What surrounds a member's screens: the stored cache, the drawer, and the work that runs while they are signed in. */
+const Frame = (props: FrameProps): ReactElement => {
+  useEffect(() => SessionService.guardCache(), [])
+  return (
+    <ThemeProvider theme={paperTheme}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <WhenRestored>
+          <WithDrawer {...props} />
+        </WhenRestored>
+      </PersistQueryClientProvider>
+    </ThemeProvider>
+  )
+}
+
 const styles = StyleSheet.create({
-  screens: { flex: 1 },
   drawer: { width: sizes.drawer, backgroundColor: colors.card },
   overlay: { backgroundColor: colors.backdrop },
 })

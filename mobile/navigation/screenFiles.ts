@@ -2,7 +2,7 @@
 import type { ComponentType } from 'react'
 import type { ScreenName } from './types'
 
-/** Every screen's code. */
+/** Every screen's code. The web build turns each `require` into an `import`, whose answer must be awaited. */
 export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> = {
   Home: () => require('@/screens/home/Home'),
   SignIn: () => require('@/screens/auth/SignIn'),

@@ -41,4 +41,4 @@ export const SECTIONS: Section[][] = [
 export const isTab = (name: string): name is TabName => TABS.some(({ screen }) => screen === name)
 
 /** Whether a screen is in the drawer. */
-export const isSection = (name: string): boolean => SECTIONS.flat().some(({ screen }) => screen === name)
+export const isSection = (name: string): name is ScreenName => SECTIONS.flat().some(({ screen }) => screen === name)

@@ -1,4 +1,4 @@
-import { authApi, type Session } from '@forecourt/contract'
+import { type Session, sessionRoutes } from '@forecourt/contract'
 import { decodeJwt } from 'jose/jwt/decode'
 import { t } from '@/lang/i18n'
 import { currentMemberId, setSignedIn, useSession } from '@/stores/session'
@@ -56,7 +56,7 @@ const refreshTokens = async (): Promise<string> => {
     if (!held) {
       throw signedOut()
     }
-    const { data } = await http.post<Session>(authApi.refresh.path, { refresh_token: held })
+    const { data } = await http.post<Session>(sessionRoutes.refresh.path, { refresh_token: held })
     requireMember(memberId)
     await writeToken(data.refresh_token)
     requireMember(memberId)

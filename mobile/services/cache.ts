@@ -1,39 +1,16 @@
 import { API, type Route } from '@forecourt/contract'
-import { DAY } from '@forecourt/rules'
-import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query'
+import type { QueryKey } from '@tanstack/react-query'
 import type { Answer, Input } from './api'
-import type { ApiError } from './ApiError'
+import { queryClient } from './queryClient'
 
-declare module '@tanstack/react-query' {
-  interface Register {
-    defaultError: ApiError
-  }
-}
+export { KEPT_FOR, queryClient } from './queryClient'
 
 /** One of the contract's groups of routes, such as `leadApi`. */
 export type Area = Record<string, Route>
 
-/** How long an answer is kept for reading offline. */
-export const KEPT_FOR = 14 * DAY
-
 const areaNames = new Map<Area | Route, string>(
   Object.entries(API).flatMap(([name, area]) => [area, ...Object.values(area)].map((part) => [part, name] as const)),
 )
-
-export const queryClient = new QueryClient({
-  queryCache: new QueryCache({
-    onError: (error, query) => {
-      if (error.isGone) {
-        query.setState({ data: undefined })
-      }
-    },
-  }),
-  // Every call is tried even when the app seems offline, since an answer is how it learns otherwise. Retries are axios's.
-  defaultOptions: {
-    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, staleTime: 5000, gcTime: KEPT_FOR },
-    mutations: { networkMode: 'always' },
-  },
-})
 
 /** Where a route's answer is cached: under its area, so that one change refreshes all that may show it. */
 export const keyOf = <R extends Route>(route: R, input?: Input<R>, shape: 'one' | 'pages' = 'one'): QueryKey => [

@@ -22,7 +22,19 @@ export const privateMedia = (): RequestHandler =>
     setHeaders: (response) => response.setHeader('Cache-Control', 'private, max-age=86400'),
   })
 
-export const appFiles = (): RequestHandler => builtFiles(APP_DIR)
+export const appAssets = (): RequestHandler => builtFiles(path.join(APP_DIR, 'assets'))
+
+/** The service worker, the manifest and its icons. Their names outlast a release, so a browser must ask each time. */
+export const appFiles = (): RequestHandler =>
+  express.static(APP_DIR, {
+    index: false,
+    redirect: false,
+    setHeaders: (response) => {
+      response.setHeader('Cache-Control', 'no-cache')
+      // Home's address, /app, lies outside the worker's own folder, /app/.
+      response.setHeader('Service-Worker-Allowed', '/app')
+    },
+  })
 
 /** Every screen's address loads the one page; a missing file is not a screen. */
 export const appPage: RequestHandler = (request, response, next) => {

@@ -12,6 +12,7 @@ const mountSite = (app: Express): void => {
   app.use('/storefront/assets', limit, pageController.assets())
   app.use('/media', limit, siteController.publicMedia())
   app.use('/private-media', limit, siteController.requireProof, siteController.privateMedia())
+  app.use('/app/assets', limit, siteController.appAssets())
   app.use('/app', limit, siteController.appFiles())
   app.get('/app{/*screen}', siteController.appPage)
   app.get('/', siteController.toApp)

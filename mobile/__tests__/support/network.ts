@@ -1,6 +1,7 @@
+import { authApi } from '@forecourt/contract'
 import { randomUUID } from 'node:crypto'
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { http } from '@/services/http'
 import { useSession } from '@/stores/session'
 
@@ -68,7 +69,7 @@ useSession.setState({ typedServer: standin.url })
 export const signUp = async () => {
   const slug = `test-${randomUUID().slice(0, 8)}`
   const credentials = { email: `${slug}@example.test`, password: standin.password }
-  await AccountService.enter('signUp', {
+  await EntryService.enter(authApi.signUp, {
     name: 'Olive Owner',
     ...credentials,
     business: { name: 'Test Motors', city: 'Exampleton', slug, country: 'US' },

@@ -1,11 +1,11 @@
-import { acceptInviteSchema } from '@forecourt/contract'
+import { acceptInviteSchema, authApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { Button, FormError, Screen, TextField } from '@/components/kit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { currentLanguage, currentMemberId } from '@/stores/session'
 import InviteWhileSignedIn from './InviteWhileSignedIn'
 import PrivacyLink from './PrivacyLink'
@@ -15,7 +15,7 @@ const JoinForm = ({ code }: { code: string }): ReactElement => {
     defaultValues: { code, name: '', email: '', password: '' },
   })
   useLeaveGuard(formState.isDirty)
-  const join = submit((body) => AccountService.enter('acceptInvite', { ...body, language: currentLanguage() }))
+  const join = submit((body) => EntryService.enter(authApi.acceptInvite, { ...body, language: currentLanguage() }))
   return (
     <Screen
       title={t('auth.joinTitle')}

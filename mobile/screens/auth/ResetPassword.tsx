@@ -1,11 +1,11 @@
-import { resetSchema } from '@forecourt/contract'
+import { authApi, resetSchema } from '@forecourt/contract'
 import type { ReactElement } from 'react'
 import { Banner, Button, Screen, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import { openTab } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { currentMemberId } from '@/stores/session'
 import { toast } from '@/utils/toast'
 
@@ -18,7 +18,7 @@ const ResetPassword = ({ route, navigation }: ScreenProps<'ResetPassword'>): Rea
   })
   const save = submit(async ({ password }) => {
     const before = currentMemberId()
-    await AccountService.enter('reset', { token, password })
+    await EntryService.enter(authApi.reset, { token, password })
     toast(t('auth.passwordChanged'))
     // A change of member leaves this screen by itself.
     if (before === currentMemberId()) {

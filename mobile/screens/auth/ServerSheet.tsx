@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { Button, Sheet, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { serverUrl } from '@/stores/session'
 
 /** Asks a phone's user where their server is. */
@@ -16,7 +16,7 @@ const ServerSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   })
   const form = useZodForm(schema, { defaultValues: { address: serverUrl() } })
   const connect = form.submit(async ({ address }) => {
-    if (await AccountService.chooseServer(address)) {
+    if (await EntryService.chooseServer(address)) {
       onClose()
     } else {
       form.setError('address', { message: t('auth.serverSilent') })

@@ -1,4 +1,4 @@
-import { signInSchema } from '@forecourt/contract'
+import { sessionRoutes, signInSchema } from '@forecourt/contract'
 import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -20,7 +20,7 @@ import { colors, sizes, space } from '@/config/theme'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { usePendingInvite } from '@/stores/pendingInvite'
 import { serverUrl, useLanguage, useSession } from '@/stores/session'
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/utils/languages'
@@ -38,7 +38,7 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
   const { control, submit, setFocus, formState } = useZodForm(signInSchema, {
     defaultValues: { email: '', password: '' },
   })
-  const signIn = submit((body) => AccountService.enter('signIn', body))
+  const signIn = submit((body) => EntryService.enter(sessionRoutes.signIn, body))
   const withServer = (go: () => unknown) => (): unknown => (server ? go() : setSheet('server'))
 
   const inviteCode = usePendingInvite((state) => state.code)
@@ -138,10 +138,10 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
       {sheet === 'server' && <ServerSheet onClose={() => setSheet(null)} />}
       <OptionSheet
         visible={sheet === 'language'}
-        title={t('settings.appLanguage')}
+        title={t('auth.appLanguage')}
         options={LANGUAGE_OPTIONS}
         value={language}
-        onChange={AccountService.pickLanguage}
+        onChange={EntryService.pickLanguage}
         onClose={() => setSheet(null)}
       />
     </>

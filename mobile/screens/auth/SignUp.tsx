@@ -1,4 +1,4 @@
-import { signUpSchema } from '@forecourt/contract'
+import { authApi, signUpSchema } from '@forecourt/contract'
 import { wordsOf } from '@forecourt/rules'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { Button, Card, FormError, Screen, Section, Stack, Text, TextField } from '@/components/kit'
@@ -6,7 +6,7 @@ import RegionRow from '@/components/RegionRow'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import * as AccountService from '@/services/AccountService'
+import * as EntryService from '@/services/EntryService'
 import { currentLanguage, serverUrl } from '@/stores/session'
 import { proposeRegion, type Region } from '@/utils/region'
 import PrivacyLink from './PrivacyLink'
@@ -38,7 +38,11 @@ const SignUp = (): ReactElement => {
   }, [name, getValues, setValue, clearErrors])
 
   const create = submit((body) =>
-    AccountService.enter('signUp', { ...body, language: currentLanguage(), business: { ...body.business, ...region } }),
+    EntryService.enter(authApi.signUp, {
+      ...body,
+      language: currentLanguage(),
+      business: { ...body.business, ...region },
+    }),
   )
   const takeRegion = async (chosen: Region): Promise<boolean> => {
     setRegion(chosen)

@@ -42,7 +42,7 @@ const Settings = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
           />
           <Stack padding="md">
             <ChoiceField
-              label={t('settings.appLanguage')}
+              label={t('auth.appLanguage')}
               layout="fill"
               options={LANGUAGE_OPTIONS}
               value={useLanguage()}

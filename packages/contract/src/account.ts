@@ -1,7 +1,8 @@
 import { z } from 'zod'
-import { newPassword, signInSchema } from './auth'
+import { newPassword } from './auth'
 import { email } from './common'
 import { route } from './route'
+import { signInSchema } from './sessions'
 import { memberSchema } from './team'
 
 const withPassword = z.object({ current_password: signInSchema.shape.password })

@@ -1,8 +1,7 @@
-import { CHAT_SCHEMES, COUNTRIES, DISTANCE_UNITS, isChatPattern, isTimeZone, LANGUAGES, PLANS } from '@forecourt/rules'
+import { CHAT_SCHEMES, DISTANCE_UNITS, isChatPattern, LANGUAGES, PLANS } from '@forecourt/rules'
 import { z } from 'zod'
 import { id, instant, requiredText, text, wallTime } from './common'
 import { storageKey } from './media'
-import { route } from './route'
 import { fault } from './validation'
 
 const slug = z
@@ -21,21 +20,8 @@ const slug = z
   )
 
 const region = {
-  time_zone: z
-    .string()
-    .max(64)
-    .refine(
-      isTimeZone,
-      fault({ en: 'Not a known time zone', pt: 'Fuso horário desconhecido', es: 'Zona horaria desconocida' }),
-    ),
-  country: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .refine(
-      (code) => COUNTRIES.includes(code),
-      fault({ en: 'Not a known country', pt: 'País desconhecido', es: 'País desconocido' }),
-    ),
+  time_zone: z.string().max(64),
+  country: z.string().trim().toUpperCase(),
   currency: z
     .string()
     .trim()
@@ -51,13 +37,6 @@ const region = {
   language: z.enum(LANGUAGES),
   distance_unit: z.enum(DISTANCE_UNITS),
 }
-
-export const newBusinessSchema = z.object({
-  name: requiredText(80),
-  city: requiredText(80),
-  slug,
-  ...z.object(region).partial().shape,
-})
 
 /** Two decimal figures as a map app copies them, in brackets or not, with points or commas. */
 const TWO_FIGURES = /^\(?(-?\d{1,2})[.,](\d+)[,;\s]\s*(-?\d{1,3})[.,](\d+)\)?$/
@@ -89,7 +68,8 @@ const chatPattern = text(300).refine(
   }),
 )
 
-const settings = z.object({
+/** What an owner can set. */
+export const businessSettings = z.object({
   name: requiredText(80),
   city: requiredText(80),
   slug,
@@ -126,10 +106,7 @@ const settings = z.object({
   story_times: z.array(wallTime).min(1).max(8),
 })
 
-export const businessChangeSchema = settings.partial()
-export type BusinessChange = z.output<typeof businessChangeSchema>
-
-export const businessSchema = settings.extend({
+export const businessSchema = businessSettings.extend({
   id,
   plan: z.enum(PLANS),
   logo_url: z.string().nullable(),
@@ -143,21 +120,3 @@ export const businessSchema = settings.extend({
   created_at: instant,
 })
 export type Business = z.output<typeof businessSchema>
-
-export const businessApi = {
-  read: route({
-    method: 'get',
-    path: '/business',
-    summary: "The caller's business",
-    access: 'member',
-    response: businessSchema,
-  }),
-  change: route({
-    method: 'patch',
-    path: '/business',
-    summary: 'Change branding and settings',
-    access: 'owner',
-    body: businessChangeSchema,
-    response: businessSchema,
-  }),
-}

@@ -43,20 +43,6 @@ export const storyDesignSchema = z.object({
 })
 export type StoryDesign = z.output<typeof storyDesignSchema>
 
-export const DEFAULT_STORY_DESIGN: StoryDesign = {
-  template: 'showroom',
-  photo_key: null,
-  gallery_keys: [],
-  framing: null,
-  headline: '',
-  call_to_action: '',
-  badge: null,
-  payment: { down_pct: 20, term_months: 48, monthly_rate_pct: 1.5 },
-  show_price: true,
-  show_qr: false,
-  show_logo: true,
-}
-
 /** The parts of a design that a request sets. */
 export const designChange = storyDesignSchema.partial().optional()
 

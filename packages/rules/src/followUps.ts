@@ -1,6 +1,7 @@
 import type { Phrase } from './language'
 import { fold, wordsOf } from './search'
-import { addDays, after, DAY, HOUR, instantAt, wallClockOf, weekdayOf } from './zones'
+import { after, DAY, HOUR } from './durations'
+import { addDays, instantAt, wallClockOf, weekdayOf } from './zones'
 
 export const QUICK_FOLLOW_UPS = ['in_an_hour', 'tomorrow_morning', 'next_week'] as const
 export type QuickFollowUp = (typeof QUICK_FOLLOW_UPS)[number]

@@ -1,5 +1,5 @@
 import { type OpenStage, progressOf } from './stages'
-import { MINUTE } from './zones'
+import { MINUTE } from './durations'
 
 /** How many days of Won and Lost the app's board holds. */
 export const BOARD_CLOSED_DAYS = 30

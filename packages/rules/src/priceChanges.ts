@@ -1,4 +1,4 @@
-import { after, DAY, HOUR } from './zones'
+import { after, DAY, HOUR } from './durations'
 
 /** A lower price is either a real drop, which is advertised, or the correction of a mistake, which is not. */
 export const PRICE_CHANGES = ['drop', 'correction'] as const

@@ -1,5 +1,6 @@
 import type { Phrase } from './language'
-import { addDays, after, DAY, HOUR, instantAt, MINUTE, wallClockOf, weekdayOf } from './zones'
+import { after, DAY, HOUR, MINUTE } from './durations'
+import { addDays, instantAt, wallClockOf, weekdayOf } from './zones'
 
 export const APPOINTMENT_KINDS = ['visit', 'test_drive'] as const
 export type AppointmentKind = (typeof APPOINTMENT_KINDS)[number]

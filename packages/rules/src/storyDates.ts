@@ -1,15 +1,5 @@
-import {
-  addDays,
-  after,
-  DAY,
-  daysBetween,
-  HOUR,
-  instantAt,
-  MINUTE,
-  type WallClock,
-  wallClockOf,
-  weekdayOf,
-} from './zones'
+import { after, DAY, HOUR, MINUTE } from './durations'
+import { addDays, daysBetween, instantAt, type WallClock, wallClockOf, weekdayOf } from './zones'
 
 export const STORY_LIMITS = {
   /** How far ahead a Story must be scheduled. */

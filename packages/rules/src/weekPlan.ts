@@ -1,7 +1,8 @@
 import { weekStartOf } from './dates'
 import { earliestStoryTime, nearbyStoryTimes, STORY_LIMITS, storyTimeFault } from './storyDates'
 import type { StoryTemplate } from './storyDesigns'
-import { addDays, after, DAY, dayRange, instantAt, wallClockOf } from './zones'
+import { after, DAY } from './durations'
+import { addDays, dayRange, instantAt, wallClockOf } from './zones'
 
 /** In the order in which a plan takes turns among them. */
 export const STORY_REASONS = ['new_arrival', 'price_drop', 'longest_unshown'] as const

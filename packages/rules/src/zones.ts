@@ -1,9 +1,6 @@
 // The zone rules of Node, a browser and a phone are of different ages, so all of them take the rules from this package.
 import moment from 'moment-timezone'
-
-export const MINUTE = 60_000
-export const HOUR = 60 * MINUTE
-export const DAY = 24 * HOUR
+import { DAY, MINUTE } from './durations'
 
 const DATE = 'YYYY-MM-DD'
 
@@ -12,9 +9,6 @@ export interface WallClock {
   date: string
   time: string
 }
-
-/** The instant `milliseconds` after another; before it when negative. */
-export const after = (instant: Date, milliseconds: number): Date => new Date(instant.getTime() + milliseconds)
 
 /** The instant at which `zone` shows a wall-clock time. A skipped time moves on by the gap; a repeated one is the first. */
 export const instantAt = ({ date, time }: WallClock, zone: string): Date => moment.tz(`${date}T${time}`, zone).toDate()

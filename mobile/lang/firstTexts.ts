@@ -1,0 +1,1 @@
+export { catalogue as firstTexts } from './catalogue'

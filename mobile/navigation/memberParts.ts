@@ -1,0 +1,2 @@
+export { default as Frame } from './Frame'
+export { default as TabNavigator } from './TabNavigator'
