@@ -1,4 +1,5 @@
 import type { vehicleApi } from '@forecourt/contract'
+import * as TradeInService from '@/services/appraisals/TradeInService'
 import * as SaleService from '@/services/stock/SaleService'
 import * as StockService from '@/services/stock/StockService'
 import * as VehicleService from '@/services/stock/VehicleService'
@@ -8,7 +9,8 @@ export const list: Handler<typeof vehicleApi.list> = ({ caller, query }) => Vehi
 
 export const read: Handler<typeof vehicleApi.read> = ({ caller, params }) => VehicleService.read(caller, params.id)
 
-export const create: Handler<typeof vehicleApi.create> = ({ caller, body }) => StockService.create(caller, body)
+export const create: Handler<typeof vehicleApi.create> = ({ caller, body: { trade_in_id, ...car } }) =>
+  trade_in_id ? TradeInService.addToStock(caller, trade_in_id, car) : StockService.create(caller, car)
 
 export const change: Handler<typeof vehicleApi.change> = ({ caller, params, body }) =>
   StockService.change(caller, params.id, body)

@@ -18,6 +18,7 @@ import StoryCalendar from '@/models/StoryCalendar'
 import Member from '@/models/Member'
 import Task from '@/models/Task'
 import WaitWatch from '@/models/WaitWatch'
+import WantedNews from '@/models/WantedNews'
 import * as AwayService from '@/services/accounts/AwayService'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
@@ -32,6 +33,7 @@ import * as ReadingService from '@/services/intake/ReadingService'
 import * as CarChangeService from '@/services/leads/funnel/CarChangeService'
 import * as HandoverService from '@/services/leads/sellers/HandoverService'
 import * as ReminderService from '@/services/leads/tasks/ReminderService'
+import * as WantedNewsService from '@/services/leads/wanted/WantedNewsService'
 import * as MediaService from '@/services/media/MediaService'
 import * as OutgoingService from '@/services/messages/OutgoingService'
 import * as adJob from '@/services/publications/adJob'
@@ -70,6 +72,7 @@ const workers = [
     giveUp: ConnectionService.giveUpCheck,
   }),
   createWorker({ model: CarChange, concurrency: 1, run: CarChangeService.resume, giveUp: untilTomorrow(CarChange) }),
+  createWorker({ model: WantedNews, concurrency: 1, run: WantedNewsService.resume, giveUp: untilTomorrow(WantedNews) }),
   createWorker({ model: Task, concurrency: 4, run: ReminderService.remind }),
   createWorker({ model: Absence, concurrency: 1, run: AwayService.endOnTime, giveUp: untilTomorrow(Absence) }),
   createWorker({ model: BulkChange, concurrency: 2, run: BulkService.resume, giveUp: untilTomorrow(BulkChange) }),

@@ -35,6 +35,22 @@ export default {
     es: 'Se cerró la tasación de su %{car}',
   },
 
+  stocked: {
+    en: 'Their trade-in is now in stock',
+    pt: 'O carro da troca entrou no estoque',
+    es: 'Su coche entregado ya está en el inventario',
+  },
+  already_stocked: {
+    en: 'This trade-in is in stock already.',
+    pt: 'Este carro da troca já está no estoque.',
+    es: 'Este coche entregado ya está en el inventario.',
+  },
+  no_trade_in: {
+    en: 'No recent sale has this trade-in. Its sale may have been undone.',
+    pt: 'Nenhuma venda recente tem este carro na troca. A venda pode ter sido desfeita.',
+    es: 'Ninguna venta reciente incluye este coche. Puede que se haya deshecho la venta.',
+  },
+
   step: {
     en: 'Make an offer for their %{car}',
     pt: 'Fazer uma oferta pelo %{car}',

@@ -18,12 +18,14 @@ import privacy from './privacy'
 import proposals from './proposals'
 import publications from './publications'
 import replies from './replies'
+import reservations from './reservations'
 import sales from './sales'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
 import stockFiles from './stockFiles'
 import stories from './stories'
 import team from './team'
+import wanted from './wanted'
 
 const catalogue = {
   accounts,
@@ -44,12 +46,14 @@ const catalogue = {
   proposals,
   publications,
   replies,
+  reservations,
   sales,
   spreadsheets,
   stock,
   stockFiles,
   stories,
   team,
+  wanted,
 }
 
 const translate = createTranslator(catalogue)

@@ -50,6 +50,15 @@ export interface Unanswered {
 /** Matches a `waiting_since` that is set. */
 export const IS_WAITING = { $gte: new Date(0) }
 
+/** The car that a customer is looking for. */
+export interface WantedCar {
+  words: string
+  /** The words' `carQueryKeys`, in alphabetical order. */
+  keys: string[]
+  max_price_cents: number | null
+  min_year: number | null
+}
+
 /** The customer. */
 export interface LeadFacts extends BusinessOwned {
   assigned_member_id: string | null
@@ -66,6 +75,7 @@ export interface LeadFacts extends BusinessOwned {
   /** The ids that lead here: those of merged leads, which a notice or a phone that is offline may still name. */
   merged_ids: string[]
   do_not_contact: boolean
+  wanted: WantedCar | null
   /** These two follow the timeline. */
   last_word: LastWord | null
   quiet_since: Date
@@ -123,6 +133,7 @@ const schema = new Schema<LeadRow>(
     past_purchases: [pastPurchase],
     merged_ids: [String],
     do_not_contact: falseFlag,
+    wanted: whole,
     last_word: whole,
     quiet_since: requiredDate,
     unanswered: whole,
@@ -179,6 +190,9 @@ schema.index(
   { name: 'phone', unique: true, partialFilterExpression: { phones: PRESENT } },
 )
 schema.index({ business_id: 1, email: 1 }, { name: 'email', partialFilterExpression: { email: PRESENT } })
+const IS_LOOKING = { partialFilterExpression: { 'wanted.words': PRESENT } }
+schema.index({ business_id: 1, 'wanted.keys': 1 }, { name: 'wanted', ...IS_LOOKING })
+schema.index({ business_id: 1, _id: 1 }, { name: 'wanted_batches', ...IS_LOOKING })
 schema.index({ business_id: 1, created_at: 1, _id: 1 }, { name: 'created' })
 schema.index({ business_id: 1, merged_ids: 1 }, { name: 'merged', partialFilterExpression: { merged_ids: PRESENT } })
 

@@ -54,6 +54,10 @@ const schema = new Schema<TaskRow>(
 )
 
 schema.index({ business_id: 1, lead_id: 1, state: 1 }, { name: 'lead' })
+schema.index(
+  { business_id: 1, record_id: 1, state: 1 },
+  { name: 'wanted', partialFilterExpression: { cause: 'wanted' } },
+)
 indexJobs(schema)
 
 export default model<TaskRow>('Task', schema)

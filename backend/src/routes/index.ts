@@ -14,10 +14,12 @@ import leadFileRoutes from './leadFileRoutes'
 import leadRoutes from './leadRoutes'
 import proposalRoutes from './proposalRoutes'
 import removalRoutes from './removalRoutes'
+import reservationRoutes from './reservationRoutes'
 import saleRoutes from './saleRoutes'
 import stockRoutes from './stockRoutes'
 import storyRoutes from './storyRoutes'
 import storefrontRoutes from './storefrontRoutes'
+import wantedRoutes from './wantedRoutes'
 
 const endpoints: Endpoint[] = [
   ...storefrontRoutes,
@@ -37,6 +39,8 @@ const endpoints: Endpoint[] = [
   ...publicationRoutes,
   ...appointmentRoutes,
   ...appraisalRoutes,
+  ...reservationRoutes,
+  ...wantedRoutes,
   ...partnershipRoutes,
   ...messageRoutes,
 ]

@@ -7,7 +7,9 @@ import * as LongWaitService from '@/services/inbox/LongWaitService'
 import * as OtherMailService from '@/services/intake/OtherMailService'
 import saleReactions from '@/services/leads/sales/saleReactions'
 import partnershipReactions, { afterLeads } from '@/services/partnerships/partnershipReactions'
+import wantedReactions from '@/services/leads/wanted/wantedReactions'
 import publicationReactions from '@/services/publications/publicationReactions'
+import reservationReactions from '@/services/reservations/reservationReactions'
 import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
 import storyReactions from '@/services/stories/storyReactions'
 import leadReactions from '@/services/leads/leadReactions'
@@ -15,6 +17,7 @@ import leadReactions from '@/services/leads/leadReactions'
 /** The areas that follow one another's changes, in the order in which they react. */
 const AREAS: Reactions[] = [
   saleReactions,
+  reservationReactions,
   partnershipReactions,
   channelReactions,
   storyReactions,
@@ -22,6 +25,7 @@ const AREAS: Reactions[] = [
   publicationReactions,
   leadReactions,
   afterLeads,
+  wantedReactions,
   agendaReactions,
   appraisalReactions,
   ChatbotService.reactions,

@@ -15,6 +15,8 @@ export const ACTIVITY_KINDS = [
   'handoff',
   'follow_up',
   'stock',
+  'wanted',
+  'reservation',
 ] as const
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number]
 

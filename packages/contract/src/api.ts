@@ -25,6 +25,7 @@ import { proposalApi } from './proposals'
 import { publicationApi } from './publications'
 import { removalApi } from './removals'
 import { reportApi } from './reports'
+import { reservationApi } from './reservations'
 import type { Route } from './route'
 import { savedReplyApi } from './savedReplies'
 import { stockFileApi } from './stockFiles'
@@ -32,7 +33,9 @@ import { storefrontApi } from './storefront'
 import { storyApi } from './stories'
 import { taskApi } from './tasks'
 import { teamApi } from './team'
+import { tradeInApi } from './tradeIns'
 import { vehicleApi } from './vehicles'
+import { wantedApi } from './wanted'
 
 /** Every route of the API, by area. */
 export const API: Record<string, Record<string, Route>> = {
@@ -68,6 +71,9 @@ export const API: Record<string, Record<string, Route>> = {
   chatbot: chatbotApi,
   appointments: appointmentApi,
   appraisals: appraisalApi,
+  wanted: wantedApi,
+  reservations: reservationApi,
+  tradeIns: tradeInApi,
   partnerships: partnershipApi,
   storefront: storefrontApi,
   conversations: conversationApi,

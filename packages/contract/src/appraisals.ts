@@ -11,11 +11,16 @@ export const APPRAISAL_STATES = ['new', 'reviewing', 'offered', 'closed'] as con
 
 const offer = { ...carFields, intent: z.enum(APPRAISAL_INTENTS) }
 
+const photoKeys = z.array(storageKey).max(PHOTO_LIMITS.appraisal.count).default([])
+
+/** A member's appraisal of a lead's car. Its photos are uploaded with `use=appraisal`. */
+export const walkInAppraisalSchema = z.object({ ...offer, offered_cents: cents.nullish(), photo_keys: photoKeys })
+
 export const newAppraisalSchema = z.object({
   name: personName,
   phone,
   ...offer,
-  photo_keys: z.array(storageKey).max(PHOTO_LIMITS.appraisal.count).default([]),
+  photo_keys: photoKeys,
   client_id: formId,
   amendable,
 })
@@ -42,6 +47,15 @@ export const appraisalApi = {
     access: 'member',
     query: pageQuery.extend({ state: z.enum(APPRAISAL_STATES).optional(), lead_id: id.optional() }),
     response: page(appraisalSchema),
+  }),
+  create: route({
+    method: 'post',
+    path: '/leads/{id}/appraisals',
+    summary: "Appraise a customer's car",
+    access: 'member',
+    body: walkInAppraisalSchema,
+    response: appraisalSchema,
+    creates: true,
   }),
   read: route({
     method: 'get',

@@ -1,12 +1,12 @@
-import { type Language, type Phrase, STAGES } from '@forecourt/rules'
+import { carQueryKeys, type Language, type Phrase, STAGES } from '@forecourt/rules'
 import { z } from 'zod'
-import { cents, email, flag, id, instant, items, page, pageQuery, personName, searchText, text } from './common'
+import { cents, email, flag, id, instant, items, page, pageQuery, personName, price, searchText, text } from './common'
 import { MOST_PLAN_STEPS } from './followUpPlans'
 import { sourceLabel } from './leadSources'
 import { route } from './route'
 import { newTaskSchema, taskOutcomeSchema } from './tasks'
 import { fault } from './validation'
-import { saleFields, vehicleSummarySchema } from './vehicles'
+import { carFields, saleFields, vehicleSummarySchema } from './vehicles'
 
 export const LEAD_SOURCES = ['manual', 'storefront', 'chatbot', 'appraisal', 'partner', 'import'] as const
 export type LeadSource = (typeof LEAD_SOURCES)[number]
@@ -31,6 +31,21 @@ export const DUE_FILTERS = ['overdue', 'today', 'upcoming', 'none'] as const
 export type DueFilter = (typeof DUE_FILTERS)[number]
 
 export const MOST_LEAD_VEHICLES = 50
+
+/** The car that a customer is looking for. The words find a car as a search of the storefront does. */
+export const wantedSchema = z.object({
+  words: text(80).refine(
+    (words) => carQueryKeys(words).length > 0,
+    fault({
+      en: 'Enter a make, a model or a kind of car',
+      pt: 'Digite uma marca, um modelo ou um tipo de carro',
+      es: 'Escribe una marca, un modelo o un tipo de coche',
+    }),
+  ),
+  max_price_cents: price.nullish(),
+  min_year: carFields.year.nullish(),
+})
+export type Wanted = z.output<typeof wantedSchema>
 
 export const leadSchema = z.object({
   id,
@@ -63,6 +78,7 @@ export const leadSchema = z.object({
   next_action_note: z.string().nullable(),
   vehicle_ids: z.array(id),
   vehicles: z.array(vehicleSummarySchema),
+  wanted: wantedSchema.nullable(),
   /** What it was won for, else the price that Won would start from. */
   value_cents: cents,
   /** The car bought, while the lead is won. */
@@ -85,6 +101,7 @@ export const leadFieldsSchema = z.object({
   phone: text(40).optional(),
   email: email.nullable().optional(),
   vehicle_ids: z.array(id).max(MOST_LEAD_VEHICLES).optional(),
+  wanted: wantedSchema.nullish(),
   assigned_member_id: id.optional(),
   /** A name that the business already uses keeps its spelling. */
   source_label: sourceLabel.nullable().optional(),

@@ -24,7 +24,10 @@ export const mediaApi = {
     summary: 'Upload a photo; a visitor sends ?storefront={slug} and no token',
     access: 'member',
     upload: true,
-    query: z.object({ storefront: z.string().max(60).optional(), use: z.enum(['vehicle', 'logo']).default('vehicle') }),
+    query: z.object({
+      storefront: z.string().max(60).optional(),
+      use: z.enum(['vehicle', 'logo', 'appraisal']).default('vehicle'),
+    }),
     response: mediaSchema,
     creates: true,
   }),

@@ -133,6 +133,8 @@ export const partnershipApi = {
         expected_state: z.enum(PARTNERSHIP_STATES),
         expected_commission_pct: z.number().min(0).max(100),
         sale_price_cents: price,
+        /** As in any sale of a car that is reserved for a customer. */
+        reservation_id: id,
         commission_state: z.enum(['due', 'paid']),
       })
       .partial(),

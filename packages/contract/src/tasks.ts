@@ -10,6 +10,8 @@ export const TASK_CAUSES = [
   'appointment',
   'appraisal',
   'car',
+  'wanted',
+  'reservation',
   'partnership',
   'plan',
 ] as const

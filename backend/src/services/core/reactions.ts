@@ -10,6 +10,8 @@ export interface Sale {
   vehicle: VehicleRow
   lead_id: string | null
   partnership_id: string | null
+  /** The reservation that the seller was warned of. */
+  reservation_id?: string
 }
 
 /** What one area does that others must follow. Each reaction runs in the same transaction, and refuses the change by throwing. */
@@ -19,8 +21,11 @@ export interface Happenings {
   businessChanged: [before: BusinessRow, after: BusinessRow]
   memberJoined: [business: BusinessRow, member: MemberRow]
   memberRemoved: [caller: Caller, member: MemberRow, successor: MemberRow]
+  vehicleAdded: [caller: Caller, vehicle: VehicleRow]
   /** Data or photos, or between available and reserved. */
   vehicleEdited: [caller: Caller, before: VehicleRow, after: VehicleRow]
+  /** A reserved car is about to be made available, by a caller who saw this reservation. */
+  vehicleReleased: [caller: Caller, vehicle: VehicleRow, reservationId: string | undefined]
   vehicleSold: [caller: Caller, sale: Sale]
   /** A car that is sold already is sold to a lead. The leads refuse it unless it went to no buyer. */
   buyerNamed: [caller: Caller, vehicle: VehicleRow, leadId: string]

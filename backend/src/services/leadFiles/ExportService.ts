@@ -14,7 +14,7 @@ import type Payload from '@/utils/Payload'
 import { readPurchases } from './storedRecords'
 
 interface Exported extends LeadRow {
-  wanted: string[]
+  car_titles: string[]
   purchases: PastPurchase[]
 }
 
@@ -62,7 +62,7 @@ const readPage = async (caller: Caller, page: PageQuery): Promise<RowPage<Export
   const purchasesOf = await readPurchases(businessId, rows)
   const exported = rows.map((lead) => ({
     ...lead,
-    wanted: lead.vehicle_ids.flatMap((id) => cars.get(id)?.title ?? []),
+    car_titles: lead.vehicle_ids.flatMap((id) => cars.get(id)?.title ?? []),
     purchases: purchasesOf(lead),
   }))
   return { rows: exported, next_cursor }

@@ -127,13 +127,13 @@ const move = async (
   caller: Caller,
   deal: PartnershipRow,
   state: PartnershipState,
-  sale_price_cents?: number,
+  terms: { sale_price_cents?: number; reservation_id?: string },
 ): Promise<unknown> => {
   if (!PARTNERSHIP_MOVES[deal.state].includes(state)) {
     throw whyNot(deal.state)
   }
   if (state === 'closed_won') {
-    return SaleService.sell(caller, deal.vehicle_id, { partnership_id: deal._id, sale_price_cents })
+    return SaleService.sell(caller, deal.vehicle_id, { partnership_id: deal._id, ...terms })
   }
   if (state === 'closed_lost') {
     return lose(caller, deal, 'lost')
@@ -161,6 +161,7 @@ export const change = async (
     expected_state,
     expected_commission_pct,
     sale_price_cents,
+    reservation_id,
     commission_state,
   }: BodyOf<typeof partnershipApi.change>,
 ): Promise<PartnershipView> => {
@@ -175,7 +176,7 @@ export const change = async (
   }
   // A repeat changes nothing, unless it names another price, which cannot be taken silently.
   if (state && (state !== deal.state || (sale_price_cents && sale_price_cents !== deal.sale_price_cents))) {
-    await move(caller, deal, state, sale_price_cents)
+    await move(caller, deal, state, { sale_price_cents, reservation_id })
   }
   if (commission_state) {
     await settle(caller, await findPartnership(caller, id), commission_state)

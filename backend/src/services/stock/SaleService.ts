@@ -32,6 +32,7 @@ export const sell = async (
     vehicle,
     lead_id: terms.lead_id ?? null,
     partnership_id: terms.partnership_id ?? null,
+    reservation_id: terms.reservation_id,
   })
   return vehicle
 }
@@ -59,6 +60,9 @@ const move = async (
       throw conflict('already_sold', 'stock.undo_first')
     }
     return undo(caller, before)
+  }
+  if (before.status === 'reserved' && status === 'available') {
+    await announce('vehicleReleased', caller, before, terms.reservation_id)
   }
   const vehicle = await saveVehicle(before, { status })
   await announce('vehicleEdited', caller, before, vehicle)

@@ -45,13 +45,15 @@ export const lockUnits = async ({ business }: Caller): Promise<void> => {
   }
 }
 
-/** Adds a car. */
-export const create = async (caller: Caller, input: NewVehicle): Promise<VehicleView> => {
+/** Adds a car. `knownCost` is what the business's own records say that it cost, whoever adds it. */
+export const create = async (caller: Caller, input: NewVehicle, knownCost?: number): Promise<VehicleView> => {
   checkCostAndArrival(caller, input)
   requireRealYear(input.year)
   await lockUnits(caller)
   const blank = new Vehicle({ ...input, ...inBusiness(caller) }).toObject()
-  return VehicleService.present(caller, await write(blank, input))
+  const vehicle = await write(blank, { ...input, cost_cents: input.cost_cents ?? knownCost ?? null })
+  await announce('vehicleAdded', caller, vehicle)
+  return VehicleService.present(caller, vehicle)
 }
 
 const withPhotosMerged = (

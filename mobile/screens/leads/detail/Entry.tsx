@@ -23,6 +23,8 @@ const ICONS: Record<Kind, IconName> = {
   appraisal: 'car-search',
   proposal: 'file-document',
   stock: 'car',
+  wanted: 'binoculars',
+  reservation: 'bookmark',
 }
 
 interface Props {

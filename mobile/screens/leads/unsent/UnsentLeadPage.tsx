@@ -45,6 +45,7 @@ const asLead = ({
   sold_vehicle_id: null,
   purchase_count: 0,
   do_not_contact: false,
+  wanted: null,
   last_word: null,
   quiet_since: createdAt,
   created_at: createdAt,

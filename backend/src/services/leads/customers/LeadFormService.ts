@@ -9,6 +9,7 @@ import { currentOpportunity, saveOpportunity } from '@/services/leads/funnel/opp
 import { leaveFunnel, startOpportunity } from '@/services/leads/funnel/stageWrites'
 import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
 import { cancelTasks, cancelUnaskedTasks } from '@/services/leads/tasks/taskWrites'
+import { setWanted } from '@/services/leads/wanted/wantedWrites'
 import { AppError, conflict, found, invalid } from '@/utils/AppError'
 import * as LeadService from './LeadService'
 import { emitChanged, insertLeads, refreshLead, saveLead } from './leadWrites'
@@ -98,6 +99,10 @@ export const create = async (caller: Caller, form: LeadForm): Promise<LeadView> 
   const person = { phones, email: form.email ?? null }
   const known = await findMatch(caller.business._id, person)
   const lead = known ? await addAgain(caller, known, person, form) : await addNew(caller, person, form)
+  if (form.wanted) {
+    await setWanted(lead, form.wanted, caller.member)
+    return LeadService.present(caller, await refreshLead(lead))
+  }
   return LeadService.present(caller, lead)
 }
 
@@ -160,6 +165,9 @@ export const change = async (caller: Caller, id: string, edit: LeadEdit): Promis
   await editContact(caller, before, edit)
   if (edit.do_not_contact !== undefined && edit.do_not_contact !== before.do_not_contact) {
     await setDoNotContact(caller, before, edit.do_not_contact)
+  }
+  if (edit.wanted !== undefined) {
+    await setWanted(before, edit.wanted, caller.member)
   }
   if (edit.in_funnel && before.stage === 'none') {
     await startOpportunity(before, { source: 'manual' }, { by: caller.member })

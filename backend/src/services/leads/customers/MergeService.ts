@@ -27,6 +27,7 @@ const combinedFacts = async (kept: LeadRow, gone: LeadRow): Promise<LeadChange> 
   const lastToSpeak = Number(gone.last_word?.at ?? 0) > Number(kept.last_word?.at ?? 0) ? gone : kept
   return {
     do_not_contact: kept.do_not_contact || gone.do_not_contact,
+    wanted: kept.wanted ?? gone.wanted,
     last_word: lastToSpeak.last_word,
     unanswered: joinWaits([kept, gone]),
     quiet_since: gone.quiet_since > kept.quiet_since ? gone.quiet_since : kept.quiet_since,

@@ -36,6 +36,7 @@ export const buildFacts = (business_id: string, fields: Omit<NewLead, 'opportuni
   merged_ids: [],
   note_words: [],
   do_not_contact: false,
+  wanted: null,
   last_word: null,
   unanswered: null,
   mailed: null,

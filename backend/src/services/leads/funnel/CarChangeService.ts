@@ -29,7 +29,8 @@ export interface News {
 
 type Progress = Pick<CarChangeRow, 'business_id' | 'vehicle_id' | 'note' | 'similar_ids' | 'except_id' | 'reached_id'>
 
-const tellApps = async (businessId: string, leads: LeadRow[]): Promise<void> => {
+/** Tells the apps that a batch of leads has changed. */
+export const tellApps = async (businessId: string, leads: LeadRow[]): Promise<void> => {
   if (leads.length <= MOST_SINGLE_EVENTS) {
     for (const lead of leads) {
       await emitChanged(lead)

@@ -129,7 +129,7 @@ const winWithoutCar = async (caller: Caller, lead: LeadRow, input: StageChange):
 }
 
 const win = async (caller: Caller, before: LeadRow, input: StageChange): Promise<void> => {
-  const { vehicle_id, sale_price_cents, partnership_id } = input
+  const { vehicle_id, sale_price_cents, partnership_id, reservation_id } = input
   const current = await currentOpportunity(before)
   let lead = before
   if (current && takesLossBack(current, input)) {
@@ -137,7 +137,7 @@ const win = async (caller: Caller, before: LeadRow, input: StageChange): Promise
     lead = await refreshLead(before)
   }
   if (vehicle_id) {
-    await SaleService.sell(caller, vehicle_id, { lead_id: lead._id, sale_price_cents, partnership_id })
+    await SaleService.sell(caller, vehicle_id, { lead_id: lead._id, sale_price_cents, partnership_id, reservation_id })
   } else {
     await winWithoutCar(caller, lead, input)
   }

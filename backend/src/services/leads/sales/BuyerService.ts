@@ -10,8 +10,9 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
 import { currentOpportunity, openOpportunity, saveOpportunity } from '@/services/leads/funnel/opportunityWrites'
 import { close, reopen, startOpportunity } from '@/services/leads/funnel/stageWrites'
-import { setTask } from '@/services/leads/tasks/taskWrites'
+import { cancelTasks, setTask } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { endSearchIfFound } from '@/services/leads/wanted/wantedWrites'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 
@@ -52,6 +53,9 @@ export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promi
   const opportunity = await winBy(sale, lead, by)
   if (sale.vehicle_id) {
     await saveOpportunity(opportunity, { vehicle_ids: [...new Set([sale.vehicle_id, ...opportunity.vehicle_ids])] })
+    // If it was reserved for them and marked sold to nobody, there is no deposit to settle after all.
+    await cancelTasks(lead, { cause: 'reservation', record_id: sale.vehicle_id })
+    await endSearchIfFound(lead, sale.vehicle_id)
   }
   const seller = await Member.findById(lead.assigned_member_id).lean()
   await Sale.updateOne(

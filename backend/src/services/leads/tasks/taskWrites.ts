@@ -14,7 +14,7 @@ export type TaskFields = TaskSubject & Pick<TaskRow, 'at' | 'note'> & Partial<Pi
 export const EARLIEST_FIRST = { at: 1, created_at: 1, _id: 1 } as const
 
 /** The tasks that a member or the customer asked for. Do not contact stops every other kind. */
-const ASKED_FOR: TaskCause[] = ['member', 'enquiry', 'appointment', 'appraisal', 'partnership']
+const ASKED_FOR: TaskCause[] = ['member', 'enquiry', 'appointment', 'appraisal', 'reservation', 'partnership']
 
 const ofLead = ({ _id, business_id }: LeadRef): { business_id: string; lead_id: string } => ({
   business_id,

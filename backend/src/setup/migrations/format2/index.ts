@@ -14,6 +14,7 @@ import { markBusinessesLive } from './deletedBusinesses'
 import { noteMailFiles } from './mailFiles'
 import { addTeamwork } from './teamwork'
 import { addWaiting } from './waiting'
+import { addWantedCars } from './wantedCars'
 
 /** Each step works on the raw collections, so that later changes to the models do not change what it does. */
 const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
@@ -32,6 +33,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   addStoryPlanning,
   addTeamwork,
   addWaiting,
+  addWantedCars,
 ]
 
 /** Takes stored data from format 1 to format 2. */
