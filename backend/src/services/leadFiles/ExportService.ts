@@ -37,7 +37,7 @@ const columnsFor = (caller: Caller, team: MemberRow[]): ExportColumn<Exported>[]
       header: phrase('seller'),
       value: (lead) => team.find(({ _id }) => _id === lead.assigned_member_id)?.name ?? null,
     },
-    { header: phrase('vehicles'), value: (lead) => lead.wanted.join(' / ') },
+    { header: phrase('vehicles'), value: (lead) => lead.car_titles.join(' / ') },
     { header: phrase('value'), value: (lead) => amountOf(lead.value_cents) },
     { header: phrase('next_action_at'), value: (lead) => lead.next_action_at },
     { header: phrase('next_action_note'), value: (lead) => word(caller, lead.next_action_note ?? '') },
