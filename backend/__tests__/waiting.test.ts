@@ -52,6 +52,12 @@ describe('Waiting', () => {
     expect(await waitingFor(owner)).toEqual([])
   })
 
+  it('needs no task to answer after a call that reached them', async () => {
+    const { owner, lead } = await withEnquiry()
+    await owner.post(`/leads/${lead.id}/follow-up/done`, { task_id: null, kind: 'call', reached: true }).expect(200)
+    expect(await taskNotesOf(owner, lead)).toEqual([])
+  })
+
   it('drops a lost lead, brings it back on Undo, and lists a buyer who writes', async () => {
     const { owner, visitor, lead } = await withEnquiry()
     await moveLead(owner, lead, 'lost', { reason: 'Slip' })
@@ -86,6 +92,7 @@ describe('Waiting', () => {
     await dismiss(at('10:01')).expect(204)
     expect(await waitingFor(owner)).toEqual([])
     expect((await timelineOf(owner, lead)).filter(({ body }) => body === 'No answer needed')).toHaveLength(1)
+    expect(await taskNotesOf(owner, lead)).toEqual([])
   })
 
   it("shows and mails a seller's customers only to them and to whoever covers", async () => {

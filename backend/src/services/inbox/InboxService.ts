@@ -6,6 +6,7 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
 import { recordFirstReply } from '@/services/leads/funnel/opportunityWrites'
 import { advanceTo } from '@/services/leads/funnel/stageWrites'
+import { cancelTasks } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { timeWritten } from '@/services/leads/timeline/NoteService'
 import { recordAnswer } from '@/services/leads/waiting/waitWrites'
@@ -77,7 +78,7 @@ export const dismiss = async (caller: Caller, leadId: string, seenAt: string | u
     throw conflict('stale', 'inbox.wrote_again', { name: lead.name })
   }
   await recordAnswer(lead, lead.unanswered.at)
-  await endWait(lead)
+  await cancelTasks(lead, { cause: 'enquiry' })
   const entry: ActivityService.Entry = { kind: 'assignment', body: { key: 'inbox.dismissed' }, author: caller.member }
   await ActivityService.write([[lead, entry]])
   await refreshLead(lead)

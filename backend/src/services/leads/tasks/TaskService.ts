@@ -12,7 +12,7 @@ import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as NoteService from '@/services/leads/timeline/NoteService'
 import { recordAnswer } from '@/services/leads/waiting/waitWrites'
 import { conflict, found } from '@/utils/AppError'
-import { addTask, changeTask, openTasks } from './taskWrites'
+import { addTask, cancelTasks, changeTask, openTasks } from './taskWrites'
 
 type NewTask = BodyOf<typeof taskApi.create>
 type TaskEdit = BodyOf<typeof taskApi.change>
@@ -73,7 +73,9 @@ const finish = async (caller: Caller, lead: LeadRow, task: TaskRow | null, input
     await recordFirstReply(lead, created_at)
   }
   if (input.reached) {
-    await recordAnswer(lead, NoteService.timeWritten(input.written_at))
+    if (await recordAnswer(lead, NoteService.timeWritten(input.written_at))) {
+      await cancelTasks(lead, { cause: 'enquiry' })
+    }
     await advanceTo(lead, 'contacted', caller.member)
     await stopChasing(lead)
   } else if (task?.state === 'open' && task.cause === 'enquiry' && !next && LeadService.isOpen(lead)) {
