@@ -13,7 +13,8 @@ test('an enquiry is read and answered from the top of its lead, which clears its
   await enquire(owner, { message: 'Is it still available?', vehicle_id: (await owner.addCar()).id })
   await signIn(page, owner)
   await expect(button(page, 'Notices, 1 unread')).toBeVisible()
-  await page.getByTestId('follow-up').getByRole('button').first().click()
+  await button(page, 'New leads: 1').click()
+  await page.getByTestId('lead-card').click()
   await expect(page.getByTestId('last-word')).toContainText('Is it still available?')
   await expect.poll(async () => (await owner.get('/notifications')).body.unread).toBe(0)
 

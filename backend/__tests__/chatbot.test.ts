@@ -82,6 +82,17 @@ it('hands off at once when asked for a person', async () => {
   expect(await write('Can I talk to someone?')).toEqual(['Sam Seller from our team will continue with you here.'])
 })
 
+it('mails the seller once, at the handoff, and leaves the customer waiting for them', async () => {
+  const { seller, write } = await setUp()
+  const mail = async () => (await server.mailTo(seller.member.email)).filter(({ subject }) => subject.includes('Ana'))
+  await write('Hi')
+  expect(await mail()).toEqual([])
+  await write('Can I talk to someone?')
+  await write('Anyone there?')
+  expect(await mail()).toMatchObject([{ text: expect.stringContaining('Can I talk to someone?') }])
+  expect((await seller.get('/inbox').expect(200)).body.items).toMatchObject([{ body: 'Anyone there?' }])
+})
+
 it('leaves a known customer to their seller, who is told', async () => {
   const { owner, write, lead } = await setUp()
   await owner.post('/leads', { name: 'Ana Known', phone: '(202) 555-0143' }).expect(201)

@@ -12,6 +12,7 @@ import { useScrollPaging } from '@/hooks/useScrollPaging'
 import { t } from '@/lang/i18n'
 import { refresh } from '@/services/cache'
 import { messageOutbox } from '@/services/messageOutbox'
+import Bubble from './thread/Bubble'
 import ByHandThread from './thread/ByHandThread'
 import Composer from './thread/Composer'
 import { detailOf, nameOf } from './thread/conversationText'
@@ -61,6 +62,10 @@ const Chat = ({
     </View>
   ))
 
+  // An enquiry from a mailbox or a web form is in no conversation, and must still be read before it is answered.
+  const lastWord = lead?.last_word
+  const isElsewhere = query.isSuccess && lastWord?.from_customer && lastWord.at > (messages[0]?.sent_at ?? '')
+
   const emptyLead = conversations.length > 0 ? 'conversations.emptyLead' : 'conversations.writeFirst'
   const empty = (
     <EmptyState
@@ -100,6 +105,11 @@ const Chat = ({
           style={styles.fill}
           contentContainerStyle={styles.messages}
         />
+      )}
+      {isElsewhere && (
+        <View style={styles.messages}>
+          <Bubble ours={false} body={lastWord.body} caption={format.when(lastWord.at)} />
+        </View>
       )}
       {!query.error?.isGone && (
         <Composer

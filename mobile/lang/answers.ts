@@ -42,7 +42,7 @@ export default {
   },
   sentIt: { en: 'Yes, I sent it', pt: 'Sim, enviei', es: 'Sí, lo envié' },
   notSent: { en: 'Not sent', pt: 'Não enviei', es: 'No lo envié' },
-  recorded: { en: 'Added to the timeline', pt: 'Adicionado ao histórico', es: 'Añadido al historial' },
+  recorded: { en: 'Noted as sent', pt: 'Anotado como enviado', es: 'Anotado como enviado' },
   unsent: {
     en: 'Message sent by hand: %{body}',
     pt: 'Mensagem enviada à mão: %{body}',
