@@ -103,6 +103,8 @@ it('leaves every lead as the product would write it, and changes nothing when ru
     )
   const before = await stored()
   await splitLeads(rawDatabase())
+  // The step drops the indexes, which a start would then rebuild.
+  await Lead.syncIndexes()
   for (const business_id of await Lead.distinct('business_id')) {
     await refreshLeads(business_id, await Lead.distinct('_id', { business_id }))
   }
