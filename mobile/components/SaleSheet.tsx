@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react'
+import { useFormat } from '@/hooks/useFormat'
 import { NO_PARTNER, type Sale, type SaleStart, useSale } from '@/hooks/useSale'
 import { t } from '@/lang/i18n'
 import { summaryOf } from '@/utils/vehicleText'
@@ -18,6 +19,7 @@ import {
 } from './kit'
 import LeadPicker from './LeadPicker'
 import OptionalPick from './OptionalPick'
+import ReservationWarning from './ReservationWarning'
 import VehiclePicker from './VehiclePicker'
 import VehicleRow from './VehicleRow'
 
@@ -53,7 +55,9 @@ const CarSold = ({ sale, onPick }: { sale: Sale; onPick?: () => void }): ReactEl
 
 const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
   const sale = useSale(start, { close: onClose, sold: onSold })
-  const { car, buyer, faults, partners, withoutCar, namesBuyer } = sale
+  const { car, buyer, faults, partners, withoutCar, namesBuyer, clash, depositCents } = sale
+  const { money } = useFormat()
+  const depositHint = depositCents ? t('reservations.depositPaid', { amount: money(depositCents) }) : undefined
   const { lead } = start
   const [picking, setPicking] = useState<'car' | 'buyer'>()
   const title = lead ? t('stock.wonTitle', { name: lead.name }) : t('stock.markSold')
@@ -77,7 +81,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
 
   const footer = (
     <>
-      <Button label={t('stock.confirmSale')} onPress={sale.confirm} />
+      <Button label={t(clash ? 'reservations.sellAnyway' : 'stock.confirmSale')} onPress={sale.confirm} />
       {lead && !start.vehicleId && (
         <Button
           small
@@ -91,6 +95,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
 
   return (
     <Sheet visible onClose={onClose} title={title} footer={footer}>
+      {clash && <ReservationWarning reservation={clash} />}
       {withoutCar ? (
         <Text>{t('leads.withoutCarHint')}</Text>
       ) : (
@@ -108,7 +113,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
         key={car?.id}
         label={t('stock.salePrice')}
         optional={withoutCar}
-        hint={withoutCar ? t('leads.noPriceHint') : undefined}
+        hint={withoutCar ? t('leads.noPriceHint') : depositHint}
         disabled={namesBuyer}
         value={sale.cents}
         onChange={sale.setCents}

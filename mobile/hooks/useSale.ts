@@ -7,18 +7,22 @@ import {
   price,
   proposalApi,
   publicationApi,
+  type Reservation,
   storyApi,
+  tradeInApi,
   vehicleApi,
 } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { t } from '@/lang/i18n'
+import { call } from '@/services/api'
 import type { ApiError } from '@/services/ApiError'
 import * as LeadService from '@/services/LeadService'
 import { setCached } from '@/services/cache'
 import { currentLanguage } from '@/stores/session'
-import { toast } from '@/utils/toast'
+import { toast, type ToastAction } from '@/utils/toast'
 import { useRead, useWrite } from './useApi'
+import { useReservationOf } from './useReservation'
 import { type SaleTerms, useSaleTerms } from './useSaleTerms'
 
 export interface SaleStart {
@@ -47,6 +51,10 @@ export const NO_PARTNER = 'none'
 export interface Sale extends SaleTerms {
   buyer?: Lead
   setBuyer: (lead?: Lead) => void
+  /** The car's reservation, when it is for someone other than the buyer. */
+  clash?: Reservation
+  /** What the buyer paid to reserve the car. */
+  depositCents?: number | null
   partners: Partnership[]
   /** The deal whose own lead is the buyer, which leaves no question about partners. */
   buyersDeal?: Partnership
@@ -65,7 +73,14 @@ export const useSale = (
   const terms = useSaleTerms({ vehicleId, leadId: lead?.id, priceCents })
   const { car, cents, withoutCar, namesBuyer } = terms
   const [seenStage] = useState(lead?.stage)
-  const [buyer, setBuyer] = useState(lead)
+  const reservation = useReservationOf(car?.id)
+  // Until the seller picks or clears the buyer, it is the customer for whom the car is reserved.
+  const [picked, setPicked] = useState<Lead | null | undefined>(lead)
+  const holderId = picked === undefined ? reservation?.lead_id : undefined
+  const holder = useRead(leadApi.read, { params: { id: holderId ?? '' } }, { enabled: Boolean(holderId) })
+  const buyer = picked ?? holder.data
+  const isBuyersOwn = reservation?.lead_id === (holderId ?? buyer?.id)
+  const clash = reservation && !isBuyersOwn ? reservation : undefined
   const [answeredPartner, setPartnerId] = useState<string>()
   const [tried, setTried] = useState(false)
   const deals = useRead(
@@ -84,6 +99,15 @@ export const useSale = (
     setCached(vehicleApi.read, { params: { id } }, (held) => held && { ...held, status: 'sold' as const })
     navigation.navigate('StoryForm', { vehicleId: id })
   }
+  const offerTradeIn = async (leadId: string, afterSale?: ToastAction): Promise<void> => {
+    // When this read fails, the lead's screen still offers it.
+    const tradeIns = await call(tradeInApi.list, { params: { id: leadId } }).catch(() => undefined)
+    const tradeInId = tradeIns?.items[0]?.id
+    if (tradeInId) {
+      const addToStock = (): void => navigation.navigate('VehicleForm', { leadId, tradeInId })
+      toast(t('stock.saleRecorded'), { label: t('appraisals.addToStock'), onPress: addToStock }, afterSale)
+    }
+  }
   const finish = (won?: Lead): void => {
     const afterSale = won && {
       label: t('followUps.afterSaleSteps'),
@@ -93,6 +117,9 @@ export const useSale = (
       ? { label: t('design.soldStory'), onPress: () => openSoldStory(car.id) }
       : undefined
     toast(t('stock.saleRecorded'), soldStory, afterSale)
+    if (won) {
+      void offerTradeIn(won.id, afterSale)
+    }
     on.close()
     on.sold?.()
   }
@@ -122,6 +149,7 @@ export const useSale = (
     const sale = {
       sale_price_cents: namesBuyer ? undefined : (cents ?? undefined),
       partnership_id: partnerId === NO_PARTNER ? null : partnerId,
+      reservation_id: clash?.id,
     }
     if (buyer) {
       const body = { stage: 'won', expected_stage: seenStage, reopen, vehicle_id: car?.id, ...sale } as const
@@ -136,7 +164,9 @@ export const useSale = (
   return {
     ...terms,
     buyer,
-    setBuyer,
+    setBuyer: (chosen) => setPicked(chosen ?? null),
+    clash,
+    depositCents: isBuyersOwn ? reservation?.deposit_cents : undefined,
     partners,
     buyersDeal,
     partnerId,

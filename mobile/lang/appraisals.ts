@@ -39,4 +39,25 @@ export default {
     pt: '%{business}: podemos oferecer %{amount} pelo seu %{car}, sujeito a vistoria.',
     es: '%{business}: podemos ofrecer %{amount} por tu %{car}, sujeto a revisión.',
   },
+
+  appraise: { en: 'Appraise their car', pt: 'Avaliar o carro do cliente', es: 'Tasar su coche' },
+  intent: { en: 'They want to', pt: 'O cliente quer', es: 'Quiere' },
+  addToStock: { en: 'Add to stock', pt: 'Pôr no estoque', es: 'Añadir al inventario' },
+  taken: { en: 'Trade-in', pt: 'Carro da troca', es: 'Coche entregado' },
+  takenCar: { en: 'Trade-in: %{car}', pt: 'Carro da troca: %{car}', es: 'Coche entregado: %{car}' },
+  stockHint: {
+    en: 'Nothing is public until you save. The photos then show on the storefront.',
+    pt: 'Nada fica público antes de salvar. Depois, as fotos aparecem na vitrine.',
+    es: 'Nada es público hasta que guardes. Después, las fotos se ven en el escaparate.',
+  },
+  nothingToStock: {
+    en: 'This trade-in is not waiting',
+    pt: 'Este carro da troca não está pendente',
+    es: 'Este coche ya no está pendiente',
+  },
+  nothingToStockHint: {
+    en: 'It is in stock already, or its sale was undone.',
+    pt: 'Ele já está no estoque, ou a venda foi desfeita.',
+    es: 'Ya está en el inventario, o se deshizo su venta.',
+  },
 } satisfies Phrases

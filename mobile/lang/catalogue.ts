@@ -19,6 +19,7 @@ import planning from './planning'
 import prices from './prices'
 import proposals from './proposals'
 import report from './report'
+import reservations from './reservations'
 import settings from './settings'
 import spreadsheets from './spreadsheets'
 import stock from './stock'
@@ -26,6 +27,7 @@ import stockFiles from './stockFiles'
 import stockList from './stockList'
 import stories from './stories'
 import teamwork from './teamwork'
+import wanted from './wanted'
 
 /** Every area's texts. */
 export const catalogue = {
@@ -50,6 +52,7 @@ export const catalogue = {
   prices,
   proposals,
   report,
+  reservations,
   settings,
   spreadsheets,
   stock,
@@ -57,4 +60,5 @@ export const catalogue = {
   stockList,
   stories,
   teamwork,
+  wanted,
 }

@@ -30,6 +30,7 @@ export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> 
   Conversation: () => require('@/screens/conversations/Conversation'),
   Stock: () => require('@/screens/stock/Stock'),
   StockImport: () => require('@/screens/stockFiles/StockImport'),
+  MostWanted: () => require('@/screens/stock/MostWanted'),
   Vehicle: () => require('@/screens/stock/Vehicle'),
   VehicleForm: () => require('@/screens/stock/VehicleForm'),
   VehiclePdf: () => require('@/screens/stock/VehiclePdf'),
@@ -49,6 +50,7 @@ export const SCREEN_FILES: Record<ScreenName, () => { default: ComponentType }> 
   AppointmentForm: () => require('@/screens/agenda/AppointmentForm'),
   Appraisals: () => require('@/screens/appraisals/Appraisals'),
   Appraisal: () => require('@/screens/appraisals/Appraisal'),
+  AppraisalForm: () => require('@/screens/appraisals/AppraisalForm'),
   Partnerships: () => require('@/screens/partnerships/Partnerships'),
   Partnership: () => require('@/screens/partnerships/Partnership'),
 }

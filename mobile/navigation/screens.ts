@@ -35,6 +35,7 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   Conversation: { path: 'leads/:leadId/messages' },
   Stock: { path: 'stock' },
   StockImport: { path: 'stock-import' },
+  MostWanted: { path: 'most-wanted' },
   Vehicle: { path: 'stock/:id' },
   VehicleForm: { path: 'vehicle-form' },
   VehiclePdf: { path: 'stock/:id/sheet' },
@@ -54,6 +55,7 @@ export const SCREENS: Record<ScreenName, ScreenEntry> = {
   AppointmentForm: { path: 'leads/:leadId/book' },
   Appraisals: { path: 'appraisals' },
   Appraisal: { path: 'appraisals/:id' },
+  AppraisalForm: { path: 'leads/:leadId/appraise' },
   Partnerships: { path: 'partnerships' },
   Partnership: { path: 'partnerships/:id' },
 }

@@ -31,8 +31,9 @@ export type ScreenParams = {
   Conversation: { leadId: string }
   Stock: undefined
   StockImport: undefined
+  MostWanted: undefined
   Vehicle: { id: string }
-  VehicleForm: { id?: string; draftId?: string } | undefined
+  VehicleForm: { id?: string; draftId?: string; leadId?: string; tradeInId?: string } | undefined
   VehiclePdf: { id: string }
   Stories: { date?: string; filter?: 'failed'; view?: 'month' | 'results' } | undefined
   Story: { id: string }
@@ -51,6 +52,7 @@ export type ScreenParams = {
   AppointmentForm: { leadId: string }
   Appraisals: undefined
   Appraisal: { id: string }
+  AppraisalForm: { leadId: string }
   Partnerships: { tab?: string } | undefined
   Partnership: { id: string }
 }

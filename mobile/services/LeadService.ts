@@ -7,6 +7,9 @@ import {
   opportunityApi,
   type Page,
   reportApi,
+  reservationApi,
+  tradeInApi,
+  wantedApi,
   taskApi,
 } from '@forecourt/contract'
 import type { Stage } from '@forecourt/rules'
@@ -16,7 +19,16 @@ import { call } from './api'
 import { keyOf, queryClient, refresh, setCached } from './cache'
 
 /** What a change to a lead makes stale, besides leads. */
-export const LEAD_AREAS = [activityApi, inboxApi, reportApi, taskApi, opportunityApi]
+export const LEAD_AREAS = [
+  activityApi,
+  inboxApi,
+  reportApi,
+  taskApi,
+  opportunityApi,
+  wantedApi,
+  reservationApi,
+  tradeInApi,
+]
 
 /** Puts the server's answer to a write on the lead's screen, without waiting for a read. */
 export const remember = (lead: Lead): void => setCached(leadApi.read, { params: { id: lead.id } }, () => lead)

@@ -6,7 +6,7 @@ import { keptFile } from '@/utils/keptPhotos'
 import { upload, type UploadFile } from './api'
 import { ApiError } from './ApiError'
 
-export type UploadedPhoto = Required<DraftPhoto>
+export type UploadedPhoto = DraftPhoto & Required<Pick<DraftPhoto, 'uploaded'>>
 
 /** An upload that has made no progress for this long is given up, so that it does not hold up the outbox. */
 const STALL_TIMEOUT = 30_000
@@ -17,7 +17,7 @@ let lastUpload: Promise<unknown> = Promise.resolve()
 
 const report = (id: string, state: Upload | undefined): void => useUploads.setState({ [id]: state })
 
-const uploadUnlessStalled = async (id: string, file: UploadFile): Promise<Media> => {
+const uploadUnlessStalled = async ({ id, use }: DraftPhoto, file: UploadFile): Promise<Media> => {
   const stall = new AbortController()
   const abortIfStalled = debounce(() => stall.abort(), STALL_TIMEOUT)
   const onProgress = (share: number): void => {
@@ -26,7 +26,7 @@ const uploadUnlessStalled = async (id: string, file: UploadFile): Promise<Media>
   }
   abortIfStalled()
   try {
-    return await upload(mediaApi.upload, file, { key: id, signal: stall.signal, onProgress })
+    return await upload(mediaApi.upload, file, { query: { use }, key: id, signal: stall.signal, onProgress })
   } catch (error) {
     throw stall.signal.aborted ? ApiError.timedOut() : error
   } finally {
@@ -34,15 +34,16 @@ const uploadUnlessStalled = async (id: string, file: UploadFile): Promise<Media>
   }
 }
 
-const transfer = async ({ id, name }: DraftPhoto): Promise<UploadedPhoto> => {
+const transfer = async (photo: DraftPhoto): Promise<UploadedPhoto> => {
+  const { id, name } = photo
   try {
     const file = await keptFile(id, name)
     if (!file) {
       throw new ApiError({ code: 'photo_lost', message: t('stock.photoLost', { file: name }) })
     }
-    const { storage_key, thumb_url } = await uploadUnlessStalled(id, file)
+    const { storage_key, thumb_url } = await uploadUnlessStalled(photo, file)
     report(id, undefined)
-    return { id, name, uploaded: { storage_key, thumb_url } }
+    return { ...photo, uploaded: { storage_key, thumb_url } }
   } catch (thrown) {
     const error = ApiError.from(thrown)
     started.delete(id)

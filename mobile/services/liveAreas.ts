@@ -19,15 +19,29 @@ import {
   proposalApi,
   publicationApi,
   reportApi,
+  reservationApi,
   savedReplyApi,
   storyApi,
   taskApi,
   teamApi,
+  tradeInApi,
   vehicleApi,
+  wantedApi,
 } from '@forecourt/contract'
 import type { Area } from './cache'
 
-const leads = [leadApi, inboxApi, taskApi, opportunityApi, activityApi, proposalApi, reportApi]
+const leads = [
+  wantedApi,
+  reservationApi,
+  tradeInApi,
+  leadApi,
+  inboxApi,
+  taskApi,
+  opportunityApi,
+  activityApi,
+  proposalApi,
+  reportApi,
+]
 const agenda = [appointmentApi, reportApi]
 const stories = [storyApi, channelApi, reportApi]
 
@@ -48,7 +62,17 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'intake.changed': [leadSourceApi, intakeApi, mailboxApi],
   'appraisal.changed': [appraisalApi],
   'partnership.changed': [partnershipApi],
-  'vehicle.changed': [metaFeedApi, vehicleApi, reportApi, leadApi, opportunityApi, storyApi, publicationApi],
+  'vehicle.changed': [
+    wantedApi,
+    reservationApi,
+    metaFeedApi,
+    vehicleApi,
+    reportApi,
+    leadApi,
+    opportunityApi,
+    storyApi,
+    publicationApi,
+  ],
   'business.changed': [savedReplyApi, followUpPlanApi, channelApi, storyApi, vehicleApi],
   'member.changed': [teamApi],
   'notification.new': [notificationApi],

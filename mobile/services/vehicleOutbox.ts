@@ -1,4 +1,4 @@
-import { type NewVehicle, type Vehicle, vehicleApi, type VehicleChange } from '@forecourt/contract'
+import { type NewVehicle, tradeInApi, type Vehicle, vehicleApi, type VehicleChange } from '@forecourt/contract'
 import { photoChangesBetween, type PriceChange } from '@forecourt/rules'
 import { t } from '@/lang/i18n'
 import { useOutboxStore } from '@/stores/outbox'
@@ -40,6 +40,8 @@ export interface VehicleDraft {
   fields: VehicleFields
   photos: DraftPhoto[]
   edits?: VehicleEdits
+  /** The trade-in that this new car is. */
+  tradeInId?: string
   /** A creation that may have arrived. It is repeated as it was, and later changes follow as an edit. */
   firstSent?: NewVehicle
 }
@@ -60,7 +62,11 @@ const sendEdits = (edits: VehicleEdits, body: NewVehicle): Promise<Vehicle> =>
 const create = async (draft: VehicleDraft, body: NewVehicle, save: (draft: VehicleDraft) => void): Promise<Vehicle> => {
   const firstSent = draft.firstSent ?? body
   save({ ...draft, firstSent })
-  const vehicle = await call(vehicleApi.create, { body: firstSent }, { key: draft.key }).catch((error: ApiError) => {
+  const vehicle = await call(
+    vehicleApi.create,
+    { body: { ...firstSent, trade_in_id: draft.tradeInId } },
+    { key: draft.key },
+  ).catch((error: ApiError) => {
     if (!error.isPassing) {
       save({ ...draft, firstSent: undefined })
     }
@@ -126,5 +132,5 @@ export const vehicleOutbox = OutboxService.define<VehicleDraft, Vehicle>('vehicl
     }
   },
   release: ({ photos }) => Promise.all(photos.map(({ id }) => dropPhoto(id))),
-  refreshes: [vehicleApi],
+  refreshes: [vehicleApi, tradeInApi],
 })

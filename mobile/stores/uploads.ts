@@ -1,10 +1,12 @@
 import { create } from 'zustand'
 
-/** A photo in a vehicle's form or draft. */
+/** A photo in a form or a draft. */
 export interface DraftPhoto {
   /** Names its file on the device, and is its upload's Idempotency-Key. */
   id: string
   name: string
+  /** A vehicle's photo when absent. An appraisal's is private. */
+  use?: 'appraisal'
   /** Once the server has it. */
   uploaded?: { storage_key: string; thumb_url: string }
 }

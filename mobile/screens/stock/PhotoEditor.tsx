@@ -1,4 +1,3 @@
-import { PHOTO_LIMITS } from '@forecourt/rules'
 import { type ReactElement, useMemo, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import ReorderableList from 'react-native-reorderable-list'
@@ -37,7 +36,7 @@ const PhotoEditor = ({ draft }: { draft: DraftPhotos }): ReactElement => {
   }
 
   return (
-    <Section title={t('stock.photos', { count: photos.length, limit: PHOTO_LIMITS.vehicle.count })}>
+    <Section title={t('stock.photos', { count: photos.length, limit: photos.length + draft.room })}>
       <Stack gap="sm" style={saving && { pointerEvents: 'none' }}>
         {photos.length > 0 && (
           <ReorderableList

@@ -43,7 +43,8 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
   const add = { label: t('stock.add'), onPress: () => navigation.navigate('VehicleForm') }
 
   const openImport = (): void => navigation.navigate('StockImport')
-  const importLabel = t(useIsOwner() ? 'stockFiles.importExport' : 'stockFiles.title')
+  const isOwner = useIsOwner()
+  const importLabel = t(isOwner ? 'stockFiles.importExport' : 'stockFiles.title')
 
   const header = (
     <>
@@ -85,7 +86,10 @@ const Stock = ({ navigation }: ScreenProps<'Stock'>): ReactElement => {
       title={t('common.stock')}
       scroll={false}
       fab={add}
-      menu={[{ icon: 'file-swap-outline', label: importLabel, onPress: openImport }]}
+      menu={[
+        { icon: 'file-swap-outline', label: importLabel, onPress: openImport },
+        isOwner && { icon: 'binoculars', label: t('wanted.most'), onPress: () => navigation.navigate('MostWanted') },
+      ]}
     >
       <PagedList
         query={{ ...cars, items }}

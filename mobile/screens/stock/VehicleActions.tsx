@@ -1,13 +1,15 @@
-import { type Vehicle, vehicleApi } from '@forecourt/contract'
+import { reservationApi, type Vehicle, vehicleApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { Banner, Button, Row, Stack } from '@/components/kit'
 import SaleSheet from '@/components/SaleSheet'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useRelease, useReservationOf } from '@/hooks/useReservation'
 import { useUndoSale } from '@/hooks/useUndoSale'
 import { t } from '@/lang/i18n'
 import { useIsOwner } from '@/stores/session'
+import VehicleReservation from './VehicleReservation'
 
 /** What can be done with a car; once it is sold, its sale. */
 const VehicleActions = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
@@ -16,7 +18,10 @@ const VehicleActions = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
   const format = useFormat()
   const isOwner = useIsOwner()
   const undoSale = useUndoSale()
-  const setStatus = useWrite(vehicleApi.setStatus)
+  const setStatus = useWrite(vehicleApi.setStatus, { refreshes: [reservationApi] })
+  const reserved = status === 'reserved'
+  const reservation = useReservationOf(reserved ? id : undefined)
+  const release = useRelease()
   const [selling, setSelling] = useState(false)
 
   if (sold_at && sale_price_cents) {
@@ -40,7 +45,8 @@ const VehicleActions = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
       </Stack>
     )
   }
-  const reserved = status === 'reserved'
+  const toggleReserved = (): void =>
+    setStatus.mutate({ params: { id }, body: { status: reserved ? 'available' : 'reserved', expected_status: status } })
   const plain = { flex: true, small: true, variant: 'secondary' } as const
   return (
     <Stack gap="sm">
@@ -79,15 +85,12 @@ const VehicleActions = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
           icon={reserved ? 'bookmark-off-outline' : 'bookmark-outline'}
           label={t(reserved ? 'stock.release' : 'stock.reserve')}
           loading={setStatus.isPending}
-          onPress={() =>
-            setStatus.mutate({
-              params: { id },
-              body: { status: reserved ? 'available' : 'reserved', expected_status: status },
-            })
-          }
+          disabled={reservation?.lead_id === null}
+          onPress={() => (reservation ? release(reservation) : toggleReserved())}
         />
         <Button {...plain} icon="handshake-outline" label={t('stock.markSold')} onPress={() => setSelling(true)} />
       </Row>
+      {reservation !== undefined && <VehicleReservation vehicle={vehicle} reservation={reservation} />}
       <SaleSheet visible={selling} vehicleId={id} onClose={() => setSelling(false)} />
     </Stack>
   )

@@ -11,6 +11,7 @@ import VehicleStories from '@/screens/stories/rows/VehicleStories'
 import { vehicleOutbox } from '@/services/vehicleOutbox'
 import Gallery from './Gallery'
 import InterestedLeads from './InterestedLeads'
+import LookingCustomers from './LookingCustomers'
 import OldPrice from './OldPrice'
 import VehicleActions from './VehicleActions'
 import VehicleFacts from './VehicleFacts'
@@ -56,6 +57,7 @@ const VehicleDetails = ({ vehicle, onEdit }: { vehicle: Vehicle; onEdit: () => v
         <VehicleFacts vehicle={vehicle} />
       </Stack>
       <Stack>
+        {vehicle.status !== 'sold' && <LookingCustomers vehicleId={id} />}
         <InterestedLeads vehicleId={id} />
         <VehicleStories vehicleId={id} />
         <VehiclePublications vehicleId={id} />

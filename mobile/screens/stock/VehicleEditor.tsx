@@ -1,4 +1,12 @@
-import { fault, type NewVehicle, newVehicleSchema, type Vehicle, vehicleApi } from '@forecourt/contract'
+import {
+  fault,
+  type NewVehicle,
+  newVehicleSchema,
+  type Photo,
+  type TradeIn,
+  type Vehicle,
+  vehicleApi,
+} from '@forecourt/contract'
 import { latestModelYear, vehicleTitle, YEAR_AHEAD } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import { nanoid } from 'nanoid'
@@ -50,15 +58,20 @@ const fieldsOf = (vehicle: Vehicle): VehicleFields => ({
   stock_number: vehicle.stock_number ?? '',
 })
 
+const draftPhotosOf = (photos: Photo[]): DraftPhoto[] =>
+  photos.map(({ storage_key, thumb_url }) => ({ id: storage_key, name: '', uploaded: { storage_key, thumb_url } }))
+
+const startFromTradeIn = ({ id, car, photos, cost_cents }: TradeIn): Start => ({
+  key: nanoid(),
+  fields: { ...BLANK, ...car, cost_cents },
+  photos: draftPhotosOf(photos),
+  tradeInId: id,
+})
+
 const startFrom = (vehicle?: Vehicle): Start => ({
   key: nanoid(),
   fields: vehicle ? fieldsOf(vehicle) : BLANK,
-  photos:
-    vehicle?.photos.map(({ storage_key, thumb_url }) => ({
-      id: storage_key,
-      name: '',
-      uploaded: { storage_key, thumb_url },
-    })) ?? [],
+  photos: draftPhotosOf(vehicle?.photos ?? []),
   edits: vehicle && {
     id: vehicle.id,
     changed: [],
@@ -78,10 +91,16 @@ const photoEdits = (start: Start, photos: DraftPhoto[]): VehicleEdits['photos'] 
   return { before, withdrawn: [...withdrawn, ...takenOut] }
 }
 
-/** The form for a new car, a car's edit, or a draft that waits in the outbox. */
-const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEntry<VehicleDraft> }): ReactElement => {
+interface Props {
+  vehicle?: Vehicle
+  tradeIn?: TradeIn
+  entry?: OutboxEntry<VehicleDraft>
+}
+
+/** The form for a new car, a trade-in, a car's edit, or a draft that waits in the outbox. */
+const VehicleEditor = ({ vehicle, tradeIn, entry }: Props): ReactElement => {
   const navigation = useNavigation<Navigation>()
-  const [start] = useState<Start>(() => entry?.payload ?? startFrom(vehicle))
+  const [start] = useState<Start>(() => entry?.payload ?? (tradeIn ? startFromTradeIn(tradeIn) : startFrom(vehicle)))
   const form = useZodForm(schemaFor(start.edits && start.fields.year), { defaultValues: start.fields })
   const { isDirty, errors } = form.formState
   const priceBefore = start.edits?.priceBefore
@@ -131,6 +150,7 @@ const VehicleEditor = ({ vehicle, entry }: { vehicle?: Vehicle; entry?: OutboxEn
   return (
     <Screen title={t(start.edits ? 'stock.edit' : 'stock.add')} width="form" footer={footer}>
       {entry?.refusal && <Banner tone="danger" title={t('stock.notAccepted')} message={entry.refusal.message} />}
+      {tradeIn && <Banner title={tradeIn.title} message={t('appraisals.stockHint')} />}
       <PhotoEditor draft={draftPhotos} />
       <VehicleInputs
         control={form.control}

@@ -1,4 +1,4 @@
-import { vehicleApi } from '@forecourt/contract'
+import { type TradeIn, tradeInApi, vehicleApi } from '@forecourt/contract'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react'
 import { EmptyState, QueryView, Screen, UnsentActions } from '@/components/kit'
@@ -52,13 +52,41 @@ const SavedVehicle = ({ id }: { id: string }): ReactElement => {
   )
 }
 
-/** Opens the form on a draft, a saved car, or nothing. A car that has an unsent edit opens on that edit. */
+const TakenCar = ({ leadId, tradeInId }: { leadId: string; tradeInId: string }): ReactElement => {
+  const query = useRead(tradeInApi.list, { params: { id: leadId } })
+  // It is held, since it leaves the list as soon as it is saved.
+  const [tradeIn, setTradeIn] = useState<TradeIn>()
+  const listed = query.data?.items.find(({ id }) => id === tradeInId)
+  if (listed && !tradeIn) {
+    setTradeIn(listed)
+  }
+  return tradeIn ? (
+    <VehicleEditor tradeIn={tradeIn} />
+  ) : (
+    <Screen title={t('stock.add')}>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon="car-outline"
+            title={t('appraisals.nothingToStock')}
+            message={t('appraisals.nothingToStockHint')}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  )
+}
+
+/** Opens the form on a draft, a saved car, a trade-in, or nothing. A car that has an unsent edit opens on that edit. */
 const VehicleForm = ({ route }: ScreenProps<'VehicleForm'>): ReactElement => {
-  const { id, draftId } = route.params ?? {}
+  const { id, draftId, leadId, tradeInId } = route.params ?? {}
   const drafts = useOutbox(vehicleOutbox)
   const [entry] = useState(() => drafts.find((draft) => draft.id === draftId || (id && draft.payload.edits?.id === id)))
   if (entry) {
     return <WaitingDraft entry={entry} />
+  }
+  if (leadId && tradeInId) {
+    return <TakenCar leadId={leadId} tradeInId={tradeInId} />
   }
   return id ? <SavedVehicle id={id} /> : <VehicleEditor />
 }

@@ -22,11 +22,12 @@ export interface DraftPhotos {
 }
 
 /** A form's photos. Each is kept on the device as it is added and uploads at once, so that saving has little left to do. */
-export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
+export const useDraftPhotos = (initial: DraftPhoto[], use?: DraftPhoto['use']): DraftPhotos => {
+  const limit = PHOTO_LIMITS[use ?? 'vehicle'].count
   const [photos, setPhotos] = useState(initial)
   const [adding, setAdding] = useState(false)
   const seen = useRef(initial.map(({ id }) => id))
-  const room = PHOTO_LIMITS.vehicle.count - photos.length
+  const room = limit - photos.length
 
   const upload = useCallback((photo: DraftPhoto): void => {
     // A failure shows on the photo, through the uploads store.
@@ -44,11 +45,11 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
 
   const add = async (picked: PickedPhoto[]): Promise<void> => {
     if (picked.length > room) {
-      toastError(t('stock.tooManyPhotos', { limit: PHOTO_LIMITS.vehicle.count }))
+      toastError(t('stock.tooManyPhotos', { limit }))
     }
     setAdding(true)
     for (const one of picked.slice(0, room)) {
-      const photo = { id: nanoid(), name: one.name }
+      const photo = { id: nanoid(), name: one.name, use }
       try {
         await keepPhoto(photo.id, one)
         seen.current.push(photo.id)
@@ -66,9 +67,7 @@ export const useDraftPhotos = (initial: DraftPhoto[]): DraftPhotos => {
     const removed = photos.slice(place, place + 1)
     setPhotos((held) => held.filter((photo) => photo.id !== id))
     const undo = (): void =>
-      setPhotos((held) =>
-        held.length < PHOTO_LIMITS.vehicle.count ? [...held.slice(0, place), ...removed, ...held.slice(place)] : held,
-      )
+      setPhotos((held) => (held.length < limit ? [...held.slice(0, place), ...removed, ...held.slice(place)] : held))
     toast(t('stock.photoRemoved'), { label: t('common.undo'), onPress: undo })
   }
 

@@ -17,10 +17,11 @@ export const reservationSchema = z.object({
 })
 export type Reservation = z.output<typeof reservationSchema>
 
+/** In a change, a deposit or last day that is absent stays as it is. */
 export const newReservationSchema = z.object({
   lead_id: id,
   deposit_cents: cents.nullish(),
-  last_day: localDate,
+  last_day: localDate.optional(),
   /** The reservation that the caller is changing; 409 `stale` when it has ended since. */
   expected_id: id.optional(),
 })

@@ -35,13 +35,15 @@ export const nextMorningMail = (now: Date, zone: string): Date => {
   return today > now ? today : instantAt({ date: addDays(date, 1), time: MORNING_MAIL_TIME }, zone)
 }
 
+const NO_CAR_FITS: Phrase = { en: 'No car that fits', pt: 'Nenhum carro serviu', es: 'Ningún coche le encaja' }
+
 /** The reasons offered to tap. The app sends the words as the `reason`. */
 export const LOST_REASONS: Phrase[] = [
   { en: 'Bought elsewhere', pt: 'Comprou em outro lugar', es: 'Compró en otro sitio' },
   { en: 'Price too high', pt: 'Preço alto', es: 'Precio muy alto' },
   { en: 'Financing refused', pt: 'Financiamento recusado', es: 'Financiación rechazada' },
   { en: 'Stopped answering', pt: 'Parou de responder', es: 'Dejó de responder' },
-  { en: 'No car that fits', pt: 'Nenhum carro serviu', es: 'Ningún coche le encaja' },
+  NO_CAR_FITS,
   { en: 'No longer buying', pt: 'Desistiu da compra', es: 'Ya no va a comprar' },
 ]
 
@@ -50,6 +52,9 @@ export const commonLostReason = (reason: string): Phrase | undefined => {
   const words = (text: string): string => `${wordsOf(text).join(' ')} `
   return LOST_REASONS.find((phrase) => Object.values(phrase).some((text) => words(reason).startsWith(words(text))))
 }
+
+/** Whether a lead was lost for want of a suitable car. */
+export const lackedCar = (reason: string): boolean => commonLostReason(reason) === NO_CAR_FITS
 
 export interface ComparableCar {
   make: string

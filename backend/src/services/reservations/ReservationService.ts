@@ -94,7 +94,10 @@ export const save = async (
   if (before && before.lead_id !== lead._id) {
     throw conflict('reserved', 'reservations.taken', { day: lastDayOf(business, before) })
   }
-  const { last_day, deposit_cents = before?.deposit_cents ?? null } = input
+  const { last_day = before?.last_day, deposit_cents = before?.deposit_cents ?? null } = input
+  if (!last_day) {
+    throw invalid('last_day', 'reservations.day_passed')
+  }
   const isNewDay = last_day !== before?.last_day
   if (before && !isNewDay && deposit_cents === before.deposit_cents) {
     return present(caller, before)

@@ -5,17 +5,21 @@ import { type ReactElement, type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { type Actions, Card, ListRow, Row, Screen, Stack } from '@/components/kit'
 import NoContactBanner from '@/components/NoContactBanner'
+import ReserveSheet from '@/components/ReserveSheet'
 import SaleSheet from '@/components/SaleSheet'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { useServerNow } from '@/hooks/useServerNow'
 import { t } from '@/lang/i18n'
 import LeadAppointments from '../../agenda/LeadAppointments'
 import LeadAppraisals from '../../appraisals/LeadAppraisals'
+import LeadTradeIns from '../../appraisals/LeadTradeIns'
 import LeadProposals from '../../proposals/LeadProposals'
 import type { FollowUpActions } from '../followUps/useFollowUpActions'
 import { useTasks } from '../followUps/useTasks'
 import { usePlanActions } from '../plans/usePlanActions'
 import { useStageMoves } from '../stages/useStageMoves'
+import LookingFor from '../wanted/LookingFor'
+import WantedSheet from '../wanted/WantedSheet'
 import AssignSheet from './AssignSheet'
 import Cars from './Cars'
 import Contact from './Contact'
@@ -25,6 +29,7 @@ import LastWord from './LastWord'
 import NextStep from './NextStep'
 import NoteBox from './NoteBox'
 import Purchases from './Purchases'
+import Reservations from './Reservations'
 import Timeline from './Timeline'
 import { useLeadMenu } from './useLeadMenu'
 
@@ -48,7 +53,7 @@ const LeadPage = ({ lead, followUps, workBar, onAfterSale }: Props): ReactElemen
 
   const stages = useStageMoves()
   const tasks = useTasks(lead)
-  const [sheet, setSheet] = useState<'assign' | 'sale'>()
+  const [sheet, setSheet] = useState<'assign' | 'sale' | 'wanted' | 'reserve'>()
   const assign = (): void => setSheet('assign')
   const closeSheet = (): void => setSheet(undefined)
   const menu = useLeadMenu(lead, { move: () => stages.choose(lead), assign })
@@ -72,6 +77,13 @@ const LeadPage = ({ lead, followUps, workBar, onAfterSale }: Props): ReactElemen
       label: t('leads.book'),
       onPress: () => navigation.navigate('AppointmentForm', { leadId: id }),
     },
+    { icon: 'binoculars', label: t('wanted.title'), onPress: () => setSheet('wanted') },
+    {
+      icon: 'car-search',
+      label: t('appraisals.appraise'),
+      onPress: () => navigation.navigate('AppraisalForm', { leadId: id }),
+    },
+    worked && { icon: 'bookmark-outline', label: t('reservations.add'), onPress: () => setSheet('reserve') },
     ...planActions,
     won &&
       !lead.do_not_contact && {
@@ -87,6 +99,7 @@ const LeadPage = ({ lead, followUps, workBar, onAfterSale }: Props): ReactElemen
     <>
       {lead.do_not_contact && <NoContactBanner />}
       {!worked && <Ending lead={lead} />}
+      {lead.purchase_count > 0 && <LeadTradeIns leadId={id} />}
       {justWon && !lead.do_not_contact && tasks.length === 0 && (
         <Card flush>
           <ListRow
@@ -108,7 +121,9 @@ const LeadPage = ({ lead, followUps, workBar, onAfterSale }: Props): ReactElemen
         onMove={(stage) => stages.move(lead, stage, { quiet: true })}
         onAssign={assign}
       />
+      <Reservations leadId={id} />
       {lead.in_funnel && !won && <Cars lead={lead} />}
+      <LookingFor lead={lead} onEdit={() => setSheet('wanted')} />
       {lead.purchase_count > 0 && <Purchases leadId={id} />}
       <LeadProposals lead={lead} />
       <LeadAppointments leadId={id} />
@@ -133,6 +148,14 @@ const LeadPage = ({ lead, followUps, workBar, onAfterSale }: Props): ReactElemen
       )}
       <AssignSheet lead={lead} visible={sheet === 'assign'} onClose={closeSheet} />
       <SaleSheet lead={lead} visible={sheet === 'sale'} onClose={closeSheet} />
+      {sheet === 'wanted' && <WantedSheet lead={lead} onClose={closeSheet} />}
+      {sheet === 'reserve' && (
+        <ReserveSheet
+          customer={lead}
+          car={lead.vehicles.find(({ status }) => status !== 'sold')}
+          onClose={closeSheet}
+        />
+      )}
 
       {stages.sheets}
     </Screen>

@@ -1,5 +1,5 @@
 import type { Lead } from '@forecourt/contract'
-import { isOpenStage, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
+import { isOpenStage, lackedCar, type Stage, STAGE_NAMES, STAGES } from '@forecourt/rules'
 import { type ReactElement, useCallback, useEffect, useState } from 'react'
 import { OptionSheet } from '@/components/kit'
 import SaleSheet from '@/components/SaleSheet'
@@ -10,6 +10,7 @@ import * as LeadService from '@/services/LeadService'
 import { endMove, type Move, showMove } from '@/stores/board'
 import { currentLanguage, useLanguage } from '@/stores/session'
 import { toast, type ToastAction, toastError } from '@/utils/toast'
+import WantedSheet from '../wanted/WantedSheet'
 import LeaveClosedSheet from './LeaveClosedSheet'
 import LostSheet from './LostSheet'
 import { PartnerLoss, PartnerWin } from './PartnerDeal'
@@ -23,8 +24,8 @@ export interface StageMoves {
   sheets: ReactElement
 }
 
-const sayMoved = ({ name }: Lead, to: Stage, action?: ToastAction): void =>
-  toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }), action)
+const sayMoved = ({ name }: Lead, to: Stage, ...offers: (ToastAction | undefined)[]): void =>
+  toast(t('leads.moved', { name, stage: STAGE_NAMES[to][currentLanguage()] }), ...offers)
 
 /** A move that waits for an answer. `reopen` is what was answered on leaving Lost. */
 type Question = Move & { about: 'leaving' | 'loss' | 'sale'; reopen?: boolean; quiet?: boolean }
@@ -34,6 +35,7 @@ export const useStageMoves = (): StageMoves => {
   const language = useLanguage()
   const [choosing, choose] = useState<Lead>()
   const [asking, setAsking] = useState<Question>()
+  const [noting, setNoting] = useState<Lead>()
   const close = (): void => setAsking(undefined)
 
   // The card waits in its new column while a question is open, and goes back if it is left unanswered.
@@ -80,7 +82,8 @@ export const useStageMoves = (): StageMoves => {
     close()
     const undo = (): Promise<void> =>
       LeadService.move({ ...lead, stage: 'lost' }, lead.stage, { reopen: true }).catch(toastError)
-    sayMoved(lead, 'lost', { label: t('common.undo'), onPress: undo })
+    const noteWanted = lackedCar(reason) ? { label: t('wanted.note'), onPress: () => setNoting(lead) } : undefined
+    sayMoved(lead, 'lost', { label: t('common.undo'), onPress: undo }, noteWanted)
   }
 
   const isPartners = asking?.lead.source === 'partner' && !asking.lead.phone
@@ -113,6 +116,7 @@ export const useStageMoves = (): StageMoves => {
           {isPartners && <PartnerLoss lead={asking.lead} onClose={close} />}
         </LostSheet>
       )}
+      {noting && <WantedSheet lead={noting} onClose={() => setNoting(undefined)} />}
       {asking?.about === 'sale' && isPartners && <PartnerWin lead={asking.lead} onClose={close} />}
       {asking?.about === 'sale' && !isPartners && (
         <SaleSheet
