@@ -10,7 +10,17 @@ import { now } from '@/utils/clock'
 import * as MemberService from './MemberService'
 
 /** The row itself stays, so that its slugs are never given out again and its partners' deals keep their name and currency. */
-const DELETED = { deleted: true, phone: '', address: '', about: '', logo_key: null, lead_assignee_id: null }
+const DELETED = {
+  deleted: true,
+  phone: '',
+  address: '',
+  province: '',
+  postal_code: '',
+  coordinates: '',
+  about: '',
+  logo_key: null,
+  lead_assignee_id: null,
+}
 
 /**
  * Deletes a business, inside a transaction. At once nobody can sign in to it, its storefront is gone, partners no
