@@ -151,6 +151,21 @@ test('a lower price in a file is a drop, of which an interested customer is to h
   expect(JSON.stringify((await owner.get(`/leads/${lead.id}/tasks`)).body)).toContain('$20,900')
 })
 
+test('a customer who is looking for many of its cars gets one task, however often the file is sent', async () => {
+  const owner = await server.signUp()
+  const looking = async (phone: string, words: string) =>
+    (await owner.post('/leads', { name: 'Ana', phone, wanted: { words } }).expect(201)).body
+  const golfBuyer = await looking('+12025550143', 'volkswagen golf')
+  const rioBuyer = await looking('+12025550144', 'kia rio')
+  const tasksOf = async ({ id }: { id: string }) => (await owner.get(`/leads/${id}/tasks`)).body.items
+  const file = [HEADERS, ...Array(60).fill(GOLF)]
+
+  await importing(owner, file)
+  await importing(owner, file)
+  expect(await tasksOf(golfBuyer)).toMatchObject([{ note: expect.stringContaining('VW Golf 2019') }])
+  expect(await tasksOf(rioBuyer)).toEqual([])
+})
+
 test('only an owner imports costs, or exports', async () => {
   const owner = await server.signUp()
   const seller = await addSeller(owner)

@@ -111,10 +111,7 @@ export const run = async (
     return reply
   }
   const counts = await saveRows(caller, table, importer, { commitPart: commitWithIds, progressId: query.progress_id })
-  const added = await Vehicle.find(
-    { ...inBusiness(caller), _id: { $in: addedIds }, in_stock: true },
-    '+public_terms',
-  ).lean()
+  const added = await Vehicle.find({ ...inBusiness(caller), _id: { $in: addedIds }, in_stock: true }).lean()
 
   return async () => {
     if (added.length > 0) {
