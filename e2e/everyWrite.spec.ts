@@ -196,6 +196,15 @@ const WRITES: Record<string, Write> = {
     path: /^\/appraisals\//,
     outcome: ['/appraisals', { items: [{ offered_cents: 950_000 }] }],
   },
+  'naming a source': {
+    prepare: async (page, owner) => {
+      await signIn(page, owner, 'lead-sources')
+      await type(page, 'New source', 'Radio')
+    },
+    button: 'Add source',
+    path: /^\/lead-sources$/,
+    outcome: ['/lead-sources', { offered: ['Walk-in', 'Phone', 'Referral', 'Radio'] }],
+  },
   'reserving a car': {
     prepare: async (page, owner) => signIn(page, owner, `stock/${(await owner.addCar()).id}`),
     button: 'Reserve',
