@@ -17,6 +17,7 @@ const parser = new XMLParser({
   attributeNamePrefix: '@',
   alwaysCreateTextNode: true,
   parseTagValue: false,
+  trimValues: false,
   htmlEntities: true,
   transformTagName: (name) => name.toLowerCase(),
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
