@@ -1,5 +1,9 @@
+import { loadSettings } from '@/config/env.config'
 import { readMail } from '@/services/intake/readMail'
 import { adfOf, mailOf, PLAIN_MAIL } from './support/adf'
+import { freshSettings } from './support/settings'
+
+beforeAll(() => loadSettings(freshSettings({ MAIL_FROM: 'Forecourt <app@dealer.example>' })))
 
 const read = (mail: string) => readMail(Buffer.from(mail), { country: 'US', user: 'leads@dealer.example' })
 
@@ -53,4 +57,9 @@ it.each([
   ['is nowhere', mailOf('Your invoice is ready.'), ['', null, null, 'Example Market']],
 ])('finds the customer who %s', async (_who, mail, [name, phone, email, source]) => {
   expect(await read(mail)).toMatchObject({ other: { name, phone, email, source } })
+})
+
+it("passes over Forecourt's own mail", async () => {
+  const reset = 'From: App@dealer.example\nSubject: Reset your password\n\nOpen this link.'
+  expect(await read(reset)).toEqual({ sent_at: null, enquiries: [] })
 })

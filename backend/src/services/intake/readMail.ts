@@ -1,7 +1,8 @@
 import { email as emailSchema, INTAKE_BYTES, LONGEST_ENQUIRY, LONGEST_SOURCE_LABEL } from '@forecourt/contract'
 import { fold, formatPhone, phonesIn } from '@forecourt/rules'
 import { convert } from 'html-to-text'
-import PostalMime, { type Email } from 'postal-mime'
+import PostalMime, { addressParser, type Email } from 'postal-mime'
+import { settings } from '@/config/env.config'
 import type { MailFacts } from '@/models/OtherMail'
 import { AppError } from '@/utils/AppError'
 import { readAdf } from './adf'
@@ -107,6 +108,12 @@ const parse = (source: Buffer): Promise<Email> =>
     text: source.toString('utf8', 0, LONGEST_ENQUIRY),
   }))
 
+/** An owner may connect the folder that Forecourt's own notices and reset links go to. Those are for no list. */
+const isFromForecourt = ({ from }: Email): boolean =>
+  addressParser(settings.MAIL_FROM).some(
+    ({ address }) => address && address.toLowerCase() === from?.address?.toLowerCase(),
+  )
+
 /** Reads one e-mail as it was sent. */
 export const readMail = async (source: Buffer, reader: Reader): Promise<ReadMail> => {
   const mail = await parse(source)
@@ -118,6 +125,9 @@ export const readMail = async (source: Buffer, reader: Reader): Promise<ReadMail
   if (enquiries) {
     const sender = clippedLine(mail.from?.name ?? '', LONGEST_SOURCE_LABEL)
     return { sent_at, enquiries: enquiries.map((enquiry) => ({ ...enquiry, source: enquiry.source || sender })) }
+  }
+  if (isFromForecourt(mail)) {
+    return { sent_at, enquiries: [] }
   }
   const words = bodies.find((body) => body.trim()) ?? ''
   const unsoundAdf = attached.filter((text) => /<adf[\s>]/i.test(text))

@@ -151,11 +151,6 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
         onPick={() => setPicking(true)}
         onClear={() => setPicked(null)}
       />
-      <TextField optional control={form.control} name="note" label={t('intake.note')} onSubmitEditing={save} />
-      <FirstStepField
-        value={form.watch('first_step')}
-        onChange={(step) => form.setValue('first_step', step, { shouldDirty: true })}
-      />
       <TextField
         optional
         control={form.control}
@@ -163,6 +158,11 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
         label={t('leads.email')}
         kind="email"
         onSubmitEditing={save}
+      />
+      <TextField optional control={form.control} name="note" label={t('intake.note')} onSubmitEditing={save} />
+      <FirstStepField
+        value={form.watch('first_step')}
+        onChange={(step) => form.setValue('first_step', step, { shouldDirty: true })}
       />
       {sellers.length > 1 && (
         <SelectField
