@@ -1,6 +1,6 @@
 import { enquire } from '../backend/__tests__/support/enquiries'
 import { button } from './support/button'
-import { addSeller, clientOf, expect, signIn, test } from './support/fixtures'
+import { addSeller, clientOf, everyScreenFetched, expect, signIn, test } from './support/fixtures'
 import { activitiesOf, addLead, cardIn, readLead } from './support/leads'
 import { MONDAY } from './support/posting'
 
@@ -68,6 +68,7 @@ test("a seller who saw only Home has the board and a due lead's history offline,
     .poll(() => page.evaluate(() => localStorage.getItem('forecourt.cache')))
     .toMatch(/^(?=.*Wants a red one)(?=.*\/leads\/board)/)
 
+  await everyScreenFetched(page)
   await context.setOffline(true)
   await page.getByRole('tab', { name: 'Leads' }).click()
   await cardIn(page, 'new', 'Ana Example').click()

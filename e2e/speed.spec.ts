@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 import { importFile, manyCustomers } from '../backend/__tests__/support/leadFiles'
 import { button } from './support/button'
 import { hold } from './support/drag'
-import { expect, PASSWORD, signIn, test } from './support/fixtures'
+import { everyScreenFetched, expect, PASSWORD, signIn, test } from './support/fixtures'
 import { addLead, cardIn } from './support/leads'
 
 const scrollTo = (page: Page, share: number) =>
@@ -46,7 +46,7 @@ test.describe('the screens that are not in the first script', () => {
 
   test('are fetched unasked, and open offline', async ({ page, owner, context }) => {
     await signIn(page, owner)
-    await page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => /Stock-/.test(name)))
+    await everyScreenFetched(page)
     await context.setOffline(true)
     await openStock(page)
     await expect(page.getByRole('heading', { name: 'Stock' })).toBeVisible()

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test'
 import { type Provider, startProvider } from '../backend/src/standin/provider'
 import { button } from './support/button'
+import { everyScreenFetched } from './support/fixtures'
 import { PASSWORD, plainPhoto } from './support/fixtures'
 import { emailOf, enterCar, fill, open, signUp, test } from './support/installation'
 import { shown } from './support/posting'
@@ -153,6 +154,7 @@ test("a dealer's week, on the real server and through the screens alone", async 
 
   await test.step('one seller works offline while the other answers, appraises and proposes', async () => {
     await openLead(tess, 'Ben Browser')
+    await everyScreenFetched(tess)
     await tess.context().setOffline(true)
     await tess.getByLabel('Add a note').fill('Will decide with his partner')
     await button(tess, 'Save the note').click()

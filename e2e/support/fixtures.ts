@@ -57,3 +57,7 @@ export const signIn = async (page: Page, { url, member }: TestMember, path = '')
     await page.goto(`${url}/app/${path}`)
   }
 }
+
+/** Waits until the app has fetched its screens ahead, so that any of them opens offline. */
+export const everyScreenFetched = (page: Page) =>
+  page.waitForFunction(() => performance.getEntriesByName('every screen fetched').length > 0)

@@ -1,10 +1,10 @@
 import { type Business, businessSchema, type Member, memberSchema } from '@forecourt/contract'
 import { type Language, LANGUAGES } from '@forecourt/rules'
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { getLocales } from 'expo-localization'
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 import { DEFAULT_SERVER } from '@/config/env.config'
+import { deviceLanguages } from '@/utils/deviceLanguages'
 import { addMissingFields } from '@/utils/olderShapes'
 import { deviceStorage } from './deviceStorage'
 
@@ -55,8 +55,8 @@ export const setSignedIn = (member: Member, business: Business): void => {
 }
 
 const deviceLanguage =
-  getLocales()
-    .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
+  deviceLanguages()
+    .map((languageCode) => LANGUAGES.find((language) => language === languageCode))
     .find(Boolean) ?? 'en'
 
 /** The language that the app speaks. */

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 import { create } from 'zustand'
 import { setTexts } from '@/lang/i18n'
 import SignIn from '@/screens/auth/SignIn'
+import { useSession } from '@/stores/session'
 import { SCREEN_FILES } from '../screenFiles'
 import type { ScreenName } from '../types'
 import type * as MemberScript from './memberScript'
@@ -54,5 +55,9 @@ export const fetchScreen = async (name: ScreenName): Promise<void> => {
 export const fetchEveryScreen = once(async (): Promise<void> => {
   await fetchScreen('Home')
   await Promise.all((Object.keys(SCREEN_FILES) as ScreenName[]).map(fetchScreen))
+  performance.mark('every screen fetched')
   await keepForOffline()
 })
+
+// A member's start asks for their script at once, so that it comes while React first draws.
+useSession.persist.onFinishHydration(({ signedIn }) => signedIn && void fetchMemberScript())

@@ -1,4 +1,4 @@
-import { type Language, LANGUAGES, type Phrase } from '@forecourt/rules'
+import type { Language, Phrase } from '@forecourt/rules'
 import { I18n } from 'i18n-js'
 
 /** A phrase that depends on `%{count}`. */
@@ -25,14 +25,11 @@ const fillIn = (text: string, values: PhraseValues): string =>
 export const createTranslator = <Catalogue extends Record<string, Phrases>>(
   catalogue: Catalogue,
 ): ((language: Language, key: PhraseKey<Catalogue>, values?: PhraseValues) => string) => {
-  const i18n = new I18n(
-    Object.fromEntries(
-      LANGUAGES.map((language) => [
-        language,
-        mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language])),
-      ]),
-    ),
-  )
+  const i18n = new I18n()
   i18n.interpolate = (_i18n, text, values) => fillIn(text, values as PhraseValues)
-  return (language, key, values = {}) => i18n.t(key, { ...values, locale: language })
+  return (language, key, values = {}) => {
+    // A language is taken in when it is first spoken, so that the app's start pays for only one.
+    i18n.translations[language] ??= mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language]))
+    return i18n.t(key, { ...values, locale: language })
+  }
 }
