@@ -37,7 +37,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Vehicle: [/38,400/, { id: ids.vehicle }],
   VehicleForm: [/Mileage/, { id: ids.vehicle }],
   VehiclePdf: [/One page for the windscreen/, { id: ids.vehicle }],
-  Home: [/Send the figures/],
+  Home: [/Ana Example/],
   Notifications: [/Ana Example/],
   Leads: [/Ana Example/],
   Lead: [/Prefers the longer term/, { id: ids.lead }],

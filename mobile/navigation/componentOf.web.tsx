@@ -1,7 +1,7 @@
 import { type ComponentType, createElement, type ReactElement, useEffect } from 'react'
 import type { ScreenName } from './types'
 import { fetchEveryScreen, useScripts } from './web/scripts'
-import Waiting from './web/Waiting'
+import Fetching from './web/Fetching'
 
 /** Draws a screen once its script has come. Whichever draws first then fetches the others. */
 const FetchedScreen = (props: { route: { name: ScreenName } }): ReactElement => {
@@ -12,7 +12,7 @@ const FetchedScreen = (props: { route: { name: ScreenName } }): ReactElement => 
       void fetchEveryScreen()
     }
   }, [component])
-  return component ? createElement(component as ComponentType<object>, props) : <Waiting screen={name} />
+  return component ? createElement(component as ComponentType<object>, props) : <Fetching screen={name} />
 }
 
 /** What draws a screen. */

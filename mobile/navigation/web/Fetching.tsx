@@ -11,7 +11,7 @@ import { fetchScreen, useScripts } from './scripts'
 const reload = (): Promise<void> => http.head(window.location.href).then(() => window.location.reload(), toastError)
 
 /** Fetches a screen's script, and shows in its place meanwhile. */
-const Waiting = ({ screen }: { screen: ScreenName }): ReactElement => {
+const Fetching = ({ screen }: { screen: ScreenName }): ReactElement => {
   const failed = useScripts((scripts) => scripts.failed)
   useEffect(() => void fetchScreen(screen), [screen])
 
@@ -30,4 +30,4 @@ const Waiting = ({ screen }: { screen: ScreenName }): ReactElement => {
   )
 }
 
-export default Waiting
+export default Fetching
