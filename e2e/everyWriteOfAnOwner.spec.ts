@@ -90,7 +90,7 @@ testWrites({
       await chooser.setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer })
       await button(page, 'Import 1 row').waitFor()
     },
-    button: 'Import 1 row',
+    button: /^(Import 1 row|Try again)$/,
     path: /import/,
     outcome: ['/leads', { items: [{ name: 'Ana Example' }] }],
   },

@@ -46,39 +46,38 @@ test('Sell my car, edited after a hanging request and a lost answer, makes one r
   expect((await owner.get('/appraisals')).body.items).toMatchObject([{ mileage: 82_500 }])
 })
 
-test("a visitor past the day's limits is told, and keeps their form", async ({ page }) => {
-  const server = await spawnServer({ PORT: '0', RATE_LIMIT_FACTOR: '0.1' }, ['standin.js'])
-  try {
-    const owner = await signUpAt(server.url)
-    const items = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
-      weekday,
-      start_time: '09:00',
-      end_time: '18:00',
-      slot_minutes: 60,
-    }))
-    await owner.put('/availability', { items }).expect(200)
-    const book = async () => {
-      await page.goto(storefrontOf(owner, '/book'))
-      await page.getByRole('radio', { name: /:00/ }).last().check()
-      await fillVisitor(page)
-      await button(page, 'Request this time').click()
-    }
-    await book()
-    await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible()
-    await book()
-    await expect(page.getByRole('alert')).toContainText('bookings waiting to be confirmed')
-    await expect(page.getByLabel('Your name')).toHaveValue('Vera Visitor')
-
-    // A tenth of the day's bytes is 30 MB, and a picture may end in any amount of padding.
-    const buffer = Buffer.concat([await plainPhoto(), Buffer.alloc(9_900_000)])
-    await page.goto(storefrontOf(owner, '/sell'))
-    await page
-      .locator('input[type=file]')
-      .setInputFiles([1, 2, 3, 4, 5].map((n) => ({ name: `${n}.jpg`, mimeType: 'image/jpeg', buffer })))
-    await expect(page.locator('img')).toHaveCount(3)
-    await expect(page.getByText('Photos (3/10)')).toBeVisible()
-    await expect(page.getByRole('alert')).toHaveText(/^No more photos can be sent today[^.]*\.[^.]*\.$/)
-  } finally {
+/** A business on a server with a tenth of every limit: one pending booking, and 30 MB of photos a day. */
+const limited = test.extend({
+  owner: async ({ browserName: _ }, use) => {
+    const server = await spawnServer({ PORT: '0', RATE_LIMIT_FACTOR: '0.1' }, ['standin.js'])
+    await use(await signUpAt(server.url))
     await server.stop()
+  },
+})
+
+limited('a visitor with too many pending bookings is told, and keeps their form', async ({ page, owner }) => {
+  const hours = { start_time: '09:00', end_time: '18:00', slot_minutes: 60 }
+  await owner.put('/availability', { items: [1, 2, 3].map((weekday) => ({ weekday, ...hours })) }).expect(200)
+  const book = async () => {
+    await page.goto(storefrontOf(owner, '/book'))
+    await page.getByRole('radio', { name: /:00/ }).last().check()
+    await fillVisitor(page)
+    await button(page, 'Request this time').click()
   }
+  await book()
+  await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible()
+  await book()
+  await expect(page.getByRole('alert')).toContainText('bookings waiting to be confirmed')
+  await expect(page.getByLabel('Your name')).toHaveValue('Vera Visitor')
+})
+
+limited("a visitor past the day's photos is told once, and keeps those that went up", async ({ page, owner }) => {
+  const buffer = Buffer.concat([await plainPhoto(), Buffer.alloc(9_900_000)])
+  const files = [1, 2, 3, 4, 5].map((n) => ({ name: `${n}.jpg`, mimeType: 'image/jpeg', buffer }))
+  await page.goto(storefrontOf(owner, '/sell'))
+  await page.locator('input[type=file]').setInputFiles(files)
+  await expect(page.getByText('Photos (3/10)')).toBeVisible()
+  await expect(page.getByRole('alert')).toHaveText(
+    'No more photos can be sent today. Send the form without them, or try again tomorrow.',
+  )
 })

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { clientOf, expect, PASSWORD, test, type TestMember } from './fixtures'
+import { clientOf, expect, test, type TestMember } from './fixtures'
 import { MONDAY } from './posting'
 import { hang, loseAnswer } from './weakSignal'
 
@@ -24,6 +24,11 @@ export interface Write {
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last()
 export const type = (page: Page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text)
+
+const signInAgain = async ({ url, member }: TestMember, password: string) => {
+  const { body } = await clientOf(url).post('/auth/login', { email: member.email, password }).expect(200)
+  return clientOf(url, body.access_token)
+}
 
 /** Runs each write through a hanging request and a lost answer. */
 export const testWrites = (writes: Record<string, Write>) => {
@@ -67,9 +72,8 @@ export const testWrites = (writes: Record<string, Write>) => {
         await accepted
       }
       const [address, expected] = write.outcome
-      const login = { email: owner.member.email, password: write.signsInWith ?? PASSWORD }
-      const { access_token } = (await clientOf(owner.url).post('/auth/login', login).expect(200)).body
-      expect((await clientOf(owner.url, access_token).get(address).expect(200)).body).toMatchObject(expected)
+      const reader = write.signsInWith ? await signInAgain(owner, write.signsInWith) : owner
+      expect((await reader.get(address).expect(200)).body).toMatchObject(expected)
     })
   }
 }

@@ -7,7 +7,7 @@ import { colors, RADIUS, unseen } from '@/config/theme'
 
 const LAYOUTS = {
   fill: { gridAutoFlow: 'column', gridAutoColumns: '1fr' },
-  wrap: { gridTemplateColumns: 'repeat(auto-fill, minmax(74px, 1fr))' },
+  wrap: { gridTemplateColumns: 'repeat(auto-fill, minmax(104px, 1fr))' },
   scroll: {
     gridAutoFlow: 'column',
     gridAutoColumns: 'max-content',
