@@ -12,6 +12,7 @@ import Vehicle from '@/pages/Vehicle'
 const Book = lazy(() => import('@/pages/Book'))
 const Contact = lazy(() => import('@/pages/Contact'))
 const Conversation = lazy(() => import('@/pages/Conversation'))
+const Proposal = lazy(() => import('@/pages/Proposal'))
 const Sell = lazy(() => import('@/pages/Sell'))
 
 /** A dealer's storefront, inside a router whose base is its address. */
@@ -40,6 +41,7 @@ const App = ({ site }: { site: Site }): ReactElement => {
           ])}
           <Route path="sell" element={onDemand(<Sell />)} />
           <Route path="conversation" element={onDemand(<Conversation />)} />
+          <Route path="proposal/:token?" element={onDemand(<Proposal />)} />
           <Route path="*" element={<Missing />} />
         </Routes>
       </ThemeProvider>

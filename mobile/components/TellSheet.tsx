@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useRead } from '@/hooks/useApi'
 import { type Addressee, useWaysByHand, type Way } from '@/hooks/useWaysByHand'
 import { t } from '@/lang/i18n'
-import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
+import { draftKey, keepDraft, type MessageDraft, useMessageDrafts } from '@/stores/messageDrafts'
 import { useMember } from '@/stores/session'
 import { shareText } from '@/utils/sharing'
 import { type Actions, MenuSheet } from './kit'
@@ -15,6 +15,10 @@ interface Props {
   text: string
   /** Other forms that it can take, such as a PDF. */
   extras?: Actions
+  /** What the chat's draft gets, when that is not `text`. */
+  inChat?: MessageDraft
+  /** Called once the text has left by another app. */
+  onSent?: () => void
   onClose: () => void
 }
 
@@ -26,7 +30,7 @@ const labelOf = ({ via, name }: Way): string =>
   })[via]
 
 /** The ways to get a ready text to a customer; none sends it before the member has read it. Mount it only while it is open. */
-const TellSheet = ({ lead, text, extras = [], ...sheet }: Props): ReactElement => {
+const TellSheet = ({ lead, text, inChat = { text }, extras = [], onSent, ...sheet }: Props): ReactElement => {
   const { id } = lead
   const navigation = useNavigation()
   const ways = useWaysByHand(lead)
@@ -37,14 +41,20 @@ const TellSheet = ({ lead, text, extras = [], ...sheet }: Props): ReactElement =
     const begun = useMessageDrafts.getState().drafts[key]
     keepDraft(key, {
       ...begun,
-      text: begun?.text.includes(text) ? begun.text : [begun?.text, text].filter(Boolean).join('\n\n'),
+      ...inChat,
+      text: begun?.text.includes(inChat.text) ? begun.text : [begun?.text, inChat.text].filter(Boolean).join('\n\n'),
     })
     navigation.navigate('Conversation', { leadId: id })
   }
+  const sendBy = async (send: Way['send']): Promise<void> => {
+    if (await send(text)) {
+      onSent?.()
+    }
+  }
   const items: Actions = [
     hasChat && { icon: 'message-text-outline', label: t('conversations.sendInChat'), onPress: writeInChat },
-    ...ways.map((way) => ({ icon: way.icon, label: labelOf(way), onPress: () => way.send(text) })),
-    { icon: 'share-variant-outline', label: t('conversations.shareText'), onPress: () => shareText(text) },
+    ...ways.map((way) => ({ icon: way.icon, label: labelOf(way), onPress: () => sendBy(way.send) })),
+    { icon: 'share-variant-outline', label: t('conversations.shareText'), onPress: () => sendBy(shareText) },
     ...extras,
   ]
   return <MenuSheet {...sheet} visible items={items} />

@@ -18,6 +18,7 @@ import partnerships from './partnerships'
 import planning from './planning'
 import prices from './prices'
 import proposals from './proposals'
+import rates from './rates'
 import report from './report'
 import reservations from './reservations'
 import settings from './settings'
@@ -51,6 +52,7 @@ export const catalogue = {
   planning,
   prices,
   proposals,
+  rates,
   report,
   reservations,
   settings,

@@ -74,7 +74,6 @@ export default {
   },
   down_pct: { en: 'Down (%)', pt: 'Entrada (%)', es: 'Inicial (%)' },
   term_months: { en: 'Months', pt: 'Meses', es: 'Meses' },
-  monthly_rate_pct: { en: 'Monthly rate (%)', pt: 'Juros/mês (%)', es: 'Tasa/mes (%)' },
   termsHint: {
     en: 'These terms are printed, so use ones that you can offer.',
     pt: 'Estas condições saem na arte. Use as que você pode oferecer.',

@@ -7,6 +7,8 @@ export interface MessageDraft {
   text: string
   /** Fixed by the first letter, so that a message from elsewhere cannot redirect a reply half written. */
   conversationId?: string
+  /** The proposal that it holds, which counts as shared once the draft is sent. */
+  proposalId?: string
 }
 
 /** Drafts by member and thread. They outlive the screen and a restart. */

@@ -6,6 +6,9 @@ type Fields = Record<PropertyKey, unknown>
 /** What a field that cannot be null holds when it has nothing to say, by its type. */
 const EMPTY: Fields = { array: [], boolean: false, number: 0, string: '' }
 
+const OPTION_FIELDS = ['term_months', 'installment_cents', 'last_installment_cents', 'interest_cents', 'total_cents']
+const onlyOptionOf = (offer: Fields): Fields => Object.fromEntries(OPTION_FIELDS.map((name) => [name, offer[name]]))
+
 /** The new fields for which an empty value would be wrong. */
 const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
   enquiry_email: () => true,
@@ -14,6 +17,8 @@ const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
   quiet_since: (lead) => lead.created_at,
   task_count: (lead) => (lead.next_action_at ? 1 : 0),
   priced_at: (car) => car.updated_at,
+  options: (offer) => (offer.kind === 'financed' ? [onlyOptionOf(offer)] : []),
+  shared_at: (proposal) => proposal.created_at,
   title: (story) => (story.vehicle as Fields | null)?.title,
 }
 

@@ -9,9 +9,10 @@ export interface SharedFile {
   source: { text: string } | { url: string }
 }
 
-/** Opens the share sheet with a text. */
-export const shareText = async (message: string): Promise<void> => {
-  await Share.share({ message })
+/** Opens the share sheet with a text. Answers false if it was closed unused, which only iOS tells. */
+export const shareText = async (message: string): Promise<boolean> => {
+  const { action } = await Share.share({ message })
+  return action !== Share.dismissedAction
 }
 
 /** A place in the cache for a file that is about to be shared under this name. */

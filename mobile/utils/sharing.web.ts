@@ -6,9 +6,10 @@ import type { SharedFile } from './sharing'
 import { toast } from './toast'
 
 /** Copies a text, which is how one shares at a desk. */
-export const shareText = async (message: string): Promise<void> => {
+export const shareText = async (message: string): Promise<boolean> => {
   await setStringAsync(message)
   toast(t('common.copied'))
+  return true
 }
 
 /** Saves a file to the browser's downloads. */

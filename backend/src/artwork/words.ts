@@ -4,6 +4,7 @@ import {
   formatDistance,
   formatMoney,
   formatNumber,
+  formatRate,
   FUEL_NAMES,
   hasPriceDrop,
   localeOf,
@@ -138,7 +139,10 @@ const paymentOf = (
     terms: [
       ...(showPrice ? [price] : []),
       { label: translate(language, 'artwork.down'), value: money(down_cents, business) },
-      { label: translate(language, 'artwork.rate'), value: `${formatNumber(monthly_rate_pct, localeFor(business))}%` },
+      {
+        label: translate(language, 'artwork.rate'),
+        value: formatRate('monthly', monthly_rate_pct, localeFor(business)),
+      },
       { label: translate(language, 'artwork.total'), value: money(repayment.total_cents, business) },
     ],
     notice: FINANCING_DISCLAIMER[language],

@@ -1,19 +1,28 @@
 import path from 'node:path'
-import { stockSearchOf } from '@forecourt/rules'
+import { stockSearchOf, WHOLE_STOCK } from '@forecourt/rules'
 import type { Request, RequestHandler, Response } from 'express'
 import { builtFiles } from '@/middlewares/builtFiles'
 import { languageOf } from '@/middlewares/identify'
 import * as BusinessService from '@/services/accounts/BusinessService'
+import * as ProposalLinkService from '@/services/proposals/ProposalLinkService'
 import * as PageService from '@/services/storefront/PageService'
 import { AppError } from '@/utils/AppError'
 import { unlessDown } from '@/utils/outage'
 
 const ADDRESS = /^\/s\/[^/?]+([^?]*)(\??.*)$/i
+const PROPOSAL_PAGE = /^\/proposal\/([^/]+)\/?$/
 
 const nullIfRefused = (error: unknown): Promise<null> =>
   error instanceof AppError ? Promise.resolve(null) : Promise.reject(error)
 
 export const assets = (): RequestHandler => builtFiles(path.join(PageService.STOREFRONT_DIR, 'assets'))
+
+/** Every proposal's address gets the same empty page, whose script then asks for the figures. So a link preview learns nothing. */
+const sendProposalPage = async (businessId: string, token: string, response: Response): Promise<void> => {
+  const status = await ProposalLinkService.statusOf(businessId, token)
+  const html = await PageService.page(businessId, { path: '/proposal', search: WHOLE_STOCK })
+  response.status(status).set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' }).send(html.body)
+}
 
 const sendPage = async (request: Request<{ slug: string }>, response: Response): Promise<void> => {
   const [, rest = '', search = ''] = ADDRESS.exec(request.url) ?? []
@@ -26,6 +35,11 @@ const sendPage = async (request: Request<{ slug: string }>, response: Response):
   }
   if (!request.url.startsWith('/s/') || business.slug !== request.params.slug) {
     response.redirect(301, `/s/${business.slug}${rest}${search}`)
+    return
+  }
+  const proposalToken = PROPOSAL_PAGE.exec(rest)?.[1]
+  if (proposalToken) {
+    await sendProposalPage(business._id, proposalToken, response)
     return
   }
 

@@ -1,4 +1,5 @@
-import type { proposalApi } from '@forecourt/contract'
+import type { proposalApi, proposalLinkApi } from '@forecourt/contract'
+import * as ProposalLinkService from '@/services/proposals/ProposalLinkService'
 import * as ProposalService from '@/services/proposals/ProposalService'
 import type { Handler } from './handler'
 
@@ -12,3 +13,18 @@ export const read: Handler<typeof proposalApi.read> = ({ caller, params }) => Pr
 
 export const answer: Handler<typeof proposalApi.answer> = ({ caller, params, body }) =>
   ProposalService.answer(caller, params.id, body)
+
+export const markShared: Handler<typeof proposalApi.markShared> = ({ caller, params }) =>
+  ProposalService.markShared(caller, params.id)
+
+export const open: Handler<typeof proposalLinkApi.open> = ({ params, bearer }) =>
+  ProposalLinkService.open(params.slug, bearer)
+
+export const preview: Handler<typeof proposalLinkApi.open> = ({ params, bearer }) =>
+  ProposalLinkService.preview(params.slug, bearer)
+
+export const choose: Handler<typeof proposalLinkApi.choose> = ({ params, bearer, body }) =>
+  ProposalLinkService.choose(params.slug, bearer, body.term_months)
+
+export const ask: Handler<typeof proposalLinkApi.ask> = ({ params, bearer, body }) =>
+  ProposalLinkService.ask(params.slug, bearer, body)

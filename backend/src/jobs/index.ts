@@ -11,6 +11,7 @@ import MailFile from '@/models/MailFile'
 import Media from '@/models/Media'
 import Message from '@/models/Message'
 import OtherMail from '@/models/OtherMail'
+import Proposal from '@/models/Proposal'
 import Publication from '@/models/Publication'
 import SentPicture from '@/models/SentPicture'
 import Story from '@/models/Story'
@@ -36,6 +37,7 @@ import * as ReminderService from '@/services/leads/tasks/ReminderService'
 import * as WantedNewsService from '@/services/leads/wanted/WantedNewsService'
 import * as MediaService from '@/services/media/MediaService'
 import * as OutgoingService from '@/services/messages/OutgoingService'
+import * as ExpiryService from '@/services/proposals/ExpiryService'
 import * as adJob from '@/services/publications/adJob'
 import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
 import * as pictures from '@/services/stories/pictures'
@@ -73,6 +75,7 @@ const workers = [
   }),
   createWorker({ model: CarChange, concurrency: 1, run: CarChangeService.resume, giveUp: untilTomorrow(CarChange) }),
   createWorker({ model: WantedNews, concurrency: 1, run: WantedNewsService.resume, giveUp: untilTomorrow(WantedNews) }),
+  createWorker({ model: Proposal, concurrency: 2, run: ExpiryService.remind }),
   createWorker({ model: Task, concurrency: 4, run: ReminderService.remind }),
   createWorker({ model: Absence, concurrency: 1, run: AwayService.endOnTime, giveUp: untilTomorrow(Absence) }),
   createWorker({ model: BulkChange, concurrency: 2, run: BulkService.resume, giveUp: untilTomorrow(BulkChange) }),

@@ -16,6 +16,64 @@ export default {
     es: 'Propuesta rechazada: %{offer}',
   },
   sent: { en: 'Proposal open again: %{offer}', pt: 'Proposta reaberta: %{offer}', es: 'Propuesta reabierta: %{offer}' },
+  withdrawn: {
+    en: 'Proposal withdrawn: %{offer}',
+    pt: 'Proposta retirada: %{offer}',
+    es: 'Propuesta retirada: %{offer}',
+  },
+  shared: {
+    en: 'Proposal shared: %{offer}',
+    pt: 'Proposta compartilhada: %{offer}',
+    es: 'Propuesta compartida: %{offer}',
+  },
+  with_options: {
+    en: '%{car} for %{price}, %{options} options',
+    pt: '%{car} por %{price}, %{options} opções',
+    es: '%{car} por %{price}, %{options} opciones',
+  },
+  opened: { en: 'Opened the proposal: %{offer}', pt: 'Abriu a proposta: %{offer}', es: 'Abrió la propuesta: %{offer}' },
+  preferred: { en: 'Prefers %{offer}', pt: 'Prefere %{offer}', es: 'Prefiere %{offer}' },
+  asked: {
+    en: 'Asked about the proposal for the %{car}',
+    pt: 'Perguntou sobre a proposta do %{car}',
+    es: 'Preguntó por la propuesta del %{car}',
+  },
+  notice: { en: '%{name} · %{what}', pt: '%{name} · %{what}', es: '%{name} · %{what}' },
+  answer_reply: {
+    en: 'Answer about the proposal',
+    pt: 'Responder sobre a proposta',
+    es: 'Responder sobre la propuesta',
+  },
+  expiring: {
+    en: 'The proposal for the %{car} ends on %{day}',
+    pt: 'A proposta do %{car} vence em %{day}',
+    es: 'La propuesta del %{car} vence el %{day}',
+  },
+  link_closed: {
+    en: 'This proposal is no longer open.',
+    pt: 'Esta proposta não está mais aberta.',
+    es: 'Esta propuesta ya no está abierta.',
+  },
+  too_many_replies: {
+    en: 'That is a lot for one day. Please call the dealer.',
+    pt: 'São muitos envios para um dia. Ligue para a loja.',
+    es: 'Son muchos envíos para un día. Llama al concesionario.',
+  },
+  no_such_option: {
+    en: "Choose one of the proposal's options.",
+    pt: 'Escolha uma das opções da proposta.',
+    es: 'Elige una de las opciones de la propuesta.',
+  },
+  already_accepted: {
+    en: 'An option was already agreed. Ask the dealer to change it.',
+    pt: 'Uma opção já foi combinada. Peça à loja para mudar.',
+    es: 'Ya se acordó una opción. Pide al concesionario que la cambie.',
+  },
+  car_deleted: {
+    en: 'This car was deleted from stock.',
+    pt: 'Este carro foi excluído do estoque.',
+    es: 'Este coche se eliminó del inventario.',
+  },
   already_expired: {
     en: 'Choose today or a later date.',
     pt: 'Escolha hoje ou uma data futura.',

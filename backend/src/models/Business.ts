@@ -41,6 +41,7 @@ const schema = new Schema<BusinessRow>(
     waiting_alert_minutes: nullNumber,
     lead_assignment: { type: String, default: 'owner' },
     lead_assignee_id: nullString,
+    usual_fees: { type: Schema.Types.Mixed, default: () => [] },
     story_times: { type: [String], default: () => ['12:00', '18:00'] },
   },
   OPTIONS,

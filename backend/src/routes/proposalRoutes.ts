@@ -1,4 +1,5 @@
-import { proposalApi } from '@forecourt/contract'
+import { proposalApi, proposalLinkApi } from '@forecourt/contract'
+import { isbot } from 'isbot'
 import * as proposalController from '@/controllers/proposalController'
 import { endpoint } from './endpoint'
 
@@ -7,4 +8,10 @@ export default [
   endpoint(proposalApi.create, proposalController.create),
   endpoint(proposalApi.read, proposalController.read),
   endpoint(proposalApi.answer, proposalController.answer),
+  endpoint(proposalApi.markShared, proposalController.markShared),
+  // Some link previews and mail scanners run the page's script.
+  endpoint(proposalLinkApi.open, proposalController.preview, { when: (request) => isbot(request.get('User-Agent')) }),
+  endpoint(proposalLinkApi.open, proposalController.open),
+  endpoint(proposalLinkApi.choose, proposalController.choose),
+  endpoint(proposalLinkApi.ask, proposalController.ask),
 ]

@@ -8,6 +8,7 @@ import * as OtherMailService from '@/services/intake/OtherMailService'
 import saleReactions from '@/services/leads/sales/saleReactions'
 import partnershipReactions, { afterLeads } from '@/services/partnerships/partnershipReactions'
 import wantedReactions from '@/services/leads/wanted/wantedReactions'
+import * as ExpiryService from '@/services/proposals/ExpiryService'
 import publicationReactions from '@/services/publications/publicationReactions'
 import reservationReactions from '@/services/reservations/reservationReactions'
 import * as EmptyWeekService from '@/services/stories/EmptyWeekService'
@@ -26,6 +27,7 @@ const AREAS: Reactions[] = [
   leadReactions,
   afterLeads,
   wantedReactions,
+  ExpiryService.reactions,
   agendaReactions,
   appraisalReactions,
   ChatbotService.reactions,

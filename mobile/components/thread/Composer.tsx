@@ -6,6 +6,7 @@ import { colors, space } from '@/config/theme'
 import { useWaysByHand, type Way } from '@/hooks/useWaysByHand'
 import { t } from '@/lang/i18n'
 import { messageOutbox } from '@/services/messageOutbox'
+import { sharedProposalOutbox } from '@/services/proposalOutbox'
 import { draftKey, keepDraft, useMessageDrafts } from '@/stores/messageDrafts'
 import { useMember } from '@/stores/session'
 import ReplyChips from './ReplyChips'
@@ -36,10 +37,17 @@ const Composer = ({ lead, conversations, byHand, onSent, ...thread }: Props): Re
 
   const choose = (conversationId: string): void => {
     setChosenId(conversationId)
-    keepDraft(key, { text, conversationId })
+    keepDraft(key, { ...draft, text, conversationId })
   }
 
-  const write = (typed: string): void => keepDraft(key, { text: typed, conversationId: target?.id })
+  const write = (typed: string): void => keepDraft(key, { ...draft, text: typed, conversationId: target?.id })
+
+  const finishDraft = (): void => {
+    if (draft?.proposalId) {
+      sharedProposalOutbox.add({ leadId: thread.thread_id, proposalId: draft.proposalId })
+    }
+    write('')
+  }
 
   const sendInChat = (): void => {
     messageOutbox.add({
@@ -48,13 +56,13 @@ const Composer = ({ lead, conversations, byHand, onSent, ...thread }: Props): Re
       conversation_id: target?.id,
       marks_contacted: thread.thread_kind === 'lead',
     })
-    write('')
+    finishDraft()
     onSent?.()
   }
 
   const sendBy = async (way: Way): Promise<void> => {
     if (await way.send(text.trim())) {
-      write('')
+      finishDraft()
     }
   }
 

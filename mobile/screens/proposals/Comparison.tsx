@@ -1,5 +1,5 @@
 import type { Figures } from '@forecourt/contract'
-import { smallestUnitOf } from '@forecourt/rules'
+import { type OfferOption, smallestUnitOf, subtotalOf } from '@forecourt/rules'
 import { type ReactElement, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Row, Stack, Text, Touchable } from '@/components/kit'
@@ -12,13 +12,15 @@ import { useBusiness } from '@/stores/session'
 const DIGIT_WIDTH = 7.8
 
 interface Props {
-  offers: Figures[]
-  chosen: Figures
+  /** With the figures of the option that is chosen. */
+  offer: Figures
   onChoose: (term: number) => void
 }
 
 /** The terms side by side, each a column that can be chosen. Amounts too long for that go two to a line. */
-const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
+const Comparison = ({ offer: chosen, onChoose }: Props): ReactElement => {
+  const options = chosen.options
+  const isChosen = ({ term_months }: OfferOption): boolean => term_months === chosen.term_months
   const { locale, money, currencySymbol } = useFormat()
   const { fontScale } = useWindowDimensions()
   const [width, setWidth] = useState(Infinity)
@@ -27,12 +29,11 @@ const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
   const aligned = useMemo(() => new Intl.NumberFormat(locale, { minimumFractionDigits: digits }), [locale, digits])
   const amount = (cents: number): string => aligned.format(cents / 100)
   const longest = Math.max(
-    ...offers.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]),
+    ...options.flatMap((offer) => [amount(offer.total_cents).length, amount(offer.installment_cents).length * 1.2]),
   )
-  const crowded = longest * DIGIT_WIDTH * fontScale * offers.length > width
+  const crowded = longest * DIGIT_WIDTH * fontScale * options.length > width
   const notes = [
-    t('proposals.financing', { amount: money(chosen.price_cents - chosen.down_cents) }),
-    chosen.trade_in_cents > 0 && t('proposals.downInAll', { amount: money(chosen.down_cents) }),
+    t('proposals.financing', { amount: money(subtotalOf(chosen) - chosen.down_cents) }),
     chosen.last_installment_cents !== chosen.installment_cents &&
       t('proposals.lastIs', { amount: money(chosen.last_installment_cents) }),
     t('proposals.amountsIn', { currency: currencySymbol }),
@@ -48,15 +49,15 @@ const Comparison = ({ offers, chosen, onChoose }: Props): ReactElement => {
         wrap={crowded}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {offers.map((offer) => (
+        {options.map((offer) => (
           <Touchable
             key={offer.term_months}
             role="radio"
-            aria-checked={offer === chosen}
+            aria-checked={isChosen(offer)}
             onPress={() => onChoose(offer.term_months)}
-            style={[styles.column, crowded && styles.half, offer === chosen && styles.chosen]}
+            style={[styles.column, crowded && styles.half, isChosen(offer) && styles.chosen]}
           >
-            <Text variant="label" center color={offer === chosen ? 'accentText' : 'text'}>
+            <Text variant="label" center color={isChosen(offer) ? 'accentText' : 'text'}>
               {t('proposals.months', { count: offer.term_months })}
             </Text>
             {(['installment', 'interest', 'total'] as const).map((figure) => (

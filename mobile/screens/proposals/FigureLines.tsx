@@ -1,22 +1,26 @@
+import type { OfferLine } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Row, Stack, Text } from '@/components/kit'
-import { useFormat } from '@/hooks/useFormat'
-import { linesOf, type Offer } from './offerText'
+import { Card, Row, Stack, Text } from '@/components/kit'
 
-/** An offer's figures, one to a line. */
-const FigureLines = ({ figures }: { figures: Offer }): ReactElement => (
-  <Stack gap="sm">
-    {linesOf(figures, useFormat()).map(({ label, value, main }) => (
-      <Row key={label} gap="md">
-        <Text flex variant={main ? 'strong' : 'body'} color={main ? 'text' : 'muted'}>
-          {label}
-        </Text>
-        <Text variant={main ? 'title' : 'body'} color={main ? 'accentText' : 'text'}>
-          {value}
-        </Text>
-      </Row>
-    ))}
-  </Stack>
+/** Some of an offer's figures, one to a line. */
+const FigureLines = ({ lines }: { lines: OfferLine[] }): ReactElement => (
+  <Card>
+    <Stack gap="sm">
+      {lines.map(({ label, value, isMain, isSum }, place) => {
+        const variant = isMain || isSum ? 'strong' : 'body'
+        return (
+          <Row key={place} gap="md">
+            <Text flex variant={variant} color={isMain || isSum ? 'text' : 'muted'}>
+              {label}
+            </Text>
+            <Text variant={isMain ? 'title' : variant} color={isMain ? 'accentText' : 'text'}>
+              {value}
+            </Text>
+          </Row>
+        )
+      })}
+    </Stack>
+  </Card>
 )
 
 export default FigureLines

@@ -7,7 +7,7 @@ import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { setCached } from '@/services/cache'
-import { summaryOfOffer } from './offerText'
+import { hasChoice, summaryOfOffer } from './offerText'
 import ProposalPill from './ProposalPill'
 
 const SHOWN_AT_FIRST = 2
@@ -46,7 +46,11 @@ const LeadProposals = ({ lead }: { lead: Lead }): ReactElement | null => {
           <ListRow
             key={proposal.id}
             title={proposal.vehicle_title}
-            subtitle={summaryOfOffer(proposal, format)}
+            subtitle={
+              hasChoice(proposal)
+                ? `${format.money(proposal.price_cents)} · ${t('proposals.options', { count: proposal.options.length })}`
+                : summaryOfOffer(proposal, format)
+            }
             left={<Picture uri={proposal.vehicle.thumb_url} width={56} />}
             right={<ProposalPill proposal={proposal} />}
             onPress={() => {

@@ -1,7 +1,19 @@
 import { type BodyInput, type Figures, leadApi, type Proposal, PROPOSAL_DAYS, proposalApi } from '@forecourt/contract'
-import { addDays } from '@forecourt/rules'
+import { addDays, withOption } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Banner, Button, DateField, Field, NeedsConnection, PickerBox, Sheet, Text, TextField } from '@/components/kit'
+import {
+  Banner,
+  Button,
+  Chip,
+  DateField,
+  Field,
+  NeedsConnection,
+  PickerBox,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '@/components/kit'
 import LeadPicker from '@/components/LeadPicker'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -11,7 +23,7 @@ import { setCached } from '@/services/cache'
 import { LEAD_AREAS } from '@/services/LeadService'
 import CarChoice from './CarChoice'
 import Disclaimer from './Disclaimer'
-import { summaryOfOffer } from './offerText'
+import { installmentsOf, summaryOfOffer } from './offerText'
 import type { SimulatorState } from './useSimulator'
 
 interface Props {
@@ -32,6 +44,10 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
   const [validUntil, setValidUntil] = useState(() => addDays(format.today, PROPOSAL_DAYS))
   const [pickingLead, setPickingLead] = useState(false)
   const [tried, setTried] = useState(false)
+  const [offered, setOffered] = useState(state.offeredTerms)
+  const otherTerms = offer.options.map(({ term_months }) => term_months).filter((term) => term !== offer.term_months)
+  const toggle = (term: number): void =>
+    setOffered(offered.includes(term) ? offered.filter((each) => each !== term) : [...offered, term])
   const create = useWrite(proposalApi.create, {
     once: true,
     refreshes: [leadApi, ...LEAD_AREAS],
@@ -49,8 +65,9 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
   const save = (): void => {
     setTried(true)
     if (lead && car) {
-      const { installment_cents, last_installment_cents, interest_cents, total_cents, ...terms } = offer
+      const { installment_cents, last_installment_cents, interest_cents, total_cents, options, ...terms } = offer
       const particulars = {
+        other_terms: otherTerms.filter((term) => offered.includes(term)),
         vehicle_id: car.id,
         trade_in_title: typed.tradeInTitle,
         valid_until: validUntil,
@@ -76,6 +93,21 @@ const SaveProposalSheet = ({ state, offer, fixedLead, revisesId, onClose, onSave
       <Text variant="title" color="accentText">
         {summaryOfOffer(offer, format)}
       </Text>
+      {otherTerms.length > 0 && (
+        <Field label={t('proposals.alsoOffer')}>
+          <Row wrap gap="xs">
+            {otherTerms.map((term) => (
+              <Chip
+                key={term}
+                label={installmentsOf(withOption(offer, term), format)}
+                accessibilityLabel={t('proposals.alsoOfferTerm', { months: term })}
+                selected={offered.includes(term)}
+                onPress={() => toggle(term)}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
       {!(fixedLead && lead) && (
         <Field label={t('proposals.customer')} error={tried && !lead ? t('proposals.pickCustomer') : undefined}>
           <PickerBox

@@ -1,8 +1,9 @@
 import { PROPOSAL_KINDS } from '@forecourt/contract'
-import { vehicleTitle } from '@forecourt/rules'
+import { sharedLines, subtotalOf, vehicleTitle } from '@forecourt/rules'
 import { StackActions } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
-import { Button, Card, Chip, Choices, EmptyState, MoneyField, NumberField, Row, Screen, Text } from '@/components/kit'
+import { Button, Card, Chip, Choices, EmptyState, MoneyField, Row, Screen, Stack, Text } from '@/components/kit'
+import { RateField, RateNote } from '@/components/RateField'
 import { useFormat } from '@/hooks/useFormat'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { t } from '@/lang/i18n'
@@ -10,15 +11,16 @@ import type { ScreenProps } from '@/navigation/types'
 import CarChoice from './CarChoice'
 import Comparison from './Comparison'
 import Disclaimer from './Disclaimer'
+import Extras from './Extras'
 import FigureLines from './FigureLines'
+import { readerOf } from './offerText'
 import SaveProposalSheet from './SaveProposalSheet'
 import TermChips from './TermChips'
 import { type SimulatorState, useSimulator } from './useSimulator'
 
-const RATE_DECIMALS = 6
-
 const Amounts = ({ typed, change, faults, tradeIns }: SimulatorState): ReactElement => {
   const { money } = useFormat()
+  const rate = { value: typed.rate, onChange: (value: number | null) => change({ rate: value }) }
   const tradeIn = (
     <MoneyField
       flex
@@ -53,18 +55,13 @@ const Amounts = ({ typed, change, faults, tradeIns }: SimulatorState): ReactElem
         )}
       </Row>
       {typed.kind === 'financed' && (
-        <Row>
-          <NumberField
-            flex
-            label={t('proposals.rate')}
-            suffix="%"
-            decimals={RATE_DECIMALS}
-            value={typed.rate}
-            error={faults.rate}
-            onChange={(rate) => change({ rate })}
-          />
-          {tradeIn}
-        </Row>
+        <Stack gap="xs">
+          <Row>
+            <RateField {...rate} error={faults.rate} />
+            {tradeIn}
+          </Row>
+          <RateNote {...rate} />
+        </Stack>
       )}
       {!typed.tradeIn &&
         tradeIns.map((appraisal) => (
@@ -82,7 +79,8 @@ const Amounts = ({ typed, change, faults, tradeIns }: SimulatorState): ReactElem
   )
 }
 
-const Result = ({ typed, change, offers, chosen, faults }: SimulatorState): ReactElement => {
+const Result = ({ typed, change, chosen, faults }: SimulatorState): ReactElement => {
+  const format = useFormat()
   if (!chosen) {
     const missing = typed.kind === 'cash' ? 'proposals.fillInPrice' : 'proposals.fillIn'
     return (
@@ -93,12 +91,16 @@ const Result = ({ typed, change, offers, chosen, faults }: SimulatorState): Reac
       </Card>
     )
   }
-  return chosen.kind === 'cash' ? (
-    <Card>
-      <FigureLines figures={{ ...chosen, trade_in_title: typed.tradeInTitle }} />
-    </Card>
-  ) : (
-    <Comparison offers={offers} chosen={chosen} onChoose={(term) => change({ term })} />
+  const lines = sharedLines({ ...chosen, trade_in_title: typed.tradeInTitle }, readerOf(format))
+  if (chosen.kind === 'cash') {
+    return <FigureLines lines={lines} />
+  }
+  const hasExtras = subtotalOf(chosen) > chosen.price_cents
+  return (
+    <>
+      <Comparison offer={chosen} onChoose={(term) => change({ term })} />
+      {hasExtras && <FigureLines lines={lines} />}
+    </>
   )
 }
 
@@ -141,6 +143,7 @@ const Simulator = ({ navigation, route: { params = {} } }: ScreenProps<'Simulato
       <Amounts {...state} />
       {typed.kind === 'financed' && <TermChips terms={typed.terms} onChange={(terms) => change({ terms })} />}
       <Result {...state} />
+      <Extras state={state} />
       {saving && chosen && (
         <SaveProposalSheet
           state={state}

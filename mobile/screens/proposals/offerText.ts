@@ -1,17 +1,18 @@
 import type { Business, Figures, Proposal } from '@forecourt/contract'
-import { FINANCING_DISCLAIMER } from '@forecourt/rules'
+import {
+  downPaymentOf,
+  FINANCING_DISCLAIMER,
+  type OfferLine,
+  offerLines,
+  type OfferReader,
+  optionLines,
+  sharedLines,
+  subtotalOf,
+  withOption,
+} from '@forecourt/rules'
 import { t } from '@/lang/i18n'
-import { currentLanguage } from '@/stores/session'
+import { currentBusiness, currentLanguage } from '@/stores/session'
 import type { Format } from '@/utils/format'
-
-export type Offer = Figures & Pick<Proposal, 'trade_in_title'>
-
-export interface Line {
-  label: string
-  value: string
-  /** What the customer pays, which stands out. */
-  main?: boolean
-}
 
 /** All that a shared proposal says. */
 export interface Shared {
@@ -21,45 +22,42 @@ export interface Shared {
   format: Format
 }
 
-const installmentsOf = ({ term_months, installment_cents }: Figures, { money }: Format): string =>
-  `${term_months} × ${money(installment_cents)}`
+/** The member, as the reader of an offer's lines. */
+export const readerOf = ({ locale }: Format): OfferReader => ({
+  locale,
+  language: currentLanguage(),
+  currency: currentBusiness().currency,
+})
+
+/** "48 × $525.81", which never breaks across lines. */
+export const installmentsOf = ({ term_months, installment_cents }: Figures, { money }: Format): string =>
+  `${term_months}\u00A0×\u00A0${money(installment_cents)}`
+
+/** Whether a proposal has several options, none of which was accepted. */
+export const hasChoice = ({ options, state }: Proposal): boolean => options.length > 1 && state !== 'accepted'
 
 /** An offer on one line: "$4,000 down · 48 × $525.81". */
-export const summaryOfOffer = (offer: Figures, format: Format): string =>
-  offer.kind === 'cash'
-    ? `${t('proposals.cash')} · ${format.money(offer.price_cents)}`
-    : [
-        offer.down_cents > 0 && t('proposals.downOf', { amount: format.money(offer.down_cents) }),
-        installmentsOf(offer, format).replaceAll(' ', '\u00A0'),
-      ]
-        .filter(Boolean)
-        .join(' · ')
+export const summaryOfOffer = (offer: Figures, format: Format): string => {
+  if (offer.kind === 'cash') {
+    return `${t('proposals.cash')} · ${format.money(subtotalOf(offer))}`
+  }
+  const down = downPaymentOf(offer)
+  const parts = [
+    down > 0 && t('proposals.downOf', { amount: format.money(down) }),
+    offer.trade_in_cents > 0 && t('proposals.tradeIn'),
+    installmentsOf(offer, format),
+  ]
+  return parts.filter(Boolean).join(' · ')
+}
 
-/** An offer's figures, the same on screen, in the PDF and in the text. */
-export const linesOf = (offer: Offer, format: Format): Line[] => {
-  const line = (label: string, cents: number): Line => ({ label, value: format.money(cents) })
-  const price = line(t('proposals.price'), offer.price_cents)
-  const tradeIn =
-    offer.trade_in_cents > 0 &&
-    line(t('proposals.tradeIn') + (offer.trade_in_title && ` (${offer.trade_in_title})`), offer.trade_in_cents)
-  const rest = offer.price_cents - offer.down_cents
-  const paidDown = offer.down_cents - offer.trade_in_cents
-  const lines =
-    offer.kind === 'cash'
-      ? [price, tradeIn, { ...line(t('proposals.toPay'), rest), main: true }]
-      : [
-          price,
-          tradeIn,
-          (paidDown > 0 || !tradeIn) && line(t('proposals.down'), paidDown),
-          line(t('proposals.amountFinanced'), rest),
-          { label: t('proposals.installments'), value: installmentsOf(offer, format), main: true },
-          offer.last_installment_cents !== offer.installment_cents &&
-            line(t('proposals.lastInstallment'), offer.last_installment_cents),
-          { label: t('proposals.rate'), value: `${format.number(offer.monthly_rate_pct)}%` },
-          line(t('proposals.estimatedInterest'), offer.interest_cents),
-          line(t('proposals.total'), offer.total_cents),
-        ]
-  return lines.filter((each) => each !== false)
+/** A proposal's lines as they are handed over: those that always hold, and those of each option that is still open. */
+export const linesOf = (proposal: Proposal, format: Format): { lines: OfferLine[]; options: OfferLine[][] } => {
+  const reader = readerOf(format)
+  if (!hasChoice(proposal)) {
+    return { lines: offerLines(proposal, reader), options: [] }
+  }
+  const options = proposal.options.map(({ term_months }) => optionLines(withOption(proposal, term_months), reader))
+  return { lines: sharedLines(proposal, reader), options }
 }
 
 /** The car's version and mileage when the proposal was made. */
@@ -70,14 +68,18 @@ export const carDetailOf = (proposal: Proposal, format: Format): string =>
 export const validityOf = (proposal: Proposal, format: Format): string =>
   t('proposals.validUntilDate', { date: format.date(proposal.valid_until, 'date') })
 
-/** A proposal as a message. */
-export const proposalText = ({ proposal, customer, business, format }: Shared): string =>
-  [
+/** A proposal as a message, with its link if one is given. */
+export const proposalText = ({ proposal, customer, business, format }: Shared, link?: string): string => {
+  const { lines, options } = linesOf(proposal, format)
+  const write = ({ label, value }: OfferLine): string => `${label}: ${value}`
+  const paragraphs = [
     [business.name, t('proposals.proposalFor', { name: customer })],
     [proposal.vehicle_title, carDetailOf(proposal, format)],
-    linesOf(proposal, format).map(({ label, value }) => `${label}: ${value}`),
+    lines.map(write),
+    ...options.map((option, place) => [t('proposals.option', { number: place + 1 }), ...option.map(write)]),
+    ...(link ? [[t('proposals.seeOnline'), link]] : []),
     [validityOf(proposal, format), [proposal.author_name, business.phone].filter(Boolean).join(' · ')],
     [FINANCING_DISCLAIMER[currentLanguage()]],
   ]
-    .map((paragraph) => paragraph.join('\n'))
-    .join('\n\n')
+  return paragraphs.map((paragraph) => paragraph.join('\n')).join('\n\n')
+}

@@ -1,4 +1,4 @@
-import { FINANCING_DISCLAIMER, mixColors, readableOn } from '@forecourt/rules'
+import { FINANCING_DISCLAIMER, mixColors, type OfferLine, readableOn } from '@forecourt/rules'
 import escape from 'escape-html'
 import { colors } from '@/config/theme'
 import { t } from '@/lang/i18n'
@@ -18,25 +18,47 @@ const style = (brand: string, tint = mixColors(colors.card, brand, 0.1)): string
   td { padding: 1.05vw 2vw; border-bottom: .12vw solid ${colors.border} }
   td + td { text-align: right; white-space: nowrap; font-weight: 600 }
   .main td { border: 0; background: ${tint}; color: ${readableOn(brand, tint, 7)}; font-size: 3.2vw; font-weight: 700 }
+  .sum td { font-weight: 700 }
+  aside { display: flex; gap: 1.5vw }
+  aside div { flex: 1; padding: 1.5vw; border-radius: 1.2vw; background: ${tint}; font-size: 1.7vw }
+  aside p { margin-top: .5vw }
+  aside p b { display: block; font-size: 2.1vw }
+  aside .main b { color: ${readableOn(brand, tint, 7)} }
   footer { padding-top: 2vw; border-top: .3vw solid ${brand}; color: ${colors.muted} }
   footer b { display: block; margin-bottom: .6vw; color: ${colors.inverse}; font-size: 2.3vw }`
+
+/** With more lines than this, they are set closer so that the page stays one. */
+const ROOMY_LINES = 11
+const TIGHT_STYLE = `
+  main { gap: 1.5vw; padding-top: 0 }
+  table { font-size: 1.9vw }
+  td { padding: .45vw 2vw }`
+
+const rowOf = ({ label, value, isMain, isSum }: OfferLine): string =>
+  `<tr class="${isMain ? 'main' : ''} ${isSum ? 'sum' : ''}"><td>${escape(label)}</td><td>${escape(value)}</td></tr>`
+
+const columnOf = (option: OfferLine[], place: number): string => {
+  const figures = option.map(
+    ({ label, value, isMain }) => `<p class="${isMain ? 'main' : ''}">${escape(label)} <b>${escape(value)}</b></p>`,
+  )
+  return `<div><b>${escape(t('proposals.option', { number: place + 1 }))}</b>${figures.join('')}</div>`
+}
 
 /** A proposal as one page in the dealer's colours. */
 export const proposalHtml = ({ proposal, customer, business, format }: Shared, photoUrl?: string | null): string => {
   const title = t('proposals.proposalFor', { name: customer })
-  const rows = linesOf(proposal, format).map(
-    ({ label, value, main }) =>
-      `<tr${main ? ' class="main"' : ''}><td>${escape(label)}</td><td>${escape(value)}</td></tr>`,
-  )
+  const { lines, options } = linesOf(proposal, format)
+  const isLong = lines.length + (options[0]?.length ?? 0) > ROOMY_LINES
   return printedPage(
     business,
     title,
-    style(business.color),
+    style(business.color) + (isLong ? TIGHT_STYLE : ''),
     `
   <main>
     <div><h1>${escape(title)}</h1><p>${escape(proposal.author_name)} · ${escape(format.instant(proposal.created_at, 'date'))}</p></div>
     <section>${picture(photoUrl)}<div><h2>${escape(proposal.vehicle_title)}</h2><p>${escape(carDetailOf(proposal, format))}</p></div></section>
-    <table>${rows.join('')}</table>
+    <table>${lines.map(rowOf).join('')}</table>
+    ${options.length > 0 ? `<aside>${options.map(columnOf).join('')}</aside>` : ''}
   </main>
   <footer><b>${escape(validityOf(proposal, format))}</b>${escape(FINANCING_DISCLAIMER[currentLanguage()])}</footer>`,
   )

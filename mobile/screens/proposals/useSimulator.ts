@@ -21,6 +21,8 @@ export interface SimulatorState extends Simulation {
   typed: Typed
   change: (fields: Partial<Typed>) => void
   touched: boolean
+  /** The terms that the proposal being revised offered. */
+  offeredTerms: number[]
   car?: VehicleSummary
   pickCar: (car: VehicleSummary) => void
   lead?: Lead
@@ -49,17 +51,22 @@ export const useSimulator = ({
   const given = givenLead.data ?? (givenLeadId ? LeadService.listed().find(({ id }) => id === givenLeadId) : undefined)
   const lead = pickedLead ?? given
   const wanted = vehicleId || proposalId ? undefined : given?.vehicles.find(({ status }) => status !== 'sold')
-  const car = pickedCar ?? revised.data?.vehicle ?? (givenCar && summaryOf(givenCar)) ?? wanted
+  const revisedCar = revised.data?.vehicle.deleted ? undefined : revised.data?.vehicle
+  const car = pickedCar ?? revisedCar ?? (givenCar && summaryOf(givenCar)) ?? wanted
   const appraisals =
     useRead(appraisalApi.list, { query: { lead_id: lead?.id } }, { enabled: Boolean(lead) }).data?.items ?? []
 
+  const { rate, terms } = useUsualTerms()
   const start: Typed = {
     kind: 'financed',
     price: car?.price_cents ?? null,
     down: null,
     tradeIn: null,
     tradeInTitle: '',
-    ...useUsualTerms(),
+    fees: [],
+    payoff: null,
+    rate,
+    terms,
   }
   const typed = { ...start, ...(revised.data && typedFrom(revised.data)), ...own }
   const simulation = simulate(typed, useLanguage(), useBusiness().currency)
@@ -77,6 +84,7 @@ export const useSimulator = ({
     typed,
     change,
     touched: Object.keys(own).length > 0,
+    offeredTerms: revised.data?.options.map(({ term_months }) => term_months) ?? [],
     car,
     pickCar: (other) => {
       // A price typed before any car was named is meant for this one.

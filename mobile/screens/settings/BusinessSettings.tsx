@@ -9,6 +9,7 @@ import { useBusiness } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
 import { cityOf } from '@/utils/format'
 import type { Region } from '@/utils/region'
+import UsualFeesSheet from './UsualFeesSheet'
 
 /** The part of Settings that only an owner sees. */
 const BusinessSettings = (): ReactElement => {
@@ -16,6 +17,7 @@ const BusinessSettings = (): ReactElement => {
   const business = useBusiness()
   const { country, time_zone, currency, distance_unit, language, lead_assignment, lead_assignee_id } = business
   const change = useBusinessChange()
+  const [editingFees, setEditingFees] = useState(false)
   const [choosing, setChoosing] = useState(false)
 
   const saveRegion = async (region: Region, body: Partial<Region>): Promise<boolean> => {
@@ -75,6 +77,12 @@ const BusinessSettings = (): ReactElement => {
           subtitle={t('intake.about')}
           onPress={() => navigation.navigate('LeadSources')}
         />
+        <ListRow
+          icon="receipt-text-outline"
+          title={t('proposals.usualFees')}
+          subtitle={business.usual_fees.map(({ label }) => label).join(', ') || undefined}
+          onPress={() => setEditingFees(true)}
+        />
         <ListRow icon="star-outline" title={t('settings.plan')} subtitle={t(`settings.${business.plan}`)} />
       </Card>
       {!business.mail_is_sent && (
@@ -85,6 +93,7 @@ const BusinessSettings = (): ReactElement => {
           message={t('settings.noMail')}
         />
       )}
+      {editingFees && <UsualFeesSheet onClose={() => setEditingFees(false)} />}
       <OptionSheet
         visible={choosing}
         onClose={() => setChoosing(false)}

@@ -21,6 +21,7 @@ import { metaFeedApi } from './metaFeed'
 import { notificationApi } from './notifications'
 import { opportunityApi } from './opportunities'
 import { partnershipApi } from './partnerships'
+import { proposalLinkApi } from './proposalLinks'
 import { proposalApi } from './proposals'
 import { publicationApi } from './publications'
 import { removalApi } from './removals'
@@ -63,6 +64,7 @@ export const API: Record<string, Record<string, Route>> = {
   stockFiles: stockFileApi,
   removals: removalApi,
   proposals: proposalApi,
+  proposalLinks: proposalLinkApi,
   reports: reportApi,
   messages: messageApi,
   inbox: inboxApi,

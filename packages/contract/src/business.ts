@@ -1,6 +1,7 @@
-import { CHAT_SCHEMES, DISTANCE_UNITS, isChatPattern, LANGUAGES, PLANS } from '@forecourt/rules'
+import { CHAT_SCHEMES, DISTANCE_UNITS, isChatPattern, LANGUAGES, MOST_FEES, PLANS } from '@forecourt/rules'
 import { z } from 'zod'
 import { id, instant, requiredText, text, wallTime } from './common'
+import { usualFeeSchema } from './fees'
 import { storageKey } from './media'
 import { fault } from './validation'
 
@@ -104,6 +105,8 @@ export const businessSettings = z.object({
   lead_assignee_id: id.nullable(),
   /** The usual times that "Fill my week" starts from. */
   story_times: z.array(wallTime).min(1).max(8),
+  /** The fees and taxes that the simulator offers with one tap. */
+  usual_fees: z.array(usualFeeSchema).max(MOST_FEES),
 })
 
 export const businessSchema = businessSettings.extend({

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { fault } from './validation'
+import { fault, MOST_CENTS } from './validation'
 
 export const id = z.uuid()
 
@@ -18,7 +18,7 @@ export const wallTime = z.iso.time({ precision: -1 })
 /** 0 is Sunday. */
 export const weekday = z.int().min(0).max(6)
 
-export const cents = z.int().min(0).max(1_000_000_000_000)
+export const cents = z.int().min(0).max(MOST_CENTS)
 export const price = cents.refine(
   (value) => value > 0,
   fault({

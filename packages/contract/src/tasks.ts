@@ -13,6 +13,7 @@ export const TASK_CAUSES = [
   'wanted',
   'reservation',
   'partnership',
+  'proposal',
   'plan',
 ] as const
 export type TaskCause = (typeof TASK_CAUSES)[number]

@@ -1,6 +1,9 @@
 import type { Language, Phrase } from '@forecourt/rules'
 import type { z } from 'zod'
 
+/** The largest amount of money. */
+export const MOST_CENTS = 1_000_000_000_000
+
 const MESSAGES = {
   required: { en: 'Required', pt: 'Obrigatório', es: 'Obligatorio' },
   invalid: { en: 'Not a valid value', pt: 'Valor inválido', es: 'Valor no válido' },
@@ -26,6 +29,11 @@ const MESSAGES = {
   'max.array': { en: 'At most %', pt: 'No máximo %', es: 'Como máximo %' },
   min: { en: 'Must be % or more', pt: 'Deve ser % ou mais', es: 'Debe ser % o más' },
   max: { en: 'Must be % or less', pt: 'Deve ser % ou menos', es: 'Debe ser % o menos' },
+  maxMoney: {
+    en: 'Must be 10 billion or less',
+    pt: 'Deve ser 10 bilhões ou menos',
+    es: 'Debe ser 10 mil millones o menos',
+  },
 } satisfies Record<string, Phrase>
 
 const phrase = (...keys: string[]): Phrase =>
@@ -48,6 +56,9 @@ const describe = (issue: z.core.$ZodRawIssue): [Phrase, unknown?] => {
     case 'too_small':
       return [phrase(`min.${issue.origin}`, 'min'), issue.minimum]
     case 'too_big':
+      if (issue.maximum === MOST_CENTS) {
+        return [MESSAGES.maxMoney]
+      }
       return [phrase(`max.${issue.origin}`, 'max'), issue.maximum]
     default:
       return [MESSAGES.invalid]

@@ -136,6 +136,7 @@ export const vehicleApi = {
       q: searchText.optional(),
       status: z.enum([...VEHICLE_STATUSES, 'in_stock']).optional(),
       has_photos: flag.optional(),
+      max_price_cents: z.coerce.number<number | string>().pipe(price).optional(),
       sort: z.enum(CAR_SORTS).default('newest'),
     }),
     response: vehiclePageSchema,

@@ -11,12 +11,15 @@ export const FINANCING_DISCLAIMER: Phrase = {
   es: 'Solo una estimación. No es una oferta bancaria ni una aprobación de crédito; las tasas reales dependen de la entidad.',
 }
 
-export interface Loan {
+export interface LoanTerms {
+  term_months: number
+  monthly_rate_pct: number
+}
+
+export interface Loan extends LoanTerms {
   price_cents: number
   /** All that is paid at the start, a trade-in included. */
   down_cents: number
-  term_months: number
-  monthly_rate_pct: number
 }
 
 export interface Repayment {
@@ -37,7 +40,7 @@ const Exact = Decimal.clone({ precision: 60 })
  * P·i / (1 − (1+i)^−n), written as P·(1+i)^n / (1 + (1+i) + … + (1+i)^(n−1)).
  * This form subtracts nothing, so it keeps its digits at the tiniest rate and is P/n at none.
  */
-const fixedInstallment = (financed: number, { term_months, monthly_rate_pct }: Loan, unit: number): number => {
+const factorsOf = ({ term_months, monthly_rate_pct }: LoanTerms): { power: Decimal; sum: Decimal } => {
   const growth = new Exact(monthly_rate_pct).dividedBy(100).plus(1)
   let power = new Exact(1)
   let sum = new Exact(0)
@@ -45,8 +48,21 @@ const fixedInstallment = (financed: number, { term_months, monthly_rate_pct }: L
     sum = sum.plus(power)
     power = power.times(growth)
   }
+  return { power, sum }
+}
+
+const fixedInstallment = (financed: number, terms: LoanTerms, unit: number): number => {
+  const { power, sum } = factorsOf(terms)
   const units = power.times(financed).dividedBy(sum.times(unit))
   return units.toDecimalPlaces(0, Decimal.ROUND_HALF_UP).toNumber() * unit
+}
+
+/** The formula backwards: how much a monthly amount repays. */
+export const largestLoan = (monthlyCents: number, terms: LoanTerms, currency: string): number => {
+  const unit = smallestUnitOf(currency)
+  const { power, sum } = factorsOf(terms)
+  const units = sum.times(Math.floor(monthlyCents / unit)).dividedBy(power)
+  return units.toDecimalPlaces(0, Decimal.ROUND_DOWN).toNumber() * unit
 }
 
 /** What a loan within `FINANCING_LIMITS` costs. The total is never below the price, and at 0% it is the price. */

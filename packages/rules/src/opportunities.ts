@@ -25,7 +25,7 @@ export const milestonesAfter = (milestones: Milestone[], stage: OpenStage, now: 
 
 /** Whether a proposal can still be accepted, shared or won by. */
 export const isLiveProposal = (proposal: { state: string; replaced_by_id: string | null }): boolean =>
-  proposal.state !== 'declined' && proposal.replaced_by_id === null
+  !['declined', 'withdrawn'].includes(proposal.state) && proposal.replaced_by_id === null
 
 /** A car and the price at which it would be sold. */
 export interface PricedCar {

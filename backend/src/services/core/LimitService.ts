@@ -24,6 +24,7 @@ const LIMITS = {
   bookingsFromAddress: { most: 10, period: DAY, refusal: 'limits.bookings' },
   leadsToIntakeAddress: { most: 300, period: HOUR, refusal: 'intake.too_many_leads' },
   mailboxSignIns: { most: 20, period: HOUR, refusal: 'intake.too_many_sign_ins' },
+  repliesToProposal: { most: 20, period: DAY, refusal: 'proposals.too_many_replies' },
   uploadsFromAddress: { most: 300 * MEGABYTE, period: DAY, refusal: 'limits.uploads' },
   uploadsToBusiness: { most: 2048 * MEGABYTE, period: DAY, refusal: 'limits.uploads' },
   // The first is the lowest, so that one address can lock neither an account's owner nor its own other users out.

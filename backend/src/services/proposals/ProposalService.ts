@@ -1,6 +1,7 @@
 import {
   type BodyOf,
   figuresOf,
+  figuresSchema,
   type NewProposal,
   type Page,
   type PageQuery,
@@ -9,8 +10,7 @@ import {
   type ProposalState,
   type Proposal as ProposalView,
 } from '@forecourt/contract'
-import { addDays, vehicleTitle, wallClockOf } from '@forecourt/rules'
-import type { Wording } from '@/lang/i18n'
+import { addDays, vehicleTitle, wallClockOf, withOption } from '@forecourt/rules'
 import type { LeadRow } from '@/models/Lead'
 import Proposal, { type ProposalRow } from '@/models/Proposal'
 import Sale from '@/models/Sale'
@@ -27,22 +27,32 @@ import { advanceTo } from '@/services/leads/funnel/stageWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import * as VehicleService from '@/services/stock/VehicleService'
-import { conflict, found, invalid, requireAsSeen } from '@/utils/AppError'
-import { now } from '@/utils/clock'
+import { AppError, conflict, found, invalid, requireAsSeen } from '@/utils/AppError'
+import { isoOrNull, now } from '@/utils/clock'
 import { pageOf } from '@/utils/paging'
+import { describeProposal } from './describeProposal'
+import * as ExpiryService from './ExpiryService'
+import { proposalUrl } from './linkToken'
 import { replaceRevised, replaceRivals, restoreRivals } from './replacing'
 
 const presentAll = async ({ business }: Caller, rows: ProposalRow[]): Promise<ProposalView[]> => {
-  const cars = await VehicleService.summaries(
+  const cars = await VehicleService.byIds(
     business._id,
     rows.map(({ vehicle_id }) => vehicle_id),
   )
-  return rows.map(({ _id, business_id, opportunity_id, revises_id, created_at, ...fields }) => ({
-    id: _id,
-    ...fields,
-    vehicle: found(cars.get(fields.vehicle_id)),
-    created_at: created_at.toISOString(),
-  }))
+  return rows.map((row) => {
+    const { _id, business_id, opportunity_id, revises_id, run_at, lease, leased_until, job_fault, ...fields } = row
+    const car = found(cars.get(row.vehicle_id))
+    return {
+      id: _id,
+      ...fields,
+      vehicle: { ...VehicleService.summarize(car), deleted: car.deleted },
+      public_url: proposalUrl(business.slug, _id),
+      shared_at: isoOrNull(row.shared_at),
+      opened_at: isoOrNull(row.opened_at),
+      created_at: row.created_at.toISOString(),
+    }
+  })
 }
 
 const present = async (caller: Caller, row: ProposalRow): Promise<ProposalView> =>
@@ -53,28 +63,18 @@ const findWithLead = async (caller: Caller, id: string): Promise<[ProposalRow, L
   return [row, await LeadService.findVisible(caller, row.lead_id)]
 }
 
-const offerOf = (row: ProposalRow): Wording => {
-  const offer = { car: row.vehicle_title, price: { cents: row.price_cents } }
-  return row.kind === 'cash'
-    ? { key: 'proposals.cash', values: offer }
-    : {
-        key: 'proposals.financed',
-        values: { ...offer, term: row.term_months, installment: { cents: row.installment_cents } },
-      }
-}
-
 const record = (
   caller: Caller,
   lead: LeadRow,
   row: ProposalRow,
-  what: 'made' | 'revised' | ProposalState,
+  what: 'made' | 'revised' | 'shared' | ProposalState,
 ): Promise<unknown> =>
   ActivityService.write([
     [
       lead,
       {
         kind: 'proposal',
-        body: { key: `proposals.${what}`, values: { offer: offerOf(row) } },
+        body: { key: `proposals.${what}`, values: { offer: describeProposal(row) } },
         author: caller.member,
         record_id: row._id,
       },
@@ -83,7 +83,11 @@ const record = (
 
 /** A car that this very lead bought may still have its terms put in writing. */
 const carFor = async (lead: LeadRow, vehicleId: string): ReturnType<typeof VehicleService.find> => {
-  const car = await VehicleService.find(lead.business_id, vehicleId)
+  const cars = await VehicleService.byIds(lead.business_id, [vehicleId])
+  const car = found(cars.get(vehicleId))
+  if (car.deleted) {
+    throw new AppError(404, 'not_found', { key: 'proposals.car_deleted' })
+  }
   if (
     car.status === 'sold' &&
     !(await Sale.exists({ business_id: lead.business_id, lead_id: lead._id, vehicle_id: vehicleId }))
@@ -136,11 +140,13 @@ export const create = async (caller: Caller, leadId: string, input: NewProposal)
       vehicle_mileage: car.mileage,
       trade_in_title: input.trade_in_cents > 0 ? input.trade_in_title : '',
       valid_until,
+      run_at: ExpiryService.reminderTime(valid_until, caller.business.time_zone),
       author_name: caller.member.name,
     })
   ).toObject()
   if (revises_id) {
     await replaceRevised(revises_id, row)
+    await ExpiryService.endSettledTasks(lead)
   }
   await recordFirstReply(lead, now())
   await advanceTo(lead, 'proposal', caller.member)
@@ -149,21 +155,30 @@ export const create = async (caller: Caller, leadId: string, input: NewProposal)
   return present(caller, row)
 }
 
-/** Records the customer's answer, or takes it back. Accepting sells nothing: that is the lead's Won. */
+const withAcceptedOption = (row: ProposalRow, term?: number): ProposalRow => {
+  const unnamed = row.state === 'accepted' ? row.term_months : row.preferred_term_months
+  const accepted = withOption(row, term ?? unnamed)
+  if (term !== undefined && accepted.term_months !== term) {
+    throw invalid('term_months', 'proposals.no_such_option')
+  }
+  return accepted
+}
+
+/** Records the customer's answer or a withdrawal, or takes it back. Accepting sells nothing: that is the lead's Won. */
 export const answer = async (
   caller: Caller,
   id: string,
-  { state, expected_state }: BodyOf<typeof proposalApi.answer>,
+  { state, expected_state, term_months }: BodyOf<typeof proposalApi.answer>,
 ): Promise<ProposalView> => {
   const [before, lead] = await findWithLead(caller, id)
   requireAsSeen(expected_state, before.state)
   if (state === 'accepted' && before.replaced_by_id) {
     throw conflict('replaced', 'proposals.replaced')
   }
-  if (state === before.state) {
+  const row = { ...(state === 'accepted' ? withAcceptedOption(before, term_months) : before), state }
+  if (state === before.state && row.term_months === before.term_months) {
     return present(caller, before)
   }
-  const row = { ...before, state }
   if (state === 'accepted') {
     await carFor(lead, row.vehicle_id)
     // A customer who is back may take an offer that was made in an earlier opportunity.
@@ -172,8 +187,22 @@ export const answer = async (
   } else if (before.state === 'accepted') {
     await restoreRivals(row)
   }
-  await Proposal.updateOne({ _id: id }, { state, opportunity_id: row.opportunity_id })
+  await Proposal.updateOne({ _id: id }, { ...figuresSchema.parse(row), state, opportunity_id: row.opportunity_id })
+  await ExpiryService.endSettledTasks(lead)
   await record(caller, lead, row, state)
+  await refreshLead(lead)
+  return present(caller, row)
+}
+
+/** Records the first time that a proposal went to its customer. */
+export const markShared = async (caller: Caller, id: string): Promise<ProposalView> => {
+  const [before, lead] = await findWithLead(caller, id)
+  if (before.shared_at) {
+    return present(caller, before)
+  }
+  const row = { ...before, shared_at: now() }
+  await Proposal.updateOne({ _id: id }, { shared_at: row.shared_at })
+  await record(caller, lead, row, 'shared')
   await refreshLead(lead)
   return present(caller, row)
 }

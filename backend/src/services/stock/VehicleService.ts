@@ -98,7 +98,8 @@ const narrowing = ({ status, has_photos, sort }: StockQuery): object => {
 
 /** A page of stock. */
 export const list = async (caller: Caller, query: StockQuery): Promise<VehiclePage> => {
-  const filter = { ...inBusiness(caller), ...narrowing(query), ...matching('team_terms', query.q) }
+  const withinPrice = query.max_price_cents && { price_cents: { $lte: query.max_price_cents } }
+  const filter = { ...inBusiness(caller), ...narrowing(query), ...withinPrice, ...matching('team_terms', query.q) }
   const hint = searchIndex('team_search', query)
   const { rows, next_cursor } = await pageOf(Vehicle, { filter, ...ORDERS[query.sort], hint }, query)
   const total = await countCars(caller.business._id, filter, hint)

@@ -11,7 +11,7 @@ import * as ShowroomService from './ShowroomService'
 export const STOREFRONT_DIR = path.join(DIST_DIR, 'storefront')
 
 const CAR_PAGE = /^\/vehicles\/([\w-]{1,40})(\/contact|\/book)?$/
-const OTHER_PAGES = ['/', '/contact', '/book', '/sell', '/conversation']
+const OTHER_PAGES = ['/', '/contact', '/book', '/sell', '/conversation', '/proposal']
 /** Every address that names no page shares one entry in the cache. */
 const NO_PAGE = '/missing'
 

@@ -35,7 +35,11 @@ const SuggestionRow = ({ suggestion, twice, onEdit, onSwap, onDrop }: Props): Re
   const names = { car: vehicle.title, when: format.when(scheduled_at) }
   const warning = faultOf(suggestion) ?? (twice ? t('planning.twice') : undefined)
   const { down_pct, term_months, monthly_rate_pct } = design.payment
-  const terms = { down: format.number(down_pct), months: term_months, rate: format.number(monthly_rate_pct) }
+  const terms = {
+    down: format.number(down_pct),
+    months: term_months,
+    rate: format.number(Number(monthly_rate_pct.toFixed(4))),
+  }
 
   if (dropped) {
     return (

@@ -8,6 +8,7 @@ import { addLotAddress } from './lotAddress'
 import { addCarKeys } from './carKeys'
 import { migrateDelivery } from './delivery'
 import { addPriceDates } from './priceDates'
+import { addProposalOptions } from './proposalOptions'
 import { addStoryPlanning } from './storyPlanning'
 import { addFirstAsked } from './firstAsked'
 import { markBusinessesLive } from './deletedBusinesses'
@@ -30,6 +31,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   addLotAddress,
   migrateDelivery,
   addPriceDates,
+  addProposalOptions,
   addStoryPlanning,
   addTeamwork,
   addWaiting,
