@@ -8,7 +8,8 @@ import {
   subtotalOf,
 } from '@forecourt/rules'
 import { z } from 'zod'
-import { cents, price, requiredText } from './common'
+import { cents, price } from './common'
+import { feeSchema } from './fees'
 import { fault } from './validation'
 
 export const PROPOSAL_KINDS = ['financed', 'cash'] as const
@@ -17,14 +18,6 @@ export type ProposalKind = (typeof PROPOSAL_KINDS)[number]
 /** A term that can be financed. */
 export const termMonths = z.int().min(FINANCING_LIMITS.shortestTerm).max(FINANCING_LIMITS.longestTerm)
 const monthlyRate = z.number().min(0).max(FINANCING_LIMITS.highestRate)
-
-export const feeSchema = z.object({ label: requiredText(40), amount_cents: cents })
-
-/** A fee that a business usually charges: an amount or, with `percent`, a share of the car's price. */
-export const usualFeeSchema = feeSchema.extend({
-  amount_cents: cents.default(0),
-  percent: z.number().min(0).max(100).nullable().default(null),
-})
 
 const downBelowPrice = fault(
   {

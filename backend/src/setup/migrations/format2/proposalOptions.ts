@@ -1,7 +1,5 @@
 import type { mongo } from 'mongoose'
 
-const HOUR_MS = 3_600_000
-
 const ONLY_OPTION = {
   term_months: '$term_months',
   installment_cents: '$installment_cents',
@@ -10,10 +8,7 @@ const ONLY_OPTION = {
   total_cents: '$total_cents',
 }
 
-/** Noon in UTC of the day before the last is before the last day ends, in every zone. */
-const DAY_BEFORE_LAST = { $subtract: [{ $toDate: '$valid_until' }, 12 * HOUR_MS] }
-
-/** A proposal has one option and no fees, and still reads "Sent". A business has no usual fees. */
+/** A proposal has one option and no fees, sets no task, and still reads "Sent". A business has no usual fees. */
 export const addProposalOptions = async (database: mongo.Db): Promise<void> => {
   await database.collection('businesses').updateMany({ usual_fees: { $exists: false } }, { $set: { usual_fees: [] } })
   const added = {
@@ -23,7 +18,7 @@ export const addProposalOptions = async (database: mongo.Db): Promise<void> => {
     preferred_term_months: null,
     shared_at: '$created_at',
     opened_at: null,
-    run_at: { $cond: [{ $eq: ['$state', 'sent'] }, DAY_BEFORE_LAST, null] },
+    run_at: null,
     lease: null,
     leased_until: null,
   }
