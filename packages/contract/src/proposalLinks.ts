@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { id, requiredText } from './common'
+import { requiredText } from './common'
 import { photoSchema } from './media'
 import { proposalSchema } from './proposals'
 import { figuresSchema } from './proposalTerms'
@@ -21,7 +21,7 @@ export const publicProposalSchema = figuresSchema.extend({
 })
 export type PublicProposal = z.output<typeof publicProposalSchema>
 
-export const proposalQuestionSchema = z.object({ question: requiredText(2000), client_id: id.optional() })
+export const proposalQuestionSchema = z.object({ question: requiredText(2000), client_id: requiredText(100).optional() })
 
 /** Each takes the last part of a proposal's `public_url` as its Bearer token, and answers 410 once the link has closed. */
 export const proposalLinkApi = {
