@@ -18,7 +18,8 @@ const FollowUpRow = ({ lead, actions }: { lead: Lead; actions: FollowUpActions }
   const task = useNextTask(lead)
   const doneOnDevice = lead.next_task_id !== null && task === undefined
   const car = lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id) ?? lead.vehicles[0]
-  const detail = [task?.note, car?.title].filter(Boolean).join(' · ')
+  const noteNamesCar = car && task?.note?.includes(car.title)
+  const detail = [task?.note, !noteNamesCar && car?.title].filter(Boolean).join(' · ')
 
   return (
     <View testID="follow-up">
