@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { id, requiredText } from './common'
-import { leadListFilterSchema } from './leads'
+import { leadListFilterSchema } from './leadFilters'
 import { route } from './route'
 import { followUpSchema } from './tasks'
 import { fault } from './validation'

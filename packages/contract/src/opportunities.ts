@@ -1,7 +1,8 @@
 import { STAGES } from '@forecourt/rules'
 import { z } from 'zod'
 import { cents, id, instant, items, page, pageQuery } from './common'
-import { LEAD_SOURCES, MOST_LEAD_VEHICLES } from './leads'
+import { LEAD_SOURCES } from './leadFilters'
+import { MOST_LEAD_VEHICLES } from './leads'
 import { route } from './route'
 import { vehicleSummarySchema } from './vehicles'
 

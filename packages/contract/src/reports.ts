@@ -1,7 +1,7 @@
 import { STAGES } from '@forecourt/rules'
 import { z } from 'zod'
 import { id, items, localDate, page, pageQuery } from './common'
-import { LEAD_SOURCES } from './leads'
+import { LEAD_SOURCES } from './leadFilters'
 import { route } from './route'
 import { creditFilterSchema, saleCorrectionSchema, saleFilterSchema, saleSchema } from './sales'
 import { exportQueryFields } from './spreadsheets'

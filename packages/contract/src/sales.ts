@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { cents, id, instant, localDate, price } from './common'
-import { LEAD_SOURCES } from './leads'
+import { LEAD_SOURCES } from './leadFilters'
 import { sourceLabel } from './leadSources'
 
 export const saleSchema = z.object({
