@@ -2,7 +2,7 @@ import { adfOf, mailOf, PLAIN_MAIL } from '../backend/__tests__/support/adf'
 import { type Dovecot, startDovecot } from '../backend/__tests__/support/dovecot'
 import { spawnServer } from '../backend/__tests__/support/process'
 import { button } from './support/button'
-import { clientOf, expect, signIn, signUpAt, test } from './support/fixtures'
+import { clientOf, everyScreenFetched, expect, signIn, signUpAt, test } from './support/fixtures'
 import { fill } from './support/installation'
 
 const withMail = test.extend<{ mail: { dovecot: Dovecot; url: string } }>({
@@ -63,6 +63,7 @@ withMail(
 test('a walk-in added offline keeps their source, note and first follow-up', async ({ page, owner, context }) => {
   await signIn(page, owner, 'lead-form')
   await page.getByRole('radio', { name: 'Referral' }).click()
+  await everyScreenFetched(page)
   await context.setOffline(true)
   await fill(page, { Name: 'Ana Example', Phone: '2025550143' })
   await page.getByRole('textbox', { name: 'Note' }).fill('Sent by her brother')
