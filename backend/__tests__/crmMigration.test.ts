@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
+import { withOption } from '@forecourt/rules'
 import mongoose from 'mongoose'
 import { loadSettings } from '@/config/env.config'
+import Proposal from '@/models/Proposal'
 import Lead from '@/models/Lead'
 import { refreshLeads } from '@/services/leads/customers/leadWrites'
 import { splitLeads } from '@/setup/migrations/format2/crm'
@@ -116,6 +118,16 @@ it('turns a follow-up into a task that still follows its cause', async () => {
   expect(task).toMatchObject({ cause: 'appointment', note: 'Confirm their booking' })
   await owner.patch(`/appointments/${task.record_id}`, { state: 'confirmed' }).expect(200)
   expect(await listOf('Tom', 'tasks')).toMatchObject([{ id: task.id, note: 'Follow up after the visit' }])
+})
+
+it('gives a released proposal its one option and no fees, and keeps it sent', async () => {
+  const rows = await Proposal.find().lean()
+  expect(rows.length).toBeGreaterThan(0)
+  for (const row of rows) {
+    expect(row).toMatchObject({ fees: [], trade_in_payoff_cents: 0, shared_at: row.created_at })
+    expect(row.options).toHaveLength(row.kind === 'cash' ? 0 : 1)
+    expect(withOption(row, row.term_months)).toEqual(row)
+  }
 })
 
 it('can undo an old sale, and no longer win by a proposal that was revised', async () => {

@@ -18,7 +18,7 @@ const DERIVED: Record<PropertyKey, (record: Fields) => unknown> = {
   task_count: (lead) => (lead.next_action_at ? 1 : 0),
   priced_at: (car) => car.updated_at,
   options: (offer) => (offer.kind === 'financed' ? [onlyOptionOf(offer)] : []),
-  shared_at: (proposal) => proposal.created_at,
+  shared_at: (record) => ('valid_until' in record ? record.created_at : null),
   title: (story) => (story.vehicle as Fields | null)?.title,
 }
 

@@ -1,4 +1,4 @@
-import { price as aPrice, vehicleApi, type VehicleSummary } from '@forecourt/contract'
+import { cents, price as aPrice, vehicleApi, type VehicleSummary } from '@forecourt/contract'
 import { priceWithin } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { Card, Choices, MoneyField, QueryView, Row, Sheet, Text } from '@/components/kit'
@@ -22,8 +22,9 @@ const topPriceFor = (monthly: number | null, typed: Typed, currency: string): nu
   const down_cents = (typed.down ?? 0) + (typed.tradeIn ?? 0)
   const trade_in_payoff_cents = typed.payoff ?? 0
   const fees = feeRulesOf(typed)
-  const figures = [typed.rate, down_cents, trade_in_payoff_cents, ...fees.map((fee) => fee.amount_cents)]
-  if (!monthly || !term_months || typed.rate === null || figures.some(Number.isNaN)) {
+  const amounts = [monthly, down_cents, trade_in_payoff_cents, ...fees.map((fee) => fee.amount_cents)]
+  const isSound = amounts.every((amount) => cents.safeParse(amount).success) && !Number.isNaN(typed.rate)
+  if (!monthly || !term_months || typed.rate === null || !isSound) {
     return undefined
   }
   const budget = { monthly_cents: monthly, monthly_rate_pct: typed.rate, term_months }

@@ -17,6 +17,8 @@ const FeesSheet = ({ state, onClose }: { state: SimulatorState; onClose: () => v
   const charged = feesOn(typed.price || 0, feeRulesOf(typed), currency)
   const unused = usual_fees.filter((usual) => !fees.some(({ label }) => label === usual.label))
 
+  const costOf = ({ amount_cents, percent }: TypedFee): string =>
+    percent === null ? format.money(amount_cents ?? 0) : `${format.number(percent)}%`
   const add = (fee: TypedFee): void => change({ fees: [...fees, fee] })
   const edit = (fee: TypedFee, edited: Partial<TypedFee>): void =>
     change({ fees: fees.map((each) => (each === fee ? { ...fee, ...edited } : each)) })
@@ -41,7 +43,7 @@ const FeesSheet = ({ state, onClose }: { state: SimulatorState; onClose: () => v
           />
           <MoneyField
             flex
-            label={t('proposals.feeAmount', { number: place + 1 })}
+            label={t('proposals.feeAmount', { number: place + 1 }) + (fee.percent === null ? '' : ` (${costOf(fee)})`)}
             placeholder="0"
             value={fee.percent === null ? fee.amount_cents : charged[place]?.amount_cents}
             error={faults[`fees.${place}.amount_cents`]}
@@ -57,12 +59,7 @@ const FeesSheet = ({ state, onClose }: { state: SimulatorState; onClose: () => v
       {fees.length < MOST_FEES && (
         <Row wrap gap="xs">
           {unused.map((usual, place) => (
-            <Chip
-              key={place}
-              icon="plus"
-              label={`${usual.label} ${usual.percent === null ? format.money(usual.amount_cents) : `${format.number(usual.percent)}%`}`}
-              onPress={() => add(usual)}
-            />
+            <Chip key={place} icon="plus" label={`${usual.label} ${costOf(usual)}`} onPress={() => add(usual)} />
           ))}
           <Chip
             icon="plus"

@@ -22,7 +22,7 @@ const ShareSheet = ({ shared, lead, photoUrl, onClose }: Props): ReactElement =>
   const { proposal, business, customer, format } = shared
   const { vehicle, public_url } = proposal
   const carInStock = vehicle.status !== 'sold' && !vehicle.deleted
-  const linkIsOpen = isLiveProposal(proposal) && carInStock && proposal.valid_until >= format.today
+  const linkIsOpen = public_url !== '' && isLiveProposal(proposal) && carInStock && proposal.valid_until >= format.today
 
   const markShared = (): void => {
     sharedProposalOutbox.add({ leadId: lead.id, proposalId: proposal.id })

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { requiredText } from './common'
 import { photoSchema } from './media'
+import { clientId } from './messages'
 import { proposalSchema } from './proposals'
 import { figuresSchema } from './proposalTerms'
 import { route } from './route'
@@ -21,7 +22,7 @@ export const publicProposalSchema = figuresSchema.extend({
 })
 export type PublicProposal = z.output<typeof publicProposalSchema>
 
-export const proposalQuestionSchema = z.object({ question: requiredText(2000), client_id: requiredText(100).optional() })
+export const proposalQuestionSchema = z.object({ question: requiredText(2000), client_id: clientId.optional() })
 
 /** Each takes the last part of a proposal's `public_url` as its Bearer token, and answers 410 once the link has closed. */
 export const proposalLinkApi = {
