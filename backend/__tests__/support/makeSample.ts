@@ -11,6 +11,7 @@ import { newId } from '@/models/fields'
 import Handover from '@/models/Handover'
 import Mailbox from '@/models/Mailbox'
 import Rotation from '@/models/Rotation'
+import WantedNews from '@/models/WantedNews'
 import * as PasswordService from '@/services/accounts/PasswordService'
 import { LATEST_FORMAT } from '@/setup/migrations'
 import { startServer } from '@/setup/server'
@@ -89,6 +90,14 @@ try {
     .set('Idempotency-Key', 'sample')
     .expect(201)
   await CarChange.create({ business_id: owner.business.id, vehicle_id: newId(), run_at: now() })
+  const { id: carId } = await owner.addCar()
+  await WantedNews.create({
+    business_id: owner.business.id,
+    what: 'arrived',
+    first_vehicle_id: carId,
+    last_vehicle_id: carId,
+    run_at: now(),
+  })
   await Rotation.create({ _id: owner.business.id, business_id: owner.business.id, leads_given: 1 })
   await Mailbox.create({
     ...{ _id: owner.business.id, business_id: owner.business.id, state: 'connected', failures: 0, checked_at: now() },

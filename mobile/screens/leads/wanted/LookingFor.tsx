@@ -1,11 +1,12 @@
-import { type Lead, wantedApi } from '@forecourt/contract'
-import { lackedCar } from '@forecourt/rules'
+import { type Lead, leadApi, wantedApi } from '@forecourt/contract'
+import { isBeingWorked, lackedCar } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Card, ListRow, Section, Text } from '@/components/kit'
+import { Card, IconButton, ListRow, Section, Text } from '@/components/kit'
 import VehicleRow from '@/components/VehicleRow'
 import { useRead } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useLeadWrite } from '@/hooks/useLead'
 import { t } from '@/lang/i18n'
 import { limitsOf } from '@/utils/wantedText'
 
@@ -17,6 +18,8 @@ const LookingFor = ({ lead, onEdit }: { lead: Lead; onEdit: () => void }): React
   const navigation = useNavigation()
   const format = useFormat()
   const fitting = useRead(wantedApi.vehicles, { params: { id } }, { enabled: Boolean(wanted) }).data?.items
+  const write = useLeadWrite(leadApi.change)
+  const add = (carId: string): void => write.mutate({ params: { id }, body: { add_vehicle_ids: [carId] } })
 
   if (!wanted) {
     return lackedCar(lost_reason ?? '') && !lead.do_not_contact ? (
@@ -37,6 +40,16 @@ const LookingFor = ({ lead, onEdit }: { lead: Lead; onEdit: () => void }): React
             key={car.id}
             vehicle={car}
             footnote={t('wanted.fits')}
+            right={
+              isBeingWorked(lead) ? (
+                <IconButton
+                  icon="plus"
+                  label={t('leads.addThisCar', { car: car.title })}
+                  disabled={write.isPending}
+                  onPress={() => add(car.id)}
+                />
+              ) : undefined
+            }
             onPress={() => navigation.navigate('Vehicle', { id: car.id })}
           />
         ))}
