@@ -82,7 +82,7 @@ test('losing a lead for want of a car offers to note it, and the owner sees it a
   await page.getByText('Lost', { exact: true }).click()
   await page.getByText('No car that fits').click()
   await expect(page.getByText('You get a task when such a car comes in')).toBeAttached()
-  await page.getByText('Note what they want').last().click()
+  await button(page, 'Looking for').click()
   await type(page, 'Car', 'diesel SUV')
   await type(page, 'Top price', '18,000')
   await button(page, 'Save').click()

@@ -27,6 +27,8 @@ interface Props extends SaleStart {
   visible: boolean
   onClose: () => void
   onSold?: () => void
+  /** Offers to reserve the car in place of selling it now. */
+  onReserve?: () => void
 }
 
 const CarSold = ({ sale, onPick }: { sale: Sale; onPick?: () => void }): ReactElement => {
@@ -53,7 +55,7 @@ const CarSold = ({ sale, onPick }: { sale: Sale; onPick?: () => void }): ReactEl
   )
 }
 
-const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
+const OpenSale = ({ onClose, onSold, onReserve, ...start }: Props): ReactElement => {
   const sale = useSale(start, { close: onClose, sold: onSold })
   const { car, buyer, faults, partners, withoutCar, namesBuyer, clash, depositCents } = sale
   const { money } = useFormat()
@@ -82,6 +84,7 @@ const OpenSale = ({ onClose, onSold, ...start }: Props): ReactElement => {
   const footer = (
     <>
       <Button label={t(clash ? 'reservations.sellAnyway' : 'stock.confirmSale')} onPress={sale.confirm} />
+      {onReserve && <Button variant="secondary" icon="bookmark-outline" label={t('reservations.instead')} onPress={onReserve} />}
       {lead && !start.vehicleId && (
         <Button
           small

@@ -2,6 +2,7 @@ import type { Phrases } from '@forecourt/contract'
 
 export default {
   add: { en: 'Reserve a car', pt: 'Reservar um carro', es: 'Reservar un coche' },
+  instead: { en: 'Reserve instead', pt: 'Só reservar', es: 'Solo reservar' },
   forCustomer: { en: 'Reserve for a customer', pt: 'Reservar para um cliente', es: 'Reservar para un cliente' },
   forCustomerHint: {
     en: 'Name who it is for, the deposit and the last day',

@@ -82,7 +82,7 @@ export const useStageMoves = (): StageMoves => {
     close()
     const undo = (): Promise<void> =>
       LeadService.move({ ...lead, stage: 'lost' }, lead.stage, { reopen: true }).catch(toastError)
-    const noteWanted = lackedCar(reason) ? { label: t('wanted.note'), onPress: () => setNoting(lead) } : undefined
+    const noteWanted = lackedCar(reason) ? { label: t('wanted.title'), onPress: () => setNoting(lead) } : undefined
     sayMoved(lead, 'lost', { label: t('common.undo'), onPress: undo }, noteWanted)
   }
 
