@@ -84,7 +84,9 @@ const OpenSale = ({ onClose, onSold, onReserve, ...start }: Props): ReactElement
   const footer = (
     <>
       <Button label={t(clash ? 'reservations.sellAnyway' : 'stock.confirmSale')} onPress={sale.confirm} />
-      {onReserve && <Button variant="secondary" icon="bookmark-outline" label={t('reservations.instead')} onPress={onReserve} />}
+      {onReserve && (
+        <Button variant="secondary" icon="bookmark-outline" label={t('reservations.instead')} onPress={onReserve} />
+      )}
       {lead && !start.vehicleId && (
         <Button
           small

@@ -1,12 +1,16 @@
 import { type Lead, leadApi, type Proposal, proposalApi, type ProposalState } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
 import { Button, Row, Section, Text } from '@/components/kit'
+import ReservationRow from '@/components/ReservationRow'
+import ReserveSheet from '@/components/ReserveSheet'
 import SaleSheet from '@/components/SaleSheet'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
+import { useReservationOf } from '@/hooks/useReservation'
 import { t } from '@/lang/i18n'
 import { setCached } from '@/services/cache'
 import { LEAD_AREAS } from '@/services/LeadService'
+import { holderOf } from '@/utils/reservationText'
 import { hasChoice } from './offerText'
 
 interface Props {
@@ -19,8 +23,10 @@ interface Props {
 const ProposalAnswer = ({ proposal, lead }: Props): ReactElement => {
   const { id, state, vehicle } = proposal
   const format = useFormat()
-  const [sheet, setSheet] = useState<'sale'>()
+  const [sheet, setSheet] = useState<'sale' | 'reserve'>()
   const forSale = vehicle.status !== 'sold' && !vehicle.deleted
+  const reservation = useReservationOf(forSale ? vehicle.id : undefined)
+  const reserve = forSale && !reservation ? () => setSheet('reserve') : undefined
 
   const { mutate, isPending, variables } = useWrite(proposalApi.answer, {
     refreshes: [leadApi, ...LEAD_AREAS],
@@ -65,12 +71,16 @@ const ProposalAnswer = ({ proposal, lead }: Props): ReactElement => {
           <Button small variant="text" label={t('proposals.withdraw')} {...answer('withdrawn')} />
         </>
       )}
+      {reservation && <ReservationRow reservation={reservation} title={holderOf(reservation)} />}
       {state === 'accepted' && forSale && (
         <Button
           icon="trophy-outline"
           label={t('proposals.markWon', { amount: format.money(proposal.price_cents) })}
           onPress={() => setSheet('sale')}
         />
+      )}
+      {state === 'accepted' && reserve && (
+        <Button variant="secondary" icon="bookmark-outline" label={t('stock.reserve')} onPress={reserve} />
       )}
       {state !== 'sent' && (
         <Button
@@ -88,7 +98,11 @@ const ProposalAnswer = ({ proposal, lead }: Props): ReactElement => {
           lead={lead}
           vehicleId={proposal.vehicle_id}
           priceCents={proposal.price_cents}
+          onReserve={reserve}
         />
+      )}
+      {lead && sheet === 'reserve' && (
+        <ReserveSheet customer={lead} car={vehicle} onClose={() => setSheet(undefined)} />
       )}
     </Section>
   )
