@@ -34,6 +34,21 @@ test('a new enquiry is answered with a saved reply in three taps from Home', asy
   await expect(page.getByTestId('waiting')).toHaveCount(0)
 })
 
+test('older waits leave the newest enquiry at the top of Home, and are a tap away', async ({ page, owner }) => {
+  for (const place of [1, 2, 3, 4]) {
+    await enquire(owner, { name: `Visitor ${place}`, phone: `202555010${place}` })
+  }
+  await signIn(page, owner)
+  await expect(page.getByTestId('waiting')).toHaveText([/Visitor 4/, /Visitor 3/, /Visitor 2/])
+  await button(page, /Others have waited longer/).click()
+  await expect(page.getByTestId('waiting').filter({ visible: true })).toHaveText([
+    /Visitor 1/,
+    /Visitor 2/,
+    /Visitor 3/,
+    /Visitor 4/,
+  ])
+})
+
 test('a car goes by the messaging app, and counts once the seller says so, offline too', async ({ page, owner }) => {
   const links = await catchLinks(page)
   const car = await owner.addCar()

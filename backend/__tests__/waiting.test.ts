@@ -33,6 +33,7 @@ describe('Waiting', () => {
     const first = (await owner.get('/inbox?limit=1').expect(200)).body
     expect(first.items).toMatchObject([{ lead_id: lead.id, waiting_since: at('10:00'), body: 'Hello?' }])
     expect(await itemsAt(owner, `/inbox?cursor=${first.next_cursor}`)).toMatchObject([{ name: 'Later Larry' }])
+    expect(await itemsAt(owner, '/inbox?order=newest&limit=1')).toMatchObject([{ name: 'Later Larry' }])
 
     await owner.post('/messages', { thread_kind: 'lead', thread_id: lead.id, body: 'It is.' }).expect(201)
     expect(await waitingFor(owner)).toEqual(['Later Larry'])

@@ -3,7 +3,11 @@ import type { Phrases } from '@forecourt/contract'
 export default {
   waiting: { en: 'Waiting', pt: 'Esperando', es: 'Esperando' },
   waitingForAnswer: { en: 'Waiting for an answer', pt: 'Esperando resposta', es: 'Esperando respuesta' },
-  moreWaiting: { en: 'More are waiting', pt: 'Há mais esperando', es: 'Hay más esperando' },
+  moreWaiting: {
+    en: 'Others have waited longer',
+    pt: 'Outros esperam há mais tempo',
+    es: 'Otros llevan más tiempo esperando',
+  },
   nobodyWaiting: { en: 'Nobody is waiting', pt: 'Ninguém está esperando', es: 'Nadie está esperando' },
   nobodyWaitingHint: {
     en: 'A customer who writes shows here until a message goes out to them, or a call reaches them.',

@@ -32,7 +32,8 @@ const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
   const format = useFormat()
   const counts = useRead(reportApi.home).data
   const channels = useRead(channelApi.list).data?.items ?? []
-  const waiting = useRead(inboxApi.list, { query: { limit: WAITING_SHOWN } }).data
+  // The newest, so that old waits never push a fresh enquiry out of sight.
+  const waiting = useRead(inboxApi.list, { query: { order: 'newest', limit: WAITING_SHOWN } }).data
   const waitingIds = waiting?.items.map(({ id }) => id) ?? []
   const due = useDueLeads(waitingIds)
   const dueIds = [...waitingIds, ...[...due.late, ...due.coming].map(({ id }) => id)]

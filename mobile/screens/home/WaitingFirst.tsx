@@ -5,7 +5,7 @@ import { Card, ListRow, Section } from '@/components/kit'
 import { t } from '@/lang/i18n'
 import WaitingRow from '../waiting/WaitingRow'
 
-/** The customers who have waited longest for an answer. */
+/** The latest customers to start waiting for an answer. */
 const WaitingFirst = ({ items, next_cursor }: Page<Waiting>): ReactElement => {
   const navigation = useNavigation()
   return (

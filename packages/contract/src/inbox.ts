@@ -34,9 +34,9 @@ export const inboxApi = {
   list: route({
     method: 'get',
     path: '/inbox',
-    summary: 'The customers who are waiting for an answer, the longest wait first',
+    summary: 'The customers who are waiting for an answer, the longest wait first unless `order=newest`',
     access: 'member',
-    query: pageQuery,
+    query: pageQuery.extend({ order: z.enum(['oldest', 'newest']).optional() }),
     response: page(waitingSchema),
   }),
   sentByHand: route({

@@ -1,4 +1,4 @@
-import type { Activity as ActivityView, BodyOf, inboxApi, Page, PageQuery, Waiting } from '@forecourt/contract'
+import type { Activity as ActivityView, BodyOf, inboxApi, Page, QueryOf, Waiting } from '@forecourt/contract'
 import { word } from '@/lang/i18n'
 import Lead, { IS_WAITING, type LeadRow } from '@/models/Lead'
 import { type Caller, inSight } from '@/services/core/scope'
@@ -27,14 +27,14 @@ const present = (caller: Caller, lead: LeadRow): Waiting => {
   }
 }
 
-/** A page of the caller's customers who are waiting for an answer, the longest wait first. */
-export const list = async (caller: Caller, query: PageQuery): Promise<Page<Waiting>> => {
+/** A page of the caller's customers who are waiting for an answer. */
+export const list = async (caller: Caller, query: QueryOf<typeof inboxApi.list>): Promise<Page<Waiting>> => {
   const { rows, next_cursor } = await pageOf(
     Lead,
     {
       filter: { ...inSight(caller), waiting_since: IS_WAITING },
       by: 'waiting_since',
-      order: 'ascending',
+      order: query.order === 'newest' ? 'descending' : 'ascending',
       select: 'name assigned_member_id waiting_since unanswered',
     },
     query,
