@@ -21,7 +21,7 @@ const findPictures = async (url: string): Promise<Record<string, string[]>> => {
 
   const car = await firstId('/vehicles?q=mustang')
   const waiting = await firstId('/leads?q=Ravi')
-  const buyer = await firstId('/leads?q=Tom')
+  const buyer = await firstId('/leads?q=Ana')
   const proposal = await firstId(`/leads/${buyer}/proposals`)
   const failedStory = await firstId('/stories?state=failed')
   const schedule = `/app/story-form?vehicleId=${car}`
