@@ -20,7 +20,7 @@ const findPictures = async (url: string): Promise<Record<string, string[]>> => {
   const firstId = async (list: string): Promise<string> => (await owner.get(list).expect(200)).body.items[0].id
 
   const car = await firstId('/vehicles?q=mustang')
-  const waiting = await firstId('/leads?q=Ravi')
+  const waiting = await firstId('/leads?q=Sofia')
   const buyer = await firstId('/leads?q=Ana')
   const proposal = await firstId(`/leads/${buyer}/proposals`)
   const failedStory = await firstId('/stories?state=failed')
@@ -34,8 +34,8 @@ const findPictures = async (url: string): Promise<Record<string, string[]>> => {
     'story-failures': [`/app/stories/${failedStory}`, '/app/publications'],
     answering: ['/app/waiting', `/app/leads/${waiting}/messages`, '/app/lead-sources'],
     leads: ['/app/leads', `/app/leads/${buyer}`, '/app/follow-ups'],
-    selling: [`/app/simulator?vehicleId=${car}`, `/app/leads/${buyer}/proposals/${proposal}`],
-    visits: [`/s/demo-motors/vehicles/${car}`, '/s/demo-motors/book', '/app/agenda'],
+    selling: [`/app/simulator?leadId=${buyer}&proposalId=${proposal}`, `/app/leads/${buyer}/proposals/${proposal}`],
+    visits: [`/s/demo-motors/vehicles/${car}`, '/s/demo-motors/book', '/app/agenda?view=week'],
     team: ['/app/team', '/app/partnerships'],
     month: ['/app/leads?view=report', '/app/stories?view=results'],
     import: ['/app/import', '/app/stock-import'],
@@ -69,7 +69,9 @@ const saveRow = async (name: string, screens: Buffer[]): Promise<void> => {
     .toFile(path.join(FOLDER, `${name}.webp`))
 }
 
-const server = await spawnServer({ PORT: '0', HOST: '127.0.0.1', RATE_LIMIT_FACTOR: '1000' }, ['standin.js', '--demo'])
+// The demo's dealers take the server's time zone.
+const settings = { PORT: '0', HOST: '127.0.0.1', RATE_LIMIT_FACTOR: '1000', TZ: 'America/New_York' }
+const server = await spawnServer(settings, ['standin.js', '--demo'])
 try {
   const pictures = await findPictures(server.url)
   const chosen = process.argv.slice(2)

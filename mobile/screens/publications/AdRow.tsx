@@ -43,11 +43,10 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
         <Text variant="strong" numberOfLines={2}>
           {ofCar ? channel.label : vehicle.title}
         </Text>
+        {!ofCar && <Text variant="caption">{channel.label}</Text>}
         <Row wrap>
           <Pill {...adStatus(ad)} />
-          <Text variant="caption">
-            {[!ofCar && channel.label, format.ago(ad.updated_at)].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="caption">{format.ago(ad.updated_at)}</Text>
         </Row>
         {byHand && (
           <Text variant="caption">
