@@ -6,7 +6,7 @@ module.exports = {
     { name: 'no-cycle-of-files', severity: 'error', from: {}, to: { circular: true } },
     {
       name: 'no-cycle-of-areas',
-      comment: 'Two areas may not need each other; see docs/architecture.md.',
+      comment: 'Two areas may not need each other; see docs/developer/overview.md.',
       severity: 'error',
       scope: 'folder',
       from: { path: `^${AREAS}/[^/]+$` },

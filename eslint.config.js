@@ -9,7 +9,7 @@ const forbid = (files, ...group) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: [{ group, message: 'Imports point one way; see docs/architecture.md.' }] },
+      { patterns: [{ group, message: 'Imports point one way; see docs/developer/overview.md.' }] },
     ],
   },
 })
@@ -69,7 +69,7 @@ export default tseslint.config(
         'error',
         ...NOT_IN_HERMES.map((member) => ({
           ...member,
-          message: 'A phone lacks it; see "On a phone" in docs/app.md.',
+          message: 'A phone lacks it; see "On a phone" in docs/developer/app.md.',
         })),
       ],
       'no-restricted-globals': ['error', 'FinalizationRegistry', 'Iterator', 'crypto', 'document', 'localStorage'],

@@ -14,7 +14,7 @@ export interface Failure {
 /** The failures that reconnecting a channel mends. */
 export const OUTAGES = ['disconnected', 'access_lost', 'plan_locked'] as const satisfies FailureCode[]
 
-/** What is known of the last attempt to send a row, and where it went. docs/connector.md draws the states. */
+/** What is known of the last attempt to send a row, and where it went. docs/developer/delivery.md draws the states. */
 export type Attempt =
   /** Recorded before the call. No answer has come, so the provider may still be working on it. */
   | { state: 'unanswered'; through: Connection }
