@@ -27,7 +27,10 @@ export const type = (page: Page, name: string, text: string) => page.getByRole('
 
 const signInAgain = async ({ url, member }: TestMember, password: string) => {
   const { body } = await clientOf(url).post('/auth/login', { email: member.email, password }).expect(200)
-  return clientOf(url, body.access_token)
+  const client = clientOf(url, body.access_token)
+  // The stand-in signs in with any password, so a route that checks it shows that it is the new one.
+  await client.put('/me/email', { email: member.email, current_password: password }).expect(200)
+  return client
 }
 
 /** Runs each write through a hanging request and a lost answer. */
