@@ -65,7 +65,7 @@ const VISITS: { [Name in ScreenName]: [RegExp, ScreenParams[Name]?] } = {
   Agenda: [/Ana Example/, { date: days.appointment }],
   Availability: [/9:00\sAM/],
   AppointmentForm: [/Test drive/, { leadId: ids.lead }],
-  AppraisalForm: [/They want to/, { leadId: ids.lead }],
+  AppraisalForm: [/Wants to trade in/, { leadId: ids.lead }],
   MostWanted: [/customers are looking for|Nobody is waiting/],
   Appraisals: [/Ranger/],
   Appraisal: [/Ranger/, { id: ids.appraisal }],

@@ -41,7 +41,7 @@ export default {
   },
 
   appraise: { en: 'Appraise their car', pt: 'Avaliar o carro do cliente', es: 'Tasar su coche' },
-  intent: { en: 'They want to', pt: 'O cliente quer', es: 'Quiere' },
+  intent: { en: 'The customer', pt: 'O cliente', es: 'El cliente' },
   addToStock: { en: 'Add to stock', pt: 'Pôr no estoque', es: 'Añadir al inventario' },
   taken: { en: 'Trade-in', pt: 'Carro da troca', es: 'Coche entregado' },
   takenCar: { en: 'Trade-in: %{car}', pt: 'Carro da troca: %{car}', es: 'Coche entregado: %{car}' },
