@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { useOutboxStore } from '@/stores/outbox'
 import { useSession } from '@/stores/session'
 
@@ -9,3 +10,6 @@ window.addEventListener('storage', ({ key }) => {
     }
   }
 })
+
+// An icon drawn before its font was asked for is drawn twice. Without the font, the app works on.
+MaterialCommunityIcons.loadFont().catch(() => {})

@@ -1,6 +1,6 @@
 import { useIsRestoring } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 import { Drawer } from 'react-native-drawer-layout'
 import { ThemeProvider } from 'react-native-paper'
@@ -34,6 +34,8 @@ const WithDrawer = ({ section, children }: FrameProps): ReactElement => {
   const language = useLanguage()
   const fixed = useIsDesk()
   const open = useDrawerOpen() && !fixed
+  // The background work starts after the first screen has drawn, so that it does not hold that up.
+  const drawn = useDeferredValue(true, false)
   useBackButton(open, () => setDrawerOpen(false))
 
   return (
@@ -49,7 +51,7 @@ const WithDrawer = ({ section, children }: FrameProps): ReactElement => {
       renderDrawerContent={() => (open || fixed) && <DrawerMenu key={language} current={section} />}
     >
       {children}
-      <BackgroundWork key={memberId} />
+      {drawn && <BackgroundWork key={memberId} />}
     </Drawer>
   )
 }
