@@ -3,10 +3,12 @@ import path from 'node:path'
 import { withOption } from '@forecourt/rules'
 import mongoose from 'mongoose'
 import { loadSettings } from '@/config/env.config'
+import Activity from '@/models/Activity'
 import Proposal from '@/models/Proposal'
 import Lead from '@/models/Lead'
 import { refreshLeads } from '@/services/leads/customers/leadWrites'
 import { splitLeads } from '@/setup/migrations/format2/crm'
+import { addTeamwork } from '@/setup/migrations/format2/teamwork'
 import { startServer } from '@/setup/server'
 import { openStore, rawDatabase } from '@/setup/store'
 import { freezeClock } from '@/utils/clock'
@@ -151,4 +153,13 @@ it('lists the leads that were waiting for an answer, with their words', async ()
       expect.objectContaining({ body, author_member_id: null, origin: expect.not.stringMatching('Chatbot') }),
     )
   }
+})
+
+it("takes no line of the chatbot for a customer's last word", async () => {
+  const { id: lead_id, business_id, last_word } = (await itemsAt(owner, '/leads')).find((lead) => lead.last_word)
+  const line = { kind: 'message', body: 'What is your budget?', origin: { key: 'messages.from_bot' } }
+  const created_at = new Date('2030-01-01')
+  await Activity.create({ ...line, business_id, lead_id, created_at })
+  await addTeamwork(rawDatabase())
+  expect((await leadOf(owner, { id: lead_id })).last_word).toEqual(last_word)
 })

@@ -111,6 +111,16 @@ it('hands a choice and a question to the seller once each, and leaves accepting 
   await visit('choice', { term_months: 60 }).expect(409)
 })
 
+it('puts a question from the link on Waiting, and mails it to the seller', async () => {
+  const { owner, lead, visit } = await offer()
+  await visit('questions', { question: 'Is the warranty included?' }).expect(200)
+  expect((await owner.get('/inbox')).body.items).toMatchObject([
+    { lead_id: lead.id, body: 'Is the warranty included?' },
+  ])
+  await server.setClock('2027-03-01T15:01:00Z')
+  expect((await server.mailTo(owner.member.email)).at(-1)?.text).toContain('Is the warranty included?')
+})
+
 it.each<[string, (offered: Offered) => PromiseLike<unknown>]>([
   ['it expires', () => server.setClock('2027-03-09T12:00:00Z')],
   ['it is replaced', ({ propose, proposal }) => propose({ revises_id: proposal.id }).expect(201)],

@@ -77,6 +77,11 @@ export default {
   soldOn: { en: 'Sold on', pt: 'Vendido em', es: 'Vendido el' },
   saveCorrection: { en: 'Save correction', pt: 'Salvar correção', es: 'Guardar corrección' },
   corrected: { en: 'The sale is corrected', pt: 'Venda corrigida', es: 'Venta corregida' },
+  correctedBy: {
+    en: 'Corrected by %{name}, %{day}: %{what}',
+    pt: 'Corrigida por %{name}, %{day}: %{what}',
+    es: 'Corregida por %{name}, %{day}: %{what}',
+  },
   correctionEffects: {
     en: "A correction changes the report, for a finished month too, and goes on the buyer's timeline.",
     pt: 'A correção muda o relatório, mesmo de um mês encerrado, e entra no histórico do comprador.',

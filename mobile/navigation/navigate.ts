@@ -68,6 +68,7 @@ const DESTINATIONS: Record<NoticeTarget['screen'], (id?: string, date?: string) 
   publications: () => ['Publications'],
   integrations: () => ['Integrations'],
   lead_sources: () => ['LeadSources'],
+  settings: () => ['Settings'],
   agenda: () => ['Agenda'],
   appraisal: (id) => (id ? ['Appraisal', { id }] : ['Appraisals']),
   partnership: (id) => (id ? ['Partnership', { id }] : ['Partnerships']),

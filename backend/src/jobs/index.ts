@@ -21,7 +21,6 @@ import Task from '@/models/Task'
 import WaitWatch from '@/models/WaitWatch'
 import WantedNews from '@/models/WantedNews'
 import * as AwayService from '@/services/accounts/AwayService'
-import * as BusinessService from '@/services/accounts/BusinessService'
 import * as ConnectionService from '@/services/channels/ConnectionService'
 import * as ClosureService from '@/services/closure/ClosureService'
 import { deleteMailFile } from '@/services/core/mailFolder'
@@ -75,8 +74,8 @@ const workers = [
   }),
   createWorker({ model: CarChange, concurrency: 1, run: CarChangeService.resume, giveUp: untilTomorrow(CarChange) }),
   createWorker({ model: WantedNews, concurrency: 1, run: WantedNewsService.resume, giveUp: untilTomorrow(WantedNews) }),
-  createWorker({ model: Proposal, concurrency: 2, run: ExpiryService.remind }),
-  createWorker({ model: Task, concurrency: 4, run: ReminderService.remind }),
+  createWorker({ model: Proposal, concurrency: 2, run: ExpiryService.remind, giveUp: untilTomorrow(Proposal) }),
+  createWorker({ model: Task, concurrency: 4, run: ReminderService.remind, giveUp: ReminderService.giveUp }),
   createWorker({ model: Absence, concurrency: 1, run: AwayService.endOnTime, giveUp: untilTomorrow(Absence) }),
   createWorker({ model: BulkChange, concurrency: 2, run: BulkService.resume, giveUp: untilTomorrow(BulkChange) }),
   createWorker({ model: Handover, concurrency: 1, run: HandoverService.resume, giveUp: untilTomorrow(Handover) }),
@@ -84,7 +83,7 @@ const workers = [
     model: Member,
     concurrency: 4,
     run: ReminderService.sendMorningMail,
-    giveUp: async (member) => ReminderService.planMorningMail(await BusinessService.byId(member.business_id), member),
+    giveUp: ReminderService.giveUpMorningMail,
   }),
   createWorker({ model: WaitWatch, concurrency: 2, run: LongWaitService.check, giveUp: untilTomorrow(WaitWatch) }),
   createWorker({ model: Mail, concurrency: 4, run: MailService.deliver }),

@@ -31,6 +31,11 @@ export default {
     pt: 'Você é o último proprietário, então excluir sua conta excluiria a loja. Confirme isso ou torne outra pessoa proprietária antes.',
     es: 'Eres el último propietario, así que eliminar tu cuenta eliminaría el negocio. Confírmalo o nombra antes a otra persona.',
   },
+  mail_unsent: {
+    en: 'An e-mail to %{address} could not be sent. If the address is right, tell whoever runs your Forecourt server.',
+    pt: 'Não foi possível enviar um e-mail para %{address}. Se o endereço estiver certo, avise quem cuida do seu servidor Forecourt.',
+    es: 'No se pudo enviar un correo a %{address}. Si la dirección es correcta, avisa a quien gestiona tu servidor de Forecourt.',
+  },
   email_changed_subject: {
     en: 'Your Forecourt e-mail has changed',
     pt: 'Seu e-mail do Forecourt mudou',

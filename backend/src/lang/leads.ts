@@ -187,6 +187,11 @@ export default {
   given_to_you: { en: '%{name} was assigned to you', pt: '%{name} foi atribuído a você', es: 'Se te asignó a %{name}' },
   reminder: { en: 'Follow up with %{name}', pt: 'Retorno para %{name}', es: 'Seguimiento con %{name}' },
 
+  reminder_failed: {
+    en: 'A fault on the server stopped the reminder for %{at}',
+    pt: 'Uma falha no servidor impediu o lembrete de %{at}',
+    es: 'Un fallo del servidor impidió el recordatorio de %{at}',
+  },
   morning_subject: {
     en: { one: 'Today at %{business}: 1 follow-up', other: 'Today at %{business}: %{count} follow-ups' },
     pt: { one: 'Hoje em %{business}: 1 retorno', other: 'Hoje em %{business}: %{count} retornos' },
@@ -195,6 +200,8 @@ export default {
   morning_greeting: { en: 'Good morning, %{name}.', pt: 'Bom dia, %{name}.', es: 'Buenos días, %{name}.' },
   morning_overdue: { en: 'Overdue (%{count})', pt: 'Atrasados (%{count})', es: 'Atrasados (%{count})' },
   morning_today: { en: 'Today (%{count})', pt: 'Hoje (%{count})', es: 'Hoy (%{count})' },
+  morning_after_sale: { en: 'After-sale (%{count})', pt: 'Pós-venda (%{count})', es: 'Posventa (%{count})' },
+  morning_no_contact: { en: '%{line} · Do not contact', pt: '%{line} · Não contatar', es: '%{line} · No contactar' },
   morning_line: { en: '%{at} · %{contact}', pt: '%{at} · %{contact}', es: '%{at} · %{contact}' },
   morning_more: { en: 'And %{count} more.', pt: 'E mais %{count}.', es: 'Y %{count} más.' },
   morning_footer: {

@@ -18,6 +18,11 @@ export default {
     pt: 'Venda corrigida (%{car}): %{what}',
     es: 'Venta corregida (%{car}): %{what}',
   },
+  undone: {
+    en: '%{name} undid the sale of %{day} (%{car}, %{price})',
+    pt: '%{name} desfez a venda de %{day} (%{car}, %{price})',
+    es: '%{name} deshizo la venta del %{day} (%{car}, %{price})',
+  },
   no_car: { en: 'a car not from stock', pt: 'carro fora do estoque', es: 'coche fuera del inventario' },
   seller_changed: {
     en: 'seller from %{from} to %{to}',

@@ -1,5 +1,6 @@
 import type { LeadSource } from '@forecourt/contract'
 import { model, Schema } from 'mongoose'
+import type { Wording } from '@/lang/i18n'
 import {
   businessFields,
   type BusinessOwned,
@@ -9,7 +10,16 @@ import {
   OPTIONS,
   requiredDate,
   requiredNumber,
+  requiredString,
+  whole,
 } from './fields'
+
+/** One thing that an owner changed of a sale. */
+export interface Correction {
+  at: Date
+  author_name: string
+  what: Wording
+}
 
 /** A sold car, or a win without a car from stock, as it was on the day. Only a correction changes it. */
 export interface SaleRow extends BusinessOwned {
@@ -33,7 +43,14 @@ export interface SaleRow extends BusinessOwned {
   lead_id: string | null
   /** Null only when no buyer was named. */
   opportunity_id: string | null
+  /** Oldest first. They are kept here too, since a sale with no buyer is on no timeline. */
+  corrections: Correction[]
 }
+
+const correction = new Schema<Correction>(
+  { at: requiredDate, author_name: requiredString, what: whole },
+  { _id: false },
+)
 
 const schema = new Schema<SaleRow>(
   {
@@ -52,6 +69,7 @@ const schema = new Schema<SaleRow>(
     partnership_id: nullString,
     lead_id: nullString,
     opportunity_id: nullString,
+    corrections: [correction],
   },
   OPTIONS,
 )

@@ -33,7 +33,6 @@ export interface TaskRow extends BusinessOwned, JobRow {
    * An ended task is kept, since a phone that was offline may still name it.
    */
   state: 'open' | 'done' | 'cancelled' | 'closed'
-  done_by_id: string | null
 }
 
 const schema = new Schema<TaskRow>(
@@ -48,7 +47,6 @@ const schema = new Schema<TaskRow>(
     record_id: nullString,
     outlasts_close: falseFlag,
     state: requiredString,
-    done_by_id: nullString,
   },
   OPTIONS,
 )

@@ -13,6 +13,7 @@ import { t } from '@/lang/i18n'
 import { currentLanguage } from '@/stores/session'
 import { confirm } from '@/utils/confirm'
 import { dial } from '@/utils/links'
+import { mayCall } from '@/utils/mayCall'
 import { toast } from '@/utils/toast'
 import AppointmentMarks from './AppointmentMarks'
 import { appointmentText, textThem } from './appointmentText'
@@ -92,7 +93,12 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
       label: t('conversations.tell'),
       onPress: () => setOpen('tell'),
     },
-    !onLead && !!lead?.phone && { icon: 'phone', label: t('common.call'), onPress: () => dial(lead.phone) },
+    !onLead &&
+      !!lead?.phone && {
+        icon: 'phone',
+        label: t('common.call'),
+        onPress: async () => (await mayCall(lead)) && dial(lead.phone),
+      },
     !onLead &&
       !!lead_id && {
         icon: 'account-outline',
@@ -153,7 +159,7 @@ const AppointmentCard = ({ appointment, onLead, dated }: Props): ReactElement =>
       {open === 'tell' && lead && lead_id && (
         <TellSheet
           title={t('conversations.tell')}
-          lead={{ id: lead_id, phone: lead.phone }}
+          lead={{ ...lead, id: lead_id }}
           text={appointmentText(appointment, format)}
           onClose={() => setOpen(undefined)}
         />

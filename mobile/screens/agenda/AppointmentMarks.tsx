@@ -2,6 +2,7 @@ import type { Appointment } from '@forecourt/contract'
 import { fold, HOLDING_STATES, VEHICLE_STATUS_NAMES } from '@forecourt/rules'
 import type { ReactElement } from 'react'
 import { Pill, Row, Text } from '@/components/kit'
+import NoContactPill from '@/components/NoContactPill'
 import { space } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { currentLanguage } from '@/stores/session'
@@ -19,6 +20,11 @@ const AppointmentMarks = ({ appointment }: { appointment: Appointment }): ReactE
   return (
     <>
       {otherName ? <Text variant="caption">{t('agenda.bookedAs', { name: given_name })}</Text> : null}
+      {lead?.do_not_contact && (
+        <Row style={{ marginTop: space.xs }}>
+          <NoContactPill />
+        </Row>
+      )}
       {HOLDING_STATES.includes(state) && warnings.length > 0 && (
         <Row wrap gap="xs" style={{ marginTop: space.xs }}>
           {warnings.map((warning) => (

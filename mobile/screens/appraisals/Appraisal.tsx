@@ -15,6 +15,7 @@ import {
   Stack,
   Text,
 } from '@/components/kit'
+import NoContactBanner from '@/components/NoContactBanner'
 import TellSheet from '@/components/TellSheet'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -25,6 +26,7 @@ import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/types'
 import { useBusiness } from '@/stores/session'
 import { dial } from '@/utils/links'
+import { mayCall } from '@/utils/mayCall'
 import AppraisalPhotos from './AppraisalPhotos'
 
 const offerSchema = appraisalSchema.pick({ offered_cents: true })
@@ -59,6 +61,7 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
           {[format.distance(mileage), t(`appraisals.${intent}`), format.ago(created_at)].join(' · ')}
         </Text>
       </Stack>
+      {lead.do_not_contact && <NoContactBanner />}
       <Card flush>
         <ListRow
           icon="account-outline"
@@ -67,7 +70,13 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
           onPress={() => navigation.navigate('Lead', { id: lead_id })}
           right={
             <>
-              <IconButton icon="phone" label={t('common.call')} onPress={() => dial(lead.phone)} />
+              {lead.phone !== '' && (
+                <IconButton
+                  icon="phone"
+                  label={t('common.call')}
+                  onPress={async () => (await mayCall(lead)) && dial(lead.phone)}
+                />
+              )}
               <IconButton
                 icon="chevron-right"
                 label={t('agenda.openLead')}
@@ -105,7 +114,7 @@ const Details = ({ appraisal }: { appraisal: AppraisalView }): ReactElement => {
       {telling && offered_cents !== null && (
         <TellSheet
           title={t('conversations.tell')}
-          lead={{ id: lead_id, phone: lead.phone }}
+          lead={{ ...lead, id: lead_id }}
           text={t('appraisals.offerText', {
             business: business.name,
             car: vehicleTitle(appraisal),

@@ -3,6 +3,7 @@ import { vehicleTitle } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Card, Picture, Pill, Row, Stack, Text } from '@/components/kit'
+import NoContactPill from '@/components/NoContactPill'
 import type { Tone } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
@@ -29,6 +30,7 @@ const AppraisalCard = ({ appraisal, onLead }: { appraisal: Appraisal; onLead?: b
           <Row wrap>
             <Pill label={t(`appraisals.${state}`)} tone={TONES[state]} />
             {offered_cents !== null && <Text variant="strong">{format.money(offered_cents)}</Text>}
+            {lead.do_not_contact && !onLead && <NoContactPill />}
           </Row>
         </Stack>
       </Row>

@@ -1,7 +1,8 @@
 import type { Lead } from '@forecourt/contract'
 import { isBeingWorked, quietDays } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Pill, Text } from '@/components/kit'
+import { Text } from '@/components/kit'
+import NoContactPill from '@/components/NoContactPill'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 
@@ -9,7 +10,7 @@ import { t } from '@/lang/i18n'
 const LeadMarks = ({ lead }: { lead: Lead }): ReactElement | null => {
   const format = useFormat()
   if (lead.do_not_contact) {
-    return <Pill tone="danger" icon="phone-off" label={t('teamwork.noContact')} />
+    return <NoContactPill />
   }
   const count = isBeingWorked(lead) ? quietDays(new Date(lead.quiet_since), format.now) : null
   return count === null ? null : <Text variant="caption">{t('teamwork.quietFor', { count })}</Text>

@@ -24,6 +24,7 @@ const ICONS: Record<NoticeTarget['screen'], IconName> = {
   appraisal: 'car-search',
   partnership: 'handshake',
   vehicle: 'car',
+  settings: 'email-alert-outline',
 }
 
 /** The inbox behind the bell. */

@@ -4,6 +4,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { IconButton, ListRow, Pill, Row, Text } from '@/components/kit'
+import NoContactPill from '@/components/NoContactPill'
 import { space } from '@/config/theme'
 import { useWrite } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
@@ -46,7 +47,7 @@ const WaitingRow = ({ waiting }: { waiting: Waiting }): ReactElement => {
       onPress={() => navigation.navigate('Conversation', { leadId })}
     >
       <Text numberOfLines={3}>{waiting.body}</Text>
-      <Row style={styles.wait}>
+      <Row wrap style={styles.wait}>
         {inChat || byHand ? (
           <Pill icon="clock-outline" label={t('answers.answerPending')} />
         ) : (
@@ -56,6 +57,7 @@ const WaitingRow = ({ waiting }: { waiting: Waiting }): ReactElement => {
             label={waitText(minutes)}
           />
         )}
+        {waiting.do_not_contact && <NoContactPill />}
         <Text variant="caption" numberOfLines={1} flex>
           {seller}
         </Text>

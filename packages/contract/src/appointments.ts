@@ -1,6 +1,6 @@
 import { APPOINTMENT_KINDS, APPOINTMENT_STATES, holdsASlot, SLOT_MINUTES } from '@forecourt/rules'
 import { z } from 'zod'
-import { flag, id, instant, items, page, pageQuery, personName, phone, wallTime, weekday } from './common'
+import { flag, id, instant, items, leadContact, page, pageQuery, personName, phone, wallTime, weekday } from './common'
 import { formId } from './conversations'
 import { route } from './route'
 import { fault } from './validation'
@@ -40,7 +40,7 @@ export const appointmentSchema = z.object({
   seller_id: id.nullable(),
   /** Null, as are `lead` and `vehicle`, for a member who may not see the lead. */
   lead_id: id.nullable(),
-  lead: z.object({ name: z.string(), phone: z.string() }).nullable(),
+  lead: leadContact.nullable(),
   vehicle_id: id.nullable(),
   vehicle: vehicleSummarySchema.nullable(),
   /** The name that the visitor typed, which may not be their lead's. */

@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS } from '@forecourt/rules'
 import { z } from 'zod'
-import { cents, id, instant, page, pageQuery, personName, phone } from './common'
+import { cents, id, instant, leadContact, page, pageQuery, personName, phone } from './common'
 import { amendable, formId } from './conversations'
 import { photoSchema, storageKey } from './media'
 import { route } from './route'
@@ -29,7 +29,7 @@ export const appraisalSchema = z.object({
   id,
   business_id: id,
   lead_id: id,
-  lead: z.object({ name: z.string(), phone: z.string() }),
+  lead: leadContact,
   ...offer,
   offered_cents: cents.nullable(),
   state: z.enum(APPRAISAL_STATES),

@@ -84,3 +84,6 @@ export const errorSchema = z.object({
   }),
 })
 export type ErrorBody = z.output<typeof errorSchema>
+
+/** Whose a visit or an appraisal is. `phone` is empty for a customer who has none. */
+export const leadContact = z.object({ name: z.string(), phone: z.string(), do_not_contact: z.boolean() })

@@ -9,6 +9,7 @@ export const waitingSchema = z.object({
   id,
   lead_id: id,
   name: z.string(),
+  do_not_contact: z.boolean(),
   assigned_member_id: id.nullable(),
   /** When they first wrote without getting an answer. */
   waiting_since: instant,

@@ -20,6 +20,7 @@ export const noticeTargetSchema = z.object({
     'appraisal',
     'partnership',
     'vehicle',
+    'settings',
   ]),
   id: id.optional(),
   /** For `fill_week`, the week's first date. */

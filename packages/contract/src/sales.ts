@@ -21,6 +21,8 @@ export const saleSchema = z.object({
   source: z.enum(LEAD_SOURCES).nullable(),
   source_label: z.string().nullable(),
   partnership_id: id.nullable(),
+  /** What owners have changed of it, oldest first, in the reader's language. */
+  corrections: z.array(z.object({ at: instant, author_name: z.string(), what: z.string() })),
   /** These three are absent for anyone but an owner, and null when the car's cost or arrival is unknown. */
   cost_cents: cents.nullable().optional(),
   profit_cents: z.int().nullable().optional(),

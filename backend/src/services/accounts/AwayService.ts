@@ -5,6 +5,7 @@ import Absence, { type AbsenceRow } from '@/models/Absence'
 import type { BusinessRow } from '@/models/Business'
 import Member, { type MemberRow } from '@/models/Member'
 import { emit } from '@/realtime/events'
+import * as MailService from '@/services/core/MailService'
 import * as NoticeService from '@/services/core/NoticeService'
 import type { Caller } from '@/services/core/scope'
 import { invalid } from '@/utils/AppError'
@@ -32,6 +33,9 @@ const settleCovers = async (businessId: string): Promise<void> => {
   for (const cover of team) {
     const covered = team.filter((member) => chainOfCovers(team, member).includes(cover._id))
     const covering_ids = covered.map(({ _id }) => _id)
+    if (cover.covering_ids.some((id) => !covering_ids.includes(id))) {
+      await MailService.withdrawFromReader(cover)
+    }
     if (!isDeepStrictEqual(covering_ids, cover.covering_ids)) {
       await Member.updateOne({ _id: cover._id }, { covering_ids })
       await emit(businessId, 'member.changed', { id: cover._id })

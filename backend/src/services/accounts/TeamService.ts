@@ -5,8 +5,9 @@ import Notification from '@/models/Notification'
 import RefreshToken from '@/models/RefreshToken'
 import User from '@/models/User'
 import { emit } from '@/realtime/events'
+import * as MailService from '@/services/core/MailService'
 import { announce } from '@/services/core/reactions'
-import { type Caller, inBusiness } from '@/services/core/scope'
+import { type Caller, inBusiness, seesAll } from '@/services/core/scope'
 import { conflict, found, invalid } from '@/utils/AppError'
 import * as AwayService from './AwayService'
 import * as BusinessService from './BusinessService'
@@ -38,7 +39,11 @@ export const change = async (
   }
   await Member.updateOne({ _id: id }, input)
   await emit(member.business_id, 'member.changed', { id })
-  return MemberService.present(await find(caller, id))
+  const changed = await find(caller, id)
+  if (seesAll(member) && !seesAll(changed)) {
+    await MailService.withdrawFromReader(member)
+  }
+  return MemberService.present(changed)
 }
 
 /** Removes a member and their account; all that was theirs goes to the successor. */
@@ -59,6 +64,7 @@ export const remove = async (caller: Caller, id: string, successorId: string | u
   }
   await Member.deleteOne({ _id: id })
   await User.deleteOne({ _id: member.user_id })
+  await MailService.withdrawFromReader(member)
   await RefreshToken.deleteMany({ member_id: id })
   await Notification.deleteMany({ business_id, member_id: id })
   await emit(business_id, 'member.changed', { id })

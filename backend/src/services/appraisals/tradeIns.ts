@@ -22,9 +22,9 @@ export interface TakenCar {
 /** The proposal that a sale was made by: the accepted one, else the latest that still stood. */
 const proposalOf = (sale: SaleRow, proposals: ProposalRow[]): ProposalRow | undefined => {
   const standing = proposals
-    .filter(
-      ({ opportunity_id, vehicle_id }) => opportunity_id === sale.opportunity_id && vehicle_id === sale.vehicle_id,
-    )
+    .filter(({ vehicle_id }) => vehicle_id === sale.vehicle_id)
+    // A lost customer who accepts is won in a new opportunity, and the proposal stays in the lost one.
+    .filter(({ opportunity_id, state }) => opportunity_id === sale.opportunity_id || state === 'accepted')
     .filter(isLiveProposal)
   return standing.find(({ state }) => state === 'accepted') ?? standing[0]
 }

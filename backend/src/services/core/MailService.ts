@@ -5,11 +5,14 @@ import { settings } from '@/config/env.config'
 import { word, type Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Mail, { type MailRow } from '@/models/Mail'
-import type { MemberRow } from '@/models/Member'
+import Member, { type MemberRow } from '@/models/Member'
+import Notification from '@/models/Notification'
 import { now } from '@/utils/clock'
 import { logger } from '@/utils/logger'
 import { seal, unseal } from '@/utils/secrets'
+import { transact } from '@/utils/transaction'
 import { eraseMailFiles, writeMailFile } from './mailFolder'
+import * as NoticeService from './NoticeService'
 
 /** A mail server that is down gets about two days. */
 const RETRY_MINUTES = [1, 5, 15, 60, 240, 720, 1440]
@@ -59,6 +62,26 @@ export const withdraw = async (businessId: string, leadIds: string[], to?: strin
   }
 }
 
+/** Drops the waiting letters about customers to a member who has left, or who may now see fewer of them. */
+export const withdrawFromReader = async ({ business_id, email }: MemberRow): Promise<void> => {
+  await Mail.deleteMany({ business_id, to: email, 'lead_ids.0': { $exists: true } })
+}
+
+/** Tells the owners, and the member whose address it is, of a letter that was given up. Call it in a transaction. */
+export const tellUnsent = async (business_id: string, address: string): Promise<void> => {
+  const kind = 'mail_failed'
+  const readerIds = await Member.distinct('_id', { business_id, $or: [{ role: 'owner' }, { email: address }] })
+  // A mail server that is down fails every letter, and one unread notice an address says as much.
+  const unread = { business_id, member_id: { $in: readerIds }, read: false, kind, 'wording.values.address': address }
+  const toldIds = await Notification.distinct('member_id', unread)
+  const untoldIds = readerIds.filter((id) => !toldIds.includes(id))
+  await NoticeService.send(business_id, untoldIds, {
+    kind,
+    wording: { key: 'accounts.mail_unsent', values: { address } },
+    target: { screen: 'settings' },
+  })
+}
+
 const sendBySmtp = async (url: string, message: SendMailOptions): Promise<void> => {
   const timeouts = { connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS }
   await nodemailer.createTransport({ url, ...timeouts }).sendMail(message)
@@ -85,6 +108,7 @@ export const deliver = async (mail: MailRow): Promise<void> => {
       await Mail.updateOne({ _id }, { tries: tries + 1, run_at: after(now(), minutes * MINUTE) })
       return
     }
+    await transact(mail.business_id, () => tellUnsent(mail.business_id, to))
   }
   await Mail.deleteOne({ _id })
 }

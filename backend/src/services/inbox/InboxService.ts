@@ -20,6 +20,7 @@ const present = (caller: Caller, lead: LeadRow): Waiting => {
     id: lead._id,
     lead_id: lead._id,
     name: lead.name,
+    do_not_contact: lead.do_not_contact,
     assigned_member_id: lead.assigned_member_id,
     waiting_since: since.toISOString(),
     body: word(caller, body),
@@ -35,7 +36,7 @@ export const list = async (caller: Caller, query: QueryOf<typeof inboxApi.list>)
       filter: { ...inSight(caller), waiting_since: IS_WAITING },
       by: 'waiting_since',
       order: query.order === 'newest' ? 'descending' : 'ascending',
-      select: 'name assigned_member_id waiting_since unanswered',
+      select: 'name do_not_contact assigned_member_id waiting_since unanswered',
     },
     query,
   )

@@ -10,6 +10,7 @@ import { openOpportunity } from '@/services/leads/funnel/opportunityWrites'
 import { cancelTasks, setTask } from '@/services/leads/tasks/taskWrites'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
+import { replaceRivalsAmong } from './replacing'
 
 /** When a new proposal's seller is reminded: the morning before its last day or, if that has passed, of its last day. */
 export const reminderTime = (validUntil: string, zone: string): Date | null => {
@@ -73,8 +74,13 @@ const endTasksForCar = async ({ _id: vehicle_id, business_id }: VehicleRow): Pro
   }
 }
 
-/** Nobody chases an offer for a car that has gone. */
+/** Nobody chases an offer for a car that has gone, or one that a merge has replaced. */
 export const reactions: Reactions = {
   vehicleSold: (_caller, { vehicle }) => endTasksForCar(vehicle),
   vehicleDeleted: (_caller, vehicle) => endTasksForCar(vehicle),
+  leadsMerged: async ({ _id: business_id }, keptId, goneId) => {
+    await replaceRivalsAmong(business_id, [keptId, goneId])
+    await endSettledTasks({ _id: keptId, business_id })
+    await endSettledTasks({ _id: goneId, business_id })
+  },
 }

@@ -13,6 +13,7 @@ import * as NoticeService from '@/services/core/NoticeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import * as IntakeService from '@/services/leads/funnel/IntakeService'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
+import { mailEnquiry } from '@/services/leads/waiting/enquiryMail'
 import { presentPhotos } from '@/services/media/mediaFiles'
 import { AppError, conflict, invalid, notFound } from '@/utils/AppError'
 import { now } from '@/utils/clock'
@@ -111,7 +112,9 @@ const reply = async (slug: string, token: string, work: (link: Link) => Promise<
 const handToSeller = async ({ business, row }: Link, entry: ActivityService.Entry, what: Wording): Promise<void> => {
   const task = { cause: 'enquiry', note: { key: 'proposals.answer_reply' } } as const
   const approach = { source: 'storefront', entry, task, vehicle_id: row.vehicle_id, notify: false } as const
-  await tellSeller(await IntakeService.receiveMessage(business, row.lead_id, approach), what)
+  const lead = await IntakeService.receiveMessage(business, row.lead_id, approach)
+  await tellSeller(lead, what)
+  await mailEnquiry(business, lead)
 }
 
 /** The option that the customer prefers. Only a member accepts it. */

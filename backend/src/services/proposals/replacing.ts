@@ -42,3 +42,19 @@ export const restoreRivals = async (row: ProposalRow): Promise<void> => {
   const rivalIds = replaced.filter((id) => id !== row.revises_id)
   await Proposal.updateMany({ _id: { $in: rivalIds } }, { replaced_by_id: null })
 }
+
+/** Two leads are about to become one, so an accepted proposal takes the place of their earlier ones for that car. */
+export const replaceRivalsAmong = async (business_id: string, leadIds: string[]): Promise<void> => {
+  const standing = { business_id, lead_id: { $in: leadIds }, replaced_by_id: null }
+  const accepted = await Proposal.find({ ...standing, state: 'accepted' })
+    .sort({ _id: 1 })
+    .lean()
+  for (const row of accepted) {
+    const earlierIds = await Proposal.distinct('_id', {
+      ...standing,
+      vehicle_id: row.vehicle_id,
+      _id: { $lt: row._id },
+    })
+    await replace(earlierIds, row)
+  }
+}

@@ -40,6 +40,11 @@ const presentAll = async (caller: Caller, rows: SaleRow[]): Promise<SaleView[]> 
       source: row.source,
       source_label: row.source_label,
       partnership_id: row.partnership_id,
+      corrections: row.corrections.map(({ at, author_name, what }) => ({
+        at: at.toISOString(),
+        author_name,
+        what: word(caller, what),
+      })),
       ...(seesCosts(caller) && {
         cost_cents: row.cost_cents,
         profit_cents: profitOf(row),

@@ -3,9 +3,8 @@ import { isBeingWorked } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { useFormat } from '@/hooks/useFormat'
 import { useLiveEvent } from '@/hooks/useLiveEvent'
-import { t } from '@/lang/i18n'
-import { confirm } from '@/utils/confirm'
 import { dial } from '@/utils/links'
+import { mayCall } from '@/utils/mayCall'
 import { useStageMoves } from '../stages/useStageMoves'
 import OutcomeSheet from './OutcomeSheet'
 import ScheduleSheet from './ScheduleSheet'
@@ -22,13 +21,6 @@ export interface FollowUpActions {
   /** To be drawn once by the screen, since the row that opened one may leave its list. */
   sheets: ReactElement
 }
-
-const confirmCall = ({ name }: Lead): Promise<boolean> =>
-  confirm({
-    title: t('teamwork.noContactQuestion', { name }),
-    message: t('teamwork.noContactHint'),
-    action: t('teamwork.callAnyway'),
-  })
 
 /** All that can be done about a lead's tasks. `onSaved` follows each task that is finished or given a time. */
 export const useFollowUpActions = (onSaved?: () => void): FollowUpActions => {
@@ -48,7 +40,7 @@ export const useFollowUpActions = (onSaved?: () => void): FollowUpActions => {
 
   return {
     call: async (lead, nextTask, phone = lead.phone) => {
-      if (!lead.do_not_contact || (await confirmCall(lead))) {
+      if (await mayCall(lead)) {
         logCall(lead, nextTask)
         void dial(phone)
       }

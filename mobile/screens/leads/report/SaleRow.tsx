@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { profitText } from './profitText'
 
-/** One sale: its car and price, then when, to whom and by whom. An owner also sees its gross profit. */
+/** One sale: its car and price, then when, to whom, by whom, and its corrections. An owner also sees its gross profit. */
 const SaleRow = ({ sale, onPress }: { sale: Sale; onPress?: () => void }): ReactElement => {
   const format = useFormat()
   const { profit_cents, days_in_stock } = sale
@@ -22,6 +22,11 @@ const SaleRow = ({ sale, onPress }: { sale: Sale; onPress?: () => void }): React
         <Text variant="strong">{sale.vehicle_title ?? t('report.noCar')}</Text>
         <Text variant="caption">{[day, buyer].filter(Boolean).join(' · ')}</Text>
         <Text variant="caption">{credit.filter(Boolean).join(' · ')}</Text>
+        {sale.corrections.map(({ at, author_name, what }, place) => (
+          <Text key={place} variant="caption">
+            {t('report.correctedBy', { name: author_name, day: format.instant(at, 'date'), what })}
+          </Text>
+        ))}
       </Stack>
       <Stack gap="none" align="flex-end">
         <Text variant="strong">{sale.price_cents > 0 ? format.money(sale.price_cents) : t('report.noPrice')}</Text>

@@ -105,9 +105,10 @@ const handToSeller = async (
     cause: 'enquiry',
     note: { key: isMessage ? 'leads.answer_message' : 'leads.answer_contact' },
   } as const
-  await giveTask(business, before, approach.task ?? answer)
+  const task = approach.task ?? answer
+  await giveTask(business, before, task)
   await ActivityService.write([[before, approach.entry]])
-  if (!approach.task) {
+  if (task.cause === 'enquiry') {
     await recordQuestion(before, approach.entry.body)
   }
   const lead = await refreshLead(before)

@@ -45,6 +45,13 @@ export const dueIn = (whose: Whose, due_at: DuePeriod): QueryFilter<LeadRow> => 
   due_at,
 })
 
+/** Matches the won, lost and past customers whose task is in a period. */
+export const afterSaleDueIn = (whose: Whose, due_at: DuePeriod): QueryFilter<LeadRow> => ({
+  ...whose,
+  stage: { $in: stagesOf({ after_sale: true }) },
+  due_at,
+})
+
 /** The stages that a list takes in. Past customers are in it only when asked for, or found by a search or a task. */
 export const stagesOf = ({ q, stage, due, in_funnel, after_sale }: ListFilter): LeadStage[] => {
   const inFunnel: LeadStage[] = in_funnel === false ? [] : [...STAGES]

@@ -5,6 +5,8 @@ import Member from '@/models/Member'
 import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
 import Sale, { type SaleRow } from '@/models/Sale'
 import type { VehicleRow } from '@/models/Vehicle'
+import * as MemberService from '@/services/accounts/MemberService'
+import * as NoticeService from '@/services/core/NoticeService'
 import type { Caller } from '@/services/core/scope'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
@@ -58,6 +60,8 @@ export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promi
     await endSearchIfFound(lead, sale.vehicle_id)
   }
   const seller = await Member.findById(lead.assigned_member_id).lean()
+  // A sale that a partner brought stays theirs, whoever turns out to be the buyer.
+  const { source, source_label, story_id } = sale.partnership_id ? sale : opportunity
   await Sale.updateOne(
     { _id: sale._id },
     {
@@ -65,9 +69,9 @@ export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promi
       opportunity_id: opportunity._id,
       member_id: sale.member_id ?? lead.assigned_member_id,
       member_name: sale.member_name ?? seller?.name ?? null,
-      source: opportunity.source,
-      source_label: opportunity.source_label,
-      story_id: opportunity.story_id,
+      source,
+      source_label,
+      story_id,
     },
   )
   await refreshLead(lead)
@@ -113,7 +117,7 @@ export const creditPartner = async (
   await Sale.updateOne({ _id: sale._id }, { source: 'partner', source_label: null, partnership_id })
 }
 
-/** Reopens a won opportunity that no longer holds a sale. Says whether it did. */
+/** Reopens a won opportunity that no longer holds a sale, and says whether it did. An imported win stays won. */
 export const reopenIfUnsold = async (
   lead: LeadRow,
   opportunityId: string | null,
@@ -122,11 +126,29 @@ export const reopenIfUnsold = async (
 ): Promise<boolean> => {
   const won = await Opportunity.findOne({ _id: opportunityId, outcome: 'won' }).lean()
   const ofOpportunity = { business_id: lead.business_id, lead_id: lead._id, opportunity_id: opportunityId }
-  if (!won || (await Sale.exists(ofOpportunity))) {
+  if (!won || won.is_history || (await Sale.exists(ofOpportunity))) {
     return false
   }
   await reopen(lead, won, won.stage, { by, why })
   return true
+}
+
+/** A sale with no buyer is on no timeline, so the owners and its seller get a notice of its undoing. */
+const tellOfUndoing = async (sale: SaleRow, by: Author): Promise<void> => {
+  const { business_id, vehicle_id } = sale
+  const team = await MemberService.teamOf(business_id)
+  const readerIds = team.filter(({ _id, role }) => role === 'owner' || _id === sale.member_id).map(({ _id }) => _id)
+  const values: Wording['values'] = {
+    name: by?.name ?? '',
+    car: sale.vehicle_title ?? { key: 'sales.no_car' },
+    price: { cents: sale.price_cents },
+    day: { instant: sale.sold_at, style: 'date' },
+  }
+  await NoticeService.send(business_id, readerIds, {
+    kind: 'sale_undone',
+    wording: { key: 'sales.undone', values },
+    target: vehicle_id ? { screen: 'vehicle', id: vehicle_id } : { screen: 'leads' },
+  })
 }
 
 /** Takes a sale off the books. Its buyer goes back to where they were, with a task, unless they bought another. */
@@ -134,6 +156,7 @@ export const undoSale = async (sale: SaleRow, by: Author): Promise<void> => {
   const { business_id, lead_id, opportunity_id, vehicle_id, vehicle_title } = sale
   await Sale.deleteOne({ _id: sale._id })
   if (!lead_id) {
+    await tellOfUndoing(sale, by)
     // The buyer was erased or never named, so nobody is left to reopen it for.
     if (opportunity_id && !(await Sale.exists({ business_id, lead_id: null, opportunity_id }))) {
       await Opportunity.deleteOne({ _id: opportunity_id })

@@ -25,7 +25,7 @@ const find = async (caller: Caller, id: string): Promise<SaleRow> =>
 
 const isMoved = (before: SaleRow, after: SaleRow): boolean => before.sold_at.getTime() !== after.sold_at.getTime()
 
-/** What changed, for the timeline. Sellers read it, so it never has the cost's amount. */
+/** What changed, for the sale and its buyer's timeline. Sellers read it, so it never has the cost's amount. */
 const changesOf = (before: SaleRow, after: SaleRow): Wording[] => {
   const fromTo = (valueOf: (sale: SaleRow) => Value): Wording['values'] => ({
     from: valueOf(before),
@@ -58,16 +58,18 @@ const redateWin = async ({ business_id, lead_id, opportunity_id }: SaleRow): Pro
   }
 }
 
-/** Stores a corrected sale, and carries the change to its buyer and its partner. */
+/** Stores a corrected sale with what changed, and carries the change to its buyer and its partner. */
 const save = async (caller: Caller, before: SaleRow, after: SaleRow): Promise<void> => {
   const { business_id, lead_id, vehicle_title } = after
-  await Sale.replaceOne({ _id: after._id }, after)
+  const changes = changesOf(before, after)
+  const corrections = changes.map((what) => ({ at: now(), author_name: caller.member.name, what }))
+  await Sale.replaceOne({ _id: after._id }, { ...after, corrections: [...before.corrections, ...corrections] })
   if (after.price_cents !== before.price_cents) {
     await announce('saleRepriced', caller, after)
   }
   if (lead_id) {
     const buyer = { _id: lead_id, business_id }
-    const entries = changesOf(before, after).map((what): [typeof buyer, ActivityService.Entry] => {
+    const entries = changes.map((what): [typeof buyer, ActivityService.Entry] => {
       const body: Wording = { key: 'sales.corrected', values: { car: vehicle_title ?? { key: 'sales.no_car' }, what } }
       return [buyer, { kind: 'stock', body, author: caller.member }]
     })
@@ -129,7 +131,7 @@ export const correct = async (caller: Caller, id: string, correction: SaleCorrec
     const car = await VehicleService.find(after.business_id, after.vehicle_id)
     await saveVehicle(car, { sale_price_cents: price_cents, cost_cents, sold_at })
   }
-  return after
+  return find(caller, id)
 }
 
 /** A cost or an arrival date that an owner gives a sold car corrects its sale. */

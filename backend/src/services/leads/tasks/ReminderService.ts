@@ -1,4 +1,5 @@
 import { type DateStyle, nextMorningMail } from '@forecourt/rules'
+import type { QueryFilter } from 'mongoose'
 import type { Key, Wording } from '@/lang/i18n'
 import type { BusinessRow } from '@/models/Business'
 import Lead, { type LeadRow } from '@/models/Lead'
@@ -7,12 +8,13 @@ import Task, { type TaskRow } from '@/models/Task'
 import * as BusinessService from '@/services/accounts/BusinessService'
 import * as MailService from '@/services/core/MailService'
 import * as NoticeService from '@/services/core/NoticeService'
-import { inCareOf, type Whose } from '@/services/core/scope'
+import { inCareOf } from '@/services/core/scope'
 import { now } from '@/utils/clock'
 import { appUrl } from '@/utils/links'
 import { transact } from '@/utils/transaction'
-import { dueIn, type DuePeriod, endOfToday } from '@/services/leads/lists/leadQueries'
+import { afterSaleDueIn, dueIn, endOfToday } from '@/services/leads/lists/leadQueries'
 import * as LeadService from '@/services/leads/customers/LeadService'
+import * as ActivityService from '@/services/leads/timeline/ActivityService'
 
 const MOST_LINES = 25
 
@@ -35,6 +37,17 @@ export const remind = ({ _id, business_id }: TaskRow): Promise<void> =>
     })
   })
 
+/** Ends a reminder whose job keeps throwing, and says so on the lead's timeline. The task itself stays open. */
+export const giveUp = ({ _id, business_id, run_at }: TaskRow): Promise<void> =>
+  transact(business_id, async () => {
+    const task = await Task.findOneAndUpdate({ _id, run_at }, { run_at: null }).lean()
+    if (task) {
+      const lead = await LeadService.find(business_id, task.lead_id)
+      const body = withNote({ key: 'leads.reminder_failed', values: { at: { instant: task.at } } }, task.note)
+      await ActivityService.add(lead, { kind: 'follow_up', body })
+    }
+  })
+
 /** Sets the next morning e-mail of a team, or of one of its members. */
 export const planMorningMail = async (business: BusinessRow, member?: MemberRow): Promise<void> => {
   await Member.updateMany(
@@ -43,16 +56,25 @@ export const planMorningMail = async (business: BusinessRow, member?: MemberRow)
   )
 }
 
-const soonest = (whose: Whose, due_at: DuePeriod): Promise<LeadRow[]> =>
-  Lead.find(dueIn(whose, due_at)).sort({ due_at: 1, _id: 1 }).limit(MOST_LINES).lean()
+/** One part of the morning e-mail: how many leads it is about, and those that it names. */
+interface Section {
+  count: number
+  leads: LeadRow[]
+}
+
+const readSection = async (filter: QueryFilter<LeadRow>, order: 'asc' | 'desc' = 'asc'): Promise<Section> => ({
+  count: await Lead.countDocuments(filter),
+  leads: await Lead.find(filter).sort({ due_at: order, _id: order }).limit(MOST_LINES).lean(),
+})
 
 const lineOf = (lead: LeadRow, style: DateStyle): Wording => {
   const contact = LeadService.describe({ name: lead.name, phones: lead.phones.slice(0, 1) })
   const values = { at: { instant: lead.due_at, style }, contact }
-  return withNote({ key: 'leads.morning_line', values }, lead.next_action_note)
+  const line = withNote({ key: 'leads.morning_line', values }, lead.next_action_note)
+  return lead.do_not_contact ? { key: 'leads.morning_no_contact', values: { line } } : line
 }
 
-const section = (key: Key, count: number, leads: LeadRow[], style: DateStyle): Wording[] => {
+const wordSection = (key: Key, { count, leads }: Section, style: DateStyle): Wording[] => {
   const lines = leads.map((lead) => lineOf(lead, style))
   const more: Wording[] =
     count > leads.length ? [{ key: 'leads.morning_more', values: { count: count - leads.length } }] : []
@@ -63,22 +85,24 @@ const mailDay = async (business: BusinessRow, member: MemberRow): Promise<void> 
   const whose = inCareOf(member)
   const start = now()
   const end = endOfToday(business)
-  const count = await Lead.countDocuments(dueIn(whose, { $lt: end }))
+  const today = await readSection(dueIn(whose, { $gte: start, $lt: end }))
+  const overdue = await readSection(dueIn(whose, { $lt: start }))
+  // The latest first, so that old ones that were left undone do not crowd out today's.
+  const afterSale = await readSection(afterSaleDueIn(whose, { $lt: end }), 'desc')
+  const count = today.count + overdue.count + afterSale.count
   if (count === 0) {
     return
   }
-  const overdue = await Lead.countDocuments(dueIn(whose, { $lt: start }))
-  const today = await soonest(whose, { $gte: start, $lt: end })
-  const late = await soonest(whose, { $lt: start })
   await MailService.queue(business, member, {
     subject: { key: 'leads.morning_subject', values: { business: business.name, count } },
     text: [
       { key: 'leads.morning_greeting', values: { name: member.name } },
-      ...section('leads.morning_today', count - overdue, today, 'time'),
-      ...section('leads.morning_overdue', overdue, late, 'dayTime'),
+      ...wordSection('leads.morning_today', today, 'time'),
+      ...wordSection('leads.morning_overdue', overdue, 'dayTime'),
+      ...wordSection('leads.morning_after_sale', afterSale, 'dayTime'),
       { key: 'leads.morning_footer', values: { url: appUrl('follow-ups') } },
     ],
-    lead_ids: [...today, ...late].map(({ _id }) => _id),
+    lead_ids: [...today.leads, ...overdue.leads, ...afterSale.leads].map(({ _id }) => _id),
   })
 }
 
@@ -93,4 +117,11 @@ export const sendMorningMail = ({ _id, business_id }: MemberRow): Promise<void> 
     if (member?.morning_email && !todaysIsAhead) {
       await mailDay(business, member)
     }
+  })
+
+/** Skips a morning e-mail whose job keeps throwing, and tells its reader. */
+export const giveUpMorningMail = (member: MemberRow): Promise<void> =>
+  transact(member.business_id, async () => {
+    await planMorningMail(await BusinessService.byId(member.business_id), member)
+    await MailService.tellUnsent(member.business_id, member.email)
   })

@@ -1,6 +1,7 @@
 import type { mongo } from 'mongoose'
 import { splitLeads } from './crm'
 import { keepRotation } from './rotation'
+import { addSaleCorrections } from './saleCorrections'
 import { addSourceLabels } from './sourceLabels'
 import { storyDesigns } from './storyDesigns'
 import { addCarCosts } from './carCosts'
@@ -17,7 +18,10 @@ import { addTeamwork } from './teamwork'
 import { addWaiting } from './waiting'
 import { addWantedCars } from './wantedCars'
 
-/** Each step works on the raw collections, so that later changes to the models do not change what it does. */
+/**
+ * Each step works on the raw collections, so that later changes to the models do not change what it does.
+ * A step that reads or changes opportunities, sales or tasks comes after `splitLeads`, which makes them.
+ */
 const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   noteMailFiles,
   markBusinessesLive,
@@ -36,6 +40,7 @@ const STEPS: ((database: mongo.Db) => Promise<void>)[] = [
   addTeamwork,
   addWaiting,
   addWantedCars,
+  addSaleCorrections,
 ]
 
 /** Takes stored data from format 1 to format 2. */

@@ -1,9 +1,10 @@
 import { sortNameOf } from '@forecourt/rules'
 import type { mongo } from 'mongoose'
 
-const UNSENT = ['messages.undelivered', 'messages.not_sent_yet']
+/** A message that did not go out, and a line of the chatbot, are nobody's last word. */
+const UNSAID = ['messages.undelivered', 'messages.not_sent_yet', 'messages.from_bot']
 const SAID = {
-  'origin.key': { $nin: UNSENT },
+  'origin.key': { $nin: UNSAID },
   $or: [{ kind: { $in: ['note', 'call', 'message'] } }, { kind: 'follow_up', author_member_id: { $ne: null } }],
 }
 const DEALT = { kind: { $in: ['appointment', 'appraisal', 'proposal', 'handoff'] } }
