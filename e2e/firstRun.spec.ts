@@ -3,7 +3,7 @@ import { button } from './support/button'
 import { enterCar, open, signUp, test } from './support/installation'
 import { sendEnquiry } from './support/storefront'
 
-test('check 1 a new business adds a car with two photos, which is in Inventory and on the storefront, and brings a lead', async ({
+test('a new business adds a car with two photos, which is in Inventory and on the storefront, and brings a lead', async ({
   device,
 }) => {
   const owner = await device()

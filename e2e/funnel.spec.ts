@@ -199,7 +199,7 @@ test("Home's count opens the list of new leads, which search and filters narrow"
   await expect(page.getByText('Nothing matches')).toBeVisible()
 })
 
-test("from a storefront enquiry to a won deal, its report, and the owner's undo", async ({ page, context, owner }) => {
+test("from a storefront enquiry to a sale, its report, and the owner's undo", async ({ page, context, owner }) => {
   const car = await owner.addCarWithPhoto()
   await signIn(page, owner)
   await expect(button(page, 'New leads: 0')).toBeVisible()

@@ -8,7 +8,7 @@ const server = useServer()
 const fetchPicture = async (url: string) => sharp(Buffer.from(await (await fetch(url)).arrayBuffer()))
 const noisy = () => sharp(randomBytes(300 * 200 * 3), { raw: { width: 300, height: 200, channels: 3 } })
 
-it('P1 a photo stored on its side is served upright in every size, with no location', async () => {
+it('a photo stored on its side is served upright in every size, with no location', async () => {
   const red = {
     input: { create: { width: 300, height: 1200, channels: 3, background: 'red' } },
     left: 0,
@@ -36,7 +36,7 @@ it('P1 a photo stored on its side is served upright in every size, with no locat
   }
 })
 
-it('P2 a file that is no whole photo is refused with its name and fault', async () => {
+it('a file that is no whole photo is refused with its name and fault', async () => {
   const owner = await server.signUp()
   const half = (whole: Buffer) => whole.subarray(0, whole.length / 2)
   const cases: [Buffer, string][] = [

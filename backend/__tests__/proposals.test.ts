@@ -5,7 +5,7 @@ const server = useServer()
 
 const TERMS = { price_cents: 5_000_000, down_cents: 1_000_000, term_months: 48, monthly_rate_pct: 1.5 }
 
-const dealOf = async (member: TestMember, phone = '2025550143') => {
+const buyerOf = async (member: TestMember, phone = '2025550143') => {
   const car = await member.addCar({ version: 'XEi' })
   const { body: lead } = await member.post('/leads', { name: 'Ana Example', phone }).expect(201)
   return {
@@ -21,7 +21,7 @@ const dealOf = async (member: TestMember, phone = '2025550143') => {
 
 it("computes the figures whatever the client claims, and makes the proposal the lead's value", async () => {
   const owner = await server.signUp()
-  const { car, propose, readLead, timeline } = await dealOf(owner)
+  const { car, propose, readLead, timeline } = await buyerOf(owner)
   await server.setClock('2027-03-02T03:00:00Z')
   const { body } = await propose({ installment_cents: 1, total_cents: 1 }).expect(201)
 
@@ -43,7 +43,7 @@ it("computes the figures whatever the client claims, and makes the proposal the 
 
 it('refuses figures outside the limits, naming the field, and stores nothing', async () => {
   const owner = await server.signUp()
-  const { lead, propose, readLead } = await dealOf(owner)
+  const { lead, propose, readLead } = await buyerOf(owner)
   const faults = Object.entries({
     down_cents: [-1, 5_000_000, 5_000_001, undefined],
     term_months: [5, 73, 12.5, '48', undefined],
@@ -67,7 +67,7 @@ it('refuses figures outside the limits, naming the field, and stores nothing', a
 
 it('counts a trade-in within the down payment, and takes a cash offer without terms', async () => {
   const owner = await server.signUp()
-  const { car, lead, propose, timeline } = await dealOf(owner)
+  const { car, lead, propose, timeline } = await buyerOf(owner)
   expect((await propose({ trade_in_cents: 800_000, trade_in_title: 'Honda Fit 2015' }).expect(201)).body).toMatchObject(
     { down_cents: 1_000_000, trade_in_cents: 800_000, trade_in_title: 'Honda Fit 2015', installment_cents: 117_500 },
   )
@@ -92,7 +92,7 @@ it('counts a trade-in within the down payment, and takes a cash offer without te
 
 it("keeps a proposal as it was made, through a revision and the car's edit and deletion", async () => {
   const owner = await server.signUp()
-  const { car, lead, propose, readLead } = await dealOf(owner)
+  const { car, lead, propose, readLead } = await buyerOf(owner)
   const { body: first } = await propose().expect(201)
   await owner.post(`/leads/${lead.id}/stage`, { stage: 'negotiating' }).expect(200)
   await owner.patch(`/vehicles/${car.id}`, { model: 'Yaris', version: 'XL', price_cents: 100 }).expect(200)
@@ -111,7 +111,7 @@ it("keeps a proposal as it was made, through a revision and the car's edit and d
 
 it('records an answer once, and neither offers nor accepts a car that someone else bought', async () => {
   const owner = await server.signUp()
-  const { car, propose, readLead, timeline } = await dealOf(owner)
+  const { car, propose, readLead, timeline } = await buyerOf(owner)
   const [{ body: one }, { body: other }] = [await propose(), await propose()]
   await owner.patch(`/proposals/${one.id}`, { state: 'accepted' }).expect(200)
   await owner.patch(`/proposals/${one.id}`, { state: 'accepted' }).expect(200)
@@ -127,7 +127,7 @@ it('records an answer once, and neither offers nor accepts a car that someone el
 it('follows its lead: hidden from colleagues and rivals, kept by a merge, gone with an erasure', async () => {
   const [owner, rival] = [await server.signUp(), await server.signUp()]
   const seller = await addSeller(owner)
-  const { car, lead, propose } = await dealOf(owner)
+  const { car, lead, propose } = await buyerOf(owner)
   const { body: proposal } = await propose().expect(201)
   for (const [stranger, status] of [
     [seller, 403],
@@ -140,7 +140,7 @@ it('follows its lead: hidden from colleagues and rivals, kept by a merge, gone w
   }
   await propose({ vehicle_id: (await rival.addCar()).id }).expect(404)
 
-  const { lead: kept } = await dealOf(owner, '2025550144')
+  const { lead: kept } = await buyerOf(owner, '2025550144')
   await owner.post(`/leads/${kept.id}/merge`, { other_id: lead.id }).expect(200)
   expect((await owner.get(`/proposals/${proposal.id}`).expect(200)).body.lead_id).toBe(kept.id)
   await owner.delete(`/leads/${kept.id}`).expect(204)

@@ -57,7 +57,7 @@ const CarSold = ({ sale, onPick }: { sale: Sale; onPick?: () => void }): ReactEl
 
 const OpenSale = ({ onClose, onSold, onReserve, ...start }: Props): ReactElement => {
   const sale = useSale(start, { close: onClose, sold: onSold })
-  const { car, buyer, faults, partners, withoutCar, namesBuyer, clash, depositCents } = sale
+  const { car, buyer, faults, partners, withoutCar, namesBuyer, othersReservation, depositCents } = sale
   const { money } = useFormat()
   const depositHint = depositCents ? t('reservations.depositPaid', { amount: money(depositCents) }) : undefined
   const { lead } = start
@@ -83,7 +83,7 @@ const OpenSale = ({ onClose, onSold, onReserve, ...start }: Props): ReactElement
 
   const footer = (
     <>
-      <Button label={t(clash ? 'reservations.sellAnyway' : 'stock.confirmSale')} onPress={sale.confirm} />
+      <Button label={t(othersReservation ? 'reservations.sellAnyway' : 'stock.confirmSale')} onPress={sale.confirm} />
       {onReserve && (
         <Button variant="secondary" icon="bookmark-outline" label={t('reservations.instead')} onPress={onReserve} />
       )}
@@ -100,7 +100,7 @@ const OpenSale = ({ onClose, onSold, onReserve, ...start }: Props): ReactElement
 
   return (
     <Sheet visible onClose={onClose} title={title} footer={footer}>
-      {clash && <ReservationWarning reservation={clash} />}
+      {othersReservation && <ReservationWarning reservation={othersReservation} />}
       {withoutCar ? (
         <Text>{t('leads.withoutCarHint')}</Text>
       ) : (

@@ -42,7 +42,6 @@ export const SALE_AREAS = [
   publicationApi,
   partnershipApi,
   proposalApi,
-
   ...LeadService.LEAD_AREAS,
 ]
 
@@ -52,7 +51,7 @@ export interface Sale extends SaleTerms {
   buyer?: Lead
   setBuyer: (lead?: Lead) => void
   /** The car's reservation, when it is for someone other than the buyer. */
-  clash?: Reservation
+  othersReservation?: Reservation
   /** What the buyer paid to reserve the car. */
   depositCents?: number | null
   partners: Partnership[]
@@ -80,9 +79,9 @@ export const useSale = (
   const holder = useRead(leadApi.read, { params: { id: holderId ?? '' } }, { enabled: Boolean(holderId) })
   const buyer = picked ?? holder.data
   const isBuyersOwn = reservation?.lead_id === (holderId ?? buyer?.id)
-  const clash = reservation && !isBuyersOwn ? reservation : undefined
+  const othersReservation = reservation && !isBuyersOwn ? reservation : undefined
   const [answeredPartner, setPartnerId] = useState<string>()
-  const [tried, setTried] = useState(false)
+  const [submitted, setSubmitted] = useState(false)
   const deals = useRead(
     partnershipApi.list,
     { query: { vehicle_id: car?.id, state: 'accepted', limit: 100 } },
@@ -123,7 +122,7 @@ export const useSale = (
     on.close()
     on.sold?.()
   }
-  // Once a colleague has moved the lead or sold the car, these answers are about something that is gone.
+  // Once a colleague has moved the lead or sold the car, what this form shows is out of date, so it closes.
   const closeIfStale = ({ code }: ApiError): unknown => code === 'stale' && on.close()
   const options = { once: true, refreshes: SALE_AREAS, onError: closeIfStale }
   const sell = useWrite(vehicleApi.setStatus, { ...options, onSuccess: () => finish() })
@@ -140,7 +139,7 @@ export const useSale = (
   }
 
   const confirm = async (): Promise<unknown> => {
-    setTried(true)
+    setSubmitted(true)
     // Read again, since a partner may have been accepted while the sheet was open.
     const fresh = car && (await deals.refetch({ throwOnError: true }))
     if (Object.values(faultsWith(fresh?.data?.items ?? [])).some(Boolean)) {
@@ -149,7 +148,7 @@ export const useSale = (
     const sale = {
       sale_price_cents: namesBuyer ? undefined : (cents ?? undefined),
       partnership_id: partnerId === NO_PARTNER ? null : partnerId,
-      reservation_id: clash?.id,
+      reservation_id: othersReservation?.id,
     }
     if (buyer) {
       const body = { stage: 'won', expected_stage: seenStage, reopen, vehicle_id: car?.id, ...sale } as const
@@ -165,13 +164,13 @@ export const useSale = (
     ...terms,
     buyer,
     setBuyer: (chosen) => setPicked(chosen ?? null),
-    clash,
+    othersReservation,
     depositCents: isBuyersOwn ? reservation?.deposit_cents : undefined,
     partners,
     buyersDeal,
     partnerId,
     setPartnerId,
-    faults: tried ? faultsWith(partners) : {},
+    faults: submitted ? faultsWith(partners) : {},
     confirm,
   }
 }

@@ -82,22 +82,23 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
         return
       }
       claimed++
-      running.set(
-        row,
-        work(row).finally(() => {
-          running.delete(row)
-          void fill()
-        }),
-      )
+      const finished = work(row).finally(() => {
+        running.delete(row)
+        void fill()
+      })
+      running.set(row, finished)
     }
   }
 
-  const fill = (): Promise<void> =>
-    (filling ??= claimWhileThereIsRoom()
+  /** Starts claiming rows, unless that is under way already. */
+  const fill = (): Promise<void> => {
+    filling ??= claimWhileThereIsRoom()
       .catch(report)
       .finally(() => {
         filling = null
-      }))
+      })
+    return filling
+  }
 
   const settle = async (): Promise<void> => {
     while (filling || running.size > 0) {
@@ -117,7 +118,7 @@ export const createWorker = <Row extends JobRow>({ model, concurrency, lane, run
     },
     drain: async () => {
       const finishedBefore = claimed - running.size
-      // A claim under way may have read the clock before it moved.
+      // A claim under way may have read the time before a test moved the clock, so it ends first and a new one starts.
       await filling
       await fill()
       await settle()

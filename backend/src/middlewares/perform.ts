@@ -24,6 +24,7 @@ export interface Input {
 interface Served {
   route: Route
   handler: (call: Call<Route>) => unknown
+  /** The handler does long work outside the transaction, and itself calls `commit` or `commitPart` to write. */
   slow?: true
 }
 
@@ -41,14 +42,15 @@ export const perform = async (
     return handler(call)
   }
 
-  const keyed = key ? { key, content: [route.path, params, query, body, fileDigest], about: params?.id } : null
-  const commit = <Reply>(work: () => Promise<Reply>): Promise<Reply> => ReceiptService.commitOnce(caller, keyed, work)
+  const idempotency = key ? { key, content: [route.path, params, query, body, fileDigest], about: params?.id } : null
+  const commit = <Reply>(work: () => Promise<Reply>): Promise<Reply> =>
+    ReceiptService.commitOnce(caller, idempotency, work)
   if (!slow) {
     return commit(async () => handler(call))
   }
   // A header cannot hold a line break, so no client can send a key that equals a part's key.
   const commitPart: ReceiptService.CommitPart = (part, work) =>
-    ReceiptService.commitOnce(caller, keyed && { ...keyed, key: `${keyed.key}\n${part}` }, work)
-  const earlier = keyed && (await ReceiptService.earlierReply(caller, keyed))
+    ReceiptService.commitOnce(caller, idempotency && { ...idempotency, key: `${idempotency.key}\n${part}` }, work)
+  const earlier = idempotency && (await ReceiptService.earlierReply(caller, idempotency))
   return earlier ? earlier.reply : handler({ ...call, commit, commitPart })
 }

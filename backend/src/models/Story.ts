@@ -47,7 +47,7 @@ export interface StoryRow extends BusinessOwned, DeliveryRow {
   dismissed: boolean
   /** What its last attempt carried. */
   sent: FrozenContent | null
-  /** What a member was last handed to post: by the reminder, or by the share sheet. */
+  /** What a member was last handed to post: by the reminder, or by the phone's Share. */
   shared: FrozenContent | null
   /** How it was posted, whatever its channel's mode is now. */
   posted_mode: ChannelMode | null

@@ -14,8 +14,13 @@ const MOST_UNSENT_BYTES = 1024 * 1024
 const byBusiness = new Map<string, Map<WebSocket, MemberRow>>()
 const inOrder = new AsyncLock({ maxPending: Infinity })
 
-const receives = (member: MemberRow, audience: Audience): boolean =>
-  !audience || ('member_id' in audience ? audience.member_id === member._id : maySee(member, audience))
+/** An event is for the whole team, for one member, or for those who may see its lead. */
+const receives = (member: MemberRow, audience: Audience): boolean => {
+  if (!audience) {
+    return true
+  }
+  return 'member_id' in audience ? audience.member_id === member._id : maySee(member, audience)
+}
 
 const deliver = async (
   { business_id, event, audience }: EventRow,
@@ -36,7 +41,7 @@ const deliver = async (
   }
 }
 
-const dropAll = (sockets: Map<WebSocket, MemberRow>): void => sockets.forEach((_, socket) => socket.close(TRY_AGAIN))
+const closeAll = (sockets: Map<WebSocket, MemberRow>): void => sockets.forEach((_, socket) => socket.close(TRY_AGAIN))
 
 signals.on('arrived', (row) => {
   const sockets = byBusiness.get(row.business_id)
@@ -45,17 +50,19 @@ signals.on('arrived', (row) => {
       .acquire(row.business_id, () => deliver(row, sockets))
       .catch((error: unknown) => {
         logFault('Delivering an event', error)
-        dropAll(sockets)
+        closeAll(sockets)
       })
   }
 })
 
-signals.on('listening', () => byBusiness.forEach(dropAll))
+// When this node stops or starts listening to the database, events may be missed, so every app reconnects and reads again.
+signals.on('listening', () => byBusiness.forEach(closeAll))
 
 /** Sends a socket the events that its member may read, until it closes. */
 export const subscribe = (socket: WebSocket, member: MemberRow): void => {
   const sockets = byBusiness.get(member.business_id) ?? new Map<WebSocket, MemberRow>()
-  byBusiness.set(member.business_id, sockets.set(socket, member))
+  sockets.set(socket, member)
+  byBusiness.set(member.business_id, sockets)
   socket.once('close', () => {
     sockets.delete(socket)
     if (sockets.size === 0) {

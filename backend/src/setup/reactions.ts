@@ -6,7 +6,7 @@ import { type Reactions, setReactions } from '@/services/core/reactions'
 import * as LongWaitService from '@/services/inbox/LongWaitService'
 import * as OtherMailService from '@/services/intake/OtherMailService'
 import saleReactions from '@/services/leads/sales/saleReactions'
-import partnershipReactions, { afterLeads } from '@/services/partnerships/partnershipReactions'
+import partnershipReactions, { latePartnershipReactions } from '@/services/partnerships/partnershipReactions'
 import wantedReactions from '@/services/leads/wanted/wantedReactions'
 import * as ExpiryService from '@/services/proposals/ExpiryService'
 import publicationReactions from '@/services/publications/publicationReactions'
@@ -25,7 +25,7 @@ const AREAS: Reactions[] = [
   EmptyWeekService.reactions,
   publicationReactions,
   leadReactions,
-  afterLeads,
+  latePartnershipReactions,
   wantedReactions,
   ExpiryService.reactions,
   agendaReactions,

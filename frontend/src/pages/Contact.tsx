@@ -24,7 +24,7 @@ const Contact = (): ReactElement => {
   const { control, submit, failure, formState } = useDraftForm('contact', contactForm, blankContact)
 
   const send = submit(async (values) => {
-    // A link that was cut short must not cost the enquiry.
+    // An id that is not valid, as from a link that was cut short, is left out so that the enquiry still goes.
     const vehicle_id = anId.safeParse(id).data
     const story_id = anId.safeParse(MemoryService.recall(site, 'story')).data
     await ConversationService.start(

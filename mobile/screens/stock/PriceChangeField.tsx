@@ -13,7 +13,7 @@ const guessFor = ({ cents, since }: PriceBefore, newCents: number): ReturnType<t
 /** What a new price is saved as: the member's answer where the form asks, else the likely one. Nothing unless it is lower. */
 export const priceChangeOf = (before: PriceBefore, newCents: number, answer?: PriceChange): PriceChange | undefined => {
   const guess = guessFor(before, newCents)
-  return guess?.inDoubt && answer ? answer : guess?.likely
+  return guess?.shouldAsk && answer ? answer : guess?.likely
 }
 
 interface Props {
@@ -23,12 +23,12 @@ interface Props {
   onAnswer: (answer: PriceChange) => void
 }
 
-/** Asks whether a lower price is a drop or a correction, when that is in doubt. */
+/** Asks whether a lower price is a drop or a correction, when it could be either. */
 const PriceChangeField = ({ control, before, answer, onAnswer }: Props): ReactElement | null => {
   const format = useFormat()
   const newCents = useWatch({ control, name: 'price_cents' })
   const guess = newCents > 0 ? guessFor(before, newCents) : null
-  if (!guess?.inDoubt) {
+  if (!guess?.shouldAsk) {
     return null
   }
   const change = answer ?? guess.likely

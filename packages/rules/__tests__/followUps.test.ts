@@ -75,7 +75,7 @@ it('offers the same model first, then cars near in price, and no others', () => 
   ])
 })
 
-it('merges stages the same way round, never hiding an open deal', () => {
+it('merges stages the same way round, never hiding an open opportunity', () => {
   STAGES.forEach((one) => STAGES.forEach((other) => expect(mergedStage(one, other)).toBe(mergedStage(other, one))))
   expect([mergedStage('new', 'proposal'), mergedStage('won', 'new'), mergedStage('lost', 'won')]).toEqual([
     'proposal',

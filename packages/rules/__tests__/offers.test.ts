@@ -31,7 +31,7 @@ describe.each(['USD', 'CLP'])('in %s', (currency) => {
   })
 
   test('the lines that a customer reads add up, in amounts that can be paid', () => {
-    const deals = fc.record({
+    const sales = fc.record({
       ...terms,
       price_cents: amount(1_000_000, 9_000_000),
       rules: feeRules,
@@ -40,11 +40,11 @@ describe.each(['USD', 'CLP'])('in %s', (currency) => {
       paid: amount(0, 400_000),
     })
     check(
-      fc.property(deals, ({ rules, paid, ...deal }) => {
+      fc.property(sales, ({ rules, paid, ...sale }) => {
         const given = {
-          ...deal,
-          fees: feesOn(deal.price_cents, rules, currency),
-          down_cents: paid + deal.trade_in_cents,
+          ...sale,
+          fees: feesOn(sale.price_cents, rules, currency),
+          down_cents: paid + sale.trade_in_cents,
         }
         const repayment = repaymentOf({ ...given, price_cents: subtotalOf(given) }, currency)
         const offer: Offer = { ...given, ...repayment, kind: 'financed', trade_in_title: '' }

@@ -6,7 +6,7 @@ import {
   MINUTE,
   OPEN_STAGES,
   progressOf,
-  SLIP_MINUTES,
+  UNDO_MINUTES,
   waysToWin,
 } from '../src'
 
@@ -23,7 +23,7 @@ const play = (stages: Milestone['stage'][], minutesApart: number) =>
 it('remembers the furthest of the stages that stood', () => {
   fc.assert(
     fc.property(fc.array(stage, { minLength: 1 }), (stages) => {
-      expect(progressOf(furthestOf(play(stages, SLIP_MINUTES + 1)))).toBe(Math.max(...stages.map(progressOf)))
+      expect(progressOf(furthestOf(play(stages, UNDO_MINUTES + 1)))).toBe(Math.max(...stages.map(progressOf)))
     }),
     SEEDED,
   )
@@ -31,7 +31,7 @@ it('remembers the furthest of the stages that stood', () => {
 
 it('remembers only where a flurry of moves ended', () => {
   fc.assert(
-    fc.property(fc.array(stage, { minLength: 1, maxLength: SLIP_MINUTES }), (stages) => {
+    fc.property(fc.array(stage, { minLength: 1, maxLength: UNDO_MINUTES }), (stages) => {
       expect(furthestOf(play(stages, 1))).toBe(stages.at(-1))
     }),
     SEEDED,

@@ -9,10 +9,10 @@ test('a price that stood under an hour is taken for a mistake', () => {
 })
 
 test.each([
-  [219_000, 21_900, 30 * DAY, { likely: 'correction', inDoubt: true }],
-  [21_900, 20_900, 5 * MINUTE, { likely: 'correction', inDoubt: true }],
-  [21_900, 20_900, 3 * HOUR, { likely: 'drop', inDoubt: true }],
-  [21_900, 20_900, 7 * DAY, { likely: 'drop', inDoubt: false }],
+  [219_000, 21_900, 30 * DAY, { likely: 'correction', shouldAsk: true }],
+  [21_900, 20_900, 5 * MINUTE, { likely: 'correction', shouldAsk: true }],
+  [21_900, 20_900, 3 * HOUR, { likely: 'drop', shouldAsk: true }],
+  [21_900, 20_900, 7 * DAY, { likely: 'drop', shouldAsk: false }],
 ])('%d lowered to %d after %d ms is %j', (cents, lower, stood, guess) => {
   expect(guessPriceChange({ cents, since }, lower, after(since, stood))).toEqual(guess)
 })
@@ -23,7 +23,7 @@ test('a form proposes a correction only while it asks, and nothing for a price t
     fc.property(price, price, fc.nat(30 * DAY), (cents, next, stood) => {
       const guess = guessPriceChange({ cents, since }, next, after(since, stood))
       expect(guess === null).toBe(next >= cents)
-      expect(guess).not.toEqual({ likely: 'correction', inDoubt: false })
+      expect(guess).not.toEqual({ likely: 'correction', shouldAsk: false })
     }),
     { seed: 1 },
   )

@@ -4,7 +4,7 @@ import { currencySymbol, parseTypedMoney, parseTypedNumber, writeTypedMoney, wri
 const LOCALES = ['en-US', 'en-IN', 'en-ZA', 'en-CH', 'en-BR', 'pt-BR', 'pt-PT', 'pt-US', 'es-ES', 'es-MX', 'es-AR']
 const locale = fc.constantFrom(...LOCALES)
 
-test('C13 1.400,50 in Portuguese is 140050 cents, however often it is saved and reopened', () => {
+test('1.400,50 in Portuguese is 140050 cents, however often it is saved and reopened', () => {
   let typed = '1.400,50'
   for (let round = 0; round < 3; round++) {
     expect(parseTypedMoney(typed, 'pt-BR')).toBe(140_050)

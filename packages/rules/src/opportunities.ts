@@ -4,11 +4,12 @@ import { MINUTE } from './durations'
 /** How many days of Won and Lost the app's board holds. */
 export const BOARD_CLOSED_DAYS = 30
 
-/** A move that is taken back within this time was a slip. */
-export const SLIP_MINUTES = 10
+/** A move that is taken back within this time counts as a mistake. */
+export const UNDO_MINUTES = 10
 
 /** Whether something was done so recently that taking it back leaves no trace. */
-export const isSlip = (doneAt: Date, now: Date): boolean => now.getTime() - doneAt.getTime() <= SLIP_MINUTES * MINUTE
+export const isWithinUndoTime = (doneAt: Date, now: Date): boolean =>
+  now.getTime() - doneAt.getTime() <= UNDO_MINUTES * MINUTE
 
 /** When an opportunity first got as far as a stage. */
 export interface Milestone {
@@ -16,9 +17,11 @@ export interface Milestone {
   at: Date
 }
 
-/** An opportunity's milestones, nearest stage first, after a move. Moving back forgets those that were slips. */
+/** An opportunity's milestones, nearest stage first, after a move. Moving back forgets those that were reached by mistake. */
 export const milestonesAfter = (milestones: Milestone[], stage: OpenStage, now: Date): Milestone[] => {
-  const kept = milestones.filter((each) => progressOf(each.stage) <= progressOf(stage) || !isSlip(each.at, now))
+  const kept = milestones.filter(
+    (each) => progressOf(each.stage) <= progressOf(stage) || !isWithinUndoTime(each.at, now),
+  )
   const furthest = kept.at(-1)?.stage ?? 'new'
   return progressOf(stage) > progressOf(furthest) ? [...kept, { stage, at: now }] : kept
 }

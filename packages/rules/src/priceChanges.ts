@@ -22,12 +22,12 @@ export const guessPriceChange = (
   old: StandingPrice,
   newCents: number,
   now: Date,
-): { likely: PriceChange; inDoubt: boolean } | null => {
+): { likely: PriceChange; shouldAsk: boolean } | null => {
   if (newCents >= old.cents) {
     return null
   }
   if (newCents <= old.cents * (1 - UNUSUAL_CUT)) {
-    return { likely: 'correction', inDoubt: true }
+    return { likely: 'correction', shouldAsk: true }
   }
-  return { likely: assumedPriceChange(old.since, now), inDoubt: now < after(old.since, DAY) }
+  return { likely: assumedPriceChange(old.since, now), shouldAsk: now < after(old.since, DAY) }
 }

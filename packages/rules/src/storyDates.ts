@@ -92,6 +92,7 @@ export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date, quiet
   }
 
   const daysToYesterday = daysBetween(repeat.from, wallClockOf(now, zone).date) - 1
+  // Days before yesterday are all too soon, so they are counted and not walked.
   const pastDays = Math.min(days, Math.max(0, daysToYesterday))
   let leftOut = times.length * countDates(repeat.from, pastDays, weekdays)
   let onQuietDays = 0
@@ -144,11 +145,11 @@ export const askedWallClock = (at: Date, asked: WallClock | null, zone: string):
   asked && instantAt(asked, zone).getTime() === at.getTime() ? asked : wallClockOf(at, zone)
 
 /** A wall clock as if it were UTC's, where days and minutes add up with no clock change. */
-const flat = (wallClock: WallClock): number => instantAt(wallClock, 'UTC').getTime()
+const asUtcTime = (wallClock: WallClock): number => instantAt(wallClock, 'UTC').getTime()
 
 /** Where a Story goes when one of its series moves `from` one wall-clock time `to` another: by the same days and minutes. */
 export const moveWithSeries = (at: WallClock, { from, to }: { from: WallClock; to: WallClock }): WallClock =>
-  wallClockOf(new Date(flat(at) + flat(to) - flat(from)), 'UTC')
+  wallClockOf(new Date(asUtcTime(at) + asUtcTime(to) - asUtcTime(from)), 'UTC')
 
 /**
  * New times for Stories that missed theirs, in the same order: each at its own time of day,

@@ -53,7 +53,8 @@ const checkEarlierAttempt = async <Row extends DeliveryRow>({
   }
   let answer = await ask(row, channel, resource)
 
-  // A provider that the channel has left may never answer again. When it refuses, or the tries run out, the present one is asked.
+  // The channel may have been connected to another provider since the attempt, and the old one may never answer.
+  // When the old one refuses, or the tries run out, the new one is asked.
   const outOfReach = answer.kind === 'fault' && (answer.type !== 'passing' || isLastTry(row))
   if (outOfReach && channel.connection && provider !== channel.connection) {
     provider = channel.connection
@@ -66,7 +67,7 @@ const checkEarlierAttempt = async <Row extends DeliveryRow>({
   if (answer.kind !== 'fault') {
     return SAFE_TO_SEND
   }
-  // This provider cannot be asked, but it did answer the attempt with an error, so that error is believed.
+  // This provider cannot look a post up. It answered the attempt with an error, so the post is taken not to be live.
   if (answer.type === 'unsupported' && row.attempt?.state === 'unconfirmed') {
     return SAFE_TO_SEND
   }
@@ -78,30 +79,30 @@ const checkEarlierAttempt = async <Row extends DeliveryRow>({
 const newAttempt = (
   { attempt }: DeliveryRow,
   channel: ChannelRow,
-  present: Connection,
+  current: Connection,
 ): Attempt & { through: Connection } => {
   if (attempt?.state === 'live') {
-    return { state: 'live', through: connectionTo(attempt, channel) ?? present }
+    return { state: 'live', through: connectionTo(attempt, channel) ?? current }
   }
-  const { callsProvider, byHand } = capabilitiesOf(present)
+  const { callsProvider, byHand } = capabilitiesOf(current)
   if (callsProvider) {
-    return { state: 'unanswered', through: present }
+    return { state: 'unanswered', through: current }
   }
-  return { state: byHand ? 'by_hand' : 'live', through: present }
+  return { state: byHand ? 'by_hand' : 'live', through: current }
 }
 
-/** Makes a call. If it fails at an ad's former address and the channel's present one has that ad, the provider has only moved: the call is made there. */
+/** Calls the provider at `through`. If that fails and the channel's current address knows the same ad, the provider has only changed address, so the call is repeated there. */
 const callProvider = async <Result extends { kind: string }>(
   id: string,
-  { connection: present }: ChannelRow,
+  { connection: current }: ChannelRow,
   through: Connection,
   call: (driver: Driver) => Promise<Result>,
 ): Promise<{ answer: Result | ChannelFault; through: Connection }> => {
   const answer = await orFault(call(driverOf(through)))
-  if (answer.kind === 'fault' && present && present !== through) {
-    const atPresentAddress = await orFault(driverOf(present).find('listings', id))
-    if (atPresentAddress.kind === 'live') {
-      return { answer: await orFault(call(driverOf(present))), through: present }
+  if (answer.kind === 'fault' && current && current !== through) {
+    const atCurrentAddress = await orFault(driverOf(current).find('listings', id))
+    if (atCurrentAddress.kind === 'live') {
+      return { answer: await orFault(call(driverOf(current))), through: current }
     }
   }
   return { answer, through }
@@ -119,7 +120,7 @@ const afterFault = async <Row extends DeliveryRow>(
   if (setback.kind === 'retry') {
     return { kind: 'retry', change: { ...setback.change, attempt } }
   }
-  // A provider that has just denied the secret would deny the question too.
+  // A provider that has just refused the channel's secret would refuse this call too.
   const answer = fault.type === 'denied' ? fault : await ask({ ...row, attempt }, channel, resource)
   return answer.kind === 'live'
     ? wentLive(answer, through)

@@ -1,6 +1,6 @@
 import { type CustomerRole, type FileColumn, missingCustomerRole } from '@forecourt/contract'
 import type { PhoneCell } from '@forecourt/rules'
-import type { SheetRow } from '@/services/spreadsheets/readRows'
+import type { FileRow } from '@/services/spreadsheets/readRows'
 import type { FileKind } from '@/services/spreadsheets/readTable'
 import { guessRoles, isEmail, isPhone } from './columnRoles'
 import { customerHeaders } from './vocabulary'
@@ -42,7 +42,7 @@ const codePlace = (columns: Column[], phonePlace: number, role: CustomerRole): n
 
 const digitsOf = (cell = ''): string => cell.replace(/[.,]0+$|\D/g, '')
 
-const entryReader = (columns: Column[]): ((row: SheetRow) => Entry) => {
+const entryReader = (columns: Column[]): ((row: FileRow) => Entry) => {
   const placed = columns.map(({ role, header }, place) => ({ role, header, place }))
   const plainColumns = placed.filter(({ role }) => role !== 'ignore' && !PARTS_OF_PHONES.includes(role))
   // "Phone 1" comes before "Phone 2", wherever their columns are.

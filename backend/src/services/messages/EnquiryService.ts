@@ -28,7 +28,7 @@ const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording |
   return message ? { key: 'messages.saying', values: { what, message } } : what
 }
 
-/** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and costs nothing else. */
+/** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and the enquiry is still taken. */
 const entryOf = async (
   { _id: business_id }: BusinessRow,
   { message, vehicle_id, story_id }: Contact,
@@ -75,7 +75,7 @@ const amend = async (business: BusinessRow, conversation: ConversationRow, conta
   }
 }
 
-/** A visitor's enquiry. It always starts a conversation of its own, so the answer is the same whether or not the phone was known. */
+/** A visitor's enquiry. It always starts a conversation of its own, so the answer never reveals whether the phone belongs to a customer. */
 export const contact = async (slug: string, input: Contact): Promise<{ conversation_token: string }> => {
   const business = await BusinessService.bySlug(slug)
   const id = idOfForm(business._id, input)

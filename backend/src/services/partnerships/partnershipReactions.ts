@@ -108,7 +108,7 @@ const partnershipReactions: Reactions = {
 }
 
 /** Listed after the leads' reactions, which reopen the partner's lead that this closes with its deal. */
-export const afterLeads: Reactions = {
+export const latePartnershipReactions: Reactions = {
   saleUndone: async (caller, sold) => {
     for (const deal of await dealsOn(sold, ['accepted'])) {
       if (await Business.exists({ _id: deal.requester_business_id, deleted: true })) {

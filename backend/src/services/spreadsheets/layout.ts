@@ -2,7 +2,7 @@ import type { FileColumn } from '@forecourt/contract'
 import type { Key } from '@/lang/i18n'
 import { invalid } from '@/utils/AppError'
 import { type HeaderReader, readingsOf } from './headers'
-import type { SheetRow } from './readRows'
+import type { FileRow } from './readRows'
 
 const EXAMPLES = 3
 const LONGEST_EXAMPLE = 60
@@ -46,7 +46,7 @@ const areMereWords = (cells: string[]): boolean =>
   cells.filter(Boolean).length > 1 && !cells.some((cell) => /@|\d{3}/.test(cell))
 
 /** Headers that we know, under any titles; else the last row of mere words above the first record. */
-const findHeaders = <Role>(rows: SheetRow[], rules: ColumnRules<Role>): SheetRow | undefined => {
+const findHeaders = <Role>(rows: FileRow[], rules: ColumnRules<Role>): FileRow | undefined => {
   const known = rows.find(({ cells }) => areKnownHeaders(rules.headers, cells))
   if (known) {
     return known
@@ -62,7 +62,7 @@ const namedRoles = <Role>(headers: string[], rules: ColumnRules<Role>): (Role | 
 }
 
 /** Reads the layout from a file's first rows. `chosen` roles replace those that it would find. */
-export const findLayout = <Role>(rows: SheetRow[], rules: ColumnRules<Role>, chosen?: Role[]): Layout<Role> => {
+export const findLayout = <Role>(rows: FileRow[], rules: ColumnRules<Role>, chosen?: Role[]): Layout<Role> => {
   const { row: headerRow = 0, cells: given = [] } = findHeaders(rows, rules) ?? {}
   const body = rows.filter(({ row }) => row > headerRow)
   if (body.length === 0) {

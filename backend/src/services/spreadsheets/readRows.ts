@@ -10,7 +10,7 @@ import { invalid, tooLarge } from '@/utils/AppError'
 import { textOf } from '@/services/spreadsheets/cells'
 
 /** A row that is not empty, with the number that a spreadsheet shows beside it. */
-export interface SheetRow {
+export interface FileRow {
   row: number
   cells: string[]
   /** The further lines of cells that span several, each split as a row would be. */
@@ -23,7 +23,7 @@ const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp
 const HEAD_BYTES = 32 * 1024
 const MOST_COLUMNS = 300
 const LONGEST_ROW = 200_000
-/** Excel may save every row of a sheet, even the empty ones, and a sheet has this many. */
+/** Excel may save every row of a spreadsheet, even the empty ones, and a spreadsheet has this many. */
 const MOST_LINES = 1_048_576
 
 /** A vCard, JSON, or the HTML and XML that some programs save as ".xls". */
@@ -69,7 +69,7 @@ interface Parsed {
 
 const quoted = (cell: string): string => `"${cell.replaceAll('"', '""')}"`
 
-const sheetRowOf = (row: number, { record, raw }: Parsed, separator: string): SheetRow => {
+const fileRowOf = (row: number, { record, raw }: Parsed, separator: string): FileRow => {
   const spanning = record.filter((cell) => LINE_BREAK.test(cell))
   return {
     row,
@@ -80,7 +80,7 @@ const sheetRowOf = (row: number, { record, raw }: Parsed, separator: string): Sh
 }
 
 /** Streams the rows of a CSV file, however it was saved. */
-export const readRows = async function* (file: Upload): AsyncGenerator<SheetRow> {
+export const readRows = async function* (file: Upload): AsyncGenerator<FileRow> {
   const { encoding, head } = await open(file)
   const hiddenRows = SEPARATOR_LINE.test(head) ? 1 : 0
   // The parser's own `delimiter_auto` throws on any letter outside ASCII.
@@ -104,9 +104,9 @@ export const readRows = async function* (file: Upload): AsyncGenerator<SheetRow>
       if (row > MOST_LINES) {
         throw tooLarge('spreadsheets.too_many_lines')
       }
-      const sheetRow = sheetRowOf(row, parsed, delimiter)
-      if (row > 0 && sheetRow.cells.some(Boolean)) {
-        yield sheetRow
+      const fileRow = fileRowOf(row, parsed, delimiter)
+      if (row > 0 && fileRow.cells.some(Boolean)) {
+        yield fileRow
       }
     }
   } catch (error) {

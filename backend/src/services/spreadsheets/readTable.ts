@@ -3,7 +3,7 @@ import type { Wording } from '@/lang/i18n'
 import type { Upload } from '@/services/media/decodePhoto'
 import { tooLarge } from '@/utils/AppError'
 import { type ColumnRules, findLayout } from './layout'
-import { readRows, type SheetRow } from './readRows'
+import { readRows, type FileRow } from './readRows'
 
 /** How many rows are read to find the headers and to learn what the columns hold. */
 const FIRST_ROWS = 50
@@ -22,14 +22,14 @@ export interface Table<Role, Entry> {
 
 /** A kind of file: how its columns are found, and what is kept of a row. */
 export interface FileKind<Role, Entry> extends ColumnRules<Role> {
-  entryReader: (columns: FileColumn<Role>[]) => (row: SheetRow) => Entry
+  entryReader: (columns: FileColumn<Role>[]) => (row: FileRow) => Entry
 }
 
 /**
  * Whether a quotation mark left open has drawn later rows into one of this row's cells.
  * A stray mark further down can close it validly, so a line in a cell that reads as a record counts too.
  */
-const swallowsRows = <Role>(row: SheetRow, columns: FileColumn<Role>[], rules: ColumnRules<Role>): boolean => {
+const swallowsRows = <Role>(row: FileRow, columns: FileColumn<Role>[], rules: ColumnRules<Role>): boolean => {
   const identifies = (text: string, place: number): boolean =>
     rules.identifierRoles.some((role) => role === columns[place]?.role) &&
     // In prose a space follows a comma, and in a file's own rows it does not.
@@ -38,8 +38,8 @@ const swallowsRows = <Role>(row: SheetRow, columns: FileColumn<Role>[], rules: C
   return row.hasOpenQuote || row.innerLines.some((cells) => cells.length > 1 && cells.some(identifies))
 }
 
-const take = async (rows: AsyncGenerator<SheetRow>, count: number): Promise<SheetRow[]> => {
-  const taken: SheetRow[] = []
+const take = async (rows: AsyncGenerator<FileRow>, count: number): Promise<FileRow[]> => {
+  const taken: FileRow[] = []
   while (taken.length < count) {
     const next = await rows.next()
     if (next.done) {
@@ -61,7 +61,7 @@ export const readTable = async <Role, Entry>(
     const first = await take(stream, FIRST_ROWS)
     const { headerRow, columns } = findLayout(first, kind, chosen)
     const entryOf = kind.entryReader(columns)
-    const read = (row: SheetRow): Entry | Skip =>
+    const read = (row: FileRow): Entry | Skip =>
       swallowsRows(row, columns, kind)
         ? { row: row.row, reason: { key: 'spreadsheets.rows_joined', values: { count: row.innerLines.length } } }
         : entryOf(row)

@@ -20,6 +20,7 @@ export const sell = async (
     if (!terms.lead_id || terms.partnership_id) {
       throw conflict('already_sold', 'stock.already_sold')
     }
+    // The car was marked sold earlier, so all that is left is to name its buyer.
     await announce('buyerNamed', caller, before, terms.lead_id)
     return before
   }
@@ -45,7 +46,7 @@ export const undo = async (caller: Caller, sold: VehicleRow): Promise<VehicleRow
   return vehicle
 }
 
-const move = async (
+const changeStatus = async (
   caller: Caller,
   id: string,
   { status, expected_status, ...terms }: StatusChange,
@@ -71,4 +72,4 @@ const move = async (
 
 /** Reserves, releases, sells, or undoes a sale. */
 export const setStatus = async (caller: Caller, id: string, change: StatusChange): Promise<VehicleView> =>
-  VehicleService.present(caller, await move(caller, id, change))
+  VehicleService.present(caller, await changeStatus(caller, id, change))

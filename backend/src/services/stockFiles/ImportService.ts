@@ -38,10 +38,10 @@ const rowChecker = (setting: Setting, lastRow: number): ((entry: Entry) => Place
       return checked
     }
     const { fields, row } = checked
-    const look = JSON.stringify([likenessOf(fields), fields.version, fields.color]).toLowerCase()
-    const twinsBefore = twins.get(look) ?? 0
+    const description = JSON.stringify([likenessOf(fields), fields.version, fields.color]).toLowerCase()
+    const twinsBefore = twins.get(description) ?? 0
     if (!CAR_CODES.some((code) => fields[code])) {
-      twins.set(look, twinsBefore + 1)
+      twins.set(description, twinsBefore + 1)
     }
     return { ...checked, twinsBefore, entered_at: new Date(started - lastRow + row) }
   }

@@ -2,7 +2,7 @@ import { type FileColumn, namesCars, type StockRole } from '@forecourt/contract'
 import { readYearCell } from '@forecourt/rules'
 import { headerReader } from '@/services/spreadsheets/headers'
 import type { SampledColumn } from '@/services/spreadsheets/layout'
-import type { SheetRow } from '@/services/spreadsheets/readRows'
+import type { FileRow } from '@/services/spreadsheets/readRows'
 import type { FileKind } from '@/services/spreadsheets/readTable'
 
 /** A cell that says something, in a column that is imported. */
@@ -55,7 +55,7 @@ const WHOLE_VIN = /^[A-Z\d]{17}$/i
 const guessRoles = (columns: SampledColumn<StockRole>[], takesCost: boolean): StockRole[] => {
   const years = columns.filter(({ role }) => role === 'year')
   return columns.map(({ role, header, cells }) => {
-    // A Brazilian sheet gives the year of making beside the model's.
+    // A Brazilian spreadsheet gives the year of making beside the model's.
     const isSpareYear = role === 'year' && years.length > 1 && YEAR_OF_MAKING.test(header)
     // A column that is headed "Stock" can also count the units, and would then make every row the same car.
     const isQuantity =
@@ -66,7 +66,7 @@ const guessRoles = (columns: SampledColumn<StockRole>[], takesCost: boolean): St
 
 const entryReader =
   (columns: FileColumn<StockRole>[]) =>
-  ({ row, cells }: SheetRow): Entry => ({
+  ({ row, cells }: FileRow): Entry => ({
     row,
     cells: columns
       .map(({ role, header }, place) => ({ role, header, text: cells[place] ?? '' }))

@@ -15,7 +15,7 @@ import { contentOf } from './content'
 import { keep, pictureUrl, readKept } from './pictures'
 import * as RecheckService from './RecheckService'
 import * as StoryService from './StoryService'
-import { announceState, drawingTime, failAll, findAll, noting } from './storyWrites'
+import { announceState, drawingTime, failAll, findAll, addToHistory } from './storyWrites'
 
 /** What a Story shows this instant, with its picture kept so that later changes to the car do not reach it. */
 export const freezeContent = async (story: StoryRow, connection: Connection | null): Promise<FrozenContent> => {
@@ -44,9 +44,9 @@ const fail = (
     await Story.updateOne({ _id: story._id }, recheck)
 
     const missed = error_code === 'missed'
-    const makers = stories.map(({ created_by_member_id }) => created_by_member_id)
+    const schedulerIds = stories.map(({ created_by_member_id }) => created_by_member_id)
     const values = { ...(await StoryService.describe(story, channel)), reason: error }
-    await alertTogether(story.business_id, makers, {
+    await alertTogether(story.business_id, schedulerIds, {
       kind: missed ? 'stories_missed' : 'stories_failed',
       wording: { key: 'stories.one_failed', values },
       target: { screen: 'story', id: story._id },
@@ -56,14 +56,14 @@ const fail = (
     })
   })
 
-const postingOf = (story: StoryRow, channel: ChannelRow): keyof typeof STORY_GRACE =>
+const postingMode = (story: StoryRow, channel: ChannelRow): keyof typeof STORY_GRACE =>
   StoryService.isByHand(story, channel) ? 'byHand' : 'automatic'
 
 const isMissed = (story: StoryRow, channel: ChannelRow): boolean =>
-  isStoryMissed(story.scheduled_at, now(), postingOf(story, channel))
+  isStoryMissed(story.scheduled_at, now(), postingMode(story, channel))
 
-/** The channel's other Stories that were missed in the same way. An unconfirmed one is left to its own job, which asks first. */
-const alsoMissed = async (story: StoryRow, channel: ChannelRow): Promise<StoryRow[]> => {
+/** The channel's other Stories that were missed in the same way. One that may have gone live is left to its own job, which asks the provider first. */
+const othersMissed = async (story: StoryRow, channel: ChannelRow): Promise<StoryRow[]> => {
   const overdue = await findAll({
     business_id: story.business_id,
     state: 'scheduled',
@@ -72,29 +72,30 @@ const alsoMissed = async (story: StoryRow, channel: ChannelRow): Promise<StoryRo
     channel_id: channel._id,
     _id: { $ne: story._id },
   })
-  const postedAlike = overdue.filter((other) => postingOf(other, channel) === postingOf(story, channel))
+  const postedAlike = overdue.filter((other) => postingMode(other, channel) === postingMode(story, channel))
   return postedAlike.filter((other) => isMissed(other, channel) && !isUnconfirmed(other))
 }
 
-const miss = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
+/** Fails a Story that is too late to go out, unless the provider says that an earlier attempt went live. */
+const failAsMissed = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const answer = await RecheckService.askIfLive(story, channel)
   if (answer.kind === 'live') {
     return
   }
   const key = StoryService.isByHand(story, channel) ? 'stories.unconfirmed' : 'stories.too_late'
   const recheck = nextRecheck({ ...story, tries: 0 }, answer)
-  await fail(story, channel, { error_code: 'missed', error: { key }, ...recheck }, () => alsoMissed(story, channel))
+  await fail(story, channel, { error_code: 'missed', error: { key }, ...recheck }, () => othersMissed(story, channel))
 }
 
 /** Sends the picture to whoever scheduled the Story. Its job runs again when the wait for "I posted it" is over. */
-const askMember = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
+const remindToPostByHand = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const shared = await freezeContent(story, channel.connection)
   const attachments = [{ filename: 'story.jpg', content: await readKept(shared.picture_key, 'full') }]
   const textToPost = [shared.caption, shared.link].filter(Boolean).join('\n')
   await transact(story.business_id, async () => {
     const reminded = await Story.findOneAndUpdate(unchanged(story), {
       $set: { ...FRESH_START, reminded: true, shared, run_at: after(story.scheduled_at, STORY_GRACE.byHand) },
-      ...noting('reminded', { key: 'stories.reminded' }),
+      ...addToHistory('reminded', { key: 'stories.reminded' }),
     }).lean()
     if (reminded) {
       await announceState(story, 'scheduled')
@@ -109,7 +110,7 @@ const askMember = async (story: StoryRow, channel: ChannelRow): Promise<void> =>
 }
 
 const recordRetry = async (story: StoryRow, { change }: Setback & { kind: 'retry' }): Promise<void> => {
-  const note = noting('attempt_failed', {
+  const note = addToHistory('attempt_failed', {
     key: 'stories.will_retry',
     values: { reason: change.error, when: { instant: change.run_at, style: 'time' } },
   })
@@ -119,6 +120,7 @@ const recordRetry = async (story: StoryRow, { change }: Setback & { kind: 'retry
   }
 }
 
+/** One try at posting a Story, and what follows from its outcome. */
 const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   const outcome = await deliver({ model: Story, row: story, channel, resource: 'stories' }, async (through) => {
     const sent = await freezeContent(story, through)
@@ -131,7 +133,7 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
     case 'done':
       return RecheckService.recordLive(story, channel, outcome.change, { key: 'stories.posted' })
     case 'by_hand':
-      return askMember(story, channel)
+      return remindToPostByHand(story, channel)
     case 'retry':
       return recordRetry(story, outcome)
     case 'failed':
@@ -140,7 +142,7 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
 }
 
 /** For a Story whose time has not come: has its picture drawn ahead. That picture is used only if the Story still looks the same at its time. */
-const getReady = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
+const drawAhead = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   await RecheckService.askIfLive(story, channel)
   const drawAt = drawingTime(story.scheduled_at)
   const timeToDraw = now() >= drawAt
@@ -150,16 +152,16 @@ const getReady = async (story: StoryRow, channel: ChannelRow): Promise<void> => 
   await Story.updateOne(unchanged(story), { run_at: timeToDraw ? story.scheduled_at : drawAt })
 }
 
-/** A Story's job. */
+/** A Story's job. It runs once to draw the picture, at the Story's time to post it, and again for each retry or recheck. */
 export const run = async (story: StoryRow): Promise<void> => {
   const channel = await ChannelService.find(story.business_id, story.channel_id)
   if (story.state !== 'scheduled') {
     return RecheckService.recheck(story, channel)
   }
   if (story.scheduled_at > now()) {
-    return getReady(story, channel)
+    return drawAhead(story, channel)
   }
-  return isMissed(story, channel) ? miss(story, channel) : post(story, channel)
+  return isMissed(story, channel) ? failAsMissed(story, channel) : post(story, channel)
 }
 
 /** Fails a Story whose job keeps throwing, as when its photo's file is missing. */

@@ -105,11 +105,11 @@ export const createMany = async (
   const cars = await StoryService.carsOf(businessId, input.items)
   const drafts: Draft[] = []
   for (const [index, item] of input.items.entries()) {
-    const at = `items.${index}.`
+    const fieldPrefix = `items.${index}.`
     const car = StoryService.carAmong(cars, item)
-    const design = await redesign({ businessId, car, before: DEFAULT_STORY_DESIGN, change: item.design, at })
-    requireShowable(car, design, at)
-    const scheduled_at = requireTime(item.scheduled_at, `${at}scheduled_at`)
+    const design = await redesign({ businessId, car, before: DEFAULT_STORY_DESIGN, change: item.design, fieldPrefix })
+    requireShowable(car, design, fieldPrefix)
+    const scheduled_at = requireTime(item.scheduled_at, `${fieldPrefix}scheduled_at`)
     drafts.push({ vehicle_id: car?._id ?? null, design, scheduled_at, series_id: null })
   }
   return { items: await add(caller, channels, drafts) }

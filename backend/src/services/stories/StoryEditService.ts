@@ -8,7 +8,7 @@ import type { Caller } from '@/services/core/scope'
 import { requireFree, requireState, requireTime } from './checks'
 import { redesign } from './design'
 import * as StoryService from './StoryService'
-import { announceAll, enqueue, findAll, type Move, noting, OPEN } from './storyWrites'
+import { announceAll, enqueue, findAll, type Move, addToHistory, OPEN } from './storyWrites'
 
 type Reach = BodyOf<typeof storyApi.cancel>
 
@@ -51,7 +51,7 @@ const moveStopped = async (moves: Move[], why: (at: Date) => Wording): Promise<v
     const writes = moves.map(({ story, at, wall_clock }) => ({
       updateOne: {
         filter: { _id: story._id },
-        update: { $set: { scheduled_at: at, wall_clock }, ...noting('moved', why(at)) },
+        update: { $set: { scheduled_at: at, wall_clock }, ...addToHistory('moved', why(at)) },
       },
     }))
     await Story.bulkWrite(writes)
@@ -101,7 +101,7 @@ const changeDesign = async (
       { _id: { $in: changedIds } },
       {
         $set: Object.fromEntries(parts.map(([name, value]) => [`design.${name}`, value])),
-        ...noting('redesigned', { key: 'stories.redesigned_by', values: { name: caller.member.name } }),
+        ...addToHistory('redesigned', { key: 'stories.redesigned_by', values: { name: caller.member.name } }),
       },
     )
     await announceAll(reached, story.state)

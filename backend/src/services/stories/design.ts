@@ -9,61 +9,65 @@ import { type AppError, conflict, invalid, notFound } from '@/utils/AppError'
 export const designCar = (car: VehicleRow | null): DesignCar | null =>
   car && { ...car, photo_count: car.photo_keys.length }
 
-/** `at` leads each field's name, as "items.0." does in a batch. */
-const refusal = (fault: DesignFault, car: VehicleRow | null, at: string): AppError => {
+/** `fieldPrefix` leads each field's name, as "items.0." does in a batch. */
+const refusal = (fault: DesignFault, car: VehicleRow | null, fieldPrefix: string): AppError => {
   switch (fault) {
     case 'car_is_sold':
       return conflict('already_sold', 'stories.car_is_sold', { car: car ? vehicleTitle(car) : '' })
     case 'needs_car':
-      return invalid(`${at}vehicle_id`, 'artwork.needs_car')
+      return invalid(`${fieldPrefix}vehicle_id`, 'artwork.needs_car')
     case 'needs_photo':
-      return invalid(`${at}vehicle_id`, 'stories.needs_photo')
+      return invalid(`${fieldPrefix}vehicle_id`, 'stories.needs_photo')
     case 'no_price_drop':
-      return invalid(`${at}design.template`, 'stories.no_price_drop')
+      return invalid(`${fieldPrefix}design.template`, 'stories.no_price_drop')
     default:
-      return invalid(`${at}design.template`, `artwork.${fault}`)
+      return invalid(`${fieldPrefix}design.template`, `artwork.${fault}`)
   }
 }
 
 /** Refuses a Story that cannot go out as its car is now: deleted, sold or unsold against its design, or without a photo. */
-export const requireShowable = (car: VehicleRow | null, design: StoryDesign, at = ''): void => {
+export const requireShowable = (car: VehicleRow | null, design: StoryDesign, fieldPrefix = ''): void => {
   if (car?.deleted) {
     throw notFound()
   }
   const fault = designFault(drawnTemplate(design.template, designCar(car)), designCar(car))
   if (fault) {
-    throw refusal(fault, car, at)
+    throw refusal(fault, car, fieldPrefix)
   }
 }
 
-const requireItsPhotos = (before: StoryDesign, design: StoryDesign, car: VehicleRow, at: string): void => {
+const requireItsPhotos = (before: StoryDesign, design: StoryDesign, car: VehicleRow, fieldPrefix: string): void => {
   // A photo that was chosen earlier may have gone since; the picture then falls back to the car's first.
   const known = [...car.photo_keys, ...before.gallery_keys, before.photo_key, null]
   if (!known.includes(design.photo_key)) {
-    throw invalid(`${at}design.photo_key`, 'stories.not_its_photo')
+    throw invalid(`${fieldPrefix}design.photo_key`, 'stories.not_its_photo')
   }
   if (!design.gallery_keys.every((key) => known.includes(key))) {
-    throw invalid(`${at}design.gallery_keys`, 'stories.not_its_photo')
+    throw invalid(`${fieldPrefix}design.gallery_keys`, 'stories.not_its_photo')
   }
 }
 
 /** A text that is being changed must be one that can be drawn in full. */
-const requireDrawable = (before: StoryDesign, design: StoryDesign, at: string): void => {
+const requireDrawable = (before: StoryDesign, design: StoryDesign, fieldPrefix: string): void => {
   for (const field of ['headline', 'call_to_action', 'badge'] as const) {
     const characters = design[field] === before[field] ? '' : undrawable(design[field] ?? '')
     if (characters) {
-      throw invalid(`${at}design.${field}`, 'artwork.cannot_draw', { characters })
+      throw invalid(`${fieldPrefix}design.${field}`, 'artwork.cannot_draw', { characters })
     }
   }
 }
 
 /** The upload that an Own picture shows, or a refusal. */
-export const requireOwnPicture = async (businessId: string, { photo_key }: StoryDesign, at = ''): Promise<string> => {
+export const requireOwnPicture = async (
+  businessId: string,
+  { photo_key }: StoryDesign,
+  fieldPrefix = '',
+): Promise<string> => {
   if (!photo_key) {
-    throw invalid(`${at}design.photo_key`, 'artwork.needs_picture')
+    throw invalid(`${fieldPrefix}design.photo_key`, 'artwork.needs_picture')
   }
   if (!(await MediaService.isPublicUpload(businessId, photo_key))) {
-    throw invalid(`${at}design.photo_key`, 'artwork.unknown_picture')
+    throw invalid(`${fieldPrefix}design.photo_key`, 'artwork.unknown_picture')
   }
   return photo_key
 }
@@ -75,21 +79,27 @@ export interface Redesign {
   before: StoryDesign
   change: Partial<StoryDesign> | undefined
   /** Leads the name of a refused field, as "items.0." does in a batch. */
-  at?: string
+  fieldPrefix?: string
 }
 
 /** A design with a change made, ready to be saved. It refuses what the car does not bear out, and keeps an Own picture's upload. */
-export const redesign = async ({ businessId, car, before, change, at = '' }: Redesign): Promise<StoryDesign> => {
+export const redesign = async ({
+  businessId,
+  car,
+  before,
+  change,
+  fieldPrefix = '',
+}: Redesign): Promise<StoryDesign> => {
   const design = { ...before, ...change }
   const fault = design.template === before.template ? null : designFault(design.template, designCar(car))
   if (fault) {
-    throw refusal(fault, car, at)
+    throw refusal(fault, car, fieldPrefix)
   }
-  requireDrawable(before, design, at)
+  requireDrawable(before, design, fieldPrefix)
   if (design.template === 'own_picture') {
-    await MediaService.holdForStories(await requireOwnPicture(businessId, design, at))
+    await MediaService.holdForStories(await requireOwnPicture(businessId, design, fieldPrefix))
   } else if (car) {
-    requireItsPhotos(before, design, car, at)
+    requireItsPhotos(before, design, car, fieldPrefix)
   }
   return design
 }

@@ -52,8 +52,9 @@ const storyReactions: Reactions = {
   saleUndone: async (_caller, car) => {
     const announcingTheSale = await findAll({ ...ofCar(car), ...OPEN, 'design.template': 'sold' })
     await cancelAll(announcingTheSale, { key: 'artwork.sale_undone' })
-    // Nothing is posted unasked: they wait for Restore, as after an outage.
-    await failAll(await findAll({ ...ofCar(car), state: 'cancelled', cancelled_by_sale: true }), SALE_UNDONE)
+    // These are marked failed, not scheduled again, so that none is posted until a member taps Restore.
+    const cancelledBySale = await findAll({ ...ofCar(car), state: 'cancelled', cancelled_by_sale: true })
+    await failAll(cancelledBySale, SALE_UNDONE)
   },
 
   vehicleDeleted: async (_caller, car) => cancelAll(await openStories(car), { key: 'stories.car_was_deleted' }),
@@ -67,14 +68,14 @@ const storyReactions: Reactions = {
   },
 
   channelChanged: async (_before, channel) => {
-    const onIt = { business_id: channel.business_id, channel_id: channel._id }
+    const onChannel = { business_id: channel.business_id, channel_id: channel._id }
     if (channel.state !== 'connected') {
-      await failAll(await findAll({ ...onIt, state: 'scheduled' }), ChannelService.outageOf(channel))
+      await failAll(await findAll({ ...onChannel, state: 'scheduled' }), ChannelService.outageOf(channel))
       return
     }
     // The provider can now be asked about the attempts that the outage left unconfirmed.
     await Story.updateMany(
-      { ...onIt, state: { $in: ['failed', 'cancelled'] }, ...UNCONFIRMED },
+      { ...onChannel, state: { $in: ['failed', 'cancelled'] }, ...UNCONFIRMED },
       { tries: 0, run_at: now() },
     )
   },

@@ -27,7 +27,7 @@ export const OPEN: QueryFilter<StoryRow> = { state: { $in: ['scheduled', 'failed
 export const drawingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
 
 /** The part of an update that adds a line to a Story's history. */
-export const noting = (kind: StoryEvent['kind'], wording: Wording): object => ({
+export const addToHistory = (kind: StoryEvent['kind'], wording: Wording): object => ({
   $push: { history: { $each: [{ at: now(), kind, wording }], $slice: -HISTORY_KEPT } },
 })
 
@@ -60,7 +60,7 @@ const stop = async (
     await Story.updateMany(these, {
       $set: { ...FRESH_START, cancelled_by_sale: false, ...change, run_at: null },
       ...RAISE_REVISION,
-      ...noting(change.state, wording),
+      ...addToHistory(change.state, wording),
     })
     await Story.updateMany({ ...these, ...UNCONFIRMED }, { run_at: now() })
     await announceAll(stories, change.state)
@@ -95,7 +95,10 @@ export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (a
           dismissed: false,
         } as const
         return {
-          updateOne: { filter: { _id: story._id }, update: { $set, ...RAISE_REVISION, ...noting(kind, why(at)) } },
+          updateOne: {
+            filter: { _id: story._id },
+            update: { $set, ...RAISE_REVISION, ...addToHistory(kind, why(at)) },
+          },
         }
       }),
     )
@@ -122,7 +125,7 @@ export const markPosted = async (
     dismissed: false,
     run_at: null,
   }
-  const update = { $set, ...RAISE_REVISION, ...noting('posted', wording) }
+  const update = { $set, ...RAISE_REVISION, ...addToHistory('posted', wording) }
   const before = await Story.findOneAndUpdate({ _id: story._id, state: { $ne: 'posted' } }, update, {
     projection: 'state',
   }).lean()

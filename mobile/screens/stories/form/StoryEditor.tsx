@@ -43,8 +43,8 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   const typing = useKeyboardShown()
   const choice = useChannelChoice(like?.channel_id)
   const { reach, setReach, others } = useStoryReach(story)
-  const reached = story && [story, ...(reach.all_channels ? others : [])]
-  const channels = reached?.map(({ channel }) => channel) ?? choice.ticked
+  const storiesToChange = story && [story, ...(reach.all_channels ? others : [])]
+  const channels = storiesToChange?.map(({ channel }) => channel) ?? choice.ticked
   const channelIds = channels.map(({ id }) => id)
   // Only what was touched is sent for a change, so that the rest of a series keeps its own.
   const [edits, setEdits] = useState<Partial<StoryDesign>>({})
@@ -59,8 +59,8 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   const leave = (message: string, saved: Story | undefined): void => {
     toast(message)
     allowLeaving()
-    const under = navigation.getState().routes.at(-2)
-    if (saved && under && getFocusedRouteNameFromRoute(under) === 'Stories') {
+    const previousRoute = navigation.getState().routes.at(-2)
+    if (saved && previousRoute && getFocusedRouteNameFromRoute(previousRoute) === 'Stories') {
       openTab('Stories', { date: format.wallClock(saved.scheduled_at).date })
     } else {
       navigation.goBack()
@@ -71,7 +71,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
     onSuccess: ({ items }) => leave(t('stories.scheduledCount', { count: groupStories(items).length }), items[0]),
   })
   const change = useWrite(storyApi.change, { onSuccess: (saved) => leave(t('common.saved'), saved) })
-  // The Story may have been stored though no answer came. It then looks like a clash, and a second tap must be possible.
+  // The Story may have been stored though no answer came. It then seems to clash with itself, which must not block saving again.
   const unanswered = create.isPending || Boolean(create.error?.isPassing)
 
   // A failed Story is only redesigned here; Retry or New time then sends it.
@@ -83,7 +83,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
       change.mutate({ params: { id: story.id }, body })
     } else {
       const when = times.repeat ? { repeat: times.repeat } : { scheduled_at }
-      // The time stays as it was sent, even if the week had not arrived yet.
+      // Fixes the proposed time, so that a second try sends the same one even if the week's Stories load meanwhile.
       times.setOnce(times.once)
       create.mutate({ body: { vehicle_id, channel_ids: channelIds, design, ...when } })
     }
@@ -92,7 +92,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   const sold = vehicle?.status === 'sold'
   const [openedSold] = useState(sold)
   const soldMeanwhile = sold && (story ? story.design.template !== 'sold' : !openedSold)
-  const over = story?.state === 'posted' || story?.state === 'cancelled'
+  const isFinished = story?.state === 'posted' || story?.state === 'cancelled'
   const clashes = Boolean(times.twin) && !unanswered
   const footer = failed ? (
     <Button label={t('common.save')} loading={change.isPending} onPress={save} />
@@ -105,7 +105,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
         // Another channel that is down does not stand in the way of a change.
         channels={channels.filter(({ id, state }) => !story || id === story.channel_id || state === 'connected')}
         label={story && t(reach.scope === 'one' ? 'common.save' : 'stories.saveFollowing')}
-        blocked={!isDesignReady(vehicle, design) || soldMeanwhile || over || times.settling || clashes}
+        blocked={!isDesignReady(vehicle, design) || soldMeanwhile || isFinished || times.settling || clashes}
         saving={create.isPending || change.isPending}
         onSave={save}
       />
@@ -115,7 +115,7 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
   return (
     <Screen title={t(story ? 'stories.edit' : 'stories.schedule')} actions={actions} footer={!typing && footer}>
       {soldMeanwhile && <Banner tone="danger" message={t('stories.sold')} />}
-      {over && !soldMeanwhile && <Banner tone="warning" message={t('stories.over')} />}
+      {isFinished && !soldMeanwhile && <Banner tone="warning" message={t('stories.over')} />}
       {vehicle?.photos.length === 0 && !soldMeanwhile && (
         <Banner
           tone="warning"

@@ -1,5 +1,5 @@
 import type { BodyOf, leadApi, Lead as LeadView } from '@forecourt/contract'
-import { isSlip, type OpenStage } from '@forecourt/rules'
+import { isWithinUndoTime, type OpenStage } from '@forecourt/rules'
 import type { LeadRow } from '@/models/Lead'
 import Opportunity, { type OpportunityRow } from '@/models/Opportunity'
 import Sale from '@/models/Sale'
@@ -17,9 +17,9 @@ import { close, moveOpen, recordMove, reopen, startOpportunity } from './stageWr
 
 type StageChange = BodyOf<typeof leadApi.setStage>
 
-/** Whether a move out of Lost takes the loss back. Unless the caller says, it does while it can be a slip. */
+/** Whether a move out of Lost takes the loss back. Unless the caller says, it does when the loss was marked only moments ago. */
 const takesLossBack = ({ outcome, closed_at }: OpportunityRow, input: StageChange): boolean =>
-  outcome === 'lost' && (input.reopen ?? (closed_at !== null && isSlip(closed_at, now())))
+  outcome === 'lost' && (input.reopen ?? (closed_at !== null && isWithinUndoTime(closed_at, now())))
 
 /** Brings a lead to an open stage: by its open opportunity, by a loss that is taken back, or by a new opportunity. */
 const moveToOpen = async (
@@ -55,9 +55,9 @@ const lose = async ({ member: by }: Caller, lead: LeadRow, reason = ''): Promise
   }
 }
 
-/** A card that slipped out of Won and straight back returns to its sale, and books no second one. Says whether it did. */
+/** A lead that was moved out of Won by mistake and straight back returns to its sale, and books no second one. Says whether it did. */
 const returnToWon = async ({ member: by }: Caller, lead: LeadRow, open: OpportunityRow): Promise<boolean> => {
-  if (!isSlip(open.created_at, now()) || !(await isEmpty(open))) {
+  if (!isWithinUndoTime(open.created_at, now()) || !(await isEmpty(open))) {
     return false
   }
   const previous = await Opportunity.findOne({
@@ -100,7 +100,7 @@ const winPartnersLead = async (
   { sale_price_cents }: StageChange,
 ): Promise<void> => {
   const current = await currentOpportunity(lead)
-  if (sale_price_cents || (current?.outcome !== null && current?.outcome !== 'won')) {
+  if (sale_price_cents || !current || (current.outcome !== null && current.outcome !== 'won')) {
     throw invalid('vehicle_id', 'leads.partners_sale')
   }
   if (current.outcome === null) {
@@ -120,7 +120,7 @@ const winWithoutCar = async (caller: Caller, lead: LeadRow, input: StageChange):
   if (!price && current?.outcome === null && (await returnToWon(caller, lead, current))) {
     return
   }
-  // A car that they wanted and that went to no buyer is this very sale, unless another price says otherwise.
+  // If a car that they wanted was marked sold with no buyer, this win is that sale, unless the prices differ.
   const unclaimed = await BuyerService.salesWithoutBuyer(lead.business_id, lead.vehicle_ids)
   const theirs = unclaimed.find(({ price_cents }) => !price || price === price_cents)
   return theirs
