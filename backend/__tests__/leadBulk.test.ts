@@ -134,3 +134,17 @@ it('sorts by name across pages, whatever the case or accents', async () => {
   expect(names).toEqual(['ana', 'Ana', 'Élan B', 'Zoe', '王伟'])
   expect(await namesFor(owner, 'sort=name&descending=true')).toEqual(names.toReversed())
 })
+
+it.each([undefined, 'Spring sale'])(
+  "keeps a reservation's last day when rescheduling with the note %s",
+  async (note) => {
+    await server.setClock(NOW)
+    const owner = await server.signUp()
+    const lead = await addLead(owner)
+    const car = await owner.addCar()
+    await owner.put(`/vehicles/${car.id}/reservation`, { lead_id: lead.id, last_day: '2027-03-12' }).expect(200)
+    const { next_task_id, next_action_at } = await leadOf(owner, lead)
+    await bulk(owner, [lead], { follow_up: { at: LATER, note } })
+    expect(await leadOf(owner, lead)).toMatchObject({ next_task_id, next_action_at, task_count: 2 })
+  },
+)

@@ -7,13 +7,15 @@ import { leadByLead, type Operation } from './operation'
 /**
  * Moves each lead's next step, and its other overdue ones, to one time; a lead with none gets one.
  * With a note, a new task takes the place of the next step, whose words stay on the timeline.
+ * The task of a visit or a reservation that stands is tied to its day, and is left alone.
  */
 export const rescheduling = (at: Date, note: string | undefined): Operation =>
   leadByLead({
     fits: { do_not_contact: false },
 
     apply: async (lead) => {
-      const [next, ...later] = await openTasks(lead)
+      const tasks = await openTasks(lead)
+      const [next, ...later] = tasks.filter((task) => !task.outlasts_close)
       const overdue = later.filter((task) => task.at < now())
       const moved = next && !note ? [next, ...overdue] : overdue
       for (const task of moved) {
