@@ -68,6 +68,12 @@ const visitsOf = ({
   StorefrontSettings: [{}],
   StorefrontPreview: [{}],
   Settings: [{ sheets: [/New leads go to/] }],
+  Account: [{}],
+  FollowUpPlans: [{}],
+  LeadSources: [{}],
+  OtherMail: [{}],
+  SavedReplies: [{}],
+  Waiting: [{}],
   Leads: [
     { sheets: ['Filter'] },
     { params: { view: 'list' } },
@@ -88,7 +94,12 @@ const visitsOf = ({
   Vehicle: [{ params: { id: car }, sheets: ['Mark sold'] }],
   VehicleForm: [{ params: { id: car }, sheets: ['Photo 2', /^Fuel/] }],
   VehiclePdf: [{ params: { id: car } }],
-  Stories: [{}, { params: { filter: 'failed' }, sheets: ['New time'] }],
+  Stories: [
+    {},
+    { params: { view: 'month' } },
+    { params: { view: 'results' } },
+    { params: { filter: 'failed' }, sheets: ['New time'] },
+  ],
   Story: [{ params: { id: story }, sheets: ['Cancel Story'] }, { params: { id: failedStory } }],
   StoryForm: [{ params: { vehicleId: car }, sheets: ['Enlarge the preview', 'Frame the photo', 'Choose a car'] }],
   FillWeek: [{ sheets: ['Add a time', 'See how they look'] }],
@@ -222,7 +233,8 @@ test('every screen of the app is accessible, fits and reads as words', async ({ 
   )
 })
 
-test('every page of the storefront is accessible, fits and reads as words', async ({ page, demo: { owner, car } }) => {
+test('every page of the storefront is accessible, fits and reads as words', async ({ page, demo }) => {
+  const { owner, car, lead } = demo
   for (const path of [
     '',
     '?q=zzz',
@@ -239,4 +251,8 @@ test('every page of the storefront is accessible, fits and reads as words', asyn
   }
   await sendEnquiry(page, 'Is it still there?')
   await inspect(page, 'conversation')
+
+  const { body: proposals } = await owner.get(`/leads/${lead}/proposals`).expect(200)
+  await page.goto(proposals.items[0].public_url)
+  await inspect(page, 'proposal')
 })
