@@ -69,6 +69,7 @@ const Header = ({ title, actions = [], menu = [] }: HeaderProps): ReactElement =
           aria-level={1}
           color="onAccent"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
           flex
           style={styles.title}
         >

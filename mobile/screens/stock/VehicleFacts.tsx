@@ -8,6 +8,9 @@ import { factsOf } from '@/utils/vehicleText'
 /** A longer description starts folded, so that it does not push the car's leads and Stories out of reach. */
 const SHORT_DESCRIPTION = 200
 
+/** Room for "Semiautomático", which a narrower column would break. */
+const LONGEST_WORD_WIDTH = 128
+
 /** A car's data and description. */
 const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
   const { plate, description, arrived_on } = vehicle
@@ -23,7 +26,7 @@ const VehicleFacts = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
   return (
     <Section title={t('stock.details')}>
       <Card gap="md">
-        <Grid minWidth={92}>
+        <Grid minWidth={LONGEST_WORD_WIDTH}>
           {facts.map(({ label, value }) => (
             <Stack key={label} gap="none">
               <Text variant="caption">{label}</Text>
