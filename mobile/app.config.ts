@@ -9,19 +9,19 @@ const LANGUAGES = ['en', 'pt', 'es'] as const
 const REASONS = {
   NSCameraUsageDescription: {
     en: 'Forecourt uses the camera to photograph your vehicles.',
-    pt: 'O Forecourt usa a câmera para fotografar seus veículos.',
-    es: 'Forecourt usa la cámara para fotografiar tus vehículos.',
+    pt: 'O Forecourt usa a câmera para fotografar seus carros.',
+    es: 'Forecourt usa la cámara para fotografiar tus coches.',
   },
   NSPhotoLibraryUsageDescription: {
     en: 'Forecourt uses the photos that you pick for your vehicles and logo.',
-    pt: 'O Forecourt usa as fotos que você escolher para seus veículos e seu logo.',
-    es: 'Forecourt usa las fotos que elijas para tus vehículos y tu logo.',
+    pt: 'O Forecourt usa as fotos que você escolher para seus carros e seu logo.',
+    es: 'Forecourt usa las fotos que elijas para tus coches y tu logo.',
   },
   // Without it, the share sheet cannot save a picture.
   NSPhotoLibraryAddUsageDescription: {
     en: 'Forecourt saves the artwork of a Story or an ad to your photos.',
     pt: 'O Forecourt salva a arte de um Story ou anúncio nas suas fotos.',
-    es: 'Forecourt guarda el diseño de una historia o un anuncio en tus fotos.',
+    es: 'Forecourt guarda el diseño de una Story o un anuncio en tus fotos.',
   },
   NSLocalNetworkUsageDescription: {
     en: 'Forecourt reaches the server of your shop on this network.',

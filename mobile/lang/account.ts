@@ -45,7 +45,7 @@ export default {
   businessGoes: {
     en: 'You are its only owner. Its cars, customers, sales, Stories and storefront go for good, and its address can never be used again. Open partnerships close as lost; partners keep their deals and chats.',
     pt: 'Você é o único proprietário. Carros, clientes, vendas, Stories e vitrine somem de vez, e o endereço nunca mais poderá ser usado. Parcerias abertas são encerradas como perdidas; os parceiros ficam com as parcerias e conversas.',
-    es: 'Eres su único propietario. Sus autos, clientes, ventas, Stories y escaparate se borran para siempre, y su dirección no podrá volver a usarse. Las alianzas abiertas se cierran como perdidas; los socios conservan sus alianzas y chats.',
+    es: 'Eres su único propietario. Sus coches, clientes, ventas, Stories y escaparate se borran para siempre, y su dirección no podrá volver a usarse. Las alianzas abiertas se cierran como perdidas; los socios conservan sus alianzas y chats.',
   },
   teamGoes: {
     en: {
@@ -59,14 +59,14 @@ export default {
         'Seus %{count} colegas também perdem a conta. Para manter a loja, torne um deles proprietário em Equipe antes.',
     },
     es: {
-      one: 'Tu colega también pierde su cuenta. Para mantener el negocio, nómbralo antes propietario en Equipo.',
+      one: 'Tu compañero también pierde su cuenta. Para mantener el negocio, nómbralo antes propietario en Equipo.',
       other:
         'Tus %{count} colegas también pierden su cuenta. Para mantener el negocio, nombra antes a uno propietario en Equipo.',
     },
   },
   beforeDeleting: {
     en: 'Ads that Forecourt put up come down by themselves. First take down any that you posted by hand, and export the customers that you want to keep.',
-    pt: 'Os anúncios que o Forecourt publicou saem do ar sozinhos. Antes, retire os que você postou à mão e exporte os clientes que quiser guardar.',
+    pt: 'Os anúncios que o Forecourt publicou saem do ar sozinhos. Antes, retire os que você publicou à mão e exporte os clientes que quiser guardar.',
     es: 'Los anuncios que publicó Forecourt se retiran solos. Antes, retira los que publicaste a mano y exporta los clientes que quieras conservar.',
   },
   backupsKeep: {

@@ -24,16 +24,16 @@ export default {
     es: 'Los clientes no pueden reservar en tu escaparate hasta que tenga horarios de visita.',
   },
   setHours: { en: 'Set hours', pt: 'Definir horários', es: 'Fijar horarios' },
-  colleagues: { en: "A colleague's customer", pt: 'Cliente de um colega', es: 'Cliente de un colega' },
+  colleagues: { en: "A colleague's customer", pt: 'Cliente de um colega', es: 'Cliente de un compañero' },
 
   pending: { en: 'Pending', pt: 'Pendente', es: 'Pendiente' },
   confirmed: { en: 'Confirmed', pt: 'Confirmado', es: 'Confirmada' },
   cancelled: { en: 'Cancelled', pt: 'Cancelado', es: 'Cancelada' },
   done: { en: 'Done', pt: 'Realizado', es: 'Realizada' },
-  no_show: { en: 'No-show', pt: 'Não veio', es: 'No vino' },
+  no_show: { en: 'No-show', pt: 'Não compareceu', es: 'No se presentó' },
 
   confirm: { en: 'Confirm', pt: 'Confirmar', es: 'Confirmar' },
-  reschedule: { en: 'Reschedule', pt: 'Remarcar', es: 'Reprogramar' },
+  reschedule: { en: 'Reschedule', pt: 'Reagendar', es: 'Reprogramar' },
   markDone: { en: 'Mark done', pt: 'Marcar como realizado', es: 'Marcar como realizada' },
   markNoShow: { en: 'Did not come', pt: 'Não compareceu', es: 'No se presentó' },
   restore: { en: 'Put back on the agenda', pt: 'Voltar para a agenda', es: 'Volver a la agenda' },
@@ -45,7 +45,7 @@ export default {
     es: 'El horario queda libre para otros. Recuerda avisar a %{name}.',
   },
   openLead: { en: 'Open lead', pt: 'Abrir lead', es: 'Abrir contacto' },
-  moved: { en: 'Rescheduled', pt: 'Remarcado', es: 'Reprogramada' },
+  moved: { en: 'Rescheduled', pt: 'Reagendado', es: 'Reprogramada' },
   textThem: { en: 'Text them', pt: 'Avisar por SMS', es: 'Avisar por SMS' },
   bookedText: {
     en: '%{business}: we expect you on %{when} (%{what}).',
@@ -109,7 +109,7 @@ export default {
   },
   hoursRemoved: { en: 'Hours removed', pt: 'Horário removido', es: 'Horario quitado' },
   carDeleted: { en: 'Car deleted', pt: 'Carro excluído', es: 'Coche eliminado' },
-  leadLost: { en: 'Lead lost', pt: 'Lead perdido', es: 'Lead perdido' },
+  leadLost: { en: 'Lead lost', pt: 'Lead perdido', es: 'Contacto perdido' },
   bookedAs: { en: 'Booked as %{name}', pt: 'Agendou como %{name}', es: 'Reservó como %{name}' },
   aheadTitle: { en: 'This has not happened yet', pt: 'Isto ainda não aconteceu', es: 'Esto aún no ha ocurrido' },
   aheadMessage: {

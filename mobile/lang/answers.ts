@@ -104,8 +104,8 @@ export default {
 
   longWait: {
     en: 'Tell owners of a long wait',
-    pt: 'Avisar os donos de uma espera longa',
-    es: 'Avisar a los dueños de una espera larga',
+    pt: 'Avisar os proprietários de uma espera longa',
+    es: 'Avisar a los propietarios de una espera larga',
   },
   never: { en: 'Never', pt: 'Nunca', es: 'Nunca' },
   afterOpenTime: {
@@ -128,7 +128,7 @@ export default {
   calendarHint: {
     en: "Shows your follow-ups, visits and by-hand Stories in your phone's calendar, with alarms. Each links into the app, and none holds a name or a note.",
     pt: 'Mostra seus retornos, visitas e Stories manuais no calendário do celular, com alarmes. Cada um leva ao app, e nenhum traz nomes ou notas.',
-    es: 'Muestra tus seguimientos, visitas e historias manuales en el calendario del móvil, con alarmas. Cada uno lleva a la app, y ninguno incluye nombres ni notas.',
+    es: 'Muestra tus seguimientos, visitas y Stories manuales en el calendario del móvil, con alarmas. Cada uno lleva a la app, y ninguno incluye nombres ni notas.',
   },
   calendarLateTitle: {
     en: 'A calendar can be late',

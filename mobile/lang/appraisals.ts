@@ -17,7 +17,7 @@ export default {
   emptyHint: {
     en: 'Customers send their cars through "Sell my car" on your storefront.',
     pt: 'Os clientes enviam seus carros por "Vender meu carro", na sua vitrine.',
-    es: 'Los clientes envían sus coches desde "Vender mi coche", en tu escaparate.',
+    es: 'Los clientes envían sus coches desde «Vender mi coche», en tu escaparate.',
   },
   shareStorefront: { en: 'Share storefront', pt: 'Compartilhar vitrine', es: 'Compartir escaparate' },
   photo: { en: 'Photo %{number} of %{total}', pt: 'Foto %{number} de %{total}', es: 'Foto %{number} de %{total}' },

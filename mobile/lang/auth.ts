@@ -26,7 +26,7 @@ export default {
   serverInvalid: {
     en: 'Enter an address such as https://cars.example.com',
     pt: 'Digite um endereço como https://carros.example.com',
-    es: 'Escribe una dirección como https://autos.example.com',
+    es: 'Escribe una dirección como https://coches.example.com',
   },
   serverSilent: {
     en: 'No Forecourt server answered there. Check the address and your connection.',

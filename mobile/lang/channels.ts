@@ -13,7 +13,7 @@ export default {
   classifiedAbout: {
     en: 'For ads. It reads your cars from a feed, or a connector sends them.',
     pt: 'Para anúncios. O site lê os seus carros em um feed, ou um conector os envia.',
-    es: 'Para anuncios. El sitio lee tus coches de un feed, o un conector los envía.',
+    es: 'Para anuncios. El portal lee tus coches de un feed, o un conector los envía.',
   },
   messagingAbout: {
     en: 'For the chatbot, and for your replies to customers.',
@@ -223,7 +223,7 @@ export default {
     pt: 'Stories e anúncios em redes sociais',
     es: 'Stories y anuncios en redes',
   },
-  classifiedFeature: { en: 'Marketplace ads', pt: 'Anúncios em classificados', es: 'Anuncios en clasificados' },
+  classifiedFeature: { en: 'Marketplace ads', pt: 'Anúncios em classificados', es: 'Anuncios en portales' },
   linksFeature: {
     en: 'Links and QR codes for customers',
     pt: 'Links e QR codes para clientes',
@@ -338,5 +338,9 @@ export default {
     pt: 'Este carro foi vendido e não pode ser publicado.',
     es: 'Este coche está vendido y no se puede publicar.',
   },
-  offline: { en: 'Publishing needs a connection.', pt: 'Publicar exige conexão.', es: 'Publicar necesita conexión.' },
+  offline: {
+    en: 'Publishing needs a connection.',
+    pt: 'Publicar precisa de conexão.',
+    es: 'Publicar necesita conexión.',
+  },
 } satisfies Phrases

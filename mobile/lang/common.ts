@@ -32,7 +32,7 @@ export default {
   choose: { en: 'Choose', pt: 'Escolher', es: 'Elegir' },
   clear: { en: 'Clear', pt: 'Limpar', es: 'Borrar' },
   close: { en: 'Close', pt: 'Fechar', es: 'Cerrar' },
-  continueAnyway: { en: 'Continue anyway', pt: 'Continuar assim mesmo', es: 'Continuar igualmente' },
+  continueAnyway: { en: 'Continue anyway', pt: 'Continuar mesmo assim', es: 'Continuar igualmente' },
   copied: {
     en: 'Copied. Paste it where you want to share it.',
     pt: 'Copiado. Cole onde quiser compartilhar.',
@@ -96,12 +96,12 @@ export default {
   },
   needsConnection: {
     en: 'This needs a connection. Check it and try again.',
-    pt: 'Isto precisa de conexão. Verifique e tente de novo.',
+    pt: 'Isto precisa de conexão. Confira e tente de novo.',
     es: 'Esto necesita conexión. Revísala e inténtalo de nuevo.',
   },
   timedOut: {
     en: 'The server took too long to answer. Check the signal and try again.',
-    pt: 'O servidor demorou demais para responder. Verifique o sinal e tente de novo.',
+    pt: 'O servidor demorou demais para responder. Confira o sinal e tente de novo.',
     es: 'El servidor tardó demasiado en responder. Revisa la señal e inténtalo de nuevo.',
   },
   stillSaving: {

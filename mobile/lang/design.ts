@@ -1,7 +1,7 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  showroom: { en: 'Showroom', pt: 'Showroom', es: 'Vitrina' },
+  showroom: { en: 'Showroom', pt: 'Showroom', es: 'Exposición' },
   full_photo: { en: 'Full photo', pt: 'Foto inteira', es: 'Foto entera' },
   gallery: { en: 'Gallery', pt: 'Galeria', es: 'Galería' },
   payment: { en: 'Monthly payment', pt: 'Parcela mensal', es: 'Cuota mensual' },
@@ -53,7 +53,7 @@ export default {
   badgeHint: {
     en: 'Says "Just in" or "Reserved" when that is true.',
     pt: 'Mostra "Novidade" ou "Reservado" quando for o caso.',
-    es: 'Muestra "Novedad" o "Reservado" cuando corresponde.',
+    es: 'Muestra «Novedad» o «Reservado» cuando corresponde.',
   },
   badgeText: { en: 'Badge text', pt: 'Texto do selo', es: 'Texto de la etiqueta' },
   badgeExample: { en: 'Low miles', pt: 'Baixa km', es: 'Pocos km' },
@@ -72,7 +72,7 @@ export default {
     pt: 'A arte omite estes caracteres do nome ou da cidade da loja: %{characters}',
     es: 'La imagen omite estos caracteres del nombre o la ciudad del negocio: %{characters}',
   },
-  down_pct: { en: 'Down (%)', pt: 'Entrada (%)', es: 'Inicial (%)' },
+  down_pct: { en: 'Down (%)', pt: 'Entrada (%)', es: 'Entrada (%)' },
   term_months: { en: 'Months', pt: 'Meses', es: 'Meses' },
   termsHint: {
     en: 'These terms are printed, so use ones that you can offer.',

@@ -92,11 +92,11 @@ export default {
   planAfterSaleHint: {
     en: 'Delivery, plates, a call and the anniversary',
     pt: 'Entrega, placas, uma ligação e o aniversário',
-    es: 'Entrega, placas, una llamada y el aniversario',
+    es: 'Entrega, matrícula, una llamada y el aniversario',
   },
   afterSaleHint: {
     en: 'Each reminds you on its day, and can be moved from the lead.',
-    pt: 'Cada passo avisa no dia e pode ser adiado pelo lead.',
+    pt: 'Cada passo avisa no dia e pode ser adiado na tela do lead.',
     es: 'Cada paso te avisa en su día y se puede mover desde el contacto.',
   },
   noneTab: { en: 'No next step', pt: 'Sem passo', es: 'Sin paso' },

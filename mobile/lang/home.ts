@@ -1,7 +1,7 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  appointments: { en: 'Appointments today', pt: 'Visitas hoje', es: 'Citas de hoy' },
+  appointments: { en: 'Appointments today', pt: 'Visitas hoje', es: 'Visitas de hoy' },
   overdue: { en: 'Overdue follow-ups', pt: 'Retornos atrasados', es: 'Seguimientos atrasados' },
   newLeads: { en: 'New leads', pt: 'Novos leads', es: 'Contactos nuevos' },
   failed: { en: 'Failed publications', pt: 'Publicações com falha', es: 'Publicaciones fallidas' },
@@ -30,7 +30,7 @@ export default {
   setUp: { en: 'Set up your store', pt: 'Prepare sua loja', es: 'Prepara tu tienda' },
   progress: { en: '%{done} of %{all} done', pt: '%{done} de %{all} concluídos', es: '%{done} de %{all} listos' },
   dismiss: { en: 'Hide', pt: 'Ocultar', es: 'Ocultar' },
-  car: { en: 'Add your first vehicle', pt: 'Adicione seu primeiro veículo', es: 'Añade tu primer vehículo' },
+  car: { en: 'Add your first vehicle', pt: 'Adicione seu primeiro carro', es: 'Añade tu primer coche' },
   carHint: {
     en: 'It shows on your storefront at once.',
     pt: 'Ele aparece na sua vitrine na hora.',
@@ -56,7 +56,7 @@ export default {
   storyHint: {
     en: "The artwork is made from a car's photo.",
     pt: 'A arte é feita com a foto do carro.',
-    es: 'El diseño se hace con la foto del auto.',
+    es: 'El diseño se hace con la foto del coche.',
   },
   customers: { en: 'Add your customers', pt: 'Adicione seus clientes', es: 'Añade a tus clientes' },
   customersHint: {

@@ -2,7 +2,7 @@ import type { Phrases } from '@forecourt/contract'
 
 export default {
   cameInBy: { en: 'Came in by', pt: 'Entrou por', es: 'Llegó por' },
-  note: { en: 'Note', pt: 'Anotação', es: 'Nota' },
+  note: { en: 'Note', pt: 'Nota', es: 'Nota' },
   firstStep: { en: 'First follow-up', pt: 'Primeiro retorno', es: 'Primer seguimiento' },
   title: { en: 'Lead sources', pt: 'Origens dos leads', es: 'Orígenes de contactos' },
   about: {
@@ -22,7 +22,7 @@ export default {
   mailbox: { en: 'Mailbox', pt: 'Caixa de e-mail', es: 'Buzón' },
   mailboxAbout: {
     en: 'Marketplaces send leads by e-mail. Connect the folder that they arrive in, and each ADF lead reaches a seller in about a minute. Forecourt only reads, and only new mail.',
-    pt: 'Os portais enviam leads por e-mail. Conecte a pasta em que eles chegam, e cada lead ADF chega a um vendedor em cerca de um minuto. O Forecourt apenas lê, e só e-mails novos.',
+    pt: 'Os sites de classificados enviam leads por e-mail. Conecte a pasta em que eles chegam, e cada lead ADF chega a um vendedor em cerca de um minuto. O Forecourt apenas lê, e só e-mails novos.',
     es: 'Los portales envían contactos por correo. Conecta la carpeta a la que llegan y cada contacto ADF llega a un vendedor en un minuto, más o menos. Forecourt solo lee, y solo el correo nuevo.',
   },
   connect: { en: 'Connect a mailbox', pt: 'Conectar caixa de e-mail', es: 'Conectar un buzón' },

@@ -42,7 +42,7 @@ export default {
   phone: { en: 'Phone', pt: 'Telefone', es: 'Teléfono' },
   email: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
   note: { en: 'Note', pt: 'Nota', es: 'Nota' },
-  area_code: { en: 'Area code', pt: 'DDD', es: 'Código de área' },
+  area_code: { en: 'Area code', pt: 'DDD', es: 'Prefijo' },
   country_code: { en: 'Country code', pt: 'DDI', es: 'Código de país' },
   seller: { en: 'Seller', pt: 'Vendedor', es: 'Vendedor' },
   stage: { en: 'Stage', pt: 'Etapa', es: 'Etapa' },
@@ -75,13 +75,13 @@ export default {
   pastCustomers: { en: 'Past customers', pt: 'Clientes antigos', es: 'Clientes anteriores' },
   stage_none: {
     en: 'They stay off the board and out of every count. A search finds them, and they join the funnel when they get in touch.',
-    pt: 'Ficam fora do quadro e de todas as contagens. A busca os encontra, e eles entram no funil quando fizerem contato.',
-    es: 'Quedan fuera del tablero y de todos los recuentos. La búsqueda los encuentra, y entran al embudo cuando se ponen en contacto.',
+    pt: 'Ficam fora do funil e de todas as contagens. A busca os encontra, e eles entram no funil quando fizerem contato.',
+    es: 'Quedan fuera del embudo y de todos los recuentos. La búsqueda los encuentra, y entran en él cuando se ponen en contacto.',
   },
   stage_contacted: {
     en: "For people you are talking to. They go on the board, but stay out of Home's count of new leads.",
-    pt: 'Para quem já está em atendimento. Entram no quadro, mas ficam fora da contagem de leads novos do Início.',
-    es: 'Para quienes ya estás atendiendo. Entran al tablero, pero quedan fuera del recuento de contactos nuevos de Inicio.',
+    pt: 'Para quem já está em atendimento. Entram no funil, mas ficam fora da contagem de leads novos do Início.',
+    es: 'Para quienes ya estás atendiendo. Entran al embudo, pero quedan fuera del recuento de contactos nuevos de Inicio.',
   },
   stage_new: {
     en: 'For people nobody has spoken to yet. Home counts them as new leads.',

@@ -9,7 +9,7 @@ export default {
   },
   noFeed: {
     en: 'Connect a marketplace as a feed under Integrations to get the address.',
-    pt: 'Conecte um classificado como feed em Integrações para ter o endereço.',
+    pt: 'Conecte um site de classificados como feed em Integrações para ter o endereço.',
     es: 'Conecta un portal como feed en Integraciones para obtener la dirección.',
   },
   lotAddress: { en: 'Where the cars are', pt: 'Onde os carros estão', es: 'Dónde están los coches' },

@@ -3,18 +3,18 @@ import type { Phrases } from '@forecourt/contract'
 export default {
   title: { en: 'Partnership', pt: 'Parceria', es: 'Alianza' },
   deals: { en: 'Requests and deals', pt: 'Pedidos e negócios', es: 'Solicitudes y tratos' },
-  stock: { en: 'Partner stock', pt: 'Estoque de parceiros', es: 'Inventario de aliados' },
+  stock: { en: 'Partner stock', pt: 'Estoque de parceiros', es: 'Inventario de socios' },
   terms: { en: 'My terms', pt: 'Minhas condições', es: 'Mis condiciones' },
 
   enabled: {
     en: 'Share my cars with partners',
     pt: 'Compartilhar meus carros com parceiros',
-    es: 'Compartir mis coches con aliados',
+    es: 'Compartir mis coches con socios',
   },
   enabledHint: {
     en: 'Other dealers find only the cars that you mark for partners, and never their plates.',
     pt: 'Outras lojas só encontram os carros que você marca para parceiros, e nunca as placas.',
-    es: 'Otros concesionarios solo encuentran los coches que marcas para aliados, y nunca sus matrículas.',
+    es: 'Otros negocios solo encuentran los coches que marcas para socios, y nunca sus matrículas.',
   },
   percent: {
     en: 'Commission, % of the sale price',
@@ -26,14 +26,14 @@ export default {
     pt: 'Cada negócio mantém a porcentagem com que foi aceito.',
     es: 'Cada trato conserva el porcentaje con el que se aceptó.',
   },
-  notes: { en: 'Notes for partners', pt: 'Observações para parceiros', es: 'Notas para aliados' },
+  notes: { en: 'Notes for partners', pt: 'Observações para parceiros', es: 'Notas para socios' },
 
   search: { en: 'Search make, model or year', pt: 'Buscar marca, modelo ou ano', es: 'Buscar marca, modelo o año' },
-  noStock: { en: 'No partner cars yet', pt: 'Nenhum carro de parceiros ainda', es: 'Aún no hay coches de aliados' },
+  noStock: { en: 'No partner cars yet', pt: 'Nenhum carro de parceiros ainda', es: 'Aún no hay coches de socios' },
   noStockHint: {
     en: 'Cars appear here when other dealers on this server share them.',
     pt: 'Os carros aparecem aqui quando outras lojas deste servidor os compartilham.',
-    es: 'Los coches aparecen aquí cuando otros concesionarios de este servidor los comparten.',
+    es: 'Los coches aparecen aquí cuando otros negocios de este servidor los comparten.',
   },
   commission: { en: '%{percent}% commission', pt: '%{percent}% de comissão', es: '%{percent}% de comisión' },
   rateChanged: {
@@ -48,12 +48,12 @@ export default {
   },
   request: { en: 'Request partnership', pt: 'Pedir parceria', es: 'Solicitar alianza' },
   sent: { en: 'Request sent', pt: 'Pedido enviado', es: 'Solicitud enviada' },
-  asked: { en: 'Already requested', pt: 'Já solicitado', es: 'Ya solicitado' },
+  asked: { en: 'Already requested', pt: 'Já pedido', es: 'Ya solicitado' },
   customer: { en: 'Your customer', pt: 'Seu cliente', es: 'Tu cliente' },
   customerHint: {
     en: 'The other dealer never sees who it is.',
     pt: 'A outra loja nunca vê quem é.',
-    es: 'El otro concesionario nunca ve quién es.',
+    es: 'El otro negocio nunca ve quién es.',
   },
   seeAd: { en: 'See the full ad', pt: 'Ver o anúncio completo', es: 'Ver el anuncio completo' },
 
@@ -65,7 +65,7 @@ export default {
   noDealsHint: {
     en: 'Have a customer but not the car? Find it at a partner and earn a commission.',
     pt: 'Tem o cliente, mas não o carro? Encontre-o em um parceiro e ganhe comissão.',
-    es: '¿Tienes el cliente pero no el coche? Búscalo en un aliado y gana una comisión.',
+    es: '¿Tienes el cliente pero no el coche? Búscalo en un socio y gana una comisión.',
   },
   yourCar: {
     en: 'Your car · %{seller}, %{partner}',
@@ -73,7 +73,7 @@ export default {
     es: 'Tu coche · %{seller}, %{partner}',
   },
   theirCar: { en: 'Car at %{partner}', pt: 'Carro de %{partner}', es: 'Coche de %{partner}' },
-  requested: { en: 'Requested', pt: 'Solicitada', es: 'Solicitada' },
+  requested: { en: 'Requested', pt: 'Pedida', es: 'Solicitada' },
   accepted: { en: 'Accepted', pt: 'Aceita', es: 'Aceptada' },
   rejected: { en: 'Rejected', pt: 'Recusada', es: 'Rechazada' },
   closed_won: { en: 'Won', pt: 'Ganha', es: 'Ganada' },
@@ -83,12 +83,12 @@ export default {
   soldFor: { en: 'Sold for %{amount}', pt: 'Vendido por %{amount}', es: 'Vendido por %{amount}' },
   waitsForPartner: {
     en: 'Waiting for %{partner} to answer.',
-    pt: 'Aguardando a resposta de %{partner}.',
+    pt: 'Esperando a resposta de %{partner}.',
     es: 'Esperando la respuesta de %{partner}.',
   },
   waitsForOwner: {
     en: 'Waiting for an owner to answer.',
-    pt: 'Aguardando a resposta de um proprietário.',
+    pt: 'Esperando a resposta de um proprietário.',
     es: 'Esperando la respuesta de un propietario.',
   },
 
@@ -154,7 +154,7 @@ export default {
   noDealToWin: {
     en: "This partner's deal is closed, so it can book no sale. The partner would have to ask again.",
     pt: 'O negócio deste parceiro foi encerrado e não pode registrar uma venda. O parceiro teria de pedir de novo.',
-    es: 'El trato de este aliado está cerrado y no puede registrar una venta. El aliado tendría que solicitarlo de nuevo.',
+    es: 'El trato de este socio está cerrado y no puede registrar una venta. El socio tendría que solicitarlo de nuevo.',
   },
   dealStaysOpen: {
     en: 'The deal with %{partner} stays open, and they are not told. Closing the deal as lost ends both.',

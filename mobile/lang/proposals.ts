@@ -25,7 +25,7 @@ export default {
   price: { en: 'Price', pt: 'Preço', es: 'Precio' },
   down: { en: 'Down payment', pt: 'Entrada', es: 'Entrada' },
   tradeIn: { en: 'Trade-in', pt: 'Troca', es: 'Coche entregado' },
-  tradeInCar: { en: 'Trade-in car', pt: 'Carro da troca', es: 'Coche que entrega' },
+  tradeInCar: { en: 'Trade-in car', pt: 'Carro da troca', es: 'Coche entregado' },
   useAppraisal: {
     en: 'Trade in %{car} for %{amount}',
     pt: 'Usar %{car} na troca por %{amount}',
@@ -121,9 +121,9 @@ export default {
   fees: { en: 'Fees and taxes', pt: 'Taxas e impostos', es: 'Gastos e impuestos' },
   feeName: { en: 'Fee %{number}', pt: 'Taxa %{number}', es: 'Gasto %{number}' },
   feeAmount: { en: 'Amount %{number}', pt: 'Valor %{number}', es: 'Importe %{number}' },
-  feePercent: { en: 'Percentage %{number}', pt: 'Percentual %{number}', es: 'Porcentaje %{number}' },
+  feePercent: { en: 'Percentage %{number}', pt: 'Porcentagem %{number}', es: 'Porcentaje %{number}' },
   addFee: { en: 'Add a fee', pt: 'Adicionar taxa', es: 'Añadir un gasto' },
-  addPercent: { en: 'Add a percentage', pt: 'Adicionar percentual', es: 'Añadir un porcentaje' },
+  addPercent: { en: 'Add a percentage', pt: 'Adicionar porcentagem', es: 'Añadir un porcentaje' },
   removeFee: { en: 'Remove fee %{number}', pt: 'Remover a taxa %{number}', es: 'Quitar el gasto %{number}' },
   fixFees: {
     en: 'A fee or the amount owed needs correcting.',
@@ -133,7 +133,7 @@ export default {
   usualFees: { en: 'Usual fees and taxes', pt: 'Taxas e impostos habituais', es: 'Gastos e impuestos habituales' },
   usualFeesHint: {
     en: 'The simulator offers each with one tap. A percentage is of the price of the car.',
-    pt: 'O simulador oferece cada uma com um toque. O percentual é sobre o preço do carro.',
+    pt: 'O simulador oferece cada uma com um toque. A porcentagem é sobre o preço do carro.',
     es: 'El simulador ofrece cada uno con un toque. El porcentaje es sobre el precio del coche.',
   },
   keepUsualFees: {
@@ -145,7 +145,7 @@ export default {
   payoffHint: {
     en: 'You pay it off, so it is added to what the customer pays.',
     pt: 'Você quita esse saldo, que é somado ao que o cliente paga.',
-    es: 'Tú la cancelas, así que se suma a lo que paga el cliente.',
+    es: 'Tú la liquidas, así que se suma a lo que paga el cliente.',
   },
   done: { en: 'Done', pt: 'Pronto', es: 'Listo' },
   budget: { en: 'Monthly budget', pt: 'Parcela que cabe', es: 'Presupuesto mensual' },

@@ -140,8 +140,8 @@ export default {
   mi: { en: 'Miles', pt: 'Milhas', es: 'Millas' },
   unitsLocked: {
     en: 'Currency and distance are fixed now that you have vehicles.',
-    pt: 'Moeda e distância ficam fixas agora que você tem veículos.',
-    es: 'La moneda y la distancia quedan fijas ahora que tienes vehículos.',
+    pt: 'Moeda e distância ficam fixas agora que você tem carros.',
+    es: 'La moneda y la distancia quedan fijas ahora que tienes coches.',
   },
   storeLanguage: {
     en: 'Language of the storefront and Stories',
@@ -166,7 +166,7 @@ export default {
   free: {
     en: 'Free: one social network and one marketplace. Whoever runs your server can change it.',
     pt: 'Grátis: uma rede social e um site de classificados. Quem cuida do servidor pode mudar.',
-    es: 'Gratis: una red social y un sitio de clasificados. Quien administra el servidor puede cambiarlo.',
+    es: 'Gratis: una red social y un portal de anuncios. Quien administra el servidor puede cambiarlo.',
   },
   pro: {
     en: 'Pro: every channel is included.',

@@ -29,7 +29,7 @@ export default {
   created: { en: 'New', pt: 'Novos', es: 'Nuevos' },
   merged: { en: 'Already known', pt: 'Já existem', es: 'Ya existen' },
   skipped: { en: 'Skipped', pt: 'Ignorados', es: 'Omitidos' },
-  createdOne: { en: 'To add', pt: 'A incluir', es: 'Por añadir' },
+  createdOne: { en: 'To add', pt: 'A adicionar', es: 'Por añadir' },
   mergedOne: { en: 'Known', pt: 'Já existe', es: 'Ya existe' },
   columns: { en: 'What each column holds', pt: 'O que há em cada coluna', es: 'Qué contiene cada columna' },
   column: { en: 'Column %{number}', pt: 'Coluna %{number}', es: 'Columna %{number}' },

@@ -1,16 +1,16 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  add: { en: 'Add vehicle', pt: 'Adicionar veículo', es: 'Añadir vehículo' },
-  edit: { en: 'Edit vehicle', pt: 'Editar veículo', es: 'Editar vehículo' },
-  vehicle: { en: 'Vehicle', pt: 'Veículo', es: 'Vehículo' },
+  add: { en: 'Add vehicle', pt: 'Adicionar carro', es: 'Añadir coche' },
+  edit: { en: 'Edit vehicle', pt: 'Editar carro', es: 'Editar coche' },
+  vehicle: { en: 'Vehicle', pt: 'Carro', es: 'Coche' },
   search: {
     en: 'Search make, model or plate',
     pt: 'Buscar marca, modelo ou placa',
     es: 'Buscar marca, modelo o matrícula',
   },
   status: { en: 'Status', pt: 'Situação', es: 'Estado' },
-  emptyTitle: { en: 'Add your first vehicle', pt: 'Adicione seu primeiro veículo', es: 'Añade tu primer vehículo' },
+  emptyTitle: { en: 'Add your first vehicle', pt: 'Adicione seu primeiro carro', es: 'Añade tu primer coche' },
   emptyMessage: {
     en: 'Enter it once. It goes on your storefront, ready for Stories and ads.',
     pt: 'Cadastre uma vez. Ele entra na sua vitrine, pronto para Stories e anúncios.',
@@ -53,8 +53,8 @@ export default {
   checkFields: { en: 'Check the marked fields.', pt: 'Confira os campos marcados.', es: 'Revisa los campos marcados.' },
   beingSent: {
     en: 'This vehicle is being sent now.',
-    pt: 'Este veículo está sendo enviado.',
-    es: 'Este vehículo se está enviando.',
+    pt: 'Este carro está sendo enviado.',
+    es: 'Este coche se está enviando.',
   },
   notAccepted: { en: 'Not accepted', pt: 'Não aceito', es: 'No aceptado' },
   changesPending: {
@@ -102,8 +102,8 @@ export default {
   },
   tooManyPhotos: {
     en: 'A vehicle can have %{limit} photos; the rest were left out.',
-    pt: 'Um veículo pode ter %{limit} fotos; as outras ficaram de fora.',
-    es: 'Un vehículo admite %{limit} fotos; las demás quedaron fuera.',
+    pt: 'Um carro pode ter %{limit} fotos; as outras ficaram de fora.',
+    es: 'Un coche admite %{limit} fotos; las demás quedaron fuera.',
   },
   unreadablePhoto: {
     en: '"%{file}" could not be opened as a photo.',
@@ -122,13 +122,13 @@ export default {
   },
   cameraDenied: {
     en: 'Forecourt needs the camera to photograph your vehicles. Allow it in settings.',
-    pt: 'O Forecourt precisa da câmera para fotografar seus veículos. Permita nas configurações.',
-    es: 'Forecourt necesita la cámara para fotografiar tus vehículos. Permítela en los ajustes.',
+    pt: 'O Forecourt precisa da câmera para fotografar seus carros. Permita nas configurações.',
+    es: 'Forecourt necesita la cámara para fotografiar tus coches. Permítela en los ajustes.',
   },
   libraryDenied: {
     en: 'Forecourt needs your photos to add the ones you pick to a vehicle. Allow it in settings.',
-    pt: 'O Forecourt precisa das suas fotos para adicionar ao veículo as que você escolher. Permita nas configurações.',
-    es: 'Forecourt necesita tus fotos para añadir al vehículo las que elijas. Permítelo en los ajustes.',
+    pt: 'O Forecourt precisa das suas fotos para adicionar ao carro as que você escolher. Permita nas configurações.',
+    es: 'Forecourt necesita tus fotos para añadir al coche las que elijas. Permítelo en los ajustes.',
   },
   openSettings: { en: 'Open settings', pt: 'Abrir configurações', es: 'Abrir ajustes' },
 

@@ -30,7 +30,7 @@ export default {
   exportHint: {
     en: 'Every car in stock, with its cost. Change it in your spreadsheet, and import it again.',
     pt: 'Todos os carros em estoque, com o custo. Altere na planilha e importe de novo.',
-    es: 'Todos los coches en stock, con su coste. Cámbialo en tu hoja de cálculo e impórtalo de nuevo.',
+    es: 'Todos los coches en inventario, con su coste. Cámbialo en tu hoja de cálculo e impórtalo de nuevo.',
   },
   export: { en: 'Export the stock', pt: 'Exportar o estoque', es: 'Exportar el inventario' },
 } satisfies Phrases

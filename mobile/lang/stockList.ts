@@ -11,12 +11,12 @@ export default {
   allHavePhotos: {
     en: 'Every car in stock has a photo',
     pt: 'Todos os carros em estoque têm foto',
-    es: 'Todos los coches en stock tienen foto',
+    es: 'Todos los coches en inventario tienen foto',
   },
   arrivedToday: { en: 'Arrived today', pt: 'Chegou hoje', es: 'Llegó hoy' },
   daysInStock: {
     en: { one: '1 day in stock', other: '%{count} days in stock' },
     pt: { one: '1 dia em estoque', other: '%{count} dias em estoque' },
-    es: { one: '1 día en stock', other: '%{count} días en stock' },
+    es: { one: '1 día en inventario', other: '%{count} días en inventario' },
   },
 } satisfies Phrases

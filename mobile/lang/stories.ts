@@ -86,7 +86,11 @@ export default {
     pt: 'O modo manual não exige configuração: você recebe um lembrete na hora e compartilha a imagem com um toque.',
     es: 'A mano no requiere configurar nada: recibes un recordatorio a la hora y compartes la imagen con un toque.',
   },
-  offline: { en: 'Scheduling needs a connection.', pt: 'Agendar exige conexão.', es: 'Programar necesita conexión.' },
+  offline: {
+    en: 'Scheduling needs a connection.',
+    pt: 'Agendar precisa de conexão.',
+    es: 'Programar necesita conexión.',
+  },
 
   when: { en: 'When', pt: 'Quando', es: 'Cuándo' },
   once: { en: 'Once', pt: 'Uma vez', es: 'Una vez' },
@@ -242,7 +246,7 @@ export default {
     es: 'Comparte la imagen en %{channel}, luego vuelve y confirma.',
   },
   postNow: { en: 'Post now', pt: 'Publicar agora', es: 'Publicar ahora' },
-  postedIt: { en: 'I posted it', pt: 'Já publiquei', es: 'Ya publiqué' },
+  postedIt: { en: 'I posted it', pt: 'Já publiquei', es: 'Ya la publiqué' },
   markedPosted: { en: 'Marked as posted', pt: 'Marcado como publicado', es: 'Marcada como publicada' },
   linkCopied: {
     en: 'Link copied. Paste it into a link sticker.',

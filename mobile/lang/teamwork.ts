@@ -29,7 +29,7 @@ export default {
   rescheduleHint: {
     en: 'Moves the next step of each, and any that is overdue. Do not contact is left out.',
     pt: 'Move o próximo passo de cada um, e os atrasados. Não contatar fica de fora.',
-    es: 'Mueve el siguiente paso de cada uno, y los atrasados. No contactar queda fuera.',
+    es: 'Mueve el próximo paso de cada uno, y los atrasados. No contactar queda fuera.',
   },
   loseTitle: {
     en: 'Why are you marking %{leads} as lost?',
@@ -72,9 +72,9 @@ export default {
     es: 'Cambiados después, y sin tocar: %{count}.',
   },
   name: { en: 'Name', pt: 'Nome', es: 'Nombre' },
-  car: { en: 'Car', pt: 'Carro', es: 'Auto' },
+  car: { en: 'Car', pt: 'Carro', es: 'Coche' },
   value: { en: 'Value', pt: 'Valor', es: 'Valor' },
-  due: { en: 'Next step', pt: 'Próximo passo', es: 'Siguiente paso' },
+  due: { en: 'Next step', pt: 'Próximo passo', es: 'Próximo paso' },
   quiet: { en: 'Last contact', pt: 'Último contato', es: 'Último contacto' },
   sortBy: { en: 'Sort by %{name}', pt: 'Ordenar por %{name}', es: 'Ordenar por %{name}' },
   quietFor: { en: 'Quiet for %{count} days', pt: 'Parado há %{count} dias', es: 'Sin contacto hace %{count} días' },
@@ -111,7 +111,7 @@ export default {
     es: 'No hay plan de posventa. Un propietario puede crear uno en Ajustes.',
   },
   startPlan: { en: 'Start plan: %{name}', pt: 'Iniciar plano: %{name}', es: 'Iniciar plan: %{name}' },
-  stopPlan: { en: 'Stop the follow-up plan', pt: 'Parar o plano de retornos', es: 'Detener el plan de seguimiento' },
+  stopPlan: { en: 'Stop the follow-up plan', pt: 'Parar o plano de retorno', es: 'Detener el plan de seguimiento' },
   planStarted: {
     en: 'Plan started. It stops when they answer.',
     pt: 'Plano iniciado. Ele para quando o cliente responder.',
@@ -126,7 +126,7 @@ export default {
   automatic_open: {
     en: 'Starts when an enquiry has been answered and has no next step.',
     pt: 'Começa quando um contato foi respondido e não tem próximo passo.',
-    es: 'Empieza cuando una consulta se respondió y no tiene siguiente paso.',
+    es: 'Empieza cuando una consulta se respondió y no tiene próximo paso.',
   },
   automatic_after_sale: { en: 'Starts with every win.', pt: 'Começa a cada venda.', es: 'Empieza con cada venta.' },
   day: { en: 'Day', pt: 'Dia', es: 'Día' },
@@ -145,7 +145,7 @@ export default {
   awayHint: {
     en: 'A colleague sees and is reminded of their leads, and the rotation skips them.',
     pt: 'Um colega vê os leads e recebe os lembretes, e o rodízio pula esta pessoa.',
-    es: 'Un compañero ve sus contactos y recibe los avisos, y los turnos la saltan.',
+    es: 'Un compañero ve sus contactos y recibe los avisos, y los turnos saltan a esta persona.',
   },
   lastDay: { en: 'Last day away', pt: 'Último dia de ausência', es: 'Último día de ausencia' },
   coveredBy: { en: 'Covered by', pt: 'Quem cobre', es: 'Quién cubre' },

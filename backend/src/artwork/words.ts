@@ -22,8 +22,8 @@ const translate = createTranslator({
     save: { en: 'Save %{amount}', pt: 'Economize %{amount}', es: 'Ahorra %{amount}' },
     askUs: { en: 'Ask us about it', pt: 'Fale com a gente', es: 'Consúltanos' },
     forSale: { en: 'For sale', pt: 'À venda', es: 'En venta' },
-    mileage: { en: 'MILEAGE', pt: 'RODAGEM', es: 'RECORRIDO' },
-    transmission: { en: 'TRANSMISSION', pt: 'CÂMBIO', es: 'TRANSMISIÓN' },
+    mileage: { en: 'MILEAGE', pt: 'RODAGEM', es: 'KILOMETRAJE' },
+    transmission: { en: 'TRANSMISSION', pt: 'CÂMBIO', es: 'CAMBIO' },
     fuel: { en: 'FUEL', pt: 'COMBUSTÍVEL', es: 'COMBUSTIBLE' },
     sold: { en: 'SOLD', pt: 'VENDIDO', es: 'VENDIDO' },
     thanks: { en: 'Thank you for choosing us!', pt: 'Obrigado pela confiança!', es: '¡Gracias por elegirnos!' },
@@ -33,9 +33,9 @@ const translate = createTranslator({
       es: '%{months} cuotas mensuales de',
     },
     price: { en: 'Price', pt: 'À vista', es: 'Precio' },
-    down: { en: 'Down', pt: 'Entrada', es: 'Inicial' },
+    down: { en: 'Down', pt: 'Entrada', es: 'Entrada' },
     rate: { en: 'Monthly rate', pt: 'Juros ao mês', es: 'Tasa mensual' },
-    total: { en: 'Total cost', pt: 'Total a prazo', es: 'Costo total' },
+    total: { en: 'Total cost', pt: 'Total a prazo', es: 'Coste total' },
   },
 })
 

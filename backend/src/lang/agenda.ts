@@ -42,7 +42,7 @@ export default {
   no_show: { en: 'Did not come: %{what}', pt: 'Não compareceu: %{what}', es: 'No se presentó: %{what}' },
   moved: {
     en: 'Rescheduled: %{what} (was %{from})',
-    pt: 'Remarcado: %{what} (era %{from})',
+    pt: 'Reagendado: %{what} (era %{from})',
     es: 'Reprogramada: %{what} (antes %{from})',
   },
 

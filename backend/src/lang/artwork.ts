@@ -4,17 +4,17 @@ export default {
   needs_car: {
     en: 'Choose a car, or the Own picture design.',
     pt: 'Escolha um carro ou o modelo Imagem própria.',
-    es: 'Elige un auto o el diseño Imagen propia.',
+    es: 'Elige un coche o el diseño Imagen propia.',
   },
   not_sold: {
     en: 'This car is not sold. Choose another design.',
     pt: 'Este carro não foi vendido. Escolha outro modelo de arte.',
-    es: 'Este auto no está vendido. Elige otro diseño.',
+    es: 'Este coche no está vendido. Elige otro diseño.',
   },
   too_few_photos: {
     en: 'A gallery needs at least three photos of the car.',
     pt: 'A galeria precisa de pelo menos três fotos do carro.',
-    es: 'La galería necesita al menos tres fotos del auto.',
+    es: 'La galería necesita al menos tres fotos del coche.',
   },
   needs_picture: { en: 'Add a picture first.', pt: 'Adicione antes uma imagem.', es: 'Añade antes una imagen.' },
   unknown_picture: {

@@ -19,12 +19,12 @@ export default {
   },
   not_public: {
     en: 'The connector must be at a public https:// address. Whoever runs this server can allow others in CONNECTOR_ALLOW_HOSTS.',
-    pt: 'O conector precisa de um endereço https:// público. Quem administra este servidor pode liberar outros em CONNECTOR_ALLOW_HOSTS.',
+    pt: 'O conector precisa de um endereço https:// público. Quem cuida deste servidor pode liberar outros em CONNECTOR_ALLOW_HOSTS.',
     es: 'El conector necesita una dirección https:// pública. Quien administra este servidor puede permitir otras en CONNECTOR_ALLOW_HOSTS.',
   },
   server_is_private: {
     en: 'This server opens only on its own network, so that provider could not load your pictures or links. Whoever runs it must first give it a public address (PUBLIC_URL).',
-    pt: 'Este servidor só abre na própria rede, então o provedor não carregaria suas fotos nem seus links. Quem o administra precisa antes dar a ele um endereço público (PUBLIC_URL).',
+    pt: 'Este servidor só abre na própria rede, então o provedor não carregaria suas fotos nem seus links. Quem cuida dele precisa antes dar a ele um endereço público (PUBLIC_URL).',
     es: 'Este servidor solo se abre en su propia red, así que el proveedor no cargaría tus fotos ni tus enlaces. Quien lo administra debe darle antes una dirección pública (PUBLIC_URL).',
   },
   bad_secret: {

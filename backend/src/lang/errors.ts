@@ -1,7 +1,7 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  unauthorized: { en: 'Sign in to continue.', pt: 'Entre para continuar.', es: 'Inicia sesión para continuar.' },
+  unauthorized: { en: 'Sign in to continue.', pt: 'Entre para continuar.', es: 'Entra para continuar.' },
   not_assigned: {
     en: 'This lead is not assigned to you.',
     pt: 'Este lead não está atribuído a você.',

@@ -40,5 +40,5 @@ export default {
   calendar_follow_up: { en: 'Follow-up', pt: 'Retorno', es: 'Seguimiento' },
   calendar_visit: { en: 'Customer visit', pt: 'Visita de cliente', es: 'Visita de un cliente' },
   calendar_test_drive: { en: 'Test drive', pt: 'Test drive', es: 'Prueba de conducción' },
-  calendar_story: { en: 'Post a Story', pt: 'Publicar um Story', es: 'Publicar una historia' },
+  calendar_story: { en: 'Post a Story', pt: 'Publicar um Story', es: 'Publicar una Story' },
 } satisfies Phrases

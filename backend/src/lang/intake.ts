@@ -32,7 +32,7 @@ export default {
   with_trade_in: {
     en: '%{what}\nTrade-in: %{trade_in}',
     pt: '%{what}\nCarro na troca: %{trade_in}',
-    es: '%{what}\nEntrega a cambio: %{trade_in}',
+    es: '%{what}\nEntrega como parte de pago: %{trade_in}',
   },
   too_large: {
     en: 'A lead may be up to %{limit} KB.',
@@ -76,7 +76,7 @@ export default {
   },
   not_public: {
     en: 'The mail server must be a public host. Whoever runs this server can allow others in CONNECTOR_ALLOW_HOSTS.',
-    pt: 'O servidor de e-mail precisa ser público. Quem administra este servidor pode liberar outros em CONNECTOR_ALLOW_HOSTS.',
+    pt: 'O servidor de e-mail precisa ser público. Quem cuida deste servidor pode liberar outros em CONNECTOR_ALLOW_HOSTS.',
     es: 'El servidor de correo debe ser público. Quien administra este servidor puede permitir otros en CONNECTOR_ALLOW_HOSTS.',
   },
   unreachable: {

@@ -49,12 +49,12 @@ export default {
   paid_on_price: {
     en: "The partner's commission on this price is already paid. Mark it as due again to change the price.",
     pt: 'A comissão do parceiro sobre este preço já foi paga. Marque-a como devida de novo para mudar o preço.',
-    es: 'La comisión del aliado sobre este precio ya está pagada. Márcala de nuevo como pendiente para cambiar el precio.',
+    es: 'La comisión del socio sobre este precio ya está pagada. Márcala de nuevo como pendiente para cambiar el precio.',
   },
   commission_paid: {
     en: "The partner's commission on this sale is already paid, so the sale cannot be undone.",
     pt: 'A comissão do parceiro nesta venda já foi paga, então a venda não pode ser desfeita.',
-    es: 'La comisión del aliado por esta venta ya está pagada, así que la venta no se puede deshacer.',
+    es: 'La comisión del socio por esta venta ya está pagada, así que la venta no se puede deshacer.',
   },
 
   requested: {
@@ -126,7 +126,7 @@ export default {
   step: {
     en: "Arrange the sale with the partner, in the partnership's chat",
     pt: 'Combinar a venda com o parceiro, na conversa da parceria',
-    es: 'Coordinar la venta con el aliado, en el chat de la alianza',
+    es: 'Coordinar la venta con el socio, en el chat de la alianza',
   },
   lead_lost: {
     en: 'The partnership closed without a sale',

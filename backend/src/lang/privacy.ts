@@ -15,7 +15,7 @@ export default {
   customers: {
     en: "About a dealer's customer, it stores what the customer sends or the dealer types: name, contact details, messages, notes, appointments, proposals, purchases and photos of a car to appraise.",
     pt: 'Do cliente de uma loja, ele guarda o que o cliente envia ou a loja digita: nome, contatos, mensagens, notas, visitas, propostas, compras e fotos de um carro a avaliar.',
-    es: 'Del cliente de una tienda guarda lo que el cliente envía o la tienda escribe: nombre, datos de contacto, mensajes, notas, citas, propuestas, compras y fotos de un auto por tasar.',
+    es: 'Del cliente de una tienda guarda lo que el cliente envía o la tienda escribe: nombre, datos de contacto, mensajes, notas, citas, propuestas, compras y fotos de un coche por tasar.',
   },
   sharing: {
     en: "A business sees no other's customers. Stories, ads and messages go to the channels that the business connects, and e-mail passes through the server's mail provider. A phone app that was built with crash reports sends those to Sentry.",

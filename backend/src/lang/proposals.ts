@@ -57,7 +57,7 @@ export default {
   too_many_replies: {
     en: 'That is a lot for one day. Please call the dealer.',
     pt: 'São muitos envios para um dia. Ligue para a loja.',
-    es: 'Son muchos envíos para un día. Llama al concesionario.',
+    es: 'Son muchos envíos para un día. Llama a la tienda.',
   },
   no_such_option: {
     en: "Choose one of the proposal's options.",
@@ -67,7 +67,7 @@ export default {
   already_accepted: {
     en: 'An option was already agreed. Ask the dealer to change it.',
     pt: 'Uma opção já foi combinada. Peça à loja para mudar.',
-    es: 'Ya se acordó una opción. Pide al concesionario que la cambie.',
+    es: 'Ya se acordó una opción. Pide a la tienda que la cambie.',
   },
   car_deleted: {
     en: 'This car was deleted from stock.',
@@ -76,7 +76,7 @@ export default {
   },
   already_expired: {
     en: 'Choose today or a later date.',
-    pt: 'Escolha hoje ou uma data futura.',
+    pt: 'Escolha hoje ou um dia futuro.',
     es: 'Elige hoy o una fecha posterior.',
   },
   replaced: {

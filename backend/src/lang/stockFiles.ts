@@ -19,7 +19,7 @@ export default {
   },
   lacks: {
     en: '%{what}: missing, and a new car needs it',
-    pt: '%{what}: está faltando, e é obrigatório para incluir o carro',
+    pt: '%{what}: está faltando, e é obrigatório para adicionar o carro',
     es: '%{what}: falta, y es obligatorio para añadir el coche',
   },
   clash: {

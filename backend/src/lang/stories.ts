@@ -49,7 +49,7 @@ export default {
   duplicate: {
     en: 'This car already has a Story on this channel for %{when}.',
     pt: 'Este carro já tem um Story neste canal para %{when}.',
-    es: 'Este auto ya tiene una Story en este canal para el %{when}.',
+    es: 'Este coche ya tiene una Story en este canal para el %{when}.',
   },
   needs_social: {
     en: 'Stories go out on social networks only.',
@@ -59,18 +59,18 @@ export default {
   needs_photo: {
     en: 'Add a photo of the car first.',
     pt: 'Adicione antes uma foto do carro.',
-    es: 'Añade antes una foto del auto.',
+    es: 'Añade antes una foto del coche.',
   },
   car_is_sold: { en: '%{car} is already sold.', pt: '%{car} já foi vendido.', es: '%{car} ya está vendido.' },
   not_its_photo: {
     en: "Choose one of this car's photos.",
     pt: 'Escolha uma das fotos deste carro.',
-    es: 'Elige una de las fotos de este auto.',
+    es: 'Elige una de las fotos de este coche.',
   },
   no_price_drop: {
     en: "This car's price has not dropped. Choose another design.",
     pt: 'O preço deste carro não baixou. Escolha outro modelo de arte.',
-    es: 'El precio de este auto no ha bajado. Elige otro diseño.',
+    es: 'El precio de este coche no ha bajado. Elige otro diseño.',
   },
   is_scheduled: {
     en: 'This Story is still scheduled.',
@@ -123,18 +123,18 @@ export default {
   has_photo_again: {
     en: 'Scheduled again, now that the car has a photo',
     pt: 'Reagendado, agora que o carro tem foto',
-    es: 'Reprogramada, ahora que el auto tiene foto',
+    es: 'Reprogramada, ahora que el coche tiene foto',
   },
   cancelled_by: { en: 'Cancelled by %{name}', pt: 'Cancelado por %{name}', es: 'Cancelada por %{name}' },
   car_was_sold: {
     en: 'Cancelled because the car was sold',
     pt: 'Cancelado porque o carro foi vendido',
-    es: 'Cancelada porque el auto se vendió',
+    es: 'Cancelada porque el coche se vendió',
   },
   car_was_deleted: {
     en: 'Cancelled because the car was deleted',
     pt: 'Cancelado porque o carro foi excluído',
-    es: 'Cancelada porque el auto se eliminó',
+    es: 'Cancelada porque el coche se eliminó',
   },
   reminded: {
     en: 'Reminder sent to post it by hand',
@@ -154,7 +154,7 @@ export default {
     es: 'Publicada: el último intento sí había funcionado',
   },
 
-  no_photo: { en: 'The car has no photo.', pt: 'O carro está sem foto.', es: 'El auto no tiene foto.' },
+  no_photo: { en: 'The car has no photo.', pt: 'O carro está sem foto.', es: 'El coche no tiene foto.' },
   server_fault: {
     en: 'The server could not prepare it. Check that its photo and your logo still open, then try again.',
     pt: 'O servidor não conseguiu prepará-lo. Veja se a foto e o seu logo ainda abrem e tente de novo.',
@@ -163,7 +163,7 @@ export default {
   sale_undone: {
     en: 'Stopped when the car was sold. That sale was undone, so it can be restored.',
     pt: 'Parou quando o carro foi vendido. A venda foi desfeita, então pode ser restaurado.',
-    es: 'Se detuvo al venderse el auto. La venta se deshizo, así que puede restaurarse.',
+    es: 'Se detuvo al venderse el coche. La venta se deshizo, así que puede restaurarse.',
   },
   passed_in_new_zone: {
     en: "Its time has passed, or is too close, in the store's new time zone.",
@@ -242,7 +242,7 @@ export default {
   how_to_post: {
     en: 'Post the attached picture with the text below, then tap "I posted it" in Forecourt.',
     pt: 'Publique a imagem anexa com o texto abaixo e depois toque em "Já publiquei" no Forecourt.',
-    es: 'Publica la imagen adjunta con el texto de abajo y luego toca "Ya la publiqué" en Forecourt.',
+    es: 'Publica la imagen adjunta con el texto de abajo y luego toca «Ya la publiqué» en Forecourt.',
   },
   origin: {
     en: 'From the Story of %{car} on %{channel}, %{when}',

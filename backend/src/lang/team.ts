@@ -8,7 +8,7 @@ export default {
   },
   day_passed: {
     en: 'Choose today or a later day.',
-    pt: 'Escolha hoje ou um dia depois.',
+    pt: 'Escolha hoje ou um dia futuro.',
     es: 'Elige hoy o un día posterior.',
   },
   cover_is_away: {
@@ -40,9 +40,9 @@ export default {
   step_photos: {
     en: 'Send more photos or a video',
     pt: 'Enviar mais fotos ou um vídeo',
-    es: 'Enviar más fotos o un video',
+    es: 'Enviar más fotos o un vídeo',
   },
-  step_similar: { en: 'Offer a similar car', pt: 'Oferecer um carro parecido', es: 'Ofrecer un auto parecido' },
+  step_similar: { en: 'Offer a similar car', pt: 'Oferecer um carro parecido', es: 'Ofrecer un coche parecido' },
   step_last_try: {
     en: 'Ask if they are still looking',
     pt: 'Perguntar se ainda está procurando',
@@ -56,20 +56,20 @@ export default {
   step_test_drive: {
     en: 'Invite them to a test drive',
     pt: 'Convidar para um test drive',
-    es: 'Invitar a una prueba de manejo',
+    es: 'Invitar a una prueba de conducción',
   },
-  step_delivery: { en: 'Deliver the car', pt: 'Entregar o carro', es: 'Entregar el auto' },
-  step_plates: { en: 'Plates and paperwork', pt: 'Placas e documentação', es: 'Placas y documentación' },
+  step_delivery: { en: 'Deliver the car', pt: 'Entregar o carro', es: 'Entregar el coche' },
+  step_plates: { en: 'Plates and paperwork', pt: 'Placas e documentação', es: 'Matrícula y documentación' },
   step_check_in: {
     en: 'Ask how the car is going',
     pt: 'Perguntar como vai o carro',
-    es: 'Preguntar qué tal va el auto',
+    es: 'Preguntar qué tal va el coche',
   },
   step_anniversary: { en: 'One year since the purchase', pt: 'Um ano da compra', es: 'Un año desde la compra' },
   plan_started: { en: 'Started the plan “%{name}”', pt: 'Iniciou o plano “%{name}”', es: 'Inició el plan «%{name}»' },
   plan_stopped: {
     en: 'Stopped the follow-up plan',
-    pt: 'Parou o plano de retornos',
+    pt: 'Parou o plano de retorno',
     es: 'Detuvo el plan de seguimiento',
   },
   plan_no_contact: {

@@ -85,7 +85,7 @@ export default {
   },
   intent: { en: 'I want to', pt: 'Eu quero', es: 'Quiero' },
   sellIt: { en: 'Sell it', pt: 'Vender', es: 'Venderlo' },
-  tradeIn: { en: 'Trade it in', pt: 'Dar na troca', es: 'Darlo a cambio' },
+  tradeIn: { en: 'Trade it in', pt: 'Dar na troca', es: 'Darlo como parte de pago' },
   photoRules: {
     en: 'Up to %{count} photos, JPEG or PNG, %{size} MB each. Only our team sees them.',
     pt: 'Até %{count} fotos, JPEG ou PNG, de %{size} MB cada. Só a nossa equipe vê.',
@@ -123,7 +123,7 @@ export default {
   offeredNote: {
     en: 'We will look at your %{car} and call you with an offer.',
     pt: 'Vamos avaliar o seu %{car} e ligar com uma oferta.',
-    es: 'Valoraremos tu %{car} y te llamaremos con una oferta.',
+    es: 'Tasaremos tu %{car} y te llamaremos con una oferta.',
   },
   dayFull: {
     en: 'The last time on %{day} was just taken. Choose another day.',

@@ -12,7 +12,7 @@ export default {
   actions: { en: 'Talk to us', pt: 'Fale com a gente', es: 'Habla con nosotros' },
   carsIn: { en: 'Cars for sale in %{city}', pt: 'Carros à venda em %{city}', es: 'Coches en venta en %{city}' },
   search: { en: 'Search by make, model or year', pt: 'Buscar marca, modelo ou ano', es: 'Buscar marca, modelo o año' },
-  inStock: { en: 'In stock', pt: 'Em estoque', es: 'En stock' },
+  inStock: { en: 'In stock', pt: 'Em estoque', es: 'En inventario' },
   resultsFor: { en: 'Results for “%{q}”', pt: 'Resultados para “%{q}”', es: 'Resultados de «%{q}»' },
   count: { en: '%{total} cars', pt: '%{total} carros', es: '%{total} coches' },
   countOne: { en: '1 car', pt: '1 carro', es: '1 coche' },
@@ -59,7 +59,7 @@ export default {
   previousPhoto: { en: 'Previous photo', pt: 'Foto anterior', es: 'Foto anterior' },
   nextPhoto: { en: 'Next photo', pt: 'Próxima foto', es: 'Foto siguiente' },
   noPhoto: { en: 'No photo yet', pt: 'Ainda sem foto', es: 'Aún sin foto' },
-  otherCars: { en: 'More from our stock', pt: 'Mais do nosso estoque', es: 'Más de nuestro stock' },
+  otherCars: { en: 'More from our stock', pt: 'Mais do nosso estoque', es: 'Más de nuestro inventario' },
   gone: {
     en: 'This car is no longer for sale',
     pt: 'Este carro não está mais à venda',
@@ -74,7 +74,7 @@ export default {
   noStore: {
     en: 'There is no dealer at this address',
     pt: 'Não há loja neste endereço',
-    es: 'No hay ningún concesionario en esta dirección',
+    es: 'No hay ninguna tienda en esta dirección',
   },
   checkLink: {
     en: 'Check the link, or ask for it again.',

@@ -31,7 +31,7 @@ const vin = text(40)
     fault({
       en: 'A VIN has 17 letters and digits, or fewer on an old car',
       pt: 'O chassi tem 17 letras e números, ou menos em carros antigos',
-      es: 'El VIN tiene 17 letras y números, o menos en un auto antiguo',
+      es: 'El VIN tiene 17 letras y números, o menos en un coche antiguo',
     }),
   )
 

@@ -14,5 +14,5 @@ export const CAR_SORT_NAMES: Record<CarSort, Phrase> = {
   year_desc: { en: 'Newest year', pt: 'Ano mais novo', es: 'Año más nuevo' },
   year_asc: { en: 'Oldest year', pt: 'Ano mais antigo', es: 'Año más antiguo' },
   mileage_asc: { en: 'Lowest mileage', pt: 'Menos rodados', es: 'Menor kilometraje' },
-  longest_in_stock: { en: 'Longest in stock', pt: 'Mais tempo em estoque', es: 'Más tiempo en stock' },
+  longest_in_stock: { en: 'Longest in stock', pt: 'Mais tempo em estoque', es: 'Más tiempo en inventario' },
 }

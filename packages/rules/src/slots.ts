@@ -7,7 +7,7 @@ export type AppointmentKind = (typeof APPOINTMENT_KINDS)[number]
 
 export const APPOINTMENT_KIND_NAMES: Record<AppointmentKind, Phrase> = {
   visit: { en: 'Visit', pt: 'Visita', es: 'Visita' },
-  test_drive: { en: 'Test drive', pt: 'Test drive', es: 'Prueba de manejo' },
+  test_drive: { en: 'Test drive', pt: 'Test drive', es: 'Prueba de conducción' },
 }
 
 export const APPOINTMENT_STATES = ['pending', 'confirmed', 'cancelled', 'done', 'no_show'] as const
