@@ -50,7 +50,6 @@ export default {
   edit: { en: 'Edit Story', pt: 'Editar Story', es: 'Editar Story' },
   whichCar: { en: 'Which car?', pt: 'Qual carro?', es: '¿Qué coche?' },
   chooseCar: { en: 'Choose a car', pt: 'Escolher um carro', es: 'Elegir un coche' },
-  price_drop: { en: 'Price drop', pt: 'Baixou', es: 'Rebaja' },
   postOn: { en: 'Post on', pt: 'Publicar em', es: 'Publicar en' },
   applyTo: { en: 'Apply to', pt: 'Aplicar a', es: 'Aplicar a' },
   onlyThis: { en: 'Only this Story', pt: 'Só este Story', es: 'Solo esta Story' },
