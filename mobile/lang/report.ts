@@ -1,7 +1,7 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  period: { en: 'Period', pt: 'Período', es: 'Período' },
+  period: { en: 'Period', pt: 'Período', es: 'Periodo' },
   last30: { en: '30 days', pt: '30 dias', es: '30 días' },
   last7: { en: '7 days', pt: '7 dias', es: '7 días' },
   thisMonth: { en: 'This month', pt: 'Este mês', es: 'Este mes' },
@@ -90,12 +90,12 @@ export default {
   partnerEffects: {
     en: "A correction changes the report, for a finished month too. A new price also changes the partner's commission, and they are told.",
     pt: 'A correção muda o relatório, mesmo de um mês encerrado. Um novo preço muda também a comissão do parceiro, que é avisado.',
-    es: 'La corrección cambia el informe, incluso de un mes cerrado. Un precio nuevo cambia también la comisión del aliado, y se le avisa.',
+    es: 'La corrección cambia el informe, incluso de un mes cerrado. Un precio nuevo cambia también la comisión del socio, y se le avisa.',
   },
-  empty: { en: 'Nothing in this period', pt: 'Nada neste período', es: 'Nada en este período' },
+  empty: { en: 'Nothing in this period', pt: 'Nada neste período', es: 'Nada en este periodo' },
   emptyHint: {
     en: 'Choose a longer period, or come back once leads have come in.',
     pt: 'Escolha um período maior ou volte quando houver leads.',
-    es: 'Elige un período más largo o vuelve cuando haya contactos.',
+    es: 'Elige un periodo más largo o vuelve cuando haya contactos.',
   },
 } satisfies Phrases

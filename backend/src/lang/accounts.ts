@@ -83,8 +83,8 @@ export default {
   },
   units_locked: {
     en: 'Currency and distance unit cannot change once a vehicle exists.',
-    pt: 'A moeda e a unidade de distância não mudam depois do primeiro veículo.',
-    es: 'La moneda y la unidad de distancia no cambian tras el primer vehículo.',
+    pt: 'A moeda e a unidade de distância não mudam depois do primeiro carro.',
+    es: 'La moneda y la unidad de distancia no cambian tras el primer coche.',
   },
   invite_subject: {
     en: 'Join %{business} on Forecourt',

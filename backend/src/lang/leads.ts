@@ -36,13 +36,13 @@ export default {
   },
   partners_lead: {
     en: "A partner's customer stays with the partner, so this lead cannot be merged or given a phone.",
-    pt: 'O cliente de um parceiro fica com o parceiro, então este lead não pode ser unido nem receber telefone.',
-    es: 'El cliente de un socio se queda con el socio, así que este contacto no se puede unir ni tener teléfono.',
+    pt: 'O cliente de um parceiro fica com o parceiro, então este lead não pode ser mesclado nem receber telefone.',
+    es: 'El cliente de un socio se queda con el socio, así que este contacto no se puede fusionar ni tener teléfono.',
   },
   partners_sale: {
     en: "A partner's lead is won by selling the car of its deal.",
     pt: 'O lead de um parceiro é ganho com a venda do carro da parceria.',
-    es: 'El contacto de un socio se gana al vender el coche del acuerdo.',
+    es: 'El contacto de un socio se gana al vender el coche del trato.',
   },
   already_open: {
     en: 'This lead has an open opportunity already.',
@@ -62,8 +62,8 @@ export default {
   },
   merge_with_itself: {
     en: 'Choose a different lead to merge.',
-    pt: 'Escolha outro lead para unir.',
-    es: 'Elige otro contacto para unir.',
+    pt: 'Escolha outro lead para mesclar.',
+    es: 'Elige otro contacto para fusionar.',
   },
   period_reversed: {
     en: 'The period ends before it starts.',
@@ -132,7 +132,7 @@ export default {
     pt: 'Atribuído a %{seller} quando %{former} saiu da equipe',
     es: 'Asignado a %{seller} cuando %{former} dejó el equipo',
   },
-  merged: { en: 'Merged with %{contact}', pt: 'Unido com %{contact}', es: 'Unido con %{contact}' },
+  merged: { en: 'Merged with %{contact}', pt: 'Mesclado com %{contact}', es: 'Fusionado con %{contact}' },
   gave_name: { en: 'Gave the name %{name}', pt: 'Informou o nome %{name}', es: 'Dio el nombre %{name}' },
   imported_again: {
     en: 'Found in an imported file as %{contact}',

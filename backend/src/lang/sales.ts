@@ -1,7 +1,7 @@
 import type { Phrases } from '@forecourt/contract'
 
 export default {
-  former_member: { en: 'Former team member', pt: 'Ex-integrante da equipe', es: 'Antiguo miembro del equipo' },
+  former_member: { en: 'Former team member', pt: 'Ex-membro da equipe', es: 'Antiguo miembro del equipo' },
   has_buyer: {
     en: 'This sale has a buyer already. To change the buyer, undo the sale.',
     pt: 'Esta venda já tem comprador. Para trocar o comprador, desfaça a venda.',
@@ -10,7 +10,7 @@ export default {
   partner_is_no_buyer: {
     en: "A partner's lead buys only through its deal. Undo the sale, and sell the car through that partner.",
     pt: 'O lead de um parceiro só compra pelo negócio da parceria. Desfaça a venda e venda o carro por esse parceiro.',
-    es: 'El contacto de un aliado solo compra mediante su trato. Deshaz la venta y vende el coche a través de ese aliado.',
+    es: 'El contacto de un socio solo compra mediante su trato. Deshaz la venta y vende el coche a través de ese socio.',
   },
 
   corrected: {
