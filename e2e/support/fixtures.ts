@@ -6,7 +6,6 @@ export {
   addSeller,
   CAR,
   clientOf,
-  eventually,
   PASSWORD,
   plainPhoto,
   signUpAt,

@@ -6,7 +6,7 @@ import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
 import { Pill } from './kit'
 
-export const STAGE_TONES: Record<Stage, Tone> = {
+const STAGE_TONES: Record<Stage, Tone> = {
   new: 'warning',
   contacted: 'info',
   proposal: 'info',

@@ -49,9 +49,6 @@ export const padded = (block: Block, sides: number, ends: number, behind: (box: 
   return { ...size, draw: (x, y) => behind({ x, y, ...size }) + block.draw(x + sides, y + ends) }
 }
 
-/** Empty room in a column. */
-export const gap = (height: number): Block => ({ width: 0, height, draw: () => '' })
-
 /** Two blocks side by side where a width has room for both, else one under the other. */
 export const rowOrColumn = (first: Block, second: Block | null, width: number, align: Align = 'start'): Block => {
   const beside = row([first, second], 28)

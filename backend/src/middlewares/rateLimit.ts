@@ -4,7 +4,7 @@ import { scaled } from '@/services/core/LimitService'
 import { AppError } from '@/utils/AppError'
 
 /** Requests a minute from one address, to all the routes of a kind together, on one node. */
-export const RATES = {
+const RATES = {
   credentials: 30,
   /** A whole team may sign in from one address. Wrong passwords have limits of their own. */
   signIn: 300,

@@ -5,7 +5,7 @@ import express, { type RequestHandler } from 'express'
 import multer from 'multer'
 import { invalid, tooLarge } from '@/utils/AppError'
 
-export const JSON_BYTES = 1024 * 1024
+const JSON_BYTES = 1024 * 1024
 
 /** Room for the multipart framing around a file. */
 const FRAMING_BYTES = 64 * 1024

@@ -1,6 +1,6 @@
 import { emailChangeSchema } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Button, FormError, Sheet, TextField } from '@/components/kit'
+import { Sheet, SubmitFooter, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import * as AccountService from '@/services/AccountService'
@@ -22,12 +22,7 @@ const EmailSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
       title={t('account.changeEmail')}
       unsaved={formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('common.save')} loading={formState.isSubmitting} onPress={save} />
-        </>
-      }
+      footer={<SubmitFooter control={control} label={t('common.save')} onPress={save} />}
     >
       <TextField
         control={control}

@@ -1,6 +1,6 @@
 import { passwordChangeSchema } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Button, FormError, Sheet, Text, TextField } from '@/components/kit'
+import { Sheet, SubmitFooter, Text, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import * as AccountService from '@/services/AccountService'
@@ -22,12 +22,7 @@ const PasswordSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
       title={t('account.changePassword')}
       unsaved={formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('common.save')} loading={formState.isSubmitting} onPress={save} />
-        </>
-      }
+      footer={<SubmitFooter control={control} label={t('common.save')} onPress={save} />}
     >
       <TextField
         control={control}

@@ -1,6 +1,6 @@
 import { acceptInviteSchema, authApi } from '@forecourt/contract'
 import { type ReactElement, useState } from 'react'
-import { Button, FormError, Screen, TextField } from '@/components/kit'
+import { Screen, SubmitFooter, TextField } from '@/components/kit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
@@ -20,12 +20,7 @@ const JoinForm = ({ code }: { code: string }): ReactElement => {
     <Screen
       title={t('auth.joinTitle')}
       width="form"
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('auth.join')} loading={formState.isSubmitting} onPress={join} />
-        </>
-      }
+      footer={<SubmitFooter control={control} label={t('auth.join')} onPress={join} />}
     >
       <TextField control={control} name="code" kind="code" label={t('auth.code')} hint={t('auth.codeHint')} />
       <TextField control={control} name="name" kind="name" autoComplete="name" label={t('auth.yourName')} />

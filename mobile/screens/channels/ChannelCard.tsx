@@ -8,7 +8,7 @@ import { t } from '@/lang/i18n'
 import AddressToCopy from './AddressToCopy'
 import ChannelActions from './ChannelActions'
 import ChannelBanner from './ChannelBanner'
-import { channelIcon, channelStatus, FAMILIES } from './channelLook'
+import { channelIcon, channelStatus, FAMILIES } from './channelDisplay'
 
 /** One channel: its state, the cause of any trouble, and what can be done about it. */
 const ChannelCard = ({ channel }: { channel: Channel }): ReactElement => {

@@ -4,7 +4,7 @@ import { Card, Icon, ListRow, Section } from '@/components/kit'
 import { useRead } from '@/hooks/useApi'
 import { t } from '@/lang/i18n'
 import { useBusiness } from '@/stores/session'
-import { FAMILIES } from './channelLook'
+import { FAMILIES } from './channelDisplay'
 
 interface Feature {
   title: string

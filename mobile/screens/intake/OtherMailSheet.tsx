@@ -1,7 +1,7 @@
 import type { OtherMail } from '@forecourt/contract'
 import { formatPhone } from '@forecourt/rules'
 import type { ReactElement } from 'react'
-import { Button, Divider, FormError, Sheet, Text, TextField } from '@/components/kit'
+import { Divider, Sheet, SubmitFooter, Text, TextField } from '@/components/kit'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import { reachableLeadSchema } from '../leads/form/typedLead'
@@ -24,12 +24,7 @@ const OtherMailSheet = ({ mail, onClose }: { mail: OtherMail; onClose: () => voi
       title={mail.subject || t('intake.noSubject')}
       unsaved={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('intake.makeLead')} loading={form.formState.isSubmitting} onPress={save} />
-        </>
-      }
+      footer={<SubmitFooter control={control} label={t('intake.makeLead')} onPress={save} />}
     >
       <TextField control={control} name="name" label={t('leads.name')} kind="name" />
       <TextField control={control} name="phone" label={t('leads.phone')} kind="phone" />

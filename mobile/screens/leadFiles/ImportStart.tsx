@@ -1,30 +1,10 @@
 import { leadFileApi } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Button, Card, ListRow, Section, Text } from '@/components/kit'
-import { useCsvExport } from '@/hooks/useCsvExport'
-import { useFormat } from '@/hooks/useFormat'
+import { Card, ListRow, Section, Text } from '@/components/kit'
 import { t } from '@/lang/i18n'
+import ExportSection from '@/screens/import/ExportSection'
 import { call } from '@/services/api'
 import { useIsOwner } from '@/stores/session'
-
-const Export = (): ReactElement => {
-  const { today } = useFormat()
-  const save = useCsvExport(`leads-${today}`, (separator) => call(leadFileApi.export, { query: { separator } }))
-  return (
-    <Section title={t('leadFiles.export')}>
-      <Card>
-        <Text color="muted">{t('leadFiles.exportHint')}</Text>
-        <Button
-          small
-          variant="secondary"
-          icon="file-download-outline"
-          label={t('leadFiles.exportAll')}
-          onPress={save}
-        />
-      </Card>
-    </Section>
-  )
-}
 
 /** What can be imported and how to get it; with `intro`, also an owner's export. */
 const ImportStart = ({ intro }: { intro: boolean }): ReactElement => {
@@ -44,7 +24,14 @@ const ImportStart = ({ intro }: { intro: boolean }): ReactElement => {
           <ListRow icon="email-outline" title="Outlook" subtitle={t('leadFiles.fromOutlook')} />
         </Card>
       </Section>
-      {intro && isOwner && <Export />}
+      {intro && isOwner && (
+        <ExportSection
+          subject="leads"
+          hint={t('leadFiles.exportHint')}
+          label={t('leadFiles.exportAll')}
+          download={(separator) => call(leadFileApi.export, { query: { separator } })}
+        />
+      )}
     </>
   )
 }

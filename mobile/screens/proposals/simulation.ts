@@ -50,7 +50,7 @@ const FIELDS: Partial<Record<string, string>> = {
 }
 
 /** Whether a fee's row was added and left empty, which counts for nothing. */
-export const isBlankFee = ({ label, amount_cents }: TypedFee): boolean => label.trim() === '' && amount_cents === null
+const isBlankFee = ({ label, amount_cents }: TypedFee): boolean => label.trim() === '' && amount_cents === null
 
 /** The typed fees, an empty amount being none. */
 export const feeRulesOf = ({ fees }: Typed): FeeRule[] =>

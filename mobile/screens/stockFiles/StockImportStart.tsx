@@ -1,9 +1,8 @@
 import { NEW_CAR_ROLES, STOCK_ROLE_NAMES, STOCK_ROLES, stockFileApi, type StockRole } from '@forecourt/contract'
 import type { ReactElement } from 'react'
-import { Button, Card, ListRow, Section, Text } from '@/components/kit'
-import { useCsvExport } from '@/hooks/useCsvExport'
-import { useFormat } from '@/hooks/useFormat'
+import { Card, ListRow, Text } from '@/components/kit'
 import { t } from '@/lang/i18n'
+import ExportSection from '@/screens/import/ExportSection'
 import { call } from '@/services/api'
 import { useIsOwner, useLanguage } from '@/stores/session'
 
@@ -17,8 +16,6 @@ export const useStockRoles = (): StockRole[] => {
 const StockImportStart = (): ReactElement => {
   const language = useLanguage()
   const isOwner = useIsOwner()
-  const { today } = useFormat()
-  const save = useCsvExport(`stock-${today}`, (separator) => call(stockFileApi.export, { query: { separator } }))
   const needed: readonly StockRole[] = NEW_CAR_ROLES
   const optional = useStockRoles().filter((role) => role !== 'ignore' && role !== 'id' && !needed.includes(role))
   const namesOf = (roles: readonly StockRole[]): string =>
@@ -34,18 +31,12 @@ const StockImportStart = (): ReactElement => {
         <ListRow icon="table-plus" title={t('stockFiles.optional')} subtitle={namesOf(optional)} />
       </Card>
       {isOwner && (
-        <Section title={t('leadFiles.export')}>
-          <Card>
-            <Text color="muted">{t('stockFiles.exportHint')}</Text>
-            <Button
-              small
-              variant="secondary"
-              icon="file-download-outline"
-              label={t('stockFiles.export')}
-              onPress={save}
-            />
-          </Card>
-        </Section>
+        <ExportSection
+          subject="stock"
+          hint={t('stockFiles.exportHint')}
+          label={t('stockFiles.export')}
+          download={(separator) => call(stockFileApi.export, { query: { separator } })}
+        />
       )}
     </>
   )

@@ -2,7 +2,7 @@ import { after, HOUR, wallClockOf } from '@forecourt/rules'
 import { addSeller, type TestMember } from '../client'
 import type { useServer } from '../server'
 
-export const ZONE = 'America/New_York'
+const ZONE = 'America/New_York'
 
 /** A sale as the model knows it. */
 export interface ModelSale {

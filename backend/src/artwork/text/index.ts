@@ -9,9 +9,9 @@ export interface TextStyle extends Fit {
   align?: Align
 }
 
-export const LINE_HEIGHT = 1.16
+const LINE_HEIGHT = 1.16
 /** From the top of a line, which puts Inter's capitals in its middle. */
-export const BASELINE = 0.944
+const BASELINE = 0.944
 
 const drawWord = (word: string, { weight, color, size }: TextStyle, left: number, baseline: number): string => {
   const { path, emoji } = outlineOf(word, weight)

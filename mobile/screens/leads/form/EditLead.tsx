@@ -2,7 +2,7 @@ import { type Lead, leadApi } from '@forecourt/contract'
 import { formatPhone } from '@forecourt/rules'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Banner, Button, FormError, Screen, TextField } from '@/components/kit'
+import { Banner, Screen, SubmitFooter, TextField } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useZodForm } from '@/hooks/useZodForm'
@@ -26,7 +26,7 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
       source_label: lead.source_label,
     },
   })
-  const { isDirty, isSubmitting } = form.formState
+  const { isDirty } = form.formState
   const allowLeaving = useLeaveGuard(isDirty)
   const change = useWrite(leadApi.change, { onSuccess: LeadService.remember, onError: () => true })
   const otherId = duplicateOf(change.error)?.leadId
@@ -45,12 +45,7 @@ const EditLead = ({ lead }: { lead: Lead }): ReactElement => {
     <Screen
       title={t('leads.edit')}
       width="form"
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={t('common.save')} loading={isSubmitting} onPress={save} />
-        </>
-      }
+      footer={<SubmitFooter control={form.control} label={t('common.save')} onPress={save} />}
     >
       <TextField control={form.control} name="name" label={t('leads.name')} kind="name" onSubmitEditing={save} />
       {!isPartners && (

@@ -8,12 +8,12 @@ import * as NoticeService from '@/services/core/NoticeService'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { insertLeads, refreshLead } from '@/services/leads/customers/leadWrites'
 import { filledIn, findMatch, type Reachable } from '@/services/leads/customers/matching'
-import { stopChasing } from '@/services/leads/plans/planWrites'
+import { stopFollowUpPlan } from '@/services/leads/plans/planWrites'
 import * as AssignmentService from '@/services/leads/sellers/AssignmentService'
 import { cancelTasks, findOpenTask, setTask, type TaskFields } from '@/services/leads/tasks/taskWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { mailEnquiry } from '@/services/leads/waiting/enquiryMail'
-import { recordQuestion } from '@/services/leads/waiting/waitWrites'
+import { startWaiting } from '@/services/leads/waiting/waitWrites'
 import { found } from '@/utils/AppError'
 import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
@@ -21,7 +21,7 @@ import type { OpportunityFields } from './opportunityRows'
 import { carsWith, openOpportunity, saveOpportunity } from './opportunityWrites'
 import { startOpportunity } from './stageWrites'
 
-/** What a customer did. */
+/** One time that a customer got in touch: by a form, a booking, a message or an e-mail. */
 export interface Approach {
   source: LeadSource
   /** As the business spells it. */
@@ -68,7 +68,7 @@ const addLead = async (
   return found(lead)
 }
 
-/** A known customer is back. A buyer stays Won unless they ask about a car in stock or offer one; anyone else is in the funnel. */
+/** A known customer is back. An open opportunity takes the car. With none, a new one starts, except for a past buyer who neither asks about a car in stock nor offers one. */
 const welcomeBack = async (business: BusinessRow, lead: LeadRow, approach: Approach): Promise<void> => {
   const car = await askedCar(business, approach)
   const open = await openOpportunity(lead)
@@ -80,12 +80,12 @@ const welcomeBack = async (business: BusinessRow, lead: LeadRow, approach: Appro
   }
 }
 
-/** Gives the seller an hour. A customer who writes again does not put off the answer that they are waiting for. */
+/** Sets the seller's task for an hour from now. An earlier one stays, so that writing again never delays the customer's answer. */
 const giveTask = async ({ time_zone }: BusinessRow, lead: LeadRow, task: Omit<TaskFields, 'at'>): Promise<void> => {
   const at = quickFollowUpTime('in_an_hour', now(), time_zone)
   const earlier = await findOpenTask(lead, task)
   await cancelTasks(lead, { cause: 'reply' })
-  await stopChasing(lead)
+  await stopFollowUpPlan(lead)
   if (!earlier || earlier.at > at) {
     await setTask(lead, { ...task, at })
   }
@@ -101,15 +101,15 @@ const handToSeller = async (
   key: NoticeKey,
 ): Promise<LeadRow> => {
   const isMessage = key === 'leads.wrote'
-  const answer = {
+  const answerTask = {
     cause: 'enquiry',
     note: { key: isMessage ? 'leads.answer_message' : 'leads.answer_contact' },
   } as const
-  const task = approach.task ?? answer
+  const task = approach.task ?? answerTask
   await giveTask(business, before, task)
   await ActivityService.write([[before, approach.entry]])
   if (task.cause === 'enquiry') {
-    await recordQuestion(before, approach.entry.body)
+    await startWaiting(before, approach.entry.body)
   }
   const lead = await refreshLead(before)
   if (approach.notify !== false) {

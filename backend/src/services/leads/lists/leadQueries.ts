@@ -31,7 +31,7 @@ export const endOfToday = ({ time_zone }: BusinessRow): Date =>
   dayRange(wallClockOf(now(), time_zone).date, time_zone).to
 
 /** What each filter by follow-up takes in. */
-export const DUE_PERIODS: Record<DueFilter, (business: BusinessRow) => DuePeriod> = {
+const DUE_PERIODS: Record<DueFilter, (business: BusinessRow) => DuePeriod> = {
   overdue: () => ({ $lt: now() }),
   today: (business) => ({ $gte: now(), $lt: endOfToday(business) }),
   upcoming: (business) => ({ $gte: endOfToday(business), $lt: NEVER }),

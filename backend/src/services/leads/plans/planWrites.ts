@@ -23,13 +23,13 @@ export const readStepTimes = async (businessId: string): Promise<(days: number) 
 }
 
 /** Ends the plan that waits for a customer's answer. After-sale steps belong to no opportunity, and stay. */
-export const stopChasing = (lead: LeadRef): Promise<void> =>
+export const stopFollowUpPlan = (lead: LeadRef): Promise<void> =>
   cancelTasks(lead, { cause: 'plan', opportunity_id: { $ne: null } })
 
 /** Makes a plan's tasks, in place of those left of a plan of its kind and of the usual step after a reply. */
 export const startPlan = async (lead: LeadRef, plan: Plan, author: ActivityService.Author): Promise<void> => {
   const isAfterSale = plan.kind === 'after_sale'
-  await (isAfterSale ? cancelTasks(lead, { cause: 'plan', opportunity_id: null }) : stopChasing(lead))
+  await (isAfterSale ? cancelTasks(lead, { cause: 'plan', opportunity_id: null }) : stopFollowUpPlan(lead))
   await cancelTasks(lead, { cause: 'reply' })
   const timeOf = await readStepTimes(lead.business_id)
   for (const { days, note } of plan.steps) {

@@ -38,8 +38,8 @@ const purchaseWording = ({ vehicle_title, price_cents }: SaleRow, isSecond: bool
     : undefined
 }
 
-/** The won opportunity that holds a lead's new sale: the open one, the one that it is won by already, or a new one. */
-const winBy = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<OpportunityRow> => {
+/** Gives the opportunity that a lead's new sale belongs to. One that is won already is used as it is; otherwise the open one, or a new one, is closed as won. */
+const winOpportunity = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<OpportunityRow> => {
   const current = await currentOpportunity(lead)
   if (current?.outcome === 'won') {
     const body = purchaseWording(sale, true)
@@ -50,9 +50,9 @@ const winBy = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<Opportun
   return close(lead, open, 'won', { by, why: purchaseWording(sale, false) })
 }
 
-/** Makes a lead the buyer of a sale that has none, and credits their source, and their seller unless it has one. */
+/** Makes a lead the buyer of a sale that has none. The sale takes the lead's source, and the lead's seller unless it names one already. */
 export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<void> => {
-  const opportunity = await winBy(sale, lead, by)
+  const opportunity = await winOpportunity(sale, lead, by)
   if (sale.vehicle_id) {
     await saveOpportunity(opportunity, { vehicle_ids: [...new Set([sale.vehicle_id, ...opportunity.vehicle_ids])] })
     // If it was reserved for them and marked sold to nobody, there is no deposit to settle after all.

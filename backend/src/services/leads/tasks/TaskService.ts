@@ -7,7 +7,7 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
 import { recordFirstReply } from '@/services/leads/funnel/opportunityWrites'
 import { advanceTo } from '@/services/leads/funnel/stageWrites'
-import { startAutomaticPlan, stopChasing } from '@/services/leads/plans/planWrites'
+import { startAutomaticPlan, stopFollowUpPlan } from '@/services/leads/plans/planWrites'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import * as NoteService from '@/services/leads/timeline/NoteService'
 import { recordAnswer } from '@/services/leads/waiting/waitWrites'
@@ -77,7 +77,7 @@ const finish = async (caller: Caller, lead: LeadRow, task: TaskRow | null, input
       await cancelTasks(lead, { cause: 'enquiry' })
     }
     await advanceTo(lead, 'contacted', caller.member)
-    await stopChasing(lead)
+    await stopFollowUpPlan(lead)
   } else if (task?.state === 'open' && task.cause === 'enquiry' && !next && LeadService.isOpen(lead)) {
     await startAutomaticPlan(lead, 'open')
   }

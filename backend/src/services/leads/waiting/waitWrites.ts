@@ -14,7 +14,7 @@ const save = async ({ _id }: LeadRef, unanswered: Unanswered | null): Promise<vo
 }
 
 /** A customer has written. One who was waiting already keeps their place in the list. */
-export const recordQuestion = async (lead: LeadRow, body: Wording | string): Promise<void> =>
+export const startWaiting = async (lead: LeadRow, body: Wording | string): Promise<void> =>
   save(lead, {
     since: lead.waiting_since ?? now(),
     at: now(),
