@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { colors, radius, shadows, sizes, space } from '@/config/theme'
+import { useToastPlace } from '@/stores/toastPlace'
 import type { ToastAction } from '@/utils/toast'
-import { Icon, Row, Text, Touchable } from './kit'
+import { Icon, Row, Text, Touchable, useKeyboardShown } from './kit'
 import TopLayer from './TopLayer'
 
 const draw = ({
@@ -41,18 +42,31 @@ const draw = ({
   ) : null
 }
 
-/** Shows toasts over the header's title, so that they cover none of a screen's content or buttons, nor Back. */
-const ToastHost = (): ReactElement => (
-  <TopLayer>
-    <Toast config={{ success: draw, error: draw }} topOffset={useSafeAreaInsets().top + space.xs} />
-  </TopLayer>
-)
+const CONFIG = { success: draw, error: draw }
+
+/** Shows toasts just above a screen's bottom buttons, or near the top while a sheet or the keyboard fills the bottom. */
+const ToastHost = (): ReactElement => {
+  const { floor, openSheets } = useToastPlace()
+  const keyboardShown = useKeyboardShown()
+  const { height } = useWindowDimensions()
+  const { top } = useSafeAreaInsets()
+  const bottomIsTaken = openSheets > 0 || keyboardShown
+  const nearTheTop = height - top - sizes.header - space.xl
+  return (
+    <TopLayer>
+      <View style={[styles.room, { bottom: bottomIsTaken ? nearTheTop : floor + space.sm }]}>
+        <Toast config={CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+      </View>
+    </TopLayer>
+  )
+}
 
 const styles = StyleSheet.create({
+  // Toast fixes its offset as it appears. This frame follows the screen, which often changes just then.
+  room: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   line: { alignSelf: 'stretch', pointerEvents: 'box-none' },
   toast: {
-    marginLeft: sizes.touch + space.sm,
-    marginRight: space.sm,
+    marginHorizontal: space.md,
     flex: 1,
     minHeight: sizes.header - 2 * space.xs,
     maxWidth: 480,

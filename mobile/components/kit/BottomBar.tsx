@@ -12,6 +12,9 @@ import type { Action } from './IconButton'
 import Text from './Text'
 import Touchable from './Touchable'
 
+/** The bar's height, without the phone's home bar under it. */
+export const BAR_HEIGHT = sizes.control + space.xs
+
 const Tab = ({ icon, label, onPress, current }: Action & { current?: boolean }): ReactElement => (
   <Touchable role="tab" aria-selected={Boolean(current)} onPress={onPress} style={styles.tab}>
     <View style={[styles.mark, current && styles.current]}>
@@ -44,7 +47,7 @@ const BottomBar = (): ReactElement => {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  tab: { flex: 1, minHeight: sizes.control + space.xs, alignItems: 'center', justifyContent: 'center' },
+  tab: { flex: 1, minHeight: BAR_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   mark: {
     width: 52,
     height: 30,

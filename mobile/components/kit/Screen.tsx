@@ -1,5 +1,5 @@
-import { useRoute } from '@react-navigation/native'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { useFocusEffect, useRoute } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { RefreshControl, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, shadows, sizes, space } from '@/config/theme'
@@ -7,7 +7,8 @@ import { useIsDesk } from '@/hooks/useIsDesk'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
 import { isTab } from '@/navigation/sections'
 import { useSession } from '@/stores/session'
-import BottomBar from './BottomBar'
+import { setToastFloor } from '@/stores/toastPlace'
+import BottomBar, { BAR_HEIGHT } from './BottomBar'
 import Header, { type HeaderProps } from './Header'
 import Icon from './Icon'
 import type { Action } from './IconButton'
@@ -57,6 +58,10 @@ const Screen = ({
   const homeBar = hasBar ? 0 : insets.bottom
   const underContent = footer ? 0 : homeBar
   const room = underContent + (fab ? FAB_SIZE + space.lg : 0)
+  const barHeight = hasBar ? BAR_HEIGHT + insets.bottom : 0
+  const toastFloor = barHeight + (footer ? footerHeight : 0) + room
+  useFocusEffect(useCallback(() => setToastFloor(toastFloor), [toastFloor]))
+
   const column = [styles.column, { maxWidth: WIDTHS[width] }]
   const floating = fab && (
     <Touchable

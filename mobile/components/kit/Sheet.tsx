@@ -7,6 +7,7 @@ import { colors, radius, shadows, space } from '@/config/theme'
 import { useIsDesk } from '@/hooks/useIsDesk'
 import { useSaving } from '@/hooks/useSaving'
 import { t } from '@/lang/i18n'
+import { keepToastsOffSheet } from '@/stores/toastPlace'
 import { mayDiscard } from '@/utils/confirm'
 import IconButton from './IconButton'
 import Overlay from './Overlay'
@@ -49,6 +50,7 @@ const OpenSheet = ({
   const insets = useSafeAreaInsets()
   const [shown] = useState(() => new Animated.Value(0))
   useEffect(() => Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver: !IS_WEB }).start(), [shown])
+  useEffect(keepToastsOffSheet, [])
   const rise = { transform: [{ translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [space.xxl, 0] }) }] }
   const close = async (): Promise<void> => {
     if (!unsaved || (await mayDiscard({ saving }))) {
