@@ -18,6 +18,16 @@ export default {
   drop: { en: 'Drop %{car}, %{when}', pt: 'Tirar %{car}, %{when}', es: 'Quitar %{car}, %{when}' },
   dropped: { en: 'No Story at this time', pt: 'Sem Story neste horário', es: 'Sin Story a esta hora' },
   twice: { en: 'Twice on this day', pt: 'Duas vezes neste dia', es: 'Dos veces este día' },
+  noPhotos: {
+    en: 'No car in stock has a photo',
+    pt: 'Nenhum carro do estoque tem foto',
+    es: 'Ningún auto del inventario tiene foto',
+  },
+  noPhotosWhy: {
+    en: "A Story is made from a car's photo. Add some, and your week is planned from them.",
+    pt: 'O Story é feito com a foto do carro. Adicione algumas e sua semana é planejada com elas.',
+    es: 'Una Story se hace con la foto del auto. Agrega algunas y tu semana se planifica con ellas.',
+  },
   nothingToAdd: {
     en: 'Nothing to add on these days',
     pt: 'Nada a acrescentar nestes dias',

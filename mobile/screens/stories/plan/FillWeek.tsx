@@ -1,7 +1,7 @@
 import { localDate, planQuerySchema, storyApi } from '@forecourt/contract'
 import { addDays, groupStories } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
-import { Banner, Choices, EmptyState, QueryView, Screen, Section } from '@/components/kit'
+import { Banner, Choices, QueryView, Screen, Section } from '@/components/kit'
 import { useWrite } from '@/hooks/useApi'
 import { useChannelChoice } from '@/hooks/useChannels'
 import { useFormat } from '@/hooks/useFormat'
@@ -14,6 +14,7 @@ import ChannelChips from '../form/ChannelChips'
 import LostChannels from '../form/LostChannels'
 import NeedsChannel from '../form/NeedsChannel'
 import ScheduleFooter from '../form/ScheduleFooter'
+import NothingToPlan from './NothingToPlan'
 import SuggestionList from './SuggestionList'
 import { usePlan } from './usePlan'
 import UsualTimes from './UsualTimes'
@@ -78,10 +79,7 @@ const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement 
       />
     </>
   )
-  const fillNext = {
-    label: t('planning.fillNext'),
-    onPress: () => navigation.setParams({ date: addDays(from ?? format.today, days) }),
-  }
+  const fillNext = (): void => navigation.setParams({ date: addDays(from ?? format.today, days) })
 
   return (
     <Screen title={t('planning.fillWeek')} footer={footer}>
@@ -103,12 +101,7 @@ const FillWeek = ({ route, navigation }: ScreenProps<'FillWeek'>): ReactElement 
             suggestions.length > 0 ? (
               <SuggestionList plan={plan} suggestions={suggestions} channelId={channelIds[0]} />
             ) : (
-              <EmptyState
-                icon="calendar-check-outline"
-                title={t('planning.nothingToAdd')}
-                message={t('planning.nothingToAddWhy')}
-                action={fillNext}
-              />
+              <NothingToPlan onFillNext={fillNext} />
             )
           }
         </QueryView>
