@@ -8,8 +8,8 @@ import type { Import } from './useImport'
 interface Props<Role, Shown, Choice> {
   state: Import<Role, Shown, Choice>
   choice: Choice
-  /** Where to go once the import is finished. */
-  done: { label: string; onPress: () => void }
+  /** Where to go once the import is finished. It is told what the file's columns held. */
+  done: { label: string; onPress: (roles: (NoInfer<Role> | 'ignore')[]) => void }
 }
 
 /** The one thing to do next in an import, or how far the request under way has got. */
@@ -36,7 +36,7 @@ const ImportFooter = <Role, Shown, Choice>({ state, choice, done }: Props<Role, 
     return <Button icon="file-upload-outline" label={label} onPress={() => void state.choose()} />
   }
   if (!result.preview) {
-    return <Button label={done.label} onPress={done.onPress} />
+    return <Button label={done.label} onPress={() => done.onPress(attempt?.accepted ?? [])} />
   }
   const count = result.created + result.merged
   const label =

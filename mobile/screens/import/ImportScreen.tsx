@@ -20,7 +20,7 @@ interface Props<Role, Shown, Choice> {
   choiceField?: ReactNode
   /** A row of the preview in words: its title, and the lines under it. */
   describe: (row: Shown) => { title: string; lines: string[] }
-  done: { label: string; onPress: () => void }
+  done: { label: string; onPress: (roles: (NoInfer<Role> | 'ignore')[]) => void }
 }
 
 /** Imports a CSV file of any kind, after a preview. */

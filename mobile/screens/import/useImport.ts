@@ -20,6 +20,8 @@ interface Attempt<Role, Choice> {
   /** As the member re-mapped them. */
   roles?: (Role | 'ignore')[]
   choice?: Choice
+  /** What the columns held in the preview that the member accepted. */
+  accepted?: (Role | 'ignore')[]
 }
 
 export interface Progress {
@@ -110,13 +112,14 @@ export const useImport = <Role, Shown, Choice>(kind: ImportKind<Role, Shown, Cho
       void send({ ...attempt, ...change }, state.result)
     }
   }
+  const previewedRoles = state.result?.preview?.columns.map(({ role }) => role)
 
   return {
     ...state,
     missing: attempt?.roles && kind.missing(attempt.roles),
     choose,
     remap: (roles) => sendAgain({ id: nanoid(), roles, dryRun: true }),
-    run: (choice) => sendAgain({ id: nanoid(), dryRun: false, choice }),
+    run: (choice) => sendAgain({ id: nanoid(), dryRun: false, choice, accepted: previewedRoles }),
     retry: () => sendAgain({}),
   }
 }

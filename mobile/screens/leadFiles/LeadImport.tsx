@@ -50,7 +50,11 @@ const LeadImport = (): ReactElement => {
     value,
     label: value === 'none' ? t('leadFiles.pastCustomers') : STAGE_NAMES[value][language],
   }))
-  const seeThem = (): void => openTab('Leads', { view: stage === 'none' ? 'customers' : 'list' })
+  const seeThem = (roles: CustomerRole[]): void => {
+    // A row with a stage of its own joins the funnel, whatever was chosen for the others.
+    const onlyPastCustomers = stage === 'none' && !roles.includes('stage')
+    openTab('Leads', { view: onlyPastCustomers ? 'customers' : 'list' })
+  }
 
   return (
     <ImportScreen
