@@ -36,6 +36,13 @@ export default {
     es: 'Importar o exportar clientes',
   },
   emptyTitle: { en: 'No leads yet', pt: 'Nenhum lead ainda', es: 'Aún no hay contactos' },
+  noneOpen: { en: 'No open leads', pt: 'Nenhum lead em aberto', es: 'No hay contactos abiertos' },
+  closedAreListed: {
+    en: 'Those won or lost more than %{days} days ago are in the list.',
+    pt: 'Os ganhos ou perdidos há mais de %{days} dias estão na lista.',
+    es: 'Los ganados o perdidos hace más de %{days} días están en la lista.',
+  },
+  seeList: { en: 'See the list', pt: 'Ver a lista', es: 'Ver la lista' },
   emptyMessage: {
     en: 'Add whoever walks in. Enquiries from your storefront arrive here by themselves.',
     pt: 'Adicione quem chegar à loja. Os contatos da sua vitrine entram aqui sozinhos.',
@@ -66,6 +73,11 @@ export default {
   edit: { en: 'Edit lead', pt: 'Editar lead', es: 'Editar contacto' },
   name: { en: 'Name', pt: 'Nome', es: 'Nombre' },
   phone: { en: 'Phone', pt: 'Telefone', es: 'Teléfono' },
+  phoneHint: {
+    en: 'No phone? An e-mail is enough.',
+    pt: 'Sem telefone? Basta um e-mail.',
+    es: '¿Sin teléfono? Basta con un correo.',
+  },
   email: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
   car: { en: 'Car of interest', pt: 'Carro de interesse', es: 'Auto de interés' },
   samePerson: { en: 'Is this the same person?', pt: 'É a mesma pessoa?', es: '¿Es la misma persona?' },

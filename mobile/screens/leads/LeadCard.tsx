@@ -14,6 +14,7 @@ import DuePill from './followUps/DuePill'
 import { useNextTask } from './followUps/useTasks'
 import LeadMarks from './LeadMarks'
 import { useColleagueName } from './useColleagueName'
+import { lostReasonText } from './lostReasonText'
 
 interface Props {
   lead: Lead
@@ -37,7 +38,7 @@ const LeadCard = ({ lead, onPress, onChoose, showStage, selected }: Props): Reac
   const car = lead.stage === 'won' ? lead.vehicles.find(({ id }) => id === lead.sold_vehicle_id) : lead.vehicles[0]
   const selecting = selected !== undefined
   const others = lead.vehicles.length - 1
-  const remark = open ? task?.note : lead.lost_reason
+  const remark = open ? task?.note : lostReasonText(lead.lost_reason)
 
   return (
     <Card flush testID="lead-card">

@@ -3,7 +3,7 @@ import { BOARD_CLOSED_DAYS, type Stage } from '@forecourt/rules'
 import { type ComponentProps, type ReactElement, useCallback, useDeferredValue, useState } from 'react'
 import { type LayoutChangeEvent, StyleSheet } from 'react-native'
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated'
-import { EmptyState, QueryView } from '@/components/kit'
+import { type EmptyState, QueryView } from '@/components/kit'
 import { IS_WEB } from '@/config/env.config'
 import { useRead } from '@/hooks/useApi'
 import { useIsDesk } from '@/hooks/useIsDesk'
@@ -13,6 +13,7 @@ import { useBoard } from '@/stores/board'
 import type { StageMoves } from '../stages/useStageMoves'
 import Column from './Column'
 import DragLayer from './DragLayer'
+import EmptyBoard from './EmptyBoard'
 import { type BoardSize, columnWidthFor, INSET } from './geometry'
 import StageStrip from './StageStrip'
 import { useBoardDrag } from './useBoardDrag'
@@ -21,8 +22,8 @@ import { totalsWithMoves } from './withMoves'
 interface Props {
   filter: LeadFilter
   stages: StageMoves
-  /** Opens the list of all the leads in Won or Lost. */
-  onSeeAll: (stage: Stage) => void
+  /** Opens the list of all the leads in Won or Lost, or in every stage. */
+  onSeeAll: (stage?: Stage) => void
   empty: ComponentProps<typeof EmptyState>
 }
 
@@ -105,7 +106,7 @@ const Board = ({ empty, filter: chosen, ...props }: Props): ReactElement => {
         hasUnsent || columns.some(({ count }) => count > 0) ? (
           <Columns columns={totalsWithMoves(columns, board.dataUpdatedAt, moves)} filter={filter} {...props} />
         ) : (
-          <EmptyState {...empty} />
+          <EmptyBoard filter={chosen} empty={empty} onSeeList={() => props.onSeeAll()} />
         )
       }
     </QueryView>

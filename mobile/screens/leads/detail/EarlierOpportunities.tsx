@@ -6,6 +6,7 @@ import { usePages } from '@/hooks/useApi'
 import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useLanguage } from '@/stores/session'
+import { lostReasonText } from '../lostReasonText'
 
 const SHOWN_AT_FIRST = 2
 
@@ -18,7 +19,9 @@ const OpportunityRow = ({ opportunity }: { opportunity: Opportunity }): ReactEle
   return (
     <ListRow
       title={cars || t('leads.noCarChosen')}
-      subtitle={[format.instant(closed_at ?? created_at, 'date'), lost_reason].filter(Boolean).join(' · ')}
+      subtitle={[format.instant(closed_at ?? created_at, 'date'), lostReasonText(lost_reason)]
+        .filter(Boolean)
+        .join(' · ')}
       right={
         <Pill
           tone={outcome === 'won' ? 'success' : 'neutral'}

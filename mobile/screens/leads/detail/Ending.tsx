@@ -8,6 +8,7 @@ import { t } from '@/lang/i18n'
 import { LEAD_AREAS } from '@/services/LeadService'
 import { currentLanguage } from '@/stores/session'
 import type { Format } from '@/utils/format'
+import { lostReasonText } from '../lostReasonText'
 
 const wordsFor = (lead: Lead, format: Format): ComponentProps<typeof Banner> => {
   const stage = STAGE_NAMES[lead.stage][currentLanguage()]
@@ -20,7 +21,7 @@ const wordsFor = (lead: Lead, format: Format): ComponentProps<typeof Banner> => 
     }
   }
   if (lead.stage === 'lost') {
-    return { tone: 'neutral', icon: 'close-circle-outline', title: stage, message: lead.lost_reason }
+    return { tone: 'neutral', icon: 'close-circle-outline', title: stage, message: lostReasonText(lead.lost_reason) }
   }
   const title = lead.value_cents > 0 ? t('leads.wonFor', { price: format.money(lead.value_cents) }) : stage
   return {

@@ -140,7 +140,14 @@ const NewLead = ({ vehicleId, refused }: Props): ReactElement => {
         kind="name"
         onSubmitEditing={() => form.setFocus('phone')}
       />
-      <TextField control={form.control} name="phone" label={t('leads.phone')} kind="phone" onSubmitEditing={save} />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('leads.phone')}
+        hint={t('leads.phoneHint')}
+        kind="phone"
+        onSubmitEditing={save}
+      />
       <SourceField
         value={form.watch('source_label')}
         onChange={(label) => form.setValue('source_label', label, { shouldDirty: true })}
