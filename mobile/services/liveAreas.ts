@@ -55,7 +55,7 @@ export const STALE_AFTER: Record<EventType, Area[]> = {
   'story.state': stories,
   'stories.changed': stories,
   'channel.state': [...stories, publicationApi, chatbotApi],
-  'lead.changed': leads,
+  'lead.changed': [...leads, appointmentApi, appraisalApi],
   'lead.removed': [...leads, appointmentApi, appraisalApi, notificationApi],
   'leads.changed': [...leads, leadSourceApi, appointmentApi, appraisalApi],
   'import.progress': [],
