@@ -225,7 +225,7 @@ test("a dealer's week, on the real server and through the screens alone", async 
     await openLead(owner, 'Cleo Caller')
     await button(owner, 'Mark as lost').click()
     await owner.getByRole('dialog').getByText('Bought elsewhere').click()
-    await expect(button(owner, 'Reopen')).toBeVisible()
+    await expect(button(owner, 'New opportunity')).toBeVisible()
 
     await visitor.goto(STOREFRONT)
     await expect(visitor.getByRole('link', { name: /Corolla/ })).toHaveText([/2022/])

@@ -27,7 +27,8 @@ const NextStep = ({ lead, tasks: [next, ...later], actions, children }: Props): 
   const long = what.length > FITS_BESIDE_BUTTONS
 
   const headingOf = ({ at, pending }: ShownTask): string => {
-    const kind = t(isBeingWorked(lead) ? 'followUps.nextStep' : 'followUps.after_sale')
+    const isAfterSale = !isBeingWorked(lead) && lead.stage !== 'lost'
+    const kind = t(isAfterSale ? 'followUps.after_sale' : 'followUps.nextStep')
     const when = late ? format.late(at) : format.when(at)
     return `${pending ? t('common.pending') : kind} · ${when}`
   }
