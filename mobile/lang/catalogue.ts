@@ -1,4 +1,5 @@
 import account from './account'
+import ads from './ads'
 import agenda from './agenda'
 import answers from './answers'
 import appraisals from './appraisals'
@@ -33,6 +34,7 @@ import wanted from './wanted'
 /** Every area's texts. */
 export const catalogue = {
   account,
+  ads,
   agenda,
   answers,
   appraisals,

@@ -33,5 +33,5 @@ export const shareStory = async (story: Story): Promise<void> => {
 /** Hands an ad's picture to the share sheet with its text copied, or the text alone when the car has no photo. */
 export const shareAd = async ({ vehicle, artwork_url, caption, link }: Publication): Promise<void> => {
   const text = link && !caption.includes(link) ? `${caption}\n${link}` : caption
-  await (artwork_url ? sharePicture(vehicle.title, artwork_url, text, t('channels.textCopied')) : shareText(text))
+  await (artwork_url ? sharePicture(vehicle.title, artwork_url, text, t('ads.textCopied')) : shareText(text))
 }

@@ -26,9 +26,9 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
   const askToTakeDown = async (): Promise<void> => {
     if (
       await confirm({
-        title: t('channels.takeDownFrom', { channel: channel.label }),
+        title: t('ads.takeDownFrom', { channel: channel.label }),
         message: vehicle.title,
-        action: t('channels.takeDown'),
+        action: t('ads.takeDown'),
         danger: true,
       })
     ) {
@@ -50,7 +50,7 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
         </Row>
         {byHand && (
           <Text variant="caption">
-            {t(removing ? 'channels.takeDownByHand' : 'channels.postByHand', { channel: channel.label })}
+            {t(removing ? 'ads.takeDownByHand' : 'ads.postByHand', { channel: channel.label })}
           </Text>
         )}
         {error !== null && (
@@ -59,7 +59,7 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
           </Text>
         )}
         {error !== null && next_attempt_at !== null && (
-          <Text variant="caption">{t('channels.nextTry', { when: format.when(next_attempt_at) })}</Text>
+          <Text variant="caption">{t('ads.nextTry', { when: format.when(next_attempt_at) })}</Text>
         )}
       </Stack>
     </>
@@ -79,7 +79,7 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
           <IconButton
             variant="plain"
             icon="trash-can-outline"
-            label={t('channels.takeDownFrom', { channel: channel.label })}
+            label={t('ads.takeDownFrom', { channel: channel.label })}
             loading={takeDown.isPending}
             onPress={askToTakeDown}
           />
@@ -102,7 +102,7 @@ const AdRow = ({ ad, ofCar }: { ad: Publication; ofCar?: boolean }): ReactElemen
               grow
               variant="secondary"
               icon="check"
-              label={t(removing ? 'channels.tookItDown' : 'stories.postedIt')}
+              label={t(removing ? 'ads.tookItDown' : 'stories.postedIt')}
               loading={done.isPending}
               onPress={() => done.mutate({ params })}
             />

@@ -62,10 +62,10 @@ const Publications = ({ route, navigation }: ScreenProps<'Publications'>): React
   const items = [
     ...section(t('channels.needsAttention'), urgent),
     ...(urgent.length > 0 && moreFailures ? [buttonLine(seeFailures.label, seeFailures.onPress)] : []),
-    ...section(t('channels.ads'), ads.items.filter(isNotUrgent).map(adLine)),
-    ...(ads.hasNextPage ? [buttonLine(t('channels.moreAds'), () => ads.fetchNextPage())] : []),
+    ...section(t('ads.ads'), ads.items.filter(isNotUrgent).map(adLine)),
+    ...(ads.hasNextPage ? [buttonLine(t('ads.moreAds'), () => ads.fetchNextPage())] : []),
     ...section(
-      t(filter === 'all' ? 'channels.recentStories' : 'common.stories'),
+      t(filter === 'all' ? 'ads.recentStories' : 'common.stories'),
       stories.items.filter(isNotUrgent).map(storyLine),
     ),
   ]
@@ -79,15 +79,15 @@ const Publications = ({ route, navigation }: ScreenProps<'Publications'>): React
 
   const emptyState = (): ComponentProps<typeof PagedList>['empty'] => {
     if (filter === 'failed') {
-      return { icon: 'check-circle-outline', title: t('channels.noneFailed') }
+      return { icon: 'check-circle-outline', title: t('ads.noneFailed') }
     }
     if (failures.length > 0) {
       return { icon: 'alert-circle-outline', title: t('channels.onlyFailures'), action: seeFailures }
     }
     return {
       icon: 'bullhorn-outline',
-      title: t('channels.noneYet'),
-      message: t('channels.noneYetAbout'),
+      title: t('ads.noneYet'),
+      message: t('ads.noneYetAbout'),
       action: { label: t('stories.seeStock'), onPress: () => openTab('Stock') },
     }
   }
@@ -102,8 +102,8 @@ const Publications = ({ route, navigation }: ScreenProps<'Publications'>): React
             layout="fill"
             options={[
               { value: 'all', label: t('common.all') },
-              { value: 'published', label: t('channels.publishedTab') },
-              { value: 'failed', label: t('channels.failedTab') },
+              { value: 'published', label: t('ads.publishedTab') },
+              { value: 'failed', label: t('ads.failedTab') },
             ]}
             value={filter}
             onChange={choose}

@@ -56,7 +56,7 @@ const Publish = ({
         <CheckRow key={id} checked={ticked(channel)} onChange={(checked) => tick(channel, checked)}>
           <Stack flex gap="none">
             <Text variant="strong">{label}</Text>
-            {mode && <Text variant="caption">{t(`channels.${mode}Ad`)}</Text>}
+            {mode && <Text variant="caption">{t(`ads.${mode}Ad`)}</Text>}
             {changed(channel) && (
               <Text variant="caption" color="error">
                 {t('channels.changedMeanwhile')}
@@ -72,7 +72,7 @@ const Publish = ({
           <Banner
             tone="danger"
             icon="link-variant-off"
-            title={t('channels.reconnectToPublish', { channel: label })}
+            title={t('ads.reconnectToPublish', { channel: label })}
             message={[last_error, !owner && t('channels.askOwner')].filter(Boolean).join(' ')}
             action={owner && { label: t('channels.reconnect'), onPress: toIntegrations }}
           />
@@ -100,12 +100,12 @@ const Publish = ({
 
   const footer = vehicle.data && !sold && (
     <>
-      <NeedsConnection message={t('channels.offline')} />
+      <NeedsConnection message={t('ads.offline')} />
       {ads?.length && !open.some(({ state }) => state === 'connected') ? (
         <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} />
       ) : (
         <Button
-          label={chosen.length > 0 ? t('channels.publishOn', { count: chosen.length }) : t('channels.publish')}
+          label={chosen.length > 0 ? t('ads.publishOn', { count: chosen.length }) : t('ads.publish')}
           disabled={!online || chosen.length === 0}
           loading={publish.isPending}
           onPress={() => publish.mutate({ body: { vehicle_id: vehicleId, channel_ids } })}
@@ -115,20 +115,20 @@ const Publish = ({
   )
 
   return (
-    <Screen title={t('channels.publish')} width="form" footer={footer}>
+    <Screen title={t('ads.publish')} width="form" footer={footer}>
       <QueryView query={vehicle}>
         {(car) => (
           <>
             <Card flush>
               <VehicleRow vehicle={summaryOf(car)} />
             </Card>
-            {sold && <Banner tone="warning" message={t('channels.sold')} />}
+            {sold && <Banner tone="warning" message={t('ads.sold')} />}
             <VehiclePublications vehicleId={vehicleId} />
             {!sold && (
               <QueryView<unknown> query={ads ? channels : adsQuery}>
                 {() =>
                   open.length > 0 && (
-                    <Section title={t('channels.chooseChannels')}>
+                    <Section title={t('ads.chooseChannels')}>
                       <Card flush>{open.map(row)}</Card>
                     </Section>
                   )

@@ -8,7 +8,7 @@ import AdRow from './AdRow'
 const VehiclePublications = ({ vehicleId }: { vehicleId: string }): ReactElement | null => {
   const { ads } = useVehicleAds(vehicleId)
   return ads?.length ? (
-    <Section title={t('channels.ads')}>
+    <Section title={t('ads.ads')}>
       {ads.map((ad) => (
         <AdRow key={ad.id} ad={ad} ofCar />
       ))}

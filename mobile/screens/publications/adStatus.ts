@@ -21,8 +21,8 @@ export const adStatus = (ad: Publication): { label: string; tone: Tone } => {
   }
   if (ad.removing) {
     return ad.state === 'failed'
-      ? { label: t('channels.stillUp'), tone: 'danger' }
-      : { label: t('channels.comingDown'), tone: 'warning' }
+      ? { label: t('ads.stillUp'), tone: 'danger' }
+      : { label: t('ads.comingDown'), tone: 'warning' }
   }
   if (ad.failed_update) {
     return { label: t(ad.failed_update === 'price' ? 'channels.oldPrice' : 'channels.oldDetails'), tone: 'warning' }
@@ -30,5 +30,5 @@ export const adStatus = (ad: Publication): { label: string; tone: Tone } => {
   if (ad.error && ad.next_attempt_at) {
     return { label: t('stories.retrying'), tone: 'warning' }
   }
-  return { label: t(`channels.${ad.state}`), tone: TONES[ad.state] }
+  return { label: t(`ads.${ad.state}`), tone: TONES[ad.state] }
 }

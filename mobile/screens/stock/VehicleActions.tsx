@@ -61,7 +61,7 @@ const VehicleActions = ({ vehicle }: { vehicle: Vehicle }): ReactElement => {
         <Button
           {...plain}
           icon="bullhorn-outline"
-          label={t('channels.publish')}
+          label={t('ads.publish')}
           onPress={() => navigation.navigate('Publish', { vehicleId: id })}
         />
       </Row>

@@ -16,7 +16,7 @@ export type AppointmentState = (typeof APPOINTMENT_STATES)[number]
 /** The states in which an appointment keeps its time from others. */
 export const HOLDING_STATES: AppointmentState[] = ['pending', 'confirmed']
 
-/** Where an appointment can go from each state. Every end has a way back, for a slip of the thumb. */
+/** Where an appointment can go from each state. Each final state can be undone, in case it was tapped by mistake. */
 export const APPOINTMENT_MOVES: Record<AppointmentState, AppointmentState[]> = {
   pending: ['confirmed', 'done', 'no_show', 'cancelled'],
   confirmed: ['pending', 'done', 'no_show', 'cancelled'],

@@ -78,10 +78,10 @@ export const remind = async (businessId: string, memberId: string, news: Alert):
     news,
   )
 
-/** Tells the owners, and the members in `makers`, what became of some posts. A recent notice of the same kind is counted up instead of sending another. */
+/** Tells the owners, and the members in `memberIds`, what became of some posts. A recent notice of the same kind is counted up instead of sending another. */
 export const alertTogether = async (
   businessId: string,
-  makers: string[],
+  memberIds: string[],
   { count, many, list, ...news }: CountedAlert,
 ): Promise<void> => {
   const several = (total: number): Pick<Alert, 'wording' | 'target'> => ({
@@ -89,7 +89,7 @@ export const alertTogether = async (
     target: { screen: list },
   })
   const team = await MemberService.teamOf(businessId)
-  const readers = team.filter(({ _id, role }) => role === 'owner' || makers.includes(_id))
+  const readers = team.filter(({ _id, role }) => role === 'owner' || memberIds.includes(_id))
   for (const member of readers) {
     const recent = await Notification.findOne({
       business_id: businessId,

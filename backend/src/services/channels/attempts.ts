@@ -38,11 +38,11 @@ export const unchanged = (row: DeliveryRow): { _id: string; lease: string | null
   revision: row.revision,
 })
 
-/** The connection to the provider that had an attempt. If the channel still leads there, its secret is the newer one. */
+/** The connection to the provider that an attempt was sent to. If the channel still uses that provider, this is the channel's connection, whose secret may be newer. */
 export const connectionTo = ({ through }: Attempt, { connection }: ChannelRow): Connection | null =>
   !through || (connection && samePlace(through, connection)) ? connection : through
 
-/** Asks whether an unconfirmed attempt went live. The question goes to the provider that had it, even if the channel has left it. */
+/** Asks whether an unconfirmed attempt went live. It asks the provider that the attempt was sent to, even if the channel now uses another. */
 export const ask = async (row: DeliveryRow, channel: ChannelRow, resource: Resource): Promise<Answer> => {
   const provider = row.attempt && connectionTo(row.attempt, channel)
   if (!isUnconfirmed(row) || !provider || !capabilitiesOf(provider).callsProvider) {
@@ -51,7 +51,7 @@ export const ask = async (row: DeliveryRow, channel: ChannelRow, resource: Resou
   return orFault(driverOf(provider).find(resource, row._id))
 }
 
-/** A question that met a passing fault is retried as a send is. "Not live" is checked once more if the attempt was never answered. */
+/** When to ask the provider again. After a temporary fault, it waits as a send does. "Not live" is checked once more if the attempt got no answer, since the provider may still be working on it. */
 export const nextRecheck = (
   { attempt, tries }: Pick<DeliveryRow, 'attempt' | 'tries'>,
   answer: Exclude<Answer, Live>,

@@ -14,7 +14,7 @@ import { announceAll, failAll, findAll, type Move, NO_PHOTO, enqueue } from './s
 
 const isAhead = ({ scheduled_at }: StoryRow): boolean => storyTimeFault(scheduled_at, now()) === null
 
-/** Schedules again those of some failed Stories that are still far enough ahead. One whose place a new Story has taken is dismissed. */
+/** Schedules failed Stories again if their time is still far enough ahead. One is dismissed if a new Story has taken its place. */
 export const restoreAhead = async (
   channel: ChannelRow,
   failed: StoryRow[],

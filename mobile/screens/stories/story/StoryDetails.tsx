@@ -64,7 +64,7 @@ const StoryDetails = ({ story, others, onOther, onVehicle }: Props): ReactElemen
         />
       )}
       {isRetrying(story) && next_attempt_at && (
-        <Banner tone="warning" title={t('channels.nextTry', { when: format.when(next_attempt_at) })} message={error} />
+        <Banner tone="warning" title={t('ads.nextTry', { when: format.when(next_attempt_at) })} message={error} />
       )}
       {story.awaiting_confirmation && (
         <Banner

@@ -34,7 +34,7 @@ export const matchingIds = async (
   return { ids: rows.slice(0, MOST_BULK_LEADS).map(({ _id }) => _id), has_more: rows.length > MOST_BULK_LEADS }
 }
 
-/** Whether a car has a customer that its list of leads leaves out for this caller. It says nothing of who or how many. */
+/** Whether a colleague's customer, whom the caller may not see, wants this car. It says nothing of who or how many. */
 export const colleaguesInterest = async (caller: Caller, vehicleId: string): Promise<{ asked: boolean }> => {
   found(await Vehicle.exists({ _id: vehicleId, ...inBusiness(caller) }))
   const outOfSight = { ...inBusiness(caller), vehicle_ids: vehicleId, $nor: [inSight(caller)] }

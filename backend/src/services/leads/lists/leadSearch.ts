@@ -2,11 +2,11 @@ import { callingCodeOf, normalizePhone, queryTerms, withoutInvisible, wordsOf } 
 import type { LeadRow } from '@/models/Lead'
 
 /*
- * A search looks up one telling key among the leads' `terms`, and checks each lead that has it against its `words`.
+ * A search looks up one rare key among the leads' `terms`, and checks each lead that has it against its `words`.
  * The keys are every start of a word, a phone's runs of digits, and pairs of words.
  */
 
-/** A number is looked up by its last run of digits, where phones differ most. One digit fewer is looked up by each run that it starts. */
+/** A number is looked up by this many of its last digits, where phones differ most. A search that is one digit shorter tries each digit after it. */
 const RUN = 4
 const DIGITS = [...'0123456789']
 const PAIRED_LETTERS = 3
@@ -28,7 +28,7 @@ const runsOf = (number: string): string[] =>
 const keysOfNumber = (number: string): string[] =>
   number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)]
 
-/** The words of a text. In scripts that leave out spaces a word can start at any letter, so each of its ends is one too. */
+/** The words of a text. In scripts that leave out spaces a word can start at any letter, so the text from each letter on counts as a word too. */
 const searchWordsOf = (text: string): string[] => {
   const words = [...wordsOf(text), ...wordsOf(text.replace(/[-.'’]/g, ''))]
   const endsOf = (word: string): string[] => [...word].map((_, start, letters) => letters.slice(start).join(''))
