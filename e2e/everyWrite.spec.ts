@@ -28,7 +28,9 @@ const openDeal = async (page: Page, owner: TestMember) => {
   await signIn(page, owner, `partnerships/${request.id}`)
 }
 
-/** The writes that need an answer. Those that queue, and those of Stories and proposals, are tested with their areas. */
+/**
+ * The writes that need an answer. Those that queue, and those of Stories and proposals, are tested with their areas.
+ */
 const WRITES: Record<string, Write> = {
   'a new follow-up plan': {
     prepare: async (page, owner) => {

@@ -4,7 +4,10 @@ import { expect, plainPhoto, signIn, test } from './support/fixtures'
 import { activitiesOf, addLead } from './support/leads'
 import { fillVehicle, pickPhotos } from './support/stock'
 
-/** Loses the network at the next POST to a path, until `restore`. The app's own files still load, as they would from a phone's storage. */
+/**
+ * Loses the network at the next POST to a path, until `restore`.
+ * The app's own files still load, as they would from a phone's storage.
+ */
 const loseNetworkAt = async (page: Page, path: RegExp, moment: 'before' | 'after') => {
   let state: 'armed' | 'lost' | 'back' = 'armed'
   let arrived: any

@@ -68,7 +68,10 @@ const filesUnder = (source: string): string[] =>
 /** The highest level saves little more, and would take most of the build's time. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
 
-/** Once here, and far smaller than the server could afford to make it for each request. Browsers ask for Brotli only over https. */
+/**
+ * Once here, and far smaller than the server could afford to make it for each request.
+ * Browsers ask for Brotli only over https.
+ */
 const compress = async (file: string): Promise<void> => {
   const content = readFileSync(file)
   writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }))

@@ -42,7 +42,9 @@ const browser: Step = {
   },
 }
 
-/** A suite's rounds run one after another. Within a round, the lists run side by side and each list's steps in order. */
+/**
+ * A suite's rounds run one after another. Within a round, the lists run side by side and each list's steps in order.
+ */
 const SUITES: Record<string, Step[][][]> = {
   quick: [[sourceChecks, [rulesAndApi]]],
   // The browser tests get a round with little else in it, since a starved browser misses a gesture's timing.

@@ -11,7 +11,9 @@ const cleanUps: (() => Promise<unknown>)[] = []
 
 afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())))
 
-/** An installation whose nodes are real processes. They have no clock control, so its Stories' rows are moved instead. */
+/**
+ * An installation whose nodes are real processes. They have no clock control, so its Stories' rows are moved instead.
+ */
 const newInstallation = async (count: number) => {
   const settings = freshSettings()
   const startNode = async () => {

@@ -1,6 +1,8 @@
 #!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=32768 node --heap-growing-percent=30 --max-semi-space-size=8
-// The MALLOC settings keep glibc from holding on to freed picture memory, in each of sharp's threads and in the strips of rows that it works on.
-// The flags have V8 collect garbage sooner than it would on a large machine, where it lets the heap quadruple. The line must stay under 128 bytes.
+// The MALLOC settings keep glibc from holding on to freed picture memory, in each of sharp's threads and in the strips
+// of rows that it works on.
+// The flags have V8 collect garbage sooner than it would on a large machine, where it lets the heap quadruple.
+// The line must stay under 128 bytes.
 import { PLANS } from '@forecourt/rules'
 import { Argument, program } from 'commander'
 import { setPassword, setPlan } from '@/cli/accounts'

@@ -19,7 +19,10 @@ interface Standin {
   setClock: (now: string | Date | null) => Promise<unknown>
 }
 
-/** Each worker has a stand-in of its own, and each test an `owner` with an empty business. An error thrown in the page fails the test. */
+/**
+ * Each worker has a stand-in of its own, and each test an `owner` with an empty business.
+ * An error thrown in the page fails the test.
+ */
 export const test = base.extend<{ owner: TestMember }, { standin: Standin }>({
   standin: [
     async ({ browserName: _ }, use) => {

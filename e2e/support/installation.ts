@@ -13,7 +13,10 @@ interface Installation {
   mailTo: (address: string) => Promise<string>
 }
 
-/** Each test has the server that `npm start` runs, on an empty folder. `device` opens another person's browser; an error thrown in any page fails the test. */
+/**
+ * Each test has the server that `npm start` runs, on an empty folder.
+ * `device` opens another person's browser; an error thrown in any page fails the test.
+ */
 export const test = base.extend<{ installation: Installation; device: () => Promise<Page> }>({
   installation: [
     async ({ browserName: _ }, use) => {

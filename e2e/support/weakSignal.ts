@@ -7,7 +7,9 @@ const isApiCall = (request: Request) =>
 const isWriteTo = (request: Request, path: RegExp) =>
   isApiCall(request) && request.method() !== 'GET' && path.test(new URL(request.url()).pathname)
 
-/** Lets requests hang without reaching the server: the writes to `path`, or else every call. The live socket stays up. */
+/**
+ * Lets requests hang without reaching the server: the writes to `path`, or else every call. The live socket stays up.
+ */
 export const hang = async (page: Page, path?: RegExp) => {
   const held: Route[] = []
   let hanging = true
@@ -64,7 +66,9 @@ export const answerWith = async (page: Page, path: RegExp, status: number) => {
   }
 }
 
-/** Cuts every call and the live socket, also across reloads, until the answer is called. Use it before the page opens. */
+/**
+ * Cuts every call and the live socket, also across reloads, until the answer is called. Use it before the page opens.
+ */
 export const unplug = async (page: Page) => {
   let plugged = false
   await page.route('**', (route, request) =>

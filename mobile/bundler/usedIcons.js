@@ -8,7 +8,9 @@ const GLYPHS = require.resolve(`${SET}/glyphmaps/MaterialCommunityIcons.json`)
 const APP = path.join(__dirname, '..')
 const FOLDERS = ['components', 'config', 'hooks', 'navigation', 'screens', 'services', 'stores', 'utils']
 
-/** Every quoted word in the app's source. An icon's name is one of them, since ESLint refuses one that is put together. */
+/**
+ * Every quoted word in the app's source. An icon's name is one of them, since ESLint refuses one that is put together.
+ */
 const quotedWords = () =>
   new Set(
     FOLDERS.flatMap((folder) =>
@@ -18,7 +20,10 @@ const quotedWords = () =>
       .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? []),
   )
 
-/** Cuts the icon font and its table of names down to the icons that the app names. Answers each new file under the path of the one it replaces. */
+/**
+ * Cuts the icon font and its table of names down to the icons that the app names.
+ * Answers each new file under the path of the one it replaces.
+ */
 module.exports = async () => {
   const words = quotedWords()
   const used = Object.entries(require(GLYPHS)).filter(([name]) => words.has(name))

@@ -154,7 +154,10 @@ const OpenSale = ({ onClose, onSold, onReserve, ...start }: Props): ReactElement
   )
 }
 
-/** Mark sold and Won in one: the car, its buyer, the price and, where the car has a partner, whether they brought the buyer. */
+/**
+ * Mark sold and Won in one: the car, its buyer, the price and, where the car has a partner, whether
+ * they brought the buyer.
+ */
 const SaleSheet = (props: Props): ReactElement | null => (props.visible ? <OpenSale {...props} /> : null)
 
 export default SaleSheet

@@ -29,7 +29,10 @@ const labelOf = ({ via, name }: Way): string =>
     email: t('conversations.sendEmail'),
   })[via]
 
-/** The ways to get a ready text to a customer; none sends it before the member has read it. Mount it only while it is open. */
+/**
+ * The ways to get a ready text to a customer; none sends it before the member has read it.
+ * Mount it only while it is open.
+ */
 const TellSheet = ({ lead, text, inChat = { text }, extras = [], onSent, ...sheet }: Props): ReactElement => {
   const { id } = lead
   const navigation = useNavigation()

@@ -44,7 +44,9 @@ const draw = ({
 
 const CONFIG = { success: draw, error: draw }
 
-/** Shows toasts just above a screen's bottom buttons, or near the top while a sheet or the keyboard fills the bottom. */
+/**
+ * Shows toasts just above a screen's bottom buttons, or near the top while a sheet or the keyboard fills the bottom.
+ */
 const ToastHost = (): ReactElement => {
   const { floor, openSheets } = useToastPlace()
   const keyboardShown = useKeyboardShown()

@@ -39,7 +39,8 @@ const lifetimeOf = (route: Route, input: unknown, fleeting?: boolean) =>
     : {}
 
 const useQueryOptions = (route: Route, input: unknown, { enabled = true, keepPrevious, fleeting }: ReadOptions) => ({
-  // `subscribed: false` would also stop the requests, but the screen would then keep showing a lead dropped from the cache.
+  // `subscribed: false` would also stop the requests, but the screen would then keep showing a lead
+  // dropped from the cache.
   enabled: use(Watching) && enabled,
   placeholderData: keepPrevious ? keepPreviousData : undefined,
   ...lifetimeOf(route, input, fleeting),
@@ -90,7 +91,10 @@ const pageOptions = <R extends Route>(route: R, input: Input<R> | undefined, inV
   })
 }
 
-/** Reads the first page of a list before `usePages` asks for it. One that is on a screen keeps itself fresh, and is left alone. */
+/**
+ * Reads the first page of a list before `usePages` asks for it.
+ * One that is on a screen keeps itself fresh, and is left alone.
+ */
 export const readFirstPage = async <R extends Route>(route: R, input: Input<R>, staleTime: number): Promise<void> => {
   const options = pageOptions(route, input, { current: null })
   if (!queryClient.getQueryCache().find({ queryKey: options.queryKey })?.isActive()) {

@@ -2,7 +2,9 @@ import { useState } from 'react'
 import { useQuestion } from '@/stores/question'
 import { toastError } from '@/utils/toast'
 
-/** Wraps a press that may start slow work: it is `busy` until the work ends, and a failure that nobody caught is shown. */
+/**
+ * Wraps a press that may start slow work: it is `busy` until the work ends, and a failure that nobody caught is shown.
+ */
 export const useBusy = (onPress?: () => unknown): { busy: boolean; press: () => void } => {
   const [busy, setBusy] = useState(false)
   const press = (): void => {

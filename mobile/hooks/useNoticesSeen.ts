@@ -8,7 +8,10 @@ const NEWEST = { query: { limit: 50 } }
 
 const useAppInFront = (): boolean => useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused())
 
-/** Marks the notices that lead to a screen as read while it is looked at, so that the bell counts only what is still news. */
+/**
+ * Marks the notices that lead to a screen as read while it is looked at, so that the bell counts
+ * only what is still news.
+ */
 export const useNoticesSeen = (screen: NoticeTarget['screen'], id: string): void => {
   const inFront = useAppInFront()
   const looking = useIsFocused() && inFront

@@ -8,7 +8,10 @@ interface ScrollPaging {
   onViewableItemsChanged: (change: { viewableItems: ViewToken<{ id: string }>[] }) => void
 }
 
-/** The props with which a FlatList reads its pages as they come into view. It never interrupts a read, which would lose a refresh. */
+/**
+ * The props with which a FlatList reads its pages as they come into view.
+ * It never interrupts a read, which would lose a refresh.
+ */
 export const useScrollPaging = (query: Omit<Pages<unknown>, 'items'>): ScrollPaging => {
   const latest = useRef(query)
   const wantsMore = useRef(false)

@@ -26,7 +26,10 @@ export const chatAppName = (pattern: string): string =>
 const mayWrite = async ({ do_not_contact }: Addressee): Promise<boolean> =>
   !do_not_contact || confirm({ title: t('answers.noContactTitle'), action: t('answers.writeAnyway'), danger: true })
 
-/** Opens another app, and asks at once whether the text was sent, so that the question is waiting on the member's return. */
+/**
+ * Opens another app, and asks at once whether the text was sent, so that the question is waiting on
+ * the member's return.
+ */
 export const sendByHand = async (lead: Addressee, via: WayByHand, link: string, body: string): Promise<boolean> => {
   if (!(await mayWrite(lead))) {
     return false

@@ -28,7 +28,10 @@ const UnderSheets = ({ children }: { children: ReactNode }): ReactElement => {
   )
 }
 
-/** One stack of the screens that the user may see, with the tabs at its bottom. A link to any other is kept, and opens after signing in. */
+/**
+ * One stack of the screens that the user may see, with the tabs at its bottom.
+ * A link to any other is kept, and opens after signing in.
+ */
 const Navigator = (): ReactElement => {
   const memberId = useSession(currentMemberId)
   const allowed = STACKED.filter(

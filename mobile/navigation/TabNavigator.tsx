@@ -12,7 +12,10 @@ import type { TabName, TabParams } from './types'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
-/** In a browser the other tabs only lie behind the chosen one, within reach of the Tab key. Unlike `display: none`, this keeps their layout. */
+/**
+ * In a browser the other tabs only lie behind the chosen one, within reach of the Tab key.
+ * Unlike `display: none`, this keeps their layout.
+ */
 const OUT_OF_SIGHT = IS_WEB && ({ contentVisibility: 'hidden' } as ViewStyle)
 
 /** A hidden tab makes no requests until it is chosen again. Home is the exception: it reads ahead for offline use. */

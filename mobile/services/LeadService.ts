@@ -70,7 +70,9 @@ interface MoveAnswers {
   reopen?: boolean
 }
 
-/** Moves a lead, which shows at once. The server refuses if a colleague has moved it first, and the card then returns. */
+/**
+ * Moves a lead, which shows at once. The server refuses if a colleague has moved it first, and the card then returns.
+ */
 export const move = async (lead: Lead, to: Stage, answers: MoveAnswers = {}): Promise<void> => {
   const asked = { lead, to }
   const body = { stage: to, expected_stage: lead.stage, ...answers }

@@ -14,7 +14,10 @@ const FORM_WAIT = 2500
 interface Handler<Payload, Answer = unknown> {
   /** Names an entry in the list of unsent work. */
   describe(payload: Payload): string
-  /** Makes the write, with `id` as its Idempotency-Key. `save` keeps progress, such as the photos already up, across a restart. */
+  /**
+   * Makes the write, with `id` as its Idempotency-Key.
+   * `save` keeps progress, such as the photos already up, across a restart.
+   */
   send(payload: Payload, entry: { id: string; save: (payload: Payload) => void }): Promise<Answer>
   /** The lead that an entry is about. The entry is dropped when that lead is erased or taken from the member. */
   leadOf?(payload: Payload): string | undefined
@@ -98,7 +101,10 @@ export const discard = (id: string): void => {
 /** The entry that is on its way now. `ended` says whether the server took it. */
 let attempt: { id: string; withdrawn: boolean; ended: Promise<boolean> } | undefined
 
-/** Discards an entry at the user's wish, and answers false if it was too late. One that is on its way stops at its next step. */
+/**
+ * Discards an entry at the user's wish, and answers false if it was too late.
+ * One that is on its way stops at its next step.
+ */
 export const withdraw = async (id: string): Promise<boolean> => {
   if (attempt?.id === id) {
     attempt.withdrawn = true
@@ -168,7 +174,10 @@ export const retry = (id: string): void => {
   void flush()
 }
 
-/** Declares a kind of write. Its module must be listed in `outboxKinds.ts`, so that its entries are sent after a restart. */
+/**
+ * Declares a kind of write.
+ * Its module must be listed in `outboxKinds.ts`, so that its entries are sent after a restart.
+ */
 export const define = <Payload, Answer = unknown>(
   name: string,
   handler: Handler<Payload, Answer>,

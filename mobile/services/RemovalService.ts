@@ -18,7 +18,9 @@ const dropUnsentWork = (leadId: string): void => {
   }
 }
 
-/** Clears the device of leads that the member may no longer see. Their reminders go when the follow-ups are read again. */
+/**
+ * Clears the device of leads that the member may no longer see. Their reminders go when the follow-ups are read again.
+ */
 export const removeLeads = (removals: Removal[]): void => {
   for (const { id, merged_into } of removals) {
     if (merged_into) {

@@ -21,7 +21,9 @@ useSession.subscribe((now, before) => {
 
 const signedOut = (): ApiError => new ApiError({ code: 'unauthorized', message: t('common.signInAgain') }, 401)
 
-/** Stops work that a member began once they are no longer the one signed in, so that it never goes on as someone else. */
+/**
+ * Stops work that a member began once they are no longer the one signed in, so that it never goes on as someone else.
+ */
 export const requireMember = (memberId: string | undefined): void => {
   if (!memberId || memberId !== currentMemberId()) {
     throw signedOut()

@@ -47,7 +47,9 @@ export type UploadFile = { uri: string; name: string; type: string } | Blob
 
 const KEY_LIFETIME = 10 * MINUTE
 
-/** The Idempotency-Keys of writes that got no answer, by request. The same request reuses its key, so it happens once. */
+/**
+ * The Idempotency-Keys of writes that got no answer, by request. The same request reuses its key, so it happens once.
+ */
 const unsettled = new Map<string, { key: string; until: number }>()
 
 const timeoutOf = (route: Route): number => {

@@ -35,7 +35,10 @@ const earlierAnswer = async <R extends Route>(route: R, key: string, tries: Inpu
   }
 }
 
-/** Makes a POST that takes effect once for its intention, even if its values have changed since a try whose answer was lost. */
+/**
+ * Makes a POST that takes effect once for its intention, even if its values have changed since a
+ * try whose answer was lost.
+ */
 export const fulfil = async <R extends Route>(
   intention: Intention<R>,
   route: R,

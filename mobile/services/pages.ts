@@ -1,6 +1,8 @@
 import type { Page } from '@forecourt/contract'
 
-/** A page of a cached list. A refresh skips pages far from view and marks them `outdated`; scrolling to one reads it. */
+/**
+ * A page of a cached list. A refresh skips pages far from view and marks them `outdated`; scrolling to one reads it.
+ */
 export type HeldPage<Item = { id: string }> = Page<Item> & { outdated?: true }
 
 /** Whether a page has any of these rows. */

@@ -20,7 +20,8 @@ export const queryClient = new QueryClient({
       }
     },
   }),
-  // Every call is tried even when the app seems offline, since an answer is how it learns otherwise. Retries are axios's.
+  // Every call is tried even when the app seems offline, since an answer is how it learns otherwise.
+  // Retries are axios's.
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, staleTime: 5000, gcTime: KEPT_FOR },
     mutations: { networkMode: 'always' },

@@ -11,7 +11,10 @@ export interface SentByHand {
   written_at: string
 }
 
-/** The record of a message that left from another app. An SMS needs no data connection, so this may have to wait for one. */
+/**
+ * The record of a message that left from another app.
+ * An SMS needs no data connection, so this may have to wait for one.
+ */
 export const sentByHandOutbox = OutboxService.define<SentByHand>('sentByHand', {
   describe: ({ body }) => t('answers.unsent', { body }),
   send: ({ leadId, ...body }, { id }) => call(inboxApi.sentByHand, { params: { id: leadId }, body }, { key: id }),

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { PersistStorage } from 'zustand/middleware'
 import { reportCrash } from '@/utils/crashReports'
 
-/** Keeps a store across restarts. Unreadable data counts as none, since zustand would otherwise never finish loading. */
+/**
+ * Keeps a store across restarts. Unreadable data counts as none, since zustand would otherwise never finish loading.
+ */
 export const deviceStorage = <State>(): PersistStorage<State> => ({
   getItem: (name) =>
     AsyncStorage.getItem(name)

@@ -23,7 +23,10 @@ export const confirmDiscard = (): Promise<boolean> =>
     danger: true,
   })
 
-/** Whether a form with unsaved typing may close. A save that is under way cannot be called back, so Discard is not offered then. */
+/**
+ * Whether a form with unsaved typing may close.
+ * A save that is under way cannot be called back, so Discard is not offered then.
+ */
 export const mayDiscard = async ({ saving }: { saving: boolean }): Promise<boolean> => {
   if (saving) {
     toastError(t('common.stillSaving'))

@@ -10,7 +10,8 @@ export interface PickedPhoto {
   name: string
 }
 
-// Under documents, since the system empties the cache. The address is made each time, since iOS moves the folder at an update.
+// Under documents, since the system empties the cache.
+// The address is made each time, since iOS moves the folder at an update.
 const folder = (): Directory => new Directory(Paths.document, 'draft-photos')
 const fileOf = (id: string): File => new File(folder(), `${id}.jpg`)
 

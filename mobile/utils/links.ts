@@ -5,7 +5,10 @@ import { confirm } from './confirm'
 import { shareText } from './sharing'
 import { toastError } from './toast'
 
-/** Call before a link or QR code goes out: while the server's address is private, it warns, and answers whether to go on. */
+/**
+ * Call before a link or QR code goes out: while the server's address is private, it warns, and
+ * answers whether to go on.
+ */
 export const confirmLinkReach = async (): Promise<boolean> =>
   currentBusiness().links_are_public ||
   confirm({ title: t('common.privateLinkTitle'), message: t('common.privateLink'), action: t('common.continueAnyway') })
@@ -33,7 +36,9 @@ export const openLink = async (url: string): Promise<void> => {
   await tryLink(url)
 }
 
-/** The link to the phone's own messages, with a text ready for an E.164 number. iOS takes the text after an ampersand. */
+/**
+ * The link to the phone's own messages, with a text ready for an E.164 number. iOS takes the text after an ampersand.
+ */
 export const smsLink = (phone: string, text: string): string =>
   `sms:${phone}${text && `${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`}`
 

@@ -4,7 +4,10 @@ import type { UploadFile } from '@/services/api'
 
 const WIDEST = 1024
 
-/** Lets the user pick a logo. The system's picker needs no permission; whatever a phone stores goes up as PNG, which keeps transparency. */
+/**
+ * Lets the user pick a logo.
+ * The system's picker needs no permission; whatever a phone stores goes up as PNG, which keeps transparency.
+ */
 export const pickLogo = async (): Promise<UploadFile | null> => {
   const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets ?? []
   if (!asset || asset.file) {

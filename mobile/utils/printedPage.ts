@@ -27,7 +27,10 @@ const whereToFind = ({ address, city, phone }: Business): string =>
     .map((part) => `<span>${escape(part)}</span>`)
     .join(' · ')
 
-/** One page under the dealer's letterhead. `style` is in vw, so that the page scales to any paper; `body` is HTML, escaped already. */
+/**
+ * One page under the dealer's letterhead.
+ * `style` is in vw, so that the page scales to any paper; `body` is HTML, escaped already.
+ */
 export const printedPage = (business: Business, title: string, style: string, body: string): string => `<!doctype html>
 <html lang="${business.language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${escape(title)}</title>
 <style>${frameStyle(business.color)}${style}</style></head>

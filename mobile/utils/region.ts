@@ -80,7 +80,9 @@ export const unitsOf = (country: string): Pick<Region, 'currency' | 'distance_un
   distance_unit: distanceUnitOf(country),
 })
 
-/** A guess from the device, for its owner to confirm. The zone says more about where a phone is than its language does. */
+/**
+ * A guess from the device, for its owner to confirm. The zone says more about where a phone is than its language does.
+ */
 export const proposeRegion = (): Region => {
   const time_zone = getCalendars()[0].timeZone ?? 'UTC'
   const { regionCode } = getLocales()[0]

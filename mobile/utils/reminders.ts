@@ -44,7 +44,10 @@ const createChannel = (): Promise<unknown> =>
 
 let asked = false
 
-/** Asks only when there is something to be reminded of, and once in a run. Android 13 says "denied" before it was ever asked, so the status is no guide. */
+/**
+ * Asks only when there is something to be reminded of, and once in a run.
+ * Android 13 says "denied" before it was ever asked, so the status is no guide.
+ */
 const isAllowed = async (): Promise<boolean> => {
   await createChannel()
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync()

@@ -1,7 +1,10 @@
 import * as SecureStore from 'expo-secure-store'
 
 const KEY = 'forecourt.refresh'
-/** An upload may outlast the screen's lock, behind which iOS's default refuses the token. A backup must not carry it to another phone. */
+/**
+ * An upload may outlast the screen's lock, behind which iOS's default refuses the token.
+ * A backup must not carry it to another phone.
+ */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
 /** The stored refresh token. */

@@ -69,7 +69,8 @@ it('runs from its package in an empty folder, with the app, the storefront and S
 it('downloads MongoDB once where there is neither mongod nor micromamba, and gets over a damaged download', async () => {
   const [source, bin, cache] = [emptyFolder(), emptyFolder(), emptyFolder()]
   symlinkSync('/bin/sh', path.join(bin, 'sh'))
-  // Laid out as the official archive is, around a script that runs the tests' own MongoDB. The library takes a small program for a damaged one.
+  // Laid out as the official archive is, around a script that runs the tests' own MongoDB.
+  // The library takes a small program for a damaged one.
   mkdirSync(path.join(source, 'mongodb/bin'), { recursive: true })
   writeFileSync(
     path.join(source, 'mongodb/bin/mongod'),

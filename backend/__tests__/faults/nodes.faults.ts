@@ -48,7 +48,10 @@ it('works as two nodes on a replica set of three, through the death of its prima
     expect(waits.sort((first, second) => first - second)[3]).toBeLessThan(1000)
   }
 
-  /** Makes Stories due, does `harm` while both nodes wait for the provider's answers, and expects each to be posted once. */
+  /**
+   * Makes Stories due, does `harm` while both nodes wait for the provider's answers, and expects
+   * each to be posted once.
+   */
   const storiesPostOnce = async (harm: () => Promise<unknown>) => {
     const items = Array.from({ length: STORIES }, (_, index) => ({
       vehicle_id: car.id,

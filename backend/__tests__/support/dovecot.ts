@@ -63,7 +63,10 @@ const configOf = (folder: string, port: number) => {
   `
 }
 
-/** Runs Dovecot on loopback, with a folder, a certificate and a port of its own. A server trusts it through NODE_EXTRA_CA_CERTS. */
+/**
+ * Runs Dovecot on loopback, with a folder, a certificate and a port of its own.
+ * A server trusts it through NODE_EXTRA_CA_CERTS.
+ */
 export const startDovecot = async () => {
   const folder = mkdtempSync(path.join(os.tmpdir(), 'forecourt-imap-'))
   const file = (name: string) => path.join(folder, name)

@@ -22,7 +22,10 @@ export const nodeSettings = async (overrides: Record<string, string> = {}) => {
   return freshSettings({ ...overrides, PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` })
 }
 
-/** Gives a test file `later`, for what is to be undone when a test ends, last first; and `startNode`, whose servers end then. */
+/**
+ * Gives a test file `later`, for what is to be undone when a test ends, last first; and
+ * `startNode`, whose servers end then.
+ */
 export const useProcesses = () => {
   const steps: (() => unknown)[] = []
   const later = (step: () => unknown) => void steps.push(step)

@@ -1,4 +1,5 @@
-// `npm run sample`: stores the demo as a backup in the present format, beside what the API said of it, for later releases to open.
+// `npm run sample`: stores the demo as a backup in the present format, beside what the API said of
+// it, for later releases to open.
 import { existsSync } from 'node:fs'
 import { chmod, mkdir, readdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'

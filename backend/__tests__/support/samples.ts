@@ -9,7 +9,9 @@ export const jsonSchemaOf = (schema: z.ZodType): Schema => {
 
 const plain = (schema: Schema): Schema => schema.anyOf?.[0] ?? schema
 
-/** A valid value of a schema, taking fields of the same name from `known`. Optional fields are left out unless known. */
+/**
+ * A valid value of a schema, taking fields of the same name from `known`. Optional fields are left out unless known.
+ */
 export const sampleOf = (given: Schema, known: Record<string, unknown>): any => {
   const schema = plain(given)
   if (schema.type === 'object') {

@@ -5,7 +5,10 @@ import path from 'node:path'
 /** A new folder that goes when the test run ends. */
 export const scratchFolder = () => mkdtempSync(path.join(process.env.TEST_SCRATCH!, 'test-'))
 
-/** Settings for a server on loopback with an empty database; servers that are given the same ones are nodes of one installation. */
+/**
+ * Settings for a server on loopback with an empty database; servers that are given the same ones
+ * are nodes of one installation.
+ */
 export const freshSettings = (overrides: Record<string, string> = {}): Record<string, string> => ({
   HOST: '127.0.0.1',
   PORT: '0',

@@ -11,7 +11,8 @@ const everyItem = async (member: TestMember, path: string, cursor = ''): Promise
 }
 
 /**
- * Adds leads, notes them and moves them without a pause, as the app's outbox would: a write that gets no answer, or a 503,
+ * Adds leads, notes them and moves them without a pause, as the app's outbox would: a write that
+ * gets no answer, or a 503,
  * is repeated with its key, on the next of `urls`. Any other refusal is a fault.
  */
 export const startWriters = async (owner: TestMember, urls = [owner.url]) => {

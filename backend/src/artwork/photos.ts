@@ -16,7 +16,9 @@ import {
   wholePixels,
 } from './shapes'
 
-/** How much of its photo a car may take, as shares of the photo's width. An upright photo often shows it from the front. */
+/**
+ * How much of its photo a car may take, as shares of the photo's width. An upright photo often shows it from the front.
+ */
 const CAR = { width: 0.88, height: 0.56, uprightHeight: 0.8 }
 
 /** How far a photo's edge is blended into the colour that continues it, as a share of its shorter side. */

@@ -82,7 +82,9 @@ export interface Cutout {
   shown: Box
 }
 
-/** A cutout as a data address, at the very size that it is drawn: sharp scales better and faster than its SVG renderer. */
+/**
+ * A cutout as a data address, at the very size that it is drawn: sharp scales better and faster than its SVG renderer.
+ */
 export const inline = async (
   { picture, whole, shown }: Cutout,
   scale: number,

@@ -5,7 +5,10 @@ import escapeHtml from 'escape-html'
 
 export const CANVAS = { x: 0, y: 0, width: 1080, height: 1920 } as const
 
-/** Where text goes: inside what the networks' own controls leave free (x 65–1015, y 270–1536), with room for overhanging glyphs. */
+/**
+ * Where text goes: inside what the networks' own controls leave free (x 65–1015, y 270–1536), with
+ * room for overhanging glyphs.
+ */
 export const CONTENT = { x: 72, width: 936, top: 280, bottom: 1528 } as const
 
 export interface Size {

@@ -55,5 +55,8 @@ export const guardedHost = async (host: string, port: number): Promise<string | 
   return isPrivateUrl(family === 6 ? `https://[${address}]` : `https://${address}`) ? null : address
 }
 
-/** The HTTP agents for an address. Unless the operator allows it, they refuse a host that resolves to a private address as they connect. */
+/**
+ * The HTTP agents for an address.
+ * Unless the operator allows it, they refuse a host that resolves to a private address as they connect.
+ */
 export const agentsFor = (url: string): Agents => (isAllowed(url) ? OPEN : PUBLIC_ONLY)

@@ -12,7 +12,10 @@ const LONGEST_TEXT = 300
 
 /** These errors mean that the call never reached the provider. */
 const NEVER_SENT = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'ENETUNREACH']
-/** How servers and their gateways answer a route that they lack, 404 aside. A connector need not have `GET /messages/{id}`. */
+/**
+ * How servers and their gateways answer a route that they lack, 404 aside.
+ * A connector need not have `GET /messages/{id}`.
+ */
 const NO_SUCH_ROUTE = [400, 403, 405, 501]
 const GATEWAY_TIMEOUT = 504
 

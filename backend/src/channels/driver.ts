@@ -11,7 +11,9 @@ export type Resource = keyof Bodies
 
 /** How a driver works. Other code tests these, and never a connection's mode. */
 export interface Capabilities {
-  /** It makes calls to a provider. So it is checked hourly, asked about unconfirmed attempts, and sent an ad's changes. */
+  /**
+   * It makes calls to a provider. So it is checked hourly, asked about unconfirmed attempts, and sent an ad's changes.
+   */
   callsProvider: boolean
   /** A member does the posting, and says when it is done. */
   byHand: boolean

@@ -24,7 +24,9 @@ const loadCollection = async (file: string): Promise<void> => {
   }
 }
 
-/** Answers the backup's secret. It is synchronous, so that nothing is still being written when a failure is cleared up. */
+/**
+ * Answers the backup's secret. It is synchronous, so that nothing is still being written when a failure is cleared up.
+ */
 const extract = (file: string): string => {
   try {
     tar.extract({ file, cwd: dataPath(UNPACKED), sync: true, strict: true, preserveOwner: false })

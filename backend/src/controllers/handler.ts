@@ -21,7 +21,10 @@ export interface Call<R extends Route> {
   language: Language | undefined
   /** For a `slow` endpoint: runs its write in a transaction, once for its Idempotency-Key. */
   commit: (work: () => Promise<ResponseOf<R>>) => Promise<ResponseOf<R>>
-  /** For a `slow` endpoint whose write is too long for one transaction: a repeat goes on from the first part that did not commit. */
+  /**
+   * For a `slow` endpoint whose write is too long for one transaction: a repeat goes on from the
+   * first part that did not commit.
+   */
   commitPart: CommitPart
 }
 

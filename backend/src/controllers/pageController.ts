@@ -17,7 +17,10 @@ const nullIfRefused = (error: unknown): Promise<null> =>
 
 export const assets = (): RequestHandler => builtFiles(path.join(PageService.STOREFRONT_DIR, 'assets'))
 
-/** Every proposal's address gets the same empty page, whose script then asks for the figures. So a link preview learns nothing. */
+/**
+ * Every proposal's address gets the same empty page, whose script then asks for the figures.
+ * So a link preview learns nothing.
+ */
 const sendProposalPage = async (businessId: string, token: string, response: Response): Promise<void> => {
   const status = await ProposalLinkService.statusOf(businessId, token)
   const html = await PageService.page(businessId, { path: '/proposal', search: WHOLE_STOCK })

@@ -15,7 +15,10 @@ const isPersonArriving = (request: Request): boolean => {
   return request.method === 'GET' && Boolean(agent) && !isbot(agent) && !isPrefetch && !isReload
 }
 
-/** Counts a visit to the Story that a storefront link names. It does so after the page is sent, and keeps nothing about the visitor. */
+/**
+ * Counts a visit to the Story that a storefront link names.
+ * It does so after the page is sent, and keeps nothing about the visitor.
+ */
 export const countStoryVisit: RequestHandler = (request, response, next) => {
   const storyId = request.query.story && id.safeParse(request.query.story).data
   if (storyId && isPersonArriving(request)) {

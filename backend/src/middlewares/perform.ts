@@ -28,7 +28,9 @@ interface Served {
   slow?: true
 }
 
-/** Validates a request and runs its handler. A signed-in write runs as one transaction, once for its Idempotency-Key. */
+/**
+ * Validates a request and runs its handler. A signed-in write runs as one transaction, once for its Idempotency-Key.
+ */
 export const perform = async (
   { route, handler, slow }: Served,
   { key, fileDigest, ...input }: Input,

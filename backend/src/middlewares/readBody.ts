@@ -10,7 +10,8 @@ const JSON_BYTES = 1024 * 1024
 /** Room for the multipart framing around a file. */
 const FRAMING_BYTES = 64 * 1024
 
-// The Content-Type is ignored. Otherwise a body sent with the wrong one would be skipped, and the request would change nothing.
+// The Content-Type is ignored.
+// Otherwise a body sent with the wrong one would be skipped, and the request would change nothing.
 const parseJson = express.json({ limit: JSON_BYTES, type: () => true })
 
 /** Deletes what `readFile` received. */
@@ -29,7 +30,8 @@ export const capped =
     const count = (chunk: Buffer): void => {
       received += chunk.length
       if (received > bytes) {
-        // Node does not tell an answered request that its connection has gone, and the reader would keep its file for good.
+        // Node does not tell an answered request that its connection has gone, and the reader would
+        // keep its file for good.
         const end = (): unknown => request.destroy()
         request.socket.once('close', end)
         request.off('data', count).once('close', () => request.socket.off('close', end))

@@ -8,7 +8,10 @@ const MOST_FAULTS = 20
 const LONGEST_LIST = 1000
 const DEEPEST_FIELD = 4
 
-/** A schema checks every item before it counts them, and a megabyte of faulty ones would take seconds and all of the memory. */
+/**
+ * A schema checks every item before it counts them, and a megabyte of faulty ones would take
+ * seconds and all of the memory.
+ */
 const refuseLongLists = (value: unknown, path: string[] = []): void => {
   const field = path.join('.')
   const longest = field === 'ids' ? MOST_BULK_LEADS : LONGEST_LIST

@@ -13,7 +13,10 @@ import {
   whole,
 } from './fields'
 
-/** A change to a car that has still to reach some of the leads that want it, since they were too many for one transaction. */
+/**
+ * A change to a car that has still to reach some of the leads that want it, since they were too
+ * many for one transaction.
+ */
 export interface CarChangeRow extends BusinessOwned, JobRow {
   vehicle_id: string
   /** What the open leads are told; null when the change is not worth a task. */

@@ -3,7 +3,10 @@ import { model, Schema } from 'mongoose'
 import { now } from '@/utils/clock'
 import { businessFields, type BusinessOwned, newId, nullString, OPTIONS, requiredString } from './fields'
 
-/** One way of reaching a lead. Anyone can type anyone's phone, so a visitor reads their conversation and never the lead's whole thread. */
+/**
+ * One way of reaching a lead.
+ * Anyone can type anyone's phone, so a visitor reads their conversation and never the lead's whole thread.
+ */
 export interface ConversationRow extends BusinessOwned, Pick<ConversationView, 'via' | 'name' | 'phone'> {
   lead_id: string
   vehicle_id: string | null

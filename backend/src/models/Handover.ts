@@ -9,7 +9,9 @@ import {
   requiredString,
 } from './fields'
 
-/** The leads of a removed member that are still to reach their successor, when they were too many for one transaction. */
+/**
+ * The leads of a removed member that are still to reach their successor, when they were too many for one transaction.
+ */
 export interface HandoverRow extends BusinessOwned, JobRow {
   former_id: string
   former_name: string

@@ -13,7 +13,10 @@ type Shown =
   | 'client_id'
   | 'state'
 
-/** In a lead's thread or a partnership's; the latter is filed under the car's business. Its job sends it through the messaging channel. */
+/**
+ * In a lead's thread or a partnership's; the latter is filed under the car's business.
+ * Its job sends it through the messaging channel.
+ */
 export interface MessageRow extends BusinessOwned, DeliveryRow, Pick<MessageView, Shown> {
   lead_id: string | null
   partnership_id: string | null

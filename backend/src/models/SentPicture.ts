@@ -9,7 +9,10 @@ export interface Recipe extends Omit<ArtworkInput, 'photo' | 'gallery' | 'logo'>
   logo_key: string | null
 }
 
-/** A picture that went out or is about to, shared by the Stories that look the same. Its job draws its files, so that posting never waits for that. */
+/**
+ * A picture that went out or is about to, shared by the Stories that look the same.
+ * Its job draws its files, so that posting never waits for that.
+ */
 export interface SentPictureRow extends BusinessOwned, JobRow {
   recipe: Recipe
 }

@@ -109,7 +109,8 @@ for (const field of ['created_at', 'stocked_at', 'price_cents', 'year', 'mileage
   )
 }
 
-// Partners search every business at once. The business comes last, so that cars of those that do not share are passed over unread.
+// Partners search every business at once.
+// The business comes last, so that cars of those that do not share are passed over unread.
 const SHARED = { partialFilterExpression: { in_stock: true, partner_eligible: true } }
 schema.index({ ...NEWEST, business_id: 1 }, { name: 'partner_stock', ...SHARED })
 schema.index({ public_terms: 1, ...NEWEST, business_id: 1 }, { name: 'partner_search', ...SHARED })

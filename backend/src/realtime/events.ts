@@ -4,7 +4,10 @@ import Event, { type Audience, type EventRow } from '@/models/Event'
 import { afterCommit } from '@/utils/transaction'
 
 interface Signals {
-  /** A change has committed, here or on another node. Its own node hears it before answering the request, and again later. */
+  /**
+   * A change has committed, here or on another node.
+   * Its own node hears it before answering the request, and again later.
+   */
   committed: [businessId: string, type: EventType]
   /** An event has come off the change stream. */
   arrived: [row: EventRow]
@@ -14,7 +17,10 @@ interface Signals {
 
 export const signals = new EventEmitter<Signals>().setMaxListeners(0)
 
-/** Tells caches and sockets on every node of a change, once it commits. Pass the lead as `audience` for whatever belongs to one. */
+/**
+ * Tells caches and sockets on every node of a change, once it commits.
+ * Pass the lead as `audience` for whatever belongs to one.
+ */
 export const emit = async <Type extends EventType>(
   businessId: string,
   type: Type,

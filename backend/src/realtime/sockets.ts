@@ -55,7 +55,8 @@ signals.on('arrived', (row) => {
   }
 })
 
-// When this node stops or starts listening to the database, events may be missed, so every app reconnects and reads again.
+// When this node stops or starts listening to the database, events may be missed, so every app
+// reconnects and reads again.
 signals.on('listening', () => byBusiness.forEach(closeAll))
 
 /** Sends a socket the events that its member may read, until it closes. */

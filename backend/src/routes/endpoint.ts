@@ -18,7 +18,10 @@ interface Options {
   fileBytes?: number
   /** Reads the body of a route that takes more than JSON. */
   read?: RequestHandler
-  /** A signed-in write that has slow or outside work, or nothing to store, runs outside a transaction and calls `commit` itself. */
+  /**
+   * A signed-in write that has slow or outside work, or nothing to store, runs outside a
+   * transaction and calls `commit` itself.
+   */
   slow?: true
   /** Serves only the requests that pass; the others go on to the next endpoint of the same path. */
   when?: (request: Request) => boolean

@@ -6,7 +6,9 @@ import mongoose from 'mongoose'
 const addressFile = (folder: string): string => path.join(folder, 'forecourt.address')
 const lastSocket = (folder: string): Promise<string> => readFile(addressFile(folder), 'utf8').catch(() => '')
 
-/** The start of a folder's socket paths. It holds the folder's inode number, which a copy of the folder does not share. */
+/**
+ * The start of a folder's socket paths. It holds the folder's inode number, which a copy of the folder does not share.
+ */
 const socketPrefix = async (folder: string): Promise<string> =>
   path.join(os.tmpdir(), `forecourt-${(await stat(folder)).ino.toString(36)}-`)
 
@@ -14,7 +16,10 @@ const socketPrefix = async (folder: string): Promise<string> =>
 export const uriOf = (socket: string): string =>
   `mongodb://${encodeURIComponent(socket)}/forecourt?directConnection=true`
 
-/** A path for a new socket, which only this user can open. It is outside DATA_DIR, since it may have only about 100 characters. */
+/**
+ * A path for a new socket, which only this user can open.
+ * It is outside DATA_DIR, since it may have only about 100 characters.
+ */
 export const newSocket = async (folder: string): Promise<string> =>
   path.join(await mkdtemp(await socketPrefix(folder)), 'db.sock')
 

@@ -14,7 +14,8 @@ interface IdleSession {
 }
 
 /**
- * Ends the transactions of nodes that have died. MongoDB would keep each for over a minute, holding up its business's writes.
+ * Ends the transactions of nodes that have died.
+ * MongoDB would keep each for over a minute, holding up its business's writes.
  * One whose node was only stalled is run again by that node.
  */
 const abandonedSweeper = (client: mongo.MongoClient): (() => Promise<void>) => {

@@ -65,7 +65,8 @@ const launch = (program: string, folder: string, socket: string): ChildProcess =
       '500',
       '--wiredTigerCacheSizeGB',
       '1',
-      // An import changes pages all over the search indexes. At the default twentieth of so small a cache, each is written out again and again.
+      // An import changes pages all over the search indexes.
+      // At the default twentieth of so small a cache, each is written out again and again.
       '--wiredTigerEngineConfigString',
       'eviction_dirty_target=25,eviction_dirty_trigger=45,eviction_updates_target=20,eviction_updates_trigger=35',
       '--setParameter',

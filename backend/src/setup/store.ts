@@ -27,7 +27,8 @@ const connect = async (uri: string): Promise<void> => {
     .connect(uri, {
       // Tells this installation's transactions from any other's on the same server.
       appName: `forecourt-${digest(databaseName).slice(0, 8)}`,
-      // Long enough for a replica set to elect a new primary. An answer has no time limit, since building an index can take minutes.
+      // Long enough for a replica set to elect a new primary.
+      // An answer has no time limit, since building an index can take minutes.
       serverSelectionTimeoutMS: 15_000,
       bufferCommands: false,
       // Checking costs time on every read, and all stored text came from JavaScript strings, so it is valid.
@@ -75,7 +76,10 @@ export const prepareData = async (): Promise<void> => {
   connectAreas()
 }
 
-/** Opens all that is stored, starting the server's own database unless it is given one, then runs `first`. Returns how to close it. */
+/**
+ * Opens all that is stored, starting the server's own database unless it is given one, then runs `first`.
+ * Returns how to close it.
+ */
 export const openStore = async (
   first: () => Promise<unknown>,
   uri = settings.MONGODB_URI,

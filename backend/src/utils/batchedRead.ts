@@ -9,7 +9,8 @@ export type BatchedRead<Row> = (ids: string[]) => Promise<Row[]>
  * Reads rows by id, with one query for all the requests that ask at the same moment.
  * The query starts after the last of them has asked and nothing is kept, so every answer is fresh.
  *
- * Speed target: a signed-in list may cost twice one bare query, yet it also reads its member and the cars or leads it names.
+ * Speed target: a signed-in list may cost twice one bare query, yet it also reads its member and
+ * the cars or leads it names.
  */
 export const createBatchedRead = <Row extends { _id: string }>(
   model: Model<Row>,

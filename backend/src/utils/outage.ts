@@ -48,6 +48,9 @@ export const unlessDown = <Result>(work: () => Promise<Result>): Promise<Result>
     waiting.add(reject)
   })
 
-/** For a step of shutdown, which does not wait for a database that is down: a job that is cut short runs again at the next start. */
+/**
+ * For a step of shutdown, which does not wait for a database that is down: a job that is cut short
+ * runs again at the next start.
+ */
 export const whileDatabaseIsUp = (step: Promise<void>): Promise<unknown> =>
   Promise.race([step, unlessDown(() => step).catch(() => undefined)])

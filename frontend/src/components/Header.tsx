@@ -20,7 +20,10 @@ const compact = {
   '& > span:first-of-type': { display: { xs: 'none', lg: 'inline' } },
 }
 
-/** The dealer's name and logo, their phone, and the way back to a conversation. `actions` adds the three buttons at desk width. */
+/**
+ * The dealer's name and logo, their phone, and the way back to a conversation.
+ * `actions` adds the three buttons at desk width.
+ */
 const Header = ({ actions }: { actions: boolean }): ReactElement => {
   const site = useSite()
   const { store, t } = site

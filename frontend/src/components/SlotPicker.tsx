@@ -16,7 +16,8 @@ interface Props {
 const SlotPicker = ({ slots, value, onChange, error, ref }: Props): ReactElement => {
   const { t, store, locale } = useSite()
   const write = (slot: string, style: DateStyle): string => formatInstant(slot, style, store.time_zone, locale)
-  // A slot of the day in view. That day stays listed when its last slot is taken, so that no tap books another unawares.
+  // A slot of the day in view.
+  // That day stays listed when its last slot is taken, so that no tap books another unawares.
   const [inView, setInView] = useState(slots.includes(value) ? value : (slots[0] ?? ''))
   const day = write(inView, 'day')
   const days = [...new Set([...slots, inView].sort().map((slot) => write(slot, 'day')))]

@@ -45,7 +45,10 @@ export const twoLines = {
 
 export const card = { bgcolor: colors.card, border: `1px solid ${colors.line}`, borderRadius: '14px' } as const
 
-/** A theme in a dealer's colour. `primary.main` fills, `primary.dark` writes on the page, and `primary.light` is a tint that it can be read on. */
+/**
+ * A theme in a dealer's colour.
+ * `primary.main` fills, `primary.dark` writes on the page, and `primary.light` is a tint that it can be read on.
+ */
 export const themeOf = (brand: string): Theme => {
   const tint = mixColors(brand, colors.card, 0.9)
   const ink = readableOn(brand, tint, 4.8)

@@ -37,7 +37,10 @@ export const useBooking = (onRecovered: () => void): Booking => {
     setBooked(request)
   }
 
-  /** Whether the unanswered request had arrived. It is repeated only once its slot is taken, so the repeat books nothing new. */
+  /**
+   * Whether the unanswered request had arrived.
+   * It is repeated only once its slot is taken, so the repeat books nothing new.
+   */
   const recover = async (): Promise<boolean> => {
     const request = MemoryService.recall<BookingRequest>(site, UNANSWERED)
     if (!request || (await BookingService.freeSlots(site.store)).includes(request.starts_at)) {

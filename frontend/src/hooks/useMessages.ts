@@ -12,7 +12,10 @@ interface Messages {
   send: (body: string, clientId: string) => Promise<void>
 }
 
-/** A conversation's messages, read again every two seconds while the page is in view. `onGone` hears that its token opens nothing. */
+/**
+ * A conversation's messages, read again every two seconds while the page is in view.
+ * `onGone` hears that its token opens nothing.
+ */
 export const useMessages = (token: string, onGone: () => void): Messages => {
   const site = useSite()
   const [read, setRead] = useState<VisitorMessage[]>()

@@ -32,7 +32,10 @@ export interface Photos {
   clear: () => void
 }
 
-/** The photos of a car on offer. They go up one at a time as soon as they are picked, and those that did outlive a reload. */
+/**
+ * The photos of a car on offer.
+ * They go up one at a time as soon as they are picked, and those that did outlive a reload.
+ */
 export const usePhotos = (): Photos => {
   const site = useSite()
   const { t, store } = site

@@ -14,7 +14,10 @@ interface Found {
 const alreadySeen = ({ cars, lists }: Site, id: string): Found['car'] =>
   cars.has(id) ? cars.get(id) : [...lists.values()].flatMap(({ items }) => items).find((car) => car.id === id)
 
-/** One car: as the page or a list showed it, and then as the server has it. It is read again now and then, in case it is sold. */
+/**
+ * One car: as the page or a list showed it, and then as the server has it.
+ * It is read again now and then, in case it is sold.
+ */
 export const useVehicle = (id = ''): Found => {
   const site = useSite()
   const { store, cars, justServed } = site

@@ -12,7 +12,10 @@ export interface KeptConversation {
   started_at: string
 }
 
-/** A browser that blocks site data throws at any touch of its storage; those values are kept here, until the page closes. */
+/**
+ * A browser that blocks site data throws at any touch of its storage; those values are kept here,
+ * until the page closes.
+ */
 const unstored = new Map<string, unknown>()
 
 const keyOf = ({ id }: Site, name: string): string => `forecourt ${id} ${name}`

@@ -30,7 +30,10 @@ interface Input<R extends Route> {
   token?: string
 }
 
-/** Calls a public route of the contract. It needs only the method and path, so a caller can leave the schemas out of its bundle. */
+/**
+ * Calls a public route of the contract.
+ * It needs only the method and path, so a caller can leave the schemas out of its bundle.
+ */
 export const call = async <R extends Route>(
   store: Store,
   route: Pick<R, 'method' | 'path'>,

@@ -9,7 +9,10 @@ export const standin: { url: string; email: string; password: string; ids: any; 
   process.env.STANDIN!,
 )
 
-/** The request never leaves, it arrives but its answer is lost, it times out, or something on the way answers with a status. */
+/**
+ * The request never leaves, it arrives but its answer is lost, it times out, or something on the
+ * way answers with a status.
+ */
 type Fault = 'offline' | 'lost answer' | 'time-out' | number
 
 const faults: { path: string; fault: Fault; times: number }[] = []

@@ -6,7 +6,9 @@ import Touchable from './Touchable'
 
 interface Props {
   children: ReactNode
-  /** Makes the whole card one button, so it must hold no other: for that, put a ListRow with `right` in a flush card. */
+  /**
+   * Makes the whole card one button, so it must hold no other: for that, put a ListRow with `right` in a flush card.
+   */
   onPress?: () => void
   label?: string
   /** Colours the edge, for the one card that needs attention. */

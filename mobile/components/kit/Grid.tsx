@@ -4,7 +4,9 @@ import { useColumns } from '@/hooks/useColumns'
 import { space, type Space } from '@/config/theme'
 
 interface Props {
-  /** As many equal columns as fit at this width, which grows with the text size, and no more than there are children. */
+  /**
+   * As many equal columns as fit at this width, which grows with the text size, and no more than there are children.
+   */
   minWidth: number
   gap?: Space
   children: ReactNode

@@ -13,7 +13,9 @@ interface Props {
   icon?: IconName
   /** In place of the icon: a picture, say. */
   left?: ReactNode
-  /** Pills or buttons; they lie outside the part that is pressed. Without it, a row that can be pressed shows an arrow. */
+  /**
+   * Pills or buttons; they lie outside the part that is pressed. Without it, a row that can be pressed shows an arrow.
+   */
   right?: ReactNode
   /** More lines under the subtitle. */
   children?: ReactNode

@@ -19,7 +19,10 @@ const MoneyInput = (props: AmountProps & Held<number, number | null>): ReactElem
   )
 }
 
-/** An amount in the business's currency, typed as the user's language or the business's country writes it and held in cents. */
+/**
+ * An amount in the business's currency, typed as the user's language or the business's country
+ * writes it and held in cents.
+ */
 const MoneyField = asField<AmountProps, number, number | null>(MoneyInput)
 
 export default MoneyField

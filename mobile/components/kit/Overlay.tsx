@@ -12,7 +12,10 @@ export interface OverlayProps {
   children: ReactNode
 }
 
-/** Covers the app, above the keyboard. It is no native Modal, since iOS shows only one of those at a time and toasts would lie under it. */
+/**
+ * Covers the app, above the keyboard.
+ * It is no native Modal, since iOS shows only one of those at a time and toasts would lie under it.
+ */
 const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
   useBackButton(true, onClose)
   useEffect(() => Keyboard.dismiss(), [])

@@ -105,7 +105,9 @@ const OpenSheet = ({
   )
 }
 
-/** A panel from the bottom of a phone, and a dialog at a desk. It steps aside while another screen is on top of its own. */
+/**
+ * A panel from the bottom of a phone, and a dialog at a desk. It steps aside while another screen is on top of its own.
+ */
 const Sheet = (props: Props): ReactElement | null => (useIsFocused() && props.visible ? <OpenSheet {...props} /> : null)
 
 const styles = StyleSheet.create({

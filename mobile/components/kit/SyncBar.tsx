@@ -27,7 +27,10 @@ const Unsent = ({ entry }: { entry: OutboxEntry }): ReactElement => (
   </Card>
 )
 
-/** Under the header: says when the app is offline, or queued work is slow to go or was refused, and opens the list of what is unsent. */
+/**
+ * Under the header: says when the app is offline, or queued work is slow to go or was refused, and
+ * opens the list of what is unsent.
+ */
 const SyncBar = (): ReactElement | null => {
   const online = useOnline()
   const entries = useOutbox()

@@ -7,7 +7,9 @@ import AnyScreen from '../AnyScreen'
 import type { ScreenName } from '../types'
 import { fetchScreen, useScripts } from './scripts'
 
-/** After a release the old script is gone, and a reload gets the new one. Offline, a reload might show no app at all. */
+/**
+ * After a release the old script is gone, and a reload gets the new one. Offline, a reload might show no app at all.
+ */
 const reload = (): Promise<void> => http.head(window.location.href).then(() => window.location.reload(), toastError)
 
 /** Fetches a screen's script, and shows in its place meanwhile. */

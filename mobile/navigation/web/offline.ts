@@ -3,7 +3,9 @@ import { BASE_PATH } from '@/config/env.config'
 import { t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
 
-/** The app never reloads by itself, since someone may be typing. Without this offer, the next start has the new release. */
+/**
+ * The app never reloads by itself, since someone may be typing. Without this offer, the next start has the new release.
+ */
 const offerReload = (): void =>
   toast(t('common.newRelease'), { label: t('common.reload'), onPress: () => window.location.reload() })
 

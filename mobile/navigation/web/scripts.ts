@@ -51,7 +51,10 @@ export const fetchScreen = async (name: ScreenName): Promise<void> => {
   useScripts.setState(({ screens }) => ({ screens: { ...screens, [name]: file.default } }))
 }
 
-/** Fetches every screen ahead, once, so that each opens at a tap, and offline. Home goes first, to follow Sign in quickly. */
+/**
+ * Fetches every screen ahead, once, so that each opens at a tap, and offline.
+ * Home goes first, to follow Sign in quickly.
+ */
 export const fetchEveryScreen = once(async (): Promise<void> => {
   await fetchScreen('Home')
   await Promise.all((Object.keys(SCREEN_FILES) as ScreenName[]).map(fetchScreen))

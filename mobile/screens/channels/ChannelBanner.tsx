@@ -19,7 +19,10 @@ const STOPPED_TITLES = {
 export const isDown = ({ state, stopped_stories }: Channel): boolean =>
   state === 'error' || (state !== 'connected' && stopped_stories > 0)
 
-/** A channel's trouble and the next step: reconnect while it is down, then restore its stopped Stories. Nothing when all is well. */
+/**
+ * A channel's trouble and the next step: reconnect while it is down, then restore its stopped Stories.
+ * Nothing when all is well.
+ */
 const ChannelBanner = ({ channel }: { channel: Channel }): ReactElement | null => {
   const navigation = useNavigation()
   const owner = useIsOwner()

@@ -7,7 +7,10 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { useMakeLead } from './useMakeLead'
 
-/** A message, who it seems to be from, and the two ways to sort it. Without a phone or e-mail, making a lead opens it first. */
+/**
+ * A message, who it seems to be from, and the two ways to sort it.
+ * Without a phone or e-mail, making a lead opens it first.
+ */
 const OtherMailCard = ({ mail, onOpen }: { mail: OtherMail; onOpen: (mail: OtherMail) => void }): ReactElement => {
   const format = useFormat()
   const makeLead = useMakeLead()

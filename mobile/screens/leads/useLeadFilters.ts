@@ -47,7 +47,10 @@ const FILTERS_OF_VIEW: Record<LeadView, (keyof Filters)[]> = {
   report: ['assigned_member_id', 'source_label', 'source'],
 }
 
-/** The filters of the Leads screen. Stage and due date are in its address, so that other screens can open a filtered list. */
+/**
+ * The filters of the Leads screen.
+ * Stage and due date are in its address, so that other screens can open a filtered list.
+ */
 export const useLeadFilters = ({ navigation, route }: ScreenProps<'Leads'>, view: LeadView): LeadFilters => {
   const language = useLanguage()
   const sellers = useVisibleSellers()

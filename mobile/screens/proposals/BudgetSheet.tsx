@@ -16,7 +16,10 @@ import type { SimulatorState } from './useSimulator'
 
 const MOST_CARS = 20
 
-/** The highest price that a monthly amount pays for, on the simulator's terms. Undefined while a figure is missing or wrong. */
+/**
+ * The highest price that a monthly amount pays for, on the simulator's terms.
+ * Undefined while a figure is missing or wrong.
+ */
 const topPriceFor = (monthly: number | null, typed: Typed, currency: string): number | undefined => {
   const term_months = mainTermOf(typed)
   const down_cents = (typed.down ?? 0) + (typed.tradeIn ?? 0)

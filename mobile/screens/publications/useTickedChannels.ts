@@ -12,7 +12,10 @@ interface TickedChannels {
 
 const workingMode = ({ state, mode }: Channel): Channel['mode'] => (state === 'connected' ? mode : null)
 
-/** Every connected channel starts ticked. One that changes under the member's eyes is unticked until they tick it themselves. */
+/**
+ * Every connected channel starts ticked.
+ * One that changes under the member's eyes is unticked until they tick it themselves.
+ */
 export const useTickedChannels = ({ data, isFetching }: UseQueryResult<Page<Channel>>): TickedChannels => {
   const focused = useIsFocused()
   const [seen, setSeen] = useState<Channel[]>()

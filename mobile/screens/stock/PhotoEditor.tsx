@@ -12,7 +12,9 @@ import PhotoTile, { HOLD_MS } from './PhotoTile'
 import { stripPan } from './stripPan'
 import type { DraftPhotos } from './useDraftPhotos'
 
-/** The share of the strip, at each end, in which a dragged photo scrolls it. The usual tenth is narrower than a thumb. */
+/**
+ * The share of the strip, at each end, in which a dragged photo scrolls it. The usual tenth is narrower than a thumb.
+ */
 const SCROLLING_EDGE = 0.25
 /** In a browser, a photo that is dragged past the end would lengthen the strip for ever. */
 const ENDS_AT_LAST_PHOTO = { overflow: 'hidden' } as const

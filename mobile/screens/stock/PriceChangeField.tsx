@@ -10,7 +10,10 @@ import { serverNow } from '@/stores/clock'
 const guessFor = ({ cents, since }: PriceBefore, newCents: number): ReturnType<typeof guessPriceChange> =>
   guessPriceChange({ cents, since: new Date(since) }, newCents, serverNow())
 
-/** What a new price is saved as: the member's answer where the form asks, else the likely one. Nothing unless it is lower. */
+/**
+ * What a new price is saved as: the member's answer where the form asks, else the likely one.
+ * Nothing unless it is lower.
+ */
 export const priceChangeOf = (before: PriceBefore, newCents: number, answer?: PriceChange): PriceChange | undefined => {
   const guess = guessFor(before, newCents)
   return guess?.shouldAsk && answer ? answer : guess?.likely

@@ -11,7 +11,9 @@ interface Props {
   onDrawn: (dataUri: string) => void
 }
 
-/** Turns a link into a picture of its QR code. Android only draws what is on screen, so place it under something else. */
+/**
+ * Turns a link into a picture of its QR code. Android only draws what is on screen, so place it under something else.
+ */
 const QrPicture = ({ link, onDrawn }: Props): ReactElement => {
   const svg = useRef<Svg>(null)
   const capture = (): void => svg.current?.toDataURL((png) => onDrawn(`data:image/png;base64,${png}`))

@@ -21,7 +21,9 @@ export interface DraftPhotos {
   remove: (id: string) => void
 }
 
-/** A form's photos. Each is kept on the device as it is added and uploads at once, so that saving has little left to do. */
+/**
+ * A form's photos. Each is kept on the device as it is added and uploads at once, so that saving has little left to do.
+ */
 export const useDraftPhotos = (initial: DraftPhoto[], use?: DraftPhoto['use']): DraftPhotos => {
   const limit = PHOTO_LIMITS[use ?? 'vehicle'].count
   const [photos, setPhotos] = useState(initial)

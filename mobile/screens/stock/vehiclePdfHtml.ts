@@ -7,7 +7,9 @@ import { createFormat } from '@/utils/format'
 import { picture, printedPage } from '@/utils/printedPage'
 import { factsOf } from '@/utils/vehicleText'
 
-/** The price is black, whatever the brand, and as wide as the page allows: it is read through glass from across the lot. */
+/**
+ * The price is black, whatever the brand, and as wide as the page allows: it is read through glass from across the lot.
+ */
 const style = (titleLength: number, priceLength: number): string => `
   h1 { font-size: ${titleLength > 28 ? 4.6 : 6.2}vw; line-height: 1.1; text-align: center }
   h1 small { display: block; font-size: 2.8vw; font-weight: 400; line-height: 1.4 }

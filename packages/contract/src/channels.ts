@@ -44,7 +44,10 @@ export const connectSchema = z.object({
   secret: text(500).optional(),
 })
 
-/** Messaging apps give an empty or null name for a customer who has none, no text for a photo, and texts of up to 4,096 characters. */
+/**
+ * Messaging apps give an empty or null name for a customer who has none, no text for a photo, and
+ * texts of up to 4,096 characters.
+ */
 export const inboundSchema = z.object({
   id: requiredText(200),
   from: phone,

@@ -3,7 +3,10 @@ import { id, instant, items, personName, phone, text } from './common'
 import { clientId, LONGEST_MESSAGE, messageText } from './messages'
 import { route } from './route'
 
-/** A random text of a visitor's. The same form, sent again with the same one, has no second effect and gets the same answer. */
+/**
+ * A random text of a visitor's.
+ * The same form, sent again with the same one, has no second effect and gets the same answer.
+ */
 export const formId = clientId.min(20).optional()
 
 /** With it, a form that was edited between two tries with one `client_id` amends the first, and makes no second. */

@@ -26,7 +26,10 @@ export const messageSchema = z.object({
   body: z.string(),
   sent_at: instant,
   client_id: z.string().nullable(),
-  /** A message that leaves by the messaging channel is `sending` first. One that had no way to reach its lead is `failed`, in no conversation. */
+  /**
+   * A message that leaves by the messaging channel is `sending` first.
+   * One that had no way to reach its lead is `failed`, in no conversation.
+   */
   state: z.enum(['sending', 'sent', 'failed']),
   error: z.string().nullable(),
 })

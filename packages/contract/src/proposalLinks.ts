@@ -24,7 +24,9 @@ export type PublicProposal = z.output<typeof publicProposalSchema>
 
 export const proposalQuestionSchema = z.object({ question: requiredText(2000), client_id: clientId.optional() })
 
-/** Each takes the last part of a proposal's `public_url` as its Bearer token, and answers 410 once the link has closed. */
+/**
+ * Each takes the last part of a proposal's `public_url` as its Bearer token, and answers 410 once the link has closed.
+ */
 export const proposalLinkApi = {
   open: route({
     method: 'post',

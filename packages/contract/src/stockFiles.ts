@@ -11,7 +11,9 @@ import {
   warningsSchema,
 } from './spreadsheets'
 
-/** What a column of a stock file can hold. An export has each car's `id`, so that it can be changed and imported again. */
+/**
+ * What a column of a stock file can hold. An export has each car's `id`, so that it can be changed and imported again.
+ */
 export const STOCK_ROLES = [
   'make',
   'model',

@@ -86,7 +86,9 @@ export const storySchema = z.object({
   vehicle_id: id.nullable(),
   channel_id: id,
   series_id: id.nullable(),
-  /** Shared by the Stories that one request put on several channels. They are edited together while they share a time. */
+  /**
+   * Shared by the Stories that one request put on several channels. They are edited together while they share a time.
+   */
   group_id: id.nullable(),
   /** Its car's name, or else its headline. */
   title: z.string(),
@@ -100,7 +102,10 @@ export const storySchema = z.object({
   awaiting_confirmation: z.boolean(),
   design: storyDesignSchema,
   artwork_key: z.string().nullable(),
-  /** The full JPEG as it would be posted now, or as it was posted. The address changes with the picture, and is null while the car has no photo. */
+  /**
+   * The full JPEG as it would be posted now, or as it was posted.
+   * The address changes with the picture, and is null while the car has no photo.
+   */
   artwork_url: z.string().nullable(),
   thumb_url: z.string().nullable(),
   /** The car's page, carrying this Story's id; null while the server's address is private. */

@@ -17,7 +17,10 @@ export type PhraseValues = Record<string, string | number>
 const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To): Record<string, To> =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]))
 
-/** In one pass: i18n-js's own goes placeholder by placeholder, and would fill in those that a customer had typed as their name. */
+/**
+ * In one pass: i18n-js's own goes placeholder by placeholder, and would fill in those that a
+ * customer had typed as their name.
+ */
 const fillIn = (text: string, values: PhraseValues): string =>
   text.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder))
 

@@ -114,7 +114,10 @@ export const saleFields = {
   sale_price_cents: price.optional(),
   /** The accepted partnership that brought the buyer, if one did; the app asks whenever the car has one. */
   partnership_id: id.nullable().optional(),
-  /** The reservation that the caller knows they are ending. Without it, a car held for someone else gives 409 `reserved`. */
+  /**
+   * The reservation that the caller knows they are ending.
+   * Without it, a car held for someone else gives 409 `reserved`.
+   */
   reservation_id: id.optional(),
 }
 
@@ -147,7 +150,10 @@ export const vehicleApi = {
     summary: 'Add a vehicle',
     access: 'member',
     body: newVehicleSchema.extend({
-      /** The trade-in that this car is. It gives the cost, unless an owner sends one; 409 `already_stocked` the second time. */
+      /**
+       * The trade-in that this car is.
+       * It gives the cost, unless an owner sends one; 409 `already_stocked` the second time.
+       */
       trade_in_id: id.optional(),
     }),
     response: vehicleSchema,

@@ -9,7 +9,9 @@ export interface Arrival {
   created_at: Date
 }
 
-/** When a car arrived: on the date given, else when it was entered. Null when nobody knows; such a car is not "just in". */
+/**
+ * When a car arrived: on the date given, else when it was entered. Null when nobody knows; such a car is not "just in".
+ */
 export const arrivedAt = (car: Arrival, zone: string): Date | null => {
   if (car.arrived_on) {
     return instantAt({ date: car.arrived_on, time: '00:00' }, zone)

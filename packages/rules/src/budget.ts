@@ -29,7 +29,9 @@ export interface Budget extends LoanTerms {
   trade_in_payoff_cents: number
 }
 
-/** The highest price of a car, without cents, that a budget pays for. It is 0 when the fees and the debt take it all. */
+/**
+ * The highest price of a car, without cents, that a budget pays for. It is 0 when the fees and the debt take it all.
+ */
 export const priceWithin = (budget: Budget, currency: string): number => {
   const available = largestLoan(budget.monthly_cents, budget, currency) + budget.down_cents
   const subtotalAt = (price_cents: number): number =>

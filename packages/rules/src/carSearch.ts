@@ -86,7 +86,9 @@ const nameKeys = ({ make, model, version }: FindableCar): string[] => {
   ]
 }
 
-/** The keys of a name or a sentence without the starts of words, for finding names in running text: "for" is no Ford. */
+/**
+ * The keys of a name or a sentence without the starts of words, for finding names in running text: "for" is no Ford.
+ */
 export const wholeKeys = (text: string): string[] => {
   const pieces = tidy(text).match(LETTERS_OR_NUMBER) ?? []
   const keys = [...withFamiliesJoined(typedWords(text)), ...runsOf(pieces)]

@@ -15,7 +15,10 @@ export const PARTNERSHIP_MOVES: Record<PartnershipState, PartnershipState[]> = {
 
 const PARTS_OF_A_PERCENT = 1_000_000
 
-/** A percentage of a sale price, rounded half up to a cent. It is worked in whole numbers, since floats miss some halves. */
+/**
+ * A percentage of a sale price, rounded half up to a cent.
+ * It is worked in whole numbers, since floats miss some halves.
+ */
 export const commissionOf = (salePriceCents: number, percent: number): number => {
   const whole = BigInt(100 * PARTS_OF_A_PERCENT)
   return Number((BigInt(salePriceCents) * BigInt(Math.round(percent * PARTS_OF_A_PERCENT)) + whole / BigInt(2)) / whole)

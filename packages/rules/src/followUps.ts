@@ -66,7 +66,10 @@ export interface ComparableCar {
 /** Another model is an alternative only within this share of the price. */
 export const SIMILAR_PRICE_SPREAD = 0.25
 
-/** The cars of `stock` that the buyer of `wanted` would look at, the closest first: the same model, then the same make, price and age. */
+/**
+ * The cars of `stock` that the buyer of `wanted` would look at, the closest first: the same model,
+ * then the same make, price and age.
+ */
 export const similarCars = <Car extends ComparableCar>(wanted: ComparableCar, stock: Car[], most = 3): Car[] =>
   stock
     .map((car) => {

@@ -42,7 +42,10 @@ export const limitFraming = (photo: Size, frame: Size, framing: Framing): Framin
   }
 }
 
-/** Where the whole photo lies, measured from its frame's top left corner. The artwork and the framing screen both use it. */
+/**
+ * Where the whole photo lies, measured from its frame's top left corner.
+ * The artwork and the framing screen both use it.
+ */
 export const placePhoto = (photo: Size, frame: Size, framing: Framing): Size & { x: number; y: number } => {
   const { zoom, x, y } = limitFraming(photo, frame, framing)
   const scale = zoom * fillingScale(photo, frame)

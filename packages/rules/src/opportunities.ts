@@ -17,7 +17,10 @@ export interface Milestone {
   at: Date
 }
 
-/** An opportunity's milestones, nearest stage first, after a move. Moving back forgets those that were reached by mistake. */
+/**
+ * An opportunity's milestones, nearest stage first, after a move.
+ * Moving back forgets those that were reached by mistake.
+ */
 export const milestonesAfter = (milestones: Milestone[], stage: OpenStage, now: Date): Milestone[] => {
   const kept = milestones.filter(
     (each) => progressOf(each.stage) <= progressOf(stage) || !isWithinUndoTime(each.at, now),

@@ -51,7 +51,10 @@ export const phonesIn = (text: string, country: string): string[] => {
   return [...new Set(found.flatMap(({ number }) => normalizePhone(number.number, country) ?? []))]
 }
 
-/** A phone in the form in which two spellings of the same number are equal. People type an Argentine mobile without its 9, and the digits do not tell it from a landline. */
+/**
+ * A phone in the form in which two spellings of the same number are equal.
+ * People type an Argentine mobile without its 9, and the digits do not tell it from a landline.
+ */
 export const lineOf = (phone: string): string => phone.replace(/^\+549(?=\d{10}$)/, '+54')
 
 /** Every way in which a number's line can be stored. */

@@ -79,7 +79,9 @@ const noSeries = (fault: RepeatFault, leftOut = 0): StorySeries => ({
   fault,
 })
 
-/** The Stories that a repeat makes in `zone`. It walks only from yesterday to the first limit, however long the range. */
+/**
+ * The Stories that a repeat makes in `zone`. It walks only from yesterday to the first limit, however long the range.
+ */
 export const expandRepeat = (repeat: StoryRepeat, zone: string, now: Date, quietDays: string[] = []): StorySeries => {
   const weekdays = new Set(repeat.weekdays)
   const times = [...new Set(repeat.times)]
@@ -147,7 +149,10 @@ export const askedWallClock = (at: Date, asked: WallClock | null, zone: string):
 /** A wall clock as if it were UTC's, where days and minutes add up with no clock change. */
 const asUtcTime = (wallClock: WallClock): number => instantAt(wallClock, 'UTC').getTime()
 
-/** Where a Story goes when one of its series moves `from` one wall-clock time `to` another: by the same days and minutes. */
+/**
+ * Where a Story goes when one of its series moves `from` one wall-clock time `to` another: by the
+ * same days and minutes.
+ */
 export const moveWithSeries = (at: WallClock, { from, to }: { from: WallClock; to: WallClock }): WallClock =>
   wallClockOf(new Date(asUtcTime(at) + asUtcTime(to) - asUtcTime(from)), 'UTC')
 

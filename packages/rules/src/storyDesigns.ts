@@ -65,7 +65,9 @@ export const drawnTemplate = (template: StoryTemplate, car: DesignCar | null): S
 export const mainPhotoOf = (photoKeys: string[], chosen: string | null): string | undefined =>
   photoKeys.find((key) => key === chosen) ?? photoKeys[0]
 
-/** A Gallery's smaller photos: the chosen ones that the car still has, topped up with its others when too few are left. */
+/**
+ * A Gallery's smaller photos: the chosen ones that the car still has, topped up with its others when too few are left.
+ */
 export const galleryPhotosOf = (photoKeys: string[], main: string | undefined, chosen: string[]): string[] => {
   const others = photoKeys.filter((key) => key !== main)
   const kept = [...new Set(chosen)].filter((key) => others.includes(key))

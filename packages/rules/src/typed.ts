@@ -13,7 +13,10 @@ export const separatorsOf = (locale: string): { group: string; decimal: string }
   return { group: marks[0] ?? '', decimal: marks.at(-1) ?? '' }
 }
 
-/** The digits of a whole part, if its groups sit where they belong: a misplaced mark was probably meant as a decimal one. */
+/**
+ * The digits of a whole part, if its groups sit where they belong: a misplaced mark was probably
+ * meant as a decimal one.
+ */
 const digitsOf = (whole: string, locale: string): string | null => {
   if (/^\d*$/.test(whole)) {
     return whole

@@ -127,7 +127,10 @@ const chooseTemplate = (car: PlanCar, reason: StoryReason, plan: PlannedStory[])
   return lowest(best, (template) => used.lastIndexOf(template))[0] ?? 'showroom'
 }
 
-/** Fill my week: a Story for each free usual time, with no car twice in a day and none again before every other has had its turn. */
+/**
+ * Fill my week: a Story for each free usual time, with no car twice in a day and none again before
+ * every other has had its turn.
+ */
 export const planWeek = (input: WeekPlanInput): PlannedStory[] => {
   const { cars, existing, zone } = input
   const candidates = cars.map((car): Candidate => ({ car, dates: new Set(), lastShown: Number(car.lastShownAt) }))

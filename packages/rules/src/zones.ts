@@ -10,7 +10,9 @@ export interface WallClock {
   time: string
 }
 
-/** The instant at which `zone` shows a wall-clock time. A skipped time moves on by the gap; a repeated one is the first. */
+/**
+ * The instant at which `zone` shows a wall-clock time. A skipped time moves on by the gap; a repeated one is the first.
+ */
 export const instantAt = ({ date, time }: WallClock, zone: string): Date => moment.tz(`${date}T${time}`, zone).toDate()
 
 /** What `zone` shows at an instant, to the minute. */

@@ -32,7 +32,9 @@ export const checkSales = async (shop: Dealership) => {
   return listed
 }
 
-/** A month's report adds up its listed sales and the ledger's losses. It answers what must last once the month is over. */
+/**
+ * A month's report adds up its listed sales and the ledger's losses. It answers what must last once the month is over.
+ */
 export const checkMonth = async (shop: Dealership, month: string, listed: any[]) => {
   const report = await read(shop.owner, `/reports/funnel?${new URLSearchParams({ ...datesOf(`${month}-01`) })}`)
   const sales = listed.filter((sale) => sale.month === month)

@@ -36,7 +36,9 @@ const priceRibbon = (scene: Scene, fill: string, width: number): Block => {
   return { ...ribbon, width: ribbon.width + 56 }
 }
 
-/** The photo runs from edge to edge, stands at the left when upright, and is a card when the text leaves it less room. */
+/**
+ * The photo runs from edge to edge, stands at the left when upright, and is a card when the text leaves it less room.
+ */
 const frameBetween = ({ photo }: Scene, top: number, bottom: number): Frame => {
   if (isUpright(photo)) {
     return { box: { ...photoBox(photo, { x: 0, width: 690 }, top, bottom), x: 0 } }

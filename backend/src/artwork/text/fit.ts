@@ -8,7 +8,10 @@ export interface Fit {
   width: number
   /** The most lines that it may take. */
   lines?: number
-  /** How tall it may grow, counted in lines of its full size. By default, a long text takes little more than a short one. */
+  /**
+   * How tall it may grow, counted in lines of its full size.
+   * By default, a long text takes little more than a short one.
+   */
   tallest?: number
   /** The size below which words are left out. With none it shrinks as far as it must, as a price or a phone does. */
   least?: number

@@ -73,7 +73,9 @@ const outlines = new LRUCache<string, Outline>({
   sizeCalculation: ({ path, emoji }) => path.length + emoji.length + 100,
 })
 
-/** A word as a kerned outline. Text is drawn so that it needs no font where it is shown, and is never read as markup. */
+/**
+ * A word as a kerned outline. Text is drawn so that it needs no font where it is shown, and is never read as markup.
+ */
 export const outlineOf = (word: string, weight: Weight): Outline => {
   const key = `${weight} ${word}`
   const outline = outlines.get(key) ?? trace(word, weight)

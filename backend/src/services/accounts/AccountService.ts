@@ -12,7 +12,9 @@ import * as MemberService from './MemberService'
 import * as PasswordService from './PasswordService'
 import * as TeamService from './TeamService'
 
-/** Whoever holds an unlocked phone must not be able to take or end the account. 422, since 401 would sign the app out. */
+/**
+ * Whoever holds an unlocked phone must not be able to take or end the account. 422, since 401 would sign the app out.
+ */
 const requirePassword = async ({ member }: Caller, address: string, ...passwords: string[]): Promise<void> => {
   if (!(await PasswordService.check({ email: member.email, address }, ...passwords))) {
     throw invalid('current_password', 'accounts.not_your_password')

@@ -9,7 +9,10 @@ import { emit } from '@/realtime/events'
 import { now } from '@/utils/clock'
 import * as MemberService from './MemberService'
 
-/** The row itself stays, so that its slugs are never given out again and its partners' deals keep their name and currency. */
+/**
+ * The row itself stays, so that its slugs are never given out again and its partners' deals keep
+ * their name and currency.
+ */
 const DELETED = {
   deleted: true,
   phone: '',

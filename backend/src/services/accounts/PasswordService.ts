@@ -24,7 +24,10 @@ const prepared = (password: string): string => digest(password.normalize())
 /** The form in which a password is stored. */
 export const hash = (password: string): Promise<string> => bcrypt.hash(prepared(password), COST)
 
-/** The user with an e-mail, if one of the passwords is theirs. Wrong ones count against the account and the network address. */
+/**
+ * The user with an e-mail, if one of the passwords is theirs.
+ * Wrong ones count against the account and the network address.
+ */
 export const check = async (
   { email, address }: { email: string; address: string },
   ...passwords: string[]
@@ -74,7 +77,10 @@ export const requestReset = async (email: string): Promise<void> => {
   })
 }
 
-/** Sets a member's password, and ends their calendar address and all their sign-ins but the one that `keptToken` refreshes. */
+/**
+ * Sets a member's password, and ends their calendar address and all their sign-ins but the one that
+ * `keptToken` refreshes.
+ */
 export const replace = async (
   { _id, user_id, business_id }: MemberRow,
   password: string,

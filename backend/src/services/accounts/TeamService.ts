@@ -16,7 +16,10 @@ import * as MemberService from './MemberService'
 const find = async (caller: Caller, id: string): Promise<MemberRow> =>
   found(await Member.findOne({ _id: id, ...inBusiness(caller) }).lean())
 
-/** Ends someone's ownership. Another owner must remain, and their open invites go, since they could use one to come back. */
+/**
+ * Ends someone's ownership.
+ * Another owner must remain, and their open invites go, since they could use one to come back.
+ */
 const stepDown = async ({ _id, business_id }: MemberRow): Promise<void> => {
   if (!(await Member.exists({ business_id, role: 'owner', _id: { $ne: _id } }))) {
     throw conflict('last_owner', 'accounts.last_owner')

@@ -42,7 +42,10 @@ export const claimsOf = async (token: string): Promise<Claims> => {
 
 const readMembers = createBatchedRead(Member)
 
-/** Who holds an access token. The member is read each time, so a change of rights holds from the next request on every node. */
+/**
+ * Who holds an access token.
+ * The member is read each time, so a change of rights holds from the next request on every node.
+ */
 export const identify = async (token: string, language?: Language): Promise<Caller> => {
   const { sub, epoch } = await claimsOf(token)
   const [member] = await readMembers([sub])
@@ -90,7 +93,10 @@ const holderOf = async (refreshToken: string): Promise<{ token: RefreshTokenRow;
   return { token, member }
 }
 
-/** Rotates a refresh token. It stays good until a successor is used, so a lost reply or two requests at once sign nobody out. */
+/**
+ * Rotates a refresh token.
+ * It stays good until a successor is used, so a lost reply or two requests at once sign nobody out.
+ */
 export const refresh = async (refreshToken: string): Promise<Session> =>
   transact((await holderOf(refreshToken)).member.business_id, async () => {
     const { token, member } = await holderOf(refreshToken)

@@ -76,7 +76,10 @@ const holding = (businessId: string, from: Date, to: Date): Promise<(Slot & { _i
     'starts_at ends_at',
   ).lean()
 
-/** Refuses a time that another appointment holds. Inside `transact` the answer stands until the commit, so the first write wins. */
+/**
+ * Refuses a time that another appointment holds.
+ * Inside `transact` the answer stands until the commit, so the first write wins.
+ */
 export const requireFree = async (
   businessId: string,
   { starts_at, ends_at }: Slot,

@@ -6,7 +6,10 @@ import { now } from '@/utils/clock'
 /** A visit, a test drive and an appraisal. */
 const MOST_PENDING = 3
 
-/** Refuses a visitor's new booking, inside its transaction, if they hold too many. Anyone can type another phone, so their network address counts too. */
+/**
+ * Refuses a visitor's new booking, inside its transaction, if they hold too many.
+ * Anyone can type another phone, so their network address counts too.
+ */
 export const requireWithinLimits = async ({ business_id, lead_id }: AppointmentRow, address: string): Promise<void> => {
   const most = LimitService.scaled(MOST_PENDING)
   const pending = await Appointment.countDocuments({

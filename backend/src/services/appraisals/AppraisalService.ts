@@ -124,7 +124,9 @@ const stateAfter = ({ state }: AppraisalRow, offer: number | null | undefined): 
   return offer === null && state === 'offered' ? 'reviewing' : state
 }
 
-/** A closed request takes its task with it. After an offer the task stays due, since the customer has yet to hear it. */
+/**
+ * A closed request takes its task with it. After an offer the task stays due, since the customer has yet to hear it.
+ */
 const followState = async (lead: LeadRow, row: AppraisalRow): Promise<void> => {
   const subject = { cause: 'appraisal', record_id: row._id } as const
   if (row.state === 'closed') {

@@ -64,7 +64,10 @@ const findWaiting = async (caller: Caller, id: string): Promise<{ lead: LeadRow;
   return { lead, taken }
 }
 
-/** Adds a trade-in to stock, at the cost that was allowed for it. Only now do the chosen photos of its appraisal become public. */
+/**
+ * Adds a trade-in to stock, at the cost that was allowed for it.
+ * Only now do the chosen photos of its appraisal become public.
+ */
 export const addToStock = async (caller: Caller, id: string, input: NewVehicle): Promise<VehicleView> => {
   const { lead, taken } = await findWaiting(caller, id)
   const { appraisal, record_ids } = taken

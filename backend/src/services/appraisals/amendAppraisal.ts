@@ -9,7 +9,9 @@ import * as ActivityService from '@/services/leads/timeline/ActivityService'
 import { noteOtherPhone } from '@/services/leads/timeline/corrections'
 import * as MediaService from '@/services/media/MediaService'
 
-/** A visitor sent their form again. What they edited in between replaces what they first sent, and the timeline says so. */
+/**
+ * A visitor sent their form again. What they edited in between replaces what they first sent, and the timeline says so.
+ */
 export const amendAppraisal = async (
   business: BusinessRow,
   earlier: AppraisalRow,

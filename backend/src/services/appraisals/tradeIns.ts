@@ -29,7 +29,9 @@ const proposalOf = (sale: SaleRow, proposals: ProposalRow[]): ProposalRow | unde
   return standing.find(({ state }) => state === 'accepted') ?? standing[0]
 }
 
-/** A proposal names its trade-in as the appraisal does. One that does not can only mean the opportunity's one appraisal. */
+/**
+ * A proposal names its trade-in as the appraisal does. One that does not can only mean the opportunity's one appraisal.
+ */
 const takenByProposal = (proposal: ProposalRow, all: AppraisalRow[], ofOpportunity: AppraisalRow[]): TakenCar[] => {
   if (proposal.trade_in_cents === 0) {
     return []

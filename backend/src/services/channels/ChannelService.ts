@@ -58,7 +58,10 @@ export const requireConnected = (channel: ChannelRow): ChannelRow => {
   return channel
 }
 
-/** The channel whose connector presents this secret; 401 for any other, so that a stranger learns nothing. Its state is the caller's to check. */
+/**
+ * The channel whose connector presents this secret; 401 for any other, so that a stranger learns nothing.
+ * Its state is the caller's to check.
+ */
 export const authenticate = async (id: string, secret: string): Promise<ChannelRow & { connection: Connector }> => {
   const channel = await Channel.findById(id).lean()
   if (channel?.connection?.mode !== 'connector' || !matchesSealed(secret, channel.connection.secret)) {

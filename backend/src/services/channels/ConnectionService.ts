@@ -100,7 +100,9 @@ const examine = async ({ connection }: ChannelRow): Promise<Partial<ChannelRow>>
   return { last_error: status.reason, ...(status.type === 'denied' && { state: 'error' }) }
 }
 
-/** Drops a check's result if the channel changed while the answer was on its way, as when a post was denied meanwhile. */
+/**
+ * Drops a check's result if the channel changed while the answer was on its way, as when a post was denied meanwhile.
+ */
 const recordCheck = async (checked: ChannelRow, result: Partial<ChannelRow>): Promise<ChannelRow> => {
   const channel = await ChannelService.find(checked.business_id, checked._id)
   const unchanged = checked.connection && stillUses(channel, checked.connection) && channel.state === checked.state

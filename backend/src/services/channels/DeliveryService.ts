@@ -91,7 +91,10 @@ const newAttempt = (
   return { state: byHand ? 'by_hand' : 'live', through: current }
 }
 
-/** Calls the provider at `through`. If that fails and the channel's current address knows the same ad, the provider has only changed address, so the call is repeated there. */
+/**
+ * Calls the provider at `through`. If that fails and the channel's current address knows the same ad, the provider has
+ * only changed address, so the call is repeated there.
+ */
 const callProvider = async <Result extends { kind: string }>(
   id: string,
   { connection: current }: ChannelRow,
@@ -108,7 +111,9 @@ const callProvider = async <Result extends { kind: string }>(
   return { answer, through }
 }
 
-/** What follows a send that met a fault. Before the row is failed, the provider is asked whether it went live anyway. */
+/**
+ * What follows a send that met a fault. Before the row is failed, the provider is asked whether it went live anyway.
+ */
 const afterFault = async <Row extends DeliveryRow>(
   { row, channel, resource }: Delivery<Row>,
   through: Connection,
@@ -127,7 +132,10 @@ const afterFault = async <Row extends DeliveryRow>(
     : failed(setback.change, { attempt, ...nextRecheck({ attempt, tries: 0 }, answer) })
 }
 
-/** One try at sending a row. Nothing goes out twice: an earlier attempt is asked about first, and this one is recorded before it is made. */
+/**
+ * One try at sending a row.
+ * Nothing goes out twice: an earlier attempt is asked about first, and this one is recorded before it is made.
+ */
 export const deliver = async <Row extends DeliveryRow, Name extends Resource>(
   delivery: Delivery<Row, Name>,
   prepare: Prepare<Row, Name>,

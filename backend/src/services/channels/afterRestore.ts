@@ -16,7 +16,10 @@ const markWaiting = async <Row extends DeliveryRow>(model: Model<Row>, waiting: 
   await rows.updateMany({ $and: [waiting, { state: 'failed' }] }, { tries: 0, run_at: now() })
 }
 
-/** Whatever was waiting when a backup was made may have gone out since. This marks it, so that the provider is asked before it is sent. */
+/**
+ * Whatever was waiting when a backup was made may have gone out since.
+ * This marks it, so that the provider is asked before it is sent.
+ */
 export const markRestoredDeliveries = async (): Promise<void> => {
   await markWaiting(Story, { $or: [{ state: { $in: ['scheduled', 'failed'] } }, { cancelled_by_sale: true }] })
   await markWaiting(Publication, { state: { $in: ['queued', 'publishing', 'failed'] }, removing: false })

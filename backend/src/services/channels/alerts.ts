@@ -78,7 +78,10 @@ export const remind = async (businessId: string, memberId: string, news: Alert):
     news,
   )
 
-/** Tells the owners, and the members in `memberIds`, what became of some posts. A recent notice of the same kind is counted up instead of sending another. */
+/**
+ * Tells the owners, and the members in `memberIds`, what became of some posts.
+ * A recent notice of the same kind is counted up instead of sending another.
+ */
 export const alertTogether = async (
   businessId: string,
   memberIds: string[],

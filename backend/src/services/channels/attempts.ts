@@ -38,11 +38,17 @@ export const unchanged = (row: DeliveryRow): { _id: string; lease: string | null
   revision: row.revision,
 })
 
-/** The connection to the provider that an attempt was sent to. If the channel still uses that provider, this is the channel's connection, whose secret may be newer. */
+/**
+ * The connection to the provider that an attempt was sent to.
+ * If the channel still uses that provider, this is the channel's connection, whose secret may be newer.
+ */
 export const connectionTo = ({ through }: Attempt, { connection }: ChannelRow): Connection | null =>
   !through || (connection && samePlace(through, connection)) ? connection : through
 
-/** Asks whether an unconfirmed attempt went live. It asks the provider that the attempt was sent to, even if the channel now uses another. */
+/**
+ * Asks whether an unconfirmed attempt went live.
+ * It asks the provider that the attempt was sent to, even if the channel now uses another.
+ */
 export const ask = async (row: DeliveryRow, channel: ChannelRow, resource: Resource): Promise<Answer> => {
   const provider = row.attempt && connectionTo(row.attempt, channel)
   if (!isUnconfirmed(row) || !provider || !capabilitiesOf(provider).callsProvider) {
@@ -51,7 +57,10 @@ export const ask = async (row: DeliveryRow, channel: ChannelRow, resource: Resou
   return orFault(driverOf(provider).find(resource, row._id))
 }
 
-/** When to ask the provider again. After a temporary fault, it waits as a send does. "Not live" is checked once more if the attempt got no answer, since the provider may still be working on it. */
+/**
+ * When to ask the provider again. After a temporary fault, it waits as a send does.
+ * "Not live" is checked once more if the attempt got no answer, since the provider may still be working on it.
+ */
 export const nextRecheck = (
   { attempt, tries }: Pick<DeliveryRow, 'attempt' | 'tries'>,
   answer: Exclude<Answer, Live>,

@@ -26,7 +26,10 @@ const tellOfOutage = async (channel: ChannelRow, count: number): Promise<void> =
   }
 }
 
-/** The one way in which a channel is written. When it stops working, what waits on it fails at once and the owners get one notice. */
+/**
+ * The one way in which a channel is written.
+ * When it stops working, what waits on it fails at once and the owners get one notice.
+ */
 export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow>): Promise<ChannelRow> => {
   const channel = { ...before, ...change }
   const checkedHourly = channel.state === 'connected' && capabilitiesOf(channel.connection).callsProvider
@@ -42,11 +45,16 @@ export const saveChannel = async (before: ChannelRow, change: Partial<ChannelRow
   return channel
 }
 
-/** Whether a channel still uses the connection that a call went through: not reconnected, disconnected or locked since. */
+/**
+ * Whether a channel still uses the connection that a call went through: not reconnected, disconnected or locked since.
+ */
 export const stillUses = ({ connection, state }: ChannelRow, used: Connection): boolean =>
   state !== 'unavailable' && capabilitiesOf(used).callsProvider && isDeepStrictEqual(connection, used)
 
-/** Puts a channel in error because its provider denied a call. Gives null when it has been connected anew since, or disconnected. */
+/**
+ * Puts a channel in error because its provider denied a call.
+ * Gives null when it has been connected anew since, or disconnected.
+ */
 export const loseAccess = (
   { _id, business_id }: ChannelRow,
   used: Connection,

@@ -19,7 +19,10 @@ const isWorked = async ({ time_zone }: BusinessRow, { _id: lead_id, business_id 
   )
 }
 
-/** What the bot has heard from a phone so far. Null when it must stay silent: it speaks only to a lead of its own that nobody has worked. */
+/**
+ * What the bot has heard from a phone so far.
+ * Null when it must stay silent: it speaks only to a lead of its own that nobody has worked.
+ */
 export const heardFrom = async (business: BusinessRow, phone: string): Promise<string[] | null> => {
   const business_id = business._id
   const conversation = await Conversation.findOne({ business_id, handle: phone }).lean()

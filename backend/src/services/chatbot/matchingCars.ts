@@ -5,7 +5,10 @@ import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 const MOST_WEIGHED = 200
 const MOST_KEYS = 200
 
-/** The cars to offer for a customer's answers. It weighs those of a model that was named, those that a word finds, and the newest. */
+/**
+ * The cars to offer for a customer's answers.
+ * It weighs those of a model that was named, those that a word finds, and the newest.
+ */
 export const matchingCars = async (business_id: string, answers: string[]): Promise<VehicleRow[]> => {
   const forSale = { business_id, in_stock: true, status: 'available' } as const
   const models = await Vehicle.distinct('model', forSale)

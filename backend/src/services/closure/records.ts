@@ -64,7 +64,9 @@ const rowsOf = (model: Model<unknown>, businessId: string): object => {
   return model.schema.path('business_id') ? { business_id: businessId } : { _id: businessId }
 }
 
-/** Deletes a batch of a business's records. It goes through all models, so a new one is covered without being listed. */
+/**
+ * Deletes a batch of a business's records. It goes through all models, so a new one is covered without being listed.
+ */
 export const deleteRecords = async (businessId: string): Promise<boolean> => {
   for (const model of Object.values(mongoose.models).filter((each) => !NOT_PLAIN_RECORDS.includes(each))) {
     if (await deleteBatch(model, rowsOf(model, businessId))) {
@@ -86,7 +88,9 @@ export const deleteCars = async (business_id: string): Promise<boolean> => {
   return false
 }
 
-/** Deletes a batch of a business's artwork, or hands a batch of its photos and mail files to the jobs that delete those. */
+/**
+ * Deletes a batch of a business's artwork, or hands a batch of its photos and mail files to the jobs that delete those.
+ */
 export const deleteFiles = async (business_id: string): Promise<boolean> => {
   const artwork = await SentPicture.find({ business_id }, '_id').limit(ROWS_A_BATCH).lean()
   for (const { _id } of artwork) {

@@ -54,7 +54,10 @@ export const queue = async (
   })
 }
 
-/** Drops the letters that name any of some leads: those that wait for the addresses in `to`, or else all, in the mail folder too. */
+/**
+ * Drops the letters that name any of some leads: those that wait for the addresses in `to`, or else
+ * all, in the mail folder too.
+ */
 export const withdraw = async (businessId: string, leadIds: string[], to?: string[]): Promise<void> => {
   await Mail.deleteMany({ business_id: businessId, lead_ids: { $in: leadIds }, ...(to && { to: { $in: to } }) })
   if (!to) {

@@ -14,7 +14,10 @@ export interface Sale {
   reservation_id?: string
 }
 
-/** What one area does that others must follow. Each reaction runs in the same transaction, and refuses the change by throwing. */
+/**
+ * What one area does that others must follow.
+ * Each reaction runs in the same transaction, and refuses the change by throwing.
+ */
 export interface Happenings {
   businessCreated: [business: BusinessRow]
   /** Branding, region or plan. */

@@ -15,7 +15,10 @@ import { findCar } from './findCar'
 /** How long something that can only be the same again, such as one e-mail, is remembered. */
 export const YEAR = 365 * DAY
 
-/** Marks some content as counted for a while, and says whether this is its first time. Call it in the transaction that counts it. */
+/**
+ * Marks some content as counted for a while, and says whether this is its first time.
+ * Call it in the transaction that counts it.
+ */
 export const isFirstTime = async (business_id: string, content: string, remembered: number): Promise<boolean> => {
   const _id = signature(`arrival ${business_id} ${content}`)
   if (await Arrival.exists({ _id })) {
@@ -68,7 +71,9 @@ export const receive = async (business: BusinessRow, enquiry: Enquiry, wayIn: Ke
   })
 }
 
-/** As `receive`, unless it is a repeat. Without a reference, the same words a day later are the customer asking again. */
+/**
+ * As `receive`, unless it is a repeat. Without a reference, the same words a day later are the customer asking again.
+ */
 export const receiveOnce = async (business: BusinessRow, enquiry: Enquiry, wayIn: Key): Promise<boolean> => {
   const isNew = await isFirstTime(business._id, JSON.stringify(enquiry), enquiry.reference ? YEAR : DAY)
   if (isNew) {

@@ -56,7 +56,9 @@ const endOfFolder = async (account: Account): Promise<ReadingPlace> => {
   }
 }
 
-/** Connects a folder. The same one again goes on from where it was read, so nothing that came during an outage is lost. */
+/**
+ * Connects a folder. The same one again goes on from where it was read, so nothing that came during an outage is lost.
+ */
 export const connect = async (caller: Caller, form: MailboxForm, commit: Commit): Promise<MailboxStatus> => {
   const { _id } = caller.business
   const password = await passwordFor(caller, form)

@@ -81,7 +81,9 @@ export class Additions {
     }
   }
 
-  /** A step that the lead has under another date, since it was snoozed or the file is newer, is given back as a line. */
+  /**
+   * A step that the lead has under another date, since it was snoozed or the file is newer, is given back as a line.
+   */
   private addTask({ nextStep }: Customer): string[] {
     if (!nextStep) {
       return []

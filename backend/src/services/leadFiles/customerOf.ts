@@ -30,7 +30,9 @@ export const customerOf = (entry: Entry, setting: Setting): Customer | Skip => {
 
 const listed = (...parts: (string | null | undefined | false)[]): string => parts.filter(Boolean).join(' · ')
 
-/** A row as the preview shows it. Dates and prices are written out, so that a misread one is seen before it is saved. */
+/**
+ * A row as the preview shows it. Dates and prices are written out, so that a misread one is seen before it is saved.
+ */
 export const sampleOf = (caller: Caller, customer: Customer): Omit<CustomerSample, 'row' | 'outcome'> => {
   const { country, currency, time_zone } = caller.business
   const locale = localeOf(caller.language, country)

@@ -74,7 +74,9 @@ export const purchaseRoleOf = (header: string): CustomerRole | undefined =>
 /** Whether a header has a word for "name" in it, whatever else it says. */
 export const mentionsName = (header: string): boolean => /\b(name|nome|nombre)\b/.test(plain(header))
 
-/** Whether a cell under "Do not contact" marks the customer. Anything but a plain no does, such as a date or a reason. */
+/**
+ * Whether a cell under "Do not contact" marks the customer. Anything but a plain no does, such as a date or a reason.
+ */
 export const marksNoContact = (cell: string): boolean =>
   !/^(no?|nao|false|falso|f|0|)$/.test(plain(cell)) || /[✓✔]/.test(cell)
 

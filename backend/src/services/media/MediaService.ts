@@ -50,7 +50,10 @@ export const hold = async (businessId: string, holderId: string, use: MediaUse, 
 export const isPublicUpload = async (businessId: string, key: string): Promise<boolean> =>
   Boolean(await Media.exists({ _id: key, business_id: businessId, use: { $ne: 'appraisal' } }))
 
-/** Keeps an upload for good: a Story is never deleted, and even a cancelled one shows its picture and can be scheduled again. */
+/**
+ * Keeps an upload for good: a Story is never deleted, and even a cancelled one shows its picture
+ * and can be scheduled again.
+ */
 export const holdForStories = async (key: string): Promise<void> => {
   await Media.updateOne({ _id: key }, { $addToSet: { holders: 'stories' }, run_at: null })
 }

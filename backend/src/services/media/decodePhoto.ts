@@ -69,7 +69,8 @@ const decode = (upload: Upload, use: MediaUse): Promise<Decoded> =>
       .catch(() => {
         throw invalid('file', 'stock.damaged', { file: upload.name })
       })
-    // The smaller sizes are made from the large file, because its 8 MB of raw pixels would stay in memory until garbage collection.
+    // The smaller sizes are made from the large file, because its 8 MB of raw pixels would stay in
+    // memory until garbage collection.
     return {
       width,
       height,

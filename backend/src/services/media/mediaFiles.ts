@@ -29,7 +29,10 @@ export const mediaPath = (key: string, use: MediaUse, size: Size): string =>
 /** Where one size of an upload is served. An appraisal's needs a proof after it. */
 export const mediaUrl = (key: string, use: MediaUse, size: Size): string => stemUrl(key, use) + endingOf(use, size)
 
-/** The signature that opens a private photo. It lasts one to two days, and stays the same for a day so that browsers can cache the photo. */
+/**
+ * The signature that opens a private photo.
+ * It lasts one to two days, and stays the same for a day so that browsers can cache the photo.
+ */
 const proofOf = (key: string): string => {
   const until = (Math.floor(Date.now() / DAY) + 2) * DAY
   return `?until=${until}&proof=${signature(`photo ${key} ${until}`)}`

@@ -5,7 +5,10 @@ import Media from '@/models/Media'
 import { now } from '@/utils/clock'
 import { mediaPath, type Size, SIZES } from './mediaFiles'
 
-/* A car in stock shows copies of an appraisal's photos, which outlive the customer's erasure. Each step is safe to repeat. */
+/*
+ * A car in stock shows copies of an appraisal's photos, which outlive the customer's erasure.
+ * Each step is safe to repeat.
+ */
 
 /** The key of a private photo's public copy. */
 export const keyOf = (privateKey: string): string => namedUuid('public copy', privateKey)

@@ -73,7 +73,10 @@ const replyTarget = async (lead: LeadRow, id: string | undefined): Promise<Conve
   return conversation ?? start(lead)
 }
 
-/** With no way to reach the customer, the text is kept and marked as not delivered. It is no reply, so their follow-up stands. */
+/**
+ * With no way to reach the customer, the text is kept and marked as not delivered.
+ * It is no reply, so their follow-up stands.
+ */
 const keepUndelivered = async (caller: Caller, lead: LeadRow, written: Written): Promise<MessageRow> => {
   await ActivityService.add(lead, {
     kind: 'message',
@@ -84,7 +87,10 @@ const keepUndelivered = async (caller: Caller, lead: LeadRow, written: Written):
   return addToThread(lead, { ...written, state: 'failed', error: { key: 'messages.no_conversation' } }, caller)
 }
 
-/** A member's message to a lead: in the conversation that it names, else the customer's latest, else a new one on the messaging channel. */
+/**
+ * A member's message to a lead: in the conversation that it names, else the customer's latest, else
+ * a new one on the messaging channel.
+ */
 export const reply = async (
   caller: Caller,
   { thread_id, conversation_id }: NewMessage,

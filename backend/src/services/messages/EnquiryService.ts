@@ -28,7 +28,10 @@ const wordsOf = (car: VehicleRow | null, message: string | undefined): Wording |
   return message ? { key: 'messages.saying', values: { what, message } } : what
 }
 
-/** An enquiry's line on the timeline. A car or a Story that is not this business's is left out, and the enquiry is still taken. */
+/**
+ * An enquiry's line on the timeline.
+ * A car or a Story that is not this business's is left out, and the enquiry is still taken.
+ */
 const entryOf = async (
   { _id: business_id }: BusinessRow,
   { message, vehicle_id, story_id }: Contact,
@@ -75,7 +78,10 @@ const amend = async (business: BusinessRow, conversation: ConversationRow, conta
   }
 }
 
-/** A visitor's enquiry. It always starts a conversation of its own, so the answer never reveals whether the phone belongs to a customer. */
+/**
+ * A visitor's enquiry.
+ * It always starts a conversation of its own, so the answer never reveals whether the phone belongs to a customer.
+ */
 export const contact = async (slug: string, input: Contact): Promise<{ conversation_token: string }> => {
   const business = await BusinessService.bySlug(slug)
   const id = idOfForm(business._id, input)

@@ -25,7 +25,10 @@ export interface Arrival {
 export const senderOf = (business: BusinessRow, from: string): string =>
   normalizePhone(from, business.country) ?? LeadService.readPhone(business, `+${from.replace(/^00/, '')}`, 'from')
 
-/** A customer's message arrived on the messaging channel; null when its id was seen before. With `notify` false, the seller gets no notice. */
+/**
+ * A customer's message arrived on the messaging channel; null when its id was seen before.
+ * With `notify` false, the seller gets no notice.
+ */
 export const receive = (
   business: BusinessRow,
   inbound: z.output<typeof inboundSchema>,

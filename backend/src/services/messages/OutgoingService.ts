@@ -58,7 +58,10 @@ const recordOutcome = async (row: MessageRow, conversation: ConversationRow, out
   await transact(row.business_id, () => record(row, conversation, change))
 }
 
-/** The message job: one try at the messaging channel. Once a message is sent or has failed, the next of its conversation goes. */
+/**
+ * The message job: one try at the messaging channel.
+ * Once a message is sent or has failed, the next of its conversation goes.
+ */
 export const deliver = async (row: MessageRow): Promise<void> => {
   const conversation = await Conversation.findById(row.conversation_id).lean()
   if (!conversation) {
@@ -88,7 +91,10 @@ export const giveUp = async (row: MessageRow): Promise<void> => {
   }
 }
 
-/** Sends a failed message again. The provider is asked first; if it cannot say, the member's word that it did not arrive is believed. */
+/**
+ * Sends a failed message again.
+ * The provider is asked first; if it cannot say, the member's word that it did not arrive is believed.
+ */
 export const retry = async (caller: Caller, id: string): Promise<MessageView> => {
   const row = found(await Message.findOne({ _id: id, ...inBusiness(caller) }).lean())
   const lead = await LeadService.findVisible(caller, found(row.lead_id))

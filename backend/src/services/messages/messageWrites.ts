@@ -36,7 +36,10 @@ export const within = ({
   conversation_id: _id,
 })
 
-/** The fields of a message that is to leave by the messaging channel. Behind another it waits to be woken, so that they arrive in order. */
+/**
+ * The fields of a message that is to leave by the messaging channel.
+ * Behind another it waits to be woken, so that they arrive in order.
+ */
 export const queued = async (
   conversation: Pick<ConversationRow, '_id' | 'business_id'>,
 ): Promise<Pick<MessageRow, 'state' | 'run_at'>> => ({

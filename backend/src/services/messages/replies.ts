@@ -15,7 +15,9 @@ import { now } from '@/utils/clock'
 
 /* Only a member's message that went out answers the customer. Its entry on the timeline has the message's id. */
 
-/** Ends the task to answer. An open lead that is left with no task gets the automatic plan, or one for the next morning. */
+/**
+ * Ends the task to answer. An open lead that is left with no task gets the automatic plan, or one for the next morning.
+ */
 export const endWait = async (lead: LeadRow): Promise<void> => {
   const waiting = await findOpenTask(lead, { cause: 'enquiry' })
   await cancelTasks(lead, { cause: 'enquiry' })

@@ -28,7 +28,8 @@ export const request = async (
   if (car.business_id === business._id) {
     throw invalid('vehicle_id', 'partnerships.own_car')
   }
-  // Locking the car's business runs all this again if the car was sold, or the terms changed, since the transaction began.
+  // Locking the car's business runs all this again if the car was sold, or the terms changed, since
+  // the transaction began.
   return transact(car.business_id, async () => {
     const { enabled, commission_pct } = await TermsService.termsOf(car.business_id)
     if (!enabled || !car.partner_eligible || car.deleted) {

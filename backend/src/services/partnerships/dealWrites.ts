@@ -57,7 +57,9 @@ export const wordingOf = async (deal: PartnershipRow, news: News): Promise<Wordi
   return { key: `partnerships.${news}`, values }
 }
 
-/** Tells the side that did not act, writes on the timeline of the requester's customer, and refreshes both sides' apps. */
+/**
+ * Tells the side that did not act, writes on the timeline of the requester's customer, and refreshes both sides' apps.
+ */
 export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
   const [businessId, sellerId] = FROM_REQUESTER.includes(news)
     ? [deal.owner_business_id, null]
@@ -78,7 +80,10 @@ export const tell = async (deal: PartnershipRow, news: News): Promise<void> => {
   }
 }
 
-/** The one way in which a partnership changes, under the lock of the car's business. It writes on the requester's side too, so it locks that business as well. */
+/**
+ * The one way in which a partnership changes, under the lock of the car's business.
+ * It writes on the requester's side too, so it locks that business as well.
+ */
 export const saveDeal = (
   before: PartnershipRow,
   change: Partial<PartnershipRow>,

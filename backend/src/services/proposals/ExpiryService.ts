@@ -12,7 +12,9 @@ import { now } from '@/utils/clock'
 import { transact } from '@/utils/transaction'
 import { replaceRivalsAmong } from './replacing'
 
-/** When a new proposal's seller is reminded: the morning before its last day or, if that has passed, of its last day. */
+/**
+ * When a new proposal's seller is reminded: the morning before its last day or, if that has passed, of its last day.
+ */
 export const reminderTime = (validUntil: string, zone: string): Date | null => {
   const mornings = [addDays(validUntil, -1), validUntil].map((date) => startOfWork(date, zone))
   return mornings.find((morning) => morning > now()) ?? null

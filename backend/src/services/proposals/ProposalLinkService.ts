@@ -97,7 +97,10 @@ export const open = async (slug: string, token: string): Promise<PublicProposal>
   return present(link)
 }
 
-/** Runs a customer's reply. The link is checked before the transaction too, so that a stranger never holds up the business's writes. */
+/**
+ * Runs a customer's reply.
+ * The link is checked before the transaction too, so that a stranger never holds up the business's writes.
+ */
 const reply = async (slug: string, token: string, work: (link: Link) => Promise<void>): Promise<PublicProposal> => {
   const business = await BusinessService.bySlug(slug)
   const { row } = await follow(business, token)

@@ -97,7 +97,10 @@ const carFor = async (lead: LeadRow, vehicleId: string): ReturnType<typeof Vehic
   return car
 }
 
-/** The id of the opportunity that a proposal for a car belongs to, which now wants that car. A past customer gets a new one. */
+/**
+ * The id of the opportunity that a proposal for a car belongs to, which now wants that car.
+ * A past customer gets a new one.
+ */
 const opportunityFor = async ({ member }: Caller, lead: LeadRow, vehicleId: string): Promise<string> => {
   const current = await currentOpportunity(lead)
   const opportunity = current

@@ -106,7 +106,10 @@ const publishOn = async (
   return ad
 }
 
-/** Publishes a car on some channels, all or none. Where it already has an ad, that one stands, and is tried again if it had failed. */
+/**
+ * Publishes a car on some channels, all or none.
+ * Where it already has an ad, that one stands, and is tried again if it had failed.
+ */
 export const create = async (
   caller: Caller,
   { vehicle_id, channel_ids }: BodyOf<typeof publicationApi.create>,
@@ -123,7 +126,10 @@ export const create = async (
   return { items: await present(caller, ads) }
 }
 
-/** Tries a failed ad, update or removal again. A removal goes to where the ad was sent, so it needs no connected channel. */
+/**
+ * Tries a failed ad, update or removal again.
+ * A removal goes to where the ad was sent, so it needs no connected channel.
+ */
 export const retry = async (caller: Caller, id: string): Promise<PublicationView> => {
   const ad = await find(caller.business._id, id)
   if (!canRetry(ad)) {

@@ -44,7 +44,10 @@ export const enqueue = (ad: PublicationRow, change: Partial<PublicationRow> = {}
     ...change,
   })
 
-/** Takes an ad down. One that may be up, at a provider or by a member's hand, is called removed only once its job has seen to that. */
+/**
+ * Takes an ad down.
+ * One that may be up, at a provider or by a member's hand, is called removed only once its job has seen to that.
+ */
 export const takeDown = (ad: PublicationRow): Promise<PublicationRow> => {
   const { callsProvider, byHand } = capabilitiesOf(ad.attempt?.through)
   const mayBeUp = callsProvider || byHand || isUnconfirmed(ad)

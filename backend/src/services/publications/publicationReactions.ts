@@ -97,7 +97,8 @@ const publicationReactions: Reactions = {
 
   channelChanged: async (_before, channel) => {
     await (channel.state === 'connected' ? resume(channel) : stop(channel))
-    // A failed ad with an unconfirmed attempt may be live. Its provider is asked when the channel stops, and when it is back.
+    // A failed ad with an unconfirmed attempt may be live.
+    // Its provider is asked when the channel stops, and when it is back.
     await changeAll(channel, { state: 'failed', removing: false, ...UNCONFIRMED }, { tries: 0, run_at: now() })
   },
 

@@ -9,7 +9,9 @@ export interface Origin {
   story_id: string | null
 }
 
-/** The report's line for an origin. What came through a Story counts for Stories, unless the dealer named its source. */
+/**
+ * The report's line for an origin. What came through a Story counts for Stories, unless the dealer named its source.
+ */
 const lineOf = (reader: Reader, { source, source_label, story_id }: Origin): string | null => {
   if (story_id && !source_label && source !== 'partner') {
     return word(reader, { key: 'intake.stories' })

@@ -23,7 +23,10 @@ export interface CheckedRow {
   warnings: Wording[]
 }
 
-/** What is particular to one kind of import, once its file is read. A `Matched` row also knows the record that it is about. */
+/**
+ * What is particular to one kind of import, once its file is read.
+ * A `Matched` row also knows the record that it is about.
+ */
 export interface Importer<Entry, Checked extends CheckedRow, Shown, Matched extends CheckedRow = Checked> {
   /** For rows that take longer to save than the usual batch allows. */
   batchSize?: number
@@ -104,7 +107,9 @@ export const previewRows = async <
   return { ...sumOf(parts), preview }
 }
 
-/** Imports a table, each batch in a transaction of its own. A repeat of the request goes on after the last one saved. */
+/**
+ * Imports a table, each batch in a transaction of its own. A repeat of the request goes on after the last one saved.
+ */
 export const saveRows = async <Role, Entry extends object, Checked extends CheckedRow, Matched extends CheckedRow>(
   caller: Caller,
   { rows }: Table<Role, Entry>,

@@ -59,7 +59,8 @@ export const summarize = (
   thumb_url: row.photo_keys[0] ? mediaUrl(row.photo_keys[0], 'vehicle', 'thumb') : null,
 })
 
-// Speed target: signed-in lists, for both caches below. Most lists name a car in each row, and reading those cars costs as much as the list.
+// Speed target: signed-in lists, for both caches below.
+// Most lists name a car in each row, and reading those cars costs as much as the list.
 
 /** The summaries of some of a business's cars, deleted ones too, by id. */
 export const summaries = createRowCache<VehicleSummary>(

@@ -7,7 +7,10 @@ export type PriceEdit = Pick<VehicleChange, 'price_cents' | 'price_change' | 'pr
 
 const NO_DROP = { previous_price_cents: null, price_dropped_at: null }
 
-/** What an edit does to a car's old price. Only a real drop records one, so that nothing claims a saving that is not real. */
+/**
+ * What an edit does to a car's old price.
+ * Only a real drop records one, so that nothing claims a saving that is not real.
+ */
 export const priceHistory = (before: VehicleRow, edit: PriceEdit): Partial<VehicleRow> => {
   const { price_cents = before.price_cents } = edit
   const priced_at = price_cents === before.price_cents ? before.priced_at : now()

@@ -79,7 +79,9 @@ export class Lot {
     }
   }
 
-  /** The car that a row is about. Of cars that nothing tells apart, the second such row is about the second, and so on. */
+  /**
+   * The car that a row is about. Of cars that nothing tells apart, the second such row is about the second, and so on.
+   */
   find({ id = '', fields: row }: CarRow, twinsBefore: number): Match | undefined {
     const exported = this.cars.get(id)
     if (exported && !this.cameBack(exported, row)) {

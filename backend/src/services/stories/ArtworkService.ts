@@ -90,7 +90,10 @@ const pictureOf = async (of: string | undefined, id: string | undefined): Promis
   )
 }
 
-/** The picture behind a key from `keep` or `liveKey`. If the picture has changed since a live key was made, that key gives the new picture, uncached. */
+/**
+ * The picture behind a key from `keep` or `liveKey`.
+ * If the picture has changed since a live key was made, that key gives the new picture, uncached.
+ */
 export const serve = async (key: string, size: ArtworkSize): Promise<Payload> => {
   const [of, id, version, proof] = key.split('.')
   if (proof === undefined) {

@@ -18,7 +18,9 @@ const nextCheck = ({ time_zone }: BusinessRow): Date => {
   return todays > now() ? todays : instantAt({ date: addDays(today, 1), time: CHECK_TIME }, time_zone)
 }
 
-/** Whether a week has no Story and a plan could give it some. With no channel, no car or only quiet days, none could. */
+/**
+ * Whether a week has no Story and a plan could give it some. With no channel, no car or only quiet days, none could.
+ */
 const needsPlan = async (business: BusinessRow, from: string): Promise<boolean> => {
   const week = dayRange(from, business.time_zone, 7)
   const hasStory = await Story.exists({

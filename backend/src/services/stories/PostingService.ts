@@ -62,7 +62,10 @@ const postingMode = (story: StoryRow, channel: ChannelRow): keyof typeof STORY_G
 const isMissed = (story: StoryRow, channel: ChannelRow): boolean =>
   isStoryMissed(story.scheduled_at, now(), postingMode(story, channel))
 
-/** The channel's other Stories that were missed in the same way. One that may have gone live is left to its own job, which asks the provider first. */
+/**
+ * The channel's other Stories that were missed in the same way.
+ * One that may have gone live is left to its own job, which asks the provider first.
+ */
 const othersMissed = async (story: StoryRow, channel: ChannelRow): Promise<StoryRow[]> => {
   const overdue = await findAll({
     business_id: story.business_id,
@@ -141,7 +144,10 @@ const post = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   }
 }
 
-/** For a Story whose time has not come: has its picture drawn ahead. That picture is used only if the Story still looks the same at its time. */
+/**
+ * For a Story whose time has not come: has its picture drawn ahead.
+ * That picture is used only if the Story still looks the same at its time.
+ */
 const drawAhead = async (story: StoryRow, channel: ChannelRow): Promise<void> => {
   await RecheckService.askIfLive(story, channel)
   const drawAt = drawingTime(story.scheduled_at)
@@ -152,7 +158,9 @@ const drawAhead = async (story: StoryRow, channel: ChannelRow): Promise<void> =>
   await Story.updateOne(unchanged(story), { run_at: timeToDraw ? story.scheduled_at : drawAt })
 }
 
-/** A Story's job. It runs once to draw the picture, at the Story's time to post it, and again for each retry or recheck. */
+/**
+ * A Story's job. It runs once to draw the picture, at the Story's time to post it, and again for each retry or recheck.
+ */
 export const run = async (story: StoryRow): Promise<void> => {
   const channel = await ChannelService.find(story.business_id, story.channel_id)
   if (story.state !== 'scheduled') {

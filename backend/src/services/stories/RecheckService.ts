@@ -16,7 +16,9 @@ const PATIENCE_MS = 5000
 /** How many Stories a member's request asks about. The jobs of the others ask just after. */
 const MOST_ASKED = 64
 
-/** Records that a Story is live. If it showed as failed or cancelled, the team is told, so that nobody posts it again. */
+/**
+ * Records that a Story is live. If it showed as failed or cancelled, the team is told, so that nobody posts it again.
+ */
 export const recordLive = async (
   story: StoryRow,
   channel: ChannelRow,
@@ -48,7 +50,10 @@ export const askIfLive = async (story: StoryRow, channel: ChannelRow): Promise<A
   return answer
 }
 
-/** Before a member stops Stories, asks about the unconfirmed ones, so that none that is live is called cancelled or failed. */
+/**
+ * Before a member stops Stories, asks about the unconfirmed ones, so that none that is live is
+ * called cancelled or failed.
+ */
 export const askBeforeStopping = async (
   businessId: string,
   which: Partial<Pick<StoryRow, '_id' | 'channel_id' | 'state'>>,

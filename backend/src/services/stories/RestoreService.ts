@@ -14,7 +14,10 @@ import { announceAll, failAll, findAll, type Move, NO_PHOTO, enqueue } from './s
 
 const isAhead = ({ scheduled_at }: StoryRow): boolean => storyTimeFault(scheduled_at, now()) === null
 
-/** Schedules failed Stories again if their time is still far enough ahead. One is dismissed if a new Story has taken its place. */
+/**
+ * Schedules failed Stories again if their time is still far enough ahead.
+ * One is dismissed if a new Story has taken its place.
+ */
 export const restoreAhead = async (
   channel: ChannelRow,
   failed: StoryRow[],
@@ -31,7 +34,9 @@ export const restoreAhead = async (
   return moves.length
 }
 
-/** The stopped Stories that can go out again. One whose car has lost its photos meanwhile fails for that reason instead. */
+/**
+ * The stopped Stories that can go out again. One whose car has lost its photos meanwhile fails for that reason instead.
+ */
 const findRestorable = async (channel: ChannelRow): Promise<StoryRow[]> => {
   const stopped = await findAll(ChannelService.stoppedStories(channel))
   const cars = await StoryService.carsOf(channel.business_id, stopped)
@@ -66,7 +71,10 @@ const offerTimes = async (
   }))
 }
 
-/** Restores a channel's stopped Stories that are still ahead or are given a new time, and offers a time for each of the rest. */
+/**
+ * Restores a channel's stopped Stories that are still ahead or are given a new time, and offers a
+ * time for each of the rest.
+ */
 export const restore = async (
   caller: Caller,
   { channel_id, times = [] }: BodyOf<typeof storyApi.restore>,

@@ -16,7 +16,10 @@ import { announceState, cancelAll, markPosted, enqueue } from './storyWrites'
 
 type Commit = (work: () => Promise<StoryView>) => Promise<StoryView>
 
-/** Asks about an unconfirmed attempt, and then cancels. A Story that proves live comes back posted, and the rest of its scope is still cancelled. */
+/**
+ * Asks about an unconfirmed attempt, and then cancels.
+ * A Story that proves live comes back posted, and the rest of its scope is still cancelled.
+ */
 export const cancel = async (
   caller: Caller,
   id: string,
@@ -73,7 +76,10 @@ export const share = async (caller: Caller, id: string): Promise<StoryView> => {
   return StoryService.read(caller, id)
 }
 
-/** "I posted it". One confirmed early moves to now, and one confirmed after its day is taken to have gone out at its time. */
+/**
+ * "I posted it".
+ * One confirmed early moves to now, and one confirmed after its day is taken to have gone out at its time.
+ */
 export const confirm = async (caller: Caller, id: string): Promise<StoryView> => {
   const { story, channel } = await findByHand(caller, id)
   const sent = story.shared ?? (await PostingService.freezeContent(story, channel.connection))

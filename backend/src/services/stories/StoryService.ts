@@ -161,7 +161,10 @@ export const describe = async (story: StoryRow, channel: ChannelRow): Promise<Va
   when: { instant: story.scheduled_at },
 })
 
-/** Tells caches and apps that a Story brought an enquiry, and says how a timeline names it; null when the id is not one of this business's Stories. */
+/**
+ * Tells caches and apps that a Story brought an enquiry, and says how a timeline names it; null when the id is not one
+ * of this business's Stories.
+ */
 export const credit = async (businessId: string, id: string): Promise<Wording | null> => {
   const story = await Story.findOne({ _id: id, business_id: businessId }).lean()
   if (!story) {

@@ -4,7 +4,9 @@ import { createRowCache } from '@/realtime/cache'
 import { type Caller, maySee, seesAll } from '@/services/core/scope'
 import { briefsOf } from '@/services/leads/customers/leadContacts'
 
-/** What a Story brought, as far as the caller may know: a seller counts their own leads and the sales credited to them. */
+/**
+ * What a Story brought, as far as the caller may know: a seller counts their own leads and the sales credited to them.
+ */
 export interface Brought {
   leads: number
   sales: number

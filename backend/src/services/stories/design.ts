@@ -25,7 +25,10 @@ const refusal = (fault: DesignFault, car: VehicleRow | null, fieldPrefix: string
   }
 }
 
-/** Refuses a Story that cannot go out because its car is deleted, has no photo, or does not match the design: only a sold car takes Sold, and it takes no other. */
+/**
+ * Refuses a Story that cannot go out because its car is deleted, has no photo, or does not match the design: only a
+ * sold car takes Sold, and it takes no other.
+ */
 export const requireShowable = (car: VehicleRow | null, design: StoryDesign, fieldPrefix = ''): void => {
   if (car?.deleted) {
     throw notFound()
@@ -82,7 +85,10 @@ export interface Redesign {
   fieldPrefix?: string
 }
 
-/** A design with a change made, ready to be saved. It refuses a template or photo that does not fit the car, and keeps an Own picture's upload. */
+/**
+ * A design with a change made, ready to be saved.
+ * It refuses a template or photo that does not fit the car, and keeps an Own picture's upload.
+ */
 export const redesign = async ({
   businessId,
   car,

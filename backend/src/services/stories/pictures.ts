@@ -12,7 +12,10 @@ import { now } from '@/utils/clock'
 import { publicUrl } from '@/utils/links'
 import { keyFor, newToken, signature } from '@/utils/secrets'
 
-/** Files are drawn a minute later, so that drawing does not slow the posting of this minute's Stories. One that is fetched sooner is drawn at once. */
+/**
+ * Files are drawn a minute later, so that drawing does not slow the posting of this minute's Stories.
+ * One that is fetched sooner is drawn at once.
+ */
 const DRAW_AFTER = MINUTE
 
 /** A recipe with its storage keys turned into files and addresses, which is what the renderer takes. */
@@ -76,7 +79,10 @@ const fileOf = async ({ _id, recipe }: SentPictureRow, size: ArtworkSize): Promi
   return file
 }
 
-/** A picture that was kept, or 404. An old one has only its thumbnail stored, which stands in once its photo is gone too. */
+/**
+ * A picture that was kept, or 404.
+ * An old one has only its thumbnail stored, which stands in once its photo is gone too.
+ */
 export const readKept = async (key: string, size: ArtworkSize): Promise<Buffer> => {
   const picture = found(await SentPicture.findById(key).lean())
   const file = await fileOf(picture, size).catch((error: unknown) => {

@@ -23,7 +23,10 @@ export const NO_PHOTO: Failure = { error: { key: 'stories.no_photo' }, error_cod
 /** Matches the Stories that can still go out: scheduled, or failed and not dismissed. */
 export const OPEN: QueryFilter<StoryRow> = { state: { $in: ['scheduled', 'failed'] }, dismissed: false }
 
-/** When a Story's job first runs, to have its picture drawn. Drawing many pictures at the Stories' own time would make them late. */
+/**
+ * When a Story's job first runs, to have its picture drawn.
+ * Drawing many pictures at the Stories' own time would make them late.
+ */
 export const drawingTime = (scheduledAt: Date): Date => after(scheduledAt, -STORY_LIMITS.leadMinutes * MINUTE)
 
 /** The part of an update that adds a line to a Story's history. */
@@ -49,7 +52,9 @@ export const announceAll = async (stories: StoryRow[], state: StoryRow['state'])
 export const findAll = (filter: QueryFilter<StoryRow>): Promise<StoryRow[]> =>
   Story.find(filter, '-history').sort({ scheduled_at: 1, _id: 1 }).lean()
 
-/** Stops Stories, also those in flight. One with an unconfirmed attempt keeps a job, which asks the provider at once. */
+/**
+ * Stops Stories, also those in flight. One with an unconfirmed attempt keeps a job, which asks the provider at once.
+ */
 const stop = async (
   stories: StoryRow[],
   change: Partial<StoryRow> & { state: 'failed' | 'cancelled' },
@@ -79,7 +84,10 @@ export const cancelAll = (stories: StoryRow[], why: Wording): Promise<void> =>
 export const cancelForSale = (stories: StoryRow[]): Promise<void> =>
   stop(stories, { state: 'cancelled', cancelled_by_sale: true }, { key: 'stories.car_was_sold' })
 
-/** Schedules Stories at their times. One with an unconfirmed attempt is asked about at once, and not only when its time comes. */
+/**
+ * Schedules Stories at their times.
+ * One with an unconfirmed attempt is asked about at once, and not only when its time comes.
+ */
 export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (at: Date) => Wording): Promise<void> => {
   if (moves.length > 0) {
     await Story.bulkWrite(
@@ -109,7 +117,10 @@ export const enqueue = async (moves: Move[], kind: 'moved' | 'restored', why: (a
   }
 }
 
-/** Records that a Story is live, whatever has happened to it meanwhile, and gives the state that it had. It is one write, and needs no transaction. */
+/**
+ * Records that a Story is live, whatever has happened to it meanwhile, and gives the state that it had.
+ * It is one write, and needs no transaction.
+ */
 export const markPosted = async (
   story: StoryRow,
   change: Partial<StoryRow>,

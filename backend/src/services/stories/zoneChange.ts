@@ -22,7 +22,10 @@ const setTimes = async (moves: Move[]): Promise<void> => {
   }
 }
 
-/** Keeps coming Stories at their time of day in a business's new zone. Those that would be too soon there wait for Restore, which offers new times. */
+/**
+ * Keeps coming Stories at their time of day in a business's new zone.
+ * Those that would be too soon there wait for Restore, which offers new times.
+ */
 export const followNewZone = async (business: BusinessRow, zoneBefore: string): Promise<void> => {
   const coming = await findAll({ business_id: business._id, ...OPEN, scheduled_at: { $gt: now() } })
   const moves = coming.map((story): Move => {

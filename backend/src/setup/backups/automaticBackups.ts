@@ -32,7 +32,10 @@ const automaticBackups = async (): Promise<string[]> => {
 
 const removeBackup = (name: string): Promise<void> => rm(path.join(backupFolder(), name), { force: true })
 
-/** Readies the folder, and gives the path for a new backup. The caller holds a lock, so what is unfinished is left from a kill. */
+/**
+ * Readies the folder, and gives the path for a new backup.
+ * The caller holds a lock, so what is unfinished is left from a kill.
+ */
 const newBackupPath = async (start: string): Promise<string> => {
   await makePrivateFolder(backupFolder())
   const leftovers = (await automaticBackups()).filter((name) => name.startsWith(start) && name.endsWith(UNFINISHED))

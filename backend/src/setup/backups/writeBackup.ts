@@ -93,7 +93,9 @@ const addEntry = (archive: Pack, header: Pick<Header, 'name' | 'type'>, content:
     archive.entry({ ...header, mode }, content, (error) => (error ? reject(error) : resolve())).on('error', reject)
   })
 
-/** Media is read after the database, and a file is stored before any row shows it, so none that is needed is missing. */
+/**
+ * Media is read after the database, and a file is stored before any row shows it, so none that is needed is missing.
+ */
 const fillArchive = async (archive: Pack, dumps: Map<string, FileHandle>): Promise<void> => {
   await addEntry(archive, { name: 'secret', type: 'file' }, settings.APP_SECRET)
   await addEntry(archive, { name: 'database', type: 'directory' })

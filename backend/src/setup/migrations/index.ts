@@ -5,7 +5,9 @@ import { backUpFormat } from '../backups/automaticBackups'
 import { metaOf } from '../meta'
 import { toFormat2 } from './format2'
 
-/** Entry n takes stored data from format n + 1 to n + 2. Each must be safe to run again, since a start can be cut short. */
+/**
+ * Entry n takes stored data from format n + 1 to n + 2. Each must be safe to run again, since a start can be cut short.
+ */
 export type Migration = (database: mongo.Db) => Promise<void>
 
 const MIGRATIONS: Migration[] = [toFormat2]
@@ -24,7 +26,10 @@ export const storedFormat = async (database: mongo.Db, latest = LATEST_FORMAT): 
   return version
 }
 
-/** A migration that was cut short takes no second backup, which would hold half-migrated data under the old format's name. */
+/**
+ * A migration that was cut short takes no second backup, which would hold half-migrated data under
+ * the old format's name.
+ */
 const backUpOnce = async (database: mongo.Db, version: number): Promise<void> => {
   const meta = metaOf(database)
   if (!(await meta.findOne({ _id: 'format', backed_up_version: { $exists: true } }))) {
@@ -33,7 +38,9 @@ const backUpOnce = async (database: mongo.Db, version: number): Promise<void> =>
   }
 }
 
-/** An old unique index could refuse rows of the new shape. Those that the models still have are built again afterwards. */
+/**
+ * An old unique index could refuse rows of the new shape. Those that the models still have are built again afterwards.
+ */
 const dropUniqueIndexes = async (database: mongo.Db): Promise<void> => {
   for (const collection of await database.collections()) {
     for (const { name, unique } of await collection.indexes()) {

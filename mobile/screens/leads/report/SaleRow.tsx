@@ -5,7 +5,9 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import { profitText } from './profitText'
 
-/** One sale: its car and price, then when, to whom, by whom, and its corrections. An owner also sees its gross profit. */
+/**
+ * One sale: its car and price, then when, to whom, by whom, and its corrections. An owner also sees its gross profit.
+ */
 const SaleRow = ({ sale, onPress }: { sale: Sale; onPress?: () => void }): ReactElement => {
   const format = useFormat()
   const { profit_cents, days_in_stock } = sale

@@ -20,7 +20,9 @@ interface Props {
   onClose: () => void
 }
 
-/** Asks whether a move out of Won or Lost corrects a slip, which changes that month's figures, or is a new opportunity. */
+/**
+ * Asks whether a move out of Won or Lost corrects a slip, which changes that month's figures, or is a new opportunity.
+ */
 const LeaveClosedSheet = ({ lead, to, onAnswer, onClose }: Props): ReactElement => {
   const navigation = useNavigation()
   const isOwner = useIsOwner()

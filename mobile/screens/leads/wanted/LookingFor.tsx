@@ -12,7 +12,10 @@ import { limitsOf } from '@/utils/wantedText'
 
 const CARS_SHOWN = 3
 
-/** What a customer is looking for, with the cars in stock that fit. For one lost for want of a car, it offers to note it. */
+/**
+ * What a customer is looking for, with the cars in stock that fit.
+ * For one lost for want of a car, it offers to note it.
+ */
 const LookingFor = ({ lead, onEdit }: { lead: Lead; onEdit: () => void }): ReactElement | null => {
   const { id, wanted, lost_reason, vehicle_ids } = lead
   const navigation = useNavigation()

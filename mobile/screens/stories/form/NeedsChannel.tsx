@@ -8,7 +8,9 @@ import { t } from '@/lang/i18n'
 import ChannelBanner, { isDown } from '@/screens/channels/ChannelBanner'
 import { useIsOwner } from '@/stores/session'
 
-/** When no social channel is connected: says why, and lets an owner start posting by hand without leaving the screen. */
+/**
+ * When no social channel is connected: says why, and lets an owner start posting by hand without leaving the screen.
+ */
 const NeedsChannel = (): ReactElement | null => {
   const navigation = useNavigation()
   const owner = useIsOwner()

@@ -11,7 +11,9 @@ interface Props {
   onChange: (reach: StoryReach) => void
 }
 
-/** How far a change reaches: along the Story's series, and across its channels. Nothing for a Story that stands alone. */
+/**
+ * How far a change reaches: along the Story's series, and across its channels. Nothing for a Story that stands alone.
+ */
 const ReachChoices = ({ story, hasOtherChannels, value, onChange }: Props): ReactElement | null =>
   story.series_id || hasOtherChannels ? (
     <Section title={t('stories.applyTo')}>

@@ -71,7 +71,8 @@ const StoryEditor = ({ vehicle, story, like, day, actions }: Props): ReactElemen
     onSuccess: ({ items }) => leave(t('stories.scheduledCount', { count: groupStories(items).length }), items[0]),
   })
   const change = useWrite(storyApi.change, { onSuccess: (saved) => leave(t('common.saved'), saved) })
-  // The Story may have been stored though no answer came. It then seems to clash with itself, which must not block saving again.
+  // The Story may have been stored though no answer came.
+  // It then seems to clash with itself, which must not block saving again.
   const unanswered = create.isPending || Boolean(create.error?.isPassing)
 
   // A failed Story is only redesigned here; Retry or New time then sends it.

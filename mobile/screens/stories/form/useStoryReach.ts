@@ -11,7 +11,9 @@ interface Reach {
   others: Story[]
 }
 
-/** How far a change to a Story is to reach. A failed one recovers by itself, so it starts without its other channels. */
+/**
+ * How far a change to a Story is to reach. A failed one recovers by itself, so it starts without its other channels.
+ */
 export const useStoryReach = (story: Story | undefined): Reach => {
   const [chosen, setReach] = useState<StoryReach>()
   const others = useOtherChannels(story).filter(canStillGoOut)

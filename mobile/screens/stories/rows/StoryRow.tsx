@@ -33,7 +33,10 @@ const Failure = ({ story }: { story: Story }): ReactElement | null =>
     </Text>
   ) : null
 
-/** A Story in a list: its picture, time, car and state. Its channels get a line each only when they differ or need someone. */
+/**
+ * A Story in a list: its picture, time, car and state.
+ * Its channels get a line each only when they differ or need someone.
+ */
 const StoryRow = ({ story, others = [], timeOnly, ofCar, fixable, right, onOpen }: Props): ReactElement => {
   const navigation = useNavigation()
   const format = useFormat()

@@ -7,7 +7,10 @@ import { useFormat } from '@/hooks/useFormat'
 import { t } from '@/lang/i18n'
 import StoryRow from './StoryRow'
 
-/** For Vehicle detail: the car's Stories from today on, then its earlier ones, a few at a time. Nothing when it has none. */
+/**
+ * For Vehicle detail: the car's Stories from today on, then its earlier ones, a few at a time.
+ * Nothing when it has none.
+ */
 const VehicleStories = ({ vehicleId }: { vehicleId: string }): ReactElement => {
   const { today, zone } = useFormat()
   const midnight = dayRange(today, zone).from.toISOString()

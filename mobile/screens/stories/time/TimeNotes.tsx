@@ -5,7 +5,9 @@ import { useFormat } from '@/hooks/useFormat'
 import type { StoryTimes } from '@/hooks/useStoryTimes'
 import { t } from '@/lang/i18n'
 
-/** What the date rules have to say about the picked times: the one thing that stops them, or else what is worth knowing. */
+/**
+ * What the date rules have to say about the picked times: the one thing that stops them, or else what is worth knowing.
+ */
 const TimeNotes = ({ times }: { times: StoryTimes }): ReactElement => {
   const format = useFormat()
   const {

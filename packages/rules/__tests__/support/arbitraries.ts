@@ -1,6 +1,8 @@
 import fc from 'fast-check'
 
-/** Zones whose clocks change at midnight, by half an hour, southwards or backwards, and those at the ends of the day. */
+/**
+ * Zones whose clocks change at midnight, by half an hour, southwards or backwards, and those at the ends of the day.
+ */
 const AWKWARD_ZONES = [
   'America/New_York',
   'America/Santiago',

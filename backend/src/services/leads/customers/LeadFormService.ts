@@ -20,7 +20,10 @@ import * as ActivityService from '@/services/leads/timeline/ActivityService'
 type LeadForm = BodyOf<typeof leadApi.create>
 type LeadEdit = BodyOf<typeof leadApi.change>
 
-/** The refusal of a phone or e-mail that a lead has already. Of a colleague's customer, the caller learns only whose it is. */
+/**
+ * The refusal of a phone or e-mail that a lead has already.
+ * Of a colleague's customer, the caller learns only whose it is.
+ */
 const duplicate = async (
   { business, member }: Caller,
   holder: LeadRow,
@@ -106,7 +109,10 @@ export const create = async (caller: Caller, form: LeadForm): Promise<LeadView> 
   return LeadService.present(caller, lead)
 }
 
-/** A new phone replaces the main one, one that the lead has already only comes to the front, and an empty one removes it. */
+/**
+ * A new phone replaces the main one, one that the lead has already only comes to the front, and an
+ * empty one removes it.
+ */
 const editedPhones = async (caller: Caller, lead: LeadRow, typed: string): Promise<string[]> => {
   if (!typed) {
     return lead.phones.slice(1)

@@ -45,7 +45,10 @@ const combinedFacts = async (kept: LeadRow, gone: LeadRow): Promise<LeadChange> 
 const latestClosedFirst = (one: OpportunityRow, other: OpportunityRow): number =>
   Number(other.closed_at) - Number(one.closed_at)
 
-/** The merged lead's current opportunity: the open one, else a win, else a loss. If either lead is Won, an open one with nothing in it does not count. */
+/**
+ * The merged lead's current opportunity: the open one, else a win, else a loss.
+ * If either lead is Won, an open one with nothing in it does not count.
+ */
 const combineOpportunities = async (leads: LeadRow[]): Promise<OpportunityRow | undefined> => {
   const current: OpportunityRow[] = []
   for (const lead of leads) {

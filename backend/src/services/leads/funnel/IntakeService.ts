@@ -68,7 +68,10 @@ const addLead = async (
   return found(lead)
 }
 
-/** A known customer is back. An open opportunity takes the car. With none, a new one starts, except for a past buyer who neither asks about a car in stock nor offers one. */
+/**
+ * A known customer is back. An open opportunity takes the car.
+ * With none, a new one starts, except for a past buyer who neither asks about a car in stock nor offers one.
+ */
 const welcomeBack = async (business: BusinessRow, lead: LeadRow, approach: Approach): Promise<void> => {
   const car = await askedCar(business, approach)
   const open = await openOpportunity(lead)
@@ -80,7 +83,10 @@ const welcomeBack = async (business: BusinessRow, lead: LeadRow, approach: Appro
   }
 }
 
-/** Sets the seller's task for an hour from now. An earlier one stays, so that writing again never delays the customer's answer. */
+/**
+ * Sets the seller's task for an hour from now.
+ * An earlier one stays, so that writing again never delays the customer's answer.
+ */
 const giveTask = async ({ time_zone }: BusinessRow, lead: LeadRow, task: Omit<TaskFields, 'at'>): Promise<void> => {
   const at = quickFollowUpTime('in_an_hour', now(), time_zone)
   const earlier = await findOpenTask(lead, task)
@@ -124,7 +130,9 @@ const handToSeller = async (
   return lead
 }
 
-/** The one way in for a customer who makes contact. A known one keeps their name and seller; an invalid phone is a 422. */
+/**
+ * The one way in for a customer who makes contact. A known one keeps their name and seller; an invalid phone is a 422.
+ */
 export const receiveContact = (business: BusinessRow, contact: Contact): Promise<LeadRow> =>
   transact(business._id, async () => {
     const { name, phone, email = null } = contact

@@ -17,7 +17,10 @@ import { close, moveOpen, recordMove, reopen, startOpportunity } from './stageWr
 
 type StageChange = BodyOf<typeof leadApi.setStage>
 
-/** Whether a move out of Lost takes the loss back. Unless the caller says, it does when the loss was marked only moments ago. */
+/**
+ * Whether a move out of Lost takes the loss back.
+ * Unless the caller says, it does when the loss was marked only moments ago.
+ */
 const takesLossBack = ({ outcome, closed_at }: OpportunityRow, input: StageChange): boolean =>
   outcome === 'lost' && (input.reopen ?? (closed_at !== null && isWithinUndoTime(closed_at, now())))
 
@@ -55,7 +58,10 @@ const lose = async ({ member: by }: Caller, lead: LeadRow, reason = ''): Promise
   }
 }
 
-/** A lead that was moved out of Won by mistake and straight back returns to its sale, and books no second one. Says whether it did. */
+/**
+ * A lead that was moved out of Won by mistake and straight back returns to its sale, and books no second one.
+ * Says whether it did.
+ */
 const returnToWon = async ({ member: by }: Caller, lead: LeadRow, open: OpportunityRow): Promise<boolean> => {
   if (!isWithinUndoTime(open.created_at, now()) || !(await isEmpty(open))) {
     return false

@@ -11,7 +11,10 @@ export type OpportunityFields = OpportunityChange & Pick<OpportunityRow, 'source
 export const stageOf = ({ stage, outcome }: OpportunityRow): Stage =>
   outcome === 'won' || outcome === 'lost' ? outcome : stage
 
-/** Moving a lead on from New says that someone has spoken to them, so it counts as a reply unless it is taken back at once. */
+/**
+ * Moving a lead on from New says that someone has spoken to them, so it counts as a reply unless it
+ * is taken back at once.
+ */
 const firstReplyMinutes = (row: Omit<OpportunityRow, keyof OpportunityFigures>): number | null => {
   const { asked_at, replied_at, milestones } = row
   if (!asked_at) {

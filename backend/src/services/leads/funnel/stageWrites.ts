@@ -16,7 +16,9 @@ import {
   saveOpportunity,
 } from './opportunityWrites'
 
-/* The moves that a lead can make in the funnel. Each writes its entry on the timeline; the caller refreshes the lead. */
+/*
+ * The moves that a lead can make in the funnel. Each writes its entry on the timeline; the caller refreshes the lead.
+ */
 
 export interface Move {
   by: ActivityService.Author

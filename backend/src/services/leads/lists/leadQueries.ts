@@ -73,7 +73,9 @@ const closedWithin = (days: number, stages: LeadStage[]): QueryFilter<LeadRow> =
   return { closed_at: closedStages.length === stages.length ? { $gte: since } : { $not: { $lt: since } } }
 }
 
-/** The database's filter for what a member chose. It always names the stages, so that an index by stage gives the order. */
+/**
+ * The database's filter for what a member chose. It always names the stages, so that an index by stage gives the order.
+ */
 export const filterOf = (caller: Caller, filters: ListFilter, stages: LeadStage[]): QueryFilter<LeadRow> => {
   const { q, source, source_label, due, vehicle_id, after_sale, closed_days } = filters
   const { keys, pattern } = q ? readSearch(q, caller.business.country) : {}

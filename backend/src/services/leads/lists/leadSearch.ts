@@ -6,7 +6,10 @@ import type { LeadRow } from '@/models/Lead'
  * The keys are every start of a word, a phone's runs of digits, and pairs of words.
  */
 
-/** A number is looked up by this many of its last digits, where phones differ most. A search that is one digit shorter tries each digit after it. */
+/**
+ * A number is looked up by this many of its last digits, where phones differ most.
+ * A search that is one digit shorter tries each digit after it.
+ */
 const RUN = 4
 const DIGITS = [...'0123456789']
 const PAIRED_LETTERS = 3
@@ -28,7 +31,10 @@ const runsOf = (number: string): string[] =>
 const keysOfNumber = (number: string): string[] =>
   number.length < RUN ? [number, ...DIGITS.map((digit) => number + digit)] : [number.slice(-RUN)]
 
-/** The words of a text. In scripts that leave out spaces a word can start at any letter, so the text from each letter on counts as a word too. */
+/**
+ * The words of a text. In scripts that leave out spaces a word can start at any letter, so the text
+ * from each letter on counts as a word too.
+ */
 const searchWordsOf = (text: string): string[] => {
   const words = [...wordsOf(text), ...wordsOf(text.replace(/[-.'’]/g, ''))]
   const endsOf = (word: string): string[] => [...word].map((_, start, letters) => letters.slice(start).join(''))
@@ -77,7 +83,10 @@ export const searchFields = (
   return { terms: [...new Set(terms)], words: ['', ...phones, ...ownWords, ...latestNoteWords].join(' ') }
 }
 
-/** A typed phone may be spelled otherwise than it is stored: with a dialling zero, without Brazil's ninth digit, or with Argentina's 15. */
+/**
+ * A typed phone may be spelled otherwise than it is stored: with a dialling zero, without Brazil's
+ * ninth digit, or with Argentina's 15.
+ */
 const spellingsOf = (number: string, typed: string, country: string): string[] => {
   if (number.length >= SHORTEST_FULL_PHONE) {
     return [number, number.replace(/^0{1,2}(?=\d{6})/, ''), normalizePhone(typed, country)?.slice(1) ?? number]
@@ -104,7 +113,9 @@ const keysOfWords = (longestFirstWords: string[]): string[] | undefined => {
 
 /** How to find a search's leads. */
 export interface LeadSearch {
-  /** Each match has one of these among its `terms`. A search of one or two digits has none, since most phones hold them. */
+  /**
+   * Each match has one of these among its `terms`. A search of one or two digits has none, since most phones hold them.
+   */
   keys?: string[]
   /** What a match's `words` hold, unless its key says it all. */
   pattern?: string

@@ -38,7 +38,10 @@ const purchaseWording = ({ vehicle_title, price_cents }: SaleRow, isSecond: bool
     : undefined
 }
 
-/** Gives the opportunity that a lead's new sale belongs to. One that is won already is used as it is; otherwise the open one, or a new one, is closed as won. */
+/**
+ * Gives the opportunity that a lead's new sale belongs to.
+ * One that is won already is used as it is; otherwise the open one, or a new one, is closed as won.
+ */
 const winOpportunity = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<OpportunityRow> => {
   const current = await currentOpportunity(lead)
   if (current?.outcome === 'won') {
@@ -50,7 +53,10 @@ const winOpportunity = async (sale: SaleRow, lead: LeadRow, by: Author): Promise
   return close(lead, open, 'won', { by, why: purchaseWording(sale, false) })
 }
 
-/** Makes a lead the buyer of a sale that has none. The sale takes the lead's source, and the lead's seller unless it names one already. */
+/**
+ * Makes a lead the buyer of a sale that has none.
+ * The sale takes the lead's source, and the lead's seller unless it names one already.
+ */
 export const nameBuyer = async (sale: SaleRow, lead: LeadRow, by: Author): Promise<void> => {
   const opportunity = await winOpportunity(sale, lead, by)
   if (sale.vehicle_id) {

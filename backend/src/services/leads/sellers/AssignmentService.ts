@@ -48,7 +48,9 @@ export const tellSeller = (lead: LeadRow, by: ActivityService.Author): Promise<v
     personal: true,
   })
 
-/** Gives a lead, with its child rows, to a member. `entry` replaces the usual line on the timeline, as a handoff does. */
+/**
+ * Gives a lead, with its child rows, to a member. `entry` replaces the usual line on the timeline, as a handoff does.
+ */
 export const assign = async (
   ref: LeadRef,
   seller: MemberRow,

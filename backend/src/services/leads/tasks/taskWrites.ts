@@ -87,7 +87,10 @@ export const replaceTasks = async (business_id: string, leads: LeadRow[], fields
   await Task.insertMany(tasks, { lean: true })
 }
 
-/** Ends an opportunity's tasks as it closes, and gives those that it ended. Those marked `outlasts_close` stay open, on the lead. */
+/**
+ * Ends an opportunity's tasks as it closes, and gives those that it ended.
+ * Those marked `outlasts_close` stay open, on the lead.
+ */
 export const closeTasks = async (lead: LeadRef, opportunity_id: string): Promise<TaskRow[]> => {
   const ofOpportunity = { ...ofLead(lead), opportunity_id, state: 'open' } as const
   await Task.updateMany({ ...ofOpportunity, outlasts_close: true }, { opportunity_id: null })

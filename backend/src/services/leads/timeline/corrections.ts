@@ -6,7 +6,10 @@ import * as LeadService from '@/services/leads/customers/LeadService'
 import { hasPhone } from '@/services/leads/customers/matching'
 import * as ActivityService from './ActivityService'
 
-/** Notes once that a visitor sent their form again with another phone. The lead may be a known customer's, so only a member changes it. */
+/**
+ * Notes once that a visitor sent their form again with another phone.
+ * The lead may be a known customer's, so only a member changes it.
+ */
 export const noteOtherPhone = async (
   business: BusinessRow,
   lead: LeadRow,

@@ -15,7 +15,10 @@ const QUIET_AFTER_A_MAIL = 4 * HOUR
 const wasJustMailed = ({ mailed, assigned_member_id }: LeadRow): boolean =>
   mailed !== null && mailed.seller_id === assigned_member_id && now() < after(mailed.at, QUIET_AFTER_A_MAIL)
 
-/** Mails a customer's enquiry to their seller, and to whoever covers for them. Without `words`, it quotes what is unanswered. */
+/**
+ * Mails a customer's enquiry to their seller, and to whoever covers for them.
+ * Without `words`, it quotes what is unanswered.
+ */
 export const mailEnquiry = async (business: BusinessRow, lead: LeadRow, words?: Wording | string): Promise<void> => {
   const { _id, assigned_member_id: seller_id } = lead
   if (!seller_id || wasJustMailed(lead)) {

@@ -22,7 +22,9 @@ export const startWaiting = async (lead: LeadRow, body: Wording | string): Promi
     ends_with_close: Boolean(await openOpportunity(lead)),
   })
 
-/** A member answered at some instant. Says whether that leaves nothing unanswered: the customer may have written since. */
+/**
+ * A member answered at some instant. Says whether that leaves nothing unanswered: the customer may have written since.
+ */
 export const recordAnswer = async (lead: LeadRef, at: Date): Promise<boolean> => {
   const unanswered = await unansweredOf(lead)
   if (!unanswered || unanswered.at <= at) {

@@ -134,7 +134,10 @@ const reachBatch = async (news: News): Promise<Reached> => {
   return leads[BATCH - 1]?._id ?? null
 }
 
-/** Brings news of some new cars, or of one that changed, to those who are looking: one batch at once, and any others by a job. */
+/**
+ * Brings news of some new cars, or of one that changed, to those who are looking: one batch at
+ * once, and any others by a job.
+ */
 export const start = async (what: News['what'], cars: VehicleRow[], before: CarTraits | null = null): Promise<void> => {
   const ids = cars.map(({ _id }) => _id).sort()
   const { business_id } = found(cars[0])

@@ -1,6 +1,8 @@
 import type { mongo } from 'mongoose'
 
-/** Format 1 kept neither the name given with a booking nor the rate that a partner asked at; the present rate stands in. */
+/**
+ * Format 1 kept neither the name given with a booking nor the rate that a partner asked at; the present rate stands in.
+ */
 export const addFirstAsked = async (database: mongo.Db): Promise<void> => {
   await database
     .collection('appointments')

@@ -107,7 +107,9 @@ const creditPartners = async (database: mongo.Db): Promise<void> => {
   }
 }
 
-/** Gives each lead its opportunities, sales and tasks as rows of their own. The start that follows rebuilds the indexes. */
+/**
+ * Gives each lead its opportunities, sales and tasks as rows of their own. The start that follows rebuilds the indexes.
+ */
 export const splitLeads = async (database: mongo.Db): Promise<void> => {
   const leads = database.collection<OldLead>('leads')
   // Every lead's search terms change, and a restored backup has no index by which to find a lead's rows.

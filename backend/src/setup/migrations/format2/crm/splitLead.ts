@@ -69,7 +69,10 @@ const searchOf = (history: LeadHistory): object => {
   return { note_words, ...searchFields(texts, lead.phones, note_words) }
 }
 
-/** Splits a lead into the customer, their opportunities, sales and tasks. Its stage, cars and next step stay as they were. */
+/**
+ * Splits a lead into the customer, their opportunities, sales and tasks.
+ * Its stage, cars and next step stay as they were.
+ */
 export const splitLead = (history: LeadHistory): Split => {
   const { lead, proposals } = history
   const passes = opportunitiesOf(history)

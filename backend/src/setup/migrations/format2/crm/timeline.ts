@@ -39,7 +39,9 @@ export const movesOf = ({ entries }: LeadHistory): OldMove[] =>
 const wordingsOf = (entries: OldEntry[], keys: string[]): OldWording[] =>
   entries.flatMap(({ body }) => (typeof body === 'object' && keys.includes(body.key) ? body : []))
 
-/** The timeline names a seller without an id. One who has left is known by what they wrote, or else by their name alone. */
+/**
+ * The timeline names a seller without an id. One who has left is known by what they wrote, or else by their name alone.
+ */
 const sellerNamed = ({ lead, team, entries }: LeadHistory, name: string): Seller => {
   const namesakes = team.filter((member) => member.name === name)
   const member = namesakes.find(({ _id }) => _id === lead.assigned_member_id) ?? namesakes[0]
