@@ -2,7 +2,14 @@ import type { OfferLine } from '@forecourt/rules'
 import Box from '@mui/material/Box'
 import type { ReactElement } from 'react'
 
-const row = { display: 'flex', justifyContent: 'space-between', alignItems: 'baseline', gap: 2, py: 0.5 }
+const row = {
+  display: 'flex',
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+  alignItems: 'baseline',
+  columnGap: 2,
+  py: 0.5,
+}
 
 /** Some of an offer's figures, one to a line. */
 const OfferLines = ({ lines }: { lines: OfferLine[] }): ReactElement => (
@@ -14,7 +21,7 @@ const OfferLines = ({ lines }: { lines: OfferLine[] }): ReactElement => (
         </Box>
         <Box
           component="dd"
-          sx={{ m: 0, whiteSpace: 'nowrap', ...(isMain && { color: 'primary.dark', fontSize: '1.25rem' }) }}
+          sx={{ m: 0, ml: 'auto', whiteSpace: 'nowrap', ...(isMain && { color: 'primary.dark', fontSize: '1.25rem' }) }}
         >
           {value}
         </Box>

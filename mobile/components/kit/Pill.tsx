@@ -10,7 +10,12 @@ const Pill = ({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; i
   <View style={styles.line}>
     <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].ground }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="label" numberOfLines={1} style={[styles.text, { color: tones[tone].text }]}>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.text, { color: tones[tone].text }]}
+      >
         {label}
       </Text>
     </Row>

@@ -58,7 +58,7 @@ const LeadList = ({ filter, empty, selection, onChoose }: Props): ReactElement =
 
   // It stays while selecting, so that no card moves from under the finger.
   const selectButtons = !desk && leads.items.length > 1 && (
-    <Row justify="flex-end" gap="none" style={styles.select}>
+    <Row wrap justify="flex-end" gap="none" style={styles.select}>
       <Button small variant="text" label={t('teamwork.select')} disabled={ids !== null} onPress={selection.start} />
       <Button small variant="text" label={t('teamwork.selectAll')} onPress={selection.selectAll} />
     </Row>

@@ -32,7 +32,7 @@ interface Props {
 const BarButton = ({ icon, label, onPress, disabled }: Action): ReactElement => (
   <Touchable disabled={disabled} onPress={onPress} style={styles.button}>
     <Icon name={icon} color={disabled ? 'muted' : 'accentText'} />
-    <Text variant="label" center color={disabled ? 'muted' : 'accentText'}>
+    <Text variant="label" center maxFontSizeMultiplier={1.2} color={disabled ? 'muted' : 'accentText'}>
       {label}
     </Text>
   </Touchable>

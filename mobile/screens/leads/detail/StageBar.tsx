@@ -25,6 +25,7 @@ const StageBar = ({ stage: current, onMove }: { stage: Stage; onMove: (stage: St
             color={stage === current ? 'accentText' : 'muted'}
             center
             numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
             style={styles.name}
           >
             {STAGE_NAMES[stage][language]}

@@ -25,7 +25,7 @@ const FollowUpRow = ({ lead, actions }: { lead: Lead; actions: FollowUpActions }
     <View testID="follow-up">
       <Touchable onPress={() => navigation.navigate('Lead', { id: lead.id })} style={styles.body}>
         <Row>
-          <Text variant="strong" numberOfLines={1} flex>
+          <Text variant="strong" numberOfLines={2} flex>
             {name}
           </Text>
           <Text variant="caption" numberOfLines={1} style={styles.seller}>
