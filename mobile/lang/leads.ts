@@ -7,12 +7,12 @@ export default {
   search: {
     en: 'Search by name, phone, e-mail or car',
     pt: 'Busque por nome, telefone, e-mail ou carro',
-    es: 'Busca por nombre, teléfono, correo o auto',
+    es: 'Busca por nombre, teléfono, correo o coche',
   },
   searchHint: {
     en: 'Try the start of a name or e-mail, a few digits of the phone, the car, or a word from a note.',
     pt: 'Tente o começo do nome ou do e-mail, alguns dígitos do telefone, o carro ou uma palavra de uma nota.',
-    es: 'Prueba el inicio del nombre o del correo, unos dígitos del teléfono, el auto o una palabra de una nota.',
+    es: 'Prueba el inicio del nombre o del correo, unos dígitos del teléfono, el coche o una palabra de una nota.',
   },
   closeSearch: { en: 'Close the search', pt: 'Fechar a busca', es: 'Cerrar la búsqueda' },
   choose: { en: 'Choose a customer', pt: 'Escolha um cliente', es: 'Elige un cliente' },
@@ -79,7 +79,7 @@ export default {
     es: '¿Sin teléfono? Basta con un correo.',
   },
   email: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
-  car: { en: 'Car of interest', pt: 'Carro de interesse', es: 'Auto de interés' },
+  car: { en: 'Car of interest', pt: 'Carro de interesse', es: 'Coche de interés' },
   samePerson: { en: 'Is this the same person?', pt: 'É a mesma pessoa?', es: '¿Es la misma persona?' },
   noPhone: { en: 'No phone', pt: 'Sem telefone', es: 'Sin teléfono' },
   messages: { en: 'Messages', pt: 'Mensagens', es: 'Mensajes' },
@@ -100,17 +100,17 @@ export default {
     es: 'Habla con un propietario si este cliente debería ser tuyo.',
   },
   backToLeads: { en: 'Back to leads', pt: 'Voltar aos leads', es: 'Volver a contactos' },
-  cars: { en: 'Cars of interest', pt: 'Carros de interesse', es: 'Autos de interés' },
-  addCar: { en: 'Add a car of interest', pt: 'Adicionar carro de interesse', es: 'Añadir auto de interés' },
+  cars: { en: 'Cars of interest', pt: 'Carros de interesse', es: 'Coches de interés' },
+  addCar: { en: 'Add a car of interest', pt: 'Adicionar carro de interesse', es: 'Añadir coche de interés' },
   addThisCar: { en: 'Add %{car}', pt: 'Adicionar %{car}', es: 'Añadir %{car}' },
   removeCar: { en: 'Remove %{car}', pt: 'Remover %{car}', es: 'Quitar %{car}' },
   carRemoved: { en: '%{car} removed', pt: '%{car} removido', es: '%{car} quitado' },
-  similar: { en: 'Similar cars in stock', pt: 'Carros parecidos no estoque', es: 'Autos similares en inventario' },
+  similar: { en: 'Similar cars in stock', pt: 'Carros parecidos no estoque', es: 'Coches parecidos en inventario' },
   addProposal: { en: 'Add a proposal', pt: 'Adicionar proposta', es: 'Añadir propuesta' },
   book: {
     en: 'Book a visit or test drive',
     pt: 'Agendar visita ou test drive',
-    es: 'Agendar visita o prueba de manejo',
+    es: 'Agendar visita o prueba de conducción',
   },
   addToLead: { en: 'Add to this lead', pt: 'Adicionar a este lead', es: 'Añadir a este contacto' },
   erase: { en: 'Erase customer', pt: 'Apagar cliente', es: 'Borrar cliente' },
@@ -183,7 +183,7 @@ export default {
   takenOut: { en: 'Taken out', pt: 'Fora do funil', es: 'Fuera del embudo' },
   newOpportunity: { en: 'New opportunity', pt: 'Nova oportunidade', es: 'Nueva oportunidad' },
   earlierOpportunities: { en: 'Earlier opportunities', pt: 'Oportunidades anteriores', es: 'Oportunidades anteriores' },
-  noCarChosen: { en: 'No car chosen', pt: 'Sem carro escolhido', es: 'Sin auto elegido' },
+  noCarChosen: { en: 'No car chosen', pt: 'Sem carro escolhido', es: 'Sin coche elegido' },
   purchases: { en: 'Purchases', pt: 'Compras', es: 'Compras' },
   noCarFromStock: { en: 'Not from stock', pt: 'Fora do estoque', es: 'Fuera del inventario' },
   anotherSale: { en: 'Record another sale', pt: 'Registrar outra venda', es: 'Registrar otra venta' },
@@ -215,7 +215,7 @@ export default {
   slipUndoSaleHint: {
     en: 'The sale leaves the report, and its car is available again.',
     pt: 'A venda sai do relatório, e o carro volta a ficar disponível.',
-    es: 'La venta sale del informe y el auto vuelve a estar disponible.',
+    es: 'La venta sale del informe y el coche vuelve a estar disponible.',
   },
   onlyOwnerUndoes: {
     en: 'Only an owner can undo a sale.',
@@ -241,12 +241,12 @@ export default {
   wonWithCar: {
     en: 'Choose a car from stock',
     pt: 'Escolher um carro do estoque',
-    es: 'Elegir un auto del inventario',
+    es: 'Elegir un coche del inventario',
   },
   withoutCarHint: {
     en: 'No car leaves your stock. How much was the sale?',
     pt: 'Nenhum carro sai do estoque. Qual foi o valor da venda?',
-    es: 'No sale ningún auto del inventario. ¿De cuánto fue la venta?',
+    es: 'No sale ningún coche del inventario. ¿De cuánto fue la venta?',
   },
   noPriceHint: {
     en: 'Left empty, the sale counts with no amount.',
@@ -256,7 +256,7 @@ export default {
   namesBuyer: {
     en: 'This car is already marked sold, to no buyer. Confirming names the buyer; it stays one sale.',
     pt: 'Este carro já está como vendido, sem comprador. Confirmar registra o comprador; continua sendo uma venda só.',
-    es: 'Este auto ya figura como vendido, sin comprador. Al confirmar se registra el comprador; sigue siendo una sola venta.',
+    es: 'Este coche ya figura como vendido, sin comprador. Al confirmar se registra el comprador; sigue siendo una sola venta.',
   },
   knownCustomer: {
     en: 'They are already a customer. Here is their lead.',

@@ -5,7 +5,7 @@ export default {
   fillWeekAbout: {
     en: 'Get a week planned from your stock: new arrivals, price drops and cars not shown lately.',
     pt: 'Receba uma semana montada com o seu estoque: novidades, preços reduzidos e os carros há mais tempo sem aparecer.',
-    es: 'Recibe una semana armada con tu inventario: novedades, rebajas y los coches que llevan más tiempo sin salir.',
+    es: 'Recibe una semana preparada con tu inventario: novedades, rebajas y los coches que llevan más tiempo sin salir.',
   },
   usualTimes: { en: 'Usual times', pt: 'Horários habituais', es: 'Horas habituales' },
   keepOneTime: { en: 'Keep at least one time.', pt: 'Mantenha ao menos um horário.', es: 'Deja al menos una hora.' },
@@ -21,12 +21,12 @@ export default {
   noPhotos: {
     en: 'No car in stock has a photo',
     pt: 'Nenhum carro do estoque tem foto',
-    es: 'Ningún auto del inventario tiene foto',
+    es: 'Ningún coche del inventario tiene foto',
   },
   noPhotosWhy: {
     en: "A Story is made from a car's photo. Add some, and your week is planned from them.",
     pt: 'O Story é feito com a foto do carro. Adicione algumas e sua semana é planejada com elas.',
-    es: 'Una Story se hace con la foto del auto. Agrega algunas y tu semana se planifica con ellas.',
+    es: 'Una Story se hace con la foto del coche. Agrega algunas y tu semana se planifica con ellas.',
   },
   nothingToAdd: {
     en: 'Nothing to add on these days',
@@ -124,7 +124,7 @@ export default {
     pt: 'O estoque ou o calendário mudou desde que este plano foi feito.',
     es: 'El inventario o el calendario cambió desde que se hizo este plan.',
   },
-  planAgain: { en: 'Plan again', pt: 'Planejar de novo', es: 'Planear de nuevo' },
+  planAgain: { en: 'Plan again', pt: 'Planejar de novo', es: 'Planificar de nuevo' },
   terms: {
     en: '%{down}% down, %{months} months at %{rate}% a month',
     pt: '%{down}% de entrada, %{months} meses a %{rate}% ao mês',

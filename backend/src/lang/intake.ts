@@ -18,15 +18,15 @@ export default {
   },
   web_form: { en: 'Web form', pt: 'Formulário do site', es: 'Formulario web' },
   e_mail: { en: 'E-mail', pt: 'E-mail', es: 'Correo' },
-  asked: { en: 'Asked through %{source}', pt: 'Fez contato por %{source}', es: 'Contactó por %{source}' },
+  asked: { en: 'Asked through %{source}', pt: 'Fez contato via %{source}', es: 'Contactó por %{source}' },
   asked_about: {
     en: 'Asked through %{source} about the %{car}',
-    pt: 'Perguntou por %{source} sobre o %{car}',
+    pt: 'Perguntou via %{source} sobre o %{car}',
     es: 'Preguntó a través de %{source} por el %{car}',
   },
   asked_about_gone: {
     en: 'Asked through %{source} about the %{car}, which is no longer for sale',
-    pt: 'Perguntou por %{source} sobre o %{car}, que não está mais à venda',
+    pt: 'Perguntou via %{source} sobre o %{car}, que não está mais à venda',
     es: 'Preguntó a través de %{source} por el %{car}, que ya no está en venta',
   },
   with_trade_in: {
