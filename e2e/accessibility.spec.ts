@@ -253,6 +253,7 @@ test('every page of the storefront is accessible, fits and reads as words', asyn
   await inspect(page, 'conversation')
 
   const { body: proposals } = await owner.get(`/leads/${lead}/proposals`).expect(200)
-  await page.goto(proposals.items[0].public_url)
+  const { pathname, search, hash } = new URL(proposals.items[0].public_url)
+  await page.goto(pathname + search + hash)
   await inspect(page, 'proposal')
 })

@@ -1,7 +1,7 @@
 import { DISTANCE_UNITS } from '@forecourt/rules'
 import { type ReactElement, useState } from 'react'
 import { t } from '@/lang/i18n'
-import { cityOf } from '@/utils/format'
+import { zoneNameOf } from '@/utils/format'
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/utils/languages'
 import {
   countryName,
@@ -87,12 +87,7 @@ const RegionSheet = ({ region, locked, onSave, onClose }: Props & { onClose: () 
 const RegionRow = (props: Props): ReactElement => {
   const [open, setOpen] = useState(false)
   const { country, time_zone, currency, distance_unit, language } = props.region
-  const facts = [
-    t('common.zoneTime', { city: cityOf(time_zone) }),
-    currency,
-    t(`settings.${distance_unit}`),
-    LANGUAGE_NAMES[language],
-  ]
+  const facts = [zoneNameOf(time_zone), currency, t(`settings.${distance_unit}`), LANGUAGE_NAMES[language]]
   return (
     <>
       <ListRow icon="earth" title={countryName(country)} subtitle={facts.join(' · ')} onPress={() => setOpen(true)} />

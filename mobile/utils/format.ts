@@ -82,6 +82,10 @@ export const cityOf = (zone: string): string => {
   return SPELLINGS.get(plain.toLowerCase()) ?? plain
 }
 
+/** A time zone as people say it, such as "Madrid time". */
+export const zoneNameOf = (zone: string): string =>
+  cityOf(zone) === 'UTC' ? t('common.universalTime') : t('common.zoneTime', { city: cityOf(zone) })
+
 /** Makes the `Format` of a reader at one moment. */
 export const createFormat = (
   { country, currency, distance_unit, time_zone: zone }: Business,
@@ -107,7 +111,7 @@ export const createFormat = (
     locale,
     zone,
     zoneCity: cityOf(zone),
-    zoneName: cityOf(zone) === 'UTC' ? t('common.universalTime') : t('common.zoneTime', { city: cityOf(zone) }),
+    zoneName: zoneNameOf(zone),
     currencySymbol: currencySymbol(currency, locale),
     now,
     today,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { space } from '@/config/theme'
 import Chip from './Chip'
 import type { IconName } from './Icon'
@@ -25,6 +25,9 @@ export interface ChoicesProps<Value> {
   disabled?: boolean
 }
 
+/** With text larger than this, equal parts are too narrow for their words. */
+const MOST_SCALE_TO_FILL = 1.3
+
 /** One choice among a few, as chips. */
 const Choices = <Value = unknown,>({
   label,
@@ -34,15 +37,17 @@ const Choices = <Value = unknown,>({
   layout = 'wrap',
   disabled,
 }: ChoicesProps<Value>): ReactElement => {
+  const { fontScale } = useWindowDimensions()
+  const fills = layout === 'fill' && fontScale <= MOST_SCALE_TO_FILL
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={layout === 'wrap'} align="stretch">
+    <Row role="radiogroup" aria-label={label} wrap={layout !== 'scroll' && !fills} align="stretch">
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           radio
           label={option.label}
           icon={option.icon}
-          flex={layout === 'fill'}
+          flex={fills}
           disabled={disabled || option.disabled}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

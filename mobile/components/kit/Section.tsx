@@ -30,7 +30,7 @@ const Section = ({ title, action, children, testID }: Props): ReactElement => (
 const styles = StyleSheet.create({
   section: { marginTop: space.sm },
   // It keeps its full size to the thumb without making the title's line taller.
-  action: { marginVertical: -space.md, marginRight: -space.sm },
+  action: { maxWidth: '60%', marginVertical: -space.md, marginRight: -space.sm },
 })
 
 export default Section
