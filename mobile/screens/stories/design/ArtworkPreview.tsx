@@ -14,6 +14,8 @@ export const STORY_EDGE = `0 0 0 1px ${colors.border}`
 interface Props {
   svg: string | undefined
   width: number
+  /** `svg` is of an earlier design, and the next is on its way. */
+  loading?: boolean
   /** Why there is no picture, or why the one that shows is out of date. */
   problem?: string
   /** Drawn over the artwork. */
@@ -37,7 +39,7 @@ const useOnceLoaded = (svg: string | undefined): string | undefined => {
 }
 
 /** A Story's artwork, drawn from the same source as the picture that is posted. */
-const ArtworkPreview = ({ svg, width, problem, children }: Props): ReactElement => {
+const ArtworkPreview = ({ svg, width, loading, problem, children }: Props): ReactElement => {
   const shown = useOnceLoaded(svg)
   const height = width / STORY_SHAPE
 
@@ -45,7 +47,7 @@ const ArtworkPreview = ({ svg, width, problem, children }: Props): ReactElement 
     <View
       role="img"
       aria-label={problem ?? t('design.preview')}
-      aria-busy={!problem && (!shown || shown !== svg)}
+      aria-busy={!problem && (loading || !shown || shown !== svg)}
       testID="story-preview"
       style={[styles.frame, { width, height }]}
     >

@@ -48,7 +48,7 @@ const DesignPanel = ({ onChange, children, ...subject }: Props): ReactElement =>
   const width = usePictureWidth(desk)
   const [sheet, setSheet] = useState<'enlarged' | 'framing'>()
   const closeSheet = (): void => setSheet(undefined)
-  const { data, problem, retry } = usePreview(subject)
+  const { data, loading, problem, retry } = usePreview(subject)
   const ownPicture = useOwnPicture((photo_key) => onChange({ photo_key, framing: null }))
   const isOwn = design.template === 'own_picture'
 
@@ -63,7 +63,7 @@ const DesignPanel = ({ onChange, children, ...subject }: Props): ReactElement =>
   const picture = (
     <View style={desk && STICKY}>
       <Touchable {...pictureAction()}>
-        <ArtworkPreview svg={data?.svg} problem={problem} width={width} />
+        <ArtworkPreview svg={data?.svg} loading={loading} problem={problem} width={width} />
       </Touchable>
       {data && !problem && (
         <View testID="frame-photo" style={styles.corner}>

@@ -18,6 +18,8 @@ export interface PreviewSubject {
 export interface Preview {
   /** The latest that has arrived, which may be of the design before a change. */
   data: StoryPreview | undefined
+  /** Whether the picture of the present design is still to come. */
+  loading: boolean
   /** Why there is no picture, or why the one that shows is out of date. */
   problem: string | undefined
   /** Given after a failure. */
@@ -50,10 +52,20 @@ export const usePreview = ({ vehicle, channelId, storyId, at, design }: PreviewS
   }, [arrived, channelId])
 
   if (!hasPicture(vehicle, design)) {
-    return { data: undefined, problem: t(vehicle ? 'design.noPhoto' : 'design.addPicture'), retry: undefined }
+    return {
+      data: undefined,
+      loading: false,
+      problem: t(vehicle ? 'design.noPhoto' : 'design.addPicture'),
+      retry: undefined,
+    }
   }
   if (error) {
-    return { data, problem: t(error.isOffline ? 'design.previewOffline' : 'design.previewFailed'), retry: refetch }
+    return {
+      data,
+      loading: false,
+      problem: t(error.isOffline ? 'design.previewOffline' : 'design.previewFailed'),
+      retry: refetch,
+    }
   }
-  return { data, problem: enabled ? undefined : t('design.checkTerms'), retry: undefined }
+  return { data, loading: !answer, problem: enabled ? undefined : t('design.checkTerms'), retry: undefined }
 }
