@@ -46,7 +46,7 @@ test('a change of time zone first says what happens to scheduled Stories', async
   await page.getByRole('button', { name: 'Time zone: New York' }).click()
   await page.getByRole('searchbox').fill('denver')
   await page.getByRole('radio', { name: /Denver/ }).click()
-  await page.getByRole('button', { name: 'Save' }).click()
+  await page.getByRole('button', { name: 'Save', exact: true }).click()
   await expect(page.getByText('Scheduled Stories keep the time on the clock')).toBeVisible()
   await page.getByRole('button', { name: 'Change time zone' }).click()
   await expect(page.getByRole('button', { name: /Denver time/ })).toBeVisible()

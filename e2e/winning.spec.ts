@@ -215,5 +215,5 @@ test('all six columns fit a desk, and Won holds 30 days with the rest a tap away
   await expect(page.getByTestId('column-lost')).toBeInViewport({ ratio: 0.99 })
   await expect(page.getByTestId('column-won').getByRole('heading')).toHaveText('Won · 1$19,000')
   await button(page.getByTestId('column-won'), 'See all').click()
-  await expect(page.getByTestId('lead-card')).toHaveText([/Tom Sample/, /Ana Example/])
+  await expect(page.getByTestId('lead-row')).toHaveText([/Tom Sample/, /Ana Example/])
 })
