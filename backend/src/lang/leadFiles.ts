@@ -65,7 +65,7 @@ export default {
   source: { en: 'Source', pt: 'Origem', es: 'Origen' },
   seller: { en: 'Seller', pt: 'Vendedor', es: 'Vendedor' },
   vehicles: { en: 'Cars of interest', pt: 'Carros de interesse', es: 'Coches de interés' },
-  value: { en: 'Value', pt: 'Valor estimado', es: 'Valor estimado' },
+  value: { en: 'Deal value', pt: 'Valor do negócio', es: 'Valor del trato' },
   next_action_at: { en: 'Next follow-up', pt: 'Próximo retorno', es: 'Próximo seguimiento' },
   next_action_note: { en: 'Next step', pt: 'Próximo passo', es: 'Próximo paso' },
   lost_reason: { en: 'Lost reason', pt: 'Motivo da perda', es: 'Motivo de la pérdida' },
