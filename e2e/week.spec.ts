@@ -118,7 +118,7 @@ test("a dealer's week, on the real server and through the screens alone", async 
     }
     await visitor.goto(`${STOREFRONT}/book`)
     await visitor
-      .getByRole('radio', { name: /^\d\d:\d\d$/ })
+      .getByRole('radio', { name: /^\d+:\d\d [AP]M$/ })
       .last()
       .check()
     await fillVisitor(visitor, 'Ana Asker')

@@ -165,7 +165,8 @@ describe('merging and erasing', () => {
 
     expect((await seller.delete(`/leads/${lead.id}`).expect(403)).body.error.code).toBe('owner_only')
     await owner.delete(`/leads/${lead.id}`).expect(204)
-    await server.setClock(new Date())
+    // A minute on, since a mail that was being written at the erasure is deleted just after it.
+    await server.setClock(new Date(Date.now() + 60_000))
     for (const model of Object.values(mongoose.models).filter(
       ({ modelName }) => !['Event', 'Receipt'].includes(modelName),
     )) {
