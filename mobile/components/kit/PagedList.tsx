@@ -70,7 +70,7 @@ const PagedList = <Item extends { id: string }>({
           <QueryView query={query}>
             {() =>
               query.hasNextPage
-                ? !query.error && <Spinner />
+                ? query.isFetching && <Spinner />
                 : query.items.length === 0 && empty && <EmptyState {...empty} />
             }
           </QueryView>
