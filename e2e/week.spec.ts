@@ -191,6 +191,7 @@ test("a dealer's week, on the real server and through the screens alone", async 
     await openCar(owner, 'Corolla 2021')
     await button(owner, 'Edit').click()
     await fill(owner, { Price: '20,900' })
+    await owner.getByRole('radio', { name: 'Price drop' }).click()
     await button(owner, 'Save').click()
     await expect(tess.getByTestId('next-step')).toContainText('$20,900')
   })
