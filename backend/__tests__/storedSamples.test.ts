@@ -42,11 +42,9 @@ it.each(names)(
         expect({ [address]: (await owner.get(address).expect(200)).body }).toMatchObject({ [address]: facts })
       }
 
-      const [[car], [appraisal], stories] = [
-        await itemsAt(owner, '/vehicles'),
-        await itemsAt(owner, '/appraisals'),
-        await itemsAt(owner, '/stories'),
-      ]
+      const car = (await itemsAt(owner, '/vehicles')).find(({ photos }) => photos.length > 0)
+      const appraisal = (await itemsAt(owner, '/appraisals')).find(({ photos }) => photos.length > 0)
+      const stories = await itemsAt(owner, '/stories')
       const artwork = ['posted', 'scheduled'].map((wanted) => stories.find(({ state }) => state === wanted).artwork_url)
       for (const picture of [car.photos[0].url, appraisal.photos[0].url, ...artwork]) {
         expect((await sharp(await download(picture)).metadata()).format).toBe('jpeg')

@@ -89,7 +89,7 @@ it('gives slots in order, each at full length inside an opening, whatever the or
             .filter(({ weekday }) => weekday === weekdayOf(date))
             .map((opening) => ({
               opens: instantAt({ date, time: opening.start_time }, zone),
-              closes: instantAt({ date, time: opening.end_time }, zone),
+              closes: instantAt({ date, time: opening.end_time.replace('00:00', '24:00') }, zone),
               length: opening.slot_minutes * MINUTE,
             })),
         )
