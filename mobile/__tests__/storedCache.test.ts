@@ -9,7 +9,7 @@ const restore = async (cache: string) => {
 }
 const pathsOf = (queries: { queryKey: readonly unknown[] }[]) => queries.map(({ queryKey }) => queryKey[1])
 
-test("every answer that the first release stored still opens, apart from its notices", async () => {
+test('every answer that the first release stored still opens, apart from its notices', async () => {
   const cache = storage['forecourt.cache']
   const stored = pathsOf(JSON.parse(cache).clientState.queries)
   const queries = await restore(cache)

@@ -26,8 +26,8 @@ const holdToContract = (method: Method, path: string) => (response: request.Resp
 /** Calls a server over HTTP; each method gives a supertest request. */
 export const clientOf = (url: string, token?: string) => {
   const send = (method: Method) => (path: string, body?: object) => {
-    const call = request(url)
-      [method](path)
+    const agent = request(url)
+    const call = agent[method](path)
       .set(token ? { Authorization: `Bearer ${token}` } : {})
       .expect(holdToContract(method, path))
     return body ? call.send(body) : call
