@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js'
+import { LRUCache } from 'lru-cache'
 import { settings } from '@/config/env.config'
 
 /** The absolute address of a path on this server. */
@@ -21,5 +22,8 @@ export const isPrivateUrl = (url: string): boolean => {
     : /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/.test(host)
 }
 
+// Speed target: signed-in lists. Each row of Stories or ads asks this.
+const privateUrls = new LRUCache<string, boolean>({ max: 1, memoMethod: isPrivateUrl })
+
 /** Whether this server's links open from anywhere. */
-export const linksArePublic = (): boolean => !isPrivateUrl(settings.PUBLIC_URL)
+export const linksArePublic = (): boolean => !privateUrls.memo(settings.PUBLIC_URL)

@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto'
+import { LRUCache } from 'lru-cache'
 import { settings } from '@/config/env.config'
 
 const NONCE_BYTES = 12
@@ -17,9 +18,16 @@ export const digest = (content: string | Buffer): string => createHash('sha256')
 export const sameSecret = (one: string, other: string): boolean =>
   timingSafeEqual(Buffer.from(digest(one)), Buffer.from(digest(other)))
 
+// Speed target: signed-in lists. A list of Stories or appraisals signs an address for each of its pictures.
+const signatures = new LRUCache<string, string, string>({
+  maxSize: 500_000,
+  sizeCalculation: (_proof, key) => key.length,
+  memoMethod: (_key, _stale, { context }) =>
+    createHmac('sha256', keyFor('signature')).update(context).digest('base64url'),
+})
+
 /** Proof that this server made a text. */
-export const signature = (text: string): string =>
-  createHmac('sha256', keyFor('signature')).update(text).digest('base64url')
+export const signature = (text: string): string => signatures.memo(`${settings.APP_SECRET} ${text}`, { context: text })
 
 /** Encrypts a text for storage. */
 export const seal = (text: string): string => {

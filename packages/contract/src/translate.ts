@@ -31,8 +31,14 @@ export const createTranslator = <Catalogue extends Record<string, Phrases>>(
   const i18n = new I18n()
   i18n.interpolate = (_i18n, text, values) => fillIn(text, values as PhraseValues)
   return (language, key, values = {}) => {
+    const [area = '', name = ''] = key.split('.')
+    const phrase = catalogue[area]?.[name]?.[language]
+    // Speed target: signed-in lists, which word a phrase for each row. Only a counted one needs i18n-js to find it.
+    if (typeof phrase === 'string') {
+      return fillIn(phrase, values)
+    }
     // A language is taken in when it is first spoken, so that the app's start pays for only one.
-    i18n.translations[language] ??= mapValues(catalogue, (phrases) => mapValues(phrases, (phrase) => phrase[language]))
+    i18n.translations[language] ??= mapValues(catalogue, (phrases) => mapValues(phrases, (each) => each[language]))
     return i18n.t(key, { ...values, locale: language })
   }
 }

@@ -6,7 +6,7 @@ import { emit } from '@/realtime/events'
 import { type Caller, inBusiness, inSight, maySee, visible } from '@/services/core/scope'
 import * as OpportunityService from '@/services/leads/funnel/OpportunityService'
 import * as ActivityService from '@/services/leads/timeline/ActivityService'
-import { contactsOf } from '@/services/leads/customers/leadContacts'
+import { briefsOf, contactOf } from '@/services/leads/customers/leadContacts'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import { refreshLead } from '@/services/leads/customers/leadWrites'
 import * as VehicleService from '@/services/stock/VehicleService'
@@ -17,33 +17,33 @@ import { followAppointment } from './appointmentTasks'
 import * as AvailabilityService from './AvailabilityService'
 import * as BookingService from './BookingService'
 import { describe } from './describeAppointment'
-import { marksOf } from './marksOf'
 
 /** Everyone sees that a time is taken; only the lead's viewers see for whom, and for which car. */
 const presentAll = async ({ member, business }: Caller, rows: AppointmentRow[]): Promise<AppointmentView[]> => {
   const seen = rows.filter((row) => maySee(member, row))
-  const leads = await contactsOf(
+  const leads = await briefsOf(
     business._id,
     seen.map(({ lead_id }) => lead_id),
   )
-  const cars = await VehicleService.summaries(
+  const cars = await VehicleService.byIds(
     business._id,
     seen.flatMap(({ vehicle_id }) => vehicle_id ?? []),
   )
-  const { deletedCars, lostLeads } = await marksOf(business._id, seen)
   return rows.map((row) => {
     const { lead_id, vehicle_id } = maySee(member, row) ? row : { lead_id: null, vehicle_id: null }
+    const lead = leads.find(({ _id }) => _id === lead_id)
+    const car = cars.get(vehicle_id ?? '')
     return {
       id: row._id,
       business_id: row.business_id,
       seller_id: row.assigned_member_id,
       lead_id,
-      lead: leads.get(lead_id ?? '') ?? null,
+      lead: lead ? contactOf(lead) : null,
       vehicle_id,
-      vehicle: cars.get(vehicle_id ?? '') ?? null,
+      vehicle: car ? VehicleService.summarize(car) : null,
       given_name: lead_id && row.given_name,
-      vehicle_deleted: deletedCars.includes(vehicle_id ?? ''),
-      lead_lost: lostLeads.includes(lead_id ?? ''),
+      vehicle_deleted: car?.deleted ?? false,
+      lead_lost: lead?.stage === 'lost',
       kind: row.kind,
       starts_at: row.starts_at.toISOString(),
       ends_at: row.ends_at.toISOString(),

@@ -7,13 +7,16 @@ import { briefsOf } from '@/services/leads/customers/leadContacts'
 import * as LeadService from '@/services/leads/customers/LeadService'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found } from '@/utils/AppError'
+import { createBatchedRead } from '@/utils/batchedRead'
 import { pageOf } from '@/utils/paging'
 import { findPartnership } from './access'
+
+const readCars = createBatchedRead(Vehicle, VehicleService.SUMMARY_FIELDS)
 
 /** The cars of some requests, by id, whichever side they belong to. */
 const carsOf = async (requests: PartnershipRow[]): Promise<Map<string, VehicleSummary>> => {
   const ids = requests.map(({ vehicle_id }) => vehicle_id)
-  const cars = await Vehicle.find({ _id: { $in: ids } }, VehicleService.SUMMARY_FIELDS).lean()
+  const cars = await readCars(ids)
   return new Map(cars.map((car) => [car._id, VehicleService.summarize(car)]))
 }
 

@@ -9,8 +9,7 @@ import { found } from '@/utils/AppError'
 import { isoOrNull } from '@/utils/clock'
 import { vehicleUrl } from '@/utils/links'
 import { pageOf } from '@/utils/paging'
-import { matching } from '@/utils/search'
-import { countCars, ORDERS, searchIndex, sortable, UNSOLD } from './stockLists'
+import { countCars, ORDERS, searchIndex, sortable, teamSearch, UNSOLD } from './stockLists'
 
 /** A car as a member of its team sees it. */
 export const present = (caller: Caller, row: VehicleRow): VehicleView => ({
@@ -100,9 +99,11 @@ const narrowing = ({ status, has_photos, sort }: StockQuery): object => {
 /** A page of stock. */
 export const list = async (caller: Caller, query: StockQuery): Promise<VehiclePage> => {
   const withinPrice = query.max_price_cents && { price_cents: { $lte: query.max_price_cents } }
-  const filter = { ...inBusiness(caller), ...narrowing(query), ...withinPrice, ...matching('team_terms', query.q) }
+  const search = await teamSearch(caller.business._id, query.q)
+  const filter = { ...inBusiness(caller), ...narrowing(query), ...withinPrice, ...search }
   const hint = searchIndex('team_search', query)
   const { rows, next_cursor } = await pageOf(Vehicle, { filter, ...ORDERS[query.sort], hint }, query)
-  const total = await countCars(caller.business._id, filter, hint)
+  const isWholeList = !query.cursor && !next_cursor
+  const total = isWholeList ? rows.length : await countCars(caller.business._id, filter, hint)
   return { items: rows.map((row) => present(caller, row)), next_cursor, total }
 }

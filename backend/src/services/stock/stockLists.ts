@@ -1,8 +1,12 @@
 import type { PageQuery } from '@forecourt/contract'
-import { type CarSort, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
+import { carQueryKeys, type CarSort, VEHICLE_STATUSES, type VehicleStatus } from '@forecourt/rules'
 import Vehicle, { type VehicleRow } from '@/models/Vehicle'
 import { createCache } from '@/realtime/cache'
 import { type Listing, pageOf, type RowPage } from '@/utils/paging'
+import { matching } from '@/utils/search'
+
+/** Each key of a search costs a count, so a long search is not sorted by them. */
+const MOST_COMPARED_KEYS = 6
 
 export const UNSOLD: VehicleStatus[] = ['available', 'reserved']
 
@@ -36,6 +40,23 @@ const counts = createCache<number>({ outdatedBy: ['vehicle.changed'], capacity: 
 /** How many of a business's cars pass a filter. */
 export const countCars = (businessId: string, filter: object, hint?: string): Promise<number> =>
   counts(businessId, JSON.stringify(filter), () => Vehicle.countDocuments(filter, hint ? { hint } : {}).exec())
+
+/**
+ * The filter for the team's search, with its rarest key first, since the database reads its index by that one.
+ * Speed target: a search is at most twice as slow at 100 times the data.
+ */
+export const teamSearch = async (business_id: string, search = ''): Promise<object> => {
+  const keys = carQueryKeys(search)
+  if (keys.length < 2 || keys.length > MOST_COMPARED_KEYS) {
+    return matching('team_terms', search)
+  }
+  const counted: { key: string; cars: number }[] = []
+  for (const key of keys) {
+    counted.push({ key, cars: await countCars(business_id, { business_id, team_terms: key }, 'team_search') })
+  }
+  counted.sort((one, other) => one.cars - other.cars)
+  return { team_terms: { $all: counted.map(({ key }) => key) } }
+}
 
 /** Starts a cursor that has passed the last car with photos. */
 const PAST_PHOTOS = '~'

@@ -7,14 +7,17 @@ import Vehicle from '@/models/Vehicle'
 import { type Caller, inBusiness, visible } from '@/services/core/scope'
 import * as VehicleService from '@/services/stock/VehicleService'
 import { found, invalid } from '@/utils/AppError'
+import { createBatchedRead } from '@/utils/batchedRead'
 import { isoOrNull } from '@/utils/clock'
 
 /** Leaves out of a list's rows what it does not show. */
 export const SHOWN_FIELDS = '-past_purchases -merged_ids'
 
+const readLeads = createBatchedRead(Lead)
+
 /** One of a business's leads, whoever it is assigned to, or 404. The id of a merged lead gives the one that stayed. */
 export const find = async (business_id: string, id: string): Promise<LeadRow> => {
-  const lead = await Lead.findOne({ _id: id, business_id }).lean()
+  const lead = (await readLeads([id])).find((row) => row.business_id === business_id)
   return lead ?? found(await Lead.findOne({ business_id, merged_ids: id }).lean())
 }
 

@@ -17,7 +17,8 @@ export const customersFor = async (caller: Caller, vehicleId: string, query: Pag
   const car = await VehicleService.find(caller.business._id, vehicleId)
   const filter = { ...inSight(caller), ...LOOKING, ...leadsFittedBy(traitsOf(car)) }
   const listing = { filter, by: 'created_at', order: 'descending', select: LeadService.SHOWN_FIELDS } as const
-  const { rows, next_cursor } = await pageOf(Lead, listing, query)
+  // Speed target: signed-in lists. Left alone, the database reads every lead by its date.
+  const { rows, next_cursor } = await pageOf(Lead, { ...listing, hint: 'wanted' }, query)
   return { items: await LeadService.presentAll(caller, rows), next_cursor }
 }
 
