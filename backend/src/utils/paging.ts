@@ -1,5 +1,5 @@
 import type { PageQuery } from '@forecourt/contract'
-import type { Model, QueryFilter } from 'mongoose'
+import type { Model, QueryFilter, SortOrder } from 'mongoose'
 import { z } from 'zod'
 import { invalid } from './AppError'
 
@@ -58,10 +58,11 @@ export const pageOf = async <Row extends { _id: string }>(
   const { filter, by, order, select, hint } = listing
   const direction = order === 'ascending' ? 1 : -1
   const beyond = order === 'ascending' ? '$gt' : '$lt'
-  const find = (narrowed: object, count: number): Promise<Row[]> =>
+  const byValueAndId: Record<string, SortOrder> = { [by]: direction, _id: direction }
+  const find = (narrowed: object, count: number, sort = byValueAndId): Promise<Row[]> =>
     model
       .find(narrowed as QueryFilter<Row>, select, hint ? { hint } : {})
-      .sort({ [by]: direction, _id: direction })
+      .sort(sort)
       .limit(count)
       .lean<Row[]>()
       .exec()
@@ -70,7 +71,9 @@ export const pageOf = async <Row extends { _id: string }>(
   if (cursor) {
     // Two plain ranges: with one $or, the planner reads every row that shares the cursor's value.
     const [value, id] = readCursor(cursor, model.schema.path(by)?.instance === 'String')
-    rows = id ? await find({ $and: [filter, { [by]: value, _id: { [beyond]: id } }] }, limit + 1) : []
+    const restOfValue = { $and: [filter, { [by]: value, _id: { [beyond]: id } }] }
+    // Asked to sort by the value too, which they all share, the database would not take their order from the index.
+    rows = id ? await find(restOfValue, limit + 1, { _id: direction }) : []
     if (rows.length <= limit) {
       rows.push(...(await find({ $and: [filter, { [by]: { [beyond]: value } }] }, limit + 1 - rows.length)))
     }
