@@ -23,22 +23,13 @@ interface Total {
   value_cents: number
 }
 
-const scopeOf = (filter: QueryFilter<LeadRow>): string => ('assigned_member_id' in filter ? 'seller' : 'team')
-
 /**
  * For the target that a search be half as quick as a bare query. Left alone, the database finds a common name soonest
  * by stage, keeps that plan, and then reads thousands of leads for a rare one.
  */
-const searchIndexFor = (filter: QueryFilter<LeadRow>): { hint?: string } =>
-  'terms' in filter ? { hint: `${scopeOf(filter)}_search` } : {}
-
-/** The fields that have an index of their own in the order of next follow-up. */
-const NARROWING_FIELDS = ['terms', 'source', 'source_label', 'vehicle_ids']
-
-/** For the target that a list be at most twice as slow at 100 times the data: left alone, a deep page is six times. */
-const listIndexFor = (filter: QueryFilter<LeadRow>, sortedBy: string): { hint?: string } => {
-  const isNarrowed = NARROWING_FIELDS.some((field) => field in filter)
-  return sortedBy === 'due_at' && !isNarrowed ? { hint: `${scopeOf(filter)}_stage` } : searchIndexFor(filter)
+const searchIndexFor = (filter: QueryFilter<LeadRow>): { hint?: string } => {
+  const scope = 'assigned_member_id' in filter ? 'seller' : 'team'
+  return 'terms' in filter ? { hint: `${scope}_search` } : {}
 }
 
 const rowsFor = (caller: Caller, filters: ListFilter, page: PageQuery): Promise<RowPage<LeadRow>> => {
@@ -49,8 +40,7 @@ const rowsFor = (caller: Caller, filters: ListFilter, page: PageQuery): Promise<
   const order = filters.descending ? ('descending' as const) : ('ascending' as const)
   const sorting = filters.sort ? { by: SORTED_BY[filters.sort], order } : usual
   const filter = filterOf(caller, filters, stagesOf(filters))
-  const index = listIndexFor(filter, sorting.by)
-  return pageOf(Lead, { filter, ...sorting, ...index, select: LeadService.SHOWN_FIELDS }, page)
+  return pageOf(Lead, { filter, ...sorting, ...searchIndexFor(filter), select: LeadService.SHOWN_FIELDS }, page)
 }
 
 /** A page of leads by next follow-up, none last; of won or lost ones, the latest first. */
